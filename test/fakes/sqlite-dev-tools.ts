@@ -1,0 +1,2 @@
+export const registerDatabaseForDevToolsAsync = async () => {};
+export const unregisterDatabaseForDevToolsAsync = async () => {};
