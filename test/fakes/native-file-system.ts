@@ -59,7 +59,8 @@ abstract class Entry {
   protected claim(path: string, options: Options = {}) {
     if (options.intermediates) disk.makeFolder(posix.dirname(path));
     if (!disk.isFolder(posix.dirname(path))) throw new Error(`The folder of ${path} does not exist`);
-    if (disk.exists(path) && !options.overwrite) throw new Error(`${path} already exists`);
+    if (disk.exists(path) && !options.overwrite)
+      throw Object.assign(new Error(`${path} already exists`), { code: 'ERR_DESTINATION_ALREADY_EXISTS' });
     if (disk.exists(path)) disk.remove(path);
     return path;
   }

@@ -1,3 +1,4 @@
+import { dialogs } from './dialogs';
 import { disk, mountDisk } from './disk';
 import { startEngine } from './engine';
 import { pickers } from './pickers';
@@ -7,6 +8,15 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('expo-print', () => require('./dialogs').expoPrint);
+jest.mock('expo-sharing', () => require('./dialogs').expoSharing);
+jest.mock('expo-document-picker', () => require('./dialogs').expoDocumentPicker);
+jest.mock('expo-image-picker', () => require('./dialogs').expoImagePicker);
+jest.mock('expo-image-manipulator', () => require('./dialogs').expoImageManipulator);
+jest.mock('react-native/Libraries/Share/Share', () => ({
+  __esModule: true,
+  default: require('./dialogs').textSharing,
+}));
 
 beforeAll(async () => {
   await startEngine();
@@ -17,4 +27,5 @@ afterEach(() => {
   disk.full = false;
   statements.reset();
   pickers.reset();
+  dialogs.reset();
 });

@@ -1,0 +1,33 @@
+import { getDocumentAsync, type DocumentPickerAsset } from 'expo-document-picker';
+import { ok, refuse, type Result } from '@/domain/problem';
+import { oneAtATime } from './device-call';
+
+export interface FileLimit {
+  maxBytes: number;
+}
+
+export interface PickedFile {
+  name: string;
+  bytes: Uint8Array;
+}
+
+const openPicker = oneAtATime();
+
+/** Lets the user choose a file, and reads it only if it is within the limit. Null means cancelled. */
+export function chooseFile<T>(
+  { maxBytes }: FileLimit,
+  read: (file: DocumentPickerAsset) => Promise<T>,
+  measure: (file: DocumentPickerAsset) => number = () => 0,
+): Promise<Result<T | null>> {
+  return openPicker<T | null>('fileUnreadable', async () => {
+    // Any type is offered, because phones mislabel CSV files and backups.
+    const file = (await getDocumentAsync({ copyToCacheDirectory: false, base64: false })).assets?.[0];
+    if (!file) return ok(null);
+    if ((file.size ?? measure(file)) > maxBytes)
+      return refuse({ code: 'pickedFileTooLarge', limitMb: Math.floor(maxBytes / bytesPerMb(maxBytes)) });
+    return ok(await read(file));
+  });
+}
+
+// A limit of 20 MB reads as 20, whichever megabyte it was set in.
+const bytesPerMb = (limit: number): number => (limit % 2 ** 20 === 0 ? 2 ** 20 : 1_000_000);

@@ -1,0 +1,2 @@
+/** A browser keeps no files in transit. */
+export function clearOutbox(): void {}

@@ -1,0 +1,54 @@
+import { File } from 'expo-file-system';
+import { printAsync, printToFileAsync } from 'expo-print';
+import { ok, type Result } from '@/domain/problem';
+import { callDevice, oneAtATime } from './device-call';
+import { errorCode } from './device-errors';
+import { saveStoredFile } from './files';
+import type { Handover, PrintJob, StoredFile } from './handover';
+import { outboxFile } from './outbox';
+import { shareStoredFile } from './share';
+
+const openPrintDialog = oneAtATime();
+
+/** Phones only: a browser makes a PDF through its print dialog alone. The file lasts until the next start. */
+export function makePdf({ html, width, height, name }: PrintJob): Promise<Result<StoredFile>> {
+  return callDevice('pdfFailed', async () => {
+    const rendered = new File((await printToFileAsync({ html, width, height })).uri);
+    // iOS can report success without having written anything.
+    if (!rendered.exists || rendered.size === 0) throw new Error('The PDF is missing or empty');
+    const named = outboxFile(`${name}.pdf`);
+    await rendered.move(named);
+    return ok({ uri: named.uri, mimeType: 'application/pdf' });
+  });
+}
+
+/** Opens the system's print dialog, which also offers saving as PDF. */
+export function printHtml(job: PrintJob): Promise<Result<Handover>> {
+  return openPrintDialog<Handover>('printFailed', async () => {
+    // Printing the file, not the HTML, keeps the page size and names the print job.
+    const pdf = await makePdf(job);
+    if (!pdf.ok) return pdf;
+    try {
+      await printAsync({
+        uri: pdf.value.uri,
+        orientation: job.width > job.height ? 'landscape' : 'portrait',
+      });
+      return ok('offered');
+    } catch (error) {
+      if (errorCode(error) === 'ERR_PRINT_INCOMPLETE') return ok('cancelled');
+      throw error;
+    }
+  });
+}
+
+/** Opens the share sheet with the PDF. The browser opens its print dialog instead. */
+export async function sharePdf(job: PrintJob): Promise<Result<Handover>> {
+  const pdf = await makePdf(job);
+  return pdf.ok ? shareStoredFile(pdf.value) : pdf;
+}
+
+/** Asks for a folder and saves the PDF there. The browser opens its print dialog instead. */
+export async function savePdf(job: PrintJob): Promise<Result<Handover>> {
+  const pdf = await makePdf(job);
+  return pdf.ok ? saveStoredFile(pdf.value) : pdf;
+}
