@@ -1,0 +1,53 @@
+import { desc } from 'drizzle-orm';
+
+import { checkLetterhead, type Letterhead } from '@/domain/business';
+import { ok, problemsOf, refuse, type Result } from '@/domain/problem';
+import { letterheadDigest } from '@/domain/seal';
+
+import { letterheads } from './schema';
+import { saveSeries, type SeriesChange } from './series';
+import type { Db, Tx } from './store';
+
+export const letterheadColumns = {
+  name: letterheads.name,
+  address: letterheads.address,
+  contact: letterheads.contact,
+  taxId: letterheads.taxId,
+  footerNote: letterheads.footerNote,
+  approverBox: letterheads.approverBox,
+  securityBox: letterheads.securityBox,
+  logo: letterheads.logo,
+};
+
+/** The business as it is now, or null before it is set up. */
+export async function getBusiness(db: Db): Promise<Letterhead | null> {
+  return (
+    (await db.select(letterheadColumns).from(letterheads).orderBy(desc(letterheads.id)).limit(1).get()) ??
+    null
+  );
+}
+
+/** Which letterhead is current, without the weight of its logo. */
+export async function currentLetterhead(
+  db: Db,
+): Promise<{ id: number; digest: string; name: string } | null> {
+  const { id, digest, name } = letterheads;
+  return (await db.select({ id, digest, name }).from(letterheads).orderBy(desc(id)).limit(1).get()) ?? null;
+}
+
+export interface BusinessChange {
+  letterhead: Letterhead;
+  series: Omit<SeriesChange, 'kind'>;
+}
+
+export async function saveBusiness(tx: Tx, change: BusinessChange): Promise<Result<void>> {
+  const letterhead = checkLetterhead(change.letterhead);
+  const series = await saveSeries(tx, { kind: 'pass', ...change.series });
+  if (!letterhead.ok || !series.ok) return refuse(...problemsOf(letterhead), ...problemsOf(series));
+
+  const digest = letterheadDigest(letterhead.value);
+  if ((await currentLetterhead(tx.db))?.digest !== digest) {
+    await tx.db.insert(letterheads).values({ ...letterhead.value, digest, createdAt: tx.now });
+  }
+  return ok();
+}

@@ -1,0 +1,49 @@
+import { eq } from 'drizzle-orm';
+
+import type { DocumentLink } from '@/domain/document';
+import { ok, type Result } from '@/domain/problem';
+
+import { getLines, markCancelled, recordCrossing, type Cancellation, type DocumentValues } from './documents';
+import { changesFor, postMovements } from './ledger';
+import { outstanding } from './schema';
+import { insertRows } from './sets';
+import type { Tx } from './store';
+
+export interface PassValues extends DocumentValues {
+  /** A mistaken pass, cancelled in the same transaction so that its stock is free for this one. */
+  replaces?: Cancellation;
+}
+
+export async function issuePass(tx: Tx, values: PassValues): Promise<Result<DocumentLink>> {
+  if (values.replaces) {
+    const cancelled = await cancelPass(tx, values.replaces);
+    if (!cancelled.ok) return cancelled;
+  }
+  const issued = await recordCrossing(tx, 'pass', values, values.replaces?.id);
+  if (!issued.ok) return issued;
+
+  const { id, number, lines } = issued.value;
+  if (values.header.dueOn !== null) {
+    await insertRows(
+      tx.db,
+      outstanding,
+      lines.map(({ itemId, quantity }) => ({ documentId: id, itemId, quantity })),
+    );
+  }
+  return ok({ id, number });
+}
+
+/** Keeps the number and the record, and restores what is still out: on a plain pass, everything. */
+export async function cancelPass(tx: Tx, cancellation: Cancellation): Promise<Result<void>> {
+  const { db } = tx;
+  const cancelled = await markCancelled(tx, 'pass', cancellation);
+  if (!cancelled.ok) return cancelled;
+
+  const { document, reason } = cancelled.value;
+  const stillOut =
+    document.dueOn === null
+      ? await getLines(db, document.id)
+      : await db.delete(outstanding).where(eq(outstanding.documentId, document.id)).returning();
+  const changes = await changesFor(db, stillOut, 1);
+  return postMovements(tx, { type: 'cancelReturn', documentId: document.id, reason, changes });
+}

@@ -1,0 +1,83 @@
+import { and, eq, ne } from 'drizzle-orm';
+
+import type { DocumentKind } from '@/domain/document';
+import { ok, refuse, type Result } from '@/domain/problem';
+import { checkSeries, documentNumber, type SeriesValues } from '@/domain/series';
+import { uniqueKey } from '@/domain/text';
+
+import { gaps, series } from './schema';
+import type { Db, Tx } from './store';
+
+export type StoredSeries = typeof series.$inferSelect;
+
+export function listSeries(db: Db): Promise<StoredSeries[]> {
+  return db.select().from(series).orderBy(series.id);
+}
+
+export async function currentSeries(db: Db, kind: DocumentKind): Promise<StoredSeries> {
+  const found = await db
+    .select()
+    .from(series)
+    .where(and(eq(series.kind, kind), eq(series.current, true)))
+    .get();
+  if (!found) throw new Error(`No current series for ${kind}`);
+  return found;
+}
+
+/** The number that the next document would get. It is provisional: only issuing takes it. */
+export async function nextNumber(db: Db, kind: DocumentKind): Promise<string> {
+  const current = await currentSeries(db, kind);
+  return documentNumber(current, current.nextNumber);
+}
+
+export async function takeNumber(
+  { db, now }: Tx,
+  kind: DocumentKind,
+): Promise<{ seriesId: number; sequence: number; number: string }> {
+  const current = await currentSeries(db, kind);
+  const { id: seriesId, nextNumber: sequence, highest } = current;
+  // Recorded here and not when the start is raised, so that a mistyped start leaves no trace until it is used.
+  if (sequence > highest + 1) {
+    await db
+      .insert(gaps)
+      .values({ seriesId, first: highest + 1, last: sequence - 1, reason: 'start', createdAt: now });
+  }
+  await db
+    .update(series)
+    .set({ highest: sequence, nextNumber: sequence + 1 })
+    .where(eq(series.id, seriesId));
+  return { seriesId, sequence, number: documentNumber(current, sequence) };
+}
+
+export interface SeriesChange {
+  kind: DocumentKind;
+  values: SeriesValues;
+  /** What the form showed when it opened. A number left as shown follows the documents issued meanwhile. */
+  shown?: SeriesValues;
+}
+
+export async function saveSeries({ db }: Tx, { kind, values, shown }: SeriesChange): Promise<Result<void>> {
+  const checked = checkSeries(values);
+  if (!checked.ok) return checked;
+  const { prefix, width } = checked.value;
+  const key = uniqueKey(prefix);
+
+  const known = await db.select().from(series).where(eq(series.key, key)).get();
+  if (known && known.kind !== kind && (known.current || known.highest > 0)) {
+    return refuse({ code: 'prefixTaken', prefix, field: 'prefix' });
+  }
+  const untouched = shown && uniqueKey(shown.prefix) === key && shown.nextNumber === values.nextNumber;
+  const next = known && untouched ? known.nextNumber : checked.value.nextNumber;
+  if (known && next <= known.highest) {
+    const last = documentNumber(known, known.highest);
+    return refuse({ code: 'numberUsed', last, next: known.highest + 1, field: 'nextNumber' });
+  }
+
+  const row = { kind, prefix, key, width, nextNumber: next, current: true };
+  await db
+    .update(series)
+    .set({ current: false })
+    .where(and(eq(series.kind, kind), ne(series.key, key)));
+  await db.insert(series).values(row).onConflictDoUpdate({ target: series.key, set: row });
+  return ok();
+}

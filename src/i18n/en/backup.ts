@@ -1,0 +1,3 @@
+export const backup = {} as const;
+
+export const backupProblems = {} as const;

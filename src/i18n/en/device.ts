@@ -1,0 +1,3 @@
+export const device = {} as const;
+
+export const deviceProblems = {} as const;

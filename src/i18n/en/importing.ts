@@ -1,0 +1,3 @@
+export const importing = {} as const;
+
+export const importingProblems = {} as const;

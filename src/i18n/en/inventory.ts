@@ -1,0 +1,3 @@
+export const inventory = {} as const;
+
+export const inventoryProblems = {} as const;

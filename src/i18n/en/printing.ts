@@ -1,0 +1,3 @@
+export const printing = {} as const;
+
+export const printingProblems = {} as const;

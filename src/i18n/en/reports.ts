@@ -1,0 +1,3 @@
+export const reports = {} as const;
+
+export const reportsProblems = {} as const;

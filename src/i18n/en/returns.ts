@@ -1,0 +1,3 @@
+export const returns = {} as const;
+
+export const returnsProblems = {} as const;

@@ -1,0 +1,41 @@
+import 'intl-pluralrules';
+
+import { createInstance, type TFunction } from 'i18next';
+
+import { en } from './en/catalogue';
+import { formatDate, formatDateTime, formatDay, formatNumber, formatQuantity } from './format';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+export const i18n = createInstance();
+
+void i18n.init({
+  lng: 'en',
+  fallbackLng: 'en',
+  resources: { en: { translation: en } },
+  initAsync: false,
+  // React Native shows text as text, and printouts escape every value themselves.
+  interpolation: { escapeValue: false },
+});
+
+// A string says how its values are written: {{wanted, quantity}}, {{count, number}}, {{dueOn, day}}.
+const formats = {
+  quantity: formatQuantity,
+  number: formatNumber,
+  day: formatDay,
+  date: formatDate,
+  dateTime: formatDateTime,
+};
+for (const [name, format] of Object.entries(formats)) {
+  i18n.services.formatter?.add(name, (value) => format(value as never));
+}
+
+/** Words in one language. Printouts take one as a parameter, since they have a language of their own. */
+export type Translate = TFunction;
+
+/** Words in the app's language. Call it while rendering, never at the top of a module. */
+export const t: Translate = i18n.t;

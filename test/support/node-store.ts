@@ -1,0 +1,59 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import initSqlJs, { type Database } from 'sql.js';
+
+import type { Connection } from '@/data/connection';
+import { migrate } from '@/data/migrate';
+import { Store, type Device } from '@/data/store';
+
+const folder = path.join(__dirname, '../../src/data/migrations');
+
+/** The app's migrations, read from disk, for scripts that run without the bundler. */
+export function readMigrations(): string[] {
+  const files = readdirSync(folder).filter((file) => file.endsWith('.sql'));
+  return files.sort().map((file) => readFileSync(path.join(folder, file), 'utf8'));
+}
+
+function connectTo(database: Database): Connection {
+  return {
+    query: async (sql, params = []) => {
+      const statement = database.prepare(sql, [...params]);
+      try {
+        const rows: unknown[][] = [];
+        while (statement.step()) rows.push(statement.get());
+        return rows;
+      } finally {
+        statement.free();
+      }
+    },
+    exec: async (sql) => void database.exec(sql),
+  };
+}
+
+export interface NodeStore {
+  store: Store;
+  connection: Connection;
+  /** The database as a file. */
+  bytes(): Uint8Array;
+}
+
+/** The app's store on SQLite in plain Node, for scripts and for seeding the browser. */
+export async function openNodeStore(
+  options: Partial<Device> & { bytes?: Uint8Array } = {},
+): Promise<NodeStore> {
+  const { bytes, now = Date.now, decimalMark = () => '.' } = options;
+  const database = new (await initSqlJs()).Database(bytes);
+  const connection = connectTo(database);
+  await migrate(connection, readMigrations());
+  return {
+    store: new Store(connection, { now, decimalMark }),
+    connection,
+    bytes: () => {
+      const file = database.export();
+      // Exporting reopens the database, which forgets its settings.
+      database.exec('PRAGMA foreign_keys = ON');
+      return file;
+    },
+  };
+}
