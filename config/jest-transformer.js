@@ -1,9 +1,12 @@
 const { createHash } = require('node:crypto');
 const { readFileSync } = require('node:fs');
 const path = require('node:path');
-const { createTransformer } = require('babel-jest');
 const { sqlAsModule } = require('./sql-as-module');
 
+// The copy that matches Jest's version is jest-expo's. React Native brings an older one.
+const { createTransformer } = require(
+  require.resolve('babel-jest', { paths: [require.resolve('jest-expo')] }),
+);
 const babel = createTransformer({ caller: { name: 'metro', bundler: 'jest', platform: 'ios' } });
 const toolchain = [
   readFileSync(__filename, 'utf8'),

@@ -1,8 +1,3 @@
-// Runs the Expo CLI so that it neither needs a network nor reports to one.
-import { spawnSync } from 'node:child_process';
-import { createRequire } from 'node:module';
+import { runExpo } from './expo-cli.mjs';
 
-const cli = createRequire(import.meta.url).resolve('expo/bin/cli');
-const env = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...process.env };
-const { status } = spawnSync(process.execPath, [cli, ...process.argv.slice(2)], { stdio: 'inherit', env });
-process.exit(status ?? 1);
+runExpo(process.argv.slice(2));
