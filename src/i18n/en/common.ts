@@ -68,9 +68,10 @@ export const common = {
     thisYear: 'This year',
     custom: 'Choose dates',
     apply: 'Apply',
-    period: 'Date range: {{period}}',
-    openCalendar: 'Calendar for {{label}}',
-    format: 'Type a date such as {{example}}, or use the calendar.',
+    title: 'Date range',
+    labelled: '{{label}}: {{day}}',
+    previousMonth: 'Previous month',
+    nextMonth: 'Next month',
   },
 } as const;
 

@@ -1,0 +1,7 @@
+import type { Screens } from '../routes';
+
+export interface ReportsRoutes {
+Verify: undefined;
+}
+
+export const reportsScreens: Screens<ReportsRoutes> = {};

@@ -1,0 +1,25 @@
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, useColorScheme, View } from 'react-native';
+import { PaperProvider } from 'react-native-paper';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { Notices } from '@/ui/Notices';
+import { darkTheme, lightTheme } from '@/ui/theme';
+
+/** What every screen needs, whether or not the books have opened. */
+export function Frame({ children }: { children: ReactNode }): ReactElement {
+  const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
+  return (
+    <SafeAreaProvider>
+      <PaperProvider theme={theme}>
+        <StatusBar style="light" />
+        <View style={[styles.ground, { backgroundColor: theme.colors.background }]}>
+          <Notices>{children}</Notices>
+        </View>
+      </PaperProvider>
+    </SafeAreaProvider>
+  );
+}
+
+const styles = StyleSheet.create({ ground: { flex: 1 } });

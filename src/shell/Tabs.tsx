@@ -1,0 +1,27 @@
+import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+
+import { HistoryScreen } from '@/features/history/HistoryScreen';
+import { InventoryScreen } from '@/features/inventory/InventoryScreen';
+import { ReportsScreen } from '@/features/reports/ReportsScreen';
+import type { TabRoutes } from '@/features/routes';
+import { SettingsScreen } from '@/features/settings/SettingsScreen';
+import { t } from '@/i18n/t';
+
+import { TabBar } from './TabBar';
+import { useBreakpoints } from '@/ui/breakpoints';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+export function Tabs(): ReactElement {
+  const { rail } = useBreakpoints();
+  const options: BottomTabNavigationOptions = { headerShown: false, tabBarPosition: rail ? 'left' : 'bottom' };
+  return (
+    <Tab.Navigator screenOptions={options} tabBar={(props) => <TabBar {...props} />}>
+      <Tab.Screen name="Inventory" component={InventoryScreen} options={{ title: t('common.tabs.inventory') }} />
+      <Tab.Screen name="History" component={HistoryScreen} options={{ title: t('common.tabs.history') }} />
+      <Tab.Screen name="Reports" component={ReportsScreen} options={{ title: t('common.tabs.reports') }} />
+      <Tab.Screen name="Settings" component={SettingsScreen} options={{ title: t('common.tabs.settings') }} />
+    </Tab.Navigator>
+  );
+}

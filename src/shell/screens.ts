@@ -1,0 +1,26 @@
+import { backupScreens } from '@/features/backup/routes';
+import { countsScreens } from '@/features/counts/routes';
+import { historyScreens } from '@/features/history/routes';
+import { importScreens } from '@/features/import/routes';
+import { inventoryScreens } from '@/features/inventory/routes';
+import { inwardScreens } from '@/features/inward/routes';
+import { passesScreens } from '@/features/passes/routes';
+import { printingScreens } from '@/features/printing/routes';
+import { reportsScreens } from '@/features/reports/routes';
+import { returnsScreens } from '@/features/returns/routes';
+import { settingsScreens } from '@/features/settings/routes';
+
+/** Every screen above the tabs. */
+export const stackScreens = {
+...backupScreens,
+...countsScreens,
+...historyScreens,
+...importScreens,
+...inventoryScreens,
+...inwardScreens,
+...passesScreens,
+...printingScreens,
+...reportsScreens,
+...returnsScreens,
+...settingsScreens,
+};

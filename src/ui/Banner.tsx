@@ -1,0 +1,42 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+
+import type { Problem } from '@/domain/problem';
+import { describeProblem } from '@/i18n/wording';
+
+import { Icon } from './Icon';
+import { useTone, type Tone } from './Tag';
+import { RADIUS, space } from './theme';
+
+interface Props {
+  text: string;
+  tone?: Tone;
+  icon?: string;
+  /** A button or two after the text. */
+  children?: ReactNode;
+}
+
+/** A message that stays in the page. */
+export function Banner({ text, tone = 'info', icon, children }: Props): ReactElement {
+  const { backgroundColor, color } = useTone(tone);
+  const alarming = tone === 'red' || tone === 'amber';
+  return (
+    <View style={[styles.banner, { backgroundColor }]}>
+      <Icon name={icon ?? (alarming ? 'alert-circle' : 'information')} color={color} />
+      <Text variant="bodyMedium" role={alarming ? 'alert' : undefined} style={[styles.text, { color }]}>
+        {text}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+export function Problems({ problems }: { problems: readonly Problem[] }): ReactElement | null {
+  return problems.length > 0 ? <Banner tone="red" text={problems.map(describeProblem).join('\n')} /> : null;
+}
+
+const styles = StyleSheet.create({
+  banner: { flexDirection: 'row', alignItems: 'center', gap: space.md, borderRadius: RADIUS, paddingHorizontal: space.md },
+  text: { flex: 1, paddingVertical: space.md },
+});

@@ -1,0 +1,49 @@
+import { lazy, Suspense, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+
+import type { Day } from '@/domain/day';
+import { formatDay } from '@/i18n/format';
+import { t } from '@/i18n/t';
+
+import { Button } from './Button';
+import { FieldNote } from './FieldNote';
+import { space, useColors } from './theme';
+
+const CalendarDialog = lazy(() => import('./CalendarDialog'));
+
+interface Props {
+  label: string;
+  /** Empty until a day is chosen. */
+  value: Day;
+  error?: string;
+  onChange(day: Day): void;
+}
+
+/** A day, chosen from a calendar: a typed one would be ambiguous between locales. */
+export function DayField({ label, value, error, onChange }: Props): ReactElement {
+  const colors = useColors();
+  const [open, setOpen] = useState(false);
+  const shown = value === '' ? t('common.dates.choose') : formatDay(value);
+  return (
+    <View style={styles.field}>
+      <Text variant="titleSmall" aria-hidden style={{ color: colors.onSurfaceVariant }}>
+        {label}
+      </Text>
+      <Button
+        icon="calendar"
+        label={shown}
+        accessibilityLabel={t('common.dates.labelled', { label, day: shown })}
+        onPress={() => setOpen(true)}
+      />
+      <FieldNote error={error} />
+      {open && (
+        <Suspense>
+          <CalendarDialog title={label} value={value} onChange={onChange} onClose={() => setOpen(false)} />
+        </Suspense>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ field: { gap: space.xs } });

@@ -1,0 +1,92 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { t } from '@/i18n/t';
+
+import { useBreakpoints } from './breakpoints';
+import { IconButton, OnBar } from './IconButton';
+import { ButtonRow } from './layout';
+import { RADIUS, space, useColors } from './theme';
+
+export interface DialogProps {
+  title: string;
+  onClose(): void;
+  /** Most dialogs are simply mounted while they are open. */
+  visible?: boolean;
+  /** Called on iOS once a dialog that is no longer `visible` has left the screen. */
+  onGone?: () => void;
+  /** Keeps a tap outside from closing it, for a dialog that holds typed text. */
+  sticky?: boolean;
+  /** No padding, for a list of rows. */
+  flush?: boolean;
+  /** Buttons, with the main one last. */
+  actions?: ReactNode;
+  children?: ReactNode;
+}
+
+/** A sheet at the foot of a phone, and a box in the middle of a tablet. It scrolls, and stays above the keyboard. */
+export function Dialog(props: DialogProps): ReactElement {
+  const { title, onClose, visible = true, onGone, sticky, flush, actions, children } = props;
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const centred = useBreakpoints().rail;
+  return (
+    <Modal
+      transparent
+      visible={visible}
+      aria-label={title}
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      onRequestClose={onClose}
+      onDismiss={onGone}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <View style={[styles.stage, { paddingTop: insets.top + space.lg }, centred && styles.centred]}>
+          <View
+            style={[
+              styles.sheet,
+              { backgroundColor: colors.background, borderColor: colors.outlineVariant },
+              centred ? styles.box : { paddingBottom: insets.bottom },
+            ]}
+          >
+            <View style={styles.head}>
+              <Text variant="titleLarge" role="heading" style={styles.title}>
+                {title}
+              </Text>
+              <OnBar value={false}>
+                <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+              </OnBar>
+            </View>
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={!flush && styles.body}>
+              {children}
+            </ScrollView>
+            {actions && <ButtonRow style={styles.actions}>{actions}</ButtonRow>}
+          </View>
+          {!sticky && <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, backgroundColor: 'rgba(4, 18, 22, 0.6)' },
+  stage: { flex: 1, justifyContent: 'flex-end' },
+  centred: { justifyContent: 'center', alignItems: 'center', paddingBottom: space.lg },
+  sheet: {
+    zIndex: 1,
+    flexShrink: 1,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderTopStartRadius: RADIUS * 2,
+    borderTopEndRadius: RADIUS * 2,
+    overflow: 'hidden',
+  },
+  box: { width: 520, borderRadius: RADIUS * 2 },
+  head: { flexDirection: 'row', alignItems: 'center', padding: space.xs, paddingStart: space.lg },
+  title: { flex: 1, paddingVertical: space.sm },
+  body: { paddingHorizontal: space.lg, paddingBottom: space.lg, gap: space.md },
+  actions: { padding: space.lg, paddingTop: 0 },
+});

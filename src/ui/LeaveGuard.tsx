@@ -1,0 +1,31 @@
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useEffect, useState, type ReactElement } from 'react';
+
+import { t } from '@/i18n/t';
+
+import { ConfirmDialog } from './ConfirmDialog';
+
+/** Asks before a form screen with unsaved text is left, and lets it go once the form is saved. */
+export function LeaveGuard({ form }: { form: { dirty: boolean; saved: boolean } }): ReactElement | null {
+  const navigation = useNavigation();
+  const [leaving, setLeaving] = useState<NavigationAction | null>(null);
+  usePreventRemove(form.dirty && !form.saved, ({ data }) => setLeaving(data.action));
+
+  // A form navigates as it is saved, a render before this guard knows.
+  useEffect(() => {
+    if (form.saved && leaving) navigation.dispatch(leaving);
+  }, [form.saved, leaving, navigation]);
+
+  if (!leaving || form.saved) return null;
+  return (
+    <ConfirmDialog
+      danger
+      title={t('common.leave.title')}
+      body={t('common.leave.body')}
+      confirm={t('common.leave.discard')}
+      dismiss={t('common.leave.stay')}
+      onConfirm={() => navigation.dispatch(leaving)}
+      onClose={() => setLeaving(null)}
+    />
+  );
+}

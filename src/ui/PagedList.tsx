@@ -1,0 +1,28 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+
+import type { Pages } from './books/reads';
+import { Loaded } from './states';
+
+interface Props<Row> extends Omit<FlashListProps<Row>, 'data'> {
+  pages: Pages<Row>;
+}
+
+/** A list that asks for its next page as the end comes near. */
+export function PagedList<Row>({ pages, ...list }: Props<Row>): ReactElement {
+  return (
+    <Loaded read={pages}>
+      {(rows) => (
+        <FlashList
+          data={rows}
+          onEndReached={pages.loadMore}
+          onEndReachedThreshold={2}
+          keyboardShouldPersistTaps="handled"
+          // Otherwise a new first row arrives out of sight, above the one that was first.
+          maintainVisibleContentPosition={{ disabled: true }}
+          {...list}
+        />
+      )}
+    </Loaded>
+  );
+}
