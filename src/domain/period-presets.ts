@@ -3,7 +3,15 @@ import { startOfYear } from 'date-fns/startOfYear';
 
 import { dayOf, dayStart, shiftDay, type Day, type Period } from './day';
 
-export const PERIOD_PRESETS = ['today', 'yesterday', 'last7', 'last30', 'thisMonth', 'lastMonth', 'thisYear'] as const;
+export const PERIOD_PRESETS = [
+  'today',
+  'yesterday',
+  'last7',
+  'last30',
+  'thisMonth',
+  'lastMonth',
+  'thisYear',
+] as const;
 export type PeriodPreset = (typeof PERIOD_PRESETS)[number];
 
 function monthUpTo(to: Day): Period {

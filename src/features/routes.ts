@@ -21,7 +21,17 @@ export type TabRoutes = {
   Settings: undefined;
 };
 
-type FeatureRoutes = BackupRoutes & CountsRoutes & HistoryRoutes & ImportRoutes & InventoryRoutes & InwardRoutes & PassesRoutes & PrintingRoutes & ReportsRoutes & ReturnsRoutes & SettingsRoutes;
+type FeatureRoutes = BackupRoutes &
+  CountsRoutes &
+  HistoryRoutes &
+  ImportRoutes &
+  InventoryRoutes &
+  InwardRoutes &
+  PassesRoutes &
+  PrintingRoutes &
+  ReportsRoutes &
+  ReturnsRoutes &
+  SettingsRoutes;
 
 /** Every screen of the stack, with its parameters. */
 export type Routes = { [Name in keyof FeatureRoutes]: FeatureRoutes[Name] } & {

@@ -8,6 +8,7 @@ import { formatDate, formatDateTime, formatDay, formatNumber, formatQuantity } f
 declare module 'i18next' {
   interface CustomTypeOptions {
     resources: { translation: typeof en };
+    interpolationFormatTypeMap: { quantity: number; date: number; dateTime: number; day: string };
   }
 }
 

@@ -4,7 +4,11 @@ import type { Connection, SqlValue } from '@/data/connection';
 
 export const DATABASE_NAME = 'gate-pass.db';
 
-async function query(database: SQLiteDatabase, sql: string, params: readonly SqlValue[]): Promise<unknown[][]> {
+async function query(
+  database: SQLiteDatabase,
+  sql: string,
+  params: readonly SqlValue[],
+): Promise<unknown[][]> {
   const statement = await database.prepareAsync(sql);
   let rows: unknown[][];
   try {
@@ -19,7 +23,10 @@ async function query(database: SQLiteDatabase, sql: string, params: readonly Sql
 }
 
 export function connectTo(database: SQLiteDatabase): Connection {
-  return { query: (sql, params = []) => query(database, sql, params), exec: (sql) => database.execAsync(sql) };
+  return {
+    query: (sql, params = []) => query(database, sql, params),
+    exec: (sql) => database.execAsync(sql),
+  };
 }
 
 export async function openLiveDatabase(): Promise<Connection> {

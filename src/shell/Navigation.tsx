@@ -28,7 +28,11 @@ export function Navigation(): ReactElement {
       {(business) => (
         <NavigationContainer theme={theme} documentTitle={{ formatter: () => t('common.appName') }}>
           <Stack.Navigator screenOptions={{ headerShown: false }}>
-            {business ? <Stack.Screen name="Home" component={Tabs} /> : <Stack.Screen name="Setup" component={SetupScreen} />}
+            {business ? (
+              <Stack.Screen name="Home" component={Tabs} />
+            ) : (
+              <Stack.Screen name="Setup" component={SetupScreen} />
+            )}
             <Stack.Group navigationKey={business ? 'books' : 'setup'}>
               {Object.entries(stackScreens).map(([name, screen]) => (
                 <Stack.Screen key={name} name={name as keyof Routes} component={screen as ComponentType} />

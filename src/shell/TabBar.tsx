@@ -20,7 +20,11 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
   const colors = useColors();
   const { rail } = useBreakpoints();
   const frame = rail
-    ? { backgroundColor: colors.bar, paddingTop: insets.top + 56, paddingStart: Math.max(insets.left, insets.right) }
+    ? {
+        backgroundColor: colors.bar,
+        paddingTop: insets.top + 56,
+        paddingStart: Math.max(insets.left, insets.right),
+      }
     : [styles.bar, { backgroundColor: colors.surfaceVariant, paddingBottom: insets.bottom }];
   const ink = rail ? colors.onBar : colors.onSurface;
   return (
@@ -40,9 +44,17 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
           >
             <View style={styles.content}>
               <View style={[styles.mark, current && { backgroundColor: colors.primaryContainer }]}>
-                <Icon name={ICONS[name as keyof TabRoutes]} size={24} color={current ? colors.onPrimaryContainer : ink} />
+                <Icon
+                  name={ICONS[name as keyof TabRoutes]}
+                  size={24}
+                  color={current ? colors.onPrimaryContainer : ink}
+                />
               </View>
-              <Text variant="labelMedium" maxFontSizeMultiplier={1.4} style={[styles.label, current && styles.current, { color: ink }]}>
+              <Text
+                variant="labelMedium"
+                maxFontSizeMultiplier={1.4}
+                style={[styles.label, current && styles.current, { color: ink }]}
+              >
                 {title}
               </Text>
             </View>

@@ -15,10 +15,17 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 
 export function Tabs(): ReactElement {
   const { rail } = useBreakpoints();
-  const options: BottomTabNavigationOptions = { headerShown: false, tabBarPosition: rail ? 'left' : 'bottom' };
+  const options: BottomTabNavigationOptions = {
+    headerShown: false,
+    tabBarPosition: rail ? 'left' : 'bottom',
+  };
   return (
     <Tab.Navigator screenOptions={options} tabBar={(props) => <TabBar {...props} />}>
-      <Tab.Screen name="Inventory" component={InventoryScreen} options={{ title: t('common.tabs.inventory') }} />
+      <Tab.Screen
+        name="Inventory"
+        component={InventoryScreen}
+        options={{ title: t('common.tabs.inventory') }}
+      />
       <Tab.Screen name="History" component={HistoryScreen} options={{ title: t('common.tabs.history') }} />
       <Tab.Screen name="Reports" component={ReportsScreen} options={{ title: t('common.tabs.reports') }} />
       <Tab.Screen name="Settings" component={SettingsScreen} options={{ title: t('common.tabs.settings') }} />

@@ -12,15 +12,15 @@ import { settingsScreens } from '@/features/settings/routes';
 
 /** Every screen above the tabs. */
 export const stackScreens = {
-...backupScreens,
-...countsScreens,
-...historyScreens,
-...importScreens,
-...inventoryScreens,
-...inwardScreens,
-...passesScreens,
-...printingScreens,
-...reportsScreens,
-...returnsScreens,
-...settingsScreens,
+  ...backupScreens,
+  ...countsScreens,
+  ...historyScreens,
+  ...importScreens,
+  ...inventoryScreens,
+  ...inwardScreens,
+  ...passesScreens,
+  ...printingScreens,
+  ...reportsScreens,
+  ...returnsScreens,
+  ...settingsScreens,
 };

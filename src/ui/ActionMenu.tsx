@@ -42,7 +42,13 @@ export function ActionMenu({ label, icon = 'dots-vertical', choices, anchor }: P
   return (
     <>
       {anchor ? anchor(open) : <IconButton icon={icon} label={label} onPress={open} />}
-      <Dialog title={label} visible={visible} flush onClose={() => setVisible(false)} onGone={chosen?.onPress}>
+      <Dialog
+        title={label}
+        visible={visible}
+        flush
+        onClose={() => setVisible(false)}
+        onGone={chosen?.onPress}
+      >
         {choices.map((choice, index) => (
           <Row
             key={index}

@@ -37,6 +37,12 @@ export function Problems({ problems }: { problems: readonly Problem[] }): ReactE
 }
 
 const styles = StyleSheet.create({
-  banner: { flexDirection: 'row', alignItems: 'center', gap: space.md, borderRadius: RADIUS, paddingHorizontal: space.md },
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    borderRadius: RADIUS,
+    paddingHorizontal: space.md,
+  },
   text: { flex: 1, paddingVertical: space.md },
 });

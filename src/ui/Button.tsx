@@ -39,10 +39,20 @@ export function Button(props: ButtonProps): ReactElement {
       disabled={disabled}
       borderless
       onPress={() => !busy && onPress()}
-      style={[styles.button, { backgroundColor, borderColor }, grow && styles.grow, disabled && styles.disabled, style]}
+      style={[
+        styles.button,
+        { backgroundColor, borderColor },
+        grow && styles.grow,
+        disabled && styles.disabled,
+        style,
+      ]}
     >
       <View style={[styles.content, kind === 'main' && styles.main]}>
-        {busy ? <ActivityIndicator size={18} color={color} aria-hidden /> : icon && <Icon name={icon} color={color} />}
+        {busy ? (
+          <ActivityIndicator size={18} color={color} aria-hidden />
+        ) : (
+          icon && <Icon name={icon} color={color} />
+        )}
         <Text variant="labelLarge" style={[styles.label, { color }]}>
           {label}
         </Text>

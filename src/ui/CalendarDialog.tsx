@@ -18,7 +18,11 @@ interface Props {
 export default function CalendarDialog({ title, value, onChange, onClose }: Props): ReactElement {
   const { tag } = locale();
   // Month and day names come from the locale; these two are the only words of its own that the calendar shows.
-  registerTranslation(tag, { ...enGB, previous: t('common.dates.previousMonth'), next: t('common.dates.nextMonth') });
+  registerTranslation(tag, {
+    ...enGB,
+    previous: t('common.dates.previousMonth'),
+    next: t('common.dates.nextMonth'),
+  });
   return (
     <Dialog flush title={title} onClose={onClose}>
       <View style={styles.calendar}>

@@ -20,7 +20,9 @@ interface ChipProps {
 export function Chip({ label, onPress, selected, icon, opens, accessibilityLabel }: ChipProps): ReactElement {
   const colors = useColors();
   const color = selected ? colors.onPrimary : colors.onSurface;
-  const fill = selected ? { backgroundColor: colors.primary, borderColor: colors.primary } : { borderColor: colors.outline };
+  const fill = selected
+    ? { backgroundColor: colors.primary, borderColor: colors.primary }
+    : { borderColor: colors.outline };
   const chooses = selected !== undefined && !opens;
   return (
     <TouchableRipple
@@ -54,7 +56,12 @@ export function ChoiceChips<T>({ choices, value, onChange }: ChoicesProps<T>): R
   return (
     <>
       {choices.map((choice) => (
-        <Chip key={choice.label} label={choice.label} selected={choice.value === value} onPress={() => onChange(choice.value)} />
+        <Chip
+          key={choice.label}
+          label={choice.label}
+          selected={choice.value === value}
+          onPress={() => onChange(choice.value)}
+        />
       ))}
     </>
   );
@@ -64,7 +71,12 @@ export function ChoiceChips<T>({ choices, value, onChange }: ChoicesProps<T>): R
 export function ChipBar({ children }: { children: ReactNode }): ReactElement {
   return (
     <View>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.bar}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.bar}
+      >
         {children}
       </ScrollView>
     </View>
@@ -77,7 +89,13 @@ export function ChipWrap({ children }: { children: ReactNode }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: TARGET, minWidth: TARGET, maxWidth: 320, justifyContent: 'center', borderRadius: RADIUS },
+  target: {
+    minHeight: TARGET,
+    minWidth: TARGET,
+    maxWidth: 320,
+    justifyContent: 'center',
+    borderRadius: RADIUS,
+  },
   chip: {
     minHeight: 36,
     flexDirection: 'row',

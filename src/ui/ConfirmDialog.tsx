@@ -17,7 +17,16 @@ interface Props {
   onClose(): void;
 }
 
-export function ConfirmDialog({ title, body, confirm, dismiss, danger, busy, onConfirm, onClose }: Props): ReactElement {
+export function ConfirmDialog({
+  title,
+  body,
+  confirm,
+  dismiss,
+  danger,
+  busy,
+  onConfirm,
+  onClose,
+}: Props): ReactElement {
   return (
     <Dialog
       title={title}

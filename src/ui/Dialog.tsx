@@ -65,7 +65,9 @@ export function Dialog(props: DialogProps): ReactElement {
             </ScrollView>
             {actions && <ButtonRow style={styles.actions}>{actions}</ButtonRow>}
           </View>
-          {!sticky && <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />}
+          {!sticky && (
+            <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+          )}
         </View>
       </KeyboardAvoidingView>
     </Modal>

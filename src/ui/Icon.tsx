@@ -5,7 +5,15 @@ import { Icon as PaperIcon } from 'react-native-paper';
 import { useColors } from './theme';
 
 /** A Material Design icon beside words that say the same, so screen readers pass over it. */
-export function Icon({ name, color, size = 20 }: { name: string; color?: string; size?: number }): ReactElement {
+export function Icon({
+  name,
+  color,
+  size = 20,
+}: {
+  name: string;
+  color?: string;
+  size?: number;
+}): ReactElement {
   const colors = useColors();
   return (
     <View aria-hidden>

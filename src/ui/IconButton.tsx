@@ -19,12 +19,25 @@ export function IconButton({ icon, label, onPress, disabled }: Props): ReactElem
   const colors = useColors();
   const color = useContext(OnBar) ? colors.onBar : colors.onSurfaceVariant;
   return (
-    <TouchableRipple role="button" aria-label={label} borderless disabled={disabled} onPress={onPress} style={styles.button}>
+    <TouchableRipple
+      role="button"
+      aria-label={label}
+      borderless
+      disabled={disabled}
+      onPress={onPress}
+      style={styles.button}
+    >
       <Icon name={icon} size={24} color={disabled ? colors.onSurfaceDisabled : color} />
     </TouchableRipple>
   );
 }
 
 const styles = StyleSheet.create({
-  button: { width: TARGET, height: TARGET, borderRadius: TARGET / 2, alignItems: 'center', justifyContent: 'center' },
+  button: {
+    width: TARGET,
+    height: TARGET,
+    borderRadius: TARGET / 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

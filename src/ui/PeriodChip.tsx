@@ -27,7 +27,12 @@ function PeriodDialog({ value, onChange, onClose }: Props & { onClose(): void })
     },
   });
   return (
-    <FormDialog title={t('common.dates.custom')} form={form} confirm={t('common.dates.apply')} onClose={onClose}>
+    <FormDialog
+      title={t('common.dates.custom')}
+      form={form}
+      confirm={t('common.dates.apply')}
+      onClose={onClose}
+    >
       {(['from', 'to'] as const).map((end) => (
         <DayField
           key={end}
@@ -55,7 +60,11 @@ export function PeriodChip({ value, onChange, onClear }: Props): ReactElement {
       selected: each === preset,
       onPress: () => onChange(presetPeriod(each, today())),
     })),
-    { label: t('common.dates.custom'), selected: value !== null && !preset, onPress: () => setChoosing(true) },
+    {
+      label: t('common.dates.custom'),
+      selected: value !== null && !preset,
+      onPress: () => setChoosing(true),
+    },
   ];
   return (
     <>

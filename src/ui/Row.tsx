@@ -44,7 +44,13 @@ export function Row(props: RowProps): ReactElement {
   );
   if (!onPress) return <View style={frame}>{content}</View>;
   return (
-    <TouchableRipple role="button" aria-label={accessibilityLabel} aria-current={selected} onPress={onPress} style={frame}>
+    <TouchableRipple
+      role="button"
+      aria-label={accessibilityLabel}
+      aria-current={selected}
+      onPress={onPress}
+      style={frame}
+    >
       {content}
     </TouchableRipple>
   );

@@ -36,7 +36,15 @@ export function Footer({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-export function Screen({ title, subtitle, actions, onBack, footer, body = 'form', children }: Props): ReactElement {
+export function Screen({
+  title,
+  subtitle,
+  actions,
+  onBack,
+  footer,
+  body = 'form',
+  children,
+}: Props): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const navigation = useContext(NavigationContext);
@@ -70,7 +78,10 @@ export function Screen({ title, subtitle, actions, onBack, footer, body = 'form'
         {body === 'fill' ? (
           <View style={styles.fill}>{children}</View>
         ) : (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.column, styles[body]]}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.column, styles[body]]}
+          >
             {children}
           </ScrollView>
         )}

@@ -40,7 +40,9 @@ export function SearchBox({ label, inputRef, children, ...input }: Props): React
           style={[styles.input, { color: colors.onSurface }]}
           {...input}
         />
-        {input.value !== '' && <IconButton icon="close" label={t('common.clear')} onPress={() => input.onChangeText('')} />}
+        {input.value !== '' && (
+          <IconButton icon="close" label={t('common.clear')} onPress={() => input.onChangeText('')} />
+        )}
       </View>
       {children}
     </View>
@@ -48,7 +50,21 @@ export function SearchBox({ label, inputRef, children, ...input }: Props): React
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.xs },
-  box: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.xs, borderRadius: RADIUS, paddingStart: space.md },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.lg,
+    paddingTop: space.md,
+    paddingBottom: space.xs,
+  },
+  box: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    borderRadius: RADIUS,
+    paddingStart: space.md,
+  },
   input: { flex: 1, minWidth: 0, minHeight: TARGET, fontSize: 16, paddingHorizontal: space.xs },
 });

@@ -40,11 +40,21 @@ export function Tag({ label, tone = 'plain', icon }: TagProps): ReactElement {
 }
 
 /** The red or amber marker, or nothing where stock is sound. */
-export function StockBadge({ item }: { item: Pick<StockItem, 'quantity' | 'threshold'> }): ReactElement | null {
+export function StockBadge({
+  item,
+}: {
+  item: Pick<StockItem, 'quantity' | 'threshold'>;
+}): ReactElement | null {
   const marker = stockMarker(item);
   if (!marker) return null;
   if (marker === 'amber') return <Tag tone="amber" icon="alert" label={t('common.marker.amber')} />;
-  return <Tag tone="red" icon="alert-octagon" label={t(item.quantity > 0 ? 'common.marker.red' : 'common.marker.out')} />;
+  return (
+    <Tag
+      tone="red"
+      icon="alert-octagon"
+      label={t(item.quantity > 0 ? 'common.marker.red' : 'common.marker.out')}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

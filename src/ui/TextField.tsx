@@ -53,7 +53,7 @@ export function TextField(props: TextFieldProps): ReactElement {
         selectTextOnFocus={isQuantity}
         right={unit ? <TextInput.Affix text={unit} /> : undefined}
         contentStyle={multiline ? styles.multiline : styles.single}
-        ref={inputRef}
+        ref={(field: unknown) => inputRef?.(field as Focusable | null)}
         {...input}
       />
       <FieldNote error={error} hint={hint} />

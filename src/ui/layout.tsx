@@ -19,7 +19,11 @@ export function Section(props: BoxProps & { title: string; inset?: boolean }): R
   const colors = useColors();
   return (
     <View style={[!props.inset && styles.section, props.style]}>
-      <Text variant="titleMedium" role="heading" style={[{ color: colors.primary }, props.inset && styles.inset]}>
+      <Text
+        variant="titleMedium"
+        role="heading"
+        style={[{ color: colors.primary }, props.inset && styles.inset]}
+      >
         {props.title}
       </Text>
       {props.children}

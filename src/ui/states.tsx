@@ -54,10 +54,20 @@ export function Progress({ label, done }: { label: string; done?: number }): Rea
 }
 
 /** Shows its children once the read has answered, and until then that it is loading or has failed. */
-export function Loaded<T>({ read, children }: { read: Read<T>; children: (data: T) => ReactNode }): ReactNode {
+export function Loaded<T>({
+  read,
+  children,
+}: {
+  read: Read<T>;
+  children: (data: T) => ReactNode;
+}): ReactNode {
   if (read.failed) {
     return (
-      <EmptyState icon="alert-circle-outline" title={t('common.readFailed')} body={t('common.readFailedHelp')}>
+      <EmptyState
+        icon="alert-circle-outline"
+        title={t('common.readFailed')}
+        body={t('common.readFailedHelp')}
+      >
         <Button label={t('common.retry')} onPress={read.retry} />
       </EmptyState>
     );

@@ -17,7 +17,11 @@ export function Figure({ style, ...props }: TextProps): ReactElement {
 }
 
 /** Labelled values in columns that wrap. Empty ones are left out. */
-export function Facts({ facts }: { facts: readonly (readonly [label: string, value: string | null])[] }): ReactElement {
+export function Facts({
+  facts,
+}: {
+  facts: readonly (readonly [label: string, value: string | null])[];
+}): ReactElement {
   return (
     <View style={styles.facts}>
       {facts.map(([label, value]) =>

@@ -103,7 +103,14 @@ function themeFrom(base: MD3Theme, palette: typeof light): AppTheme {
       inverseSurface: text,
       inverseOnSurface: ground,
       inversePrimary: tint,
-      elevation: { level0: 'transparent', level1: raised, level2: raised, level3: raised, level4: raised, level5: raised },
+      elevation: {
+        level0: 'transparent',
+        level1: raised,
+        level2: raised,
+        level3: raised,
+        level4: raised,
+        level5: raised,
+      },
     },
   };
 }

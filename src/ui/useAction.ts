@@ -23,7 +23,9 @@ export interface Action<Args extends unknown[], T> {
 }
 
 /** A button's job, outside a form. A refusal is shown as a notice. */
-export function useAction<Args extends unknown[], T>(job: (...args: Args) => Promise<Result<T>>): Action<Args, T> {
+export function useAction<Args extends unknown[], T>(
+  job: (...args: Args) => Promise<Result<T>>,
+): Action<Args, T> {
   const notify = useNotify();
   const running = useRef<Promise<Result<T>> | null>(null);
   const [busy, setBusy] = useState(false);

@@ -1,9 +1,9 @@
 import type { Screens } from '../routes';
 
 export interface BackupRoutes {
-Backup: undefined;
-Restore: undefined;
-CheckBooks: undefined;
+  Backup: undefined;
+  Restore: undefined;
+  CheckBooks: undefined;
 }
 
 export const backupScreens: Screens<BackupRoutes> = {};

@@ -1,7 +1,7 @@
 import type { Screens } from '../routes';
 
 export interface CountsRoutes {
-Counts: undefined;
+  Counts: undefined;
 }
 
 export const countsScreens: Screens<CountsRoutes> = {};

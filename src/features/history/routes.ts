@@ -1,7 +1,7 @@
 import type { Screens } from '../routes';
 
 export interface HistoryRoutes {
-Document: { id: number };
+  Document: { id: number };
 }
 
 export const historyScreens: Screens<HistoryRoutes> = {};

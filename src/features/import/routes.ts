@@ -1,7 +1,7 @@
 import type { Screens } from '../routes';
 
 export interface ImportRoutes {
-Import: undefined;
+  Import: undefined;
 }
 
 export const importScreens: Screens<ImportRoutes> = {};

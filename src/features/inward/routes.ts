@@ -1,7 +1,7 @@
 import type { Screens } from '../routes';
 
 export interface InwardRoutes {
-NewInward: { draftToken?: string } | undefined;
+  NewInward: { draftToken?: string } | undefined;
 }
 
 export const inwardScreens: Screens<InwardRoutes> = {};

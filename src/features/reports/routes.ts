@@ -1,7 +1,7 @@
 import type { Screens } from '../routes';
 
 export interface ReportsRoutes {
-Verify: undefined;
+  Verify: undefined;
 }
 
 export const reportsScreens: Screens<ReportsRoutes> = {};

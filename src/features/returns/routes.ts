@@ -1,7 +1,7 @@
 import type { Screens } from '../routes';
 
 export interface ReturnsRoutes {
-RecordReturn: { passId: number; writeOff?: boolean };
+  RecordReturn: { passId: number; writeOff?: boolean };
 }
 
 export const returnsScreens: Screens<ReturnsRoutes> = {};

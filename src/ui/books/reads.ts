@@ -59,14 +59,23 @@ async function logged<T>(read: Promise<T>, signal: AbortSignal): Promise<T> {
 /** Shows a query's answer and keeps it current. `args` are plain JSON; a query gives null, never undefined. */
 export function useRead<T>(query: Query<void, T>): Read<T>;
 export function useRead<Args, T>(query: Query<Args, T>, args: Args, options?: { enabled: boolean }): Read<T>;
-export function useRead<Args, T>(query: Query<Args, T>, args?: Args, options?: { enabled: boolean }): Read<T> {
+export function useRead<Args, T>(
+  query: Query<Args, T>,
+  args?: Args,
+  options?: { enabled: boolean },
+): Read<T> {
   const store = useStore();
   const { data, isPlaceholderData, isError, refetch } = useQuery({
     ...useReadOptions(args),
     enabled: options?.enabled ?? true,
     queryFn: ({ signal }) => logged(store.read(query, args as Args, signal), signal),
   });
-  return { data: data as T | undefined, stale: isPlaceholderData, failed: isError, retry: () => void refetch() };
+  return {
+    data: data as T | undefined,
+    stale: isPlaceholderData,
+    failed: isError,
+    retry: () => void refetch(),
+  };
 }
 
 /** Like `useRead`, for a list that loads a page at a time. */
