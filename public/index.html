@@ -5,7 +5,10 @@
     <meta name="viewport" content="width=device-width, initial-scale=1, interactive-widget=resizes-content" />
     <meta name="color-scheme" content="light dark" />
     <title>Gate Pass</title>
-    <link rel="icon" href="data:," />
+    <meta name="theme-color" content="#0B3C49" />
+    <link rel="icon" href="/icons/192.png" />
+    <link rel="apple-touch-icon" href="/icons/maskable.png" />
+    <link rel="manifest" href="/manifest.json" />
     <style>
       html,
       body,
