@@ -1,0 +1,47 @@
+import { bestLanguage, directionOf, type Direction, type Language } from '@/domain/language';
+
+import { i18n, type Translate } from './t';
+
+/** Each language by its own name, which is how its readers look for it. */
+export const LANGUAGE_NAMES: Record<Language, string> = {
+  en: 'English',
+  hi: 'हिन्दी',
+  ur: 'اردو',
+  ar: 'العربية',
+  es: 'Español',
+};
+
+// These translations are model-made. Each loads when it is first used.
+const TRANSLATIONS: Record<Exclude<Language, 'en'>, () => Promise<{ default: object }>> = {
+  hi: () => import('./translations/hi.json'),
+  ur: () => import('./translations/ur.json'),
+  ar: () => import('./translations/ar.json'),
+  es: () => import('./translations/es.json'),
+};
+
+async function load(language: Language): Promise<void> {
+  if (language === 'en' || i18n.hasResourceBundle(language, 'translation')) return;
+  i18n.addResourceBundle(language, 'translation', (await TRANSLATIONS[language]()).default);
+}
+
+export function currentLanguage(): Language {
+  return bestLanguage([i18n.language]);
+}
+
+export async function speak(language: Language): Promise<void> {
+  await load(language);
+  await i18n.changeLanguage(language);
+}
+
+export interface PrintLanguage {
+  t: Translate;
+  language: Language;
+  direction: Direction;
+}
+
+/** The words for a printout, given the `PRINT_LANGUAGE` preference. */
+export async function printLanguage(chosen: Language | null): Promise<PrintLanguage> {
+  const language = chosen ?? currentLanguage();
+  await load(language);
+  return { t: i18n.getFixedT(language), language, direction: directionOf(language) };
+}
