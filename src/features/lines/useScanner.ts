@@ -1,0 +1,67 @@
+import PQueue from 'p-queue';
+import { useRef, useState } from 'react';
+import { Platform, type TextInputProps } from 'react-native';
+
+import { ok } from '@/domain/problem';
+import { cleanText } from '@/domain/text';
+import { describeProblem } from '@/i18n/wording';
+import { useNotify } from '@/ui/Notices';
+import { attempt } from '@/ui/useAction';
+
+interface ScannerInput extends Pick<TextInputProps, 'onChange' | 'onSelectionChange'> {
+  value: string;
+  onChangeText(text: string): void;
+  onSubmitEditing(): void;
+}
+
+export interface Scanner {
+  /** What has been typed since the last Enter. */
+  text: string;
+  setText(text: string): void;
+  /** Props for a `SearchBox`. */
+  input: ScannerInput;
+  /** Runs a job in its turn among the codes. */
+  enqueue(job: () => Promise<unknown> | void): Promise<void>;
+}
+
+/** A box that a scanner types into. Enter empties it at once, and the codes are handled one by one, in order. */
+export function useScanner(onCode: (code: string) => Promise<unknown> | void): Scanner {
+  const notify = useNotify();
+  const [text, showText] = useState('');
+  const [queue] = useState(() => new PQueue({ concurrency: 1 }));
+  // A phone ignores a request to empty a field in which another key has landed since. The next code then arrives
+  // behind the last one, so `spent` counts the characters of `held` that have been handled.
+  const box = useRef({ text: '', held: '', spent: 0 });
+
+  function setText(next: string): void {
+    box.current.text = next;
+    showText(next);
+  }
+
+  function enqueue(job: () => Promise<unknown> | void): Promise<void> {
+    return queue.add(async () => {
+      const result = await attempt(async () => ok(await job()));
+      if (!result.ok) notify(result.problems.map(describeProblem).join('\n'), 'error');
+    });
+  }
+
+  const input: ScannerInput = {
+    value: text,
+    onChange: ({ nativeEvent }) => {
+      if (Platform.OS === 'web') return;
+      if (nativeEvent.text.slice(0, -1) !== box.current.held) box.current.spent = 0;
+      box.current.held = nativeEvent.text;
+    },
+    onSelectionChange: ({ nativeEvent }) => {
+      if (nativeEvent.selection.end === 0) box.current.spent = 0;
+    },
+    onChangeText: (typed) => setText(typed === box.current.held ? typed.slice(box.current.spent) : typed),
+    onSubmitEditing: () => {
+      const code = cleanText(box.current.text);
+      box.current.spent = box.current.held.length;
+      setText('');
+      if (code !== '') void enqueue(() => onCode(code));
+    },
+  };
+  return { text, setText, input, enqueue };
+}
