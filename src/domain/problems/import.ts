@@ -1,1 +1,1 @@
-export type ImportProblem = never;
+export type ImportProblem = { code: 'stopped' } | { code: 'sheetTooLong'; max: number };

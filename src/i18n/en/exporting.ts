@@ -1,1 +1,7 @@
-export const exporting = {} as const;
+export const exporting = {
+  menu: 'Export',
+  csv: 'Export CSV',
+  xlsx: 'Export XLSX',
+  progress_one: '{{count, number}} row written',
+  progress_other: '{{count, number}} rows written',
+} as const;

@@ -1,0 +1,45 @@
+import { strToU8 } from 'fflate';
+import Papa from 'papaparse';
+
+import { guardText } from '@/domain/import/csv-text';
+import { quantityText, type DecimalMark } from '@/domain/quantity';
+
+import { wallClock, type Cell, type Column, type ColumnType } from './table';
+import type { TableWriter } from './writer';
+
+/** Without it Excel takes UTF-8 for the system's old code page. */
+const BYTE_ORDER_MARK = '\ufeff';
+
+function field(cell: Cell, type: ColumnType | undefined, mark: DecimalMark): string {
+  if (cell === null || cell === '') return '';
+  switch (type) {
+    case 'quantity':
+      return quantityText(Number(cell), mark);
+    case 'number':
+      return String(cell).replace('.', mark);
+    case 'date':
+      return new Date(wallClock(cell)).toISOString().slice(0, 19).replace('T', ' ');
+    case 'day':
+      return String(cell);
+    default:
+      return guardText(String(cell));
+  }
+}
+
+/** Where the comma is the decimal mark, spreadsheets expect semicolons between the fields. */
+export function csvWriter(columns: readonly Column[], mark: DecimalMark): TableWriter {
+  const delimiter = mark === ',' ? ';' : ',';
+  // A spreadsheet may split at any of these, and the rest of the text could then start a formula.
+  const quotes = (text: string): boolean => /[,;\t]/.test(text);
+  const lines = (rows: string[][]): string => `${Papa.unparse(rows, { delimiter, quotes })}\r\n`;
+  const chunks = [strToU8(BYTE_ORDER_MARK + lines([columns.map(({ heading }) => guardText(heading))]))];
+  return {
+    mimeType: 'text/csv',
+    maxRows: Infinity,
+    add(rows) {
+      const fields = rows.map((row) => row.map((cell, index) => field(cell, columns[index]?.type, mark)));
+      chunks.push(strToU8(lines(fields)));
+    },
+    end: () => chunks,
+  };
+}

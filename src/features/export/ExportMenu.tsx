@@ -1,0 +1,94 @@
+import { useEffect, useRef, useState, type ComponentProps, type ReactElement } from 'react';
+
+import type { Table } from '@/documents/tables/table';
+import type { TableFormat } from '@/documents/tables/table-file';
+import type { Problem } from '@/domain/problem';
+import { t } from '@/i18n/t';
+import { shareFile } from '@/platform/share';
+import { ActionMenu, type MenuChoice } from '@/ui/ActionMenu';
+import { Problems } from '@/ui/Banner';
+import { Button } from '@/ui/Button';
+import { Dialog } from '@/ui/Dialog';
+import { Progress } from '@/ui/states';
+import { attempt } from '@/ui/useAction';
+
+interface Props {
+  /** Of the file, without its extension, and of the sheet. */
+  name: string;
+  /** A function is called once a format has been chosen. */
+  table: Table | (() => Table | Promise<Table>);
+  /** More choices after the two formats, such as a PDF. */
+  extra?: readonly MenuChoice[];
+  anchor?: ComponentProps<typeof ActionMenu>['anchor'];
+}
+
+interface Job {
+  rows: number;
+  rowCount?: number;
+  problems?: Problem[];
+}
+
+/** An app-bar action that exports a table as CSV or XLSX, with progress and a way to stop. */
+export function ExportMenu({ name, table, extra = [], anchor }: Props): ReactElement {
+  const [job, setJob] = useState<Job | null>(null);
+  const running = useRef<AbortController | null>(null);
+  useEffect(() => () => running.current?.abort(), []);
+
+  function close(): void {
+    running.current?.abort();
+    setJob(null);
+  }
+
+  async function start(format: TableFormat): Promise<void> {
+    running.current?.abort();
+    const { signal } = (running.current = new AbortController());
+    setJob({ rows: 0 });
+    const made = await attempt(async () => {
+      const { tableFile } = await import('@/documents/tables/table-file');
+      const source = typeof table === 'function' ? await table() : table;
+      const onProgress = (rows: number): void => {
+        if (!signal.aborted) setJob({ rows, rowCount: source.rowCount });
+      };
+      const file = await tableFile(source, { name, format, signal, onProgress });
+      // The dialog stays until the share sheet is done with: on iOS, closing it would take the sheet along.
+      return file.ok ? shareFile(file.value) : file;
+    });
+    if (!signal.aborted) setJob(made.ok ? null : { rows: 0, problems: made.problems });
+  }
+
+  const choices = [
+    { label: t('exporting.csv'), icon: 'file-delimited-outline', onPress: () => void start('csv') },
+    { label: t('exporting.xlsx'), icon: 'file-table-outline', onPress: () => void start('xlsx') },
+    ...extra,
+  ];
+  const offersCsv = job?.problems?.some(({ code }) => code === 'sheetTooLong');
+  return (
+    <>
+      <ActionMenu label={t('exporting.menu')} icon="export-variant" choices={choices} anchor={anchor} />
+      {job && (
+        <Dialog
+          title={name}
+          sticky
+          onClose={close}
+          actions={
+            <>
+              <Button grow label={t('common.cancel')} onPress={close} />
+              {offersCsv && (
+                <Button grow kind="main" label={t('exporting.csv')} onPress={() => void start('csv')} />
+              )}
+            </>
+          }
+        >
+          {job.problems ? (
+            <Problems problems={job.problems} />
+          ) : (
+            <Progress
+              label={t('exporting.progress', { count: job.rows })}
+              done={job.rowCount ? job.rows / job.rowCount : undefined}
+            />
+          )}
+        </Dialog>
+      )}
+    </>
+  );
+}
