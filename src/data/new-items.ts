@@ -1,4 +1,4 @@
-import { eq, gt, max, or } from 'drizzle-orm';
+import { gt, max, or } from 'drizzle-orm';
 
 import { checkItem, type CheckedItem, type ItemValues } from '@/domain/item';
 import { ok, problemsOf, refuse, type Problem, type Result } from '@/domain/problem';
@@ -8,6 +8,7 @@ import { postMovements } from './ledger';
 import { categories, items, units } from './schema';
 import { inSet, insertRows } from './sets';
 import type { Db, Tx } from './store';
+import { findUnit } from './units';
 
 /** The id for each key, after adding the rows whose key is new. Where a key repeats, its first row counts. */
 async function idsByKey<T extends typeof categories | typeof units>(
@@ -130,11 +131,7 @@ export async function checkItemInBooks(
   values: ItemValues,
   ownId?: number,
 ): Promise<Result<CheckedItem>> {
-  const unit = await tx.db
-    .select({ code: units.code, wholeOnly: units.wholeOnly })
-    .from(units)
-    .where(eq(units.key, uniqueKey(values.unit)))
-    .get();
+  const unit = await findUnit(tx.db, values.unit);
   const checked = checkItem(values, unit, tx.decimalMark);
   const clashes = await codeClashes(tx.db, values, ownId);
   return clashes.length > 0 ? refuse(...problemsOf(checked), ...clashes) : checked;
