@@ -1,0 +1,111 @@
+import { and, count, eq, getTableColumns, isNull, ne, sql, type SQL } from 'drizzle-orm';
+
+import type { CountEntry } from '@/domain/count';
+import type { StockItem } from '@/domain/stock';
+import { searchWords } from '@/domain/text';
+
+import { stockItemColumns } from './ledger';
+import { PAGE_SIZE, pageOf, type Page, type PageArgs } from './page';
+import { categories, countEntries, counts, items, units } from './schema';
+import { containsWords } from './sets';
+import type { Db } from './store';
+
+export type OpenCount = typeof counts.$inferSelect & { category: string | null };
+
+export interface CountProgress extends OpenCount {
+  counted: number;
+  uncounted: number;
+  differences: number;
+}
+
+export function inCountScope(categoryId: number | null): SQL | undefined {
+  return and(eq(items.archived, false), categoryId === null ? undefined : eq(items.categoryId, categoryId));
+}
+
+function readCounts(db: Db, where?: SQL): Promise<OpenCount[]> {
+  return db
+    .select({ ...getTableColumns(counts), category: categories.name })
+    .from(counts)
+    .leftJoin(categories, eq(categories.id, counts.categoryId))
+    .where(where)
+    .orderBy(counts.id);
+}
+
+export async function findCount(db: Db, id: number): Promise<OpenCount | null> {
+  return (await readCounts(db, eq(counts.id, id)))[0] ?? null;
+}
+
+async function withProgress(db: Db, open: OpenCount): Promise<CountProgress> {
+  const inScope = inCountScope(open.categoryId);
+  const [progress] = await db
+    .select({
+      counted: count(),
+      uncounted: sql<number>`${db.select({ all: count() }).from(items).where(inScope)} - count(*) FILTER (WHERE ${inScope})`,
+      differences: sql<number>`count(*) FILTER (WHERE counted <> book)`,
+    })
+    .from(countEntries)
+    .innerJoin(items, eq(items.id, countEntries.itemId))
+    .where(eq(countEntries.countId, open.id));
+  return { counted: 0, uncounted: 0, differences: 0, ...open, ...progress };
+}
+
+export async function getCountProgress(db: Db, id: number): Promise<CountProgress | null> {
+  const open = await findCount(db, id);
+  return open && withProgress(db, open);
+}
+
+export async function listOpenCounts(db: Db): Promise<CountProgress[]> {
+  return Promise.all((await readCounts(db)).map((open) => withProgress(db, open)));
+}
+
+export interface CountLine extends StockItem {
+  entry: CountEntry | null;
+  searchKey: string;
+}
+
+export type CountView = 'all' | 'uncounted' | 'counted' | 'differences';
+
+export interface CountFilter {
+  countId: number;
+  view: CountView;
+  search?: string;
+  itemId?: number;
+}
+
+type Cursor = Pick<CountLine, 'searchKey' | 'id'>;
+
+/** A count's items by name. One that was counted stays with the count even if it is archived or moved. */
+export async function listCountLines(
+  db: Db,
+  { countId, view, search = '', itemId, after, size = PAGE_SIZE }: CountFilter & PageArgs<Cursor>,
+): Promise<Page<CountLine, Cursor>> {
+  const open = await findCount(db, countId);
+  if (!open) return { rows: [], next: null };
+
+  const inView = {
+    all: inCountScope(open.categoryId),
+    uncounted: and(inCountScope(open.categoryId), isNull(countEntries.itemId)),
+    counted: eq(countEntries.countId, countId),
+    differences: and(eq(countEntries.countId, countId), ne(countEntries.counted, countEntries.book)),
+  }[view];
+  const rows = await db
+    .select({
+      ...stockItemColumns,
+      searchKey: items.searchKey,
+      entry: { counted: countEntries.counted, book: countEntries.book },
+    })
+    .from(items)
+    .innerJoin(units, eq(units.id, items.unitId))
+    .leftJoin(countEntries, and(eq(countEntries.countId, countId), eq(countEntries.itemId, items.id)))
+    .where(
+      and(
+        inView,
+        itemId === undefined ? undefined : eq(items.id, itemId),
+        after && sql`(${items.searchKey}, ${items.id}) > (${after.searchKey}, ${after.id})`,
+        ...containsWords(items.searchKey, searchWords(search)),
+      ),
+    )
+    .orderBy(items.searchKey, items.id)
+    .limit(size);
+  return pageOf(rows, size, ({ searchKey, id }) => ({ searchKey, id }));
+}

@@ -1,0 +1,168 @@
+import {
+  and,
+  between,
+  desc,
+  eq,
+  getTableColumns,
+  gt,
+  gte,
+  lt,
+  max,
+  min,
+  ne,
+  or,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
+
+import { periodBounds, type Day, type Period } from '@/domain/day';
+import type { DocumentKind, Line } from '@/domain/document';
+import type { Quantity } from '@/domain/quantity';
+import { searchWords } from '@/domain/text';
+
+import type { DocumentRow } from './documents';
+import { PAGE_SIZE, pageOf, type Page, type PageArgs } from './page';
+import { isOpen } from './returns';
+import { documents, items, lines, outstanding } from './schema';
+import { containsWords, inSet } from './sets';
+import type { Db } from './store';
+
+export interface HistoryFilter {
+  /** Words of a number, party, vehicle or reference; or of an item on the document. */
+  search?: string;
+  period?: Period | null;
+  kind?: DocumentKind | null;
+  /** Only returnable passes with something still out. */
+  open?: boolean;
+  /** Only open passes that were due before this day. */
+  overdueOn?: Day | null;
+}
+
+export interface HistoryRow extends Pick<
+  DocumentRow,
+  | 'id'
+  | 'kind'
+  | 'number'
+  | 'status'
+  | 'issuedAt'
+  | 'utcOffset'
+  | 'partyName'
+  | 'partyCompany'
+  | 'vehicleNo'
+  | 'lineCount'
+  | 'purpose'
+  | 'dueOn'
+> {
+  open: boolean;
+}
+
+/** Up to this many items, their documents are gathered from the index. Past it, most documents hold one. */
+const FEW_ITEMS = 200;
+
+async function holdsItem(db: Db, words: string[]): Promise<SQL | undefined> {
+  const matching = and(...containsWords(items.searchKey, words));
+  const found = await db
+    .select({ id: items.id })
+    .from(items)
+    .where(matching)
+    .limit(FEW_ITEMS + 1);
+  if (found.length === 0) return undefined;
+  if (found.length > FEW_ITEMS) {
+    return sql`EXISTS (SELECT 1 FROM lines CROSS JOIN items ON items.id = lines.item_id
+      WHERE lines.document_id = documents.id AND ${matching})`;
+  }
+  const ids = found.map(({ id }) => id);
+  return sql`+documents.id IN (SELECT document_id FROM lines WHERE ${inSet(lines.itemId, ids)})`;
+}
+
+/** A number typed without its zeros, such as GP-42. */
+function hasShortNumber([word = '', ...others]: string[]): SQL | undefined {
+  const [, prefix, digits] = /^(.+-)(\d{1,9})$/.exec(word) ?? [];
+  if (prefix === undefined || others.length > 0) return undefined;
+  return sql`(+documents.sequence = ${Number(digits)} AND instr(documents.search_key, ${prefix}) = 1)`;
+}
+
+async function matchesSearch(db: Db, search: string): Promise<SQL | undefined> {
+  const words = searchWords(search);
+  if (words.length === 0) return undefined;
+  return or(
+    and(...containsWords(documents.searchKey, words)),
+    hasShortNumber(words),
+    await holdsItem(db, words),
+  );
+}
+
+/**
+ * The filter as a condition on `documents`, for rows entered before `before`, to be read in falling order of id.
+ * The list follows the order of entry and not the clock, so a period becomes the span of ids that holds it.
+ * A unary plus keeps SQLite from an index whose rows it would have to sort.
+ */
+export async function historyCondition(db: Db, filter: HistoryFilter, before?: number): Promise<SQL> {
+  const { search = '', period, kind, open, overdueOn } = filter;
+  const conditions: (SQL | undefined)[] = [];
+  let first = 0;
+  let last = before === undefined ? Number.MAX_SAFE_INTEGER : before - 1;
+  if (period) {
+    const { start, end } = periodBounds(period);
+    const [span] = await db
+      .select({ first: min(sql`+id`).mapWith(Number), last: max(sql`+id`).mapWith(Number) })
+      .from(documents)
+      .where(and(gte(documents.issuedAt, start), lt(documents.issuedAt, end)));
+    first = span?.first ?? 0;
+    last = Math.min(last, span?.last ?? 0);
+    conditions.push(sql`+documents.issued_at >= ${start} AND +documents.issued_at < ${end}`);
+  }
+  if (open || overdueOn) conditions.push(isOpen);
+  if (overdueOn) conditions.push(lt(documents.dueOn, overdueOn));
+  if (kind) conditions.push(eq(documents.kind, kind));
+  return and(between(documents.id, first, last), ...conditions, await matchesSearch(db, search)) as SQL;
+}
+
+/** Documents of every kind, the last entered first. */
+export async function listHistory(
+  db: Db,
+  { after, size = PAGE_SIZE, ...filter }: HistoryFilter & PageArgs<number>,
+): Promise<Page<HistoryRow, number>> {
+  const { id, kind, number, status, issuedAt, utcOffset } = documents;
+  const { partyName, partyCompany, vehicleNo, lineCount, purpose, dueOn } = documents;
+  const open = sql`EXISTS (SELECT 1 FROM outstanding WHERE document_id = documents.id)`.mapWith(Boolean);
+  const rows = await db
+    .select({
+      ...{ id, kind, number, status, issuedAt, utcOffset },
+      ...{ partyName, partyCompany, vehicleNo, lineCount, purpose, dueOn, open },
+    })
+    .from(documents)
+    .where(await historyCondition(db, filter, after))
+    .orderBy(desc(id))
+    .limit(size);
+  return pageOf(rows, size, (row) => row.id);
+}
+
+export interface DocumentLine extends Line {
+  position: number;
+  /** What is still out, on an open line of a returnable pass. */
+  out: Quantity | null;
+}
+
+/** A document's lines a page at a time, since a count may have one for every item. */
+export async function listDocumentLines(
+  db: Db,
+  args: { documentId: number; differencesOnly?: boolean } & PageArgs<number>,
+): Promise<Page<DocumentLine, number>> {
+  const { after = 0, size = PAGE_SIZE } = args;
+  const { documentId, ...columns } = getTableColumns(lines);
+  const rows = await db
+    .select({ ...columns, out: outstanding.quantity })
+    .from(lines)
+    .leftJoin(outstanding, and(eq(outstanding.documentId, documentId), eq(outstanding.itemId, lines.itemId)))
+    .where(
+      and(
+        eq(documentId, args.documentId),
+        gt(lines.position, after),
+        args.differencesOnly ? ne(lines.quantity, lines.book) : undefined,
+      ),
+    )
+    .orderBy(lines.position)
+    .limit(size);
+  return pageOf(rows, size, (row) => row.position);
+}

@@ -1,0 +1,58 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { outstandingOfItem } from '@/data/returns';
+import { useAppNavigation } from '@/features/routes';
+import { t } from '@/i18n/t';
+import { useRead } from '@/ui/books/reads';
+import { Button } from '@/ui/Button';
+import { Section } from '@/ui/layout';
+import { Row } from '@/ui/Row';
+import { Figure, Muted } from '@/ui/text';
+import { space } from '@/ui/theme';
+
+import { OpenTag } from './OpenTag';
+import { useToday } from './useToday';
+
+const FIRST_FEW = 5;
+
+/** How much of an item is out and with whom, as edge-to-edge rows; nothing when none is. */
+export function ItemOutstanding({ itemId }: { itemId: number }): ReactElement | null {
+  const navigation = useAppNavigation();
+  const today = useToday();
+  const [showAll, setShowAll] = useState(false);
+  const { data: holders = [], stale } = useRead(outstandingOfItem, itemId);
+  const [first] = holders;
+  if (!first || stale) return null;
+
+  const total = holders.reduce((sum, { quantity }) => sum + quantity, 0);
+  const shown = showAll ? holders : holders.slice(0, FIRST_FEW);
+  return (
+    <Section inset title={t('returns.outNow')}>
+      <Muted style={styles.total}>{t('returns.total', { quantity: total, unit: first.unit })}</Muted>
+      {shown.map(({ id, number, partyName, dueOn, quantity, unit }) => (
+        <Row
+          key={id}
+          title={partyName}
+          detail={t('returns.due', { number, dueOn })}
+          end={
+            <>
+              <Figure>{t('common.amount', { quantity, unit })}</Figure>
+              <OpenTag dueOn={dueOn} today={today} />
+            </>
+          }
+          onPress={() => navigation.push('Document', { id })}
+        />
+      ))}
+      {shown.length < holders.length && (
+        <Button
+          kind="text"
+          label={t('returns.showAll', { count: holders.length })}
+          onPress={() => setShowAll(true)}
+        />
+      )}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({ total: { paddingHorizontal: space.lg } });
