@@ -1,4 +1,5 @@
 import type { Screens } from '../routes';
+import { DraftsScreen } from './DraftsScreen';
 
 export interface PassesRoutes {
   /** Resumes a draft, repeats a pass, or replaces a mistaken pass as it is issued. */
@@ -6,4 +7,4 @@ export interface PassesRoutes {
   Drafts: undefined;
 }
 
-export const passesScreens: Screens<PassesRoutes> = {};
+export const passesScreens: Screens<PassesRoutes> = { Drafts: DraftsScreen };

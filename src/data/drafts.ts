@@ -1,0 +1,112 @@
+import { count, desc, eq, sql } from 'drizzle-orm';
+
+import { EMPTY_HEADER } from '@/domain/document';
+import {
+  headerOf,
+  isBlank,
+  repeatedHeader,
+  type Draft,
+  type DraftContent,
+  type DraftKind,
+} from '@/domain/draft';
+import { ok, type Result } from '@/domain/problem';
+import { quantityText, type DecimalMark, type Quantity } from '@/domain/quantity';
+
+import { findIssued, getDocument, getLines } from './documents';
+import { documents, draftItems, drafts, items, outstanding } from './schema';
+import { inSet } from './sets';
+import { newToken, type Db, type Tx } from './store';
+
+export async function discardDraft({ db }: Tx, token: string): Promise<Result<void>> {
+  await db.delete(drafts).where(eq(drafts.token, token));
+  return ok();
+}
+
+/** A draft's token is also that of the write that finishes it, so a late save cannot bring it back. */
+export async function saveDraft(tx: Tx, { token, kind, content }: Draft): Promise<Result<void>> {
+  if (tx.isDone(token)) return ok();
+  await discardDraft(tx, token);
+  if (isBlank(content)) return ok();
+
+  await tx.db.insert(drafts).values({ token, kind, content: JSON.stringify(content), updatedAt: tx.now });
+  const ids = content.lines.map((line) => line.itemId);
+  await tx.db.run(sql`
+    INSERT INTO ${draftItems} (token, item_id) SELECT ${token}, id FROM ${items} WHERE ${inSet(items.id, ids)}`);
+  return ok();
+}
+
+export type SavedDraft = Draft & { updatedAt: number };
+
+function fromRow(row: typeof drafts.$inferSelect): SavedDraft {
+  return { ...row, content: JSON.parse(row.content) as DraftContent };
+}
+
+export async function listDrafts(db: Db): Promise<SavedDraft[]> {
+  return (
+    await db
+      .select()
+      .from(drafts)
+      .orderBy(desc(sql`rowid`))
+  ).map(fromRow);
+}
+
+export async function countDrafts(db: Db): Promise<number> {
+  return (await db.select({ drafts: count() }).from(drafts).get())?.drafts ?? 0;
+}
+
+async function lastIssuer(db: Db, kind: DraftKind): Promise<string> {
+  const last = await db
+    .select({ name: documents.issuedBy })
+    .from(documents)
+    .where(eq(documents.kind, kind))
+    .orderBy(desc(documents.id))
+    .limit(1)
+    .get();
+  return last?.name ?? '';
+}
+
+export interface DraftSource {
+  kind: DraftKind;
+  draftToken?: string;
+  repeatOf?: number;
+  reissueOf?: DraftContent['replaces'];
+}
+
+/** What the editor opens with: a saved draft, a copy of a pass, or a blank one. */
+export async function startDraft(db: Db, source: DraftSource & { mark: DecimalMark }): Promise<Draft> {
+  const { kind, draftToken, repeatOf, reissueOf, mark } = source;
+  const saved = draftToken && (await db.select().from(drafts).where(eq(drafts.token, draftToken)).get());
+  if (saved) return fromRow(saved);
+
+  const issuedBy = await lastIssuer(db, kind);
+  const content: DraftContent = { header: { ...EMPTY_HEADER, issuedBy }, lines: [], atItems: false };
+  const originalId = reissueOf?.id ?? repeatOf;
+  const original = originalId === undefined ? null : await getDocument(db, originalId);
+  if (original) {
+    content.header = reissueOf ? headerOf(original) : repeatedHeader(original, issuedBy);
+    content.replaces = reissueOf;
+    content.lines = original.lines.map(({ itemId, quantity, remark }) => ({
+      itemId,
+      quantity: quantityText(quantity, mark),
+      remark: reissueOf ? remark : '',
+    }));
+  }
+  return { token: newToken(), kind, content };
+}
+
+export interface ReplacedPass {
+  number: string;
+  /** What cancelling it puts back in stock. */
+  released: { itemId: number; quantity: Quantity }[];
+}
+
+/** The pass that a draft replaces, or why it can no longer be replaced. */
+export async function getReplacedPass(db: Db, id: number): Promise<Result<ReplacedPass>> {
+  const pass = await findIssued(db, 'pass', id);
+  if (!pass.ok) return pass;
+  const released =
+    pass.value.dueOn === null
+      ? await getLines(db, id)
+      : await db.select().from(outstanding).where(eq(outstanding.documentId, id));
+  return ok({ number: pass.value.number, released });
+}

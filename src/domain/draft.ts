@@ -1,0 +1,45 @@
+import { EMPTY_HEADER, type DocumentKind, type Header } from './document';
+import type { LineFlow, LineValues } from './lines';
+
+export type DraftKind = Extract<DocumentKind, 'pass' | 'inward'>;
+
+export const LINE_FLOW: Record<DraftKind, LineFlow> = { pass: 'issue', inward: 'inward' };
+
+/** A pass or an inward note as far as it has been typed. */
+export interface DraftContent {
+  header: Header;
+  lines: LineValues[];
+  /** Whether the typist had reached the items. */
+  atItems: boolean;
+  /** The mistaken pass that is cancelled as this one is issued. */
+  replaces?: { id: number; reason: string };
+}
+
+export interface Draft {
+  token: string;
+  kind: DraftKind;
+  content: DraftContent;
+}
+
+/** The issuer's name does not count, since it is filled in without being typed. */
+export function isBlank({ header, lines }: DraftContent): boolean {
+  const { issuedBy, dueOn, ...texts } = header;
+  return lines.length === 0 && !dueOn && Object.values(texts).every((text) => text.trim() === '');
+}
+
+/** What stays the same from one trip to the next. */
+export type Party = Pick<
+  Header,
+  'partyName' | 'partyCompany' | 'partyPhone' | 'vehicleNo' | 'driverName' | 'destination'
+>;
+
+/** Takes the header out of a record that holds more. */
+export function headerOf(record: Header): Header {
+  const fields = Object.keys(EMPTY_HEADER) as (keyof Header)[];
+  return { ...EMPTY_HEADER, ...Object.fromEntries(fields.map((field) => [field, record[field]])) };
+}
+
+/** The header for another trip like this one: without what was true of that trip only. */
+export function repeatedHeader(record: Header, issuedBy: string): Header {
+  return { ...headerOf(record), issuedBy, reference: '', remarks: '', dueOn: record.dueOn && '' };
+}
