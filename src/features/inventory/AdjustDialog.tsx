@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+
+import { adjustStock } from '@/data/stock';
+import type { StockItem } from '@/domain/stock';
+import { ADJUST_MODES, type AdjustMode } from '@/domain/stock-change';
+import { t } from '@/i18n/t';
+import { useStore } from '@/ui/books/BooksProvider';
+import { ChipWrap, ChoiceChips } from '@/ui/Chips';
+import { FormDialog } from '@/ui/FormDialog';
+import { useForm } from '@/ui/useForm';
+
+import { StockChangeFields } from './StockChangeFields';
+
+const USUAL_REASONS = ['damaged', 'lost', 'count', 'sample'] as const;
+
+export function AdjustDialog({ item, onClose }: { item: StockItem; onClose(): void }): ReactElement {
+  const store = useStore();
+  const form = useForm({
+    // Goods that arrive have Receive stock, so most adjustments are losses.
+    initialValues: { mode: 'remove' as AdjustMode, quantity: '', reason: '' },
+    submit: (values, token) => store.write(adjustStock, { ...values, itemId: item.id }, { token }),
+    onDone: () => onClose(),
+  });
+  const { mode, quantity, reason } = form.values;
+  const reasons = USUAL_REASONS.map((each) => t(`inventory.change.reasons.${each}`));
+  return (
+    <FormDialog
+      title={t('inventory.change.adjustTitle')}
+      form={form}
+      confirm={t('common.save')}
+      onClose={onClose}
+    >
+      <StockChangeFields item={item} form={form}>
+        <ChipWrap>
+          <ChoiceChips
+            choices={ADJUST_MODES.map((value) => ({ value, label: t(`inventory.change.mode.${value}`) }))}
+            value={mode}
+            // Setting the quantity again clears an error that belonged to the other mode.
+            onChange={(next) => form.set({ mode: next, quantity })}
+          />
+        </ChipWrap>
+      </StockChangeFields>
+      <ChipWrap>
+        <ChoiceChips
+          choices={reasons.map((label) => ({ value: label, label }))}
+          value={reason}
+          onChange={(next) => form.set({ reason: next })}
+        />
+      </ChipWrap>
+    </FormDialog>
+  );
+}

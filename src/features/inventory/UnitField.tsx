@@ -1,0 +1,89 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { StoredUnit } from '@/data/units';
+import type { ItemValues } from '@/domain/item';
+import { uniqueKey } from '@/domain/text';
+import { t } from '@/i18n/t';
+import { Chip, ChipWrap } from '@/ui/Chips';
+import { FieldNote } from '@/ui/FieldNote';
+import { SwitchRow } from '@/ui/SwitchRow';
+import { Muted } from '@/ui/text';
+import { TextField, type TextFieldProps } from '@/ui/TextField';
+import { space } from '@/ui/theme';
+import type { Form } from '@/ui/useForm';
+
+/** An imported list may bring many units. Those past this many are reached by typing. */
+const OFFERED = 12;
+
+interface Props {
+  form: Form<ItemValues>;
+  binding: Omit<TextFieldProps, 'label'>;
+  units: readonly StoredUnit[];
+  locked: boolean;
+}
+
+export function UnitField({ form, binding, units, locked }: Props): ReactElement {
+  const key = uniqueKey(form.values.unit);
+  const offered = units.slice(0, OFFERED);
+  const [custom, setCustom] = useState(() => !offered.some((unit) => unit.key === key));
+  const choose = (code: string): void => {
+    setCustom(code === '');
+    form.set({ unit: code });
+  };
+  if (locked) {
+    const hint = t('inventory.field.unitLocked');
+    return (
+      <TextField
+        label={t('inventory.field.unit')}
+        value={binding.value}
+        error={binding.error}
+        hint={hint}
+        disabled
+      />
+    );
+  }
+  return (
+    <View role="group" aria-label={t('inventory.field.unit')} style={styles.field}>
+      <Muted variant="titleSmall" aria-hidden>
+        {t('inventory.field.unit')}
+      </Muted>
+      <ChipWrap>
+        {offered.map((unit) => (
+          <Chip
+            key={unit.id}
+            label={unit.code}
+            selected={!custom && unit.key === key}
+            onPress={() => choose(unit.code)}
+          />
+        ))}
+        <Chip
+          label={t('inventory.field.customUnit')}
+          selected={custom}
+          onPress={() => custom || choose('')}
+        />
+      </ChipWrap>
+      {custom ? (
+        <TextField
+          label={t('inventory.field.unitCode')}
+          required
+          autoFocus={key === ''}
+          autoCapitalize="none"
+          {...binding}
+        />
+      ) : (
+        <FieldNote error={binding.error} />
+      )}
+      {custom && !units.some((unit) => unit.key === key) && (
+        <SwitchRow
+          label={t('inventory.field.wholeOnly')}
+          hint={t('inventory.field.wholeOnlyHint')}
+          value={form.values.wholeOnly}
+          onChange={(wholeOnly) => form.set({ wholeOnly })}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ field: { gap: space.xs } });
