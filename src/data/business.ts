@@ -5,7 +5,7 @@ import { ok, problemsOf, refuse, type Result } from '@/domain/problem';
 import { letterheadDigest } from '@/domain/seal';
 
 import { letterheads } from './schema';
-import { saveSeries, type SeriesChange } from './series';
+import { currentSeries, listSeries, saveSeries, type SeriesChange, type StoredSeries } from './series';
 import type { Db, Tx } from './store';
 
 export const letterheadColumns = {
@@ -33,6 +33,20 @@ export async function currentLetterhead(
 ): Promise<{ id: number; digest: string; name: string } | null> {
   const { id, digest, name } = letterheads;
   return (await db.select({ id, digest, name }).from(letterheads).orderBy(desc(id)).limit(1).get()) ?? null;
+}
+
+export interface BusinessSetup {
+  business: Letterhead | null;
+  passSeries: StoredSeries;
+  allSeries: StoredSeries[];
+}
+
+export async function getBusinessSetup(db: Db): Promise<BusinessSetup> {
+  return {
+    business: await getBusiness(db),
+    passSeries: await currentSeries(db, 'pass'),
+    allSeries: await listSeries(db),
+  };
 }
 
 export interface BusinessChange {

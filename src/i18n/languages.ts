@@ -28,9 +28,20 @@ export function currentLanguage(): Language {
   return bestLanguage([i18n.language]);
 }
 
-export async function speak(language: Language): Promise<void> {
+let wanted: Language = 'en';
+
+/** Changes the app's language once its words have loaded, unless another has been asked for since. */
+export async function speak(language: Language, beforeChange: () => void): Promise<void> {
+  wanted = language;
   await load(language);
+  if (wanted !== language) return;
+  beforeChange();
   await i18n.changeLanguage(language);
+}
+
+export function onLanguageChange(listener: () => void): () => void {
+  i18n.on('languageChanged', listener);
+  return () => i18n.off('languageChanged', listener);
 }
 
 export interface PrintLanguage {

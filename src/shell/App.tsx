@@ -1,19 +1,29 @@
 import type { ReactElement } from 'react';
 
+import { applyLanguage, useChosenLanguage, useLanguage } from '@/features/settings/app-language';
 import { setLocale } from '@/i18n/locale';
 import { deviceLocale } from '@/platform/locale';
+import { logUncaughtErrors } from '@/platform/uncaught-errors';
 
 import { Frame } from './Frame';
 import { Navigation } from './Navigation';
 import { Startup } from './Startup';
 
+logUncaughtErrors();
 setLocale(deviceLocale());
+// Until the books open and say otherwise. The recovery screen has nothing else to go by.
+void applyLanguage(null);
+
+function OpenBooks(): ReactElement | null {
+  return useChosenLanguage() ? <Navigation /> : null;
+}
 
 export function App(): ReactElement {
+  useLanguage();
   return (
     <Frame>
       <Startup>
-        <Navigation />
+        <OpenBooks />
       </Startup>
     </Frame>
   );

@@ -4,6 +4,8 @@ import { StyleSheet, useColorScheme, View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { useLanguage } from '@/features/settings/app-language';
+import { rootViewProps } from '@/platform/direction';
 import { Notices } from '@/ui/Notices';
 import { darkTheme, lightTheme } from '@/ui/theme';
 
@@ -14,7 +16,10 @@ export function Frame({ children }: { children: ReactNode }): ReactElement {
     <SafeAreaProvider>
       <PaperProvider theme={theme}>
         <StatusBar style="light" />
-        <View style={[styles.ground, { backgroundColor: theme.colors.background }]}>
+        <View
+          {...rootViewProps(useLanguage())}
+          style={[styles.ground, { backgroundColor: theme.colors.background }]}
+        >
           <Notices>{children}</Notices>
         </View>
       </PaperProvider>

@@ -1,12 +1,23 @@
-import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+  type NavigationState,
+  type Theme,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ComponentType, ReactElement } from 'react';
+import { useRef, useState, type ComponentType, type ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { currentLetterhead } from '@/data/business';
+import { directionOf } from '@/domain/language';
 import { SetupScreen } from '@/features/business/SetupScreen';
 import type { Routes } from '@/features/routes';
+import { useLanguage } from '@/features/settings/app-language';
 import { t } from '@/i18n/t';
+import { useBackSteps } from '@/platform/back';
 import { useRead } from '@/ui/books/reads';
 import { Loaded } from '@/ui/states';
 
@@ -21,12 +32,35 @@ function useNavigationTheme(): Theme {
   return { ...base, colors: { ...base.colors, primary: colors.primary, background: colors.background } };
 }
 
+/** How many times Back can be pressed: once for each screen above the tabs, and once from any tab but the first. */
+function depthOf(state: NavigationState | undefined): number {
+  return state ? state.index + (state.routes[0]?.state?.index ? 1 : 0) : 0;
+}
+
 export function Navigation(): ReactElement {
+  const language = useLanguage();
+  const container = useNavigationContainerRef();
+  // A new language redraws every screen from scratch, and this puts the user back where they were.
+  const lastState = useRef<NavigationState>(undefined);
+  const [depth, setDepth] = useState(0);
+  // React Navigation answers Android's Back itself.
+  useBackSteps(Platform.OS === 'web' ? depth : 0, container.goBack);
   const theme = useNavigationTheme();
   return (
     <Loaded read={useRead(currentLetterhead)}>
       {(business) => (
-        <NavigationContainer theme={theme} documentTitle={{ formatter: () => t('common.appName') }}>
+        <NavigationContainer
+          key={language}
+          ref={container}
+          direction={directionOf(language)}
+          initialState={lastState.current}
+          onStateChange={(state) => {
+            lastState.current = state;
+            setDepth(depthOf(state));
+          }}
+          theme={theme}
+          documentTitle={{ formatter: () => t('common.appName') }}
+        >
           <Stack.Navigator screenOptions={{ headerShown: false }}>
             {business ? (
               <Stack.Screen name="Home" component={Tabs} />

@@ -1,4 +1,5 @@
 import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
+import { useLocale } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { HistoryScreen } from '@/features/history/HistoryScreen';
@@ -15,9 +16,10 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 
 export function Tabs(): ReactElement {
   const { rail } = useBreakpoints();
+  const side = useLocale().direction === 'rtl' ? 'right' : 'left';
   const options: BottomTabNavigationOptions = {
     headerShown: false,
-    tabBarPosition: rail ? 'left' : 'bottom',
+    tabBarPosition: rail ? side : 'bottom',
   };
   return (
     <Tab.Navigator screenOptions={options} tabBar={(props) => <TabBar {...props} />}>

@@ -4,6 +4,7 @@ import { Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { t } from '@/i18n/t';
+import { useBackSteps } from '@/platform/back';
 
 import { useBreakpoints } from './breakpoints';
 import { IconButton, OnBar } from './IconButton';
@@ -31,6 +32,7 @@ export function Dialog(props: DialogProps): ReactElement {
   const { title, onClose, visible = true, onGone, sticky, flush, actions, children } = props;
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  useBackSteps(visible ? 1 : 0, onClose);
   const centred = useBreakpoints().rail;
   return (
     <Modal

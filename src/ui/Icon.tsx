@@ -4,6 +4,9 @@ import { Icon as PaperIcon } from 'react-native-paper';
 
 import { useColors } from './theme';
 
+/** Icons that point along the line of reading, and so turn round with it. */
+const POINTING = /^(arrow|chevron)-(left|right)$/;
+
 /** A Material Design icon beside words that say the same, so screen readers pass over it. */
 export function Icon({
   name,
@@ -17,7 +20,11 @@ export function Icon({
   const colors = useColors();
   return (
     <View aria-hidden>
-      <PaperIcon source={name} size={size} color={color ?? colors.onSurfaceVariant} />
+      <PaperIcon
+        source={POINTING.test(name) ? { source: name, direction: 'auto' } : name}
+        size={size}
+        color={color ?? colors.onSurfaceVariant}
+      />
     </View>
   );
 }

@@ -1,5 +1,7 @@
 import { configureFonts, MD3DarkTheme, MD3LightTheme, useTheme, type MD3Theme } from 'react-native-paper';
 
+import { START_ALIGNED } from '@/platform/direction';
+
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 export const RADIUS = 6;
 export const TARGET = 48;
@@ -51,8 +53,9 @@ const dark: typeof light = {
 
 export type AppTheme = MD3Theme & { colors: Pick<typeof light, 'bar' | 'onBar' | 'amber' | 'amberGround'> };
 
-const bold = { fontWeight: '700', letterSpacing: 0 } as const;
-const plain = { letterSpacing: 0 } as const;
+// Spaced letters would break the joins of Arabic and Devanagari.
+const plain = { ...START_ALIGNED, letterSpacing: 0 } as const;
+const bold = { ...plain, fontWeight: '700' } as const;
 const fonts = configureFonts({
   config: {
     headlineLarge: bold,
@@ -62,6 +65,8 @@ const fonts = configureFonts({
     titleMedium: bold,
     titleSmall: bold,
     labelLarge: { ...bold, fontSize: 15 },
+    labelMedium: plain,
+    labelSmall: plain,
     bodyLarge: plain,
     bodyMedium: plain,
     bodySmall: { ...plain, fontSize: 13, lineHeight: 18 },

@@ -1,4 +1,7 @@
+import { BusinessScreen } from '../business/BusinessScreen';
+import { NumberingScreen } from '../business/NumberingScreen';
 import type { Screens } from '../routes';
+import { AboutScreen } from './AboutScreen';
 
 export interface SettingsRoutes {
   Business: undefined;
@@ -6,4 +9,8 @@ export interface SettingsRoutes {
   About: undefined;
 }
 
-export const settingsScreens: Screens<SettingsRoutes> = {};
+export const settingsScreens: Screens<SettingsRoutes> = {
+  Business: BusinessScreen,
+  Numbering: NumberingScreen,
+  About: AboutScreen,
+};

@@ -1,0 +1,101 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+
+import { getBusinessSetup, saveBusiness, type BusinessSetup } from '@/data/business';
+import { EMPTY_LETTERHEAD } from '@/domain/business';
+import { seriesValues } from '@/domain/series';
+import { t } from '@/i18n/t';
+import { Problems } from '@/ui/Banner';
+import { useStore } from '@/ui/books/BooksProvider';
+import { useRead } from '@/ui/books/reads';
+import { Button } from '@/ui/Button';
+import { Folded } from '@/ui/Folded';
+import { Section } from '@/ui/layout';
+import { LeaveGuard } from '@/ui/LeaveGuard';
+import { Screen } from '@/ui/Screen';
+import { Loaded } from '@/ui/states';
+import { SwitchRow } from '@/ui/SwitchRow';
+import { Muted } from '@/ui/text';
+import { TextField } from '@/ui/TextField';
+import { useForm } from '@/ui/useForm';
+
+import { LogoField } from './LogoField';
+import { SeriesFields } from './SeriesFields';
+
+interface Props {
+  onSaved?: () => void;
+  actions?: ReactNode;
+  /** Shown above the fields. */
+  children?: ReactNode;
+}
+
+function Fields({ setup, onSaved, actions, children }: Props & { setup: BusinessSetup }): ReactElement {
+  const { business, passSeries, allSeries } = setup;
+  const store = useStore();
+  const [shown] = useState(() => seriesValues(passSeries));
+  const form = useForm({
+    initialValues: { ...(business ?? EMPTY_LETTERHEAD), ...shown },
+    submit: (values, token) =>
+      store.write(saveBusiness, { letterhead: values, series: { values, shown } }, { token }),
+    onDone: () => onSaved?.(),
+  });
+  const { taxId, footerNote, approverBox, securityBox, logo } = form.values;
+  const firstRun = business === null;
+
+  return (
+    <Screen
+      title={t('settings.business.title')}
+      actions={actions}
+      footer={
+        <Button grow kind="main" label={t('common.save')} busy={form.isSubmitting} onPress={form.submit} />
+      }
+    >
+      <Muted>{t(firstRun ? 'settings.business.welcome' : 'settings.business.keptAsIssued')}</Muted>
+      {children}
+      <Problems problems={form.problems} />
+      <TextField
+        required
+        label={t('settings.business.name')}
+        autoCapitalize="words"
+        {...form.field('name')}
+      />
+      <TextField multiline label={t('settings.business.address')} {...form.field('address')} />
+      <TextField
+        label={t('settings.business.contact')}
+        hint={t('settings.business.contactHint')}
+        autoCapitalize="none"
+        {...form.field('contact')}
+      />
+      <LogoField logo={logo} onChange={(chosen) => form.set({ logo: chosen })} />
+      <Folded
+        label={t('settings.business.more')}
+        open={taxId !== '' || footerNote !== '' || approverBox || securityBox}
+      >
+        <TextField
+          label={t('settings.business.taxId')}
+          autoCapitalize="characters"
+          {...form.field('taxId')}
+        />
+        <TextField label={t('settings.business.footerNote')} {...form.field('footerNote')} />
+        <SwitchRow
+          label={t('settings.business.approverBox')}
+          value={approverBox}
+          onChange={(on) => form.set({ approverBox: on })}
+        />
+        <SwitchRow
+          label={t('settings.business.securityBox')}
+          value={securityBox}
+          onChange={(on) => form.set({ securityBox: on })}
+        />
+      </Folded>
+      <Section title={t('settings.business.series')}>
+        <SeriesFields form={form} known={allSeries} firstRun={firstRun} />
+      </Section>
+      {!firstRun && <LeaveGuard form={form} />}
+    </Screen>
+  );
+}
+
+/** The same form on the first run and in Settings. */
+export function BusinessForm(props: Props): ReactElement {
+  return <Loaded read={useRead(getBusinessSetup)}>{(setup) => <Fields setup={setup} {...props} />}</Loaded>;
+}

@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { StoredSeries } from '@/data/series';
+import { checkSeries, documentNumber, type SeriesValues } from '@/domain/series';
+import { uniqueKey } from '@/domain/text';
+import { t } from '@/i18n/t';
+import { FieldNote } from '@/ui/FieldNote';
+import { Figure } from '@/ui/text';
+import { TextField } from '@/ui/TextField';
+import { space } from '@/ui/theme';
+import type { Form } from '@/ui/useForm';
+
+interface Props {
+  form: Pick<Form<SeriesValues>, 'values' | 'field' | 'set'>;
+  /** Every stored series, so that a prefix used before goes on from where it stopped. */
+  known: readonly StoredSeries[];
+  firstRun?: boolean;
+}
+
+export function SeriesFields({ form, known, firstRun }: Props): ReactElement {
+  const checked = checkSeries(form.values);
+  const changePrefix = (prefix: string): void => {
+    const usedBefore = known.find((series) => series.key === uniqueKey(prefix));
+    form.set(firstRun ? { prefix } : { prefix, nextNumber: String(usedBefore?.nextNumber ?? 1) });
+  };
+  return (
+    <>
+      <TextField
+        label={t('settings.series.prefix')}
+        autoCapitalize="characters"
+        {...form.field('prefix')}
+        onChangeText={changePrefix}
+      />
+      <View style={styles.pair}>
+        <TextField
+          label={t(firstRun ? 'settings.series.start' : 'settings.series.next')}
+          inputMode="numeric"
+          style={styles.wide}
+          {...form.field('nextNumber')}
+        />
+        <TextField
+          label={t('settings.series.width')}
+          inputMode="numeric"
+          style={styles.narrow}
+          {...form.field('width')}
+        />
+      </View>
+      {checked.ok && (
+        <Figure>
+          {t('settings.series.upcoming', { number: documentNumber(checked.value, checked.value.nextNumber) })}
+        </Figure>
+      )}
+      {!firstRun && <FieldNote hint={t('settings.series.newYear')} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  pair: { flexDirection: 'row', gap: space.md },
+  wide: { flex: 2 },
+  narrow: { flex: 1 },
+});

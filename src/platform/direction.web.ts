@@ -1,0 +1,21 @@
+import { I18nManager, type TextStyle, type ViewProps } from 'react-native';
+
+import { directionOf, type Language } from '@/domain/language';
+
+export function layOutFor(language: Language): void {
+  const direction = directionOf(language);
+  Object.assign(document.documentElement, { lang: language, dir: direction });
+  // Paper and FlashList ask I18nManager, which in a browser is a stand-in that always answers left to right.
+  const constants = { isRTL: direction === 'rtl' };
+  Object.assign(I18nManager, constants, { getConstants: () => constants });
+}
+
+/** A page turns round without a restart. */
+export async function restartToLayOut(_language: Language): Promise<void> {}
+
+/** Paper aligns its text to the left, which a phone mirrors and a browser does not. */
+export const START_ALIGNED = { textAlign: 'start' } as unknown as TextStyle;
+
+export function rootViewProps(language: Language): ViewProps {
+  return { dir: directionOf(language) } as ViewProps;
+}
