@@ -1,5 +1,5 @@
 import { reloadAppAsync } from 'expo';
-import { I18nManager, type TextStyle, type ViewProps } from 'react-native';
+import { I18nManager, type ViewProps } from 'react-native';
 
 import { directionOf, type Language } from '@/domain/language';
 
@@ -17,7 +17,7 @@ export async function restartToLayOut(language: Language): Promise<void> {
 }
 
 /** A phone's text and views follow the system's direction unaided. */
-export const START_ALIGNED: TextStyle = {};
+export const START_ALIGNED = {};
 
 export function rootViewProps(_language: Language): ViewProps {
   return {};

@@ -1,4 +1,4 @@
-import { I18nManager, type TextStyle, type ViewProps } from 'react-native';
+import { I18nManager, type ViewProps } from 'react-native';
 
 import { directionOf, type Language } from '@/domain/language';
 
@@ -14,7 +14,7 @@ export function layOutFor(language: Language): void {
 export async function restartToLayOut(_language: Language): Promise<void> {}
 
 /** Paper aligns its text to the left, which a phone mirrors and a browser does not. */
-export const START_ALIGNED = { textAlign: 'start' } as unknown as TextStyle;
+export const START_ALIGNED = { textAlign: 'start' };
 
 export function rootViewProps(language: Language): ViewProps {
   return { dir: directionOf(language) } as ViewProps;

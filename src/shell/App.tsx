@@ -5,6 +5,7 @@ import { setLocale } from '@/i18n/locale';
 import { deviceLocale } from '@/platform/locale';
 import { logUncaughtErrors } from '@/platform/uncaught-errors';
 
+import { ErrorBoundary } from './ErrorBoundary';
 import { Frame } from './Frame';
 import { Navigation } from './Navigation';
 import { Startup } from './Startup';
@@ -22,9 +23,11 @@ export function App(): ReactElement {
   useLanguage();
   return (
     <Frame>
-      <Startup>
-        <OpenBooks />
-      </Startup>
+      <ErrorBoundary>
+        <Startup>
+          <OpenBooks />
+        </Startup>
+      </ErrorBoundary>
     </Frame>
   );
 }
