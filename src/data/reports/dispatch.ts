@@ -1,0 +1,110 @@
+import { and, count, eq, lte, not, sql } from 'drizzle-orm';
+
+import type { Quantity } from '@/domain/quantity';
+
+import { documents, items, lines } from '../schema';
+import { jsonRows } from '../sets';
+import type { Db } from '../store';
+import {
+  boundsOf,
+  cancelledAtCut,
+  deliver,
+  entry,
+  gather,
+  inBatches,
+  inKeyOrder,
+  inTimeSlices,
+  isPass,
+  takeCut,
+  type Batches,
+  type Reader,
+  type ReportArgs,
+} from './reading';
+
+export interface DispatchedItem {
+  sku: string;
+  name: string;
+  unit: string;
+  quantity: Quantity;
+  passes: number;
+}
+
+export interface DispatchRow {
+  partyKey: string;
+  partyName: string;
+  partyCompany: string;
+  passes: number;
+  items: DispatchedItem[];
+}
+
+type Receiver = Omit<DispatchRow, 'items' | 'passes'> & { passIds: number[] };
+type ItemSum = DispatchedItem & { receiver: number; itemId: number };
+
+/** Each pass comes with its receiver's place in the report. */
+function sumLines(db: Db, passes: [passId: number, receiver: number][]): Promise<ItemSum[]> {
+  const receiver = sql<number>`pass.value ->> 1`;
+  return db
+    .select({
+      receiver,
+      itemId: lines.itemId,
+      sku: items.sku,
+      name: items.name,
+      unit: lines.unit,
+      quantity: sql<number>`sum(${lines.quantity})`,
+      passes: count(),
+    })
+    .from(sql`${jsonRows(passes)} AS pass`)
+    .crossJoin(lines)
+    .crossJoin(items)
+    .where(and(eq(lines.documentId, sql`pass.value ->> 0`), eq(items.id, lines.itemId)))
+    .groupBy(receiver, lines.itemId)
+    .orderBy(receiver);
+}
+
+function finish({ passIds, ...receiver }: Receiver, sums: Map<number, DispatchedItem>): DispatchRow {
+  const bySku = [...sums.values()].sort((a, b) => (a.sku < b.sku ? -1 : 1));
+  return { ...receiver, passes: passIds.length, items: bySku };
+}
+
+/** What each receiver was sent on the period's passes, leaving out the cancelled ones. */
+export async function* dispatchByReceiver(store: Reader, { period }: ReportArgs): Batches<DispatchRow> {
+  const cut = await store.read(takeCut);
+  const byKey = new Map<string, Receiver>();
+  const { id, partyKey, partyName, partyCompany } = documents;
+  yield* gather(
+    inTimeSlices(store, documents.issuedAt, boundsOf(period), (db, inSlice) =>
+      db
+        .select({ partyKey, partyName, partyCompany, ids: sql<string>`json_group_array(${id})` })
+        .from(documents)
+        .where(and(inSlice, isPass, lte(sql`+${id}`, cut.document), not(cancelledAtCut(cut))))
+        .groupBy(sql`+${partyKey}`),
+    ),
+    ({ ids, ...party }) => {
+      const receiver = entry(byKey, party.partyKey, { ...party, passIds: [] });
+      receiver.passIds = receiver.passIds.concat(JSON.parse(ids) as number[]);
+    },
+  );
+
+  // A receiver's passes may run over several batches, so its row waits until the next receiver begins.
+  const receivers = inKeyOrder(byKey);
+  let open = { receiver: 0, sums: new Map<number, DispatchedItem>() };
+  const closed = (): DispatchRow[] =>
+    open.sums.size > 0 ? [finish(receivers[open.receiver] as Receiver, open.sums)] : [];
+  const passes = receivers.flatMap(({ passIds }, index) =>
+    passIds.map((passId): [number, number] => [passId, index]),
+  );
+  yield* deliver(inBatches(store, passes, sumLines), (sums) => {
+    const rows: DispatchRow[] = [];
+    for (const { receiver, itemId, ...more } of sums) {
+      if (receiver !== open.receiver) {
+        rows.push(...closed());
+        open = { receiver, sums: new Map() };
+      }
+      const item = entry(open.sums, itemId, { ...more, quantity: 0, passes: 0 });
+      item.quantity += more.quantity;
+      item.passes += more.passes;
+    }
+    return rows;
+  });
+  yield { rows: closed(), done: 1 };
+}

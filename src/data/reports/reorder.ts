@@ -1,0 +1,99 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { and, eq, lte, min, not, sql, type SQL } from 'drizzle-orm';
+
+import type { Quantity } from '@/domain/quantity';
+import type { StockItem } from '@/domain/stock';
+
+import { stockItemColumns } from '../ledger';
+import { documents, isLow, items, movements, units } from '../schema';
+import { inSet } from '../sets';
+import type { Db } from '../store';
+import {
+  BATCH_ROWS,
+  boundsOf,
+  cancelledAtCut,
+  gather,
+  inTimeSlices,
+  takeCut,
+  type Batches,
+  type Cut,
+  type Reader,
+  type ReportArgs,
+} from './reading';
+
+export interface ReorderRow extends StockItem {
+  /** What would bring the stock back to its threshold. */
+  shortfall: Quantity;
+  /** On the period's passes, leaving out the cancelled ones. */
+  issued: Quantity;
+  /** Whole days that the stock lasts at that rate. Null where some is left and none was issued. */
+  daysOfCover: number | null;
+}
+
+async function reorderBasis(db: Db): Promise<{ cut: Cut; low: StockItem[]; firstEntry: number | null }> {
+  const [first] = await db.select({ at: min(movements.createdAt) }).from(movements);
+  const low = await db
+    .select(stockItemColumns)
+    .from(items)
+    .innerJoin(units, eq(units.id, items.unitId))
+    .where(isLow)
+    .orderBy(items.searchKey);
+  return { cut: await takeCut(db), low, firstEntry: first?.at ?? null };
+}
+
+function issuedIn(
+  db: Db,
+  inSlice: SQL,
+  itemIds: number[],
+  cut: Cut,
+): Promise<{ itemId: number; issued: Quantity }[]> {
+  const itemId = sql<number>`+${movements.itemId}`;
+  return db
+    .select({ itemId, issued: sql<number>`-sum(${movements.delta})` })
+    .from(movements)
+    .crossJoin(documents)
+    .where(
+      and(
+        inSlice,
+        eq(movements.type, 'issue'),
+        inSet(itemId, itemIds),
+        lte(sql`+${movements.id}`, cut.movement),
+        eq(documents.id, movements.documentId),
+        not(cancelledAtCut(cut)),
+      ),
+    )
+    .groupBy(itemId);
+}
+
+/** The items that are low now, those that run out soonest first. The period sets the rate of issue. */
+export async function* reorderList(store: Reader, { period, now }: ReportArgs): Batches<ReorderRow> {
+  const bounds = boundsOf(period);
+  const { cut, low, firstEntry } = await store.read(reorderBasis);
+  if (low.length === 0) return;
+
+  const issuedOf = new Map<number, Quantity>();
+  const ids = low.map((item) => item.id);
+  yield* gather(
+    inTimeSlices(store, movements.createdAt, bounds, (db, inSlice) => issuedIn(db, inSlice, ids, cut)),
+    ({ itemId, issued }) => issuedOf.set(itemId, (issuedOf.get(itemId) ?? 0) + issued),
+  );
+
+  // Days before the books began, or still to come, would make the rate look lower than it is.
+  const [from, to] = [Math.max(bounds.start, firstEntry ?? now), Math.min(bounds.end - 1, now)];
+  const days = Math.max(1, differenceInCalendarDays(to, from) + 1);
+  const rows = low.map((item): ReorderRow => {
+    const issued = issuedOf.get(item.id) ?? 0;
+    const cover = issued > 0 ? Math.floor((item.quantity * days) / issued) : null;
+    return {
+      ...item,
+      shortfall: item.threshold - item.quantity,
+      issued,
+      daysOfCover: item.quantity === 0 ? 0 : cover,
+    };
+  });
+  const urgency = (row: ReorderRow): number => row.daysOfCover ?? Number.MAX_SAFE_INTEGER;
+  rows.sort((a, b) => urgency(a) - urgency(b));
+  for (let first = 0; first < rows.length; first += BATCH_ROWS) {
+    yield { rows: rows.slice(first, first + BATCH_ROWS), done: 1 };
+  }
+}

@@ -1,0 +1,68 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { and, eq, sql } from 'drizzle-orm';
+
+import { dayStart, type Day } from '@/domain/day';
+import type { Quantity } from '@/domain/quantity';
+
+import { documents, lines, outstanding } from '../schema';
+import { BATCH_ROWS, boundsOf, within, type Batches, type Reader, type ReportArgs } from './reading';
+
+export interface ReturnableRow extends Pick<
+  typeof documents.$inferSelect,
+  'number' | 'issuedAt' | 'utcOffset' | 'partyName' | 'partyCompany' | 'partyPhone' | 'purpose'
+> {
+  passId: number;
+  dueOn: Day;
+  /** 0 up to and including the due date. */
+  daysOverdue: number;
+  sku: string;
+  name: string;
+  unit: string;
+  issued: Quantity;
+  stillOut: Quantity;
+}
+
+/** The lines still out on passes issued in the period, the longest overdue first. */
+export async function* openReturnables(store: Reader, { period, now }: ReportArgs): Batches<ReturnableRow> {
+  // One query: `outstanding` holds only open lines, and a return changes it in place, so no cut could cover it.
+  const open = await store.read((db) =>
+    db
+      .select({
+        passId: documents.id,
+        number: documents.number,
+        issuedAt: documents.issuedAt,
+        utcOffset: documents.utcOffset,
+        partyName: documents.partyName,
+        partyCompany: documents.partyCompany,
+        partyPhone: documents.partyPhone,
+        purpose: documents.purpose,
+        dueOn: sql<Day>`${documents.dueOn}`,
+        sku: lines.sku,
+        name: lines.name,
+        unit: lines.unit,
+        issued: lines.quantity,
+        stillOut: outstanding.quantity,
+      })
+      .from(outstanding)
+      .crossJoin(documents)
+      .crossJoin(lines)
+      .where(
+        and(
+          eq(documents.id, outstanding.documentId),
+          eq(lines.documentId, outstanding.documentId),
+          eq(lines.itemId, outstanding.itemId),
+          within(documents.issuedAt, boundsOf(period)),
+        ),
+      )
+      .orderBy(documents.dueOn, documents.id, lines.position),
+  );
+  for (let from = 0; from < open.length; from += BATCH_ROWS) {
+    const rows = open
+      .slice(from, from + BATCH_ROWS)
+      .map((line) => ({
+        ...line,
+        daysOverdue: Math.max(0, differenceInCalendarDays(now, dayStart(line.dueOn))),
+      }));
+    yield { rows, done: (from + rows.length) / open.length };
+  }
+}
