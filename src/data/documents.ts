@@ -170,7 +170,9 @@ const parent = alias(documents, 'parent');
 const replaces = alias(documents, 'replaces');
 const replacedBy = alias(documents, 'replaced_by');
 
-export async function getDocument(db: Db, id: number): Promise<StoreDocument | null> {
+export type DocumentHead = Omit<StoreDocument, 'lines'> & { lineCount: number };
+
+export async function getDocumentHead(db: Db, id: number): Promise<DocumentHead | null> {
   const row = await db
     .select({
       ...getTableColumns(documents),
@@ -186,5 +188,10 @@ export async function getDocument(db: Db, id: number): Promise<StoreDocument | n
     .leftJoin(replacedBy, eq(replacedBy.replacesId, documents.id))
     .where(eq(documents.id, id))
     .get();
-  return row ? { ...row, lines: await getLines(db, id) } : null;
+  return row ?? null;
+}
+
+export async function getDocument(db: Db, id: number): Promise<StoreDocument | null> {
+  const head = await getDocumentHead(db, id);
+  return head && { ...head, lines: await getLines(db, id) };
 }

@@ -1,5 +1,4 @@
 import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
-import { useLocale } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { HistoryScreen } from '@/features/history/HistoryScreen';
@@ -16,10 +15,10 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 
 export function Tabs(): ReactElement {
   const { rail } = useBreakpoints();
-  const side = useLocale().direction === 'rtl' ? 'right' : 'left';
+  // The navigator's left is the start of the line, so the rail mirrors with the language.
   const options: BottomTabNavigationOptions = {
     headerShown: false,
-    tabBarPosition: rail ? side : 'bottom',
+    tabBarPosition: rail ? 'left' : 'bottom',
   };
   return (
     <Tab.Navigator screenOptions={options} tabBar={(props) => <TabBar {...props} />}>
