@@ -1,11 +1,27 @@
+import { APPLICATION_ID } from '@/domain/backup-file';
+
 import { transaction, type Connection } from './connection';
 
-/** "GATE" in ASCII. It tells this app's databases from other SQLite files. */
-export const APPLICATION_ID = 0x47415445;
+async function readNumber(connection: Connection, sql: string): Promise<number> {
+  return Number((await connection.query(sql))[0]?.[0]);
+}
+
+export type DatabaseState = 'empty' | 'older' | 'current' | 'newer' | 'foreign';
+
+/** Reads the header and the schema, and nothing that grows with the books. */
+export async function databaseState(connection: Connection, newestFormat: number): Promise<DatabaseState> {
+  const [[applicationId, format, objects] = []] = (await connection.query(`
+    SELECT application_id, user_version, (SELECT count(*) FROM sqlite_schema)
+    FROM pragma_application_id, pragma_user_version`)) as number[][];
+  if (objects === 0) return 'empty';
+  if (applicationId !== APPLICATION_ID || !format || format < 0) return 'foreign';
+  if (format === newestFormat) return 'current';
+  return format < newestFormat ? 'older' : 'newer';
+}
 
 /** Brings a database up to date in one transaction. Its `user_version` is the number of migrations applied. */
 export async function migrate(connection: Connection, migrations: readonly string[]): Promise<void> {
-  const version = Number((await connection.query('PRAGMA user_version'))[0]?.[0]);
+  const version = await readNumber(connection, 'PRAGMA user_version');
   if (version < migrations.length) {
     // With foreign keys on, rebuilding a table would cascade.
     await connection.exec('PRAGMA foreign_keys = OFF');

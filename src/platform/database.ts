@@ -1,4 +1,4 @@
-import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { backupDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
 import type { Connection, SqlValue } from '@/data/connection';
 
@@ -22,13 +22,33 @@ async function query(
   return rows;
 }
 
+const databases = new WeakMap<Connection, SQLiteDatabase>();
+
 export function connectTo(database: SQLiteDatabase): Connection {
-  return {
+  const connection: Connection = {
     query: (sql, params = []) => query(database, sql, params),
     exec: (sql) => database.execAsync(sql),
   };
+  databases.set(connection, database);
+  return connection;
 }
 
-export async function openLiveDatabase(): Promise<Connection> {
-  return connectTo(await openDatabaseAsync(DATABASE_NAME));
+export function databaseBehind(connection: Connection): SQLiteDatabase {
+  const database = databases.get(connection);
+  if (!database) throw new Error('This connection was not made by connectTo');
+  return database;
+}
+
+/** An empty database in memory, shared with no other caller. */
+export async function openScratchDatabase(): Promise<Connection> {
+  return connectTo(await openDatabaseAsync(':memory:', { useNewConnection: true }));
+}
+
+export function closeDatabase(connection: Connection): Promise<void> {
+  return databaseBehind(connection).closeAsync();
+}
+
+/** Replaces all of `to` in one transaction. SQLite validates nothing here: check `from` first. */
+export function copyDatabase({ from, to }: { from: Connection; to: Connection }): Promise<void> {
+  return backupDatabaseAsync({ sourceDatabase: databaseBehind(from), destDatabase: databaseBehind(to) });
 }

@@ -4,7 +4,7 @@ import { migrate } from '@/data/migrate';
 import { MIGRATIONS } from '@/data/migration-list';
 import { Store } from '@/data/store';
 import { locale } from '@/i18n/locale';
-import { openLiveDatabase } from '@/platform/database';
+import { openLiveDatabase } from '@/platform/live-database';
 import { BooksProvider } from '@/ui/books/BooksProvider';
 import { Loading } from '@/ui/states';
 

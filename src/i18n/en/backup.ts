@@ -1,3 +1,163 @@
-export const backup = {} as const;
+export const backup = {
+  reminder: 'Some passes have gone a week without a backup.',
+  backUp: 'Back up',
+  restore: 'Restore',
+  make: {
+    intro:
+      'This device holds the only copy of your books. A backup is one file with everything in it. Keep it somewhere else: on a computer, a memory card or another phone.',
+    notLocked: 'The file has no password. Anyone who gets it can read your records.',
+    never: 'No backup has been made from this device.',
+    last: 'Last backup: {{at, dateTime}}',
+    share: 'Share backup',
+    save: 'Save to a folder',
+    download: 'Download backup',
+    working: 'Making the backup and checking it',
+    offered: '{{name}} was checked and offered for sharing. Make sure that it arrived.',
+    saved: '{{name}} was checked and saved.',
+    downloaded: '{{name}} was checked and sent to your downloads.',
+    disagrees:
+      'These books do not add up, so Restore will refuse this backup. Keep your earlier backups too, and run Check books.',
+  },
+  folder: {
+    title: 'Daily copy to a folder',
+    intro:
+      'Each daily snapshot can also go to a folder that you choose, such as one on a memory card. The latest {{kept, number}} are kept there.',
+    chosen: 'Copies go to {{name}}.',
+    failed:
+      'The last copy to {{name}} failed. Check that it is there and has room, or choose a folder again.',
+    choose: 'Choose folder',
+    stop: 'Stop copying',
+  },
+  snapshots: {
+    title: 'Snapshots on this device',
+    intro:
+      'The app keeps a snapshot of each of the last {{kept, number}} days it was used, and takes one before each import, restore and update. They undo a mistake, but are lost with the device.',
+    none: 'No snapshots yet.',
+    open: 'See snapshots',
+    daily: 'Daily',
+    migration: 'Before an app update',
+    restore: 'Safety copy, before a restore',
+    import: 'Before an import',
+    damaged: 'Books that would not open',
+  },
+  choose: {
+    intro: 'Choose a backup file or a snapshot. You will see what it holds before anything changes.',
+    file: 'Choose backup file',
+    checking: 'Checking the backup',
+  },
+  confirm: {
+    holds: 'What this backup holds',
+    file: 'File',
+    taken: 'Snapshot taken',
+    business: 'Business',
+    lastEntry: 'Last entry',
+    items: 'Items',
+    passes: 'Gate passes',
+    others: 'Other documents',
+    lastNumber: 'Last pass',
+    lost: 'What will be lost',
+    replaces: 'Everything now on this device for {{business}} will be replaced.',
+    lostDocuments_one: '{{count, number}} document here is not in the backup: {{last}}.',
+    lostDocuments_other:
+      '{{count, number}} documents here are not in the backup, from {{first}} to {{last}}.',
+    lostMovements_one: '{{count, number}} stock movement here is not in the backup.',
+    lostMovements_other: '{{count, number}} stock movements here are not in the backup.',
+    safetyCopy:
+      'A safety copy is kept first, and you can bring it back from Restore. No number is issued twice.',
+    disagrees: 'The books in this snapshot do not add up. {{finding}}',
+    paper: 'Numbers already on paper',
+    paperIntro:
+      'This device cannot know what was issued after the backup. Look at your latest printed pass, so that no number is issued twice.',
+    paperHint: 'The backup ends at {{last}}.',
+    paperHintNone: 'The backup has none. Type 0 if none was issued.',
+    paperOthers: 'Other documents on paper',
+    paperLabel: {
+      pass: 'Last pass number on paper',
+      inward: 'Last goods inward number on paper',
+      return: 'Last return receipt number on paper',
+      writeOff: 'Last write-off number on paper',
+      count: 'Last stock count number on paper',
+    },
+    typeWord: 'Type {{word}} to confirm',
+    working: 'Restoring. Keep the app open.',
+    done: 'Restored. The next pass is {{number}}.',
+  },
+  check: {
+    title: 'Check books',
+    working: 'Checking every record. You can still issue passes.',
+    again: 'Check again',
+    clean: 'The books add up',
+    found_one: '{{count, number}} thing does not add up',
+    found_other: '{{count, number}} things do not add up',
+    stopped: 'The check stopped after the first {{count, number}}.',
+    advice:
+      'Nothing has been changed. Compare these records with your paper copies. To go back to sound books, restore a snapshot or a backup from before the fault.',
+    failed: 'The books could not be read to the end',
+    failedHelp: 'The file may be damaged. Try again, and if it fails again, restore a snapshot or a backup.',
+    proved: {
+      stock: 'Each item’s stock equals the sum of its movements.',
+      lines: 'Each line of each document moved stock once, and each cancellation put it back.',
+      returns: 'What is out on returnable passes agrees with their returns and write-offs.',
+      numbers: 'No number was used twice, and each skipped number has a reason.',
+      seals: 'Each pass still matches its seal.',
+    },
+  },
+  finding: {
+    stockDiffers:
+      '{{item}} shows {{stock, quantity}} in stock, but its movements add up to {{sum, quantity}}.',
+    balanceBroken: 'A balance in the movements of {{item}} does not follow from the one before.',
+    linesMissing: '{{number}} does not have the number of lines it was issued with.',
+    movementsDiffer: 'The lines of {{number}} do not match the stock that it moved.',
+    outstandingDiffers: 'What is still out on {{number}} does not match its returns and write-offs.',
+    settlementStray: '{{number}} does not match the returnable pass that it should settle.',
+    cancellationWrong: 'A cancellation on {{number}} is not recorded as it should be.',
+    counterBehind: 'The numbering is behind {{number}}, so that number could be issued again.',
+    sealBroken: '{{number}} is the first pass that no longer matches its seal.',
+    numbersUnexplained: 'The numbers from {{first}} to {{last}} are missing, with no reason recorded.',
+    gapOverlaps: 'The numbers from {{first}} to {{last}} are wrongly recorded as skipped.',
+    noSeries: 'One kind of document has no number series.',
+    linkBroken: 'A record in “{{table}}” refers to another that is gone.',
+  },
+  otherTab: {
+    title: 'Gate Pass is open in another tab',
+    body: 'Only one tab can keep the books. Carry on there, or close it and this one will open.',
+  },
+  recovery: {
+    title: 'Recovery',
+    heading: 'Your books could not be opened',
+    damaged:
+      'The file that holds them is damaged. It has been left as it is. Restore a snapshot or a backup.',
+    newer:
+      'They were saved by a newer version of Gate Pass, and have been left as they are. Update the app to open them.',
+    missing: 'The file that held them is empty or gone. Restore a snapshot or a backup.',
+    updateFailed: 'They could not be updated for this version of the app, and have been left as they are.',
+    storageFull: 'Storage is full. Your records are unchanged. Free some space and try again.',
+    unavailable:
+      'Storage could not be reached. Your records are unchanged. In a browser, leave private browsing and allow this site to store data.',
+    export: 'Export the damaged file',
+    exportNewer: 'Export the file',
+    startEmpty: 'Start with empty books',
+    startEmptyTitle: 'Start with empty books?',
+    startEmptyBody:
+      'The app will start with no items and no passes. Your snapshots are kept, and so is the old file. When you set up the business, start above the last number on paper.',
+  },
+} as const;
 
-export const backupProblems = {} as const;
+export const backupProblems = {
+  backupEmpty: 'This file is empty. Copy the backup to this device again.',
+  notABackup: 'This file is not a backup. Choose a file whose name starts with gate-pass and ends in .db.',
+  backupTruncated: 'This backup is cut short: the end of the file is missing. Copy it to this device again.',
+  backupDamaged: 'This backup is damaged: parts of it cannot be read. Choose another one.',
+  backupOfOtherApp: 'This database belongs to another app. Choose a backup made by Gate Pass.',
+  backupNewer: 'This backup was made by a newer version of Gate Pass. Update the app, then restore it.',
+  backupAltered: 'This backup has been altered by another program. Choose one as Gate Pass made it.',
+  backupWithoutBusiness: 'This backup holds no business. Choose another one.',
+  backupDisagrees: 'The books in this backup do not add up. {{finding}} Choose another one.',
+  backupFailedCheck:
+    'The backup failed its check, so it was not offered. Your records may be damaged: run Check books.',
+  snapshotFailed: 'A safety snapshot could not be taken first, so nothing was changed. Try again.',
+  sampleNotKept: 'This is the sample store. Leave it to back up or restore your own books.',
+  restoreNotConfirmed: 'Type {{word}} to go on.',
+  notADocumentNumber: 'Type the number as it is printed, such as {{example}}, or just its last digits.',
+  belowBackup: 'The backup already reaches {{last}}. Type that number or a later one.',
+} as const;

@@ -1,0 +1,69 @@
+import PQueue from 'p-queue';
+
+import { currentLetterhead } from '@/data/business';
+import type { Connection } from '@/data/connection';
+import { isSampleStore } from '@/data/sample-mark';
+import type { Db, Store } from '@/data/store';
+import { ok, type Result } from '@/domain/problem';
+import {
+  displacedSnapshots,
+  isDailyDue,
+  nextSnapshot,
+  readSnapshotNames,
+  type Snapshot,
+  type SnapshotReason,
+} from '@/domain/snapshot';
+import { copyToBackupFolder } from '@/platform/backup-folder';
+import type { Lender } from '@/platform/database-file';
+import { callDevice } from '@/platform/device-call';
+import { deleteSnapshotFile, listSnapshotFiles, writeSnapshotFile } from '@/platform/snapshot-files';
+
+const turns = new PQueue({ concurrency: 1 });
+
+/** Snapshots and restores take turns. Wait for a turn before borrowing the connection, never after. */
+export function inTurn<T>(job: () => Promise<T>): Promise<T> {
+  return turns.add(job);
+}
+
+/** Newest first. */
+export async function listSnapshots(): Promise<Snapshot[]> {
+  return readSnapshotNames(await listSnapshotFiles());
+}
+
+/** For a caller that already has the connection to itself. */
+export function holding(connection: Connection): Lender {
+  return { borrow: (job) => job(connection) };
+}
+
+/** Older snapshots go only once the new one is whole. */
+export function keepSnapshot(reason: SnapshotReason, books?: Lender): Promise<Result<Snapshot>> {
+  return callDevice('snapshotFailed', async () => {
+    const taken = await listSnapshots();
+    const snapshot = nextSnapshot(taken, reason, Date.now());
+    await writeSnapshotFile(snapshot.name, books);
+    for (const { name } of displacedSnapshots(taken, reason)) await deleteSnapshotFile(name);
+    return ok(snapshot);
+  });
+}
+
+async function isWorthKeeping(db: Db): Promise<boolean> {
+  return (await currentLetterhead(db)) !== null && !(await isSampleStore(db));
+}
+
+/** Call it outside any write. A daily one also goes to the chosen folder, if there is one. */
+export function takeSnapshot(store: Store, reason: 'import' | 'daily'): Promise<Result<void>> {
+  return inTurn(() => snapshotOf(store, reason));
+}
+
+export function takeDailySnapshotIfDue(store: Store): Promise<Result<void>> {
+  return inTurn(async () =>
+    isDailyDue(await listSnapshots(), Date.now()) ? snapshotOf(store, 'daily') : ok(),
+  );
+}
+
+async function snapshotOf(store: Store, reason: SnapshotReason): Promise<Result<void>> {
+  if (!(await store.read(isWorthKeeping))) return ok();
+  const kept = await keepSnapshot(reason, store);
+  if (!kept.ok) return kept;
+  return reason === 'daily' ? copyToBackupFolder(kept.value) : ok();
+}

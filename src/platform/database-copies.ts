@@ -1,0 +1,76 @@
+import { File } from 'expo-file-system';
+import { openDatabaseAsync } from 'expo-sqlite';
+
+import { vacuumInto } from '@/data/backup';
+import type { Connection } from '@/data/connection';
+import { ok, type Result } from '@/domain/problem';
+
+import type { FileLimit } from './choose-file';
+import { connectTo } from './database';
+import { DATABASE_TYPE, type DatabaseFile, type OfferWay } from './database-file';
+import { pickStoredFile, saveStoredFile } from './files';
+import { liveFile } from './live-database';
+import { outboxFile } from './outbox';
+import { shareStoredFile } from './share';
+
+export const OFFER_WAYS: readonly OfferWay[] = ['save', 'share'];
+
+function remove(file: File): void {
+  if (file.exists) file.delete();
+}
+
+function asDatabaseFile(file: File, name = file.name): DatabaseFile {
+  return {
+    name,
+    size: file.size,
+    async readStart(length) {
+      const handle = file.open();
+      try {
+        return await handle.readBytes(length);
+      } finally {
+        handle.close();
+      }
+    },
+    open: async () =>
+      connectTo(await openDatabaseAsync(file.name, { useNewConnection: true }, file.parentDirectory.uri)),
+    offer: (way) =>
+      ({ share: shareStoredFile, save: saveStoredFile })[way]({ uri: file.uri, mimeType: DATABASE_TYPE }),
+    discard: () => remove(file),
+  };
+}
+
+/** Phones only. Half a file would hold on to the very space that was lacking. */
+export async function fillOrRemove(file: File, fill: () => Promise<void>): Promise<void> {
+  try {
+    await fill();
+  } catch (error) {
+    remove(file);
+    throw error;
+  }
+}
+
+/** Phones only. */
+export async function copyOfFile(source: File, name: string): Promise<DatabaseFile> {
+  const copy = outboxFile(name);
+  await fillOrRemove(copy, () => source.copy(copy));
+  return asDatabaseFile(copy);
+}
+
+export async function copyOfBooks(connection: Connection, name: string): Promise<DatabaseFile> {
+  const copy = outboxFile(name);
+  await fillOrRemove(copy, () => vacuumInto(connection, decodeURIComponent(copy.uri.replace('file://', ''))));
+  return asDatabaseFile(copy);
+}
+
+/** The live file byte for byte, whether or not SQLite can read it. */
+export function copyOfLiveFile(name: string): Promise<DatabaseFile> {
+  return copyOfFile(liveFile(), name);
+}
+
+/** Null means that the user cancelled. */
+export async function pickDatabaseFile(limit: FileLimit): Promise<Result<DatabaseFile | null>> {
+  const picked = await pickStoredFile(limit);
+  return picked.ok
+    ? ok(picked.value && asDatabaseFile(new File(picked.value.uri), picked.value.name))
+    : picked;
+}

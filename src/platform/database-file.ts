@@ -1,0 +1,25 @@
+import type { Connection } from '@/data/connection';
+import type { Result } from '@/domain/problem';
+
+import type { Handover } from './handover';
+
+export const DATABASE_TYPE = 'application/octet-stream';
+
+export type OfferWay = 'share' | 'save';
+
+/** A private copy of a database file, or of what claims to be one. On a phone it stays out of JavaScript. */
+export interface DatabaseFile {
+  name: string;
+  size: number;
+  readStart(length: number): Promise<Uint8Array>;
+  open(): Promise<Connection>;
+  /** The browser downloads it either way. */
+  offer(way: OfferWay): Promise<Result<Handover>>;
+  /** Frees its space at once. Not after sharing: the other app may read it later. */
+  discard(): void;
+}
+
+/** Lends the live connection while nothing else uses it. A `Store` is one. */
+export interface Lender {
+  borrow<T>(job: (connection: Connection) => Promise<T>): Promise<T>;
+}

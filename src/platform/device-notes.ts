@@ -1,0 +1,46 @@
+import { logError } from './log';
+import { notesFile } from './notes-file';
+
+export interface BackupFolder {
+  uri: string;
+  name: string;
+  /** The files that the app put there, oldest first. It deletes no others. */
+  copies: string[];
+  failed: boolean;
+}
+
+/** What is true of this device and not of the books, and so must not travel in a backup. */
+export interface DeviceNotes {
+  /** A database has been made here, so an empty one means that it was lost. */
+  hasBooks?: boolean;
+  /** Up to when the books are in a file made for outside the app. */
+  backedUpAt?: number;
+  folder?: BackupFolder;
+}
+
+const listeners = new Set<() => void>();
+
+// Losing a note costs a reminder at most, so neither reading nor writing may stop the app.
+
+export function readNotes(): DeviceNotes {
+  try {
+    return { ...(JSON.parse(notesFile.read() ?? '{}') as DeviceNotes) };
+  } catch (error) {
+    logError(error);
+    return {};
+  }
+}
+
+export function changeNotes(change: DeviceNotes): void {
+  try {
+    notesFile.write(JSON.stringify({ ...readNotes(), ...change }));
+  } catch (error) {
+    logError(error);
+  }
+  for (const listener of listeners) listener();
+}
+
+export function watchNotes(listener: () => void): () => void {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
