@@ -1,1 +1,10 @@
-export type PrintProblem = never;
+export type PrintProblem =
+  | { code: 'tooLongToPrint'; rows: number; max: number }
+  | { code: 'signatureEmpty' }
+  | { code: 'signatureTooLong' }
+  | { code: 'alreadySigned' }
+  | { code: 'noLabels' }
+  | { code: 'tooManyLabels'; labels: number; max: number }
+  | { code: 'barcodeCharacters'; sku: string }
+  | { code: 'barcodeTooLong'; sku: string }
+  | { code: 'qrTooDense'; sku: string };

@@ -1,0 +1,24 @@
+import type { Printout } from './printout';
+
+/** Between two pages on screen. */
+export const PAGE_GAP = 12;
+
+export interface Preview {
+  html: string;
+  /** One page, in CSS pixels. */
+  width: number;
+  height: number;
+  pages: number;
+}
+
+const PIXELS = 96 / 72;
+
+/** The very pages that would be printed, set one below another for a screen. */
+export function previewOf(printed: Printout): Preview {
+  const width = Math.ceil(printed.width * PIXELS);
+  const height = Math.ceil(printed.height * PIXELS);
+  const screen =
+    `<meta name="viewport" content="width=${width}">` +
+    `<style>html{background:#8a9a9f}.page{height:${height}px;background:#fff}.page+.page{margin-top:${PAGE_GAP}px}</style>`;
+  return { html: printed.html.replace('</head>', `${screen}</head>`), width, height, pages: printed.pages };
+}

@@ -1,0 +1,42 @@
+import { PAD } from '@/domain/signature';
+
+import { blank, framed, stack, text, type Box, type TextStyle } from '../layout/boxes';
+import { escapeHtml } from '../layout/escape';
+import type { Pages } from '../layout/pages';
+import { qrCode } from '../layout/qr';
+import type { Fact, SignatureSpace } from './wording';
+
+/** How a record is arranged on one kind of paper. */
+export type RecordLayout = Pick<Pages, 'masthead' | 'runningHead' | 'pieces'>;
+
+export function labelled({ label, value }: Fact, labelSize: number, style: TextStyle): Box {
+  return stack([text(label, { size: labelSize, align: style.align }), text(value, style)]);
+}
+
+export function qrBox(content: string, size: number): Box {
+  const html = qrCode(content).svg(`width:${size}px;height:${size}px;margin:0 auto`);
+  return () => ({ html, height: size });
+}
+
+function ink(path: string, height: number): Box {
+  const html =
+    `<svg width="100%" height="${height}" viewBox="0 0 ${PAD.width} ${PAD.height}"><path d="${escapeHtml(path)}" ` +
+    'fill="none" stroke="#000" stroke-width="7" stroke-linecap="round" stroke-linejoin="round"/></svg>';
+  return () => ({ html, height });
+}
+
+export function signatureBox({ label, name, path }: SignatureSpace, size: number, room: number): Box {
+  const content = stack([
+    text(label, { size, bold: true }),
+    path ? ink(path, room) : blank(room),
+    text(name, { size }),
+  ]);
+  return framed(content, { border: 1, above: 3, below: 3, sides: 6, fill: true });
+}
+
+/** The last line stays with what closes the record. */
+export function keepLast<T>(pieces: readonly T[]): T[] {
+  return pieces.map((piece, index) =>
+    index === pieces.length - 1 ? { ...piece, keepWithNext: true } : piece,
+  );
+}

@@ -1,0 +1,51 @@
+import type { StoreDocument } from '@/domain/document';
+import { COPY_HOLDERS, type Copies, type Paper } from '@/domain/paper';
+import { ok, type Result } from '@/domain/problem';
+import { numberAsFileName } from '@/domain/series';
+import type { SignaturePaths } from '@/domain/signature';
+
+import { readLogo } from '../layout/logo';
+import { contentWidth, PAGE_FORMATS } from '../layout/page-format';
+import { printPages } from '../layout/pages';
+import type { Printout } from '../layout/printout';
+import type { PrintContext } from '../print-context';
+import { checkPrintable } from '../table-pages';
+import { sheetLayout } from './sheet';
+import { slipLayout } from './slip';
+import { recordWords } from './wording';
+
+export interface RecordOptions {
+  paper: Paper;
+  /** Only a pass has more than one. */
+  copies?: Copies;
+  signatures?: SignaturePaths;
+  /** A word across every page, unless the record is cancelled. */
+  stamp?: string;
+}
+
+/** A pass, inward note, return receipt, write-off or count, on any paper. */
+export function recordPages(
+  record: StoreDocument,
+  options: RecordOptions,
+  context: PrintContext,
+): Result<Printout> {
+  const printable = checkPrintable(record.lines.length);
+  if (!printable.ok) return printable;
+
+  const { t } = context;
+  const { paper, copies = 1, signatures = {} } = options;
+  const format = PAGE_FORMATS[paper];
+  const logo = readLogo(record.letterhead.logo);
+  const layout = format.roll ? slipLayout : sheetLayout;
+  const holders = COPY_HOLDERS[record.kind === 'pass' ? copies : 1];
+  const plan = {
+    ...layout(recordWords(record, signatures, t), logo, contentWidth(format), t),
+    name: numberAsFileName(record.number),
+    format,
+    foot: record.number,
+    copies: holders.map((holder) => (holder ? t(`printing.paper.copy.${holder}`) : '')),
+    stamp: record.status === 'cancelled' ? t('printing.paper.cancelled') : options.stamp,
+    shared: logo?.shared,
+  };
+  return ok(printPages(plan, context));
+}

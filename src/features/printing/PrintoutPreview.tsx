@@ -1,0 +1,105 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { Modal, Pressable, StyleSheet, View, type LayoutRectangle } from 'react-native';
+
+import { previewOf, type Preview } from '@/documents/layout/preview';
+import type { Printout } from '@/documents/layout/printout';
+import { t } from '@/i18n/t';
+import { PageView } from '@/platform/PageView';
+import { Icon } from '@/ui/Icon';
+import { Screen } from '@/ui/Screen';
+import { Muted } from '@/ui/text';
+import { space, useColors } from '@/ui/theme';
+
+/** A slip is shown a little larger than life, and no more of it than fits a screen. */
+const MOST_SCALE = 1.25;
+const MOST_HEIGHT = 900;
+
+function fit(preview: Preview, room: number): number {
+  return Math.floor(Math.min(room, preview.width * MOST_SCALE));
+}
+
+function AllPages({
+  preview,
+  caption,
+  onClose,
+}: {
+  preview: Preview;
+  caption: string;
+  onClose(): void;
+}): ReactElement {
+  const [room, setRoom] = useState<LayoutRectangle | null>(null);
+  const colors = useColors();
+  const title = t('printing.preview.title');
+  return (
+    <Modal
+      aria-label={title}
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      onRequestClose={onClose}
+    >
+      <Screen title={title} subtitle={caption} body="fill" onBack={onClose}>
+        <View
+          style={[styles.stage, { backgroundColor: colors.surfaceVariant }]}
+          onLayout={(event) => setRoom(event.nativeEvent.layout)}
+        >
+          {room && (
+            <PageView
+              html={preview.html}
+              title={title}
+              pageWidth={preview.width}
+              width={fit(preview, room.width)}
+              height={room.height}
+            />
+          )}
+        </View>
+      </Screen>
+    </Modal>
+  );
+}
+
+/** The first page as it will print. Pressing it opens every page, to scroll and zoom. */
+export function PrintoutPreview({ printout, paper }: { printout: Printout; paper: string }): ReactElement {
+  const colors = useColors();
+  const [room, setRoom] = useState(0);
+  const [enlarged, setEnlarged] = useState(false);
+  const preview = useMemo(() => previewOf(printout), [printout]);
+  const width = fit(preview, room - 2);
+  const height = Math.min(MOST_HEIGHT, Math.floor((preview.height * width) / preview.width));
+  const caption = t('printing.preview.pages', { paper, count: preview.pages });
+  return (
+    <View onLayout={(event) => setRoom(event.nativeEvent.layout.width)}>
+      <Pressable
+        role="button"
+        aria-label={t('printing.preview.enlarge')}
+        onPress={() => setEnlarged(true)}
+        style={({ pressed }) => [styles.preview, pressed && styles.pressed]}
+      >
+        {width > 0 && (
+          <View aria-hidden style={[styles.sheet, { borderColor: colors.outline }]}>
+            <PageView
+              html={preview.html}
+              title={t('printing.preview.title')}
+              pageWidth={preview.width}
+              width={width}
+              height={height}
+            />
+          </View>
+        )}
+        <View style={styles.caption}>
+          <Icon name="magnify-plus-outline" />
+          <Muted>{caption}</Muted>
+        </View>
+      </Pressable>
+      {enlarged && <AllPages preview={preview} caption={caption} onClose={() => setEnlarged(false)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: { alignItems: 'center', gap: space.sm },
+  pressed: { opacity: 0.8 },
+  sheet: { borderWidth: 1, pointerEvents: 'none' },
+  caption: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  stage: { flex: 1, alignItems: 'center', overflow: 'hidden' },
+});

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { WebView } from 'react-native-webview';
+
+export interface PageViewProps {
+  html: string;
+  title: string;
+  /** The width that the page is laid out at, in CSS pixels. It is scaled to fit the view. */
+  pageWidth: number;
+  width: number;
+  height: number;
+}
+
+/** Shows a printout. No script runs in it, and its own policy lets it load nothing. */
+export function PageView({ html, title, width, height }: PageViewProps): ReactElement {
+  return (
+    <WebView
+      source={{ html }}
+      accessibilityLabel={title}
+      javaScriptEnabled={false}
+      domStorageEnabled={false}
+      cacheEnabled={false}
+      dataDetectorTypes={['none']}
+      allowsLinkPreview={false}
+      textZoom={100}
+      containerStyle={{ flex: 0, width, height }}
+    />
+  );
+}

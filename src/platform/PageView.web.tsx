@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+
+import type { PageViewProps } from './PageView';
+
+export function PageView({ html, title, pageWidth, width, height }: PageViewProps): ReactElement {
+  const scale = width / pageWidth;
+  return (
+    <div dir="ltr" style={{ width, height, overflow: 'hidden' }}>
+      <iframe
+        title={title}
+        srcDoc={html}
+        sandbox=""
+        tabIndex={-1}
+        style={{
+          width: pageWidth,
+          height: height / scale,
+          border: 0,
+          transform: `scale(${scale})`,
+          transformOrigin: '0 0',
+        }}
+      />
+    </div>
+  );
+}
