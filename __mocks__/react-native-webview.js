@@ -1,0 +1,1 @@
+exports.WebView = require('react-native').View;
