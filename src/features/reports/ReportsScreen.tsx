@@ -1,8 +1,65 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { ScrollView } from 'react-native';
 
 import { t } from '@/i18n/t';
-import { Screen } from '@/ui/Screen';
+import { useBreakpoints } from '@/ui/breakpoints';
+import { Button } from '@/ui/Button';
+import { Section, TwoPanes } from '@/ui/layout';
+import { Row } from '@/ui/Row';
+import { Footer, Screen } from '@/ui/Screen';
+
+import { useAppNavigation } from '../routes';
+import { REPORTS } from './definitions/catalogue';
+import { REPORT_NAMES, type ReportChoice } from './definitions/report';
+import { Overview } from './Overview';
+import { ReportPane } from './ReportPane';
 
 export function ReportsScreen(): ReactElement {
-  return <Screen title={t('common.tabs.reports')}>{null}</Screen>;
+  const navigation = useAppNavigation();
+  const { twoPane } = useBreakpoints();
+  const [beside, setBeside] = useState<ReportChoice>({ name: 'register' });
+  const open = twoPane ? setBeside : (choice: ReportChoice) => navigation.navigate('Report', choice);
+
+  const list = (
+    <>
+      <ScrollView>
+        <Overview onOpen={open} />
+        {REPORT_NAMES.map((name) => (
+          <Row
+            key={name}
+            icon={REPORTS[name].icon}
+            title={t(`reports.${name}.title`)}
+            detail={t(`reports.${name}.about`)}
+            selected={twoPane && name === beside.name}
+            onPress={() => open({ name })}
+          />
+        ))}
+      </ScrollView>
+      <Footer>
+        <Button
+          grow
+          kind="tonal"
+          icon="shield-check-outline"
+          label={t('reports.verify.title')}
+          onPress={() => navigation.navigate('Verify')}
+        />
+      </Footer>
+    </>
+  );
+  return (
+    <Screen title={t('common.tabs.reports')} body="fill">
+      {twoPane ? (
+        <TwoPanes
+          list={list}
+          detail={
+            <Section inset title={t(`reports.${beside.name}.title`)} style={{ flex: 1 }}>
+              <ReportPane key={JSON.stringify(beside)} choice={beside} />
+            </Section>
+          }
+        />
+      ) : (
+        list
+      )}
+    </Screen>
+  );
 }

@@ -1,0 +1,98 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { dayOf, type Period } from '@/domain/day';
+import { presetPeriod } from '@/domain/period-presets';
+import { t } from '@/i18n/t';
+import { PagedList } from '@/ui/PagedList';
+import { PeriodChip } from '@/ui/PeriodChip';
+import { EmptyState, Progress } from '@/ui/states';
+import { Muted } from '@/ui/text';
+import { space, useColors } from '@/ui/theme';
+
+import { useAppNavigation } from '../routes';
+import { REPORTS } from './definitions/catalogue';
+import type { ReportChoice, RowLink } from './definitions/report';
+import { ReportExport } from './ReportExport';
+import { ReportRow } from './ReportRow';
+import { ScopeChip } from './ScopeChip';
+import { useReportRows } from './useReportRows';
+
+function openingPeriod({ name, period }: ReportChoice): Period | null {
+  const { usualPeriod } = REPORTS[name];
+  return period === undefined ? usualPeriod && presetPeriod(usualPeriod, dayOf(new Date())) : period;
+}
+
+/** Any one report: its period, its rows and its exports. Give it a new `key` to show another. */
+export function ReportPane({ choice, wide = false }: { choice: ReportChoice; wide?: boolean }): ReactElement {
+  const { name } = choice;
+  const report = REPORTS[name];
+  const colors = useColors();
+  const navigation = useAppNavigation();
+  const [period, setPeriod] = useState(() => openingPeriod(choice));
+  const [scope, setScope] = useState(choice.scope);
+  const args = useMemo(() => ({ period, itemId: scope?.itemId, partyKey: scope?.partyKey }), [period, scope]);
+  const pages = useReportRows(report.source, args);
+
+  function open(link: RowLink): void {
+    if ('documentId' in link) navigation.push('Document', { id: link.documentId });
+    else if ('itemId' in link) navigation.push('ItemDetail', { id: link.itemId });
+    else navigation.push('Report', { name: 'ledger', period, scope: link.ledger });
+  }
+
+  return (
+    <>
+      <View style={[styles.tools, { borderColor: colors.outlineVariant }]}>
+        <PeriodChip value={period} onChange={setPeriod} onClear={() => setPeriod(null)} />
+        {name === 'ledger' && <ScopeChip scope={scope} onChange={setScope} />}
+        <View style={styles.export}>
+          <ReportExport name={name} args={args} scopeLabel={scope?.label} />
+        </View>
+      </View>
+      <PagedList
+        key={JSON.stringify(args)}
+        pages={pages}
+        renderItem={({ item, index }) => (
+          <ReportRow view={report.view(item, pages.data?.[index - 1])} wide={wide} onOpen={open} />
+        )}
+        ListHeaderComponent={
+          <Muted variant="bodySmall" style={styles.note}>
+            {t(`reports.${name}.note`)}
+          </Muted>
+        }
+        ListEmptyComponent={
+          pages.progress === null ? (
+            <EmptyState
+              icon={report.icon}
+              title={t(`reports.${name}.empty`)}
+              body={period && name !== 'reorder' ? t('reports.tryAnotherPeriod') : undefined}
+            />
+          ) : null
+        }
+        ListFooterComponent={
+          pages.progress === null ? null : (
+            <View style={styles.progress}>
+              <Progress label={t('reports.working')} done={pages.progress} />
+            </View>
+          )
+        }
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  tools: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+    paddingStart: space.lg,
+    paddingEnd: space.xs,
+    paddingVertical: space.xs,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+  },
+  export: { marginStart: 'auto' },
+  note: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+  progress: { padding: space.lg },
+});

@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+
+import { Row } from '@/ui/Row';
+import { StockBadge, Tag } from '@/ui/Tag';
+import { Figure, Muted } from '@/ui/text';
+import { space, useColors } from '@/ui/theme';
+
+import type { RowLink, RowView } from './definitions/report';
+
+/** Labelled figures in even columns, of which the last is the answer. They wrap under large text. */
+function Figures({
+  figures,
+  wide,
+}: {
+  figures: NonNullable<RowView['figures']>;
+  wide: boolean;
+}): ReactElement {
+  return (
+    <View style={[styles.figures, wide && styles.beside]}>
+      {figures.map(([label, value], index) => (
+        <View key={label} style={[styles.figure, { minWidth: `${96 / figures.length}%` }]}>
+          <Muted variant="bodySmall">{label}</Muted>
+          <Figure variant={index === figures.length - 1 ? 'titleMedium' : 'bodyLarge'}>{value}</Figure>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+interface Props {
+  view: RowView;
+  /** Puts the figures beside the name, not under it. */
+  wide: boolean;
+  onOpen(link: RowLink): void;
+}
+
+export function ReportRow({ view, wide, onOpen }: Props): ReactElement {
+  const colors = useColors();
+  const { heading, title, details, amount, tag, stock, link } = view;
+  const figures = view.figures && <Figures figures={view.figures} wide={wide} />;
+  const detail = details.filter(Boolean).join('\n');
+  const end = (amount ?? tag) && (
+    <>
+      {amount ? <Figure style={styles.amount}>{amount}</Figure> : null}
+      {tag && <Tag {...tag} />}
+    </>
+  );
+  return (
+    <>
+      {heading && (
+        <View style={[styles.heading, { backgroundColor: colors.surfaceVariant }]}>
+          <Text variant="titleMedium" role="heading">
+            {heading.title}
+          </Text>
+          <Muted>{heading.detail}</Muted>
+        </View>
+      )}
+      <Row title={title} end={(wide && figures) || end} onPress={link && (() => onOpen(link))}>
+        <View style={styles.details}>
+          <Muted style={styles.detail}>{detail}</Muted>
+          {stock && <StockBadge item={stock} />}
+        </View>
+        {!wide && figures}
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  detail: { flexShrink: 1 },
+  amount: { textAlign: 'right' },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
+  beside: { width: 480, maxWidth: '100%' },
+  figure: { flexGrow: 1, alignItems: 'flex-end', paddingStart: space.xs },
+});

@@ -1,0 +1,39 @@
+import { adjustmentsByReason, type AdjustmentRow, type ReasonGroup } from '@/data/reports/adjustments';
+import { t } from '@/i18n/t';
+
+import { movementView } from './ledger';
+import { column, itemColumns, line, nameColumn } from './parts';
+import type { Report, RowView } from './report';
+
+function reasonOf({ reason }: ReasonGroup): string {
+  return reason === null ? t('reports.adjustments.counts') : reason || t('reports.adjustments.noReason');
+}
+
+function headingOf(group: ReasonGroup): RowView['heading'] {
+  const totals = [...group.byUnit].flatMap(([unit, { added, removed }]) => [
+    added > 0 && t('reports.adjustments.added', { quantity: added, unit }),
+    removed > 0 && t('reports.adjustments.removed', { quantity: removed, unit }),
+  ]);
+  return { title: reasonOf(group), detail: line(...totals) };
+}
+
+export const adjustments: Report<AdjustmentRow> = {
+  icon: 'plus-minus-variant',
+  usualPeriod: 'thisMonth',
+  source: adjustmentsByReason,
+  view: (row, previous) => ({
+    ...movementView(row, line(row.sku, row.number)),
+    heading: row.group === previous?.group ? undefined : headingOf(row.group),
+  }),
+  columns: () => [
+    nameColumn('reason'),
+    column('date', 'date'),
+    column('number', 'text', 14),
+    ...itemColumns(),
+    column('change', 'quantity'),
+    column('balance', 'quantity'),
+  ],
+  cells: (row) => [
+    [reasonOf(row.group), row.at, row.number, row.sku, row.name, row.unit, row.delta, row.balance],
+  ],
+};

@@ -1,0 +1,18 @@
+import { adjustments } from './adjustments';
+import { dispatch } from './dispatch';
+import { ledger } from './ledger';
+import { register } from './register';
+import { reorder } from './reorder';
+import type { Report, ReportName } from './report';
+import { returnables } from './returnables';
+import { summary } from './summary';
+
+export const REPORTS: Record<ReportName, Report> = {
+  register,
+  summary,
+  ledger,
+  dispatch,
+  returnables,
+  adjustments,
+  reorder,
+};

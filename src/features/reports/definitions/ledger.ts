@@ -1,0 +1,50 @@
+import { itemLedger, type LedgerRow } from '@/data/reports/item-ledger';
+import { formatChange, formatDateTime } from '@/i18n/format';
+import { t } from '@/i18n/t';
+
+import { column, itemColumns, line, nameColumn } from './parts';
+import type { Report, RowView } from './report';
+
+export function movementView(row: LedgerRow, about: string): RowView {
+  return {
+    title: row.name,
+    details: [about, line(formatDateTime(row.at), t('reports.ledger.balance', { balance: row.balance }))],
+    amount: t('reports.ledger.change', { change: formatChange(row.delta), unit: row.unit }),
+    link: row.documentId === null ? { itemId: row.itemId } : { documentId: row.documentId },
+  };
+}
+
+export const ledger: Report<LedgerRow> = {
+  icon: 'book-open-variant',
+  usualPeriod: 'thisMonth',
+  source: itemLedger,
+  view: (row) =>
+    movementView(
+      row,
+      line(t(`common.movement.${row.type}`), row.number, row.partyName, row.partyCompany, row.reason),
+    ),
+  columns: () => [
+    column('date', 'date'),
+    ...itemColumns(),
+    column('type', 'text', 15),
+    column('number', 'text', 14),
+    nameColumn('party'),
+    column('reason'),
+    column('change', 'quantity'),
+    column('balance', 'quantity'),
+  ],
+  cells: (row) => [
+    [
+      row.at,
+      row.sku,
+      row.name,
+      row.unit,
+      t(`common.movement.${row.type}`),
+      row.number,
+      line(row.partyName, row.partyCompany),
+      row.reason,
+      row.delta,
+      row.balance,
+    ],
+  ],
+};

@@ -1,0 +1,33 @@
+import type { Column, ColumnType } from '@/documents/tables/table';
+import type { Quantity } from '@/domain/quantity';
+import type { reports } from '@/i18n/en/reports';
+import { t } from '@/i18n/t';
+
+export type ColumnName = keyof typeof reports.column;
+
+export function column(name: ColumnName, type: ColumnType = 'text', width?: number): Column {
+  return { heading: t(`reports.column.${name}`), type, width };
+}
+
+const NAME_WIDTH = 32;
+
+export function nameColumn(name: ColumnName): Column {
+  return column(name, 'text', NAME_WIDTH);
+}
+
+export function itemColumns(): Column[] {
+  return [column('sku', 'text', 14), nameColumn('item'), column('unit', 'text', 8)];
+}
+
+export function figure(name: ColumnName, value: string): [string, string] {
+  return [t(`reports.column.${name}`), value];
+}
+
+export function amount(quantity: Quantity, unit: string): string {
+  return t('common.amount', { quantity, unit });
+}
+
+/** Short facts on one line. */
+export function line(...facts: (string | null | false)[]): string {
+  return facts.filter(Boolean).join(' · ');
+}

@@ -1,0 +1,98 @@
+import { passRegister, type RegisterGap, type RegisterPass, type RegisterRow } from '@/data/reports/register';
+import type { Cell } from '@/documents/tables/table';
+import { checkCode } from '@/domain/seal';
+import { formatDateTime } from '@/i18n/format';
+import { t } from '@/i18n/t';
+import { describeVehicle } from '@/i18n/wording';
+
+import { column, line, nameColumn } from './parts';
+import type { Report, RowView } from './report';
+
+function gapNumbers({ first, last, count }: RegisterGap): string {
+  return count === 1 ? first : t('reports.register.range', { first, last });
+}
+
+function gapNote({ reason, count, recordedAt }: RegisterGap): string {
+  return t(`reports.register.gap.${reason}`, { count, at: recordedAt ?? 0 });
+}
+
+function gapStatus({ reason }: RegisterGap): string {
+  return t(reason === 'missing' ? 'reports.register.missing' : 'reports.register.skipped');
+}
+
+function passNotes({ cancelledAt, cancelReason, outsidePeriod }: RegisterPass): (string | false)[] {
+  return [
+    cancelledAt !== null && t('reports.register.cancelled', { at: cancelledAt, reason: cancelReason ?? '' }),
+    outsidePeriod && t('reports.register.outsidePeriod'),
+  ];
+}
+
+function passView(pass: RegisterPass): RowView {
+  return {
+    title: pass.number,
+    details: [
+      line(pass.partyName, pass.partyCompany, describeVehicle(pass.vehicleNo)),
+      line(formatDateTime(pass.issuedAt, pass.utcOffset), t('common.lines', { count: pass.lineCount })),
+      ...passNotes(pass),
+    ],
+    tag:
+      pass.cancelledAt === null
+        ? undefined
+        : { label: t('common.status.cancelled'), tone: 'plain', icon: 'cancel' },
+    link: { documentId: pass.id },
+  };
+}
+
+function gapView(gap: RegisterGap): RowView {
+  const missing = gap.reason === 'missing';
+  return {
+    title: gapNumbers(gap),
+    details: [gapNote(gap)],
+    tag: {
+      label: gapStatus(gap),
+      tone: missing ? 'red' : 'plain',
+      icon: missing ? 'alert-circle' : 'skip-next',
+    },
+  };
+}
+
+function passCells(pass: RegisterPass): Cell[] {
+  return [
+    pass.number,
+    t(pass.cancelledAt === null ? 'common.status.issued' : 'common.status.cancelled'),
+    line(...passNotes(pass)),
+    { at: pass.issuedAt, utcOffset: pass.utcOffset },
+    pass.partyName,
+    pass.partyCompany,
+    describeVehicle(pass.vehicleNo),
+    pass.reference,
+    pass.lineCount,
+    pass.seal && checkCode(pass.seal),
+  ];
+}
+
+const PASS_ONLY_CELLS = 7;
+
+export const register: Report<RegisterRow> = {
+  icon: 'format-list-numbered',
+  usualPeriod: 'thisMonth',
+  source: passRegister,
+  view: (row) => (row.entry === 'pass' ? passView(row) : gapView(row)),
+  columns: () => [
+    column('number', 'text', 14),
+    column('status', 'text', 11),
+    nameColumn('note'),
+    column('date', 'date'),
+    column('receiver', 'text', 24),
+    column('company'),
+    column('vehicle', 'text', 14),
+    column('reference', 'text', 14),
+    column('lines', 'number', 7),
+    column('checkCode', 'text', 17),
+  ],
+  cells: (row) => [
+    row.entry === 'pass'
+      ? passCells(row)
+      : [gapNumbers(row), gapStatus(row), gapNote(row), ...Array<Cell>(PASS_ONLY_CELLS).fill(null)],
+  ],
+};

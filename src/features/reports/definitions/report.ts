@@ -1,0 +1,63 @@
+import type { ReportArgs, ReportSource } from '@/data/reports/reading';
+import type { Store } from '@/data/store';
+import type { Cell, Column, Table } from '@/documents/tables/table';
+import type { Period } from '@/domain/day';
+import type { PeriodPreset } from '@/domain/period-presets';
+import type { Tone } from '@/ui/Tag';
+
+export const REPORT_NAMES = [
+  'register',
+  'summary',
+  'ledger',
+  'dispatch',
+  'returnables',
+  'adjustments',
+  'reorder',
+] as const;
+export type ReportName = (typeof REPORT_NAMES)[number];
+
+/** Narrows the ledger to one item or one party. */
+export type Scope = Pick<ReportArgs, 'itemId' | 'partyKey'> & { label: string };
+
+export interface ReportChoice {
+  name: ReportName;
+  /** Left out, it is the report's usual one. */
+  period?: Period | null;
+  scope?: Scope;
+}
+
+export type RowLink = { documentId: number } | { itemId: number } | { ledger: Scope };
+
+/** A row as the screen shows it. */
+export interface RowView {
+  /** Shown once, above the first of the rows that share it. */
+  heading?: { title: string; detail: string };
+  title: string;
+  details: (string | null | false)[];
+  amount?: string;
+  tag?: { label: string; tone: Tone; icon?: string };
+  stock?: { quantity: number; threshold: number };
+  figures?: [label: string, value: string][];
+  link?: RowLink;
+}
+
+export interface Report<Row = unknown> {
+  icon: string;
+  /** Null is any date. */
+  usualPeriod: PeriodPreset | null;
+  source: ReportSource<Row>;
+  view(row: Row, previous: Row | undefined): RowView;
+  columns(): Column[];
+  /** A row may take several in a table. */
+  cells(row: Row): Cell[][];
+}
+
+/** The report for export. Each reading of its pages starts from the books as they are then. */
+export function reportTable(report: Report, store: Store, args: ReportArgs): Table {
+  return {
+    columns: report.columns(),
+    async *pages() {
+      for await (const { rows } of report.source(store, args)) yield rows.flatMap((row) => report.cells(row));
+    },
+  };
+}

@@ -1,0 +1,58 @@
+import { openReturnables, type ReturnableRow } from '@/data/reports/returnables';
+import { t } from '@/i18n/t';
+
+import { amount, column, itemColumns, line, nameColumn } from './parts';
+import type { Report } from './report';
+
+export const returnables: Report<ReturnableRow> = {
+  icon: 'keyboard-return',
+  usualPeriod: null,
+  source: openReturnables,
+  view: (row, previous) => ({
+    heading:
+      row.passId === previous?.passId
+        ? undefined
+        : {
+            title: line(row.number, row.partyName, row.partyCompany),
+            detail: line(t('reports.returnables.due', { day: row.dueOn }), row.purpose, row.partyPhone),
+          },
+    title: row.name,
+    details: [line(row.sku, t('reports.returnables.issued', { quantity: row.issued }))],
+    amount: amount(row.stillOut, row.unit),
+    tag:
+      row.daysOverdue > 0
+        ? {
+            label: t('reports.returnables.overdue', { count: row.daysOverdue }),
+            tone: 'red',
+            icon: 'clock-alert',
+          }
+        : undefined,
+    link: { documentId: row.passId },
+  }),
+  columns: () => [
+    column('number', 'text', 14),
+    column('date', 'date'),
+    nameColumn('receiver'),
+    column('phone', 'text', 16),
+    column('due', 'day'),
+    column('daysOverdue', 'number'),
+    ...itemColumns(),
+    column('issued', 'quantity'),
+    column('stillOut', 'quantity'),
+  ],
+  cells: (row) => [
+    [
+      row.number,
+      { at: row.issuedAt, utcOffset: row.utcOffset },
+      line(row.partyName, row.partyCompany),
+      row.partyPhone,
+      row.dueOn,
+      row.daysOverdue,
+      row.sku,
+      row.name,
+      row.unit,
+      row.issued,
+      row.stillOut,
+    ],
+  ],
+};

@@ -1,0 +1,23 @@
+import { stockSummary, type SummaryRow } from '@/data/reports/stock-summary';
+import { formatChange, formatQuantity } from '@/i18n/format';
+
+import { column, figure, itemColumns, line } from './parts';
+import type { Report } from './report';
+
+const FIGURES = ['opening', 'in', 'out', 'adjusted', 'closing'] as const;
+
+export const summary: Report<SummaryRow> = {
+  icon: 'scale-balance',
+  usualPeriod: 'thisMonth',
+  source: stockSummary,
+  view: (row) => ({
+    title: row.name,
+    details: [line(row.sku, row.category, row.unit)],
+    figures: FIGURES.map((name) =>
+      figure(name, (name === 'adjusted' ? formatChange : formatQuantity)(row[name])),
+    ),
+    link: { ledger: { itemId: row.itemId, label: row.name } },
+  }),
+  columns: () => [...itemColumns(), column('category'), ...FIGURES.map((name) => column(name, 'quantity'))],
+  cells: (row) => [[row.sku, row.name, row.unit, row.category, ...FIGURES.map((name) => row[name])]],
+};
