@@ -13,7 +13,8 @@ const openPrintDialog = oneAtATime();
 /** Phones only: a browser makes a PDF through its print dialog alone. The file lasts until the next start. */
 export function makePdf({ html, width, height, name }: PrintJob): Promise<Result<StoredFile>> {
   return callDevice('pdfFailed', async () => {
-    const rendered = new File((await printToFileAsync({ html, width, height })).uri);
+    // Left to itself, Android enlarges the text with the system's font size, and every page overflows.
+    const rendered = new File((await printToFileAsync({ html, width, height, textZoom: 100 })).uri);
     // iOS can report success without having written anything.
     if (!rendered.exists || rendered.size === 0) throw new Error('The PDF is missing or empty');
     const named = outboxFile(`${name}.pdf`);

@@ -4,6 +4,7 @@ import { pickers } from './pickers';
 
 const coded = (code: string) => Object.assign(new Error(code), { code });
 const PDF_HEADER = '%PDF-1.4\n';
+const SYSTEM_TEXT_ZOOM = 130;
 let filesMade = 0;
 
 /** A file as the other side of a dialog gets it. A fake PDF holds the page that it was made from. */
@@ -40,13 +41,13 @@ export const dialogs = { ...fresh(), reset: () => void Object.assign(dialogs, fr
 
 export const expoPrint = {
   // The default paper is US Letter.
-  async printToFileAsync({ html = '', width = 612, height = 792 }) {
+  async printToFileAsync({ html = '', width = 612, height = 792, textZoom = SYSTEM_TEXT_ZOOM }) {
     if (disk.full) throw coded('ERR_PDF_SAVING');
     if (dialogs.pdfOutcome === 'resolvesWithoutFile') return {};
     const path = `${CACHE}/Print/0000-uuid-${filesMade++}.pdf`;
     disk.write(
       path,
-      dialogs.pdfOutcome === 'empty' ? '' : PDF_HEADER + JSON.stringify({ html, width, height }),
+      dialogs.pdfOutcome === 'empty' ? '' : PDF_HEADER + JSON.stringify({ html, width, height, textZoom }),
     );
     return { uri: uriOf(path), numberOfPages: 1 };
   },

@@ -8,6 +8,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('react-native-webview', () => ({ WebView: require('react-native').View }));
 jest.mock('expo-print', () => require('./dialogs').expoPrint);
 jest.mock('expo-sharing', () => require('./dialogs').expoSharing);
 jest.mock('expo-document-picker', () => require('./dialogs').expoDocumentPicker);

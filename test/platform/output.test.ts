@@ -27,7 +27,7 @@ afterEach(() => {
 describe('printing', () => {
   test('the dialog gets a PDF of the right paper, named after the number', async () => {
     expect(await printHtml(pass)).toEqual(done('offered'));
-    expect(dialogs.printed).toMatchObject([{ ...pass, name: 'GP-26-27-00001.pdf' }]);
+    expect(dialogs.printed).toMatchObject([{ ...pass, name: 'GP-26-27-00001.pdf', textZoom: 100 }]);
   });
 
   test('closing the dialog is no error, but a failed job is', async () => {

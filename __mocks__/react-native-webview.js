@@ -1,1 +1,0 @@
-exports.WebView = require('react-native').View;
