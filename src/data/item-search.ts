@@ -108,6 +108,13 @@ export async function listItems(
   return { ...page, rows: [...exact, ...rows] };
 }
 
+export function listArchivedItems(
+  db: Db,
+  query: ItemQuery & PageArgs<ItemCursor>,
+): Promise<Page<ItemRow, ItemCursor>> {
+  return listItems(db, { ...query, archived: true });
+}
+
 /** The item with this SKU or barcode, archived or not. */
 export async function findItemByCode(db: Db, code: string): Promise<ItemRow | null> {
   const [item] = await selectItems(db, hasCode(code));

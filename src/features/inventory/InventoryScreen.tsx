@@ -1,8 +1,67 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
+import { lowCount } from '@/data/item-search';
+import { hasItems } from '@/data/items';
 import { t } from '@/i18n/t';
+import { useRead } from '@/ui/books/reads';
+import { useBreakpoints } from '@/ui/breakpoints';
+import { Button } from '@/ui/Button';
+import { TwoPanes } from '@/ui/layout';
 import { Screen } from '@/ui/Screen';
+import { EmptyState, Loaded } from '@/ui/states';
+
+import { useAppNavigation } from '../routes';
+import { InventoryMenu } from './InventoryMenu';
+import { ItemList } from './ItemList';
+import { ItemPane } from './ItemPane';
+import { useItemList } from './useItemList';
+
+function NoItems(): ReactElement {
+  const navigation = useAppNavigation();
+  return (
+    <EmptyState icon="package-variant" title={t('inventory.empty')} body={t('inventory.emptyHelp')}>
+      <Button
+        kind="main"
+        icon="plus"
+        label={t('inventory.addItem')}
+        onPress={() => navigation.navigate('ItemForm')}
+      />
+      <Button
+        icon="file-import-outline"
+        label={t('inventory.importItems')}
+        onPress={() => navigation.navigate('Import')}
+      />
+    </EmptyState>
+  );
+}
 
 export function InventoryScreen(): ReactElement {
-  return <Screen title={t('common.tabs.inventory')}>{null}</Screen>;
+  const navigation = useAppNavigation();
+  const { twoPane } = useBreakpoints();
+  const [shownId, setShownId] = useState<number>();
+  const open = (id: number): void => (twoPane ? setShownId(id) : navigation.navigate('ItemDetail', { id }));
+  const list = useItemList(open);
+  const stocked = useRead(hasItems);
+  const low = useRead(lowCount).data;
+
+  // The pane starts on the first row, and stays with that item however the list changes.
+  const firstId = list.pages.data?.[0]?.id;
+  if (twoPane && shownId === undefined && firstId !== undefined) setShownId(firstId);
+
+  const items = <ItemList list={list} selectedId={twoPane ? shownId : undefined} onOpen={open} />;
+  return (
+    <Screen
+      title={t('common.tabs.inventory')}
+      subtitle={stocked.data && low !== undefined ? t('inventory.low', { count: low }) : undefined}
+      actions={<InventoryMenu />}
+      body="fill"
+    >
+      <Loaded read={stocked}>
+        {(any) => {
+          if (!any) return <NoItems />;
+          return twoPane ? <TwoPanes list={items} detail={<ItemPane key={shownId} id={shownId} />} /> : items;
+        }}
+      </Loaded>
+    </Screen>
+  );
 }

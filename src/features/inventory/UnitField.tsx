@@ -7,11 +7,12 @@ import { uniqueKey } from '@/domain/text';
 import { t } from '@/i18n/t';
 import { Chip, ChipWrap } from '@/ui/Chips';
 import { FieldNote } from '@/ui/FieldNote';
-import { SwitchRow } from '@/ui/SwitchRow';
 import { Muted } from '@/ui/text';
 import { TextField, type TextFieldProps } from '@/ui/TextField';
 import { space } from '@/ui/theme';
 import type { Form } from '@/ui/useForm';
+
+import { WholeOnlySwitch } from './WholeOnlySwitch';
 
 /** An imported list may bring many units. Those past this many are reached by typing. */
 const OFFERED = 12;
@@ -74,14 +75,7 @@ export function UnitField({ form, binding, units, locked }: Props): ReactElement
       ) : (
         <FieldNote error={binding.error} />
       )}
-      {custom && !units.some((unit) => unit.key === key) && (
-        <SwitchRow
-          label={t('inventory.field.wholeOnly')}
-          hint={t('inventory.field.wholeOnlyHint')}
-          value={form.values.wholeOnly}
-          onChange={(wholeOnly) => form.set({ wholeOnly })}
-        />
-      )}
+      {custom && !units.some((unit) => unit.key === key) && <WholeOnlySwitch form={form} />}
     </View>
   );
 }

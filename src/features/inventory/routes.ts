@@ -1,4 +1,9 @@
 import type { Screens } from '../routes';
+import { ArchivedItemsScreen } from './ArchivedItemsScreen';
+import { CategoriesScreen } from './CategoriesScreen';
+import { ItemDetailScreen } from './ItemDetailScreen';
+import { ItemFormScreen } from './ItemFormScreen';
+import { UnitsScreen } from './UnitsScreen';
 
 export interface InventoryRoutes {
   ItemDetail: { id: number };
@@ -9,4 +14,10 @@ export interface InventoryRoutes {
   ArchivedItems: undefined;
 }
 
-export const inventoryScreens: Screens<InventoryRoutes> = {};
+export const inventoryScreens: Screens<InventoryRoutes> = {
+  ItemDetail: ItemDetailScreen,
+  ItemForm: ItemFormScreen,
+  Categories: CategoriesScreen,
+  Units: UnitsScreen,
+  ArchivedItems: ArchivedItemsScreen,
+};

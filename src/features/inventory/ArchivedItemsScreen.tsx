@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+
+import { listArchivedItems } from '@/data/item-search';
+import { t } from '@/i18n/t';
+import { Screen } from '@/ui/Screen';
+
+import { useAppNavigation } from '../routes';
+import { ItemListRow } from './ItemListRow';
+import { SearchedList } from './SearchedList';
+
+export function ArchivedItemsScreen(): ReactElement {
+  const navigation = useAppNavigation();
+  return (
+    <Screen title={t('inventory.archive.title')} subtitle={t('inventory.archive.help')} body="fill">
+      <SearchedList
+        label={t('inventory.search')}
+        query={listArchivedItems}
+        row={(item) => (
+          <ItemListRow item={item} onPress={() => navigation.navigate('ItemDetail', { id: item.id })} />
+        )}
+        empty={{
+          icon: 'archive-outline',
+          title: t('inventory.archive.empty'),
+          body: t('inventory.archive.emptyHelp'),
+        }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,89 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Item } from '@/data/items';
+import { listMovements } from '@/data/stock';
+import { t } from '@/i18n/t';
+import { usePages } from '@/ui/books/reads';
+import { Button } from '@/ui/Button';
+import { Section } from '@/ui/layout';
+import { PagedList } from '@/ui/PagedList';
+import { Footer } from '@/ui/Screen';
+import { Muted } from '@/ui/text';
+import { space } from '@/ui/theme';
+
+import { StockChart } from '../reports/StockChart';
+import { ItemOutstanding } from '../returns/ItemOutstanding';
+import { AdjustDialog } from './AdjustDialog';
+import { ItemSummary } from './ItemSummary';
+import { MovementListRow } from './MovementListRow';
+import { ReceiveDialog } from './ReceiveDialog';
+import { useBringBack } from './useBringBack';
+
+interface Props {
+  item: Item;
+  /** Given in a pane, which has no bar to hold them. */
+  actions?: ReactNode;
+}
+
+export function ItemDetail({ item, actions }: Props): ReactElement {
+  const log = usePages(listMovements, { itemId: item.id });
+  const bringBack = useBringBack(item);
+  const [dialog, setDialog] = useState<'receive' | 'adjust' | null>(null);
+  const close = (): void => setDialog(null);
+  // Beside the list, New gate pass is the screen's one main action.
+  const kind = actions ? 'tonal' : 'main';
+  return (
+    <>
+      <View style={styles.log}>
+        <PagedList
+          pages={log}
+          keyExtractor={({ id }) => String(id)}
+          renderItem={({ item: movement }) => <MovementListRow movement={movement} />}
+          ListHeaderComponent={
+            <>
+              <ItemSummary item={item} actions={actions} />
+              <ItemOutstanding itemId={item.id} />
+              <Section inset title={t('inventory.detail.log')}>
+                <View style={styles.inset}>
+                  <StockChart itemId={item.id} />
+                </View>
+              </Section>
+            </>
+          }
+          ListEmptyComponent={<Muted style={styles.inset}>{t('inventory.detail.noMovements')}</Muted>}
+        />
+      </View>
+      <Footer>
+        {item.archived ? (
+          <Button
+            grow
+            kind={kind}
+            icon="archive-arrow-up-outline"
+            label={t('inventory.detail.bringBack')}
+            onPress={bringBack}
+          />
+        ) : (
+          <>
+            <Button
+              icon="plus-minus-variant"
+              label={t('inventory.change.adjust')}
+              onPress={() => setDialog('adjust')}
+            />
+            <Button
+              grow
+              kind={kind}
+              icon="tray-arrow-down"
+              label={t('inventory.change.receive')}
+              onPress={() => setDialog('receive')}
+            />
+          </>
+        )}
+      </Footer>
+      {dialog === 'receive' && <ReceiveDialog itemId={item.id} onClose={close} />}
+      {dialog === 'adjust' && <AdjustDialog item={item} onClose={close} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ log: { flex: 1 }, inset: { paddingHorizontal: space.lg } });

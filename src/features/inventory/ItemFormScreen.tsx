@@ -1,0 +1,114 @@
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+
+import { getItem, updateItem, type Item } from '@/data/items';
+import type { ItemValues } from '@/domain/item';
+import { quantityInput } from '@/i18n/format';
+import { t } from '@/i18n/t';
+import { Problems } from '@/ui/Banner';
+import { useStore } from '@/ui/books/BooksProvider';
+import { useRead } from '@/ui/books/reads';
+import { Button } from '@/ui/Button';
+import { LeaveGuard } from '@/ui/LeaveGuard';
+import { useNotify } from '@/ui/Notices';
+import { Screen } from '@/ui/Screen';
+import { EmptyState, Loaded } from '@/ui/states';
+import { useForm, type Form } from '@/ui/useForm';
+
+import { useAppNavigation, type ScreenProps } from '../routes';
+import { ItemFields } from './ItemFields';
+import { ItemRemoval } from './ItemRemoval';
+import { useNewItemForm } from './useNewItemForm';
+
+interface PageProps {
+  form: Form<ItemValues>;
+  item?: Item;
+  children?: ReactNode;
+}
+
+function FormPage({ form, item, children }: PageProps): ReactElement {
+  return (
+    <Screen
+      title={t(item ? 'inventory.form.edit' : 'inventory.addItem')}
+      footer={
+        <>
+          <Problems problems={form.problems} />
+          <Button
+            kind="main"
+            label={t('common.save')}
+            busy={form.isSubmitting}
+            onPress={form.submit}
+            style={{ width: '100%' }}
+          />
+        </>
+      }
+    >
+      <ItemFields form={form} item={item} />
+      {children}
+      <LeaveGuard form={form} />
+    </Screen>
+  );
+}
+
+function AddItem({ code, onDone }: { code?: string; onDone(): void }): ReactElement {
+  const notify = useNotify();
+  const form = useNewItemForm({ code }, (_id, { name }) => {
+    notify(t('inventory.form.added', { name }));
+    onDone();
+  });
+  return <FormPage form={form} />;
+}
+
+function valuesOf({ name, sku, barcode, category, unit, threshold, notes }: Item): ItemValues {
+  return {
+    name,
+    sku,
+    barcode,
+    category: category ?? '',
+    unit: unit.code,
+    wholeOnly: false,
+    opening: '',
+    threshold: threshold > 0 ? quantityInput(threshold) : '',
+    notes,
+  };
+}
+
+function EditForm({ item, onDone }: { item: Item; onDone(): void }): ReactElement {
+  const store = useStore();
+  const form = useForm({
+    initialValues: valuesOf(item),
+    submit: (values, token) => store.write(updateItem, { id: item.id, values }, { token }),
+    onDone,
+  });
+  return (
+    <FormPage form={form} item={item}>
+      <ItemRemoval item={item} onRemoved={onDone} />
+    </FormPage>
+  );
+}
+
+function EditItem({ id, onDone }: { id: number; onDone(): void }): ReactElement {
+  const read = useRead(getItem, id);
+  if (read.data) return <EditForm item={read.data} onDone={onDone} />;
+  return (
+    <Screen title={t('inventory.form.edit')}>
+      <Loaded read={read}>
+        {() => <EmptyState icon="package-variant" title={t('inventory.detail.gone')} />}
+      </Loaded>
+    </Screen>
+  );
+}
+
+export function ItemFormScreen({ route }: ScreenProps<'ItemForm'>): ReactElement | null {
+  const { id, code } = route.params ?? {};
+  const navigation = useAppNavigation();
+  const [done, setDone] = useState(false);
+
+  // Leaves once the form and its guard have gone, and past Item detail to the list.
+  useEffect(() => {
+    if (done) navigation.pop(navigation.getState().routes.at(-2)?.name === 'ItemDetail' ? 2 : 1);
+  }, [done, navigation]);
+
+  const onDone = (): void => setDone(true);
+  if (done) return null;
+  return id === undefined ? <AddItem code={code} onDone={onDone} /> : <EditItem id={id} onDone={onDone} />;
+}

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+
+import type { ItemRow } from '@/data/item-search';
+import { t } from '@/i18n/t';
+import { Row } from '@/ui/Row';
+import { StockBadge } from '@/ui/Tag';
+import { Figure } from '@/ui/text';
+
+interface Props {
+  item: ItemRow;
+  selected?: boolean;
+  onPress(): void;
+}
+
+export function ItemListRow({ item, selected, onPress }: Props): ReactElement {
+  return (
+    <Row
+      title={item.name}
+      detail={[item.sku, item.category].filter(Boolean).join(' · ')}
+      selected={selected}
+      onPress={onPress}
+      end={
+        <>
+          <Figure>{t('common.amount', { quantity: item.quantity, unit: item.unit.code })}</Figure>
+          {!item.archived && <StockBadge item={item} />}
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { getItem } from '@/data/items';
+import { t } from '@/i18n/t';
+import { useRead } from '@/ui/books/reads';
+import { EmptyState, Loaded } from '@/ui/states';
+
+import { ItemActions } from './ItemActions';
+import { ItemDetail } from './ItemDetail';
+
+/** Item detail beside the list. */
+export function ItemPane({ id = 0 }: { id?: number }): ReactElement {
+  return (
+    <View role="region" aria-label={t('inventory.detail.title')} style={{ flex: 1 }}>
+      <Loaded read={useRead(getItem, id)}>
+        {(item) =>
+          item ? (
+            <ItemDetail item={item} actions={<ItemActions itemId={id} />} />
+          ) : (
+            <EmptyState
+              icon="package-variant"
+              title={t('inventory.choose')}
+              body={t('inventory.chooseHelp')}
+            />
+          )
+        }
+      </Loaded>
+    </View>
+  );
+}

@@ -1,0 +1,79 @@
+import { useState, type ReactElement } from 'react';
+
+import { archiveItem, deleteItem, deletionProblem, type Item } from '@/data/items';
+import { t } from '@/i18n/t';
+import { describeProblem } from '@/i18n/wording';
+import { useStore } from '@/ui/books/BooksProvider';
+import { Button } from '@/ui/Button';
+import { ConfirmDialog } from '@/ui/ConfirmDialog';
+import { ButtonRow } from '@/ui/layout';
+import { useNotify } from '@/ui/Notices';
+import { useAction } from '@/ui/useAction';
+
+type Removal = 'delete' | 'archive';
+
+/** Delete and Archive. Where a record holds the item, Delete says so and offers to archive it. */
+export function ItemRemoval({ item, onRemoved }: { item: Item; onRemoved(): void }): ReactElement {
+  const store = useStore();
+  const notify = useNotify();
+  const [asked, setAsked] = useState<Removal | null>(null);
+  const { id, name, quantity, unit, archived } = item;
+  const problem = deletionProblem(item);
+  const close = (): void => setAsked(null);
+
+  const removal = useAction(async (how: Removal) => {
+    const result = await store.write(how === 'delete' ? deleteItem : archiveItem, id);
+    close();
+    if (result.ok) {
+      notify(t(how === 'delete' ? 'inventory.form.deleted' : 'inventory.form.archived', { name }));
+      onRemoved();
+    }
+    return result;
+  });
+  const blocked = asked === 'delete' && problem;
+
+  return (
+    <ButtonRow>
+      {!archived && (
+        <Button
+          grow
+          icon="archive-outline"
+          label={t('inventory.form.archiveItem')}
+          onPress={() => setAsked('archive')}
+        />
+      )}
+      {!(archived && problem) && (
+        <Button
+          grow
+          kind="danger"
+          icon="delete-outline"
+          label={t('inventory.form.delete')}
+          onPress={() => setAsked('delete')}
+        />
+      )}
+      {asked === 'delete' && !blocked && (
+        <ConfirmDialog
+          danger
+          title={t('inventory.form.deleteTitle')}
+          body={t('inventory.form.deleteBody', { name, quantity, unit: unit.code })}
+          confirm={t('common.delete')}
+          busy={removal.busy}
+          onConfirm={() => void removal.run('delete')}
+          onClose={close}
+        />
+      )}
+      {(asked === 'archive' || blocked) && (
+        <ConfirmDialog
+          title={t(blocked ? 'inventory.form.blockedTitle' : 'inventory.form.archiveTitle')}
+          body={[blocked && describeProblem(blocked), t('inventory.form.archiveBody')]
+            .filter(Boolean)
+            .join('\n\n')}
+          confirm={t('inventory.form.archive')}
+          busy={removal.busy}
+          onConfirm={() => void removal.run('archive')}
+          onClose={close}
+        />
+      )}
+    </ButtonRow>
+  );
+}
