@@ -9,6 +9,7 @@ import { Footer } from '@/ui/Screen';
 import { EmptyState } from '@/ui/states';
 import { space } from '@/ui/theme';
 
+import { BackupReminder } from '../backup/BackupReminder';
 import { DraftsButton } from '../passes/DraftsButton';
 import { OverdueChip } from '../returns/OverdueChip';
 import { useAppNavigation } from '../routes';
@@ -48,12 +49,15 @@ function NoRows({ list }: { list: ItemListState }): ReactElement | null {
 /** What waits to be done. It scrolls away with the list, and takes no room when nothing does. */
 function Reminders(): ReactElement {
   return (
-    <View style={styles.reminders}>
-      <ChipWrap>
-        <DraftsButton />
-        <OverdueChip />
-      </ChipWrap>
-    </View>
+    <>
+      <BackupReminder />
+      <View style={styles.reminders}>
+        <ChipWrap>
+          <DraftsButton />
+          <OverdueChip />
+        </ChipWrap>
+      </View>
+    </>
   );
 }
 
