@@ -1,0 +1,42 @@
+import type { StockItem } from './stock';
+import { ONE, parseOptionalQuantity, quantityText, type DecimalMark } from './quantity';
+
+/** The typed quantity after more scans. One that cannot be read is left for the typist to mend. */
+export function raisedQuantity(typed: string, item: StockItem, scans: number, mark: DecimalMark): string {
+  const quantity = parseOptionalQuantity(typed, item.unit, mark);
+  return quantity.ok ? quantityText(quantity.value + scans * ONE, mark) : typed;
+}
+
+/** Keys that reached a quantity field one after another, without a pause. */
+export interface KeyRun {
+  /** The field's text before the first of them. */
+  before: string;
+  typed: string;
+  firstAt: number;
+  lastAt: number;
+}
+
+/** Nobody puts down a phone and pulls a scanner's trigger in less. */
+const PAUSE_MS = 400;
+const SCANNER_KEY_MS = 50;
+const SHORTEST_CODE = 3;
+/** No quantity has a letter or this many digits. */
+const NOT_A_QUANTITY = /\p{L}|\d{8}/u;
+
+/** Follows a field from one text to the next. */
+export function withKeys(run: KeyRun | null, from: string, to: string, at: number): KeyRun {
+  // Text that does not extend the last has replaced a selection.
+  const added = to.length > from.length && to.startsWith(from) ? to.slice(from.length) : null;
+  return run && added !== null && at - run.lastAt < PAUSE_MS
+    ? { ...run, typed: run.typed + added, lastAt: at }
+    : { before: from, typed: added ?? to, firstAt: at, lastAt: at };
+}
+
+/** Whether a run that ended in Enter came from a scanner. Quick digits did only if they are some item's code. */
+export function scanLikelihood({ typed, firstAt, lastAt }: KeyRun): 'sure' | 'maybe' | 'no' {
+  const keys = typed.length;
+  if (keys < SHORTEST_CODE) return 'no';
+  const quick = lastAt - firstAt < keys * SCANNER_KEY_MS;
+  if (NOT_A_QUANTITY.test(typed)) return quick ? 'sure' : 'maybe';
+  return quick ? 'maybe' : 'no';
+}

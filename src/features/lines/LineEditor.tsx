@@ -1,0 +1,142 @@
+import { useEffect, useLayoutEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { getStockItems } from '@/data/ledger';
+import type { PartyOf } from '@/data/parties';
+import { t } from '@/i18n/t';
+import { useStore } from '@/ui/books/BooksProvider';
+import { useBreakpoints } from '@/ui/breakpoints';
+import { Button } from '@/ui/Button';
+import { IconButton } from '@/ui/IconButton';
+import { TwoPanes } from '@/ui/layout';
+import { EmptyState, Loaded } from '@/ui/states';
+import type { Focusable } from '@/ui/TextField';
+import { space } from '@/ui/theme';
+
+import { ItemFormDialog } from '../inventory/ItemFormDialog';
+import { ReceiveDialog } from '../inventory/ReceiveDialog';
+import { EntryList, lineEntries, type EntryListProps } from './EntryList';
+import { ScanBox } from './ScanBox';
+import { UnknownCodes } from './UnknownCodes';
+import { useChoices } from './useChoices';
+import type { Lines } from './useLines';
+import type { LineScans, UnknownCode } from './useLineScans';
+
+/** Longer than the gap between a scanner's keys, so that a scan starts no search and hides no line. */
+const SEARCH_AFTER_MS = 120;
+
+function useSettled(text: string): string {
+  const [settled, setSettled] = useState(text);
+  if (text === '' && settled !== '') setSettled('');
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(text), SEARCH_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [text]);
+  return settled;
+}
+
+interface Props {
+  party: PartyOf;
+  lines: Lines;
+  scans: LineScans;
+  /** Marks empty quantities too. */
+  strict: boolean;
+}
+
+/** Search or scan items, and type a quantity for each. */
+export function LineEditor({ party, lines, scans, strict }: Props): ReactElement {
+  const store = useStore();
+  const { twoPane } = useBreakpoints();
+  const box = useRef<Focusable>(null);
+  const [adding, setAdding] = useState<{ name?: string; unknown?: UnknownCode } | null>(null);
+  const [receiving, setReceiving] = useState<number | null>(null);
+  const search = useSettled(scans.scanner.text.trim());
+  const choices = useChoices(party, search);
+
+  const { actions } = lines;
+  const latestScans = useRef(scans);
+  useLayoutEffect(() => {
+    latestScans.current = scans;
+  });
+  const events = useMemo(
+    (): EntryListProps['events'] => ({
+      pick: (item) => {
+        latestScans.current.scanner.setText('');
+        actions.add(item);
+      },
+      entered: (itemId, run) => {
+        box.current?.focus();
+        if (run) latestScans.current.rescue(itemId, run);
+      },
+      receive: setReceiving,
+    }),
+    [actions],
+  );
+
+  function addCreated(itemId: number): void {
+    const unknown = adding?.unknown;
+    setAdding(null);
+    scans.scanner.setText('');
+    if (unknown) scans.forget(unknown.code);
+    void scans.scanner.enqueue(async () => {
+      const item = (await store.read(getStockItems, [itemId])).get(itemId);
+      if (item) actions.add(item, unknown?.scans);
+      if (unknown) box.current?.focus();
+    });
+  }
+
+  const newItem = (): void => setAdding({ name: search });
+  const nothingToChoose = (
+    <Loaded read={choices}>
+      {(rows) =>
+        rows.length === 0 && (
+          <EmptyState
+            icon={search ? 'magnify' : 'package-variant'}
+            title={search ? t('passes.lines.noMatch', { search }) : t('passes.lines.noItems')}
+            body={search ? t('passes.lines.noMatchHelp') : t('passes.lines.noItemsHelp')}
+          >
+            <Button kind="tonal" icon="plus" label={t('passes.lines.newItem')} onPress={newItem} />
+          </EmptyState>
+        )
+      }
+    </Loaded>
+  );
+  const shared = { kind: party.kind, lines, strict, events };
+  const entered = lineEntries(lines);
+  const picker = (
+    <View style={styles.fill}>
+      <ScanBox ref={box} scanner={scans.scanner}>
+        <IconButton icon="plus-box-outline" label={t('passes.lines.newItem')} onPress={newItem} />
+      </ScanBox>
+      <View style={styles.unknown}>
+        <UnknownCodes scans={scans} onAdd={(unknown) => setAdding({ unknown })} />
+      </View>
+      <EntryList
+        {...shared}
+        entries={[...(twoPane || search ? [] : entered), ...(choices.data ?? [])]}
+        search={search}
+        onEndReached={choices.loadMore}
+        footer={nothingToChoose}
+      />
+    </View>
+  );
+  const beside =
+    lines.values.length > 0 ? (
+      <EntryList {...shared} entries={entered} />
+    ) : (
+      <EmptyState icon="playlist-plus" title={t('passes.lines.none')} body={t('passes.lines.noneHelp')} />
+    );
+
+  return (
+    <>
+      {twoPane ? <TwoPanes list={picker} detail={beside} /> : picker}
+      {adding && <ItemFormDialog code={adding.unknown?.code} name={adding.name} onAdded={addCreated} onClose={() => setAdding(null)} />}
+      {receiving !== null && <ReceiveDialog itemId={receiving} onClose={() => setReceiving(null)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  unknown: { paddingHorizontal: space.lg, paddingBottom: space.xs },
+});

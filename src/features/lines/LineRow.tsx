@@ -1,0 +1,148 @@
+import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+
+import { LINE_FLOW, type DraftKind } from '@/domain/draft';
+import { checkItemLines, type LineValues } from '@/domain/lines';
+import { problemsOf } from '@/domain/problem';
+import { withKeys, type KeyRun } from '@/domain/scan';
+import type { StockItem } from '@/domain/stock';
+import { locale } from '@/i18n/locale';
+import { t } from '@/i18n/t';
+import { describeProblem } from '@/i18n/wording';
+import { ActionMenu, type MenuChoice } from '@/ui/ActionMenu';
+import { Button } from '@/ui/Button';
+import { FieldNote } from '@/ui/FieldNote';
+import { Icon } from '@/ui/Icon';
+import { Muted } from '@/ui/text';
+import { TextField, type Focusable } from '@/ui/TextField';
+import { space, useColors } from '@/ui/theme';
+
+import type { LineActions } from './useLines';
+
+export interface RowEvents {
+  /** Enter was pressed in a line, after these keys if they went to its quantity. */
+  entered(itemId: number, run: KeyRun | null): void;
+  receive(itemId: number): void;
+}
+
+interface Props {
+  kind: DraftKind;
+  line: LineValues;
+  item: StockItem | null;
+  /** Set once the typist has tried to go on: until then an empty quantity is only waiting to be typed. */
+  strict: boolean;
+  lit: boolean;
+  wantsCursor: boolean;
+  actions: LineActions;
+  events: RowEvents;
+}
+
+/** A longer unit would crowd the figure out of its field. It still shows beside the stock. */
+const LONGEST_INLINE_UNIT = 3;
+
+export const LineRow = memo(function LineRow(props: Props): ReactElement {
+  const { kind, line, item, strict, lit, wantsCursor, actions, events } = props;
+  const colors = useColors();
+  const input = useRef<Focusable | null>(null);
+  const run = useRef<KeyRun | null>(null);
+  const [remarking, setRemarking] = useState(false);
+  useEffect(() => {
+    if (!wantsCursor) return;
+    input.current?.focus();
+    actions.focused();
+  }, [wantsCursor, actions]);
+
+  const { itemId } = line;
+  const name = item?.name ?? t('passes.lines.missing');
+  const unit = item?.unit.code ?? '';
+  const [found] = problemsOf(checkItemLines([line], item ?? undefined, LINE_FLOW[kind], locale().decimalMark));
+  const waiting = found?.code === 'required' && !strict;
+  const problem = waiting ? undefined : found;
+  const error = problem && describeProblem(problem);
+  const atRemark = problem?.field !== undefined;
+
+  const remove = (): void => actions.remove(itemId);
+  const receive = (): void => events.receive(itemId);
+  const choices: MenuChoice[] = [
+    { label: t('passes.lines.addRemark'), icon: 'comment-text-outline', onPress: () => setRemarking(true) },
+    ...(kind === 'pass' && item ? [{ label: t('passes.lines.receive'), icon: 'tray-arrow-down', onPress: receive }] : []),
+    { label: t('common.remove'), icon: 'delete-outline', onPress: remove },
+  ];
+  const ground = problem ? colors.errorContainer : lit ? colors.surfaceVariant : colors.background;
+
+  return (
+    <View role="group" aria-label={name} style={[styles.line, { backgroundColor: ground, borderColor: colors.outlineVariant }]}>
+      <View style={styles.row}>
+        <View style={styles.words}>
+          <Text variant="titleMedium" numberOfLines={3}>{name}</Text>
+          {item && (
+            <>
+              <Muted variant="bodySmall">{item.sku}</Muted>
+              <Muted>{t(`passes.${kind}.available`, { quantity: item.quantity, unit })}</Muted>
+            </>
+          )}
+        </View>
+        <TextField
+          hideLabel
+          label={t('passes.lines.quantity', { item: name })}
+          unit={unit.length > LONGEST_INLINE_UNIT ? '' : unit}
+          value={line.quantity}
+          aria-invalid={problem !== undefined && !atRemark}
+          accessibilityHint={error}
+          outlineColor={problem && colors.error}
+          activeOutlineColor={problem && colors.error}
+          inputRef={(field) => (input.current = field)}
+          onChangeText={(quantity) => {
+            const before = actions.current().find((each) => each.itemId === itemId)?.quantity ?? '';
+            run.current = withKeys(run.current, before, quantity, Date.now());
+            actions.change(itemId, { quantity });
+          }}
+          onFocus={() => (run.current = null)}
+          onSubmitEditing={() => {
+            events.entered(itemId, run.current);
+            run.current = null;
+          }}
+          style={styles.quantity}
+        />
+        <ActionMenu label={t('passes.lines.options', { item: name })} choices={choices} />
+      </View>
+      {(remarking || line.remark !== '') && (
+        <TextField
+          hideLabel
+          label={t('passes.lines.remarkFor', { item: name })}
+          placeholder={t('passes.lines.remark')}
+          autoFocus={remarking && line.remark === ''}
+          value={line.remark}
+          onFocus={() => setRemarking(true)}
+          onChangeText={(remark) => actions.change(itemId, { remark })}
+          onSubmitEditing={() => events.entered(itemId, null)}
+          style={styles.below}
+        />
+      )}
+      {problem && (
+        <View style={[styles.row, styles.problem, styles.below]}>
+          <Icon name="alert-circle" color={colors.error} />
+          <View style={styles.words}>
+            <FieldNote error={error} />
+          </View>
+          {problem.code === 'overStock' && (
+            <Button label={t('passes.lines.receive')} accessibilityLabel={t('passes.lines.receiveItem', { item: name })} onPress={receive} />
+          )}
+          {(problem.code === 'itemArchived' || !item) && (
+            <Button label={t('common.remove')} accessibilityLabel={t('passes.lines.removeItem', { item: name })} onPress={remove} />
+          )}
+        </View>
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  line: { paddingStart: space.lg, paddingVertical: space.sm, gap: space.sm, borderBottomWidth: StyleSheet.hairlineWidth },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  words: { flex: 1, paddingEnd: space.sm },
+  quantity: { width: '40%', maxWidth: 200 },
+  problem: { gap: space.sm },
+  below: { marginEnd: space.lg },
+});

@@ -1,0 +1,54 @@
+import { useState } from 'react';
+
+import { findItemByCode } from '@/data/item-search';
+import { scanLikelihood, type KeyRun } from '@/domain/scan';
+import { uniqueKey } from '@/domain/text';
+import { useStore } from '@/ui/books/BooksProvider';
+
+import type { LineActions } from './useLines';
+import { useScanner, type Scanner } from './useScanner';
+
+export interface UnknownCode {
+  code: string;
+  scans: number;
+}
+
+export interface LineScans {
+  scanner: Scanner;
+  /** Codes that no item has, oldest first. They wait without stopping the scans that follow. */
+  unknown: UnknownCode[];
+  forget(code: string): void;
+  /** Takes keys that ended with Enter in a line's quantity back out of it, if they were a code. */
+  rescue(itemId: number, run: KeyRun): void;
+}
+
+/** Each scanned code adds its item to the lines, or one more of it. */
+export function useLineScans(lines: LineActions): LineScans {
+  const store = useStore();
+  const [unknown, setUnknown] = useState<UnknownCode[]>([]);
+
+  async function scan(code: string): Promise<void> {
+    const item = await store.read(findItemByCode, code);
+    if (item) return lines.add(item, 1);
+    const same = (each: UnknownCode): boolean => uniqueKey(each.code) === uniqueKey(code);
+    setUnknown((codes) =>
+      codes.some(same)
+        ? codes.map((each) => (same(each) ? { ...each, scans: each.scans + 1 } : each))
+        : [...codes, { code, scans: 1 }],
+    );
+  }
+  const scanner = useScanner(scan);
+
+  function rescue(itemId: number, run: KeyRun): void {
+    const likelihood = scanLikelihood(run);
+    if (likelihood === 'no') return;
+    void scanner.enqueue(async () => {
+      if (likelihood === 'maybe' && !(await store.read(findItemByCode, run.typed))) return;
+      lines.change(itemId, { quantity: run.before });
+      await scan(run.typed);
+    });
+  }
+
+  const forget = (code: string): void => setUnknown((codes) => codes.filter((each) => each.code !== code));
+  return { scanner, unknown, forget, rescue };
+}

@@ -1,0 +1,43 @@
+import { useState, type ReactElement } from 'react';
+
+import { dayOf, shiftDay } from '@/domain/day';
+import type { Header } from '@/domain/document';
+import { t } from '@/i18n/t';
+import { ChipWrap, ChoiceChips } from '@/ui/Chips';
+import { DayField } from '@/ui/DayField';
+import { SwitchRow } from '@/ui/SwitchRow';
+import { TextField } from '@/ui/TextField';
+import type { Form } from '@/ui/useForm';
+
+const USUAL_LOAN_DAYS = [1, 7, 30];
+
+interface Props {
+  form: Form<Header>;
+  purpose: ReturnType<Form<Header>['field']>;
+}
+
+export function ReturnableFields({ form, purpose }: Props): ReactElement {
+  const [today] = useState(() => dayOf(Date.now()));
+  const { dueOn } = form.values;
+  const setDue = (day: string | null): void => form.set({ dueOn: day });
+  const usual = USUAL_LOAN_DAYS.map((count) => ({ value: shiftDay(today, count), label: t('passes.header.inDays', { count }) }));
+  return (
+    <>
+      <SwitchRow
+        label={t('passes.header.returnable')}
+        hint={t('passes.header.returnableHint')}
+        value={dueOn !== null}
+        onChange={(returnable) => setDue(returnable ? '' : null)}
+      />
+      {dueOn !== null && (
+        <>
+          <DayField label={t('passes.header.dueOn')} value={dueOn} error={form.errorOf('dueOn')} onChange={setDue} />
+          <ChipWrap>
+            <ChoiceChips choices={usual} value={dueOn} onChange={setDue} />
+          </ChipWrap>
+          <TextField label={t('passes.header.purpose')} {...purpose} />
+        </>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,59 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { AppState } from 'react-native';
+
+import { saveDraft } from '@/data/drafts';
+import { isBlank, type Draft } from '@/domain/draft';
+import type { Problem } from '@/domain/problem';
+import { t } from '@/i18n/t';
+import { describeProblem } from '@/i18n/wording';
+import { useStore } from '@/ui/books/BooksProvider';
+import { useNotify } from '@/ui/Notices';
+import { attempt } from '@/ui/useAction';
+
+const SAVE_AFTER_MS = 400;
+
+function describeFailure(problems: Problem[]): string {
+  return t('passes.drafts.notSaved', { cause: problems.map(describeProblem).join(' ') });
+}
+
+/**
+ * Saves a draft once it has been changed: when typing pauses, when the app goes to the background, and on leaving.
+ * `draft` must keep its identity between changes. Gives the reason while the draft could not be saved.
+ */
+export function useAutosave(draft: Draft, isFinished: () => boolean): string | null {
+  const store = useStore();
+  const notify = useNotify();
+  const [opened] = useState(draft);
+  const saved = useRef(draft);
+  const [failure, setFailure] = useState<string | null>(null);
+
+  const save = useEffectEvent(async () => {
+    if (draft === saved.current || isFinished()) return;
+    const result = await attempt(() => store.write(saveDraft, draft, { quiet: true }));
+    if (result.ok) saved.current = draft;
+    setFailure(result.ok ? null : describeFailure(result.problems));
+  });
+
+  // This one is not quiet, so that the screens behind learn of the draft.
+  const leave = useEffectEvent(async () => {
+    if (draft === opened || isFinished()) return;
+    const result = await attempt(() => store.write(saveDraft, draft));
+    if (!result.ok) notify(describeFailure(result.problems), 'error');
+    else if (!isBlank(draft.content) && !isFinished()) notify(t('passes.drafts.kept'));
+  });
+
+  useEffect(() => {
+    const timer = setTimeout(() => void save(), SAVE_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [draft]);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', () => void save());
+    return () => {
+      subscription.remove();
+      void leave();
+    };
+  }, []);
+
+  return failure;
+}
