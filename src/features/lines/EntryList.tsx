@@ -43,7 +43,9 @@ export function EntryList(props: EntryListProps): ReactElement {
   const added = new Set(lines.values.map((line) => line.itemId));
 
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [search]);
-  const litIndex = entries.findIndex((entry) => entry.type === 'line' && entry.line.itemId === spotlight?.itemId);
+  const litIndex = entries.findIndex(
+    (entry) => entry.type === 'line' && entry.line.itemId === spotlight?.itemId,
+  );
   const reveal = useEffectEvent(() => {
     if (litIndex === 0) list.current?.scrollToOffset({ offset: 0, animated: false });
     else if (litIndex > 0) void list.current?.scrollToIndex({ index: litIndex, viewPosition: 0.5 });
@@ -52,9 +54,20 @@ export function EntryList(props: EntryListProps): ReactElement {
   useEffect(() => reveal(), [spotlight, listed]);
 
   function renderEntry({ item: entry }: { item: Entry }): ReactElement {
-    if (entry.type === 'heading') return <Section inset title={entry.text}>{null}</Section>;
+    if (entry.type === 'heading')
+      return (
+        <Section inset title={entry.text}>
+          {null}
+        </Section>
+      );
     if (entry.type === 'choice') {
-      return <ChoiceRow item={lines.withReleased(entry.item)} added={added.has(entry.item.id)} onPick={events.pick} />;
+      return (
+        <ChoiceRow
+          item={lines.withReleased(entry.item)}
+          added={added.has(entry.item.id)}
+          onPick={events.pick}
+        />
+      );
     }
     const lit = entry.line.itemId === spotlight?.itemId;
     return (

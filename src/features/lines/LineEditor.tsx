@@ -1,4 +1,4 @@
-import { useEffect, useLayoutEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useLayoutEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getStockItems } from '@/data/ledger';
@@ -22,19 +22,6 @@ import { useChoices } from './useChoices';
 import type { Lines } from './useLines';
 import type { LineScans, UnknownCode } from './useLineScans';
 
-/** Longer than the gap between a scanner's keys, so that a scan starts no search and hides no line. */
-const SEARCH_AFTER_MS = 120;
-
-function useSettled(text: string): string {
-  const [settled, setSettled] = useState(text);
-  if (text === '' && settled !== '') setSettled('');
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(text), SEARCH_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
-  return settled;
-}
-
 interface Props {
   party: PartyOf;
   lines: Lines;
@@ -50,7 +37,7 @@ export function LineEditor({ party, lines, scans, strict }: Props): ReactElement
   const box = useRef<Focusable>(null);
   const [adding, setAdding] = useState<{ name?: string; unknown?: UnknownCode } | null>(null);
   const [receiving, setReceiving] = useState<number | null>(null);
-  const search = useSettled(scans.scanner.text.trim());
+  const { search } = scans;
   const choices = useChoices(party, search);
 
   const { actions } = lines;
@@ -130,7 +117,14 @@ export function LineEditor({ party, lines, scans, strict }: Props): ReactElement
   return (
     <>
       {twoPane ? <TwoPanes list={picker} detail={beside} /> : picker}
-      {adding && <ItemFormDialog code={adding.unknown?.code} name={adding.name} onAdded={addCreated} onClose={() => setAdding(null)} />}
+      {adding && (
+        <ItemFormDialog
+          code={adding.unknown?.code}
+          name={adding.name}
+          onAdded={addCreated}
+          onClose={() => setAdding(null)}
+        />
+      )}
       {receiving !== null && <ReceiveDialog itemId={receiving} onClose={() => setReceiving(null)} />}
     </>
   );

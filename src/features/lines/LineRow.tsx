@@ -56,7 +56,9 @@ export const LineRow = memo(function LineRow(props: Props): ReactElement {
   const { itemId } = line;
   const name = item?.name ?? t('passes.lines.missing');
   const unit = item?.unit.code ?? '';
-  const [found] = problemsOf(checkItemLines([line], item ?? undefined, LINE_FLOW[kind], locale().decimalMark));
+  const [found] = problemsOf(
+    checkItemLines([line], item ?? undefined, LINE_FLOW[kind], locale().decimalMark),
+  );
   const waiting = found?.code === 'required' && !strict;
   const problem = waiting ? undefined : found;
   const error = problem && describeProblem(problem);
@@ -66,16 +68,24 @@ export const LineRow = memo(function LineRow(props: Props): ReactElement {
   const receive = (): void => events.receive(itemId);
   const choices: MenuChoice[] = [
     { label: t('passes.lines.addRemark'), icon: 'comment-text-outline', onPress: () => setRemarking(true) },
-    ...(kind === 'pass' && item ? [{ label: t('passes.lines.receive'), icon: 'tray-arrow-down', onPress: receive }] : []),
+    ...(kind === 'pass' && item
+      ? [{ label: t('passes.lines.receive'), icon: 'tray-arrow-down', onPress: receive }]
+      : []),
     { label: t('common.remove'), icon: 'delete-outline', onPress: remove },
   ];
   const ground = problem ? colors.errorContainer : lit ? colors.surfaceVariant : colors.background;
 
   return (
-    <View role="group" aria-label={name} style={[styles.line, { backgroundColor: ground, borderColor: colors.outlineVariant }]}>
+    <View
+      role="group"
+      aria-label={name}
+      style={[styles.line, { backgroundColor: ground, borderColor: colors.outlineVariant }]}
+    >
       <View style={styles.row}>
         <View style={styles.words}>
-          <Text variant="titleMedium" numberOfLines={3}>{name}</Text>
+          <Text variant="titleMedium" numberOfLines={3}>
+            {name}
+          </Text>
           {item && (
             <>
               <Muted variant="bodySmall">{item.sku}</Muted>
@@ -127,10 +137,18 @@ export const LineRow = memo(function LineRow(props: Props): ReactElement {
             <FieldNote error={error} />
           </View>
           {problem.code === 'overStock' && (
-            <Button label={t('passes.lines.receive')} accessibilityLabel={t('passes.lines.receiveItem', { item: name })} onPress={receive} />
+            <Button
+              label={t('passes.lines.receive')}
+              accessibilityLabel={t('passes.lines.receiveItem', { item: name })}
+              onPress={receive}
+            />
           )}
           {(problem.code === 'itemArchived' || !item) && (
-            <Button label={t('common.remove')} accessibilityLabel={t('passes.lines.removeItem', { item: name })} onPress={remove} />
+            <Button
+              label={t('common.remove')}
+              accessibilityLabel={t('passes.lines.removeItem', { item: name })}
+              onPress={remove}
+            />
           )}
         </View>
       )}
@@ -139,7 +157,12 @@ export const LineRow = memo(function LineRow(props: Props): ReactElement {
 });
 
 const styles = StyleSheet.create({
-  line: { paddingStart: space.lg, paddingVertical: space.sm, gap: space.sm, borderBottomWidth: StyleSheet.hairlineWidth },
+  line: {
+    paddingStart: space.lg,
+    paddingVertical: space.sm,
+    gap: space.sm,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+  },
   row: { flexDirection: 'row', alignItems: 'center' },
   words: { flex: 1, paddingEnd: space.sm },
   quantity: { width: '40%', maxWidth: 200 },

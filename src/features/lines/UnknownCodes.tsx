@@ -8,15 +8,35 @@ import { IconButton } from '@/ui/IconButton';
 import type { LineScans, UnknownCode } from './useLineScans';
 
 /** Offers to add the latest unknown code as an item. The others wait behind it. */
-export function UnknownCodes({ scans, onAdd }: { scans: LineScans; onAdd(unknown: UnknownCode): void }): ReactElement | null {
+export function UnknownCodes({
+  scans,
+  onAdd,
+}: {
+  scans: LineScans;
+  onAdd(unknown: UnknownCode): void;
+}): ReactElement | null {
   const latest = scans.unknown.at(-1);
   if (!latest) return null;
   const { code } = latest;
   const count = scans.unknown.length - 1;
   return (
-    <Banner tone="amber" icon="barcode-off" text={count > 0 ? t('passes.lines.unknownCodes', { code, count }) : t('passes.lines.unknownCode', { code })}>
-      <Button label={t('passes.lines.newItem')} accessibilityLabel={t('passes.lines.newItemWithCode', { code })} onPress={() => onAdd(latest)} />
-      <IconButton icon="close" label={t('passes.lines.skipCode', { code })} onPress={() => scans.forget(code)} />
+    <Banner
+      tone="amber"
+      icon="barcode-off"
+      text={
+        count > 0 ? t('passes.lines.unknownCodes', { code, count }) : t('passes.lines.unknownCode', { code })
+      }
+    >
+      <Button
+        label={t('passes.lines.newItem')}
+        accessibilityLabel={t('passes.lines.newItemWithCode', { code })}
+        onPress={() => onAdd(latest)}
+      />
+      <IconButton
+        icon="close"
+        label={t('passes.lines.skipCode', { code })}
+        onPress={() => scans.forget(code)}
+      />
     </Banner>
   );
 }

@@ -6,11 +6,15 @@ import type { StockItem } from '@/domain/stock';
 import { t } from '@/i18n/t';
 import { usePages, useRead, type Pages } from '@/ui/books/reads';
 
-export type Choice = { type: 'heading'; key: string; text: string } | { type: 'choice'; key: string; item: StockItem };
+export type Choice =
+  { type: 'heading'; key: string; text: string } | { type: 'choice'; key: string; item: StockItem };
 
 function section(key: string, text: string, items: readonly StockItem[]): Choice[] {
   if (items.length === 0) return [];
-  return [{ type: 'heading', key, text }, ...items.map((item): Choice => ({ type: 'choice', key: `choice-${item.id}`, item }))];
+  return [
+    { type: 'heading', key, text },
+    ...items.map((item): Choice => ({ type: 'choice', key: `choice-${item.id}`, item })),
+  ];
 }
 
 /** The items to choose from: those that match the search, or else the party's usual ones and then all the rest. */

@@ -1,8 +1,8 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
-import { findItemByCode } from '@/data/item-search';
+import { findItemByCode, listItems } from '@/data/item-search';
 import { scanLikelihood, type KeyRun } from '@/domain/scan';
-import { uniqueKey } from '@/domain/text';
+import { cleanText, uniqueKey } from '@/domain/text';
 import { useStore } from '@/ui/books/BooksProvider';
 
 import type { LineActions } from './useLines';
@@ -15,11 +15,26 @@ export interface UnknownCode {
 
 export interface LineScans {
   scanner: Scanner;
+  /** The box's text, once the typing pauses. */
+  search: string;
   /** Codes that no item has, oldest first. They wait without stopping the scans that follow. */
   unknown: UnknownCode[];
   forget(code: string): void;
   /** Takes keys that ended with Enter in a line's quantity back out of it, if they were a code. */
   rescue(itemId: number, run: KeyRun): void;
+}
+
+/** Longer than the gap between a scanner's keys, so that a scan starts no search and hides no line. */
+const SEARCH_AFTER_MS = 120;
+
+function useSettled(text: string): string {
+  const [settled, setSettled] = useState(text);
+  if (text === '' && settled !== '') setSettled('');
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(text), SEARCH_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [text]);
+  return settled;
 }
 
 /** Each scanned code adds its item to the lines, or one more of it. */
@@ -37,7 +52,17 @@ export function useLineScans(lines: LineActions): LineScans {
         : [...codes, { code, scans: 1 }],
     );
   }
-  const scanner = useScanner(scan);
+
+  /** A person who has seen the matches presses Enter for the only one, or to go on looking at them. */
+  async function enter(text: string): Promise<void> {
+    if (text !== search || (await store.read(findItemByCode, text))) return scan(text);
+    const [first, second] = (await store.read(listItems, { search: text, size: 2 })).rows;
+    if (!first) return scan(text);
+    if (second) scanner.setText(text);
+    else lines.add(first);
+  }
+  const scanner: Scanner = useScanner(enter);
+  const search: string = useSettled(cleanText(scanner.text));
 
   function rescue(itemId: number, run: KeyRun): void {
     const likelihood = scanLikelihood(run);
@@ -50,5 +75,5 @@ export function useLineScans(lines: LineActions): LineScans {
   }
 
   const forget = (code: string): void => setUnknown((codes) => codes.filter((each) => each.code !== code));
-  return { scanner, unknown, forget, rescue };
+  return { scanner, search, unknown, forget, rescue };
 }

@@ -3,7 +3,8 @@ import { useMemo, useRef, useState } from 'react';
 import { getStockItems } from '@/data/ledger';
 import type { Db } from '@/data/store';
 import { MAX_LINES } from '@/domain/limits';
-import type { LineValues } from '@/domain/lines';
+import { lineField, lineRemarkField, type LineValues } from '@/domain/lines';
+import type { Problem } from '@/domain/problem';
 import type { Quantity } from '@/domain/quantity';
 import { raisedQuantity } from '@/domain/scan';
 import type { StockItem } from '@/domain/stock';
@@ -26,6 +27,8 @@ export interface LineActions {
   add(item: StockItem, scans?: number): void;
   change(itemId: number, changes: Partial<LineValues>): void;
   remove(itemId: number): void;
+  /** Takes the cursor to the topmost line that these problems name. False if they name none. */
+  showFirstOf(problems: readonly Problem[]): boolean;
   /** Says that the cursor has gone where the spotlight asked. */
   focused(): void;
 }
@@ -46,14 +49,20 @@ async function readItems(db: Db, ids: number[]): Promise<Record<number, StockIte
 }
 
 /** A document's lines, one for each item. `released` is stock that comes back as the document is issued. */
-export function useLines(initial: LineValues[], released: readonly { itemId: number; quantity: Quantity }[] | undefined): Lines {
+export function useLines(
+  initial: LineValues[],
+  released: readonly { itemId: number; quantity: Quantity }[] | undefined,
+): Lines {
   const notify = useNotify();
   const [values, setValues] = useState(initial);
   const latest = useRef(initial);
   const [spotlight, setSpotlight] = useState<Spotlight | null>(null);
   // An item is shown as it was picked until the next read includes it.
   const [picked, setPicked] = useState<Record<number, StockItem>>({});
-  const read = useRead(readItems, values.map((line) => line.itemId)).data;
+  const read = useRead(
+    readItems,
+    values.map((line) => line.itemId),
+  ).data;
 
   const actions = useMemo((): LineActions => {
     const update = (next: LineValues[]): void => {
@@ -81,6 +90,14 @@ export function useLines(initial: LineValues[], released: readonly { itemId: num
       add,
       change,
       remove: (itemId) => update(latest.current.filter((line) => line.itemId !== itemId)),
+      showFirstOf: (problems) => {
+        const fields = new Set(problems.map(({ field }) => field));
+        const top = latest.current
+          .filter(({ itemId }) => fields.has(lineField(itemId)) || fields.has(lineRemarkField(itemId)))
+          .pop();
+        if (top) setSpotlight({ itemId: top.itemId, typing: true });
+        return top !== undefined;
+      },
       focused: () => setSpotlight((last) => last && { ...last, typing: false }),
     };
   }, [notify]);

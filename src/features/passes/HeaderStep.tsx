@@ -48,7 +48,12 @@ export function HeaderStep({ kind, form }: Props): ReactElement {
           value={describeVehicle(values.vehicleNo)}
         />
         <ChipWrap>
-          <Chip icon="walk" label={t('common.byHand')} selected={byHand} onPress={() => form.set({ vehicleNo: byHand ? '' : BY_HAND })} />
+          <Chip
+            icon="walk"
+            label={t('common.byHand')}
+            selected={byHand}
+            onPress={() => form.set({ vehicleNo: byHand ? '' : BY_HAND })}
+          />
         </ChipWrap>
       </View>
       <TextField label={t('passes.header.driver')} autoCapitalize="words" {...field('driverName')} />

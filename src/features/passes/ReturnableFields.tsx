@@ -20,7 +20,10 @@ export function ReturnableFields({ form, purpose }: Props): ReactElement {
   const [today] = useState(() => dayOf(Date.now()));
   const { dueOn } = form.values;
   const setDue = (day: string | null): void => form.set({ dueOn: day });
-  const usual = USUAL_LOAN_DAYS.map((count) => ({ value: shiftDay(today, count), label: t('passes.header.inDays', { count }) }));
+  const usual = USUAL_LOAN_DAYS.map((count) => ({
+    value: shiftDay(today, count),
+    label: t('passes.header.inDays', { count }),
+  }));
   return (
     <>
       <SwitchRow
@@ -31,7 +34,12 @@ export function ReturnableFields({ form, purpose }: Props): ReactElement {
       />
       {dueOn !== null && (
         <>
-          <DayField label={t('passes.header.dueOn')} value={dueOn} error={form.errorOf('dueOn')} onChange={setDue} />
+          <DayField
+            label={t('passes.header.dueOn')}
+            value={dueOn}
+            error={form.errorOf('dueOn')}
+            onChange={setDue}
+          />
           <ChipWrap>
             <ChoiceChips choices={usual} value={dueOn} onChange={setDue} />
           </ChipWrap>

@@ -13,5 +13,12 @@ export function StepPage({ children }: { children: ReactNode }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  page: { flexGrow: 1, width: '100%', maxWidth: FORM_WIDTH, alignSelf: 'center', padding: space.lg, gap: space.md },
+  page: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: FORM_WIDTH,
+    alignSelf: 'center',
+    padding: space.lg,
+    gap: space.md,
+  },
 });

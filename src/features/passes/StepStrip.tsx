@@ -7,7 +7,11 @@ import { FORM_WIDTH, space, useColors } from '@/ui/theme';
 
 export function StepStrip({ names, step }: { names: readonly string[]; step: number }): ReactElement {
   const colors = useColors();
-  const position = t('passes.steps.position', { step: step + 1, steps: names.length, name: names[step] ?? '' });
+  const position = t('passes.steps.position', {
+    step: step + 1,
+    steps: names.length,
+    name: names[step] ?? '',
+  });
   return (
     <View accessible role="status" aria-live="polite" aria-label={position} style={styles.strip}>
       {names.map((name, index) => (
@@ -30,6 +34,14 @@ export function StepStrip({ names, step }: { names: readonly string[]; step: num
 }
 
 const styles = StyleSheet.create({
-  strip: { flexDirection: 'row', gap: space.xs, paddingHorizontal: space.lg, paddingTop: space.sm, width: '100%', maxWidth: FORM_WIDTH, alignSelf: 'center' },
+  strip: {
+    flexDirection: 'row',
+    gap: space.xs,
+    paddingHorizontal: space.lg,
+    paddingTop: space.sm,
+    width: '100%',
+    maxWidth: FORM_WIDTH,
+    alignSelf: 'center',
+  },
   step: { flex: 1, borderBottomWidth: 3, paddingBottom: 2 },
 });

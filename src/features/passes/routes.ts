@@ -1,5 +1,6 @@
 import type { Screens } from '../routes';
 import { DraftsScreen } from './DraftsScreen';
+import { NewPassScreen } from './NewPassScreen';
 
 export interface PassesRoutes {
   /** Resumes a draft, repeats a pass, or replaces a mistaken pass as it is issued. */
@@ -7,4 +8,4 @@ export interface PassesRoutes {
   Drafts: undefined;
 }
 
-export const passesScreens: Screens<PassesRoutes> = { Drafts: DraftsScreen };
+export const passesScreens: Screens<PassesRoutes> = { NewPass: NewPassScreen, Drafts: DraftsScreen };

@@ -11,7 +11,6 @@ export const passes = {
     finish: 'Issue',
     finishAndPrint: 'Issue and print',
     provisional: 'Next receipt number. It is taken only when you issue.',
-    notPrinted: '{{number}} is issued, but did not print. {{cause}}',
     available: '{{quantity, quantity}} {{unit}} available',
   },
   inward: {
@@ -26,7 +25,6 @@ export const passes = {
     finish: 'Record',
     finishAndPrint: 'Record and print',
     provisional: 'Next number. It is taken only when you record the note.',
-    notPrinted: '{{number}} is recorded, but did not print. {{cause}}',
     available: '{{quantity, quantity}} {{unit}} in stock',
   },
   steps: {
@@ -54,9 +52,10 @@ export const passes = {
     usual: 'Usual for {{party}}',
     allItems: 'All items',
     matches: 'Matches for “{{search}}”',
-    add: 'Add {{item}}',
+    add: 'Add {{item}}, {{sku}}, {{amount}}',
     added: 'Added',
     newItem: 'Add item',
+    newItemWithCode: 'Add item with the code {{code}}',
     noItems: 'No items yet',
     noItemsHelp: 'Add the first one here, and carry on.',
     noMatch: 'Nothing matches “{{search}}”',

@@ -1,0 +1,10 @@
+import type { ReactElement } from 'react';
+
+import { recordInward } from '@/data/inward';
+
+import { FlowScreen } from '../passes/FlowScreen';
+import type { ScreenProps } from '../routes';
+
+export function NewInwardScreen({ route }: ScreenProps<'NewInward'>): ReactElement {
+  return <FlowScreen source={{ kind: 'inward', ...route.params }} command={recordInward} />;
+}

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { LINE_FLOW, type DraftKind } from '@/domain/draft';
+import { checkItemLines } from '@/domain/lines';
+import { locale } from '@/i18n/locale';
+import { t } from '@/i18n/t';
+import { describeProblem } from '@/i18n/wording';
+import { Banner, Problems } from '@/ui/Banner';
+import { Button } from '@/ui/Button';
+import { FieldNote } from '@/ui/FieldNote';
+import { FORM_WIDTH, space } from '@/ui/theme';
+
+import type { Lines } from '../lines/useLines';
+import { ITEMS, type Flow } from './useFlow';
+
+function countFailing({ values, itemOf }: Lines, kind: DraftKind): number {
+  const { decimalMark } = locale();
+  return values.filter(
+    (line) => !checkItemLines([line], itemOf(line.itemId) ?? undefined, LINE_FLOW[kind], decimalMark).ok,
+  ).length;
+}
+
+/** What stands between the draft and its issue, kept in sight just above the buttons. */
+export function FlowNotes({ kind, flow }: { kind: DraftKind; flow: Flow }): ReactElement | null {
+  const { unsaved, replaced } = flow;
+  const failing = flow.strict && flow.step === ITEMS ? countFailing(flow.lines, kind) : 0;
+  const irreplaceable = replaced && !replaced.pass.ok ? replaced.pass.problems : [];
+  const problems = flow.problems.filter(({ code }) => !irreplaceable.some((each) => each.code === code));
+  if (!unsaved && failing + irreplaceable.length + problems.length === 0) return null;
+  return (
+    <View style={styles.notes}>
+      {irreplaceable.length > 0 && (
+        <Banner tone="red" text={irreplaceable.map(describeProblem).join('\n')}>
+          <Button label={t('passes.reissue.asNew')} onPress={flow.stopReplacing} />
+        </Banner>
+      )}
+      <Problems problems={problems} />
+      {unsaved && problems.length === 0 && <Banner tone="amber" text={unsaved} />}
+      {failing > 0 && <FieldNote error={t('passes.lines.failing', { count: failing })} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notes: {
+    width: '100%',
+    maxWidth: FORM_WIDTH,
+    alignSelf: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xs,
+  },
+});

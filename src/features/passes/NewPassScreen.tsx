@@ -1,0 +1,10 @@
+import type { ReactElement } from 'react';
+
+import { issuePass } from '@/data/passes';
+
+import type { ScreenProps } from '../routes';
+import { FlowScreen } from './FlowScreen';
+
+export function NewPassScreen({ route }: ScreenProps<'NewPass'>): ReactElement {
+  return <FlowScreen source={{ kind: 'pass', ...route.params }} command={issuePass} />;
+}

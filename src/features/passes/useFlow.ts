@@ -1,0 +1,171 @@
+import { useMemo, useRef, useState } from 'react';
+import { AccessibilityInfo, Keyboard } from 'react-native';
+
+import type { DocumentValues } from '@/data/documents';
+import { getReplacedPass, type ReplacedPass } from '@/data/drafts';
+import { getStockItems } from '@/data/ledger';
+import type { Command } from '@/data/store';
+import { dayOf } from '@/domain/day';
+import type { DocumentLink, Header, Line } from '@/domain/document';
+import { LINE_FLOW, type Draft, type DraftContent } from '@/domain/draft';
+import { checkHeader } from '@/domain/header';
+import { checkLines, snapshotLine } from '@/domain/lines';
+import { ok, type Problem, type Result } from '@/domain/problem';
+import { locale } from '@/i18n/locale';
+import { describeProblem } from '@/i18n/wording';
+import { useStore } from '@/ui/books/BooksProvider';
+import { useRead } from '@/ui/books/reads';
+import { attempt } from '@/ui/useAction';
+import { useForm, type Form } from '@/ui/useForm';
+
+import { useLines, type Lines } from '../lines/useLines';
+import { useLineScans, type LineScans } from '../lines/useLineScans';
+import { useAutosave } from './useAutosave';
+
+export const HEADER = 0;
+export const ITEMS = 1;
+export const REVIEW = 2;
+
+export type Finish = Command<DocumentValues & Pick<DraftContent, 'replaces'>, DocumentLink>;
+
+/** The header and the lines as they will be recorded. */
+export interface Checked {
+  header: Header;
+  lines: Line[];
+}
+
+export interface Flow {
+  step: number;
+  form: Form<Header>;
+  lines: Lines;
+  scans: LineScans;
+  /** Set from Review on. */
+  checked: Checked | null;
+  /** Set once the typist has been stopped at the items. */
+  strict: boolean;
+  /** The last refusal's problems that belong to no line and no field. */
+  problems: Problem[];
+  replaced: { id: number; pass: Result<ReplacedPass> } | null;
+  /** Why the draft is not saved, while it is not. */
+  unsaved: string | null;
+  busy: boolean;
+  back(): void;
+  next(): void;
+  /** Gives the document the first time that it is recorded, and null for a refusal or a second press. */
+  finish(): Promise<DocumentLink | null>;
+  stopReplacing(): void;
+  /** Ends the autosave of a draft that has been discarded. */
+  abandon(): void;
+}
+
+/** One draft on its way through the three steps. */
+export function useFlow({ token, kind, content }: Draft, command: Finish): Flow {
+  const store = useStore();
+  const [step, setStep] = useState(content.atItems ? ITEMS : HEADER);
+  const [checked, setChecked] = useState<Checked | null>(null);
+  const [strict, setStrict] = useState(false);
+  const [problems, setProblems] = useState<Problem[]>([]);
+  const [replaces, setReplaces] = useState(content.replaces);
+  const [busy, setBusy] = useState(false);
+  const finishing = useRef(false);
+  const finished = useRef(false);
+
+  const check = (header: Header): Result<Header> => checkHeader(header, kind, dayOf(Date.now()));
+  const form = useForm({
+    initialValues: content.header,
+    submit: async (header) => check(header),
+    onDone: () => goTo(ITEMS),
+  });
+  const pass = useRead(getReplacedPass, replaces?.id ?? 0, { enabled: replaces !== undefined }).data;
+  const replaced = replaces && pass ? { id: replaces.id, pass } : null;
+  const lines = useLines(content.lines, replaced?.pass.ok ? replaced.pass.value.released : undefined);
+  const scans = useLineScans(lines.actions);
+
+  const atItems = step !== HEADER;
+  const draft = useMemo(
+    () => ({ token, kind, content: { header: form.values, lines: lines.values, atItems, replaces } }),
+    [token, kind, form.values, lines.values, atItems, replaces],
+  );
+  const unsaved = useAutosave(draft, () => finished.current);
+
+  function goTo(next: number): void {
+    Keyboard.dismiss();
+    setProblems([]);
+    setStep(next);
+  }
+
+  /** Goes to the step where the refusal can be mended. Lines and fields show their own problems. */
+  function showRefusal(refusal: Problem[]): void {
+    AccessibilityInfo.announceForAccessibility(refusal.map(describeProblem).join(' '));
+    if (!check(form.values).ok) {
+      goTo(HEADER);
+      form.submit();
+      return;
+    }
+    const failing = lines.actions.showFirstOf(refusal);
+    if (failing) {
+      scans.scanner.setText('');
+      setStep(ITEMS);
+      setStrict(true);
+    }
+    setProblems(failing ? [] : refusal);
+  }
+
+  async function checkDraft(): Promise<Result<Checked>> {
+    const header = check(form.values);
+    if (!header.ok) return header;
+    const typed = lines.actions.current();
+    const stock = await store.read(
+      getStockItems,
+      typed.map((line) => line.itemId),
+    );
+    const available = new Map([...stock].map(([id, item]) => [id, lines.withReleased(item)]));
+    const good = checkLines(typed, available, LINE_FLOW[kind], locale().decimalMark);
+    return good.ok ? ok({ header: header.value, lines: good.value.map(snapshotLine) }) : good;
+  }
+
+  async function review(): Promise<void> {
+    const result = await checkDraft();
+    if (!result.ok) return showRefusal(result.problems);
+    setChecked(result.value);
+    goTo(REVIEW);
+  }
+
+  async function finish(): Promise<DocumentLink | null> {
+    if (finishing.current) return null;
+    finishing.current = true;
+    setBusy(true);
+    const values = { header: form.values, lines: lines.actions.current(), replaces, draftToken: token };
+    const result = await attempt(() => store.write(command, values, { token }));
+    if (result.ok) {
+      finished.current = true;
+      return result.value;
+    }
+    finishing.current = false;
+    setBusy(false);
+    showRefusal(result.problems);
+    return null;
+  }
+
+  return {
+    step,
+    form,
+    lines,
+    scans,
+    checked: step === REVIEW ? checked : null,
+    strict,
+    problems: problems.filter(({ code }) => code !== 'noLines' || lines.values.length === 0),
+    replaced,
+    unsaved,
+    busy,
+    back: () => !finishing.current && goTo(Math.max(step - 1, HEADER)),
+    // The lines are checked in their turn among the scans, so that none is left off.
+    next: () => (step === HEADER ? form.submit() : void scans.scanner.enqueue(review)),
+    finish,
+    stopReplacing: () => {
+      setReplaces(undefined);
+      setProblems([]);
+    },
+    abandon: () => (finished.current = true),
+  };
+}
