@@ -27,19 +27,10 @@ export interface LineScans {
 /** Longer than the gap between a scanner's keys, so that a scan starts no search and hides no line. */
 const SEARCH_AFTER_MS = 120;
 
-function useSettled(text: string): string {
-  const [settled, setSettled] = useState(text);
-  if (text === '' && settled !== '') setSettled('');
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(text), SEARCH_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
-  return settled;
-}
-
 /** Each scanned code adds its item to the lines, or one more of it. */
 export function useLineScans(lines: LineActions): LineScans {
   const store = useStore();
+  const [search, setSearch] = useState('');
   const [unknown, setUnknown] = useState<UnknownCode[]>([]);
 
   async function scan(code: string): Promise<void> {
@@ -54,15 +45,21 @@ export function useLineScans(lines: LineActions): LineScans {
   }
 
   /** A person who has seen the matches presses Enter for the only one, or to go on looking at them. */
-  async function enter(text: string): Promise<void> {
+  async function enter(text: string, putBack: () => void): Promise<void> {
     if (text !== search || (await store.read(findItemByCode, text))) return scan(text);
     const [first, second] = (await store.read(listItems, { search: text, size: 2 })).rows;
     if (!first) return scan(text);
-    if (second) scanner.setText(text);
+    if (second) putBack();
     else lines.add(first);
   }
-  const scanner: Scanner = useScanner(enter);
-  const search: string = useSettled(cleanText(scanner.text));
+  const scanner = useScanner(enter);
+
+  const typed = cleanText(scanner.text);
+  if (typed === '' && search !== '') setSearch('');
+  useEffect(() => {
+    const timer = setTimeout(() => setSearch(typed), SEARCH_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [typed]);
 
   function rescue(itemId: number, run: KeyRun): void {
     const likelihood = scanLikelihood(run);

@@ -102,15 +102,14 @@ export function useLines(
     };
   }, [notify]);
 
-  const withReleased = useMemo(() => {
-    const extra = new Map(released?.map(({ itemId, quantity }) => [itemId, quantity]));
-    const made = new WeakMap<StockItem, StockItem>();
-    return (item: StockItem): StockItem => {
-      const quantity = extra.get(item.id);
-      if (quantity && !made.has(item)) made.set(item, { ...item, quantity: item.quantity + quantity });
-      return made.get(item) ?? item;
-    };
-  }, [released]);
+  const extra = useMemo(
+    () => new Map(released?.map(({ itemId, quantity }) => [itemId, quantity])),
+    [released],
+  );
+  const withReleased = (item: StockItem): StockItem => {
+    const quantity = extra.get(item.id);
+    return quantity ? { ...item, quantity: item.quantity + quantity } : item;
+  };
 
   const itemOf: Lines['itemOf'] = (itemId) => {
     const item = read && itemId in read ? read[itemId] : picked[itemId];

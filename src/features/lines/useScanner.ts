@@ -25,7 +25,7 @@ export interface Scanner {
 }
 
 /** A box that a scanner types into. Enter empties it at once, and the codes are handled one by one, in order. */
-export function useScanner(onCode: (code: string) => Promise<unknown> | void): Scanner {
+export function useScanner(onCode: (code: string, putBack: () => void) => Promise<unknown> | void): Scanner {
   const notify = useNotify();
   const [text, showText] = useState('');
   const [queue] = useState(() => new PQueue({ concurrency: 1 }));
@@ -60,7 +60,9 @@ export function useScanner(onCode: (code: string) => Promise<unknown> | void): S
       const code = cleanText(box.current.text);
       box.current.spent = box.current.held.length;
       setText('');
-      if (code !== '') void enqueue(() => onCode(code));
+      // Words that turn out to be a search go back in the box, unless something else has been typed since.
+      const putBack = (): void => setText(box.current.text || code);
+      if (code !== '') void enqueue(() => onCode(code, putBack));
     },
   };
   return { text, setText, input, enqueue };
