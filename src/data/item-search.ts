@@ -56,7 +56,8 @@ function hasCode(code: string): SQL {
   return sql`(${items.skuKey} = ${key} OR (${items.barcodeKey} = ${key} AND ${items.barcodeKey} IS NOT NULL))`;
 }
 
-function hasWord(word: string): SQL {
+/** The word, from `searchWords`, is in the item's name, SKU, barcode or category. */
+export function hasWord(word: string): SQL {
   return sql`(instr(${items.searchKey}, ${word}) > 0
     OR ${items.categoryId} IN (SELECT id FROM categories WHERE instr(categories.search_key, ${word}) > 0))`;
 }

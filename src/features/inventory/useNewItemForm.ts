@@ -9,15 +9,16 @@ export interface ItemStart {
   code?: string;
   /** Words that a search did not find. */
   name?: string;
+  category?: string;
 }
 
 export function useNewItemForm(
-  { code, name = '' }: ItemStart,
+  { code, name = '', category = '' }: ItemStart,
   onDone: (id: number, values: ItemValues) => void,
 ): Form<ItemValues> {
   const store = useStore();
   return useForm({
-    initialValues: { ...(code ? itemFromCode(code) : EMPTY_ITEM), name },
+    initialValues: { ...(code ? itemFromCode(code) : EMPTY_ITEM), name, category },
     submit: (values, token) => store.write(createItem, values, { token }),
     onDone,
   });
