@@ -44,7 +44,7 @@ export function Navigation(): ReactElement {
   const lastState = useRef<NavigationState>(undefined);
   const [depth, setDepth] = useState(0);
   // React Navigation answers Android's Back itself.
-  useBackSteps(Platform.OS === 'web' ? depth : 0, container.goBack);
+  useBackSteps(Platform.OS === 'web' ? depth : 0, () => container.goBack());
   const theme = useNavigationTheme();
   return (
     <Loaded read={useRead(currentLetterhead)}>

@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement } from 'react';
 
 import type { Pages } from './books/reads';
 import { Loaded } from './states';
@@ -10,10 +10,16 @@ interface Props<Row> extends Omit<FlashListProps<Row>, 'data'> {
 
 /** A list that asks for its next page as the end comes near. */
 export function PagedList<Row>({ pages, ...list }: Props<Row>): ReactElement {
+  const flashList = useRef<FlashListRef<Row>>(null);
+  // Another search or filter starts from its top.
+  useEffect(() => {
+    if (pages.stale) flashList.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [pages.stale]);
   return (
     <Loaded read={pages}>
       {(rows) => (
         <FlashList
+          ref={flashList}
           data={rows}
           onEndReached={pages.loadMore}
           onEndReachedThreshold={2}
