@@ -1,0 +1,117 @@
+import { auditBooks } from '@/data/audit';
+import { saveBusiness } from '@/data/business';
+import { deleteCategory, renameCategory } from '@/data/categories';
+import { discardCount, enterCount, postCount, raiseCount, startCount } from '@/data/counts';
+import { discardDraft, saveDraft } from '@/data/drafts';
+import { cancelInward, recordInward } from '@/data/inward';
+import { archiveItem, bringBackItem, deleteItem, updateItem } from '@/data/items';
+import { PRINT_LANGUAGE } from '@/data/language';
+import { createItem } from '@/data/new-items';
+import { cancelPass, issuePass } from '@/data/passes';
+import { setPreference } from '@/data/preferences';
+import { recordReturn, writeOff } from '@/data/returns';
+import { saveSeries } from '@/data/series';
+import { signDocument } from '@/data/signatures';
+import { adjustStock, receiveStock } from '@/data/stock';
+import type { Command, Store } from '@/data/store';
+import { addUnit, deleteUnit, updateUnit } from '@/data/units';
+import { EMPTY_LETTERHEAD } from '@/domain/business';
+import { dayOf } from '@/domain/day';
+import { EMPTY_ITEM } from '@/domain/item';
+
+import { statements } from '../fakes/statements';
+import { must, passValues } from '../support/books';
+import { openDeviceStore, wipeDevice } from '../support/device';
+import { allRows } from '../support/rows';
+
+const NOON = new Date(2027, 0, 6, 12).getTime();
+const today = dayOf(NOON);
+
+/** Fails the command at each of its statements in turn, from BEGIN to COMMIT, and then lets it through. */
+function failingEverywhere(store: Store) {
+  return async <Input, T>(command: Command<Input, T>, input: Input): Promise<T> => {
+    const before = await allRows(store);
+    for (let nth = 1; ; nth++) {
+      for (const fault of ['error', 'diskFull'] as const) {
+        statements.failNth(nth, fault);
+        const result = await store.write(command, input).catch((error: Error) => error);
+        const { failed } = statements;
+        statements.reset();
+        if (!failed) {
+          if (result instanceof Error) throw result;
+          const value = must(result);
+          expect(nth).toBeGreaterThan(3);
+          expect(await allRows(store)).not.toEqual(before);
+          return value;
+        }
+        const expected =
+          fault === 'error'
+            ? { message: expect.stringContaining('I/O') }
+            : { problems: [{ code: 'storageFull' }] };
+        expect({ command: command.name, nth, result }).toMatchObject({ result: expected });
+        expect(await allRows(store)).toEqual(before);
+      }
+    }
+  };
+}
+
+test('a failure at any statement of any command leaves the books as they were', async () => {
+  await wipeDevice();
+  const store = await openDeviceStore(() => NOON);
+  const write = failingEverywhere(store);
+  const series = { prefix: 'GP', nextNumber: '5', width: '5' };
+  const reason = 'Mistake';
+
+  await write(saveBusiness, {
+    letterhead: { ...EMPTY_LETTERHEAD, name: 'Yard' },
+    series: { values: series },
+  });
+  await write(saveSeries, { kind: 'inward', values: { ...series, prefix: 'IN' } });
+  await write(setPreference, { preference: PRINT_LANGUAGE, value: 'es' });
+
+  const values = { ...EMPTY_ITEM, name: 'Drill', sku: 'DRL', category: 'Tools', unit: 'set', opening: '50' };
+  const itemId = await write(createItem, values);
+  const spare = await write(createItem, { ...values, sku: 'SPARE', category: 'Spare' });
+  await write(updateItem, { id: itemId, values: { ...values, name: 'Hammer drill' } });
+  await write(archiveItem, spare);
+  await write(bringBackItem, spare);
+  await write(deleteItem, spare);
+  await write(renameCategory, { id: 2, name: 'Unused' });
+  await write(deleteCategory, 2);
+  await write(addUnit, { code: 'roll', wholeOnly: true });
+  await write(updateUnit, { id: 7, code: 'reel', wholeOnly: false });
+  await write(deleteUnit, 7);
+  await write(receiveStock, { itemId, quantity: '5', reason });
+  await write(adjustStock, { itemId, quantity: '40', reason, mode: 'set' });
+
+  const plain = passValues([[itemId, 4]]);
+  const content = { header: plain.header, lines: [...plain.lines], atItems: true };
+  await write(saveDraft, { token: 'dropped', kind: 'pass', content });
+  await write(discardDraft, 'dropped');
+  await write(saveDraft, { token: 'kept', kind: 'pass', content });
+  const mistaken = await write(issuePass, { ...plain, draftToken: 'kept' });
+  const reissued = await write(issuePass, { ...plain, replaces: { id: mistaken.id, reason } });
+  await write(signDocument, {
+    documentId: reissued.id,
+    kind: 'pass',
+    role: 'driver',
+    path: 'M10 10L30 60L50 10L70 60L90 10L110 60L130 10L150 60',
+  });
+  await write(cancelPass, { id: reissued.id, reason });
+
+  const lent = await write(issuePass, passValues([[itemId, 5]], { dueOn: today }));
+  const lines = [{ itemId, quantity: '1' }];
+  await write(recordReturn, { passId: lent.id, lines, datedOn: today, note: '' });
+  await write(writeOff, { passId: lent.id, lines, reason });
+  await write(cancelPass, { id: lent.id, reason });
+  await write(cancelInward, { id: (await write(recordInward, plain)).id, reason });
+
+  const everything = { categoryId: null, hideBook: false };
+  await write(discardCount, await write(startCount, everything));
+  const countId = await write(startCount, everything);
+  await write(enterCount, { countId, itemId, counted: '30' });
+  await write(raiseCount, { countId, itemId });
+  await write(postCount, { countId, note: '' });
+
+  expect(await store.read(auditBooks)).toEqual([]);
+});
