@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { SampleSwitch } from '@/features/sample/SampleSwitch';
 import { applyLanguage, useChosenLanguage, useLanguage } from '@/features/settings/app-language';
 import { setLocale } from '@/i18n/locale';
 import { deviceLocale } from '@/platform/locale';
@@ -25,7 +26,9 @@ export function App(): ReactElement {
     <Frame>
       <ErrorBoundary>
         <Startup>
-          <OpenBooks />
+          <SampleSwitch>
+            <OpenBooks />
+          </SampleSwitch>
         </Startup>
       </ErrorBoundary>
     </Frame>

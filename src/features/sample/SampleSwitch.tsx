@@ -1,8 +1,70 @@
 import { createContext, useContext, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import type { Store } from '@/data/store';
+import { ok } from '@/domain/problem';
 import { t } from '@/i18n/t';
+import { logError } from '@/platform/log';
+import { BooksProvider } from '@/ui/books/BooksProvider';
 import { Button } from '@/ui/Button';
+import { space, useColors } from '@/ui/theme';
+import { useAction } from '@/ui/useAction';
+
+import { useLanguage } from '../settings/app-language';
+
+interface Sample {
+  store: Store;
+  close(): Promise<void>;
+}
+
+const EnterSample = createContext<(sample: Sample) => void>(() => {
+  throw new Error('No SampleSwitch above this component');
+});
+
+/** Shows the app on the real books, or on the sample store with a strip that says so on every screen. */
+export function SampleSwitch({ children }: { children: ReactNode }): ReactElement {
+  const [sample, setSample] = useState<Sample | null>(null);
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  useLanguage();
+  if (!sample) return <EnterSample value={setSample}>{children}</EnterSample>;
+
+  const leave = (): void => {
+    setSample(null);
+    sample.close().catch(logError);
+  };
+  return (
+    <BooksProvider store={sample.store}>
+      <View style={styles.fill}>
+        <SafeAreaInsetsContext value={{ ...insets, bottom: 0 }}>{children}</SafeAreaInsetsContext>
+      </View>
+      <View
+        role="status"
+        style={[styles.strip, { backgroundColor: colors.primaryContainer, paddingBottom: insets.bottom }]}
+      >
+        <Text variant="titleSmall" style={[styles.fill, { color: colors.onPrimaryContainer }]}>
+          {t('sample.banner')}
+        </Text>
+        <Button kind="text" label={t('sample.leave')} onPress={leave} style={styles.leave} />
+      </View>
+    </BooksProvider>
+  );
+}
 
 export function TrySampleButton(): ReactElement {
-  return <Button grow label={t('settings.sample.try')} onPress={() => undefined} />;
+  const enter = useContext(EnterSample);
+  const open = useAction(async () => {
+    const { openSampleStore } = await import('./sample-store');
+    enter(await openSampleStore());
+    return ok();
+  });
+  return <Button grow label={t('sample.try')} busy={open.busy} onPress={() => void open.run()} />;
 }
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  strip: { flexDirection: 'row', alignItems: 'center', paddingStart: space.lg },
+  leave: { maxWidth: '50%' },
+});

@@ -12,6 +12,7 @@ import { passes } from './passes';
 import { printing, printingProblems } from './printing';
 import { reports, reportsProblems } from './reports';
 import { returns, returnsProblems } from './returns';
+import { sample } from './sample';
 import { settings } from './settings';
 
 const problems = {
@@ -38,6 +39,7 @@ export const en = {
   exporting,
   backup,
   settings,
+  sample,
   device,
   problems,
 };

@@ -64,11 +64,6 @@ export const settings = {
     upcoming: 'Next: {{number}}',
     newYear: 'To begin a new year at 1, use a new prefix, such as GP/27-28.',
   },
-  sample: {
-    try: 'Try with sample data',
-    banner: 'Sample data. Nothing here is kept.',
-    leave: 'Leave sample',
-  },
   about: {
     title: 'About',
     version: 'Version {{version}} (build {{build}})',
