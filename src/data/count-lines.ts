@@ -69,7 +69,6 @@ export interface CountFilter {
   countId: number;
   view: CountView;
   search?: string;
-  itemId?: number;
 }
 
 type Cursor = Pick<CountLine, 'searchKey' | 'id'>;
@@ -77,7 +76,7 @@ type Cursor = Pick<CountLine, 'searchKey' | 'id'>;
 /** A count's items by name. One that was counted stays with the count even if it is archived or moved. */
 export async function listCountLines(
   db: Db,
-  { countId, view, search = '', itemId, after, size = PAGE_SIZE }: CountFilter & PageArgs<Cursor>,
+  { countId, view, search = '', after, size = PAGE_SIZE }: CountFilter & PageArgs<Cursor>,
 ): Promise<Page<CountLine, Cursor>> {
   const open = await findCount(db, countId);
   if (!open) return { rows: [], next: null };
@@ -100,7 +99,6 @@ export async function listCountLines(
     .where(
       and(
         inView,
-        itemId === undefined ? undefined : eq(items.id, itemId),
         after && sql`(${items.searchKey}, ${items.id}) > (${after.searchKey}, ${after.id})`,
         ...containsWords(items.searchKey, searchWords(search)),
       ),

@@ -7,7 +7,7 @@ import { lineField, snapshotLine } from '@/domain/lines';
 import { combine, ok, refuse, type Problem, type Result } from '@/domain/problem';
 import { MAX_QUANTITY, ONE, parseQuantity, type Quantity } from '@/domain/quantity';
 import type { StockItem } from '@/domain/stock';
-import { checkText, cleanText } from '@/domain/text';
+import { checkText } from '@/domain/text';
 
 import { findCount, inCountScope } from './count-lines';
 import { recordDocument } from './documents';
@@ -96,14 +96,10 @@ async function saveEntry(tx: Tx, countId: number, item: StockItem, counted: Quan
     .onConflictDoUpdate({ target: [countEntries.countId, countEntries.itemId], set: figures });
 }
 
-/** Keeps what was found beside the book figure of this moment. Nothing typed leaves the item uncounted. */
+/** Keeps what was found beside the book figure of this moment. */
 export async function enterCount(tx: Tx, values: CountedItem & { counted: string }): Promise<Result<void>> {
   const found = await findCountable(tx.db, values);
   if (!found.ok) return found;
-  if (cleanText(values.counted) === '') {
-    await tx.db.delete(countEntries).where(isEntry(values));
-    return ok();
-  }
   const { item } = found.value;
   const checked = combine({ counted: parseQuantity(values.counted, item.unit, tx.decimalMark) });
   if (!checked.ok) return checked;
@@ -111,14 +107,24 @@ export async function enterCount(tx: Tx, values: CountedItem & { counted: string
   return ok();
 }
 
+/** Leaves the item uncounted again. */
+export async function clearCount({ db }: Tx, target: CountedItem): Promise<Result<void>> {
+  if (!(await findCount(db, target.countId))) return refuse({ code: 'countClosed' });
+  await db.delete(countEntries).where(isEntry(target));
+  return ok();
+}
+
 /** Counts one more, as a scan does. */
-export async function raiseCount(tx: Tx, target: CountedItem): Promise<Result<void>> {
+export async function raiseCount(
+  tx: Tx,
+  target: CountedItem,
+): Promise<Result<{ item: StockItem; counted: Quantity }>> {
   const found = await findCountable(tx.db, target);
   if (!found.ok) return found;
   const counted = (found.value.counted ?? 0) + ONE;
   if (counted > MAX_QUANTITY) return refuse({ code: 'tooLarge', max: MAX_QUANTITY });
   await saveEntry(tx, target.countId, found.value.item, counted);
-  return ok();
+  return ok({ item: found.value.item, counted });
 }
 
 /** Closes the count as one numbered record, whose `purpose` names its category, and moves stock by each difference. */

@@ -78,12 +78,12 @@ export function listSettlements(db: Db, passId: number): Promise<Settlement[]> {
     .orderBy(id);
 }
 
-interface OpenPass {
+export interface OpenPass {
   pass: DocumentRow;
   out: OutLine[];
 }
 
-async function findOpenPass(db: Db, passId: number): Promise<Result<OpenPass>> {
+export async function findOpenPass(db: Db, passId: number): Promise<Result<OpenPass>> {
   const found = await findIssued(db, 'pass', passId);
   if (!found.ok) return found;
   const out = await outstandingOnPass(db, passId);

@@ -1,8 +1,68 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
+import { listHistory } from '@/data/history';
+import { useToday } from '@/features/returns/useToday';
+import { useAppNavigation } from '@/features/routes';
 import { t } from '@/i18n/t';
+import { usePages } from '@/ui/books/reads';
+import { useBreakpoints } from '@/ui/breakpoints';
+import { Button } from '@/ui/Button';
+import { TwoPanes } from '@/ui/layout';
+import { PagedList } from '@/ui/PagedList';
 import { Screen } from '@/ui/Screen';
+import { EmptyState } from '@/ui/states';
+
+import { DocumentPane } from './DocumentScreen';
+import { DocumentRow } from './DocumentRow';
+import { HistoryFilters } from './HistoryFilters';
+import { NO_CHOICES, useHistoryFilter } from './useHistoryFilter';
 
 export function HistoryScreen(): ReactElement {
-  return <Screen title={t('common.tabs.history')}>{null}</Screen>;
+  const navigation = useAppNavigation();
+  const { twoPane } = useBreakpoints();
+  const today = useToday();
+  const { choices, choose, filter, narrowed } = useHistoryFilter(today);
+  const pages = usePages(listHistory, filter);
+  const [chosenId, setChosenId] = useState<number>();
+  const shownId = twoPane
+    ? (pages.data?.find(({ id }) => id === chosenId) ?? pages.data?.[0])?.id
+    : undefined;
+  const open = twoPane ? setChosenId : (id: number) => navigation.push('Document', { id });
+
+  if (pages.data?.length === 0 && !pages.stale && !pages.failed && !narrowed) {
+    return (
+      <Screen title={t('common.tabs.history')}>
+        <EmptyState icon="book-open-outline" title={t('history.empty')} body={t('history.emptyHelp')}>
+          <Button kind="main" label={t('history.newPass')} onPress={() => navigation.navigate('NewPass')} />
+        </EmptyState>
+      </Screen>
+    );
+  }
+
+  const list = (
+    <>
+      <HistoryFilters choices={choices} choose={choose} />
+      <PagedList
+        pages={pages}
+        keyExtractor={({ id }) => String(id)}
+        renderItem={({ item }) => (
+          <DocumentRow row={item} today={today} selected={item.id === shownId} onPress={open} />
+        )}
+        ListEmptyComponent={
+          <EmptyState icon="magnify" title={t('history.noMatch')} body={t('history.noMatchHelp')}>
+            <Button label={t('history.clearFilters')} onPress={() => choose(NO_CHOICES)} />
+          </EmptyState>
+        }
+      />
+    </>
+  );
+  return (
+    <Screen title={t('common.tabs.history')} body="fill">
+      {twoPane ? (
+        <TwoPanes list={list} detail={shownId !== undefined && <DocumentPane key={shownId} id={shownId} />} />
+      ) : (
+        list
+      )}
+    </Screen>
+  );
 }

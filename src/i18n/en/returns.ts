@@ -11,7 +11,6 @@ export const returns = {
   quantityOf: 'Quantity of {{item}}',
   out: '{{quantity, quantity}} {{unit}} still out',
   recorded: '{{number}} recorded',
-  settled: 'Nothing is out on this pass',
   overdue: '{{count, number}} overdue',
   outNow: 'Out on returnable passes',
   total: '{{quantity, quantity}} {{unit}} out in all',

@@ -1,0 +1,88 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { listCountLines, type CountLine, type CountProgress } from '@/data/count-lines';
+import { isOutdated } from '@/domain/count';
+import type { ScreenProps } from '@/features/routes';
+import { formatNumber } from '@/i18n/format';
+import { t } from '@/i18n/t';
+import { usePages } from '@/ui/books/reads';
+import { Button } from '@/ui/Button';
+import { PagedList } from '@/ui/PagedList';
+import { Screen } from '@/ui/Screen';
+import { EmptyState } from '@/ui/states';
+import { Figure, Muted } from '@/ui/text';
+import { space } from '@/ui/theme';
+
+import { describeScope } from './count-words';
+import { DifferenceRow } from './DifferenceRow';
+import { EntryDialog } from './EntryDialog';
+import { PostCountDialog } from './PostCountDialog';
+import { WithCount } from './WithCount';
+
+function Totals({ count }: { count: CountProgress }): ReactElement {
+  return (
+    <View style={styles.summary}>
+      <View style={styles.totals}>
+        {(['counted', 'differences', 'uncounted'] as const).map((total) => (
+          <View key={total} accessible style={styles.total}>
+            <Figure variant="headlineSmall">{formatNumber(count[total])}</Figure>
+            <Muted>{t(`counts.summary.${total}`)}</Muted>
+          </View>
+        ))}
+      </View>
+      <Muted>{t('counts.reviewHelp')}</Muted>
+    </View>
+  );
+}
+
+function Review({ count }: { count: CountProgress }): ReactElement {
+  const pages = usePages(listCountLines, { countId: count.id, view: 'differences' });
+  const [entering, setEntering] = useState<CountLine | null>(null);
+  const [posting, setPosting] = useState(false);
+  return (
+    <Screen
+      title={t('counts.review')}
+      subtitle={describeScope(count)}
+      body="fill"
+      footer={<Button grow kind="main" label={t('counts.post')} onPress={() => setPosting(true)} />}
+    >
+      <PagedList
+        pages={pages}
+        keyExtractor={({ id }) => String(id)}
+        renderItem={({ item }) =>
+          item.entry && (
+            <DifferenceRow
+              name={item.name}
+              sku={item.sku}
+              unit={item.unit.code}
+              entry={item.entry}
+              outdated={isOutdated(item, item.entry)}
+              onPress={() => setEntering(item)}
+            />
+          )
+        }
+        ListHeaderComponent={<Totals count={count} />}
+        ListEmptyComponent={
+          <EmptyState
+            icon="check-circle-outline"
+            title={t('counts.noDifferences')}
+            body={t('counts.noDifferencesHelp')}
+          />
+        }
+      />
+      {entering && <EntryDialog count={count} first={entering} onClose={() => setEntering(null)} />}
+      {posting && <PostCountDialog count={count} onClose={() => setPosting(false)} />}
+    </Screen>
+  );
+}
+
+export function CountReviewScreen({ route }: ScreenProps<'CountReview'>): ReactElement {
+  return <WithCount id={route.params.id}>{(count) => <Review count={count} />}</WithCount>;
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: space.md, padding: space.lg },
+  totals: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+  total: { flexGrow: 1 },
+});

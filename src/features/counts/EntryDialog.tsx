@@ -1,0 +1,105 @@
+import { useRef, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Text } from 'react-native-paper';
+
+import { listCountLines, type CountLine, type OpenCount } from '@/data/count-lines';
+import { clearCount, enterCount } from '@/data/counts';
+import { ok } from '@/domain/problem';
+import { t } from '@/i18n/t';
+import { Problems } from '@/ui/Banner';
+import { useStore } from '@/ui/books/BooksProvider';
+import { Button } from '@/ui/Button';
+import { Dialog } from '@/ui/Dialog';
+import { Muted } from '@/ui/text';
+import { TextField } from '@/ui/TextField';
+import { useAction } from '@/ui/useAction';
+import { useForm } from '@/ui/useForm';
+
+interface Props {
+  count: OpenCount;
+  first: CountLine;
+  /** Offers to move on to the next uncounted item that matches this search. */
+  onwards?: { search: string };
+  onClose(): void;
+}
+
+/**
+ * Takes the figure of one item after another, with the keyboard staying up. The field starts empty even for a
+ * counted item: an old figure saved again would be set against today's book figure.
+ */
+export function EntryDialog({ count, first, onwards, onClose }: Props): ReactElement {
+  const store = useStore();
+  const [line, setLine] = useState(first);
+  const moveOn = useRef(false);
+  const target = { countId: count.id, itemId: line.id };
+  const form = useForm({
+    initialValues: { counted: '' },
+    submit: async ({ counted }) => {
+      const skipped = moveOn.current && counted === '';
+      const saved = skipped ? ok() : await store.write(enterCount, { ...target, counted });
+      if (!saved.ok) return saved;
+      if (!moveOn.current) return ok(undefined);
+      const following = { ...onwards, countId: count.id, view: 'uncounted', after: line, size: 1 } as const;
+      return ok((await store.read(listCountLines, following)).rows[0]);
+    },
+    onDone: (next) => {
+      if (!next) return onClose();
+      setLine(next);
+      form.set({ counted: '' });
+    },
+  });
+  const save = (next: boolean): void => {
+    moveOn.current = next;
+    form.submit();
+  };
+  const clear = useAction(async () => {
+    const cleared = await store.write(clearCount, target);
+    if (cleared.ok) onClose();
+    return cleared;
+  });
+
+  const unit = line.unit.code;
+  const book = t('counts.book', { quantity: line.quantity, unit });
+  return (
+    <Dialog
+      title={line.name}
+      sticky={form.dirty}
+      onClose={onClose}
+      actions={
+        <>
+          <Button
+            grow
+            kind={onwards ? 'outlined' : 'main'}
+            label={t('common.save')}
+            onPress={() => save(false)}
+          />
+          {onwards && (
+            <Button
+              grow
+              kind="main"
+              label={t(form.dirty ? 'counts.saveAndNext' : 'counts.skip')}
+              onPress={() => save(true)}
+            />
+          )}
+        </>
+      }
+    >
+      <View>
+        <Muted>{count.hideBook ? line.sku : `${line.sku} · ${book}`}</Muted>
+        {line.entry && (
+          <Text variant="bodyLarge">{t('counts.soFar', { quantity: line.entry.counted, unit })}</Text>
+        )}
+      </View>
+      <TextField
+        autoFocus
+        label={t('counts.found')}
+        hint={t('counts.foundHelp')}
+        unit={unit}
+        {...form.field('counted')}
+        onSubmitEditing={() => save(onwards !== undefined)}
+      />
+      {line.entry && <Button kind="text" label={t('counts.clear')} onPress={() => void clear.run()} />}
+      <Problems problems={form.problems} />
+    </Dialog>
+  );
+}

@@ -1,0 +1,111 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { getDocument, type DocumentHead } from '@/data/documents';
+import { listDocumentLines } from '@/data/history';
+import { MAX_LINES } from '@/domain/limits';
+import { MAX_PRINTED_ROWS } from '@/domain/paper';
+import { DocumentOutput } from '@/features/printing/DocumentOutput';
+import { DocumentPreview } from '@/features/printing/DocumentPreview';
+import { Signatures } from '@/features/printing/Signatures';
+import { Settlements } from '@/features/returns/Settlements';
+import { t } from '@/i18n/t';
+import type { MenuChoice } from '@/ui/ActionMenu';
+import { usePages, useRead } from '@/ui/books/reads';
+import { Button } from '@/ui/Button';
+import { ChipBar, ChoiceChips } from '@/ui/Chips';
+import { Folded } from '@/ui/Folded';
+import { ButtonRow, Section } from '@/ui/layout';
+import { PagedList } from '@/ui/PagedList';
+import { Footer } from '@/ui/Screen';
+import { EmptyState, Loaded } from '@/ui/states';
+import { FORM_WIDTH, space } from '@/ui/theme';
+
+import { DocumentLineRow } from './DocumentLineRow';
+import { DocumentSummary } from './DocumentSummary';
+
+/** Every record but a long count comes in one page. */
+const LINES_A_PAGE = MAX_LINES + 1;
+
+/** Below this height, in dp of unscaled text, buttons fixed at the foot would leave no room to read. */
+const ROOM_FOR_FOOTER = 480;
+
+function StoredPreview({ id }: { id: number }): ReactElement {
+  return (
+    <Loaded read={useRead(getDocument, id)}>
+      {(record) => record && <DocumentPreview document={record} />}
+    </Loaded>
+  );
+}
+
+export function DocumentBody({ head, choices }: { head: DocumentHead; choices: MenuChoice[] }): ReactElement {
+  const [differencesOnly, setDifferencesOnly] = useState(false);
+  const pages = usePages(listDocumentLines, { documentId: head.id, differencesOnly, size: LINES_A_PAGE });
+  const open = pages.data?.some(({ out }) => out !== null) ?? false;
+  const { height, fontScale } = useWindowDimensions();
+  const pinned = height / fontScale >= ROOM_FOR_FOOTER;
+  const output = (
+    <Footer>
+      <DocumentOutput documentId={head.id} />
+    </Footer>
+  );
+
+  const top = (
+    <>
+      {!pinned && output}
+      <DocumentSummary head={head} open={open} />
+      <Section inset title={t('common.lines', { count: head.lineCount })}>
+        {head.kind === 'count' && (
+          <ChipBar>
+            <ChoiceChips
+              choices={[
+                { value: false, label: t('counts.view.all') },
+                { value: true, label: t('counts.view.differences') },
+              ]}
+              value={differencesOnly}
+              onChange={setDifferencesOnly}
+            />
+          </ChipBar>
+        )}
+      </Section>
+    </>
+  );
+  const foot = (
+    <>
+      {head.dueOn !== null && <Settlements passId={head.id} />}
+      <View style={styles.foot}>
+        <Signatures documentId={head.id} />
+        {head.lineCount <= MAX_PRINTED_ROWS && (
+          <Folded label={t('history.preview')}>
+            <StoredPreview id={head.id} />
+          </Folded>
+        )}
+        <ButtonRow>
+          {choices.map(({ label, icon, onPress }) => (
+            <Button key={label} grow label={label} icon={icon} onPress={onPress} />
+          ))}
+        </ButtonRow>
+      </View>
+    </>
+  );
+  return (
+    <>
+      <View style={styles.column}>
+        <PagedList
+          pages={pages}
+          keyExtractor={({ position }) => String(position)}
+          renderItem={({ item }) => <DocumentLineRow line={item} />}
+          ListHeaderComponent={top}
+          ListFooterComponent={foot}
+          ListEmptyComponent={<EmptyState icon="check-circle-outline" title={t('counts.noDifferences')} />}
+        />
+      </View>
+      {pinned && output}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { flex: 1, width: '100%', maxWidth: FORM_WIDTH + 2 * space.xl, alignSelf: 'center' },
+  foot: { gap: space.lg, padding: space.lg },
+});

@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+
+import { DOCUMENT_KINDS, type DocumentKind } from '@/domain/document';
+import { t } from '@/i18n/t';
+import { ActionMenu } from '@/ui/ActionMenu';
+import { Chip, ChipBar } from '@/ui/Chips';
+import { PeriodChip } from '@/ui/PeriodChip';
+import { SearchBox } from '@/ui/SearchBox';
+
+import type { HistoryChoices } from './useHistoryFilter';
+
+interface Props {
+  choices: HistoryChoices;
+  choose(changes: Partial<HistoryChoices>): void;
+}
+
+function kindLabel(kind: DocumentKind | null): string {
+  return kind ? t(`common.kind.${kind}`) : t('history.allKinds');
+}
+
+export function HistoryFilters({ choices, choose }: Props): ReactElement {
+  return (
+    <>
+      <SearchBox
+        label={t('history.search')}
+        placeholder={t('history.searchHint')}
+        value={choices.search}
+        onChangeText={(search) => choose({ search })}
+      />
+      <ChipBar>
+        <PeriodChip
+          value={choices.period}
+          onChange={(period) => choose({ period })}
+          onClear={() => choose({ period: null })}
+        />
+        {(['overdue', 'open'] as const).map((show) => (
+          <Chip
+            key={show}
+            label={t(`history.${show}`)}
+            selected={choices.show === show}
+            onPress={() => choose({ kind: null, show: choices.show === show ? null : show })}
+          />
+        ))}
+        <ActionMenu
+          label={t('history.kind')}
+          choices={[null, ...DOCUMENT_KINDS].map((kind) => ({
+            label: kindLabel(kind),
+            selected: kind === choices.kind,
+            onPress: () => choose({ kind, show: null }),
+          }))}
+          anchor={(open) => (
+            <Chip
+              opens
+              label={kindLabel(choices.kind)}
+              accessibilityLabel={t('history.kindIs', { kind: kindLabel(choices.kind) })}
+              selected={choices.kind !== null}
+              onPress={open}
+            />
+          )}
+        />
+      </ChipBar>
+    </>
+  );
+}

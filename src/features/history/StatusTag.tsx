@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+
+import type { HistoryRow } from '@/data/history';
+import type { Day } from '@/domain/day';
+import { OpenTag } from '@/features/returns/OpenTag';
+import { t } from '@/i18n/t';
+import { Tag } from '@/ui/Tag';
+
+interface Props {
+  document: Pick<HistoryRow, 'kind' | 'status' | 'dueOn' | 'open'>;
+  today: Day;
+}
+
+export function StatusTag({ document: { kind, status, dueOn, open }, today }: Props): ReactElement {
+  if (status === 'cancelled') return <Tag tone="red" icon="cancel" label={t('common.status.cancelled')} />;
+  if (dueOn === null)
+    return <Tag label={kind === 'pass' ? t('common.status.issued') : t(`history.recorded.${kind}`)} />;
+  return open ? <OpenTag dueOn={dueOn} today={today} /> : <Tag icon="check" label={t('history.settled')} />;
+}

@@ -1,0 +1,35 @@
+import type { DocumentHead } from '@/data/documents';
+import { checkCode } from '@/domain/seal';
+import { formatDay } from '@/i18n/format';
+import { t } from '@/i18n/t';
+import { describeVehicle } from '@/i18n/wording';
+
+const PARTY = { pass: 'receiver', inward: 'supplier', return: 'returnedBy', writeOff: 'receiver' } as const;
+
+/** A record's header under the labels that suit its kind. */
+export function documentFacts(head: DocumentHead): [label: string, value: string | null][] {
+  const { kind, dueOn, datedOn, seal, remarks } = head;
+  if (kind === 'count') {
+    return [
+      [t('history.facts.counted'), head.purpose || t('counts.allItems')],
+      [t('history.facts.note'), remarks],
+    ];
+  }
+  const inward = kind === 'inward';
+  const remarksLabel = kind === 'return' ? t('history.facts.note') : t('history.facts.remarks');
+  return [
+    [t(`history.facts.${PARTY[kind]}`), head.partyName],
+    [t('history.facts.vehicle'), describeVehicle(head.vehicleNo)],
+    [t('history.facts.company'), head.partyCompany],
+    [t('history.facts.phone'), head.partyPhone],
+    [t('history.facts.driver'), head.driverName],
+    [t('history.facts.destination'), head.destination],
+    [t(inward ? 'history.facts.supplierDocument' : 'history.facts.reference'), head.reference],
+    [t(inward ? 'history.facts.receivedBy' : 'history.facts.issuedBy'), head.issuedBy],
+    [t('history.facts.purpose'), head.purpose],
+    [t('history.facts.due'), dueOn && formatDay(dueOn)],
+    [t('history.facts.returnedOn'), datedOn && formatDay(datedOn)],
+    [kind === 'writeOff' ? t('common.reason') : remarksLabel, remarks],
+    [t('history.facts.checkCode'), seal && checkCode(seal)],
+  ];
+}
