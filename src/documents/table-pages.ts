@@ -43,7 +43,7 @@ export function tablePages(table: TitledTable, context: PrintContext): Result<Pr
     { below: 8, under: 3 },
   );
   const pieces = [
-    ...tablePieces(columns, rows, { width, size: 10 }),
+    ...tablePieces(columns, rows, { width, size: 11 }),
     ...notes.map((note) => framed(text(note, { size: 11, bold: true }), { above: 8 })(width)),
   ];
   return ok(printPages({ name, format, masthead: head, runningHead: head, pieces, foot: title }, context));

@@ -16,7 +16,7 @@ export interface TableColumn {
 export type TableCell = string | { text: string; note: string };
 
 const GAP = 10;
-const WRITE_IN = { width: 96, height: 24 };
+const WRITE_IN = { width: 96, height: 20 };
 
 function mainText(cell: TableCell = ''): string {
   return typeof cell === 'string' ? cell : cell.text;
@@ -44,6 +44,7 @@ export function tablePieces(
   rows: readonly (readonly TableCell[])[],
   { width, size }: { width: number; size: number },
 ): Piece[] {
+  const handwritten = columns.some((column) => column.writeIn);
   const titleFont = { size: size - 1, bold: true };
   const needs = columns.map(({ title, bold, writeIn }, index) =>
     Math.ceil(
@@ -60,6 +61,7 @@ export function tablePieces(
     across(
       columns.map((column, index) => ({ box: cell(column, index), width: widths[index] })),
       GAP,
+      handwritten ? 'center' : 'stretch',
     );
 
   const titles = line(({ title, align }) => text(title, { ...titleFont, align }));

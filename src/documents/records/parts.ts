@@ -1,9 +1,9 @@
 import { PAD } from '@/domain/signature';
 
 import { blank, framed, stack, text, type Box, type TextStyle } from '../layout/boxes';
+import { qrCode } from '../layout/codes';
 import { escapeHtml } from '../layout/escape';
 import type { Pages } from '../layout/pages';
-import { qrCode } from '../layout/qr';
 import type { Fact, SignatureSpace } from './wording';
 
 /** How a record is arranged on one kind of paper. */
@@ -14,7 +14,8 @@ export function labelled({ label, value }: Fact, labelSize: number, style: TextS
 }
 
 export function qrBox(content: string, size: number): Box {
-  const html = qrCode(content).svg(`width:${size}px;height:${size}px;margin:0 auto`);
+  const { modules, path } = qrCode(content);
+  const html = `<svg style="margin:0 auto" width="${size}" height="${size}" viewBox="0 0 ${modules} ${modules}"><path d="${path}"/></svg>`;
   return () => ({ html, height: size });
 }
 

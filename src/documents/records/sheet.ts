@@ -158,7 +158,7 @@ function linePieces({ lines }: RecordWords, width: number, scale: Scale, t: Tran
     ...(isCount ? [counted?.book ?? '', amount, counted?.difference ?? ''] : [amount]),
     unit,
   ]);
-  return tablePieces(columns, rows, { width, size: Math.min(11, scale.body) });
+  return tablePieces(columns, rows, { width, size: scale.body });
 }
 
 /** Signatures follow the last line at once, which leaves no room to write in another. */

@@ -83,6 +83,7 @@ function factsOf(record: StoreDocument, t: Translate): Fact[] {
       t('printing.paper.returnedOn'),
       record.kind === 'return' && record.datedOn ? formatDay(record.datedOn) : null,
     ],
+    [t('printing.paper.category'), record.kind === 'count' ? record.purpose : null],
     [t('printing.paper.driver'), record.driverName],
     [t('printing.paper.destination'), record.destination],
     [

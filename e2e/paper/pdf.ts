@@ -1,0 +1,125 @@
+import { execFileSync, spawnSync } from 'node:child_process';
+import { readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { test as base, type Page } from '@playwright/test';
+
+import type { Printout } from '@/documents/layout/printout';
+
+import { chromiumOptions } from '../support/chromium';
+
+const run = (program: string, ...args: (string | number)[]) =>
+  execFileSync(program, args.map(String), { encoding: 'utf8', maxBuffer: 1 << 28 });
+
+const THERMAL_DPI = 203.2;
+
+/** A PDF as Poppler and zbar see it, which share nothing with the code that made it. */
+export class Pdf {
+  constructor(readonly path: string) {}
+
+  /** In points. */
+  size() {
+    const [, width, height] = /Page size: +([\d.]+) x ([\d.]+)/.exec(run('pdfinfo', this.path))!;
+    return { width: Number(width), height: Number(height) };
+  }
+
+  /** Each page's text, in the order in which it was drawn. */
+  pages() {
+    return run('pdftotext', '-raw', this.path, '-').split('\f').slice(0, -1);
+  }
+
+  /** Each page's words, with their boxes in points. */
+  words() {
+    const word = /xMin="(.*?)" yMin="(.*?)" xMax="(.*?)" yMax="(.*?)">(.*?)</g;
+    return run('pdftotext', '-bbox', this.path, '-')
+      .split('<page ')
+      .slice(1)
+      .map((page) =>
+        [...page.matchAll(word)].map(([, x0, y0, x1, y1, text]) => ({
+          x0: +x0!,
+          y0: +y0!,
+          x1: +x1!,
+          y1: +y1!,
+          text: text!,
+        })),
+      );
+  }
+
+  /** A page as a 1-bit picture. With `dots`, only the strip that a thermal head of that width reaches. */
+  picture(page: number, dots?: number) {
+    const file = `${this.path}.${page}.${dots ?? 'whole'}`;
+    const strip = dots
+      ? ['-x', Math.round(((this.size().width / 72) * THERMAL_DPI - dots) / 2), '-W', dots]
+      : [];
+    run(
+      'pdftoppm',
+      '-mono',
+      '-singlefile',
+      '-r',
+      THERMAL_DPI,
+      '-f',
+      page,
+      '-l',
+      page,
+      ...strip,
+      this.path,
+      file,
+    );
+    return `${file}.pbm`;
+  }
+}
+
+export function blackDots(picture: string) {
+  const bytes = readFileSync(picture);
+  const [header, width] = /^P4\s(\d+) \d+\s/.exec(bytes.toString('latin1', 0, 32))!;
+  const rowBytes = Math.ceil(Number(width) / 8);
+  let count = 0;
+  for (const [index, byte] of bytes.subarray(header.length).entries()) {
+    const bits = Math.min(8, Number(width) - (index % rowBytes) * 8);
+    for (let bit = 0; byte && bit < bits; bit++) count += (byte >> (7 - bit)) & 1;
+  }
+  return count;
+}
+
+/** What a scanner reads from a picture. zbar guesses at character sets unless it is asked for the bytes. */
+export function scan(picture: string) {
+  const only = ['-Sdisable', '-Sqrcode.enable', '-Scode128.enable', '-Sbinary'];
+  const { stdout, error } = spawnSync('zbarimg', ['-q', '--raw', '--nodbus', ...only, picture], {
+    encoding: 'utf8',
+  });
+  if (error) throw error;
+  return stdout.split('\n').filter(Boolean);
+}
+
+/** Chromium lays a page out at 96 pixels to the inch, and iOS at 90. */
+export const LAYOUTS = { chromium: 1, ios: 96 / 90 };
+
+export async function printPdf(page: Page, { html }: Printout, path: string, scale = 1) {
+  await page.setContent(html);
+  writeFileSync(path, await page.pdf({ preferCSSPageSize: true, scale }));
+  return new Pdf(path);
+}
+
+export function printInWebKit({ html, width, height }: Printout, path: string) {
+  writeFileSync(`${path}.html`, html);
+  run(
+    'xvfb-run',
+    '-a',
+    '/usr/bin/python3',
+    join(__dirname, 'print-in-webkit.py'),
+    `${path}.html`,
+    path,
+    width,
+    height,
+  );
+  return new Pdf(path);
+}
+
+/** These tests print pages without the app, so they need no build. */
+export const test = base.extend<{ print(printout: Printout, scale?: number): Promise<Pdf> }>({
+  launchOptions: [({}, provide) => provide(chromiumOptions()), { scope: 'worker' }],
+  print: async ({ page }, provide, testInfo) => {
+    let made = 0;
+    await provide((printout, scale) => printPdf(page, printout, testInfo.outputPath(`${++made}.pdf`), scale));
+  },
+});
