@@ -8,6 +8,7 @@ import { foreignKeyChecks } from './audit/links';
 import { everyKindHasSeries, numberChecks } from './audit/numbers';
 import { balancesChain, stockIsLastBalance } from './audit/stock';
 import type { Db } from './store';
+import { checkSeals, type SealCheck } from './verify';
 
 /** Runs one step. A `Store` is one, and lets writes in between steps. */
 export interface Reader {
@@ -50,6 +51,21 @@ async function step(
   return { upTo, found: await check.run(db, { after, upTo }) };
 }
 
+/** Hashing is done in JavaScript, so the seals take about as long as all the other checks together. */
+const SEALS_SHARE = 0.5;
+
+async function sealFindings(reader: Reader, lastId: number, options: AuditOptions): Promise<Finding[]> {
+  let check: SealCheck | undefined;
+  do {
+    const after = check?.next ?? null;
+    check = await reader.read((db) => checkSeals(db, after));
+    options.onProgress?.(1 - SEALS_SHARE * (check.next ? 1 - Math.min(check.next.id / lastId, 1) : 0));
+  } while (check.next && !options.signal?.aborted);
+  return check.broken
+    ? [{ code: 'sealBroken', documentId: check.broken.id, number: check.broken.number }]
+    : [];
+}
+
 /** Proves the books in short steps. It reports, up to `MAX_FINDINGS`, and never repairs. */
 export async function auditInSteps(
   reader: Reader,
@@ -67,13 +83,15 @@ export async function auditInSteps(
     while (after < each.lastId && findings.size < MAX_FINDINGS && !signal?.aborted) {
       const { upTo, found } = await reader.read((db) => step(db, each, after));
       note(found);
-      onProgress?.(Math.min(++taken / steps, 1));
+      onProgress?.(Math.min(++taken / steps, 1) * (1 - SEALS_SHARE));
       // Ids too large for a JavaScript number would otherwise repeat one step for ever.
       if (upTo <= after || (each.check.firstOnly && found.length > 0)) break;
       after = upTo;
     }
   }
-  return [...findings.values()].slice(0, MAX_FINDINGS);
+  const lastDocument = planned.find(({ check }) => check.table === 'documents')?.lastId ?? 0;
+  const seals = await sealFindings(reader, lastDocument, { onProgress, signal });
+  return [...seals, ...findings.values()].slice(0, MAX_FINDINGS);
 }
 
 /** The whole audit as one query: empty when the books are sound. */

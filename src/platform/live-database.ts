@@ -24,3 +24,7 @@ export function deleteLiveDatabase(): Promise<void> {
 export function liveFile(): File {
   return new File(folder(), DATABASE_NAME);
 }
+
+export async function liveFileSize(): Promise<number> {
+  return liveFile().exists ? liveFile().size : 0;
+}

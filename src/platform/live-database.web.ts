@@ -62,5 +62,9 @@ export async function liveBlob(): Promise<Blob> {
   for (const file of await filesIn(pool)) {
     if ((await file.slice(0, label.length).text()) === label) return file.slice(POOL_HEADER_BYTES);
   }
-  throw new Error('The database is not in the pool');
+  return new Blob();
+}
+
+export async function liveFileSize(): Promise<number> {
+  return (await liveBlob()).size;
 }

@@ -1,22 +1,58 @@
 import { useEffect, useState, type ReactNode } from 'react';
 
-import { migrate } from '@/data/migrate';
-import { MIGRATIONS } from '@/data/migration-list';
 import { Store } from '@/data/store';
+import { openBooks, type OpenFailure } from '@/features/backup/open-books';
+import { RecoveryScreen } from '@/features/backup/RecoveryScreen';
+import { useDailySnapshot } from '@/features/backup/useDailySnapshot';
 import { locale } from '@/i18n/locale';
-import { openLiveDatabase } from '@/platform/live-database';
+import { t } from '@/i18n/t';
+import { claimStorage } from '@/platform/live-database';
+import { logError } from '@/platform/log';
+import { clearOutbox } from '@/platform/outbox';
 import { BooksProvider } from '@/ui/books/BooksProvider';
-import { Loading } from '@/ui/states';
+import { Screen } from '@/ui/Screen';
+import { EmptyState, Loading } from '@/ui/states';
 
-async function openStore(): Promise<Store> {
-  const connection = await openLiveDatabase();
-  await migrate(connection, MIGRATIONS);
-  return new Store(connection, { now: Date.now, decimalMark: () => locale().decimalMark });
+type Phase = 'opening' | 'otherTab' | { store: Store } | { failure: OpenFailure };
+
+async function open(show: (phase: Phase) => void, options?: { mayBeEmpty: boolean }): Promise<void> {
+  try {
+    await claimStorage(() => show('otherTab'));
+  } catch (error) {
+    logError(error);
+    return show({ failure: 'unavailable' });
+  }
+  show('opening');
+  const opened = await openBooks(options);
+  if ('failure' in opened) return show(opened);
+  show({
+    store: new Store(opened.connection, { now: () => Date.now(), decimalMark: () => locale().decimalMark }),
+  });
+}
+
+function OpenBooks({ store, children }: { store: Store; children: ReactNode }): ReactNode {
+  useDailySnapshot(store);
+  return <BooksProvider store={store}>{children}</BooksProvider>;
 }
 
 /** Opens the books, and shows its children once they are open. */
 export function Startup({ children }: { children: ReactNode }): ReactNode {
-  const [store, setStore] = useState<Store>();
-  useEffect(() => void openStore().then(setStore), []);
-  return store ? <BooksProvider store={store}>{children}</BooksProvider> : <Loading />;
+  const [phase, setPhase] = useState<Phase>('opening');
+  useEffect(() => {
+    clearOutbox();
+    void open(setPhase);
+  }, []);
+
+  if (phase === 'opening') return <Loading />;
+  if (phase === 'otherTab') {
+    return (
+      <Screen title={t('common.appName')}>
+        <EmptyState icon="tab" title={t('backup.otherTab.title')} body={t('backup.otherTab.body')} />
+      </Screen>
+    );
+  }
+  if ('failure' in phase) {
+    return <RecoveryScreen failure={phase.failure} onReopen={(options) => void open(setPhase, options)} />;
+  }
+  return <OpenBooks store={phase.store}>{children}</OpenBooks>;
 }

@@ -1,4 +1,7 @@
 import type { Screens } from '../routes';
+import { BackupScreen } from './BackupScreen';
+import { CheckBooksScreen } from './CheckBooksScreen';
+import { RestoreScreen } from './RestoreScreen';
 
 export interface BackupRoutes {
   Backup: undefined;
@@ -6,4 +9,8 @@ export interface BackupRoutes {
   CheckBooks: undefined;
 }
 
-export const backupScreens: Screens<BackupRoutes> = {};
+export const backupScreens: Screens<BackupRoutes> = {
+  Backup: BackupScreen,
+  Restore: RestoreScreen,
+  CheckBooks: CheckBooksScreen,
+};

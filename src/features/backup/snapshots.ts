@@ -15,8 +15,9 @@ import {
 } from '@/domain/snapshot';
 import { copyToBackupFolder } from '@/platform/backup-folder';
 import type { Lender } from '@/platform/database-file';
-import { callDevice } from '@/platform/device-call';
 import { deleteSnapshotFile, listSnapshotFiles, writeSnapshotFile } from '@/platform/snapshot-files';
+
+import { refusalFor } from './failures';
 
 const turns = new PQueue({ concurrency: 1 });
 
@@ -36,14 +37,16 @@ export function holding(connection: Connection): Lender {
 }
 
 /** Older snapshots go only once the new one is whole. */
-export function keepSnapshot(reason: SnapshotReason, books?: Lender): Promise<Result<Snapshot>> {
-  return callDevice('snapshotFailed', async () => {
+export async function keepSnapshot(reason: SnapshotReason, books?: Lender): Promise<Result<Snapshot>> {
+  try {
     const taken = await listSnapshots();
     const snapshot = nextSnapshot(taken, reason, Date.now());
     await writeSnapshotFile(snapshot.name, books);
     for (const { name } of displacedSnapshots(taken, reason)) await deleteSnapshotFile(name);
     return ok(snapshot);
-  });
+  } catch (error) {
+    return refusalFor(error, 'snapshotFailed');
+  }
 }
 
 async function isWorthKeeping(db: Db): Promise<boolean> {

@@ -135,7 +135,7 @@ export const backup = {
     unavailable:
       'Storage could not be reached. Your records are unchanged. In a browser, leave private browsing and allow this site to store data.',
     export: 'Export the damaged file',
-    exportNewer: 'Export the file',
+    exportSound: 'Export the file',
     startEmpty: 'Start with empty books',
     startEmptyTitle: 'Start with empty books?',
     startEmptyBody:

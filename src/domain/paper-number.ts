@@ -1,0 +1,27 @@
+import { ok, refuse, type Result } from './problem';
+import { checkSeries, documentNumber, type Series } from './series';
+import { cleanText, uniqueKey, westernDigits } from './text';
+
+/** The highest number that a prefix has put on paper, or 0. */
+export interface Counter extends Series {
+  highest: number;
+}
+
+/**
+ * Reads the last number on paper, typed whole or as its digits alone. A prefix other than the current one is a
+ * series that began after the backup.
+ */
+export function readPaperNumber(typed: string, current: Counter): Result<Counter> {
+  const text = cleanText(typed);
+  if (text === '') return refuse({ code: 'required' });
+  const [, prefix = current.prefix, digits = ''] = /^(?:(.+?) ?[- ] ?)?(\p{Nd}+)$/u.exec(text) ?? [];
+  const highest = Number(westernDigits(digits) || NaN);
+  const series = checkSeries({ prefix, nextNumber: String(highest + 1), width: String(current.width) });
+  if (!series.ok) {
+    return refuse({ code: 'notADocumentNumber', example: documentNumber(current, current.highest || 1) });
+  }
+  if (uniqueKey(prefix) === uniqueKey(current.prefix) && highest < current.highest) {
+    return refuse({ code: 'belowBackup', last: documentNumber(current, current.highest) });
+  }
+  return ok({ ...series.value, highest });
+}

@@ -1,0 +1,88 @@
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { auditInSteps } from '@/data/audit';
+import { MAX_FINDINGS } from '@/data/audit/check';
+import type { Finding } from '@/domain/finding';
+import { ok } from '@/domain/problem';
+import { t } from '@/i18n/t';
+import { Banner } from '@/ui/Banner';
+import { useStore } from '@/ui/books/BooksProvider';
+import { Button } from '@/ui/Button';
+import { Row } from '@/ui/Row';
+import { Screen } from '@/ui/Screen';
+import { EmptyState, Progress } from '@/ui/states';
+import { Muted } from '@/ui/text';
+import { space } from '@/ui/theme';
+
+import { useAppNavigation } from '../routes';
+import { describeFinding } from './finding-words';
+import { useLongJob } from './useLongJob';
+
+const PROVED = ['stock', 'lines', 'returns', 'numbers', 'seals'] as const;
+
+function FindingRow({ finding }: { finding: Finding }): ReactElement {
+  const navigation = useAppNavigation();
+  const open =
+    'documentId' in finding ? () => navigation.navigate('Document', { id: finding.documentId }) : undefined;
+  return <Row icon="alert-circle-outline" title={describeFinding(finding)} onPress={open} />;
+}
+
+function Verdict({ findings }: { findings: Finding[] }): ReactElement {
+  if (findings.length === 0) {
+    return (
+      <View>
+        <EmptyState icon="check-decagram" title={t('backup.check.clean')} />
+        {PROVED.map((rule) => (
+          <Row key={rule} icon="check" title={t(`backup.check.proved.${rule}`)} />
+        ))}
+      </View>
+    );
+  }
+  return (
+    <>
+      <View style={styles.padded}>
+        <Banner tone="red" text={t('backup.check.found', { count: findings.length })} />
+        <Muted>{t('backup.check.advice')}</Muted>
+        {findings.length === MAX_FINDINGS && (
+          <Muted>{t('backup.check.stopped', { count: MAX_FINDINGS })}</Muted>
+        )}
+      </View>
+      {findings.map((finding, index) => (
+        <FindingRow key={index} finding={finding} />
+      ))}
+    </>
+  );
+}
+
+export function CheckBooksScreen(): ReactElement {
+  const store = useStore();
+  const { start, busy, done, result } = useLongJob<Finding[]>();
+  const check = (): void => start(async (options) => ok(await auditInSteps(store, options)));
+  const checkOnOpening = useEffectEvent(check);
+  useEffect(() => checkOnOpening(), []);
+
+  return (
+    <Screen
+      title={t('backup.check.title')}
+      body="rows"
+      footer={<Button grow label={t('backup.check.again')} disabled={busy} onPress={check} />}
+    >
+      {!result && (
+        <View style={styles.padded}>
+          <Progress label={t('backup.check.working')} done={done} />
+        </View>
+      )}
+      {result?.ok && <Verdict findings={result.value} />}
+      {result?.ok === false && (
+        <EmptyState
+          icon="alert-circle-outline"
+          title={t('backup.check.failed')}
+          body={t('backup.check.failedHelp')}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ padded: { padding: space.lg, gap: space.md } });

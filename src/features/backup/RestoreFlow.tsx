@@ -1,0 +1,64 @@
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { t } from '@/i18n/t';
+import { Problems } from '@/ui/Banner';
+import { Button } from '@/ui/Button';
+import { useNotify } from '@/ui/Notices';
+import { Screen } from '@/ui/Screen';
+import { Progress } from '@/ui/states';
+import { space } from '@/ui/theme';
+
+import { ConfirmRestore } from './ConfirmRestore';
+import { preparePickedFile, prepareSnapshot, type Candidate, type RestoreTarget } from './restore';
+import { SnapshotList } from './SnapshotList';
+import { inTurn } from './snapshots';
+import { useLongJob } from './useLongJob';
+
+interface Props {
+  title: string;
+  target: RestoreTarget;
+  onRestored(): void;
+  /** What stands above the list of snapshots. */
+  children: ReactNode;
+}
+
+/** In its turn, since the screen may close while the restore is still reading the copy. */
+const discard = (candidate: Candidate | null): void => void (candidate && inTurn(candidate.discard));
+
+/** Choose a file or a snapshot, see what it holds, confirm. It needs no open books, so recovery uses it too. */
+export function RestoreFlow({ title, target, onRestored, children }: Props): ReactElement {
+  const notify = useNotify();
+  const { start, busy, done, result, clear } = useLongJob<Candidate | null>(discard);
+  const candidate = result?.ok ? result.value : null;
+  useEffect(() => () => discard(candidate), [candidate]);
+
+  if (candidate) {
+    const finish = (number: string): void => {
+      notify(t('backup.confirm.done', { number }));
+      onRestored();
+    };
+    return <ConfirmRestore target={target} candidate={candidate} onBack={clear} onRestored={finish} />;
+  }
+  const pick = (): void => start((options) => preparePickedFile(target, options));
+  return (
+    <Screen
+      title={title}
+      body="rows"
+      footer={<Button grow kind="main" label={t('backup.choose.file')} disabled={busy} onPress={pick} />}
+    >
+      <View style={styles.head}>
+        {busy && <Progress label={t('backup.choose.checking')} done={done} />}
+        {result?.ok === false && <Problems problems={result.problems} />}
+        {!busy && children}
+      </View>
+      {!busy && (
+        <SnapshotList
+          onChoose={(snapshot) => start((options) => prepareSnapshot(target, snapshot, options))}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ head: { padding: space.lg, paddingBottom: 0, gap: space.md } });

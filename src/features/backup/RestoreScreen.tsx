@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { Text } from 'react-native-paper';
+
+import { t } from '@/i18n/t';
+import { useStore } from '@/ui/books/BooksProvider';
+
+import { useAppNavigation } from '../routes';
+import { OwnBooksOnly } from './OwnBooksOnly';
+import { RestoreFlow } from './RestoreFlow';
+
+export function RestoreScreen(): ReactElement {
+  const store = useStore();
+  const navigation = useAppNavigation();
+  // The screens below hold ids from the old books. On first run there is no Home yet, and it arrives by itself.
+  const startAfresh = (): void => {
+    if (navigation.getState().routeNames.includes('Home')) navigation.reset({ routes: [{ name: 'Home' }] });
+  };
+  return (
+    <OwnBooksOnly title={t('backup.restore')}>
+      <RestoreFlow title={t('backup.restore')} target={store} onRestored={startAfresh}>
+        <Text variant="bodyLarge">{t('backup.choose.intro')}</Text>
+      </RestoreFlow>
+    </OwnBooksOnly>
+  );
+}

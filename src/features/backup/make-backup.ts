@@ -1,0 +1,51 @@
+import type { AuditOptions } from '@/data/audit';
+import { isCorruption } from '@/data/backup-check';
+import { isSampleStore } from '@/data/sample-mark';
+import type { Store } from '@/data/store';
+import { backupFileName } from '@/domain/backup-file';
+import { ok, refuse, type Result } from '@/domain/problem';
+import { copyOfBooks } from '@/platform/database-copies';
+import type { DatabaseFile, OfferWay } from '@/platform/database-file';
+import { changeNotes } from '@/platform/device-notes';
+import type { Handover } from '@/platform/handover';
+
+import { refusalFor } from './failures';
+import { closeQuietly, stage } from './staging';
+
+export interface MadeBackup {
+  name: string;
+  handover: Handover;
+  /** Books that do not add up are still worth a copy, but Restore will not take it. */
+  addsUp: boolean;
+}
+
+/** Copies the books, reads the copy back as Restore would, and only then offers it. */
+export async function makeBackup(
+  store: Store,
+  way: OfferWay,
+  options: AuditOptions = {},
+): Promise<Result<MadeBackup>> {
+  const at = Date.now();
+  let file: DatabaseFile;
+  try {
+    if (await store.read(isSampleStore)) return refuse({ code: 'sampleNotKept' });
+    file = await store.borrow((live) => copyOfBooks(live, backupFileName('backup', at)));
+  } catch (error) {
+    return isCorruption(error) ? refuse({ code: 'backupFailedCheck' }) : refusalFor(error);
+  }
+
+  const staged = await stage(file, options);
+  if (!staged.ok) {
+    file.discard();
+    return refuse({ code: 'backupFailedCheck' });
+  }
+  await closeQuietly(staged.value.connection);
+
+  const offered = options.signal?.aborted ? ok<Handover>('cancelled') : await file.offer(way);
+  if (!offered.ok || offered.value !== 'offered') file.discard();
+  if (!offered.ok) return offered;
+
+  const addsUp = staged.value.findings.length === 0;
+  if (offered.value !== 'cancelled' && addsUp) changeNotes({ backedUpAt: at });
+  return ok({ name: file.name, handover: offered.value, addsUp });
+}

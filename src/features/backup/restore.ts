@@ -1,0 +1,156 @@
+import type { AuditOptions } from '@/data/audit';
+import { currentLetterhead } from '@/data/business';
+import { transaction, type Connection } from '@/data/connection';
+import { carryNumbers, lossesFrom, summariseBooks, type Losses, type UsedCounter } from '@/data/restore';
+import { isSampleStore } from '@/data/sample-mark';
+import { listSeries, nextNumber } from '@/data/series';
+import { drizzleOver, type Store } from '@/data/store';
+import { MAX_BACKUP_BYTES } from '@/domain/backup-file';
+import { ok, refuse, type Result } from '@/domain/problem';
+import type { Snapshot } from '@/domain/snapshot';
+import { copyDatabase } from '@/platform/database';
+import { pickDatabaseFile } from '@/platform/database-copies';
+import type { DatabaseFile } from '@/platform/database-file';
+import { changeNotes } from '@/platform/device-notes';
+import { openLiveDatabase } from '@/platform/live-database';
+import { copyOfSnapshot } from '@/platform/snapshot-files';
+
+import { refusalFor } from './failures';
+import { describeFinding } from './finding-words';
+import { setAsideLiveFile } from './open-books';
+import { holding, inTurn, keepSnapshot } from './snapshots';
+import { closeQuietly, stage, type Staged } from './staging';
+
+/** Where a restore goes: over the open books, or with null, in place of books that would not open. */
+export type RestoreTarget = Store | null;
+
+/** Checked books that are waiting for the user's word. */
+export interface Candidate extends Staged {
+  name: string;
+  snapshot?: Snapshot;
+  /** Null where the device has no books that could be read. */
+  replaces: (Losses & { business: string }) | null;
+  /** The device has issued nothing, so only the paper can tell how far the numbers went. */
+  needsPaper: boolean;
+  discard(): Promise<void>;
+}
+
+async function compare(
+  target: RestoreTarget,
+  { connection }: Staged,
+): Promise<Pick<Candidate, 'replaces' | 'needsPaper'>> {
+  const now = await target?.read(summariseBooks);
+  if (!target || !now) return { replaces: null, needsPaper: true };
+  const losses = await target.read((live) => lossesFrom(live, drizzleOver(connection)));
+  return {
+    replaces: { ...losses, business: now.business },
+    needsPaper: now.series.every(({ highest }) => highest === 0),
+  };
+}
+
+async function prepare(
+  target: RestoreTarget,
+  file: DatabaseFile,
+  options: AuditOptions,
+  snapshot?: Snapshot,
+): Promise<Result<Candidate>> {
+  const staged = await stage(file, options);
+  const discard = async (): Promise<void> => {
+    if (staged.ok) await closeQuietly(staged.value.connection);
+    file.discard();
+  };
+  let prepared: Result<Candidate>;
+  try {
+    // The app's own snapshots come back even if they do not add up: one may be all that is left.
+    const [finding] = staged.ok && !snapshot ? staged.value.findings : [];
+    if (!staged.ok) prepared = staged;
+    else if (finding) prepared = refuse({ code: 'backupDisagrees', finding: describeFinding(finding) });
+    else
+      prepared = ok({
+        ...staged.value,
+        ...(await compare(target, staged.value)),
+        name: file.name,
+        snapshot,
+        discard,
+      });
+  } catch (error) {
+    prepared = refusalFor(error);
+  }
+  if (!prepared.ok) await discard();
+  return prepared;
+}
+
+/** Null means that the user cancelled the picker. */
+export async function preparePickedFile(
+  target: RestoreTarget,
+  options: AuditOptions = {},
+): Promise<Result<Candidate | null>> {
+  const picked = await pickDatabaseFile({ maxBytes: MAX_BACKUP_BYTES });
+  if (!picked.ok) return picked;
+  return picked.value ? prepare(target, picked.value, options) : ok(null);
+}
+
+export function prepareSnapshot(
+  target: RestoreTarget,
+  snapshot: Snapshot,
+  options: AuditOptions = {},
+): Promise<Result<Candidate>> {
+  return copyOfSnapshot(snapshot.name).then((file) => prepare(target, file, options, snapshot), refusalFor);
+}
+
+/** Gives the number of the next pass. */
+function raiseCounters({ connection }: Staged, used: readonly UsedCounter[]): Promise<string> {
+  const db = drizzleOver(connection);
+  return transaction(connection, async () => {
+    await carryNumbers({ db, now: Date.now() }, used);
+    return nextNumber(db, 'pass');
+  });
+}
+
+/** The counters are read while the connection is held, so that a pass issued a moment ago counts too. */
+async function replaceOpenBooks(
+  live: Connection,
+  staged: Staged,
+  paper: readonly UsedCounter[],
+): Promise<Result<string>> {
+  const db = drizzleOver(live);
+  if (await isSampleStore(db)) return refuse({ code: 'sampleNotKept' });
+  if (await currentLetterhead(db)) {
+    const safetyCopy = await keepSnapshot('restore', holding(live));
+    if (!safetyCopy.ok) return safetyCopy;
+  }
+  const next = await raiseCounters(staged, [...paper, ...(await listSeries(db))]);
+  await copyDatabase({ from: staged.connection, to: live });
+  return ok(next);
+}
+
+/** SQLite will not write over a damaged file. If this stops half way, the next start comes back to recovery. */
+async function replaceUnopenedBooks(staged: Staged, paper: readonly UsedCounter[]): Promise<Result<string>> {
+  const next = await raiseCounters(staged, paper);
+  const setAside = await setAsideLiveFile();
+  if (!setAside.ok) return setAside;
+  const live = await openLiveDatabase();
+  try {
+    await copyDatabase({ from: staged.connection, to: live });
+  } finally {
+    await closeQuietly(live);
+  }
+  return ok(next);
+}
+
+/** Replaces everything or nothing, and gives the number of the next pass. */
+export function restore(
+  target: RestoreTarget,
+  candidate: Candidate,
+  paper: readonly UsedCounter[] = [],
+): Promise<Result<string>> {
+  return inTurn(async () => {
+    const restored = await (
+      target
+        ? target.replace((live) => replaceOpenBooks(live, candidate, paper))
+        : replaceUnopenedBooks(candidate, paper)
+    ).catch(refusalFor);
+    if (restored.ok && !candidate.snapshot) changeNotes({ backedUpAt: candidate.summary.lastEntryAt ?? 0 });
+    return restored;
+  });
+}

@@ -1,0 +1,68 @@
+import { auditBooks, type AuditOptions } from '@/data/audit';
+import { hasSameSchema, hasSoundPages, hasSoundValues, isCorruption } from '@/data/backup-check';
+import type { Connection } from '@/data/connection';
+import { migrate } from '@/data/migrate';
+import { MIGRATIONS } from '@/data/migration-list';
+import { summariseBooks, type BooksSummary } from '@/data/restore';
+import { drizzleOver } from '@/data/store';
+import { checkBackupHeader, HEADER_BYTES } from '@/domain/backup-file';
+import type { Finding } from '@/domain/finding';
+import { ok, refuse, type Result } from '@/domain/problem';
+import { closeDatabase, openScratchDatabase } from '@/platform/database';
+import type { DatabaseFile } from '@/platform/database-file';
+import { logError } from '@/platform/log';
+
+import { refusalFor } from './failures';
+
+/** A copy of some books, open, in the current format, and sound as a file. */
+export interface Staged {
+  connection: Connection;
+  summary: BooksSummary;
+  findings: Finding[];
+}
+
+export function closeQuietly(connection: Connection): Promise<void> {
+  return closeDatabase(connection).catch(logError);
+}
+
+async function isAsMigrationsMakeIt(connection: Connection, format: number): Promise<boolean> {
+  const reference = await openScratchDatabase();
+  try {
+    await migrate(reference, MIGRATIONS.slice(0, format));
+    return await hasSameSchema(connection, reference);
+  } finally {
+    await closeQuietly(reference);
+  }
+}
+
+async function examine(
+  connection: Connection,
+  format: number,
+  options: AuditOptions,
+): Promise<Result<Staged>> {
+  if (!(await isAsMigrationsMakeIt(connection, format))) return refuse({ code: 'backupAltered' });
+  if (!(await hasSoundPages(connection))) return refuse({ code: 'backupDamaged' });
+  await migrate(connection, MIGRATIONS);
+  if (!(await hasSoundValues(connection))) return refuse({ code: 'backupAltered' });
+
+  const db = drizzleOver(connection);
+  const summary = await summariseBooks(db);
+  if (!summary) return refuse({ code: 'backupWithoutBusiness' });
+  return ok({ connection, summary, findings: await auditBooks(db, options) });
+}
+
+/** Checks an untrusted file, cheapest test first. The caller closes the connection that it is given. */
+export async function stage(file: DatabaseFile, options: AuditOptions = {}): Promise<Result<Staged>> {
+  let connection: Connection | undefined;
+  let staged: Result<Staged>;
+  try {
+    const format = checkBackupHeader(await file.readStart(HEADER_BYTES), file.size, MIGRATIONS.length);
+    if (!format.ok) return format;
+    connection = await file.open();
+    staged = await examine(connection, format.value, options);
+  } catch (error) {
+    staged = isCorruption(error) ? refuse({ code: 'backupDamaged' }) : refusalFor(error);
+  }
+  if (!staged.ok && connection) await closeQuietly(connection);
+  return staged;
+}
