@@ -66,7 +66,7 @@ export function ConfirmRestore({ target, candidate, onBack, onRestored }: Props)
         <Section title={t('backup.confirm.paper')}>
           <Muted>{t('backup.confirm.paperIntro')}</Muted>
           {paperField('pass')}
-          <Folded title={t('backup.confirm.paperOthers')} open={OTHER_KINDS.some(form.errorOf)}>
+          <Folded label={t('backup.confirm.paperOthers')} open={OTHER_KINDS.some(form.errorOf)}>
             {OTHER_KINDS.map(paperField)}
           </Folded>
         </Section>

@@ -1,10 +1,11 @@
 import type { AuditOptions } from '@/data/audit';
+import { isCorruption } from '@/data/backup-check';
 import { currentLetterhead } from '@/data/business';
 import { transaction, type Connection } from '@/data/connection';
 import { carryNumbers, lossesFrom, summariseBooks, type Losses, type UsedCounter } from '@/data/restore';
 import { isSampleStore } from '@/data/sample-mark';
 import { listSeries, nextNumber } from '@/data/series';
-import { drizzleOver, type Store } from '@/data/store';
+import { drizzleOver, type Db, type Store } from '@/data/store';
 import { MAX_BACKUP_BYTES } from '@/domain/backup-file';
 import { ok, refuse, type Result } from '@/domain/problem';
 import type { Snapshot } from '@/domain/snapshot';
@@ -35,17 +36,27 @@ export interface Candidate extends Staged {
   discard(): Promise<void>;
 }
 
-async function compare(
-  target: RestoreTarget,
-  { connection }: Staged,
-): Promise<Pick<Candidate, 'replaces' | 'needsPaper'>> {
-  const now = await target?.read(summariseBooks);
-  if (!target || !now) return { replaces: null, needsPaper: true };
-  const losses = await target.read((live) => lossesFrom(live, drizzleOver(connection)));
+/** Books that opened may still have damaged pages, which is just when a restore is wanted. */
+function unlessDamaged<T>(read: Promise<T>, fallback: T): Promise<T> {
+  return read.catch((error: unknown) => (isCorruption(error) ? fallback : Promise.reject(error)));
+}
+
+type Comparison = Pick<Candidate, 'replaces' | 'needsPaper'>;
+const NOTHING_KNOWN: Comparison = { replaces: null, needsPaper: true };
+
+async function comparison(live: Db, backup: Db): Promise<Comparison> {
+  const now = await summariseBooks(live);
+  if (!now) return NOTHING_KNOWN;
   return {
-    replaces: { ...losses, business: now.business },
+    replaces: { ...(await lossesFrom(live, backup)), business: now.business },
     needsPaper: now.series.every(({ highest }) => highest === 0),
   };
+}
+
+async function compare(target: RestoreTarget, { connection }: Staged): Promise<Comparison> {
+  return target
+    ? unlessDamaged(target.read(comparison, drizzleOver(connection)), NOTHING_KNOWN)
+    : NOTHING_KNOWN;
 }
 
 async function prepare(
@@ -114,12 +125,12 @@ async function replaceOpenBooks(
   paper: readonly UsedCounter[],
 ): Promise<Result<string>> {
   const db = drizzleOver(live);
-  if (await isSampleStore(db)) return refuse({ code: 'sampleNotKept' });
+  if (await unlessDamaged(isSampleStore(db), false)) return refuse({ code: 'sampleNotKept' });
   if (await currentLetterhead(db)) {
     const safetyCopy = await keepSnapshot('restore', holding(live));
     if (!safetyCopy.ok) return safetyCopy;
   }
-  const next = await raiseCounters(staged, [...paper, ...(await listSeries(db))]);
+  const next = await raiseCounters(staged, [...paper, ...(await unlessDamaged(listSeries(db), []))]);
   await copyDatabase({ from: staged.connection, to: live });
   return ok(next);
 }
