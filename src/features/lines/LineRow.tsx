@@ -16,7 +16,7 @@ import { FieldNote } from '@/ui/FieldNote';
 import { Icon } from '@/ui/Icon';
 import { Muted } from '@/ui/text';
 import { TextField, type Focusable } from '@/ui/TextField';
-import { space, useColors } from '@/ui/theme';
+import { space, TARGET, useColors } from '@/ui/theme';
 
 import type { LineActions } from './useLines';
 
@@ -39,7 +39,7 @@ interface Props {
 }
 
 /** A longer unit would crowd the figure out of its field. It still shows beside the stock. */
-const LONGEST_INLINE_UNIT = 3;
+const LONGEST_INLINE_UNIT = 5;
 
 export const LineRow = memo(function LineRow(props: Props): ReactElement {
   const { kind, line, item, strict, lit, wantsCursor, actions, events } = props;
@@ -47,6 +47,8 @@ export const LineRow = memo(function LineRow(props: Props): ReactElement {
   const input = useRef<Focusable | null>(null);
   const run = useRef<KeyRun | null>(null);
   const [remarking, setRemarking] = useState(false);
+  // Selecting comes a moment after the focus, and in an empty field would catch the first digit typed.
+  const [filled, setFilled] = useState(line.quantity !== '');
   useEffect(() => {
     if (!wantsCursor) return;
     input.current?.focus();
@@ -108,7 +110,10 @@ export const LineRow = memo(function LineRow(props: Props): ReactElement {
             run.current = withKeys(run.current, before, quantity, Date.now());
             actions.change(itemId, { quantity });
           }}
+          selectTextOnFocus={filled}
           onFocus={() => (run.current = null)}
+          onBlur={() => setFilled(line.quantity !== '')}
+          contentStyle={styles.figure}
           onSubmitEditing={() => {
             events.entered(itemId, run.current);
             run.current = null;
@@ -166,6 +171,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   words: { flex: 1, paddingEnd: space.sm },
   quantity: { width: '40%', maxWidth: 200 },
+  figure: { minHeight: TARGET, fontWeight: '700', fontVariant: ['tabular-nums'] },
   problem: { gap: space.sm },
   below: { marginEnd: space.lg },
 });

@@ -65,9 +65,14 @@ export function useLineScans(lines: LineActions): LineScans {
     const likelihood = scanLikelihood(run);
     if (likelihood === 'no') return;
     void scanner.enqueue(async () => {
-      if (likelihood === 'maybe' && !(await store.read(findItemByCode, run.typed))) return;
+      // A code that starts with the quantity that it replaced looks as if only its tail had been typed.
+      const item =
+        (await store.read(findItemByCode, run.typed)) ??
+        (await store.read(findItemByCode, run.before + run.typed));
+      if (!item && likelihood === 'maybe') return;
       lines.change(itemId, { quantity: run.before });
-      await scan(run.typed);
+      if (item) lines.add(item, 1);
+      else await scan(run.typed);
     });
   }
 

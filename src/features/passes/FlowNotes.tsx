@@ -8,7 +8,6 @@ import { t } from '@/i18n/t';
 import { describeProblem } from '@/i18n/wording';
 import { Banner, Problems } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
-import { FieldNote } from '@/ui/FieldNote';
 import { FORM_WIDTH, space } from '@/ui/theme';
 
 import type { Lines } from '../lines/useLines';
@@ -37,7 +36,7 @@ export function FlowNotes({ kind, flow }: { kind: DraftKind; flow: Flow }): Reac
       )}
       <Problems problems={problems} />
       {unsaved && problems.length === 0 && <Banner tone="amber" text={unsaved} />}
-      {failing > 0 && <FieldNote error={t('passes.lines.failing', { count: failing })} />}
+      {failing > 0 && <Banner tone="red" text={t('passes.lines.failing', { count: failing })} />}
     </View>
   );
 }

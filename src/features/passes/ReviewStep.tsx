@@ -18,6 +18,7 @@ import { Figure, Muted } from '@/ui/text';
 
 import type { UnknownCode } from '../lines/useLineScans';
 import { DocumentPreview } from '../printing/DocumentPreview';
+import { FirstLines } from './FirstLines';
 import type { Checked } from './useFlow';
 
 interface Heading {
@@ -84,6 +85,7 @@ export function ReviewStep({ kind, checked, replaces, unknown }: Props): ReactEl
                 text={t('passes.lines.leftOut', { codes: unknown.map(({ code }) => code).join(', ') })}
               />
             )}
+            <FirstLines lines={lines} />
             <DocumentPreview document={unissued} />
           </>
         )

@@ -39,6 +39,7 @@ const styles = StyleSheet.create({
     gap: space.xs,
     paddingHorizontal: space.lg,
     paddingTop: space.sm,
+    paddingBottom: space.xs,
     width: '100%',
     maxWidth: FORM_WIDTH,
     alignSelf: 'center',

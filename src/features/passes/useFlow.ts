@@ -41,7 +41,7 @@ export interface Flow {
   scans: LineScans;
   /** Set from Review on. */
   checked: Checked | null;
-  /** Set once the typist has been stopped at the items. */
+  /** Set once the typist has been stopped at the items, until there are more lines. */
   strict: boolean;
   /** The last refusal's problems that belong to no line and no field. */
   problems: Problem[];
@@ -63,7 +63,7 @@ export function useFlow({ token, kind, content }: Draft, command: Finish): Flow 
   const store = useStore();
   const [step, setStep] = useState(content.atItems ? ITEMS : HEADER);
   const [checked, setChecked] = useState<Checked | null>(null);
-  const [strict, setStrict] = useState(false);
+  const [linesRefused, setLinesRefused] = useState(0);
   const [problems, setProblems] = useState<Problem[]>([]);
   const [replaces, setReplaces] = useState(content.replaces);
   const [busy, setBusy] = useState(false);
@@ -106,7 +106,7 @@ export function useFlow({ token, kind, content }: Draft, command: Finish): Flow 
     if (failing) {
       scans.scanner.setText('');
       setStep(ITEMS);
-      setStrict(true);
+      setLinesRefused(lines.actions.current().length);
     }
     setProblems(failing ? [] : refusal);
   }
@@ -153,7 +153,7 @@ export function useFlow({ token, kind, content }: Draft, command: Finish): Flow 
     lines,
     scans,
     checked: step === REVIEW ? checked : null,
-    strict,
+    strict: lines.values.length <= linesRefused,
     problems: problems.filter(({ code }) => code !== 'noLines' || lines.values.length === 0),
     replaced,
     unsaved,

@@ -76,6 +76,8 @@ export const passes = {
     unknownCodes_other: 'No item has the code {{code}}. {{count, number}} more unknown codes are waiting.',
     skipCode: 'Skip {{code}}',
     leftOut: 'Left out, because no item has the code: {{codes}}',
+    more_one: 'And {{count, number}} more line',
+    more_other: 'And {{count, number}} more lines',
     failing_one: '{{count, number}} line needs correcting.',
     failing_other: '{{count, number}} lines need correcting.',
   },

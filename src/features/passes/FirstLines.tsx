@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+
+import type { Line } from '@/domain/document';
+import { t } from '@/i18n/t';
+import { Figure, Muted } from '@/ui/text';
+import { space, useColors } from '@/ui/theme';
+
+const SHOWN = 5;
+
+/** The lines at reading size, since a whole page on a phone is too small to check a quantity by. */
+export function FirstLines({ lines }: { lines: readonly Line[] }): ReactElement {
+  const colors = useColors();
+  return (
+    <View>
+      {lines.slice(0, SHOWN).map(({ itemId, name, quantity, unit }) => (
+        <View key={itemId} style={[styles.line, { borderColor: colors.outlineVariant }]}>
+          <Text variant="bodyLarge" numberOfLines={2} style={styles.name}>
+            {name}
+          </Text>
+          <Figure>{t('common.amount', { quantity, unit })}</Figure>
+        </View>
+      ))}
+      {lines.length > SHOWN && <Muted>{t('passes.lines.more', { count: lines.length - SHOWN })}</Muted>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    gap: space.md,
+    paddingVertical: space.sm,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
+  name: { flex: 1 },
+});
