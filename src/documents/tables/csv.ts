@@ -14,7 +14,8 @@ function field(cell: Cell, type: ColumnType | undefined, mark: DecimalMark): str
   if (cell === null || cell === '') return '';
   switch (type) {
     case 'quantity':
-      return quantityText(Number(cell), mark);
+      // A fourth decimal shows any reader that 1,005 is not a thousand and five.
+      return quantityText(Number(cell), mark).replace(/,\d{3}$/, '$&0');
     case 'number':
       return String(cell).replace('.', mark);
     case 'date':

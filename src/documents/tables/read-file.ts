@@ -1,0 +1,76 @@
+import { legacyHookDecode, normalizeEncoding } from '@exodus/bytes/encoding.js';
+import { detect } from 'chardet';
+import { unzipSync } from 'fflate';
+
+import { filledCells, type Sheet } from '@/domain/import/grid';
+import { inMegabytes, MAX_FILE_BYTES, MAX_UNPACKED_BYTES } from '@/domain/import/limits';
+import type { Watcher } from '@/domain/pace';
+import { ok, refuse, type Result } from '@/domain/problem';
+
+import { readDelimited } from './read-delimited';
+
+export interface SourceFile {
+  name: string;
+  bytes: Uint8Array;
+}
+
+export interface ReadFile {
+  sheets: Sheet[];
+  /** Of a text file. */
+  encoding?: string;
+}
+
+const ZIP = [0x50, 0x4b, 0x03, 0x04];
+const OLD_EXCEL = [[0xd0, 0xcf, 0x11, 0xe0], [0x09, 0x00, 0x04], [0x09, 0x02, 0x06], [0x09, 0x04, 0x06], [0x09, 0x08]];
+const NO_TABLE = /^\s*(?:%PDF|\{\s*["\\]|\[\s*[{[])|[\u0000-\u0008]/;
+const MARKUP = /^\s*<(?:[?!]|html|table|meta|head|body|style|div|workbook)/i;
+const SAMPLE_BYTES = 32_768;
+
+/** Reads only the zip's directory. */
+function checkUnpackedSize(bytes: Uint8Array): Result<void> {
+  let size = 0;
+  try {
+    unzipSync(bytes, { filter: ({ originalSize }) => (size += originalSize) < 0 });
+  } catch {
+    return refuse({ code: 'workbookDamaged' });
+  }
+  return size > MAX_UNPACKED_BYTES ? refuse({ code: 'unpacksTooLarge', limitMb: inMegabytes(MAX_UNPACKED_BYTES) }) : ok();
+}
+
+function detectEncoding(bytes: Uint8Array): string {
+  // A sample is enough, if it comes from where the text stops being plain ASCII.
+  const from = Math.max(0, bytes.findIndex((byte) => byte > 0x7f) - SAMPLE_BYTES / 8);
+  return normalizeEncoding(detect(bytes.subarray(from, from + SAMPLE_BYTES)) ?? '') ?? 'utf-8';
+}
+
+/** SheetJS is large, and a CSV file does not need it. */
+async function readWorkbook(source: Uint8Array | string, watcher: Watcher): Promise<Result<Sheet[]>> {
+  return (await import('./read-workbook')).readWorkbook(source, watcher);
+}
+
+function withRows(sheets: Result<Sheet[]>, encoding?: string): Result<ReadFile> {
+  if (!sheets.ok) return sheets;
+  const filled = sheets.value.filter(({ rows }) => rows.some((row) => filledCells(row).length > 0));
+  return filled.length > 0 ? ok({ sheets: filled, encoding }) : refuse({ code: 'fileEmpty' });
+}
+
+/** A file's sheets. Its content says what it is, since programs save text and web pages as ".xls". */
+export async function readFile(
+  { name, bytes }: SourceFile,
+  { encoding: chosen, ...watcher }: Watcher & { encoding?: string } = {},
+): Promise<Result<ReadFile>> {
+  if (bytes.length > MAX_FILE_BYTES) return refuse({ code: 'pickedFileTooLarge', limitMb: inMegabytes(MAX_FILE_BYTES) });
+  const startsWith = (signature: number[]): boolean => signature.every((byte, at) => bytes[at] === byte);
+  if (startsWith(ZIP)) {
+    const size = checkUnpackedSize(bytes);
+    return size.ok ? withRows(await readWorkbook(bytes, watcher)) : size;
+  }
+  if (OLD_EXCEL.some(startsWith)) return withRows(await readWorkbook(bytes, watcher));
+
+  const encoding = chosen ?? detectEncoding(bytes);
+  const text = legacyHookDecode(bytes, encoding);
+  const start = text.slice(0, SAMPLE_BYTES);
+  if (NO_TABLE.test(start)) return refuse({ code: 'notATable' });
+  const sheets = MARKUP.test(start) ? await readWorkbook(text.trimStart(), watcher) : await readDelimited(text, name, watcher);
+  return withRows(sheets, encoding);
+}

@@ -1,0 +1,28 @@
+import type { CheckedItem } from '../item';
+import type { Unit } from '../quantity';
+import type { StockItem } from '../stock';
+
+/** An item that the store already has. */
+export interface KnownItem extends StockItem, Pick<CheckedItem, 'barcode' | 'category' | 'notes'> {
+  skuKey: string;
+  barcodeKey: string | null;
+  /** It has a movement beyond its opening stock. */
+  unitLocked: boolean;
+}
+
+/** What an import is planned against. */
+export interface KnownBooks {
+  items: readonly KnownItem[];
+  units: readonly Unit[];
+  /** Changes whenever an item or its stock does. */
+  version: string;
+}
+
+export const EMPTY_BOOKS: KnownBooks = {
+  items: [],
+  units: [
+    { code: 'pcs', wholeOnly: true },
+    { code: 'box', wholeOnly: true },
+  ],
+  version: '',
+};

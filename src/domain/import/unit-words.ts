@@ -1,0 +1,45 @@
+import { wordsOf } from './phrases';
+
+/** Other spellings of the units that every store has. */
+const SPELLINGS = {
+  pcs: `pc, pcs, pce, piece, pieces, no, nos, number, numbers, each, ea, unit, units, u, un, und, unid, ud, uds, unidad,
+    unidades, unidade, pz, pza, pzas, pzs, pieza, piezas, pç, peça, peças, pièce, pièces, unité, unités, st, stk, stck,
+    stück, шт, штук, штука, штуки, قطعة, قطع, حبة, عدد, नग, पीस, 个, 件, 只, 個`,
+  kg: `kg, kgs, kgm, kilo, kilos, kilogram, kilograms, kilogramme, kilogrammes, kilogramm, kilogramo, kilogramos, quilo,
+    quilos, quilograma, кг, كجم, كغ, كغم, كيلو, किलो, किग्रा, किलोग्राम, کلو, 公斤, 千克`,
+  box: `box, boxes, bx, caja, cajas, cja, caixa, caixas, cx, boîte, boîtes, bte, schachtel, кор, коробка, علبة, صندوق,
+    डिब्बा, बॉक्स, ڈبہ, 盒, 箱`,
+  litre: `l, lt, lts, ltr, ltrs, lit, litre, litres, liter, liters, litro, litros, л, литр, لتر, लीटर, لیٹر, 升`,
+  m: `m, mtr, mtrs, mts, metre, metres, meter, meters, metro, metros, м, метр, متر, मीटर, میٹر, 米`,
+};
+
+/** Units that are recognised after a number, and keep their own name. "MT" is metres to some and tonnes to others. */
+const OTHER_UNITS = `g, gm, gms, gr, gram, grams, mg, t, mt, ton, tons, tonne, tonnes, qtl, lb, lbs, oz, ml, gal, gallon,
+  gallons, cm, mm, km, ft, feet, yd, m2, m3, sqm, sqft, cft, cum, rft, bag, bags, roll, rolls, set, sets, pair, pairs, pack,
+  packs, pkt, pkts, packet, packets, carton, cartons, ctn, case, cases, bottle, bottles, btl, can, cans, tin, tins, drum,
+  drums, bundle, bundles, sheet, sheets, coil, coils, ream, reams, dozen, doz, pallet, pallets, tube, tubes, jar, jars,
+  saco, sacos, bolsa, bolsas, rollo, rollos, rolo, rolos, par, pares, paquete, paquetes, pacote, pacotes, pct, sac, sacs,
+  rouleau, rouleaux, karton, rolle, rollen, paar, г, т, уп, упак, компл, рулон, пар, طن, كيس, كرتون, बोरी, 吨, 套, 包, 袋,
+  卷, 瓶, 台`;
+
+const keyOf = (text: string): string => wordsOf(text).join('');
+const BUILT_IN = new Map(
+  Object.entries(SPELLINGS).flatMap(([code, list]) => list.split(',').map((word) => [keyOf(word), code] as const)),
+);
+const OTHERS = new Set(OTHER_UNITS.split(',').map(keyOf));
+
+/** The app's own code for a unit spelled another way, such as `pcs` for "Nos.". */
+export function builtInUnit(text: string): string | undefined {
+  return BUILT_IN.get(keyOf(text));
+}
+
+export function isUnitWord(text: string): boolean {
+  const key = keyOf(text);
+  return BUILT_IN.has(key) || OTHERS.has(key);
+}
+
+/** The unit in a heading such as "Stock (kg)" or "Остаток, шт". */
+export function unitInHeading(heading: string): string {
+  const word = /[(（[,]\s*(?:in |en |em )?([^\s()（）[\],]+)\s*[)）\]]?$/.exec(heading)?.[1] ?? '';
+  return isUnitWord(word) ? word : '';
+}
