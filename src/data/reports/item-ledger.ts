@@ -6,16 +6,15 @@ import type { MovementType } from '@/domain/stock';
 import { documents, items, movements, units } from '../schema';
 import type { Db } from '../store';
 import {
-  BATCH_ROWS,
   boundsOf,
   inTimeSlices,
-  SLICE_ROWS,
   takeCut,
   within,
   type Batches,
   type Reader,
   type ReportArgs,
 } from './reading';
+import { BATCH_ROWS, SLICE_ROWS } from './sizes';
 
 export interface LedgerRow {
   id: number;

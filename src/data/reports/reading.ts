@@ -4,6 +4,7 @@ import { periodBounds, type Period } from '@/domain/day';
 
 import { documents, movements } from '../schema';
 import type { Db, Store } from '../store';
+import { BATCH_ROWS, SLICE_ROWS } from './sizes';
 
 // A report is read in many short queries, so that an Issue never waits for it. A cut keeps it consistent.
 
@@ -26,9 +27,6 @@ export interface Batch<Row> {
 
 export type Batches<Row> = AsyncGenerator<Batch<Row>, void>;
 export type ReportSource<Row> = (store: Reader, args: ReportArgs) => Batches<Row>;
-
-export const BATCH_ROWS = 1000;
-export const SLICE_ROWS = 20_000;
 
 /** The newest ids when a report began. Ids only rise, so everything entered later lies above them. */
 export interface Cut {

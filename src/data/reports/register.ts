@@ -6,7 +6,6 @@ import { documents, gaps, series } from '../schema';
 import type { StoredSeries } from '../series';
 import type { Db } from '../store';
 import {
-  BATCH_ROWS,
   boundsOf,
   cancelledAtCut,
   entry,
@@ -19,6 +18,7 @@ import {
   type Reader,
   type ReportArgs,
 } from './reading';
+import { BATCH_ROWS } from './sizes';
 
 type Gap = typeof gaps.$inferSelect;
 type PassFacts =

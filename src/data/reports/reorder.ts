@@ -9,7 +9,6 @@ import { documents, isLow, items, movements, units } from '../schema';
 import { inSet } from '../sets';
 import type { Db } from '../store';
 import {
-  BATCH_ROWS,
   boundsOf,
   cancelledAtCut,
   gather,
@@ -20,6 +19,7 @@ import {
   type Reader,
   type ReportArgs,
 } from './reading';
+import { BATCH_ROWS } from './sizes';
 
 export interface ReorderRow extends StockItem {
   /** What would bring the stock back to its threshold. */

@@ -5,7 +5,8 @@ import { dayStart, type Day } from '@/domain/day';
 import type { Quantity } from '@/domain/quantity';
 
 import { documents, lines, outstanding } from '../schema';
-import { BATCH_ROWS, boundsOf, within, type Batches, type Reader, type ReportArgs } from './reading';
+import { boundsOf, within, type Batches, type Reader, type ReportArgs } from './reading';
+import { BATCH_ROWS } from './sizes';
 
 export interface ReturnableRow extends Pick<
   typeof documents.$inferSelect,
@@ -57,12 +58,10 @@ export async function* openReturnables(store: Reader, { period, now }: ReportArg
       .orderBy(documents.dueOn, documents.id, lines.position),
   );
   for (let from = 0; from < open.length; from += BATCH_ROWS) {
-    const rows = open
-      .slice(from, from + BATCH_ROWS)
-      .map((line) => ({
-        ...line,
-        daysOverdue: Math.max(0, differenceInCalendarDays(now, dayStart(line.dueOn))),
-      }));
+    const rows = open.slice(from, from + BATCH_ROWS).map((line) => ({
+      ...line,
+      daysOverdue: Math.max(0, differenceInCalendarDays(now, dayStart(line.dueOn))),
+    }));
     yield { rows, done: (from + rows.length) / open.length };
   }
 }

@@ -1,1 +1,1 @@
-export type ReportProblem = never;
+export type ReportProblem = { code: 'pdfTooLong'; max: number };

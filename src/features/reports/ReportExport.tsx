@@ -1,11 +1,23 @@
 import type { ReactElement } from 'react';
 
+import { currentLetterhead } from '@/data/business';
 import type { ReportArgs } from '@/data/reports/reading';
+import { getPrintContext } from '@/documents/print-context';
+import { reportPages } from '@/documents/report-pages';
+import type { Table } from '@/documents/tables/table';
+import { dayOf } from '@/domain/day';
+import type { Watcher } from '@/domain/pace';
+import type { Result } from '@/domain/problem';
+import { printLanguage } from '@/i18n/languages';
 import { t } from '@/i18n/t';
+import { savePdf } from '@/platform/print';
 import { useStore } from '@/ui/books/BooksProvider';
+import { Chip } from '@/ui/Chips';
+import { useNotify } from '@/ui/Notices';
 
 import { ExportMenu } from '../export/ExportMenu';
 import { REPORTS } from './definitions/catalogue';
+import { line } from './definitions/parts';
 import { reportTable, type ReportName } from './definitions/report';
 
 interface Props {
@@ -14,12 +26,37 @@ interface Props {
   scopeLabel?: string;
 }
 
-export function ReportExport({ name, args }: Props): ReactElement {
+export function ReportExport({ name, args, scopeLabel }: Props): ReactElement {
   const store = useStore();
+  const notify = useNotify();
+  const { period } = args;
+  const title = t(`reports.${name}.title`);
+  const days = period ? new Set([period.from, period.to]) : [dayOf(new Date())];
+  const fileName = [title, ...days].join(' ');
+
+  async function exportPdf(table: Table, watcher: Watcher): Promise<Result<unknown>> {
+    const dates = period ? t('common.dates.range', { ...period }) : t('common.dates.anyDate');
+    const titles = {
+      name: fileName,
+      title,
+      subtitle: line(scopeLabel ?? null, dates, t('reports.asAt', { at: Date.now() })),
+      business: (await store.read(currentLetterhead))?.name ?? '',
+      empty: t(`reports.${name}.empty`),
+    };
+    // A report is for whoever reads the screen, so it takes the app's language, not that of printed passes.
+    const context = { ...(await store.read(getPrintContext)), ...(await printLanguage(null)) };
+    const pages = await reportPages(table, titles, context, watcher);
+    const saved = pages.ok ? await savePdf(pages.value) : pages;
+    if (saved.ok && saved.value === 'saved') notify(t('printing.pdfSaved'));
+    return saved;
+  }
+
   return (
     <ExportMenu
-      name={t(`reports.${name}.title`)}
+      name={fileName}
       table={() => reportTable(REPORTS[name], store, { ...args, now: Date.now() })}
+      pdf={exportPdf}
+      anchor={(open) => <Chip icon="export-variant" label={t('exporting.menu')} onPress={open} />}
     />
   );
 }

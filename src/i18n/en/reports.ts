@@ -151,4 +151,7 @@ export const reports = {
   },
 } as const;
 
-export const reportsProblems = {} as const;
+export const reportsProblems = {
+  pdfTooLong:
+    'This is too long for a PDF, which holds {{max, number}} rows. Export it as CSV, or choose a shorter date range.',
+} as const;

@@ -1,0 +1,42 @@
+import { pacer, type Watcher } from '@/domain/pace';
+import { MAX_PRINTED_ROWS } from '@/domain/paper';
+import { refuse, type Result } from '@/domain/problem';
+import { formatDateTime, formatDay, formatNumber, formatQuantity } from '@/i18n/format';
+
+import type { Printout } from './layout/printout';
+import type { PrintContext } from './print-context';
+import { tablePages, type TitledTable } from './table-pages';
+import type { Cell, ColumnType, Table } from './tables/table';
+
+const NUMBER_FORMATS = { quantity: formatQuantity, date: formatDateTime, number: formatNumber };
+
+function cellText(cell: Cell, type: ColumnType): string {
+  if (cell === null) return '';
+  if (typeof cell === 'object') return formatDateTime(cell.at, cell.utcOffset);
+  if (typeof cell === 'string') return type === 'day' ? formatDay(cell) : cell;
+  return NUMBER_FORMATS[type === 'quantity' || type === 'date' ? type : 'number'](cell);
+}
+
+/** A spreadsheet's table as A4 pages. It stops reading as soon as the table proves too long to print. */
+export async function reportPages(
+  table: Table,
+  { empty, ...titles }: Omit<TitledTable, 'columns' | 'rows' | 'notes'> & { empty: string },
+  context: PrintContext,
+  watcher?: Watcher,
+): Promise<Result<Printout>> {
+  const pace = pacer(watcher);
+  const rows: string[][] = [];
+  for await (const page of table.pages()) {
+    if (rows.length + page.length > MAX_PRINTED_ROWS)
+      return refuse({ code: 'pdfTooLong', max: MAX_PRINTED_ROWS });
+    for (const cells of page)
+      rows.push(table.columns.map(({ type }, at) => cellText(cells[at] ?? null, type)));
+    const going = await pace(rows.length);
+    if (!going.ok) return going;
+  }
+  const columns = table.columns.map(({ heading, type }) => ({
+    title: heading,
+    align: type === 'number' || type === 'quantity' ? ('end' as const) : undefined,
+  }));
+  return tablePages({ ...titles, columns, rows, notes: rows.length === 0 ? [empty] : [] }, context);
+}

@@ -1,0 +1,229 @@
+import { enterCount, postCount, startCount } from '@/data/counts';
+import { cancelInward, recordInward } from '@/data/inward';
+import { cancelPass, issuePass } from '@/data/passes';
+import { adjustmentsByReason } from '@/data/reports/adjustments';
+import { dispatchByReceiver } from '@/data/reports/dispatch';
+import { itemLedger } from '@/data/reports/item-ledger';
+import { passesPerDay } from '@/data/reports/passes-per-day';
+import { passRegister } from '@/data/reports/register';
+import { reorderList } from '@/data/reports/reorder';
+import { openReturnables } from '@/data/reports/returnables';
+import { stockSummary } from '@/data/reports/stock-summary';
+import { stockTrend } from '@/data/reports/stock-trend';
+import { recordReturn, writeOff } from '@/data/returns';
+import { adjustStock } from '@/data/stock';
+import { REPORTS } from '@/features/reports/definitions/catalogue';
+
+import { addItem, issue, must, passValues, setUpBusiness } from '../support/books';
+import { openNodeStore } from '../support/node-store';
+import { readReport } from './read-report';
+
+// Tiny batches, so that a few records cross every boundary that a million would.
+jest.mock('@/data/reports/sizes', () => ({ BATCH_ROWS: 2, SLICE_ROWS: 3 }));
+
+const noon = (day: number) => new Date(2026, 2, day, 12).getTime();
+const march = (from: number, to: number) => ({
+  period: { from: `2026-03-${from}`, to: `2026-03-${to}` },
+  now: noon(20),
+});
+
+async function aStoresMarch() {
+  let now = noon(10);
+  const opened = await openNodeStore({ now: () => now++ });
+  const { store } = opened;
+  await setUpBusiness(store);
+  const bolts = await addItem(store, { sku: 'BOLT', opening: '100', threshold: '90' });
+  const drills = await addItem(store, { sku: 'DRILL', opening: '8' });
+  const sand = await addItem(store, { sku: 'SAND', unit: 'kg', opening: '50.5' });
+
+  now = noon(11);
+  await issue(
+    store,
+    [
+      [bolts, 10],
+      [sand, '0.5'],
+    ],
+    { partyName: 'Asha' },
+  );
+  const mistaken = await issue(store, [[bolts, 30]], { partyName: 'Bilal' });
+  await issue(store, [[bolts, 5]], { partyName: 'ASHA' });
+  const lent = await issue(store, [[drills, 5]], { partyName: 'Bilal', dueOn: '2026-03-17' });
+  const note = must(await store.write(recordInward, passValues([[sand, 7]], { partyName: 'Quarry' })));
+
+  now = noon(12);
+  must(await store.write(cancelPass, { id: mistaken.id, reason: 'Wrong site' }));
+  must(await store.write(cancelInward, { id: note.id, reason: 'Twice' }));
+  await setUpBusiness(store, {}, { nextNumber: '10' });
+  await issue(store, [[bolts, 5]], { partyName: 'Asha' });
+  await issue(store, [[drills, 1]], { partyName: 'Chen', dueOn: '2026-03-20' });
+  const back = (quantity: string) => ({ passId: lent.id, lines: [{ itemId: drills, quantity }] });
+  must(await store.write(recordReturn, { ...back('2'), datedOn: '2026-03-12', note: '' }));
+  must(await store.write(writeOff, { ...back('1'), reason: 'Broken' }));
+  for (const [itemId, mode, quantity, reason] of [
+    [bolts, 'remove', '2', 'Damaged'],
+    [sand, 'add', '1', 'Found'],
+    [sand, 'remove', '1.25', 'damaged'],
+  ] as const) {
+    must(await store.write(adjustStock, { itemId, mode, quantity, reason }));
+  }
+  const countId = must(await store.write(startCount, { categoryId: null, hideBook: false }));
+  must(await store.write(enterCount, { countId, itemId: bolts, counted: '75' }));
+  must(await store.write(postCount, { countId, note: '' }));
+  return { ...opened, bolts, drills, sand, setClock: (to: number) => (now = to) };
+}
+
+const registerOf = async (
+  ...args: Parameters<typeof readReport> extends [unknown, ...infer Rest] ? Rest : never
+) =>
+  (await readReport(passRegister, ...args)).map((row) =>
+    row.entry === 'gap'
+      ? `${row.first}..${row.last} ${row.reason}`
+      : [row.number, row.cancelReason, row.outsidePeriod && 'outside'].filter(Boolean).join(' '),
+  );
+
+test('the register accounts for every number in every series', async () => {
+  const { store, bolts, setClock } = await aStoresMarch();
+  await setUpBusiness(store, {}, { prefix: 'X' });
+  for (const day of [14, 13, 14]) {
+    setClock(noon(day));
+    await issue(store, [[bolts, 1]]);
+  }
+  const eleventh = ['GP-00001', 'GP-00002 Wrong site', 'GP-00003', 'GP-00004'];
+  const twelfth = ['GP-00005..GP-00009 start', 'GP-00010', 'GP-00011'];
+  expect(await registerOf(store)).toEqual([...eleventh, ...twelfth, 'X-00001', 'X-00002', 'X-00003']);
+  expect(await registerOf(store, march(11, 11))).toEqual(eleventh);
+  expect(await registerOf(store, march(12, 12))).toEqual(twelfth);
+  expect(await registerOf(store, march(14, 14))).toEqual(['X-00001', 'X-00002 outside', 'X-00003']);
+  expect(await registerOf(store, march(15, 19))).toEqual([]);
+});
+
+test('the register explains numbers lost to a restore, and flags those that nothing explains', async () => {
+  const { store, connection } = await aStoresMarch();
+  await connection.exec(`
+    PRAGMA foreign_keys = OFF; DROP TRIGGER documents_kept;
+    DELETE FROM documents WHERE number IN ('GP-00001', 'GP-00004');
+    UPDATE series SET highest = 17, next_number = 18 WHERE key = 'gp';
+    INSERT INTO gaps (series_id, first, last, reason, created_at) VALUES (1, 12, 15, 'restore', ${noon(13)})`);
+  expect(await registerOf(store)).toEqual([
+    'GP-00001..GP-00001 missing',
+    'GP-00002 Wrong site',
+    'GP-00003',
+    'GP-00004..GP-00004 missing',
+    'GP-00005..GP-00009 start',
+    'GP-00010',
+    'GP-00011',
+    'GP-00012..GP-00015 restore',
+    'GP-00016..GP-00017 missing',
+  ]);
+});
+
+test('the summary takes cancellations off the flow that they reverse', async () => {
+  const { store } = await aStoresMarch();
+  const figures = async (from: number, to: number) =>
+    (await readReport(stockSummary, store, march(from, to))).map((row) => [
+      row.sku,
+      ...[row.opening, row.in, row.out, row.adjusted, row.closing].map((each) => each / 1000),
+    ]);
+  expect(await figures(11, 12)).toEqual([
+    ['BOLT', 100, 0, 20, -5, 75],
+    ['DRILL', 8, 2, 6, 0, 4],
+    ['SAND', 50.5, 0, 0.5, -0.25, 49.75],
+  ]);
+  expect(await figures(11, 11)).toEqual([
+    ['BOLT', 100, 0, 45, 0, 55],
+    ['DRILL', 8, 0, 5, 0, 3],
+    ['SAND', 50.5, 7, 0.5, 0, 57],
+  ]);
+  expect(await readReport(stockSummary, store, { period: { from: '2026-02-01', to: '2026-02-28' } })).toEqual(
+    [],
+  );
+});
+
+test('the ledger narrows to an item or a party', async () => {
+  const { store, drills } = await aStoresMarch();
+  const ofItem = await readReport(itemLedger, store, { ...march(11, 12), itemId: drills });
+  expect(ofItem.map((row) => [row.number, row.partyName, row.delta, row.balance])).toEqual([
+    ['GP-00004', 'Bilal', -5000, 3000],
+    ['GP-00011', 'Chen', -1000, 2000],
+    ['RET-00001', 'Bilal', 2000, 4000],
+  ]);
+  const [, bilal] = await readReport(dispatchByReceiver, store);
+  const ofParty = await readReport(itemLedger, store, { partyKey: bilal!.partyKey });
+  expect(ofParty.map((row) => row.type)).toEqual(['issue', 'issue', 'cancelReturn', 'return']);
+});
+
+test('dispatch leaves out cancelled passes and never adds one unit to another', async () => {
+  const { store } = await aStoresMarch();
+  const rows = await readReport(dispatchByReceiver, store);
+  expect(
+    rows.map((row) => [row.partyName, row.passes, REPORTS.dispatch.view(row, undefined).amount]),
+  ).toEqual([
+    ['Asha', 3, '20 pcs\n0.5 kg'],
+    ['Bilal', 1, '5 pcs'],
+    ['Chen', 1, '1 pcs'],
+  ]);
+  expect((await store.read(passesPerDay, '2026-03-12')).slice(-3).map((day) => day.passes)).toEqual([
+    0, 3, 2,
+  ]);
+});
+
+test('returnables show what is still out, and are not overdue on the due date', async () => {
+  const { store } = await aStoresMarch();
+  expect(await readReport(openReturnables, store, march(10, 20))).toMatchObject([
+    { number: 'GP-00004', issued: 5000, stillOut: 2000, daysOverdue: 3 },
+    { number: 'GP-00011', issued: 1000, stillOut: 1000, daysOverdue: 0 },
+  ]);
+  expect(await readReport(openReturnables, store, march(12, 12))).toHaveLength(1);
+});
+
+test('adjustments gather under their reason, with totals for each unit', async () => {
+  const { store } = await aStoresMarch();
+  const rows = await readReport(adjustmentsByReason, store, march(12, 12));
+  expect(rows.map((row, at) => [row.delta, REPORTS.adjustments.view(row, rows[at - 1]).heading])).toEqual([
+    [-3000, { title: 'Stock count differences', detail: '3 pcs removed' }],
+    [-2000, { title: 'Damaged', detail: '2 pcs removed · 1.25 kg removed' }],
+    [-1250, undefined],
+    [1000, { title: 'Found', detail: '1 kg added' }],
+  ]);
+});
+
+test('days of cover count only the days that the books have existed', async () => {
+  const { store } = await aStoresMarch();
+  // 20 issued in the 11 days from the 10th to the 20th, so 75 last 41 days.
+  expect(
+    await readReport(reorderList, store, { period: { from: '2026-01-01', to: '2026-12-31' }, now: noon(20) }),
+  ).toMatchObject([{ sku: 'BOLT', shortfall: 15_000, issued: 20_000, daysOfCover: 41 }]);
+  expect(await readReport(reorderList, store, march(15, 20))).toMatchObject([{ daysOfCover: null }]);
+});
+
+test('the chart of stock never runs backwards in time', async () => {
+  const { store, drills, setClock } = await aStoresMarch();
+  setClock(noon(1));
+  await issue(store, [[drills, 4]]);
+  const { points } = (await store.read(stockTrend, drills))!;
+  expect(points.map((point) => point.balance / 1000)).toEqual([8, 3, 2, 4, 0]);
+  expect(points[4]!.at).toBe(points[3]!.at);
+});
+
+test.each(Object.entries(REPORTS))(
+  '%s is not changed by what is entered while it is read',
+  async (_, report) => {
+    const { store, bolts } = await aStoresMarch();
+    const before = await readReport(report.source, store, march(10, 20));
+    let standing = 6;
+    let steps = 0;
+    const during = await readReport(report.source, store, march(10, 20), async () => {
+      const values = {
+        ...passValues([[bolts, 1]], { partyName: 'Zed' }),
+        replaces: { id: standing, reason: 'Again' },
+      };
+      standing = must(await store.write(issuePass, values)).id;
+      must(await store.write(adjustStock, { itemId: bolts, mode: 'remove', quantity: '1', reason: 'Lost' }));
+      await addItem(store, { sku: `A${(steps += 1)}`, opening: '1', threshold: '5' });
+    });
+    expect(before.length * steps).toBeGreaterThan(0);
+    expect(during).toEqual(before);
+    const widths = before.flatMap((row) => report.cells(row)).map((cells) => cells.length);
+    expect(new Set(widths)).toEqual(new Set([report.columns().length]));
+  },
+);

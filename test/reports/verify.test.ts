@@ -1,0 +1,110 @@
+import { auditBooks } from '@/data/audit';
+import { getDocument } from '@/data/documents';
+import { cancelPass } from '@/data/passes';
+import { verifyPass } from '@/data/verify';
+import { checkCode, verificationText } from '@/domain/seal';
+
+import { addItem, issue, must, setUpBusiness } from '../support/books';
+import { openNodeStore } from '../support/node-store';
+
+async function threePasses(prefix = 'GP') {
+  const { store, connection } = await openNodeStore();
+  await setUpBusiness(store, {}, { prefix });
+  const bolts = await addItem(store, { sku: 'BLT-10', opening: '100' });
+  const nuts = await addItem(store, { sku: 'NUT-10', opening: '100' });
+  for (const quantity of [1, 2, 3])
+    await issue(store, [
+      [bolts, quantity],
+      [nuts, 5],
+    ]);
+  const second = (await store.read(getDocument, 2))!;
+  return {
+    store,
+    connection,
+    code: checkCode(second.seal!),
+    qr: verificationText(second.number, second.seal!),
+  };
+}
+
+test.each(['GP', 'GP/26-27', 'ABCDEFG', 'गेट'])(
+  'a pass of series %s is found however it is typed',
+  async (prefix) => {
+    const { store, qr, code } = await threePasses(prefix);
+    const sloppy = code.toLowerCase().replace(/-/g, ' ').replace(/0/g, 'O').replace(/1/g, 'l');
+    for (const typed of [
+      qr,
+      ` ${qr.toLowerCase()}\r\n`,
+      code,
+      sloppy,
+      `${prefix} 2 ${sloppy}`,
+      `2 ${code.replace(/-/g, '')}`,
+    ]) {
+      expect([typed, await store.read(verifyPass, typed)]).toMatchObject([
+        typed,
+        { verdict: 'valid', codeCompared: true, pass: { id: 2, lines: [{ quantity: 2000 }, {}] } },
+      ]);
+    }
+    for (const typed of [`${prefix}-00002`, '2', `${prefix}-٢`]) {
+      expect(await store.read(verifyPass, typed)).toMatchObject({
+        verdict: 'valid',
+        codeCompared: false,
+        pass: { id: 2 },
+      });
+    }
+  },
+);
+
+test('a cancelled pass says so, and leaves the chain whole', async () => {
+  const { store, qr } = await threePasses();
+  must(await store.write(cancelPass, { id: 2, reason: 'Wrong truck' }));
+  expect(await store.read(verifyPass, qr)).toMatchObject({
+    verdict: 'cancelled',
+    pass: { cancelReason: 'Wrong truck' },
+  });
+  expect(await store.read(auditBooks)).toEqual([]);
+});
+
+test('another pass’s code, an unknown number, part of a code and nonsense do not match', async () => {
+  const { store, code } = await threePasses();
+  expect(await store.read(verifyPass, `GP-00003 ${code}`)).toMatchObject({
+    verdict: 'noMatch',
+    cause: 'wrongCode',
+  });
+  const unknown = [
+    `GP-00004 ${code}`,
+    `XX-00002 ${code}`,
+    `pass ${code}`,
+    `GP-00002 ${code.slice(0, 9)}`,
+    '%',
+    '',
+    'GRN-00002',
+    '9'.repeat(50_000),
+  ];
+  for (const typed of unknown)
+    expect(await store.read(verifyPass, typed)).toMatchObject({ verdict: 'noMatch', pass: null });
+});
+
+describe('a record changed directly in the database', () => {
+  async function tampered(change: string) {
+    const books = await threePasses();
+    const triggers = await books.connection.query(`SELECT name FROM sqlite_master WHERE type = 'trigger'`);
+    await books.connection.exec(
+      `PRAGMA foreign_keys = OFF; ${triggers.map(([name]) => `DROP TRIGGER ${name};`).join('')} ${change}`,
+    );
+    return books;
+  }
+
+  test.each([
+    ['a quantity', 'UPDATE lines SET quantity = 9000 WHERE document_id = 2 AND position = 1', 'GP-00002'],
+    ['a receiver', `UPDATE documents SET party_name = 'Someone else' WHERE id = 2`, 'GP-00002'],
+    ['a date', 'UPDATE documents SET issued_at = issued_at - 1 WHERE id = 2', 'GP-00002'],
+    ['a line removed', 'DELETE FROM lines WHERE document_id = 2 AND position = 2', 'GP-00002'],
+    ['the pass before it removed', 'DELETE FROM documents WHERE id = 1', 'GP-00002'],
+    ['the business’s name', `UPDATE letterheads SET name = 'Another firm'`, 'GP-00001'],
+  ])('%s is not called valid, and the audit names the pass', async (_, change, number) => {
+    const { store, qr } = await tampered(change);
+    expect(await store.read(verifyPass, qr)).toMatchObject({ verdict: 'noMatch', cause: 'altered' });
+    const seals = (await store.read(auditBooks)).filter(({ code }) => /seal/i.test(code));
+    expect(seals).toMatchObject([{ number }]);
+  });
+});
