@@ -75,13 +75,6 @@ export async function checkSeals(db: Db, after: SealCursor | null): Promise<Seal
   return { broken: null, checked, next: checked < PASSES_PER_CHUNK ? null : { id: last.id, seal, digests } };
 }
 
-/** The whole chain in one go: the first pass whose record no longer gives its seal. */
-export async function firstBrokenSeal(db: Db): Promise<DocumentLink | null> {
-  let check = await checkSeals(db, null);
-  while (check.next) check = await checkSeals(db, check.next);
-  return check.broken;
-}
-
 export type Verification =
   /** `codeCompared` is false where only a number was given. */
   | { verdict: 'valid' | 'cancelled'; pass: StoreDocument; codeCompared: boolean }
