@@ -73,10 +73,9 @@ function filterOf({ stock = 'all', categoryId, archived = false }: ItemQuery): S
 
 /** Named outright: with no statistics SQLite takes `archived = 0` for a narrow test, and walks every item. */
 function indexFor({ stock = 'all', categoryId, sort = 'name' }: ItemQuery): string {
-  if (sort !== 'name' && stock === 'out') return 'items_quantity';
+  if (sort !== 'name') return 'items_quantity';
   if (stock !== 'all') return 'items_low';
-  if (categoryId !== undefined) return 'items_category';
-  return sort === 'name' ? 'items_name' : 'items_quantity';
+  return categoryId === undefined ? 'items_name' : 'items_category';
 }
 
 /** Items that hold every typed word. The one whose SKU or barcode is the whole search comes first. */

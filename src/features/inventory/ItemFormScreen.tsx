@@ -1,4 +1,5 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { getItem, updateItem, type Item } from '@/data/items';
 import type { ItemValues } from '@/domain/item';
@@ -12,6 +13,7 @@ import { LeaveGuard } from '@/ui/LeaveGuard';
 import { useNotify } from '@/ui/Notices';
 import { Screen } from '@/ui/Screen';
 import { EmptyState, Loaded } from '@/ui/states';
+import { space } from '@/ui/theme';
 import { useForm, type Form } from '@/ui/useForm';
 
 import { useAppNavigation, type ScreenProps } from '../routes';
@@ -30,16 +32,10 @@ function FormPage({ form, item, children }: PageProps): ReactElement {
     <Screen
       title={t(item ? 'inventory.form.edit' : 'inventory.addItem')}
       footer={
-        <>
+        <View style={styles.foot}>
           <Problems problems={form.problems} />
-          <Button
-            kind="main"
-            label={t('common.save')}
-            busy={form.isSubmitting}
-            onPress={form.submit}
-            style={{ width: '100%' }}
-          />
-        </>
+          <Button kind="main" label={t('common.save')} busy={form.isSubmitting} onPress={form.submit} />
+        </View>
       }
     >
       <ItemFields form={form} item={item} />
@@ -112,3 +108,5 @@ export function ItemFormScreen({ route }: ScreenProps<'ItemForm'>): ReactElement
   if (done) return null;
   return id === undefined ? <AddItem code={code} onDone={onDone} /> : <EditItem id={id} onDone={onDone} />;
 }
+
+const styles = StyleSheet.create({ foot: { flex: 1, gap: space.sm } });

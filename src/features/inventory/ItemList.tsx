@@ -46,7 +46,7 @@ function NoRows({ list }: { list: ItemListState }): ReactElement | null {
   );
 }
 
-/** What waits to be done. It scrolls away with the list, and takes no room when nothing does. */
+/** What waits to be done. It scrolls away with the list, and gives way to a search. */
 function Reminders(): ReactElement {
   return (
     <>
@@ -80,7 +80,7 @@ export function ItemList({ list, selectedId, onOpen }: Props): ReactElement {
           renderItem={({ item }) => (
             <ItemListRow item={item} selected={item.id === selectedId} onPress={() => onOpen(item.id)} />
           )}
-          ListHeaderComponent={Reminders}
+          ListHeaderComponent={list.scanner.text === '' ? Reminders : null}
           ListEmptyComponent={<NoRows list={list} />}
         />
       </View>

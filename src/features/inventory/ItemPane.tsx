@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { getItem } from '@/data/items';
 import { t } from '@/i18n/t';
@@ -12,7 +12,7 @@ import { ItemDetail } from './ItemDetail';
 /** Item detail beside the list. */
 export function ItemPane({ id = 0 }: { id?: number }): ReactElement {
   return (
-    <View role="region" aria-label={t('inventory.detail.title')} style={{ flex: 1 }}>
+    <View role="region" aria-label={t('inventory.detail.title')} style={styles.pane}>
       <Loaded read={useRead(getItem, id)}>
         {(item) =>
           item ? (
@@ -29,3 +29,5 @@ export function ItemPane({ id = 0 }: { id?: number }): ReactElement {
     </View>
   );
 }
+
+const styles = StyleSheet.create({ pane: { flex: 1 } });

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
 
 import type { StoredUnit } from '@/data/units';
 import type { ItemValues } from '@/domain/item';
@@ -32,23 +33,19 @@ export function UnitField({ form, binding, units, locked }: Props): ReactElement
     setCustom(code === '');
     form.set({ unit: code });
   };
+  const heading = <Muted variant="titleSmall">{t('inventory.field.unit')}</Muted>;
   if (locked) {
-    const hint = t('inventory.field.unitLocked');
     return (
-      <TextField
-        label={t('inventory.field.unit')}
-        value={binding.value}
-        error={binding.error}
-        hint={hint}
-        disabled
-      />
+      <View style={styles.field}>
+        {heading}
+        <Text variant="bodyLarge">{binding.value}</Text>
+        <FieldNote error={binding.error} hint={t('inventory.field.unitLocked')} />
+      </View>
     );
   }
   return (
     <View role="group" aria-label={t('inventory.field.unit')} style={styles.field}>
-      <Muted variant="titleSmall" aria-hidden>
-        {t('inventory.field.unit')}
-      </Muted>
+      {heading}
       <ChipWrap>
         {offered.map((unit) => (
           <Chip

@@ -1,0 +1,42 @@
+import { addItem, issue, setUpBusiness } from '../test/support/books';
+import { openNodeStore } from '../test/support/node-store';
+import { seedDatabase } from './support/database';
+import { expect, test } from './support/test';
+
+test('a long list pages and sorts, and a scanner and keyboard alone receive stock', async ({ page }) => {
+  const { store, bytes } = await openNodeStore();
+  await setUpBusiness(store);
+  for (let size = 100; size < 220; size++) {
+    await addItem(store, { name: `Washer ${size}`, sku: `W-${size}`, opening: String(size) });
+  }
+  const wire = await addItem(store, {
+    name: 'Binding wire',
+    sku: 'WIR',
+    barcode: '8901',
+    unit: 'kg',
+    opening: '5',
+  });
+  await issue(store, [[wire, 2]]);
+  await seedDatabase(page, bytes());
+  const button = (name: string | RegExp) => page.getByRole('button', { name, exact: true });
+
+  await button(/^Binding wire/).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await expect(button(/^Washer 219/)).toBeInViewport({ timeout: 500 });
+  }).toPass();
+  await button('Sort').click();
+  await button('Quantity, most first').click();
+  await expect(button(/^Washer 215/)).toBeInViewport();
+  await expect(button(/^Washer 219/)).toBeInViewport();
+
+  await page.getByRole('searchbox', { name: 'Search items' }).pressSequentially('8901\n');
+  await button('Receive stock').press('Enter');
+  await expect(page.getByRole('textbox', { name: 'Quantity' })).toBeFocused();
+  await page.keyboard.type('1.005\nBill 17\n');
+  await expect(page.getByText('Balance 4.005')).toBeAttached();
+  await expect(page.getByText('Bill 17')).toBeAttached();
+
+  await button(/GP-00001/).click();
+  await expect(page.getByRole('heading', { name: /GP-00001/ })).toBeVisible();
+});

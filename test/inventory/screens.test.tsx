@@ -1,0 +1,217 @@
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+
+import { findItemByCode } from '@/data/item-search';
+import { getItem } from '@/data/items';
+import type { Store } from '@/data/store';
+
+import { launch, openDeviceStore, press, see, TABLET, type, wipeDevice } from '../support/app';
+import { addItem, issue, setUpBusiness, stockOf } from '../support/books';
+import { allRows } from '../support/rows';
+
+jest.setTimeout(60_000);
+
+let store: Store;
+beforeEach(async () => {
+  await wipeDevice();
+  store = await openDeviceStore();
+  await setUpBusiness(store);
+});
+
+const PATIENCE = { timeout: 15_000 };
+const gone = (text: string | RegExp) => waitFor(() => expect(screen.queryByText(text)).toBeNull(), PATIENCE);
+const listed = (names: string[]) =>
+  waitFor(
+    () =>
+      expect(screen.queryAllByText(/^(Bolt|Cement|Diesel)$/).map((text) => text.props.children)).toEqual(
+        names,
+      ),
+    PATIENCE,
+  );
+
+async function scan(code: string) {
+  await type('Search items', code);
+  await fireEvent(screen.getByLabelText('Search items'), 'submitEditing');
+}
+
+async function pressTwice(name: string) {
+  const button = screen.getAllByRole('button', { name }).at(-1)!;
+  await fireEvent.press(button);
+  await fireEvent.press(button);
+}
+
+async function stockTheShelves() {
+  const bolt = await addItem(store, {
+    sku: 'BLT-10',
+    name: 'Bolt',
+    category: 'Fasteners',
+    opening: '50',
+    barcode: '8901',
+  });
+  await addItem(store, { sku: 'CEM', name: 'Cement', opening: '15', threshold: '20' });
+  await addItem(store, { sku: 'DSL', name: 'Diesel', unit: 'litre' });
+  return bolt;
+}
+
+test('a first item is added in a custom unit, after its mistakes are shown at their fields', async () => {
+  const name = 'Pipe <10mm & "A"><img src=x>';
+  await launch();
+  await see('No items yet');
+  await press('Add item');
+  await type('Name', name);
+  await type('SKU', 'P 1');
+  await press('Custom unit');
+  await type('Unit name', 'bundle');
+  await fireEvent(await screen.findByLabelText('Whole numbers only'), 'valueChange', true);
+  await type('Opening quantity', '2.5');
+  const before = await allRows(store);
+  await press('Save');
+  await see('Use a whole number: bundle cannot be split.');
+  expect(screen.getByLabelText('SKU').props.accessibilityHint).toMatch(/^Use only letters/);
+  expect(await allRows(store)).toEqual(before);
+
+  await type('SKU', 'P-1');
+  await type('Opening quantity', '3');
+  await pressTwice('Save');
+  await see(name);
+  await see('3 bundle');
+  expect(await store.read(findItemByCode, 'P-1')).toMatchObject({ name, unit: { wholeOnly: true } });
+});
+
+test('search and filters narrow the list, and the header counts Low', async () => {
+  await stockTheShelves();
+  await launch();
+  await see('2 items low');
+  await listed(['Bolt', 'Cement', 'Diesel']);
+  await press(/^Low$/);
+  await listed(['Cement', 'Diesel']);
+  await press(/^Category$/);
+  await press('Fasteners');
+  await see('No items match');
+  await press('Show all items');
+  await type('Search items', 'fasten');
+  await listed(['Bolt']);
+});
+
+test('a scanned code opens its item, and an unknown one offers to add it', async () => {
+  await stockTheShelves();
+  await launch();
+  await scan('NEW-7');
+  await see('No item has the code NEW-7.');
+  await press('Add this item');
+  await type('Name', 'Shackle');
+  await press('Save');
+  await see('Shackle');
+  await gone('No item has the code NEW-7.');
+
+  await scan('cement');
+  await listed(['Cement']);
+  expect(screen.queryByText(/No item has/)).toBeNull();
+  await scan('8901');
+  await see('Item detail');
+  await see('50 pcs');
+});
+
+test('Receive and Adjust show the new balance first, and happen once', async () => {
+  const bolt = await stockTheShelves();
+  await launch();
+  await press(/^Bolt/);
+  await press('Receive stock');
+  await type('Quantity', '10');
+  await see('60 pcs');
+  await pressTwice('Save');
+  await see('Balance 60');
+
+  await press('Adjust');
+  await type('Quantity', '61');
+  await see('Not enough Bolt: 60 pcs in stock, 61 needed.');
+  await press('Set to');
+  await see('61 pcs');
+  await press('Save');
+  await see('Fill this in.');
+  expect(await stockOf(store, bolt)).toBe('60');
+  await press('Count');
+  await pressTwice('Save');
+  await see('Balance 61');
+  await see('Count');
+  expect(await stockOf(store, bolt)).toBe('61');
+  await press('Back');
+  await see('61 pcs');
+});
+
+test('a clock behind the last entry is warned of before stock changes', async () => {
+  await addItem(await openDeviceStore(() => Date.now() + 86_400_000), { sku: 'Bolt', opening: '1' });
+  await launch();
+  await press(/^Bolt/);
+  await press('Receive stock');
+  await see(/clock is earlier than the last entry/);
+});
+
+test('Delete asks first, and returns to the list even from a changed form', async () => {
+  const bolt = await stockTheShelves();
+  await launch();
+  await press(/^Bolt/);
+  await press('Edit');
+  await type('Notes', 'Half typed');
+  expect(screen.queryByLabelText('Opening quantity')).toBeNull();
+  await press('Delete item');
+  await see(/with its stock of 50 pcs/);
+  await press(/^Delete$/);
+  await listed(['Cement', 'Diesel']);
+  expect(await store.read(getItem, bolt)).toBeNull();
+});
+
+test('an item on a pass is archived in place of deleted, and comes back from Settings', async () => {
+  const bolt = await stockTheShelves();
+  await issue(store, [[bolt, 5]]);
+  await launch();
+  await press(/^Bolt/);
+  await see('GP-00001 · Site office');
+  await press('Edit');
+  await see('Stock has moved in this unit, so it stays.');
+  await press('Delete item');
+  await see(/Bolt is on GP-00001/);
+  await press(/^Archive$/);
+  await listed(['Cement', 'Diesel']);
+
+  await press('Settings');
+  await press(/^Archived items/);
+  await press(/^Bolt/);
+  await press('Bring back');
+  await see('Receive stock');
+  expect(await store.read(getItem, bolt)).toMatchObject({ archived: false, quantity: 45_000 });
+});
+
+test('a tablet shows the chosen item beside the list', async () => {
+  await stockTheShelves();
+  await launch(TABLET);
+  const pane = () => within(screen.getByLabelText('Item detail'));
+  await waitFor(() => pane().getByRole('heading', { name: 'Bolt' }), PATIENCE);
+  await press(/^Cement/);
+  await waitFor(() => pane().getByText('15 pcs'), PATIENCE);
+  expect(screen.getByRole('button', { name: /^Diesel/ })).toBeVisible();
+});
+
+test('Settings renames a category, and adds and deletes a unit', async () => {
+  await stockTheShelves();
+  await addItem(store, { sku: 'P', category: 'Paint' });
+  await launch();
+  await press('Settings');
+  await press(/^Categories/);
+  await press('Rename Paint');
+  expect(screen.queryByRole('button', { name: 'Delete Paint' })).toBeNull();
+  await type('Name', 'fasteners');
+  await press('Save');
+  await see(/already a category named Fasteners/);
+  await type('Name', 'Coatings');
+  await press('Save');
+  await see('Coatings');
+
+  await press('Back');
+  await press(/^Units/);
+  await press('Add unit');
+  await type('Unit name', 'drum');
+  await press('Save');
+  await press('Delete drum');
+  await press(/^Delete$/);
+  await gone('drum');
+});
