@@ -1,9 +1,10 @@
-import { gt, max, or } from 'drizzle-orm';
+import { gt, max } from 'drizzle-orm';
 
 import { checkItem, type CheckedItem, type ItemValues } from '@/domain/item';
 import { ok, problemsOf, refuse, type Problem, type Result } from '@/domain/problem';
 import { joinedSearchKey, searchKey, uniqueKey } from '@/domain/text';
 
+import { findItemByCode } from './item-search';
 import { postMovements } from './ledger';
 import { categories, items, units } from './schema';
 import { inSet, insertRows } from './sets';
@@ -99,28 +100,15 @@ export async function addItems(tx: Tx, checked: readonly CheckedItem[]): Promise
 
 /** A scanned code must lead to one item, so a SKU and a barcode clash with each other too. */
 async function codeClashes(db: Db, values: ItemValues, ownId?: number): Promise<Problem[]> {
-  const sku = uniqueKey(values.sku);
-  const barcode = uniqueKey(values.barcode);
-  const keys = [sku, barcode].filter(Boolean);
-  const holders = await db
-    .select({ id: items.id, name: items.name, skuKey: items.skuKey, barcodeKey: items.barcodeKey })
-    .from(items)
-    .where(or(inSet(items.skuKey, keys), inSet(items.barcodeKey, keys)));
-  const holderOf = (key: string): string | undefined =>
-    holders.find((item) => item.id !== ownId && (item.skuKey === key || item.barcodeKey === key))?.name;
-
-  const skuHolder = holderOf(sku);
-  const barcodeHolder = holderOf(barcode);
   const problems: Problem[] = [];
-  if (skuHolder)
-    problems.push({ code: 'duplicateSku', sku: values.sku.trim(), item: skuHolder, field: 'sku' });
-  if (barcodeHolder) {
-    problems.push({
-      code: 'duplicateBarcode',
-      barcode: values.barcode.trim(),
-      item: barcodeHolder,
-      field: 'barcode',
-    });
+  for (const field of ['sku', 'barcode'] as const) {
+    const typed = values[field].trim();
+    const holder = typed === '' ? null : await findItemByCode(db, typed);
+    if (!holder || holder.id === ownId) continue;
+    const item = holder.name;
+    if (holder.archived) problems.push({ code: 'codeArchived', typed, item, field });
+    else if (field === 'sku') problems.push({ code: 'duplicateSku', sku: typed, item, field });
+    else problems.push({ code: 'duplicateBarcode', barcode: typed, item, field });
   }
   return problems;
 }

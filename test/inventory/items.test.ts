@@ -136,6 +136,7 @@ describe('deleting and archiving', () => {
     expect(await store.read(lowCount)).toBe(0);
     expect(await refusal(issuePass, passValues([[id, 1]]))).toEqual([`line-${id}:itemArchived`]);
     expect(await refusal(receiveStock, { itemId: id, quantity: '1', reason: '' })).toEqual(['stockArchived']);
+    expect(await refusal(createItem, values({}))).toEqual(['sku:codeArchived']);
 
     must(await store.write(bringBackItem, id));
     expect(await store.read(lowCount)).toBe(1);

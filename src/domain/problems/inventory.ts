@@ -1,6 +1,7 @@
 import type { Quantity } from '../quantity';
 
 export type InventoryProblem =
+  | { code: 'codeArchived'; typed: string; item: string }
   | { code: 'unitLocked'; unit: string }
   | { code: 'unitBeingCounted' }
   | { code: 'stockNotWhole'; quantity: Quantity; unit: string; newUnit: string }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getItem } from '@/data/items';
@@ -9,8 +9,8 @@ import { EmptyState, Loaded } from '@/ui/states';
 import { ItemActions } from './ItemActions';
 import { ItemDetail } from './ItemDetail';
 
-/** Item detail beside the list. */
-export function ItemPane({ id = 0 }: { id?: number }): ReactElement {
+/** Item detail beside the list. Memoised, so that typing a search does not draw it again. */
+export const ItemPane = memo(function ItemPane({ id = 0 }: { id?: number }): ReactElement {
   return (
     <View role="region" aria-label={t('inventory.detail.title')} style={styles.pane}>
       <Loaded read={useRead(getItem, id)}>
@@ -28,6 +28,6 @@ export function ItemPane({ id = 0 }: { id?: number }): ReactElement {
       </Loaded>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ pane: { flex: 1 } });

@@ -115,6 +115,8 @@ export const inventory = {
 } as const;
 
 export const inventoryProblems = {
+  codeArchived:
+    '{{typed}} already belongs to {{item}}, which is archived. Bring it back in Settings, or use another code.',
   unitLocked: 'The unit cannot change: stock has already moved in {{unit}}. Add a new item for another unit.',
   unitBeingCounted: 'The unit cannot change while this item is in a stock count. Finish the count first.',
   stockNotWhole:
