@@ -123,7 +123,14 @@ export const items = sqliteTable(
       .on(table.barcodeKey)
       .where(sql`barcode_key IS NOT NULL`),
     index('items_name').on(table.archived, table.searchKey, table.id, table.categoryId),
-    index('items_quantity').on(table.archived, table.quantity),
+    index('items_quantity').on(
+      table.archived,
+      table.quantity,
+      table.id,
+      table.categoryId,
+      table.threshold,
+      table.searchKey,
+    ),
     index('items_category').on(table.categoryId, table.archived, table.searchKey),
     index('items_low').on(table.searchKey).where(isLow),
     check('items_quantity', wholeAtLeast('quantity', 0)),

@@ -126,7 +126,7 @@ CREATE TABLE `items` (
 CREATE UNIQUE INDEX `items_sku_key_unique` ON `items` (`sku_key`);--> statement-breakpoint
 CREATE UNIQUE INDEX `items_barcode` ON `items` (`barcode_key`) WHERE barcode_key IS NOT NULL;--> statement-breakpoint
 CREATE INDEX `items_name` ON `items` (`archived`,`search_key`,`id`,`category_id`);--> statement-breakpoint
-CREATE INDEX `items_quantity` ON `items` (`archived`,`quantity`);--> statement-breakpoint
+CREATE INDEX `items_quantity` ON `items` (`archived`,`quantity`,`id`,`category_id`,`threshold`,`search_key`);--> statement-breakpoint
 CREATE INDEX `items_category` ON `items` (`category_id`,`archived`,`search_key`);--> statement-breakpoint
 CREATE INDEX `items_low` ON `items` (`search_key`) WHERE archived = 0 AND (quantity = 0 OR quantity < threshold);--> statement-breakpoint
 CREATE TABLE `letterheads` (
