@@ -42,7 +42,7 @@ export function useItemList(open: (id: number) => void): ItemListState {
   const [filters, setAll] = useState<ItemFilters>({ stock: 'all', category: null, sort: 'name' });
   const [missed, setMissed] = useState<string | null>(null);
 
-  const scanner = useScanner(async (code) => {
+  const scanner = useScanner(async (code, putBack) => {
     const item = await store.read(findItemByCode, code);
     if (item) {
       setMissed(null);
@@ -52,7 +52,7 @@ export function useItemList(open: (id: number) => void): ItemListState {
     const found = (await store.read(listItems, { search: code, size: 1 })).rows.length > 0;
     setMissed(!found || LOOKS_LIKE_CODE.test(code) ? code : null);
     if (found) {
-      scanner.setText(code);
+      putBack();
       Keyboard.dismiss();
     }
   });
