@@ -1,4 +1,4 @@
-import { execFileSync, spawnSync } from 'node:child_process';
+import { execFileSync } from 'node:child_process';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
@@ -69,14 +69,18 @@ export class Pdf {
   }
 }
 
-export function blackDots(picture: string) {
+/** Counts the ink on a picture, or only what lies outside a strip down its middle. */
+export function blackDots(picture: string, { outside = 0 } = {}) {
   const bytes = readFileSync(picture);
-  const [header, width] = /^P4\s(\d+) \d+\s/.exec(bytes.toString('latin1', 0, 32))!;
-  const rowBytes = Math.ceil(Number(width) / 8);
+  const header = /^P4\s(\d+) \d+\s/.exec(bytes.toString('latin1', 0, 32))!;
+  const width = Number(header[1]);
+  const rowBytes = Math.ceil(width / 8);
   let count = 0;
-  for (const [index, byte] of bytes.subarray(header.length).entries()) {
-    const bits = Math.min(8, Number(width) - (index % rowBytes) * 8);
-    for (let bit = 0; byte && bit < bits; bit++) count += (byte >> (7 - bit)) & 1;
+  for (const [index, byte] of bytes.subarray(header[0].length).entries()) {
+    for (let bit = 0; byte && bit < 8; bit++) {
+      const x = (index % rowBytes) * 8 + bit;
+      if (x < width && Math.abs(x + 0.5 - width / 2) >= outside / 2) count += (byte >> (7 - bit)) & 1;
+    }
   }
   return count;
 }
@@ -84,11 +88,10 @@ export function blackDots(picture: string) {
 /** What a scanner reads from a picture. zbar guesses at character sets unless it is asked for the bytes. */
 export function scan(picture: string) {
   const only = ['-Sdisable', '-Sqrcode.enable', '-Scode128.enable', '-Sbinary'];
-  const { stdout, error } = spawnSync('zbarimg', ['-q', '--raw', '--nodbus', ...only, picture], {
-    encoding: 'utf8',
-  });
-  if (error) throw error;
-  return stdout.split('\n').filter(Boolean);
+  const found = run('zbarimg', '-q', '--xml', '--nodbus', ...only, picture);
+  return [...found.matchAll(/<data(.*?)><!\[CDATA\[(.*?)\]\]>/gs)].map(([, form, data]) =>
+    Buffer.from(data!, form!.includes('base64') ? 'base64' : 'utf8').toString(),
+  );
 }
 
 /** Chromium lays a page out at 96 pixels to the inch, and iOS at 90. */

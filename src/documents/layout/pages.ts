@@ -2,7 +2,7 @@ import type { PrintContext } from '../print-context';
 import { across, framed, isPresent, joinBlocks, stack, text, type Block, type Box, type Part } from './boxes';
 import { escapeHtml } from './escape';
 import { textWidth } from './measure';
-import { contentWidth, PIXELS_PER_POINT, type PageFormat } from './page-format';
+import { contentWidth, type PageFormat } from './page-format';
 import { paginate, type Piece } from './paginate';
 import { printout, type Printout } from './printout';
 
@@ -25,6 +25,8 @@ export interface Pages {
 
 /** Engines round a page's height differently, and one pixel too many makes a blank page. */
 const SPARE = 4;
+/** A pixel's rounding in a roll's small width is multiplied along its length. */
+const ROLL_SPARE = 1.006;
 const MOST_PAGES = 8888;
 
 function pageFoot({ foot, format }: Pages, page: number, pages: number, { t }: PrintContext): Box {
@@ -59,12 +61,10 @@ function topLine(words: readonly string[], { roll }: PageFormat): Part {
 
 function pageStyle(format: PageFormat, height: number): string {
   const width = contentWidth(format);
-  if (format.roll) {
-    const share = (100 * width) / (format.width * PIXELS_PER_POINT);
-    return `.page{padding:${format.top}px ${((100 - share) / 2).toFixed(2)}% 0}`;
-  }
+  if (format.roll)
+    return `.page{width:${width + 2 * format.side}px;padding:${format.top}px ${format.side}px 0}`;
   // Where an engine has more pixels to the page, half of the extra height goes above the content.
-  const extra = `(100% - ${format.width * PIXELS_PER_POINT}px)*${(format.height / format.width / 2).toFixed(3)}`;
+  const extra = `(100% - ${format.width * format.pixelsPerPoint}px)*${(format.height / format.width / 2).toFixed(3)}`;
   return (
     `.page{padding-top:calc(${format.top}px + ${extra})}` +
     `.body{position:relative;width:${width}px;margin:0 auto}.flow{min-height:${height}px}` +
@@ -101,7 +101,7 @@ export function printPages(plan: Pages, context: PrintContext): Printout {
 
   const around =
     format.top + format.bottom + SPARE + pageFoot(plan, MOST_PAGES, MOST_PAGES, context)(width).height;
-  const most = Math.floor(format.height * PIXELS_PER_POINT) - around;
+  const most = Math.floor(format.height * format.pixelsPerPoint) - around;
   const tallest = first + (pieces[0]?.height ?? 0);
   const room = format.roll ? leastRoom(most, (each) => deal(each).length, tallest) : most;
   const dealt = deal(room);
@@ -114,7 +114,9 @@ export function printPages(plan: Pages, context: PrintContext): Printout {
       return `<div class="body"><div class="flow">${flow}</div>${foot}${marks}</div>`;
     }),
   );
-  const height = format.roll ? Math.ceil((room + around) / PIXELS_PER_POINT) : format.height;
+  const height = format.roll
+    ? Math.ceil(((room + around) * ROLL_SPARE) / format.pixelsPerPoint)
+    : format.height;
   return printout(
     { name, width: format.width, height, style: pageStyle(format, room), shared, pages },
     context,

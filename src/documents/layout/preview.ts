@@ -1,7 +1,8 @@
+import { CHROMIUM_PIXELS_PER_POINT } from './page-format';
 import type { Printout } from './printout';
 
 /** Between two pages on screen. */
-export const PAGE_GAP = 12;
+const PAGE_GAP = 12;
 
 export interface Preview {
   html: string;
@@ -11,12 +12,10 @@ export interface Preview {
   pages: number;
 }
 
-const PIXELS = 96 / 72;
-
 /** The very pages that would be printed, set one below another for a screen. */
 export function previewOf(printed: Printout): Preview {
-  const width = Math.ceil(printed.width * PIXELS);
-  const height = Math.ceil(printed.height * PIXELS);
+  const width = Math.ceil(printed.width * CHROMIUM_PIXELS_PER_POINT);
+  const height = Math.ceil(printed.height * CHROMIUM_PIXELS_PER_POINT);
   const screen =
     `<meta name="viewport" content="width=${width}">` +
     `<style>html{background:#8a9a9f}.page{height:${height}px;background:#fff}.page+.page{margin-top:${PAGE_GAP}px}</style>`;

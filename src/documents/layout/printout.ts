@@ -43,10 +43,11 @@ export function printout(
   { name, width, height, style, shared = '', pages }: Content,
   context: PrintContext,
 ): Printout {
+  // The direction is each page's own: a right-to-left root is shifted when an engine scales it to the paper.
   const html =
-    `<!doctype html><html lang="${context.language}" dir="${context.direction}"><head><meta charset="utf-8">` +
+    `<!doctype html><html lang="${context.language}"><head><meta charset="utf-8">` +
     `<meta http-equiv="Content-Security-Policy" content="${POLICY}"><title>${escapeHtml(name)}</title>` +
     `<style>@page{size:${width}pt ${height}pt;margin:0}${baseStyle(context.direction)}${style}</style></head>` +
-    `<body>${shared}${pages.map((page) => `<section class="page">${page}</section>`).join('')}</body></html>`;
+    `<body>${shared}${pages.map((page) => `<section class="page" dir="${context.direction}">${page}</section>`).join('')}</body></html>`;
   return { html, width, height, name, pages: pages.length };
 }

@@ -19,10 +19,13 @@ export function qrBox(content: string, size: number): Box {
   return () => ({ html, height: size });
 }
 
+/** In pixels, however small the box. */
+const PEN = 1.4;
+
 function ink(path: string, height: number): Box {
   const html =
     `<svg width="100%" height="${height}" viewBox="0 0 ${PAD.width} ${PAD.height}"><path d="${escapeHtml(path)}" ` +
-    'fill="none" stroke="#000" stroke-width="7" stroke-linecap="round" stroke-linejoin="round"/></svg>';
+    `fill="none" stroke="#000" stroke-width="${(PEN * PAD.height) / height}" stroke-linecap="round" stroke-linejoin="round"/></svg>`;
   return () => ({ html, height });
 }
 

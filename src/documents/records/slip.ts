@@ -87,7 +87,7 @@ function closing({ total, check, signatures, business }: RecordWords): Box {
     [
       framed(text(total, STRONG), { over: 1, above: 4 }),
       check && stack([qrBox(check.qr, 116), labelled(check, SMALL, { size: 14, bold: true, ...CENTRED })]),
-      ...signatures.map((space) => signatureBox(space, SMALL, 40)),
+      ...signatures.map((space) => signatureBox(space, SMALL, 46)),
       text(business.footerNote, { size: SMALL, ...CENTRED }),
     ],
     6,

@@ -1,0 +1,170 @@
+import { expect } from '@playwright/test';
+
+import { textWidth } from '@/documents/layout/measure';
+import { recordPages } from '@/documents/records/record-pages';
+import { tablePages } from '@/documents/table-pages';
+import { PAPERS } from '@/domain/paper';
+
+import {
+  CANCELLED,
+  ENGLISH,
+  linesOf,
+  longestPass,
+  passOf,
+  SCRIBBLE,
+  SCRIPTS,
+  skuOf,
+} from '../../test/printing/records';
+import { must } from '../../test/support/books';
+import { expectWholePass } from './checks';
+import { blackDots, LAYOUTS, printInWebKit, scan, test } from './pdf';
+
+const onA4 = (pass: ReturnType<typeof passOf>) => must(recordPages(pass, { paper: 'A4' }, ENGLISH));
+
+for (const [layout, scale] of Object.entries(LAYOUTS)) {
+  test(`200 lines print once each and whole on A4, laid out as in ${layout}`, async ({ print }) => {
+    const pass = passOf(linesOf(200), CANCELLED);
+    const printout = onA4(pass);
+    const pdf = await print(printout, scale);
+    const pages = expectWholePass(pdf, printout, pass);
+
+    expect(pages.length).toBeLessThanOrEqual(7);
+    for (const [index, { name, unit }] of pass.lines.entries()) {
+      const page = pages.find((each) => each.includes(skuOf(index)))!;
+      const row = page.split(skuOf(index))[1]!.split(/\d+SKU|Total|GP-/)[0]!;
+      if (/^[ -~]+$/.test(name)) expect(row).toContain(name.replace(/ /g, ''));
+      expect(row.endsWith(unit), row).toBe(true);
+    }
+    expect(scan(pdf.picture(1))).toEqual(['GP-00042 3F9A-07C2-B81D']);
+  });
+
+  test(`passes of every length around the first two page ends hold, laid out as in ${layout}`, async ({
+    print,
+  }) => {
+    const pagesFor = (lines: number) => onA4(passOf(linesOf(lines))).pages;
+    const lengths = Array.from({ length: 90 }, (_, index) => index + 1);
+    const [second, third] = [2, 3].map((pages) => lengths.find((lines) => pagesFor(lines) === pages)!);
+    expect(second, 'an ordinary pass of 20 lines fits one page').toBeGreaterThan(20);
+
+    // From where the signatures last fit a page to where the lines alone overflow it.
+    for (const lines of lengths.filter((each) =>
+      [second!, third!].some((end) => each >= end - 2 && each <= end + 7),
+    )) {
+      const pass = passOf(linesOf(lines));
+      const printout = onA4(pass);
+      const pages = expectWholePass(await print(printout, scale), printout, pass);
+      expect(pages.at(-1), 'the signatures have a line above them').toContain(skuOf(lines - 1));
+    }
+  });
+
+  for (const paper of PAPERS) {
+    test(`${paper} holds every field at its longest in each script, laid out as in ${layout}`, async ({
+      print,
+    }) => {
+      for (const [script, words] of Object.entries(SCRIPTS)) {
+        const pass = longestPass(words, 8);
+        const direction = script === 'urdu' ? 'rtl' : 'ltr';
+        const printout = must(recordPages(pass, { paper }, { ...ENGLISH, direction, sample: true }));
+        await test.step(script, async () => {
+          const pages = expectWholePass(await print(printout, scale), printout, pass);
+          for (const page of pages) expect(page).toContain('SAMPLE');
+        });
+      }
+    });
+  }
+}
+
+test('each sheet has its own page box', async ({ print }) => {
+  for (const [paper, size] of [
+    ['A4', [595, 842]],
+    ['A5', [420, 595]],
+    ['Letter', [612, 792]],
+  ] as const) {
+    const { width, height } = (await print(must(recordPages(passOf(linesOf(3)), { paper }, ENGLISH)))).size();
+    expect([Math.round(width), Math.round(height)]).toEqual(size);
+  }
+});
+
+test('three copies are labelled and numbered apart, and each has the logo and the signature', async ({
+  print,
+}) => {
+  const pass = passOf(linesOf(40));
+  const options = { paper: 'A4', copies: 3 } as const;
+  const signed = await print(
+    must(recordPages(pass, { ...options, signatures: { driver: SCRIBBLE } }, ENGLISH)),
+  );
+  const bare = await print(
+    must(recordPages({ ...pass, letterhead: { ...pass.letterhead, logo: '' } }, options, ENGLISH)),
+  );
+
+  expect(
+    signed.pages().map((page) => [/(\S+) COPY/.exec(page)?.[1], /Page (\d) of 2/.exec(page)?.[1]].join(' ')),
+  ).toEqual(['RECEIVER’S 1', 'RECEIVER’S 2', 'DRIVER’S 1', 'DRIVER’S 2', 'GATE 1', 'GATE 2']);
+  const extraInk = (page: number) => blackDots(signed.picture(page)) - blackDots(bare.picture(page));
+  expect(extraInk(5)).toBeGreaterThan(5000);
+  expect(extraInk(6)).toBeGreaterThan(300);
+});
+
+test('a wide table turns on its side, and repeats its header', async ({ print }) => {
+  const columns = ['SKU', 'Item', 'Opening', 'In', 'Out', 'Adjusted', 'Closing'].map((title) => ({ title }));
+  const rows = linesOf(150).map(({ sku, name }) => [sku, name, '1', '2', '3', '4', '5']);
+  const printout = must(
+    tablePages({ name: 'Summary', title: 'Stock summary', business: 'Northgate', columns, rows }, ENGLISH),
+  );
+  const pdf = await print(printout, LAYOUTS.ios);
+
+  expect(Math.round(pdf.size().width)).toBe(842);
+  expect(pdf.pages()).toHaveLength(printout.pages);
+  for (const page of pdf.pages()) expect(page).toContain('Opening In Out Adjusted Closing');
+  expect(
+    pdf
+      .pages()
+      .join('')
+      .match(/SKU\d{4}/g),
+  ).toEqual(rows.map(([sku]) => sku));
+});
+
+test('no word is wider in a real typeface than it was reckoned', async ({ page }) => {
+  const ascii = Array.from({ length: 94 }, (_, index) => String.fromCharCode(33 + index).repeat(4));
+  const words = [
+    ...ascii,
+    ...Object.values(SCRIPTS).flatMap((each) => each.split(' ')),
+    'Ёмкость',
+    'தண்ணீர்',
+    'বালতি',
+    'ป้ายชื่อ',
+    '\ufdfd',
+  ];
+  const tooNarrow: string[] = [];
+  for (const face of ['Roboto', 'Noto Sans', 'Arial']) {
+    for (const bold of [false, true]) {
+      const font = `${bold ? 700 : 400} 100px "${face}", "Noto Sans", "Noto Sans Arabic"`;
+      const widths = await page.evaluate(
+        ({ font, words }) => {
+          const canvas = document.createElement('canvas').getContext('2d')!;
+          canvas.font = font;
+          return words.map((word) => canvas.measureText(word).width);
+        },
+        { font, words },
+      );
+      for (const [index, word] of words.entries()) {
+        const reckoned = textWidth(word, { size: 100, bold });
+        if (widths[index]! > reckoned)
+          tooNarrow.push(
+            `${word} in ${face}${bold ? ' bold' : ''}: ${(widths[index]! / reckoned).toFixed(2)}`,
+          );
+      }
+    }
+  }
+  expect(tooNarrow).toEqual([]);
+});
+
+test('WebKit prints the A4 pass with its header on each page and no blank page', ({}, testInfo) => {
+  for (const [name, pass] of Object.entries({
+    long: passOf(linesOf(200), CANCELLED),
+    longest: longestPass(SCRIPTS.urdu, 8),
+  })) {
+    const printout = onA4(pass);
+    expectWholePass(printInWebKit(printout, testInfo.outputPath(`${name}.pdf`)), printout, pass);
+  }
+});
