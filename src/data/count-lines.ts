@@ -4,10 +4,10 @@ import type { CountEntry } from '@/domain/count';
 import type { StockItem } from '@/domain/stock';
 import { searchWords } from '@/domain/text';
 
+import { hasWord } from './item-search';
 import { stockItemColumns } from './ledger';
 import { PAGE_SIZE, pageOf, type Page, type PageArgs } from './page';
 import { categories, countEntries, counts, items, units } from './schema';
-import { containsWords } from './sets';
 import type { Db } from './store';
 
 export type OpenCount = typeof counts.$inferSelect & { category: string | null };
@@ -100,7 +100,7 @@ export async function listCountLines(
       and(
         inView,
         after && sql`(${items.searchKey}, ${items.id}) > (${after.searchKey}, ${after.id})`,
-        ...containsWords(items.searchKey, searchWords(search)),
+        ...searchWords(search).map(hasWord),
       ),
     )
     .orderBy(items.searchKey, items.id)

@@ -75,6 +75,7 @@ export function useCountScans(count: OpenCount): CountScans {
       {miss && adding && (
         <ItemFormDialog
           code={miss.code}
+          category={count.category ?? undefined}
           onAdded={added}
           onClose={() => setAdding(false)}
         />

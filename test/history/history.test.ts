@@ -1,0 +1,144 @@
+import { listHistory, type HistoryFilter } from '@/data/history';
+import { recordInward } from '@/data/inward';
+import { addItems } from '@/data/new-items';
+import { countOverdue, listSettlements, outstandingOfItem, outstandingOnPass } from '@/data/returns';
+import { drizzleOver } from '@/data/store';
+
+import { issue, must, passValues, setUpBusiness } from '../support/books';
+import { openNodeStore } from '../support/node-store';
+import { numbers, stockYard } from './yard';
+
+async function yard() {
+  const clock = { now: new Date(2027, 2, 10, 9).getTime() };
+  const { store, connection } = await openNodeStore({ now: () => clock.now });
+  return { store, connection, clock, ...(await stockYard(store)) };
+}
+
+test('GP-100000 follows GP-99999 and is listed first, even with the clock set back', async () => {
+  const { store, clock, drill } = await yard();
+  await setUpBusiness(store, {}, { nextNumber: '99999' });
+  await issue(store, [[drill, 1]]);
+  clock.now -= 60_000;
+  await issue(store, [[drill, 1]]);
+  expect(await numbers(store)).toEqual(['GP-100000', 'GP-99999']);
+});
+
+test('a period is whole local days, both ends included, whatever the order of the clock', async () => {
+  const { store, clock, drill } = await yard();
+  const times = [
+    [2, 30, 0, 0, 0],
+    [2, 31, 23, 59, 59],
+    [3, 1, 0, 0, 0],
+    [2, 29, 23, 59, 59],
+    [2, 30, 12, 0, 0],
+  ] as const;
+  for (const [month, day, ...time] of times) {
+    clock.now = new Date(2027, month, day, ...time).getTime();
+    await issue(store, [[drill, 1]]);
+  }
+  const within = (from: string, to: string) => numbers(store, { period: { from, to } });
+  expect(await within('2027-03-31', '2027-03-31')).toEqual(['GP-00002']);
+  expect(await within('2027-03-30', '2027-03-31')).toEqual(['GP-00005', 'GP-00002', 'GP-00001']);
+  expect(await within('2027-05-01', '2027-05-31')).toEqual([]);
+});
+
+test('search finds a number, a receiver, a vehicle or an item', async () => {
+  const { store, drill, ladder, cement } = await yard();
+  await issue(store, [[drill, 1]], { partyName: 'José Núñez', vehicleNo: 'ka 05 xy 77' });
+  await issue(
+    store,
+    [
+      [ladder, 1],
+      [cement, 1],
+    ],
+    { partyName: '100% Builders', partyCompany: 'Apex' },
+  );
+  must(await store.write(recordInward, passValues([[cement, 5]], { partyName: 'Quarry', vehicleNo: '' })));
+
+  const cases = {
+    'gp-00002': ['GP-00002'],
+    'GP-1': ['GP-00001'],
+    'nunez jose': ['GP-00001'],
+    apex: ['GP-00002'],
+    KA05XY77: ['GP-00001'],
+    'ka 05 xy 77': ['GP-00001'],
+    cement: ['GRN-00001', 'GP-00002'],
+    'drl-1': ['GP-00001'],
+    '%': ['GP-00002'],
+    _: [],
+  };
+  for (const [search, expected] of Object.entries(cases)) {
+    expect([search, await numbers(store, { search })]).toEqual([search, expected]);
+  }
+  expect(await numbers(store, { search: 'cement', kind: 'pass' })).toEqual(['GP-00002']);
+});
+
+async function addWashers(store: Awaited<ReturnType<typeof yard>>['store']) {
+  const unit = { code: 'pcs', wholeOnly: true };
+  const blank = { barcode: '', category: '', notes: '', threshold: 0, opening: 1000, unit };
+  const washers = Array.from({ length: 250 }, (_, size) => ({
+    ...blank,
+    name: `Washer ${size}`,
+    sku: `W${size}`,
+  }));
+  return must(await store.write(addItems, washers));
+}
+
+test('a word that many items share finds their documents too', async () => {
+  const { store, drill } = await yard();
+  const washers = await addWashers(store);
+  await issue(store, [[washers.at(-1)!, 1]]);
+  await issue(store, [[drill, 1]]);
+  expect(await numbers(store, { search: 'washer' })).toEqual(['GP-00001']);
+});
+
+test('a page follows on from the last, though a pass was issued in between', async () => {
+  const { store, ladder } = await yard();
+  for (let pass = 0; pass < 3; pass++) await issue(store, [[ladder, 1]]);
+  const first = await store.read(listHistory, { size: 2 });
+  await issue(store, [[ladder, 1]]);
+  const second = await store.read(listHistory, { size: 2, after: first.next! });
+  expect([...first.rows, ...second.rows].map(({ number }) => number)).toEqual([
+    'GP-00003',
+    'GP-00002',
+    'GP-00001',
+  ]);
+  expect(second.next).toBeNull();
+});
+
+test('no list scans or sorts a history table', async () => {
+  const { store, connection } = await yard();
+  await addWashers(store);
+  let plan: string[] = [];
+  const db = drizzleOver({
+    ...connection,
+    query: async (sql, params) => {
+      plan.push(
+        ...(await connection.query(`EXPLAIN QUERY PLAN ${sql}`, params)).map((step) => String(step[3])),
+      );
+      return connection.query(sql, params);
+    },
+  });
+  const period = { from: '2027-03-01', to: '2027-03-31' };
+  const filters: HistoryFilter[] = [
+    {},
+    { period },
+    { open: true },
+    { overdueOn: period.to, period },
+    { kind: 'count', period },
+  ];
+  for (const filter of filters)
+    for (const search of ['', 'gp-1', 'drill', 'washer'])
+      await listHistory(db, { ...filter, search, after: 9 });
+  await listSettlements(db, 1);
+  await countOverdue(db, period.to);
+  const scans = /SCAN (documents|lines|movements)/;
+  expect(plan.filter((step) => scans.test(step) || step.includes('TEMP B-TREE'))).toEqual([]);
+
+  // These two put in order only what is out.
+  plan = [];
+  await outstandingOfItem(db, 1);
+  await outstandingOnPass(db, 1);
+  expect(plan.filter((step) => scans.test(step))).toEqual([]);
+  expect(plan).not.toEqual([]);
+});

@@ -1,0 +1,139 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { recordInward } from '@/data/inward';
+import { dayOf, shiftDay } from '@/domain/day';
+
+import { dialogs } from '../fakes/dialogs';
+import { launch, press, see, TABLET, type } from '../support/app';
+import { issue, must, passValues, stockOf } from '../support/books';
+import { openDeviceStore, wipeDevice } from '../support/device';
+import { stockYard } from './yard';
+
+const WEEK = 7 * 24 * 3_600_000;
+
+/** The yard, with its entries made a week ago. */
+async function yard() {
+  await wipeDevice();
+  const store = await openDeviceStore(() => Date.now() - WEEK);
+  return { store, ...(await stockYard(store)) };
+}
+
+const gone = (text: string) =>
+  waitFor(() => expect(screen.queryByText(text)).toBeNull(), { timeout: 15_000 });
+
+test('an empty History says so', async () => {
+  await yard();
+  await launch();
+  await press('History');
+  await see('No gate passes issued');
+});
+
+test('a pass is found, read and cancelled with a reason', async () => {
+  const { store, drill, ladder } = await yard();
+  await issue(store, [[drill, 4]], { partyName: 'Asha', driverName: 'Imran' });
+  await issue(store, [[ladder, 1]], { partyName: 'Bilal' });
+  await launch();
+  await press('History');
+  await see('GP-00002');
+  await type('Search history', 'drill');
+  await gone('GP-00002');
+  await press(/GP-00001/);
+  await see('Imran');
+  await see('4 pcs');
+  await see(/^[\dA-F]{4}-[\dA-F]{4}-[\dA-F]{4}$/);
+
+  await press('Cancel pass');
+  await see('Cancel GP-00001?');
+  await press('Cancel pass');
+  await see('Fill this in.');
+  await type('Reason', 'Wrong truck');
+  await press('Cancel pass');
+  await see(/Reason: Wrong truck/);
+  expect(screen.queryByRole('button', { name: 'Cancel pass' })).toBeNull();
+  expect(await stockOf(store, drill)).toBe('10');
+});
+
+test('on a tablet the record stands beside the list, and an inward note whose stock has left stays', async () => {
+  const { store, drill } = await yard();
+  must(await store.write(recordInward, passValues([[drill, 5]], { partyName: 'Toolco' })));
+  await issue(store, [[drill, 12]]);
+  await launch(TABLET);
+  await press('History');
+  await press(/GRN-00001/);
+  await see('Supplier');
+  expect(screen.getByLabelText('Search history')).toBeOnTheScreen();
+  await press('Cancel inward note');
+  await type('Reason', 'Twice');
+  await press('Cancel inward note');
+  await see(/Not enough Drill: 3 pcs/);
+});
+
+test('an overdue pass is reached from Inventory, partly returned and the rest written off', async () => {
+  const { store, drill, ladder } = await yard();
+  await issue(store, [[drill, 5]], { dueOn: shiftDay(dayOf(Date.now()), -1) });
+  await issue(store, [[ladder, 1]], { dueOn: dayOf(Date.now()) });
+  await launch();
+  await press('1 overdue');
+  await see('GP-00001');
+  expect(screen.queryByText('GP-00002')).toBeNull();
+  await press(/GP-00001/);
+
+  await press('Record return');
+  await type('Quantity of Drill', '6');
+  await press('Save return');
+  await see('More than is out: 5 pcs of Drill still out.');
+  await type('Quantity of Drill', '3');
+  await press('Save return');
+  await see('2 pcs still out');
+  await see('RET-00001');
+
+  await press('Write off');
+  await press('Everything');
+  await type('Reason', 'Lost on site');
+  await press('Write off');
+  await see('Closed');
+  expect(await stockOf(store, drill)).toBe('8');
+});
+
+test('a count is typed and scanned, printed, reviewed and posted', async () => {
+  const { store, drill, ladder, cement } = await yard();
+  await launch();
+  await press('More');
+  await press('Stock counts');
+  await press('New count');
+  await press('Start count');
+
+  await press(/Cement/);
+  await type('Counted quantity', '49.5');
+  await press('Save and next');
+  await press('Skip');
+  await screen.findByRole('heading', { name: 'Ladder' });
+  await press('Close');
+
+  const box = screen.getAllByLabelText('Search or scan an item').at(-1)!;
+  for (const code of ['8901', 'NEW-7', 'drl-1', 'NEW-7']) {
+    await fireEvent.changeText(box, code);
+    await fireEvent(box, 'submitEditing');
+  }
+  await see('Last scan: Drill, now 2 pcs');
+  await see('No item has the code NEW-7.');
+  await press('Add item');
+  await type(/^(Item name|Name)$/, 'Trowel');
+  await press('Save');
+  await see('Last scan: Trowel, now 2 pcs');
+
+  await press('Print count sheet');
+  await waitFor(() => expect(dialogs.printed[0]?.html).toContain('Ladder'));
+
+  await press('Review differences');
+  await see('−8 pcs');
+  await press('Post count');
+  await see(/The stock of 3 items will change/);
+  await press('Post count');
+  await see('CNT-00001');
+  expect(await Promise.all([cement, drill, ladder].map((item) => stockOf(store, item)))).toEqual([
+    '49.5',
+    '2',
+    '20',
+  ]);
+});
