@@ -18,7 +18,7 @@ export interface KeyRun {
 
 /** Nobody puts down a phone and pulls a scanner's trigger in less. */
 const PAUSE_MS = 400;
-const SCANNER_KEY_MS = 50;
+const SCANNER_KEY_MS = 75;
 const SHORTEST_CODE = 3;
 /** No quantity has a letter or this many digits. */
 const NOT_A_QUANTITY = /\p{L}|\d{8}/u;

@@ -1,4 +1,4 @@
-import { useLayoutEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useLayoutEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getStockItems } from '@/data/ledger';
@@ -40,6 +40,15 @@ export function LineEditor({ party, lines, scans, strict }: Props): ReactElement
   const { search } = scans;
   const choices = useChoices(party, search);
 
+  // A scanner's keys go nowhere unless the box has the cursor, so it takes it back after each detour.
+  const [detours, setDetours] = useState(0);
+  useEffect(() => box.current?.focus(), [detours]);
+  function resume(): void {
+    setAdding(null);
+    setReceiving(null);
+    setDetours((count) => count + 1);
+  }
+
   const { actions } = lines;
   const latestScans = useRef(scans);
   useLayoutEffect(() => {
@@ -56,19 +65,22 @@ export function LineEditor({ party, lines, scans, strict }: Props): ReactElement
         if (run) latestScans.current.rescue(itemId, run);
       },
       receive: setReceiving,
+      remove: (itemId) => {
+        actions.remove(itemId);
+        setDetours((count) => count + 1);
+      },
     }),
     [actions],
   );
 
   function addCreated(itemId: number): void {
     const unknown = adding?.unknown;
-    setAdding(null);
+    resume();
     scans.scanner.setText('');
     if (unknown) scans.forget(unknown.code);
     void scans.scanner.enqueue(async () => {
       const item = (await store.read(getStockItems, [itemId])).get(itemId);
       if (item) actions.add(item, unknown?.scans);
-      if (unknown) box.current?.focus();
     });
   }
 
@@ -96,7 +108,7 @@ export function LineEditor({ party, lines, scans, strict }: Props): ReactElement
         <IconButton icon="plus-box-outline" label={t('passes.lines.newItem')} onPress={newItem} />
       </ScanBox>
       <View style={styles.unknown}>
-        <UnknownCodes scans={scans} onAdd={(unknown) => setAdding({ unknown })} />
+        <UnknownCodes scans={scans} onSkipped={resume} onAdd={(unknown) => setAdding({ unknown })} />
       </View>
       <EntryList
         {...shared}
@@ -122,10 +134,10 @@ export function LineEditor({ party, lines, scans, strict }: Props): ReactElement
           code={adding.unknown?.code}
           name={adding.name}
           onAdded={addCreated}
-          onClose={() => setAdding(null)}
+          onClose={resume}
         />
       )}
-      {receiving !== null && <ReceiveDialog itemId={receiving} onClose={() => setReceiving(null)} />}
+      {receiving !== null && <ReceiveDialog itemId={receiving} onClose={resume} />}
     </>
   );
 }

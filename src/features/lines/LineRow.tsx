@@ -24,6 +24,7 @@ export interface RowEvents {
   /** Enter was pressed in a line, after these keys if they went to its quantity. */
   entered(itemId: number, run: KeyRun | null): void;
   receive(itemId: number): void;
+  remove(itemId: number): void;
 }
 
 interface Props {
@@ -66,7 +67,7 @@ export const LineRow = memo(function LineRow(props: Props): ReactElement {
   const error = problem && describeProblem(problem);
   const atRemark = problem?.field !== undefined;
 
-  const remove = (): void => actions.remove(itemId);
+  const remove = (): void => events.remove(itemId);
   const receive = (): void => events.receive(itemId);
   const choices: MenuChoice[] = [
     { label: t('passes.lines.addRemark'), icon: 'comment-text-outline', onPress: () => setRemarking(true) },

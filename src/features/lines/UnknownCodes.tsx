@@ -7,14 +7,14 @@ import { IconButton } from '@/ui/IconButton';
 
 import type { LineScans, UnknownCode } from './useLineScans';
 
-/** Offers to add the latest unknown code as an item. The others wait behind it. */
-export function UnknownCodes({
-  scans,
-  onAdd,
-}: {
+interface Props {
   scans: LineScans;
   onAdd(unknown: UnknownCode): void;
-}): ReactElement | null {
+  onSkipped(): void;
+}
+
+/** Offers to add the latest unknown code as an item. The others wait behind it. */
+export function UnknownCodes({ scans, onAdd, onSkipped }: Props): ReactElement | null {
   const latest = scans.unknown.at(-1);
   if (!latest) return null;
   const { code } = latest;
@@ -35,7 +35,10 @@ export function UnknownCodes({
       <IconButton
         icon="close"
         label={t('passes.lines.skipCode', { code })}
-        onPress={() => scans.forget(code)}
+        onPress={() => {
+          scans.forget(code);
+          onSkipped();
+        }}
       />
     </Banner>
   );

@@ -24,9 +24,11 @@ function countFailing({ values, itemOf }: Lines, kind: DraftKind): number {
 export function FlowNotes({ kind, flow }: { kind: DraftKind; flow: Flow }): ReactElement | null {
   const { unsaved, replaced } = flow;
   const failing = flow.strict && flow.step === ITEMS ? countFailing(flow.lines, kind) : 0;
+  // One failing line is in sight already, and the keyboard leaves no room to say so twice.
+  const several = failing > 1;
   const irreplaceable = replaced && !replaced.pass.ok ? replaced.pass.problems : [];
   const problems = flow.problems.filter(({ code }) => !irreplaceable.some((each) => each.code === code));
-  if (!unsaved && failing + irreplaceable.length + problems.length === 0) return null;
+  if (!unsaved && !several && irreplaceable.length + problems.length === 0) return null;
   return (
     <View style={styles.notes}>
       {irreplaceable.length > 0 && (
@@ -36,7 +38,7 @@ export function FlowNotes({ kind, flow }: { kind: DraftKind; flow: Flow }): Reac
       )}
       <Problems problems={problems} />
       {unsaved && problems.length === 0 && <Banner tone="amber" text={unsaved} />}
-      {failing > 0 && <Banner tone="red" text={t('passes.lines.failing', { count: failing })} />}
+      {several && <Banner tone="red" text={t('passes.lines.failing', { count: failing })} />}
     </View>
   );
 }

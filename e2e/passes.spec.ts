@@ -1,0 +1,120 @@
+import type { Locator, Page } from '@playwright/test';
+
+import { addItem, issue, setUpBusiness } from '../test/support/books';
+import { openNodeStore } from '../test/support/node-store';
+import { seedDatabase } from './support/database';
+import { expect, test } from './support/test';
+
+const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
+const quantity = (page: Page, item: string) =>
+  page.getByRole('textbox', { name: `Quantity of ${item}`, exact: true });
+
+async function openStore(page: Page) {
+  const { store, bytes } = await openNodeStore();
+  await setUpBusiness(store);
+  await addItem(store, { sku: 'BLT-10', name: 'Bolt M10', barcode: '8901234567890', opening: '500' });
+  await addItem(store, { sku: '22423', name: 'Cake stand', opening: '500' });
+  const wire = await addItem(store, { sku: 'WIRE', name: 'Wire', unit: 'kg', opening: '80' });
+  await issue(store, [[wire, 5]], {
+    partyName: 'Asha Rao',
+    partyCompany: 'Rao Builders',
+    driverName: 'Imran',
+  });
+  await seedDatabase(page, bytes());
+}
+
+async function goToItems(page: Page) {
+  await openStore(page);
+  await button(page, 'New gate pass').click();
+  await button(page, /^Use receiver Asha Rao/).click();
+  await button(page, 'Next').click();
+  await expect(page.getByRole('searchbox', { name: 'Search or scan items' })).toBeFocused();
+}
+
+test('a one-line pass to a known receiver prints in six taps, typing only the quantity', async ({
+  page,
+  app,
+}) => {
+  await openStore(page);
+  await expect(button(page, 'New gate pass')).toBeVisible();
+  await page.evaluate(`globalThis.taps = 0; addEventListener('pointerdown', () => taps++, true)`);
+  const tap = async (target: Locator) => {
+    await expect(target).toBeInViewport();
+    await target.click();
+  };
+
+  await tap(button(page, 'New gate pass'));
+  await tap(button(page, /^Use receiver Asha Rao/));
+  await tap(button(page, 'Next'));
+  await tap(button(page, /^Add Wire/));
+  await expect(quantity(page, 'Wire')).toBeFocused();
+  await page.keyboard.type('12.5');
+  await tap(button(page, 'Next'));
+  const printout = await app.print(() => tap(button(page, 'Issue and print')));
+
+  expect(await page.evaluate('taps')).toBe(6);
+  expect(printout.title).toBe('GP-00002');
+  for (const text of ['Asha Rao', 'Rao Builders', 'MH12AB1234', 'Imran', 'Wire', '12.5'])
+    expect(printout.html).toContain(text);
+
+  await page.goBack();
+  await expect(button(page, 'New gate pass')).toBeVisible();
+  await expect(button(page, /^Drafts/)).toHaveCount(0);
+});
+
+test('scans with no delay between keys are all counted, around an unknown code', async ({ page }) => {
+  await goToItems(page);
+  await page.keyboard.type(`${'BLT-10\n22423\n8901234567890\n'.repeat(10)}NEW-1\nNEW-1\nwire\n`);
+
+  await expect(quantity(page, 'Wire')).toHaveValue('1');
+  await expect(quantity(page, 'Bolt M10')).toHaveValue('20');
+  await expect(quantity(page, 'Cake stand')).toHaveValue('10');
+
+  await button(page, 'Add item with the code NEW-1').click();
+  await page.getByRole('textbox', { name: 'Name', exact: true }).fill('Washer');
+  await button(page, 'Save').click();
+  await expect(quantity(page, 'Washer')).toHaveValue('2');
+  await expect(page.getByRole('searchbox', { name: 'Search or scan items' })).toBeFocused();
+
+  await button(page, 'Options for Washer').click();
+  await button(page, 'Remove').click();
+  await expect(quantity(page, 'Washer')).toHaveCount(0);
+  await page.keyboard.type('wire\n');
+  await expect(quantity(page, 'Wire')).toHaveValue('2');
+});
+
+for (const [code, item] of [
+  ['8901234567890', 'Bolt M10'],
+  ['22423', 'Cake stand'],
+] as const) {
+  test(`a scan of ${code} while the cursor is in a quantity adds its item and leaves the quantity`, async ({
+    page,
+  }) => {
+    await goToItems(page);
+    await button(page, /^Add Wire/).click();
+    await expect(quantity(page, 'Wire')).toBeFocused();
+    await page.keyboard.type('7');
+    // The storekeeper picks up the scanner.
+    await page.waitForTimeout(1000);
+    await page.keyboard.type(`${code}\n${code}\n`);
+
+    await expect(quantity(page, item)).toHaveValue('2');
+    await expect(quantity(page, 'Wire')).toHaveValue('7');
+  });
+}
+
+test('Back goes through the steps, and the draft survives a reload', async ({ page }) => {
+  await goToItems(page);
+  await button(page, /^Add Wire/).click();
+  await quantity(page, 'Wire').fill('2.');
+  await page.goBack();
+  await expect(page.getByRole('textbox', { name: 'Receiver name' })).toHaveValue('Asha Rao');
+  await page.goBack();
+  await expect(button(page, 'Drafts (1)')).toBeVisible();
+
+  await page.reload();
+  await button(page, 'Drafts (1)').click();
+  await button(page, /^Asha Rao/).click();
+  await button(page, 'Next').click();
+  await expect(quantity(page, 'Wire')).toHaveValue('2.');
+});

@@ -1,0 +1,187 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+
+import { getDocument } from '@/data/documents';
+import { saveDraft, startDraft } from '@/data/drafts';
+import { archiveItem, deleteItem } from '@/data/items';
+import { cancelPass, issuePass } from '@/data/passes';
+
+import { disk } from '../fakes/disk';
+import { launch, press, see, type } from '../support/app';
+import { addItem, issue, must, stockOf } from '../support/books';
+import { addLine, draftsIn, eventually, field, freshStore, resume, seedDraft, startPass } from './steps';
+
+test('half-typed values survive a restart, and the draft is listed, resumed and discarded', async () => {
+  const store = await freshStore();
+  const wire = await addItem(store, { sku: 'Wire', unit: 'kg', opening: '9' });
+  await launch();
+  await startPass();
+  await addLine('Wire', '1,');
+  await eventually(async () =>
+    expect(await draftsIn(store)).toMatchObject([{ lines: [{ quantity: '1,' }] }]),
+  );
+  await screen.unmount();
+
+  await launch();
+  await resume('Asha Rao');
+  expect(await field('Quantity of Wire')).toHaveDisplayValue('1,');
+  await press('Discard draft');
+  await press('Discard');
+  await see('No drafts');
+  expect(await stockOf(store, wire)).toBe('9');
+});
+
+test('leaving saves what was just typed, and a form that was emptied leaves no draft', async () => {
+  const store = await freshStore();
+  await addItem(store, { sku: 'Bolt' });
+  await launch();
+  await press('New gate pass');
+  await type('Receiver name', 'As');
+  await press('Back');
+  await resume('As');
+  await type('Receiver name', ' ');
+  await press('Back');
+  await see('No drafts');
+});
+
+test('going to the background saves without waiting for a pause, and a failed save is shown', async () => {
+  const store = await freshStore();
+  await addItem(store, { sku: 'Bolt' });
+  await launch();
+  await press('New gate pass');
+  await field('Receiver name');
+
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+  await fireEvent.changeText(screen.getByLabelText('Receiver name'), 'As');
+  const listeners = jest.mocked(AppState.addEventListener).mock.calls.filter(([event]) => event === 'change');
+  await act(async () => listeners.at(-1)![1]('background'));
+  jest.useRealTimers();
+  await eventually(async () =>
+    expect(await draftsIn(store)).toMatchObject([{ header: { partyName: 'As' } }]),
+  );
+
+  disk.full = true;
+  await type('Receiver name', 'Asha');
+  await see(/^This draft is not saved. Storage is full/);
+});
+
+test('two drafts preview the same number, and a double press issues the first once', async () => {
+  const store = await freshStore();
+  const bolt = await addItem(store, { sku: 'Bolt', opening: '40' });
+  for (let n = 0; n < 6; n++) await issue(store, [[bolt, 1]]);
+  await seedDraft(store, [[bolt, 4]], 'First');
+  await seedDraft(store, [[bolt, 10]], 'Second');
+  await launch();
+  await resume('Second');
+  await press('Next');
+  await see('GP-00007');
+  for (let step = 0; step < 3; step++) await press('Back');
+
+  await press(/^First/);
+  await press('Next');
+  await see('GP-00007');
+  const button = screen.getByRole('button', { name: 'Issue' });
+  await act(async () => [1, 2].forEach(() => button.props.onClick({ nativeEvent: {} })));
+  await see('Cancel pass');
+  await press('Back');
+
+  await press(/^Second/);
+  await press('Next');
+  await press('Next');
+  await see('GP-00008');
+  await press('Issue');
+  await see('Cancel pass');
+  await press('Back');
+  await see('No drafts');
+  expect(await store.read(getDocument, 8)).toMatchObject({ number: 'GP-00008', partyName: 'Second' });
+  expect(await stockOf(store, bolt)).toBe('20');
+});
+
+test('a save that arrives after the issue does not bring the draft back', async () => {
+  const store = await freshStore();
+  const draft = await seedDraft(store, [[await addItem(store, { sku: 'Bolt', opening: '9' }), 1]], 'Asha');
+  const { token, content } = draft;
+  must(await store.write(issuePass, { ...content, draftToken: token }, { token }));
+  must(await store.write(saveDraft, draft));
+  expect(await draftsIn(store)).toEqual([]);
+});
+
+test('an item in a draft cannot be deleted, and once archived the draft says so', async () => {
+  const store = await freshStore();
+  await addItem(store, { sku: 'Nut' });
+  const bolt = await addItem(store, { sku: 'Bolt', opening: '9' });
+  await seedDraft(store, [[bolt, 1]], 'Asha');
+  expect((await store.write(deleteItem, bolt)).ok).toBe(false);
+  must(await store.write(archiveItem, bolt));
+  await launch();
+  await resume('Asha');
+  await see(/^Bolt is archived/);
+  await press('Remove Bolt');
+  await eventually(async () => expect(await draftsIn(store)).toMatchObject([{ lines: [] }]));
+});
+
+test('a repeat keeps the receiver and the lines, and drops what belonged to the first trip', async () => {
+  const store = await freshStore();
+  const wire = await addItem(store, { sku: 'Wire', unit: 'kg', opening: '9' });
+  const { id } = await issue(store, [[wire, 1.5]], {
+    driverName: 'Imran',
+    reference: 'PO-1',
+    dueOn: '2999-01-01',
+  });
+  expect((await store.read(startDraft, { kind: 'pass', repeatOf: id, mark: ',' })).content).toMatchObject({
+    header: { partyName: 'Site office', driverName: 'Imran', reference: '', dueOn: '' },
+    lines: [{ itemId: wire, quantity: '1,5' }],
+  });
+});
+
+describe('cancel and reissue', () => {
+  async function reissueOfAllStock() {
+    const store = await freshStore();
+    const bolt = await addItem(store, { sku: 'Bolt', opening: '10' });
+    const { id } = await issue(store, [[bolt, 10]]);
+    const draft = await store.read(startDraft, {
+      kind: 'pass',
+      reissueOf: { id, reason: 'Wrong count' },
+      mark: '.',
+    });
+    must(await store.write(saveDraft, draft));
+    return { store, bolt, id };
+  }
+
+  test('the old pass lends its stock, and stands until the new one is issued', async () => {
+    const { store, bolt, id } = await reissueOfAllStock();
+    await launch();
+    await resume('Site office');
+    await see(/^GP-00001 is cancelled when this pass is issued/);
+    await press('Next');
+    await see('10 pcs available');
+    await type('Quantity of Bolt', '8');
+    await press('Next');
+    await see('GP-00002');
+    expect(await store.read(getDocument, id)).toMatchObject({ status: 'issued' });
+
+    await press('Issue');
+    await see('Cancel pass');
+    expect(await store.read(getDocument, id)).toMatchObject({
+      status: 'cancelled',
+      cancelReason: 'Wrong count',
+      replacedBy: { number: 'GP-00002' },
+    });
+    expect(await stockOf(store, bolt)).toBe('2');
+  });
+
+  test('a draft whose old pass was cancelled meanwhile can become a pass of its own', async () => {
+    const { store, bolt, id } = await reissueOfAllStock();
+    must(await store.write(cancelPass, { id, reason: 'Never left' }));
+    await launch();
+    await resume('Site office');
+    await see('GP-00001 has already been cancelled.');
+    await press('Make it a new pass');
+    await press('Next');
+    await see('10 pcs available');
+    await press('Next');
+    await press('Issue');
+    await see('Cancel pass');
+    expect(await stockOf(store, bolt)).toBe('0');
+  });
+});

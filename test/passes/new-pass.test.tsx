@@ -1,0 +1,191 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { getDocument } from '@/data/documents';
+import { dayOf, shiftDay } from '@/domain/day';
+import { lightTheme } from '@/ui/theme';
+
+import { dialogs } from '../fakes/dialogs';
+import { statements } from '../fakes/statements';
+import { launch, press, see, type } from '../support/app';
+import { addItem, issue, stockOf } from '../support/books';
+import {
+  addLine,
+  choose,
+  draftsIn,
+  eventually,
+  field,
+  freshStore,
+  resume,
+  scan,
+  seedDraft,
+  startPass,
+} from './steps';
+
+const RED = { backgroundColor: lightTheme.colors.errorContainer };
+
+test('the receiver and the vehicle are checked at their fields', async () => {
+  const store = await freshStore();
+  await addItem(store, { sku: 'Bolt' });
+  await launch();
+  await press('New gate pass');
+  await type('Vehicle number', 'a b');
+  await press('Next');
+  await see('Fill this in.');
+  await see('Too short: use at least 3 characters.');
+
+  await type('Receiver name', 'x'.repeat(81));
+  await press('Next');
+  await see('Too long: use at most 80 characters.');
+
+  await type('Receiver name', 'Asha');
+  await press('By hand');
+  await press('Next');
+  await field('Search or scan items');
+  await press('Next');
+  await see('Add at least one item.');
+});
+
+test('every failing line turns red with its reason, and mended lines are issued', async () => {
+  const store = await freshStore();
+  const bolt = await addItem(store, { sku: 'Bolt', opening: '9' });
+  const gloves = await addItem(store, { sku: 'Gloves', unit: 'box', opening: '4' });
+  const wire = await addItem(store, { sku: 'Wire', unit: 'kg', opening: '0.3' });
+  await launch();
+  await startPass();
+  await addLine('Bolt', '10');
+  await addLine('Gloves', '1.5');
+  await addLine('Wire', '');
+  await see('Not enough Bolt: 9 pcs in stock, 10 needed.');
+  await see('Use a whole number: box cannot be split.');
+  expect(await field('Bolt')).toHaveStyle(RED);
+  expect(await field('Wire')).not.toHaveStyle(RED);
+
+  await press('Next');
+  await see('3 lines need correcting.');
+  expect(await field('Wire')).toHaveStyle(RED);
+  expect(screen.queryByRole('button', { name: 'Issue' })).toBeNull();
+
+  await press('Receive stock of Bolt');
+  await type('Quantity', '1');
+  await type('Reason', 'Delivery');
+  await press('Save');
+  await see('10 pcs available');
+  await type('Quantity of Gloves', '2');
+  await type('Quantity of Wire', '0.3');
+  await press('Next');
+  await press('Issue');
+  await see('Cancel pass');
+  expect([await stockOf(store, bolt), await stockOf(store, gloves), await stockOf(store, wire)]).toEqual([
+    '0',
+    '2',
+    '0',
+  ]);
+});
+
+test('a suggestion fills in the last trip, and the optional fields reach the pass', async () => {
+  const store = await freshStore();
+  await addItem(store, { sku: 'Anchor', opening: '5' });
+  const drill = await addItem(store, { sku: 'Drill', opening: '5' });
+  const trip = {
+    partyName: 'Asha Rao',
+    partyCompany: 'Rao Builders',
+    partyPhone: '555 0100',
+    vehicleNo: 'KA01X9',
+    driverName: 'Imran',
+    destination: 'Site 4',
+  };
+  await issue(store, [[drill, 1]], { ...trip, reference: 'OLD' });
+  await issue(store, [[drill, 1]], { partyName: 'Zed', issuedBy: 'Meera' });
+  await launch();
+  await press('New gate pass');
+  await field('Use receiver Zed');
+  await type('Receiver name', 'build');
+  await eventually(() => expect(screen.queryByLabelText('Use receiver Zed')).toBeNull());
+  await press(/^Use receiver Asha Rao/);
+  await fireEvent(await field('Returnable'), 'valueChange', true);
+  await press('Next');
+  await see('Fill this in.');
+  await press('In 7 days');
+  await type('Purpose', 'Repair');
+  await press('More details (issued by Meera)');
+  await type('Reference', 'PO-7');
+  await press('Next');
+
+  await see('Usual for Asha Rao');
+  const choices = screen.getAllByRole('button', { name: /^Add \w+,/ });
+  expect(choices[0]).toHaveAccessibleName(/^Add Drill/);
+  await addLine('Drill', '2');
+  await press('Options for Drill');
+  await choose(/Add a remark$/);
+  await type('Remark for Drill', 'No case');
+  await press('Next');
+  await press('Issue');
+  await see('Cancel pass');
+  expect(await store.read(getDocument, 3)).toMatchObject({
+    ...trip,
+    issuedBy: 'Meera',
+    reference: 'PO-7',
+    purpose: 'Repair',
+    dueOn: shiftDay(dayOf(Date.now()), 7),
+    lines: [{ name: 'Drill', quantity: 2000, remark: 'No case' }],
+  });
+});
+
+test('a 201st line is refused, and the 200 are issued', async () => {
+  const store = await freshStore();
+  const ids = [];
+  for (let n = 1; n <= 201; n++) ids.push(await addItem(store, { sku: `P${n}`, opening: '5' }));
+  await seedDraft(
+    store,
+    ids.slice(0, 200).map((id) => [id, 1]),
+    'Asha',
+  );
+  await launch();
+  await resume('Asha');
+  await scan('P201');
+  await see(/The most is 200 lines, and this has 201/);
+  await scan('P200');
+  await press('Next');
+  await press('Issue');
+  await eventually(async () => expect(await stockOf(store, ids[199]!)).toBe('3'));
+  expect((await store.read(getDocument, 1))?.lines).toHaveLength(200);
+  expect(await stockOf(store, ids[200]!)).toBe('5');
+});
+
+test('a full disk while issuing keeps the books and the draft, and Issue works once there is room', async () => {
+  const store = await freshStore();
+  const bolt = await addItem(store, { sku: 'Bolt', opening: '9' });
+  await seedDraft(store, [[bolt, 4]], 'Asha');
+  await launch();
+  await resume('Asha');
+  await field('Quantity of Bolt');
+  await press('Next');
+  await see('GP-00001');
+  await field('Enlarge preview');
+
+  statements.failNth(9, 'diskFull');
+  await press('Issue');
+  await see(/^Storage is full/);
+  expect(await stockOf(store, bolt)).toBe('9');
+  expect(await draftsIn(store)).toHaveLength(1);
+
+  await press('Issue');
+  await see('Cancel pass');
+  expect(await store.read(getDocument, 1)).toMatchObject({ number: 'GP-00001' });
+  expect(await stockOf(store, bolt)).toBe('5');
+});
+
+test('Review warns of a clock that is behind, and a failure to print says that the pass is issued', async () => {
+  const store = await freshStore(() => Date.now() + 86_400_000);
+  const bolt = await addItem(store, { sku: 'Bolt', opening: '9' });
+  await launch();
+  await startPass();
+  await addLine('Bolt', '4');
+  await press('Next');
+  await see(/clock is earlier than the last entry/);
+  dialogs.printOutcome = 'failed';
+  await press('Issue and print');
+  await see(/is issued/);
+  await see('Cancel pass');
+  expect(await stockOf(store, bolt)).toBe('5');
+});

@@ -1,0 +1,65 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { scanLikelihood, withKeys, type KeyRun } from '@/domain/scan';
+
+import { launch, see } from '../support/app';
+import { addItem } from '../support/books';
+import { eventually, field, freshStore, startPass } from './steps';
+
+async function openItems() {
+  const store = await freshStore();
+  for (const sku of ['A1', 'B2', 'A1B2']) await addItem(store, { sku, name: `Part ${sku}`, opening: '9' });
+  await launch();
+  await startPass();
+  const box = await field('Search or scan items');
+  /** Each text is what the phone's field holds after one more key. */
+  const keys = async (...texts: string[]) => {
+    for (const text of texts) {
+      await fireEvent(box, 'change', { nativeEvent: { text } });
+      await fireEvent.changeText(box, text);
+    }
+  };
+  return { box, keys, enter: () => fireEvent(box, 'submitEditing') };
+}
+
+test('a scan that arrives before the phone has emptied the box is read on its own', async () => {
+  const { keys, enter } = await openItems();
+  await keys('A', 'A1');
+  await enter();
+  await keys('A1B', 'A1B2');
+  await enter();
+  await keys('B', 'B2');
+  await enter();
+  await eventually(async () => expect(await field('Quantity of Part B2')).toHaveDisplayValue('2'));
+  expect(await field('Quantity of Part A1')).toHaveDisplayValue('1');
+  expect(screen.queryByLabelText('Quantity of Part A1B2')).toBeNull();
+});
+
+test('Enter after a search keeps several matches on show, and takes the only one', async () => {
+  const { box, keys, enter } = await openItems();
+  await keys('part');
+  await see('Matches for “part”');
+  await enter();
+  await eventually(() => expect(box).toHaveDisplayValue('part'));
+  await keys('1b');
+  await see('Matches for “1b”');
+  await enter();
+  expect(await field('Quantity of Part A1B2')).toHaveDisplayValue('');
+});
+
+test.each([
+  ['BLT-10', 5, 'sure'],
+  ['8901234567890', 5, 'sure'],
+  ['22423', 5, 'maybe'],
+  ['12 kg', 200, 'maybe'],
+  ['22423', 200, 'no'],
+  ['12', 5, 'no'],
+])('%s typed after a quantity, a key every %i ms, is a scan: %s', (keys, gap, likelihood) => {
+  let run: KeyRun = withKeys(null, '', '7', 0);
+  [...keys].forEach((key, index) => {
+    const held = `7${keys.slice(0, index)}`;
+    run = withKeys(run, held, held + key, 1000 + index * gap);
+  });
+  expect(run).toMatchObject({ before: '7', typed: keys });
+  expect(scanLikelihood(run)).toBe(likelihood);
+});

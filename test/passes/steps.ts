@@ -1,0 +1,69 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+
+import { listDrafts, saveDraft } from '@/data/drafts';
+import { newToken, type Store } from '@/data/store';
+import type { DraftContent } from '@/domain/draft';
+
+import { openDeviceStore, press, type, wipeDevice } from '../support/app';
+import { must, passValues, setUpBusiness, type Amounts } from '../support/books';
+
+const PATIENCE = { timeout: 15_000 };
+
+export const eventually = (check: () => unknown) => waitFor(check, PATIENCE);
+export const field = (label: string) => screen.findByLabelText(label, {}, PATIENCE);
+
+export async function freshStore(now?: () => number) {
+  await wipeDevice();
+  const store = await openDeviceStore(now);
+  await setUpBusiness(store);
+  return store;
+}
+
+export async function seedDraft(
+  store: Store,
+  amounts: Amounts,
+  partyName: string,
+  more: Partial<DraftContent> = {},
+) {
+  const { header, lines } = passValues(amounts, { partyName });
+  const draft = {
+    token: newToken(),
+    kind: 'pass' as const,
+    content: { header, lines: [...lines], atItems: true, ...more },
+  };
+  must(await store.write(saveDraft, draft));
+  return draft;
+}
+
+export const draftsIn = async (store: Store) => (await store.read(listDrafts)).map((draft) => draft.content);
+
+export async function resume(partyName: string) {
+  await press(/^Drafts/);
+  await press(new RegExp(`^${partyName}`));
+}
+
+export async function startPass() {
+  await press('New gate pass');
+  await type('Receiver name', 'Asha Rao');
+  await press('By hand');
+  await press('Next');
+}
+
+export async function addLine(item: string, quantity: string) {
+  await press(new RegExp(`^Add ${item},`));
+  await type(`Quantity of ${item}`, quantity);
+}
+
+export async function scan(code: string) {
+  const box = await field('Search or scan items');
+  await fireEvent.changeText(box, code);
+  await fireEvent(box, 'submitEditing');
+}
+
+/** Under Jest a menu never reports that it has left the screen, which on iOS its choice waits for. */
+export async function choose(name: string | RegExp) {
+  const android = jest.replaceProperty(Platform, 'OS', 'android');
+  await press(name);
+  android.restore();
+}
