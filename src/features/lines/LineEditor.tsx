@@ -42,7 +42,9 @@ export function LineEditor({ party, lines, scans, strict }: Props): ReactElement
 
   // A scanner's keys go nowhere unless the box has the cursor, so it takes it back after each detour.
   const [detours, setDetours] = useState(0);
-  useEffect(() => box.current?.focus(), [detours]);
+  useEffect(() => {
+    if (detours > 0) box.current?.focus();
+  }, [detours]);
   function resume(): void {
     setAdding(null);
     setReceiving(null);
