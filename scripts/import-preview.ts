@@ -31,7 +31,10 @@ function must<T>(result: Result<T>): T {
 
 function sheetNamed(sheets: readonly Sheet[], name: string): number {
   const index = sheets.findIndex((sheet) => uniqueKey(sheet.name) === uniqueKey(name));
-  if (index < 0) throw new Error(`No sheet with rows is named "${name}". The file has: ${sheets.map((sheet) => sheet.name).join(', ')}.`);
+  if (index < 0)
+    throw new Error(
+      `No sheet with rows is named "${name}". The file has: ${sheets.map((sheet) => sheet.name).join(', ')}.`,
+    );
   return index;
 }
 
@@ -56,7 +59,8 @@ function mapColumns(sheet: Sheet, map: string, headerRow: number | undefined): C
   for (const [field, heading] of pairs) {
     const byHeading = texts.map(uniqueKey).indexOf(uniqueKey(heading));
     const column = byHeading >= 0 ? byHeading : letters.indexOf(heading);
-    if (heading && column < 0) throw new Error(`No column is headed "${heading}". The file has: ${texts.join(', ')}.`);
+    if (heading && column < 0)
+      throw new Error(`No column is headed "${heading}". The file has: ${texts.join(', ')}.`);
     columns[field] = heading ? column : null;
   }
   return { headerRow: header.row, columns };
@@ -70,18 +74,22 @@ async function main(): Promise<void> {
   });
   const { 'decimal-mark': decimalMark, 'header-row': row, encoding } = values;
   const markIsKnown = decimalMark === undefined || decimalMark === '.' || decimalMark === ',';
-  if (!positionals[0] || positionals.length > 1 || !markIsKnown || !/^\d+$/.test(row ?? '0')) throw new Error(USAGE);
+  if (!positionals[0] || positionals.length > 1 || !markIsKnown || !/^\d+$/.test(row ?? '0'))
+    throw new Error(USAGE);
 
   // npm runs a script in the project's folder, wherever it was called from.
   const path = resolve(process.env.INIT_CWD ?? '.', positionals[0]);
-  if (statSync(path).size > MAX_FILE_BYTES) must(refuse({ code: 'pickedFileTooLarge', limitMb: inMegabytes(MAX_FILE_BYTES) }));
+  if (statSync(path).size > MAX_FILE_BYTES)
+    must(refuse({ code: 'pickedFileTooLarge', limitMb: inMegabytes(MAX_FILE_BYTES) }));
   const { sheets } = must(await readFile({ name: basename(path), bytes: readFileSync(path) }, { encoding }));
 
   const sheet = values.sheet === undefined ? undefined : sheetNamed(sheets, values.sheet);
   const headerRow = row === undefined ? undefined : Number(row);
   const [chosen, rival] = sheet === undefined ? likelySheets(sheets) : [sheets[sheet]];
   const mapped = values.map && chosen && !rival ? mapColumns(chosen, values.map, headerRow) : {};
-  const plan = must(await planImport(proposeLayout(sheets, { sheet, headerRow, decimalMark, ...mapped }), EMPTY_BOOKS));
+  const plan = must(
+    await planImport(proposeLayout(sheets, { sheet, headerRow, decimalMark, ...mapped }), EMPTY_BOOKS),
+  );
 
   const items = plan.items.map(({ item }) => ({
     sku: item.sku,

@@ -20,6 +20,7 @@ export function findingsTable(findings: readonly Finding[]): Table {
       { heading: t('common.reason'), type: 'text', width: 80 },
     ],
     rowCount: findings.length,
-    pages: () => listPages(findings, (finding) => [finding.row, finding.sku, finding.name, describeFinding(finding)]),
+    pages: () =>
+      listPages(findings, (finding) => [finding.row, finding.sku, finding.name, describeFinding(finding)]),
   };
 }

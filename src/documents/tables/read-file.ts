@@ -21,7 +21,13 @@ export interface ReadFile {
 }
 
 const ZIP = [0x50, 0x4b, 0x03, 0x04];
-const OLD_EXCEL = [[0xd0, 0xcf, 0x11, 0xe0], [0x09, 0x00, 0x04], [0x09, 0x02, 0x06], [0x09, 0x04, 0x06], [0x09, 0x08]];
+const OLD_EXCEL = [
+  [0xd0, 0xcf, 0x11, 0xe0],
+  [0x09, 0x00, 0x04],
+  [0x09, 0x02, 0x06],
+  [0x09, 0x04, 0x06],
+  [0x09, 0x08],
+];
 const NO_TABLE = /^\s*(?:%PDF|\{\s*["\\]|\[\s*[{[])|[\u0000-\u0008]/;
 const MARKUP = /^\s*<(?:[?!]|html|table|meta|head|body|style|div|workbook)/i;
 const SAMPLE_BYTES = 32_768;
@@ -34,7 +40,9 @@ function checkUnpackedSize(bytes: Uint8Array): Result<void> {
   } catch {
     return refuse({ code: 'workbookDamaged' });
   }
-  return size > MAX_UNPACKED_BYTES ? refuse({ code: 'unpacksTooLarge', limitMb: inMegabytes(MAX_UNPACKED_BYTES) }) : ok();
+  return size > MAX_UNPACKED_BYTES
+    ? refuse({ code: 'unpacksTooLarge', limitMb: inMegabytes(MAX_UNPACKED_BYTES) })
+    : ok();
 }
 
 function detectEncoding(bytes: Uint8Array): string {
@@ -59,7 +67,8 @@ export async function readFile(
   { name, bytes }: SourceFile,
   { encoding: chosen, ...watcher }: Watcher & { encoding?: string } = {},
 ): Promise<Result<ReadFile>> {
-  if (bytes.length > MAX_FILE_BYTES) return refuse({ code: 'pickedFileTooLarge', limitMb: inMegabytes(MAX_FILE_BYTES) });
+  if (bytes.length > MAX_FILE_BYTES)
+    return refuse({ code: 'pickedFileTooLarge', limitMb: inMegabytes(MAX_FILE_BYTES) });
   const startsWith = (signature: number[]): boolean => signature.every((byte, at) => bytes[at] === byte);
   if (startsWith(ZIP)) {
     const size = checkUnpackedSize(bytes);
@@ -71,6 +80,8 @@ export async function readFile(
   const text = legacyHookDecode(bytes, encoding);
   const start = text.slice(0, SAMPLE_BYTES);
   if (NO_TABLE.test(start)) return refuse({ code: 'notATable' });
-  const sheets = MARKUP.test(start) ? await readWorkbook(text.trimStart(), watcher) : await readDelimited(text, name, watcher);
+  const sheets = MARKUP.test(start)
+    ? await readWorkbook(text.trimStart(), watcher)
+    : await readDelimited(text, name, watcher);
   return withRows(sheets, encoding);
 }

@@ -45,7 +45,12 @@ function parse(source: Uint8Array | string): Result<WorkBook> {
   } catch (error) {
     const message = error instanceof Error ? error.message : '';
     if (/password|encrypt/i.test(message)) return refuse({ code: 'workbookLocked' });
-    return refuse({ code: typeof source === 'string' || /unsupported|cannot find/i.test(message) ? 'notATable' : 'workbookDamaged' });
+    return refuse({
+      code:
+        typeof source === 'string' || /unsupported|cannot find/i.test(message)
+          ? 'notATable'
+          : 'workbookDamaged',
+    });
   }
 }
 
@@ -75,7 +80,12 @@ export async function readWorkbook(source: Uint8Array | string, watcher: Watcher
     const rows = await rowsOf(sheet, watcher);
     if (!rows.ok) return rows;
     const merges = (sheet['!merges'] ?? []).map(({ s, e }) => ({ column: s.c, top: s.r, bottom: e.r }));
-    sheets.push({ name, rows: rows.value, merges, hidden: Boolean(book.value.Workbook?.Sheets?.[index]?.Hidden) });
+    sheets.push({
+      name,
+      rows: rows.value,
+      merges,
+      hidden: Boolean(book.value.Workbook?.Sheets?.[index]?.Hidden),
+    });
   }
   return ok(sheets);
 }

@@ -1,13 +1,12 @@
 import type { CheckedItem } from '../item';
+import type { UnitTies } from '../item-edit';
 import type { Unit } from '../quantity';
 import type { StockItem } from '../stock';
 
 /** An item that the store already has. */
-export interface KnownItem extends StockItem, Pick<CheckedItem, 'barcode' | 'category' | 'notes'> {
+export interface KnownItem extends StockItem, UnitTies, Pick<CheckedItem, 'barcode' | 'category' | 'notes'> {
   skuKey: string;
   barcodeKey: string | null;
-  /** It has a movement beyond its opening stock. */
-  unitLocked: boolean;
 }
 
 /** What an import is planned against. */

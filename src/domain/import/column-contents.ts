@@ -39,7 +39,8 @@ export function contentsOf(rows: readonly GridRow[], from: number, column: numbe
     numbers: share(isAmount),
     codes: share((text) => /\d/.test(text) && !/\s/.test(text)),
     distinct: distinct / (values.length || 1),
-    countsRows: distinct > 1 && values.slice(0, 3).some((text) => Number(text) === 1) && share(follows) >= MOST,
+    countsRows:
+      distinct > 1 && values.slice(0, 3).some((text) => Number(text) === 1) && share(follows) >= MOST,
     flags: values.length > 0 && values.every((text) => text === '0' || text === '1'),
   };
 }

@@ -18,7 +18,17 @@ export interface ColumnProposal {
 }
 
 /** A column goes to the first of these that wants it: "Minimum stock" is no quantity, nor "Bar code" a SKU. */
-const ORDER: readonly Field[] = ['wholeOnly', 'barcode', 'threshold', 'quantity', 'sku', 'name', 'unit', 'category', 'notes'];
+const ORDER: readonly Field[] = [
+  'wholeOnly',
+  'barcode',
+  'threshold',
+  'quantity',
+  'sku',
+  'name',
+  'unit',
+  'category',
+  'notes',
+];
 const VITAL: readonly Field[] = ['sku', 'name', 'quantity'];
 const HALF = 0.5;
 const MOST = 0.8;
@@ -55,7 +65,9 @@ function objection(field: Field, { heading, contents }: FileColumn): number {
     case 'name':
       return numbers < MOST ? repeats : heading.vague ? Infinity : DEMOTED;
     case 'unit':
-      return numbers < HALF && values.filter((text) => /^\d/.test(text)).length < values.length * HALF ? 0 : Infinity;
+      return numbers < HALF && values.filter((text) => /^\d/.test(text)).length < values.length * HALF
+        ? 0
+        : Infinity;
     default:
       return 0;
   }
@@ -78,16 +90,23 @@ function bestFor(field: Field, free: readonly FileColumn[]): FileColumn[] {
 function suspects(field: Field, free: readonly FileColumn[], chosen: FileColumn | undefined): FileColumn[] {
   const unknown = free.filter(
     ({ heading, contents }) =>
-      contents.values.length > 0 && !contents.countsRows && !heading.other && !Object.values(heading.matches).some(Boolean),
+      contents.values.length > 0 &&
+      !contents.countsRows &&
+      !heading.other &&
+      !Object.values(heading.matches).some(Boolean),
   );
   if (field === 'sku' && !chosen) {
-    return unknown.filter(({ contents }) => contents.codes >= MOST && contents.distinct >= MOST && contents.numbers < HALF);
+    return unknown.filter(
+      ({ contents }) => contents.codes >= MOST && contents.distinct >= MOST && contents.numbers < HALF,
+    );
   }
   if (field !== 'quantity') return [];
   const numeric = unknown.filter(({ contents }) => contents.numbers >= HALF);
   if (!chosen) return [...free.filter(({ heading }) => heading.matches.quantity), ...numeric];
   // Opening stock beside other figures is seldom today's stock.
-  return chosen.heading.matches.quantity?.rank === OPENING_RANK && numeric.length > 0 ? [chosen, ...numeric] : [];
+  return chosen.heading.matches.quantity?.rank === OPENING_RANK && numeric.length > 0
+    ? [chosen, ...numeric]
+    : [];
 }
 
 /** Gives each field its column by the headings and the cells under them. `chosen` are the user's own choices. */
@@ -107,7 +126,8 @@ export function proposeColumns(all: readonly FileColumn[], chosen: Partial<Colum
   }
   const isAsked = (field: Field): boolean => unclear.some((question) => question.field === field);
   const hasBarcodes = (all[columns.barcode ?? -1]?.contents.values.length ?? 0) > 0;
-  if (columns.sku === null && chosen.sku === undefined && !isAsked('sku') && hasBarcodes) columns.sku = columns.barcode;
+  if (columns.sku === null && chosen.sku === undefined && !isAsked('sku') && hasBarcodes)
+    columns.sku = columns.barcode;
 
   for (const field of VITAL.filter((name) => !isAsked(name))) {
     const candidates = chosen[field] === undefined ? suspects(field, free(), all[columns[field] ?? -1]) : [];

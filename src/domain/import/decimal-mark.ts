@@ -42,7 +42,12 @@ function gather({ rows, from, columns, headingUnit }: Body, wanted: readonly num
       if (proven) evidence.proven.add(proven);
       else if (readsTwoWays(digits)) {
         const rowUnit = unit || cellText(row[columns.unit ?? -1]) || headingUnit;
-        evidence.doubts.push({ row: index + 1, value: digits, mark: digits.includes(',') ? ',' : '.', unit: rowUnit });
+        evidence.doubts.push({
+          row: index + 1,
+          value: digits,
+          mark: digits.includes(',') ? ',' : '.',
+          unit: rowUnit,
+        });
       } else evidence.hasPlainNumbers ||= /^[1-9]\d*$/.test(digits);
     }
   }
@@ -71,13 +76,17 @@ function markByUnits({ doubts, hasPlainNumbers }: Evidence): DecimalMark | undef
 /** Prices and weights beside the quantities are written with the same mark. */
 function markByNeighbours(body: Body): DecimalMark | undefined {
   const taken = Object.values(body.columns);
-  const others = (body.rows[body.from] ?? []).map((_, column) => column).filter((column) => !taken.includes(column));
+  const others = (body.rows[body.from] ?? [])
+    .map((_, column) => column)
+    .filter((column) => !taken.includes(column));
   return only(gather(body, others, body.from + OTHER_COLUMN_ROWS).proven);
 }
 
 /** With commas between the fields, a weight has a decimal point and a count has commas for its thousands. */
 function markByDelimiter({ delimiter }: Body, { doubts }: Evidence): DecimalMark | undefined {
-  return delimiter === ',' && doubts.every(({ mark, unit }) => (mark === '.') === (unit !== '')) ? '.' : undefined;
+  return delimiter === ',' && doubts.every(({ mark, unit }) => (mark === '.') === (unit !== ''))
+    ? '.'
+    : undefined;
 }
 
 /** Judges the decimal mark by the whole of the quantity and threshold columns, and then by the rest of the file. */

@@ -14,9 +14,21 @@ export interface Entry {
 
 const LABEL_LENGTH = 80;
 
-export function findingFor(kind: Finding['kind'], { row, cells }: Entry, problem: Problem, field?: Field): Finding {
+export function findingFor(
+  kind: Finding['kind'],
+  { row, cells }: Entry,
+  problem: Problem,
+  field?: Field,
+): Finding {
   const label = (name: Field): string => cellText(cells[name]).slice(0, LABEL_LENGTH);
-  return { kind, row, sku: label('sku'), name: label('name'), problem, cell: field && { field, text: label(field) } };
+  return {
+    kind,
+    row,
+    sku: label('sku'),
+    name: label('name'),
+    problem,
+    cell: field && { field, text: label(field) },
+  };
 }
 
 /** The rows with each merged cell repeated below itself. A merged quantity stays where it is, to count once. */
@@ -34,7 +46,11 @@ function unmerged({ sheet, header, columns }: Layout): readonly GridRow[] {
 }
 
 /** The rows under the header that should be items. Empty rows are passed over, and any others are listed. */
-export async function readEntries(layout: Layout, findings: Finding[], watcher: Watcher): Promise<Result<Entry[]>> {
+export async function readEntries(
+  layout: Layout,
+  findings: Finding[],
+  watcher: Watcher,
+): Promise<Result<Entry[]>> {
   const { sheet, header, columns } = layout;
   const pace = pacer(watcher);
   const whyNoItem = nonItemSpotter(layout);
@@ -49,7 +65,11 @@ export async function readEntries(layout: Layout, findings: Finding[], watcher: 
     const entry = { row: index + 1, cells: perField((field) => row[columns[field] ?? -1] ?? '') };
     const reason = whyNoItem(row, filled);
     if (reason) {
-      findings.push({ ...findingFor('skipped', entry, reason), sku: '', name: filled.join(' · ').slice(0, LABEL_LENGTH) });
+      findings.push({
+        ...findingFor('skipped', entry, reason),
+        sku: '',
+        name: filled.join(' · ').slice(0, LABEL_LENGTH),
+      });
     } else if (row.length > width && filledCells(row.slice(width)).length > 0) {
       findings.push(findingFor('refused', entry, { code: 'extraCells' }));
     } else entries.push(entry);

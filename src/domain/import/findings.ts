@@ -15,3 +15,8 @@ export interface Finding {
   /** The cell that the problem is about. */
   cell?: { field: Field; text: string; leftOut?: boolean };
 }
+
+/** A row may have several findings of one kind, and counts once. */
+export function countRows(findings: readonly Finding[], kind: FindingKind): number {
+  return new Set(findings.filter((finding) => finding.kind === kind).map(({ row }) => row)).size;
+}

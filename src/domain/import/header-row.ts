@@ -61,7 +61,8 @@ export function headerAt(rows: readonly GridRow[], row: number): Header {
   const isTitle = filledCells(upper).length < 2 && cellText(upper[0]) !== '' && cellText(lower[0]) !== '';
   const repeats = new Set(below).size < below.length;
   const leavesGaps = upper.some((cell, column) => cellText(cell) !== '' && cellText(lower[column]) === '');
-  const fields = ({ headings }: Header): number => FIELDS.filter((name) => headings.some(({ matches }) => matches[name])).length;
+  const fields = ({ headings }: Header): number =>
+    FIELDS.filter((name) => headings.some(({ matches }) => matches[name])).length;
   const belongs = repeats || leavesGaps || fields(both) > fields(alone) || single.score >= alone.score;
   if (isTitle || !belongs || fields(both) < fields(single) - 1) return single;
   // Joined headings match loosely, and must not lose to their own lower row for that.

@@ -117,7 +117,10 @@ export const HEADING_WORDS: Record<Field, Vocabulary> = {
        lagermenge, bestand, anzahl, stückzahl, количество, кол во, кол, кількість, наличие, наличии, كمية, مخزون,
        मात्रा, स्टॉक, مقدار, تعداد, اسٹاک, سٹاک, 数量, 库存, 數量, 庫存, 存量`,
       'available, avail, disponible, disponível, verfügbar, доступно, متاح, متوفر, उपलब्ध, 可用',
-      { whole: 'count, physical count, units, no of units, number of units, pcs, pieces, nos, unidades, piezas, stück, عدد, संख्या' },
+      {
+        whole:
+          'count, physical count, units, no of units, number of units, pcs, pieces, nos, unidades, piezas, stück, عدد, संख्या',
+      },
     ],
     never: `${MONEY}, ${PLACE}, ${MINIMUM}, ${MOVED}, ${NOT_AN_AMOUNT}, amount, date, days, dias, fecha`,
   },
@@ -146,17 +149,21 @@ export const HEADING_WORDS: Record<Field, Vocabulary> = {
   barcode: { ranks: [BARCODE], never: 'type, symbology, image' },
   notes: {
     ranks: [
-      { whole: `notes, note, remarks, remark, comments, comment, memo, notas, nota, observaciones, observación,
+      {
+        whole: `notes, note, remarks, remark, comments, comment, memo, notas, nota, observaciones, observación,
         comentarios, observações, observação, obs, remarques, remarque, commentaire, commentaires, observations,
         bemerkung, bemerkungen, notiz, notizen, anmerkung, kommentar, примечание, примечания, комментарий, примітка,
-        ملاحظات, ملاحظة, टिप्पणी, टिप्पणियाँ, टिप्पणियां, नोट, नोट्स, نوٹ, نوٹس, 备注, 備註` },
+        ملاحظات, ملاحظة, टिप्पणी, टिप्पणियाँ, टिप्पणियां, नोट, नोट्स, نوٹ, نوٹس, 备注, 備註`,
+      },
       { whole: DESCRIPTION },
     ],
     never: '',
   },
   wholeOnly: {
-    ranks: [`whole numbers only, números enteros, solo enteros, أعداد صحيحة, पूर्ण संख्या, पूरी संख्या, पूर्णांक, پورے عدد,
-      پورے اعداد, مکمل عدد, مکمل اعداد, پوری تعداد, پورے نمبر`],
+    ranks: [
+      `whole numbers only, números enteros, solo enteros, أعداد صحيحة, पूर्ण संख्या, पूरी संख्या, पूर्णांक, پورے عدد,
+      پورے اعداد, مکمل عدد, مکمل اعداد, پوری تعداد, پورے نمبر`,
+    ],
     never: '',
   },
 };

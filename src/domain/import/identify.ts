@@ -23,7 +23,8 @@ interface Options extends Watcher {
 function whyUnnamed(entry: Entry, literal: boolean): Finding | undefined {
   const name = cellText(entry.cells.name);
   if (name === '') return findingFor('refused', entry, { code: 'noName' });
-  if (!literal && isSpreadsheetError(name)) return findingFor('refused', entry, { code: 'cellError' }, 'name');
+  if (!literal && isSpreadsheetError(name))
+    return findingFor('refused', entry, { code: 'cellError' }, 'name');
   const spoiled = spoiledCode(entry.cells.sku);
   return spoiled && findingFor('refused', entry, spoiled, 'sku');
 }
@@ -65,7 +66,14 @@ export async function identify(
     } else if (first && rival && entry.sku !== entry.code) {
       // Neither repaired code may have the SKU, or it would go to whichever the next file happens to list first.
       const other = uniqueKey(first.code) === uniqueKey(entry.code) ? rival : first;
-      findings.push(findingFor('refused', entry, { code: 'skuCollision', sku: entry.sku, other: other.code, row: other.row }));
+      findings.push(
+        findingFor('refused', entry, {
+          code: 'skuCollision',
+          sku: entry.sku,
+          other: other.code,
+          row: other.row,
+        }),
+      );
     } else identified.push(entry);
     const going = await pace(entries.length);
     if (!going.ok) return going;

@@ -60,7 +60,8 @@ export function likelySheets(sheets: readonly Sheet[]): Sheet[] {
 
 /** Proposes the sheet, header, columns and decimal mark, and asks wherever the file leaves a doubt. */
 export function proposeLayout(sheets: readonly Sheet[], choices: Choices = {}): Layout {
-  const likely = choices.sheet === undefined ? likelySheets(sheets) : sheets.slice(choices.sheet, choices.sheet + 1);
+  const likely =
+    choices.sheet === undefined ? likelySheets(sheets) : sheets.slice(choices.sheet, choices.sheet + 1);
   const sheet = likely[0] ?? { name: '', rows: [] };
   const { rows, delimiter } = sheet;
   const header = choices.headerRow === undefined ? findHeader(rows) : headerAt(rows, choices.headerRow);
@@ -76,8 +77,13 @@ export function proposeLayout(sheets: readonly Sheet[], choices: Choices = {}): 
     headings: (candidates.length > 0 ? candidates : all).slice(0, 12).map(columnName).join(', '),
     field,
   }));
-  if ('doubt' in verdict) questions.push({ code: 'whichDecimalMark', ...verdict.doubt, field: 'decimalMark' });
-  const whichSheet: Problem = { code: 'whichSheet', sheets: likely.map(({ name }) => name).join(', '), field: 'sheet' };
+  if ('doubt' in verdict)
+    questions.push({ code: 'whichDecimalMark', ...verdict.doubt, field: 'decimalMark' });
+  const whichSheet: Problem = {
+    code: 'whichSheet',
+    sheets: likely.map(({ name }) => name).join(', '),
+    field: 'sheet',
+  };
   return {
     sheet,
     header,

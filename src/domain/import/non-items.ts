@@ -24,16 +24,23 @@ function totalIn(text: string): 'sure' | 'maybe' | undefined {
   if (totals.are(words) || sureTotals.areIn(words)) return 'sure';
   const [first = '', ...rest] = words;
   if (!totals.are([first])) return totals.are(words.slice(-1)) ? 'maybe' : undefined;
-  return /^\S+ ?[:(]/.test(text) || rest.every((word) => /^\d+$/.test(word) || counted.are([word])) ? 'sure' : 'maybe';
+  return /^\S+ ?[:(]/.test(text) || rest.every((word) => /^\d+$/.test(word) || counted.are([word]))
+    ? 'sure'
+    : 'maybe';
 }
 
 /** Gives a function that is shown each filled row in turn, and says why it is no item, if it is none. */
 export function nonItemSpotter(layout: Layout): (row: GridRow, filled: string[]) => Problem | undefined {
   const { sheet, header, columns, decimalMark } = layout;
   const text = (row: GridRow, column: number | null): string => cellText(row[column ?? -1]);
-  const headerRows = sheet.rows.slice(Math.max(header.row - 1, 0), header.body).map((row) => filledCells(row).join());
-  const sample = sheet.rows.slice(header.body, header.body + SAMPLE).filter((row) => filledCells(row).length > 1);
-  const usually = (test: (row: GridRow) => boolean): boolean => sample.filter(test).length * 2 > sample.length;
+  const headerRows = sheet.rows
+    .slice(Math.max(header.row - 1, 0), header.body)
+    .map((row) => filledCells(row).join());
+  const sample = sheet.rows
+    .slice(header.body, header.body + SAMPLE)
+    .filter((row) => filledCells(row).length > 1);
+  const usually = (test: (row: GridRow) => boolean): boolean =>
+    sample.filter(test).length * 2 > sample.length;
   const hasSkus = usually((row) => text(row, columns.sku) !== '');
   const hasFullRows = usually((row) => filledCells(row).length >= FULL_ROW);
   const sums = { section: 0, all: 0 };
@@ -41,9 +48,15 @@ export function nonItemSpotter(layout: Layout): (row: GridRow, filled: string[])
   function isTotal(row: GridRow, filled: string[], quantity: number): boolean {
     const [sku, name] = [text(row, columns.sku), text(row, columns.name)];
     if (sku !== '' && name !== '') {
-      return text(row, columns.unit) === '' && !/\d/.test(sku) && looksNumeric(name.split(' ')[0] ?? '') && totalIn(sku) === 'sure';
+      return (
+        text(row, columns.unit) === '' &&
+        !/\d/.test(sku) &&
+        looksNumeric(name.split(' ')[0] ?? '') &&
+        totalIn(sku) === 'sure'
+      );
     }
-    const addsUp = quantity > 0 && [sums.section, sums.all].some((sum) => Math.abs(sum - quantity) < HALF_A_THOUSANDTH);
+    const addsUp =
+      quantity > 0 && [sums.section, sums.all].some((sum) => Math.abs(sum - quantity) < HALF_A_THOUSANDTH);
     const labels = name === '' ? filled.filter((cell) => !looksNumeric(cell)) : [name, filled[0] ?? ''];
     if (labels.length === 0) return addsUp && sku === '';
     const signs = labels.map(totalIn);
@@ -63,10 +76,12 @@ export function nonItemSpotter(layout: Layout): (row: GridRow, filled: string[])
   }
 
   return (row, filled) => {
-    const numbersColumns = filled.length >= FULL_ROW && filled.every((cell, index) => cell === String(index + 1));
+    const numbersColumns =
+      filled.length >= FULL_ROW && filled.every((cell, index) => cell === String(index + 1));
     const isRule = filled.every((cell) => /^[-=_:+]{2,}$/.test(cell));
     if (numbersColumns || isRule || headerRows.includes(filled.join())) return { code: 'headingRow' };
-    const quantity = Number(readAmount(row[columns.quantity ?? -1], decimalMark).digits.replace(',', '.')) || 0;
+    const quantity =
+      Number(readAmount(row[columns.quantity ?? -1], decimalMark).digits.replace(',', '.')) || 0;
     if (isTotal(row, filled, quantity)) {
       sums.section = 0;
       return { code: 'totalRow' };

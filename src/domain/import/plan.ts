@@ -1,4 +1,5 @@
 import type { CheckedItem } from '../item';
+import { unitChangeProblem } from '../item-edit';
 import { pacer, type Watcher } from '../pace';
 import { ok, refuse, type Problem, type Result } from '../problem';
 import { MAX_QUANTITY, type Quantity } from '../quantity';
@@ -8,7 +9,7 @@ import { findingFor, readEntries } from './entries';
 import type { Finding } from './findings';
 import { identify, type NamedEntry } from './identify';
 import type { Layout } from './layout';
-import { rowChecker, unitChangeProblem } from './row-check';
+import { rowChecker } from './row-check';
 
 export interface PlannedItem {
   /** The first row that names it. */
@@ -60,7 +61,8 @@ class Planner {
   /** Gives the reason where the row is refused. */
   addFirst(entry: NamedEntry): Problem | undefined {
     const holder = this.codes.get(entry.key);
-    if (holder && holder.key !== entry.key) return { code: 'duplicateSku', sku: entry.sku, item: holder.name };
+    if (holder && holder.key !== entry.key)
+      return { code: 'duplicateSku', sku: entry.sku, item: holder.name };
     const known = this.known.get(entry.key);
     const { item, findings } = this.check(entry, known);
     const problem = item && known && unitChangeProblem(known, item.unit);
@@ -80,7 +82,8 @@ class Planner {
   addRepeat(entry: NamedEntry, { row, item: first }: PlannedItem): Problem | undefined {
     const { item, findings } = this.check(entry, first);
     if (item && item.unit.code !== first.unit.code) return { code: 'repeatUnit', row, unit: first.unit.code };
-    if (item && first.opening + item.opening > MAX_QUANTITY) return { code: 'stockCap', item: first.name, max: MAX_QUANTITY };
+    if (item && first.opening + item.opening > MAX_QUANTITY)
+      return { code: 'stockCap', item: first.name, max: MAX_QUANTITY };
 
     this.findings.push(...findings);
     if (!item) return undefined;
@@ -90,7 +93,11 @@ class Planner {
     first.notes ||= item.notes;
     if (first.barcode === '' && this.claimBarcode(entry, item)) first.barcode = item.barcode;
     const sameName = uniqueKey(item.name) === uniqueKey(first.name);
-    this.note('merged', entry, sameName ? { code: 'addedUp', row } : { code: 'addedUpRenamed', row, name: first.name });
+    this.note(
+      'merged',
+      entry,
+      sameName ? { code: 'addedUp', row } : { code: 'addedUpRenamed', row, name: first.name },
+    );
     return undefined;
   }
 
@@ -103,7 +110,8 @@ class Planner {
     const code = uniqueKey(barcode);
     const holder = this.codes.get(code) ?? { key: entry.key, name };
     this.codes.set(code, holder);
-    if (holder.key !== entry.key) this.note('repaired', entry, { code: 'barcodeLeftOut', barcode, item: holder.name });
+    if (holder.key !== entry.key)
+      this.note('repaired', entry, { code: 'barcodeLeftOut', barcode, item: holder.name });
     return holder.key === entry.key;
   }
 }
@@ -111,7 +119,11 @@ class Planner {
 const PASSES = 3;
 
 /** Works out what the sheet would add and change, and what is to be said of each row. Writes nothing. */
-export async function planImport(layout: Layout, books: KnownBooks, options: PlanOptions = {}): Promise<Result<Plan>> {
+export async function planImport(
+  layout: Layout,
+  books: KnownBooks,
+  options: PlanOptions = {},
+): Promise<Result<Plan>> {
   if (layout.questions.length > 0) return refuse(...layout.questions);
   const { addUp = true, signal, onProgress } = options;
   const pass = (number: number): Watcher => ({
@@ -149,12 +161,9 @@ export async function planImport(layout: Layout, books: KnownBooks, options: Pla
   });
 }
 
-export function detailsDiffer(item: CheckedItem, known: KnownItem): boolean {
-  const fields = ['name', 'sku', 'barcode', 'category', 'threshold', 'notes'] as const;
-  return item.unit.code !== known.unit.code || fields.some((field) => item[field] !== known[field]);
-}
-
 /** How many known items have another quantity in the file than in the books. */
 export function stockDifferences({ items, hasQuantities }: Plan): number {
-  return hasQuantities ? items.filter(({ item, known }) => known && known.quantity !== item.opening).length : 0;
+  return hasQuantities
+    ? items.filter(({ item, known }) => known && known.quantity !== item.opening).length
+    : 0;
 }

@@ -1,6 +1,6 @@
 import { checkItem, type CheckedItem, type ItemValues } from '../item';
 import { problemsOf, type Problem } from '../problem';
-import { isWhole, quantityText, type Unit } from '../quantity';
+import { quantityText, type Unit } from '../quantity';
 import { cleanText, uniqueKey } from '../text';
 import type { KnownItem } from './books';
 import { findingFor } from './entries';
@@ -32,7 +32,10 @@ const isOptional = (field: string | undefined): field is Optional => OPTIONAL.in
 export function rowChecker(
   { decimalMark, headingUnit, columns }: Layout,
   knownUnits: readonly Unit[],
-): (entry: NamedEntry, base: Pick<KnownItem, 'unit' | 'barcode' | 'category' | 'threshold' | 'notes'> | undefined) => RowVerdict {
+): (
+  entry: NamedEntry,
+  base: Pick<KnownItem, 'unit' | 'barcode' | 'category' | 'threshold' | 'notes'> | undefined,
+) => RowVerdict {
   const literal = columns.wholeOnly !== null;
   const units = new Map(knownUnits.map((unit) => [uniqueKey(unit.code), unit]));
   const spellings = new Map<string, Unit>();
@@ -62,7 +65,8 @@ export function rowChecker(
     }
     const unitText = ownUnit || quantity.unit || headingUnit;
     let unit = unitText ? unitFor(unitText, wholeOnly, base?.unit) : (base?.unit ?? PIECES);
-    const isOther = (text: string): boolean => text !== '' && unitFor(text, wholeOnly, unit).code !== unit.code;
+    const isOther = (text: string): boolean =>
+      text !== '' && unitFor(text, wholeOnly, unit).code !== unit.code;
     if (isOther(quantity.unit)) return refused({ code: 'unitsDiffer', unit: unit.code }, 'quantity');
 
     const findings: Finding[] = [];
@@ -94,7 +98,11 @@ export function rowChecker(
     if (isOther(threshold.unit)) leaveOut('threshold', { code: 'unitsDiffer', unit: unit.code });
 
     let checked = checkItem(values, unit, decimalMark);
-    if (!unitText && !base && problemsOf(checked).some(({ code, field }) => code === 'notWhole' && field === 'opening')) {
+    if (
+      !unitText &&
+      !base &&
+      problemsOf(checked).some(({ code, field }) => code === 'notWhole' && field === 'opening')
+    ) {
       unit = units.get(UNNAMED_UNIT.code) ?? UNNAMED_UNIT;
       findings.push(findingFor('repaired', entry, { code: 'unitAssumed', unit: unit.code }));
       checked = checkItem(values, unit, decimalMark);
@@ -107,11 +115,4 @@ export function rowChecker(
     const [problem = { code: 'unexpected' }] = checked.problems;
     return refused(problem, (problem.field === 'opening' ? 'quantity' : problem.field) as Field);
   };
-}
-
-/** Why a known item cannot take the unit that the file gives it, if it cannot. */
-export function unitChangeProblem(known: KnownItem, unit: Unit): Problem | undefined {
-  if (unit.code === known.unit.code) return undefined;
-  if (known.unitLocked) return { code: 'unitFixed', unit: known.unit.code };
-  return unit.wholeOnly && !isWhole(known.quantity) ? { code: 'stockNotWhole', unit: unit.code } : undefined;
 }

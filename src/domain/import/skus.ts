@@ -19,7 +19,8 @@ export function isSpreadsheetError(text: string): boolean {
 
 /** Why the cell's code cannot be trusted, if a spreadsheet has spoiled it. */
 export function spoiledCode(cell: Cell): Problem | undefined {
-  if (typeof cell === 'number' ? cell >= EXACT_BELOW : SHORTENED.test(cell.trim())) return { code: 'lostDigits' };
+  if (typeof cell === 'number' ? cell >= EXACT_BELOW : SHORTENED.test(cell.trim()))
+    return { code: 'lostDigits' };
   return isSpreadsheetError(cellText(cell)) ? { code: 'cellError' } : undefined;
 }
 
@@ -46,7 +47,10 @@ function skuFromName(nameKey: string): string {
  * Gives a function that finds the SKU for a row without one: that of a known item with the same name, so that
  * importing again adds nothing, or else a new one. `inFile` holds the keys of the SKUs that other rows have.
  */
-export function skuGenerator(known: readonly KnownItem[], inFile: Iterable<string>): (name: string) => string {
+export function skuGenerator(
+  known: readonly KnownItem[],
+  inFile: Iterable<string>,
+): (name: string) => string {
   const taken = new Set(inFile);
   const namesakes = new Map<string, KnownItem[]>();
   for (const item of [...known].reverse()) {

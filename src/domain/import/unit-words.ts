@@ -24,7 +24,9 @@ const OTHER_UNITS = `g, gm, gms, gr, gram, grams, mg, t, mt, ton, tons, tonne, t
 
 const keyOf = (text: string): string => wordsOf(text).join('');
 const BUILT_IN = new Map(
-  Object.entries(SPELLINGS).flatMap(([code, list]) => list.split(',').map((word) => [keyOf(word), code] as const)),
+  Object.entries(SPELLINGS).flatMap(([code, list]) =>
+    list.split(',').map((word) => [keyOf(word), code] as const),
+  ),
 );
 const OTHERS = new Set(OTHER_UNITS.split(',').map(keyOf));
 

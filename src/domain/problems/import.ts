@@ -16,7 +16,7 @@ type RowProblem =
   | { code: 'noName' | 'extraCells' | 'lostDigits' | 'cellError' | 'totalRow' | 'headingRow' | 'captionRow' }
   | { code: 'skuRepaired' | 'skuGenerated'; sku: string }
   | { code: 'skuCollision'; sku: string; other: string; row: number }
-  | { code: 'unitsDiffer' | 'unitAssumed' | 'unitFixed' | 'stockNotWhole'; unit: string }
+  | { code: 'unitsDiffer' | 'unitAssumed'; unit: string }
   | { code: 'barcodeLeftOut'; barcode: string; item: string }
   | { code: 'addedUp' | 'repeatSkipped'; row: number }
   | { code: 'addedUpRenamed'; row: number; name: string }

@@ -2,7 +2,8 @@ import { useEffect, useRef, useState, type ComponentProps, type ReactElement } f
 
 import type { Table } from '@/documents/tables/table';
 import type { TableFormat } from '@/documents/tables/table-file';
-import type { Problem } from '@/domain/problem';
+import type { Watcher } from '@/domain/pace';
+import type { Problem, Result } from '@/domain/problem';
 import { t } from '@/i18n/t';
 import { shareFile } from '@/platform/share';
 import { ActionMenu, type MenuChoice } from '@/ui/ActionMenu';
@@ -17,8 +18,12 @@ interface Props {
   name: string;
   /** A function is called once a format has been chosen. */
   table: Table | (() => Table | Promise<Table>);
-  /** More choices after the two formats, such as a PDF. */
+  /** Adds "Export PDF", which this makes and hands over. */
+  pdf?: (table: Table, watcher: Watcher) => Promise<Result<unknown>>;
+  /** More choices after the formats. */
   extra?: readonly MenuChoice[];
+  /** The button's name, where "Export" would not say of what. */
+  label?: string;
   anchor?: ComponentProps<typeof ActionMenu>['anchor'];
 }
 
@@ -28,8 +33,10 @@ interface Job {
   problems?: Problem[];
 }
 
+const TOO_LONG: readonly string[] = ['sheetTooLong', 'pdfTooLong', 'tooLongToPrint'];
+
 /** An app-bar action that exports a table as CSV or XLSX, with progress and a way to stop. */
-export function ExportMenu({ name, table, extra = [], anchor }: Props): ReactElement {
+export function ExportMenu({ name, table, pdf, extra = [], label, anchor }: Props): ReactElement {
   const [job, setJob] = useState<Job | null>(null);
   const running = useRef<AbortController | null>(null);
   useEffect(() => () => running.current?.abort(), []);
@@ -39,16 +46,17 @@ export function ExportMenu({ name, table, extra = [], anchor }: Props): ReactEle
     setJob(null);
   }
 
-  async function start(format: TableFormat): Promise<void> {
+  async function start(format: TableFormat | NonNullable<Props['pdf']>): Promise<void> {
     running.current?.abort();
     const { signal } = (running.current = new AbortController());
     setJob({ rows: 0 });
-    const made = await attempt(async () => {
-      const { tableFile } = await import('@/documents/tables/table-file');
+    const made = await attempt<unknown>(async () => {
       const source = typeof table === 'function' ? await table() : table;
       const onProgress = (rows: number): void => {
         if (!signal.aborted) setJob({ rows, rowCount: source.rowCount });
       };
+      if (typeof format === 'function') return format(source, { signal, onProgress });
+      const { tableFile } = await import('@/documents/tables/table-file');
       const file = await tableFile(source, { name, format, signal, onProgress });
       // The dialog stays until the share sheet is done with: on iOS, closing it would take the sheet along.
       return file.ok ? shareFile(file.value) : file;
@@ -59,12 +67,18 @@ export function ExportMenu({ name, table, extra = [], anchor }: Props): ReactEle
   const choices = [
     { label: t('exporting.csv'), icon: 'file-delimited-outline', onPress: () => void start('csv') },
     { label: t('exporting.xlsx'), icon: 'file-table-outline', onPress: () => void start('xlsx') },
+    ...(pdf ? [{ label: t('exporting.pdf'), icon: 'file-pdf-box', onPress: () => void start(pdf) }] : []),
     ...extra,
   ];
-  const offersCsv = job?.problems?.some(({ code }) => code === 'sheetTooLong');
+  const offersCsv = job?.problems?.some(({ code }) => TOO_LONG.includes(code));
   return (
     <>
-      <ActionMenu label={t('exporting.menu')} icon="export-variant" choices={choices} anchor={anchor} />
+      <ActionMenu
+        label={label ?? t('exporting.menu')}
+        icon="export-variant"
+        choices={choices}
+        anchor={anchor}
+      />
       {job && (
         <Dialog
           title={name}

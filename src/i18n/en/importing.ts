@@ -21,14 +21,15 @@ export const importing = {
     labelled: '{{label}}: {{figure}}',
   },
   updateStock: 'Set stock to the file’s quantities',
-  updateStockHint_one: '{{count, number}} item you already have differs. The change is recorded as an adjustment.',
-  updateStockHint_other: '{{count, number}} items you already have differ. Each change is recorded as an adjustment.',
+  updateStockHint_one:
+    '{{count, number}} item you already have differs. The change is recorded as an adjustment.',
+  updateStockHint_other:
+    '{{count, number}} items you already have differ. Each change is recorded as an adjustment.',
   addUp: 'Add up rows that repeat a SKU',
   addUpHint: 'For lots and bins. When this is off, only the first row counts.',
   adjustReason: 'Imported from {{file}}',
   lists: {
-    title: 'Check the rows',
-    items: 'Items',
+    items: 'All items',
     refused: 'Refused rows',
     repaired: 'Repaired rows',
     merged: 'Merged rows',
@@ -53,7 +54,6 @@ export const importing = {
     point: 'Point: 1,234.5',
     comma: 'Comma: 1.234,5',
     encoding: 'Text encoding',
-    encodingHint: 'Change it if names look garbled.',
   },
   encodings: {
     unicode: 'Unicode',
@@ -83,8 +83,10 @@ export const importingProblems = {
   importStale: 'Your items have changed since this preview. Check it again, then import.',
   tooManyRows: 'This file has more than {{max, number}} rows. Split it, and import each part.',
   tooManyColumns: 'This file has more than {{max, number}} columns. Remove the ones you do not need.',
-  unpacksTooLarge: 'This workbook unpacks to more than {{limitMb, number}} MB. Save the stock sheet alone, or as CSV.',
-  strayQuote: 'Row {{row}} has a quotation mark (") that is not closed properly. Correct it and choose the file again.',
+  unpacksTooLarge:
+    'This workbook unpacks to more than {{limitMb, number}} MB. Save the stock sheet alone, or as CSV.',
+  strayQuote:
+    'Row {{row}} has a quotation mark (") that is not closed properly. Correct it and choose the file again.',
   whichSheet: 'Which sheet is the stock list? It could be: {{sheets}}.',
   whichSkuColumn: 'Which column holds the SKU? It could be: {{headings}}.',
   whichNameColumn: 'Which column holds the item’s name? It could be: {{headings}}.',
@@ -92,7 +94,8 @@ export const importingProblems = {
   whichDecimalMark: 'Which is the decimal mark? {{value}} in row {{row}} can be read two ways.',
   noName: 'It has no name.',
   extraCells: 'It has more cells than there are headings. A comma or semicolon in a name may have split it.',
-  lostDigits: 'A spreadsheet has shortened this code and lost digits. Format the column as text and enter it again.',
+  lostDigits:
+    'A spreadsheet has shortened this code and lost digits. Format the column as text and enter it again.',
   cellError: 'The cell shows a spreadsheet error.',
   totalRow: 'A total, not an item.',
   headingRow: 'Headings, not an item.',
@@ -102,8 +105,6 @@ export const importingProblems = {
   skuCollision: 'This code and “{{other}}” in row {{row}} would both become {{sku}}. Change one of them.',
   unitsDiffer: 'The row’s unit is {{unit}}.',
   unitAssumed: 'It has a fraction but no unit, so its unit is “{{unit}}” instead of pcs.',
-  unitFixed: 'This item’s stock has moved in {{unit}}, so its unit cannot change.',
-  stockNotWhole: 'This item’s stock has a fraction, so its unit cannot become {{unit}}.',
   barcodeLeftOut: 'Barcode {{barcode}} was left out: it belongs to {{item}}.',
   addedUp: 'Added to row {{row}}.',
   addedUpRenamed: 'Added to row {{row}}, which has a different name: {{name}}.',

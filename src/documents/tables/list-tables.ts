@@ -1,0 +1,83 @@
+import { listHistory, type HistoryFilter, type HistoryRow } from '@/data/history';
+import { listItems, type ItemQuery, type ItemRow } from '@/data/item-search';
+import { listMovements, type MovementRow } from '@/data/stock';
+import type { Store } from '@/data/store';
+import { FIELDS, type Field } from '@/domain/import/fields';
+import { t } from '@/i18n/t';
+import { describeVehicle } from '@/i18n/wording';
+
+import { queryPages, type Cell, type ColumnType, type Table } from './table';
+
+const WIDE = 40;
+
+/** A table's columns, each with the cell that it takes from a row. */
+type Spec<Row> = readonly (readonly [
+  heading: string,
+  type: ColumnType,
+  cell: (row: Row) => Cell,
+  width?: number,
+])[];
+
+function tableOf<Row>(
+  spec: Spec<Row>,
+  pages: (cells: (row: Row) => Cell[]) => ReturnType<Table['pages']>,
+): Table {
+  return {
+    columns: spec.map(([heading, type, , width]) => ({ heading, type, width })),
+    pages: () => pages((row) => spec.map(([, , cell]) => cell(row))),
+  };
+}
+
+const ITEM_CELLS: Record<Field, readonly [ColumnType, (item: ItemRow) => Cell, number?]> = {
+  sku: ['text', (item) => item.sku],
+  name: ['text', (item) => item.name, WIDE],
+  quantity: ['quantity', (item) => item.quantity],
+  unit: ['text', (item) => item.unit.code, 8],
+  category: ['text', (item) => item.category],
+  threshold: ['quantity', (item) => item.threshold],
+  barcode: ['text', (item) => item.barcode],
+  notes: ['text', (item) => item.notes, WIDE],
+  wholeOnly: ['number', (item) => Number(item.unit.wholeOnly)],
+};
+
+/** Has a column for every field that import reads, so that it imports back unchanged. */
+export function itemsTable(store: Store, query: ItemQuery): Table {
+  return tableOf<ItemRow>(
+    FIELDS.map((field) => [t(`exporting.fields.${field}`), ...ITEM_CELLS[field]]),
+    (cells) => queryPages(store, listItems, query, cells),
+  );
+}
+
+export function movementsTable(store: Store, itemId: number, unit: string): Table {
+  return tableOf<MovementRow>(
+    [
+      [t('exporting.columns.date'), 'date', (row) => row.createdAt],
+      [t('exporting.columns.type'), 'text', (row) => t(`common.movement.${row.type}`)],
+      [t('exporting.columns.change'), 'quantity', (row) => row.delta],
+      [t('exporting.columns.balance'), 'quantity', (row) => row.balance],
+      [t('exporting.fields.unit'), 'text', () => unit, 8],
+      [t('exporting.columns.number'), 'text', (row) => row.document?.number ?? null],
+      [t('exporting.columns.party'), 'text', (row) => row.document?.partyName ?? null],
+      [t('common.reason'), 'text', (row) => row.reason, WIDE],
+    ],
+    (cells) => queryPages(store, listMovements, { itemId }, cells),
+  );
+}
+
+export function historyTable(store: Store, filter: HistoryFilter): Table {
+  return tableOf<HistoryRow>(
+    [
+      [t('exporting.columns.number'), 'text', (row) => row.number],
+      [t('exporting.columns.date'), 'date', (row) => ({ at: row.issuedAt, utcOffset: row.utcOffset })],
+      [t('exporting.columns.type'), 'text', (row) => t(`common.kind.${row.kind}`)],
+      [t('exporting.columns.status'), 'text', (row) => t(`common.status.${row.status}`)],
+      [t('exporting.columns.party'), 'text', (row) => row.partyName],
+      [t('exporting.columns.company'), 'text', (row) => row.partyCompany],
+      [t('exporting.columns.vehicle'), 'text', (row) => describeVehicle(row.vehicleNo)],
+      [t('exporting.columns.lines'), 'number', (row) => row.lineCount],
+      [t('exporting.columns.purpose'), 'text', (row) => row.purpose],
+      [t('exporting.columns.due'), 'day', (row) => row.dueOn],
+    ],
+    (cells) => queryPages(store, listHistory, filter, cells),
+  );
+}

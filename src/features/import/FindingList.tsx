@@ -1,0 +1,57 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, type ReactElement } from 'react';
+
+import { describeFinding, findingsTable } from '@/documents/tables/findings-table';
+import type { Finding, FindingKind } from '@/domain/import/findings';
+import { t } from '@/i18n/t';
+import { Row } from '@/ui/Row';
+import { Screen } from '@/ui/Screen';
+import { Tag } from '@/ui/Tag';
+
+import { ExportMenu } from '../export/ExportMenu';
+
+interface Props {
+  kind: FindingKind;
+  findings: readonly Finding[];
+  onBack(): void;
+}
+
+const isRenamed = ({ problem }: Finding): boolean => problem.code === 'addedUpRenamed';
+
+export function FindingList({ kind, findings, onBack }: Props): ReactElement {
+  const title = t(`importing.lists.${kind}`);
+  // Among merged rows, those with another name are the ones to look at.
+  const rows = useMemo(
+    () =>
+      findings
+        .filter((finding) => finding.kind === kind)
+        .sort((a, b) => Number(isRenamed(b)) - Number(isRenamed(a))),
+    [findings, kind],
+  );
+  return (
+    <Screen
+      title={title}
+      body="fill"
+      onBack={onBack}
+      actions={<ExportMenu name={title} table={() => findingsTable(rows)} />}
+    >
+      <FlashList
+        data={rows}
+        renderItem={({ item }) => (
+          <Row
+            title={
+              [item.sku, item.name].filter(Boolean).join(' · ') || t('importing.lists.row', { row: item.row })
+            }
+            detail={describeFinding(item)}
+            end={
+              <Tag
+                label={t('importing.lists.row', { row: item.row })}
+                tone={kind === 'refused' ? 'red' : isRenamed(item) ? 'info' : 'plain'}
+              />
+            }
+          />
+        )}
+      />
+    </Screen>
+  );
+}

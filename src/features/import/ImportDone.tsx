@@ -1,0 +1,48 @@
+import { useState, type ReactElement } from 'react';
+
+import type { Imported } from '@/data/import';
+import type { Finding, FindingKind } from '@/domain/import/findings';
+import { t } from '@/i18n/t';
+import { Button } from '@/ui/Button';
+import { Screen } from '@/ui/Screen';
+import { EmptyState } from '@/ui/states';
+
+import { useAppNavigation } from '../routes';
+import { FindingLinks } from './FindingLinks';
+import { FindingList } from './FindingList';
+
+interface Props {
+  imported: Imported;
+  findings: readonly Finding[];
+  onChoose(): void;
+}
+
+/** The lists stay within reach, since the refused rows are still to be dealt with. */
+export function ImportDone({ imported, findings, onChoose }: Props): ReactElement {
+  const navigation = useAppNavigation();
+  const [list, setList] = useState<FindingKind | null>(null);
+  if (list) return <FindingList kind={list} findings={findings} onBack={() => setList(null)} />;
+  return (
+    <Screen
+      title={t('importing.title')}
+      body="rows"
+      footer={
+        <Button
+          grow
+          kind="main"
+          label={t('importing.done.inventory')}
+          onPress={() => navigation.popTo('Home', { screen: 'Inventory' })}
+        />
+      }
+    >
+      <EmptyState
+        icon="check-circle-outline"
+        title={t('importing.done.title')}
+        body={t('importing.done.body', { ...imported })}
+      >
+        <Button label={t('importing.chooseAnother')} onPress={onChoose} />
+      </EmptyState>
+      <FindingLinks findings={findings} onOpen={setList} />
+    </Screen>
+  );
+}

@@ -1,0 +1,77 @@
+import { useState, type ReactElement } from 'react';
+
+import type { Imported } from '@/data/import';
+import type { Finding } from '@/domain/import/findings';
+import { inMegabytes, MAX_FILE_BYTES, MAX_ITEM_ROWS } from '@/domain/import/limits';
+import { ok, type Problem } from '@/domain/problem';
+import { t } from '@/i18n/t';
+import { pickFile } from '@/platform/files';
+import { Problems } from '@/ui/Banner';
+import { Button } from '@/ui/Button';
+import { Screen } from '@/ui/Screen';
+import { EmptyState } from '@/ui/states';
+import { attempt } from '@/ui/useAction';
+
+import { ImportDone } from './ImportDone';
+import type { ImportPreview, PreviewProps } from './ImportPreview';
+
+type Stage =
+  | { at: 'start'; problems?: Problem[] }
+  | { at: 'preview'; file: PreviewProps['file']; Preview: typeof ImportPreview; turn: number }
+  | { at: 'done'; imported: Imported; findings: readonly Finding[] };
+
+export function ImportScreen(): ReactElement {
+  const [stage, setStage] = useState<Stage>({ at: 'start' });
+
+  async function choose(): Promise<void> {
+    const next = await attempt<Stage | null>(async () => {
+      const picked = await pickFile({ maxBytes: MAX_FILE_BYTES });
+      if (!picked.ok) return picked;
+      if (!picked.value) return ok(null);
+      // The parsers and the words of ten languages load only now.
+      const { ImportPreview: Preview } = await import('./ImportPreview');
+      return ok({
+        at: 'preview',
+        file: picked.value,
+        Preview,
+        turn: stage.at === 'preview' ? stage.turn + 1 : 0,
+      });
+    });
+    if (!next.ok) setStage({ at: 'start', problems: next.problems });
+    else if (next.value) setStage(next.value);
+  }
+
+  if (stage.at === 'done') return <ImportDone {...stage} onChoose={() => void choose()} />;
+  if (stage.at === 'preview') {
+    return (
+      <stage.Preview
+        key={stage.turn}
+        file={stage.file}
+        onChoose={() => void choose()}
+        onDone={(imported, findings) => setStage({ at: 'done', imported, findings })}
+      />
+    );
+  }
+  const limits = t('importing.intro.limits', { rows: MAX_ITEM_ROWS, megabytes: inMegabytes(MAX_FILE_BYTES) });
+  return (
+    <Screen
+      title={t('importing.title')}
+      footer={
+        <Button
+          grow
+          kind="main"
+          icon="folder-open-outline"
+          label={t('importing.choose')}
+          onPress={() => void choose()}
+        />
+      }
+    >
+      <Problems problems={stage.problems ?? []} />
+      <EmptyState
+        icon="file-import-outline"
+        title={t('importing.intro.title')}
+        body={`${t('importing.intro.body')}\n\n${limits}`}
+      />
+    </Screen>
+  );
+}

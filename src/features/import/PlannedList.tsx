@@ -1,0 +1,43 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+
+import type { Plan, PlannedItem } from '@/domain/import/plan';
+import { t } from '@/i18n/t';
+import { Row } from '@/ui/Row';
+import { Screen } from '@/ui/Screen';
+import { Figure, Muted } from '@/ui/text';
+
+export function PlannedRow({
+  planned: { item, known },
+  plan,
+}: {
+  planned: PlannedItem;
+  plan: Plan;
+}): ReactElement {
+  const standing = known
+    ? t('importing.lists.inStock', { quantity: known.quantity, unit: known.unit.code })
+    : t('importing.counts.new');
+  return (
+    <Row
+      title={item.name}
+      detail={[item.sku, item.category].filter(Boolean).join(' · ')}
+      end={
+        <>
+          {plan.hasQuantities && (
+            <Figure>{t('common.amount', { quantity: item.opening, unit: item.unit.code })}</Figure>
+          )}
+          <Muted variant="bodySmall">{standing}</Muted>
+        </>
+      }
+    />
+  );
+}
+
+/** Every item as it would be imported. */
+export function PlannedList({ plan, onBack }: { plan: Plan; onBack(): void }): ReactElement {
+  return (
+    <Screen title={t('importing.lists.items')} body="fill" onBack={onBack}>
+      <FlashList data={plan.items} renderItem={({ item }) => <PlannedRow planned={item} plan={plan} />} />
+    </Screen>
+  );
+}

@@ -1,0 +1,59 @@
+import { useMemo, useState } from 'react';
+
+import { readKnownBooks } from '@/data/import';
+import { readFile, type ReadFile, type SourceFile } from '@/documents/tables/read-file';
+import type { KnownBooks } from '@/domain/import/books';
+import { proposeLayout, type Choices, type Layout } from '@/domain/import/layout';
+import { planImport, type Plan } from '@/domain/import/plan';
+import { ok, problemsOf, type Problem, type Result } from '@/domain/problem';
+import { useStore } from '@/ui/books/BooksProvider';
+
+import { useJob, type Job } from './useJob';
+
+export interface PreviewSettings {
+  encoding?: string;
+  choices: Choices;
+  addUp: boolean;
+}
+
+export interface Preview {
+  content?: ReadFile;
+  layout?: Layout;
+  plan?: Plan;
+  problems: Problem[];
+  /** How far the plan has come, from 0 to 1. */
+  done?: number;
+  readBooksAgain(): void;
+}
+
+const valueOf = <T>(result: Result<T> | undefined): T | undefined => (result?.ok ? result.value : undefined);
+
+/** Reads the file, lays it out and plans the import. A changed setting repeats only the steps that follow it. */
+export function usePreview(file: SourceFile, { encoding, choices, addUp }: PreviewSettings): Preview {
+  const store = useStore();
+  const newBooksJob = (): Job<KnownBooks> => async () => ok(await readKnownBooks(store));
+  const [booksJob, setBooksJob] = useState(newBooksJob);
+  const known = useJob(booksJob);
+  const books = valueOf(known.result);
+
+  const read = useJob(
+    useMemo((): Job<ReadFile> => (watcher) => readFile(file, { encoding, ...watcher }), [file, encoding]),
+  );
+  const content = valueOf(read.result);
+  const layout = useMemo(() => content && proposeLayout(content.sheets, choices), [content, choices]);
+  const planned = useJob(
+    useMemo(
+      (): Job<Plan> | null =>
+        layout && books ? (watcher) => planImport(layout, books, { addUp, ...watcher }) : null,
+      [layout, books, addUp],
+    ),
+  );
+  return {
+    content,
+    layout,
+    plan: valueOf(planned.result),
+    problems: [known, read, planned].flatMap(({ result }) => (result ? problemsOf(result) : [])),
+    done: layout && Math.min(1, planned.rows / layout.sheet.rows.length),
+    readBooksAgain: () => setBooksJob(newBooksJob),
+  };
+}
