@@ -1,4 +1,4 @@
-import { and, between, desc, eq, gt, lt, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, lt, sql, type SQL } from 'drizzle-orm';
 
 import type { DocumentLink, StoreDocument } from '@/domain/document';
 import { readPassClaims, type PassClaim } from '@/domain/pass-claim';
@@ -7,6 +7,7 @@ import { CHECK_CODE_DIGITS, letterheadDigest, sealOf, type SealedContent } from 
 import { letterheadColumns } from './business';
 import { getDocument } from './documents';
 import { documents, letterheads, lines, series } from './schema';
+import { inSet } from './sets';
 import type { Db } from './store';
 
 const PASSES_PER_CHUNK = 200;
@@ -27,15 +28,11 @@ export interface SealCheck {
   next: SealCursor | null;
 }
 
-async function linesByDocument(
-  db: Db,
-  first: number,
-  last: number,
-): Promise<Map<number, SealedContent['lines']>> {
+async function linesByDocument(db: Db, ids: number[]): Promise<Map<number, SealedContent['lines']>> {
   const rows = await db
     .select()
     .from(lines)
-    .where(between(lines.documentId, first, last))
+    .where(inSet(lines.documentId, ids))
     .orderBy(lines.documentId, lines.position);
   const grouped = new Map<number, typeof rows>();
   for (const line of rows) {
@@ -61,10 +58,13 @@ export async function checkSeals(db: Db, after: SealCursor | null): Promise<Seal
     .orderBy(documents.id)
     .limit(PASSES_PER_CHUNK);
   const checked = passes.length;
-  const [first, last] = [passes[0], passes.at(-1)];
-  if (!first || !last) return { broken: null, checked, next: null };
+  const last = passes.at(-1);
+  if (!last) return { broken: null, checked, next: null };
 
-  const linesOf = await linesByDocument(db, first.id, last.id);
+  const linesOf = await linesByDocument(
+    db,
+    passes.map(({ id }) => id),
+  );
   const digests = { ...after?.digests };
   let seal = after?.seal ?? null;
   for (const pass of passes) {

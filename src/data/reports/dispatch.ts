@@ -1,5 +1,6 @@
 import { and, count, eq, lte, not, sql } from 'drizzle-orm';
 
+import { MAX_LINES } from '@/domain/limits';
 import type { Quantity } from '@/domain/quantity';
 
 import { documents, items, lines } from '../schema';
@@ -20,6 +21,9 @@ import {
   type Reader,
   type ReportArgs,
 } from './reading';
+import { SLICE_ROWS } from './sizes';
+
+const PASSES_PER_BATCH = Math.ceil(SLICE_ROWS / MAX_LINES);
 
 export interface DispatchedItem {
   sku: string;
@@ -93,7 +97,7 @@ export async function* dispatchByReceiver(store: Reader, { period }: ReportArgs)
   const passes = receivers.flatMap(({ passIds }, index) =>
     passIds.map((passId): [number, number] => [passId, index]),
   );
-  yield* deliver(inBatches(store, passes, sumLines), (sums) => {
+  yield* deliver(inBatches(store, passes, sumLines, PASSES_PER_BATCH), (sums) => {
     const rows: DispatchRow[] = [];
     for (const { receiver, itemId, ...more } of sums) {
       if (receiver !== open.receiver) {

@@ -98,14 +98,15 @@ export async function* inTimeSlices<T>(
   }
 }
 
-/** Runs the query on each `BATCH_ROWS` of a list in turn. */
+/** Runs the query on each batch of a list in turn. */
 export async function* inBatches<Key, Row>(
   store: Reader,
   keys: readonly Key[],
   query: (db: Db, some: Key[]) => Promise<Row[]>,
+  size = BATCH_ROWS,
 ): Batches<Row> {
-  for (let from = 0; from < keys.length; from += BATCH_ROWS) {
-    const some = keys.slice(from, from + BATCH_ROWS);
+  for (let from = 0; from < keys.length; from += size) {
+    const some = keys.slice(from, from + size);
     yield { rows: await store.read(query, some), done: (from + some.length) / keys.length };
   }
 }

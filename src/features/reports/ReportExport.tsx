@@ -12,7 +12,6 @@ import { printLanguage } from '@/i18n/languages';
 import { t } from '@/i18n/t';
 import { savePdf } from '@/platform/print';
 import { useStore } from '@/ui/books/BooksProvider';
-import { Chip } from '@/ui/Chips';
 import { useNotify } from '@/ui/Notices';
 
 import { ExportMenu } from '../export/ExportMenu';
@@ -56,7 +55,6 @@ export function ReportExport({ name, args, scopeLabel }: Props): ReactElement {
       name={fileName}
       table={() => reportTable(REPORTS[name], store, { ...args, now: Date.now() })}
       pdf={exportPdf}
-      anchor={(open) => <Chip icon="export-variant" label={t('exporting.menu')} onPress={open} />}
     />
   );
 }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { dayOf, type Period } from '@/domain/day';
 import { presetPeriod } from '@/domain/period-presets';
 import { t } from '@/i18n/t';
+import { ChipBar } from '@/ui/Chips';
 import { PagedList } from '@/ui/PagedList';
 import { PeriodChip } from '@/ui/PeriodChip';
 import { EmptyState, Progress } from '@/ui/states';
@@ -43,17 +44,19 @@ export function ReportPane({ choice, wide = false }: { choice: ReportChoice; wid
   return (
     <>
       <View style={[styles.tools, { borderColor: colors.outlineVariant }]}>
-        <PeriodChip value={period} onChange={setPeriod} onClear={() => setPeriod(null)} />
-        {name === 'ledger' && <ScopeChip scope={scope} onChange={setScope} />}
-        <View style={styles.export}>
-          <ReportExport name={name} args={args} scopeLabel={scope?.label} />
+        <View style={styles.filters}>
+          <ChipBar>
+            <PeriodChip value={period} onChange={setPeriod} onClear={() => setPeriod(null)} />
+            {name === 'ledger' && <ScopeChip scope={scope} onChange={setScope} />}
+          </ChipBar>
         </View>
+        <ReportExport name={name} args={args} scopeLabel={scope?.label} />
       </View>
       <PagedList
         key={JSON.stringify(args)}
         pages={pages}
         renderItem={({ item, index }) => (
-          <ReportRow view={report.view(item, pages.data?.[index - 1])} wide={wide} onOpen={open} />
+          <ReportRow view={report.view(item, pages.data?.[index - 1], scope)} wide={wide} onOpen={open} />
         )}
         ListHeaderComponent={
           <Muted variant="bodySmall" style={styles.note}>
@@ -84,14 +87,12 @@ export function ReportPane({ choice, wide = false }: { choice: ReportChoice; wid
 const styles = StyleSheet.create({
   tools: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: space.sm,
-    paddingHorizontal: space.lg,
+    paddingEnd: space.xs,
     paddingVertical: space.xs,
     borderBottomWidth: StyleSheet.hairlineWidth,
   },
-  export: { marginStart: 'auto' },
+  filters: { flex: 1 },
   note: { paddingHorizontal: space.lg, paddingVertical: space.sm },
   progress: { padding: space.lg },
 });

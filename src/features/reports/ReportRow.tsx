@@ -40,7 +40,7 @@ export function ReportRow({ view, wide, onOpen }: Props): ReactElement {
   const colors = useColors();
   const { heading, title, details, amount, tag, stock, link } = view;
   const figures = view.figures && <Figures figures={view.figures} wide={wide} />;
-  const detail = details.filter(Boolean).join('\n');
+  const detail = details.filter(Boolean).join(wide ? ' · ' : '\n');
   const end = (amount ?? tag) && (
     <>
       {amount ? <Figure style={styles.amount}>{amount}</Figure> : null}

@@ -16,6 +16,7 @@ import { Facts, Figure } from '@/ui/text';
 import { TextField } from '@/ui/TextField';
 import { space } from '@/ui/theme';
 
+import { useScanner } from '../lines/useScanner';
 import { useAppNavigation } from '../routes';
 import { amount, line } from './definitions/parts';
 import { describeVerdict, Verdict } from './Verdict';
@@ -66,35 +67,30 @@ function Answer({ answer, typed }: { answer: Verification; typed: string }): Rea
 }
 
 export function VerifyScreen(): ReactElement {
-  const [text, setText] = useState('');
   const [asked, setAsked] = useState('');
   const [blank, setBlank] = useState(false);
+  const scanner = useScanner(setAsked);
   const read = useRead(verifyPass, asked, { enabled: asked !== '' });
 
-  function ask(typed: string): void {
-    const claim = cleanText(typed);
-    setBlank(claim === '');
-    if (claim === '') return;
-    setAsked(claim);
-    // Emptied, so that the next scan does not run on from this one.
-    setText('');
+  function submit(): void {
+    setBlank(cleanText(scanner.text) === '');
+    scanner.input.onSubmitEditing();
   }
 
   return (
     <Screen
       title={t('reports.verify.title')}
-      footer={<Button grow kind="main" label={t('reports.verify.action')} onPress={() => ask(text)} />}
+      footer={<Button grow kind="main" label={t('reports.verify.action')} onPress={submit} />}
     >
       <TextField
         label={t('reports.verify.field')}
         hint={asked === '' ? t('reports.verify.hint') : undefined}
-        error={blank && asked === '' ? t('problems.required') : undefined}
+        error={blank && asked === '' && scanner.text === '' ? t('problems.required') : undefined}
         autoFocus
         autoCapitalize="characters"
         returnKeyType="search"
-        value={text}
-        onChangeText={setText}
-        onSubmitEditing={({ nativeEvent }) => ask(nativeEvent.text)}
+        {...scanner.input}
+        onSubmitEditing={submit}
       />
       {asked !== '' && (
         <Loaded read={read}>

@@ -3,7 +3,6 @@ export const reports = {
   tryAnotherPeriod: 'Choose another date range above.',
   passes_one: '{{count, number}} pass',
   passes_other: '{{count, number}} passes',
-  pdf: 'Export PDF',
   asAt: 'As at {{at, dateTime}}',
   overview: {
     today: 'Passes today',
@@ -131,7 +130,7 @@ export const reports = {
     noMatch: 'No match',
     compareLines: '{{number}} was issued here with this check code. Compare the lines below with the paper.',
     compareCode:
-      '{{number}} was issued here. The paper must show the check code {{code}} and the lines below.',
+      '{{number}} was issued here. The paper must show the lines below and this check code:\n{{code}}',
     wasCancelled: '{{number}} was cancelled on {{at, dateTime}}: {{reason}}',
     unknown:
       'No pass on this device matches {{typed}}. Check it against the paper. A check code has 12 letters and digits.',

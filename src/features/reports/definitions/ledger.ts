@@ -18,11 +18,13 @@ export const ledger: Report<LedgerRow> = {
   icon: 'book-open-variant',
   usualPeriod: 'thisMonth',
   source: itemLedger,
-  view: (row) =>
-    movementView(
-      row,
-      line(t(`common.movement.${row.type}`), row.number, row.partyName, row.partyCompany, row.reason),
-    ),
+  view: (row, _previous, scope) => {
+    const event = line(t(`common.movement.${row.type}`), row.number);
+    const why = line(row.partyName, row.partyCompany, row.reason);
+    return scope?.itemId === undefined
+      ? movementView(row, line(event, why))
+      : { ...movementView(row, why), title: event };
+  },
   columns: () => [
     column('date', 'date'),
     ...itemColumns(),

@@ -46,7 +46,7 @@ export interface Report<Row = unknown> {
   /** Null is any date. */
   usualPeriod: PeriodPreset | null;
   source: ReportSource<Row>;
-  view(row: Row, previous: Row | undefined): RowView;
+  view(row: Row, previous: Row | undefined, scope?: Scope): RowView;
   columns(): Column[];
   /** A row may take several in a table. */
   cells(row: Row): Cell[][];
