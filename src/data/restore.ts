@@ -118,12 +118,10 @@ export async function carryNumbers(
       highest: Math.max(highest, known?.highest ?? 0),
       nextNumber: Math.max(nextNumber, known?.nextNumber ?? 0),
     };
-    const { id: seriesId } = await db
-      .insert(series)
-      .values({ kind, prefix, key, width, current: false, ...raised })
-      .onConflictDoUpdate({ target: series.key, set: raised })
-      .returning({ id: series.id })
-      .get();
+    const saving = known
+      ? db.update(series).set(raised).where(eq(series.id, known.id))
+      : db.insert(series).values({ kind, prefix, key, width, current: false, ...raised });
+    const { id: seriesId } = await saving.returning({ id: series.id }).get();
     const first = (known?.highest ?? 0) + 1;
     if (highest >= first)
       await db.insert(gaps).values({ seriesId, first, last: highest, reason: 'restore', createdAt: now });

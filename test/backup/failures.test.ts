@@ -1,0 +1,179 @@
+import { auditBooks } from '@/data/audit';
+import { nextNumber } from '@/data/series';
+import { Store } from '@/data/store';
+import { problemsOf } from '@/domain/problem';
+import { restore, type RestoreTarget } from '@/features/backup/restore';
+import { listSnapshots } from '@/features/backup/snapshots';
+
+import { disk, DOCUMENTS } from '../fakes/disk';
+import { statements } from '../fakes/statements';
+import { issue, must } from '../support/books';
+import { wipeDevice } from '../support/device';
+import { allRows } from '../support/rows';
+import { keepEveryKind } from './every-kind';
+import {
+  backUp,
+  choose,
+  downgradeApp,
+  edited,
+  LIVE_FILE,
+  restart,
+  restartedStore,
+  updateApp,
+} from './support';
+
+let backup: Uint8Array;
+/** The backup's books, and then GP-00011. */
+let live: Uint8Array;
+
+async function deviceHolding(bytes: Uint8Array) {
+  await wipeDevice();
+  disk.write(LIVE_FILE, bytes);
+}
+
+/** Runs `trial` with a failure at each statement in turn, and last with none. Gives how many there were. */
+async function atEveryStatement(trial: (arm: () => void) => Promise<void>) {
+  for (let nth = 1; ; nth++) {
+    statements.reset();
+    await trial(() => statements.failNth(nth, nth % 2 ? 'error' : 'diskFull'));
+    if (!failed) return nth - 1;
+  }
+}
+let failed = false;
+function disarm() {
+  failed = statements.failed;
+  statements.reset();
+}
+
+async function tryRestore(target: RestoreTarget) {
+  const chosen = await choose(target, backup);
+  return chosen.ok ? restore(target, chosen.value!) : chosen;
+}
+
+beforeAll(async () => {
+  await wipeDevice();
+  const store = await restartedStore();
+  const { bolt } = await keepEveryKind(store);
+  backup = await backUp(store);
+  await issue(store, [[bolt, 1]]);
+  live = disk.read(LIVE_FILE);
+  jest.useFakeTimers({
+    advanceTimers: false,
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'setTimeout'],
+  });
+});
+afterAll(() => void jest.useRealTimers());
+afterEach(downgradeApp);
+
+test('a failure at each statement of restoring an older format leaves the old books or the new', async () => {
+  updateApp();
+  await deviceHolding(live);
+  let store = await restartedStore();
+  const [updated, before] = [disk.read(LIVE_FILE), await allRows(store)];
+  must(await tryRestore(store));
+  const after = await allRows(store);
+  expect(after).not.toEqual(before);
+
+  const count = await atEveryStatement(async (arm) => {
+    await deviceHolding(updated);
+    store = await restartedStore();
+    arm();
+    const { ok } = await tryRestore(store);
+    disarm();
+    expect(ok).toBe(!failed);
+    expect(await allRows(store)).toEqual(ok ? after : before);
+    expect(await allRows(await restartedStore())).toEqual(ok ? after : before);
+  });
+  expect(count).toBeGreaterThan(60);
+});
+
+test('a restore that failed at its last step can be tried again', async () => {
+  await deviceHolding(live);
+  let store = await restartedStore();
+  let candidate = must(await choose(store, backup))!;
+  statements.reset();
+  must(await restore(store, candidate));
+  const steps = statements.count;
+
+  await deviceHolding(live);
+  store = await restartedStore();
+  candidate = must(await choose(store, backup))!;
+  statements.failNth(steps, 'diskFull');
+  expect(problemsOf(await restore(store, candidate))).toEqual([{ code: 'storageFull' }]);
+  expect(must(await restore(store, candidate))).toBe('GP-00012');
+  expect(await store.read(auditBooks)).toEqual([]);
+});
+
+test('without room for the safety copy nothing is replaced', async () => {
+  await deviceHolding(live);
+  const store = await restartedStore();
+  const candidate = must(await choose(store, backup))!;
+  disk.full = true;
+  expect(problemsOf(await restore(store, candidate))).toEqual([{ code: 'storageFull' }]);
+  expect(Buffer.compare(disk.read(LIVE_FILE), live)).toBe(0);
+});
+
+test('a failure at each statement of a recovery keeps the damaged file, and never opens empty books', async () => {
+  const damaged = live.slice().fill(0, 0, 200);
+  await atEveryStatement(async (arm) => {
+    await deviceHolding(damaged);
+    arm();
+    const { ok } = await tryRestore(null);
+    disarm();
+    const snapshots = (await listSnapshots()).map(({ name }) => `${DOCUMENTS}/snapshots/${name}`);
+    expect([LIVE_FILE, ...snapshots].some((file) => Buffer.compare(disk.read(file), damaged) === 0)).toBe(
+      true,
+    );
+    if (ok) expect(await (await restartedStore()).read(nextNumber, 'pass')).toBe('GP-00011');
+    else expect(await restart()).toEqual({ failure: expect.stringMatching(/damaged|missing/) });
+  });
+});
+
+test('a failure at each statement of a migration leaves the old format or the new, and the next start mends it', async () => {
+  updateApp();
+  updateApp('ALTER TABLE items ADD shelf text');
+  await deviceHolding(live);
+  const after = await allRows(await restartedStore());
+  expect(after.categories).toEqual([[1, 'Fasteners', 'fasteners', 'fasteners', 'grey']]);
+
+  const count = await atEveryStatement(async (arm) => {
+    await deviceHolding(live);
+    arm();
+    const opened = await restart();
+    disarm();
+    expect('failure' in opened).toBe(failed);
+    if (Buffer.compare(disk.read(LIVE_FILE), live) !== 0) {
+      const snapshots = await listSnapshots();
+      expect(snapshots).toMatchObject([{ reason: 'migration' }]);
+      expect(Buffer.compare(disk.read(`${DOCUMENTS}/snapshots/${snapshots[0]!.name}`), live)).toBe(0);
+    }
+    expect(await allRows(await restartedStore())).toEqual(after);
+  });
+  expect(count).toBeGreaterThan(10);
+});
+
+describe('books that will not open are left as they are', () => {
+  test.each<[string, string, () => Uint8Array | Promise<Uint8Array>]>([
+    ['a wrecked header', 'damaged', () => live.slice().fill(7, 0, 100)],
+    ['half a file', 'damaged', () => live.slice(0, live.length / 2)],
+    ['another app’s file', 'damaged', () => edited(live, 'PRAGMA application_id = 5')],
+    ['a newer format', 'newer', () => edited(live, 'PRAGMA user_version = 999')],
+    ['a file that has been emptied', 'missing', () => new Uint8Array()],
+    ['a migration that breaks a link', 'updateFailed', () => (updateApp('DELETE FROM categories'), live)],
+  ])('%s: %s', async (_, failure, make) => {
+    await deviceHolding(live);
+    expect(await restartedStore()).toBeInstanceOf(Store);
+    const bytes = await make();
+    disk.write(LIVE_FILE, bytes);
+    expect(await restart()).toEqual({ failure });
+    expect(Buffer.compare(disk.read(LIVE_FILE), bytes)).toBe(0);
+  });
+
+  test('no migration runs without its snapshot', async () => {
+    await deviceHolding(live);
+    updateApp();
+    disk.full = true;
+    expect(await restart()).toEqual({ failure: 'storageFull' });
+    expect(Buffer.compare(disk.read(LIVE_FILE), live)).toBe(0);
+  });
+});

@@ -1,0 +1,326 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { auditBooks } from '@/data/audit';
+import { getDocument } from '@/data/documents';
+import { MIGRATIONS } from '@/data/migration-list';
+import { setPreference } from '@/data/preferences';
+import { SAMPLE_MARK } from '@/data/sample-mark';
+import { saveSeries } from '@/data/series';
+import type { Store } from '@/data/store';
+import { readRecordPages } from '@/documents/records/stored-record';
+import { MAX_BACKUP_BYTES } from '@/domain/backup-file';
+import { readPaperNumber } from '@/domain/paper-number';
+import { problemsOf } from '@/domain/problem';
+import { checkConfirmation, EMPTY_CONFIRMATION } from '@/features/backup/confirmation';
+import { makeBackup } from '@/features/backup/make-backup';
+import { prepareSnapshot, restore } from '@/features/backup/restore';
+import { listSnapshots, takeSnapshot } from '@/features/backup/snapshots';
+import { describeProblem } from '@/i18n/wording';
+import { readNotes } from '@/platform/device-notes';
+
+import { dialogs } from '../fakes/dialogs';
+import { CACHE, disk, OUTSIDE } from '../fakes/disk';
+import { pickers } from '../fakes/pickers';
+import { addItem, issue, must, setUpBusiness, stockOf } from '../support/books';
+import { wipeDevice } from '../support/device';
+import { allRows } from '../support/rows';
+import { keepEveryKind, LOGO } from './every-kind';
+import {
+  backUp,
+  choose,
+  downgradeApp,
+  edited,
+  forged,
+  LIVE_FILE,
+  restartedStore,
+  restoreFrom,
+  updateApp,
+  withDamagedTable,
+} from './support';
+
+let store: Store;
+let bolt: number;
+let backup: Uint8Array;
+
+async function newDevice() {
+  await wipeDevice();
+  store = await restartedStore();
+}
+const select = (sql: string) => store.borrow((connection) => connection.query(sql));
+const skipped = () =>
+  select("SELECT prefix, first, last FROM gaps JOIN series s ON s.id = series_id WHERE reason = 'restore'");
+const startSeries = async (prefix: string, nextNumber: string) =>
+  store.write(saveSeries, { kind: 'pass', values: { prefix, nextNumber, width: '5' } });
+const issueOne = async () => (await issue(store, [[bolt, 1]])).number;
+const filesInTransit = () =>
+  disk.list(`${CACHE}/outbox`).flatMap((folder) => disk.list(`${CACHE}/outbox/${folder}`));
+
+beforeEach(async () => {
+  await newDevice();
+  ({ bolt } = await keepEveryKind(store));
+  backup = await backUp(store);
+});
+afterEach(downgradeApp);
+
+describe('backing up', () => {
+  test('back up, wipe and restore gives identical rows and an identical printed pass', async () => {
+    const print = async () => must(await store.read(readRecordPages, { id: 1 })).html;
+    const [rows, printed] = [await allRows(store), await print()];
+    expect(printed).toContain(LOGO);
+    expect(dialogs.shared[0]!.name).toMatch(/^gate-pass-backup-\d{4}-\d\d-\d\d-\d{6}\.db$/);
+
+    await newDevice();
+    expect(await restoreFrom(store, backup)).toBe('GP-00011');
+    store = await restartedStore();
+    expect(await allRows(store)).toEqual(rows);
+    expect(await print()).toBe(printed);
+  });
+
+  test('only a backup that left counts as one', async () => {
+    await newDevice();
+    await setUpBusiness(store);
+    expect(must(await makeBackup(store, 'save')).handover).toBe('cancelled');
+    expect(readNotes().backedUpAt).toBeUndefined();
+
+    pickers.folder = `${OUTSIDE}/card`;
+    const { name } = must(await makeBackup(store, 'save'));
+    expect(disk.list(pickers.folder)).toEqual([name]);
+    expect(readNotes().backedUpAt).toBeDefined();
+    expect(filesInTransit()).toEqual([]);
+  });
+
+  test('a full disk is named, and nothing is offered', async () => {
+    disk.full = true;
+    expect(problemsOf(await makeBackup(store, 'share'))).toEqual([{ code: 'storageFull' }]);
+    expect(dialogs.shared).toHaveLength(1);
+  });
+
+  test('damaged books fail the check, and can still be restored over', async () => {
+    disk.write(LIVE_FILE, await withDamagedTable(backup, 'documents'));
+    store = await restartedStore();
+    expect(problemsOf(await makeBackup(store, 'share'))).toEqual([{ code: 'backupFailedCheck' }]);
+    expect(dialogs.shared).toHaveLength(1);
+    await restoreFrom(store, backup);
+    expect(await store.read(auditBooks)).toEqual([]);
+  });
+
+  test('books that do not add up are offered with that said, and their snapshot can come back', async () => {
+    disk.write(LIVE_FILE, await forged(backup, 'DELETE FROM outstanding'));
+    store = await restartedStore();
+    expect(must(await makeBackup(store, 'share')).addsUp).toBe(false);
+    must(await takeSnapshot(store, 'import'));
+    expect(must(await prepareSnapshot(store, (await listSnapshots())[0]!)).findings).toHaveLength(1);
+  });
+
+  test('the sample store is not backed up, restored over or kept as a snapshot', async () => {
+    must(await store.write(setPreference<boolean>, { preference: SAMPLE_MARK, value: true }));
+    const refusal = [{ code: 'sampleNotKept' }];
+    expect(problemsOf(await makeBackup(store, 'share'))).toEqual(refusal);
+    expect(problemsOf(await restore(store, must(await choose(store, backup))!))).toEqual(refusal);
+    must(await takeSnapshot(store, 'import'));
+    expect(await listSnapshots()).toEqual([]);
+  });
+});
+
+describe('a bad file is refused with its cause, and changes nothing', () => {
+  const photo = Uint8Array.from({ length: 5000 }, (_, index) => [0xff, 0xd8, 0xff, 0xe0][index] ?? index);
+  const cases: [string, () => Uint8Array | Promise<Uint8Array>, RegExp, number?][] = [
+    ['an empty file', () => new Uint8Array(), /is empty/],
+    ['a photo', () => photo, /not a backup/],
+    ['half a header', () => backup.slice(0, 50), /cut short/],
+    ['half a backup', () => backup.slice(0, backup.length / 2), /cut short/],
+    ['a backup short of one byte', () => backup.slice(0, -1), /cut short/],
+    ['a damaged table', () => withDamagedTable(backup, 'movements'), /is damaged/],
+    ['a damaged index', () => withDamagedTable(backup, 'items_name'), /is damaged/],
+    ['a damaged schema', () => backup.slice().fill(0xa5, 100, 600), /is damaged/],
+    ['an impossible page size', () => backup.slice().fill(3, 16, 18), /is damaged/],
+    ['another app’s database', () => edited(new Uint8Array(), 'CREATE TABLE notes (text)'), /another app/],
+    [
+      'a newer format',
+      () => edited(backup, `PRAGMA user_version = ${MIGRATIONS.length + 1}`),
+      /newer version/,
+    ],
+    [
+      'stock without movements',
+      () => forged(backup, 'UPDATE items SET quantity = 900000 WHERE id = 1'),
+      /Hex bolt shows 900 in stock, but its movements add up to 100/,
+    ],
+    [
+      'a changed pass',
+      () => forged(backup, "UPDATE documents SET vehicle_no = 'X99' WHERE id = 1"),
+      /GP-00001 is the first pass/,
+    ],
+    ['an added column', () => edited(backup, 'ALTER TABLE items ADD price'), /altered/],
+    ['a dropped trigger', () => edited(backup, 'DROP TRIGGER lines_frozen'), /altered/],
+    [
+      'a hollowed trigger',
+      () =>
+        edited(
+          backup,
+          'DROP TRIGGER lines_frozen; CREATE TRIGGER lines_frozen BEFORE UPDATE ON lines BEGIN SELECT 1; END',
+        ),
+      /altered/,
+    ],
+    [
+      'an added trigger',
+      () => edited(backup, 'CREATE TRIGGER t AFTER INSERT ON gaps BEGIN DELETE FROM drafts; END'),
+      /altered/,
+    ],
+    ['a claim to be an older format', () => edited(backup, 'PRAGMA user_version = 1'), /altered/],
+    ['a write-ahead log', () => backup.slice().fill(2, 18, 20), /altered/],
+    [
+      'a logo that is an address',
+      () => forged(backup, "UPDATE letterheads SET logo = 'https://example.invalid/a.png'"),
+      /altered/,
+    ],
+    ['a draft that is not JSON', () => edited(backup, "UPDATE drafts SET content = '{'"), /altered/],
+    ['no business', () => forged(backup, 'DELETE FROM letterheads'), /no business/],
+    ['a file over the limit', () => backup, /too large. The most is 1,000 MB/, MAX_BACKUP_BYTES + 1],
+  ];
+  test.each(cases.map(([name, make, cause, size]) => ({ name, make, cause, size })))(
+    '$name',
+    async ({ make, cause, size }) => {
+      const [before, inTransit] = [disk.read(LIVE_FILE), filesInTransit()];
+      const problems = problemsOf(await choose(store, await make(), size));
+      expect(problems.map(describeProblem)).toEqual([expect.stringMatching(cause)]);
+      expect(Buffer.compare(disk.read(LIVE_FILE), before)).toBe(0);
+      expect(filesInTransit()).toEqual(inTransit);
+    },
+  );
+});
+
+describe('numbers', () => {
+  test('back up at GP-00010, issue up to GP-00015, restore: the next is GP-00016', async () => {
+    for (let count = 0; count < 4; count++) await issueOne();
+    const candidate = must(await choose(store, backup))!;
+    expect(candidate).toMatchObject({
+      needsPaper: false,
+      summary: { business: 'Northgate Stores', items: 3, passes: 6, otherDocuments: 6, lastPass: 'GP-00010' },
+      replaces: { documents: 4, first: 'GP-00011', last: 'GP-00014', movements: 4 },
+    });
+    expect(await issueOne()).toBe('GP-00015');
+
+    expect(must(await restore(store, candidate))).toBe('GP-00016');
+    expect(await stockOf(store, bolt)).toBe('100');
+    expect((await store.read(getDocument, 1))?.letterhead.logo).toBe(LOGO);
+    expect(await issueOne()).toBe('GP-00016');
+    expect(await skipped()).toEqual([['GP', 11, 15]]);
+    expect(await store.read(auditBooks)).toEqual([]);
+  });
+
+  test('a prefix that the backup lacks keeps its counter', async () => {
+    must(await startSeries('GP/27', '1'));
+    await issueOne();
+    await issueOne();
+    await restoreFrom(store, backup);
+    expect(problemsOf(await startSeries('gp/27', '2'))).toMatchObject([{ code: 'numberUsed', next: 3 }]);
+    expect(await skipped()).toEqual([['GP/27', 1, 2]]);
+    expect(await store.read(auditBooks)).toEqual([]);
+  });
+
+  test('the safety copy comes back without reissuing what was issued in between', async () => {
+    expect(await issueOne()).toBe('GP-00011');
+    await restoreFrom(store, backup);
+    expect(await issueOne()).toBe('GP-00012');
+
+    const [safetyCopy] = await listSnapshots();
+    const candidate = must(await prepareSnapshot(store, safetyCopy!));
+    expect(candidate.replaces).toMatchObject({ documents: 1, last: 'GP-00012', movements: 1 });
+    expect(must(await restore(store, candidate))).toBe('GP-00013');
+    expect(await select('SELECT number FROM documents ORDER BY id DESC LIMIT 1')).toEqual([['GP-00011']]);
+    expect(await skipped()).toEqual([['GP', 12, 12]]);
+    expect(await store.read(auditBooks)).toEqual([]);
+  });
+
+  test('a device that has issued nothing asks the paper, which may name a later series', async () => {
+    await newDevice();
+    await setUpBusiness(store, { name: 'Typed in haste' });
+    await addItem(store, { sku: 'X' });
+    const candidate = must(await choose(store, backup))!;
+    const confirm = (typed: object) =>
+      checkConfirmation({ ...EMPTY_CONFIRMATION, word: 'RESTORE', ...typed }, candidate);
+    expect(problemsOf(confirm({}))).toEqual([{ code: 'required', field: 'pass' }]);
+    expect(problemsOf(confirm({ pass: 'GRN-7' }))).toMatchObject([{ code: 'prefixTaken', field: 'pass' }]);
+
+    const paper = must(confirm({ pass: 'GP/27-28-00004', inward: '9' }));
+    expect(must(await restore(store, candidate, paper))).toBe('GP/27-28-00005');
+    expect(await skipped()).toEqual([
+      ['GP/27-28', 1, 4],
+      ['GRN', 3, 9],
+    ]);
+    expect(await store.read(auditBooks)).toEqual([]);
+  });
+
+  test.each([
+    ['15', 15],
+    ['GP-00015', 15],
+    [' gp 15 ', 15],
+    ['GP00015', 15],
+    ['१५', 15],
+    ['10', 10],
+    ['9', 'belowBackup'],
+    ['', 'required'],
+    ['GP', 'notADocumentNumber'],
+    ['1.5', 'notADocumentNumber'],
+    ['-15', 'notADocumentNumber'],
+    ['1 500', 'notADocumentNumber'],
+    ['9999999999', 'notADocumentNumber'],
+  ])('the paper number %j reads as %s', (typed, expected) => {
+    const read = readPaperNumber(typed, { prefix: 'GP', width: 5, highest: 10, nextNumber: 11 });
+    expect(read.ok ? read.value.highest : read.problems[0]!.code).toBe(expected);
+    if (read.ok) expect(read.value.prefix.toUpperCase()).toBe('GP');
+  });
+});
+
+describe('backups made by earlier versions', () => {
+  const folder = path.join(__dirname, 'fixtures');
+  const fixtures = readdirSync(folder);
+
+  test('there is one for the current format', () => {
+    expect(fixtures).toContain(`format-${MIGRATIONS.length}.db`);
+  });
+
+  test.each(
+    fixtures.flatMap((name) => [
+      [name, 'this'],
+      [name, 'a later'],
+    ]),
+  )('%s restores in %s version', async (name, version) => {
+    if (version !== 'this') updateApp();
+    await newDevice();
+    await restoreFrom(store, readFileSync(path.join(folder, name)));
+    store = await restartedStore();
+
+    expect(await select('PRAGMA user_version')).toEqual([[MIGRATIONS.length]]);
+    expect(
+      (
+        await select("SELECT number || iif(status = 'issued', '', ' cancelled') FROM documents ORDER BY id")
+      ).flat(),
+    ).toEqual([
+      'GP-00001',
+      'GP-00002 cancelled',
+      'GP-00003',
+      'GP-00004',
+      'RET-00001',
+      'WOFF-00001',
+      'GP-00005 cancelled',
+      'RET-00002',
+      'GRN-00001',
+      'GRN-00002 cancelled',
+      'CNT-00001',
+      'GP-00010',
+    ]);
+    expect(await Promise.all([1, 2, 3].map((id) => stockOf(store, id)))).toEqual(['100', '51.005', '7']);
+    expect(await store.read(getDocument, 1)).toMatchObject({
+      letterhead: { name: 'Northgate Stores', logo: LOGO },
+      utcOffset: 330,
+      lines: [
+        { name: 'Hex bolt', quantity: 10_000 },
+        { name: 'रेत', quantity: 500 },
+      ],
+    });
+    expect(await issueOne()).toBe('GP-00011');
+    expect(await store.read(auditBooks)).toEqual([]);
+  });
+});

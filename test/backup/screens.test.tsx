@@ -1,0 +1,149 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+
+import { listSnapshots, takeSnapshot } from '@/features/backup/snapshots';
+
+import { dialogs } from '../fakes/dialogs';
+import { disk } from '../fakes/disk';
+import { closeAllDatabases } from '../fakes/native-sqlite';
+import { pickers } from '../fakes/pickers';
+import { launch, openDeviceStore, press, see, type, wipeDevice } from '../support/app';
+import { addItem, issue, must, setUpBusiness } from '../support/books';
+import { keepEveryKind } from './every-kind';
+import { backUp, LIVE_FILE, restartedStore } from './support';
+
+const DAY = 86_400_000;
+const REMINDER = /a week without a backup/;
+
+beforeEach(wipeDevice);
+
+async function openSetting(name: string) {
+  await launch();
+  await press('Settings');
+  await press(name);
+}
+
+async function storeWithSnapshot() {
+  const store = await restartedStore();
+  const { bolt } = await keepEveryKind(store);
+  must(await takeSnapshot(store, 'daily'));
+  await issue(store, [[bolt, 1]]);
+  return store;
+}
+
+test('first run: a backup is shown, and restored once the paper number and the word are typed', async () => {
+  const store = await restartedStore();
+  await keepEveryKind(store);
+  const bytes = await backUp(store);
+  await wipeDevice();
+  await launch();
+  await press('Restore a backup');
+
+  pickers.file = { name: 'holiday.jpg', bytes: new Uint8Array(500) };
+  await press('Choose backup file');
+  await see(/This file is not a backup/);
+
+  pickers.file = { name: 'backup.db', bytes };
+  await press('Choose backup file');
+  await see('Northgate Stores');
+  await type('Last pass number on paper', '7');
+  await press('Restore');
+  await see(/already reaches GP-00010/);
+  await see('Type RESTORE to go on.');
+
+  await type('Last pass number on paper', 'GP-00015');
+  await type('Type RESTORE to confirm', 'RESTORE');
+  await press('Restore');
+  await see('Restored. The next pass is GP-00016.');
+  await see('Hex bolt');
+});
+
+test('a snapshot says what will be lost before it is restored', async () => {
+  await storeWithSnapshot();
+  await openSetting('Restore');
+  await press(/Daily/);
+  await see(/1 document here is not in the backup: GP-00011/);
+  expect(screen.queryByLabelText('Last pass number on paper')).toBeNull();
+  await type('Type RESTORE to confirm', 'RESTORE');
+  await press('Restore');
+  await see('Restored. The next pass is GP-00012.');
+  expect(await listSnapshots()).toMatchObject([{ reason: 'restore' }, { reason: 'daily' }]);
+});
+
+test('Check books says that sound books add up, and names what does not', async () => {
+  const store = await storeWithSnapshot();
+  await openSetting('Check books');
+  await see('The books add up');
+
+  await store.borrow((connection) => connection.exec('DELETE FROM outstanding'));
+  await press('Check again');
+  await see('1 thing does not add up');
+  await see(/What is still out on GP-00004/);
+});
+
+test.each([
+  [6, false],
+  [8, true],
+])('with a pass %d days old, the reminder shows: %s', async (age, shows) => {
+  const store = await openDeviceStore(() => Date.now() - age * DAY);
+  await setUpBusiness(store);
+  await issue(store, [[await addItem(store, { sku: 'A', name: 'Anchor', opening: '5' }), 1]]);
+  await launch();
+  await see('Anchor');
+  if (shows) {
+    await see(REMINDER);
+    await press('Back up');
+    await press('Share backup');
+    await see(/was checked and offered/);
+    expect(dialogs.shared).toHaveLength(1);
+    await press('Back');
+    await see('Anchor');
+  }
+  await waitFor(() => expect(screen.queryByText(REMINDER)).toBeNull());
+});
+
+test('the daily snapshot is not on the way to Inventory, and is taken as the app is put away', async () => {
+  await keepEveryKind(await restartedStore());
+  const listen = jest.mocked(AppState.addEventListener);
+  listen.mockClear();
+  await launch();
+  await see('Hex bolt');
+  expect(await listSnapshots()).toEqual([]);
+  await act(() =>
+    listen.mock.calls.forEach(([event, listener]) => event === 'change' && listener('background')),
+  );
+  await waitFor(async () => expect(await listSnapshots()).toMatchObject([{ reason: 'daily' }]));
+});
+
+describe('recovery', () => {
+  let damaged: Uint8Array;
+  beforeEach(async () => {
+    await storeWithSnapshot();
+    closeAllDatabases();
+    damaged = disk.read(LIVE_FILE).fill(0, 0, 4096);
+    disk.write(LIVE_FILE, damaged);
+    await launch();
+    await see('Your books could not be opened');
+  });
+
+  test('exports the damaged file, and restores a snapshot', async () => {
+    await press('Export the damaged file');
+    await waitFor(() => expect(dialogs.shared).toHaveLength(1));
+    expect(Buffer.compare(dialogs.shared[0]!.bytes, damaged)).toBe(0);
+
+    await press(/Daily/);
+    await type('Last pass number on paper', '11');
+    await type('Type RESTORE to confirm', 'RESTORE');
+    await press('Restore');
+    await see('Restored. The next pass is GP-00012.');
+    await see('Hex bolt');
+  });
+
+  test('starts empty only when asked twice, and keeps the damaged file', async () => {
+    await press('Start with empty books');
+    await see('Start with empty books?');
+    await press('Start with empty books');
+    await see('Restore a backup');
+    expect(await listSnapshots()).toMatchObject([{ reason: 'damaged' }, { reason: 'daily' }]);
+  });
+});

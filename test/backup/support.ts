@@ -1,0 +1,98 @@
+import { MIGRATIONS } from '@/data/migration-list';
+import type { UsedCounter } from '@/data/restore';
+import { Store } from '@/data/store';
+import { makeBackup } from '@/features/backup/make-backup';
+import { openBooks } from '@/features/backup/open-books';
+import { preparePickedFile, restore, type RestoreTarget } from '@/features/backup/restore';
+import { connectTo } from '@/platform/database';
+import { deserializeDatabaseAsync } from 'expo-sqlite';
+
+import { dialogs } from '../fakes/dialogs';
+import { DOCUMENTS } from '../fakes/disk';
+import { closeAllDatabases } from '../fakes/native-sqlite';
+import { pickers } from '../fakes/pickers';
+import { must } from '../support/books';
+
+export const LIVE_FILE = `${DOCUMENTS}/SQLite/gate-pass.db`;
+
+/** Opens the books as the app does after its process has died. */
+export function restart() {
+  closeAllDatabases();
+  return openBooks();
+}
+
+export async function restartedStore() {
+  const opened = await restart();
+  if ('failure' in opened) throw new Error(`The books did not open: ${opened.failure}`);
+  return new Store(opened.connection, { now: () => Date.now(), decimalMark: () => '.' });
+}
+
+export async function backUp(store: Store) {
+  must(await makeBackup(store, 'share'));
+  return dialogs.shared.at(-1)!.bytes;
+}
+
+export function choose(target: RestoreTarget, bytes: Uint8Array, size?: number) {
+  pickers.file = { name: 'backup.db', bytes, size };
+  return preparePickedFile(target);
+}
+
+export async function restoreFrom(target: RestoreTarget, bytes: Uint8Array, paper: UsedCounter[] = []) {
+  const candidate = must(await choose(target, bytes))!;
+  const next = must(await restore(target, candidate, paper));
+  await candidate.discard();
+  return next;
+}
+
+/** The file after another program has run this SQL on it. */
+export async function edited(bytes: Uint8Array, sql: string) {
+  const database = await deserializeDatabaseAsync(bytes);
+  await database.execAsync(sql);
+  const result = await database.serializeAsync();
+  await database.closeAsync();
+  return result;
+}
+
+/** Like `edited`, by someone who lifts the guards and puts them back. */
+export async function forged(bytes: Uint8Array, sql: string) {
+  const database = await deserializeDatabaseAsync(bytes);
+  const triggers = await connectTo(database).query(
+    "SELECT name, sql FROM sqlite_schema WHERE type = 'trigger'",
+  );
+  await database.closeAsync();
+  const steps = [
+    ...triggers.map(([name]) => `DROP TRIGGER ${name}`),
+    sql,
+    ...triggers.map(([, create]) => create),
+  ];
+  return edited(bytes, steps.join(';\n'));
+}
+
+/** The file with the first page of a table overwritten. */
+export async function withDamagedTable(bytes: Uint8Array, table: string) {
+  const database = await deserializeDatabaseAsync(bytes);
+  const [[start]] = (await connectTo(database).query(
+    'SELECT (rootpage - 1) * page_size FROM sqlite_schema, pragma_page_size WHERE name = ?',
+    [table],
+  )) as [[number]];
+  await database.closeAsync();
+  return bytes.slice().fill(0xa5, start, start + 512);
+}
+
+const released = MIGRATIONS.length;
+
+/** Makes the app a later version, with a migration that rebuilds a table which others refer to. */
+export function updateApp(
+  migration = `
+    CREATE TABLE new_categories (id integer PRIMARY KEY AUTOINCREMENT NOT NULL, name text NOT NULL, key text NOT NULL,
+      search_key text NOT NULL, colour text NOT NULL DEFAULT 'grey');
+    INSERT INTO new_categories (id, name, key, search_key) SELECT id, name, key, search_key FROM categories;
+    DROP TABLE categories;
+    ALTER TABLE new_categories RENAME TO categories;`,
+) {
+  (MIGRATIONS as string[]).push(migration);
+}
+
+export function downgradeApp() {
+  (MIGRATIONS as string[]).length = released;
+}
