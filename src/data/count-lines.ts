@@ -1,4 +1,4 @@
-import { and, count, eq, getTableColumns, isNull, ne, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, getTableColumns, ne, sql, type SQL } from 'drizzle-orm';
 
 import type { CountEntry } from '@/domain/count';
 import type { StockItem } from '@/domain/stock';
@@ -81,9 +81,10 @@ export async function listCountLines(
   const open = await findCount(db, countId);
   if (!open) return { rows: [], next: null };
 
+  const notCounted = sql`NOT EXISTS (SELECT 1 FROM count_entries WHERE count_id = ${countId} AND item_id = items.id)`;
   const inView = {
     all: inCountScope(open.categoryId),
-    uncounted: and(inCountScope(open.categoryId), isNull(countEntries.itemId)),
+    uncounted: and(inCountScope(open.categoryId), notCounted),
     counted: eq(countEntries.countId, countId),
     differences: and(eq(countEntries.countId, countId), ne(countEntries.counted, countEntries.book)),
   }[view];

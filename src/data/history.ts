@@ -59,8 +59,16 @@ export interface HistoryRow extends Pick<
 /** Up to this many items, their documents are gathered from the index. Past it, most documents hold one. */
 const FEW_ITEMS = 200;
 
+/** Digits alone mean a pass or a vehicle, and are part of too many sizes and barcodes: they must be a whole code. */
+function itemMatches(words: string[]): SQL | undefined {
+  const typed = words.join(' ');
+  return /^\d+$/.test(typed)
+    ? or(eq(items.skuKey, typed), eq(items.barcodeKey, typed))
+    : and(...containsWords(items.searchKey, words));
+}
+
 async function holdsItem(db: Db, words: string[]): Promise<SQL | undefined> {
-  const matching = and(...containsWords(items.searchKey, words));
+  const matching = itemMatches(words);
   const found = await db
     .select({ id: items.id })
     .from(items)

@@ -64,6 +64,8 @@ test('search finds a number, a receiver, a vehicle or an item', async () => {
     'ka 05 xy 77': ['GP-00001'],
     cement: ['GRN-00001', 'GP-00002'],
     'drl-1': ['GP-00001'],
+    '8901': ['GP-00001'],
+    '890': [],
     '%': ['GP-00002'],
     _: [],
   };

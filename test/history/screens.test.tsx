@@ -99,7 +99,7 @@ test('a count is typed and scanned, printed, reviewed and posted', async () => {
   const { store, drill, ladder, cement } = await yard();
   await launch();
   await press('More');
-  await press('Stock counts');
+  await press(/Stock counts/);
   await press('New count');
   await press('Start count');
 

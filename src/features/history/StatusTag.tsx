@@ -12,7 +12,7 @@ interface Props {
 }
 
 export function StatusTag({ document: { kind, status, dueOn, open }, today }: Props): ReactElement {
-  if (status === 'cancelled') return <Tag tone="red" icon="cancel" label={t('common.status.cancelled')} />;
+  if (status === 'cancelled') return <Tag icon="cancel" label={t('common.status.cancelled')} />;
   if (dueOn === null)
     return <Tag label={kind === 'pass' ? t('common.status.issued') : t(`history.recorded.${kind}`)} />;
   return open ? <OpenTag dueOn={dueOn} today={today} /> : <Tag icon="check" label={t('history.settled')} />;

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
@@ -10,7 +10,7 @@ import { TextField, type TextFieldProps } from '@/ui/TextField';
 import { space, useColors } from '@/ui/theme';
 
 /** A line that is out, with a field for how much of it is settled. Its error gets the row's whole width. */
-export function OutLineField({
+function LineField({
   line,
   error,
   ...field
@@ -40,6 +40,12 @@ export function OutLineField({
     </View>
   );
 }
+
+/** A keystroke redraws one line of up to 200. Its handlers come from the form, and any render's will do. */
+export const OutLineField = memo(
+  LineField,
+  (last, next) => last.line === next.line && last.value === next.value && last.error === next.error,
+);
 
 const styles = StyleSheet.create({
   line: { gap: space.xs, paddingVertical: space.sm, borderBottomWidth: StyleSheet.hairlineWidth },
