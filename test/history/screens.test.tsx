@@ -53,6 +53,26 @@ test('a pass is found, read and cancelled with a reason', async () => {
   expect(await stockOf(store, drill)).toBe('10');
 });
 
+test('Cancel and reissue cancels nothing until the new pass is issued, and the two name each other', async () => {
+  const { store, drill } = await yard();
+  await issue(store, [[drill, 10]]);
+  await launch();
+  await press('History');
+  await press(/GP-00001/);
+  await press('Cancel and reissue');
+  await type('Reason', 'Wrong truck');
+  await press('Next');
+  await type('Vehicle number', 'KA05XY77');
+  expect(await stockOf(store, drill)).toBe('0');
+  await press('Next');
+  await screen.findByLabelText('Quantity of Drill');
+  await press('Next');
+  await press('Issue');
+  await press('Replaces GP-00001');
+  await see('Replaced by GP-00002');
+  await see(/Reason: Wrong truck/);
+});
+
 test('on a tablet the record stands beside the list, and an inward note whose stock has left stays', async () => {
   const { store, drill } = await yard();
   must(await store.write(recordInward, passValues([[drill, 5]], { partyName: 'Toolco' })));
@@ -111,6 +131,10 @@ test('a count is typed and scanned, printed, reviewed and posted', async () => {
   await press('Close');
 
   const box = screen.getAllByLabelText('Search or scan an item').at(-1)!;
+  await fireEvent.changeText(box, 'ladd');
+  await fireEvent(box, 'submitEditing');
+  await see('Clear the search for “ladd”');
+  await gone('Cement');
   for (const code of ['8901', 'NEW-7', 'drl-1', 'NEW-7']) {
     await fireEvent.changeText(box, code);
     await fireEvent(box, 'submitEditing');

@@ -44,10 +44,9 @@ function CountingRow(props: { line: CountLine; hideBook: boolean; onPress(): voi
 
 function Counting({ count }: { count: CountProgress }): ReactElement {
   const navigation = useAppNavigation();
-  const { scanner, feedback } = useCountScans(count);
+  const { scanner, search, feedback } = useCountScans(count);
   const [view, setView] = useState<CountView>('all');
   const [entering, setEntering] = useState<CountLine | null>(null);
-  const search = scanner.text;
   const pages = usePages(listCountLines, { countId: count.id, view, search });
   const finished = view === 'uncounted' && count.uncounted === 0;
   return (

@@ -12,6 +12,7 @@ import { describeProblem } from '@/i18n/wording';
 import { Banner } from '@/ui/Banner';
 import { useStore } from '@/ui/books/BooksProvider';
 import { Button } from '@/ui/Button';
+import { Chip, ChipWrap } from '@/ui/Chips';
 import { IconButton } from '@/ui/IconButton';
 import { space } from '@/ui/theme';
 
@@ -23,6 +24,8 @@ interface Miss {
 
 interface CountScans {
   scanner: Scanner;
+  /** What the list is narrowed to. */
+  search: string;
   /** The outcome of the last scan, and the first miss that has not been dealt with. */
   feedback: ReactElement;
 }
@@ -32,6 +35,7 @@ export function useCountScans(count: OpenCount): CountScans {
   const store = useStore();
   const [last, setLast] = useState<string>();
   const [misses, setMisses] = useState<Miss[]>([]);
+  const [kept, setKept] = useState('');
   const [adding, setAdding] = useState(false);
   const missed = (miss: Miss): void => setMisses((earlier) => [...earlier, miss]);
 
@@ -43,11 +47,12 @@ export function useCountScans(count: OpenCount): CountScans {
   }
 
   const scanner = useScanner(async (code) => {
+    setKept('');
     const item = await store.read(findItemByCode, code);
     if (item) return raise(code, item.id);
-    // Enter after a few letters of a name is a search, and not a scan.
+    // Enter after a few letters of a name is a search. It stays out of the box, where a scan may be arriving.
     const named = { countId: count.id, view: 'all', search: code, size: 1 } as const;
-    if (!/\d/.test(code) && (await store.read(listCountLines, named)).next) return scanner.setText(code);
+    if (!/\d/.test(code) && (await store.read(listCountLines, named)).next) return setKept(code);
     missed({ code });
   });
 
@@ -60,6 +65,11 @@ export function useCountScans(count: OpenCount): CountScans {
   };
   const feedback = (
     <View aria-live="polite" style={styles.feedback}>
+      {kept !== '' && scanner.text === '' && (
+        <ChipWrap>
+          <Chip icon="close" label={t('counts.clearSearch', { search: kept })} onPress={() => setKept('')} />
+        </ChipWrap>
+      )}
       {last !== undefined && <Banner icon="barcode-scan" text={last} />}
       {miss && (
         <Banner
@@ -82,7 +92,7 @@ export function useCountScans(count: OpenCount): CountScans {
       )}
     </View>
   );
-  return { scanner, feedback };
+  return { scanner, search: scanner.text || kept, feedback };
 }
 
 const styles = StyleSheet.create({ feedback: { gap: space.xs, paddingHorizontal: space.lg } });

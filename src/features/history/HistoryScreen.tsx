@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { listHistory } from '@/data/history';
+import { ExportHistory } from '@/features/export/ExportHistory';
 import { useToday } from '@/features/returns/useToday';
 import { useAppNavigation } from '@/features/routes';
 import { t } from '@/i18n/t';
@@ -57,7 +58,7 @@ export function HistoryScreen(): ReactElement {
     </>
   );
   return (
-    <Screen title={t('common.tabs.history')} body="fill">
+    <Screen title={t('common.tabs.history')} actions={<ExportHistory filter={filter} />} body="fill">
       {twoPane ? (
         <TwoPanes list={list} detail={shownId !== undefined && <DocumentPane key={shownId} id={shownId} />} />
       ) : (

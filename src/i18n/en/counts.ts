@@ -14,6 +14,7 @@ export const counts = {
   progress: '{{counted, number}} of {{total, number}} counted',
   search: 'Search or scan an item',
   view: { all: 'All', uncounted: 'To count', counted: 'Counted', differences: 'Differences' },
+  clearSearch: 'Clear the search for “{{search}}”',
   noItems: 'No items here',
   allCounted: 'Every item is counted',
   book: 'Book: {{quantity, quantity}} {{unit}}',
