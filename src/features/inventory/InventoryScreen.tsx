@@ -10,6 +10,7 @@ import { TwoPanes } from '@/ui/layout';
 import { Screen } from '@/ui/Screen';
 import { EmptyState, Loaded } from '@/ui/states';
 
+import { ExportItems } from '../export/ExportItems';
 import { useAppNavigation } from '../routes';
 import { InventoryMenu } from './InventoryMenu';
 import { ItemList } from './ItemList';
@@ -53,7 +54,12 @@ export function InventoryScreen(): ReactElement {
     <Screen
       title={t('common.tabs.inventory')}
       subtitle={stocked.data && low !== undefined ? t('inventory.low', { count: low }) : undefined}
-      actions={<InventoryMenu />}
+      actions={
+        <>
+          {stocked.data && <ExportItems query={list.query} />}
+          <InventoryMenu />
+        </>
+      }
       body="fill"
     >
       <Loaded read={stocked}>

@@ -1,23 +1,26 @@
 import type { ReactElement } from 'react';
 
+import type { StockItem } from '@/domain/stock';
 import { t } from '@/i18n/t';
 import { IconButton } from '@/ui/IconButton';
 
+import { ExportMovements } from '../export/ExportMovements';
 import { useAppNavigation } from '../routes';
 
-export function ItemActions({ itemId }: { itemId: number }): ReactElement {
+export function ItemActions({ item }: { item: StockItem }): ReactElement {
   const navigation = useAppNavigation();
   return (
     <>
+      <ExportMovements item={item} />
       <IconButton
         icon="barcode"
         label={t('inventory.labels')}
-        onPress={() => navigation.navigate('Labels', { itemIds: [itemId] })}
+        onPress={() => navigation.navigate('Labels', { itemIds: [item.id] })}
       />
       <IconButton
         icon="pencil-outline"
         label={t('common.edit')}
-        onPress={() => navigation.navigate('ItemForm', { id: itemId })}
+        onPress={() => navigation.navigate('ItemForm', { id: item.id })}
       />
     </>
   );

@@ -17,7 +17,7 @@ export function ItemDetailScreen({ route }: ScreenProps<'ItemDetail'>): ReactEle
   return (
     <Screen
       title={t('inventory.detail.title')}
-      actions={read.data && <ItemActions itemId={read.data.id} />}
+      actions={read.data && <ItemActions item={read.data} />}
       body="fill"
     >
       <View style={styles.column}>

@@ -16,7 +16,7 @@ export const ItemPane = memo(function ItemPane({ id = 0 }: { id?: number }): Rea
       <Loaded read={useRead(getItem, id)}>
         {(item) =>
           item ? (
-            <ItemDetail item={item} actions={<ItemActions itemId={id} />} />
+            <ItemDetail item={item} actions={<ItemActions item={item} />} />
           ) : (
             <EmptyState
               icon="package-variant"
