@@ -26,6 +26,8 @@ module.exports = defineConfig(
     files: ['*.js', '{bin,config,plugins,scripts}/**'],
     languageOptions: { globals: { __dirname: 'readonly', __filename: 'readonly', Buffer: 'readonly' } },
   },
+  // Playwright reads a fixture's needs from its first parameter, even when there are none.
+  { files: ['e2e/**'], rules: { 'no-empty-pattern': ['warn', { allowObjectPatternsAsParameters: true }] } },
   // Jest loads a mock's factory before the file's imports.
   { files: ['test/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
 );

@@ -7,7 +7,11 @@ const { sqlAsModule } = require('./sql-as-module');
 const { createTransformer } = require(
   require.resolve('babel-jest', { paths: [require.resolve('jest-expo')] }),
 );
-const babel = createTransformer({ caller: { name: 'metro', bundler: 'jest', platform: 'ios' } });
+const babel = createTransformer({
+  caller: { name: 'metro', bundler: 'jest', platform: 'ios' },
+  // Expo's preset leaves import() to Metro.
+  plugins: ['@babel/plugin-transform-dynamic-import'],
+});
 const toolchain = [
   readFileSync(__filename, 'utf8'),
   readFileSync(require.resolve('../babel.config.js'), 'utf8'),

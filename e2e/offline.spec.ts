@@ -12,14 +12,14 @@ import { launchApp, type App, type AppOptions } from './support/launch';
 const seesTheBooks = (page: Page) => expect(page.getByText('Hex bolt').first()).toBeVisible();
 
 /** One sitting at the PC: the browser starts, and is closed again. */
-async function visit(options: AppOptions, use: (app: App) => Promise<void>): Promise<number> {
+async function visit(options: AppOptions, work: (app: App) => Promise<void>): Promise<number> {
   const app = await launchApp({
     ...options,
     profile: test.info().outputPath('profile'),
     serviceWorkers: 'allow',
   });
   try {
-    await use(app);
+    await work(app);
     expect(app.faults).toEqual([]);
     return app.port;
   } finally {
