@@ -118,3 +118,28 @@ test('Back goes through the steps, and the draft survives a reload', async ({ pa
   await button(page, 'Next').click();
   await expect(quantity(page, 'Wire')).toHaveValue('2.');
 });
+
+test('a pass is repeated, and the repeat is cancelled and reissued', async ({ page }) => {
+  await openStore(page);
+  await button(page, 'History').click();
+  await button(page, /GP-00001/).click();
+  await button(page, 'Repeat this pass').click();
+  await button(page, 'Next').click();
+  await expect(quantity(page, 'Wire')).toHaveValue('5');
+  await quantity(page, 'Wire').fill('75');
+  await button(page, 'Next').click();
+  await button(page, 'Issue').click();
+  await expect(page.getByRole('heading', { name: 'GP-00002' })).toBeVisible();
+
+  await button(page, 'More').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Cancel and reissue' }).click();
+  await page.getByRole('textbox', { name: 'Reason' }).fill('Wrong weight');
+  await page.keyboard.press('Enter');
+  await button(page, 'Next').click();
+  await expect(page.getByText('75 kg available')).toBeVisible();
+  await quantity(page, 'Wire').fill('57');
+  await button(page, 'Next').click();
+  await button(page, 'Issue').click();
+  await expect(page.getByRole('heading', { name: 'GP-00003' })).toBeVisible();
+  await expect(button(page, /GP-00002/)).toBeVisible();
+});
