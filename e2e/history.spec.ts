@@ -43,7 +43,7 @@ test('a count takes figures from the keyboard alone, and a burst of scans', asyn
 
   await page.getByRole('button', { name: 'Review differences' }).click();
   await page.getByRole('button', { name: 'Post count' }).click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Post count' }).click();
+  await page.getByRole('button', { name: 'Post', exact: true }).click();
   await expect(page.getByRole('heading', { name: 'CNT-00001' })).toBeVisible();
   await expect(page.getByText('+2 pcs').filter({ visible: true })).toBeVisible();
 });

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { recordInward } from '@/data/inward';
 import { dayOf, shiftDay } from '@/domain/day';
@@ -119,7 +120,10 @@ test('a count is typed and scanned, printed, reviewed and posted', async () => {
   const { store, drill, ladder, cement } = await yard();
   await launch();
   await press('More');
+  // On iOS a choice waits for its menu to leave the screen, which Jest's modal never reports.
+  const android = jest.replaceProperty(Platform, 'OS', 'android');
   await press(/Stock counts/);
+  android.restore();
   await press('New count');
   await press('Start count');
 
@@ -153,7 +157,7 @@ test('a count is typed and scanned, printed, reviewed and posted', async () => {
   await see('−8 pcs');
   await press('Post count');
   await see(/The stock of 3 items will change/);
-  await press('Post count');
+  await press('Post');
   await see('CNT-00001');
   expect(await Promise.all([cement, drill, ladder].map((item) => stockOf(store, item)))).toEqual([
     '49.5',

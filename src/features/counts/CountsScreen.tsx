@@ -11,6 +11,7 @@ import { usePages, useRead } from '@/ui/books/reads';
 import { Button } from '@/ui/Button';
 import { Icon } from '@/ui/Icon';
 import { Section } from '@/ui/layout';
+import { ListColumn } from '@/ui/ListColumn';
 import { PagedList } from '@/ui/PagedList';
 import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
@@ -61,23 +62,25 @@ export function CountsScreen(): ReactElement {
         <Button grow kind="main" icon="plus" label={t('counts.new')} onPress={() => setStarting(true)} />
       }
     >
-      <PagedList
-        pages={posted}
-        keyExtractor={({ id }) => String(id)}
-        renderItem={({ item }) => (
-          <DocumentRow row={item} today={today} onPress={(id) => navigation.push('Document', { id })} />
-        )}
-        ListHeaderComponent={
-          <View>
-            <OpenCounts />
-            {posted.data?.[0] && (
-              <Section inset title={t('counts.posted')}>
-                {null}
-              </Section>
-            )}
-          </View>
-        }
-      />
+      <ListColumn>
+        <PagedList
+          pages={posted}
+          keyExtractor={({ id }) => String(id)}
+          renderItem={({ item }) => (
+            <DocumentRow row={item} today={today} onPress={(id) => navigation.push('Document', { id })} />
+          )}
+          ListHeaderComponent={
+            <View>
+              <OpenCounts />
+              {posted.data?.[0] && (
+                <Section inset title={t('counts.posted')}>
+                  {null}
+                </Section>
+              )}
+            </View>
+          }
+        />
+      </ListColumn>
       {starting && <StartCountDialog onClose={() => setStarting(false)} />}
     </Screen>
   );

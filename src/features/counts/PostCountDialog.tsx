@@ -27,9 +27,9 @@ export function PostCountDialog({ count, onClose }: { count: CountProgress; onCl
   });
   return (
     <FormDialog
-      title={t('counts.post')}
+      title={t('counts.postTitle')}
       form={{ ...form, problems: form.problems.slice(0, NAMED_PROBLEMS) }}
-      confirm={t('counts.post')}
+      confirm={t('counts.confirmPost')}
       onClose={onClose}
     >
       <Text variant="bodyLarge">{t('counts.postHelp', { count: count.differences })}</Text>

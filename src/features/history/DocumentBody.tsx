@@ -16,10 +16,11 @@ import { Button } from '@/ui/Button';
 import { ChipBar, ChoiceChips } from '@/ui/Chips';
 import { Folded } from '@/ui/Folded';
 import { ButtonRow, Section } from '@/ui/layout';
+import { ListColumn } from '@/ui/ListColumn';
 import { PagedList } from '@/ui/PagedList';
 import { Footer } from '@/ui/Screen';
 import { EmptyState, Loaded } from '@/ui/states';
-import { FORM_WIDTH, space } from '@/ui/theme';
+import { space } from '@/ui/theme';
 
 import { DocumentLineRow } from './DocumentLineRow';
 import { DocumentSummary } from './DocumentSummary';
@@ -90,7 +91,7 @@ export function DocumentBody({ head, choices }: { head: DocumentHead; choices: M
   );
   return (
     <>
-      <View style={styles.column}>
+      <ListColumn>
         <PagedList
           pages={pages}
           keyExtractor={({ position }) => String(position)}
@@ -99,13 +100,12 @@ export function DocumentBody({ head, choices }: { head: DocumentHead; choices: M
           ListFooterComponent={foot}
           ListEmptyComponent={<EmptyState icon="check-circle-outline" title={t('counts.noDifferences')} />}
         />
-      </View>
+      </ListColumn>
       {pinned && output}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  column: { flex: 1, width: '100%', maxWidth: FORM_WIDTH + 2 * space.xl, alignSelf: 'center' },
   foot: { gap: space.lg, padding: space.lg },
 });

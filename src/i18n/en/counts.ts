@@ -48,6 +48,8 @@ export const counts = {
   noDifferencesHelp: 'Everything counted agrees with the books.',
   countAgain: 'Count again',
   post: 'Post count',
+  postTitle: 'Post this count?',
+  confirmPost: 'Post',
   postHelp_zero: 'No stock will change. The count is kept as a numbered record.',
   postHelp_one: 'The stock of {{count, number}} item will change. A posted count cannot be undone.',
   postHelp_other: 'The stock of {{count, number}} items will change. A posted count cannot be undone.',
