@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,6 +7,7 @@ import { t } from '@/i18n/t';
 import { useBackSteps } from '@/platform/back';
 
 import { useBreakpoints } from './breakpoints';
+import { Button } from './Button';
 import { IconButton, OnBar } from './IconButton';
 import { ButtonRow } from './layout';
 import { RADIUS, space, useColors } from './theme';
@@ -18,7 +19,7 @@ export interface DialogProps {
   visible?: boolean;
   /** Called on iOS once a dialog that is no longer `visible` has left the screen. */
   onGone?: () => void;
-  /** Keeps a tap outside from closing it, for a dialog that holds typed text. */
+  /** For a dialog that holds typed text: a tap outside does nothing, and closing asks first. */
   sticky?: boolean;
   /** No padding, for a list of rows. */
   flush?: boolean;
@@ -29,9 +30,12 @@ export interface DialogProps {
 
 /** A sheet at the foot of a phone, and a box in the middle of a tablet. It scrolls, and stays above the keyboard. */
 export function Dialog(props: DialogProps): ReactElement {
-  const { title, onClose, visible = true, onGone, sticky, flush, actions, children } = props;
+  const { title, visible = true, onGone, sticky, flush, actions, children } = props;
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const [closing, setClosing] = useState(false);
+  const asking = closing && sticky;
+  const onClose = (): void => (sticky ? setClosing(!closing) : props.onClose());
   useBackSteps(visible ? 1 : 0, onClose);
   const centred = useBreakpoints().rail;
   return (
@@ -65,7 +69,17 @@ export function Dialog(props: DialogProps): ReactElement {
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={!flush && styles.body}>
               {children}
             </ScrollView>
-            {actions && <ButtonRow style={styles.actions}>{actions}</ButtonRow>}
+            {asking ? (
+              <ButtonRow style={styles.actions}>
+                <Text variant="titleMedium" role="alert" style={styles.question}>
+                  {t('common.leave.title')}
+                </Text>
+                <Button grow label={t('common.leave.stay')} onPress={() => setClosing(false)} />
+                <Button grow kind="danger" label={t('common.leave.discard')} onPress={props.onClose} />
+              </ButtonRow>
+            ) : (
+              actions && <ButtonRow style={styles.actions}>{actions}</ButtonRow>
+            )}
           </View>
           {!sticky && (
             <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
@@ -92,5 +106,6 @@ const styles = StyleSheet.create({
   head: { flexDirection: 'row', alignItems: 'center', padding: space.xs, paddingStart: space.lg },
   title: { flex: 1, paddingVertical: space.sm },
   body: { paddingHorizontal: space.lg, paddingBottom: space.lg, gap: space.md },
+  question: { width: '100%', paddingTop: space.sm },
   actions: { padding: space.lg, paddingTop: 0 },
 });

@@ -14,6 +14,8 @@ export interface RowProps {
   end?: ReactNode;
   /** More under the title. */
   children?: ReactNode;
+  /** Never shortens the title. */
+  whole?: boolean;
   selected?: boolean;
   onPress?: () => void;
   /** By default a row is read out as all of its text. */
@@ -22,7 +24,7 @@ export interface RowProps {
 
 /** One ruled row of a list. */
 export function Row(props: RowProps): ReactElement {
-  const { title, detail, icon, end, children, selected, onPress, accessibilityLabel } = props;
+  const { title, detail, icon, end, children, whole, selected, onPress, accessibilityLabel } = props;
   const colors = useColors();
   const frame = [
     styles.frame,
@@ -33,7 +35,7 @@ export function Row(props: RowProps): ReactElement {
     <View style={styles.row}>
       {icon && <Icon name={icon} size={24} color={colors.primary} />}
       <View style={styles.words}>
-        <Text variant="bodyLarge" numberOfLines={3} style={styles.title}>
+        <Text variant="bodyLarge" numberOfLines={whole ? undefined : 3} style={styles.title}>
           {title}
         </Text>
         {detail ? <Muted>{detail}</Muted> : null}

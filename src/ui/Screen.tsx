@@ -21,8 +21,11 @@ interface Props {
   onBack?: () => void;
   /** Buttons that stay at the foot, above the keyboard, with the main one last. */
   footer?: ReactNode;
-  /** `form` scrolls a padded column, `rows` scrolls edge-to-edge rows, and `fill` leaves scrolling to a list. */
-  body?: 'form' | 'rows' | 'fill';
+  /**
+   * `form` scrolls a padded column and `rows` scrolls edge-to-edge rows.
+   * `fill`, and the narrower `column`, leave scrolling to a list.
+   */
+  body?: 'form' | 'rows' | 'fill' | 'column';
   children: ReactNode;
 }
 
@@ -75,8 +78,8 @@ export function Screen({
         </OnBar>
       </View>
       <View style={[styles.fill, sides, { paddingBottom: inTabs && !rail ? 0 : insets.bottom }]}>
-        {body === 'fill' ? (
-          <View style={styles.fill}>{children}</View>
+        {body === 'fill' || body === 'column' ? (
+          <View style={[styles.fill, body === 'column' && styles.column]}>{children}</View>
         ) : (
           <ScrollView
             keyboardShouldPersistTaps="handled"

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { t } from '@/i18n/t';
@@ -20,9 +20,11 @@ interface Props extends TextInputProps {
 /** Stands above a list. Enter keeps the focus, so that a scanner can type one code after another. */
 export function SearchBox({ label, inputRef, children, ...input }: Props): ReactElement {
   const colors = useColors();
+  const [focused, setFocused] = useState(false);
+  const borderColor = focused ? colors.primary : colors.surfaceVariant;
   return (
     <View style={styles.row}>
-      <View style={[styles.box, { backgroundColor: colors.surfaceVariant }]}>
+      <View style={[styles.box, { backgroundColor: colors.surfaceVariant, borderColor }]}>
         <Icon name="magnify" size={22} />
         <TextInput
           ref={inputRef}
@@ -39,6 +41,14 @@ export function SearchBox({ label, inputRef, children, ...input }: Props): React
           blurOnSubmit={false}
           style={[styles.input, { color: colors.onSurface }]}
           {...input}
+          onFocus={(event) => {
+            setFocused(true);
+            input.onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            input.onBlur?.(event);
+          }}
         />
         {input.value !== '' && (
           <IconButton icon="close" label={t('common.clear')} onPress={() => input.onChangeText('')} />
@@ -64,7 +74,17 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.xs,
     borderRadius: RADIUS,
+    borderWidth: 2,
     paddingStart: space.md,
   },
-  input: { flex: 1, minWidth: 0, minHeight: TARGET, fontSize: 16, paddingHorizontal: space.xs },
+  // The box shows the focus, in place of the browser's ring around the text alone.
+  input: {
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+    flex: 1,
+    minWidth: 0,
+    minHeight: TARGET,
+    fontSize: 16,
+    paddingHorizontal: space.xs,
+  },
 });

@@ -21,7 +21,7 @@ export const see = (text: string | RegExp) => screen.findAllByText(text, {}, PAT
 
 /** Presses the last button of that name: a dialog's comes after the screen's. */
 export async function press(name: string | RegExp) {
-  const buttons = await screen.findAllByRole('button', { name }, PATIENCE);
+  const buttons = await screen.findAllByRole('button', { name, disabled: false }, PATIENCE);
   await fireEvent.press(buttons.at(-1)!);
 }
 

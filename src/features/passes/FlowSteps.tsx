@@ -19,6 +19,7 @@ import { ReviewStep } from './ReviewStep';
 import { StepPage } from './StepPage';
 import { StepStrip } from './StepStrip';
 import { HEADER, ITEMS, useFlow, type Finish } from './useFlow';
+import { useSettled } from './useSettled';
 
 export function FlowSteps({ draft, command }: { draft: Draft; command: Finish }): ReactElement {
   const { kind, token } = draft;
@@ -27,6 +28,7 @@ export function FlowSteps({ draft, command }: { draft: Draft; command: Finish })
   const flow = useFlow(draft, command);
   const { step, form, lines, checked } = flow;
   const [discarding, setDiscarding] = useState(false);
+  const settled = useSettled(checked !== null);
   useBackSteps(useIsFocused() ? step : 0, flow.back);
 
   const replacedId = flow.replaced?.id;
@@ -52,7 +54,7 @@ export function FlowSteps({ draft, command }: { draft: Draft; command: Finish })
       <Button
         grow
         label={t(`passes.${kind}.finish`)}
-        disabled={flow.busy}
+        disabled={flow.busy || !settled}
         onPress={() => void finish(false)}
       />
       <Button
@@ -61,6 +63,7 @@ export function FlowSteps({ draft, command }: { draft: Draft; command: Finish })
         icon="printer"
         label={t(`passes.${kind}.finishAndPrint`)}
         busy={flow.busy}
+        disabled={!settled}
         onPress={() => void finish(true)}
       />
     </>
