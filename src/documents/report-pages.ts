@@ -34,7 +34,13 @@ export async function reportPages(
     const going = await pace(rows.length);
     if (!going.ok) return going;
   }
-  const columns = table.columns.map(({ heading, type }) => ({
+  // The spare width goes to the column with the most text in all, not to one with a single long note.
+  const lengths = table.columns.map(({ type }, at) =>
+    type === 'text' ? rows.reduce((sum, row) => sum + (row[at]?.length ?? 0), 0) : -1,
+  );
+  const fullest = lengths.indexOf(Math.max(...lengths));
+  const columns = table.columns.map(({ heading, type }, at) => ({
+    grow: at === fullest,
     title: heading,
     align: type === 'number' || type === 'quantity' ? ('end' as const) : undefined,
   }));

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line, Path } from 'react-native-svg';
 
@@ -32,6 +32,7 @@ function stepPath(points: StockTrend['points'], y: (balance: number) => number):
 export function StockChart({ itemId }: { itemId: number }): ReactElement | null {
   const colors = useColors();
   const { data } = useRead(stockTrend, itemId);
+  const [openedAt] = useState(Date.now);
   const [first, last] = [data?.points[0], data?.points.at(-1)];
   if (data?.item.id !== itemId || !first || !last || first === last) return null;
 
@@ -41,7 +42,8 @@ export function StockChart({ itemId }: { itemId: number }): ReactElement | null 
   const [lowest, highest] = [Math.min(...balances), Math.max(...balances)];
   const top = Math.max(highest, threshold, 1);
   const y = (balance: number): number => Math.round(EDGE + (HEIGHT - 2 * EDGE) * (1 - balance / top));
-  const path = stepPath(data.points, y);
+  const now = { at: Math.max(openedAt, last.at), balance: last.balance };
+  const path = stepPath([...data.points, now], y);
   const facts = { from: first.at, lowest, highest, quantity, threshold, unit };
 
   return (
@@ -80,7 +82,7 @@ export function StockChart({ itemId }: { itemId: number }): ReactElement | null 
           />
         )}
       </Svg>
-      <ChartCaption first={formatDate(first.at)} last={formatDate(last.at)} />
+      <ChartCaption first={formatDate(first.at)} last={formatDate(now.at)} />
     </View>
   );
 }

@@ -69,7 +69,7 @@ function Answer({ answer, typed }: { answer: Verification; typed: string }): Rea
 export function VerifyScreen(): ReactElement {
   const [asked, setAsked] = useState('');
   const [blank, setBlank] = useState(false);
-  const scanner = useScanner(setAsked);
+  const scanner = useScanner((code) => setAsked(code));
   const read = useRead(verifyPass, asked, { enabled: asked !== '' });
 
   function submit(): void {

@@ -60,7 +60,6 @@ function passCells(pass: RegisterPass): Cell[] {
   return [
     pass.number,
     t(pass.cancelledAt === null ? 'common.status.issued' : 'common.status.cancelled'),
-    line(...passNotes(pass)),
     { at: pass.issuedAt, utcOffset: pass.utcOffset },
     pass.partyName,
     pass.partyCompany,
@@ -68,6 +67,7 @@ function passCells(pass: RegisterPass): Cell[] {
     pass.reference,
     pass.lineCount,
     pass.seal && checkCode(pass.seal),
+    line(...passNotes(pass)),
   ];
 }
 
@@ -81,7 +81,6 @@ export const register: Report<RegisterRow> = {
   columns: () => [
     column('number', 'text', 14),
     column('status', 'text', 11),
-    nameColumn('note'),
     column('date', 'date'),
     column('receiver', 'text', 24),
     column('company'),
@@ -89,10 +88,11 @@ export const register: Report<RegisterRow> = {
     column('reference', 'text', 14),
     column('lines', 'number', 7),
     column('checkCode', 'text', 17),
+    nameColumn('note'),
   ],
   cells: (row) => [
     row.entry === 'pass'
       ? passCells(row)
-      : [gapNumbers(row), gapStatus(row), gapNote(row), ...Array<Cell>(PASS_ONLY_CELLS).fill(null)],
+      : [gapNumbers(row), gapStatus(row), ...Array<Cell>(PASS_ONLY_CELLS).fill(null), gapNote(row)],
   ],
 };
