@@ -28,7 +28,10 @@ const OLD_EXCEL = [
   [0x09, 0x04, 0x06],
   [0x09, 0x08],
 ];
-const NO_TABLE = /^\s*(?:%PDF|\{\s*["\\]|\[\s*[{[])|[\u0000-\u0008]/;
+const NO_TABLE = /^\s*(?:%PDF|\{\s*["\\]|\[\s*[{[])/;
+const CONTROL_BYTES = /[\u0000-\u0008\u000e-\u001a]/g;
+/** Text has a stray one at most, and a picture has several in a hundred. */
+const MOST_CONTROLS = 0.01;
 const MARKUP = /^\s*<(?:[?!]|html|table|meta|head|body|style|div|workbook)/i;
 const SAMPLE_BYTES = 32_768;
 
@@ -79,7 +82,8 @@ export async function readFile(
   const encoding = chosen ?? detectEncoding(bytes);
   const text = legacyHookDecode(bytes, encoding);
   const start = text.slice(0, SAMPLE_BYTES);
-  if (NO_TABLE.test(start)) return refuse({ code: 'notATable' });
+  const isBinary = (start.match(CONTROL_BYTES)?.length ?? 0) > 1 + start.length * MOST_CONTROLS;
+  if (isBinary || NO_TABLE.test(start)) return refuse({ code: 'notATable' });
   const sheets = MARKUP.test(start)
     ? await readWorkbook(text.trimStart(), watcher)
     : await readDelimited(text, name, watcher);

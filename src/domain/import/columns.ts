@@ -56,7 +56,7 @@ function objection(field: Field, { heading, contents }: FileColumn): number {
     case 'quantity':
       if (mayBeFlag && flags) return Infinity;
       // Under a plain "Qty", bad cells are rows to refuse and no reason to look elsewhere.
-      return numbers >= HALF ? 0 : heading.matches.quantity?.exact && numbers > 0 ? DEMOTED : Infinity;
+      return numbers >= HALF ? 0 : heading.matches.quantity?.exact && (numbers > 0 || !mayBeFlag) ? DEMOTED : Infinity;
     case 'threshold':
       return numbers >= HALF ? 0 : Infinity;
     case 'sku':

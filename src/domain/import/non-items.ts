@@ -3,6 +3,7 @@ import { cellText, filledCells, type GridRow } from './grid';
 import type { Layout } from './layout';
 import { looksNumeric, readAmount } from './numbers';
 import { Phrases, wordsOf } from './phrases';
+import { isUnitWord } from './unit-words';
 
 const TOTALS = `total, totals, grand total, sum, totales, total general, suma, totais, total geral, soma, totaux, somme,
   summe, gesamt, insgesamt, всего, разом, всього, مجموع, إجمالي, جملة, कुल, योग, कुल योग, میزان, ٹوٹل`;
@@ -79,7 +80,8 @@ export function nonItemSpotter(layout: Layout): (row: GridRow, filled: string[])
     const numbersColumns =
       filled.length >= FULL_ROW && filled.every((cell, index) => cell === String(index + 1));
     const isRule = filled.every((cell) => /^[-=_:+]{2,}$/.test(cell));
-    if (numbersColumns || isRule || headerRows.includes(filled.join())) return { code: 'headingRow' };
+    const givesUnits = row === sheet.rows[header.body] && filled.every((cell) => /^[([].*[)\]]$|^-$/.test(cell) || isUnitWord(cell));
+    if (numbersColumns || isRule || givesUnits || headerRows.includes(filled.join())) return { code: 'headingRow' };
     const quantity =
       Number(readAmount(row[columns.quantity ?? -1], decimalMark).digits.replace(',', '.')) || 0;
     if (isTotal(row, filled, quantity)) {

@@ -16,6 +16,7 @@ const NOTHING = /^(?:[-\u2013\u2014]+|nil|-0+(?:[.,]0+)?)$/i;
 /** One mark before three digits: 1,500 is either fifteen hundred or one and a half. */
 const TWO_WAYS = /^[1-9]\d{0,2}[.,]\d{3}$/;
 const LONG_FRACTION = /^-?\d+[.,]\d{9,}$|^-?\d(?:[.,]\d+)?e-\d+$/i;
+const EXPONENT = /^\d[.,](\d+)e\+(\d+)$/i;
 const MAX_NUMBER_LENGTH = 60;
 
 export function splitAmount(text: string): Amount {
@@ -28,7 +29,8 @@ export function splitAmount(text: string): Amount {
 }
 
 export function looksNumeric(text: string): boolean {
-  return text.length <= MAX_NUMBER_LENGTH && NUMERIC.test(westernDigits(cleanText(text)));
+  if (text.length > MAX_NUMBER_LENGTH) return false;
+  return NUMERIC.test(westernDigits(cleanText(text)).replace(/e[-+]\d+$/i, ''));
 }
 
 export function readsTwoWays(digits: string): boolean {
@@ -55,10 +57,16 @@ function withoutNoise(value: number): string {
   return isNoise ? String(nearest + 0) : value.toFixed(12);
 }
 
+/** 1.250000e+03 has all of its digits, where a spreadsheet's 1.25E+03 may have been 1,254. */
+function isWrittenInFull(digits: string): boolean {
+  const [, fraction, exponent] = EXPONENT.exec(digits) ?? [];
+  return fraction !== undefined && fraction.length >= Number(exponent);
+}
+
 /** The cell's number as `parseQuantity` reads it under the column's decimal mark, and the unit after it. */
 export function readAmount(cell: Cell | undefined, mark: DecimalMark): Amount {
   if (typeof cell === 'number') return { digits: withoutNoise(cell).replace('.', mark), unit: '' };
   const { digits, unit } = splitAmount(cell?.trim() ?? '');
-  if (LONG_FRACTION.test(digits)) return { ...readAmount(Number(digits.replace(',', '.')), mark), unit };
+  if (LONG_FRACTION.test(digits) || isWrittenInFull(digits)) return { ...readAmount(Number(digits.replace(',', '.')), mark), unit };
   return { digits: TWO_WAYS.test(digits) ? digits.replace(otherMark(mark), '') : digits, unit };
 }

@@ -1,0 +1,120 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { utils } from '@e965/xlsx';
+import { zipSync } from 'fflate';
+import Papa from 'papaparse';
+
+import { MAX_FILE_BYTES, MAX_SHEET_ROWS } from '@/domain/import/limits';
+
+import { findingsOf, itemsOf, plan, refusals, workbook } from './support';
+
+const clean = readFileSync(join(__dirname, 'stock-list.csv'), 'utf8');
+const rows = Papa.parse<string[]>(clean.trim()).data;
+const numbersAs = (write: (number: number) => unknown) =>
+  rows.map((row, index) => row.map((cell, column) => (index > 0 && [2, 5].includes(column) ? write(Number(cell)) : cell)));
+const text = (table: unknown[][], delimiter = ',') => Papa.unparse(table, { delimiter });
+const inLocale = (tag: string) => numbersAs((number) => number.toLocaleString(tag));
+const typed = numbersAs((number) => number);
+
+const ITEMS = [
+  'BLT-10|Hex bolt M10|1250 pcs',
+  '00731|Washer, spring 8 mm|12000 pcs',
+  'CEM-53|Cement grade 53|2450.5 kg',
+  'PIP/20|Pipe 3/4" PVC|86.25 m',
+  'OIL-68|Huile hydraulique légère|0.75 litre',
+  'GLV.L|Guantes de protección|14 box',
+  'WIR-2.5|Copper wire 2.5 mm|1.005 kg',
+  'TAP-01|Masking tape|0 pcs',
+];
+
+test.each<[string, string | Uint8Array]>([
+  ['as it is', clean],
+  ['with a byte order mark and CRLF', `\ufeff${text(rows)}`],
+  ['with old Mac line ends', clean.replaceAll('\n', '\r')],
+  ['in Windows-1252', Buffer.from(clean, 'latin1')],
+  ['as UTF-16 with tabs', Buffer.from(`\ufeff${text(rows, '\t')}`, 'utf16le')],
+  ['with bars', text(rows, '|')],
+  ['with a sep= line', `sep=;\n${text(rows, ';')}`],
+  ['in German', text(inLocale('de'), ';')],
+  ['in French', text(inLocale('fr'), ';')],
+  ['with Swiss grouping', text(inLocale('de-CH'), ';')],
+  ['with Arabic digits', text(inLocale('ar-EG'))],
+  ['with English grouping', text(inLocale('en'))],
+  ['with exponents', text(numbersAs((number) => number.toExponential(6)))],
+  ['with float noise', text(numbersAs((number) => number && number * (1 + 2 ** -52)))],
+  ['under titles', `Stock list, by item\nStore:;Main\n\n${text(rows, ';')}`],
+  ['with gaps, a total and a footnote', `${clean.replaceAll('\n', '\n,,,\n')}Total,,15802.505\nPrinted on Monday`],
+  ['with its headings repeated', text([...rows.slice(0, 4), rows[0]!, ...rows.slice(4)])],
+  ['with a row of units', text([rows[0]!, ['', '', '(pcs)'], ...rows.slice(1)])],
+  ['with its columns reversed', text(rows.map((row) => [...row].reverse()))],
+  ['as XLSX', workbook({ Stock: typed })],
+  ['as XLS', workbook({ Stock: typed }, 'biff8')],
+  ['as ODS', workbook({ Stock: typed }, 'ods')],
+  ['as XML saved as XLS', workbook({ Stock: typed }, 'xlml')],
+  ['as HTML saved as XLS', `<table>${rows.map((row) => `<tr><td>${row.join('</td><td>')}</td></tr>`).join('')}</table>`],
+  ['behind a cover sheet', workbook({ Cover: [['Yearly stock take']], Data: [[], ...typed.map((row) => [null, ...row])] })],
+])('the sample gives the same items %s', async (_, source) => {
+  const planned = await plan(source);
+  expect(itemsOf(planned)).toEqual(ITEMS);
+  expect(planned.items[3]?.item).toMatchObject({ category: 'Plumbing', threshold: 30_000, barcode: '0012345678905' });
+  expect(planned.findings.filter(({ kind }) => kind !== 'skipped')).toEqual([]);
+});
+
+test('an accent far down a long file is still read as UTF-8', async () => {
+  const plain = Array.from({ length: 6000 }, (_, at) => `A${at},Plain bolt,1`).join('\n');
+  expect(itemsOf(await plan(`SKU,Name,Qty\n${plain}\nZ,Café,2`)).slice(-2)).toEqual(['A5999|Plain bolt|1 pcs', 'Z|Café|2 pcs']);
+});
+
+test('a workbook’s formats and formulas are not mistaken for quantities', async () => {
+  const sheet = utils.aoa_to_sheet([
+    ['Code', 'Name', 'Qty', 'EAN'],
+    [{ t: 'n', v: 42, z: '00000' }, 'Padded', 0.1 + 0.2 + 0.7, 8901234567890],
+    ['B', 'A date', { t: 'n', v: 45_293, z: 'd-mmm' }],
+    ['C', 'An error', { t: 'e', v: 0x17 }],
+    ['D', 'Never worked out', { t: 'n', f: 'C2*2' }],
+    [12_345_678_901_234_500_000, 'Digits lost', 1],
+  ]);
+  const planned = await plan(workbook({ Stock: sheet }));
+  expect(itemsOf(planned)).toEqual(['00042|Padded|1 pcs']);
+  expect(planned.items[0]?.item.barcode).toBe('8901234567890');
+  expect(findingsOf(planned)).toEqual(['3 refused notANumber', '4 refused notANumber', '5 refused notANumber', '6 refused lostDigits']);
+});
+
+test('merged cells hold for each of their rows, but a merged quantity counts once', async () => {
+  const sheet = utils.aoa_to_sheet([
+    ['Category', 'SKU', 'Name', 'Lot', 'Qty'],
+    ['Oils', 7001, 'Gear oil', 'L1', 5],
+    [null, null, null, 'L2', 6],
+    [null, 7002, 'Chain oil', 'L3', 4],
+    [null, null, null, 'L4'],
+  ]);
+  sheet['!merges'] = ['A2:A5', 'B2:B3', 'C2:C3', 'B4:B5', 'C4:C5', 'E4:E5'].map(utils.decode_range);
+  const planned = await plan(workbook({ Stock: sheet }));
+  expect(itemsOf(planned)).toEqual(['7001|Gear oil|11 pcs', '7002|Chain oil|4 pcs']);
+  expect(planned.items[1]?.item.category).toBe('Oils');
+});
+
+function zipThatClaims(size: number) {
+  const zip = Buffer.from(zipSync({ 'xl/worksheets/sheet1.xml': new Uint8Array(100) }));
+  zip.writeUInt32LE(size, zip.indexOf('PK\x01\x02') + 24);
+  return zip;
+}
+
+test.each<[string, () => string | Uint8Array]>([
+  ['fileEmpty', () => '\n,,\n'],
+  ['noItemRows', () => 'SKU,Name,Qty\n'],
+  ['notATable', () => '%PDF-1.7\n1 0 obj'],
+  ['notATable', () => '{"items": []}'],
+  ['notATable', () => '<html><body><p>Hello</p></body></html>'],
+  ['notATable', () => Uint8Array.from({ length: 4000 }, (_, at) => (at * 37) % 256)],
+  ['notATable', () => zipSync({ 'letter.txt': new Uint8Array(10) })],
+  ['workbookDamaged', () => workbook({ Stock: typed }).slice(0, 3000)],
+  ['unpacksTooLarge', () => zipThatClaims(2_000_000_000)],
+  ['pickedFileTooLarge', () => new Uint8Array(MAX_FILE_BYTES + 1)],
+  ['tooManyRows', () => `Name,Qty\n${'a,1\n'.repeat(MAX_SHEET_ROWS)}`],
+  ['tooManyColumns', () => 'a,'.repeat(400)],
+  ['strayQuote', () => 'SKU,Name,Qty\nA,"Bolt,1\nB,Nut,2\n'],
+])('a file is refused as %s', async (code, source) => {
+  expect(await refusals(source())).toEqual([code]);
+});
