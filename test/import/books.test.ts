@@ -27,10 +27,24 @@ test('importing again updates details, and stock only when asked', async () => {
   const file = 'SKU,Name,Qty,Category\na-1,Hex nut,4,Fasteners\nB,Bolt,6,';
 
   expect(must(await importInto(store, file))).toEqual({ added: 1, updated: 1, adjusted: 0 });
-  expect((await itemsIn(store))[1]).toMatchObject({ name: 'Hex nut', category: 'Fasteners', notes: 'Bin 4', barcode: '77', quantity: 10_000 });
+  expect((await itemsIn(store))[1]).toMatchObject({
+    name: 'Hex nut',
+    category: 'Fasteners',
+    notes: 'Bin 4',
+    barcode: '77',
+    quantity: 10_000,
+  });
 
-  expect(must(await importInto(store, file, { adjustReason: 'From file' }))).toEqual({ added: 0, updated: 2, adjusted: 1 });
-  expect((await store.read(listMovements, { itemId: id })).rows[0]).toMatchObject({ type: 'adjust', delta: -6000, reason: 'From file' });
+  expect(must(await importInto(store, file, { adjustReason: 'From file' }))).toEqual({
+    added: 0,
+    updated: 2,
+    adjusted: 1,
+  });
+  expect((await store.read(listMovements, { itemId: id })).rows[0]).toMatchObject({
+    type: 'adjust',
+    delta: -6000,
+    reason: 'From file',
+  });
 
   must(await importInto(store, 'SKU,Name\nA-1,Hex nut', { adjustReason: 'No quantities' }));
   expect(await stockOf(store, id)).toBe('4');
@@ -44,7 +58,9 @@ test('rows without SKUs find their items again, in any order and after a rename'
   const skus = (await itemsIn(store)).map(({ sku }) => sku);
   expect(skus).toHaveLength(5);
   must(await importInto(store, `SKU,Name\n${skus[2]},Renamed`));
-  expect(must(await importInto(store, 'Item,Qty\nWasher,5\nBolt,3\nNut 1-2,2\nBolt,4\nNut 1/2,1'))).toMatchObject({ added: 0, updated: 5 });
+  expect(
+    must(await importInto(store, 'Item,Qty\nWasher,5\nBolt,3\nNut 1-2,2\nBolt,4\nNut 1/2,1')),
+  ).toMatchObject({ added: 0, updated: 5 });
 });
 
 test('the rules of codes and units hold against the books', async () => {
@@ -53,9 +69,19 @@ test('the rules of codes and units hold against the books', async () => {
   await addItem(store, { sku: 'HALF', unit: 'kg', opening: '2.5', barcode: '77' });
   await addItem(store, { sku: 'FREE', unit: 'kg', opening: '2' });
   const file = 'SKU,Name,Qty,Unit,Barcode\nMOVED,a,1,pcs\nHALF,b,1,pcs\n77,c,1\nNEW,d,1,,half\nFREE,e,1,box';
-  expect(findingsOf(await plan(file, { store }))).toEqual(['2 refused unitLocked', '3 refused stockNotWhole', '4 refused duplicateSku', '5 repaired barcodeLeftOut']);
+  expect(findingsOf(await plan(file, { store }))).toEqual([
+    '2 refused unitLocked',
+    '3 refused stockNotWhole',
+    '4 refused duplicateSku',
+    '5 repaired barcodeLeftOut',
+  ]);
   must(await importInto(store, file));
-  expect((await itemsIn(store)).map(({ sku, unit }) => `${sku} ${unit.code}`)).toEqual(['NEW pcs', 'FREE box', 'HALF kg', 'MOVED kg']);
+  expect((await itemsIn(store)).map(({ sku, unit }) => `${sku} ${unit.code}`)).toEqual([
+    'NEW pcs',
+    'FREE box',
+    'HALF kg',
+    'MOVED kg',
+  ]);
 });
 
 test('a cancelled import, and one planned on older books, change nothing', async () => {
@@ -64,11 +90,15 @@ test('a cancelled import, and one planned on older books, change nothing', async
   const before = await allRows(store);
   const running = new AbortController();
   running.abort();
-  expect(await store.write(importItems, { plan: planned, signal: running.signal })).toMatchObject({ problems: [{ code: 'stopped' }] });
+  expect(await store.write(importItems, { plan: planned, signal: running.signal })).toMatchObject({
+    problems: [{ code: 'stopped' }],
+  });
   expect(await allRows(store)).toEqual(before);
 
   must(await store.write(importItems, { plan: planned }));
-  expect(await store.write(importItems, { plan: planned })).toMatchObject({ problems: [{ code: 'importStale' }] });
+  expect(await store.write(importItems, { plan: planned })).toMatchObject({
+    problems: [{ code: 'importStale' }],
+  });
   expect(await itemsIn(store)).toHaveLength(1);
 });
 
@@ -79,9 +109,21 @@ describe.each(['en', 'hi', 'ur', 'ar', 'es'] as const)('an item list exported in
     const store = await newStore();
     const awkward = [
       { sku: '007', name: '=1+1', opening: '1.005', unit: 'kg', barcode: '0012345678905', category: '@home' },
-      { sku: '1E5', name: "'=quoted", opening: '1250', notes: 'One; "two",\n-three _x0041_', category: '2024' },
+      {
+        sku: '1E5',
+        name: "'=quoted",
+        opening: '1250',
+        notes: 'One; "two",\n-three _x0041_',
+        category: '2024',
+      },
       { sku: '-', name: 'Total', unit: 'Nos', opening: '2.125', threshold: '0.5' },
-      { sku: 'N/A', name: 'Pipe <10mm & "A"> सरिया حديد', unit: 'crate', wholeOnly: true, barcode: '1.5E+10' },
+      {
+        sku: 'N/A',
+        name: 'Pipe <10mm & "A"> सरिया حديد',
+        unit: 'crate',
+        wholeOnly: true,
+        barcode: '1.5E+10',
+      },
       { sku: '12345678901234567890', name: '#N/A', notes: '="007"' },
     ];
     for (const item of awkward) await addItem(store, item);

@@ -12,7 +12,9 @@ import { findingsOf, itemsOf, plan, refusals, workbook } from './support';
 const clean = readFileSync(join(__dirname, 'stock-list.csv'), 'utf8');
 const rows = Papa.parse<string[]>(clean.trim()).data;
 const numbersAs = (write: (number: number) => unknown) =>
-  rows.map((row, index) => row.map((cell, column) => (index > 0 && [2, 5].includes(column) ? write(Number(cell)) : cell)));
+  rows.map((row, index) =>
+    row.map((cell, column) => (index > 0 && [2, 5].includes(column) ? write(Number(cell)) : cell)),
+  );
 const text = (table: unknown[][], delimiter = ',') => Papa.unparse(table, { delimiter });
 const inLocale = (tag: string) => numbersAs((number) => number.toLocaleString(tag));
 const typed = numbersAs((number) => number);
@@ -44,7 +46,10 @@ test.each<[string, string | Uint8Array]>([
   ['with exponents', text(numbersAs((number) => number.toExponential(6)))],
   ['with float noise', text(numbersAs((number) => number && number * (1 + 2 ** -52)))],
   ['under titles', `Stock list, by item\nStore:;Main\n\n${text(rows, ';')}`],
-  ['with gaps, a total and a footnote', `${clean.replaceAll('\n', '\n,,,\n')}Total,,15802.505\nPrinted on Monday`],
+  [
+    'with gaps, a total and a footnote',
+    `${clean.replaceAll('\n', '\n,,,\n')}Total,,15802.505\nPrinted on Monday`,
+  ],
   ['with its headings repeated', text([...rows.slice(0, 4), rows[0]!, ...rows.slice(4)])],
   ['with a row of units', text([rows[0]!, ['', '', '(pcs)'], ...rows.slice(1)])],
   ['with its columns reversed', text(rows.map((row) => [...row].reverse()))],
@@ -52,18 +57,36 @@ test.each<[string, string | Uint8Array]>([
   ['as XLS', workbook({ Stock: typed }, 'biff8')],
   ['as ODS', workbook({ Stock: typed }, 'ods')],
   ['as XML saved as XLS', workbook({ Stock: typed }, 'xlml')],
-  ['as HTML saved as XLS', `<table>${rows.map((row) => `<tr><td>${row.join('</td><td>')}</td></tr>`).join('')}</table>`],
-  ['behind a cover sheet', workbook({ Cover: [['Yearly stock take']], Data: [[], ...typed.map((row) => [null, ...row])] })],
+  [
+    'as HTML saved as XLS',
+    `<table>${rows.map((row) => `<tr><td>${row.join('</td><td>')}</td></tr>`).join('')}</table>`,
+  ],
+  [
+    'behind a cover sheet',
+    workbook({ Cover: [['Yearly stock take']], Data: [[], ...typed.map((row) => [null, ...row])] }),
+  ],
 ])('the sample gives the same items %s', async (_, source) => {
   const planned = await plan(source);
   expect(itemsOf(planned)).toEqual(ITEMS);
-  expect(planned.items[3]?.item).toMatchObject({ category: 'Plumbing', threshold: 30_000, barcode: '0012345678905' });
+  expect(planned.items[3]?.item).toMatchObject({
+    category: 'Plumbing',
+    threshold: 30_000,
+    barcode: '0012345678905',
+  });
   expect(planned.findings.filter(({ kind }) => kind !== 'skipped')).toEqual([]);
+});
+
+test('a quote that opens a name swallows nothing', async () => {
+  const planned = await plan('SKU;Name;Qty\nA;"Star" nut;1\nB;"Bolt;2\nC; "Pin; long" ;3');
+  expect(itemsOf(planned)).toEqual(['A|"Star" nut|1 pcs', 'B|"Bolt|2 pcs', 'C|Pin; long|3 pcs']);
 });
 
 test('an accent far down a long file is still read as UTF-8', async () => {
   const plain = Array.from({ length: 6000 }, (_, at) => `A${at},Plain bolt,1`).join('\n');
-  expect(itemsOf(await plan(`SKU,Name,Qty\n${plain}\nZ,Café,2`)).slice(-2)).toEqual(['A5999|Plain bolt|1 pcs', 'Z|Café|2 pcs']);
+  expect(itemsOf(await plan(`SKU,Name,Qty\n${plain}\nZ,Café,2`)).slice(-2)).toEqual([
+    'A5999|Plain bolt|1 pcs',
+    'Z|Café|2 pcs',
+  ]);
 });
 
 test('a workbook’s formats and formulas are not mistaken for quantities', async () => {
@@ -78,7 +101,12 @@ test('a workbook’s formats and formulas are not mistaken for quantities', asyn
   const planned = await plan(workbook({ Stock: sheet }));
   expect(itemsOf(planned)).toEqual(['00042|Padded|1 pcs']);
   expect(planned.items[0]?.item.barcode).toBe('8901234567890');
-  expect(findingsOf(planned)).toEqual(['3 refused notANumber', '4 refused notANumber', '5 refused notANumber', '6 refused lostDigits']);
+  expect(findingsOf(planned)).toEqual([
+    '3 refused notANumber',
+    '4 refused notANumber',
+    '5 refused notANumber',
+    '6 refused lostDigits',
+  ]);
 });
 
 test('merged cells hold for each of their rows, but a merged quantity counts once', async () => {
@@ -96,7 +124,7 @@ test('merged cells hold for each of their rows, but a merged quantity counts onc
 });
 
 function zipThatClaims(size: number) {
-  const zip = Buffer.from(zipSync({ 'xl/worksheets/sheet1.xml': new Uint8Array(100) }));
+  const zip = Buffer.from(zipSync({ 'xl/worksheets/sheet1.xml': new Uint8Array(100) }, { level: 0 }));
   zip.writeUInt32LE(size, zip.indexOf('PK\x01\x02') + 24);
   return zip;
 }
@@ -114,7 +142,7 @@ test.each<[string, () => string | Uint8Array]>([
   ['pickedFileTooLarge', () => new Uint8Array(MAX_FILE_BYTES + 1)],
   ['tooManyRows', () => `Name,Qty\n${'a,1\n'.repeat(MAX_SHEET_ROWS)}`],
   ['tooManyColumns', () => 'a,'.repeat(400)],
-  ['strayQuote', () => 'SKU,Name,Qty\nA,"Bolt,1\nB,Nut,2\n'],
+  ['notATable', () => 'Dear Sir,\nThe goods left today.\nWe hope, as ever, that they please you.\nYours'],
 ])('a file is refused as %s', async (code, source) => {
   expect(await refusals(source())).toEqual([code]);
 });

@@ -14,7 +14,15 @@ test.each([
 ])('knows the headings %s', async (headings) => {
   const { items } = await plan(`${headings}\nK-1;Red sand;kg;7,5;Yard;2;Dry`);
   expect(items.map(({ item }) => item)).toMatchObject([
-    { sku: 'K-1', name: 'Red sand', unit: { code: 'kg' }, opening: 7500, category: 'Yard', threshold: 2000, notes: 'Dry' },
+    {
+      sku: 'K-1',
+      name: 'Red sand',
+      unit: { code: 'kg' },
+      opening: 7500,
+      category: 'Yard',
+      threshold: 2000,
+      notes: 'Dry',
+    },
   ]);
 });
 
@@ -25,6 +33,8 @@ test.each([
   'SKU,Name,in_stock,qty\nK-1,Nut,1,7',
   'SKU,Supplier name,Warehouse name,Item,Stock status,Stock\nK-1,Acme,Main,Nut,Low,7',
   'Sr No,Item,Description,HSN code,Qty\n1,K-1,Nut,7318,7',
+  'Nr.,Beschreibung,Lagerbestand,Menge in Auftrag\nK-1,Nut,7,3',
+  'SKU,Name,Open stock,Total stock,Closing stock\nK-1,Nut,5,9,7',
   'EAN,Name,Qty\nK-1,Nut,7',
   'Code,Name,Opening,,Closing,\n,,Qty,Value,Qty,Value\nK-1,Nut,5,50,7,70',
   ',,Minimum,Current\nCode,Name,Stock,Stock\nK-1,Nut,5,7',
@@ -46,6 +56,7 @@ test.each([
   ['whichQuantityColumn', 'SKU,Name,Stock north,Stock south\nA,Nut,1,2'],
   ['whichQuantityColumn', 'SKU,Name,Voorraad\nA,Nut,5'],
   ['whichQuantityColumn', 'SKU,Name,In stock\nA,Nut,1\nB,Bolt,0'],
+  ['whichQuantityColumn', 'SKU,Name,Amount\nA,Nut,5'],
   ['whichSkuColumn', 'Kennung,Name,Qty\nK-1,Nut,5'],
   ['whichNameColumn', 'SKU,Omschrijving,Qty\nA,Nut,5'],
   ['whichDecimalMark', 'SKU;Name;Qty;Unit\nA;Sand;1.250;kg'],
@@ -71,11 +82,17 @@ test('the user’s choices answer the questions', async () => {
   const file = 'K-1;Sand;1.250;kg\nK-2;Lime;3;kg';
   expect(await refusals(file)).toContain('whichNameColumn');
   const columns = { sku: 0, name: 1, quantity: 2, unit: 3 };
-  expect(itemsOf(await plan(file, { columns, decimalMark: ',' }))).toEqual(['K-1|Sand|1250 kg', 'K-2|Lime|3 kg']);
+  expect(itemsOf(await plan(file, { columns, decimalMark: ',' }))).toEqual([
+    'K-1|Sand|1250 kg',
+    'K-2|Lime|3 kg',
+  ]);
 });
 
 test('takes the stock sheet over a log, and asks between two stores', async () => {
-  const list = (quantity: number) => [['SKU', 'Name', 'Qty'], ['A', 'Nut', quantity]];
+  const list = (quantity: number) => [
+    ['SKU', 'Name', 'Qty'],
+    ['A', 'Nut', quantity],
+  ];
   expect(itemsOf(await plan(workbook({ Sales: list(1), Main: list(2) })))).toEqual(['A|Nut|2 pcs']);
   const stores = workbook({ North: list(1), South: list(2) });
   expect(await refusals(stores)).toEqual(['whichSheet']);

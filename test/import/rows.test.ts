@@ -5,8 +5,18 @@ import { findingsOf, itemsOf, plan } from './support';
 const list = (...rows: string[]) => ['SKU,Name,Qty,Unit,Barcode,Min', ...rows].join('\n');
 
 test('reads units however they are spelled, also after the quantity', async () => {
-  const planned = await plan(list('A,a,1,Nos.', 'B,b,2.5,KGS', 'C,c,3,Ltr', 'D,d,12 kg', 'E,e,,PCS', 'F,f,-,Bags', 'G,g,2.5'));
-  expect(itemsOf(planned).map((item) => item.slice(4))).toEqual(['1 pcs', '2.5 kg', '3 litre', '12 kg', '0 pcs', '0 Bags', '2.5 unit']);
+  const planned = await plan(
+    list('A,a,1,Nos.', 'B,b,2.5,KGS', 'C,c,3,Ltr', 'D,d,12 kg', 'E,e,,PCS', 'F,f,-,Bags', 'G,g,2.5'),
+  );
+  expect(itemsOf(planned).map((item) => item.slice(4))).toEqual([
+    '1 pcs',
+    '2.5 kg',
+    '3 litre',
+    '12 kg',
+    '0 pcs',
+    '0 Bags',
+    '2.5 unit',
+  ]);
   expect(findingsOf(planned)).toEqual(['8 repaired unitAssumed']);
 });
 
@@ -34,28 +44,60 @@ test.each([
 test('leaves out a bad optional cell, and says so', async () => {
   const planned = await plan(list('A,a,1,,8.9E+12,5', 'B,b,1,,77,lots', 'C,c,1,,77,5', 'D,d,1,,a,5'));
   expect(planned.items.map(({ item }) => item.barcode)).toEqual(['', '77', '', '']);
-  expect(findingsOf(planned)).toEqual(['2 repaired lostDigits', '3 repaired notANumber', '4 repaired barcodeLeftOut', '5 repaired barcodeLeftOut']);
+  expect(findingsOf(planned)).toEqual([
+    '2 repaired lostDigits',
+    '3 repaired notANumber',
+    '4 repaired barcodeLeftOut',
+    '5 repaired barcodeLeftOut',
+  ]);
 });
 
 test('repairs SKUs, but never into another code', async () => {
   const planned = await plan(list('K # 1,a,1', 'M 1,b,2', 'M-1,c,3', 'N 1,d,4', 'N#1,e,5', 'k # 1,a,6'));
   expect(itemsOf(planned)).toEqual(['K-1|a|7 pcs', 'M-1|c|3 pcs']);
-  expect(findingsOf(planned)).toEqual(['2 repaired skuRepaired', '3 refused skuCollision', '5 refused skuCollision', '6 refused skuCollision', '7 merged addedUp']);
+  expect(findingsOf(planned)).toEqual([
+    '2 repaired skuRepaired',
+    '3 refused skuCollision',
+    '5 refused skuCollision',
+    '6 refused skuCollision',
+    '7 merged addedUp',
+  ]);
 });
 
 test('adds up repeats unless told not to, and flags other names and units', async () => {
   const file = list('A,Sand,0.1,kg', 'a,sand,0.2', 'A,Grit,1,Kgs', 'A,Sand,1,box');
   const planned = await plan(file);
   expect(itemsOf(planned)).toEqual(['A|Sand|1.3 kg']);
-  expect(findingsOf(planned)).toEqual(['3 merged addedUp', '4 merged addedUpRenamed', '5 refused repeatUnit']);
+  expect(findingsOf(planned)).toEqual([
+    '3 merged addedUp',
+    '4 merged addedUpRenamed',
+    '5 refused repeatUnit',
+  ]);
   expect(itemsOf(await plan(file, { addUp: false }))).toEqual(['A|Sand|0.1 kg']);
 });
 
 test('skips totals and titles, but not an oil called Total', async () => {
-  const rows = ['Oils', 'Total Quartz 5W30,4,9', 'Gear oil,6,9', 'Total oils,10', 'Total Rubia,2,9', 'Grand total,12', ',12'];
+  const rows = [
+    'Oils',
+    'Total Quartz 5W30,4,9',
+    'Gear oil,6,9',
+    'Total oils,10',
+    'Total Rubia,2,9',
+    'Grand total,12',
+    ',12',
+  ];
   const planned = await plan(['Item,Qty,Price', ...rows].join('\n'));
-  expect(planned.items.map(({ item }) => item.name)).toEqual(['Total Quartz 5W30', 'Gear oil', 'Total Rubia']);
-  expect(findingsOf(planned).filter((finding) => finding.includes('skipped'))).toEqual(['2 skipped captionRow', '5 skipped totalRow', '7 skipped totalRow', '8 skipped totalRow']);
+  expect(planned.items.map(({ item }) => item.name)).toEqual([
+    'Total Quartz 5W30',
+    'Gear oil',
+    'Total Rubia',
+  ]);
+  expect(findingsOf(planned).filter((finding) => finding.includes('skipped'))).toEqual([
+    '2 skipped captionRow',
+    '5 skipped totalRow',
+    '7 skipped totalRow',
+    '8 skipped totalRow',
+  ]);
 });
 
 test('every filled row becomes an item or is listed', async () => {
@@ -66,7 +108,9 @@ test('every filled row becomes an item or is listed', async () => {
       const file = `sep=,\n${list('Z,z,1', ...rows.map((row) => row.join()))}`;
       const { items, findings } = await plan(file, { headerRow: 1, columns, decimalMark: '.' });
       const filled = rows.flatMap((row, index) => (row.some(Boolean) ? [index + 3] : []));
-      const accounted = [...items, ...findings.filter(({ kind }) => kind !== 'repaired')].map(({ row }) => row);
+      const accounted = [...items, ...findings.filter(({ kind }) => kind !== 'repaired')].map(
+        ({ row }) => row,
+      );
       expect(accounted.sort((a, b) => a - b)).toEqual([2, ...filled]);
     }),
     { seed: 4, numRuns: 150 },

@@ -1,6 +1,3 @@
-import { strToU8 } from 'fflate';
-import Papa from 'papaparse';
-
 import { guardText } from '@/domain/import/csv-text';
 import { quantityText, type DecimalMark } from '@/domain/quantity';
 
@@ -19,27 +16,34 @@ function field(cell: Cell, type: ColumnType | undefined, mark: DecimalMark): str
     case 'number':
       return String(cell).replace('.', mark);
     case 'date':
-      return new Date(wallClock(cell)).toISOString().slice(0, 19).replace('T', ' ');
+      return new Date(wallClock(cell)).toISOString().slice(0, 19);
     case 'day':
       return String(cell);
     default:
-      return guardText(String(cell));
+      return textField(String(cell));
   }
+}
+
+/** A spreadsheet may split at any of the usual delimiters, and the rest of the text could then start a formula. */
+function textField(typed: string): string {
+  const text = guardText(typed);
+  return /[,;\t"\r\n]/.test(text) ? `"${text.replaceAll('"', '""')}"` : text;
 }
 
 /** Where the comma is the decimal mark, spreadsheets expect semicolons between the fields. */
 export function csvWriter(columns: readonly Column[], mark: DecimalMark): TableWriter {
   const delimiter = mark === ',' ? ';' : ',';
-  // A spreadsheet may split at any of these, and the rest of the text could then start a formula.
-  const quotes = (text: string): boolean => /[,;\t]/.test(text);
-  const lines = (rows: string[][]): string => `${Papa.unparse(rows, { delimiter, quotes })}\r\n`;
-  const chunks = [strToU8(BYTE_ORDER_MARK + lines([columns.map(({ heading }) => guardText(heading))]))];
+  const encoder = new TextEncoder();
+  const lines = (rows: string[][]): string => rows.map((row) => `${row.join(delimiter)}\r\n`).join('');
+  const chunks = [
+    encoder.encode(BYTE_ORDER_MARK + lines([columns.map(({ heading }) => textField(heading))])),
+  ];
   return {
     mimeType: 'text/csv',
     maxRows: Infinity,
     add(rows) {
       const fields = rows.map((row) => row.map((cell, index) => field(cell, columns[index]?.type, mark)));
-      chunks.push(strToU8(lines(fields)));
+      chunks.push(encoder.encode(lines(fields)));
     },
     end: () => chunks,
   };

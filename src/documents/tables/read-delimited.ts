@@ -11,22 +11,38 @@ const DELIMITERS = ['\t', ';', ',', '|'];
 /** Excel's way of naming the delimiter, on a line that it does not count as a row. */
 const DELIMITER_LINE = /^"?sep=(.)"?[,;\t]*\n/i;
 const SAMPLE_LENGTH = 100_000;
+const MOST_ROWS = 0.6;
 const STEP_ROWS = 5000;
 
-/** The delimiter under which the headings make sense. Counting marks alone is misled by titles and decimal commas. */
-function chooseDelimiter(text: string): string {
+/**
+ * The delimiter under which the headings make sense, or else most rows are alike: counting marks alone is misled by
+ * titles and decimal commas. There is none for a text that is no table.
+ */
+function chooseDelimiter(text: string): string | undefined {
   const merits = DELIMITERS.map((delimiter) => {
-    const rows = Papa.parse<string[]>(text.slice(0, SAMPLE_LENGTH), {
-      delimiter,
-      preview: MAX_HEADER_ROW,
-    }).data;
-    const { score, headings, body } = findHeader(rows.map((row) => row.slice(0, MAX_COLUMNS)));
-    const width = headings.length || (rows[body]?.length ?? 0);
-    const alike = rows.filter((row) => row.length === width).length / (rows.length || 1);
-    return width > 1 ? 1 + score + alike : 0;
+    const sample = tidyQuotes(text.slice(0, SAMPLE_LENGTH), delimiter);
+    const { data } = Papa.parse<string[]>(sample, { delimiter, preview: MAX_HEADER_ROW });
+    const { score, headings } = findHeader(data.map((row) => row.slice(0, MAX_COLUMNS)));
+    const widths = data.filter((row) => row.join('') !== '').map((row) => Math.min(row.length, MAX_COLUMNS));
+    const width = headings.length || (widths[widths.length >> 1] ?? 0);
+    const alike = widths.filter((other) => other === width).length / (widths.length || 1);
+    if (width > 1) return score > 1 || alike > MOST_ROWS ? 1 + score + alike : 0;
+    // A list of names alone, in which a comma is part of a name.
+    return delimiter === '\t' && score > 1 ? 1 : 0;
   });
-  // In a list of one column, a comma is part of a name.
-  return DELIMITERS[merits.indexOf(Math.max(...merits))] ?? '\t';
+  const best = Math.max(...merits);
+  return best > 0 ? DELIMITERS[merits.indexOf(best)] : undefined;
+}
+
+/** People put spaces around quoted fields, and start names with a quote, which would swallow the rows after it. */
+function tidyQuotes(text: string, delimiter: string): string {
+  const mark = `\\u${delimiter.charCodeAt(0).toString(16).padStart(4, '0')}`;
+  const quoted = new RegExp(`(^|${mark}) *(?:("[^"]*(?:""[^"]*)*") *(?=${mark}|$)|("[^${mark}\\n]*))`, 'gm');
+  return text.replace(
+    quoted,
+    (_, before: string, proper: string | undefined, stray: string) =>
+      before + (proper ?? `"${stray.replaceAll('"', '""')}"`),
+  );
 }
 
 /** Reads CSV, TSV and their kin. */
@@ -37,14 +53,14 @@ export async function readDelimited(
 ): Promise<Result<Sheet[]>> {
   const lines = content.replace(/\r\n?/g, '\n').replace(/\u001a\s*$/, '');
   const [named = '', delimiter = chooseDelimiter(lines)] = DELIMITER_LINE.exec(lines) ?? [];
-  const text = lines.slice(named.length);
+  if (!/[^\s,;|]/.test(lines)) return refuse({ code: 'fileEmpty' });
+  if (!delimiter) return refuse({ code: 'notATable' });
+  const text = tidyQuotes(lines.slice(named.length), delimiter);
   const pace = pacer(watcher);
   const rows: string[][] = [];
   for (let at = 0; at < text.length;) {
     const config = { delimiter, newline: '\n', preview: STEP_ROWS, fastMode: false } as const;
-    const { data, errors, meta } = Papa.parse<string[]>(text.slice(at), config);
-    // An open quote swallows the rows after it, so that none of them could be trusted.
-    if (errors[0]) return refuse({ code: 'strayQuote', row: rows.length + (errors[0].row ?? 0) + 1 });
+    const { data, meta } = Papa.parse<string[]>(text.slice(at), config);
     for (const row of data) {
       const isEmpty = filledCells(row).length === 0;
       if (!isEmpty && rows.length >= MAX_SHEET_ROWS)

@@ -1,6 +1,5 @@
 import { legacyHookDecode, normalizeEncoding } from '@exodus/bytes/encoding.js';
 import { detect } from 'chardet';
-import { unzipSync } from 'fflate';
 
 import { filledCells, type Sheet } from '@/domain/import/grid';
 import { inMegabytes, MAX_FILE_BYTES, MAX_UNPACKED_BYTES } from '@/domain/import/limits';
@@ -36,7 +35,8 @@ const MARKUP = /^\s*<(?:[?!]|html|table|meta|head|body|style|div|workbook)/i;
 const SAMPLE_BYTES = 32_768;
 
 /** Reads only the zip's directory. */
-function checkUnpackedSize(bytes: Uint8Array): Result<void> {
+async function checkUnpackedSize(bytes: Uint8Array): Promise<Result<void>> {
+  const { unzipSync } = await import('fflate');
   let size = 0;
   try {
     unzipSync(bytes, { filter: ({ originalSize }) => (size += originalSize) < 0 });
@@ -74,7 +74,7 @@ export async function readFile(
     return refuse({ code: 'pickedFileTooLarge', limitMb: inMegabytes(MAX_FILE_BYTES) });
   const startsWith = (signature: number[]): boolean => signature.every((byte, at) => bytes[at] === byte);
   if (startsWith(ZIP)) {
-    const size = checkUnpackedSize(bytes);
+    const size = await checkUnpackedSize(bytes);
     return size.ok ? withRows(await readWorkbook(bytes, watcher)) : size;
   }
   if (OLD_EXCEL.some(startsWith)) return withRows(await readWorkbook(bytes, watcher));

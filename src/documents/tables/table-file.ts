@@ -32,7 +32,7 @@ export async function tableFile(
   { name, format, ...watcher }: { name: string; format: TableFormat } & Watcher,
 ): Promise<Result<TableFile>> {
   const writer =
-    format === 'csv' ? csvWriter(table.columns, locale().decimalMark) : xlsxWriter(table.columns, name);
+    format === 'csv' ? csvWriter(table.columns, locale().decimalMark) : await xlsxWriter(table.columns, name);
   const tooLong = refuse({ code: 'sheetTooLong', max: writer.maxRows });
   if ((table.rowCount ?? 0) > writer.maxRows) return tooLong;
 

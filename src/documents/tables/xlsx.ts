@@ -1,4 +1,4 @@
-import { strToU8, Zip, ZipDeflate } from 'fflate';
+import type { ZipDeflate as Part } from 'fflate';
 
 import { columnLetters } from '@/domain/import/grid';
 import { quantityText } from '@/domain/quantity';
@@ -44,13 +44,14 @@ function sheetHead(columns: readonly Column[]): string {
 }
 
 /** SheetJS writes a whole workbook in one call, which would hold the screen and every cell. This one streams. */
-export function xlsxWriter(columns: readonly Column[], title: string): TableWriter {
+export async function xlsxWriter(columns: readonly Column[], title: string): Promise<TableWriter> {
+  const { strToU8, Zip, ZipDeflate } = await import('fflate');
   const chunks: Uint8Array[] = [];
   const zip = new Zip((error, chunk) => {
     if (error) throw error;
     chunks.push(chunk);
   });
-  const open = (path: string): ZipDeflate => {
+  const open = (path: string): Part => {
     const part = new ZipDeflate(path, { level: 1 });
     zip.add(part);
     return part;

@@ -35,6 +35,7 @@ const MOST = 0.8;
 const FEW = 0.3;
 const DEMOTED = 10;
 const EMPTY = 30;
+const ROW_NUMBER = /^[1-9]\d{0,2}(?:\.\d*)?$/;
 const FLAG_HEADING = /in[ _]?stock|availab|disponi|наличи|verfügbar/i;
 
 export function fileColumns(rows: readonly GridRow[], header: Header): FileColumn[] {
@@ -49,18 +50,24 @@ export function fileColumns(rows: readonly GridRow[], header: Header): FileColum
 /** How far the cells speak against what the heading says. Infinity rules the column out. */
 function objection(field: Field, { heading, contents }: FileColumn): number {
   const { values, numbers, codes, distinct, countsRows, flags } = contents;
-  if (values.length === 0) return heading.vague ? Infinity : EMPTY;
+  if (values.length === 0) return heading.vague || heading.numbering ? Infinity : EMPTY;
   const repeats = distinct < FEW ? DEMOTED : 0;
   const mayBeFlag = FLAG_HEADING.test(heading.text);
   switch (field) {
     case 'quantity':
       if (mayBeFlag && flags) return Infinity;
       // Under a plain "Qty", bad cells are rows to refuse and no reason to look elsewhere.
-      return numbers >= HALF ? 0 : heading.matches.quantity?.exact && (numbers > 0 || !mayBeFlag) ? DEMOTED : Infinity;
+      return numbers >= HALF
+        ? 0
+        : heading.matches.quantity?.exact && (numbers > 0 || !mayBeFlag)
+          ? DEMOTED
+          : Infinity;
     case 'threshold':
       return numbers >= HALF ? 0 : Infinity;
     case 'sku':
-      if (heading.vague) return countsRows || codes < MOST ? Infinity : 0;
+      if (heading.numbering && values.filter((text) => ROW_NUMBER.test(text)).length > values.length * HALF)
+        return Infinity;
+      if (heading.vague || heading.numbering) return countsRows || codes < MOST ? Infinity : 0;
       return countsRows && heading.matches.sku?.rank !== 0 ? DEMOTED : 0;
     case 'name':
       return numbers < MOST ? repeats : heading.vague ? Infinity : DEMOTED;
@@ -102,7 +109,13 @@ function suspects(field: Field, free: readonly FileColumn[], chosen: FileColumn 
   }
   if (field !== 'quantity') return [];
   const numeric = unknown.filter(({ contents }) => contents.numbers >= HALF);
-  if (!chosen) return [...free.filter(({ heading }) => heading.matches.quantity), ...numeric];
+  if (!chosen) {
+    // To take a list in without its stock is a choice too, as long as any figures but prices are left over.
+    return free.filter(
+      ({ heading, contents }) =>
+        heading.matches.quantity || (contents.numbers >= HALF && !contents.countsRows && !heading.money),
+    );
+  }
   // Opening stock beside other figures is seldom today's stock.
   return chosen.heading.matches.quantity?.rank === OPENING_RANK && numeric.length > 0
     ? [chosen, ...numeric]

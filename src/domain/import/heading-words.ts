@@ -2,7 +2,7 @@ import type { Field } from './fields';
 
 // Headings in English, Spanish, Portuguese, French, German, Russian (with Ukrainian), Arabic, Hindi, Urdu and Chinese.
 
-const MONEY = `price, prices, cost, costs, value, rate, mrp, amt, tax, gst, vat, discount, profit, margin, revenue,
+export const MONEY = `price, prices, cost, costs, value, rate, mrp, amt, tax, gst, vat, discount, profit, margin, revenue,
   usd, eur, inr, rs, precio, costo, coste, valor, importe, pvp, preço, custo, vlr, prix, coût, valeur, montant,
   preis, einzelpreis, wert, lagerwert, bestandswert, kosten, betrag, цена, стоимость, сумма, руб, ціна, سعر, قيمة,
   تكلفة, مبلغ, मूल्य, कीमत, दर, राशि, قیمت, 价, 價, 金额, 金額, 成本`;
@@ -22,7 +22,7 @@ const DATES = `date, time, day, days, expiry, expiration, updated, created, fech
 
 const MINIMUM = `min, minimum, minimal, reorder, re order, threshold, safety, low, alert, mínimo, mínima, reorden,
   umbral, seguridad, segurança, seuil, alerte, sécurité, mindest, meldebestand, sicherheit, мин, минимальн,
-  мінімальн, неснижаем, порог, أدنى, حد, न्यूनतम, सीमा, کم از کم, 安全, 最低, 最小, 预警, 下限`;
+  мінімальн, неснижаем, порог, أدنى, حد, न्यूनतम, सीमा, کم از کم, 安全, 最低, 最小, 预警, 警报, 警戒, 下限`;
 
 const MOVED = `sold, sales, issued, issue, received, receipt, receipts, purchase, purchased, order, orders, ordered,
   reserved, allocated, committed, incoming, outgoing, inward, inwards, outward, outwards, out,
@@ -30,7 +30,7 @@ const MOVED = `sold, sales, issued, issue, received, receipt, receipts, purchase
   adjustment, unavailable, backorder, entrada, entradas, salida, salidas, saída, saídas, vendido, vendida, vendidos,
   vendidas, ventas, vendas, compra, compras, pedido, pedida, reservado, reservada, diferencia, diferença, entrée,
   entrées, sortie, sorties, vendu, vendue, commande, réservé, réservée, écart, zugang, abgang, eingang, ausgang,
-  bestell, verkauft, reserviert, приход, расход, резерв, резерве, заказ, продано, ожидается, وارد, واردة, صادر,
+  bestell, auftrag, verkauft, reserviert, приход, расход, резерв, резерве, заказ, продано, ожидается, وارد, واردة, صادر,
   منصرف, منصرفة, مباع, مباعة, محجوز, محجوزة, مبيعات, مشتريات, आवक, जावक, बिक्री, खरीद, 入库, 出库, 销售, 销量, 采购, 在途,
   锁定, 差异`;
 
@@ -38,7 +38,7 @@ const NOT_AN_AMOUNT = `max, maximum, máximo, máxima, maximal, höchstbestand, 
   上限, status, estado, statut, статус, حالة, 状态, per, por, par, pro, pack, manage, track, tracker, policy, code, id,
   no, number, código, код, كود, weight, peso, poids, gewicht, вес, وزن, 重量, lead, turnover, age`;
 
-export const OPENING = `opening, initial, beginning, starting, previous, last, old, inicial, anterior, anfangsbestand,
+export const OPENING = `opening, open, op, initial, beginning, starting, previous, last, old, inicial, anterior, anfangsbestand,
   начальн, начало, افتتاحي, أول, प्रारंभिक, 期初, 上月`;
 
 const CATEGORY = `category, categories, group, family, class, categoría, grupo, familia, rubro, catégorie, famille,
@@ -57,9 +57,13 @@ const CODE = `code, ref, reference, código, cód, clave, referencia, référenc
 
 /** These head a name in one file and a code in the next. */
 export const THING = `item, items, product, products, material, materials, part, parts, article, goods, component,
-  stock item, medicine, drug, tool, equipment, asset, producto, productos, artículo, artículos, insumo, produto,
+  stock item, raw material, ingredient, commodity, supply, spare part, medicamento, mercancía, repuesto, материалы,
+  medicine, drug, tool, equipment, asset, producto, productos, artículo, artículos, insumo, produto,
   produtos, artigo, mercadoria, produit, produits, artikel, produkt, ware, товар, товары, продукт, материал, صنف,
   منتج, مادة, سلعة, بند, वस्तु, सामान, सामग्री, उत्पाद, आइटम, मद, माल, آئٹم, چیز, سامان, شے, 商品, 产品, 物料, 物品, 货品, 產品`;
+
+/** These head the row's number in most files, and the item's in some. */
+export const NUMBERING = 'no, nr, number, número, номер, رقم';
 
 const DESCRIPTION = `description, desc, particulars, details, descripción, detalle, concepto, descrição,
   discriminação, beschreibung, kurztext, описание, опис, وصف, بيان, विवरण, تفصیل, 描述`;
@@ -83,13 +87,13 @@ export const HEADING_WORDS: Record<Field, Vocabulary> = {
        article number, article no, art no, internal reference, default code, código producto, código artículo,
        código produto, cód produto, código interno, número de parte, code article, code produit, no article,
        artikelnummer, artikel nr, artikelnr, art nr, artnr, materialnummer, teilenummer, produktnummer, sachnummer,
-       код товара, номенклатурный номер, رقم الصنف, كود الصنف, رمز الصنف, رقم القطعة, رقم المادة, رقم المنتج, 货号, 料号,
+       код товара, номенклатурный номер, رقم الصنف, كود الصنف, رمز الصنف, رقم القطعة, رقم المادة, 货号, 料号,
        貨號, 料號, 商品编码, 物料编码, 产品编码`,
       { whole: CODE },
       `item id, product id, part id, material id, stock id, inventory id, id producto, id produto, id produit,
-       catalog number, catalogue number, catalog no, cat no, ${CODE}`,
+       inventory number, asset tag, инвентарный номер, رقم المنتج, catalog number, catalogue number, catalog no, cat no, ${CODE}`,
       { whole: 'id, p n, mpn, plu, asin, model no, model number, nummer, معرف' },
-      { whole: THING },
+      { whole: `${THING}, ${NUMBERING}` },
     ],
     never: `${NOT_THIS_ITEMS}, ${BARCODE}, unit, uom, unidad, unidade, hsn, sac, hs, ncm, sat, zip,
       postal, country, currency, serial, account, qr, name, description, qty, quantity, тн вэд`,
@@ -108,11 +112,13 @@ export const HEADING_WORDS: Record<Field, Vocabulary> = {
   },
   quantity: {
     ranks: [
-      `closing, ending, balance, bal, remaining, current stock, current qty, current quantity, total stock, total qty,
-       total quantity, final stock, stock actual, stock final, stock total, existencia actual, cantidad actual, saldo,
+      `closing, ending, balance, bal, remaining, current stock, current qty, current quantity,
+       final stock, stock actual, stock final, existencia actual, cantidad actual, saldo,
        estoque atual, estoque final, quantidade atual, stock actuel, solde, endbestand, aktueller bestand, остаток,
        остатки, залишок, رصيد, متبقي, متبقية, शेष, بقایا, 结存, 期末, 结余, 現存, 现存`,
-      `quantity, quantities, qty, qnty, qoh, soh, stock, stocks, instock, on hand, onhand, in hand, inventory, counted,
+      'total stock, total qty, total quantity, stock total, cantidad total, quantidade total, gesamtbestand',
+      `quantity, quantities, qty, qnty, qoh, soh, stock, stocks, instock, on hand, onhand, in hand, number in stock, no in stock,
+       stock amount, amount in stock, inventory, counted,
        cantidad, cant, existencia, inventario, quantidade, qtd, qtde, qde, quant, estoque, quantité, qté, menge,
        lagermenge, bestand, anzahl, stückzahl, количество, кол во, кол, кількість, наличие, наличии, كمية, مخزون,
        मात्रा, स्टॉक, مقدار, تعداد, اسٹاک, سٹاک, 数量, 库存, 數量, 庫存, 存量`,
@@ -139,7 +145,7 @@ export const HEADING_WORDS: Record<Field, Vocabulary> = {
   threshold: {
     ranks: [
       `threshold, reorder level, reorder point, re order level, rol, rop, punto de reorden, punto de pedido,
-       ponto de pedido, ponto de reposição, point de commande, seuil, meldebestand, точка заказа, حد الطلب,
+       restock level, par level, ponto de pedido, ponto de reposição, point de commande, seuil, meldebestand, точка заказа, حد الطلب,
        حد إعادة الطلب, पुनः ऑर्डर`,
       MINIMUM,
     ],

@@ -1,5 +1,5 @@
 import { perField, type Field } from './fields';
-import { HEADING_WORDS, OPENING, OTHER_HEADINGS, THING } from './heading-words';
+import { HEADING_WORDS, MONEY, NUMBERING, OPENING, OTHER_HEADINGS, THING } from './heading-words';
 import { Phrases, wordsOf } from './phrases';
 
 export interface HeadingMatch {
@@ -16,6 +16,9 @@ export interface Heading {
   vague: boolean;
   /** It is known to be something else, such as a price. */
   other: boolean;
+  money: boolean;
+  /** "No." and its like. */
+  numbering: boolean;
 }
 
 const VOCABULARY = perField((field) => ({
@@ -27,6 +30,8 @@ const VOCABULARY = perField((field) => ({
   ),
 }));
 const things = new Phrases(THING);
+const money = new Phrases(MONEY);
+const numbering = new Phrases(NUMBERING);
 const opening = new Phrases(OPENING);
 const others = new Phrases(OTHER_HEADINGS);
 
@@ -51,5 +56,12 @@ export function readHeading(text: string): Heading {
   // "In stock?" is a yes or a no.
   const asks = /[?؟？]$/.test(text);
   const matches = asks || words.length === 0 ? {} : perField((field) => matchOf(field, words, bare));
-  return { text, matches, vague: things.are(bare), other: asks || others.areIn(words) };
+  return {
+    text,
+    matches,
+    vague: things.are(bare),
+    other: asks || others.areIn(words),
+    money: money.areIn(words),
+    numbering: numbering.are(bare),
+  };
 }

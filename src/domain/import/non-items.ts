@@ -80,8 +80,11 @@ export function nonItemSpotter(layout: Layout): (row: GridRow, filled: string[])
     const numbersColumns =
       filled.length >= FULL_ROW && filled.every((cell, index) => cell === String(index + 1));
     const isRule = filled.every((cell) => /^[-=_:+]{2,}$/.test(cell));
-    const givesUnits = row === sheet.rows[header.body] && filled.every((cell) => /^[([].*[)\]]$|^-$/.test(cell) || isUnitWord(cell));
-    if (numbersColumns || isRule || givesUnits || headerRows.includes(filled.join())) return { code: 'headingRow' };
+    const givesUnits =
+      row === sheet.rows[header.body] &&
+      filled.every((cell) => /^[([].*[)\]]$|^-$/.test(cell) || isUnitWord(cell));
+    if (numbersColumns || isRule || givesUnits || headerRows.includes(filled.join()))
+      return { code: 'headingRow' };
     const quantity =
       Number(readAmount(row[columns.quantity ?? -1], decimalMark).digits.replace(',', '.')) || 0;
     if (isTotal(row, filled, quantity)) {

@@ -67,6 +67,7 @@ function isWrittenInFull(digits: string): boolean {
 export function readAmount(cell: Cell | undefined, mark: DecimalMark): Amount {
   if (typeof cell === 'number') return { digits: withoutNoise(cell).replace('.', mark), unit: '' };
   const { digits, unit } = splitAmount(cell?.trim() ?? '');
-  if (LONG_FRACTION.test(digits) || isWrittenInFull(digits)) return { ...readAmount(Number(digits.replace(',', '.')), mark), unit };
+  if (LONG_FRACTION.test(digits) || isWrittenInFull(digits))
+    return { ...readAmount(Number(digits.replace(',', '.')), mark), unit };
   return { digits: TWO_WAYS.test(digits) ? digits.replace(otherMark(mark), '') : digits, unit };
 }

@@ -3,8 +3,7 @@ type ExportProblem = { code: 'stopped' } | { code: 'sheetTooLong'; max: number }
 type FileProblem =
   | { code: 'notATable' | 'fileEmpty' | 'workbookLocked' | 'workbookDamaged' | 'noItemRows' | 'importStale' }
   | { code: 'tooManyRows' | 'tooManyColumns'; max: number }
-  | { code: 'unpacksTooLarge'; limitMb: number }
-  | { code: 'strayQuote'; row: number };
+  | { code: 'unpacksTooLarge'; limitMb: number };
 
 type Question =
   | { code: 'whichSheet'; sheets: string }

@@ -85,8 +85,6 @@ export const importingProblems = {
   tooManyColumns: 'This file has more than {{max, number}} columns. Remove the ones you do not need.',
   unpacksTooLarge:
     'This workbook unpacks to more than {{limitMb, number}} MB. Save the stock sheet alone, or as CSV.',
-  strayQuote:
-    'Row {{row}} has a quotation mark (") that is not closed properly. Correct it and choose the file again.',
   whichSheet: 'Which sheet is the stock list? It could be: {{sheets}}.',
   whichSkuColumn: 'Which column holds the SKU? It could be: {{headings}}.',
   whichNameColumn: 'Which column holds the item’s name? It could be: {{headings}}.',
