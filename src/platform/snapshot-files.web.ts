@@ -8,12 +8,15 @@ async function folder(): Promise<FileSystemDirectoryHandle> {
   return (await navigator.storage.getDirectory()).getDirectoryHandle('snapshots', { create: true });
 }
 
-/** A file stays empty until its writing ends, so one that was interrupted is left out. */
+/** A file stays empty, with a swap file beside it, until its writing ends. */
+const isWhole = ({ name, size }: File): boolean => size > 0 && name.endsWith('.db');
+
 export async function listSnapshotFiles(): Promise<string[]> {
-  return (await filesIn(await folder())).filter(({ size }) => size > 0).map(({ name }) => name);
+  return (await filesIn(await folder())).filter(isWhole).map(({ name }) => name);
 }
 
 export async function writeSnapshotFile(name: string, books?: Lender): Promise<void> {
+  for (const file of await filesIn(await folder())) if (!isWhole(file)) await deleteSnapshotFile(file.name);
   const content = await (books?.borrow((live) => databaseBehind(live).serializeAsync()) ?? liveBlob());
   const writer = await (await (await folder()).getFileHandle(name, { create: true })).createWritable();
   await writer.write(content as Blob | Uint8Array<ArrayBuffer>);

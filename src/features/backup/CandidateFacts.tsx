@@ -19,7 +19,7 @@ function lossesInWords({
   const sentences: string[] = [t('backup.confirm.replaces', { business })];
   if (documents > 0) sentences.push(t('backup.confirm.lostDocuments', { count: documents, first, last }));
   if (movements > 0) sentences.push(t('backup.confirm.lostMovements', { count: movements }));
-  return sentences.join('\n');
+  return sentences.join('\n\n');
 }
 
 /** What a backup holds, and what restoring it would cost. */

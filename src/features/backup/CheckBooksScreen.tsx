@@ -9,7 +9,6 @@ import { t } from '@/i18n/t';
 import { Banner } from '@/ui/Banner';
 import { useStore } from '@/ui/books/BooksProvider';
 import { Button } from '@/ui/Button';
-import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { EmptyState, Progress } from '@/ui/states';
 import { Muted } from '@/ui/text';
@@ -21,37 +20,46 @@ import { useLongJob } from './useLongJob';
 
 const PROVED = ['stock', 'lines', 'returns', 'numbers', 'seals'] as const;
 
-function FindingRow({ finding }: { finding: Finding }): ReactElement {
+function FindingNote({ finding }: { finding: Finding }): ReactElement {
   const navigation = useAppNavigation();
-  const open =
-    'documentId' in finding ? () => navigation.navigate('Document', { id: finding.documentId }) : undefined;
-  return <Row icon="alert-circle-outline" title={describeFinding(finding)} onPress={open} />;
+  const link = (name: string, open: () => void): ReactElement => (
+    <Button
+      kind="text"
+      label={t('backup.check.open')}
+      accessibilityLabel={t('backup.check.openNamed', { name })}
+      onPress={open}
+    />
+  );
+  return (
+    <Banner tone="plain" icon="alert-circle-outline" text={describeFinding(finding)}>
+      {'documentId' in finding &&
+        link(finding.number, () => navigation.navigate('Document', { id: finding.documentId }))}
+      {'itemId' in finding &&
+        link(finding.item, () => navigation.navigate('ItemDetail', { id: finding.itemId }))}
+    </Banner>
+  );
 }
 
 function Verdict({ findings }: { findings: Finding[] }): ReactElement {
   if (findings.length === 0) {
     return (
-      <View>
+      <View style={styles.list}>
         <EmptyState icon="check-decagram" title={t('backup.check.clean')} />
         {PROVED.map((rule) => (
-          <Row key={rule} icon="check" title={t(`backup.check.proved.${rule}`)} />
+          <Banner key={rule} tone="plain" icon="check" text={t(`backup.check.proved.${rule}`)} />
         ))}
       </View>
     );
   }
   return (
-    <>
-      <View style={styles.padded}>
-        <Banner tone="red" text={t('backup.check.found', { count: findings.length })} />
-        <Muted>{t('backup.check.advice')}</Muted>
-        {findings.length === MAX_FINDINGS && (
-          <Muted>{t('backup.check.stopped', { count: MAX_FINDINGS })}</Muted>
-        )}
-      </View>
+    <View style={styles.list}>
+      <Banner tone="red" text={t('backup.check.found', { count: findings.length })} />
+      <Muted>{t('backup.check.advice')}</Muted>
+      {findings.length === MAX_FINDINGS && <Muted>{t('backup.check.stopped', { max: MAX_FINDINGS })}</Muted>}
       {findings.map((finding, index) => (
-        <FindingRow key={index} finding={finding} />
+        <FindingNote key={index} finding={finding} />
       ))}
-    </>
+    </View>
   );
 }
 
@@ -65,14 +73,9 @@ export function CheckBooksScreen(): ReactElement {
   return (
     <Screen
       title={t('backup.check.title')}
-      body="rows"
       footer={<Button grow label={t('backup.check.again')} disabled={busy} onPress={check} />}
     >
-      {!result && (
-        <View style={styles.padded}>
-          <Progress label={t('backup.check.working')} done={done} />
-        </View>
-      )}
+      {!result && <Progress label={t('backup.check.working')} done={done} />}
       {result?.ok && <Verdict findings={result.value} />}
       {result?.ok === false && (
         <EmptyState
@@ -85,4 +88,4 @@ export function CheckBooksScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ padded: { padding: space.lg, gap: space.md } });
+const styles = StyleSheet.create({ list: { gap: space.sm } });

@@ -7,11 +7,11 @@ import { logError } from '@/platform/log';
 import { Section } from '@/ui/layout';
 import { Row } from '@/ui/Row';
 
-import { listSnapshots } from './snapshots';
+import { inTurn, listSnapshots } from './snapshots';
 
 export function SnapshotList({ onChoose }: { onChoose(snapshot: Snapshot): void }): ReactElement | null {
   const [snapshots, setSnapshots] = useState<Snapshot[]>();
-  useEffect(() => void listSnapshots().then(setSnapshots, logError), []);
+  useEffect(() => void inTurn(listSnapshots).then(setSnapshots, logError), []);
   if (!snapshots) return null;
   return (
     <Section inset title={t('backup.snapshots.title')}>

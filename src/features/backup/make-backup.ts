@@ -37,7 +37,8 @@ export async function makeBackup(
   const staged = await stage(file, options);
   if (!staged.ok) {
     file.discard();
-    return refuse({ code: 'backupFailedCheck' });
+    const isDeviceFault = staged.problems.some(({ code }) => code === 'storageFull' || code === 'unexpected');
+    return isDeviceFault ? staged : refuse({ code: 'backupFailedCheck' });
   }
   await closeQuietly(staged.value.connection);
 

@@ -89,7 +89,9 @@ export const backup = {
     clean: 'The books add up',
     found_one: '{{count, number}} thing does not add up',
     found_other: '{{count, number}} things do not add up',
-    stopped: 'The check stopped after the first {{count, number}}.',
+    stopped: 'The check stopped after the first {{max, number}}.',
+    open: 'Open',
+    openNamed: 'Open {{name}}',
     advice:
       'Nothing has been changed. Compare these records with your paper copies. To go back to sound books, restore a snapshot or a backup from before the fault.',
     failed: 'The books could not be read to the end',
