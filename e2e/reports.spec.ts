@@ -77,6 +77,7 @@ test('an auditor reads each report and follows it to its records', async ({ page
   await button(page, 'Apply').click();
   await expect(page.getByText('The period ends before it starts')).toBeVisible();
   await page.keyboard.press('Escape');
+  await button(page, 'Discard').click();
   await button(page, 'Date range').click();
   await button(page, 'This year').click();
   await button(page, /00123.*Closing.*42\.75/).click();
