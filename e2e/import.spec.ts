@@ -26,7 +26,7 @@ async function storedFigures(page: Page) {
 }
 
 const SAMPLES = [
-  ['northwind-products.csv', 77, 3119, /22 low/i],
+  ['northwind-products.csv', 77, 3119, '22 items low'],
   ['openboxes-main-warehouse.csv', 57, 198_656],
   ['woocommerce-sample.csv', 24, 0],
   ['brazil-clothing-semicolon.csv', 289, 1801],

@@ -13,7 +13,7 @@ import { jsonRows } from './sets';
 import type { Db, Store, Tx } from './store';
 import { hasMoved } from './units';
 
-const STEP_ITEMS = 2000;
+const STEP_ITEMS = 1000;
 
 async function booksVersion(db: Db): Promise<string> {
   const [row] = await db.values(sql`

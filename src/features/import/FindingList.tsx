@@ -4,6 +4,7 @@ import { useMemo, type ReactElement } from 'react';
 import { describeFinding, findingsTable } from '@/documents/tables/findings-table';
 import type { Finding, FindingKind } from '@/domain/import/findings';
 import { t } from '@/i18n/t';
+import { useBackSteps } from '@/platform/back';
 import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { Tag } from '@/ui/Tag';
@@ -19,6 +20,7 @@ interface Props {
 const isRenamed = ({ problem }: Finding): boolean => problem.code === 'addedUpRenamed';
 
 export function FindingList({ kind, findings, onBack }: Props): ReactElement {
+  useBackSteps(1, onBack);
   const title = t(`importing.lists.${kind}`);
   // Among merged rows, those with another name are the ones to look at.
   const rows = useMemo(

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import type { Plan, PlannedItem } from '@/domain/import/plan';
 import { t } from '@/i18n/t';
+import { useBackSteps } from '@/platform/back';
 import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { Figure, Muted } from '@/ui/text';
@@ -35,6 +36,7 @@ export function PlannedRow({
 
 /** Every item as it would be imported. */
 export function PlannedList({ plan, onBack }: { plan: Plan; onBack(): void }): ReactElement {
+  useBackSteps(1, onBack);
   return (
     <Screen title={t('importing.lists.items')} body="fill" onBack={onBack}>
       <FlashList data={plan.items} renderItem={({ item }) => <PlannedRow planned={item} plan={plan} />} />
