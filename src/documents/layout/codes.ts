@@ -1,9 +1,14 @@
 import JsBarcode from 'jsbarcode';
 import { encode } from 'uqr';
 
+import { isAscii } from '@/domain/label';
+
 /** The white that a reader needs around the code, in modules. */
 const QR_QUIET = 3;
 const BARCODE_QUIET = '0'.repeat(10);
+
+/** Without it a reader guesses the character set, often wrongly. The app drops it from whatever is typed. */
+const UTF8_MARK = '\ufeff';
 
 /** A code as SVG path data, one unit to a module. Its width includes the white on either side. */
 export interface Code {
@@ -19,7 +24,10 @@ function bars(bits: string, y: number): string {
 }
 
 export function qrCode(content: string): Code {
-  const { data, size } = encode(content, { ecc: 'M', border: QR_QUIET });
+  const { data, size } = encode(isAscii(content) ? content : UTF8_MARK + content, {
+    ecc: 'M',
+    border: QR_QUIET,
+  });
   return { modules: size, path: data.map((row, y) => bars(row.map(Number).join(''), y)).join('') };
 }
 

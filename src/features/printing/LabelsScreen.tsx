@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { findItemByCode, listItems } from '@/data/item-search';
@@ -12,7 +12,7 @@ import {
   type LabelItem,
   type LabelStockName,
 } from '@/domain/label';
-import { ok, refuse } from '@/domain/problem';
+import { refuse } from '@/domain/problem';
 import { t } from '@/i18n/t';
 import { describeProblem } from '@/i18n/wording';
 import { printHtml } from '@/platform/print';
@@ -29,8 +29,9 @@ import { SearchBox } from '@/ui/SearchBox';
 import { EmptyState, Loaded } from '@/ui/states';
 import { TextField } from '@/ui/TextField';
 import { FORM_WIDTH, space } from '@/ui/theme';
-import { attempt, useAction } from '@/ui/useAction';
+import { useAction } from '@/ui/useAction';
 
+import { useScanner } from '../lines/useScanner';
 import type { ScreenProps } from '../routes';
 import { LabelRow } from './LabelRow';
 import { useLabelOrder } from './useLabelOrder';
@@ -130,7 +131,12 @@ function Chosen({ order }: { order: Order }): ReactElement {
 function LabelsForm({ start }: { start: Parameters<typeof useLabelOrder>[0] }): ReactElement {
   const store = useStore();
   const order = useLabelOrder(start);
-  const [search, setSearch] = useState('');
+  const scanner = useScanner(async (code, putBack) => {
+    const item = await store.read(findItemByCode, code);
+    if (item) order.add(item);
+    else putBack();
+  });
+  const search = scanner.text.trim();
   const print = useAction(async () => {
     const pages = await order.render();
     // Each problem stands at its row. The first is also a notice, since its row may be out of sight.
@@ -139,13 +145,7 @@ function LabelsForm({ start }: { start: Parameters<typeof useLabelOrder>[0] }): 
 
   function pick(item: LabelItem): void {
     order.add(item);
-    setSearch('');
-  }
-  async function enter(code: string): Promise<void> {
-    setSearch('');
-    const found = await attempt(async () => ok(await store.read(findItemByCode, code)));
-    if (found.ok && found.value) order.add(found.value);
-    else setSearch((typed) => typed || code);
+    scanner.setText('');
   }
 
   return (
@@ -165,13 +165,8 @@ function LabelsForm({ start }: { start: Parameters<typeof useLabelOrder>[0] }): 
       }
     >
       <View style={styles.column}>
-        <SearchBox
-          label={t('printing.labels.search')}
-          value={search}
-          onChangeText={setSearch}
-          onSubmitEditing={(event) => void enter(event.nativeEvent.text)}
-        />
-        {search.trim() === '' ? <Chosen order={order} /> : <Matches search={search} onPick={pick} />}
+        <SearchBox label={t('printing.labels.search')} {...scanner.input} />
+        {search === '' ? <Chosen order={order} /> : <Matches search={search} onPick={pick} />}
       </View>
     </Screen>
   );

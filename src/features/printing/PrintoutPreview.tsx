@@ -1,14 +1,15 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { Modal, Pressable, StyleSheet, View, type LayoutRectangle } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { previewOf, type Preview } from '@/documents/layout/preview';
 import type { Printout } from '@/documents/layout/printout';
 import { t } from '@/i18n/t';
 import { PageView } from '@/platform/PageView';
 import { Icon } from '@/ui/Icon';
-import { Screen } from '@/ui/Screen';
 import { Muted } from '@/ui/text';
 import { space, useColors } from '@/ui/theme';
+
+import { Stage } from './Stage';
 
 /** A slip is shown a little larger than life, and no more of it than fits a screen. */
 const MOST_SCALE = 1.25;
@@ -16,46 +17,6 @@ const MOST_HEIGHT = 900;
 
 function fit(preview: Preview, room: number): number {
   return Math.floor(Math.min(room, preview.width * MOST_SCALE));
-}
-
-function AllPages({
-  preview,
-  caption,
-  onClose,
-}: {
-  preview: Preview;
-  caption: string;
-  onClose(): void;
-}): ReactElement {
-  const [room, setRoom] = useState<LayoutRectangle | null>(null);
-  const colors = useColors();
-  const title = t('printing.preview.title');
-  return (
-    <Modal
-      aria-label={title}
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      onRequestClose={onClose}
-    >
-      <Screen title={title} subtitle={caption} body="fill" onBack={onClose}>
-        <View
-          style={[styles.stage, { backgroundColor: colors.surfaceVariant }]}
-          onLayout={(event) => setRoom(event.nativeEvent.layout)}
-        >
-          {room && (
-            <PageView
-              html={preview.html}
-              title={title}
-              pageWidth={preview.width}
-              width={fit(preview, room.width)}
-              height={room.height}
-            />
-          )}
-        </View>
-      </Screen>
-    </Modal>
-  );
 }
 
 /** The first page as it will print. Pressing it opens every page, to scroll and zoom. */
@@ -66,6 +27,8 @@ export function PrintoutPreview({ printout, paper }: { printout: Printout; paper
   const preview = useMemo(() => previewOf(printout), [printout]);
   const width = fit(preview, room - 2);
   const height = Math.min(MOST_HEIGHT, Math.floor((preview.height * width) / preview.width));
+  const title = t('printing.preview.title');
+  const page = { html: preview.html, pageWidth: preview.width, title };
   const caption = t('printing.preview.pages', { paper, count: preview.pages });
   return (
     <View onLayout={(event) => setRoom(event.nativeEvent.layout.width)}>
@@ -77,13 +40,7 @@ export function PrintoutPreview({ printout, paper }: { printout: Printout; paper
       >
         {width > 0 && (
           <View aria-hidden style={[styles.sheet, { borderColor: colors.outline }]}>
-            <PageView
-              html={preview.html}
-              title={t('printing.preview.title')}
-              pageWidth={preview.width}
-              width={width}
-              height={height}
-            />
+            <PageView {...page} width={width} height={height} />
           </View>
         )}
         <View style={styles.caption}>
@@ -91,7 +48,11 @@ export function PrintoutPreview({ printout, paper }: { printout: Printout; paper
           <Muted>{caption}</Muted>
         </View>
       </Pressable>
-      {enlarged && <AllPages preview={preview} caption={caption} onClose={() => setEnlarged(false)} />}
+      {enlarged && (
+        <Stage title={title} subtitle={caption} onClose={() => setEnlarged(false)}>
+          {(stage) => <PageView {...page} width={fit(preview, stage.width)} height={stage.height} />}
+        </Stage>
+      )}
     </View>
   );
 }
@@ -101,5 +62,4 @@ const styles = StyleSheet.create({
   pressed: { opacity: 0.8 },
   sheet: { borderWidth: 1, pointerEvents: 'none' },
   caption: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-  stage: { flex: 1, alignItems: 'center', overflow: 'hidden' },
 });

@@ -2,18 +2,17 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 
 import { signDocument, type NewSignature } from '@/data/signatures';
-import type { Problem } from '@/domain/problem';
+import { ok, type Problem } from '@/domain/problem';
 import { PAD, signaturePath, type Point } from '@/domain/signature';
 import { t } from '@/i18n/t';
 import { Problems } from '@/ui/Banner';
 import { useStore } from '@/ui/books/BooksProvider';
 import { Button } from '@/ui/Button';
-import { Dialog } from '@/ui/Dialog';
-import { Muted } from '@/ui/text';
-import { RADIUS, useColors } from '@/ui/theme';
-import { attempt } from '@/ui/useAction';
+import { RADIUS, space, useColors } from '@/ui/theme';
+import { attempt, useAction } from '@/ui/useAction';
 
 import { SignatureInk } from './SignatureInk';
+import { Stage } from './Stage';
 
 interface Props {
   title: string;
@@ -21,63 +20,65 @@ interface Props {
   onClose(): void;
 }
 
+function pointOf({ nativeEvent }: GestureResponderEvent, scale: number): Point {
+  return [nativeEvent.locationX / scale, nativeEvent.locationY / scale];
+}
+
 export function SignatureDialog({ title, signing, onClose }: Props): ReactElement {
   const store = useStore();
   const colors = useColors();
-  const [width, setWidth] = useState<number>(PAD.width);
   const [strokes, setStrokes] = useState<Point[][]>([]);
   const [problems, setProblems] = useState<Problem[]>([]);
   const path = signaturePath(strokes);
 
-  const pointOf = ({ nativeEvent }: GestureResponderEvent): Point => [
-    (nativeEvent.locationX * PAD.width) / width,
-    (nativeEvent.locationY * PAD.width) / width,
-  ];
-  function begin(event: GestureResponderEvent): boolean {
-    const point = pointOf(event);
+  function begin(point: Point): void {
     setStrokes((drawn) => [...drawn, [point]]);
     setProblems([]);
-    // Keeps Android's scroll view from taking the stroke over.
-    return true;
   }
-  function extend(event: GestureResponderEvent): void {
-    const point = pointOf(event);
+  function extend(point: Point): void {
     setStrokes((drawn) => [...drawn.slice(0, -1), [...(drawn.at(-1) ?? []), point]]);
   }
-  async function save(): Promise<void> {
+  // A notice would be hidden behind this window, so a refusal is shown above the pad.
+  const save = useAction(async () => {
     const saved = await attempt(() => store.write(signDocument, { ...signing, path }));
     if (saved.ok) onClose();
     else setProblems(saved.problems);
-  }
+    return ok();
+  });
 
+  const buttons = (
+    <>
+      <Button grow label={t('common.clear')} onPress={() => setStrokes([])} />
+      <Button grow kind="main" label={t('printing.signatures.save')} busy={save.busy} onPress={save.run} />
+    </>
+  );
   return (
-    <Dialog
-      title={title}
-      sticky
-      onClose={onClose}
-      actions={
-        <>
-          <Button grow label={t('common.clear')} onPress={() => setStrokes([])} />
-          <Button grow kind="main" label={t('printing.signatures.save')} onPress={save} />
-        </>
-      }
-    >
-      <Muted>{t('printing.signatures.help')}</Muted>
-      <View
-        accessible
-        role="img"
-        aria-label={t('printing.signatures.pad')}
-        onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-        onStartShouldSetResponder={() => true}
-        onResponderTerminationRequest={() => false}
-        onResponderGrant={begin}
-        onResponderMove={extend}
-        style={[styles.pad, { borderColor: colors.outline, backgroundColor: colors.surfaceVariant }]}
-      >
-        <View style={styles.ink}>{path !== '' && <SignatureInk path={path} weight={5} />}</View>
-      </View>
-      <Problems problems={problems} />
-    </Dialog>
+    <Stage title={title} subtitle={t('printing.signatures.help')} footer={buttons} onClose={onClose}>
+      {(stage) => {
+        const scale = Math.min(
+          1,
+          (stage.width - space.xl) / PAD.width,
+          (stage.height - space.xl) / PAD.height,
+        );
+        return (
+          <View style={{ width: PAD.width * scale, gap: space.sm }}>
+            <Problems problems={problems} />
+            <View
+              accessible
+              role="img"
+              aria-label={t('printing.signatures.pad')}
+              onStartShouldSetResponder={() => true}
+              onResponderTerminationRequest={() => false}
+              onResponderGrant={(event) => begin(pointOf(event, scale))}
+              onResponderMove={(event) => extend(pointOf(event, scale))}
+              style={[styles.pad, { borderColor: colors.outline, backgroundColor: colors.background }]}
+            >
+              <View style={styles.ink}>{path !== '' && <SignatureInk path={path} weight={5} />}</View>
+            </View>
+          </View>
+        );
+      }}
+    </Stage>
   );
 }
 

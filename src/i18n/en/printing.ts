@@ -20,7 +20,7 @@ export const printing = {
     signAs: 'Sign: {{signer}}',
     signed: 'Signed: {{signer}}',
     pad: 'Signature pad',
-    help: 'Sign in the box with a finger. Once saved, a signature cannot be changed.',
+    help: 'Sign in the box. Once saved, it cannot be changed.',
     save: 'Save signature',
   },
   settings: {

@@ -1,0 +1,185 @@
+import fc from 'fast-check';
+
+import { recordInward } from '@/data/inward';
+import { cancelPass } from '@/data/passes';
+import { setPreference } from '@/data/preferences';
+import { COPIES, PAPER } from '@/data/print-choices';
+import { recordReturn, writeOff } from '@/data/returns';
+import { SAMPLE_MARK } from '@/data/sample-mark';
+import { getSignatures, signDocument } from '@/data/signatures';
+import type { Store } from '@/data/store';
+import { paginate, type Piece } from '@/documents/layout/paginate';
+import { recordPages } from '@/documents/records/record-pages';
+import { readRecordPages, readRecordText } from '@/documents/records/stored-record';
+import { tablePages } from '@/documents/table-pages';
+import { PAPERS } from '@/domain/paper';
+
+import { addItem, issue, must, passValues, setUpBusiness } from '../support/books';
+import { openNodeStore } from '../support/node-store';
+import { CANCELLED, ENGLISH, linesOf, LOGO, longestPass, passOf, SCRIBBLE } from './records';
+
+const wordsOf = (html: string) => [...html.matchAll(/<p [^>]*>([^<]*)/g)].map(([, words]) => words);
+const pagesOf = async (store: Store, id: number, choices = {}) =>
+  must(await store.read(readRecordPages, { id, ...choices }));
+
+async function storeWithPass(name = 'Hex bolt', header = {}) {
+  const books = await openNodeStore({ now: () => new Date(2026, 2, 31, 12).getTime() });
+  await setUpBusiness(books.store, { taxId: 'OLD-TAX', footerNote: 'Old note', securityBox: true });
+  const itemId = await addItem(books.store, { sku: 'BLT-10', name, opening: '50' });
+  return { ...books, itemId, pass: await issue(books.store, [[itemId, 5]], header) };
+}
+
+test('the paginator keeps order, headings and room, and starts no empty page', () => {
+  const heading = { html: 'heading', height: 30 };
+  const piece = fc.record({
+    height: fc.integer({ min: 1, max: 150 }),
+    keepWithNext: fc.boolean(),
+    inTable: fc.boolean(),
+  });
+  fc.assert(
+    fc.property(fc.array(piece, { minLength: 1, maxLength: 60, size: 'max' }), (drawn) => {
+      const pieces: Piece[] = drawn.map(({ inTable, keepWithNext, height }, index) => ({
+        html: String(index),
+        height,
+        keepWithNext: keepWithNext && index % 2 === 1,
+        heading: inTable ? heading : undefined,
+      }));
+      const pages = paginate(pieces, { first: 300, later: 400 });
+
+      expect(pages.flat().filter((block) => block !== heading)).toEqual(pieces);
+      for (const [number, page] of pages.entries()) {
+        expect(page.reduce((sum, { height }) => sum + height, 0)).toBeLessThanOrEqual(
+          number === 0 ? 300 : 400,
+        );
+        expect((page[0] as Piece).heading).toBeUndefined();
+        if (number < pages.length - 1) expect((page.at(-1) as Piece).keepWithNext).toBe(false);
+      }
+    }),
+    { seed: 7 },
+  );
+});
+
+test('a pass prints with the business as it was at issue', async () => {
+  const { store, pass, itemId } = await storeWithPass();
+  await setUpBusiness(store, { name: 'Southgate Traders', taxId: 'NEW-TAX' }, { nextNumber: '2' });
+  const later = await issue(store, [[itemId, 1]]);
+
+  expect(wordsOf((await pagesOf(store, pass.id)).html)).toEqual(
+    expect.arrayContaining(['Northgate Stores', 'Tax ID: OLD-TAX', 'Old note', 'Security']),
+  );
+  expect((await pagesOf(store, pass.id)).html).not.toMatch(/Southgate|NEW-TAX/);
+  expect((await pagesOf(store, later.id)).html).not.toMatch(/Northgate|OLD-TAX|Security/);
+});
+
+test('the time is the one on the clock where the pass was issued', () => {
+  const timeAt = (utcOffset: number) =>
+    wordsOf(must(recordPages(passOf(linesOf(1), { utcOffset }), { paper: 'A4' }, ENGLISH)).html);
+  expect(timeAt(330)).toContainEqual(expect.stringMatching(/^1 Apr 2026, 0?0:15$/));
+  expect(timeAt(-300)).toContain('31 Mar 2026, 13:45');
+});
+
+test('markup in a name is printed as typed', async () => {
+  const { store, pass } = await storeWithPass('Pipe <10mm & "A"><img src=x>');
+  const { html } = await pagesOf(store, pass.id);
+  expect(wordsOf(html)).toContain('Pipe &lt;10mm &amp; &quot;A&quot;&gt;&lt;img src=x&gt;');
+  expect(html).not.toContain('<img');
+  expect(html).toContain("default-src 'none'");
+});
+
+test.each(PAPERS)('no field, logo or signature can add markup on %s', (paper) => {
+  const markup = '"><b>';
+  const pass = longestPass(markup, 1);
+  const hostile = {
+    ...pass,
+    number: markup,
+    vehicleNo: markup,
+    seal: markup,
+    letterhead: { ...pass.letterhead, logo: `${LOGO}${markup}` },
+  };
+  const { html } = must(recordPages(hostile, { paper, signatures: { issuer: markup } }, ENGLISH));
+  expect(html).not.toMatch(/<b>|<image/i);
+});
+
+test('the logo is held once, however many pages and copies there are', () => {
+  const { html, pages } = must(
+    recordPages(passOf(linesOf(200), CANCELLED), { paper: 'A4', copies: 3 }, ENGLISH),
+  );
+  expect(html.split(LOGO)).toHaveLength(2);
+  expect(html.match(/<text [^>]*>CANCELLED/g)).toHaveLength(pages);
+});
+
+test.each(['A4', '58mm'])(
+  'each kind of record has its own words on %s, and only a pass has copies',
+  async (paper) => {
+    const { store, itemId, pass } = await storeWithPass('Drill', {
+      dueOn: '2026-04-30',
+      purpose: 'For repair',
+      vehicleNo: 'BYHAND',
+    });
+    const lines = [{ itemId, quantity: '1' }];
+    const back = must(
+      await store.write(recordReturn, { passId: pass.id, lines, datedOn: '2026-03-31', note: 'Works' }),
+    );
+    const lost = must(await store.write(writeOff, { passId: pass.id, lines, reason: 'Burnt out' }));
+    const inward = must(await store.write(recordInward, passValues([[itemId, 9]], { reference: 'INV-4' })));
+
+    for (const [record, pages, words] of [
+      [
+        pass,
+        2,
+        ['GATE PASS', 'RETURNABLE', '30 Apr 2026', 'For repair', 'By hand', 'Check code', 'GATE COPY'],
+      ],
+      [back, 1, ['RETURN RECEIPT', 'Against pass', 'GP-00001', 'Returned by', 'Works']],
+      [lost, 1, ['WRITE-OFF', 'GP-00001', 'Burnt out', 'Approved by']],
+      [inward, 1, ['GOODS INWARD NOTE', 'Supplier', 'INV-4', 'Received by']],
+    ] as const) {
+      const printout = await pagesOf(store, record.id, { paper, copies: 2 });
+      expect(wordsOf(printout.html)).toEqual(expect.arrayContaining([record.number, ...words]));
+      expect(printout.pages).toBe(pages);
+    }
+  },
+);
+
+test('the sample store marks its pages and its messages', async () => {
+  const { store, pass } = await storeWithPass();
+  expect((await pagesOf(store, pass.id)).html).not.toContain('SAMPLE');
+  await store.write(setPreference, { preference: SAMPLE_MARK, value: true });
+  for (const paper of PAPERS)
+    expect(wordsOf((await pagesOf(store, pass.id, { paper })).html)).toContain('SAMPLE');
+  expect(must(await store.read(readRecordText, pass.id))).toMatch(/^SAMPLE\n/);
+});
+
+test('a paper that this version does not know falls back to one A4 copy', async () => {
+  const { store, pass } = await storeWithPass();
+  await store.write(setPreference<unknown>, { preference: PAPER, value: 'A0' });
+  await store.write(setPreference<unknown>, { preference: COPIES, value: 9 });
+  expect(await pagesOf(store, pass.id)).toMatchObject({ width: 595, height: 842, pages: 1 });
+});
+
+test('a table past the limit is refused', () => {
+  const table = { name: 'x', title: 'x', business: 'x', columns: [{ title: 'x' }] };
+  expect(tablePages({ ...table, rows: Array(5000).fill(['x']) }, ENGLISH).ok).toBe(true);
+  expect(tablePages({ ...table, rows: Array(5001).fill(['x']) }, ENGLISH)).toMatchObject({
+    problems: [{ code: 'tooLongToPrint', max: 5000 }],
+  });
+});
+
+test('a signature is printed, travels with the database, and cannot be changed', async () => {
+  const { store, pass, connection, bytes } = await storeWithPass();
+  const sign = (role: 'driver' | 'issuer', path: string) =>
+    store.write(signDocument, { documentId: pass.id, kind: 'pass', role, path });
+  const refusal = (code: string) => ({ ok: false, problems: [{ code }] });
+
+  for (const path of ['', 'M5 5L5 5', `${SCRIBBLE}"/>`])
+    expect(await sign('driver', path)).toMatchObject(refusal('signatureEmpty'));
+  expect(await sign('driver', SCRIBBLE.repeat(100))).toMatchObject(refusal('signatureTooLong'));
+  must(await sign('driver', SCRIBBLE));
+  expect(await sign('driver', 'M1 1L2 2L3 3L4 4')).toMatchObject(refusal('alreadySigned'));
+  await expect(connection.exec("UPDATE signatures SET path = 'M1 1'")).rejects.toThrow('cannot be changed');
+  must(await store.write(cancelPass, { id: pass.id, reason: 'Mistake' }));
+  expect(await sign('issuer', SCRIBBLE)).toMatchObject(refusal('alreadyCancelled'));
+
+  const copy = (await openNodeStore({ bytes: bytes() })).store;
+  expect(await copy.read(getSignatures, pass.id)).toEqual({ driver: SCRIBBLE });
+  expect((await pagesOf(copy, pass.id)).html).toContain(SCRIBBLE);
+});

@@ -1,0 +1,142 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { getSignatures } from '@/data/signatures';
+import type { Store } from '@/data/store';
+
+import { dialogs } from '../fakes/dialogs';
+import { disk } from '../fakes/disk';
+import { launch, openDeviceStore, press, see, type, wipeDevice } from '../support/app';
+import { addItem, issue, setUpBusiness } from '../support/books';
+import { allRows } from '../support/rows';
+
+let store: Store;
+
+beforeEach(async () => {
+  await wipeDevice();
+  store = await openDeviceStore();
+  await setUpBusiness(store, {}, { prefix: 'GP/26-27' });
+  await issue(store, [[await addItem(store, { sku: 'BLT-10', name: 'Hex bolt', opening: '50' }), 5]]);
+  await addItem(store, { sku: 'پائپ-12', name: 'Pipe' });
+  await launch();
+});
+
+const openTab = async (name: string) =>
+  fireEvent.press(await screen.findByRole('tab', { name }, { timeout: 15_000 }));
+
+async function openPass() {
+  await openTab('History');
+  await press(/GP\/26-27-00001/);
+}
+
+/** Presses a button, and gives what reaches the dialog. */
+async function sentBy<T>(button: string | RegExp, received: T[]) {
+  const before = received.length;
+  await press(button);
+  await waitFor(() => expect(received).toHaveLength(before + 1), { timeout: 15_000 });
+  await waitFor(() => expect(screen.queryAllByRole('button', { busy: true })).toEqual([]));
+  return received.at(-1)!;
+}
+
+/** On iOS a menu's choice takes effect once the menu has gone. */
+async function choose(menu: string | RegExp, choice: string | RegExp) {
+  await press(menu);
+  const row = (await screen.findAllByRole('button', { name: choice })).at(-1)!;
+  await fireEvent.press(row);
+  await dismissed();
+}
+
+async function dismissed() {
+  for (const modal of screen.container.queryAll((node) => node.props.onDismiss !== undefined))
+    await fireEvent(modal, 'dismiss');
+}
+
+test('expo-print receives the page box of each paper', async () => {
+  await openPass();
+  for (const [paper, width, height] of [
+    ['A5', 420, 595],
+    ['Letter', 612, 792],
+    ['80 mm', 227],
+    ['58 mm', 164],
+    ['A4', 595, 842],
+  ] as const) {
+    await choose(/^Paper: /, paper);
+    const job = await sentBy('Print', dialogs.printed);
+    expect(job).toMatchObject({ name: 'GP-26-27-00001.pdf', width, height: height ?? job.height });
+    expect(job.height).toBeLessThan(850);
+    expect(job.html).toContain(`@page{size:${width}pt ${job.height}pt;margin:0}`);
+  }
+});
+
+test('Print follows Settings, while Share stays one A4 copy, and the test page changes nothing', async () => {
+  await openTab('Settings');
+  await press(/^Printing/);
+  await press('58 mm');
+  await screen.findByRole('button', { name: '58 mm', selected: true });
+  await press('3');
+  await see(/^Three copies/);
+  const before = await allRows(store);
+  expect(await sentBy('Print a test page', dialogs.printed)).toMatchObject({
+    width: 164,
+    html: expect.stringContaining('TEST PAGE'),
+  });
+  expect(await allRows(store)).toEqual(before);
+
+  await press('Back');
+  await openPass();
+  const printed = await sentBy('Print', dialogs.printed);
+  expect(printed.width).toBe(164);
+  expect(printed.html.match(/\S+ COPY/g)).toHaveLength(3);
+  const shared = await sentBy('Share', dialogs.shared);
+  expect(shared).toMatchObject({ name: 'GP-26-27-00001.pdf', width: 595, height: 842, mimeType: undefined });
+  expect(shared.html).not.toContain('COPY');
+});
+
+test('a pass is shared as text, and a full disk is reported', async () => {
+  await openPass();
+  expect(await sentBy('Share as text', dialogs.sharedTexts)).toMatch(
+    /^Northgate Stores\nGate pass GP\/26-27-00001\n.+\n\nReceiver: Site office\nVehicle: MH12AB1234\n\n1\. Hex bolt \(BLT-10\): 5 pcs\n\nTotal: 1 line\nCheck code: [\dA-F-]{14}$/,
+  );
+  disk.full = true;
+  await press('Export PDF');
+  await see(/^Storage is full/);
+});
+
+test('a signature is drawn, saved once, and printed', async () => {
+  await openPass();
+  await press('Sign: Driver');
+  await press('Save signature');
+  await see('Sign in the box first.');
+
+  const pad = screen.getByRole('img', { name: 'Signature pad' });
+  const at = (step: number) => ({ nativeEvent: { locationX: 28 * step, locationY: 56 } });
+  await fireEvent(pad, 'responderGrant', at(1));
+  for (const step of [2, 3, 4]) await fireEvent(pad, 'responderMove', at(step));
+  await press('Save signature');
+
+  await screen.findByRole('img', { name: 'Signed: Driver' });
+  expect(screen.queryByRole('button', { name: 'Sign: Driver' })).toBeNull();
+  const { driver } = await store.read(getSignatures, 1);
+  expect(driver).toBe('M50 100L50 100L100 100L150 100L200 100');
+  expect((await sentBy('Print', dialogs.printed)).html).toContain(driver);
+});
+
+test('a SKU that no barcode can hold is refused by name, and prints as a QR code', async () => {
+  await choose('More', 'Labels');
+  for (const name of ['Hex bolt', 'Pipe']) {
+    await type('Search items to add', name);
+    await press(`Add ${name}`);
+  }
+  await type('Labels for Hex bolt', 'x');
+  await press('Print 1 label');
+  await see('Enter a whole number from 1 to 2,000.');
+  await type('Labels for Hex bolt', '30');
+  await press('Print 31 labels');
+  await see('پائپ-12 has letters that a barcode cannot hold. Choose QR code.');
+  expect(dialogs.printed).toEqual([]);
+
+  await press('QR code');
+  const { html, width, height } = await sentBy('Print 31 labels', dialogs.printed);
+  expect([width, height]).toEqual([595, 842]);
+  expect(html.match(/>BLT-10</g)).toHaveLength(30);
+  expect(html.match(/<section/g)).toHaveLength(2);
+});
