@@ -30,7 +30,7 @@ test.beforeEach(async ({ page }) => {
     ),
   );
   await seedDatabase(page, bytes());
-  await page.getByRole('tab', { name: 'History' }).click();
+  await page.getByRole('button', { name: 'History' }).click();
 });
 
 test('the preview shows the chosen paper, and a drawn signature reaches the printout', async ({
