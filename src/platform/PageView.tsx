@@ -8,10 +8,12 @@ export interface PageViewProps {
   pageWidth: number;
   width: number;
   height: number;
+  /** A picture to press, which the keyboard passes over. */
+  thumbnail?: boolean;
 }
 
 /** Shows a printout. No script runs in it, and its own policy lets it load nothing. */
-export function PageView({ html, title, width, height }: PageViewProps): ReactElement {
+export function PageView({ html, title, width, height, thumbnail }: PageViewProps): ReactElement {
   return (
     <WebView
       source={{ html }}
@@ -21,6 +23,7 @@ export function PageView({ html, title, width, height }: PageViewProps): ReactEl
       cacheEnabled={false}
       dataDetectorTypes={['none']}
       allowsLinkPreview={false}
+      scrollEnabled={!thumbnail}
       textZoom={100}
       containerStyle={{ flex: 0, width, height }}
     />

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { PageViewProps } from './PageView';
 
-export function PageView({ html, title, pageWidth, width, height }: PageViewProps): ReactElement {
+export function PageView({ html, title, pageWidth, width, height, thumbnail }: PageViewProps): ReactElement {
   const scale = width / pageWidth;
   return (
     <div dir="ltr" style={{ width, height, overflow: 'hidden' }}>
@@ -10,8 +10,9 @@ export function PageView({ html, title, pageWidth, width, height }: PageViewProp
         title={title}
         srcDoc={html}
         sandbox=""
-        tabIndex={-1}
+        inert={thumbnail}
         style={{
+          display: 'block',
           width: pageWidth,
           height: height / scale,
           border: 0,

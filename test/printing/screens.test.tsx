@@ -62,7 +62,7 @@ test('expo-print receives the page box of each paper', async () => {
 
 test('Print follows Settings, while Share stays one A4 copy, and the test page changes nothing', async () => {
   await press('Settings');
-  await press(/^Printing/);
+  await press(/Paper and copies/);
   await press('58 mm');
   await screen.findByRole('button', { name: '58 mm', selected: true });
   await press('3');
@@ -124,7 +124,7 @@ test('a SKU that no barcode can hold is refused by name, and prints as a QR code
   await see('Enter a whole number from 1 to 2,000.');
   await type('Labels for Hex bolt', '30');
   await press('Print 31 labels');
-  await see('پائپ-12 has letters that a barcode cannot hold. Choose QR code.');
+  await see('The SKU پائپ-12 has letters that a barcode cannot hold. Choose QR code.');
   expect(dialogs.printed).toEqual([]);
 
   await press('QR code');

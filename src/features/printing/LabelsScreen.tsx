@@ -21,6 +21,7 @@ import { useStore } from '@/ui/books/BooksProvider';
 import { usePages, useRead } from '@/ui/books/reads';
 import { Button } from '@/ui/Button';
 import { Chip, ChipWrap, ChoiceChips } from '@/ui/Chips';
+import { Folded } from '@/ui/Folded';
 import { Icon } from '@/ui/Icon';
 import { PagedList } from '@/ui/PagedList';
 import { Row } from '@/ui/Row';
@@ -85,13 +86,15 @@ function FormatChoice({ order }: { order: Order }): ReactElement {
         />
       </ChipWrap>
       {mostUsedLabels(LABEL_STOCKS[format.stock]) > 0 && (
-        <TextField
-          label={t('printing.labels.skip')}
-          inputMode="numeric"
-          value={order.used}
-          error={errorAt(order, 'used')}
-          onChangeText={(used) => change({ used })}
-        />
+        <Folded label={t('printing.labels.partUsed')} open={order.used !== ''}>
+          <TextField
+            label={t('printing.labels.skip')}
+            inputMode="numeric"
+            value={order.used}
+            error={errorAt(order, 'used')}
+            onChangeText={(used) => change({ used })}
+          />
+        </Folded>
       )}
     </View>
   );

@@ -40,7 +40,7 @@ export function PrintoutPreview({ printout, paper }: { printout: Printout; paper
       >
         {width > 0 && (
           <View aria-hidden style={[styles.sheet, { borderColor: colors.outline }]}>
-            <PageView {...page} width={width} height={height} />
+            <PageView {...page} thumbnail width={width} height={height} />
           </View>
         )}
         <View style={styles.caption}>

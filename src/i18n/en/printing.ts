@@ -81,6 +81,7 @@ export const printing = {
       roll58: 'Roll, 58 mm paper',
       roll80: 'Roll, 80 mm paper',
     },
+    partUsed: 'Start on a part-used sheet',
     skip: 'Labels already used on the first sheet',
     print_one: 'Print {{count, number}} label',
     print_other: 'Print {{count, number}} labels',
@@ -138,7 +139,7 @@ export const printingProblems = {
   alreadySigned: 'This box is already signed, and a signature cannot be changed.',
   noLabels: 'Choose at least one item.',
   tooManyLabels: 'That is {{labels, number}} labels. Print at most {{max, number}} at a time.',
-  barcodeCharacters: '{{sku}} has letters that a barcode cannot hold. Choose QR code.',
-  barcodeTooLong: '{{sku}} is too long for a barcode on this label. Choose QR code or a wider label.',
-  qrTooDense: '{{sku}} is too long to scan from a label this small. Choose a larger label.',
+  barcodeCharacters: 'The SKU {{sku}} has letters that a barcode cannot hold. Choose QR code.',
+  barcodeTooLong: 'The SKU {{sku}} is too long for a barcode on this label. Choose QR code or a wider label.',
+  qrTooDense: 'The SKU {{sku}} is too long to scan from a label this small. Choose a larger label.',
 } as const;
