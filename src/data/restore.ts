@@ -118,10 +118,13 @@ export async function carryNumbers(
       highest: Math.max(highest, known?.highest ?? 0),
       nextNumber: Math.max(nextNumber, known?.nextNumber ?? 0),
     };
-    const saving = known
-      ? db.update(series).set(raised).where(eq(series.id, known.id))
-      : db.insert(series).values({ kind, prefix, key, width, current: false, ...raised });
-    const { id: seriesId } = await saving.returning({ id: series.id }).get();
+    const { id: seriesId } = await (known
+      ? db.update(series).set(raised).where(eq(series.id, known.id)).returning().get()
+      : db
+          .insert(series)
+          .values({ kind, prefix, key, width, current: false, ...raised })
+          .returning()
+          .get());
     const first = (known?.highest ?? 0) + 1;
     if (highest >= first)
       await db.insert(gaps).values({ seriesId, first, last: highest, reason: 'restore', createdAt: now });

@@ -24,6 +24,7 @@ import { CACHE, disk, OUTSIDE } from '../fakes/disk';
 import { pickers } from '../fakes/pickers';
 import { addItem, issue, must, setUpBusiness, stockOf } from '../support/books';
 import { wipeDevice } from '../support/device';
+import { seededRandom } from '../support/random';
 import { allRows } from '../support/rows';
 import { keepEveryKind, LOGO } from './every-kind';
 import {
@@ -188,6 +189,29 @@ describe('a bad file is refused with its cause, and changes nothing', () => {
       expect(filesInTransit()).toEqual(inTransit);
     },
   );
+});
+
+test('a backup with stray bytes is refused with a cause, or comes back with its ledger intact', async () => {
+  const { below } = seededRandom(1);
+  const ledger = 'SELECT item_id, delta, balance, document_id FROM movements';
+  const expected = await select(ledger);
+  let refused = 0;
+  for (let trial = 0; trial < 60; trial++) {
+    const bytes = backup.slice();
+    // SQLite fills a page from its two ends, and the middle of a small one is unused.
+    for (let stray = 0; stray < 3; stray++)
+      bytes[(below(bytes.length / 4096) * 4096 + bytes.length - 300 + below(320)) % bytes.length] =
+        below(256);
+    const chosen = await choose(store, bytes);
+    if (chosen.ok) {
+      expect(await chosen.value!.connection.query(ledger)).toEqual(expected);
+      await chosen.value!.discard();
+    } else {
+      expect(chosen.problems[0]!.code).toMatch(/backup/i);
+      refused++;
+    }
+  }
+  expect(refused).toBeGreaterThan(20);
 });
 
 describe('numbers', () => {

@@ -1,10 +1,10 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import { listSnapshots, takeSnapshot } from '@/features/backup/snapshots';
 
 import { dialogs } from '../fakes/dialogs';
-import { disk } from '../fakes/disk';
+import { disk, OUTSIDE } from '../fakes/disk';
 import { closeAllDatabases } from '../fakes/native-sqlite';
 import { pickers } from '../fakes/pickers';
 import { launch, openDeviceStore, press, see, type, wipeDevice } from '../support/app';
@@ -113,6 +113,22 @@ test('the daily snapshot is not on the way to Inventory, and is taken as the app
     listen.mock.calls.forEach(([event, listener]) => event === 'change' && listener('background')),
   );
   await waitFor(async () => expect(await listSnapshots()).toMatchObject([{ reason: 'daily' }]));
+});
+
+test('on Android, choosing a folder makes the first copy at once', async () => {
+  await keepEveryKind(await restartedStore());
+  await launch();
+  await press('Settings');
+  const android = jest.replaceProperty(Platform, 'OS', 'android');
+  await press('Back up');
+  pickers.folder = `${OUTSIDE}/card`;
+  await press('Choose folder');
+  await see('Copies go to card.');
+  await see(/^Last backup/);
+  expect(disk.list(pickers.folder)).toHaveLength(1);
+  await press('Stop copying');
+  expect(screen.queryByText('Copies go to card.')).toBeNull();
+  android.restore();
 });
 
 describe('recovery', () => {
