@@ -47,11 +47,13 @@ const hasLibreOffice = spawnSync('soffice', ['--version']).status === 0;
         const { name, bytes } = must(await tableFile(table, { name: format, format }));
         writeFileSync(join(folder, name), bytes);
       }
+      expect(readFileSync(join(folder, 'csv.csv'), 'utf8')).toMatch(/^\ufeffText,/);
       const profile = `-env:UserInstallation=${pathToFileURL(join(folder, 'profile'))}`;
-      execFileSync('soffice', [profile, '--headless', '--convert-to', 'fods', 'csv.csv', 'xlsx.xlsx'], {
-        cwd: folder,
-      });
       for (const format of formats) {
+        // Without its dialog, LibreOffice has to be told of commas, quotes and UTF-8.
+        const filter = format === 'csv' ? ['--infilter=CSV:44,34,76'] : [];
+        const options = [profile, '--headless', ...filter, '--convert-to', 'fods', `${format}.${format}`];
+        execFileSync('soffice', options, { cwd: folder, stdio: 'ignore' });
         const xml = readFileSync(join(folder, `${format}.fods`), 'utf8');
         const rows = xml.match(/<table:table-row.*?<\/table:table-row>/gs)!.slice(1, TEXTS.length + 1);
         expect(

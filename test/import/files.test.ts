@@ -43,7 +43,7 @@ test.each<[string, string | Uint8Array]>([
   ['with Swiss grouping', text(inLocale('de-CH'), ';')],
   ['with Arabic digits', text(inLocale('ar-EG'))],
   ['with English grouping', text(inLocale('en'))],
-  ['with exponents', text(numbersAs((number) => number.toExponential(6)))],
+  ['with exponents', text(numbersAs((number) => number.toExponential(number ? 6 : 0)))],
   ['with float noise', text(numbersAs((number) => number && number * (1 + 2 ** -52)))],
   ['under titles', `Stock list, by item\nStore:;Main\n\n${text(rows, ';')}`],
   [

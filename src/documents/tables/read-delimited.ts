@@ -36,6 +36,7 @@ function chooseDelimiter(text: string): string | undefined {
 
 /** People put spaces around quoted fields, and start names with a quote, which would swallow the rows after it. */
 function tidyQuotes(text: string, delimiter: string): string {
+  if (!text.includes('"')) return text;
   const mark = `\\u${delimiter.charCodeAt(0).toString(16).padStart(4, '0')}`;
   const quoted = new RegExp(`(^|${mark}) *(?:("[^"]*(?:""[^"]*)*") *(?=${mark}|$)|("[^${mark}\\n]*))`, 'gm');
   return text.replace(

@@ -16,7 +16,7 @@ const NOTHING = /^(?:[-\u2013\u2014]+|nil|-0+(?:[.,]0+)?)$/i;
 /** One mark before three digits: 1,500 is either fifteen hundred or one and a half. */
 const TWO_WAYS = /^[1-9]\d{0,2}[.,]\d{3}$/;
 const LONG_FRACTION = /^-?\d+[.,]\d{9,}$|^-?\d(?:[.,]\d+)?e-\d+$/i;
-const EXPONENT = /^\d[.,](\d+)e\+(\d+)$/i;
+const EXPONENT = /^\d(?:[.,](\d*))?e\+(\d+)$/i;
 const MAX_NUMBER_LENGTH = 60;
 
 export function splitAmount(text: string): Amount {
@@ -59,8 +59,8 @@ function withoutNoise(value: number): string {
 
 /** 1.250000e+03 has all of its digits, where a spreadsheet's 1.25E+03 may have been 1,254. */
 function isWrittenInFull(digits: string): boolean {
-  const [, fraction, exponent] = EXPONENT.exec(digits) ?? [];
-  return fraction !== undefined && fraction.length >= Number(exponent);
+  const [, fraction = '', exponent] = EXPONENT.exec(digits) ?? [];
+  return exponent !== undefined && fraction.length >= Number(exponent);
 }
 
 /** The cell's number as `parseQuantity` reads it under the column's decimal mark, and the unit after it. */

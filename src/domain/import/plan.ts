@@ -9,6 +9,7 @@ import { findingFor, readEntries } from './entries';
 import type { Finding } from './findings';
 import { identify, type NamedEntry } from './identify';
 import type { Layout } from './layout';
+import { MAX_ITEM_ROWS } from './limits';
 import { rowChecker } from './row-check';
 
 export interface PlannedItem {
@@ -133,6 +134,7 @@ export async function planImport(
   const findings: Finding[] = [];
   const entries = await readEntries(layout, findings, pass(0));
   if (!entries.ok) return entries;
+  if (entries.value.length > MAX_ITEM_ROWS) return refuse({ code: 'tooManyRows', max: MAX_ITEM_ROWS });
   const literal = layout.columns.wholeOnly !== null;
   const named = await identify(entries.value, findings, { known: books.items, literal, ...pass(1) });
   if (!named.ok) return named;
