@@ -11,6 +11,9 @@ const DEVANAGARI_ZERO = 0x966;
 /** Latin accents, Arabic vowel marks and tatweel, the nukta, and joiners. Indic vowel signs are letters, and stay. */
 const SEARCH_MARKS = /[\u0300-\u036f\u064b-\u065f\u0670\u0640\u093c\u200c\u200d]/g;
 
+/** Most text has none of these, and needs none of the slow Unicode work: anything beyond ASCII, or a stray space. */
+const UNTIDY = /[^ -~]|^ | $| {2}/;
+
 export function westernDigits(text: string): string {
   return text.replace(OTHER_DIGITS, (digit) => {
     const code = digit.charCodeAt(0);
@@ -20,16 +23,19 @@ export function westernDigits(text: string): string {
 
 /** One line of text as it is stored: composed, trimmed, with single spaces. */
 export function cleanText(text: string): string {
+  if (!UNTIDY.test(text)) return text;
   return text.replace(UNPRINTABLE, '').normalize('NFC').replace(/\s+/g, ' ').trim();
 }
 
 /** Decides whether two codes or names are the same one. SQLite folds the case of ASCII only. */
 export function uniqueKey(text: string): string {
+  if (!UNTIDY.test(text)) return text.toLowerCase();
   return cleanText(text).normalize('NFKC').toUpperCase().toLowerCase().replace(/ς/g, 'σ').normalize('NFC');
 }
 
 /** Looser than `uniqueKey`: it also forgets accents, the script of digits, and the forms of yeh and kaf. */
 export function searchKey(text: string): string {
+  if (!UNTIDY.test(text)) return text.toLowerCase();
   return westernDigits(uniqueKey(text))
     .normalize('NFD')
     .replace(SEARCH_MARKS, '')
