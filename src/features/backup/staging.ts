@@ -1,7 +1,7 @@
 import { auditBooks, type AuditOptions } from '@/data/audit';
 import { hasSameSchema, hasSoundPages, hasSoundValues, isCorruption } from '@/data/backup-check';
 import type { Connection } from '@/data/connection';
-import { migrate } from '@/data/migrate';
+import { migrate, tuneConnection } from '@/data/migrate';
 import { MIGRATIONS } from '@/data/migration-list';
 import { summariseBooks, type BooksSummary } from '@/data/restore';
 import { drizzleOver } from '@/data/store';
@@ -41,6 +41,7 @@ async function examine(
   options: AuditOptions,
 ): Promise<Result<Staged>> {
   if (!(await isAsMigrationsMakeIt(connection, format))) return refuse({ code: 'backupAltered' });
+  await tuneConnection(connection);
   if (!(await hasSoundPages(connection))) return refuse({ code: 'backupDamaged' });
   await migrate(connection, MIGRATIONS);
   if (!(await hasSoundValues(connection))) return refuse({ code: 'backupAltered' });
