@@ -13,13 +13,15 @@ import { BY_HAND } from '@/domain/header';
 import { EMPTY_ITEM } from '@/domain/item';
 import { t } from '@/i18n/t';
 
+import { SAMPLE_LOGO } from './sample-logo';
+
 /** Name, SKU, category, unit, opening stock, threshold, and how much a pass usually takes. */
 const STOCK = [
   ['cement', 'CEM-50', 'cement', 'pcs', 900, 200, 40],
   ['rebar', 'STL-12', 'steel', 'kg', 6200, 1500, 350],
   ['pipe', 'PVC-110', 'plumbing', 'm', 840, 120, 36],
   ['cable', 'CBL-2.5', 'electrical', 'm', 2400, 500, 90],
-  ['wire', 'STL-BW', 'steel', 'kg', 190, 100, 15],
+  ['wire', 'STL-BW', 'steel', 'kg', 190, 120, 15],
   ['adhesive', 'ADH-20', 'cement', 'pcs', 260, 40, 12],
   ['elbow', 'PVC-E110', 'plumbing', 'pcs', 150, 100, 16],
   ['bolts', 'BLT-10', 'steel', 'box', 64, 10, 2],
@@ -57,6 +59,7 @@ export async function tradeForAMonth(store: Store, setClock: (time: number) => v
       name: t('sample.business'),
       address: t('sample.address'),
       contact: t('sample.contact'),
+      logo: SAMPLE_LOGO,
     },
     series: { values: { prefix: 'SAMPLE', nextNumber: '1', width: '4' } },
   });
