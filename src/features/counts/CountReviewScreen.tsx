@@ -8,7 +8,6 @@ import { formatNumber } from '@/i18n/format';
 import { t } from '@/i18n/t';
 import { usePages } from '@/ui/books/reads';
 import { Button } from '@/ui/Button';
-import { ListColumn } from '@/ui/ListColumn';
 import { PagedList } from '@/ui/PagedList';
 import { Screen } from '@/ui/Screen';
 import { EmptyState } from '@/ui/states';
@@ -45,35 +44,33 @@ function Review({ count }: { count: CountProgress }): ReactElement {
     <Screen
       title={t('counts.review')}
       subtitle={describeScope(count)}
-      body="fill"
+      body="column"
       footer={<Button grow kind="main" label={t('counts.post')} onPress={() => setPosting(true)} />}
     >
-      <ListColumn>
-        <PagedList
-          pages={pages}
-          keyExtractor={({ id }) => String(id)}
-          renderItem={({ item }) =>
-            item.entry && (
-              <DifferenceRow
-                name={item.name}
-                sku={item.sku}
-                unit={item.unit.code}
-                entry={item.entry}
-                outdated={isOutdated(item, item.entry)}
-                onPress={() => setEntering(item)}
-              />
-            )
-          }
-          ListHeaderComponent={<Totals count={count} />}
-          ListEmptyComponent={
-            <EmptyState
-              icon="check-circle-outline"
-              title={t('counts.noDifferences')}
-              body={t('counts.noDifferencesHelp')}
+      <PagedList
+        pages={pages}
+        keyExtractor={({ id }) => String(id)}
+        renderItem={({ item }) =>
+          item.entry && (
+            <DifferenceRow
+              name={item.name}
+              sku={item.sku}
+              unit={item.unit.code}
+              entry={item.entry}
+              outdated={isOutdated(item, item.entry)}
+              onPress={() => setEntering(item)}
             />
-          }
-        />
-      </ListColumn>
+          )
+        }
+        ListHeaderComponent={<Totals count={count} />}
+        ListEmptyComponent={
+          <EmptyState
+            icon="check-circle-outline"
+            title={t('counts.noDifferences')}
+            body={t('counts.noDifferencesHelp')}
+          />
+        }
+      />
       {entering && <EntryDialog count={count} first={entering} onClose={() => setEntering(null)} />}
       {posting && <PostCountDialog count={count} onClose={() => setPosting(false)} />}
     </Screen>

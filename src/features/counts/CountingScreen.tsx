@@ -6,7 +6,6 @@ import { t } from '@/i18n/t';
 import { usePages } from '@/ui/books/reads';
 import { Button } from '@/ui/Button';
 import { ChipBar, ChoiceChips } from '@/ui/Chips';
-import { ListColumn } from '@/ui/ListColumn';
 import { PagedList } from '@/ui/PagedList';
 import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
@@ -60,7 +59,7 @@ function Counting({ count }: { count: CountProgress }): ReactElement {
           <CountMenu count={count} />
         </>
       }
-      body="fill"
+      body="column"
       footer={
         <Button
           grow
@@ -71,30 +70,28 @@ function Counting({ count }: { count: CountProgress }): ReactElement {
         />
       }
     >
-      <ListColumn>
-        <SearchBox label={t('counts.search')} {...scanner.input} />
-        <ChipBar>
-          <ChoiceChips
-            choices={VIEWS.map((value) => ({ value, label: t(`counts.view.${value}`) }))}
-            value={view}
-            onChange={setView}
-          />
-        </ChipBar>
-        {feedback}
-        <PagedList
-          pages={pages}
-          keyExtractor={({ id }) => String(id)}
-          renderItem={({ item }) => (
-            <CountingRow line={item} hideBook={count.hideBook} onPress={() => setEntering(item)} />
-          )}
-          ListEmptyComponent={
-            <EmptyState
-              icon={finished ? 'check-circle-outline' : 'magnify'}
-              title={t(finished ? 'counts.allCounted' : 'counts.noItems')}
-            />
-          }
+      <SearchBox label={t('counts.search')} {...scanner.input} />
+      <ChipBar>
+        <ChoiceChips
+          choices={VIEWS.map((value) => ({ value, label: t(`counts.view.${value}`) }))}
+          value={view}
+          onChange={setView}
         />
-      </ListColumn>
+      </ChipBar>
+      {feedback}
+      <PagedList
+        pages={pages}
+        keyExtractor={({ id }) => String(id)}
+        renderItem={({ item }) => (
+          <CountingRow line={item} hideBook={count.hideBook} onPress={() => setEntering(item)} />
+        )}
+        ListEmptyComponent={
+          <EmptyState
+            icon={finished ? 'check-circle-outline' : 'magnify'}
+            title={t(finished ? 'counts.allCounted' : 'counts.noItems')}
+          />
+        }
+      />
       {entering && (
         <EntryDialog count={count} first={entering} onwards={{ search }} onClose={() => setEntering(null)} />
       )}

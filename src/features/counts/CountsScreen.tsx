@@ -11,7 +11,6 @@ import { usePages, useRead } from '@/ui/books/reads';
 import { Button } from '@/ui/Button';
 import { Icon } from '@/ui/Icon';
 import { Section } from '@/ui/layout';
-import { ListColumn } from '@/ui/ListColumn';
 import { PagedList } from '@/ui/PagedList';
 import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
@@ -57,30 +56,28 @@ export function CountsScreen(): ReactElement {
   return (
     <Screen
       title={t('counts.title')}
-      body="fill"
+      body="column"
       footer={
         <Button grow kind="main" icon="plus" label={t('counts.new')} onPress={() => setStarting(true)} />
       }
     >
-      <ListColumn>
-        <PagedList
-          pages={posted}
-          keyExtractor={({ id }) => String(id)}
-          renderItem={({ item }) => (
-            <DocumentRow row={item} today={today} onPress={(id) => navigation.push('Document', { id })} />
-          )}
-          ListHeaderComponent={
-            <View>
-              <OpenCounts />
-              {posted.data?.[0] && (
-                <Section inset title={t('counts.posted')}>
-                  {null}
-                </Section>
-              )}
-            </View>
-          }
-        />
-      </ListColumn>
+      <PagedList
+        pages={posted}
+        keyExtractor={({ id }) => String(id)}
+        renderItem={({ item }) => (
+          <DocumentRow row={item} today={today} onPress={(id) => navigation.push('Document', { id })} />
+        )}
+        ListHeaderComponent={
+          <View>
+            <OpenCounts />
+            {posted.data?.[0] && (
+              <Section inset title={t('counts.posted')}>
+                {null}
+              </Section>
+            )}
+          </View>
+        }
+      />
       {starting && <StartCountDialog onClose={() => setStarting(false)} />}
     </Screen>
   );

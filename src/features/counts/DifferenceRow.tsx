@@ -21,6 +21,7 @@ export function DifferenceRow({ name, sku, unit, entry, outdated, onPress }: Pro
   const difference = countDifference(entry);
   return (
     <Row
+      whole
       title={name}
       detail={sku}
       onPress={onPress}

@@ -16,7 +16,6 @@ import { Button } from '@/ui/Button';
 import { ChipBar, ChoiceChips } from '@/ui/Chips';
 import { Folded } from '@/ui/Folded';
 import { ButtonRow, Section } from '@/ui/layout';
-import { ListColumn } from '@/ui/ListColumn';
 import { PagedList } from '@/ui/PagedList';
 import { Footer } from '@/ui/Screen';
 import { EmptyState, Loaded } from '@/ui/states';
@@ -91,16 +90,14 @@ export function DocumentBody({ head, choices }: { head: DocumentHead; choices: M
   );
   return (
     <>
-      <ListColumn>
-        <PagedList
-          pages={pages}
-          keyExtractor={({ position }) => String(position)}
-          renderItem={({ item }) => <DocumentLineRow line={item} />}
-          ListHeaderComponent={top}
-          ListFooterComponent={foot}
-          ListEmptyComponent={<EmptyState icon="check-circle-outline" title={t('counts.noDifferences')} />}
-        />
-      </ListColumn>
+      <PagedList
+        pages={pages}
+        keyExtractor={({ position }) => String(position)}
+        renderItem={({ item }) => <DocumentLineRow line={item} />}
+        ListHeaderComponent={top}
+        ListFooterComponent={foot}
+        ListEmptyComponent={<EmptyState icon="check-circle-outline" title={t('counts.noDifferences')} />}
+      />
       {pinned && output}
     </>
   );

@@ -12,6 +12,7 @@ export function DocumentLineRow({ line }: { line: DocumentLine }): ReactElement 
     return <DifferenceRow name={name} sku={sku} unit={unit} entry={{ counted: quantity, book }} />;
   return (
     <Row
+      whole
       title={name}
       detail={sku}
       end={

@@ -51,7 +51,7 @@ export function DocumentScreen({ route }: ScreenProps<'Document'>): ReactElement
       title={head?.number ?? t('common.tabs.history')}
       subtitle={head ? t(`common.kind.${head.kind}`) : undefined}
       actions={menu}
-      body="fill"
+      body="column"
     >
       {body}
     </Screen>
