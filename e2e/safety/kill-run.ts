@@ -44,7 +44,7 @@ async function reviewRepeat(page: Page) {
   await button(page, 'Next').click();
   await page.getByRole('textbox', { name: 'Quantity of ITEM-1', exact: true }).waitFor();
   await button(page, 'Next').click();
-  await issueButton.waitFor();
+  await issueButton.click({ trial: true });
   return issueButton;
 }
 
