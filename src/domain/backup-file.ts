@@ -1,4 +1,5 @@
 import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
 
 import { ok, refuse, type Result } from './problem';
 
@@ -15,6 +16,13 @@ const UTF_8 = 1;
 
 export function backupFileName(kind: 'backup' | 'snapshot' | 'damaged', at: number): string {
   return `gate-pass-${kind}-${lightFormat(at, 'yyyy-MM-dd-HHmmss')}.db`;
+}
+
+/** The time in a name that `backupFileName` made, read in this device's zone. Null once a rename has lost it. */
+export function timeInFileName(name: string): number | null {
+  const parts = /gate-pass-[a-z]+-(\d{4}-\d\d-\d\d)-(\d\d)(\d\d)(\d\d)/.exec(name);
+  const at = parts ? parseISO(`${parts[1]}T${parts.slice(2).join(':')}`).getTime() : NaN;
+  return Number.isNaN(at) ? null : at;
 }
 
 /** Judges a file by its size and first bytes, before SQLite sees it, and gives its format. */

@@ -6,7 +6,7 @@ import { carryNumbers, lossesFrom, summariseBooks, type Losses, type UsedCounter
 import { isSampleStore } from '@/data/sample-mark';
 import { listSeries, nextNumber } from '@/data/series';
 import { drizzleOver, type Db, type Store } from '@/data/store';
-import { MAX_BACKUP_BYTES } from '@/domain/backup-file';
+import { MAX_BACKUP_BYTES, timeInFileName } from '@/domain/backup-file';
 import { ok, refuse, type Result } from '@/domain/problem';
 import type { Snapshot } from '@/domain/snapshot';
 import { copyDatabase } from '@/platform/database';
@@ -28,6 +28,8 @@ export type RestoreTarget = Store | null;
 /** Checked books that are waiting for the user's word. */
 export interface Candidate extends Staged {
   name: string;
+  /** Null where the file's name no longer tells. */
+  madeAt: number | null;
   snapshot?: Snapshot;
   /** Null where the device has no books that could be read. */
   replaces: (Losses & { business: string }) | null;
@@ -81,6 +83,7 @@ async function prepare(
         ...staged.value,
         ...(await compare(target, staged.value)),
         name: file.name,
+        madeAt: snapshot?.at ?? timeInFileName(file.name),
         snapshot,
         discard,
       });
