@@ -1,4 +1,4 @@
-import { and, desc, eq, gt, lt, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, lt, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 import type { DocumentLink, StoreDocument } from '@/domain/document';
 import { readPassClaims, type PassClaim } from '@/domain/pass-claim';
@@ -7,7 +7,6 @@ import { CHECK_CODE_DIGITS, letterheadDigest, sealOf, type SealedContent } from 
 import { letterheadColumns } from './business';
 import { getDocument } from './documents';
 import { documents, letterheads, lines, series } from './schema';
-import { inSet } from './sets';
 import type { Db } from './store';
 
 const PASSES_PER_CHUNK = 200;
@@ -28,19 +27,33 @@ export interface SealCheck {
   next: SealCursor | null;
 }
 
-async function linesByDocument(db: Db, ids: number[]): Promise<Map<number, SealedContent['lines']>> {
-  const rows = await db
-    .select()
-    .from(lines)
-    .where(inSet(lines.documentId, ids))
-    .orderBy(lines.documentId, lines.position);
-  const grouped = new Map<number, typeof rows>();
-  for (const line of rows) {
-    const group = grouped.get(line.documentId);
-    if (group) group.push(line);
-    else grouped.set(line.documentId, [line]);
-  }
-  return grouped;
+type PassToCheck = Omit<SealedContent, 'letterheadDigest'> & {
+  id: number;
+  letterheadId: number;
+  seal: string;
+};
+
+/** JSON cannot hold a blob, and one put in place of a text must break the seal, not the query. */
+function asJsonObject(columns: Record<string, SQLWrapper>): SQL {
+  const pairs = Object.entries(columns).map(
+    ([key, column]) =>
+      sql`${sql.raw(`'${key}'`)}, iif(typeof(${column}) = 'blob', quote(${column}), ${column})`,
+  );
+  return sql`json_object(${sql.join(pairs, sql`, `)})`;
+}
+
+/** As JSON, since each value fetched singly must cross from SQLite to JavaScript and through drizzle. */
+async function passesAfter(db: Db, afterId: number): Promise<PassToCheck[]> {
+  const { documentId, position, book, ...line } = getTableColumns(lines);
+  const { searchKey, partyKey, ...head } = getTableColumns(documents);
+  const rows = await db.values<[string, string]>(sql`
+    SELECT ${asJsonObject(head)}, (SELECT json_group_array(${asJsonObject(line)})
+      FROM (SELECT * FROM ${lines} WHERE ${documentId} = ${documents.id} ORDER BY ${position}) AS ${lines})
+    FROM ${documents}
+    WHERE ${isPass} AND ${documents.id} > ${afterId} ORDER BY ${documents.id} LIMIT ${PASSES_PER_CHUNK}`);
+  return rows.map(
+    ([pass, itsLines]) => ({ ...JSON.parse(pass), lines: JSON.parse(itsLines) }) as PassToCheck,
+  );
 }
 
 /** From the letterhead's content, since its stored digest would hide an edit. */
@@ -51,25 +64,16 @@ async function recomputeDigest(db: Db, id: number): Promise<string> {
 
 /** Recomputes the next stretch of the chain. Start with null. */
 export async function checkSeals(db: Db, after: SealCursor | null): Promise<SealCheck> {
-  const passes = await db
-    .select()
-    .from(documents)
-    .where(and(isPass, gt(documents.id, after?.id ?? 0)))
-    .orderBy(documents.id)
-    .limit(PASSES_PER_CHUNK);
+  const passes = await passesAfter(db, after?.id ?? 0);
   const checked = passes.length;
   const last = passes.at(-1);
   if (!last) return { broken: null, checked, next: null };
 
-  const linesOf = await linesByDocument(
-    db,
-    passes.map(({ id }) => id),
-  );
   const digests = { ...after?.digests };
   let seal = after?.seal ?? null;
   for (const pass of passes) {
     const digest = (digests[pass.letterheadId] ??= await recomputeDigest(db, pass.letterheadId));
-    seal = sealOf({ ...pass, letterheadDigest: digest, lines: linesOf.get(pass.id) ?? [] }, seal);
+    seal = sealOf({ ...pass, letterheadDigest: digest }, seal);
     if (seal !== pass.seal) return { broken: { id: pass.id, number: pass.number }, checked, next: null };
   }
   return { broken: null, checked, next: checked < PASSES_PER_CHUNK ? null : { id: last.id, seal, digests } };

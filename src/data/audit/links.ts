@@ -15,7 +15,7 @@ export async function foreignKeyChecks(db: Db): Promise<Check[]> {
       .filter(([owner]) => owner === table)
       .map(
         ([, column, parent, parentColumn]) => sql`child.${name(column)} IS NOT NULL
-          AND NOT EXISTS (SELECT 1 FROM ${name(parent)} WHERE ${name(parentColumn)} = child.${name(column)})`,
+          AND child.${name(column)} NOT IN (SELECT ${name(parentColumn)} FROM ${name(parent)})`,
       );
     return {
       table,

@@ -1,4 +1,4 @@
-import { and, eq, inArray, lte, sql, type SQL } from 'drizzle-orm';
+import { eq, inArray, lte, sql, type SQL } from 'drizzle-orm';
 
 import type { Quantity } from '@/domain/quantity';
 import { MOVEMENT_TYPES, type MovementType } from '@/domain/stock';
@@ -48,24 +48,22 @@ export interface SummaryRow extends Record<Flow | 'opening' | 'closing', Quantit
 type Changes = Record<Flow | 'later', Quantity>;
 const UNCHANGED: Changes = { in: 0, out: 0, adjusted: 0, later: 0 };
 
-function changesIn(db: Db, inSlice: SQL, end: number, cut: Cut): Promise<(Changes & { itemId: number })[]> {
+type ItemChanges = [itemId: number, came: Quantity, went: Quantity, adjusted: Quantity, later: Quantity];
+
+/** As one JSON text: a slice has nearly as many items as movements, and fetching rows costs more than adding them. */
+async function changesIn(db: Db, inSlice: SQL, end: number, cut: Cut): Promise<ItemChanges[]> {
   const sumWhere = (test: SQL): SQL<number> =>
     sql`coalesce(sum(${movements.delta}) FILTER (WHERE ${test}), 0)`;
   const sumOf = (flow: Flow): SQL<number> => {
     const types = MOVEMENT_TYPES.filter((type) => FLOW_OF[type] === flow);
     return sumWhere(sql`${movements.createdAt} < ${end} AND ${inArray(movements.type, types)}`);
   };
-  return db
-    .select({
-      itemId: movements.itemId,
-      in: sumOf('in'),
-      out: sumOf('out'),
-      adjusted: sumOf('adjusted'),
-      later: sumWhere(sql`${movements.createdAt} >= ${end}`),
-    })
-    .from(movements)
-    .where(and(inSlice, lte(sql`+${movements.id}`, cut.movement)))
-    .groupBy(sql`+${movements.itemId}`);
+  const later = sumWhere(sql`${movements.createdAt} >= ${end}`);
+  const [json] = await db.get<[string]>(sql`
+    SELECT json_group_array(json_array(item_id, came, went, adjusted, later)) FROM (
+      SELECT item_id, ${sumOf('in')} AS came, ${sumOf('out')} AS went, ${sumOf('adjusted')} AS adjusted, ${later} AS later
+      FROM movements WHERE ${inSlice} AND +id <= ${cut.movement} GROUP BY +item_id)`);
+  return JSON.parse(json) as ItemChanges[];
 }
 
 function itemIdsByName(db: Db, cut: Cut): Promise<{ id: number }[]> {
@@ -111,12 +109,12 @@ export async function* stockSummary(store: Reader, { period }: ReportArgs): Batc
     inTimeSlices(store, movements.createdAt, { ...ALL_TIME, start }, (db, inSlice) =>
       changesIn(db, inSlice, end, cut),
     ),
-    (more) => {
-      const changes = entry(changesOf, more.itemId, { ...UNCHANGED });
-      changes.in += more.in;
-      changes.out += more.out;
-      changes.adjusted += more.adjusted;
-      changes.later += more.later;
+    ([itemId, came, went, adjusted, later]) => {
+      const changes = entry(changesOf, itemId, { ...UNCHANGED });
+      changes.in += came;
+      changes.out += went;
+      changes.adjusted += adjusted;
+      changes.later += later;
     },
   );
 
