@@ -1,32 +1,16 @@
 import { backupDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
-import type { Connection, SqlValue } from '@/data/connection';
+import type { Connection } from '@/data/connection';
+
+import { statementRunner } from './statements';
 
 export const DATABASE_NAME = 'gate-pass.db';
-
-async function query(
-  database: SQLiteDatabase,
-  sql: string,
-  params: readonly SqlValue[],
-): Promise<unknown[][]> {
-  const statement = await database.prepareAsync(sql);
-  let rows: unknown[][];
-  try {
-    rows = await (await statement.executeForRawResultAsync([...params])).getAllAsync();
-  } catch (error) {
-    // Finalizing a failed statement fails too, and would hide the cause.
-    await statement.finalizeAsync().catch(() => undefined);
-    throw error;
-  }
-  await statement.finalizeAsync();
-  return rows;
-}
 
 const databases = new WeakMap<Connection, SQLiteDatabase>();
 
 export function connectTo(database: SQLiteDatabase): Connection {
   const connection: Connection = {
-    query: (sql, params = []) => query(database, sql, params),
+    query: statementRunner(database),
     exec: (sql) => database.execAsync(sql),
   };
   databases.set(connection, database);
