@@ -10,8 +10,10 @@ import { pathToFileURL } from 'node:url';
 import { listen } from '../bin/server.js';
 
 // Without npm's variables from this run, the installs behave as if typed in a terminal.
-const env = Object.fromEntries(
-  Object.entries(process.env).filter(([name]) => !/^(npm_(?!config_(registry|cache))|INIT_CWD)/.test(name)),
+const env = /** @type {NodeJS.ProcessEnv} */ (
+  Object.fromEntries(
+    Object.entries(process.env).filter(([name]) => !/^(npm_(?!config_(registry|cache))|INIT_CWD)/.test(name)),
+  )
 );
 
 /** @type {(args: string[], cwd: string) => void} */
