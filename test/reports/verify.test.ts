@@ -98,6 +98,7 @@ describe('a record changed directly in the database', () => {
     ['a quantity', 'UPDATE lines SET quantity = 9000 WHERE document_id = 2 AND position = 1', 'GP-00002'],
     ['a receiver', `UPDATE documents SET party_name = 'Someone else' WHERE id = 2`, 'GP-00002'],
     ['a date', 'UPDATE documents SET issued_at = issued_at - 1 WHERE id = 2', 'GP-00002'],
+    ['a text made a blob', 'UPDATE lines SET name = CAST(name AS BLOB) WHERE document_id = 2', 'GP-00002'],
     ['a line removed', 'DELETE FROM lines WHERE document_id = 2 AND position = 2', 'GP-00002'],
     ['the pass before it removed', 'DELETE FROM documents WHERE id = 1', 'GP-00002'],
     ['the business’s name', `UPDATE letterheads SET name = 'Another firm'`, 'GP-00001'],
