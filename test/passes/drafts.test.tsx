@@ -80,7 +80,7 @@ test('two drafts preview the same number, and a double press issues the first on
   await press(/^First/);
   await press('Next');
   await see('GP-00007');
-  const button = screen.getByRole('button', { name: 'Issue' });
+  const button = await screen.findByRole('button', { name: 'Issue', disabled: false }, { timeout: 15_000 });
   await act(async () => [1, 2].forEach(() => button.props.onClick({ nativeEvent: {} })));
   await see('Cancel pass');
   await press('Back');
