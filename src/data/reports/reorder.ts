@@ -36,7 +36,8 @@ async function reorderBasis(db: Db): Promise<{ cut: Cut; low: StockItem[]; first
     .select(stockItemColumns)
     .from(items)
     .innerJoin(units, eq(units.id, items.unitId))
-    .where(isLow)
+    // Left to itself, SQLite walks every active item in order of name.
+    .where(sql`${items.id} IN (SELECT id FROM items INDEXED BY items_low WHERE ${isLow})`)
     .orderBy(items.searchKey);
   return { cut: await takeCut(db), low, firstEntry: first?.at ?? null };
 }
