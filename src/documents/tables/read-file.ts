@@ -1,5 +1,5 @@
 import { legacyHookDecode, normalizeEncoding } from '@exodus/bytes/encoding.js';
-import { detect } from 'chardet';
+import { analyse } from 'chardet';
 
 import { filledCells, type Sheet } from '@/domain/import/grid';
 import { inMegabytes, MAX_FILE_BYTES, MAX_UNPACKED_BYTES } from '@/domain/import/limits';
@@ -33,6 +33,10 @@ const CONTROL_BYTES = /[\u0000-\u0008\u000e-\u001a]/g;
 const MOST_CONTROLS = 0.01;
 const MARKUP = /^\s*<(?:[?!]|html|table|meta|head|body|style|div|workbook)/i;
 const SAMPLE_BYTES = 32_768;
+const CELL_ENDS = new Set([...',;\t\r\n'].map((mark) => mark.charCodeAt(0)));
+const SPACE = 0x20;
+/** chardet's score for an encoding that the bytes only fail to rule out. */
+const MERELY_POSSIBLE = 10;
 
 /** Reads only the zip's directory. */
 async function checkUnpackedSize(bytes: Uint8Array): Promise<Result<void>> {
@@ -48,10 +52,25 @@ async function checkUnpackedSize(bytes: Uint8Array): Promise<Result<void>> {
     : ok();
 }
 
+/** Some of the cells that go beyond ASCII. Among many English ones, a few Russian names would be read as accents. */
+function tellingCells(bytes: Uint8Array): Uint8Array {
+  const sample: number[] = [];
+  let [start, telling] = [0, false];
+  for (let at = 0; at <= bytes.length && sample.length < SAMPLE_BYTES; at++) {
+    const byte = bytes[at];
+    if (byte === undefined || CELL_ENDS.has(byte)) {
+      if (telling) sample.push(...bytes.subarray(start, Math.min(at, start + SAMPLE_BYTES)), SPACE);
+      [start, telling] = [at + 1, false];
+    } else telling ||= byte > 0x7f;
+  }
+  return Uint8Array.from(sample);
+}
+
 function detectEncoding(bytes: Uint8Array): string {
-  // A sample is enough, if it comes from where the text stops being plain ASCII.
-  const from = Math.max(0, bytes.findIndex((byte) => byte > 0x7f) - SAMPLE_BYTES / 8);
-  return normalizeEncoding(detect(bytes.subarray(from, from + SAMPLE_BYTES)) ?? '') ?? 'utf-8';
+  const sample = tellingCells(bytes);
+  if (sample.length === 0) return 'utf-8';
+  const likeliest = analyse(sample).find(({ confidence }) => confidence > MERELY_POSSIBLE);
+  return normalizeEncoding(likeliest?.name ?? '') ?? 'windows-1252';
 }
 
 /** SheetJS is large, and a CSV file does not need it. */
