@@ -16,7 +16,8 @@ interface Props {
 }
 
 export default function CalendarDialog({ title, value, onChange, onClose }: Props): ReactElement {
-  const { tag } = locale();
+  // The grid is Gregorian, so its month names must be too, whichever calendar the locale prefers.
+  const tag = `${locale().tag.split('-u-')[0]}-u-ca-gregory`;
   // Month and day names come from the locale; these two are the only words of its own that the calendar shows.
   registerTranslation(tag, {
     ...enGB,

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { createContext, useContext, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -28,11 +28,26 @@ export interface DialogProps {
   children?: ReactNode;
 }
 
+/** How a dialog tells the one that it opens over. */
+const CoverDialog = createContext<((covered: boolean) => void) | null>(null);
+
+/** Whether another dialog is open over this one, which screen readers should then pass by. */
+function useCovered(visible: boolean): [boolean, (covered: boolean) => void] {
+  const coverParent = useContext(CoverDialog);
+  useEffect(() => {
+    if (!visible) return undefined;
+    coverParent?.(true);
+    return () => coverParent?.(false);
+  }, [visible, coverParent]);
+  return useState(false);
+}
+
 /** A sheet at the foot of a phone, and a box in the middle of a tablet. It scrolls, and stays above the keyboard. */
 export function Dialog(props: DialogProps): ReactElement {
   const { title, visible = true, onGone, sticky, flush, actions, children } = props;
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const [covered, setCovered] = useCovered(visible);
   const [closing, setClosing] = useState(false);
   const asking = closing && sticky;
   const onClose = (): void => (sticky ? setClosing(!closing) : props.onClose());
@@ -43,6 +58,7 @@ export function Dialog(props: DialogProps): ReactElement {
       transparent
       visible={visible}
       aria-label={title}
+      aria-hidden={covered}
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
@@ -67,7 +83,7 @@ export function Dialog(props: DialogProps): ReactElement {
               </OnBar>
             </View>
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={!flush && styles.body}>
-              {children}
+              <CoverDialog value={setCovered}>{children}</CoverDialog>
             </ScrollView>
             {asking ? (
               <ButtonRow style={styles.actions}>

@@ -35,6 +35,7 @@ export function Notices({ children }: { children: ReactNode }): ReactElement {
             visible
             duration={notice.duration}
             onDismiss={close}
+            icon="close"
             onIconPress={close}
             iconAccessibilityLabel={t('common.close')}
             wrapperStyle={styles.notice}

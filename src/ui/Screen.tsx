@@ -26,6 +26,8 @@ interface Props {
    * `fill`, and the narrower `column`, leave scrolling to a list.
    */
   body?: 'form' | 'rows' | 'fill' | 'column';
+  /** For a page with nothing to tab to, which a keyboard could not otherwise scroll. */
+  textOnly?: boolean;
   children: ReactNode;
 }
 
@@ -46,6 +48,7 @@ export function Screen({
   onBack,
   footer,
   body = 'form',
+  textOnly,
   children,
 }: Props): ReactElement {
   const colors = useColors();
@@ -82,6 +85,7 @@ export function Screen({
           <View style={[styles.fill, body === 'column' && styles.column]}>{children}</View>
         ) : (
           <ScrollView
+            tabIndex={textOnly ? 0 : undefined}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.column, styles[body]]}
           >

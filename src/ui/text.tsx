@@ -2,6 +2,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
+import { isolated } from '@/i18n/bidi';
 import { space, useColors } from './theme';
 
 type TextProps = ComponentProps<typeof Text>;
@@ -29,7 +30,7 @@ export function Facts({
           <View key={label} style={[styles.fact, value.length > SHORT_FACT && styles.long]}>
             <Muted variant="bodySmall">{label}</Muted>
             <Text variant="bodyLarge" selectable>
-              {value}
+              {isolated(value)}
             </Text>
           </View>
         ) : null,

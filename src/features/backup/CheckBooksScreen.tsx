@@ -72,6 +72,7 @@ export function CheckBooksScreen(): ReactElement {
 
   return (
     <Screen
+      textOnly
       title={t('backup.check.title')}
       footer={<Button grow label={t('backup.check.again')} disabled={busy} onPress={check} />}
     >

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { listCountLines, type CountLine, type CountProgress, type CountView } from '@/data/count-lines';
 import { useAppNavigation, type ScreenProps } from '@/features/routes';
+import { inOneLine } from '@/i18n/bidi';
 import { t } from '@/i18n/t';
 import { usePages } from '@/ui/books/reads';
 import { Button } from '@/ui/Button';
@@ -29,7 +30,7 @@ function CountingRow(props: { line: CountLine; hideBook: boolean; onPress(): voi
   return (
     <Row
       title={name}
-      detail={props.hideBook ? sku : `${sku} · ${book}`}
+      detail={inOneLine(sku, !props.hideBook && book)}
       onPress={props.onPress}
       end={
         entry ? (

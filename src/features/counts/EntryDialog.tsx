@@ -5,6 +5,7 @@ import { Text } from 'react-native-paper';
 import { listCountLines, type CountLine, type OpenCount } from '@/data/count-lines';
 import { clearCount, enterCount } from '@/data/counts';
 import { ok } from '@/domain/problem';
+import { inOneLine } from '@/i18n/bidi';
 import { t } from '@/i18n/t';
 import { Problems } from '@/ui/Banner';
 import { useStore } from '@/ui/books/BooksProvider';
@@ -85,7 +86,7 @@ export function EntryDialog({ count, first, onwards, onClose }: Props): ReactEle
       }
     >
       <View>
-        <Muted>{count.hideBook ? line.sku : `${line.sku} · ${book}`}</Muted>
+        <Muted>{inOneLine(line.sku, !count.hideBook && book)}</Muted>
         {line.entry && (
           <Text variant="bodyLarge">{t('counts.soFar', { quantity: line.entry.counted, unit })}</Text>
         )}

@@ -4,6 +4,7 @@ import { Text, TouchableRipple } from 'react-native-paper';
 
 import type { HistoryRow } from '@/data/history';
 import type { Day } from '@/domain/day';
+import { inOneLine } from '@/i18n/bidi';
 import { formatDateTime } from '@/i18n/format';
 import { t } from '@/i18n/t';
 import { describeVehicle } from '@/i18n/wording';
@@ -21,7 +22,7 @@ interface Props {
 
 function subjectOf({ kind, purpose, partyName, partyCompany }: HistoryRow): string {
   if (kind === 'count') return purpose || t('counts.allItems');
-  return partyCompany ? `${partyName} · ${partyCompany}` : partyName;
+  return inOneLine(partyName, partyCompany);
 }
 
 /** One entry of the register. */

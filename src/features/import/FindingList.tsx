@@ -3,6 +3,7 @@ import { useMemo, type ReactElement } from 'react';
 
 import { describeFinding, findingsTable } from '@/documents/tables/findings-table';
 import type { Finding, FindingKind } from '@/domain/import/findings';
+import { inOneLine } from '@/i18n/bidi';
 import { t } from '@/i18n/t';
 import { useBackSteps } from '@/platform/back';
 import { Row } from '@/ui/Row';
@@ -41,9 +42,7 @@ export function FindingList({ kind, findings, onBack }: Props): ReactElement {
         data={rows}
         renderItem={({ item }) => (
           <Row
-            title={
-              [item.sku, item.name].filter(Boolean).join(' · ') || t('importing.lists.row', { row: item.row })
-            }
+            title={inOneLine(item.sku, item.name) || t('importing.lists.row', { row: item.row })}
             detail={describeFinding(item)}
             end={
               <Tag

@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 
 import type { Plan, PlannedItem } from '@/domain/import/plan';
+import { inOneLine } from '@/i18n/bidi';
 import { t } from '@/i18n/t';
 import { useBackSteps } from '@/platform/back';
 import { Row } from '@/ui/Row';
@@ -21,7 +22,7 @@ export function PlannedRow({
   return (
     <Row
       title={item.name}
-      detail={[item.sku, item.category].filter(Boolean).join(' · ')}
+      detail={inOneLine(item.sku, item.category)}
       end={
         <>
           {plan.hasQuantities && (

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { inOneLine } from '@/i18n/bidi';
 import { t } from '@/i18n/t';
 import { IconButton } from '@/ui/IconButton';
 import { Row } from '@/ui/Row';
@@ -21,7 +22,7 @@ export function EntryRow({ name, items, detail, actions }: Props): ReactElement 
   return (
     <Row
       title={name}
-      detail={[use, detail].filter(Boolean).join(' · ')}
+      detail={inOneLine(use, detail)}
       end={
         actions ? (
           <View style={styles.actions}>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { ItemRow } from '@/data/item-search';
+import { inOneLine } from '@/i18n/bidi';
 import { t } from '@/i18n/t';
 import { Row } from '@/ui/Row';
 import { StockBadge } from '@/ui/Tag';
@@ -16,7 +17,7 @@ export function ItemListRow({ item, selected, onPress }: Props): ReactElement {
   return (
     <Row
       title={item.name}
-      detail={[item.sku, item.category].filter(Boolean).join(' · ')}
+      detail={inOneLine(item.sku, item.category)}
       selected={selected}
       onPress={onPress}
       end={

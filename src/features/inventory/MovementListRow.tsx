@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { MovementRow } from '@/data/stock';
+import { inOneLine } from '@/i18n/bidi';
 import { formatChange, formatDateTime } from '@/i18n/format';
 import { t } from '@/i18n/t';
 import { Row } from '@/ui/Row';
@@ -25,9 +26,7 @@ export function MovementListRow({ movement }: { movement: MovementRow }): ReactE
       }
     >
       {document && (
-        <Muted style={{ color: colors.primary }}>
-          {[document.number, document.partyName].filter(Boolean).join(' · ')}
-        </Muted>
+        <Muted style={{ color: colors.primary }}>{inOneLine(document.number, document.partyName)}</Muted>
       )}
       {reason !== '' && <Muted>{reason}</Muted>}
       <Muted variant="bodySmall">{formatDateTime(createdAt)}</Muted>

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { listDrafts, type SavedDraft } from '@/data/drafts';
+import { inOneLine } from '@/i18n/bidi';
 import { formatDateTime } from '@/i18n/format';
 import { t } from '@/i18n/t';
 import { describeVehicle } from '@/i18n/wording';
@@ -33,7 +34,7 @@ function DraftRow({ draft, onDiscard }: { draft: SavedDraft; onDiscard(): void }
       <View style={styles.words}>
         <Row
           title={party}
-          detail={facts.filter(Boolean).join(' · ')}
+          detail={inOneLine(...facts)}
           end={content.replaces && <Tag label={t('passes.drafts.reissue')} />}
           onPress={() =>
             navigation.navigate(kind === 'pass' ? 'NewPass' : 'NewInward', { draftToken: token })

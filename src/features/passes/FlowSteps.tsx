@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
 
 import type { Draft } from '@/domain/draft';
+import { inOneLine } from '@/i18n/bidi';
 import { t } from '@/i18n/t';
 import { useBackSteps } from '@/platform/back';
 import { Banner } from '@/ui/Banner';
@@ -71,7 +72,7 @@ export function FlowSteps({ draft, command }: { draft: Draft; command: Finish })
     <Button grow kind="main" label={t('common.next')} onPress={flow.next} />
   );
   const { partyName, partyCompany } = form.values;
-  const summary = [partyName, t('common.lines', { count: lines.values.length })].join(' · ');
+  const summary = inOneLine(partyName, t('common.lines', { count: lines.values.length }));
 
   return (
     <Screen

@@ -1,16 +1,18 @@
 import { useState, type ReactElement } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { listParties } from '@/data/parties';
 import type { Header } from '@/domain/document';
 import type { DraftKind, Party } from '@/domain/draft';
+import { inOneLine } from '@/i18n/bidi';
 import { t } from '@/i18n/t';
 import { useRead } from '@/ui/books/reads';
-import { Chip, ChipBar } from '@/ui/Chips';
+import { Chip, ChipWrap } from '@/ui/Chips';
 import { TextField } from '@/ui/TextField';
-import { space } from '@/ui/theme';
 import type { Form } from '@/ui/useForm';
 
+/** Few enough to be seen at once on a small phone, above the vehicle. Typing finds the rest. */
+const SUGGESTIONS = 5;
 const LONGEST_CHIP = 32;
 
 function shortened(text: string): string {
@@ -45,28 +47,22 @@ export function PartyField({ kind, form, field }: Props): ReactElement {
           setSearch(partyName);
         }}
       />
-      {parties.length > 0 && (
-        <View style={styles.suggestions}>
-          <ChipBar>
-            {parties.map((party) => {
-              const { partyName, partyCompany } = party;
-              const name = partyCompany ? `${partyName} · ${partyCompany}` : partyName;
-              return (
-                <Chip
-                  key={name}
-                  icon="history"
-                  label={shortened(name)}
-                  accessibilityLabel={t(`passes.${kind}.suggestion`, { party: name })}
-                  selected={partyName === form.values.partyName && partyCompany === form.values.partyCompany}
-                  onPress={() => choose(party)}
-                />
-              );
-            })}
-          </ChipBar>
-        </View>
-      )}
+      <ChipWrap>
+        {parties.slice(0, SUGGESTIONS).map((party) => {
+          const { partyName, partyCompany } = party;
+          const name = inOneLine(partyName, partyCompany);
+          const namesake = parties.some((other) => other !== party && other.partyName === partyName);
+          return (
+            <Chip
+              key={name}
+              label={shortened(namesake ? name : partyName)}
+              accessibilityLabel={t(`passes.${kind}.suggestion`, { party: name })}
+              selected={partyName === form.values.partyName && partyCompany === form.values.partyCompany}
+              onPress={() => choose(party)}
+            />
+          );
+        })}
+      </ChipWrap>
     </View>
   );
 }
-
-const styles = StyleSheet.create({ suggestions: { marginHorizontal: -space.lg, marginTop: space.xs } });

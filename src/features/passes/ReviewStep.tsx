@@ -8,6 +8,7 @@ import type { Letterhead } from '@/domain/business';
 import { utcOffsetAt } from '@/domain/day';
 import type { DocumentLink, StoreDocument } from '@/domain/document';
 import type { DraftKind } from '@/domain/draft';
+import { inOneLine } from '@/i18n/bidi';
 import { t } from '@/i18n/t';
 import { describeVehicle } from '@/i18n/wording';
 import { Banner } from '@/ui/Banner';
@@ -77,7 +78,7 @@ export function ReviewStep({ kind, checked, replaces, unknown }: Props): ReactEl
               <Figure variant="headlineSmall">{unissued.number}</Figure>
               <Muted variant="bodySmall">{t(`passes.${kind}.provisional`)}</Muted>
             </View>
-            <Figure>{facts.filter(Boolean).join(' · ')}</Figure>
+            <Figure>{inOneLine(...facts)}</Figure>
             <ClockWarning />
             {unknown.length > 0 && (
               <Banner

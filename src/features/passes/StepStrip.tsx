@@ -36,7 +36,8 @@ export function StepStrip({ names, step }: { names: readonly string[]; step: num
 const styles = StyleSheet.create({
   strip: {
     flexDirection: 'row',
-    gap: space.xs,
+    flexWrap: 'wrap',
+    gap: space.sm,
     paddingHorizontal: space.lg,
     paddingTop: space.sm,
     paddingBottom: space.xs,
@@ -44,5 +45,5 @@ const styles = StyleSheet.create({
     maxWidth: FORM_WIDTH,
     alignSelf: 'center',
   },
-  step: { flex: 1, borderBottomWidth: 3, paddingBottom: 2 },
+  step: { flexGrow: 1, borderBottomWidth: 3, paddingBottom: 2 },
 });

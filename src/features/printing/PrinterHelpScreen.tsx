@@ -9,7 +9,7 @@ const TOPICS = ['android', 'ios', 'wifi', 'size'] as const;
 
 export function PrinterHelpScreen(): ReactElement {
   return (
-    <Screen title={t('printing.help.title')}>
+    <Screen textOnly title={t('printing.help.title')}>
       <Text variant="bodyLarge">{t('printing.help.intro')}</Text>
       {TOPICS.map((topic) => (
         <Section key={topic} title={t(`printing.help.${topic}.title`)}>

@@ -8,6 +8,7 @@ import type { Table } from '@/documents/tables/table';
 import { dayOf } from '@/domain/day';
 import type { Watcher } from '@/domain/pace';
 import type { Result } from '@/domain/problem';
+import { inOneLine } from '@/i18n/bidi';
 import { printLanguage } from '@/i18n/languages';
 import { t } from '@/i18n/t';
 import { savePdf } from '@/platform/print';
@@ -16,7 +17,6 @@ import { useNotify } from '@/ui/Notices';
 
 import { ExportMenu } from '../export/ExportMenu';
 import { REPORTS } from './definitions/catalogue';
-import { line } from './definitions/parts';
 import { reportTable, type ReportName } from './definitions/report';
 
 interface Props {
@@ -38,7 +38,7 @@ export function ReportExport({ name, args, scopeLabel }: Props): ReactElement {
     const titles = {
       name: fileName,
       title,
-      subtitle: line(scopeLabel ?? null, dates, t('reports.asAt', { at: Date.now() })),
+      subtitle: inOneLine(scopeLabel ?? null, dates, t('reports.asAt', { at: Date.now() })),
       business: (await store.read(currentLetterhead))?.name ?? '',
       empty: t(`reports.${name}.empty`),
     };

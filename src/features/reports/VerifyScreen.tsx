@@ -4,6 +4,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { verifyPass, type Verification } from '@/data/verify';
 import type { StoreDocument } from '@/domain/document';
 import { cleanText } from '@/domain/text';
+import { inOneLine } from '@/i18n/bidi';
 import { formatDateTime } from '@/i18n/format';
 import { t } from '@/i18n/t';
 import { describeVehicle } from '@/i18n/wording';
@@ -18,7 +19,7 @@ import { space } from '@/ui/theme';
 
 import { useScanner } from '../lines/useScanner';
 import { useAppNavigation } from '../routes';
-import { amount, line } from './definitions/parts';
+import { amount } from './definitions/parts';
 import { describeVerdict, Verdict } from './Verdict';
 
 /** Of a long text that matched nothing, as much as is worth repeating. */
@@ -30,7 +31,7 @@ function RecordedPass({ pass }: { pass: StoreDocument }): ReactElement {
     <>
       <Facts
         facts={[
-          [t('reports.column.receiver'), line(pass.partyName, pass.partyCompany)],
+          [t('reports.column.receiver'), inOneLine(pass.partyName, pass.partyCompany)],
           [t('reports.column.vehicle'), describeVehicle(pass.vehicleNo)],
           [t('reports.column.date'), formatDateTime(pass.issuedAt, pass.utcOffset)],
           [t('reports.column.driver'), pass.driverName],
@@ -41,7 +42,7 @@ function RecordedPass({ pass }: { pass: StoreDocument }): ReactElement {
           <Row
             key={itemId}
             title={name}
-            detail={line(sku, remark)}
+            detail={inOneLine(sku, remark)}
             end={<Figure>{amount(quantity, unit)}</Figure>}
           />
         ))}

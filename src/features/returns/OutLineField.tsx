@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import type { OutLine } from '@/domain/returns';
+import { inOneLine } from '@/i18n/bidi';
 import { t } from '@/i18n/t';
 import { FieldNote } from '@/ui/FieldNote';
 import { Muted } from '@/ui/text';
@@ -22,7 +23,7 @@ function LineField({
       <View style={styles.row}>
         <View style={styles.words}>
           <Text variant="bodyLarge">{line.name}</Text>
-          <Muted>{`${line.sku} · ${t('returns.out', { quantity: line.quantity, unit })}`}</Muted>
+          <Muted>{inOneLine(line.sku, t('returns.out', { quantity: line.quantity, unit }))}</Muted>
         </View>
         <TextField
           hideLabel

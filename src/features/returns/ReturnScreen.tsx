@@ -6,6 +6,7 @@ import { dayOf } from '@/domain/day';
 import { lineField } from '@/domain/lines';
 import type { OutLine } from '@/domain/returns';
 import { useAppNavigation, type ScreenProps } from '@/features/routes';
+import { inOneLine } from '@/i18n/bidi';
 import { quantityInput } from '@/i18n/format';
 import { t } from '@/i18n/t';
 import { Problems } from '@/ui/Banner';
@@ -58,7 +59,7 @@ function ReturnForm({ title, lost, pass, out }: OpenPass & { title: string; lost
   return (
     <Screen
       title={title}
-      subtitle={`${pass.number} · ${pass.partyName}`}
+      subtitle={inOneLine(pass.number, pass.partyName)}
       footer={
         <Button
           grow

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { listSettlements } from '@/data/returns';
 import { useAppNavigation } from '@/features/routes';
+import { inOneLine } from '@/i18n/bidi';
 import { formatDate, formatDay } from '@/i18n/format';
 import { t } from '@/i18n/t';
 import { useRead } from '@/ui/books/reads';
@@ -20,7 +21,7 @@ export function Settlements({ passId }: { passId: number }): ReactElement | null
         <Row
           key={id}
           title={number}
-          detail={remarks ? `${t(`common.kind.${kind}`)} · ${remarks}` : t(`common.kind.${kind}`)}
+          detail={inOneLine(t(`common.kind.${kind}`), remarks)}
           end={
             <>
               <Muted>{datedOn ? formatDay(datedOn) : formatDate(issuedAt, utcOffset)}</Muted>

@@ -9,7 +9,7 @@ import { Muted } from '@/ui/text';
 
 export function AboutScreen(): ReactElement {
   return (
-    <Screen title={t('settings.about.title')}>
+    <Screen textOnly title={t('settings.about.title')}>
       <Text variant="headlineMedium">{t('common.appName')}</Text>
       <Muted>
         {t('settings.about.version', { version: appVersion.name, build: String(appVersion.build) })}

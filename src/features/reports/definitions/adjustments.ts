@@ -1,8 +1,9 @@
 import { adjustmentsByReason, type AdjustmentRow, type ReasonGroup } from '@/data/reports/adjustments';
+import { inOneLine } from '@/i18n/bidi';
 import { t } from '@/i18n/t';
 
 import { movementView } from './ledger';
-import { column, itemColumns, line, nameColumn } from './parts';
+import { column, itemColumns, nameColumn } from './parts';
 import type { Report, RowView } from './report';
 
 function reasonOf({ reason }: ReasonGroup): string {
@@ -14,7 +15,7 @@ function headingOf(group: ReasonGroup): RowView['heading'] {
     added > 0 && t('reports.adjustments.added', { quantity: added, unit }),
     removed > 0 && t('reports.adjustments.removed', { quantity: removed, unit }),
   ]);
-  return { title: reasonOf(group), detail: line(...totals) };
+  return { title: reasonOf(group), detail: inOneLine(...totals) };
 }
 
 export const adjustments: Report<AdjustmentRow> = {
@@ -22,7 +23,7 @@ export const adjustments: Report<AdjustmentRow> = {
   usualPeriod: 'thisMonth',
   source: adjustmentsByReason,
   view: (row, previous) => ({
-    ...movementView(row, line(row.sku, row.number)),
+    ...movementView(row, inOneLine(row.sku, row.number)),
     heading: row.group === previous?.group ? undefined : headingOf(row.group),
   }),
   columns: () => [

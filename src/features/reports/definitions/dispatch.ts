@@ -1,8 +1,9 @@
 import { dispatchByReceiver, type DispatchRow } from '@/data/reports/dispatch';
 import type { Quantity } from '@/domain/quantity';
+import { inOneLine } from '@/i18n/bidi';
 import { t } from '@/i18n/t';
 
-import { amount, column, itemColumns, line, nameColumn } from './parts';
+import { amount, column, itemColumns, nameColumn } from './parts';
 import type { Report } from './report';
 
 function totalsByUnit({ items }: DispatchRow): string[] {
@@ -19,10 +20,10 @@ export const dispatch: Report<DispatchRow> = {
     title: row.partyName,
     details: [
       row.partyCompany,
-      line(t('reports.passes', { count: row.passes }), t('common.items', { count: row.items.length })),
+      inOneLine(t('reports.passes', { count: row.passes }), t('common.items', { count: row.items.length })),
     ],
     amount: totalsByUnit(row).join('\n'),
-    link: { ledger: { partyKey: row.partyKey, label: line(row.partyName, row.partyCompany) } },
+    link: { ledger: { partyKey: row.partyKey, label: inOneLine(row.partyName, row.partyCompany) } },
   }),
   columns: () => [
     nameColumn('receiver'),

@@ -1,14 +1,18 @@
 import { itemLedger, type LedgerRow } from '@/data/reports/item-ledger';
+import { inOneLine } from '@/i18n/bidi';
 import { formatChange, formatDateTime } from '@/i18n/format';
 import { t } from '@/i18n/t';
 
-import { column, itemColumns, line, nameColumn } from './parts';
+import { column, itemColumns, nameColumn } from './parts';
 import type { Report, RowView } from './report';
 
 export function movementView(row: LedgerRow, about: string): RowView {
   return {
     title: row.name,
-    details: [about, line(formatDateTime(row.at), t('reports.ledger.balance', { balance: row.balance }))],
+    details: [
+      about,
+      inOneLine(formatDateTime(row.at), t('reports.ledger.balance', { balance: row.balance })),
+    ],
     amount: t('reports.ledger.change', { change: formatChange(row.delta), unit: row.unit }),
     link: row.documentId === null ? { itemId: row.itemId } : { documentId: row.documentId },
   };
@@ -19,10 +23,10 @@ export const ledger: Report<LedgerRow> = {
   usualPeriod: 'thisMonth',
   source: itemLedger,
   view: (row, _previous, scope) => {
-    const event = line(t(`common.movement.${row.type}`), row.number);
-    const why = line(row.partyName, row.partyCompany, row.reason);
+    const event = inOneLine(t(`common.movement.${row.type}`), row.number);
+    const why = inOneLine(row.partyName, row.partyCompany, row.reason);
     return scope?.itemId === undefined
-      ? movementView(row, line(event, why))
+      ? movementView(row, inOneLine(event, why))
       : { ...movementView(row, why), title: event };
   },
   columns: () => [
@@ -43,7 +47,7 @@ export const ledger: Report<LedgerRow> = {
       row.unit,
       t(`common.movement.${row.type}`),
       row.number,
-      line(row.partyName, row.partyCompany),
+      inOneLine(row.partyName, row.partyCompany),
       row.reason,
       row.delta,
       row.balance,

@@ -26,8 +26,3 @@ export function figure(name: ColumnName, value: string): [string, string] {
 export function amount(quantity: Quantity, unit: string): string {
   return t('common.amount', { quantity, unit });
 }
-
-/** Short facts on one line. */
-export function line(...facts: (string | null | false)[]): string {
-  return facts.filter(Boolean).join(' · ');
-}

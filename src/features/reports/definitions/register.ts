@@ -1,11 +1,12 @@
 import { passRegister, type RegisterGap, type RegisterPass, type RegisterRow } from '@/data/reports/register';
 import type { Cell } from '@/documents/tables/table';
 import { checkCode } from '@/domain/seal';
+import { inOneLine } from '@/i18n/bidi';
 import { formatDateTime } from '@/i18n/format';
 import { t } from '@/i18n/t';
 import { describeVehicle } from '@/i18n/wording';
 
-import { column, line, nameColumn } from './parts';
+import { column, nameColumn } from './parts';
 import type { Report, RowView } from './report';
 
 function gapNumbers({ first, last, count }: RegisterGap): string {
@@ -31,8 +32,8 @@ function passView(pass: RegisterPass): RowView {
   return {
     title: pass.number,
     details: [
-      line(pass.partyName, pass.partyCompany, describeVehicle(pass.vehicleNo)),
-      line(formatDateTime(pass.issuedAt, pass.utcOffset), t('common.lines', { count: pass.lineCount })),
+      inOneLine(pass.partyName, pass.partyCompany, describeVehicle(pass.vehicleNo)),
+      inOneLine(formatDateTime(pass.issuedAt, pass.utcOffset), t('common.lines', { count: pass.lineCount })),
       ...passNotes(pass),
     ],
     tag:
@@ -67,7 +68,7 @@ function passCells(pass: RegisterPass): Cell[] {
     pass.reference,
     pass.lineCount,
     pass.seal && checkCode(pass.seal),
-    line(...passNotes(pass)),
+    inOneLine(...passNotes(pass)),
   ];
 }
 

@@ -1,7 +1,8 @@
 import { reorderList, type ReorderRow } from '@/data/reports/reorder';
+import { inOneLine } from '@/i18n/bidi';
 import { formatNumber, formatQuantity } from '@/i18n/format';
 
-import { column, figure, itemColumns, line } from './parts';
+import { column, figure, itemColumns } from './parts';
 import type { Report } from './report';
 
 export const reorder: Report<ReorderRow> = {
@@ -10,7 +11,7 @@ export const reorder: Report<ReorderRow> = {
   source: reorderList,
   view: (row) => ({
     title: row.name,
-    details: [line(row.sku, row.unit.code)],
+    details: [inOneLine(row.sku, row.unit.code)],
     stock: row,
     figures: [
       figure('inStock', formatQuantity(row.quantity)),

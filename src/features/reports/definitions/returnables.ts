@@ -1,7 +1,8 @@
 import { openReturnables, type ReturnableRow } from '@/data/reports/returnables';
+import { inOneLine } from '@/i18n/bidi';
 import { t } from '@/i18n/t';
 
-import { amount, column, itemColumns, line, nameColumn } from './parts';
+import { amount, column, itemColumns, nameColumn } from './parts';
 import type { Report } from './report';
 
 export const returnables: Report<ReturnableRow> = {
@@ -13,11 +14,11 @@ export const returnables: Report<ReturnableRow> = {
       row.passId === previous?.passId
         ? undefined
         : {
-            title: line(row.number, row.partyName, row.partyCompany),
-            detail: line(t('reports.returnables.due', { day: row.dueOn }), row.purpose, row.partyPhone),
+            title: inOneLine(row.number, row.partyName, row.partyCompany),
+            detail: inOneLine(t('reports.returnables.due', { day: row.dueOn }), row.purpose, row.partyPhone),
           },
     title: row.name,
-    details: [line(row.sku, t('reports.returnables.issued', { quantity: row.issued }))],
+    details: [inOneLine(row.sku, t('reports.returnables.issued', { quantity: row.issued }))],
     amount: amount(row.stillOut, row.unit),
     tag:
       row.daysOverdue > 0
@@ -44,7 +45,7 @@ export const returnables: Report<ReturnableRow> = {
     [
       row.number,
       { at: row.issuedAt, utcOffset: row.utcOffset },
-      line(row.partyName, row.partyCompany),
+      inOneLine(row.partyName, row.partyCompany),
       row.partyPhone,
       row.dueOn,
       row.daysOverdue,

@@ -1,7 +1,8 @@
 import { stockSummary, type SummaryRow } from '@/data/reports/stock-summary';
+import { inOneLine } from '@/i18n/bidi';
 import { formatChange, formatQuantity } from '@/i18n/format';
 
-import { column, figure, itemColumns, line } from './parts';
+import { column, figure, itemColumns } from './parts';
 import type { Report } from './report';
 
 const FIGURES = ['opening', 'in', 'out', 'adjusted', 'closing'] as const;
@@ -12,7 +13,7 @@ export const summary: Report<SummaryRow> = {
   source: stockSummary,
   view: (row) => ({
     title: row.name,
-    details: [line(row.sku, row.category, row.unit)],
+    details: [inOneLine(row.sku, row.category, row.unit)],
     figures: FIGURES.map((name) =>
       figure(name, (name === 'adjusted' ? formatChange : formatQuantity)(row[name])),
     ),

@@ -1,0 +1,130 @@
+import type { Page } from '@playwright/test';
+
+import { addItem, setUpBusiness } from '../../test/support/books';
+import { openNodeStore } from '../../test/support/node-store';
+import { seedDatabase } from '../support/database';
+import { stepsOn } from '../support/steps';
+import { expect, test } from '../support/test';
+import { wordsOf } from './tour';
+
+async function openStore(page: Page) {
+  const { store, bytes } = await openNodeStore();
+  await setUpBusiness(store);
+  await addItem(store, { sku: 'WIRE', name: 'Wire', unit: 'kg', opening: '2500' });
+  await seedDatabase(page, bytes());
+  return stepsOn(page);
+}
+
+test('a store is set up, and a pass issued and cancelled, by keyboard alone', async ({ page }) => {
+  const { button, field, see } = stepsOn(page);
+  const tabTo = async (control: ReturnType<typeof button>) => {
+    await expect(control).toBeEnabled();
+    for (let tabs = 0; tabs < 40; tabs++) {
+      if (await control.evaluate((element) => element === document.activeElement)) return;
+      await page.keyboard.press('Tab');
+    }
+    await expect(control).toBeFocused();
+  };
+  const press = async (name: string | RegExp) => {
+    await tabTo(button(name));
+    await page.keyboard.press('Enter');
+  };
+  const type = async (label: string, text: string) => {
+    await tabTo(field(label));
+    await page.keyboard.type(text);
+  };
+
+  await page.goto('/');
+  await type('Business name', 'Yard');
+  await press('Save');
+  await press('Add item');
+  await type('Name', 'Wire');
+  await type('SKU', 'WIRE');
+  await type('Opening quantity', '9');
+  await press('Save');
+  await press('New gate pass');
+  await type('Receiver name', 'Workshop');
+  await press('By hand');
+  await press('Next');
+  await press(/^Add Wire/);
+  await type('Quantity of Wire', '4');
+  await press('Next');
+  await press('Issue');
+  await see('GP-00001');
+
+  await press('More');
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await page.keyboard.press('Escape');
+  await expect(button('More')).toBeFocused();
+  await press('Cancel pass');
+  await type('Reason', 'Mistake\n');
+  await see('Cancelled');
+});
+
+test('Back closes a dialog, a step and a screen in turn, and Forward reopens nothing', async ({ page }) => {
+  const { press, type, see, button } = await openStore(page);
+  await press('New gate pass');
+  await type('Receiver name', 'Workshop');
+  await press('By hand');
+  await press('Next');
+  await press(/^Add Wire/);
+  await type('Quantity of Wire', '4');
+  await press('Options for Wire');
+  await page.goBack();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await page.goBack();
+  await see('Receiver name *');
+  await press('Next');
+  await see('2,500 kg available');
+  await press('Next');
+  await press('Issue');
+  await see('Export PDF');
+  await page.waitForFunction('history.state.depth === 1');
+  await page.goBack();
+  await see('2,496 kg');
+  await page.goForward();
+  await page.waitForFunction('!history.state?.depth');
+  await expect(button('New gate pass')).toBeVisible();
+});
+
+test('the language is changed in Settings and kept, and printouts have their own', async ({ page, app }) => {
+  const { press, type, see, button } = await openStore(page);
+  const { word, starting } = wordsOf('ur');
+  await press('Settings');
+  await press(/^Language of printouts/);
+  await press(/^Español/);
+  await press(/^Language Same as the device/);
+  await press(/^اردو/);
+  await see(word('settings.groups.records'));
+
+  await page.reload();
+  await see(word('inventory.newPass'));
+  await expect(page.locator('html')).toHaveAttribute('dir', 'rtl');
+  const left = async (key: string) => (await button(word(key)).boundingBox())!.x;
+  expect(await left('common.tabs.inventory')).toBeGreaterThan(await left('common.tabs.settings'));
+
+  await press(word('inventory.newPass'));
+  await type(word('passes.pass.partyName'), 'Workshop');
+  await press(word('common.byHand'));
+  await press(word('common.next'));
+  await press(/^Wire/);
+  await type(starting('passes.lines.quantity'), '۱۲');
+  await press(word('common.next'));
+  const { html } = await app.print(() => press(word('passes.pass.finishAndPrint')));
+  for (const text of ['Página 1 de 1', 'A mano']) expect(html).toContain(text);
+});
+
+test.describe('on a German device', () => {
+  test.use({ locale: 'de-DE' });
+  test('numbers are read and written the German way', async ({ page }) => {
+    const { press, type, see } = await openStore(page);
+    await press(/^Wire/);
+    await press('Receive stock');
+    await type('Quantity', '1.500');
+    await press('Save');
+    await see('This can be read two ways. Type 1500 or 1,5.');
+    await type('Quantity', '1,500');
+    await press('Save');
+    await see('2.501,5 kg');
+  });
+});
