@@ -9,6 +9,7 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('react-native-webview', () => ({ WebView: require('react-native').View }));
+jest.mock('react-native/Libraries/Modal/Modal', () => require('./modal'));
 jest.mock('expo-print', () => require('./dialogs').expoPrint);
 jest.mock('expo-sharing', () => require('./dialogs').expoSharing);
 jest.mock('expo-document-picker', () => require('./dialogs').expoDocumentPicker);

@@ -1,5 +1,4 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Platform } from 'react-native';
 
 import { recordInward } from '@/data/inward';
 import { dayOf, shiftDay } from '@/domain/day';
@@ -120,10 +119,7 @@ test('a count is typed and scanned, printed, reviewed and posted', async () => {
   const { store, drill, ladder, cement } = await yard();
   await launch();
   await press('More');
-  // On iOS a choice waits for its menu to leave the screen, which Jest's modal never reports.
-  const android = jest.replaceProperty(Platform, 'OS', 'android');
   await press(/Stock counts/);
-  android.restore();
   await press('New count');
   await press('Start count');
 

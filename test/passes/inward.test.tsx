@@ -3,7 +3,7 @@ import { cancelInward, recordInward } from '@/data/inward';
 
 import { launch, press, see, TABLET, type } from '../support/app';
 import { addItem, issue, must, passValues, stockOf } from '../support/books';
-import { addLine, choose, draftsIn, eventually, freshStore, resume, scan } from './steps';
+import { addLine, draftsIn, eventually, freshStore, resume, scan } from './steps';
 
 test('an inward note is left as a draft, resumed, scanned and recorded in its own series', async () => {
   const store = await freshStore();
@@ -11,7 +11,7 @@ test('an inward note is left as a draft, resumed, scanned and recorded in its ow
   const wire = await addItem(store, { sku: 'Wire', unit: 'kg', opening: '1' });
   await launch(TABLET);
   await press('More');
-  await choose(/Goods inward$/);
+  await press(/Goods inward$/);
   await type('Supplier name', 'Kiran Steel');
   await type('Supplier’s document number', 'INV-88');
   await press('Back');

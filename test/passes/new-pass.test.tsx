@@ -10,7 +10,6 @@ import { launch, press, see, type } from '../support/app';
 import { addItem, issue, stockOf } from '../support/books';
 import {
   addLine,
-  choose,
   draftsIn,
   eventually,
   field,
@@ -116,7 +115,7 @@ test('a suggestion fills in the last trip, and the optional fields reach the pas
   expect(choices[0]).toHaveAccessibleName(/^Add Drill/);
   await addLine('Drill', '2');
   await press('Options for Drill');
-  await choose(/Add a remark$/);
+  await press(/Add a remark$/);
   await type('Remark for Drill', 'No case');
   await press('Next');
   await press('Issue');

@@ -1,5 +1,4 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Platform } from 'react-native';
 
 import { listDrafts, saveDraft } from '@/data/drafts';
 import { newToken, type Store } from '@/data/store';
@@ -59,11 +58,4 @@ export async function scan(code: string) {
   const box = await field('Search or scan items');
   await fireEvent.changeText(box, code);
   await fireEvent(box, 'submitEditing');
-}
-
-/** Under Jest a menu never reports that it has left the screen, which on iOS its choice waits for. */
-export async function choose(name: string | RegExp) {
-  const android = jest.replaceProperty(Platform, 'OS', 'android');
-  await press(name);
-  android.restore();
 }

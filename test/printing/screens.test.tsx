@@ -1,5 +1,4 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Platform } from 'react-native';
 
 import { getSignatures } from '@/data/signatures';
 import type { Store } from '@/data/store';
@@ -37,10 +36,7 @@ async function sentBy<T>(button: string | RegExp, received: T[]) {
 
 async function choose(menu: string | RegExp, choice: string) {
   await press(menu);
-  const android = jest.replaceProperty(Platform, 'OS', 'android');
-  // On iOS a choice waits for its menu's native window to close, which nothing here reports.
   await press(new RegExp(`${choice}$`));
-  android.restore();
 }
 
 test('expo-print receives the page box of each paper', async () => {
