@@ -38,6 +38,10 @@ export function CandidateFacts({ candidate }: { candidate: Candidate }): ReactEl
             snapshot
               ? [t('backup.confirm.taken'), formatDateTime(snapshot.at)]
               : [t('backup.confirm.file'), candidate.name],
+            [
+              t('backup.confirm.made'),
+              !snapshot && candidate.madeAt !== null ? formatDateTime(candidate.madeAt) : null,
+            ],
             [t('backup.confirm.business'), summary.business],
             [
               t('backup.confirm.lastEntry'),

@@ -49,6 +49,7 @@ export const backup = {
     holds: 'What this backup holds',
     file: 'File',
     taken: 'Snapshot taken',
+    made: 'Backup made',
     business: 'Business',
     lastEntry: 'Last entry',
     items: 'Items',
