@@ -37,9 +37,9 @@ export async function migrate(connection: Connection, migrations: readonly strin
   await connection.exec('PRAGMA foreign_keys = ON');
 }
 
-const PAGE_CACHE_KB = 32_000;
+const PAGE_CACHE_KB = 64_000;
 
-/** SQLite's own cache of 2 MB is smaller than one index of a large store. */
+/** SQLite's own 2 MB is less than one index of a large store. This holds its documents, and fills only with use. */
 export function tuneConnection(connection: Connection): Promise<void> {
   return connection.exec(`PRAGMA cache_size = -${PAGE_CACHE_KB}`);
 }
