@@ -2,9 +2,13 @@ import { directionOf } from '@/domain/language';
 
 import { currentLanguage } from './languages';
 
-/** Keeps a value in its own order among right-to-left words, which would turn +91 98765 round or merge it with the next. */
+const STARTS_IN_ARABIC_SCRIPT = /^[\u0621-\u064a\u0671-\u06d3]/;
+
+/** Keeps a value in its own order among right-to-left words, which would turn "+91 98765" or "2 inch pipe" round. */
 export function isolated(text: string): string {
-  return directionOf(currentLanguage()) === 'rtl' ? `\u2068${text}\u2069` : text;
+  return directionOf(currentLanguage()) === 'rtl' && !STARTS_IN_ARABIC_SCRIPT.test(text)
+    ? `\u2068${text}\u2069`
+    : text;
 }
 
 /** Short facts on one line of a screen. Empty ones are left out. */

@@ -2,6 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
 
+import { isolated } from '@/i18n/bidi';
+
 import { Icon } from './Icon';
 import { Muted } from './text';
 import { space, useColors } from './theme';
@@ -36,7 +38,7 @@ export function Row(props: RowProps): ReactElement {
       {icon && <Icon name={icon} size={24} color={colors.primary} />}
       <View style={styles.words}>
         <Text variant="bodyLarge" numberOfLines={whole ? undefined : 3} style={styles.title}>
-          {title}
+          {isolated(title)}
         </Text>
         {detail ? <Muted>{detail}</Muted> : null}
         {children}

@@ -4,6 +4,7 @@ import { Text } from 'react-native-paper';
 
 import type { Verification } from '@/data/verify';
 import { checkCode } from '@/domain/seal';
+import { isolated } from '@/i18n/bidi';
 import { t } from '@/i18n/t';
 import { Icon } from '@/ui/Icon';
 import { useTone } from '@/ui/Tag';
@@ -20,7 +21,7 @@ function explanation(answer: Verification, typed: string): string {
     return t('reports.verify.wasCancelled', { number, at: cancelledAt, reason: cancelReason ?? '' });
   return answer.codeCompared
     ? t('reports.verify.compareLines', { number })
-    : t('reports.verify.compareCode', { number, code: checkCode(seal ?? '') });
+    : t('reports.verify.compareCode', { number, code: isolated(checkCode(seal ?? '')) });
 }
 
 export function describeVerdict(answer: Verification, typed: string): [verdict: string, explanation: string] {
