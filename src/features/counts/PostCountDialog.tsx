@@ -6,6 +6,7 @@ import { postCount } from '@/data/counts';
 import { useAppNavigation } from '@/features/routes';
 import { t } from '@/i18n/t';
 import { useStore } from '@/ui/books/BooksProvider';
+import { ClockWarning } from '@/ui/ClockWarning';
 import { FormDialog } from '@/ui/FormDialog';
 import { TextField } from '@/ui/TextField';
 import { useForm } from '@/ui/useForm';
@@ -33,6 +34,7 @@ export function PostCountDialog({ count, onClose }: { count: CountProgress; onCl
       onClose={onClose}
     >
       <Text variant="bodyLarge">{t('counts.postHelp', { count: count.differences })}</Text>
+      <ClockWarning />
       <TextField label={t('counts.note')} {...form.field('note')} />
     </FormDialog>
   );

@@ -8,6 +8,7 @@ import { checkReason } from '@/domain/header';
 import { useAppNavigation } from '@/features/routes';
 import { t } from '@/i18n/t';
 import { useStore } from '@/ui/books/BooksProvider';
+import { ClockWarning } from '@/ui/ClockWarning';
 import { FormDialog } from '@/ui/FormDialog';
 import { useNotify } from '@/ui/Notices';
 import { TextField } from '@/ui/TextField';
@@ -25,6 +26,7 @@ function ReasonDialog(
   return (
     <FormDialog title={t('history.cancel.title', { number: head.number })} {...dialog}>
       <Text variant="bodyLarge">{help}</Text>
+      <ClockWarning />
       <TextField label={t('common.reason')} required autoFocus {...dialog.form.field('reason')} />
     </FormDialog>
   );

@@ -14,6 +14,7 @@ import { useStore } from '@/ui/books/BooksProvider';
 import { useRead } from '@/ui/books/reads';
 import { Button } from '@/ui/Button';
 import { Chip, ChipWrap } from '@/ui/Chips';
+import { ClockWarning } from '@/ui/ClockWarning';
 import { DayField } from '@/ui/DayField';
 import { LeaveGuard } from '@/ui/LeaveGuard';
 import { useNotify } from '@/ui/Notices';
@@ -70,6 +71,7 @@ function ReturnForm({ title, lost, pass, out }: OpenPass & { title: string; lost
         />
       }
     >
+      <ClockWarning />
       <View>
         <Muted>{t(lost ? 'returns.writeOffHelp' : 'returns.returnHelp')}</Muted>
         <ChipWrap>
