@@ -12,6 +12,8 @@ export interface KeyRun {
   /** The field's text before the first of them. */
   before: string;
   typed: string;
+  /** A paste is one stroke, however long. */
+  strokes: number;
   firstAt: number;
   lastAt: number;
 }
@@ -20,6 +22,8 @@ export interface KeyRun {
 const PAUSE_MS = 400;
 const SCANNER_KEY_MS = 75;
 const SHORTEST_CODE = 3;
+/** No finger keeps up this pace for this many keys. */
+const BEYOND_FINGERS = { keyMs: 35, strokes: 4 };
 /** No quantity has a letter or this many digits. */
 const NOT_A_QUANTITY = /\p{L}|\d{8}/u;
 
@@ -28,14 +32,18 @@ export function withKeys(run: KeyRun | null, from: string, to: string, at: numbe
   // Text that does not extend the last has replaced a selection.
   const added = to.length > from.length && to.startsWith(from) ? to.slice(from.length) : null;
   return run && added !== null && at - run.lastAt < PAUSE_MS
-    ? { ...run, typed: run.typed + added, lastAt: at }
-    : { before: from, typed: added ?? to, firstAt: at, lastAt: at };
+    ? { ...run, typed: run.typed + added, strokes: run.strokes + 1, lastAt: at }
+    : { before: from, typed: added ?? to, strokes: 1, firstAt: at, lastAt: at };
 }
 
-/** Whether a run that ended in Enter came from a scanner. Quick digits did only if they are some item's code. */
-export function scanLikelihood({ typed, firstAt, lastAt }: KeyRun): 'sure' | 'maybe' | 'no' {
+/** Whether a run that ended in Enter came from a scanner. A `maybe` did only if it is some item's code. */
+export function scanLikelihood({ typed, strokes, firstAt, lastAt }: KeyRun): 'sure' | 'maybe' | 'no' {
   const keys = typed.length;
   if (keys < SHORTEST_CODE) return 'no';
+  const unbroken =
+    strokes >= BEYOND_FINGERS.strokes && lastAt - firstAt < (strokes - 1) * BEYOND_FINGERS.keyMs;
+  // A weighing scale that types is as fast, and sends a decimal mark.
+  if (unbroken && !/[.,]/.test(typed)) return 'sure';
   const quick = lastAt - firstAt < keys * SCANNER_KEY_MS;
   if (NOT_A_QUANTITY.test(typed)) return quick ? 'sure' : 'maybe';
   return quick ? 'maybe' : 'no';

@@ -11,14 +11,14 @@ import { stockYard } from './yard';
 
 const WEEK = 7 * 24 * 3_600_000;
 
-/** The yard, with its entries made a week ago. */
-async function yard() {
+/** The yard, with its entries made a week ago unless another age is given. */
+async function yard(age = WEEK) {
   await wipeDevice();
-  const store = await openDeviceStore(() => Date.now() - WEEK);
+  const store = await openDeviceStore(() => Date.now() - age);
   return { store, ...(await stockYard(store)) };
 }
 
-const gone = (text: string) =>
+const gone = (text: string | RegExp) =>
   waitFor(() => expect(screen.queryByText(text)).toBeNull(), { timeout: 15_000 });
 
 test('an empty History says so', async () => {
@@ -160,4 +160,41 @@ test('a count is typed and scanned, printed, reviewed and posted', async () => {
     '2',
     '20',
   ]);
+});
+
+test('a clock behind the last entry is warned of before a cancellation, a return and a count', async () => {
+  const { store, drill } = await yard(-WEEK);
+  await issue(store, [[drill, 5]], { dueOn: shiftDay(dayOf(Date.now()), 30) });
+  const warning = /clock is earlier than the last entry/;
+  await launch();
+  await press('History');
+  await press(/GP-00001/);
+  for (const [action, leave] of [
+    ['Cancel pass', 'Close'],
+    ['Record return', 'Back'],
+  ] as const) {
+    await press(action);
+    await see(warning);
+    await press(leave);
+    await gone(warning);
+  }
+  for (const name of ['Back', 'Inventory', 'More', /Stock counts/, 'New count', 'Start count', /Cement/])
+    await press(name);
+  await type('Counted quantity', '1');
+  for (const name of ['Save', 'Review differences', 'Post count']) await press(name);
+  await see(warning);
+});
+
+test('a code scanned into a count’s quantity is not saved as the figure', async () => {
+  await yard();
+  await launch();
+  for (const name of ['More', /Stock counts/, 'New count', 'Start count', /Cement/]) await press(name);
+  await type('Counted quantity', '');
+  const field = screen.getByLabelText('Counted quantity');
+  const frozen = jest.spyOn(Date, 'now').mockReturnValue(Date.now());
+  for (const keys of ['8', '89', '890', '8901']) await fireEvent.changeText(field, keys);
+  frozen.mockRestore();
+  await fireEvent(field, 'submitEditing');
+  await see(/^A scan is not a quantity/);
+  expect(field.props.value).toBe('');
 });

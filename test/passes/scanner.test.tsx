@@ -50,7 +50,10 @@ test('Enter after a search keeps several matches on show, and takes the only one
 test.each([
   ['BLT-10', 5, 'sure'],
   ['8901234567890', 5, 'sure'],
-  ['22423', 5, 'maybe'],
+  ['22423', 5, 'sure'],
+  ['22423', 60, 'maybe'],
+  ['12.750', 5, 'maybe'],
+  ['250', 5, 'maybe'],
   ['12 kg', 200, 'maybe'],
   ['22423', 200, 'no'],
   ['12', 5, 'no'],
@@ -62,4 +65,8 @@ test.each([
   });
   expect(run).toMatchObject({ before: '7', typed: keys });
   expect(scanLikelihood(run)).toBe(likelihood);
+});
+
+test('a pasted quantity is a scan only if it is an item’s code', () => {
+  expect(scanLikelihood(withKeys(null, '', '12500', 0))).toBe('maybe');
 });

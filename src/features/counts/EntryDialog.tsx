@@ -6,8 +6,9 @@ import { listCountLines, type CountLine, type OpenCount } from '@/data/count-lin
 import { clearCount, enterCount } from '@/data/counts';
 import { ok } from '@/domain/problem';
 import { inOneLine } from '@/i18n/bidi';
+import { scanLikelihood, withKeys, type KeyRun } from '@/domain/scan';
 import { t } from '@/i18n/t';
-import { Problems } from '@/ui/Banner';
+import { Banner, Problems } from '@/ui/Banner';
 import { useStore } from '@/ui/books/BooksProvider';
 import { Button } from '@/ui/Button';
 import { Dialog } from '@/ui/Dialog';
@@ -53,6 +54,21 @@ export function EntryDialog({ count, first, onwards, onClose }: Props): ReactEle
     moveOn.current = next;
     form.submit();
   };
+  const run = useRef<KeyRun | null>(null);
+  const [scanned, setScanned] = useState(false);
+  const change = (counted: string): void => {
+    run.current = withKeys(run.current, form.values.counted, counted, Date.now());
+    setScanned(false);
+    form.set({ counted });
+  };
+  // A code of a few digits would otherwise be saved as the figure, by the scanner's own Enter.
+  const enter = (): void => {
+    const keys = run.current;
+    run.current = null;
+    if (!keys || scanLikelihood(keys) !== 'sure') return save(onwards !== undefined);
+    form.set({ counted: keys.before });
+    setScanned(true);
+  };
   const clear = useAction(async () => {
     const cleared = await store.write(clearCount, target);
     if (cleared.ok) onClose();
@@ -97,8 +113,10 @@ export function EntryDialog({ count, first, onwards, onClose }: Props): ReactEle
         hint={t('counts.foundHelp')}
         unit={unit}
         {...form.field('counted')}
-        onSubmitEditing={() => save(onwards !== undefined)}
+        onChangeText={change}
+        onSubmitEditing={enter}
       />
+      {scanned && <Banner tone="amber" icon="barcode-off" text={t('counts.scannedHere')} />}
       {line.entry && <Button kind="text" label={t('counts.clear')} onPress={() => void clear.run()} />}
       <Problems problems={form.problems} />
     </Dialog>
