@@ -1,0 +1,10 @@
+import { useWindowDimensions } from 'react-native';
+
+import { useKeyboardTop } from './keyboard';
+
+const ROOMY_HEIGHT = 420;
+
+/** Whether the keyboard, or a phone on its side, leaves so little height that all but the work should give way. */
+export function useCramped(): boolean {
+  return Math.min(useWindowDimensions().height, useKeyboardTop()) < ROOMY_HEIGHT;
+}
