@@ -61,6 +61,11 @@ describe('Android', () => {
       expect(rules).toMatch(new RegExp(`<${route}>[^]*<exclude domain="file" path="\\." />[^]*</${route}>`));
   });
 
+  test('a scanner that connects or dozes does not restart the screen', () => {
+    const handled = /android:configChanges="([^"]+)"/.exec(manifest())![1]!.split('|');
+    expect(handled).toEqual(expect.arrayContaining(['keyboard', 'keyboardHidden', 'navigation']));
+  });
+
   test('the app turns with the device and mirrors for right-to-left languages', () => {
     expect(manifest()).not.toMatch(/screenOrientation="(portrait|landscape)"/);
     expect(manifest()).toContain('android:supportsRtl="true"');
