@@ -1,24 +1,33 @@
 import { dayStart, type Day } from '@/domain/day';
-import { ONE, quantityText, type Quantity } from '@/domain/quantity';
+import { ONE, quantityText, type DecimalMark, type Quantity } from '@/domain/quantity';
 
-import { locale } from './locale';
+import { locale, type Locale } from './locale';
 
 /** Making a formatter costs far more than using one, so each is kept until the locale changes. */
-function perLocale<T>(make: (tag: string) => T): () => T {
-  let made: { tag: string; formatter: T } | undefined;
+function perLocale<T>(make: (locale: Locale) => T): () => T {
+  let made: { of: Locale; formatter: T } | undefined;
   return () => {
-    const { tag } = locale();
-    if (made?.tag !== tag) made = { tag, formatter: make(tag) };
+    if (made?.of !== locale()) made = { of: locale(), formatter: make(locale()) };
     return made.formatter;
   };
 }
 
 const MINUTE = 60_000;
-const numbers = perLocale((tag) => new Intl.NumberFormat(tag, { maximumFractionDigits: 3 }));
+const numberFormat = (tag: string): Intl.NumberFormat =>
+  new Intl.NumberFormat(tag, { maximumFractionDigits: 3 });
+const WRITES_WITH: Record<DecimalMark, string> = { '.': 'en', ',': 'de' };
+
+// An iPhone's keypad follows its region, which its language may not. 1,500 must mean the same shown as typed.
+const numbers = perLocale(({ tag, decimalMark }) => {
+  const own = numberFormat(tag);
+  return own.format(0.5).includes(',') === (decimalMark === ',')
+    ? own
+    : numberFormat(WRITES_WITH[decimalMark]);
+});
 
 /** Formats an instant as a clock `utcOffset` minutes ahead of UTC showed it; by default, the device's clock. */
 function clockFormat(options: Intl.DateTimeFormatOptions): (instant: number, utcOffset?: number) => string {
-  const formatter = perLocale((tag) => new Intl.DateTimeFormat(tag, { ...options, timeZone: 'UTC' }));
+  const formatter = perLocale(({ tag }) => new Intl.DateTimeFormat(tag, { ...options, timeZone: 'UTC' }));
   return (instant, utcOffset = -new Date(instant).getTimezoneOffset()) =>
     formatter().format(instant + utcOffset * MINUTE);
 }
