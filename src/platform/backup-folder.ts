@@ -7,7 +7,7 @@ import { SNAPSHOTS_KEPT, type Snapshot } from '@/domain/snapshot';
 
 import { callDevice } from './device-call';
 import { changeNotes, readNotes, type BackupFolder } from './device-notes';
-import { pickFolder } from './files';
+import { pickFolder, putIfFree, shownName } from './folders';
 import { outboxFile } from './outbox';
 import { snapshotFile } from './snapshot-files';
 
@@ -21,26 +21,25 @@ export function chooseBackupFolder(): Promise<Result<boolean>> {
     if (!picked) return ok(false);
     const { folder } = readNotes();
     const copies = folder?.uri === picked.uri ? folder.copies : [];
-    changeNotes({ folder: { uri: picked.uri, name: picked.name, copies, failed: false } });
+    changeNotes({ folder: { uri: picked.uri, name: shownName(picked), copies, failed: false } });
     return ok(true);
   });
 }
 
-/** Gives the app's copies in the folder, the new one last. A provider may list files by ids, not by names. */
+/** Gives the app's copies in the folder, the new one last. */
 async function addCopy({ uri, copies }: BackupFolder, snapshot: Snapshot): Promise<string[]> {
-  const folder = new Directory(uri);
-  const list = (): string[] => folder.list().map((entry) => entry.uri);
-  const before = new Set(list());
+  const kept = copies.filter((copy) => new File(copy).exists);
   const named = outboxFile(backupFileName('snapshot', snapshot.at));
+  let isMoved = false;
   try {
     await snapshotFile(snapshot.name).copy(named);
-    await named.copy(folder);
+    // Only a move tells the address that the folder gave the file.
+    isMoved = await putIfFree(named, new Directory(uri), 'move');
   } finally {
-    if (named.exists) named.delete();
+    if (!isMoved && named.exists) named.delete();
   }
-  const added = list().filter((entry) => !before.has(entry));
-  // If something else arrived meanwhile there is no telling which is ours, and neither may be deleted later.
-  return [...copies.filter((copy) => before.has(copy)), ...(added.length === 1 ? added : [])];
+  if (!isMoved) throw new Error('The folder has a file of this name');
+  return [...kept, named.uri];
 }
 
 /** Does nothing until a folder has been chosen. */

@@ -1,4 +1,5 @@
-const FORBIDDEN = /[\u0000-\u001f\u007f\u202a-\u202e\u2066-\u2069/\\:*?"<>|%#]/g;
+// Square brackets stay unescaped in a file's URI, which Android then refuses.
+const FORBIDDEN = /[\u0000-\u001f\u007f\u202a-\u202e\u2066-\u2069/\\:*?"<>|%#[\]]/g;
 // File systems allow 255 bytes, and a character takes up to four.
 const MAX_STEM_LENGTH = 58;
 

@@ -1,15 +1,11 @@
 import type { DocumentPickerAsset } from 'expo-document-picker';
-import { Directory, File } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { ok, type Result } from '@/domain/problem';
 import { chooseFile, type FileLimit, type PickedFile } from './choose-file';
 import { callDevice, oneAtATime } from './device-call';
-import { errorCode } from './device-errors';
-import { numberedFileName } from './file-name';
+import { copyBesideNamesakes, pickFolder } from './folders';
 import type { Handover, OutgoingFile, StoredFile } from './handover';
 import { outboxFile, putInOutbox } from './outbox';
-
-const PICKER_CANCELLED = ['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'];
-const MAX_NAMESAKES = 999;
 
 const openFolderPicker = oneAtATime();
 
@@ -45,39 +41,4 @@ export function saveStoredFile({ uri }: StoredFile): Promise<Result<Handover>> {
     await copyBesideNamesakes(new File(uri), folder);
     return ok('saved');
   });
-}
-
-/** Phones only. Null means that the user cancelled. */
-export async function pickFolder(): Promise<Directory | null> {
-  try {
-    return await Directory.pickDirectoryAsync();
-  } catch (error) {
-    if (PICKER_CANCELLED.includes(errorCode(error) ?? '')) return null;
-    throw error;
-  }
-}
-
-async function copyBesideNamesakes(file: File, folder: Directory): Promise<void> {
-  const { name } = file;
-  const taken = new Set(folder.list().map((entry) => entry.name));
-  try {
-    for (let copy = 2; copy <= MAX_NAMESAKES; copy++) {
-      if (!taken.has(file.name) && (await copyIfFree(file, folder))) return;
-      file.rename(numberedFileName(name, copy));
-    }
-    throw new Error('No free name in the folder');
-  } finally {
-    if (file.name !== name) file.rename(name);
-  }
-}
-
-// An Android folder may list its files by opaque ids, and then only trying a name shows that it is taken.
-async function copyIfFree(file: File, folder: Directory): Promise<boolean> {
-  try {
-    await file.copy(folder);
-    return true;
-  } catch (error) {
-    if (errorCode(error) === 'ERR_DESTINATION_ALREADY_EXISTS') return false;
-    throw error;
-  }
 }

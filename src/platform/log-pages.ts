@@ -1,4 +1,4 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
 /** The log is two pages. When the current one is full it replaces the previous one. */
 export interface LogPages {
@@ -17,7 +17,14 @@ export const logPages: LogPages = {
   currentSize: () => (current().exists ? current().size : 0),
   append(text) {
     folder().create({ idempotent: true });
-    current().writeSync(text, { append: true });
+    if (!current().exists) current().create();
+    // On a full iPhone, write() with `append` raises an exception that ends the app. A handle only throws.
+    const handle = current().open(FileMode.Append);
+    try {
+      handle.writeBytesSync(new TextEncoder().encode(text));
+    } finally {
+      handle.close();
+    }
   },
   turn: () => current().moveSync(previous(), { overwrite: true }),
   read: () => [previous(), current()].map((page) => (page.exists ? page.textSync() : '')).join(''),

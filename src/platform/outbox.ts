@@ -19,6 +19,11 @@ export function outboxFile(name: string): File {
 export async function putInOutbox({ name, bytes, mimeType }: OutgoingFile): Promise<StoredFile> {
   const file = outboxFile(name);
   await file.write(bytes);
+  // Android writes as much as there is room for, and reports success.
+  if (file.size < bytes.length) {
+    file.delete();
+    throw new Error('ENOSPC: the file was cut short');
+  }
   return { uri: file.uri, mimeType };
 }
 

@@ -17,6 +17,10 @@ export const uriOf = (path: string) => `file://${path.split('/').map(encodeURICo
 export const disk = {
   /** While true, any write that would make a file longer fails, for SQLite too. Reset after each test. */
   full: false,
+  /** The most that one write of bytes can take on Android, which reports no error for the rest. Reset likewise. */
+  roomForBytes: Infinity,
+  /** Whether a write has failed in the way that ends the app on iOS, where JavaScript cannot catch it. */
+  hasCrashedApp: false,
   freeBytes: () => (disk.full ? 0 : PLENTY),
   exists(uri: string): boolean {
     try {

@@ -1,10 +1,16 @@
 import { posix } from 'node:path';
+import { Platform } from 'react-native';
+import { addressOf, placeAt, treeAt } from './addresses';
 import { CACHE, disk, DOCUMENTS, pathOf, uriOf } from './disk';
 import { engine } from './engine';
 import { pickers } from './pickers';
 
 type Options = { overwrite?: boolean; intermediates?: boolean; idempotent?: boolean };
 type WriteOptions = { append?: boolean; encoding?: 'utf8' | 'base64' };
+
+const isAndroid = () => Platform.OS === 'android';
+const coded = (message: string, codes: { android: string; ios: string }) =>
+  Object.assign(new Error(message), { code: isAndroid() ? codes.android : codes.ios });
 
 function writeOrFail(write: () => void) {
   try {
@@ -17,10 +23,11 @@ function writeOrFail(write: () => void) {
 
 abstract class Entry {
   protected path: string;
+  /** The picked folder that it is reached through, on Android. */
+  protected tree?: string;
 
   constructor(uri: string) {
-    if (!uri.startsWith('file://')) throw new Error(`URI is not absolute: ${uri}`);
-    this.path = pathOf(uri);
+    ({ path: this.path, tree: this.tree } = placeAt(uri));
   }
 
   abstract get exists(): boolean;
@@ -33,11 +40,16 @@ abstract class Entry {
   }
 
   rename(name: string) {
+    if (this.tree) throw new Error('This method cannot be used with content URIs');
     this.moveTo(this.claim(posix.join(posix.dirname(this.path), name)));
   }
 
   moveSync(destination: Entry, options?: Options) {
-    this.moveTo(this.claim(this.placeIn(destination), options));
+    const path = this.claim(this.placeIn(destination), options);
+    // Into a picked folder, a move is a copy.
+    if (destination.tree) writeOrFail(() => disk.write(path, disk.read(this.path)));
+    this.moveTo(path);
+    this.tree = destination.tree;
   }
 
   async move(destination: Entry, options?: Options) {
@@ -50,7 +62,7 @@ abstract class Entry {
 
   protected placeIn(destination: Entry) {
     this.mustExist();
-    return destination instanceof FileSystemDirectory && destination.exists
+    return destination instanceof FileSystemDirectory
       ? posix.join(destination.path, posix.basename(this.path))
       : destination.path;
   }
@@ -60,7 +72,10 @@ abstract class Entry {
     if (options.intermediates) disk.makeFolder(posix.dirname(path));
     if (!disk.isFolder(posix.dirname(path))) throw new Error(`The folder of ${path} does not exist`);
     if (disk.exists(path) && !options.overwrite)
-      throw Object.assign(new Error(`${path} already exists`), { code: 'ERR_DESTINATION_ALREADY_EXISTS' });
+      throw coded(`${path} already exists`, {
+        android: 'ERR_DESTINATION_ALREADY_EXISTS',
+        ios: 'ERR_UNEXPECTED',
+      });
     if (disk.exists(path)) disk.remove(path);
     return path;
   }
@@ -73,7 +88,7 @@ abstract class Entry {
 
 class FileSystemFile extends Entry {
   get uri() {
-    return uriOf(this.path);
+    return addressOf(this.path, this.tree);
   }
 
   get exists() {
@@ -120,7 +135,9 @@ class FileSystemFile extends Entry {
   writeSync(content: string | Uint8Array, { append, encoding }: WriteOptions = {}) {
     if (!this.exists) this.create();
     const bytes = new Uint8Array(Buffer.from(content as string, encoding));
-    writeOrFail(() => engine.fs.writeFile(this.path, bytes, { flags: append ? 'a' : 'w' }));
+    if (append && disk.full && !isAndroid()) disk.hasCrashedApp = true;
+    const taken = isAndroid() && typeof content !== 'string' ? bytes.slice(0, disk.roomForBytes) : bytes;
+    writeOrFail(() => engine.fs.writeFile(this.path, taken, { flags: append ? 'a' : 'w' }));
   }
 
   async write(content: string | Uint8Array, options?: WriteOptions) {
@@ -136,9 +153,13 @@ class FileSystemFile extends Entry {
     this.copySync(destination, options);
   }
 
-  open() {
+  open(mode?: string) {
     const bytes = this.bytesSync();
     return {
+      writeBytesSync: (more: Uint8Array) => {
+        if (mode !== 'wa') throw new Error('This fake writes through a handle only to append');
+        writeOrFail(() => engine.fs.writeFile(this.path, new Uint8Array(more), { flags: 'a' }));
+      },
       offset: 0,
       size: bytes.length,
       readBytesSync(length: number) {
@@ -156,7 +177,7 @@ class FileSystemFile extends Entry {
 
 class FileSystemDirectory extends Entry {
   get uri() {
-    return `${uriOf(this.path)}/`;
+    return `${addressOf(this.path, this.tree)}/`;
   }
 
   get exists() {
@@ -167,22 +188,10 @@ class FileSystemDirectory extends Entry {
     if (!(options?.idempotent && this.exists)) disk.makeFolder(this.claim(this.path, options));
   }
 
-  createFile(name: string) {
-    const file = new FileSystemFile(uriOf(posix.join(this.path, name)));
-    file.create();
-    return file;
-  }
-
-  createDirectory(name: string) {
-    const folder = new FileSystemDirectory(uriOf(posix.join(this.path, name)));
-    folder.create();
-    return folder;
-  }
-
   listAsRecords() {
     this.mustExist();
     const paths = disk.list(this.path).map((name) => posix.join(this.path, name));
-    return paths.map((path) => ({ uri: uriOf(path), isDirectory: disk.isFolder(path) }));
+    return paths.map((path) => ({ uri: addressOf(path, this.tree), isDirectory: disk.isFolder(path) }));
   }
 }
 
@@ -197,8 +206,11 @@ export default {
   info: (uri: string) => ({ exists: disk.exists(uri), isDirectory: disk.isFolder(uri) }),
   async pickDirectoryAsync() {
     if (!pickers.folder)
-      throw Object.assign(new Error('The picker was cancelled'), { code: 'ERR_PICKER_CANCELLED' });
+      throw coded('The picker was cancelled', {
+        android: 'ERR_PICKER_CANCELLED',
+        ios: 'ERR_FILE_PICKING_CANCELLED',
+      });
     disk.makeFolder(pickers.folder);
-    return { uri: uriOf(pathOf(pickers.folder)) };
+    return { uri: (isAndroid() ? treeAt : uriOf)(pathOf(pickers.folder)) };
   },
 };

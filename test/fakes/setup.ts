@@ -26,7 +26,7 @@ beforeAll(async () => {
 });
 
 afterEach(() => {
-  disk.full = false;
+  Object.assign(disk, { full: false, roomForBytes: Infinity, hasCrashedApp: false });
   statements.reset();
   pickers.reset();
   dialogs.reset();

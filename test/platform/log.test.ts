@@ -42,6 +42,7 @@ test('logging survives a full disk and an error that is its own cause', () => {
   error.cause = error;
   disk.full = true;
   expect(() => logError(error)).not.toThrow();
+  expect(disk.hasCrashedApp).toBe(false);
 });
 
 test('an uncaught error is logged, and still reaches the system', async () => {

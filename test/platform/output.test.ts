@@ -1,8 +1,8 @@
 import { Platform } from 'react-native';
-import { pickFile, pickStoredFile, saveFile } from '@/platform/files';
+import { pickFile, pickStoredFile, saveFile, saveStoredFile } from '@/platform/files';
 import { safeFileName } from '@/platform/file-name';
 import { pickLogo } from '@/platform/logo';
-import { clearOutbox } from '@/platform/outbox';
+import { clearOutbox, putInOutbox } from '@/platform/outbox';
 import { printHtml, savePdf, sharePdf } from '@/platform/print';
 import { shareFile, shareText } from '@/platform/share';
 import { dialogs, readFile } from '../fakes/dialogs';
@@ -108,7 +108,31 @@ test('a full disk is named as the cause by every output', async () => {
   expect(disk.list(FOLDER)).toEqual([]);
 });
 
-describe('saving to a folder', () => {
+test('a file that Android had room for only part of is not offered', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  disk.roomForBytes = 4;
+  expect(await shareFile(csv('sku,name'))).toEqual(refused('storageFull'));
+  expect(dialogs.shared).toEqual([]);
+});
+
+describe.each(['android', 'ios'] as const)('saving to a folder on %s', (os) => {
+  beforeEach(() => void jest.replaceProperty(Platform, 'OS', os));
+
+  test('a card that fills up is left without half a file, and with its own', async () => {
+    pickers.folder = FOLDER;
+    disk.write(`${FOLDER}/Items.csv`, 'theirs');
+    const stored = await putInOutbox(csv());
+    disk.full = true;
+    expect(await saveStoredFile(stored)).toEqual(refused('storageFull'));
+    expect(disk.list(FOLDER)).toEqual(['Items.csv']);
+  });
+
+  test('a name may hold any character', async () => {
+    pickers.folder = FOLDER;
+    expect(await saveFile({ ...csv(), name: 'بولٹ [M8] {a^b} 5%.csv' })).toEqual(done('saved'));
+    expect(disk.list(FOLDER)).toEqual(['بولٹ -M8- {a^b} 5-.csv']);
+  });
+
   test('never overwrites', async () => {
     pickers.folder = FOLDER;
     for (const html of ['first', 'second', 'third'])
