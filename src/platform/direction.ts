@@ -3,8 +3,14 @@ import { I18nManager, type ViewProps } from 'react-native';
 
 import { directionOf, type Language } from '@/domain/language';
 
-/** The system keeps this choice, and mirrors the app from its next start. */
-export function layOutFor(language: Language): void {
+/** A phone runs the way that was kept when it started. */
+export function layOutFor(_language: Language): void {}
+
+/**
+ * The system keeps this for the next start, and also reads it whenever the window changes size. So never call it
+ * with a guess, such as the device's language while the books are opening.
+ */
+export function keepDirection(language: Language): void {
   const mirrored = directionOf(language) === 'rtl';
   I18nManager.allowRTL(mirrored);
   I18nManager.forceRTL(mirrored);
@@ -12,7 +18,7 @@ export function layOutFor(language: Language): void {
 
 /** Restarts the app if the language runs the other way. Never call it at start-up, where it could loop. */
 export async function restartToLayOut(language: Language): Promise<void> {
-  layOutFor(language);
+  keepDirection(language);
   if (I18nManager.isRTL !== (directionOf(language) === 'rtl')) await reloadAppAsync('Language changed');
 }
 

@@ -10,7 +10,10 @@ export function layOutFor(language: Language): void {
   Object.assign(I18nManager, constants, { getConstants: () => constants });
 }
 
-/** A page turns round without a restart. */
+// A page turns round at once, so it keeps nothing and needs no restart.
+
+export function keepDirection(_language: Language): void {}
+
 export async function restartToLayOut(_language: Language): Promise<void> {}
 
 /** Paper aligns its text to the left, which a phone mirrors and a browser does not. */

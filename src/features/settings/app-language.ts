@@ -4,7 +4,7 @@ import { APP_LANGUAGE } from '@/data/language';
 import { getPreference } from '@/data/preferences';
 import { bestLanguage, type Language } from '@/domain/language';
 import { currentLanguage, onLanguageChange, speak } from '@/i18n/languages';
-import { layOutFor } from '@/platform/direction';
+import { keepDirection, layOutFor } from '@/platform/direction';
 import { deviceLocale } from '@/platform/locale';
 import { logError } from '@/platform/log';
 import { useRead } from '@/ui/books/reads';
@@ -29,7 +29,9 @@ export function useChosenLanguage(): boolean {
   const { data: choice, failed } = useRead(getPreference<Language | null>, APP_LANGUAGE);
   const [applied, setApplied] = useState(false);
   useEffect(() => {
-    if (choice !== undefined) void applyLanguage(choice).then(() => setApplied(true));
+    if (choice === undefined) return;
+    keepDirection(languageFor(choice));
+    void applyLanguage(choice).then(() => setApplied(true));
   }, [choice]);
   return applied || failed;
 }
