@@ -4,6 +4,7 @@ import { checkLetterhead, type Letterhead } from '@/domain/business';
 import { ok, problemsOf, refuse, type Result } from '@/domain/problem';
 import { letterheadDigest } from '@/domain/seal';
 
+import { prepared } from './prepared';
 import { letterheads } from './schema';
 import { currentSeries, listSeries, saveSeries, type SeriesChange, type StoredSeries } from './series';
 import type { Db, Tx } from './store';
@@ -27,12 +28,16 @@ export async function getBusiness(db: Db): Promise<Letterhead | null> {
   );
 }
 
+const newestLetterhead = prepared((db) => {
+  const { id, digest, name } = letterheads;
+  return db.select({ id, digest, name }).from(letterheads).orderBy(desc(id)).limit(1);
+});
+
 /** Which letterhead is current, without the weight of its logo. */
 export async function currentLetterhead(
   db: Db,
 ): Promise<{ id: number; digest: string; name: string } | null> {
-  const { id, digest, name } = letterheads;
-  return (await db.select({ id, digest, name }).from(letterheads).orderBy(desc(id)).limit(1).get()) ?? null;
+  return (await newestLetterhead(db).get()) ?? null;
 }
 
 export interface BusinessSetup {

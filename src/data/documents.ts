@@ -1,4 +1,4 @@
-import { and, desc, eq, getTableColumns } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 
 import { dayOf, utcOffsetAt, type Day } from '@/domain/day';
@@ -11,6 +11,7 @@ import { joinedSearchKey } from '@/domain/text';
 
 import { currentLetterhead, letterheadColumns } from './business';
 import { getStockItems, postMovements } from './ledger';
+import { prepared } from './prepared';
 import { documents, drafts, letterheads, lines, parties } from './schema';
 import { takeNumber } from './series';
 import { insertRows } from './sets';
@@ -22,15 +23,17 @@ export function partyKey({ partyName, partyCompany }: Pick<Header, 'partyName' |
   return joinedSearchKey(partyName, partyCompany);
 }
 
-async function lastSeal(db: Db): Promise<string | null> {
-  const last = await db
+const lastPass = prepared((db) =>
+  db
     .select({ seal: documents.seal })
     .from(documents)
     .where(eq(documents.kind, 'pass'))
     .orderBy(desc(documents.id))
-    .limit(1)
-    .get();
-  return last?.seal ?? null;
+    .limit(1),
+);
+
+async function lastSeal(db: Db): Promise<string | null> {
+  return (await lastPass(db).get())?.seal ?? null;
 }
 
 export interface NewDocument {
@@ -161,9 +164,17 @@ export async function markCancelled(
   return ok({ document: found.value, reason });
 }
 
-export function getLines(db: Db, documentId: number): Promise<Line[]> {
-  const { documentId: owner, position, ...columns } = getTableColumns(lines);
-  return db.select(columns).from(lines).where(eq(owner, documentId)).orderBy(position);
+const linesOf = prepared((db) => {
+  const { documentId, position, ...columns } = getTableColumns(lines);
+  return db
+    .select(columns)
+    .from(lines)
+    .where(eq(documentId, sql.placeholder('id')))
+    .orderBy(position);
+});
+
+export function getLines(db: Db, id: number): Promise<Line[]> {
+  return linesOf(db).all({ id });
 }
 
 const parent = alias(documents, 'parent');
@@ -172,8 +183,8 @@ const replacedBy = alias(documents, 'replaced_by');
 
 export type DocumentHead = Omit<StoreDocument, 'lines'> & { lineCount: number };
 
-export async function getDocumentHead(db: Db, id: number): Promise<DocumentHead | null> {
-  const row = await db
+const headOf = prepared((db) =>
+  db
     .select({
       ...getTableColumns(documents),
       letterhead: letterheadColumns,
@@ -186,9 +197,11 @@ export async function getDocumentHead(db: Db, id: number): Promise<DocumentHead 
     .leftJoin(parent, eq(parent.id, documents.parentId))
     .leftJoin(replaces, eq(replaces.id, documents.replacesId))
     .leftJoin(replacedBy, eq(replacedBy.replacesId, documents.id))
-    .where(eq(documents.id, id))
-    .get();
-  return row ?? null;
+    .where(eq(documents.id, sql.placeholder('id'))),
+);
+
+export async function getDocumentHead(db: Db, id: number): Promise<DocumentHead | null> {
+  return (await headOf(db).get({ id })) ?? null;
 }
 
 export async function getDocument(db: Db, id: number): Promise<StoreDocument | null> {

@@ -1,10 +1,11 @@
-import { and, eq, ne } from 'drizzle-orm';
+import { and, eq, ne, sql } from 'drizzle-orm';
 
 import type { DocumentKind } from '@/domain/document';
 import { ok, refuse, type Result } from '@/domain/problem';
 import { checkSeries, documentNumber, type SeriesValues } from '@/domain/series';
 import { uniqueKey } from '@/domain/text';
 
+import { prepared } from './prepared';
 import { gaps, series } from './schema';
 import type { Db, Tx } from './store';
 
@@ -14,12 +15,15 @@ export function listSeries(db: Db): Promise<StoredSeries[]> {
   return db.select().from(series).orderBy(series.id);
 }
 
-export async function currentSeries(db: Db, kind: DocumentKind): Promise<StoredSeries> {
-  const found = await db
+const seriesInUse = prepared((db) =>
+  db
     .select()
     .from(series)
-    .where(and(eq(series.kind, kind), eq(series.current, true)))
-    .get();
+    .where(and(eq(series.kind, sql.placeholder('kind')), eq(series.current, true))),
+);
+
+export async function currentSeries(db: Db, kind: DocumentKind): Promise<StoredSeries> {
+  const found = await seriesInUse(db).get({ kind });
   if (!found) throw new Error(`No current series for ${kind}`);
   return found;
 }
