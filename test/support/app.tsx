@@ -5,7 +5,7 @@ import { App } from '@/shell/App';
 
 export { openDeviceStore, wipeDevice } from './device';
 
-export const PHONE = { width: 360, height: 640 };
+const PHONE = { width: 360, height: 640 };
 export const TABLET = { width: 1280, height: 800 };
 
 /** Starts the whole app on whatever the device holds. */
