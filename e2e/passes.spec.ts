@@ -16,9 +16,9 @@ async function openStore(page: Page) {
   await addItem(store, { sku: '22423', name: 'Cake stand', opening: '500' });
   const wire = await addItem(store, { sku: 'WIRE', name: 'Wire', unit: 'kg', opening: '80' });
   await issue(store, [[wire, 5]], {
-    partyName: 'Asha Rao',
-    partyCompany: 'Rao Builders',
-    driverName: 'Imran',
+    partyName: 'North depot',
+    partyCompany: 'Hill Builders',
+    driverName: 'Night driver',
   });
   await seedDatabase(page, bytes());
 }
@@ -26,7 +26,7 @@ async function openStore(page: Page) {
 async function goToItems(page: Page) {
   await openStore(page);
   await button(page, 'New gate pass').click();
-  await button(page, /^Use receiver Asha Rao/).click();
+  await button(page, /^Use receiver North depot/).click();
   await button(page, 'Next').click();
   await expect(page.getByRole('searchbox', { name: 'Search or scan items' })).toBeFocused();
 }
@@ -44,7 +44,7 @@ test('a one-line pass to a known receiver prints in six taps, typing only the qu
   };
 
   await tap(button(page, 'New gate pass'));
-  await tap(button(page, /^Use receiver Asha Rao/));
+  await tap(button(page, /^Use receiver North depot/));
   await tap(button(page, 'Next'));
   await tap(button(page, /^Add Wire/));
   await expect(quantity(page, 'Wire')).toBeFocused();
@@ -54,7 +54,7 @@ test('a one-line pass to a known receiver prints in six taps, typing only the qu
 
   expect(await page.evaluate('taps')).toBe(6);
   expect(printout.title).toBe('GP-00002');
-  for (const text of ['Asha Rao', 'Rao Builders', 'MH12AB1234', 'Imran', 'Wire', '12.5'])
+  for (const text of ['North depot', 'Hill Builders', 'MH12AB1234', 'Night driver', 'Wire', '12.5'])
     expect(printout.html).toContain(text);
 
   await page.goBack();
@@ -108,13 +108,13 @@ test('Back goes through the steps, and the draft survives a reload', async ({ pa
   await button(page, /^Add Wire/).click();
   await quantity(page, 'Wire').fill('2.');
   await page.goBack();
-  await expect(page.getByRole('textbox', { name: 'Receiver name' })).toHaveValue('Asha Rao');
+  await expect(page.getByRole('textbox', { name: 'Receiver name' })).toHaveValue('North depot');
   await page.goBack();
   await expect(button(page, 'Drafts (1)')).toBeVisible();
 
   await page.reload();
   await button(page, 'Drafts (1)').click();
-  await button(page, /^Asha Rao/).click();
+  await button(page, /^North depot/).click();
   await button(page, 'Next').click();
   await expect(quantity(page, 'Wire')).toHaveValue('2.');
 });

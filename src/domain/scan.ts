@@ -16,6 +16,8 @@ export interface KeyRun {
   strokes: number;
   firstAt: number;
   lastAt: number;
+  /** When Enter followed them. */
+  enteredAt?: number;
 }
 
 /** Nobody puts down a phone and pulls a scanner's trigger in less. */
@@ -36,12 +38,18 @@ export function withKeys(run: KeyRun | null, from: string, to: string, at: numbe
     : { before: from, typed: added ?? to, strokes: 1, firstAt: at, lastAt: at };
 }
 
+function beyondFingers(strokes: number, ms: number): boolean {
+  return strokes >= BEYOND_FINGERS.strokes && ms < (strokes - 1) * BEYOND_FINGERS.keyMs;
+}
+
 /** Whether a run that ended in Enter came from a scanner. A `maybe` did only if it is some item's code. */
-export function scanLikelihood({ typed, strokes, firstAt, lastAt }: KeyRun): 'sure' | 'maybe' | 'no' {
+export function scanLikelihood(run: KeyRun): 'sure' | 'maybe' | 'no' {
+  const { typed, strokes, firstAt, lastAt, enteredAt = Infinity } = run;
   const keys = typed.length;
   if (keys < SHORTEST_CODE) return 'no';
+  // Enter is a stroke too, which is what tells a code of three digits from a quantity.
   const unbroken =
-    strokes >= BEYOND_FINGERS.strokes && lastAt - firstAt < (strokes - 1) * BEYOND_FINGERS.keyMs;
+    beyondFingers(strokes, lastAt - firstAt) || beyondFingers(strokes + 1, enteredAt - firstAt);
   // A weighing scale that types is as fast, and sends a decimal mark.
   if (unbroken && !/[.,]/.test(typed)) return 'sure';
   const quick = lastAt - firstAt < keys * SCANNER_KEY_MS;

@@ -44,7 +44,7 @@ test('a period is whole local days, both ends included, whatever the order of th
 
 test('search finds a number, a receiver, a vehicle or an item', async () => {
   const { store, drill, ladder, cement } = await yard();
-  await issue(store, [[drill, 1]], { partyName: 'José Núñez', vehicleNo: 'ka 05 xy 77' });
+  await issue(store, [[drill, 1]], { partyName: 'Almacén Cañada', vehicleNo: 'ka 05 xy 77' });
   await issue(
     store,
     [
@@ -58,7 +58,7 @@ test('search finds a number, a receiver, a vehicle or an item', async () => {
   const cases = {
     'gp-00002': ['GP-00002'],
     'GP-1': ['GP-00001'],
-    'nunez jose': ['GP-00001'],
+    'canada almacen': ['GP-00001'],
     apex: ['GP-00002'],
     KA05XY77: ['GP-00001'],
     'ka 05 xy 77': ['GP-00001'],

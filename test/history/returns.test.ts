@@ -25,7 +25,7 @@ async function lend() {
       [yard.drill, 5],
       [yard.cement, '2.5'],
     ],
-    { partyName: 'Asha', dueOn: '2027-03-12' },
+    { partyName: 'Workshop', dueOn: '2027-03-12' },
   );
   clock.now = new Date(2027, 2, 15, 9).getTime();
   const giveBack = (amounts: Amounts, datedOn = '2027-03-15', token?: string) =>
@@ -93,7 +93,7 @@ test('a return is a numbered record under the pass and its party, and happens on
     kind: 'return',
     number: 'RET-00001',
     parent: pass,
-    partyName: 'Asha',
+    partyName: 'Workshop',
     datedOn: '2027-03-11',
     remarks: 'Clean',
     lines: [{ sku: 'CEM-1', quantity: 300 }],
@@ -174,15 +174,15 @@ test('a write-off needs a reason, moves no stock, and closes the pass with the r
 
 test('a pass is overdue from the day after its due date, until it is settled', async () => {
   const { store, drill, cement, giveBack } = await lend();
-  await issue(store, [[drill, 2]], { partyName: 'Bilal', dueOn: '2027-03-20' });
+  await issue(store, [[drill, 2]], { partyName: 'East depot', dueOn: '2027-03-20' });
   await issue(store, [[drill, 1]]);
   expect(await store.read(countOverdue, '2027-03-12')).toBe(0);
   expect(await store.read(countOverdue, '2027-03-13')).toBe(1);
   expect(await numbers(store, { open: true })).toEqual(['GP-00002', 'GP-00001']);
   expect(await numbers(store, { overdueOn: '2027-03-15' })).toEqual(['GP-00001']);
   expect(await store.read(outstandingOfItem, drill)).toMatchObject([
-    { partyName: 'Asha', quantity: 5000 },
-    { partyName: 'Bilal', quantity: 2000 },
+    { partyName: 'Workshop', quantity: 5000 },
+    { partyName: 'East depot', quantity: 2000 },
   ]);
 
   must(

@@ -23,7 +23,7 @@ test('half-typed values survive a restart, and the draft is listed, resumed and 
   await screen.unmount();
 
   await launch();
-  await resume('Asha Rao');
+  await resume('North depot');
   expect(await field('Quantity of Wire')).toHaveDisplayValue('1,');
   await press('Discard draft');
   await press('Discard');
@@ -36,9 +36,9 @@ test('leaving saves what was just typed, and a form that was emptied leaves no d
   await addItem(store, { sku: 'Bolt' });
   await launch();
   await press('New gate pass');
-  await type('Receiver name', 'As');
+  await type('Receiver name', 'Work');
   await press('Back');
-  await resume('As');
+  await resume('Work');
   await type('Receiver name', ' ');
   await press('Back');
   await see('No drafts');
@@ -52,16 +52,16 @@ test('going to the background saves without waiting for a pause, and a failed sa
   await field('Receiver name');
 
   jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
-  await fireEvent.changeText(screen.getByLabelText('Receiver name'), 'As');
+  await fireEvent.changeText(screen.getByLabelText('Receiver name'), 'Work');
   const listeners = jest.mocked(AppState.addEventListener).mock.calls.filter(([event]) => event === 'change');
   await act(async () => listeners.at(-1)![1]('background'));
   jest.useRealTimers();
   await eventually(async () =>
-    expect(await draftsIn(store)).toMatchObject([{ header: { partyName: 'As' } }]),
+    expect(await draftsIn(store)).toMatchObject([{ header: { partyName: 'Work' } }]),
   );
 
   disk.full = true;
-  await type('Receiver name', 'Asha');
+  await type('Receiver name', 'Workshop');
   await see(/^This draft is not saved. Storage is full/);
 });
 
@@ -99,7 +99,11 @@ test('two drafts preview the same number, and a double press issues the first on
 
 test('a save that arrives after the issue does not bring the draft back', async () => {
   const store = await freshStore();
-  const draft = await seedDraft(store, [[await addItem(store, { sku: 'Bolt', opening: '9' }), 1]], 'Asha');
+  const draft = await seedDraft(
+    store,
+    [[await addItem(store, { sku: 'Bolt', opening: '9' }), 1]],
+    'Workshop',
+  );
   const { token, content } = draft;
   must(await store.write(issuePass, { ...content, draftToken: token }, { token }));
   must(await store.write(saveDraft, draft));
@@ -110,11 +114,11 @@ test('an item in a draft cannot be deleted, and once archived the draft says so'
   const store = await freshStore();
   await addItem(store, { sku: 'Nut' });
   const bolt = await addItem(store, { sku: 'Bolt', opening: '9' });
-  await seedDraft(store, [[bolt, 1]], 'Asha');
+  await seedDraft(store, [[bolt, 1]], 'Workshop');
   expect((await store.write(deleteItem, bolt)).ok).toBe(false);
   must(await store.write(archiveItem, bolt));
   await launch();
-  await resume('Asha');
+  await resume('Workshop');
   await see(/^Bolt is archived/);
   await press('Remove Bolt');
   await eventually(async () => expect(await draftsIn(store)).toMatchObject([{ lines: [] }]));
@@ -124,12 +128,12 @@ test('a repeat keeps the receiver and the lines, and drops what belonged to the 
   const store = await freshStore();
   const wire = await addItem(store, { sku: 'Wire', unit: 'kg', opening: '9' });
   const { id } = await issue(store, [[wire, 1.5]], {
-    driverName: 'Imran',
+    driverName: 'Night driver',
     reference: 'PO-1',
     dueOn: '2999-01-01',
   });
   expect((await store.read(startDraft, { kind: 'pass', repeatOf: id, mark: ',' })).content).toMatchObject({
-    header: { partyName: 'Site office', driverName: 'Imran', reference: '', dueOn: '' },
+    header: { partyName: 'Site office', driverName: 'Night driver', reference: '', dueOn: '' },
     lines: [{ itemId: wire, quantity: '1,5' }],
   });
 });

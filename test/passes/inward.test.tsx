@@ -12,10 +12,10 @@ test('an inward note is left as a draft, resumed, scanned and recorded in its ow
   await launch(TABLET);
   await press('More');
   await press(/Goods inward$/);
-  await type('Supplier name', 'Kiran Steel');
+  await type('Supplier name', 'Steel mill');
   await type('Supplier’s document number', 'INV-88');
   await press('Back');
-  await resume('Kiran Steel');
+  await resume('Steel mill');
   await press('Next');
   await addLine('Wire', '1.005');
   await scan('890123');

@@ -36,7 +36,7 @@ test('the receiver and the vehicle are checked at their fields', async () => {
   await press('Next');
   await see('Too long: use at most 80 characters.');
 
-  await type('Receiver name', 'Asha');
+  await type('Receiver name', 'Workshop');
   await press('By hand');
   await press('Next');
   await field('Search or scan items');
@@ -86,31 +86,31 @@ test('a suggestion fills in the last trip, and the optional fields reach the pas
   await addItem(store, { sku: 'Anchor', opening: '5' });
   const drill = await addItem(store, { sku: 'Drill', opening: '5' });
   const trip = {
-    partyName: 'Asha Rao',
-    partyCompany: 'Rao Builders',
+    partyName: 'North depot',
+    partyCompany: 'Hill Builders',
     partyPhone: '555 0100',
     vehicleNo: 'KA01X9',
-    driverName: 'Imran',
+    driverName: 'Night driver',
     destination: 'Site 4',
   };
   await issue(store, [[drill, 1]], { ...trip, reference: 'OLD' });
-  await issue(store, [[drill, 1]], { partyName: 'Zed', issuedBy: 'Meera' });
+  await issue(store, [[drill, 1]], { partyName: 'Paint shop', issuedBy: 'Day shift' });
   await launch();
   await press('New gate pass');
-  await field('Use receiver Zed');
+  await field('Use receiver Paint shop');
   await type('Receiver name', 'build');
-  await eventually(() => expect(screen.queryByLabelText('Use receiver Zed')).toBeNull());
-  await press(/^Use receiver Asha Rao/);
+  await eventually(() => expect(screen.queryByLabelText('Use receiver Paint shop')).toBeNull());
+  await press(/^Use receiver North depot/);
   await fireEvent(await field('Returnable'), 'valueChange', true);
   await press('Next');
   await see('Fill this in.');
   await press('In 7 days');
   await type('Purpose', 'Repair');
-  await press('More details (issued by Meera)');
+  await press('More details (issued by Day shift)');
   await type('Reference', 'PO-7');
   await press('Next');
 
-  await see('Usual for Asha Rao');
+  await see('Usual for North depot');
   const choices = screen.getAllByRole('button', { name: /^Add \w+,/ });
   expect(choices[0]).toHaveAccessibleName(/^Add Drill/);
   await addLine('Drill', '2');
@@ -122,7 +122,7 @@ test('a suggestion fills in the last trip, and the optional fields reach the pas
   await see('Cancel pass');
   expect(await store.read(getDocument, 3)).toMatchObject({
     ...trip,
-    issuedBy: 'Meera',
+    issuedBy: 'Day shift',
     reference: 'PO-7',
     purpose: 'Repair',
     dueOn: shiftDay(dayOf(Date.now()), 7),
@@ -137,10 +137,10 @@ test('a 201st line is refused, and the 200 are issued', async () => {
   await seedDraft(
     store,
     ids.slice(0, 200).map((id) => [id, 1]),
-    'Asha',
+    'Workshop',
   );
   await launch();
-  await resume('Asha');
+  await resume('Workshop');
   await scan('P201');
   await see(/The most is 200 lines, and this has 201/);
   await scan('P200');
@@ -154,9 +154,9 @@ test('a 201st line is refused, and the 200 are issued', async () => {
 test('a full disk while issuing keeps the books and the draft, and Issue works once there is room', async () => {
   const store = await freshStore();
   const bolt = await addItem(store, { sku: 'Bolt', opening: '9' });
-  await seedDraft(store, [[bolt, 4]], 'Asha');
+  await seedDraft(store, [[bolt, 4]], 'Workshop');
   await launch();
-  await resume('Asha');
+  await resume('Workshop');
   await field('Quantity of Bolt');
   await press('Next');
   await see('GP-00001');

@@ -4,7 +4,7 @@ import { scanLikelihood, withKeys, type KeyRun } from '@/domain/scan';
 
 import { launch, see } from '../support/app';
 import { addItem } from '../support/books';
-import { eventually, field, freshStore, startPass } from './steps';
+import { addLine, eventually, field, freshStore, startPass } from './steps';
 
 async function openItems() {
   const store = await freshStore();
@@ -19,7 +19,7 @@ async function openItems() {
       await fireEvent.changeText(box, text);
     }
   };
-  return { box, keys, enter: () => fireEvent(box, 'submitEditing') };
+  return { store, box, keys, enter: () => fireEvent(box, 'submitEditing') };
 }
 
 test('a scan that arrives before the phone has emptied the box is read on its own', async () => {
@@ -47,13 +47,40 @@ test('Enter after a search keeps several matches on show, and takes the only one
   expect(await field('Quantity of Part A1B2')).toHaveDisplayValue('');
 });
 
+test('a scan behind a search left in the box is read alone, unless the two make a code', async () => {
+  const { keys, enter, store } = await openItems();
+  for (const sku of ['BLT-10', 'XBLT-10']) await addItem(store, { sku, opening: '9' });
+  for (const left of ['part', 'X']) {
+    await keys(left);
+    const later = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 1000);
+    await keys(`${left}BLT`, `${left}BLT-10`);
+    later.mockRestore();
+    await enter();
+  }
+  expect(await field('Quantity of XBLT-10')).toHaveDisplayValue('1');
+  expect(await field('Quantity of BLT-10')).toHaveDisplayValue('1');
+});
+
+test('an unknown code of three digits, scanned into a quantity, is offered as a new item', async () => {
+  await openItems();
+  await addLine('Part A1', '');
+  const quantity = await field('Quantity of Part A1');
+  const frozen = jest.spyOn(Date, 'now').mockReturnValue(Date.now());
+  for (const text of ['5', '55', '550']) await fireEvent.changeText(quantity, text);
+  await fireEvent(quantity, 'submitEditing');
+  frozen.mockRestore();
+  await see('No item has the code 550.');
+  expect(quantity).toHaveDisplayValue('');
+});
+
 test.each([
   ['BLT-10', 5, 'sure'],
   ['8901234567890', 5, 'sure'],
   ['22423', 5, 'sure'],
   ['22423', 60, 'maybe'],
   ['12.750', 5, 'maybe'],
-  ['250', 5, 'maybe'],
+  ['250', 5, 'sure'],
+  ['250', 60, 'maybe'],
   ['12 kg', 200, 'maybe'],
   ['22423', 200, 'no'],
   ['12', 5, 'no'],
@@ -64,9 +91,9 @@ test.each([
     run = withKeys(run, held, held + key, 1000 + index * gap);
   });
   expect(run).toMatchObject({ before: '7', typed: keys });
-  expect(scanLikelihood(run)).toBe(likelihood);
+  expect(scanLikelihood({ ...run, enteredAt: run.lastAt + gap })).toBe(likelihood);
 });
 
 test('a pasted quantity is a scan only if it is an item’s code', () => {
-  expect(scanLikelihood(withKeys(null, '', '12500', 0))).toBe('maybe');
+  expect(scanLikelihood({ ...withKeys(null, '', '12500', 0), enteredAt: 1 })).toBe('maybe');
 });

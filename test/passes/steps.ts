@@ -44,7 +44,7 @@ export async function resume(partyName: string) {
 
 export async function startPass() {
   await press('New gate pass');
-  await type('Receiver name', 'Asha Rao');
+  await type('Receiver name', 'North depot');
   await press('By hand');
   await press('Next');
 }

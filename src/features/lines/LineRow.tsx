@@ -116,7 +116,7 @@ export const LineRow = memo(function LineRow(props: Props): ReactElement {
           onBlur={() => setFilled(line.quantity !== '')}
           contentStyle={styles.figure}
           onSubmitEditing={() => {
-            events.entered(itemId, run.current);
+            events.entered(itemId, run.current && { ...run.current, enteredAt: Date.now() });
             run.current = null;
           }}
           style={styles.quantity}

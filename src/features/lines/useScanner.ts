@@ -2,9 +2,13 @@ import PQueue from 'p-queue';
 import { useRef, useState } from 'react';
 import { Platform, type TextInputProps } from 'react-native';
 
+import { findItemByCode } from '@/data/item-search';
+import type { Db } from '@/data/store';
 import { ok } from '@/domain/problem';
+import { scanLikelihood, withKeys, type KeyRun } from '@/domain/scan';
 import { cleanText } from '@/domain/text';
 import { describeProblem } from '@/i18n/wording';
+import { useStore } from '@/ui/books/BooksProvider';
 import { useNotify } from '@/ui/Notices';
 import { attempt } from '@/ui/useAction';
 
@@ -24,16 +28,24 @@ export interface Scanner {
   enqueue(job: () => Promise<unknown> | void): Promise<void>;
 }
 
+/** A scan may land behind words left in the box. The whole text comes first, since a busy phone can break a run. */
+async function codeAmong(db: Db, { whole, tail }: { whole: string; tail: string }): Promise<string> {
+  return !(await findItemByCode(db, whole)) && (await findItemByCode(db, tail)) ? tail : whole;
+}
+
 /** A box that a scanner types into. Enter empties it at once, and the codes are handled one by one, in order. */
 export function useScanner(onCode: (code: string, putBack: () => void) => Promise<unknown> | void): Scanner {
+  const store = useStore();
   const notify = useNotify();
   const [text, showText] = useState('');
   const [queue] = useState(() => new PQueue({ concurrency: 1 }));
   // A phone ignores a request to empty a field in which another key has landed since. The next code then arrives
   // behind the last one, so `spent` counts the characters of `held` that have been handled.
   const box = useRef({ text: '', held: '', spent: 0 });
+  const run = useRef<KeyRun | null>(null);
 
   function setText(next: string): void {
+    run.current = null;
     box.current.text = next;
     showText(next);
   }
@@ -55,14 +67,24 @@ export function useScanner(onCode: (code: string, putBack: () => void) => Promis
     onSelectionChange: ({ nativeEvent }) => {
       if (nativeEvent.selection.end === 0) box.current.spent = 0;
     },
-    onChangeText: (typed) => setText(typed === box.current.held ? typed.slice(box.current.spent) : typed),
+    onChangeText: (typed) => {
+      const next = typed === box.current.held ? typed.slice(box.current.spent) : typed;
+      const keys = withKeys(run.current, box.current.text, next, Date.now());
+      setText(next);
+      run.current = keys;
+    },
     onSubmitEditing: () => {
       const code = cleanText(box.current.text);
+      const keys = run.current;
+      const tail = keys?.before && scanLikelihood(keys) === 'sure' ? cleanText(keys.typed) : '';
       box.current.spent = box.current.held.length;
       setText('');
       // Words that turn out to be a search go back in the box, unless something else has been typed since.
       const putBack = (): void => setText(box.current.text || code);
-      if (code !== '') void enqueue(() => onCode(code, putBack));
+      if (code === '') return;
+      void enqueue(async () =>
+        onCode(tail ? await store.read(codeAmong, { whole: code, tail }) : code, putBack),
+      );
     },
   };
   return { text, setText, input, enqueue };
