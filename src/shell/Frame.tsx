@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import { useMemo, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useColorScheme, View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -8,19 +8,21 @@ import { useLanguage } from '@/features/settings/app-language';
 import { rootViewProps } from '@/platform/direction';
 import { Icon } from '@/ui/Icon';
 import { Notices } from '@/ui/Notices';
-import { darkTheme, lightTheme } from '@/ui/theme';
+import { darkTheme, fittedTo, lightTheme } from '@/ui/theme';
 
 const PAPER_SETTINGS = { icon: (props: ComponentProps<typeof Icon>) => <Icon {...props} /> };
 
 /** What every screen needs, whether or not the books have opened. */
 export function Frame({ children }: { children: ReactNode }): ReactElement {
-  const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
+  const language = useLanguage();
+  const colours = useColorScheme() === 'dark' ? darkTheme : lightTheme;
+  const theme = useMemo(() => fittedTo(language, colours), [language, colours]);
   return (
     <SafeAreaProvider>
       <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
         <StatusBar style="light" />
         <View
-          {...rootViewProps(useLanguage())}
+          {...rootViewProps(language)}
           style={[styles.ground, { backgroundColor: theme.colors.background }]}
         >
           <Notices>{children}</Notices>

@@ -22,13 +22,15 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
   const frame = rail
     ? {
         backgroundColor: colors.bar,
-        paddingTop: insets.top + 56,
+        paddingTop: insets.top,
+        paddingBottom: insets.bottom,
         paddingStart: Math.max(insets.left, insets.right),
       }
     : [styles.bar, { backgroundColor: colors.surfaceVariant, paddingBottom: insets.bottom }];
   const ink = rail ? colors.onBar : colors.onSurface;
   return (
     <View role="navigation" style={frame}>
+      {rail && <View style={styles.besideAppBar} />}
       {state.routes.map(({ key, name }, index) => {
         const current = index === state.index;
         const title = descriptors[key]?.options.title;
@@ -68,9 +70,17 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row' },
   barTab: { flex: 1, paddingVertical: space.xs },
-  railTab: { minWidth: 88, paddingVertical: space.md, paddingHorizontal: space.xs },
+  // On a phone on its side, the gap and then the tabs give up height.
+  besideAppBar: { height: 56, flexShrink: 100 },
+  railTab: {
+    minWidth: 88,
+    flexBasis: 72,
+    flexShrink: 1,
+    justifyContent: 'center',
+    paddingHorizontal: space.xs,
+  },
   content: { alignItems: 'center', gap: 2 },
   mark: { borderRadius: RADIUS, paddingHorizontal: space.lg, paddingVertical: 3 },
-  label: { textAlign: 'center', letterSpacing: 0 },
+  label: { textAlign: 'center' },
   current: { fontWeight: '700' },
 });

@@ -8,6 +8,7 @@ import { describeProblem } from '@/i18n/wording';
 import { Icon } from './Icon';
 import { useTone, type Tone } from './Tag';
 import { RADIUS, space } from './theme';
+import { useAnnouncement } from './useAnnouncement';
 
 interface Props {
   text: string;
@@ -33,7 +34,9 @@ export function Banner({ text, tone = 'info', icon, children }: Props): ReactEle
 }
 
 export function Problems({ problems }: { problems: readonly Problem[] }): ReactElement | null {
-  return problems.length > 0 ? <Banner tone="red" text={problems.map(describeProblem).join('\n')} /> : null;
+  const text = problems.map(describeProblem).join('\n');
+  useAnnouncement(text);
+  return text ? <Banner tone="red" text={text} /> : null;
 }
 
 const styles = StyleSheet.create({

@@ -1,14 +1,13 @@
 import { lazy, Suspense, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 
 import type { Day } from '@/domain/day';
 import { formatDay } from '@/i18n/format';
 import { t } from '@/i18n/t';
 
 import { Button } from './Button';
-import { FieldNote } from './FieldNote';
-import { space, useColors } from './theme';
+import { FieldLabel, FieldNote } from './FieldNote';
+import { space } from './theme';
 
 const CalendarDialog = lazy(() => import('./CalendarDialog'));
 
@@ -22,14 +21,11 @@ interface Props {
 
 /** A day, chosen from a calendar: a typed one would be ambiguous between locales. */
 export function DayField({ label, value, error, onChange }: Props): ReactElement {
-  const colors = useColors();
   const [open, setOpen] = useState(false);
   const shown = value === '' ? t('common.dates.choose') : formatDay(value);
   return (
     <View style={styles.field}>
-      <Text variant="titleSmall" aria-hidden style={{ color: colors.onSurfaceVariant }}>
-        {label}
-      </Text>
+      <FieldLabel text={label} />
       <Button
         icon="calendar"
         label={shown}

@@ -3,6 +3,15 @@ import { Text } from 'react-native-paper';
 
 import { useColors } from './theme';
 
+/** The words above a control, which has them as its own name for screen readers. */
+export function FieldLabel({ text }: { text: string }): ReactElement {
+  return (
+    <Text variant="titleSmall" aria-hidden style={{ color: useColors().onSurfaceVariant }}>
+      {text}
+    </Text>
+  );
+}
+
 /** The line under a control: its error, or else its hint. */
 export function FieldNote({ error, hint }: { error?: string; hint?: string }): ReactElement | null {
   const colors = useColors();

@@ -1,49 +1,62 @@
-import { createContext, useCallback, useContext, useState, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
-import { Snackbar } from 'react-native-paper';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useId,
+  useState,
+  type Dispatch,
+  type ReactElement,
+  type ReactNode,
+  type SetStateAction,
+} from 'react';
+import { AccessibilityInfo } from 'react-native';
 
-import { t } from '@/i18n/t';
+interface Notice {
+  text: string;
+  kind: 'done' | 'error';
+}
 
-import { FORM_WIDTH } from './theme';
+interface Shelf {
+  id: string;
+  rank: number;
+}
 
-type Notify = (text: string, kind?: 'done' | 'error') => void;
+interface Board {
+  notice: Notice | null;
+  close(): void;
+  /** Those in sight, in the order in which they came. */
+  shelves: Shelf[];
+  setShelves: Dispatch<SetStateAction<Shelf[]>>;
+}
+
+type Notify = (text: string, kind?: Notice['kind']) => void;
+
+const DURATION = { done: 3000, error: 12_000 };
 
 const NotifyContext = createContext<Notify>(() => {
   throw new Error('No Notices above this component');
 });
+const BoardContext = createContext<Board>({ notice: null, close() {}, shelves: [], setShelves() {} });
 
-const DURATION = { done: 3000, error: 12_000 };
-
-/** Shows short messages over the app bar, where neither the keyboard nor the main button is. */
+/** Keeps the one short message of the moment, which outlives the screen or dialog that gave it. */
 export function Notices({ children }: { children: ReactNode }): ReactElement {
-  const { top } = useSafeAreaInsets();
-  const [notice, setNotice] = useState<{ text: string; duration: number; id: number } | null>(null);
+  const [notice, setNotice] = useState<Notice | null>(null);
+  const [shelves, setShelves] = useState<Shelf[]>([]);
   const notify = useCallback<Notify>((text, kind = 'done') => {
-    setNotice((last) => ({ text, duration: DURATION[kind], id: (last?.id ?? 0) + 1 }));
-    // The snackbar is a live region, which iOS does not have.
-    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(text);
+    setNotice({ text, kind });
+    AccessibilityInfo.announceForAccessibility(text);
   }, []);
-  const close = (): void => setNotice(null);
+  useEffect(() => {
+    if (!notice) return undefined;
+    const timer = setTimeout(() => setNotice(null), DURATION[notice.kind]);
+    return () => clearTimeout(timer);
+  }, [notice]);
   return (
     <NotifyContext value={notify}>
-      {children}
-      {notice && (
-        <View style={[styles.shelf, { top }]}>
-          <Snackbar
-            key={notice.id}
-            visible
-            duration={notice.duration}
-            onDismiss={close}
-            icon="close"
-            onIconPress={close}
-            iconAccessibilityLabel={t('common.close')}
-            wrapperStyle={styles.notice}
-          >
-            {notice.text}
-          </Snackbar>
-        </View>
-      )}
+      <BoardContext value={{ notice, close: () => setNotice(null), shelves, setShelves }}>
+        {children}
+      </BoardContext>
     </NotifyContext>
   );
 }
@@ -52,7 +65,16 @@ export function useNotify(): Notify {
   return useContext(NotifyContext);
 }
 
-const styles = StyleSheet.create({
-  shelf: { position: 'absolute', start: 48, end: 0, alignItems: 'center', pointerEvents: 'box-none' },
-  notice: { position: 'relative', maxWidth: FORM_WIDTH, paddingBottom: 0 },
-});
+/** The notice, for the last of the shelves in sight that has the highest rank. The others get null. */
+export function useShelvedNotice(rank: number, inSight: boolean): (Notice & { close(): void }) | null {
+  const { notice, close, shelves, setShelves } = useContext(BoardContext);
+  const id = useId();
+  useEffect(() => {
+    if (!inSight) return undefined;
+    setShelves((others) => [...others, { id, rank }]);
+    return () => setShelves((all) => all.filter((shelf) => shelf.id !== id));
+  }, [id, rank, inSight, setShelves]);
+  const highest = Math.max(...shelves.map((shelf) => shelf.rank));
+  const front = shelves.findLast((shelf) => shelf.rank === highest);
+  return notice && front?.id === id ? { ...notice, close } : null;
+}

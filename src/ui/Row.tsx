@@ -52,6 +52,7 @@ export function Row(props: RowProps): ReactElement {
       role="button"
       aria-label={accessibilityLabel}
       aria-current={selected}
+      accessibilityState={{ selected }}
       onPress={onPress}
       style={frame}
     >

@@ -5,7 +5,7 @@ import { t } from '@/i18n/t';
 
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
-import type { Focusable } from './TextField';
+import { inputText, PLAIN_INPUT, type Focusable } from './TextField';
 import { RADIUS, space, TARGET, useColors } from './theme';
 
 interface Props extends TextInputProps {
@@ -27,19 +27,18 @@ export function SearchBox({ label, inputRef, children, ...input }: Props): React
       <View style={[styles.box, { backgroundColor: colors.surfaceVariant, borderColor }]}>
         <Icon name="magnify" size={22} />
         <TextInput
+          {...PLAIN_INPUT}
           ref={inputRef}
           role="searchbox"
           aria-label={label}
           placeholder={label}
           placeholderTextColor={colors.onSurfaceVariant}
-          selectionColor={colors.primary}
-          autoCorrect={false}
+          cursorColor={colors.primary}
           autoCapitalize="none"
-          autoComplete="off"
           returnKeyType="search"
-          submitBehavior="submit"
-          blurOnSubmit={false}
-          style={[styles.input, { color: colors.onSurface }]}
+          // On its side, Android would hide the list behind a full-screen field.
+          disableFullscreenUI
+          style={[inputText(colors.onSurface), styles.input]}
           {...input}
           onFocus={(event) => {
             setFocused(true);
@@ -77,14 +76,5 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     paddingStart: space.md,
   },
-  // The box shows the focus, in place of the browser's ring around the text alone.
-  input: {
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-    flex: 1,
-    minWidth: 0,
-    minHeight: TARGET,
-    fontSize: 16,
-    paddingHorizontal: space.xs,
-  },
+  input: { minHeight: TARGET, paddingHorizontal: space.xs },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Switch, Text } from 'react-native-paper';
 
 import { Muted } from './text';
@@ -15,16 +15,16 @@ interface Props {
 export function SwitchRow({ label, hint, value, onChange }: Props): ReactElement {
   return (
     <View style={styles.row}>
-      <Text variant="bodyLarge" aria-hidden onPress={() => onChange(!value)} style={styles.words}>
-        {label}
-        {hint ? <Muted variant="bodySmall">{`\n${hint}`}</Muted> : null}
-      </Text>
-      <Switch aria-label={label} accessibilityHint={hint} value={value} onValueChange={onChange} />
+      <Pressable aria-hidden tabIndex={-1} onPress={() => onChange(!value)} style={styles.words}>
+        <Text variant="bodyLarge">{label}</Text>
+        {hint ? <Muted variant="bodySmall">{hint}</Muted> : null}
+      </Pressable>
+      <Switch accessibilityLabel={label} accessibilityHint={hint} value={value} onValueChange={onChange} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: TARGET, flexDirection: 'row', alignItems: 'center', gap: space.md },
-  words: { flex: 1, paddingVertical: space.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  words: { flex: 1, minHeight: TARGET, justifyContent: 'center', paddingVertical: space.xs },
 });

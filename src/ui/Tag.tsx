@@ -66,5 +66,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: 6,
     paddingVertical: 2,
   },
-  label: { flexShrink: 1, fontWeight: '700', letterSpacing: 0 },
+  label: { flexShrink: 1, fontWeight: '700' },
 });

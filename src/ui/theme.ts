@@ -1,11 +1,14 @@
 import { configureFonts, MD3DarkTheme, MD3LightTheme, useTheme, type MD3Theme } from 'react-native-paper';
 
+import type { Language } from '@/domain/language';
 import { START_ALIGNED } from '@/platform/direction';
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 export const RADIUS = 6;
 export const TARGET = 48;
 export const FORM_WIDTH = 640;
+/** The style of a column that a tablet keeps narrow. */
+export const column = { width: '100%', maxWidth: FORM_WIDTH, alignSelf: 'center' } as const;
 
 const light = {
   bar: '#0B3C49',
@@ -37,7 +40,7 @@ const dark: typeof light = {
   tint: '#124753',
   onTint: '#CFF1F8',
   ground: '#0D1619',
-  raised: '#1C2C32',
+  raised: '#22343B',
   sunk: '#18262B',
   text: '#E4EEF0',
   muted: '#A9BDC2',
@@ -122,6 +125,16 @@ function themeFrom(base: MD3Theme, palette: typeof light): AppTheme {
 
 export const lightTheme = themeFrom(MD3LightTheme, light);
 export const darkTheme = themeFrom(MD3DarkTheme, dark);
+
+/** A phone clips what stands outside a set line height, as Nastaliq and Devanagari's vowel signs do. */
+const TALL_SCRIPTS: readonly Language[] = ['hi', 'ur', 'ar'];
+const tallFonts = Object.fromEntries(
+  Object.entries(fonts).map(([variant, font]) => [variant, { ...font, lineHeight: undefined }]),
+) as unknown as typeof fonts;
+
+export function fittedTo(language: Language, theme: AppTheme): AppTheme {
+  return TALL_SCRIPTS.includes(language) ? { ...theme, fonts: tallFonts } : theme;
+}
 
 export function useColors(): AppTheme['colors'] {
   return useTheme<AppTheme>().colors;

@@ -60,7 +60,7 @@ export function useForm<Values extends object, T>(options: FormOptions<Values, T
       setErrors(errors as FormikErrors<Values>);
       setProblems(result.problems.filter((problem) => !atField.includes(problem)));
       inputs.get(order.find((name) => name in errors) ?? '')?.focus();
-      AccessibilityInfo.announceForAccessibility(result.problems.map(describeProblem).join(' '));
+      if (atField.length > 0) AccessibilityInfo.announceForAccessibility(Object.values(errors).join(' '));
     },
   });
 

@@ -1,11 +1,11 @@
-import { NavigationContext } from '@react-navigation/native';
 import { keepPreviousData, useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useCallback, useContext, useEffect, useId, useMemo, useSyncExternalStore } from 'react';
+import { useEffect, useId, useMemo } from 'react';
 
 import type { Page, PageArgs } from '@/data/page';
 import type { Query } from '@/data/store';
 import { logError } from '@/platform/log';
 
+import { useScreenVisible } from '../useScreenVisible';
 import { useStore } from './BooksProvider';
 
 export interface Read<T> {
@@ -18,18 +18,6 @@ export interface Read<T> {
 
 export interface Pages<Row> extends Read<Row[]> {
   loadMore(): void;
-}
-
-function useScreenVisible(): boolean {
-  const navigation = useContext(NavigationContext);
-  const subscribe = useCallback(
-    (changed: () => void) => {
-      const stops = [navigation?.addListener('focus', changed), navigation?.addListener('blur', changed)];
-      return () => stops.forEach((stop) => stop?.());
-    },
-    [navigation],
-  );
-  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
 }
 
 /**
