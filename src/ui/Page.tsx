@@ -1,4 +1,11 @@
-import { createContext, useRef, type ReactElement, type RefObject } from 'react';
+import {
+  createContext,
+  useImperativeHandle,
+  useRef,
+  type ReactElement,
+  type Ref,
+  type RefObject,
+} from 'react';
 import {
   ScrollView,
   StyleSheet,
@@ -16,13 +23,15 @@ export const FieldInUse = createContext<RefObject<HostInstance | null> | null>(n
 interface Props extends Pick<ScrollViewProps, 'children' | 'contentContainerStyle' | 'tabIndex'> {
   /** No padding, for edge-to-edge rows. */
   flush?: boolean;
+  ref?: Ref<ScrollViewInstance>;
 }
 
 /** A scrolling column. As the keyboard opens it keeps the field in use in sight, which iOS does not do unasked. */
-export function Page({ flush, contentContainerStyle, children, tabIndex }: Props): ReactElement {
+export function Page({ flush, contentContainerStyle, children, tabIndex, ref }: Props): ReactElement {
   const scroller = useRef<ScrollViewInstance>(null);
   const fieldRef = useRef<HostInstance>(null);
   const scrolled = useRef(0);
+  useImperativeHandle(ref, () => scroller.current!, []);
 
   function revealField({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     const content = scroller.current?.getInnerViewRef();
