@@ -68,7 +68,8 @@ test('back up, wipe and restore gives identical rows and an identical printed pa
   try {
     await fresh.page.goto('/');
     await button(fresh.page, 'Restore a backup').click();
-    await fresh.pick(() => button(fresh.page, 'Choose backup file').click(), backup);
+    await fresh.pick(() => button(fresh.page, 'Choose backup file').click(), { ...backup, name: 'books.db' });
+    await expect(fresh.page.getByText('Backup made')).toBeVisible();
     await confirm(fresh.page, 'GP-00010');
     await expect(fresh.page.getByText('Hex bolt')).toBeVisible();
     expect(await rowsOf(await readDatabase(fresh.page))).toEqual(await rowsOf(original));
@@ -91,12 +92,18 @@ test('bad files are refused, and more restores than the pool has files leave a s
     [new Uint8Array(), 'is empty'],
     [original.slice(0, 20_000), 'cut short'],
     [original.slice().fill(0xa5, 4096, 20_000), 'is damaged'],
+    [original.slice().fill(0xa5, -8192), 'is damaged'],
     [original.slice().fill(1, 68, 72), 'another app'],
     [original.slice().fill(0xa5, 100, 600), 'is damaged'],
   ] as const) {
     await pick(bytes);
     await expect(page.getByRole('alert')).toContainText(cause);
   }
+
+  await pick(original);
+  await page.getByText('What will be lost').waitFor();
+  await page.goBack();
+  await expect(button(page, 'Choose backup file')).toBeVisible();
 
   for (let round = 0; round < 7; round++) {
     await pick(original);

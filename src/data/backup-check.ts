@@ -20,8 +20,8 @@ export async function hasSameSchema(file: Connection, reference: Connection): Pr
 }
 
 /** Every page, index and constraint. */
-export async function hasSoundPages(file: Connection): Promise<boolean> {
-  return (await file.query('PRAGMA integrity_check(1)'))[0]?.[0] === 'ok';
+export async function hasSoundPages(query: (sql: string) => Promise<unknown[][]>): Promise<boolean> {
+  return (await query('PRAGMA integrity_check(1)'))[0]?.[0] === 'ok';
 }
 
 /** What the schema cannot promise: that JSON parses, and that no logo is an address to be fetched. */

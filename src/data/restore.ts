@@ -50,6 +50,7 @@ export interface Losses {
   first: string;
   last: string;
   movements: number;
+  items: number;
 }
 
 const IDENTITY = { documents: 'id, number, issued_at', movements: 'id, item_id, delta, created_at' };
@@ -71,6 +72,12 @@ async function lastSharedId(live: Db, backup: Db, table: keyof typeof IDENTITY):
     else end = middle - 1;
   }
   return shared;
+}
+
+/** Items can be deleted, so they are compared by SKU. */
+async function lostItems(live: Db, backup: Db): Promise<number> {
+  const [kept] = await backup.values<[string]>(sql`SELECT json_group_array(sku_key) FROM items`);
+  return live.$count(items, sql`${items.skuKey} NOT IN (SELECT value FROM json_each(${kept?.[0]}))`);
 }
 
 /** What the live books hold that the backup does not. */
@@ -95,6 +102,7 @@ export async function lossesFrom(live: Db, backup: Db): Promise<Losses> {
     first: await numberAt(documents.id),
     last: await numberAt(desc(documents.id)),
     movements: movements?.[0] ?? 0,
+    items: await lostItems(live, backup),
   };
 }
 

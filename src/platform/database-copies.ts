@@ -6,7 +6,7 @@ import type { Connection } from '@/data/connection';
 import { ok, type Result } from '@/domain/problem';
 
 import type { FileLimit } from './choose-file';
-import { connectTo } from './database';
+import { closingAfter, connectTo } from './database';
 import { DATABASE_TYPE, type DatabaseFile, type OfferWay } from './database-file';
 import { pickStoredFile, saveStoredFile } from './files';
 import { liveFile } from './live-database';
@@ -20,9 +20,13 @@ function remove(file: File): void {
 }
 
 function asDatabaseFile(file: File, name = file.name): DatabaseFile {
+  const open = async (): Promise<Connection> =>
+    connectTo(await openDatabaseAsync(file.name, { useNewConnection: true }, file.parentDirectory.uri));
   return {
     name,
-    size: file.size,
+    get size() {
+      return file.size;
+    },
     async readStart(length) {
       const handle = file.open();
       try {
@@ -31,8 +35,9 @@ function asDatabaseFile(file: File, name = file.name): DatabaseFile {
         handle.close();
       }
     },
-    open: async () =>
-      connectTo(await openDatabaseAsync(file.name, { useNewConnection: true }, file.parentDirectory.uri)),
+    open,
+    queryApart: async (sql) => closingAfter(await open(), (connection) => connection.query(sql)),
+    edit: async (change) => void (await closingAfter(await open(), change)),
     offer: (way) =>
       ({ share: shareStoredFile, save: saveStoredFile })[way]({ uri: file.uri, mimeType: DATABASE_TYPE }),
     discard: () => remove(file),

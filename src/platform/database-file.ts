@@ -13,6 +13,10 @@ export interface DatabaseFile {
   size: number;
   readStart(length: number): Promise<Uint8Array>;
   open(): Promise<Connection>;
+  /** Runs one long statement that only reads, without holding up the live books. */
+  queryApart(sql: string): Promise<unknown[][]>;
+  /** Writes to the file itself, which a connection from `open` need not do. */
+  edit(change: (connection: Connection) => Promise<unknown>): Promise<void>;
   /** The browser downloads it either way. */
   offer(way: OfferWay): Promise<Result<Handover>>;
   /** Frees its space at once. Not after sharing: the other app may read it later. */

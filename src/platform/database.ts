@@ -2,6 +2,7 @@ import { backupDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'exp
 
 import type { Connection } from '@/data/connection';
 
+import { logError } from './log';
 import { statementRunner } from './statements';
 
 export const DATABASE_NAME = 'gate-pass.db';
@@ -30,6 +31,18 @@ export async function openScratchDatabase(): Promise<Connection> {
 
 export function closeDatabase(connection: Connection): Promise<void> {
   return databaseBehind(connection).closeAsync();
+}
+
+/** Closes the connection once the job is over, however it ends. */
+export async function closingAfter<T>(
+  connection: Connection,
+  job: (connection: Connection) => Promise<T>,
+): Promise<T> {
+  try {
+    return await job(connection);
+  } finally {
+    await closeDatabase(connection).catch(logError);
+  }
 }
 
 /** Replaces all of `to` in one transaction. SQLite validates nothing here: check `from` first. */

@@ -78,6 +78,16 @@ describe('backing up', () => {
     expect(await print()).toBe(printed);
   });
 
+  test('a renamed backup still tells when it was made', async () => {
+    const { backedUpAt } = readNotes();
+    await newDevice();
+    const candidate = must(await choose(store, backup))!;
+    expect(candidate).toMatchObject({ name: 'backup.db', madeAt: expect.any(Number) });
+    expect(candidate.madeAt).toBe(backedUpAt);
+    must(await restore(store, candidate));
+    expect(readNotes().backedUpAt).toBe(backedUpAt);
+  });
+
   test('only a backup that left counts as one', async () => {
     await newDevice();
     await setUpBusiness(store);
@@ -217,11 +227,12 @@ test('a backup with stray bytes is refused with a cause, or comes back with its 
 describe('numbers', () => {
   test('back up at GP-00010, issue up to GP-00015, restore: the next is GP-00016', async () => {
     for (let count = 0; count < 4; count++) await issueOne();
+    await addItem(store, { sku: 'NEW', opening: '0' });
     const candidate = must(await choose(store, backup))!;
     expect(candidate).toMatchObject({
       needsPaper: false,
       summary: { business: 'Northgate Stores', items: 3, passes: 6, otherDocuments: 6, lastPass: 'GP-00010' },
-      replaces: { documents: 4, first: 'GP-00011', last: 'GP-00014', movements: 4 },
+      replaces: { documents: 4, first: 'GP-00011', last: 'GP-00014', movements: 4, items: 1 },
     });
     expect(await issueOne()).toBe('GP-00015');
 
@@ -274,6 +285,13 @@ describe('numbers', () => {
       ['GRN', 3, 9],
     ]);
     expect(await store.read(auditBooks)).toEqual([]);
+  });
+
+  test('so does a device that has issued less than the backup, such as one trial pass', async () => {
+    await newDevice();
+    await setUpBusiness(store);
+    await issue(store, [[await addItem(store, { sku: 'X', opening: '1' }), 1]]);
+    expect(must(await choose(store, backup))!.needsPaper).toBe(true);
   });
 
   test.each([

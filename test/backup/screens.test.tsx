@@ -78,7 +78,8 @@ test('Check books says that sound books add up, and names what does not', async 
   await store.borrow((connection) => connection.exec('DELETE FROM outstanding'));
   await press('Check again');
   await see('1 thing does not add up');
-  await see(/What is still out on GP-00004/);
+  await press(/What is still out on GP-00004/);
+  await see('Print');
 });
 
 test.each([

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { Text } from 'react-native-paper';
 
 import { formatDateTime, formatNumber } from '@/i18n/format';
 import { t } from '@/i18n/t';
@@ -9,17 +10,21 @@ import { Facts, Muted } from '@/ui/text';
 import { describeFinding } from './finding-words';
 import type { Candidate } from './restore';
 
+const timeOf = (at: number | null): string | null => (at === null ? null : formatDateTime(at));
+
 function lossesInWords({
   business,
   documents,
   first,
   last,
   movements,
-}: NonNullable<Candidate['replaces']>): string {
+  items,
+}: NonNullable<Candidate['replaces']>): string[] {
   const sentences: string[] = [t('backup.confirm.replaces', { business })];
   if (documents > 0) sentences.push(t('backup.confirm.lostDocuments', { count: documents, first, last }));
   if (movements > 0) sentences.push(t('backup.confirm.lostMovements', { count: movements }));
-  return sentences.join('\n\n');
+  if (items > 0) sentences.push(t('backup.confirm.lostItems', { count: items }));
+  return sentences;
 }
 
 /** What a backup holds, and what restoring it would cost. */
@@ -35,22 +40,13 @@ export function CandidateFacts({ candidate }: { candidate: Candidate }): ReactEl
       <Section title={t('backup.confirm.holds')}>
         <Facts
           facts={[
-            snapshot
-              ? [t('backup.confirm.taken'), formatDateTime(snapshot.at)]
-              : [t('backup.confirm.file'), candidate.name],
-            [
-              t('backup.confirm.made'),
-              !snapshot && candidate.madeAt !== null ? formatDateTime(candidate.madeAt) : null,
-            ],
             [t('backup.confirm.business'), summary.business],
-            [
-              t('backup.confirm.lastEntry'),
-              summary.lastEntryAt === null ? null : formatDateTime(summary.lastEntryAt),
-            ],
+            [t(snapshot ? 'backup.confirm.taken' : 'backup.confirm.made'), timeOf(candidate.madeAt)],
+            [t('backup.confirm.lastNumber'), summary.lastPass],
+            [t('backup.confirm.lastEntry'), timeOf(summary.lastEntryAt)],
             [t('backup.confirm.items'), formatNumber(summary.items)],
             [t('backup.confirm.passes'), formatNumber(summary.passes)],
             [t('backup.confirm.others'), formatNumber(summary.otherDocuments)],
-            [t('backup.confirm.lastNumber'), summary.lastPass],
           ]}
         />
         {finding && (
@@ -59,7 +55,11 @@ export function CandidateFacts({ candidate }: { candidate: Candidate }): ReactEl
       </Section>
       {replaces && (
         <Section title={t('backup.confirm.lost')}>
-          <Banner tone="plain" icon="swap-horizontal" text={lossesInWords(replaces)} />
+          {lossesInWords(replaces).map((sentence) => (
+            <Text key={sentence} variant="bodyLarge">
+              {sentence}
+            </Text>
+          ))}
           <Muted>{t('backup.confirm.safetyCopy')}</Muted>
         </Section>
       )}

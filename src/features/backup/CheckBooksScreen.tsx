@@ -9,6 +9,8 @@ import { t } from '@/i18n/t';
 import { Banner } from '@/ui/Banner';
 import { useStore } from '@/ui/books/BooksProvider';
 import { Button } from '@/ui/Button';
+import { Icon } from '@/ui/Icon';
+import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { EmptyState, Progress } from '@/ui/states';
 import { Muted } from '@/ui/text';
@@ -20,46 +22,41 @@ import { useLongJob } from './useLongJob';
 
 const PROVED = ['stock', 'lines', 'returns', 'numbers', 'seals'] as const;
 
-function FindingNote({ finding }: { finding: Finding }): ReactElement {
+/** Opens the record that it is about, where there is one. */
+function FindingRow({ finding }: { finding: Finding }): ReactElement {
   const navigation = useAppNavigation();
-  const link = (name: string, open: () => void): ReactElement => (
-    <Button
-      kind="text"
-      label={t('backup.check.open')}
-      accessibilityLabel={t('backup.check.openNamed', { name })}
-      onPress={open}
-    />
-  );
+  let open: (() => void) | undefined;
+  if ('documentId' in finding) open = () => navigation.navigate('Document', { id: finding.documentId });
+  if ('itemId' in finding) open = () => navigation.navigate('ItemDetail', { id: finding.itemId });
   return (
-    <Banner tone="plain" icon="alert-circle-outline" text={describeFinding(finding)}>
-      {'documentId' in finding &&
-        link(finding.number, () => navigation.navigate('Document', { id: finding.documentId }))}
-      {'itemId' in finding &&
-        link(finding.item, () => navigation.navigate('ItemDetail', { id: finding.itemId }))}
-    </Banner>
+    <Row whole title={describeFinding(finding)} end={open && <Icon name="chevron-right" />} onPress={open} />
   );
 }
 
 function Verdict({ findings }: { findings: Finding[] }): ReactElement {
   if (findings.length === 0) {
     return (
-      <View style={styles.list}>
+      <View>
         <EmptyState icon="check-decagram" title={t('backup.check.clean')} />
         {PROVED.map((rule) => (
-          <Banner key={rule} tone="plain" icon="check" text={t(`backup.check.proved.${rule}`)} />
+          <Row key={rule} whole icon="check" title={t(`backup.check.proved.${rule}`)} />
         ))}
       </View>
     );
   }
   return (
-    <View style={styles.list}>
-      <Banner tone="red" text={t('backup.check.found', { count: findings.length })} />
-      <Muted>{t('backup.check.advice')}</Muted>
-      {findings.length === MAX_FINDINGS && <Muted>{t('backup.check.stopped', { max: MAX_FINDINGS })}</Muted>}
+    <>
+      <View style={styles.head}>
+        <Banner tone="red" text={t('backup.check.found', { count: findings.length })} />
+        <Muted>{t('backup.check.advice')}</Muted>
+        {findings.length === MAX_FINDINGS && (
+          <Muted>{t('backup.check.stopped', { max: MAX_FINDINGS })}</Muted>
+        )}
+      </View>
       {findings.map((finding, index) => (
-        <FindingNote key={index} finding={finding} />
+        <FindingRow key={index} finding={finding} />
       ))}
-    </View>
+    </>
   );
 }
 
@@ -73,10 +70,15 @@ export function CheckBooksScreen(): ReactElement {
   return (
     <Screen
       textOnly
+      body="rows"
       title={t('backup.check.title')}
       footer={<Button grow label={t('backup.check.again')} disabled={busy} onPress={check} />}
     >
-      {!result && <Progress label={t('backup.check.working')} done={done} />}
+      {!result && (
+        <View style={styles.head}>
+          <Progress label={t('backup.check.working')} done={done} />
+        </View>
+      )}
       {result?.ok && <Verdict findings={result.value} />}
       {result?.ok === false && (
         <EmptyState
@@ -89,4 +91,4 @@ export function CheckBooksScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ list: { gap: space.sm } });
+const styles = StyleSheet.create({ head: { padding: space.lg, gap: space.md } });

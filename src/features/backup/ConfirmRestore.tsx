@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { DOCUMENT_KINDS, type DocumentKind } from '@/domain/document';
 import { documentNumber } from '@/domain/series';
 import { t } from '@/i18n/t';
+import { useBackSteps } from '@/platform/back';
 import { Problems } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { Folded } from '@/ui/Folded';
@@ -36,6 +38,9 @@ export function ConfirmRestore({ target, candidate, onBack, onRestored }: Props)
     onDone: onRestored,
   });
 
+  const goBack = (): void => void (form.isSubmitting || onBack());
+  useBackSteps(1, goBack);
+
   const paperField = (kind: DocumentKind): ReactElement => {
     const counter = currentCounter(candidate, kind);
     const hint = counter?.highest
@@ -56,9 +61,24 @@ export function ConfirmRestore({ target, candidate, onBack, onRestored }: Props)
   return (
     <Screen
       title={t('backup.restore')}
-      onBack={() => !form.isSubmitting && onBack()}
+      subtitle={candidate.snapshot ? t(`backup.snapshots.${candidate.snapshot.reason}`) : candidate.name}
+      onBack={goBack}
       footer={
-        <Button grow kind="main" label={t('backup.restore')} busy={form.isSubmitting} onPress={form.submit} />
+        <>
+          {(form.isSubmitting || form.problems.length > 0) && (
+            <View style={styles.status}>
+              {form.isSubmitting && <Progress label={t('backup.confirm.working')} />}
+              <Problems problems={form.problems} />
+            </View>
+          )}
+          <Button
+            grow
+            kind="main"
+            label={t('backup.restore')}
+            busy={form.isSubmitting}
+            onPress={form.submit}
+          />
+        </>
       }
     >
       <CandidateFacts candidate={candidate} />
@@ -78,8 +98,9 @@ export function ConfirmRestore({ target, candidate, onBack, onRestored }: Props)
         returnKeyType="done"
         {...form.field('word')}
       />
-      {form.isSubmitting && <Progress label={t('backup.confirm.working')} />}
-      <Problems problems={form.problems} />
     </Screen>
   );
 }
+
+// Above the button, since the end of the form may be out of sight.
+const styles = StyleSheet.create({ status: { width: '100%' } });

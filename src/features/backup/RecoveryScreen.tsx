@@ -1,14 +1,15 @@
 import { useState, type ReactElement } from 'react';
-import { Text } from 'react-native-paper';
+import { ActivityIndicator } from 'react-native-paper';
 
 import { backupFileName } from '@/domain/backup-file';
 import { t } from '@/i18n/t';
 import { copyOfLiveFile, OFFER_WAYS } from '@/platform/database-copies';
 import { shareLog } from '@/platform/share-log';
-import { Button } from '@/ui/Button';
 import { ConfirmDialog } from '@/ui/ConfirmDialog';
-import { ButtonRow } from '@/ui/layout';
+import { Section } from '@/ui/layout';
+import { Row, type RowProps } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
+import { EmptyState } from '@/ui/states';
 import { useAction } from '@/ui/useAction';
 
 import { refusalFor } from './failures';
@@ -20,6 +21,8 @@ interface Props {
   onReopen(options?: { mayBeEmpty: boolean }): void;
 }
 
+const Way = (row: RowProps): ReactElement => <Row {...row} accessibilityLabel={row.title} />;
+
 function StartEmpty({ onReopen }: Pick<Props, 'onReopen'>): ReactElement {
   const [asking, setAsking] = useState(false);
   const startEmpty = useAction(async () => {
@@ -29,7 +32,7 @@ function StartEmpty({ onReopen }: Pick<Props, 'onReopen'>): ReactElement {
   });
   return (
     <>
-      <Button grow kind="text" label={t('backup.recovery.startEmpty')} onPress={() => setAsking(true)} />
+      <Way icon="file-outline" title={t('backup.recovery.startEmpty')} onPress={() => setAsking(true)} />
       {asking && (
         <ConfirmDialog
           danger
@@ -56,33 +59,44 @@ export function RecoveryScreen({ failure, onReopen }: Props): ReactElement {
   const sendLog = useAction(shareLog);
   const isLost = failure === 'damaged' || failure === 'missing';
   const explanation = (
-    <>
-      <Text variant="titleLarge" role="heading">
-        {t('backup.recovery.heading')}
-      </Text>
-      <Text variant="bodyLarge">{t(`backup.recovery.${failure}`)}</Text>
-      <ButtonRow>
-        <Button grow label={t('common.retry')} onPress={() => onReopen()} />
-        <Button grow label={t('device.crash.shareLog')} onPress={() => void sendLog.run()} />
-        {failure !== 'missing' && (
-          <Button
-            grow
-            label={t(isLost ? 'backup.recovery.export' : 'backup.recovery.exportSound')}
-            busy={exportFile.busy}
-            onPress={() => void exportFile.run()}
-          />
-        )}
-        {isLost && <StartEmpty onReopen={onReopen} />}
-      </ButtonRow>
-    </>
+    <EmptyState
+      icon="alert-circle-outline"
+      title={t('backup.recovery.heading')}
+      body={t(`backup.recovery.${failure}`)}
+    />
+  );
+  const otherWays = (
+    <Section inset title={t('backup.recovery.otherWays')}>
+      <Way icon="refresh" title={t('common.retry')} onPress={() => onReopen()} />
+      {failure !== 'missing' && (
+        <Way
+          icon="export-variant"
+          title={t(isLost ? 'backup.recovery.export' : 'backup.recovery.exportSound')}
+          end={exportFile.busy && <ActivityIndicator aria-hidden />}
+          onPress={() => void exportFile.run()}
+        />
+      )}
+      <Way icon="bug-outline" title={t('device.crash.shareLog')} onPress={() => void sendLog.run()} />
+      {isLost && <StartEmpty onReopen={onReopen} />}
+    </Section>
   );
 
   // The books are sound in these cases, and a restore would only lose some of them.
   if (failure === 'storageFull' || failure === 'unavailable') {
-    return <Screen title={t('backup.recovery.title')}>{explanation}</Screen>;
+    return (
+      <Screen title={t('backup.recovery.title')} body="rows">
+        {explanation}
+        {otherWays}
+      </Screen>
+    );
   }
   return (
-    <RestoreFlow title={t('backup.recovery.title')} target={null} onRestored={() => onReopen()}>
+    <RestoreFlow
+      title={t('backup.recovery.title')}
+      target={null}
+      onRestored={() => onReopen()}
+      after={otherWays}
+    >
       {explanation}
     </RestoreFlow>
   );

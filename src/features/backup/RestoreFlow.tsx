@@ -21,13 +21,15 @@ interface Props {
   onRestored(): void;
   /** What stands above the list of snapshots. */
   children: ReactNode;
+  /** What stands below it. */
+  after?: ReactNode;
 }
 
 /** In its turn, since the screen may close while the restore is still reading the copy. */
 const discard = (candidate: Candidate | null): void => void (candidate && inTurn(candidate.discard));
 
 /** Choose a file or a snapshot, see what it holds, confirm. It needs no open books, so recovery uses it too. */
-export function RestoreFlow({ title, target, onRestored, children }: Props): ReactElement {
+export function RestoreFlow({ title, target, onRestored, children, after }: Props): ReactElement {
   const notify = useNotify();
   const { start, busy, done, result, clear } = useLongJob<Candidate | null>(discard);
   const candidate = result?.ok ? result.value : null;
@@ -47,18 +49,23 @@ export function RestoreFlow({ title, target, onRestored, children }: Props): Rea
       body="rows"
       footer={<Button grow kind="main" label={t('backup.choose.file')} disabled={busy} onPress={pick} />}
     >
-      <View style={styles.head}>
-        {busy && <Progress label={t('backup.choose.checking')} done={done} />}
-        {result?.ok === false && <Problems problems={result.problems} />}
-        {!busy && children}
-      </View>
+      {(busy || result?.ok === false) && (
+        <View style={styles.head}>
+          {busy && <Progress label={t('backup.choose.checking')} done={done} />}
+          {result?.ok === false && <Problems problems={result.problems} />}
+        </View>
+      )}
       {!busy && (
-        <SnapshotList
-          onChoose={(snapshot) => start((options) => prepareSnapshot(target, snapshot, options))}
-        />
+        <>
+          {children}
+          <SnapshotList
+            onChoose={(snapshot) => start((options) => prepareSnapshot(target, snapshot, options))}
+          />
+          {after}
+        </>
       )}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ head: { padding: space.lg, paddingBottom: 0, gap: space.md } });
+const styles = StyleSheet.create({ head: { padding: space.lg, paddingBottom: 0 } });

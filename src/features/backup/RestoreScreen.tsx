@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { Text } from 'react-native-paper';
 
 import { t } from '@/i18n/t';
 import { useStore } from '@/ui/books/BooksProvider';
+import { EmptyState } from '@/ui/states';
 
 import { useAppNavigation } from '../routes';
 import { OwnBooksOnly } from './OwnBooksOnly';
@@ -18,7 +18,7 @@ export function RestoreScreen(): ReactElement {
   return (
     <OwnBooksOnly title={t('backup.restore')}>
       <RestoreFlow title={t('backup.restore')} target={store} onRestored={startAfresh}>
-        <Text variant="bodyLarge">{t('backup.choose.intro')}</Text>
+        <EmptyState icon="backup-restore" title={t('backup.choose.title')} body={t('backup.choose.intro')} />
       </RestoreFlow>
     </OwnBooksOnly>
   );

@@ -1,4 +1,5 @@
 import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { Snapshot } from '@/domain/snapshot';
 import { formatDateTime } from '@/i18n/format';
@@ -6,16 +7,18 @@ import { t } from '@/i18n/t';
 import { logError } from '@/platform/log';
 import { Section } from '@/ui/layout';
 import { Row } from '@/ui/Row';
+import { Muted } from '@/ui/text';
+import { space } from '@/ui/theme';
 
 import { inTurn, listSnapshots } from './snapshots';
 
 export function SnapshotList({ onChoose }: { onChoose(snapshot: Snapshot): void }): ReactElement | null {
   const [snapshots, setSnapshots] = useState<Snapshot[]>();
   useEffect(() => void inTurn(listSnapshots).then(setSnapshots, logError), []);
-  if (!snapshots) return null;
+  if (!snapshots?.length) return null;
   return (
     <Section inset title={t('backup.snapshots.title')}>
-      {snapshots.length === 0 && <Row title={t('backup.snapshots.none')} />}
+      <Muted style={styles.what}>{t('backup.snapshots.what')}</Muted>
       {snapshots.map((snapshot) => (
         <Row
           key={snapshot.name}
@@ -28,3 +31,5 @@ export function SnapshotList({ onChoose }: { onChoose(snapshot: Snapshot): void 
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ what: { paddingHorizontal: space.lg, paddingBottom: space.xs } });

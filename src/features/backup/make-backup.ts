@@ -1,7 +1,8 @@
 import type { AuditOptions } from '@/data/audit';
 import { isCorruption } from '@/data/backup-check';
+import { dateBackup } from '@/data/backup-date';
 import { isSampleStore } from '@/data/sample-mark';
-import type { Store } from '@/data/store';
+import { drizzleOver, type Store } from '@/data/store';
 import { backupFileName } from '@/domain/backup-file';
 import { ok, refuse, type Result } from '@/domain/problem';
 import { copyOfBooks } from '@/platform/database-copies';
@@ -26,11 +27,13 @@ export async function makeBackup(
   options: AuditOptions = {},
 ): Promise<Result<MadeBackup>> {
   const at = Date.now();
-  let file: DatabaseFile;
+  let file: DatabaseFile | undefined;
   try {
     if (await store.read(isSampleStore)) return refuse({ code: 'sampleNotKept' });
     file = await store.borrow((live) => copyOfBooks(live, backupFileName('backup', at)));
+    await file.edit((copy) => dateBackup(drizzleOver(copy), at));
   } catch (error) {
+    file?.discard();
     return isCorruption(error) ? refuse({ code: 'backupFailedCheck' }) : refusalFor(error);
   }
 

@@ -1,5 +1,6 @@
 import type { AuditOptions } from '@/data/audit';
 import { isCorruption } from '@/data/backup-check';
+import { readBackupDate, removeBackupDate } from '@/data/backup-date';
 import { currentLetterhead } from '@/data/business';
 import { transaction, type Connection } from '@/data/connection';
 import { carryNumbers, lossesFrom, summariseBooks, type Losses, type UsedCounter } from '@/data/restore';
@@ -9,7 +10,7 @@ import { drizzleOver, type Db, type Store } from '@/data/store';
 import { MAX_BACKUP_BYTES, timeInFileName } from '@/domain/backup-file';
 import { ok, refuse, type Result } from '@/domain/problem';
 import type { Snapshot } from '@/domain/snapshot';
-import { copyDatabase } from '@/platform/database';
+import { closingAfter, copyDatabase } from '@/platform/database';
 import { pickDatabaseFile } from '@/platform/database-copies';
 import type { DatabaseFile } from '@/platform/database-file';
 import { changeNotes } from '@/platform/device-notes';
@@ -28,12 +29,12 @@ export type RestoreTarget = Store | null;
 /** Checked books that are waiting for the user's word. */
 export interface Candidate extends Staged {
   name: string;
-  /** Null where the file's name no longer tells. */
+  /** Null where neither the file nor its name tells. */
   madeAt: number | null;
   snapshot?: Snapshot;
   /** Null where the device has no books that could be read. */
   replaces: (Losses & { business: string }) | null;
-  /** The device has issued nothing, so only the paper can tell how far the numbers went. */
+  /** The backup's numbers were not issued here, so only the paper can tell how far they went. */
   needsPaper: boolean;
   discard(): Promise<void>;
 }
@@ -46,19 +47,19 @@ function unlessDamaged<T>(read: Promise<T>, fallback: T): Promise<T> {
 type Comparison = Pick<Candidate, 'replaces' | 'needsPaper'>;
 const NOTHING_KNOWN: Comparison = { replaces: null, needsPaper: true };
 
-async function comparison(live: Db, backup: Db): Promise<Comparison> {
+async function comparison(live: Db, { connection, summary }: Staged): Promise<Comparison> {
   const now = await summariseBooks(live);
   if (!now) return NOTHING_KNOWN;
+  const highestHere = new Map(now.series.map(({ key, highest }) => [key, highest]));
+  const isBehind = summary.series.some(({ key, highest }) => highest > (highestHere.get(key) ?? 0));
   return {
-    replaces: { ...(await lossesFrom(live, backup)), business: now.business },
-    needsPaper: now.series.every(({ highest }) => highest === 0),
+    replaces: { ...(await lossesFrom(live, drizzleOver(connection))), business: now.business },
+    needsPaper: isBehind || now.series.every(({ highest }) => highest === 0),
   };
 }
 
-async function compare(target: RestoreTarget, { connection }: Staged): Promise<Comparison> {
-  return target
-    ? unlessDamaged(target.read(comparison, drizzleOver(connection)), NOTHING_KNOWN)
-    : NOTHING_KNOWN;
+async function compare(target: RestoreTarget, staged: Staged): Promise<Comparison> {
+  return target ? unlessDamaged(target.read(comparison, staged), NOTHING_KNOWN) : NOTHING_KNOWN;
 }
 
 async function prepare(
@@ -83,7 +84,10 @@ async function prepare(
         ...staged.value,
         ...(await compare(target, staged.value)),
         name: file.name,
-        madeAt: snapshot?.at ?? timeInFileName(file.name),
+        madeAt:
+          snapshot?.at ??
+          (await readBackupDate(drizzleOver(staged.value.connection))) ??
+          timeInFileName(file.name),
         snapshot,
         discard,
       });
@@ -112,10 +116,11 @@ export function prepareSnapshot(
   return copyOfSnapshot(snapshot.name).then((file) => prepare(target, file, options, snapshot), refusalFor);
 }
 
-/** Gives the number of the next pass. */
-function raiseCounters({ connection }: Staged, used: readonly UsedCounter[]): Promise<string> {
+/** Turns the copy into books to go on with, and gives the number of the next pass. */
+function takeUp({ connection }: Staged, used: readonly UsedCounter[]): Promise<string> {
   const db = drizzleOver(connection);
   return transaction(connection, async () => {
+    await removeBackupDate(db);
     await carryNumbers({ db, now: Date.now() }, used);
     return nextNumber(db, 'pass');
   });
@@ -133,22 +138,17 @@ async function replaceOpenBooks(
     const safetyCopy = await keepSnapshot('restore', holding(live));
     if (!safetyCopy.ok) return safetyCopy;
   }
-  const next = await raiseCounters(staged, [...paper, ...(await unlessDamaged(listSeries(db), []))]);
+  const next = await takeUp(staged, [...paper, ...(await unlessDamaged(listSeries(db), []))]);
   await copyDatabase({ from: staged.connection, to: live });
   return ok(next);
 }
 
 /** SQLite will not write over a damaged file. If this stops half way, the next start comes back to recovery. */
 async function replaceUnopenedBooks(staged: Staged, paper: readonly UsedCounter[]): Promise<Result<string>> {
-  const next = await raiseCounters(staged, paper);
+  const next = await takeUp(staged, paper);
   const setAside = await setAsideLiveFile();
   if (!setAside.ok) return setAside;
-  const live = await openLiveDatabase();
-  try {
-    await copyDatabase({ from: staged.connection, to: live });
-  } finally {
-    await closeQuietly(live);
-  }
+  await closingAfter(await openLiveDatabase(), (live) => copyDatabase({ from: staged.connection, to: live }));
   return ok(next);
 }
 
@@ -164,7 +164,8 @@ export function restore(
         ? target.replace((live) => replaceOpenBooks(live, candidate, paper))
         : replaceUnopenedBooks(candidate, paper)
     ).catch(refusalFor);
-    if (restored.ok && !candidate.snapshot) changeNotes({ backedUpAt: candidate.summary.lastEntryAt ?? 0 });
+    if (restored.ok && !candidate.snapshot)
+      changeNotes({ backedUpAt: candidate.madeAt ?? candidate.summary.lastEntryAt ?? 0 });
     return restored;
   });
 }

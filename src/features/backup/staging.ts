@@ -8,7 +8,7 @@ import { drizzleOver } from '@/data/store';
 import { checkBackupHeader, HEADER_BYTES } from '@/domain/backup-file';
 import type { Finding } from '@/domain/finding';
 import { ok, refuse, type Result } from '@/domain/problem';
-import { closeDatabase, openScratchDatabase } from '@/platform/database';
+import { closeDatabase, closingAfter, openScratchDatabase } from '@/platform/database';
 import type { DatabaseFile } from '@/platform/database-file';
 import { logError } from '@/platform/log';
 
@@ -26,23 +26,21 @@ export function closeQuietly(connection: Connection): Promise<void> {
 }
 
 async function isAsMigrationsMakeIt(connection: Connection, format: number): Promise<boolean> {
-  const reference = await openScratchDatabase();
-  try {
+  return closingAfter(await openScratchDatabase(), async (reference) => {
     await migrate(reference, MIGRATIONS.slice(0, format));
-    return await hasSameSchema(connection, reference);
-  } finally {
-    await closeQuietly(reference);
-  }
+    return hasSameSchema(connection, reference);
+  });
 }
 
 async function examine(
+  file: DatabaseFile,
   connection: Connection,
   format: number,
   options: AuditOptions,
 ): Promise<Result<Staged>> {
   if (!(await isAsMigrationsMakeIt(connection, format))) return refuse({ code: 'backupAltered' });
   await tuneConnection(connection);
-  if (!(await hasSoundPages(connection))) return refuse({ code: 'backupDamaged' });
+  if (!(await hasSoundPages(file.queryApart))) return refuse({ code: 'backupDamaged' });
   await migrate(connection, MIGRATIONS);
   if (!(await hasSoundValues(connection))) return refuse({ code: 'backupAltered' });
 
@@ -60,7 +58,7 @@ export async function stage(file: DatabaseFile, options: AuditOptions = {}): Pro
     const format = checkBackupHeader(await file.readStart(HEADER_BYTES), file.size, MIGRATIONS.length);
     if (!format.ok) return format;
     connection = await file.open();
-    staged = await examine(connection, format.value, options);
+    staged = await examine(file, connection, format.value, options);
   } catch (error) {
     staged = isCorruption(error) ? refuse({ code: 'backupDamaged' }) : refusalFor(error);
   }

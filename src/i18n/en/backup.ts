@@ -30,9 +30,9 @@ export const backup = {
   },
   snapshots: {
     title: 'Snapshots on this device',
+    what: 'Copies that the app made by itself.',
     intro:
       'The app keeps a snapshot of each of the last {{kept, number}} days it was used, and takes one before each import, restore and update. They undo a mistake, but are lost with the device.',
-    none: 'No snapshots yet.',
     open: 'See snapshots',
     daily: 'Daily',
     migration: 'Before an app update',
@@ -41,13 +41,13 @@ export const backup = {
     damaged: 'Books that would not open',
   },
   choose: {
-    intro: 'Choose a backup file or a snapshot. You will see what it holds before anything changes.',
+    title: 'Bring back your books',
+    intro: 'You will see what a backup holds before anything changes.',
     file: 'Choose backup file',
     checking: 'Checking the backup',
   },
   confirm: {
     holds: 'What this backup holds',
-    file: 'File',
     taken: 'Snapshot taken',
     made: 'Backup made',
     business: 'Business',
@@ -63,6 +63,8 @@ export const backup = {
       '{{count, number}} documents here are not in the backup, from {{first}} to {{last}}.',
     lostMovements_one: '{{count, number}} stock movement here is not in the backup.',
     lostMovements_other: '{{count, number}} stock movements here are not in the backup.',
+    lostItems_one: '{{count, number}} item here is not in the backup.',
+    lostItems_other: '{{count, number}} items here are not in the backup.',
     safetyCopy:
       'A safety copy is kept first, and you can bring it back from Restore. No number is issued twice.',
     disagrees: 'The books in this snapshot do not add up. {{finding}}',
@@ -91,8 +93,6 @@ export const backup = {
     found_one: '{{count, number}} thing does not add up',
     found_other: '{{count, number}} things do not add up',
     stopped: 'The check stopped after the first {{max, number}}.',
-    open: 'Open',
-    openNamed: 'Open {{name}}',
     advice:
       'Nothing has been changed. Compare these records with your paper copies. To go back to sound books, restore a snapshot or a backup from before the fault.',
     failed: 'The books could not be read to the end',
@@ -137,6 +137,7 @@ export const backup = {
     storageFull: 'Storage is full. Your records are unchanged. Free some space and try again.',
     unavailable:
       'Storage could not be reached. Your records are unchanged. In a browser, leave private browsing and allow this site to store data.',
+    otherWays: 'Other things to try',
     export: 'Export the damaged file',
     exportSound: 'Export the file',
     startEmpty: 'Start with empty books',
