@@ -49,8 +49,8 @@ function Fields({ setup, onSaved, actions, children }: Props & { setup: Business
         <Button grow kind="main" label={t('common.save')} busy={form.isSubmitting} onPress={form.submit} />
       }
     >
-      <Muted>{t(firstRun ? 'settings.business.welcome' : 'settings.business.keptAsIssued')}</Muted>
       {children}
+      <Muted>{t(firstRun ? 'settings.business.welcome' : 'settings.business.keptAsIssued')}</Muted>
       <Problems problems={form.problems} />
       <TextField
         required

@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { StoredSeries } from '@/data/series';
+import { TEXT_LIMITS } from '@/domain/limits';
 import { checkSeries, documentNumber, type SeriesValues } from '@/domain/series';
 import { uniqueKey } from '@/domain/text';
 import { t } from '@/i18n/t';
@@ -18,8 +19,14 @@ interface Props {
   firstRun?: boolean;
 }
 
+function prefixForNextYear(prefix: string): string {
+  const year = `/${(new Date().getFullYear() + 1) % 100}`;
+  return prefix.replace(/[/-]+\d.*/, '').slice(0, TEXT_LIMITS.prefix - year.length) + year;
+}
+
 export function SeriesFields({ form, known, firstRun }: Props): ReactElement {
   const checked = checkSeries(form.values);
+  const [example] = useState(() => prefixForNextYear(form.values.prefix));
   const changePrefix = (prefix: string): void => {
     const usedBefore = known.find((series) => series.key === uniqueKey(prefix));
     form.set(firstRun ? { prefix } : { prefix, nextNumber: String(usedBefore?.nextNumber ?? 1) });
@@ -51,7 +58,7 @@ export function SeriesFields({ form, known, firstRun }: Props): ReactElement {
           {t('settings.series.upcoming', { number: documentNumber(checked.value, checked.value.nextNumber) })}
         </Figure>
       )}
-      {!firstRun && <FieldNote hint={t('settings.series.newYear')} />}
+      {!firstRun && <FieldNote hint={t('settings.series.newYear', { example })} />}
     </>
   );
 }

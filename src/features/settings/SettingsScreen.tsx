@@ -7,6 +7,7 @@ import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { useAction } from '@/ui/useAction';
 
+import { useDeviceNotes } from '../backup/useDeviceNotes';
 import { useAppNavigation, type Routes } from '../routes';
 import { AppLanguageMenu, PrintLanguageMenu } from './LanguageMenus';
 
@@ -26,6 +27,7 @@ function Link({
 }
 
 export function SettingsScreen(): ReactElement {
+  const { backedUpAt } = useDeviceNotes();
   const share = useAction(shareLog);
   return (
     <Screen title={t('common.tabs.settings')} body="rows">
@@ -48,7 +50,7 @@ export function SettingsScreen(): ReactElement {
           to="Backup"
           icon="content-save-outline"
           title={t('settings.rows.backup')}
-          detail={t('settings.rows.backupHint')}
+          detail={backedUpAt ? t('backup.make.last', { at: backedUpAt }) : t('settings.rows.backupHint')}
         />
         <Link
           to="Restore"

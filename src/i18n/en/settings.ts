@@ -8,7 +8,7 @@ export const settings = {
   },
   rows: {
     businessHint: 'Name, address, logo and receipt series',
-    numberingHint: 'Inward notes, returns and counts',
+    numberingHint: 'For passes, goods inward, returns and counts',
     categories: 'Categories',
     units: 'Units',
     archived: 'Archived items',
@@ -62,7 +62,7 @@ export const settings = {
     next: 'Next number',
     width: 'Digits',
     upcoming: 'Next: {{number}}',
-    newYear: 'To begin a new year at 1, use a new prefix, such as GP/27-28.',
+    newYear: 'To begin a new year at 1, use a new prefix, such as {{example}}.',
   },
   about: {
     title: 'About',
