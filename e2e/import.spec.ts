@@ -62,7 +62,7 @@ test('answers a question, exports the refused rows, and imports again without do
   const choose = async (bytes: Uint8Array) => {
     await chooseStockList(app, 'yard.csv', bytes);
     await expect(button(page, 'Import items')).toBeDisabled();
-    await button(page, 'Quantity: Choose').click();
+    await expect(page.getByText('Which column holds the quantity in stock?')).toBeVisible();
     await button(page, /^Stock south/).click();
   };
   await openImport(page);

@@ -4,6 +4,7 @@ import { parseArgs } from 'node:util';
 
 import { describeFinding } from '@/documents/tables/findings-table';
 import { readFile } from '@/documents/tables/read-file';
+import { ENCODINGS } from '@/documents/tables/text-encoding';
 import { EMPTY_BOOKS } from '@/domain/import/books';
 import { FIELDS, type Columns, type Field } from '@/domain/import/fields';
 import { columnLetters, type Sheet } from '@/domain/import/grid';
@@ -11,20 +12,34 @@ import { findHeader, headerAt } from '@/domain/import/header-row';
 import { likelySheets, proposeLayout, type Choices } from '@/domain/import/layout';
 import { inMegabytes, MAX_COLUMNS, MAX_FILE_BYTES } from '@/domain/import/limits';
 import { planImport } from '@/domain/import/plan';
-import { refuse, type Result } from '@/domain/problem';
+import { refuse, type Problem, type Result } from '@/domain/problem';
 import { quantityText } from '@/domain/quantity';
 import { uniqueKey } from '@/domain/text';
 import { describeProblem } from '@/i18n/wording';
 
 const USAGE = `Usage: npm run -s import-preview -- FILE [--sheet NAME] [--map sku=HEADING,name=HEADING,quantity=HEADING]
        [--header-row NUMBER] [--decimal-mark . | ,] [--encoding NAME]`;
-const OPTION_FOR: Record<string, string> = { sheet: '--sheet NAME', decimalMark: '--decimal-mark' };
+const OPTION_FOR: Record<string, string> = {
+  sheet: '--sheet NAME',
+  decimalMark: '--decimal-mark',
+  encoding: '--encoding NAME',
+};
+
+function candidatesFor(question: Problem): string {
+  if ('sheets' in question) return ` It could be: ${question.sheets}.`;
+  if ('headings' in question) return ` It could be: ${question.headings}.`;
+  return question.code === 'whichEncoding'
+    ? ` Its encoding could be: ${Object.keys(ENCODINGS).join(', ')}.`
+    : '';
+}
 
 function must<T>(result: Result<T>): T {
   if (result.ok) return result.value;
   const lines = result.problems.map((problem) => {
     const option = problem.field && (OPTION_FOR[problem.field] ?? `--map ${problem.field}=HEADING`);
-    return describeProblem(problem) + (option ? ` Answer with ${option}.` : '');
+    return option
+      ? `${describeProblem(problem)}${candidatesFor(problem)} Answer with ${option}.`
+      : describeProblem(problem);
   });
   throw new Error(lines.join('\n'));
 }

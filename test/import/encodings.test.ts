@@ -1,15 +1,49 @@
 import { readFile } from '@/documents/tables/read-file';
+import { readingsOf } from '@/documents/tables/text-encoding';
+import { problemsOf } from '@/domain/problem';
 
 import { must } from '../support/books';
 
 const ENGLISH = Array.from({ length: 40 }, (_, n) => `A${n},Stainless steel washer and the nut,5\n`).join('');
+const listWith = (name: Buffer) => ({
+  name: 'stock.csv',
+  bytes: Buffer.concat([Buffer.from(`SKU,Name,Quantity\n${ENGLISH}B,`), name, Buffer.from(',1\n')]),
+});
 
 test.each([
-  ['UTF-8', 'Café', Buffer.from('Café')],
-  ['Windows-1252', 'Türgriff groß', Buffer.from('Türgriff groß', 'latin1')],
-  ['Windows-1251', 'Болт оцинкованный', Buffer.from('c1eeebf220eef6e8edeaeee2e0ededfbe9', 'hex')],
-])('one name in %s among many English ones is read as it was written', async (_, name, written) => {
-  const bytes = Buffer.concat([Buffer.from(`SKU,Name,Quantity\n${ENGLISH}B,`), written, Buffer.from(',1\n')]);
-  const { sheets } = must(await readFile({ name: 'stock.csv', bytes }));
+  ['UTF-8', 'Café', '436166c3a9'],
+  ['UTF-8', '螺', 'e89eba'],
+  ['Windows-1252', 'Türgriff groß', '54fc7267726966662067726fdf'],
+  ['Windows-1252', 'Größe', '4772f6df65'],
+  ['Windows-1252', 'Tile 25 m² ½ inch', '54696c65203235206db220bd20696e6368'],
+  [
+    'Windows-1251',
+    'Артикул Наименование Остаток Болт Гайка шт',
+    'c0f0f2e8eaf3eb20cde0e8ece5edeee2e0ede8e520cef1f2e0f2eeea20c1eeebf220c3e0e9eae020f8f2',
+  ],
+  [
+    'GBK',
+    '六角螺栓 不锈钢垫片 水泥 电缆 个 箱',
+    'c1f9bdc7c2ddcba820b2bbd0e2b8d6b5e6c6ac20cbaec4e020b5e7c0c220b8f620cfe4',
+  ],
+])('in %s, %s among many English names is read as it was written', async (_, name, hex) => {
+  const { sheets } = must(await readFile(listWith(Buffer.from(hex, 'hex'))));
   expect(sheets[0]!.rows).toContainEqual(['B', name, '1']);
+});
+
+test.each([
+  ['gb18030', '个', 'b8f6'],
+  ['gb18030', '螺栓 垫片 水泥', 'c2ddcba820b5e6c6ac20cbaec4e0'],
+  ['gb18030', 'PVC管', '505643b9dc'],
+  ['big5', '螺絲', 'c1b3b5b7'],
+  ['shift_jis', 'ボルト', '837b838b8367'],
+  ['windows-1251', 'шт', 'f8f2'],
+  ['windows-1251', 'Гайка М8', 'c3e0e9eae020cc38'],
+  ['ibm866', 'Болт оцинкованный', '81aeabe220aee6a8adaaaea2a0adadeba9'],
+  ['windows-1256', 'مسمار', 'e3d3e3c7d1'],
+])('in %s, %s is too little to go by: it asks, and offers the right reading', async (encoding, name, hex) => {
+  const file = listWith(Buffer.from(hex, 'hex'));
+  expect(problemsOf(await readFile(file))).toMatchObject([{ code: 'whichEncoding' }]);
+  expect(readingsOf(file.bytes, 'windows-1252')).toContainEqual({ encoding, glimpse: name });
+  expect(must(await readFile(file, { encoding })).sheets[0]!.rows).toContainEqual(['B', name, '1']);
 });

@@ -3,8 +3,10 @@ import { listItems } from '@/data/item-search';
 import { pickers } from '../fakes/pickers';
 import { launch, press, see } from '../support/app';
 import { setUpBusiness } from '../support/books';
-import { openDeviceStore } from '../support/device';
+import { openDeviceStore, wipeDevice } from '../support/device';
 import { workbook } from './support';
+
+beforeEach(wipeDevice);
 
 test('a workbook picked on a phone is previewed and imported', async () => {
   const store = await openDeviceStore();
@@ -27,4 +29,22 @@ test('a workbook picked on a phone is previewed and imported', async () => {
   await press('Import 1 item');
   await see('Import finished');
   expect((await store.read(listItems, {})).rows).toMatchObject([{ sku: 'N-1', name: 'Nut', quantity: 7000 }]);
+});
+
+test('each doubt is a question, answered with one tap', async () => {
+  await setUpBusiness(await openDeviceStore());
+  const name = Buffer.from('c2ddcba8', 'hex');
+  pickers.file = {
+    name: 'stock.csv',
+    bytes: Buffer.concat([Buffer.from('SKU,Name,Stock north,Stock south\nB,'), name, Buffer.from(',4,9')]),
+  };
+  await launch();
+  await press('Import items');
+  await press('Choose file');
+  await see(/can be read in several ways/);
+  await press(/螺栓/);
+  await see('Which column holds the quantity in stock?');
+  await press(/Stock south/);
+  await see('9 pcs');
+  await see('螺栓');
 });

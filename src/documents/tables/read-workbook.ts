@@ -1,10 +1,19 @@
 import { read, set_cptable, SSF, utils, type CellObject, type WorkBook, type WorkSheet } from '@e965/xlsx';
 import * as codePages from '@e965/xlsx/dist/cpexcel';
+import { unzipSync } from 'fflate';
 
-import { filledCells, type Cell, type Sheet } from '@/domain/import/grid';
-import { MAX_COLUMNS, MAX_ITEM_ROWS, MAX_SHEET_ROWS } from '@/domain/import/limits';
+import { filledCells, type Cell, type Merge, type Sheet } from '@/domain/import/grid';
+import {
+  inMegabytes,
+  MAX_COLUMNS,
+  MAX_ITEM_ROWS,
+  MAX_SHEET_ROWS,
+  MAX_UNPACKED_BYTES,
+} from '@/domain/import/limits';
 import { pacer, type Watcher } from '@/domain/pace';
 import { ok, refuse, type Result } from '@/domain/problem';
+
+import { splitXlsx, type ZipEntry } from './split-xlsx';
 
 // Workbooks from before Excel 97, which accounting programs still write, name a code page.
 set_cptable(codePages);
@@ -54,38 +63,63 @@ function parse(source: Uint8Array | string): Result<WorkBook> {
   }
 }
 
-async function rowsOf(sheet: WorkSheet, watcher: Watcher): Promise<Result<Cell[][]>> {
-  const pace = pacer(watcher);
-  const rows: Cell[][] = [];
-  for (const cells of (sheet['!data'] ?? []) as (CellObject[] | undefined)[]) {
+/** A sheet whose rows arrive in any order. */
+interface Growing extends Sheet {
+  rows: Cell[][];
+  merges: Merge[];
+}
+
+type Step = () => Promise<Result<void>>;
+
+async function addRows(sheet: Growing, part: WorkSheet, step: Step): Promise<Result<void>> {
+  for (const { s, e } of part['!merges'] ?? []) sheet.merges.push({ column: s.c, top: s.r, bottom: e.r });
+  for (const [place, cells] of Object.entries((part['!data'] ?? []) as CellObject[][])) {
     const row = Array.from(cells ?? [], cellOf);
     while (row.at(-1) === '') row.pop();
     if (row.length > MAX_COLUMNS) return refuse({ code: 'tooManyColumns', max: MAX_COLUMNS });
-    if (rows.length < MAX_SHEET_ROWS) rows.push(row);
-    else if (filledCells(row).length > 0) return refuse({ code: 'tooManyRows', max: MAX_ITEM_ROWS });
-    const going = await pace(rows.length);
+    if (filledCells(row).length > 0) {
+      if (Number(place) >= MAX_SHEET_ROWS) return refuse({ code: 'tooManyRows', max: MAX_ITEM_ROWS });
+      while (sheet.rows.length < Number(place)) sheet.rows.push([]);
+      sheet.rows[Number(place)] = row;
+    }
+    const going = await step();
     if (!going.ok) return going;
   }
-  return ok(rows);
+  return ok();
 }
 
-/** Reads XLSX, XLS and ODS, and the HTML or XML that programs save under those names. */
-export async function readWorkbook(source: Uint8Array | string, watcher: Watcher): Promise<Result<Sheet[]>> {
-  const book = parse(source);
-  if (!book.ok) return book;
-  const sheets: Sheet[] = [];
-  for (const [index, name] of book.value.SheetNames.entries()) {
-    const sheet = book.value.Sheets[name];
-    if (!sheet) return refuse({ code: 'workbookDamaged' });
-    const rows = await rowsOf(sheet, watcher);
-    if (!rows.ok) return rows;
-    const merges = (sheet['!merges'] ?? []).map(({ s, e }) => ({ column: s.c, top: s.r, bottom: e.r }));
-    sheets.push({
-      name,
-      rows: rows.value,
-      merges,
-      hidden: Boolean(book.value.Workbook?.Sheets?.[index]?.Hidden),
-    });
+/** Reads a workbook from its parts: XLSX, XLS and ODS, and the HTML or XML that programs save under those names. */
+export async function readWorkbook(
+  parts: Iterable<Uint8Array | string>,
+  watcher: Watcher,
+): Promise<Result<Sheet[]>> {
+  const pace = pacer(watcher);
+  let rowsRead = 0;
+  const sheets: Growing[] = [];
+  for (const part of parts) {
+    const book = parse(part);
+    if (!book.ok) return book;
+    const { SheetNames, Sheets, Workbook } = book.value;
+    for (const [index, name] of SheetNames.entries()) {
+      const hidden = Boolean(Workbook?.Sheets?.[index]?.Hidden);
+      const sheet = (sheets[index] ??= { name, rows: [], merges: [], hidden });
+      if (!Sheets[name]) return refuse({ code: 'workbookDamaged' });
+      const added = await addRows(sheet, Sheets[name], () => pace(++rowsRead));
+      if (!added.ok) return added;
+    }
   }
   return ok(sheets);
+}
+
+/** The zip's directory tells its unpacked size before anything is unpacked. */
+export async function readZippedWorkbook(bytes: Uint8Array, watcher: Watcher): Promise<Result<Sheet[]>> {
+  try {
+    const entries: ZipEntry[] = [];
+    unzipSync(bytes, { filter: (entry) => entries.push(entry) < 0 });
+    if (entries.reduce((sum, { originalSize }) => sum + originalSize, 0) > MAX_UNPACKED_BYTES)
+      return refuse({ code: 'unpacksTooLarge', limitMb: inMegabytes(MAX_UNPACKED_BYTES) });
+    return await readWorkbook(splitXlsx(bytes, entries), watcher);
+  } catch {
+    return refuse({ code: 'workbookDamaged' });
+  }
 }

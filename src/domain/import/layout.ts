@@ -2,7 +2,7 @@ import type { Problem } from '../problem';
 import type { DecimalMark } from '../quantity';
 import { fileColumns, proposeColumns, type FileColumn } from './columns';
 import { judgeDecimalMark } from './decimal-mark';
-import type { Columns } from './fields';
+import type { Columns, Field } from './fields';
 import { columnLetters, filledCells, type Sheet } from './grid';
 import { findHeader, headerAt, type Header } from './header-row';
 import { MOVEMENT_SHEETS, STOCK_SHEETS } from './heading-words';
@@ -29,6 +29,8 @@ export interface Layout {
   headingUnit: string;
   /** What the user must answer first. Each names its field: a column's, `sheet` or `decimalMark`. */
   questions: Problem[];
+  /** The columns that came into question for each field that is asked about. */
+  candidates: Partial<Record<Field, FileColumn[]>>;
 }
 
 const stockSheets = new Phrases(STOCK_SHEETS);
@@ -72,9 +74,12 @@ export function proposeLayout(sheets: readonly Sheet[], choices: Choices = {}): 
     ? { mark: choices.decimalMark }
     : judgeDecimalMark({ rows, from: header.body, columns, delimiter, headingUnit });
 
-  const questions: Problem[] = unclear.map(({ field, candidates }) => ({
+  const doubts = unclear.map(
+    ({ field, candidates }) => [field, candidates.length > 0 ? candidates : all] as const,
+  );
+  const questions: Problem[] = doubts.map(([field, candidates]) => ({
     code: field === 'sku' ? 'whichSkuColumn' : field === 'name' ? 'whichNameColumn' : 'whichQuantityColumn',
-    headings: (candidates.length > 0 ? candidates : all).slice(0, 12).map(columnName).join(', '),
+    headings: candidates.slice(0, 12).map(columnName).join(', '),
     field,
   }));
   if ('doubt' in verdict)
@@ -92,5 +97,6 @@ export function proposeLayout(sheets: readonly Sheet[], choices: Choices = {}): 
     decimalMark: 'mark' in verdict ? verdict.mark : '.',
     headingUnit,
     questions: likely.length > 1 ? [whichSheet] : questions,
+    candidates: Object.fromEntries(doubts),
   };
 }

@@ -6,6 +6,7 @@ type FileProblem =
   | { code: 'unpacksTooLarge'; limitMb: number };
 
 type Question =
+  | { code: 'whichEncoding'; likeliest: string }
   | { code: 'whichSheet'; sheets: string }
   | { code: 'whichSkuColumn' | 'whichNameColumn' | 'whichQuantityColumn'; headings: string }
   | { code: 'whichDecimalMark'; row: number; value: string };

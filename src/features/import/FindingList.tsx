@@ -34,7 +34,7 @@ export function FindingList({ kind, findings, onBack }: Props): ReactElement {
   return (
     <Screen
       title={title}
-      body="fill"
+      body="column"
       onBack={onBack}
       actions={<ExportMenu name={title} table={() => findingsTable(rows)} />}
     >

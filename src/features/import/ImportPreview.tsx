@@ -4,28 +4,26 @@ import { StyleSheet, View } from 'react-native';
 import type { Imported } from '@/data/import';
 import type { SourceFile } from '@/documents/tables/read-file';
 import type { Finding, FindingKind } from '@/domain/import/findings';
-import { stockDifferences, type Plan } from '@/domain/import/plan';
+import type { Plan } from '@/domain/import/plan';
 import { TEXT_LIMITS } from '@/domain/limits';
 import { problemsOf } from '@/domain/problem';
 import { cleanText } from '@/domain/text';
-import { formatNumber } from '@/i18n/format';
 import { t } from '@/i18n/t';
 import { Problems } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { Dialog } from '@/ui/Dialog';
 import { IconButton } from '@/ui/IconButton';
-import { Row } from '@/ui/Row';
+import { Section } from '@/ui/layout';
 import { Screen } from '@/ui/Screen';
 import { Progress } from '@/ui/states';
 import { SwitchRow } from '@/ui/SwitchRow';
-import { Figure } from '@/ui/text';
 import { space } from '@/ui/theme';
 
-import { FindingLinks } from './FindingLinks';
+import { ChoiceRow } from './ChoiceRow';
 import { FindingList } from './FindingList';
-import { LayoutChoices } from './LayoutChoices';
-import { PlanCounts } from './PlanCounts';
-import { PlannedList, PlannedRow } from './PlannedList';
+import { PlannedList } from './PlannedList';
+import { PlanSummary } from './PlanSummary';
+import { Question } from './Question';
 import { useImportSave } from './useImportSave';
 import { usePreview, type PreviewSettings } from './usePreview';
 
@@ -35,15 +33,12 @@ export interface PreviewProps {
   onDone(imported: Imported, findings: readonly Finding[]): void;
 }
 
-const FIRST_ITEMS = 2;
-
 export function ImportPreview({ file, onChoose, onDone }: PreviewProps): ReactElement {
   const [settings, setSettings] = useState<PreviewSettings>({ choices: {}, addUp: true });
   const [updateStock, setUpdateStock] = useState(false);
   const [list, setList] = useState<FindingKind | 'items' | null>(null);
-  const { content, layout, plan, problems, done, readBooksAgain } = usePreview(file, settings);
+  const { layout, plan, problems, choices, done, readBooksAgain } = usePreview(file, settings, setSettings);
   const save = useImportSave();
-  const change = (changes: Partial<PreviewSettings>): void => setSettings({ ...settings, ...changes });
 
   async function confirm(chosen: Plan): Promise<void> {
     const reason = [...cleanText(t('importing.adjustReason', { file: file.name }))]
@@ -54,60 +49,40 @@ export function ImportPreview({ file, onChoose, onDone }: PreviewProps): ReactEl
     if (problemsOf(result).some(({ code }) => code === 'importStale')) readBooksAgain();
   }
 
-  if (plan && list === 'items') return <PlannedList plan={plan} onBack={() => setList(null)} />;
+  if (plan && list === 'items')
+    return <PlannedList plan={plan} updateStock={updateStock} onBack={() => setList(null)} />;
   if (plan && list && list !== 'items')
     return <FindingList kind={list} findings={plan.findings} onBack={() => setList(null)} />;
 
-  const differences = plan ? stockDifferences(plan) : 0;
   const repeats = !settings.addUp || plan?.findings.some(({ kind }) => kind === 'merged');
   const count = plan?.items.length ?? 0;
-  const mainAction =
-    !content && problems.length > 0
-      ? { label: t('importing.chooseAnother'), onPress: onChoose }
-      : {
-          label: plan ? t('importing.confirm', { count }) : t('importing.title'),
-          disabled: count === 0,
-          onPress: () => plan && void confirm(plan),
-        };
+  const [question] = layout?.questions.length ? layout.questions : problems;
+  const asked = choices.find(({ field }) => field === question?.field);
+  const isUnreadable = !layout && !asked && problems.length > 0;
+  const mainAction = isUnreadable
+    ? { label: t('importing.chooseAnother'), onPress: onChoose }
+    : {
+        label: plan ? t('importing.confirm', { count }) : t('importing.title'),
+        disabled: count === 0,
+        onPress: () => plan && void confirm(plan),
+      };
   return (
     <Screen
       title={t('importing.title')}
       subtitle={file.name}
       body="rows"
       actions={
-        content && (
+        !isUnreadable && (
           <IconButton icon="folder-open-outline" label={t('importing.chooseAnother')} onPress={onChoose} />
         )
       }
       footer={<Button grow kind="main" {...mainAction} />}
     >
-      {plan ? (
-        <>
-          <PlanCounts plan={plan} />
-          {differences > 0 && (
-            <View style={styles.inset}>
-              <SwitchRow
-                label={t('importing.updateStock')}
-                hint={t('importing.updateStockHint', { count: differences })}
-                value={updateStock}
-                onChange={setUpdateStock}
-              />
-            </View>
-          )}
-          <FindingLinks findings={plan.findings} onOpen={setList} />
-          {plan.items.slice(0, FIRST_ITEMS).map((planned) => (
-            <PlannedRow key={planned.row} planned={planned} plan={plan} />
-          ))}
-          {count > FIRST_ITEMS && (
-            <Row
-              icon="format-list-bulleted"
-              title={t('importing.lists.items')}
-              end={<Figure>{formatNumber(count)}</Figure>}
-              onPress={() => setList('items')}
-            />
-          )}
-        </>
-      ) : (
+      {plan && (
+        <PlanSummary plan={plan} updateStock={updateStock} onUpdateStock={setUpdateStock} onOpen={setList} />
+      )}
+      {question && asked && <Question question={question} choice={asked} />}
+      {!plan && !asked && (
         <View style={styles.waiting}>
           {problems.length > 0 ? (
             <Problems problems={problems} />
@@ -116,15 +91,16 @@ export function ImportPreview({ file, onChoose, onDone }: PreviewProps): ReactEl
           )}
         </View>
       )}
-      {content && layout && (
-        <LayoutChoices
-          sheets={content.sheets}
-          layout={layout}
-          choices={settings.choices}
-          onChange={(choices) => change({ choices })}
-          encoding={content.encoding}
-          onEncoding={(encoding) => change({ encoding })}
-        />
+      {layout && (
+        <Section inset title={t('importing.layout.title')}>
+          {choices.map((choice) => (
+            <ChoiceRow
+              key={choice.field}
+              choice={choice}
+              asked={layout.questions.some(({ field }) => field === choice.field)}
+            />
+          ))}
+        </Section>
       )}
       {repeats && (
         <View style={styles.inset}>
@@ -132,7 +108,7 @@ export function ImportPreview({ file, onChoose, onDone }: PreviewProps): ReactEl
             label={t('importing.addUp')}
             hint={t('importing.addUpHint')}
             value={settings.addUp}
-            onChange={(addUp) => change({ addUp })}
+            onChange={(addUp) => setSettings({ ...settings, addUp })}
           />
         </View>
       )}

@@ -9,25 +9,30 @@ import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { Figure, Muted } from '@/ui/text';
 
-export function PlannedRow({
-  planned: { item, known },
-  plan,
-}: {
-  planned: PlannedItem;
+interface Props {
   plan: Plan;
-}): ReactElement {
-  const standing = known
-    ? t('importing.lists.inStock', { quantity: known.quantity, unit: known.unit.code })
-    : t('importing.counts.new');
+  updateStock: boolean;
+}
+
+/** The figure is the stock that the item will have. Under it stands the other one, where the file and the books differ. */
+export function PlannedRow({ planned, plan, updateStock }: Props & { planned: PlannedItem }): ReactElement {
+  const { item, known } = planned;
+  const unit = item.unit.code;
+  const differs = known && plan.hasQuantities && known.quantity !== item.opening;
+  const quantity = known && !(differs && updateStock) ? known.quantity : item.opening;
+  let standing: string = t(known ? 'importing.counts.updated' : 'importing.counts.new');
+  if (differs) {
+    standing = updateStock
+      ? t('importing.lists.inStock', { quantity: known.quantity, unit: known.unit.code })
+      : t('importing.lists.inFile', { quantity: item.opening, unit });
+  }
   return (
     <Row
       title={item.name}
       detail={inOneLine(item.sku, item.category)}
       end={
         <>
-          {plan.hasQuantities && (
-            <Figure>{t('common.amount', { quantity: item.opening, unit: item.unit.code })}</Figure>
-          )}
+          <Figure>{t('common.amount', { quantity, unit })}</Figure>
           <Muted variant="bodySmall">{standing}</Muted>
         </>
       }
@@ -36,11 +41,14 @@ export function PlannedRow({
 }
 
 /** Every item as it would be imported. */
-export function PlannedList({ plan, onBack }: { plan: Plan; onBack(): void }): ReactElement {
+export function PlannedList({ onBack, ...props }: Props & { onBack(): void }): ReactElement {
   useBackSteps(1, onBack);
   return (
-    <Screen title={t('importing.lists.items')} body="fill" onBack={onBack}>
-      <FlashList data={plan.items} renderItem={({ item }) => <PlannedRow planned={item} plan={plan} />} />
+    <Screen title={t('importing.lists.items')} body="column" onBack={onBack}>
+      <FlashList
+        data={props.plan.items}
+        renderItem={({ item }) => <PlannedRow planned={item} {...props} />}
+      />
     </Screen>
   );
 }

@@ -6,7 +6,7 @@ import { attempt } from '@/ui/useAction';
 
 export type Job<T> = (watcher: Watcher) => Promise<Result<T>>;
 
-/** Long enough for the screen to draw first, since a workbook is parsed in one go. */
+/** Long enough for the screen to draw first, since an XLS or ODS file is parsed in one go. */
 const HEAD_START_MS = 30;
 
 /** Runs a memoised job, and stops it when another takes its place. `result` is never that of an earlier job. */

@@ -2,12 +2,14 @@ import { useMemo, useState } from 'react';
 
 import { readKnownBooks } from '@/data/import';
 import { readFile, type ReadFile, type SourceFile } from '@/documents/tables/read-file';
+import { readingsOf } from '@/documents/tables/text-encoding';
 import type { KnownBooks } from '@/domain/import/books';
 import { proposeLayout, type Choices, type Layout } from '@/domain/import/layout';
 import { planImport, type Plan } from '@/domain/import/plan';
 import { ok, problemsOf, type Problem, type Result } from '@/domain/problem';
 import { useStore } from '@/ui/books/BooksProvider';
 
+import { encodingChoices, layoutChoices, type Choice } from './choices';
 import { useJob, type Job } from './useJob';
 
 export interface PreviewSettings {
@@ -17,10 +19,11 @@ export interface PreviewSettings {
 }
 
 export interface Preview {
-  content?: ReadFile;
   layout?: Layout;
   plan?: Plan;
   problems: Problem[];
+  /** How the file is read, as far as that is known yet. */
+  choices: Choice[];
   /** How far the plan has come, from 0 to 1. */
   done?: number;
   readBooksAgain(): void;
@@ -29,7 +32,12 @@ export interface Preview {
 const valueOf = <T>(result: Result<T> | undefined): T | undefined => (result?.ok ? result.value : undefined);
 
 /** Reads the file, lays it out and plans the import. A changed setting repeats only the steps that follow it. */
-export function usePreview(file: SourceFile, { encoding, choices, addUp }: PreviewSettings): Preview {
+export function usePreview(
+  file: SourceFile,
+  settings: PreviewSettings,
+  onChange: (settings: PreviewSettings) => void,
+): Preview {
+  const { encoding, choices, addUp } = settings;
   const store = useStore();
   const newBooksJob = (): Job<KnownBooks> => async () => ok(await readKnownBooks(store));
   const [booksJob, setBooksJob] = useState(newBooksJob);
@@ -48,11 +56,19 @@ export function usePreview(file: SourceFile, { encoding, choices, addUp }: Previ
       [layout, books, addUp],
     ),
   );
+  const problems = [known, read, planned].flatMap(({ result }) => (result ? problemsOf(result) : []));
+  const readAs = content?.encoding ?? problems.find((problem) => problem.code === 'whichEncoding')?.likeliest;
+  const readings = useMemo(() => (readAs ? readingsOf(file.bytes, readAs) : []), [file, readAs]);
   return {
-    content,
     layout,
     plan: valueOf(planned.result),
-    problems: [known, read, planned].flatMap(({ result }) => (result ? problemsOf(result) : [])),
+    problems,
+    choices: [
+      ...(content && layout
+        ? layoutChoices(content.sheets, layout, choices, (next) => onChange({ ...settings, choices: next }))
+        : []),
+      ...encodingChoices(readings, (next) => onChange({ ...settings, encoding: next })),
+    ],
     done: layout && Math.min(1, planned.rows / layout.sheet.rows.length),
     readBooksAgain: () => setBooksJob(newBooksJob),
   };

@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { Problem } from '@/domain/problem';
+import { describeProblem } from '@/i18n/wording';
+import { Section } from '@/ui/layout';
+import { Row } from '@/ui/Row';
+
+import type { Choice } from './choices';
+
+/** What the file leaves in doubt, with each answer one tap away. */
+export function Question({ question, choice }: { question: Problem; choice: Choice }): ReactElement {
+  return (
+    <View aria-live="polite">
+      <Section inset title={describeProblem(question)}>
+        {(choice.likely ?? choice.options).map(({ label, detail, onPress }, index) => (
+          <Row key={index} icon="radiobox-blank" title={label} detail={detail} onPress={onPress} />
+        ))}
+      </Section>
+    </View>
+  );
+}
