@@ -1,6 +1,8 @@
+import { stockYard } from '../test/history/yard';
 import { addItem, issue, setUpBusiness } from '../test/support/books';
 import { openNodeStore } from '../test/support/node-store';
 import { seedDatabase } from './support/database';
+import { stepsOn } from './support/steps';
 import { expect, test } from './support/test';
 
 test('a long list pages and sorts, and a scanner and keyboard alone receive stock', async ({ page }) => {
@@ -30,7 +32,7 @@ test('a long list pages and sorts, and a scanner and keyboard alone receive stoc
   await expect(button(/^Washer 215/)).toBeInViewport();
   await expect(button(/^Washer 219/)).toBeInViewport();
 
-  await page.getByRole('searchbox', { name: 'Search items' }).pressSequentially('8901\n');
+  await page.keyboard.type('8901\n');
   await button('Receive stock').press('Enter');
   await expect(page.getByRole('textbox', { name: 'Quantity' })).toBeFocused();
   await page.keyboard.type('1.005\nBill 17\n');
@@ -39,4 +41,22 @@ test('a long list pages and sorts, and a scanner and keyboard alone receive stoc
 
   await button(/GP-00001/).click();
   await expect(page.getByRole('heading', { name: /GP-00001/ })).toBeVisible();
+});
+
+test.describe('with the keyboard open', () => {
+  test.use({ viewport: { width: 360, height: 340 } });
+
+  test('a search shows its matches, and Adjust the new balance', async ({ page }) => {
+    const { store, bytes } = await openNodeStore();
+    await stockYard(store);
+    await seedDatabase(page, bytes());
+    const { button, press, type, texts } = stepsOn(page);
+
+    await type('Search items', 'ladd');
+    await expect(button(/^Ladder/)).toBeInViewport({ ratio: 0.9 });
+    await press(/^Ladder/);
+    await press('Adjust');
+    await type('Quantity', '3');
+    await expect(texts('17 pcs')).toBeInViewport({ ratio: 1 });
+  });
 });

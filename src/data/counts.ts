@@ -9,7 +9,7 @@ import { MAX_QUANTITY, ONE, parseQuantity, type Quantity } from '@/domain/quanti
 import type { StockItem } from '@/domain/stock';
 import { checkText } from '@/domain/text';
 
-import { findCount, inCountScope } from './count-lines';
+import { findCount, inCountScope, type CountLine } from './count-lines';
 import { recordDocument } from './documents';
 import { postMovements, stockItemColumns } from './ledger';
 import { countEntries, counts, items, units } from './schema';
@@ -61,11 +61,16 @@ function isEntry({ countId, itemId }: CountedItem): SQL | undefined {
 async function findCountable(
   db: Db,
   target: CountedItem,
-): Promise<Result<{ item: StockItem; counted: Quantity | null }>> {
+): Promise<Result<{ item: Omit<CountLine, 'entry'>; counted: Quantity | null }>> {
   const count = await findCount(db, target.countId);
   if (!count) return refuse({ code: 'countClosed' });
   const found = await db
-    .select({ ...stockItemColumns, categoryId: items.categoryId, counted: countEntries.counted })
+    .select({
+      ...stockItemColumns,
+      searchKey: items.searchKey,
+      categoryId: items.categoryId,
+      counted: countEntries.counted,
+    })
     .from(items)
     .innerJoin(units, eq(units.id, items.unitId))
     .leftJoin(countEntries, isEntry(target))
@@ -118,7 +123,7 @@ export async function clearCount({ db }: Tx, target: CountedItem): Promise<Resul
 export async function raiseCount(
   tx: Tx,
   target: CountedItem,
-): Promise<Result<{ item: StockItem; counted: Quantity }>> {
+): Promise<Result<{ item: Omit<CountLine, 'entry'>; counted: Quantity }>> {
   const found = await findCountable(tx.db, target);
   if (!found.ok) return found;
   const counted = (found.value.counted ?? 0) + ONE;

@@ -23,6 +23,11 @@ export function unitChangeProblem(item: StockItem & UnitTies, unit: Unit): Probl
   return undefined;
 }
 
+/** One word with a digit in it, which is seldom an item's name. */
+export function looksLikeCode(text: string): boolean {
+  return /\d/.test(text) && !/\s/.test(text);
+}
+
 /** EAN-8, UPC, EAN-13 and ITF-14: the maker's code on a product, not the store's own. */
 const PRODUCT_CODE = /^(?:\d{8}|\d{12,14})$/;
 

@@ -1,11 +1,11 @@
 import { useEffect, useEffectEvent } from 'react';
+import type { TextInputProps } from 'react-native';
 
 /** A browser reports every key, so the box takes the cursor only as the first one arrives, and gets that key too. */
-export function useScannerFocus(listening: boolean, focus: () => void): void {
+export function useScannerFocus(listening: boolean, focus: () => void): TextInputProps {
   const onKey = useEffectEvent(({ key, ctrlKey, metaKey, altKey, target }: KeyboardEvent) => {
-    if (!/^\S$/u.test(key) || ctrlKey || metaKey || altKey) return;
-    if (target instanceof Element && target.matches('input, textarea')) return;
-    if (!document.querySelector('[aria-modal="true"]')) focus();
+    const inField = target instanceof Element && target.matches('input, textarea');
+    if (/^\S$/u.test(key) && !ctrlKey && !metaKey && !altKey && !inField) focus();
   });
   useEffect(() => {
     if (!listening) return undefined;
@@ -13,4 +13,5 @@ export function useScannerFocus(listening: boolean, focus: () => void): void {
     window.addEventListener('keydown', listener, true);
     return () => window.removeEventListener('keydown', listener, true);
   }, [listening]);
+  return {};
 }

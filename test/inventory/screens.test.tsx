@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
 
 import { findItemByCode } from '@/data/item-search';
 import { getItem } from '@/data/items';
@@ -111,6 +112,37 @@ test('a scanned code opens its item, and an unknown one offers to add it', async
   await see('50 pcs');
 });
 
+test('the search box holds the cursor for a scanner, and raises the keyboard only after a tap', async () => {
+  await stockTheShelves();
+  await launch();
+  const box = await screen.findByLabelText('Search items', {}, PATIENCE);
+  const focus = jest.mocked(TextInput.prototype.focus);
+  expect(focus).toHaveBeenCalled();
+  expect(box.props.showSoftInputOnFocus).toBe(false);
+  await fireEvent(box, 'pressIn');
+  expect(box.props.showSoftInputOnFocus).toBe(true);
+
+  focus.mockClear();
+  await press('Sort');
+  expect(focus).not.toHaveBeenCalled();
+  await press(/^Name/);
+  expect(focus).toHaveBeenCalledTimes(1);
+  expect(box.props.showSoftInputOnFocus).toBe(false);
+});
+
+test('words that find nothing become the name of a new item, not its code', async () => {
+  await stockTheShelves();
+  await launch();
+  await scan('Angle grinder 900');
+  await see('No items match');
+  expect(screen.queryByText(/No item has/)).toBeNull();
+  await press('Add this item');
+  await type('SKU', 'GRD');
+  await press('Save');
+  await see('0 pcs');
+  expect(await store.read(findItemByCode, 'GRD')).toMatchObject({ name: 'Angle grinder 900', barcode: '' });
+});
+
 test('Receive and Adjust show the new balance first, and happen once', async () => {
   const bolt = await stockTheShelves();
   await launch();
@@ -195,6 +227,8 @@ test('Settings renames a category, and adds and deletes a unit', async () => {
   await stockTheShelves();
   await addItem(store, { sku: 'P', category: 'Paint' });
   await launch();
+  await press(/^Category$/);
+  await press('Paint');
   await press('Settings');
   await press(/^Categories/);
   await press('Rename Paint');
@@ -214,4 +248,8 @@ test('Settings renames a category, and adds and deletes a unit', async () => {
   await press('Delete drum');
   await press(/^Delete$/);
   await gone('drum');
+
+  await press('Back');
+  await press('Inventory');
+  await screen.findByRole('button', { name: 'Category: Coatings' }, PATIENCE);
 });

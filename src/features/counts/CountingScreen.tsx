@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { listCountLines, type CountLine, type CountProgress, type CountView } from '@/data/count-lines';
+import { ScanBox } from '@/features/lines/ScanBox';
 import { useAppNavigation, type ScreenProps } from '@/features/routes';
 import { inOneLine } from '@/i18n/bidi';
 import { t } from '@/i18n/t';
@@ -10,14 +11,15 @@ import { ChipBar, ChoiceChips } from '@/ui/Chips';
 import { PagedList } from '@/ui/PagedList';
 import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
-import { SearchBox } from '@/ui/SearchBox';
 import { EmptyState } from '@/ui/states';
 import { Figure, Muted } from '@/ui/text';
+import { useCramped } from '@/ui/useCramped';
 
 import { describeProgress, describeScope } from './count-words';
-import { CountMenu } from './CountMenu';
 import { CountSheetButton } from './CountSheetButton';
+import { DiscardCountButton } from './DiscardCountButton';
 import { EntryDialog } from './EntryDialog';
+import { ScanFeedback } from './ScanFeedback';
 import { useCountScans } from './useCountScans';
 import { WithCount } from './WithCount';
 
@@ -45,33 +47,42 @@ function CountingRow(props: { line: CountLine; hideBook: boolean; onPress(): voi
 
 function Counting({ count }: { count: CountProgress }): ReactElement {
   const navigation = useAppNavigation();
-  const { scanner, search, feedback } = useCountScans(count);
+  const scans = useCountScans(count);
+  const { search } = scans;
+  const onlyMatches = useCramped() && scans.scanner.text !== '';
   const [view, setView] = useState<CountView>('all');
   const [entering, setEntering] = useState<CountLine | null>(null);
+  const enter = (line: CountLine): void => {
+    // The last scan's figure may be about to change.
+    scans.forgetLast();
+    setEntering(line);
+  };
   const pages = usePages(listCountLines, { countId: count.id, view, search });
   const finished = view === 'uncounted' && count.uncounted === 0;
   return (
     <Screen
-      title={describeScope(count)}
+      title={t('counts.counting', { scope: describeScope(count) })}
       subtitle={describeProgress(count)}
       actions={
         <>
           <CountSheetButton count={count} />
-          <CountMenu count={count} />
+          <DiscardCountButton count={count} />
         </>
       }
       body="column"
       footer={
-        <Button
-          grow
-          kind="main"
-          label={t('counts.review')}
-          disabled={count.counted === 0}
-          onPress={() => navigation.navigate('CountReview', { id: count.id })}
-        />
+        !onlyMatches && (
+          <Button
+            grow
+            kind="main"
+            label={t('counts.review')}
+            disabled={count.counted === 0}
+            onPress={() => navigation.navigate('CountReview', { id: count.id })}
+          />
+        )
       }
     >
-      <SearchBox label={t('counts.search')} {...scanner.input} />
+      <ScanBox label={t('counts.search')} scanner={scans.scanner} />
       <ChipBar>
         <ChoiceChips
           choices={VIEWS.map((value) => ({ value, label: t(`counts.view.${value}`) }))}
@@ -79,12 +90,12 @@ function Counting({ count }: { count: CountProgress }): ReactElement {
           onChange={setView}
         />
       </ChipBar>
-      {feedback}
+      {!onlyMatches && <ScanFeedback count={count} scans={scans} onEnter={enter} />}
       <PagedList
         pages={pages}
         keyExtractor={({ id }) => String(id)}
         renderItem={({ item }) => (
-          <CountingRow line={item} hideBook={count.hideBook} onPress={() => setEntering(item)} />
+          <CountingRow line={item} hideBook={count.hideBook} onPress={() => enter(item)} />
         )}
         ListEmptyComponent={
           <EmptyState

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { listOpenCounts } from '@/data/count-lines';
+import { listOpenCounts, type CountProgress } from '@/data/count-lines';
 import { listHistory } from '@/data/history';
 import { DocumentRow } from '@/features/history/DocumentRow';
 import { useToday } from '@/features/returns/useToday';
@@ -20,30 +19,22 @@ import { Muted } from '@/ui/text';
 import { describeProgress, describeScope } from './count-words';
 import { StartCountDialog } from './StartCountDialog';
 
-function OpenCounts(): ReactElement {
+function OpenCounts({ counts }: { counts: readonly CountProgress[] }): ReactElement {
   const navigation = useAppNavigation();
   return (
-    <Loaded read={useRead(listOpenCounts)}>
-      {(counts) =>
-        counts.length === 0 ? (
-          <EmptyState icon="clipboard-check-outline" title={t('counts.empty')} body={t('counts.emptyHelp')} />
-        ) : (
-          <Section inset title={t('counts.underWay')}>
-            {counts.map((count) => (
-              <Row
-                key={count.id}
-                title={describeScope(count)}
-                detail={describeProgress(count)}
-                end={<Icon name="chevron-right" />}
-                onPress={() => navigation.navigate('Counting', { id: count.id })}
-              >
-                <Muted>{t('counts.started', { at: count.startedAt })}</Muted>
-              </Row>
-            ))}
-          </Section>
-        )
-      }
-    </Loaded>
+    <Section inset title={t('counts.underWay')}>
+      {counts.map((count) => (
+        <Row
+          key={count.id}
+          title={describeScope(count)}
+          detail={describeProgress(count)}
+          end={<Icon name="chevron-right" />}
+          onPress={() => navigation.navigate('Counting', { id: count.id })}
+        >
+          <Muted>{t('counts.started', { at: count.startedAt })}</Muted>
+        </Row>
+      ))}
+    </Section>
   );
 }
 
@@ -51,6 +42,7 @@ function OpenCounts(): ReactElement {
 export function CountsScreen(): ReactElement {
   const navigation = useAppNavigation();
   const today = useToday();
+  const open = useRead(listOpenCounts);
   const posted = usePages(listHistory, { kind: 'count' });
   const [starting, setStarting] = useState(false);
   return (
@@ -61,23 +53,35 @@ export function CountsScreen(): ReactElement {
         <Button grow kind="main" icon="plus" label={t('counts.new')} onPress={() => setStarting(true)} />
       }
     >
-      <PagedList
-        pages={posted}
-        keyExtractor={({ id }) => String(id)}
-        renderItem={({ item }) => (
-          <DocumentRow row={item} today={today} onPress={(id) => navigation.push('Document', { id })} />
-        )}
-        ListHeaderComponent={
-          <View>
-            <OpenCounts />
-            {posted.data?.[0] && (
-              <Section inset title={t('counts.posted')}>
-                {null}
-              </Section>
-            )}
-          </View>
+      <Loaded read={open}>
+        {(counts) =>
+          counts.length === 0 && posted.data?.length === 0 ? (
+            <EmptyState
+              icon="clipboard-check-outline"
+              title={t('counts.empty')}
+              body={t('counts.emptyHelp')}
+            />
+          ) : (
+            <PagedList
+              pages={posted}
+              keyExtractor={({ id }) => String(id)}
+              renderItem={({ item }) => (
+                <DocumentRow row={item} today={today} onPress={(id) => navigation.push('Document', { id })} />
+              )}
+              ListHeaderComponent={
+                <>
+                  {counts.length > 0 && <OpenCounts counts={counts} />}
+                  {posted.data?.[0] && (
+                    <Section inset title={t('counts.posted')}>
+                      {null}
+                    </Section>
+                  )}
+                </>
+              }
+            />
+          )
         }
-      />
+      </Loaded>
       {starting && <StartCountDialog onClose={() => setStarting(false)} />}
     </Screen>
   );

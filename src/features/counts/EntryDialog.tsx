@@ -1,6 +1,5 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Text } from 'react-native-paper';
 
 import { listCountLines, type CountLine, type OpenCount } from '@/data/count-lines';
 import { clearCount, enterCount } from '@/data/counts';
@@ -25,6 +24,8 @@ interface Props {
   onClose(): void;
 }
 
+type Intent = 'save' | 'saveAndNext' | 'skip';
+
 /**
  * Takes the figure of one item after another, with the keyboard staying up. The field starts empty even for a
  * counted item: an old figure saved again would be set against today's book figure.
@@ -32,15 +33,14 @@ interface Props {
 export function EntryDialog({ count, first, onwards, onClose }: Props): ReactElement {
   const store = useStore();
   const [line, setLine] = useState(first);
-  const moveOn = useRef(false);
+  const intent = useRef<Intent>('save');
   const target = { countId: count.id, itemId: line.id };
   const form = useForm({
     initialValues: { counted: '' },
     submit: async ({ counted }) => {
-      const skipped = moveOn.current && counted === '';
-      const saved = skipped ? ok() : await store.write(enterCount, { ...target, counted });
+      const saved = intent.current === 'skip' ? ok() : await store.write(enterCount, { ...target, counted });
       if (!saved.ok) return saved;
-      if (!moveOn.current) return ok(undefined);
+      if (intent.current === 'save') return ok(undefined);
       const following = { ...onwards, countId: count.id, view: 'uncounted', after: line, size: 1 } as const;
       return ok((await store.read(listCountLines, following)).rows[0]);
     },
@@ -50,8 +50,8 @@ export function EntryDialog({ count, first, onwards, onClose }: Props): ReactEle
       form.set({ counted: '' });
     },
   });
-  const save = (next: boolean): void => {
-    moveOn.current = next;
+  const submit = (how: Intent): void => {
+    intent.current = how;
     form.submit();
   };
   const run = useRef<KeyRun | null>(null);
@@ -65,9 +65,11 @@ export function EntryDialog({ count, first, onwards, onClose }: Props): ReactEle
   const enter = (): void => {
     const keys = run.current;
     run.current = null;
-    if (!keys || scanLikelihood(keys) !== 'sure') return save(onwards !== undefined);
-    form.set({ counted: keys.before });
-    setScanned(true);
+    if (keys && scanLikelihood({ ...keys, enteredAt: Date.now() }) === 'sure') {
+      form.set({ counted: keys.before });
+      setScanned(true);
+    } else if (onwards) submit(form.dirty ? 'saveAndNext' : 'skip');
+    else submit('save');
   };
   const clear = useAction(async () => {
     const cleared = await store.write(clearCount, target);
@@ -83,29 +85,23 @@ export function EntryDialog({ count, first, onwards, onClose }: Props): ReactEle
       sticky={form.dirty}
       onClose={onClose}
       actions={
-        <>
-          <Button
-            grow
-            kind={onwards ? 'outlined' : 'main'}
-            label={t('common.save')}
-            onPress={() => save(false)}
-          />
-          {onwards && (
+        onwards ? (
+          <>
             <Button
               grow
-              kind="main"
-              label={t(form.dirty ? 'counts.saveAndNext' : 'counts.skip')}
-              onPress={() => save(true)}
+              label={t(form.dirty ? 'common.save' : 'counts.skip')}
+              onPress={() => submit(form.dirty ? 'save' : 'skip')}
             />
-          )}
-        </>
+            <Button grow kind="main" label={t('counts.saveAndNext')} onPress={() => submit('saveAndNext')} />
+          </>
+        ) : (
+          <Button grow kind="main" label={t('common.save')} onPress={() => submit('save')} />
+        )
       }
     >
       <View>
         <Muted>{inOneLine(line.sku, !count.hideBook && book)}</Muted>
-        {line.entry && (
-          <Text variant="bodyLarge">{t('counts.soFar', { quantity: line.entry.counted, unit })}</Text>
-        )}
+        {line.entry && <Muted>{t('counts.soFar', { quantity: line.entry.counted, unit })}</Muted>}
       </View>
       <TextField
         autoFocus

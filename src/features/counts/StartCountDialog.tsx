@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import type { Category } from '@/data/categories';
 import { startCount } from '@/data/counts';
 import { CategoryChip } from '@/features/inventory/CategoryChip';
 import { useAppNavigation } from '@/features/routes';
@@ -16,9 +15,9 @@ export function StartCountDialog({ onClose }: { onClose(): void }): ReactElement
   const store = useStore();
   const navigation = useAppNavigation();
   const form = useForm({
-    initialValues: { category: null as Category | null, hideBook: false },
-    submit: ({ category, hideBook }, token) =>
-      store.write(startCount, { categoryId: category?.id ?? null, hideBook }, { token }),
+    initialValues: { categoryId: undefined as number | undefined, hideBook: false },
+    submit: ({ categoryId = null, hideBook }, token) =>
+      store.write(startCount, { categoryId, hideBook }, { token }),
     onDone: (id) => {
       onClose();
       navigation.navigate('Counting', { id });
@@ -28,7 +27,11 @@ export function StartCountDialog({ onClose }: { onClose(): void }): ReactElement
     <FormDialog title={t('counts.new')} form={form} confirm={t('counts.start')} onClose={onClose}>
       <Muted>{t('counts.scopeHelp')}</Muted>
       <ChipWrap>
-        <CategoryChip value={form.values.category} onChange={(category) => form.set({ category })} />
+        <CategoryChip
+          whenAll={t('counts.allItems')}
+          value={form.values.categoryId}
+          onChange={(categoryId) => form.set({ categoryId })}
+        />
       </ChipWrap>
       <SwitchRow
         label={t('counts.hideBook')}

@@ -1,28 +1,40 @@
 import { useState, type ReactElement } from 'react';
 
-import { listCategories, type Category } from '@/data/categories';
+import { getCategory, listCategories } from '@/data/categories';
 import { PAGE_SIZE } from '@/data/page';
 import { t } from '@/i18n/t';
-import { usePages } from '@/ui/books/reads';
+import { usePages, useRead } from '@/ui/books/reads';
 import { Button } from '@/ui/Button';
 import { Chip } from '@/ui/Chips';
 import { Dialog } from '@/ui/Dialog';
+import { Icon } from '@/ui/Icon';
 import { Row } from '@/ui/Row';
 import { SearchBox } from '@/ui/SearchBox';
 import { Loaded } from '@/ui/states';
+import { useColors } from '@/ui/theme';
 
 /** A list this short is quicker to read than to search. */
 const FEW = 8;
 
 interface Props {
-  /** Null stands for all categories. */
-  value: Category | null;
-  onChange(value: Category | null): void;
+  /** A category's id, or undefined for all of them. */
+  value: number | undefined;
+  onChange(value: number | undefined): void;
 }
 
 function CategoryChoices({ value, onChange }: Props): ReactElement {
   const [search, setSearch] = useState('');
   const pages = usePages(listCategories, { search });
+  const colors = useColors();
+  const choice = (name: string, id?: number): ReactElement => (
+    <Row
+      key={id}
+      title={name}
+      selected={id === value}
+      end={id === value && <Icon name="check" color={colors.primary} />}
+      onPress={() => onChange(id)}
+    />
+  );
   return (
     <Loaded read={pages}>
       {(rows) => (
@@ -30,10 +42,8 @@ function CategoryChoices({ value, onChange }: Props): ReactElement {
           {(search !== '' || pages.stale || rows.length > FEW) && (
             <SearchBox label={t('inventory.categories.search')} value={search} onChangeText={setSearch} />
           )}
-          <Row title={t('inventory.allCategories')} selected={!value} onPress={() => onChange(null)} />
-          {rows.map(({ id, name }) => (
-            <Row key={id} title={name} selected={id === value?.id} onPress={() => onChange({ id, name })} />
-          ))}
+          {choice(t('inventory.allCategories'))}
+          {rows.map(({ id, name }) => choice(name, id))}
           {rows.length > 0 && rows.length % PAGE_SIZE === 0 && (
             <Button kind="text" label={t('common.more')} onPress={pages.loadMore} />
           )}
@@ -43,21 +53,23 @@ function CategoryChoices({ value, onChange }: Props): ReactElement {
   );
 }
 
-/** Narrows a list to one category. */
-export function CategoryChip({ value, onChange }: Props): ReactElement {
+/** Narrows a list to one category. It reads `whenAll` while none is chosen. */
+export function CategoryChip({ value, onChange, whenAll }: Props & { whenAll?: string }): ReactElement {
   const [open, setOpen] = useState(false);
   const label = t('inventory.field.category');
-  const choose = (category: Category | null): void => {
+  const chosen = useRead(getCategory, value ?? 0, { enabled: value !== undefined }).data;
+  const name = value === undefined ? whenAll : chosen?.name;
+  const choose = (id: number | undefined): void => {
     setOpen(false);
-    onChange(category);
+    onChange(id);
   };
   return (
     <>
       <Chip
         opens
-        label={value?.name ?? label}
-        accessibilityLabel={value ? t('inventory.categoryChosen', { name: value.name }) : label}
-        selected={value !== null}
+        label={name ?? label}
+        accessibilityLabel={name ? t('inventory.categoryChosen', { name }) : label}
+        selected={value !== undefined}
         onPress={() => setOpen(true)}
       />
       {open && (

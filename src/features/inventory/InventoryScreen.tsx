@@ -14,7 +14,7 @@ import { ExportItems } from '../export/ExportItems';
 import { useAppNavigation } from '../routes';
 import { InventoryMenu } from './InventoryMenu';
 import { ItemList } from './ItemList';
-import { ItemPane } from './ItemPane';
+import { ItemPane } from './detail/ItemPane';
 import { useItemList } from './useItemList';
 
 function NoItems(): ReactElement {
@@ -49,11 +49,12 @@ export function InventoryScreen(): ReactElement {
   const firstId = list.pages.data?.[0]?.id;
   if (twoPane && shownId === undefined && firstId !== undefined) setShownId(firstId);
 
+  const lowLine = low ? t('inventory.low', { count: low }) : t('inventory.noneLow');
   const items = <ItemList list={list} selectedId={twoPane ? shownId : undefined} onOpen={open} />;
   return (
     <Screen
       title={t('common.tabs.inventory')}
-      subtitle={stocked.data && low !== undefined ? t('inventory.low', { count: low }) : undefined}
+      subtitle={stocked.data && low !== undefined ? lowLine : undefined}
       actions={
         <>
           {stocked.data && <ExportItems query={list.query} />}

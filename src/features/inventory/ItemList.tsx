@@ -3,63 +3,16 @@ import { StyleSheet, View } from 'react-native';
 
 import { t } from '@/i18n/t';
 import { Button } from '@/ui/Button';
-import { ChipWrap } from '@/ui/Chips';
 import { PagedList } from '@/ui/PagedList';
 import { Footer } from '@/ui/Screen';
-import { EmptyState } from '@/ui/states';
-import { space } from '@/ui/theme';
+import { useCramped } from '@/ui/useCramped';
 
-import { BackupReminder } from '../backup/BackupReminder';
-import { DraftsButton } from '../passes/DraftsButton';
-import { OverdueChip } from '../returns/OverdueChip';
 import { useAppNavigation } from '../routes';
 import { ItemListControls } from './ItemListControls';
 import { ItemListRow } from './ItemListRow';
+import { NoRows } from './NoRows';
+import { Shortcuts } from './Shortcuts';
 import type { ItemListState } from './useItemList';
-
-function NoRows({ list }: { list: ItemListState }): ReactElement | null {
-  const navigation = useAppNavigation();
-  const { stock, category } = list.filters;
-  const showAll = <Button label={t('inventory.showAll')} onPress={list.showAll} />;
-  if (category || list.scanner.text.trim() !== '') {
-    return (
-      <EmptyState icon="magnify" title={t('inventory.noMatch')}>
-        {showAll}
-      </EmptyState>
-    );
-  }
-  if (list.pages.stale) return null;
-  if (stock !== 'all') {
-    return (
-      <EmptyState
-        icon="check-circle-outline"
-        title={t(stock === 'low' ? 'inventory.noneLow' : 'inventory.noneOut')}
-      >
-        {showAll}
-      </EmptyState>
-    );
-  }
-  return (
-    <EmptyState icon="archive-outline" title={t('inventory.allArchived')}>
-      <Button label={t('inventory.archive.title')} onPress={() => navigation.navigate('ArchivedItems')} />
-    </EmptyState>
-  );
-}
-
-/** What waits to be done. It scrolls away with the list, and gives way to a search. */
-function Reminders(): ReactElement {
-  return (
-    <>
-      <BackupReminder />
-      <View style={styles.reminders}>
-        <ChipWrap>
-          <DraftsButton />
-          <OverdueChip />
-        </ChipWrap>
-      </View>
-    </>
-  );
-}
 
 interface Props {
   list: ItemListState;
@@ -69,6 +22,8 @@ interface Props {
 
 export function ItemList({ list, selectedId, onOpen }: Props): ReactElement {
   const navigation = useAppNavigation();
+  const searching = list.scanner.text !== '';
+  const cramped = useCramped();
   return (
     <>
       <ItemListControls list={list} />
@@ -80,22 +35,28 @@ export function ItemList({ list, selectedId, onOpen }: Props): ReactElement {
           renderItem={({ item }) => (
             <ItemListRow item={item} selected={item.id === selectedId} onPress={() => onOpen(item.id)} />
           )}
-          ListHeaderComponent={list.scanner.text === '' ? Reminders : null}
+          ListHeaderComponent={searching ? null : Shortcuts}
           ListEmptyComponent={<NoRows list={list} />}
         />
       </View>
-      <Footer>
-        <Button icon="plus" label={t('inventory.addItem')} onPress={() => navigation.navigate('ItemForm')} />
-        <Button
-          grow
-          kind="main"
-          icon="truck-outline"
-          label={t('inventory.newPass')}
-          onPress={() => navigation.navigate('NewPass')}
-        />
-      </Footer>
+      {!(searching && cramped) && (
+        <Footer>
+          <Button
+            icon="plus"
+            label={t('inventory.addItem')}
+            onPress={() => navigation.navigate('ItemForm')}
+          />
+          <Button
+            grow
+            kind="main"
+            icon="truck-outline"
+            label={t('inventory.newPass')}
+            onPress={() => navigation.navigate('NewPass')}
+          />
+        </Footer>
+      )}
     </>
   );
 }
 
-const styles = StyleSheet.create({ rows: { flex: 1 }, reminders: { paddingHorizontal: space.lg } });
+const styles = StyleSheet.create({ rows: { flex: 1 } });

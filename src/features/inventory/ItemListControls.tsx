@@ -2,18 +2,15 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ITEM_SORTS, STOCK_FILTERS } from '@/data/item-search';
-import { TEXT_LIMITS } from '@/domain/limits';
 import { t } from '@/i18n/t';
 import { ActionMenu } from '@/ui/ActionMenu';
-import { Banner } from '@/ui/Banner';
-import { Button } from '@/ui/Button';
 import { ChipBar, ChoiceChips } from '@/ui/Chips';
-import { IconButton } from '@/ui/IconButton';
-import { SearchBox } from '@/ui/SearchBox';
 import { space } from '@/ui/theme';
 
+import { ScanBox } from '../lines/ScanBox';
 import { useAppNavigation } from '../routes';
 import { CategoryChip } from './CategoryChip';
+import { UnknownCodeBanner } from './UnknownCodeBanner';
 import type { ItemListState } from './useItemList';
 
 export function ItemListControls({ list }: { list: ItemListState }): ReactElement {
@@ -26,31 +23,24 @@ export function ItemListControls({ list }: { list: ItemListState }): ReactElemen
   }));
   return (
     <>
-      <SearchBox label={t('inventory.search')} {...scanner.input}>
+      <ScanBox label={t('inventory.search')} scanner={scanner}>
         <ActionMenu label={t('inventory.sort.title')} icon="sort" choices={sorts} />
-      </SearchBox>
+      </ScanBox>
       <ChipBar>
         <ChoiceChips
           choices={STOCK_FILTERS.map((value) => ({ value, label: t(`inventory.stock.${value}`) }))}
           value={filters.stock}
           onChange={(stock) => setFilters({ stock })}
         />
-        <CategoryChip value={filters.category} onChange={(category) => setFilters({ category })} />
+        <CategoryChip value={filters.categoryId} onChange={(categoryId) => setFilters({ categoryId })} />
       </ChipBar>
       {code !== null && (
         <View style={styles.offer}>
-          <Banner
-            icon="barcode-scan"
-            text={t('inventory.unknownCode', { code: code.slice(0, TEXT_LIMITS.barcode) })}
-          >
-            <Button
-              kind="text"
-              label={t('inventory.addCode')}
-              accessibilityLabel={t('inventory.addCodeName')}
-              onPress={() => navigation.navigate('ItemForm', { code })}
-            />
-            <IconButton icon="close" label={t('common.close')} onPress={list.forgetCode} />
-          </Banner>
+          <UnknownCodeBanner
+            code={code}
+            onAdd={() => navigation.navigate('ItemForm', { code })}
+            onClose={list.forgetCode}
+          />
         </View>
       )}
     </>

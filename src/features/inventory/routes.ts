@@ -1,14 +1,14 @@
 import type { Screens } from '../routes';
-import { ArchivedItemsScreen } from './ArchivedItemsScreen';
-import { CategoriesScreen } from './CategoriesScreen';
-import { ItemDetailScreen } from './ItemDetailScreen';
-import { ItemFormScreen } from './ItemFormScreen';
-import { UnitsScreen } from './UnitsScreen';
+import { ArchivedItemsScreen } from './lists/ArchivedItemsScreen';
+import { CategoriesScreen } from './lists/CategoriesScreen';
+import { ItemDetailScreen } from './detail/ItemDetailScreen';
+import { ItemFormScreen } from './form/ItemFormScreen';
+import { UnitsScreen } from './lists/UnitsScreen';
 
 export interface InventoryRoutes {
   ItemDetail: { id: number };
-  /** Without an id it adds an item, from a scanned code if there is one. */
-  ItemForm: { id?: number; code?: string } | undefined;
+  /** Without an id it adds an item, starting from what a scan or a search did not find. */
+  ItemForm: { id?: number; code?: string; name?: string } | undefined;
   Categories: undefined;
   Units: undefined;
   ArchivedItems: undefined;

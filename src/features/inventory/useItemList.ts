@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import type { Category } from '@/data/categories';
 import {
   findItemByCode,
   listItems,
@@ -10,6 +9,7 @@ import {
   type ItemSort,
   type StockFilter,
 } from '@/data/item-search';
+import { looksLikeCode } from '@/domain/item-edit';
 import { useStore } from '@/ui/books/BooksProvider';
 import { usePages, useRead, type Pages } from '@/ui/books/reads';
 
@@ -17,7 +17,7 @@ import { useScanner, type Scanner } from '../lines/useScanner';
 
 export interface ItemFilters {
   stock: StockFilter;
-  category: Category | null;
+  categoryId?: number;
   sort: ItemSort;
 }
 
@@ -33,13 +33,10 @@ export interface ItemListState {
   forgetCode(): void;
 }
 
-/** One word with a digit in it. A word without one that finds items was typed as a search. */
-const LOOKS_LIKE_CODE = /^\S*\d\S*$/;
-
 /** Inventory's search, filters and rows. A code followed by Enter opens its item. */
 export function useItemList(open: (id: number) => void): ItemListState {
   const store = useStore();
-  const [filters, setAll] = useState<ItemFilters>({ stock: 'all', category: null, sort: 'name' });
+  const [filters, setAll] = useState<ItemFilters>({ stock: 'all', sort: 'name' });
   const [missed, setMissed] = useState<string | null>(null);
 
   const scanner = useScanner(async (code, putBack) => {
@@ -49,9 +46,11 @@ export function useItemList(open: (id: number) => void): ItemListState {
       open(item.id);
       return;
     }
-    const found = (await store.read(listItems, { search: code, size: 1 })).rows.length > 0;
-    setMissed(!found || LOOKS_LIKE_CODE.test(code) ? code : null);
-    if (found) {
+    // Several words, or any that find items, were typed as a search.
+    const isSearch =
+      code.includes(' ') || (await store.read(listItems, { search: code, size: 1 })).rows.length > 0;
+    setMissed(!isSearch || looksLikeCode(code) ? code : null);
+    if (isSearch) {
       putBack();
       Keyboard.dismiss();
     }
@@ -59,15 +58,14 @@ export function useItemList(open: (id: number) => void): ItemListState {
   const holder = useRead(findItemByCode, missed ?? '', { enabled: missed !== null });
 
   const setFilters = (changes: Partial<ItemFilters>): void => setAll((last) => ({ ...last, ...changes }));
-  const { stock, category, sort } = filters;
-  const query = { search: scanner.text, stock, categoryId: category?.id, sort };
+  const query = { ...filters, search: scanner.text };
   return {
     scanner,
     filters,
     setFilters,
     showAll: () => {
       scanner.setText('');
-      setFilters({ stock: 'all', category: null });
+      setFilters({ stock: 'all', categoryId: undefined });
     },
     query,
     pages: usePages(listItems, query),

@@ -13,8 +13,8 @@ import { EmptyState, Loaded } from '@/ui/states';
 import type { Focusable } from '@/ui/TextField';
 import { space } from '@/ui/theme';
 
-import { ItemFormDialog } from '../inventory/ItemFormDialog';
-import { ReceiveDialog } from '../inventory/ReceiveDialog';
+import { ItemFormDialog } from '../inventory/form/ItemFormDialog';
+import { ReceiveDialog } from '../inventory/detail/ReceiveDialog';
 import { EntryList, lineEntries, type EntryListProps } from './EntryList';
 import { ScanBox } from './ScanBox';
 import { UnknownCodes } from './UnknownCodes';
@@ -106,7 +106,7 @@ export function LineEditor({ party, lines, scans, strict }: Props): ReactElement
   const entered = lineEntries(lines);
   const picker = (
     <View style={styles.fill}>
-      <ScanBox ref={box} scanner={scans.scanner}>
+      <ScanBox ref={box} autoFocus label={t('passes.lines.search')} scanner={scans.scanner}>
         <IconButton icon="plus-box-outline" label={t('passes.lines.newItem')} onPress={newItem} />
       </ScanBox>
       <View style={styles.unknown}>

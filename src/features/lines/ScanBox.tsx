@@ -1,45 +1,31 @@
-import {
-  useEffect,
-  useImperativeHandle,
-  useRef,
-  useState,
-  type ReactElement,
-  type ReactNode,
-  type Ref,
-} from 'react';
-import { Keyboard, Platform } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { useImperativeHandle, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
 
-import { t } from '@/i18n/t';
+import { useScannerFocus } from '@/platform/scanner-focus';
+import { useAnyDialogOpen } from '@/ui/open-dialogs';
 import { SearchBox } from '@/ui/SearchBox';
 import type { Focusable } from '@/ui/TextField';
 
 import type { Scanner } from './useScanner';
 
 interface Props {
+  label: string;
   scanner: Scanner;
+  /** Shows the cursor from the start in a browser too. */
+  autoFocus?: boolean;
   ref?: Ref<Focusable>;
   children?: ReactNode;
 }
 
-/** Holds the cursor for a scanner from the start. The keyboard, which hides half the list, waits for a tap. */
-export function ScanBox({ scanner, ref, children }: Props): ReactElement {
+/** A search box that takes a scan, without a tap, whenever nothing is in front of its screen. */
+export function ScanBox({ scanner, ref, ...box }: Props): ReactElement {
   const input = useRef<Focusable | null>(null);
-  const [tapped, setTapped] = useState(Platform.OS === 'web');
-  useImperativeHandle(ref, () => ({ focus: () => input.current?.focus() }), []);
-  useEffect(() => {
-    // A field decides whether to show the keyboard only as it takes the focus.
-    Keyboard.dismiss();
-    input.current?.focus();
-  }, [tapped]);
+  const focus = (): void => input.current?.focus();
+  useImperativeHandle(ref, () => ({ focus }), []);
+  const inFront = useIsFocused();
+  const covered = useAnyDialogOpen();
+  const focusing = useScannerFocus(inFront && !covered, focus);
   return (
-    <SearchBox
-      label={t('passes.lines.search')}
-      inputRef={(field) => (input.current = field)}
-      showSoftInputOnFocus={tapped}
-      onPressIn={() => setTapped(true)}
-      {...scanner.input}
-    >
-      {children}
-    </SearchBox>
+    <SearchBox {...box} inputRef={(field) => (input.current = field)} {...focusing} {...scanner.input} />
   );
 }

@@ -82,7 +82,7 @@ export const inventory = {
     adjust: 'Adjust',
     adjustTitle: 'Adjust stock',
     mode: { add: 'Add', remove: 'Remove', set: 'Set to' },
-    now: 'In stock now',
+    inStock: '{{quantity, quantity}} {{unit}} in stock',
     after: 'New balance',
     reasons: { damaged: 'Damaged', lost: 'Lost', count: 'Count', sample: 'Sample' },
   },

@@ -4,14 +4,14 @@ import { listArchivedItems } from '@/data/item-search';
 import { t } from '@/i18n/t';
 import { Screen } from '@/ui/Screen';
 
-import { useAppNavigation } from '../routes';
-import { ItemListRow } from './ItemListRow';
+import { useAppNavigation } from '@/features/routes';
+import { ItemListRow } from '../ItemListRow';
 import { SearchedList } from './SearchedList';
 
 export function ArchivedItemsScreen(): ReactElement {
   const navigation = useAppNavigation();
   return (
-    <Screen title={t('inventory.archive.title')} subtitle={t('inventory.archive.help')} body="fill">
+    <Screen title={t('inventory.archive.title')} subtitle={t('inventory.archive.help')} body="column">
       <SearchedList
         label={t('inventory.search')}
         query={listArchivedItems}

@@ -41,7 +41,7 @@ export function CategoriesScreen(): ReactElement {
   const [renaming, setRenaming] = useState<Category | null>(null);
   const [deleting, setDeleting] = useState<Category | null>(null);
   return (
-    <Screen title={t('inventory.categories.title')} body="fill">
+    <Screen title={t('inventory.categories.title')} body="column">
       <SearchedList
         label={t('inventory.categories.search')}
         query={listCategories}

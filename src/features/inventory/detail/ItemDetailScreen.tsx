@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { getItem } from '@/data/items';
 import { t } from '@/i18n/t';
 import { useRead } from '@/ui/books/reads';
 import { Screen } from '@/ui/Screen';
 import { EmptyState, Loaded } from '@/ui/states';
-import { FORM_WIDTH } from '@/ui/theme';
 
-import type { ScreenProps } from '../routes';
+import type { ScreenProps } from '@/features/routes';
 import { ItemActions } from './ItemActions';
 import { ItemDetail } from './ItemDetail';
 
@@ -18,23 +16,17 @@ export function ItemDetailScreen({ route }: ScreenProps<'ItemDetail'>): ReactEle
     <Screen
       title={t('inventory.detail.title')}
       actions={read.data && <ItemActions item={read.data} />}
-      body="fill"
+      body="column"
     >
-      <View style={styles.column}>
-        <Loaded read={read}>
-          {(item) =>
-            item ? (
-              <ItemDetail key={item.id} item={item} />
-            ) : (
-              <EmptyState icon="package-variant" title={t('inventory.detail.gone')} />
-            )
-          }
-        </Loaded>
-      </View>
+      <Loaded read={read}>
+        {(item) =>
+          item ? (
+            <ItemDetail key={item.id} item={item} />
+          ) : (
+            <EmptyState icon="package-variant" title={t('inventory.detail.gone')} />
+          )
+        }
+      </Loaded>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  column: { flex: 1, width: '100%', maxWidth: FORM_WIDTH, alignSelf: 'center' },
-});

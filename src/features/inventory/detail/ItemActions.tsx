@@ -4,8 +4,8 @@ import type { StockItem } from '@/domain/stock';
 import { t } from '@/i18n/t';
 import { IconButton } from '@/ui/IconButton';
 
-import { ExportMovements } from '../export/ExportMovements';
-import { useAppNavigation } from '../routes';
+import { ExportMovements } from '@/features/export/ExportMovements';
+import { useAppNavigation } from '@/features/routes';
 
 export function ItemActions({ item }: { item: StockItem }): ReactElement {
   const navigation = useAppNavigation();

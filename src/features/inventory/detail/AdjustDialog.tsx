@@ -6,10 +6,9 @@ import { ADJUST_MODES, type AdjustMode } from '@/domain/stock-change';
 import { t } from '@/i18n/t';
 import { useStore } from '@/ui/books/BooksProvider';
 import { ChipWrap, ChoiceChips } from '@/ui/Chips';
-import { FormDialog } from '@/ui/FormDialog';
 import { useForm } from '@/ui/useForm';
 
-import { StockChangeFields } from './StockChangeFields';
+import { StockChangeDialog } from './StockChangeDialog';
 
 const USUAL_REASONS = ['damaged', 'lost', 'count', 'sample'] as const;
 
@@ -24,13 +23,12 @@ export function AdjustDialog({ item, onClose }: { item: StockItem; onClose(): vo
   const { mode, quantity, reason } = form.values;
   const reasons = USUAL_REASONS.map((each) => t(`inventory.change.reasons.${each}`));
   return (
-    <FormDialog
+    <StockChangeDialog
       title={t('inventory.change.adjustTitle')}
+      item={item}
       form={form}
-      confirm={t('common.save')}
       onClose={onClose}
-    >
-      <StockChangeFields item={item} form={form}>
+      modes={
         <ChipWrap>
           <ChoiceChips
             choices={ADJUST_MODES.map((value) => ({ value, label: t(`inventory.change.mode.${value}`) }))}
@@ -39,14 +37,16 @@ export function AdjustDialog({ item, onClose }: { item: StockItem; onClose(): vo
             onChange={(next) => form.set({ mode: next, quantity })}
           />
         </ChipWrap>
-      </StockChangeFields>
-      <ChipWrap>
-        <ChoiceChips
-          choices={reasons.map((label) => ({ value: label, label }))}
-          value={reason}
-          onChange={(next) => form.set({ reason: next })}
-        />
-      </ChipWrap>
-    </FormDialog>
+      }
+      reasons={
+        <ChipWrap>
+          <ChoiceChips
+            choices={reasons.map((label) => ({ value: label, label }))}
+            value={reason}
+            onChange={(next) => form.set({ reason: next })}
+          />
+        </ChipWrap>
+      }
+    />
   );
 }

@@ -8,7 +8,7 @@ import { Row } from '@/ui/Row';
 import { Figure, Muted } from '@/ui/text';
 import { useColors } from '@/ui/theme';
 
-import { useAppNavigation } from '../routes';
+import { useAppNavigation } from '@/features/routes';
 
 export function MovementListRow({ movement }: { movement: MovementRow }): ReactElement {
   const navigation = useAppNavigation();

@@ -1,5 +1,4 @@
 import { useState, type ComponentProps, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import type { Page, PageArgs } from '@/data/page';
 import type { Query } from '@/data/store';
@@ -8,7 +7,6 @@ import { usePages } from '@/ui/books/reads';
 import { PagedList } from '@/ui/PagedList';
 import { SearchBox } from '@/ui/SearchBox';
 import { EmptyState } from '@/ui/states';
-import { FORM_WIDTH } from '@/ui/theme';
 
 interface Props<Row, Cursor> {
   label: string;
@@ -24,7 +22,7 @@ export function SearchedList<Row extends { id: number }, Cursor>(props: Props<Ro
   const pages = usePages<{ search: string }, Row, Cursor>(props.query, { search });
   if (search === '' && !pages.stale && pages.data?.length === 0) return <EmptyState {...props.empty} />;
   return (
-    <View style={styles.column}>
+    <>
       <SearchBox label={props.label} value={search} onChangeText={setSearch} />
       <PagedList
         pages={pages}
@@ -32,10 +30,6 @@ export function SearchedList<Row extends { id: number }, Cursor>(props: Props<Ro
         renderItem={({ item }) => props.row(item)}
         ListEmptyComponent={<EmptyState icon="magnify" title={t('inventory.nothingFound')} />}
       />
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  column: { flex: 1, width: '100%', maxWidth: FORM_WIDTH, alignSelf: 'center' },
-});

@@ -8,7 +8,7 @@ import { readCountSheet } from '@/documents/count-sheet';
 import { addItem, issue, must, stockOf } from '../support/books';
 import { openNodeStore } from '../support/node-store';
 import { allRows } from '../support/rows';
-import { codes, stockYard } from './yard';
+import { codes, stockYard } from '../history/yard';
 
 async function counting(category?: string, hideBook = false) {
   const { store, connection } = await openNodeStore();

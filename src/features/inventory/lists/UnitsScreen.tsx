@@ -14,7 +14,7 @@ import { useForm } from '@/ui/useForm';
 
 import { DeleteEntryDialog } from './DeleteEntryDialog';
 import { EntryRow } from './EntryRow';
-import { WholeOnlySwitch } from './WholeOnlySwitch';
+import { WholeOnlySwitch } from '../form/WholeOnlySwitch';
 
 function UnitDialog({ unit, onClose }: { unit?: StoredUnit; onClose(): void }): ReactElement {
   const store = useStore();

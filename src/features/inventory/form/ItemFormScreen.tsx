@@ -16,10 +16,10 @@ import { EmptyState, Loaded } from '@/ui/states';
 import { space } from '@/ui/theme';
 import { useForm, type Form } from '@/ui/useForm';
 
-import { useAppNavigation, type ScreenProps } from '../routes';
+import { useAppNavigation, type ScreenProps } from '@/features/routes';
 import { ItemFields } from './ItemFields';
 import { ItemRemoval } from './ItemRemoval';
-import { useNewItemForm } from './useNewItemForm';
+import { useNewItemForm, type ItemStart } from './useNewItemForm';
 
 interface PageProps {
   form: Form<ItemValues>;
@@ -45,9 +45,9 @@ function FormPage({ form, item, children }: PageProps): ReactElement {
   );
 }
 
-function AddItem({ code, onDone }: { code?: string; onDone(): void }): ReactElement {
+function AddItem({ start, onDone }: { start: ItemStart; onDone(): void }): ReactElement {
   const notify = useNotify();
-  const form = useNewItemForm({ code }, (_id, { name }) => {
+  const form = useNewItemForm(start, (_id, { name }) => {
     notify(t('inventory.form.added', { name }));
     onDone();
   });
@@ -95,7 +95,7 @@ function EditItem({ id, onDone }: { id: number; onDone(): void }): ReactElement 
 }
 
 export function ItemFormScreen({ route }: ScreenProps<'ItemForm'>): ReactElement | null {
-  const { id, code } = route.params ?? {};
+  const { id, ...start } = route.params ?? {};
   const navigation = useAppNavigation();
   const [done, setDone] = useState(false);
 
@@ -106,7 +106,7 @@ export function ItemFormScreen({ route }: ScreenProps<'ItemForm'>): ReactElement
 
   const onDone = (): void => setDone(true);
   if (done) return null;
-  return id === undefined ? <AddItem code={code} onDone={onDone} /> : <EditItem id={id} onDone={onDone} />;
+  return id === undefined ? <AddItem start={start} onDone={onDone} /> : <EditItem id={id} onDone={onDone} />;
 }
 
 const styles = StyleSheet.create({ foot: { flex: 1, gap: space.sm } });

@@ -4,12 +4,12 @@ import type { OpenCount } from '@/data/count-lines';
 import { discardCount } from '@/data/counts';
 import { useAppNavigation } from '@/features/routes';
 import { t } from '@/i18n/t';
-import { ActionMenu } from '@/ui/ActionMenu';
 import { useStore } from '@/ui/books/BooksProvider';
 import { ConfirmDialog } from '@/ui/ConfirmDialog';
+import { IconButton } from '@/ui/IconButton';
 import { useAction } from '@/ui/useAction';
 
-export function CountMenu({ count }: { count: OpenCount }): ReactElement {
+export function DiscardCountButton({ count }: { count: OpenCount }): ReactElement {
   const store = useStore();
   const navigation = useAppNavigation();
   const [asking, setAsking] = useState(false);
@@ -21,10 +21,7 @@ export function CountMenu({ count }: { count: OpenCount }): ReactElement {
   });
   return (
     <>
-      <ActionMenu
-        label={t('common.more')}
-        choices={[{ label: t('counts.discard'), icon: 'delete-outline', onPress: () => setAsking(true) }]}
-      />
+      <IconButton icon="delete-outline" label={t('counts.discard')} onPress={() => setAsking(true)} />
       {asking && (
         <ConfirmDialog
           danger

@@ -12,8 +12,8 @@ import { Footer } from '@/ui/Screen';
 import { Muted } from '@/ui/text';
 import { space } from '@/ui/theme';
 
-import { StockChart } from '../reports/StockChart';
-import { ItemOutstanding } from '../returns/ItemOutstanding';
+import { StockChart } from '@/features/reports/StockChart';
+import { ItemOutstanding } from '@/features/returns/ItemOutstanding';
 import { AdjustDialog } from './AdjustDialog';
 import { ItemSummary } from './ItemSummary';
 import { MovementListRow } from './MovementListRow';

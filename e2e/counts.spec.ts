@@ -1,0 +1,29 @@
+import { stockYard } from '../test/history/yard';
+import { openNodeStore } from '../test/support/node-store';
+import { seedDatabase } from './support/database';
+import { expect, test } from './support/test';
+
+test('a count takes figures from the keyboard alone, and a burst of scans', async ({ page }) => {
+  const { store, bytes } = await openNodeStore();
+  await stockYard(store);
+  await seedDatabase(page, bytes());
+  for (const name of ['Stock counts', 'New count', 'Start count', /^Cement/])
+    await page.getByRole('button', { name }).click();
+
+  await expect(page.getByLabel('Counted quantity')).toBeFocused();
+  await page.keyboard.type('49.5\n');
+  await expect(page.getByRole('heading', { name: 'Drill' })).toBeVisible();
+  await page.keyboard.type('1\n');
+  await expect(page.getByRole('heading', { name: 'Ladder' })).toBeVisible();
+  await page.keyboard.type('20\n');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+
+  await page.keyboard.type('8901\n'.repeat(11));
+  await expect(page.getByText('Last scan: Drill, now 12 pcs')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Review differences' }).click();
+  await page.getByRole('button', { name: 'Post count' }).click();
+  await page.getByRole('button', { name: 'Post', exact: true }).click();
+  await expect(page.getByRole('heading', { name: 'CNT-00001' })).toBeVisible();
+  await expect(page.getByText('+2 pcs').filter({ visible: true })).toBeVisible();
+});

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+
+import { looksLikeCode } from '@/domain/item-edit';
+import { cleanText } from '@/domain/text';
+import { t } from '@/i18n/t';
+import { Button } from '@/ui/Button';
+import { EmptyState } from '@/ui/states';
+
+import { useAppNavigation } from '../routes';
+import type { ItemListState } from './useItemList';
+
+/** Why a store that has items lists none, and the way on. */
+export function NoRows({ list }: { list: ItemListState }): ReactElement | null {
+  const navigation = useAppNavigation();
+  const { stock, categoryId } = list.filters;
+  const search = cleanText(list.scanner.text);
+  const showAll = <Button label={t('inventory.showAll')} onPress={list.showAll} />;
+  if (search !== '' || categoryId !== undefined) {
+    // Under a filter the item may well exist.
+    const missing = stock === 'all' && categoryId === undefined;
+    const add = (): void =>
+      navigation.navigate('ItemForm', looksLikeCode(search) ? { code: search } : { name: search });
+    return (
+      <EmptyState icon="magnify" title={t('inventory.noMatch')}>
+        {missing && <Button kind="tonal" icon="plus" label={t('inventory.addCodeName')} onPress={add} />}
+        {showAll}
+      </EmptyState>
+    );
+  }
+  if (list.pages.stale) return null;
+  if (stock !== 'all') {
+    return (
+      <EmptyState
+        icon="check-circle-outline"
+        title={t(stock === 'low' ? 'inventory.noneLow' : 'inventory.noneOut')}
+      >
+        {showAll}
+      </EmptyState>
+    );
+  }
+  return (
+    <EmptyState icon="archive-outline" title={t('inventory.allArchived')}>
+      <Button label={t('inventory.archive.title')} onPress={() => navigation.navigate('ArchivedItems')} />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+
+import { t } from '@/i18n/t';
+import { Chip, ChipBar } from '@/ui/Chips';
+
+import { BackupReminder } from '../backup/BackupReminder';
+import { DraftsButton } from '../passes/DraftsButton';
+import { OverdueChip } from '../returns/OverdueChip';
+import { useAppNavigation } from '../routes';
+import { DAILY_JOBS } from './jobs';
+
+/** What waits to be done, then the store's other jobs. One line, which scrolls away with the list. */
+export function Shortcuts(): ReactElement {
+  const navigation = useAppNavigation();
+  return (
+    <>
+      <BackupReminder />
+      <ChipBar>
+        <OverdueChip />
+        <DraftsButton />
+        {DAILY_JOBS.map(({ route, label, icon }) => (
+          <Chip key={route} icon={icon} label={t(label)} onPress={() => navigation.navigate(route)} />
+        ))}
+      </ChipBar>
+    </>
+  );
+}

@@ -1,0 +1,12 @@
+export const DAILY_JOBS = [
+  { route: 'NewInward', label: 'inventory.inward', icon: 'truck-delivery-outline' },
+  { route: 'Counts', label: 'inventory.counts', icon: 'clipboard-check-outline' },
+] as const;
+
+export const ALL_JOBS = [
+  ...DAILY_JOBS,
+  { route: 'Drafts', label: 'inventory.drafts', icon: 'file-edit-outline' },
+  { route: 'Labels', label: 'inventory.labels', icon: 'barcode' },
+  { route: 'Import', label: 'inventory.importItems', icon: 'file-import-outline' },
+  { route: 'ArchivedItems', label: 'inventory.archive.title', icon: 'archive-outline' },
+] as const;
