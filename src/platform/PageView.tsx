@@ -12,6 +12,9 @@ export interface PageViewProps {
   thumbnail?: boolean;
 }
 
+// iOS warns at each render that gives it a new list.
+const NO_LINKS: ['none'] = ['none'];
+
 /** Shows a printout. No script runs in it, and its own policy lets it load nothing. */
 export function PageView({ html, title, width, height, thumbnail }: PageViewProps): ReactElement {
   return (
@@ -21,7 +24,7 @@ export function PageView({ html, title, width, height, thumbnail }: PageViewProp
       javaScriptEnabled={false}
       domStorageEnabled={false}
       cacheEnabled={false}
-      dataDetectorTypes={['none']}
+      dataDetectorTypes={NO_LINKS}
       allowsLinkPreview={false}
       scrollEnabled={!thumbnail}
       textZoom={100}

@@ -1,5 +1,6 @@
 import { File } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
+import PQueue from 'p-queue';
 import { ok, type Result } from '@/domain/problem';
 import { callDevice, oneAtATime } from './device-call';
 import { errorCode } from './device-errors';
@@ -8,16 +9,30 @@ import type { Handover, PrintJob, StoredFile } from './handover';
 import { outboxFile } from './outbox';
 import { shareStoredFile } from './share';
 
-const openPrintDialog = oneAtATime();
+/** A slow phone is given this long for any PDF, and a second more for each so many characters of it. */
+const PATIENCE_MS = 15_000;
+const CHARACTERS_A_SECOND = 20_000;
 
-/** Phones only: a browser makes a PDF through its print dialog alone. The file lasts until the next start. */
-export function makePdf({ html, width, height, name }: PrintJob): Promise<Result<StoredFile>> {
+const openPrintDialog = oneAtATime();
+const renders = new PQueue({ concurrency: 1, throwOnTimeout: true });
+
+/** Android keeps no hold on the view that it renders in. If that is collected, as a second one invites, no answer comes. */
+async function render({ html, width, height }: PrintJob): Promise<File> {
+  const timeout = PATIENCE_MS + (html.length / CHARACTERS_A_SECOND) * 1000;
+  // Left to itself, Android enlarges the text with the system's font size, and every page overflows.
+  const { uri } = await renders.add(() => printToFileAsync({ html, width, height, textZoom: 100 }), {
+    timeout,
+  });
+  return new File(uri);
+}
+
+/** The file lasts until the next start. */
+function makePdf(job: PrintJob): Promise<Result<StoredFile>> {
   return callDevice('pdfFailed', async () => {
-    // Left to itself, Android enlarges the text with the system's font size, and every page overflows.
-    const rendered = new File((await printToFileAsync({ html, width, height, textZoom: 100 })).uri);
+    const rendered = await render(job);
     // iOS can report success without having written anything.
     if (!rendered.exists || rendered.size === 0) throw new Error('The PDF is missing or empty');
-    const named = outboxFile(`${name}.pdf`);
+    const named = outboxFile(`${job.name}.pdf`);
     await rendered.move(named);
     return ok({ uri: named.uri, mimeType: 'application/pdf' });
   });

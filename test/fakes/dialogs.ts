@@ -29,8 +29,8 @@ const fresh = () => ({
   shared: [] as (ReturnType<typeof receive> & { mimeType?: string })[],
   sharedTexts: [] as string[],
   printOutcome: 'printed' as 'printed' | 'cancelled' | 'failed',
-  /** `resolvesWithoutFile` is iOS's way of failing to save. */
-  pdfOutcome: 'made' as 'made' | 'resolvesWithoutFile' | 'empty',
+  /** `resolvesWithoutFile` is iOS's way of failing to save, and `neverAnswers` Android's of losing its view. */
+  pdfOutcome: 'made' as 'made' | 'resolvesWithoutFile' | 'empty' | 'neverAnswers',
   hasShareTarget: true,
   /** Dialogs stay open until this settles. */
   closed: Promise.resolve() as Promise<unknown>,
@@ -44,6 +44,7 @@ export const expoPrint = {
   async printToFileAsync({ html = '', width = 612, height = 792, textZoom = SYSTEM_TEXT_ZOOM }) {
     if (disk.full) throw coded('ERR_PDF_SAVING');
     if (dialogs.pdfOutcome === 'resolvesWithoutFile') return {};
+    if (dialogs.pdfOutcome === 'neverAnswers') return new Promise<never>(() => {});
     const path = `${CACHE}/Print/0000-uuid-${filesMade++}.pdf`;
     disk.write(
       path,

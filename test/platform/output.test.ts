@@ -37,6 +37,17 @@ describe('printing', () => {
     expect(await printHtml(pass)).toEqual(refused('printFailed'));
   });
 
+  test('a PDF that never comes is given up on, and Print works again', async () => {
+    jest.useFakeTimers();
+    dialogs.pdfOutcome = 'neverAnswers';
+    const first = printHtml(pass);
+    await jest.advanceTimersByTimeAsync(20_000);
+    jest.useRealTimers();
+    expect(await first).toEqual(refused('pdfFailed'));
+    dialogs.pdfOutcome = 'made';
+    expect(await printHtml(pass)).toEqual(done('offered'));
+  });
+
   test.each(['resolvesWithoutFile', 'empty'] as const)('a PDF that %s is not offered', async (outcome) => {
     dialogs.pdfOutcome = outcome;
     expect(await printHtml(pass)).toEqual(refused('pdfFailed'));
