@@ -1,7 +1,7 @@
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
 // SheetJS parses a workbook in one call, and a phone has no other thread to give it. So a long workbook is cut
-// between rows into short ones, and SheetJS reads each of those. The XML stays as its bytes, one to a character.
+// between rows into short ones, and SheetJS reads each of those.
 
 /** Of the sheets' XML: about 2,000 rows. */
 const PART_BYTES = 500_000;
@@ -72,7 +72,7 @@ export function* splitXlsx(bytes: Uint8Array, entries: readonly ZipEntry[]): Gen
 
   const files = unzipSync(bytes, { filter: ({ name }) => NEEDED.test(name) });
   const xmlOf = (kind: RegExp): [string, string][] =>
-    Object.entries(files).flatMap(([name, file]) => (kind.test(name) ? [[name, strFromU8(file, true)]] : []));
+    Object.entries(files).flatMap(([name, file]) => (kind.test(name) ? [[name, strFromU8(file)]] : []));
   const sheets = xmlOf(SHEET).map(([name, xml]) => ({ name, pieces: cutSheet(xml, count) }));
   const [stringsName, stringsXml = ''] = xmlOf(STRINGS)[0] ?? [];
   const strings = Array.from(stringsXml.matchAll(SHARED_STRING), ([, content = '']) => content);
@@ -81,9 +81,9 @@ export function* splitXlsx(bytes: Uint8Array, entries: readonly ZipEntry[]): Gen
     const table = stringTable(strings);
     for (const { name, pieces } of sheets) {
       const xml = (pieces.pop() ?? '').replace(REPEATED_FORMULA, '<f>...</f>');
-      files[name] = strToU8(stringsName ? table.renumber(xml) : xml, true);
+      files[name] = strToU8(stringsName ? table.renumber(xml) : xml);
     }
-    if (stringsName) files[stringsName] = strToU8(table.xml(), true);
+    if (stringsName) files[stringsName] = strToU8(table.xml());
     yield zipSync(files, { level: 0 });
   }
 }

@@ -20,6 +20,7 @@ const SAMPLE_BYTES = 32_768;
 const GLIMPSE_BYTES = 48;
 const CELL_ENDS = new Set([...',;\t\r\n'].map((mark) => mark.charCodeAt(0)));
 const SPACE = 0x20;
+const WORD_ENDS = new Set([...CELL_ENDS, SPACE]);
 
 /** chardet's score for an encoding that the bytes only fail to rule out. */
 const MERELY_POSSIBLE = 10;
@@ -33,13 +34,13 @@ const BEYOND_ASCII = /[^\0-\x7f]/g;
 const ACCENTS = /(?<=[a-z])[^\0-\x7f]{2}(?![^\0-\x7f])|(?<![^\0-\x7f])[^\0-\x7f](?![^\0-\x7f])/g;
 const UNREADABLE = /[\u0080-\u009f\ue000-\uf8ff\ufffd]/;
 
-/** Cells that go beyond ASCII. Among many English ones, a few Russian names would be read as accents. */
-function tellingCells(bytes: Uint8Array, enough: number): Uint8Array {
+/** The cells or words that go beyond ASCII. Among many English ones, a few Russian names would be read as accents. */
+function beyondAscii(bytes: Uint8Array, ends: Set<number>, enough: number): Uint8Array {
   const sample: number[] = [];
   let [start, telling] = [0, false];
   for (let at = 0; at <= bytes.length && sample.length < enough; at++) {
     const byte = bytes[at];
-    if (byte === undefined || CELL_ENDS.has(byte)) {
+    if (byte === undefined || ends.has(byte)) {
       if (telling) sample.push(...bytes.subarray(start, Math.min(at, start + SAMPLE_BYTES)), SPACE);
       [start, telling] = [at + 1, false];
     } else telling ||= byte > 0x7f;
@@ -49,7 +50,7 @@ function tellingCells(bytes: Uint8Array, enough: number): Uint8Array {
 
 /** The likeliest encoding, and whether it is likely enough to go unasked. */
 export function detectEncoding(bytes: Uint8Array): { encoding: string; sure: boolean } {
-  const sample = tellingCells(bytes, SAMPLE_BYTES);
+  const sample = beyondAscii(bytes, CELL_ENDS, SAMPLE_BYTES);
   if (sample.length === 0) return { encoding: 'utf-8', sure: true };
   const likeliest = analyse(sample).find(({ confidence }) => confidence > MERELY_POSSIBLE);
   const encoding = normalizeEncoding(likeliest?.name ?? '') ?? 'windows-1252';
@@ -70,7 +71,7 @@ export interface Reading {
 
 /** The different ways in which a file can be read, beginning with `first`, for the user to pick the one that is words. */
 export function readingsOf(bytes: Uint8Array, first: string): Reading[] {
-  const sample = tellingCells(bytes, GLIMPSE_BYTES);
+  const sample = beyondAscii(bytes, WORD_ENDS, GLIMPSE_BYTES);
   return [...new Set([first, ...Object.keys(ENCODINGS)])]
     .map((encoding) => ({ encoding, glimpse: legacyHookDecode(sample, encoding).trim() }))
     .filter(({ encoding, glimpse }) => encoding === first || !UNREADABLE.test(glimpse));

@@ -21,8 +21,10 @@ const MAX_NUMBER_LENGTH = 60;
 
 export function splitAmount(text: string): Amount {
   if (PLAIN.test(text) || text.length > MAX_NUMBER_LENGTH) return { digits: text, unit: '' };
-  // A leading apostrophe is how a spreadsheet is told that a number is text.
-  const clean = westernDigits(cleanText(text)).replace(/^'/, '');
+  // A leading apostrophe is how a spreadsheet is told that a number is text, and accounts write minus as (-).
+  const clean = westernDigits(cleanText(text))
+    .replace(/^'/, '')
+    .replace(/^\(-\) ?/, '-');
   if (NOTHING.test(clean)) return { digits: '0', unit: '' };
   const [, digits = clean, unit = ''] = WITH_UNIT.exec(clean) ?? [];
   return { digits: digits.replace(/^\((.*)\)$|^([\d.,]+)-$/, '-$1$2'), unit };

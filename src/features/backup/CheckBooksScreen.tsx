@@ -15,6 +15,7 @@ import { Screen } from '@/ui/Screen';
 import { EmptyState, Progress } from '@/ui/states';
 import { Muted } from '@/ui/text';
 import { space } from '@/ui/theme';
+import { useAnnouncement } from '@/ui/useAnnouncement';
 
 import { useAppNavigation } from '../routes';
 import { describeFinding } from './finding-words';
@@ -34,10 +35,13 @@ function FindingRow({ finding }: { finding: Finding }): ReactElement {
 }
 
 function Verdict({ findings }: { findings: Finding[] }): ReactElement {
+  const verdict =
+    findings.length === 0 ? t('backup.check.clean') : t('backup.check.found', { count: findings.length });
+  useAnnouncement(verdict);
   if (findings.length === 0) {
     return (
       <View>
-        <EmptyState icon="check-decagram" title={t('backup.check.clean')} />
+        <EmptyState icon="check-decagram" title={verdict} />
         {PROVED.map((rule) => (
           <Row key={rule} whole icon="check" title={t(`backup.check.proved.${rule}`)} />
         ))}
@@ -47,7 +51,7 @@ function Verdict({ findings }: { findings: Finding[] }): ReactElement {
   return (
     <>
       <View style={styles.head}>
-        <Banner tone="red" text={t('backup.check.found', { count: findings.length })} />
+        <Banner tone="red" text={verdict} />
         <Muted>{t('backup.check.advice')}</Muted>
         {findings.length === MAX_FINDINGS && (
           <Muted>{t('backup.check.stopped', { max: MAX_FINDINGS })}</Muted>

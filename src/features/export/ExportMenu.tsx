@@ -82,7 +82,7 @@ export function ExportMenu({ name, table, pdf, extra = [], label, anchor }: Prop
       {job && (
         <Dialog
           title={name}
-          sticky
+          working
           onClose={close}
           actions={
             <>

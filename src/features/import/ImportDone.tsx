@@ -6,6 +6,7 @@ import { t } from '@/i18n/t';
 import { Button } from '@/ui/Button';
 import { Screen } from '@/ui/Screen';
 import { EmptyState } from '@/ui/states';
+import { useAnnouncement } from '@/ui/useAnnouncement';
 
 import { useAppNavigation } from '../routes';
 import { FindingLinks } from './FindingLinks';
@@ -21,6 +22,7 @@ interface Props {
 export function ImportDone({ imported, findings, onChoose }: Props): ReactElement {
   const navigation = useAppNavigation();
   const [list, setList] = useState<FindingKind | null>(null);
+  useAnnouncement(t('importing.done.title'));
   if (list) return <FindingList kind={list} findings={findings} onBack={() => setList(null)} />;
   return (
     <Screen

@@ -115,7 +115,7 @@ export function ImportPreview({ file, onChoose, onDone }: PreviewProps): ReactEl
       {save.busy && (
         <Dialog
           title={t('importing.title')}
-          sticky
+          working
           onClose={save.cancel}
           actions={<Button grow label={t('common.cancel')} onPress={save.cancel} />}
         >

@@ -5,14 +5,17 @@ import type { Problem } from '@/domain/problem';
 import { describeProblem } from '@/i18n/wording';
 import { Section } from '@/ui/layout';
 import { Row } from '@/ui/Row';
+import { useAnnouncement } from '@/ui/useAnnouncement';
 
 import type { Choice } from './choices';
 
 /** What the file leaves in doubt, with each answer one tap away. */
 export function Question({ question, choice }: { question: Problem; choice: Choice }): ReactElement {
+  const title = describeProblem(question);
+  useAnnouncement(title);
   return (
     <View aria-live="polite">
-      <Section inset title={describeProblem(question)}>
+      <Section inset title={title}>
         {(choice.likely ?? choice.options).map(({ label, detail, onPress }, index) => (
           <Row key={index} icon="radiobox-blank" title={label} detail={detail} onPress={onPress} />
         ))}

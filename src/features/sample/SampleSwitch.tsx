@@ -31,6 +31,7 @@ export function SampleSwitch({ children }: { children: ReactNode }): ReactElemen
   useLanguage();
   if (!sample) return <EnterSample value={setSample}>{children}</EnterSample>;
 
+  const side = Math.max(insets.left, insets.right);
   const leave = (): void => {
     setSample(null);
     sample.close().catch(logError);
@@ -42,7 +43,15 @@ export function SampleSwitch({ children }: { children: ReactNode }): ReactElemen
       </View>
       <View
         role="status"
-        style={[styles.strip, { backgroundColor: colors.primaryContainer, paddingBottom: insets.bottom }]}
+        style={[
+          styles.strip,
+          {
+            backgroundColor: colors.primaryContainer,
+            paddingBottom: insets.bottom,
+            paddingStart: side + space.lg,
+            paddingEnd: side,
+          },
+        ]}
       >
         <Text variant="titleSmall" style={[styles.fill, { color: colors.onPrimaryContainer }]}>
           {t('sample.banner')}
@@ -65,6 +74,6 @@ export function TrySampleButton(): ReactElement {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  strip: { flexDirection: 'row', alignItems: 'center', paddingStart: space.lg },
+  strip: { flexDirection: 'row', alignItems: 'center' },
   leave: { maxWidth: '50%' },
 });
