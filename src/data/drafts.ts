@@ -12,8 +12,9 @@ import {
 import { ok, type Result } from '@/domain/problem';
 import { quantityText, type DecimalMark, type Quantity } from '@/domain/quantity';
 
-import { findIssued, getDocument, getLines } from './documents';
-import { documents, draftItems, drafts, items, outstanding } from './schema';
+import { findIssued, getDocument } from './documents';
+import { linesStillOut } from './passes';
+import { documents, draftItems, drafts, items } from './schema';
 import { inSet } from './sets';
 import { newToken, type Db, type Tx } from './store';
 
@@ -85,7 +86,9 @@ export async function startDraft(db: Db, source: DraftSource & { mark: DecimalMa
   if (original) {
     content.header = reissueOf ? headerOf(original) : repeatedHeader(original, issuedBy);
     content.replaces = reissueOf;
-    content.lines = original.lines.map(({ itemId, quantity, remark }) => ({
+    // What has come back or been written off must not leave a second time on the corrected pass.
+    const copied = reissueOf ? await linesStillOut(db, original) : original.lines;
+    content.lines = copied.map(({ itemId, quantity, remark }) => ({
       itemId,
       quantity: quantityText(quantity, mark),
       remark: reissueOf ? remark : '',
@@ -104,9 +107,5 @@ export interface ReplacedPass {
 export async function getReplacedPass(db: Db, id: number): Promise<Result<ReplacedPass>> {
   const pass = await findIssued(db, 'pass', id);
   if (!pass.ok) return pass;
-  const released =
-    pass.value.dueOn === null
-      ? await getLines(db, id)
-      : await db.select().from(outstanding).where(eq(outstanding.documentId, id));
-  return ok({ number: pass.value.number, released });
+  return ok({ number: pass.value.number, released: await linesStillOut(db, pass.value) });
 }

@@ -1,13 +1,13 @@
 import { eq } from 'drizzle-orm';
 
-import type { DocumentLink } from '@/domain/document';
+import type { DocumentLink, Line, StoreDocument } from '@/domain/document';
 import { ok, type Result } from '@/domain/problem';
 
 import { getLines, markCancelled, recordCrossing, type Cancellation, type DocumentValues } from './documents';
 import { changesFor, postMovements } from './ledger';
 import { outstanding } from './schema';
 import { insertRows } from './sets';
-import type { Tx } from './store';
+import type { Db, Tx } from './store';
 
 export interface PassValues extends DocumentValues {
   /** A mistaken pass, cancelled in the same transaction so that its stock is free for this one. */
@@ -33,17 +33,28 @@ export async function issuePass(tx: Tx, values: PassValues): Promise<Result<Docu
   return ok({ id, number });
 }
 
-/** Keeps the number and the record, and restores what is still out: on a plain pass, everything. */
+/** A pass's lines less what has been returned or written off: on a plain pass, everything. */
+export async function linesStillOut(
+  db: Db,
+  { id, dueOn }: Pick<StoreDocument, 'id' | 'dueOn'>,
+): Promise<Line[]> {
+  const lines = await getLines(db, id);
+  if (dueOn === null) return lines;
+  const rows = await db.select().from(outstanding).where(eq(outstanding.documentId, id));
+  const out = new Map(rows.map(({ itemId, quantity }) => [itemId, quantity]));
+  return lines
+    .map((line) => ({ ...line, quantity: out.get(line.itemId) ?? 0 }))
+    .filter(({ quantity }) => quantity > 0);
+}
+
+/** Keeps the number and the record, and restores what is still out. */
 export async function cancelPass(tx: Tx, cancellation: Cancellation): Promise<Result<void>> {
   const { db } = tx;
   const cancelled = await markCancelled(tx, 'pass', cancellation);
   if (!cancelled.ok) return cancelled;
 
   const { document, reason } = cancelled.value;
-  const stillOut =
-    document.dueOn === null
-      ? await getLines(db, document.id)
-      : await db.delete(outstanding).where(eq(outstanding.documentId, document.id)).returning();
-  const changes = await changesFor(db, stillOut, 1);
+  const changes = await changesFor(db, await linesStillOut(db, document), 1);
+  if (document.dueOn !== null) await db.delete(outstanding).where(eq(outstanding.documentId, document.id));
   return postMovements(tx, { type: 'cancelReturn', documentId: document.id, reason, changes });
 }

@@ -5,10 +5,12 @@ import { getDocument } from '@/data/documents';
 import { saveDraft, startDraft } from '@/data/drafts';
 import { archiveItem, deleteItem } from '@/data/items';
 import { cancelPass, issuePass } from '@/data/passes';
+import { recordReturn } from '@/data/returns';
+import { dayOf } from '@/domain/day';
 
 import { disk } from '../fakes/disk';
 import { launch, press, see, type } from '../support/app';
-import { addItem, issue, must, stockOf } from '../support/books';
+import { addItem, issue, must, passValues, stockOf } from '../support/books';
 import { addLine, draftsIn, eventually, field, freshStore, resume, seedDraft, startPass } from './steps';
 
 test('half-typed values survive a restart, and the draft is listed, resumed and discarded', async () => {
@@ -172,6 +174,31 @@ describe('cancel and reissue', () => {
       replacedBy: { number: 'GP-00002' },
     });
     expect(await stockOf(store, bolt)).toBe('2');
+  });
+
+  test('a returnable pass is copied without what has come back', async () => {
+    const store = await freshStore();
+    const drill = await addItem(store, { sku: 'Drill', opening: '10' });
+    const saw = await addItem(store, { sku: 'Saw', opening: '10' });
+    const { id } = await issue(
+      store,
+      [
+        [drill, 5],
+        [saw, 1],
+      ],
+      { dueOn: '2999-01-01' },
+    );
+    const { lines } = passValues([
+      [drill, 3],
+      [saw, 1],
+    ]);
+    must(await store.write(recordReturn, { passId: id, lines, datedOn: dayOf(Date.now()), note: '' }));
+
+    const reissueOf = { id, reason: 'Wrong vehicle' };
+    const { content } = await store.read(startDraft, { kind: 'pass', reissueOf, mark: '.' });
+    expect(content.lines).toMatchObject([{ itemId: drill, quantity: '2' }]);
+    must(await store.write(issuePass, content));
+    expect([await stockOf(store, drill), await stockOf(store, saw)]).toEqual(['8', '10']);
   });
 
   test('a draft whose old pass was cancelled meanwhile can become a pass of its own', async () => {
