@@ -4,7 +4,7 @@ import { recordInward } from '@/data/inward';
 import { dayOf, shiftDay } from '@/domain/day';
 
 import { launch, press, see, TABLET, type } from '../support/app';
-import { issue, must, passValues, stockOf } from '../support/books';
+import { addItem, issue, must, passValues, stockOf } from '../support/books';
 import { openDeviceStore, wipeDevice } from '../support/device';
 import { stockYard } from './yard';
 
@@ -85,6 +85,7 @@ test('on a tablet the record stands beside the list, and an inward note whose st
   await type('Reason', 'Twice');
   await press('Cancel inward note');
   await see(/Not enough Drill: 3 pcs/);
+  await see(/^This note cannot be cancelled/);
 });
 
 test('an overdue pass is reached from Inventory, partly returned and the rest written off', async () => {
@@ -95,10 +96,15 @@ test('an overdue pass is reached from Inventory, partly returned and the rest wr
   await press('1 overdue');
   await see('GP-00001');
   expect(screen.queryByText('GP-00002')).toBeNull();
+  await see(/^Due back ./);
   await press(/GP-00001/);
+  await see('Returnable gate pass');
 
   await press('Record return');
+  await press('Save return');
+  await see('Enter a quantity for at least one item.');
   await type('Quantity of Drill', '6');
+  await gone('Enter a quantity for at least one item.');
   await press('Save return');
   await see('More than is out: 5 pcs of Drill still out.');
   await type('Quantity of Drill', '3');
@@ -130,4 +136,21 @@ test('a clock behind the last entry is warned of before a cancellation and a ret
     await press(leave);
     await gone(warning);
   }
+});
+
+test('a long return has a field for every line, and Everything fills them all', async () => {
+  const { store } = await yard();
+  const ids = [];
+  for (let n = 1; n <= 40; n++) ids.push(await addItem(store, { sku: `Prop-${n}`, opening: '2' }));
+  await issue(
+    store,
+    ids.map((id) => [id, 2]),
+    { dueOn: '2999-01-01' },
+  );
+  await launch();
+  for (const name of ['History', /GP-00001/, 'Record return', 'Everything']) await press(name);
+  await type('Quantity of Prop-40', '1');
+  await press('Save return');
+  await see('RET-00001 recorded');
+  expect([await stockOf(store, ids[38]!), await stockOf(store, ids[39]!)]).toEqual(['2', '1']);
 });

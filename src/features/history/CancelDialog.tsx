@@ -45,12 +45,17 @@ export function CancelDialog({ head, onClose }: Props): ReactElement {
       onClose();
     },
   });
+  const goodsLeft = form.problems.some(({ code }) => code === 'overStock');
   return (
     <ReasonDialog
       danger
       head={head}
       form={form}
-      help={t(`history.cancel.${head.dueOn === null ? kind : 'returnable'}Help`)}
+      help={
+        goodsLeft
+          ? t('history.cancel.goodsLeft')
+          : t(`history.cancel.${head.dueOn === null ? kind : 'returnable'}Help`)
+      }
       confirm={t(`history.cancel.${kind}`)}
       onClose={onClose}
     />

@@ -15,7 +15,8 @@ import { usePages, useRead } from '@/ui/books/reads';
 import { Button } from '@/ui/Button';
 import { ChipBar, ChoiceChips } from '@/ui/Chips';
 import { Folded } from '@/ui/Folded';
-import { ButtonRow, Section } from '@/ui/layout';
+import { ButtonRow, Section, TwoPanes } from '@/ui/layout';
+import { Page } from '@/ui/Page';
 import { PagedList } from '@/ui/PagedList';
 import { Footer } from '@/ui/Screen';
 import { EmptyState, Loaded } from '@/ui/states';
@@ -38,12 +39,20 @@ function StoredPreview({ id }: { id: number }): ReactElement {
   );
 }
 
-export function DocumentBody({ head, choices }: { head: DocumentHead; choices: MenuChoice[] }): ReactElement {
+interface Props {
+  head: DocumentHead;
+  choices: MenuChoice[];
+  /** Shows the printout in a second pane, and not folded under the lines. */
+  previewBeside: boolean;
+}
+
+export function DocumentBody({ head, choices, previewBeside }: Props): ReactElement {
   const [differencesOnly, setDifferencesOnly] = useState(false);
   const pages = usePages(listDocumentLines, { documentId: head.id, differencesOnly, size: LINES_A_PAGE });
   const open = pages.data?.some(({ out }) => out !== null) ?? false;
   const { height, fontScale } = useWindowDimensions();
   const pinned = height / fontScale >= ROOM_FOR_FOOTER;
+  const preview = head.lineCount <= MAX_PRINTED_ROWS && <StoredPreview id={head.id} />;
   const output = (
     <Footer>
       <DocumentOutput documentId={head.id} />
@@ -75,11 +84,7 @@ export function DocumentBody({ head, choices }: { head: DocumentHead; choices: M
       {head.dueOn !== null && <Settlements passId={head.id} />}
       <View style={styles.foot}>
         <Signatures documentId={head.id} />
-        {head.lineCount <= MAX_PRINTED_ROWS && (
-          <Folded label={t('history.preview')}>
-            <StoredPreview id={head.id} />
-          </Folded>
-        )}
+        {preview && !previewBeside && <Folded label={t('history.preview')}>{preview}</Folded>}
         <ButtonRow>
           {choices.map(({ label, icon, onPress }) => (
             <Button key={label} grow label={label} icon={icon} onPress={onPress} />
@@ -88,7 +93,7 @@ export function DocumentBody({ head, choices }: { head: DocumentHead; choices: M
       </View>
     </>
   );
-  return (
+  const record = (
     <>
       <PagedList
         pages={pages}
@@ -101,6 +106,7 @@ export function DocumentBody({ head, choices }: { head: DocumentHead; choices: M
       {pinned && output}
     </>
   );
+  return previewBeside && preview ? <TwoPanes list={record} detail={<Page>{preview}</Page>} /> : record;
 }
 
 const styles = StyleSheet.create({

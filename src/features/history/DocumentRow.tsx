@@ -54,6 +54,7 @@ export function DocumentRow({ row, today, selected, onPress }: Props): ReactElem
           <Muted>{formatDateTime(row.issuedAt, row.utcOffset)}</Muted>
           <Muted>{t('common.lines', { count: row.lineCount })}</Muted>
         </View>
+        {row.open && row.dueOn && <Muted>{t('history.dueBack', { dueOn: row.dueOn })}</Muted>}
       </View>
     </TouchableRipple>
   );

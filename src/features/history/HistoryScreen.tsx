@@ -13,7 +13,7 @@ import { PagedList } from '@/ui/PagedList';
 import { Screen } from '@/ui/Screen';
 import { EmptyState } from '@/ui/states';
 
-import { DocumentPane } from './DocumentScreen';
+import { DocumentPane } from './DocumentPane';
 import { DocumentRow } from './DocumentRow';
 import { HistoryFilters } from './HistoryFilters';
 import { NO_CHOICES, useHistoryFilter } from './useHistoryFilter';

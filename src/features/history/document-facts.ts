@@ -1,4 +1,4 @@
-import type { DocumentHead } from '@/data/documents';
+import type { StoreDocument } from '@/domain/document';
 import { checkCode } from '@/domain/seal';
 import { formatDay } from '@/i18n/format';
 import { t } from '@/i18n/t';
@@ -6,8 +6,12 @@ import { describeVehicle } from '@/i18n/wording';
 
 const PARTY = { pass: 'receiver', inward: 'supplier', return: 'returnedBy', writeOff: 'receiver' } as const;
 
+export function kindName({ kind, dueOn }: Pick<StoreDocument, 'kind' | 'dueOn'>): string {
+  return dueOn === null ? t(`common.kind.${kind}`) : t('history.returnablePass');
+}
+
 /** A record's header under the labels that suit its kind. */
-export function documentFacts(head: DocumentHead): [label: string, value: string | null][] {
+export function documentFacts(head: Omit<StoreDocument, 'lines'>): [label: string, value: string | null][] {
   const { kind, dueOn, datedOn, seal, remarks } = head;
   if (kind === 'count') {
     return [
@@ -20,14 +24,14 @@ export function documentFacts(head: DocumentHead): [label: string, value: string
   return [
     [t(`history.facts.${PARTY[kind]}`), head.partyName],
     [t('history.facts.vehicle'), describeVehicle(head.vehicleNo)],
+    [t('history.facts.due'), dueOn && formatDay(dueOn)],
+    [t('history.facts.purpose'), head.purpose],
     [t('history.facts.company'), head.partyCompany],
     [t('history.facts.phone'), head.partyPhone],
     [t('history.facts.driver'), head.driverName],
     [t('history.facts.destination'), head.destination],
     [t(inward ? 'history.facts.supplierDocument' : 'history.facts.reference'), head.reference],
     [t(inward ? 'history.facts.receivedBy' : 'history.facts.issuedBy'), head.issuedBy],
-    [t('history.facts.purpose'), head.purpose],
-    [t('history.facts.due'), dueOn && formatDay(dueOn)],
     [t('history.facts.returnedOn'), datedOn && formatDay(datedOn)],
     [kind === 'writeOff' ? t('common.reason') : remarksLabel, remarks],
     [t('history.facts.checkCode'), seal && checkCode(seal)],

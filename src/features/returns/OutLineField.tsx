@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import type { OutLine } from '@/domain/returns';
-import { inOneLine } from '@/i18n/bidi';
+import { inOneLine, isolated } from '@/i18n/bidi';
 import { t } from '@/i18n/t';
 import { FieldNote } from '@/ui/FieldNote';
 import { Muted } from '@/ui/text';
@@ -22,7 +22,7 @@ function LineField({
     <View style={[styles.line, { borderColor: colors.outlineVariant }]}>
       <View style={styles.row}>
         <View style={styles.words}>
-          <Text variant="bodyLarge">{line.name}</Text>
+          <Text variant="bodyLarge">{isolated(line.name)}</Text>
           <Muted>{inOneLine(line.sku, t('returns.out', { quantity: line.quantity, unit }))}</Muted>
         </View>
         <TextField
@@ -30,9 +30,8 @@ function LineField({
           label={t('returns.quantityOf', { item: line.name })}
           unit={unit}
           placeholder="0"
-          aria-invalid={error !== undefined}
-          outlineColor={error === undefined ? undefined : colors.error}
-          activeOutlineColor={error === undefined ? undefined : colors.error}
+          invalid={error !== undefined}
+          accessibilityHint={error}
           style={styles.field}
           {...field}
         />

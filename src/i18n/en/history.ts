@@ -10,6 +10,8 @@ export const history = {
   kind: 'Kind of record',
   kindIs: 'Kind of record: {{kind}}',
   allKinds: 'All records',
+  returnablePass: 'Returnable gate pass',
+  dueBack: 'Due back {{dueOn, day}}',
   open: 'Open',
   overdue: 'Overdue',
   settled: 'Closed',
@@ -57,6 +59,7 @@ export const history = {
       'Next you correct a copy of this pass. This one is cancelled only when you issue the new one.',
     inwardHelp:
       'Its goods are taken out of stock. The note keeps its number and stays in History. This cannot be undone.',
+    goodsLeft: 'This note cannot be cancelled, because some of its goods have already left the store.',
     done: '{{number}} cancelled',
   },
 } as const;
