@@ -1,5 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
+import type { Header } from '@/domain/document';
+
 import { addItem, issue, setUpBusiness } from '../test/support/books';
 import { openNodeStore } from '../test/support/node-store';
 import { seedDatabase } from './support/database';
@@ -9,7 +11,7 @@ const button = (page: Page, name: string | RegExp) => page.getByRole('button', {
 const quantity = (page: Page, item: string) =>
   page.getByRole('textbox', { name: `Quantity of ${item}`, exact: true });
 
-async function openStore(page: Page) {
+async function openStore(page: Page, trips: Partial<Header>[] = []) {
   const { store, bytes } = await openNodeStore();
   await setUpBusiness(store);
   await addItem(store, { sku: 'BLT-10', name: 'Bolt M10', barcode: '8901234567890', opening: '500' });
@@ -20,6 +22,7 @@ async function openStore(page: Page) {
     partyCompany: 'Hill Builders',
     driverName: 'Night driver',
   });
+  for (const trip of trips) await issue(store, [[wire, 1]], trip);
   await seedDatabase(page, bytes());
 }
 
@@ -142,4 +145,40 @@ test('a pass is repeated, and the repeat is cancelled and reissued', async ({ pa
   await button(page, 'Issue').click();
   await expect(page.getByRole('heading', { name: 'GP-00003' })).toBeVisible();
   await expect(button(page, /GP-00002/)).toBeVisible();
+});
+
+test('four long-named receivers and the vehicle fit a small phone', async ({ page }) => {
+  const places = ['East', 'West', 'South', 'Harbour'];
+  await openStore(
+    page,
+    places.map((place) => ({
+      partyName: `${place} side finished goods warehouse, second gate`,
+      partyCompany: 'Consolidated Civil and Marine Contractors',
+    })),
+  );
+  await button(page, 'New gate pass').click();
+  for (const place of places)
+    await expect(button(page, new RegExp(`^Use receiver ${place}`))).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole('textbox', { name: 'Vehicle number' })).toBeInViewport({ ratio: 1 });
+});
+
+test('above a keyboard, two matches and a red line’s reason are in sight', async ({ page }) => {
+  await goToItems(page);
+  await page.setViewportSize({ width: 360, height: 340 });
+  await page.keyboard.type('e');
+  await expect(page.getByText('Matches for “e”')).toBeVisible();
+  for (const match of [/^Add Cake stand/, /^Add Wire/])
+    await expect(button(page, match)).toBeInViewport({ ratio: 1 });
+  await button(page, /^Add Wire/).click();
+  await quantity(page, 'Wire').fill('900');
+  await expect(page.getByText(/^Not enough Wire/)).toBeInViewport({ ratio: 1 });
+  await expect(button(page, 'Next')).toBeInViewport();
+});
+
+test('Next on a repeated returnable pass shows that it wants a due date', async ({ page }) => {
+  await openStore(page, [{ dueOn: '2999-01-01' }]);
+  for (const name of ['History', /GP-00002/, 'Repeat this pass']) await button(page, name).click();
+  await page.setViewportSize({ width: 360, height: 340 });
+  await button(page, 'Next').click();
+  await expect(page.getByText('Fill this in.')).toBeInViewport();
 });

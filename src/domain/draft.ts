@@ -22,7 +22,7 @@ export interface Draft {
 }
 
 /** The issuer's name does not count, since it is filled in without being typed. */
-export function isBlank({ header, lines }: DraftContent): boolean {
+export function isBlank({ header, lines }: Pick<DraftContent, 'header' | 'lines'>): boolean {
   const { issuedBy, dueOn, ...texts } = header;
   return lines.length === 0 && !dueOn && Object.values(texts).every((text) => text.trim() === '');
 }

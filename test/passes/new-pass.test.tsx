@@ -27,6 +27,8 @@ test('the receiver and the vehicle are checked at their fields', async () => {
   await addItem(store, { sku: 'Bolt' });
   await launch();
   await press('New gate pass');
+  await field('Receiver name');
+  expect(screen.queryByRole('button', { name: 'Discard draft' })).toBeNull();
   await type('Vehicle number', 'a b');
   await press('Next');
   await see('Fill this in.');
@@ -118,6 +120,7 @@ test('a suggestion fills in the last trip, and the optional fields reach the pas
   await press(/Add a remark$/);
   await type('Remark for Drill', 'No case');
   await press('Next');
+  for (const fact of [...Object.values(trip), 'Due back', 'Repair', 'PO-7']) await see(fact);
   await press('Issue');
   await see('Cancel pass');
   expect(await store.read(getDocument, 3)).toMatchObject({
@@ -187,4 +190,20 @@ test('Review warns of a clock that is behind, and a failure to print says that t
   await see(/is issued/);
   await see('Cancel pass');
   expect(await stockOf(store, bolt)).toBe('5');
+});
+
+test('the swipe of iOS goes back one step at a time', async () => {
+  const store = await freshStore();
+  await addItem(store, { sku: 'Bolt', opening: '9' });
+  await launch();
+  await startPass();
+  await addLine('Bolt', '4');
+  await press('Next');
+  const guarded = () => screen.container.queryAll((node) => node.props.preventNativeDismiss === true);
+  for (const step of ['Step 3 of 3: Review', 'Step 2 of 3: Items']) {
+    await field(step);
+    await fireEvent(guarded()[0]!, 'nativeDismissCancelled', { nativeEvent: { dismissCount: 1 } });
+  }
+  expect(await field('Receiver name')).toHaveDisplayValue('North depot');
+  expect(guarded()).toEqual([]);
 });

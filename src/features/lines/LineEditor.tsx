@@ -110,7 +110,9 @@ export function LineEditor({ party, lines, scans, strict }: Props): ReactElement
         <IconButton icon="plus-box-outline" label={t('passes.lines.newItem')} onPress={newItem} />
       </ScanBox>
       <View style={styles.unknown}>
-        <UnknownCodes scans={scans} onSkipped={resume} onAdd={(unknown) => setAdding({ unknown })} />
+        {search === '' && (
+          <UnknownCodes scans={scans} onSkipped={resume} onAdd={(unknown) => setAdding({ unknown })} />
+        )}
       </View>
       <EntryList
         {...shared}

@@ -7,17 +7,17 @@ import { checkItemLines, type LineValues } from '@/domain/lines';
 import { problemsOf } from '@/domain/problem';
 import { withKeys, type KeyRun } from '@/domain/scan';
 import type { StockItem } from '@/domain/stock';
+import { isolated } from '@/i18n/bidi';
 import { locale } from '@/i18n/locale';
 import { t } from '@/i18n/t';
 import { describeProblem } from '@/i18n/wording';
 import { ActionMenu, type MenuChoice } from '@/ui/ActionMenu';
-import { Button } from '@/ui/Button';
-import { FieldNote } from '@/ui/FieldNote';
-import { Icon } from '@/ui/Icon';
 import { Muted } from '@/ui/text';
 import { TextField, type Focusable } from '@/ui/TextField';
 import { space, TARGET, useColors } from '@/ui/theme';
+import { useAnnouncement } from '@/ui/useAnnouncement';
 
+import { LineProblem } from './LineProblem';
 import type { LineActions } from './useLines';
 
 export interface RowEvents {
@@ -65,6 +65,7 @@ export const LineRow = memo(function LineRow(props: Props): ReactElement {
   const waiting = found?.code === 'required' && !strict;
   const problem = waiting ? undefined : found;
   const error = problem && describeProblem(problem);
+  useAnnouncement(lit ? error : undefined);
   const atRemark = problem?.field !== undefined;
 
   const remove = (): void => events.remove(itemId);
@@ -87,7 +88,7 @@ export const LineRow = memo(function LineRow(props: Props): ReactElement {
       <View style={styles.row}>
         <View style={styles.words}>
           <Text variant="titleMedium" numberOfLines={3}>
-            {name}
+            {isolated(name)}
           </Text>
           {item && (
             <>
@@ -101,10 +102,8 @@ export const LineRow = memo(function LineRow(props: Props): ReactElement {
           label={t('passes.lines.quantity', { item: name })}
           unit={unit.length > LONGEST_INLINE_UNIT ? '' : unit}
           value={line.quantity}
-          aria-invalid={problem !== undefined && !atRemark}
+          invalid={problem !== undefined && !atRemark}
           accessibilityHint={error}
-          outlineColor={problem && colors.error}
-          activeOutlineColor={problem && colors.error}
           inputRef={(field) => (input.current = field)}
           onChangeText={(quantity) => {
             const before = actions.current().find((each) => each.itemId === itemId)?.quantity ?? '';
@@ -130,34 +129,14 @@ export const LineRow = memo(function LineRow(props: Props): ReactElement {
           placeholder={t('passes.lines.remark')}
           autoFocus={remarking && line.remark === ''}
           value={line.remark}
+          invalid={atRemark}
           onFocus={() => setRemarking(true)}
           onChangeText={(remark) => actions.change(itemId, { remark })}
           onSubmitEditing={() => events.entered(itemId, null)}
           style={styles.below}
         />
       )}
-      {problem && (
-        <View style={[styles.row, styles.problem, styles.below]}>
-          <Icon name="alert-circle" color={colors.error} />
-          <View style={styles.words}>
-            <FieldNote error={error} />
-          </View>
-          {problem.code === 'overStock' && (
-            <Button
-              label={t('passes.lines.receive')}
-              accessibilityLabel={t('passes.lines.receiveItem', { item: name })}
-              onPress={receive}
-            />
-          )}
-          {(problem.code === 'itemArchived' || !item) && (
-            <Button
-              label={t('common.remove')}
-              accessibilityLabel={t('passes.lines.removeItem', { item: name })}
-              onPress={remove}
-            />
-          )}
-        </View>
-      )}
+      {problem && <LineProblem name={name} problem={problem} onReceive={receive} onRemove={remove} />}
     </View>
   );
 });
@@ -173,6 +152,5 @@ const styles = StyleSheet.create({
   words: { flex: 1, paddingEnd: space.sm },
   quantity: { width: '40%', maxWidth: 200 },
   figure: { minHeight: TARGET, fontWeight: '700', fontVariant: ['tabular-nums'] },
-  problem: { gap: space.sm },
   below: { marginEnd: space.lg },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import type { Line } from '@/domain/document';
+import { isolated } from '@/i18n/bidi';
 import { t } from '@/i18n/t';
 import { Figure, Muted } from '@/ui/text';
 import { space, useColors } from '@/ui/theme';
@@ -17,12 +18,14 @@ export function FirstLines({ lines }: { lines: readonly Line[] }): ReactElement 
       {lines.slice(0, SHOWN).map(({ itemId, name, quantity, unit }) => (
         <View key={itemId} style={[styles.line, { borderColor: colors.outlineVariant }]}>
           <Text variant="bodyLarge" numberOfLines={2} style={styles.name}>
-            {name}
+            {isolated(name)}
           </Text>
           <Figure>{t('common.amount', { quantity, unit })}</Figure>
         </View>
       ))}
-      {lines.length > SHOWN && <Muted>{t('passes.lines.more', { count: lines.length - SHOWN })}</Muted>}
+      {lines.length > SHOWN && (
+        <Muted style={styles.more}>{t('passes.lines.more', { count: lines.length - SHOWN })}</Muted>
+      )}
     </View>
   );
 }
@@ -32,7 +35,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: space.md,
     paddingVertical: space.sm,
-    borderTopWidth: StyleSheet.hairlineWidth,
+    borderBottomWidth: StyleSheet.hairlineWidth,
   },
   name: { flex: 1 },
+  more: { paddingTop: space.sm },
 });

@@ -8,7 +8,7 @@ import { t } from '@/i18n/t';
 import { describeProblem } from '@/i18n/wording';
 import { Banner, Problems } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
-import { FORM_WIDTH, space } from '@/ui/theme';
+import { column, space } from '@/ui/theme';
 
 import type { Lines } from '../lines/useLines';
 import { ITEMS, type Flow } from './useFlow';
@@ -45,9 +45,7 @@ export function FlowNotes({ kind, flow }: { kind: DraftKind; flow: Flow }): Reac
 
 const styles = StyleSheet.create({
   notes: {
-    width: '100%',
-    maxWidth: FORM_WIDTH,
-    alignSelf: 'center',
+    ...column,
     gap: space.sm,
     paddingHorizontal: space.lg,
     paddingVertical: space.xs,

@@ -1,30 +1,39 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type ScrollViewInstance } from 'react-native';
 
 import type { Header } from '@/domain/document';
 import type { DraftKind } from '@/domain/draft';
-import { BY_HAND } from '@/domain/header';
 import { t } from '@/i18n/t';
-import { describeVehicle } from '@/i18n/wording';
-import { Chip, ChipWrap } from '@/ui/Chips';
 import { Folded } from '@/ui/Folded';
+import { Page } from '@/ui/Page';
 import { TextField } from '@/ui/TextField';
 import { space } from '@/ui/theme';
 import type { Form } from '@/ui/useForm';
 
 import { PartyField } from './PartyField';
 import { ReturnableFields } from './ReturnableFields';
+import { VehicleField } from './VehicleField';
 
 interface Props {
   kind: DraftKind;
   form: Form<Header>;
+  /** Stands above the fields. */
+  notice: ReactNode;
 }
 
 /** Enter visits fields in the order in which they were asked of the form, so they are asked in screen order. */
-export function HeaderStep({ kind, form }: Props): ReactElement {
+export function HeaderStep({ kind, form, notice }: Props): ReactElement {
   const { values, errorOf, field } = form;
   const isPass = kind === 'pass';
-  const byHand = values.vehicleNo === BY_HAND;
+
+  // A refused form takes the cursor to its first bad field, but a day has no cursor.
+  const page = useRef<ScrollViewInstance>(null);
+  const returnableTop = useRef(0);
+  const dueRefused = !form.isSubmitting && errorOf('dueOn') && !errorOf('partyName') && !errorOf('vehicleNo');
+  useEffect(() => {
+    if (dueRefused) page.current?.scrollTo({ y: returnableTop.current });
+  }, [dueRefused]);
+
   const reference = (): ReactNode => (
     <TextField
       label={t(`passes.${kind}.reference`)}
@@ -35,33 +44,40 @@ export function HeaderStep({ kind, form }: Props): ReactElement {
   );
   const more = values.issuedBy ? t(`passes.${kind}.moreWithIssuer`, { name: values.issuedBy }) : null;
   return (
-    <>
+    <Page ref={page} contentContainerStyle={styles.page}>
+      {notice}
       <PartyField kind={kind} form={form} field={field('partyName')} />
       {!isPass && reference()}
-      <View style={styles.vehicle}>
+      <VehicleField required={isPass} {...field('vehicleNo')} />
+      {isPass && (
+        <View onLayout={({ nativeEvent }) => (returnableTop.current = nativeEvent.layout.y)}>
+          <ReturnableFields form={form} purpose={field('purpose')} />
+        </View>
+      )}
+      <View style={styles.pairs}>
         <TextField
-          required={isPass}
-          label={t('passes.header.vehicle')}
-          autoCapitalize="characters"
-          selectTextOnFocus
-          {...field('vehicleNo')}
-          value={describeVehicle(values.vehicleNo)}
+          label={t('passes.header.driver')}
+          autoCapitalize="words"
+          style={styles.half}
+          {...field('driverName')}
         />
-        <ChipWrap>
-          <Chip
-            icon="walk"
-            label={t('common.byHand')}
-            selected={byHand}
-            onPress={() => form.set({ vehicleNo: byHand ? '' : BY_HAND })}
-          />
-        </ChipWrap>
+        {isPass && (
+          <TextField label={t('passes.header.destination')} style={styles.half} {...field('destination')} />
+        )}
+        <TextField
+          label={t('passes.header.company')}
+          autoCapitalize="words"
+          style={styles.half}
+          {...field('partyCompany')}
+        />
+        <TextField
+          label={t('passes.header.phone')}
+          inputMode="tel"
+          style={styles.half}
+          {...field('partyPhone')}
+        />
       </View>
-      <TextField label={t('passes.header.driver')} autoCapitalize="words" {...field('driverName')} />
-      <TextField label={t('passes.header.company')} autoCapitalize="words" {...field('partyCompany')} />
-      <TextField label={t('passes.header.phone')} inputMode="tel" {...field('partyPhone')} />
-      {isPass && <TextField label={t('passes.header.destination')} {...field('destination')} />}
       <TextField multiline label={t('passes.header.remarks')} {...field('remarks')} />
-      {isPass && <ReturnableFields form={form} purpose={field('purpose')} />}
       <Folded
         label={more ?? t('passes.header.more')}
         open={errorOf('issuedBy') !== undefined || (isPass && values.reference !== '')}
@@ -69,8 +85,13 @@ export function HeaderStep({ kind, form }: Props): ReactElement {
         <TextField label={t(`passes.${kind}.issuedBy`)} autoCapitalize="words" {...field('issuedBy')} />
         {isPass && reference()}
       </Folded>
-    </>
+    </Page>
   );
 }
 
-const styles = StyleSheet.create({ vehicle: { gap: space.xs } });
+const styles = StyleSheet.create({
+  page: { gap: space.md },
+  pairs: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+  // Two abreast on a tablet, and one on a phone.
+  half: { flexGrow: 1, flexShrink: 1, flexBasis: 260 },
+});

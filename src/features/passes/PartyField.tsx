@@ -1,24 +1,20 @@
 import { useState, type ReactElement } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { listParties } from '@/data/parties';
 import type { Header } from '@/domain/document';
 import type { DraftKind, Party } from '@/domain/draft';
-import { inOneLine } from '@/i18n/bidi';
 import { t } from '@/i18n/t';
 import { useRead } from '@/ui/books/reads';
-import { Chip, ChipWrap } from '@/ui/Chips';
+import { useBreakpoints } from '@/ui/breakpoints';
 import { TextField } from '@/ui/TextField';
+import { space } from '@/ui/theme';
 import type { Form } from '@/ui/useForm';
 
-/** Few enough to be seen at once on a small phone, above the vehicle. Typing finds the rest. */
-const SUGGESTIONS = 5;
-const LONGEST_CHIP = 32;
+import { PartyChoice } from './PartyChoice';
 
-function shortened(text: string): string {
-  const letters = [...text];
-  return letters.length > LONGEST_CHIP ? `${letters.slice(0, LONGEST_CHIP - 1).join('')}…` : text;
-}
+/** On a phone, more would push the vehicle, which is required, out of sight. Typing finds the rest. */
+const SHOWN = { phone: 4, tablet: 6 };
 
 interface Props {
   kind: DraftKind;
@@ -31,6 +27,9 @@ export function PartyField({ kind, form, field }: Props): ReactElement {
   // Only typing narrows the suggestions, so the right one is still there after a tap on the wrong one.
   const [search, setSearch] = useState('');
   const parties = useRead(listParties, { kind, search }).data ?? [];
+  const shown = useBreakpoints().rail ? SHOWN.tablet : SHOWN.phone;
+  const isChosen = ({ partyName, partyCompany }: Party): boolean =>
+    partyName === form.values.partyName && partyCompany === form.values.partyCompany;
   const choose = (party: Party): void => {
     form.set(party);
     Keyboard.dismiss();
@@ -47,22 +46,23 @@ export function PartyField({ kind, form, field }: Props): ReactElement {
           setSearch(partyName);
         }}
       />
-      <ChipWrap>
-        {parties.slice(0, SUGGESTIONS).map((party) => {
-          const { partyName, partyCompany } = party;
-          const name = inOneLine(partyName, partyCompany);
-          const namesake = parties.some((other) => other !== party && other.partyName === partyName);
-          return (
-            <Chip
-              key={name}
-              label={shortened(namesake ? name : partyName)}
-              accessibilityLabel={t(`passes.${kind}.suggestion`, { party: name })}
-              selected={partyName === form.values.partyName && partyCompany === form.values.partyCompany}
+      {parties.length > 0 && (
+        <View style={styles.choices}>
+          {parties.slice(0, shown).map((party, index) => (
+            <PartyChoice
+              key={index}
+              kind={kind}
+              party={party}
+              selected={isChosen(party)}
               onPress={() => choose(party)}
             />
-          );
-        })}
-      </ChipWrap>
+          ))}
+        </View>
+      )}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  choices: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, marginTop: space.sm },
+});

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { dayOf, shiftDay } from '@/domain/day';
 import type { Header } from '@/domain/document';
@@ -7,6 +8,7 @@ import { ChipWrap, ChoiceChips } from '@/ui/Chips';
 import { DayField } from '@/ui/DayField';
 import { SwitchRow } from '@/ui/SwitchRow';
 import { TextField } from '@/ui/TextField';
+import { space } from '@/ui/theme';
 import type { Form } from '@/ui/useForm';
 
 const USUAL_LOAN_DAYS = [1, 7, 30];
@@ -33,7 +35,7 @@ export function ReturnableFields({ form, purpose }: Props): ReactElement {
         onChange={(returnable) => setDue(returnable ? '' : null)}
       />
       {dueOn !== null && (
-        <>
+        <View style={styles.loan}>
           <DayField
             label={t('passes.header.dueOn')}
             value={dueOn}
@@ -44,8 +46,10 @@ export function ReturnableFields({ form, purpose }: Props): ReactElement {
             <ChoiceChips choices={usual} value={dueOn} onChange={setDue} />
           </ChipWrap>
           <TextField label={t('passes.header.purpose')} {...purpose} />
-        </>
+        </View>
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({ loan: { gap: space.xs } });

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { getBusiness } from '@/data/business';
@@ -8,14 +8,16 @@ import type { Letterhead } from '@/domain/business';
 import { utcOffsetAt } from '@/domain/day';
 import type { DocumentLink, StoreDocument } from '@/domain/document';
 import type { DraftKind } from '@/domain/draft';
-import { inOneLine } from '@/i18n/bidi';
+import { documentFacts } from '@/features/history/document-facts';
 import { t } from '@/i18n/t';
-import { describeVehicle } from '@/i18n/wording';
 import { Banner } from '@/ui/Banner';
 import { useRead } from '@/ui/books/reads';
+import { useBreakpoints } from '@/ui/breakpoints';
 import { ClockWarning } from '@/ui/ClockWarning';
+import { TwoPanes } from '@/ui/layout';
+import { Page } from '@/ui/Page';
 import { Loaded } from '@/ui/states';
-import { Figure, Muted } from '@/ui/text';
+import { Facts, Figure, Muted } from '@/ui/text';
 
 import type { UnknownCode } from '../lines/useLineScans';
 import { DocumentPreview } from '../printing/DocumentPreview';
@@ -37,9 +39,12 @@ interface Props {
   checked: Checked;
   replaces: DocumentLink | null;
   unknown: readonly UnknownCode[];
+  /** Stands above the summary. */
+  notice: ReactNode;
 }
 
-export function ReviewStep({ kind, checked, replaces, unknown }: Props): ReactElement {
+export function ReviewStep({ kind, checked, replaces, unknown, notice }: Props): ReactElement {
+  const { twoPane } = useBreakpoints();
   const heading = useRead(readHeading, kind);
   const [issuedAt] = useState(Date.now);
   const { header, lines } = checked;
@@ -64,33 +69,34 @@ export function ReviewStep({ kind, checked, replaces, unknown }: Props): ReactEl
       },
     [heading.data, header, lines, kind, issuedAt, replaces],
   );
-  const facts = [
-    header.partyName,
-    describeVehicle(header.vehicleNo),
-    t('common.lines', { count: lines.length }),
-  ];
-  return (
-    <Loaded read={heading}>
-      {() =>
-        unissued && (
-          <>
-            <View>
-              <Figure variant="headlineSmall">{unissued.number}</Figure>
-              <Muted variant="bodySmall">{t(`passes.${kind}.provisional`)}</Muted>
-            </View>
-            <Figure>{inOneLine(...facts)}</Figure>
-            <ClockWarning />
-            {unknown.length > 0 && (
-              <Banner
-                tone="amber"
-                text={t('passes.lines.leftOut', { codes: unknown.map(({ code }) => code).join(', ') })}
-              />
-            )}
-            <FirstLines lines={lines} />
-            <DocumentPreview document={unissued} />
-          </>
-        )
-      }
-    </Loaded>
+  if (!unissued) return <Loaded read={heading}>{() => null}</Loaded>;
+
+  // Every fact is shown at reading size, since a suggestion fills some in out of sight.
+  const summary = (
+    <>
+      {notice}
+      <View>
+        <Figure variant="headlineSmall">{unissued.number}</Figure>
+        <Muted variant="bodySmall">{t(`passes.${kind}.provisional`)}</Muted>
+      </View>
+      <ClockWarning />
+      {unknown.length > 0 && (
+        <Banner
+          tone="amber"
+          text={t('passes.lines.leftOut', { codes: unknown.map(({ code }) => code).join(', ') })}
+        />
+      )}
+      <FirstLines lines={lines} />
+      <Facts facts={documentFacts(unissued)} />
+    </>
+  );
+  const preview = <DocumentPreview document={unissued} />;
+  return twoPane ? (
+    <TwoPanes list={<Page tabIndex={0}>{summary}</Page>} detail={<Page>{preview}</Page>} />
+  ) : (
+    <Page>
+      {summary}
+      {preview}
+    </Page>
   );
 }

@@ -3,17 +3,22 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { t } from '@/i18n/t';
-import { FORM_WIDTH, space, useColors } from '@/ui/theme';
+import { column, space, useColors } from '@/ui/theme';
+import { useAnnouncement } from '@/ui/useAnnouncement';
+import { useCramped } from '@/ui/useCramped';
 
-export function StepStrip({ names, step }: { names: readonly string[]; step: number }): ReactElement {
+/** Which step this is. It gives its room to the fields while the keyboard is open. */
+export function StepStrip({ names, step }: { names: readonly string[]; step: number }): ReactElement | null {
   const colors = useColors();
   const position = t('passes.steps.position', {
     step: step + 1,
     steps: names.length,
     name: names[step] ?? '',
   });
+  useAnnouncement(position);
+  if (useCramped()) return null;
   return (
-    <View accessible role="status" aria-live="polite" aria-label={position} style={styles.strip}>
+    <View accessible role="status" aria-label={position} style={styles.strip}>
       {names.map((name, index) => (
         <Text
           key={name}
@@ -35,15 +40,13 @@ export function StepStrip({ names, step }: { names: readonly string[]; step: num
 
 const styles = StyleSheet.create({
   strip: {
+    ...column,
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: space.sm,
     paddingHorizontal: space.lg,
     paddingTop: space.sm,
     paddingBottom: space.xs,
-    width: '100%',
-    maxWidth: FORM_WIDTH,
-    alignSelf: 'center',
   },
   step: { flexGrow: 1, borderBottomWidth: 3, paddingBottom: 2 },
 });

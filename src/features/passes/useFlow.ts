@@ -96,7 +96,6 @@ export function useFlow({ token, kind, content }: Draft, command: Finish): Flow 
 
   /** Goes to the step where the refusal can be mended. Lines and fields show their own problems. */
   function showRefusal(refusal: Problem[]): void {
-    AccessibilityInfo.announceForAccessibility(refusal.map(describeProblem).join(' '));
     if (!check(form.values).ok) {
       goTo(HEADER);
       form.submit();
@@ -104,6 +103,7 @@ export function useFlow({ token, kind, content }: Draft, command: Finish): Flow 
     }
     const failing = lines.actions.showFirstOf(refusal);
     if (failing) {
+      AccessibilityInfo.announceForAccessibility(refusal.map(describeProblem).join(' '));
       scans.scanner.setText('');
       setStep(ITEMS);
       setLinesRefused(lines.actions.current().length);

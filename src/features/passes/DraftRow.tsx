@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { SavedDraft } from '@/data/drafts';
+import { useAppNavigation } from '@/features/routes';
+import { inOneLine } from '@/i18n/bidi';
+import { formatDateTime } from '@/i18n/format';
+import { t } from '@/i18n/t';
+import { describeVehicle } from '@/i18n/wording';
+import { IconButton } from '@/ui/IconButton';
+import { Row } from '@/ui/Row';
+import { Tag } from '@/ui/Tag';
+import { Muted } from '@/ui/text';
+import { space, useColors } from '@/ui/theme';
+
+export function DraftRow({ draft, onDiscard }: { draft: SavedDraft; onDiscard(): void }): ReactElement {
+  const navigation = useAppNavigation();
+  const colors = useColors();
+  const { token, kind, content } = draft;
+  const party = content.header.partyName.trim() || t('passes.drafts.unnamed');
+  const facts = [
+    t(`common.kind.${kind}`),
+    describeVehicle(content.header.vehicleNo),
+    t('common.lines', { count: content.lines.length }),
+  ];
+  return (
+    <View style={styles.row}>
+      <View style={styles.words}>
+        <Row
+          title={party}
+          detail={inOneLine(...facts)}
+          end={content.replaces && <Tag label={t('passes.drafts.reissue')} />}
+          onPress={() =>
+            navigation.navigate(kind === 'pass' ? 'NewPass' : 'NewInward', { draftToken: token })
+          }
+        >
+          <Muted variant="bodySmall">{formatDateTime(draft.updatedAt)}</Muted>
+        </Row>
+      </View>
+      <View style={[styles.discard, { borderColor: colors.outlineVariant }]}>
+        <IconButton
+          icon="delete-outline"
+          label={t('passes.drafts.discardNamed', { party })}
+          onPress={onDiscard}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  words: { flex: 1 },
+  discard: { justifyContent: 'center', paddingEnd: space.xs, borderBottomWidth: StyleSheet.hairlineWidth },
+});

@@ -1,0 +1,50 @@
+import { useEffect, useState, type ReactElement } from 'react';
+
+import type { DraftKind } from '@/domain/draft';
+import { usePrintDocument } from '@/features/printing/usePrintDocument';
+import { useAppNavigation } from '@/features/routes';
+import { t } from '@/i18n/t';
+import { Button } from '@/ui/Button';
+
+import type { Flow } from './useFlow';
+
+const DOUBLE_TAP_MS = 350;
+
+/** Issue, with or without printing. It appears where Next was, and must not take the second half of a double tap. */
+export function FinishButtons({ kind, flow }: { kind: DraftKind; flow: Flow }): ReactElement {
+  const navigation = useAppNavigation();
+  const printDocument = usePrintDocument();
+  const [settled, setSettled] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(true), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  async function finish(print: boolean): Promise<void> {
+    const recorded = await flow.finish();
+    if (!recorded) return;
+    // Replaced and not pushed, so that Back cannot reopen a finished document's steps.
+    navigation.replace('Document', { id: recorded.id });
+    if (print) await printDocument(recorded.id);
+  }
+
+  return (
+    <>
+      <Button
+        grow
+        label={t(`passes.${kind}.finish`)}
+        disabled={flow.busy || !settled}
+        onPress={() => void finish(false)}
+      />
+      <Button
+        grow
+        kind="main"
+        icon="printer"
+        label={t(`passes.${kind}.finishAndPrint`)}
+        busy={flow.busy}
+        disabled={!settled}
+        onPress={() => void finish(true)}
+      />
+    </>
+  );
+}
