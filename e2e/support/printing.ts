@@ -8,7 +8,7 @@ export interface Printout {
 }
 
 /** Prints a page as the browser's own dialog would. */
-export async function renderPdf(context: BrowserContext, html: string): Promise<Buffer> {
+async function renderPdf(context: BrowserContext, html: string): Promise<Buffer> {
   const page = await context.newPage();
   try {
     await page.setContent(html);
