@@ -37,9 +37,10 @@ export async function migrate(connection: Connection, migrations: readonly strin
   await connection.exec('PRAGMA foreign_keys = ON');
 }
 
+/** SQLite's own 2 MB is less than one index of a large store. This holds its documents, and fills only with use. */
 const PAGE_CACHE_KB = 64_000;
 
-/** SQLite's own 2 MB is less than one index of a large store. This holds its documents, and fills only with use. */
+/** On iOS a plain sync stops at the drive's cache, where a power cut could lose a pass that is already printed. */
 export function tuneConnection(connection: Connection): Promise<void> {
-  return connection.exec(`PRAGMA cache_size = -${PAGE_CACHE_KB}`);
+  return connection.exec(`PRAGMA cache_size = -${PAGE_CACHE_KB}; PRAGMA fullfsync = ON`);
 }
