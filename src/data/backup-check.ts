@@ -33,3 +33,8 @@ export async function hasSoundValues(file: Connection): Promise<boolean> {
     LIMIT 1`);
   return odd.length === 0;
 }
+
+/** Books that opened may still have damaged pages, which is just when a restore is wanted. */
+export function unlessDamaged<T>(read: Promise<T>, fallback: T): Promise<T> {
+  return read.catch((error: unknown) => (isCorruption(error) ? fallback : Promise.reject(error)));
+}

@@ -2,7 +2,8 @@ import { auditBooks } from '@/data/audit';
 import { nextNumber } from '@/data/series';
 import { Store } from '@/data/store';
 import { problemsOf } from '@/domain/problem';
-import { restore, type RestoreTarget } from '@/features/backup/restore';
+import type { RestoreTarget } from '@/features/backup/candidate';
+import { restore } from '@/features/backup/restore';
 import { listSnapshots } from '@/features/backup/snapshots';
 
 import { disk, DOCUMENTS } from '../fakes/disk';

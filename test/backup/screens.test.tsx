@@ -101,6 +101,8 @@ test.each([
     await see('Anchor');
   }
   await waitFor(() => expect(screen.queryByText(REMINDER)).toBeNull());
+  await press('Settings');
+  await see(shows ? /^Last backup/ : 'This device holds the only copy');
 });
 
 test('the daily snapshot is not on the way to Inventory, and is taken as the app is put away', async () => {

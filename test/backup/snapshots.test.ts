@@ -1,7 +1,7 @@
 import type { Store } from '@/data/store';
 import { problemsOf } from '@/domain/problem';
 import { SNAPSHOTS_KEPT } from '@/domain/snapshot';
-import { prepareSnapshot } from '@/features/backup/restore';
+import { prepareSnapshot } from '@/features/backup/candidate';
 import { listSnapshots, takeDailySnapshotIfDue, takeSnapshot } from '@/features/backup/snapshots';
 import { chooseBackupFolder } from '@/platform/backup-folder';
 import { readNotes } from '@/platform/device-notes';

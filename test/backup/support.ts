@@ -3,7 +3,8 @@ import type { UsedCounter } from '@/data/restore';
 import { Store } from '@/data/store';
 import { makeBackup } from '@/features/backup/make-backup';
 import { openBooks } from '@/features/backup/open-books';
-import { preparePickedFile, restore, type RestoreTarget } from '@/features/backup/restore';
+import { preparePickedFile, type RestoreTarget } from '@/features/backup/candidate';
+import { restore } from '@/features/backup/restore';
 import { connectTo } from '@/platform/database';
 import { deserializeDatabaseAsync } from 'expo-sqlite';
 

@@ -88,18 +88,18 @@ test('movements and the filtered History export their rows', async () => {
   const { store } = await openNodeStore();
   await setUpBusiness(store);
   const wire = await addItem(store, { sku: 'WIRE', unit: 'kg', opening: '10' });
-  await issue(store, [[wire, 2.5]], { partyName: 'Asha' });
-  await issue(store, [[wire, 1]], { partyName: 'Imran' });
+  await issue(store, [[wire, 2.5]], { partyName: 'Workshop' });
+  await issue(store, [[wire, 1]], { partyName: 'East depot' });
   const rowsOf = async (source: Table) => {
     const { bytes } = must(await tableFile(source, { name: 'List', format: 'xlsx' }));
     return utils.sheet_to_json(read(bytes).Sheets.List!);
   };
   expect(await rowsOf(movementsTable(store, wire, 'kg'))).toMatchObject([
     { Change: -1, Balance: 6.5, Number: 'GP-00002' },
-    { Change: -2.5, Balance: 7.5, 'Receiver or supplier': 'Asha' },
+    { Change: -2.5, Balance: 7.5, 'Receiver or supplier': 'Workshop' },
     { Type: 'Opening stock', Change: 10 },
   ]);
-  expect(await rowsOf(historyTable(store, { search: 'asha' }))).toMatchObject([
+  expect(await rowsOf(historyTable(store, { search: 'workshop' }))).toMatchObject([
     { Number: 'GP-00001', Lines: 1 },
   ]);
 });

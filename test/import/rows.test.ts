@@ -23,6 +23,7 @@ test('reads units however they are spelled, also after the quantity', async () =
 test.each([
   ['A,a,-1', 'negative'],
   ['A,a,(1)', 'negative'],
+  ['A,a,(-)4 Kgs', 'negative'],
   ['A,a,1.2345,kg', 'tooManyDecimals'],
   ['A,a,2.5,pcs', 'notWhole'],
   ['A,a,10000000', 'tooLarge'],

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { auditBooks } from '@/data/audit';
 import { getBusiness } from '@/data/business';
@@ -66,6 +66,20 @@ test('Settings refuses a used number, and asks before dropping typed text', asyn
   await see('Business details saved');
   expect(screen.queryByText('Discard your changes?')).toBeNull();
   expect((await issue(store, [[bolt, 1]])).number).toBe('GP/28-00001');
+});
+
+test('another series is renumbered, with an example prefix of its own', async () => {
+  await setUpBusiness(await openDeviceStore());
+  await launch();
+  await press('Settings');
+  await press('Number series');
+  await press(/Goods inward note/);
+  await see(/such as GRN\/\d+\./);
+  await type('Receipt prefix', 'IN');
+  await type('Next number', '40');
+  await press('Save');
+  await waitFor(() => expect(screen.queryByLabelText('Next number')).toBeNull());
+  await see('Next: IN-00040');
 });
 
 test('the sample store is entered and left without touching the real books', async () => {

@@ -28,6 +28,12 @@ function tableOf<Row>(
   };
 }
 
+/** Looks each label up once, since a table repeats a few of them in every row. */
+function labels<Key>(lookUp: (key: Key) => string): (key: Key) => string {
+  const known = new Map<Key, string>();
+  return (key) => known.get(key) ?? known.set(key, lookUp(key)).get(key) ?? '';
+}
+
 const ITEM_CELLS: Record<Field, readonly [ColumnType, (item: ItemRow) => Cell, number?]> = {
   sku: ['text', (item) => item.sku],
   name: ['text', (item) => item.name, WIDE],
@@ -49,10 +55,11 @@ export function itemsTable(store: Store, query: ItemQuery): Table {
 }
 
 export function movementsTable(store: Store, itemId: number, unit: string): Table {
+  const typeLabel = labels((type: MovementRow['type']) => t(`common.movement.${type}`));
   return tableOf<MovementRow>(
     [
       [t('exporting.columns.date'), 'date', (row) => row.createdAt],
-      [t('exporting.columns.type'), 'text', (row) => t(`common.movement.${row.type}`)],
+      [t('exporting.columns.type'), 'text', (row) => typeLabel(row.type)],
       [t('exporting.columns.change'), 'quantity', (row) => row.delta],
       [t('exporting.columns.balance'), 'quantity', (row) => row.balance],
       [t('exporting.fields.unit'), 'text', () => unit, 8],
@@ -65,12 +72,14 @@ export function movementsTable(store: Store, itemId: number, unit: string): Tabl
 }
 
 export function historyTable(store: Store, filter: HistoryFilter): Table {
+  const kindLabel = labels((kind: HistoryRow['kind']) => t(`common.kind.${kind}`));
+  const statusLabel = labels((status: HistoryRow['status']) => t(`common.status.${status}`));
   return tableOf<HistoryRow>(
     [
       [t('exporting.columns.number'), 'text', (row) => row.number],
       [t('exporting.columns.date'), 'date', (row) => ({ at: row.issuedAt, utcOffset: row.utcOffset })],
-      [t('exporting.columns.type'), 'text', (row) => t(`common.kind.${row.kind}`)],
-      [t('exporting.columns.status'), 'text', (row) => t(`common.status.${row.status}`)],
+      [t('exporting.columns.type'), 'text', (row) => kindLabel(row.kind)],
+      [t('exporting.columns.status'), 'text', (row) => statusLabel(row.status)],
       [t('exporting.columns.party'), 'text', (row) => row.partyName],
       [t('exporting.columns.company'), 'text', (row) => row.partyCompany],
       [t('exporting.columns.vehicle'), 'text', (row) => describeVehicle(row.vehicleNo)],

@@ -17,7 +17,7 @@ export const ENCODINGS = {
 } as const;
 
 const SAMPLE_BYTES = 32_768;
-const GLIMPSE_BYTES = 48;
+const GLIMPSE_BYTES = 24;
 const CELL_ENDS = new Set([...',;\t\r\n'].map((mark) => mark.charCodeAt(0)));
 const SPACE = 0x20;
 const WORD_ENDS = new Set([...CELL_ENDS, SPACE]);

@@ -36,7 +36,7 @@ export interface Layout {
 const stockSheets = new Phrases(STOCK_SHEETS);
 const movementSheets = new Phrases(MOVEMENT_SHEETS);
 
-export function columnName({ heading, index }: FileColumn): string {
+function columnName({ heading, index }: FileColumn): string {
   return heading.text || columnLetters(index);
 }
 

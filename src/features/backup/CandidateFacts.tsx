@@ -8,7 +8,7 @@ import { Section } from '@/ui/layout';
 import { Facts, Muted } from '@/ui/text';
 
 import { describeFinding } from './finding-words';
-import type { Candidate } from './restore';
+import type { Candidate } from './candidate';
 
 const timeOf = (at: number | null): string | null => (at === null ? null : formatDateTime(at));
 

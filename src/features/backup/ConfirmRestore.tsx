@@ -15,9 +15,10 @@ import { Muted } from '@/ui/text';
 import { TextField } from '@/ui/TextField';
 import { useForm } from '@/ui/useForm';
 
+import type { Candidate, RestoreTarget } from './candidate';
 import { CandidateFacts } from './CandidateFacts';
 import { checkConfirmation, CONFIRMING_WORD, currentCounter, EMPTY_CONFIRMATION } from './confirmation';
-import { restore, type Candidate, type RestoreTarget } from './restore';
+import { restore } from './restore';
 
 interface Props {
   target: RestoreTarget;

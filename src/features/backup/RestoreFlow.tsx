@@ -10,7 +10,7 @@ import { Progress } from '@/ui/states';
 import { space } from '@/ui/theme';
 
 import { ConfirmRestore } from './ConfirmRestore';
-import { preparePickedFile, prepareSnapshot, type Candidate, type RestoreTarget } from './restore';
+import { preparePickedFile, prepareSnapshot, type Candidate, type RestoreTarget } from './candidate';
 import { SnapshotList } from './SnapshotList';
 import { inTurn } from './snapshots';
 import { useLongJob } from './useLongJob';
@@ -57,7 +57,7 @@ export function RestoreFlow({ title, target, onRestored, children, after }: Prop
       )}
       {!busy && (
         <>
-          {children}
+          <View>{children}</View>
           <SnapshotList
             onChoose={(snapshot) => start((options) => prepareSnapshot(target, snapshot, options))}
           />

@@ -4,7 +4,7 @@ import { readPaperNumber } from '@/domain/paper-number';
 import { ok, refuse, type Problem, type Result } from '@/domain/problem';
 import { uniqueKey } from '@/domain/text';
 
-import type { Candidate } from './restore';
+import type { Candidate } from './candidate';
 
 /** The same in every language, so that instructions given over the phone hold. */
 export const CONFIRMING_WORD = 'RESTORE';

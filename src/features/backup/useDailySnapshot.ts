@@ -6,7 +6,7 @@ import { logError } from '@/platform/log';
 
 import { takeDailySnapshotIfDue } from './snapshots';
 
-export const QUIET_MS = 20_000;
+const QUIET_MS = 20_000;
 
 /** Takes the day's snapshot when nobody is waiting: in a lull between writes, or as the app is put away. */
 export function useDailySnapshot(store: Store): void {

@@ -1,4 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { getBusinessSetup, saveBusiness, type BusinessSetup } from '@/data/business';
 import { EMPTY_LETTERHEAD } from '@/domain/business';
@@ -46,12 +47,18 @@ function Fields({ setup, onSaved, actions, children }: Props & { setup: Business
       title={t('settings.business.title')}
       actions={actions}
       footer={
-        <Button grow kind="main" label={t('common.save')} busy={form.isSubmitting} onPress={form.submit} />
+        <>
+          {form.problems.length > 0 && (
+            <View style={styles.problems}>
+              <Problems problems={form.problems} />
+            </View>
+          )}
+          <Button grow kind="main" label={t('common.save')} busy={form.isSubmitting} onPress={form.submit} />
+        </>
       }
     >
       {children}
       <Muted>{t(firstRun ? 'settings.business.welcome' : 'settings.business.keptAsIssued')}</Muted>
-      <Problems problems={form.problems} />
       <TextField
         required
         label={t('settings.business.name')}
@@ -99,3 +106,5 @@ function Fields({ setup, onSaved, actions, children }: Props & { setup: Business
 export function BusinessForm(props: Props): ReactElement {
   return <Loaded read={useRead(getBusinessSetup)}>{(setup) => <Fields setup={setup} {...props} />}</Loaded>;
 }
+
+const styles = StyleSheet.create({ problems: { width: '100%' } });

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 
 import type { Imported } from '@/data/import';
 import type { Finding, FindingKind } from '@/domain/import/findings';
@@ -37,13 +38,15 @@ export function ImportDone({ imported, findings, onChoose }: Props): ReactElemen
         />
       }
     >
-      <EmptyState
-        icon="check-circle-outline"
-        title={t('importing.done.title')}
-        body={t('importing.done.body', { ...imported })}
-      >
-        <Button label={t('importing.chooseAnother')} onPress={onChoose} />
-      </EmptyState>
+      <View>
+        <EmptyState
+          icon="check-circle-outline"
+          title={t('importing.done.title')}
+          body={t('importing.done.body', { ...imported })}
+        >
+          <Button label={t('importing.chooseAnother')} onPress={onChoose} />
+        </EmptyState>
+      </View>
       <FindingLinks findings={findings} onOpen={setList} />
     </Screen>
   );
