@@ -1,4 +1,4 @@
-import { lazy, Suspense, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Day } from '@/domain/day';
@@ -6,10 +6,9 @@ import { formatDay } from '@/i18n/format';
 import { t } from '@/i18n/t';
 
 import { Button } from './Button';
+import { CalendarDialog } from './CalendarDialog';
 import { FieldLabel, FieldNote } from './FieldNote';
 import { space } from './theme';
-
-const CalendarDialog = lazy(() => import('./CalendarDialog'));
 
 interface Props {
   label: string;
@@ -34,9 +33,7 @@ export function DayField({ label, value, error, onChange }: Props): ReactElement
       />
       <FieldNote error={error} />
       {open && (
-        <Suspense>
-          <CalendarDialog title={label} value={value} onChange={onChange} onClose={() => setOpen(false)} />
-        </Suspense>
+        <CalendarDialog title={label} value={value} onChange={onChange} onClose={() => setOpen(false)} />
       )}
     </View>
   );

@@ -7,7 +7,7 @@ import { I18nManager, StyleSheet, View, type ColorValue } from 'react-native';
 import { useColors } from './theme';
 
 /** Icons that point along the line of reading, and so turn round with it. */
-const POINTING = /^(arrow|chevron)-(left|right)$/;
+const POINTING = /^(arrow|chevron|chevron-double)-(left|right)$/;
 
 interface Props {
   name: string;

@@ -72,6 +72,8 @@ export const common = {
     labelled: '{{label}}: {{day}}',
     previousMonth: 'Previous month',
     nextMonth: 'Next month',
+    previousYear: 'Previous year',
+    nextYear: 'Next year',
   },
 } as const;
 
