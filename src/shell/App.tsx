@@ -16,7 +16,7 @@ setLocale(deviceLocale());
 // Until the books open and say otherwise. The recovery screen has nothing else to go by.
 void applyLanguage(null);
 
-function OpenBooks(): ReactElement | null {
+function InChosenLanguage(): ReactElement | null {
   return useChosenLanguage() ? <Navigation /> : null;
 }
 
@@ -27,7 +27,7 @@ export function App(): ReactElement {
       <ErrorBoundary>
         <Startup>
           <SampleSwitch>
-            <OpenBooks />
+            <InChosenLanguage />
           </SampleSwitch>
         </Startup>
       </ErrorBoundary>

@@ -7,9 +7,9 @@ import { ReportsScreen } from '@/features/reports/ReportsScreen';
 import type { TabRoutes } from '@/features/routes';
 import { SettingsScreen } from '@/features/settings/SettingsScreen';
 import { t } from '@/i18n/t';
+import { useBreakpoints } from '@/ui/breakpoints';
 
 import { TabBar } from './TabBar';
-import { useBreakpoints } from '@/ui/breakpoints';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 

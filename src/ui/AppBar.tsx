@@ -28,11 +28,17 @@ export function AppBar({ title, subtitle, actions, onBack }: AppBarProps): React
       <View style={[styles.bar, squeezed && styles.squeezed]}>
         {onBack && <IconButton icon="arrow-left" label={t('common.back')} onPress={() => onBack()} />}
         <View style={[styles.titles, !onBack && styles.alone]}>
-          <Text variant="titleLarge" role="heading" numberOfLines={2} style={{ color }}>
+          <Text
+            variant="titleLarge"
+            role="heading"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.5}
+            style={{ color }}
+          >
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="bodySmall" numberOfLines={2} style={{ color }}>
+            <Text variant="bodySmall" numberOfLines={2} maxFontSizeMultiplier={2} style={{ color }}>
               {subtitle}
             </Text>
           ) : null}

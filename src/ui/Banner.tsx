@@ -24,11 +24,13 @@ export function Banner({ text, tone = 'info', icon, children }: Props): ReactEle
   const alarming = tone === 'red' || tone === 'amber';
   return (
     <View style={[styles.banner, { backgroundColor }]}>
-      <Icon name={icon ?? (alarming ? 'alert-circle' : 'information')} color={color} />
-      <Text variant="bodyMedium" role={alarming ? 'alert' : undefined} style={[styles.text, { color }]}>
-        {text}
-      </Text>
-      {children}
+      <View style={styles.message}>
+        <Icon name={icon ?? (alarming ? 'alert-circle' : 'information')} color={color} />
+        <Text variant="bodyMedium" role={alarming ? 'alert' : undefined} style={[styles.text, { color }]}>
+          {text}
+        </Text>
+      </View>
+      {children ? <View style={styles.buttons}>{children}</View> : null}
     </View>
   );
 }
@@ -42,10 +44,21 @@ export function Problems({ problems }: { problems: readonly Problem[] }): ReactE
 const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    borderRadius: RADIUS,
+    padding: space.xs,
+  },
+  // The buttons go below where they would leave the words less than this.
+  message: {
+    flexBasis: 160,
+    flexGrow: 1,
+    flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
-    borderRadius: RADIUS,
-    paddingHorizontal: space.md,
+    padding: space.sm,
   },
-  text: { flex: 1, paddingVertical: space.md },
+  text: { flex: 1 },
+  buttons: { flexDirection: 'row', alignItems: 'center', gap: space.xs, maxWidth: '100%' },
 });

@@ -38,8 +38,6 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   inputRef?: (input: Focusable | null) => void;
   style?: StyleProp<ViewStyle>;
   contentStyle?: StyleProp<TextStyle>;
-  outlineColor?: string;
-  activeOutlineColor?: string;
 }
 
 /** What every input shares. Enter keeps the focus, and the browser knows that only as `blurOnSubmit`. */
@@ -65,8 +63,7 @@ export const inputText = (color: string): TextStyle => ({
 /** Paper's own field has a fixed height, which clips large text. */
 export function TextField(props: TextFieldProps): ReactElement {
   const { label, hideLabel, required, error, hint, unit, inputRef, style, contentStyle, ...rest } = props;
-  const { outlineColor, activeOutlineColor: _active, ...more } = rest;
-  const { invalid = error !== undefined || outlineColor !== undefined, autoFocus, ...input } = more;
+  const { invalid = error !== undefined, autoFocus, ...input } = rest;
   const colors = useColors();
   const whole = useRef<HostInstance>(null);
   const field = useRef<Focusable | null>(null);

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { isolated } from '@/i18n/bidi';
+
 import { space, useColors } from './theme';
 
 type TextProps = ComponentProps<typeof Text>;
