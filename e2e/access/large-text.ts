@@ -21,7 +21,7 @@ export function doubleText() {
   return { undo: () => sizes.forEach(({ element, style }) => (element.style.cssText = style)) };
 }
 
-/** Texts that reach past the screen or a box that hides them, where no scrolling brings them back. */
+/** Texts and icons that reach past the screen or a box that hides them, where no scrolling brings them back. */
 export function clippedTexts() {
   const clipped: string[] = [];
   const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
@@ -32,7 +32,6 @@ export function clippedTexts() {
       !own.checkVisibility({ opacityProperty: true, visibilityProperty: true })
     )
       continue;
-    if (getComputedStyle(own).fontFamily.includes('MaterialDesignIcons')) continue;
     const range = document.createRange();
     range.selectNodeContents(node);
     const text = range.getBoundingClientRect();

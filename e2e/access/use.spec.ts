@@ -5,7 +5,7 @@ import { openNodeStore } from '../../test/support/node-store';
 import { seedDatabase } from '../support/database';
 import { stepsOn } from '../support/steps';
 import { expect, test } from '../support/test';
-import { wordsOf } from './tour';
+import { wordsOf } from './tour/words';
 
 async function openStore(page: Page) {
   const { store, bytes } = await openNodeStore();
@@ -13,6 +13,17 @@ async function openStore(page: Page) {
   await addItem(store, { sku: 'WIRE', name: 'Wire', unit: 'kg', opening: '2500' });
   await seedDatabase(page, bytes());
   return stepsOn(page);
+}
+
+type Steps = Pick<ReturnType<typeof stepsOn>, 'press'> & { type(label: string, text: string): Promise<void> };
+
+async function enterFourOfWire({ press, type }: Steps) {
+  await press('New gate pass');
+  await type('Receiver name', 'Workshop');
+  await press('By hand');
+  await press('Next');
+  await press(/^Add Wire/);
+  await type('Quantity of Wire', '4');
 }
 
 test('a store is set up, and a pass issued and cancelled, by keyboard alone', async ({ page }) => {
@@ -42,12 +53,7 @@ test('a store is set up, and a pass issued and cancelled, by keyboard alone', as
   await type('SKU', 'WIRE');
   await type('Opening quantity', '9');
   await press('Save');
-  await press('New gate pass');
-  await type('Receiver name', 'Workshop');
-  await press('By hand');
-  await press('Next');
-  await press(/^Add Wire/);
-  await type('Quantity of Wire', '4');
+  await enterFourOfWire({ press, type });
   await press('Next');
   await press('Issue');
   await see('GP-00001');
@@ -63,12 +69,7 @@ test('a store is set up, and a pass issued and cancelled, by keyboard alone', as
 
 test('Back closes a dialog, a step and a screen in turn, and Forward reopens nothing', async ({ page }) => {
   const { press, type, see, button } = await openStore(page);
-  await press('New gate pass');
-  await type('Receiver name', 'Workshop');
-  await press('By hand');
-  await press('Next');
-  await press(/^Add Wire/);
-  await type('Quantity of Wire', '4');
+  await enterFourOfWire({ press, type });
   await press('Options for Wire');
   await page.goBack();
   await expect(page.getByRole('dialog')).toBeHidden();
@@ -126,5 +127,24 @@ test.describe('on a German device', () => {
     await type('Quantity', '1,500');
     await press('Save');
     await see('2.501,5 kg');
+  });
+});
+
+test('a form keeps the field in use and its button in sight as the keyboard opens', async ({ page }) => {
+  const { press, field, button } = await openStore(page);
+  await press('Add item');
+  const last = field('Safety threshold');
+  await last.focus();
+  await last.evaluate((input) => input.scrollIntoView({ block: 'end' }));
+  await page.setViewportSize({ width: 360, height: 340 });
+  await expect(last).toBeInViewport({ ratio: 1 });
+  await expect(button('Save')).toBeInViewport({ ratio: 1 });
+});
+
+test.describe('on a phone on its side', () => {
+  test.use({ viewport: { width: 640, height: 300 } });
+  test('the whole rail is in sight', async ({ page }) => {
+    const { texts } = await openStore(page);
+    await expect(texts('Settings')).toBeInViewport({ ratio: 1 });
   });
 });

@@ -1,0 +1,80 @@
+import { keepEveryKind } from '../../../test/backup/every-kind';
+import { openNodeStore } from '../../../test/support/node-store';
+import { seedDatabase } from '../../support/database';
+import type { Guide } from './guide';
+
+export async function emptyStore(guide: Guide) {
+  const { page, exactly, press, type, see, at, open, visit, fromMenu, back, close, leaveDetail } = guide;
+  await page.goto('/');
+  await exactly('common.save');
+  await at('first run');
+  await visit('settings.language.app', close);
+  await visit('settings.business.restore');
+  await type('settings.business.name', 'Yard');
+  await exactly('common.save');
+  await see('inventory.empty');
+  await at('no items');
+
+  await open('common.tabs.history');
+  await exactly('history.newPass');
+  await exactly('common.next');
+  await at('receiver refused');
+  await type('passes.pass.partyName', 'Workshop');
+  await exactly('common.byHand');
+  await open('common.next');
+  await visit('passes.lines.newItem', close);
+  await back();
+  await back();
+  await see('passes.drafts.kept');
+  await at('notice');
+  await exactly('common.tabs.inventory');
+  await fromMenu('inventory.drafts');
+  await open('passes.drafts.discardNamed');
+  await exactly('common.leave.discard');
+  await see('passes.drafts.none');
+  await at('no drafts');
+  await back();
+
+  await open('common.tabs.reports');
+  await visit('reports.register.title', leaveDetail);
+  await press('common.tabs.settings');
+  await visit('settings.rows.categories');
+  await visit('settings.rows.archived');
+}
+
+export async function safekeeping(guide: Guide) {
+  const { app, page, exactly, see, at, open, visit, back, close } = guide;
+  const { store, bytes } = await openNodeStore();
+  await keepEveryKind(store);
+  const books = bytes();
+  await seedDatabase(page, books);
+  await exactly('common.tabs.settings');
+  await open('settings.rows.backup');
+  const backup = await app.download(() => exactly('backup.make.download'));
+  await at('backed up');
+  await back();
+  await visit('settings.rows.check');
+
+  await open('settings.rows.restore');
+  await app.pick(() => exactly('backup.choose.file'), { name: 'empty.db', bytes: new Uint8Array() });
+  await page.getByRole('alert').waitFor();
+  await at('backup refused');
+  await app.pick(() => exactly('backup.choose.file'), backup);
+  await see('backup.confirm.holds');
+  await at('confirm restore');
+
+  await seedDatabase(page, books.slice().fill(0, 0, 4096));
+  await see('backup.recovery.heading');
+  await at('recovery');
+  await visit('backup.recovery.startEmpty', close);
+}
+
+export async function secondTab({ app, page, see, at }: Guide) {
+  const first = await app.context.newPage();
+  await first.goto('/');
+  await first.getByRole('textbox').first().waitFor();
+  await page.bringToFront();
+  await page.goto('/');
+  await see('backup.otherTab.title');
+  await at('second tab');
+}
