@@ -96,7 +96,7 @@ export function scan(picture: string) {
 /** Chromium lays a page out at 96 pixels to the inch, and iOS at 90. */
 export const LAYOUTS = { chromium: 1, ios: 96 / 90 };
 
-export async function printPdf(page: Page, { html }: Printout, path: string, scale = 1) {
+async function printPdf(page: Page, { html }: Printout, path: string, scale = 1) {
   await page.setContent(html);
   writeFileSync(path, await page.pdf({ preferCSSPageSize: true, scale }));
   return new Pdf(path);

@@ -2,8 +2,11 @@ import { expect } from '@playwright/test';
 
 import { textWidth } from '@/documents/layout/measure';
 import { recordPages } from '@/documents/records/record-pages';
+import { recordText } from '@/documents/records/record-text';
 import { tablePages } from '@/documents/table-pages';
 import { PAPERS } from '@/domain/paper';
+import { i18n } from '@/i18n/t';
+import ur from '@/i18n/translations/ur.json';
 
 import {
   CANCELLED,
@@ -122,6 +125,29 @@ test('a wide table turns on its side, and repeats its header', async ({ print })
       .join('')
       .match(/SKU\d{4}/g),
   ).toEqual(rows.map(([sku]) => sku));
+});
+
+test('in Urdu, a tax ID and a check code keep their digits in order', async ({ page }) => {
+  i18n.addResourceBundle('ur', 'translation', ur);
+  const urdu = { ...ENGLISH, t: i18n.getFixedT('ur'), direction: 'rtl' } as const;
+  const plain = passOf(linesOf(1), { seal: '343429e57f47'.padEnd(64, '0') });
+  const pass = { ...plain, letterhead: { ...plain.letterhead, taxId: '1234567-8' } };
+  const startsBeforeItEnds = (value: string) =>
+    page.getByText(value).evaluate(({ firstChild }, value) => {
+      const placeOf = (at: number) => {
+        const range = new Range();
+        range.setStart(firstChild!, at);
+        range.setEnd(firstChild!, at + 1);
+        return range.getBoundingClientRect().x;
+      };
+      const start = firstChild!.textContent!.indexOf(value);
+      return placeOf(start) < placeOf(start + value.length - 1);
+    }, value);
+
+  await page.setContent(must(recordPages(pass, { paper: 'A4' }, urdu)).html);
+  expect(await startsBeforeItEnds('1234567-8')).toBe(true);
+  await page.setContent(`<meta charset="utf-8"><pre dir="rtl">${recordText(pass, urdu)}</pre>`);
+  expect(await startsBeforeItEnds('3434-29E5-7F47')).toBe(true);
 });
 
 test('no word is wider in a real typeface than it was reckoned', async ({ page }) => {

@@ -9,7 +9,7 @@ import { formatQuantity } from '@/i18n/format';
 import { t, type Translate } from '@/i18n/t';
 
 import type { Printout } from './layout/printout';
-import { getPrintContext } from './print-context';
+import { getPrintContext, inPrintLocale } from './print-context';
 import { checkPrintable, tablePages } from './table-pages';
 import { queryPages, type Table } from './tables/table';
 
@@ -35,23 +35,26 @@ export async function readCountSheet(db: Db, count: CountProgress): Promise<Resu
   const context = await getPrintContext(db);
   const words = context.t;
   const { rows } = await listCountLines(db, { countId: count.id, view: 'all', size: MAX_PRINTED_ROWS });
-  return tablePages(
-    {
-      name: countSheetName(count, words),
-      title: words('counts.sheet'),
-      subtitle: `${count.category ?? words('counts.allItems')} · ${words('counts.started', { at: count.startedAt })}`,
-      business: (await currentLetterhead(db))?.name ?? '',
-      columns: [
-        { title: words('counts.columns.sku') },
-        { title: words('counts.columns.item'), grow: true },
-        { title: words('counts.columns.unit') },
-        ...bookPart(count, { title: words('counts.columns.book'), align: 'end' as const }),
-        { title: words('counts.columns.counted'), align: 'end', writeIn: true },
-      ],
-      rows: rows.map((line) => cells(count, line, formatQuantity)),
-      notes: [words('counts.countedBy')],
-    },
-    context,
+  const business = (await currentLetterhead(db))?.name ?? '';
+  return inPrintLocale(context, () =>
+    tablePages(
+      {
+        name: countSheetName(count, words),
+        title: words('counts.sheet'),
+        subtitle: `${count.category ?? words('counts.allItems')} · ${words('counts.started', { at: count.startedAt })}`,
+        business,
+        columns: [
+          { title: words('counts.columns.sku') },
+          { title: words('counts.columns.item'), grow: true },
+          { title: words('counts.columns.unit') },
+          ...bookPart(count, { title: words('counts.columns.book'), align: 'end' as const }),
+          { title: words('counts.columns.counted'), align: 'end', writeIn: true },
+        ],
+        rows: rows.map((line) => cells(count, line, formatQuantity)),
+        notes: [words('counts.countedBy')],
+      },
+      context,
+    ),
   );
 }
 

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { recordInward } from '@/data/inward';
+import { PRINT_LANGUAGE } from '@/data/language';
 import { cancelPass } from '@/data/passes';
 import { setPreference } from '@/data/preferences';
 import { COPIES, PAPER } from '@/data/print-choices';
@@ -13,6 +14,8 @@ import { recordPages } from '@/documents/records/record-pages';
 import { readRecordPages, readRecordText } from '@/documents/records/stored-record';
 import { tablePages } from '@/documents/table-pages';
 import { PAPERS } from '@/domain/paper';
+import { formatNumber } from '@/i18n/format';
+import { locale, setLocale } from '@/i18n/locale';
 
 import { addItem, issue, must, passValues, setUpBusiness } from '../support/books';
 import { openNodeStore } from '../support/node-store';
@@ -139,6 +142,22 @@ test.each(['A4', '58mm'])(
     }
   },
 );
+
+test('a chosen print language sets the months and digits, and leaves those of the screens alone', async () => {
+  const { store, pass } = await storeWithPass();
+  const device = locale();
+  setLocale({ tag: 'ar-EG', decimalMark: '.' });
+  const asTheDevice = wordsOf((await pagesOf(store, pass.id)).html);
+  await store.write(setPreference, { preference: PRINT_LANGUAGE, value: 'en' });
+  const inEnglish = (await pagesOf(store, pass.id)).html + must(await store.read(readRecordText, pass.id));
+  const onScreen = formatNumber(5);
+  setLocale(device);
+
+  expect(asTheDevice).toContain('٥');
+  expect(inEnglish).toMatch(/Mar/);
+  expect(inEnglish).not.toMatch(/\p{Script=Arabic}/u);
+  expect(onScreen).toBe('٥');
+});
 
 test('the sample store marks its pages and its messages', async () => {
   const { store, pass } = await storeWithPass();

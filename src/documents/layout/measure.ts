@@ -4,6 +4,7 @@
 /** Widths in ems. The first class that holds a character decides. */
 const WIDTHS: readonly (readonly [characters: RegExp, width: number])[] = [
   [/[\u0300-\u036f\u064b-\u065f\u0670\u0900-\u0902\u093c\u0941-\u0948\u094d\u200c\u200d\ufe0f]/, 0],
+  [/[\u061c\u200e\u200f\u2066-\u2069]/, 0],
   [/[ ijl.,:;'!·\u00a0\u202f]/, 0.29],
   [/[frtI()[\]{}/\\`-]/, 0.42],
   [/[0-9aceksvxyzJL"]/, 0.58],
@@ -66,6 +67,7 @@ function breakWord(word: string, font: Font, width: number): { lines: number; us
 
 /** The most lines that the text can take. */
 export function countLines(value: string, font: Font, width: number): number {
+  if (textWidth(value, font) <= width && !value.includes('\n')) return 1;
   const space = textWidth(' ', font);
   let lines = 0;
   for (const paragraph of value.split('\n')) {

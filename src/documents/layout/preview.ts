@@ -18,6 +18,6 @@ export function previewOf(printed: Printout): Preview {
   const height = Math.ceil(printed.height * CHROMIUM_PIXELS_PER_POINT);
   const screen =
     `<meta name="viewport" content="width=${width}">` +
-    `<style>html{background:#8a9a9f;scrollbar-width:none}.page{height:${height}px;background:#fff}.page+.page{margin-top:${PAGE_GAP}px}</style>`;
+    `<style>html{background:#8a9a9f;scrollbar-width:none}.page{height:${height}px;background:#fff;box-shadow:2px 0 #fff}.page+.page{margin-top:${PAGE_GAP}px}</style>`;
   return { html: printed.html.replace('</head>', `${screen}</head>`), width, height, pages: printed.pages };
 }

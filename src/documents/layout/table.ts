@@ -1,5 +1,5 @@
 import { across, blank, framed, stack, text, type Box } from './boxes';
-import { textWidth } from './measure';
+import { textWidth, type Font } from './measure';
 import type { Piece } from './paginate';
 
 export interface TableColumn {
@@ -14,9 +14,15 @@ export interface TableColumn {
 
 /** A cell's text, or its text with a note in smaller type below. */
 export type TableCell = string | { text: string; note: string };
+export type TableRows = readonly (readonly TableCell[])[];
 
-const GAP = 10;
+/** Between columns: the most where there is room, so that figures do not run together. */
+const GAP = { least: 10, most: 22 };
 const WRITE_IN = { width: 96, height: 20 };
+
+function titleFont(size: number): Font {
+  return { size: size - 1, bold: true };
+}
 
 function mainText(cell: TableCell = ''): string {
   return typeof cell === 'string' ? cell : cell.text;
@@ -38,33 +44,48 @@ function shareWidth(needs: readonly number[], growing: number, room: number): nu
   return widths;
 }
 
-/** A ruled table, as one piece for each row under a heading that every page repeats. */
-export function tablePieces(
-  columns: readonly TableColumn[],
-  rows: readonly (readonly TableCell[])[],
-  { width, size }: { width: number; size: number },
-): Piece[] {
-  const handwritten = columns.some((column) => column.writeIn);
-  const titleFont = { size: size - 1, bold: true };
-  const needs = columns.map(({ title, bold, writeIn }, index) =>
+/** The width at which none of a column's cells wraps. */
+function widthsNeeded(columns: readonly TableColumn[], rows: TableRows, size: number): number[] {
+  return columns.map(({ title, bold, writeIn }, index) =>
     Math.ceil(
       rows.reduce(
         (most, row) => Math.max(most, textWidth(mainText(row[index]), { size, bold })),
-        Math.max(textWidth(title, titleFont), writeIn ? WRITE_IN.width : 0),
+        Math.max(textWidth(title, titleFont(size)), writeIn ? WRITE_IN.width : 0),
       ),
     ),
   );
+}
+
+function sum(widths: readonly number[]): number {
+  return widths.reduce((all, width) => all + width, 0);
+}
+
+/** The least width in which every row takes one line. */
+export function tableWidth(columns: readonly TableColumn[], rows: TableRows, size: number): number {
+  return sum(widthsNeeded(columns, rows, size)) + GAP.least * (columns.length - 1);
+}
+
+/** A ruled table, as one piece for each row under a heading that every page repeats. */
+export function tablePieces(
+  columns: readonly TableColumn[],
+  rows: TableRows,
+  { width, size }: { width: number; size: number },
+): Piece[] {
+  const handwritten = columns.some((column) => column.writeIn);
+  const needs = widthsNeeded(columns, rows, size);
+  const gaps = columns.length - 1;
+  const gap = Math.max(GAP.least, Math.min(GAP.most, Math.floor((width - sum(needs)) / (gaps || 1))));
   const chosen = columns.findIndex((column) => column.grow);
   const growing = chosen >= 0 ? chosen : needs.indexOf(Math.max(...needs));
-  const widths = shareWidth(needs, growing, width - GAP * (columns.length - 1));
+  const widths = shareWidth(needs, growing, width - gap * gaps);
   const line = (cell: (column: TableColumn, index: number) => Box | null): Box =>
     across(
       columns.map((column, index) => ({ box: cell(column, index), width: widths[index] })),
-      GAP,
+      gap,
       handwritten ? 'center' : 'stretch',
     );
 
-  const titles = line(({ title, align }) => text(title, { ...titleFont, align }));
+  const titles = line(({ title, align }) => text(title, { ...titleFont(size), align }));
   const heading = framed(titles, { above: 4, below: 4, under: 2 })(width);
   return rows.map((row) => {
     const cells = line(({ align, bold, writeIn }, index) => {

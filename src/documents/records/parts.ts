@@ -1,6 +1,6 @@
 import { PAD } from '@/domain/signature';
 
-import { blank, framed, stack, text, type Box, type TextStyle } from '../layout/boxes';
+import { across, blank, framed, stack, text, type Box, type Part, type TextStyle } from '../layout/boxes';
 import { qrCode } from '../layout/codes';
 import { escapeHtml } from '../layout/escape';
 import type { Pages } from '../layout/pages';
@@ -11,6 +11,16 @@ export type RecordLayout = Pick<Pages, 'masthead' | 'runningHead' | 'pieces'>;
 
 export function labelled({ label, value }: Fact, labelSize: number, style: TextStyle): Box {
   return stack([text(label, { size: labelSize, align: style.align }), text(value, style)]);
+}
+
+/** Boxes side by side in as many rows as they need. Those of the last row share all of its width. */
+export function inRows(boxes: readonly Part[], columns: number, gap: number): Box[] {
+  return Array.from({ length: Math.ceil(boxes.length / columns) }, (_, row) =>
+    across(
+      boxes.slice(row * columns, (row + 1) * columns).map((box) => ({ box })),
+      gap,
+    ),
+  );
 }
 
 export function qrBox(content: string, size: number): Box {

@@ -8,7 +8,7 @@ import { readLogo } from '../layout/logo';
 import { contentWidth, PAGE_FORMATS } from '../layout/page-format';
 import { printPages } from '../layout/pages';
 import type { Printout } from '../layout/printout';
-import type { PrintContext } from '../print-context';
+import { inPrintLocale, type PrintContext } from '../print-context';
 import { checkPrintable } from '../table-pages';
 import { sheetLayout } from './sheet';
 import { slipLayout } from './slip';
@@ -30,8 +30,10 @@ export function recordPages(
   context: PrintContext,
 ): Result<Printout> {
   const printable = checkPrintable(record.lines.length);
-  if (!printable.ok) return printable;
+  return printable.ok ? ok(inPrintLocale(context, () => layOut(record, options, context))) : printable;
+}
 
+function layOut(record: StoreDocument, options: RecordOptions, context: PrintContext): Printout {
   const { t } = context;
   const { paper, copies = 1, signatures = {} } = options;
   const format = PAGE_FORMATS[paper];
@@ -39,7 +41,7 @@ export function recordPages(
   const layout = format.roll ? slipLayout : sheetLayout;
   const holders = COPY_HOLDERS[record.kind === 'pass' ? copies : 1];
   const plan = {
-    ...layout(recordWords(record, signatures, t), logo, contentWidth(format), t),
+    ...layout(recordWords(record, signatures, context), logo, contentWidth(format), context),
     name: numberAsFileName(record.number),
     format,
     foot: record.number,
@@ -47,5 +49,5 @@ export function recordPages(
     stamp: record.status === 'cancelled' ? t('printing.paper.cancelled') : options.stamp,
     shared: logo?.shared,
   };
-  return ok(printPages(plan, context));
+  return printPages(plan, context);
 }

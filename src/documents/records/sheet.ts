@@ -6,7 +6,8 @@ import type { Logo } from '../layout/logo';
 import { textWidth } from '../layout/measure';
 import type { Piece } from '../layout/paginate';
 import { tablePieces, type TableColumn } from '../layout/table';
-import { keepLast, labelled, qrBox, signatureBox, type RecordLayout } from './parts';
+import type { PrintContext } from '../print-context';
+import { inRows, keepLast, labelled, qrBox, signatureBox, type RecordLayout } from './parts';
 import type { Fact, RecordWords } from './wording';
 
 /** Type sizes and widths, for A4 and Letter and for the narrower A5. */
@@ -123,20 +124,18 @@ function factRows(facts: readonly Fact[], width: number, scale: Scale): Box[] {
   const style = { size: scale.body, bold: true };
   const isLong = ({ value }: Fact): boolean =>
     value.includes('\n') || textWidth(value, style) > (1.7 * width) / FACT_COLUMNS;
-  const short = facts.filter((fact) => !isLong(fact)).map((fact) => labelled(fact, scale.small, style));
-  const rows = Array.from({ length: Math.ceil(short.length / FACT_COLUMNS) }, (_, row) =>
-    across(
-      Array.from({ length: FACT_COLUMNS }, (_, column) => ({
-        box: short[row * FACT_COLUMNS + column] ?? null,
-      })),
-      scale.gap,
-    ),
-  );
-  return [...rows, ...facts.filter(isLong).map((fact) => labelled(fact, scale.small, style))];
+  const box = (fact: Fact): Box => labelled(fact, scale.small, style);
+  const short = facts.filter((fact) => !isLong(fact));
+  // Blanks fill the last row, so that its facts stand under those above.
+  const blanks = Array<null>((FACT_COLUMNS - (short.length % FACT_COLUMNS)) % FACT_COLUMNS).fill(null);
+  return [
+    ...inRows([...short.map(box), ...blanks], FACT_COLUMNS, scale.gap),
+    ...facts.filter(isLong).map(box),
+  ];
 }
 
 function linePieces({ lines }: RecordWords, width: number, scale: Scale, t: Translate): Piece[] {
-  const isCount = lines.some((line) => line.counted);
+  const isCount = lines.some((line) => line.book);
   const figures: TableColumn[] = isCount
     ? [
         { title: t('printing.paper.book'), align: 'end' },
@@ -151,11 +150,11 @@ function linePieces({ lines }: RecordWords, width: number, scale: Scale, t: Tran
     ...figures,
     { title: t('printing.paper.unit') },
   ];
-  const rows = lines.map(({ sku, name, remark, amount, counted, unit }, index) => [
+  const rows = lines.map(({ sku, name, remark, amount, book, difference, unit }, index) => [
     formatNumber(index + 1),
     sku,
     { text: name, note: remark },
-    ...(isCount ? [counted?.book ?? '', amount, counted?.difference ?? ''] : [amount]),
+    ...(isCount ? [book, amount, difference] : [amount]),
     unit,
   ]);
   return tablePieces(columns, rows, { width, size: scale.body });
@@ -178,7 +177,7 @@ export function sheetLayout(
   words: RecordWords,
   logo: Logo | null,
   width: number,
-  t: Translate,
+  { t }: PrintContext,
 ): RecordLayout {
   const scale = width >= NARROWEST_FULL ? FULL : COMPACT;
   const opening = [

@@ -5,6 +5,8 @@ import { formatChange, formatDateTime, formatDay, formatQuantity } from '@/i18n/
 import type { Translate } from '@/i18n/t';
 import { describeVehicle } from '@/i18n/wording';
 
+import { inOwnOrder, type PrintContext } from '../print-context';
+
 export interface Fact {
   label: string;
   value: string;
@@ -14,6 +16,14 @@ export interface SignatureSpace {
   label: string;
   name: string;
   path?: string;
+}
+
+export interface LineWords extends Pick<Line, 'sku' | 'name' | 'unit' | 'remark'> {
+  amount: string;
+  /** A count's other two figures: apart for a table, and as one phrase. Empty on any other record. */
+  book: string;
+  difference: string;
+  againstBook: string;
 }
 
 /** What a record says, in one language. Sheets, slips and plain text arrange the same words. */
@@ -27,7 +37,7 @@ export interface RecordWords {
   /** What a guard must not miss: that it is cancelled, or that the goods must come back. */
   notices: { title: string; facts: Fact[] }[];
   facts: Fact[];
-  lines: (Line & { amount: string; counted: { book: string; difference: string } | null })[];
+  lines: LineWords[];
   total: string;
   check: (Fact & { qr: string }) | null;
   signatures: SignatureSpace[];
@@ -111,7 +121,31 @@ function signaturesOf(record: StoreDocument, paths: SignaturePaths, t: Translate
   ];
 }
 
-export function recordWords(record: StoreDocument, paths: SignaturePaths, t: Translate): RecordWords {
+function lineWords({ sku, name, unit, remark, quantity, book }: Line, context: PrintContext): LineWords {
+  const words = {
+    sku,
+    name,
+    unit,
+    remark,
+    amount: formatQuantity(quantity),
+    book: '',
+    difference: '',
+    againstBook: '',
+  };
+  if (book === null) return words;
+  const figures = {
+    book: formatQuantity(book),
+    difference: inOwnOrder(formatChange(quantity - book), context),
+  };
+  return { ...words, ...figures, againstBook: context.t('printing.paper.againstBook', figures) };
+}
+
+export function recordWords(
+  record: StoreDocument,
+  paths: SignaturePaths,
+  context: PrintContext,
+): RecordWords {
+  const { t } = context;
   const { kind, number, seal, letterhead, partyName, vehicleNo } = record;
   const { name, address, contact, taxId, footerNote } = letterhead;
   const partyDetails = [record.partyCompany, record.partyPhone].filter(Boolean);
@@ -121,7 +155,11 @@ export function recordWords(record: StoreDocument, paths: SignaturePaths, t: Tra
     when: formatDateTime(record.issuedAt, record.utcOffset),
     business: {
       name,
-      details: [address, contact, taxId && t('printing.paper.taxId', { taxId })].filter(Boolean),
+      details: [
+        address,
+        contact,
+        taxId && t('printing.paper.taxId', { taxId: inOwnOrder(taxId, context) }),
+      ].filter(Boolean),
       footerNote,
     },
     party: partyName
@@ -130,14 +168,7 @@ export function recordWords(record: StoreDocument, paths: SignaturePaths, t: Tra
     vehicle: vehicleNo ? { label: t('printing.paper.vehicle'), value: describeVehicle(vehicleNo, t) } : null,
     notices: noticesOf(record, t),
     facts: factsOf(record, t),
-    lines: record.lines.map((line) => ({
-      ...line,
-      amount: formatQuantity(line.quantity),
-      counted:
-        line.book === null
-          ? null
-          : { book: formatQuantity(line.book), difference: formatChange(line.quantity - line.book) },
-    })),
+    lines: record.lines.map((line) => lineWords(line, context)),
     total: t('printing.paper.total', { count: record.lines.length }),
     check: seal
       ? { label: t('printing.paper.checkCode'), value: checkCode(seal), qr: verificationText(number, seal) }
