@@ -47,10 +47,12 @@ function labelItems(db: Db, { itemIds = [], documentId }: LabelSource): Promise<
     .orderBy(lines.position);
 }
 
-export async function getLabelStart(
-  db: Db,
-  source: LabelSource,
-): Promise<{ items: LabelItem[]; format: LabelFormat }> {
+export interface LabelStart {
+  items: LabelItem[];
+  format: LabelFormat;
+}
+
+export async function getLabelStart(db: Db, source: LabelSource): Promise<LabelStart> {
   const format = await getPreference(db, LABEL_FORMAT);
   const offered = format.stock in LABEL_STOCKS && LABEL_CODES.includes(format.code);
   return { items: await labelItems(db, source), format: offered ? format : LABEL_FORMAT.fallback };

@@ -72,6 +72,8 @@ test('Print follows Settings, while Share stays one A4 copy, and the test page c
 
   await press('Back');
   await openPass();
+  await press('Preview');
+  await see('58 mm, 3 pages');
   const printed = await sentBy('Print', dialogs.printed);
   expect(printed.width).toBe(164);
   expect(printed.html.match(/\S+ COPY/g)).toHaveLength(3);
@@ -93,8 +95,7 @@ test('a pass is shared as text, and a full disk is reported', async () => {
 test('a signature is drawn, saved once, and printed', async () => {
   await openPass();
   await press('Sign: Driver');
-  await press('Save signature');
-  await see('Sign in the box first.');
+  expect(await screen.findByRole('button', { name: 'Save signature' })).toBeDisabled();
 
   const pad = screen.getByRole('img', { name: 'Signature pad' });
   const at = (step: number) => ({ nativeEvent: { locationX: 28 * step, locationY: 56 } });
@@ -111,10 +112,9 @@ test('a signature is drawn, saved once, and printed', async () => {
 
 test('a SKU that no barcode can hold is refused by name, and prints as a QR code', async () => {
   await choose('More', 'Labels');
-  for (const name of ['Hex bolt', 'Pipe']) {
-    await type('Search items to add', name);
-    await press(`Add ${name}`);
-  }
+  await press('Add Hex bolt');
+  await type('Search items to add', 'pip');
+  await press('Add Pipe');
   await type('Labels for Hex bolt', 'x');
   await press('Print 1 label');
   await see('Enter a whole number from 1 to 2,000.');

@@ -2,14 +2,12 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 
 import { signDocument, type NewSignature } from '@/data/signatures';
-import { ok, type Problem } from '@/domain/problem';
 import { PAD, signaturePath, type Point } from '@/domain/signature';
 import { t } from '@/i18n/t';
-import { Problems } from '@/ui/Banner';
 import { useStore } from '@/ui/books/BooksProvider';
 import { Button } from '@/ui/Button';
 import { RADIUS, space, useColors } from '@/ui/theme';
-import { attempt, useAction } from '@/ui/useAction';
+import { useAction } from '@/ui/useAction';
 
 import { SignatureInk } from './SignatureInk';
 import { Stage } from './Stage';
@@ -28,28 +26,31 @@ export function SignatureDialog({ title, signing, onClose }: Props): ReactElemen
   const store = useStore();
   const colors = useColors();
   const [strokes, setStrokes] = useState<Point[][]>([]);
-  const [problems, setProblems] = useState<Problem[]>([]);
   const path = signaturePath(strokes);
 
   function begin(point: Point): void {
     setStrokes((drawn) => [...drawn, [point]]);
-    setProblems([]);
   }
   function extend(point: Point): void {
     setStrokes((drawn) => [...drawn.slice(0, -1), [...(drawn.at(-1) ?? []), point]]);
   }
-  // A notice would be hidden behind this window, so a refusal is shown above the pad.
   const save = useAction(async () => {
-    const saved = await attempt(() => store.write(signDocument, { ...signing, path }));
+    const saved = await store.write(signDocument, { ...signing, path });
     if (saved.ok) onClose();
-    else setProblems(saved.problems);
-    return ok();
+    return saved;
   });
 
   const buttons = (
     <>
       <Button grow label={t('common.clear')} onPress={() => setStrokes([])} />
-      <Button grow kind="main" label={t('printing.signatures.save')} busy={save.busy} onPress={save.run} />
+      <Button
+        grow
+        kind="main"
+        label={t('printing.signatures.save')}
+        disabled={path === ''}
+        busy={save.busy}
+        onPress={save.run}
+      />
     </>
   );
   return (
@@ -61,20 +62,21 @@ export function SignatureDialog({ title, signing, onClose }: Props): ReactElemen
           (stage.height - space.xl) / PAD.height,
         );
         return (
-          <View style={{ width: PAD.width * scale, gap: space.sm }}>
-            <Problems problems={problems} />
-            <View
-              accessible
-              role="img"
-              aria-label={t('printing.signatures.pad')}
-              onStartShouldSetResponder={() => true}
-              onResponderTerminationRequest={() => false}
-              onResponderGrant={(event) => begin(pointOf(event, scale))}
-              onResponderMove={(event) => extend(pointOf(event, scale))}
-              style={[styles.pad, { borderColor: colors.outline, backgroundColor: colors.background }]}
-            >
-              <View style={styles.ink}>{path !== '' && <SignatureInk path={path} weight={5} />}</View>
-            </View>
+          <View
+            accessible
+            role="img"
+            aria-label={t('printing.signatures.pad')}
+            onStartShouldSetResponder={() => true}
+            onResponderTerminationRequest={() => false}
+            onResponderGrant={(event) => begin(pointOf(event, scale))}
+            onResponderMove={(event) => extend(pointOf(event, scale))}
+            style={[
+              styles.pad,
+              { width: PAD.width * scale, borderColor: colors.outline, backgroundColor: colors.background },
+            ]}
+          >
+            <View style={[styles.line, { borderColor: colors.outlineVariant }]} />
+            <View style={styles.ink}>{path !== '' && <SignatureInk path={path} weight={5} />}</View>
           </View>
         );
       }}
@@ -92,6 +94,14 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS,
     userSelect: 'none',
     ...NO_PANNING,
+  },
+  line: {
+    position: 'absolute',
+    start: '6%',
+    end: '6%',
+    bottom: '22%',
+    borderBottomWidth: 1,
+    pointerEvents: 'none',
   },
   ink: { flex: 1, pointerEvents: 'none' },
 });

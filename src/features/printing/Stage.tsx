@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { useBackSteps } from '@/platform/back';
+import { Overlay } from '@/ui/Overlay';
 import { Screen } from '@/ui/Screen';
 import { useColors } from '@/ui/theme';
 
@@ -23,15 +23,8 @@ export function Stage({ title, subtitle, footer, onClose, children }: Props): Re
   const colors = useColors();
   const whole = useWindowDimensions();
   const [room, setRoom] = useState<Size>(whole);
-  useBackSteps(1, onClose);
   return (
-    <Modal
-      aria-label={title}
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      onRequestClose={onClose}
-    >
+    <Overlay title={title} onClose={onClose}>
       <Screen title={title} subtitle={subtitle} body="fill" footer={footer} onBack={onClose}>
         <View
           style={[styles.stage, { backgroundColor: colors.surfaceVariant }]}
@@ -40,7 +33,7 @@ export function Stage({ title, subtitle, footer, onClose, children }: Props): Re
           {children(room)}
         </View>
       </Screen>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { LABEL_FORMAT, type LabelFormat } from '@/data/labels';
+import { LABEL_FORMAT, type LabelFormat, type LabelStart } from '@/data/labels';
 import { setPreference } from '@/data/preferences';
 import { labelField, labelPages } from '@/documents/labels/label-pages';
 import type { Printout } from '@/documents/layout/printout';
@@ -8,6 +8,7 @@ import { getPrintContext } from '@/documents/print-context';
 import { LABEL_STOCKS, MAX_LABELS, mostUsedLabels, type LabelItem } from '@/domain/label';
 import { combine, ok, problemsOf, type Problem, type Result } from '@/domain/problem';
 import { checkWholeNumber } from '@/domain/text';
+import { describeProblem } from '@/i18n/wording';
 import { useStore } from '@/ui/books/BooksProvider';
 
 export interface LabelLine {
@@ -22,13 +23,13 @@ interface Order {
   used: string;
 }
 
-interface LabelOrder extends Order {
+export interface LabelOrder extends Order {
   total: number;
-  problems: Problem[];
+  errorAt(field: string): string | undefined;
   change(change: Partial<Order>): void;
   /** Puts an item on top, or gives it one more label. */
   add(item: LabelItem): void;
-  /** The pages, unless something stands in `problems`. The format is then remembered. */
+  /** The pages, unless a field has an error. The format is then remembered. */
   render(): Promise<Result<Printout>>;
 }
 
@@ -47,7 +48,7 @@ function checkCounts({ lines, format, used }: Order): Result<Record<string, numb
   });
 }
 
-export function useLabelOrder(start: { items: LabelItem[]; format: LabelFormat }): LabelOrder {
+export function useLabelOrder(start: LabelStart): LabelOrder {
   const store = useStore();
   const [order, setOrder] = useState<Order>({
     lines: start.items.map((item) => ({ item, copies: '1' })),
@@ -66,6 +67,10 @@ export function useLabelOrder(start: { items: LabelItem[]; format: LabelFormat }
   function change(changed: Partial<Order>): void {
     setOrder((last) => ({ ...last, ...changed }));
     setProblems([]);
+  }
+  function errorAt(field: string): string | undefined {
+    const problem = problems.find((each) => each.field === field);
+    return problem && describeProblem(problem);
   }
   async function render(): Promise<Result<Printout>> {
     const { lines, format } = order;
@@ -86,7 +91,7 @@ export function useLabelOrder(start: { items: LabelItem[]; format: LabelFormat }
   return {
     ...order,
     total: order.lines.reduce((sum, line) => sum + countOf(line), 0),
-    problems,
+    errorAt,
     change,
     add,
     render,
