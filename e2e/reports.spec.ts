@@ -38,11 +38,11 @@ async function smallStore() {
     threshold: '45',
   });
   const drill = await addItem(store, { sku: '1-2', name: 'Drill', opening: '4' });
-  await issue(store, [[sand, '7.25']], { partyName: 'Asha' });
-  const mistaken = await issue(store, [[sand, 9]], { partyName: 'Bilal' });
+  await issue(store, [[sand, '7.25']], { partyName: 'Annexe' });
+  const mistaken = await issue(store, [[sand, 9]], { partyName: 'Bridge site' });
   must(await store.write(cancelPass, { id: mistaken.id, reason: 'Wrong site' }));
   await setUpBusiness(store, {}, { nextNumber: '10' });
-  await issue(store, [[drill, 2]], { partyName: 'Chen', dueOn: '2026-03-17' });
+  await issue(store, [[drill, 2]], { partyName: 'Canteen', dueOn: '2026-03-17' });
   must(await store.write(adjustStock, { itemId: drill, mode: 'remove', quantity: '1', reason: 'Damaged' }));
   return books;
 }
@@ -53,7 +53,7 @@ test('an auditor reads each report and follows it to its records', async ({ page
   await expect(button(page, 'Overdue passes: 1')).toBeVisible();
   for (const [report, shown] of [
     ['Pass register', /7 numbers passed over/],
-    ['Item ledger', /Pass cancelled · GP-00002 · Bilal/],
+    ['Item ledger', /Pass cancelled · GP-00002\s+Bridge site/],
     ['Dispatch by receiver', /7\.25 kg/],
     ['Open and overdue returnables', /3 days overdue/],
     ['Adjustments by reason', /1 pcs removed/],
@@ -140,7 +140,7 @@ test('exports open in LibreOffice with the right types, and print', async ({ pag
     return [...cells].map(([, type, value, text]) => `${type} ${value ?? text}`);
   }
 
-  const words = ['00123', FORMULA, 'kg', 'Issued', 'GP-00001', 'Asha'].map((text) => `string ${text}`);
+  const words = ['00123', FORMULA, 'kg', 'Issued', 'GP-00001', 'Annexe'].map((text) => `string ${text}`);
   const typed = ['date 2026-03-10T09:30:00', ...words, 'float -7.25', 'float 42.75'];
   expect(await firstRow('XLSX')).toEqual(typed);
   // With "Detect special numbers", without which LibreOffice leaves a date with a time as text.
@@ -154,7 +154,7 @@ test('exports open in LibreOffice with the right types, and print', async ({ pag
     encoding: 'utf8',
   });
   expect(text).toMatch(
-    /Item ledger[^]*1 Mar 2026 – 20 Mar 2026[^]*00123 +=1\+1 +kg +Issued +GP-00001 +Asha +-7\.25 +42\.75/,
+    /Item ledger[^]*1 Mar 2026 – 20 Mar 2026[^]*00123 +=1\+1 +kg +Issued +GP-00001 +Annexe +-7\.25 +42\.75/,
   );
 });
 

@@ -17,10 +17,17 @@ function cellText(cell: Cell, type: ColumnType): string {
   return NUMBER_FORMATS[type === 'quantity' || type === 'date' ? type : 'number'](cell);
 }
 
-/** A spreadsheet's table as A4 pages. It stops reading as soon as the table proves too long to print. */
+interface ReportTitles extends Omit<TitledTable, 'columns' | 'rows' | 'notes'> {
+  /** Stands in for the rows where there are none. */
+  empty: string;
+  /** Lines below the table, asked for once it has been read. */
+  totals(): string[];
+}
+
+/** A spreadsheet's table as A4 pages, less its empty columns. It stops reading once it proves too long to print. */
 export async function reportPages(
   table: Table,
-  { empty, ...titles }: Omit<TitledTable, 'columns' | 'rows' | 'notes'> & { empty: string },
+  { empty, totals, ...titles }: ReportTitles,
   context: PrintContext,
   watcher?: Watcher,
 ): Promise<Result<Printout>> {
@@ -44,5 +51,8 @@ export async function reportPages(
     title: heading,
     align: type === 'number' || type === 'quantity' ? ('end' as const) : undefined,
   }));
-  return tablePages({ ...titles, columns, rows, notes: rows.length === 0 ? [empty] : [] }, context);
+  const isUsed = table.columns.map((_, at) => rows.some((row) => row[at] !== ''));
+  const used = <T>(cells: T[]): T[] => cells.filter((_, at) => isUsed[at]);
+  const notes = rows.length === 0 ? [empty] : totals();
+  return tablePages({ ...titles, columns: used(columns), rows: rows.map(used), notes }, context);
 }

@@ -12,8 +12,12 @@ import { stockSummary } from '@/data/reports/stock-summary';
 import { stockTrend } from '@/data/reports/stock-trend';
 import { recordReturn, writeOff } from '@/data/returns';
 import { adjustStock } from '@/data/stock';
+import { reportPages } from '@/documents/report-pages';
 import { REPORTS } from '@/features/reports/definitions/catalogue';
+import { reportTable } from '@/features/reports/definitions/report';
+import { speak } from '@/i18n/languages';
 
+import { ENGLISH } from '../printing/records';
 import { addItem, issue, must, passValues, setUpBusiness } from '../support/books';
 import { openNodeStore } from '../support/node-store';
 import { readReport } from './read-report';
@@ -43,19 +47,19 @@ async function aStoresMarch() {
       [bolts, 10],
       [sand, '0.5'],
     ],
-    { partyName: 'Asha' },
+    { partyName: 'Annexe' },
   );
-  const mistaken = await issue(store, [[bolts, 30]], { partyName: 'Bilal' });
-  await issue(store, [[bolts, 5]], { partyName: 'ASHA' });
-  const lent = await issue(store, [[drills, 5]], { partyName: 'Bilal', dueOn: '2026-03-17' });
+  const mistaken = await issue(store, [[bolts, 30]], { partyName: 'Bridge site' });
+  await issue(store, [[bolts, 5]], { partyName: 'ANNEXE' });
+  const lent = await issue(store, [[drills, 5]], { partyName: 'Bridge site', dueOn: '2026-03-17' });
   const note = must(await store.write(recordInward, passValues([[sand, 7]], { partyName: 'Quarry' })));
 
   now = noon(12);
   must(await store.write(cancelPass, { id: mistaken.id, reason: 'Wrong site' }));
   must(await store.write(cancelInward, { id: note.id, reason: 'Twice' }));
   await setUpBusiness(store, {}, { nextNumber: '10' });
-  await issue(store, [[bolts, 5]], { partyName: 'Asha' });
-  await issue(store, [[drills, 1]], { partyName: 'Chen', dueOn: '2026-03-20' });
+  await issue(store, [[bolts, 5]], { partyName: 'Annexe' });
+  await issue(store, [[drills, 1]], { partyName: 'Canteen', dueOn: '2026-03-20' });
   const back = (quantity: string) => ({ passId: lent.id, lines: [{ itemId: drills, quantity }] });
   must(await store.write(recordReturn, { ...back('2'), datedOn: '2026-03-12', note: '' }));
   must(await store.write(writeOff, { ...back('1'), reason: 'Broken' }));
@@ -143,24 +147,24 @@ test('the ledger narrows to an item or a party', async () => {
   const { store, drills } = await aStoresMarch();
   const ofItem = await readReport(itemLedger, store, { ...march(11, 12), itemId: drills });
   expect(ofItem.map((row) => [row.number, row.partyName, row.delta, row.balance])).toEqual([
-    ['GP-00004', 'Bilal', -5000, 3000],
-    ['GP-00011', 'Chen', -1000, 2000],
-    ['RET-00001', 'Bilal', 2000, 4000],
+    ['GP-00004', 'Bridge site', -5000, 3000],
+    ['GP-00011', 'Canteen', -1000, 2000],
+    ['RET-00001', 'Bridge site', 2000, 4000],
   ]);
-  const [, bilal] = await readReport(dispatchByReceiver, store);
-  const ofParty = await readReport(itemLedger, store, { partyKey: bilal!.partyKey });
+  const [, bridge] = await readReport(dispatchByReceiver, store);
+  const ofParty = await readReport(itemLedger, store, { partyKey: bridge!.partyKey });
   expect(ofParty.map((row) => row.type)).toEqual(['issue', 'issue', 'cancelReturn', 'return']);
 });
 
 test('dispatch leaves out cancelled passes and never adds one unit to another', async () => {
   const { store } = await aStoresMarch();
-  const rows = await readReport(dispatchByReceiver, store);
-  expect(
-    rows.map((row) => [row.partyName, row.passes, REPORTS.dispatch.view(row, undefined).amount]),
-  ).toEqual([
-    ['Asha', 3, '20 pcs\n0.5 kg'],
-    ['Bilal', 1, '5 pcs'],
-    ['Chen', 1, '1 pcs'],
+  const rows = await readReport(REPORTS.dispatch.source, store);
+  const views = rows.map((row, at) => REPORTS.dispatch.view(row, rows[at - 1]));
+  expect(views.map(({ heading, amount }) => [heading, amount])).toEqual([
+    [{ title: 'Annexe', detail: '3 passes · 20 pcs · 0.5 kg' }, '20 pcs'],
+    [undefined, '0.5 kg'],
+    [{ title: 'Bridge site', detail: '1 pass · 5 pcs' }, '5 pcs'],
+    [{ title: 'Canteen', detail: '1 pass · 1 pcs' }, '1 pcs'],
   ]);
   expect((await store.read(passesPerDay, '2026-03-12')).slice(-3).map((day) => day.passes)).toEqual([
     0, 3, 2,
@@ -185,6 +189,30 @@ test('adjustments gather under their reason, with totals for each unit', async (
     [-1250, undefined],
     [1000, { title: 'Found', detail: '1 kg added' }],
   ]);
+});
+
+test('a PDF of adjustments leaves out empty columns, and ends with the totals of each reason', async () => {
+  const { store } = await aStoresMarch();
+  const table = reportTable(REPORTS.adjustments, store, march(12, 12));
+  const titles = { name: 'x', title: 'x', business: 'x', empty: 'None', totals: table.totals };
+  const { html, width } = must(await reportPages(table, titles, ENGLISH));
+  expect(width).toBe(595);
+  expect(html).toMatch(/Balance[^]*>Damaged · 2 pcs removed · 1\.25 kg removed<[^]*>Found · 1 kg added</);
+
+  const ledger = reportTable(REPORTS.ledger, store, march(10, 10));
+  const openings = must(await reportPages(ledger, titles, ENGLISH)).html;
+  expect([openings.includes('>Change<'), openings.includes('>Party<')]).toEqual([true, false]);
+});
+
+test('in Urdu, no exported cell holds a hidden direction mark', async () => {
+  const { store } = await aStoresMarch();
+  await speak('ur', () => undefined);
+  const cells = [];
+  for (const report of Object.values(REPORTS))
+    for await (const page of reportTable(report, store, march(10, 20)).pages()) cells.push(...page.flat());
+  await speak('en', () => undefined);
+  expect(cells).toContain('Quarry');
+  expect(cells.filter((cell) => /[\u2066-\u2069]/.test(String(cell)))).toEqual([]);
 });
 
 test('days of cover count only the days that the books have existed', async () => {
@@ -214,7 +242,7 @@ test.each(Object.entries(REPORTS))(
     let steps = 0;
     const during = await readReport(report.source, store, march(10, 20), async () => {
       const values = {
-        ...passValues([[bolts, 1]], { partyName: 'Zed' }),
+        ...passValues([[bolts, 1]], { partyName: 'Zinc shop' }),
         replaces: { id: standing, reason: 'Again' },
       };
       standing = must(await store.write(issuePass, values)).id;
@@ -223,7 +251,7 @@ test.each(Object.entries(REPORTS))(
     });
     expect(before.length * steps).toBeGreaterThan(0);
     expect(during).toEqual(before);
-    const widths = before.flatMap((row) => report.cells(row)).map((cells) => cells.length);
+    const widths = before.map((row) => report.cells(row).length);
     expect(new Set(widths)).toEqual(new Set([report.columns().length]));
   },
 );

@@ -38,3 +38,13 @@ test('Verify pass asks for a number, then shows the recorded lines', async () =>
   expect(await screen.findByRole('alert')).toHaveTextContent(/Valid.*GP-00001 was issued here/);
   await see('35 pcs');
 });
+
+test('a mistyped check code can be corrected without typing it again', async () => {
+  await launch();
+  await press('Reports');
+  await press('Verify pass');
+  await type('Number or check code', 'GP-00001 0000-0000-0000');
+  await press('Verify');
+  await press('Correct what was typed');
+  expect(screen.getByDisplayValue('GP-00001 0000-0000-0000')).toBeOnTheScreen();
+});

@@ -26,6 +26,7 @@ import { SLICE_ROWS } from './sizes';
 const PASSES_PER_BATCH = Math.ceil(SLICE_ROWS / MAX_LINES);
 
 export interface DispatchedItem {
+  itemId: number;
   sku: string;
   name: string;
   unit: string;
@@ -42,7 +43,7 @@ export interface DispatchRow {
 }
 
 type Receiver = Omit<DispatchRow, 'items' | 'passes'> & { passIds: number[] };
-type ItemSum = DispatchedItem & { receiver: number; itemId: number };
+type ItemSum = DispatchedItem & { receiver: number };
 
 /** Each pass comes with its receiver's place in the report. */
 function sumLines(db: Db, passes: [passId: number, receiver: number][]): Promise<ItemSum[]> {
@@ -99,12 +100,12 @@ export async function* dispatchByReceiver(store: Reader, { period }: ReportArgs)
   );
   yield* deliver(inBatches(store, passes, sumLines, PASSES_PER_BATCH), (sums) => {
     const rows: DispatchRow[] = [];
-    for (const { receiver, itemId, ...more } of sums) {
+    for (const { receiver, ...more } of sums) {
       if (receiver !== open.receiver) {
         rows.push(...closed());
         open = { receiver, sums: new Map() };
       }
-      const item = entry(open.sums, itemId, { ...more, quantity: 0, passes: 0 });
+      const item = entry(open.sums, more.itemId, { ...more, quantity: 0, passes: 0 });
       item.quantity += more.quantity;
       item.passes += more.passes;
     }

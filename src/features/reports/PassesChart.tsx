@@ -20,8 +20,8 @@ const STUB = 2;
 export function PassesChart({ days }: { days: DayCount[] }): ReactElement | null {
   const colors = useColors();
   const [first] = days;
-  if (!first) return null;
   const most = Math.max(...days.map((day) => day.passes));
+  if (!first || most === 0) return null;
   const count = days.reduce((sum, day) => sum + day.passes, 0);
   return (
     <View
@@ -38,7 +38,7 @@ export function PassesChart({ days }: { days: DayCount[] }): ReactElement | null
         preserveAspectRatio="none"
       >
         {days.map(({ day, passes }, index) => {
-          const height = STUB + (passes / Math.max(most, 1)) * (HEIGHT - STUB);
+          const height = STUB + (passes / most) * (HEIGHT - STUB);
           const fill = passes > 0 ? colors.primary : colors.outlineVariant;
           return (
             <Rect

@@ -4,7 +4,6 @@ import { currentLetterhead } from '@/data/business';
 import type { ReportArgs } from '@/data/reports/reading';
 import { getPrintContext } from '@/documents/print-context';
 import { reportPages } from '@/documents/report-pages';
-import type { Table } from '@/documents/tables/table';
 import { dayOf } from '@/domain/day';
 import type { Watcher } from '@/domain/pace';
 import type { Result } from '@/domain/problem';
@@ -17,7 +16,7 @@ import { useNotify } from '@/ui/Notices';
 
 import { ExportMenu } from '../export/ExportMenu';
 import { REPORTS } from './definitions/catalogue';
-import { reportTable, type ReportName } from './definitions/report';
+import { reportTable, type ReportName, type ReportTable } from './definitions/report';
 
 interface Props {
   name: ReportName;
@@ -32,8 +31,10 @@ export function ReportExport({ name, args, scopeLabel }: Props): ReactElement {
   const title = t(`reports.${name}.title`);
   const days = period ? new Set([period.from, period.to]) : [dayOf(new Date())];
   const fileName = [title, ...days].join(' ');
+  const table = (): ReportTable => reportTable(REPORTS[name], store, { ...args, now: Date.now() });
 
-  async function exportPdf(table: Table, watcher: Watcher): Promise<Result<unknown>> {
+  async function exportPdf(watcher: Watcher): Promise<Result<unknown>> {
+    const report = table();
     const dates = period ? t('common.dates.range', { ...period }) : t('common.dates.anyDate');
     const titles = {
       name: fileName,
@@ -41,20 +42,15 @@ export function ReportExport({ name, args, scopeLabel }: Props): ReactElement {
       subtitle: inOneLine(scopeLabel ?? null, dates, t('reports.asAt', { at: Date.now() })),
       business: (await store.read(currentLetterhead))?.name ?? '',
       empty: t(`reports.${name}.empty`),
+      totals: report.totals,
     };
     // A report is for whoever reads the screen, so it takes the app's language, not that of printed passes.
     const context = { ...(await store.read(getPrintContext)), ...(await printLanguage(null)) };
-    const pages = await reportPages(table, titles, context, watcher);
+    const pages = await reportPages(report, titles, context, watcher);
     const saved = pages.ok ? await savePdf(pages.value) : pages;
     if (saved.ok && saved.value === 'saved') notify(t('printing.pdfSaved'));
     return saved;
   }
 
-  return (
-    <ExportMenu
-      name={fileName}
-      table={() => reportTable(REPORTS[name], store, { ...args, now: Date.now() })}
-      pdf={exportPdf}
-    />
-  );
+  return <ExportMenu name={fileName} table={table} pdf={(_, watcher) => exportPdf(watcher)} />;
 }

@@ -1,10 +1,10 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ComponentType, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { dayOf, type Period } from '@/domain/day';
 import { presetPeriod } from '@/domain/period-presets';
 import { t } from '@/i18n/t';
-import { ChipBar } from '@/ui/Chips';
+import { ChipWrap } from '@/ui/Chips';
 import { PagedList } from '@/ui/PagedList';
 import { PeriodChip } from '@/ui/PeriodChip';
 import { EmptyState, Progress } from '@/ui/states';
@@ -24,8 +24,21 @@ function openingPeriod({ name, period }: ReportChoice): Period | null {
   return period === undefined ? usualPeriod && presetPeriod(usualPeriod, dayOf(new Date())) : period;
 }
 
+export interface FrameProps {
+  title: string;
+  actions: ReactNode;
+  children: ReactNode;
+}
+
+interface Props {
+  choice: ReportChoice;
+  /** A whole screen, or a pane beside the list of reports. */
+  Frame: ComponentType<FrameProps>;
+  wide?: boolean;
+}
+
 /** Any one report: its period, its rows and its exports. Give it a new `key` to show another. */
-export function ReportPane({ choice, wide = false }: { choice: ReportChoice; wide?: boolean }): ReactElement {
+export function ReportPane({ choice, Frame, wide = false }: Props): ReactElement {
   const { name } = choice;
   const report = REPORTS[name];
   const colors = useColors();
@@ -42,15 +55,15 @@ export function ReportPane({ choice, wide = false }: { choice: ReportChoice; wid
   }
 
   return (
-    <>
-      <View style={[styles.tools, { borderColor: colors.outlineVariant }]}>
-        <View style={styles.filters}>
-          <ChipBar>
-            <PeriodChip value={period} onChange={setPeriod} onClear={() => setPeriod(null)} />
-            {name === 'ledger' && <ScopeChip scope={scope} onChange={setScope} />}
-          </ChipBar>
-        </View>
-        <ReportExport name={name} args={args} scopeLabel={scope?.label} />
+    <Frame
+      title={t(`reports.${name}.title`)}
+      actions={<ReportExport name={name} args={args} scopeLabel={scope?.label} />}
+    >
+      <View style={[styles.filters, { borderColor: colors.outlineVariant }]}>
+        <ChipWrap>
+          <PeriodChip value={period} onChange={setPeriod} onClear={() => setPeriod(null)} />
+          {name === 'ledger' && <ScopeChip scope={scope} onChange={setScope} />}
+        </ChipWrap>
       </View>
       <PagedList
         key={JSON.stringify(args)}
@@ -80,19 +93,16 @@ export function ReportPane({ choice, wide = false }: { choice: ReportChoice; wid
           )
         }
       />
-    </>
+    </Frame>
   );
 }
 
 const styles = StyleSheet.create({
-  tools: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingEnd: space.xs,
+  filters: {
+    paddingHorizontal: space.lg,
     paddingVertical: space.xs,
     borderBottomWidth: StyleSheet.hairlineWidth,
   },
-  filters: { flex: 1 },
   note: { paddingHorizontal: space.lg, paddingVertical: space.sm },
   progress: { padding: space.lg },
 });

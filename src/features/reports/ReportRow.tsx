@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
+import { inOneLine, isolated } from '@/i18n/bidi';
 import { Row } from '@/ui/Row';
 import { StockBadge, Tag } from '@/ui/Tag';
 import { Figure, Muted } from '@/ui/text';
@@ -38,12 +39,13 @@ interface Props {
 
 export function ReportRow({ view, wide, onOpen }: Props): ReactElement {
   const colors = useColors();
-  const { heading, title, details, amount, tag, stock, link } = view;
+  const { heading, title, details, amount, balance, tag, stock, link } = view;
   const figures = view.figures && <Figures figures={view.figures} wide={wide} />;
-  const detail = details.filter(Boolean).join(wide ? ' · ' : '\n');
-  const end = (amount ?? tag) && (
+  const detail = wide ? inOneLine(...details) : details.filter(Boolean).join('\n');
+  const end = amount && (
     <>
-      {amount ? <Figure style={styles.amount}>{amount}</Figure> : null}
+      <Figure>{amount}</Figure>
+      {balance ? <Muted>{balance}</Muted> : null}
       {tag && <Tag {...tag} />}
     </>
   );
@@ -52,13 +54,14 @@ export function ReportRow({ view, wide, onOpen }: Props): ReactElement {
       {heading && (
         <View style={[styles.heading, { backgroundColor: colors.surfaceVariant }]}>
           <Text variant="titleMedium" role="heading">
-            {heading.title}
+            {isolated(heading.title)}
           </Text>
           <Muted>{heading.detail}</Muted>
         </View>
       )}
       <Row title={title} end={(wide && figures) || end} onPress={link && (() => onOpen(link))}>
         <View style={styles.details}>
+          {tag && !amount && <Tag {...tag} />}
           <Muted style={styles.detail}>{detail}</Muted>
           {stock && <StockBadge item={stock} />}
         </View>
@@ -70,9 +73,14 @@ export function ReportRow({ view, wide, onOpen }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   heading: { paddingHorizontal: space.lg, paddingVertical: space.sm },
-  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+    rowGap: space.xs,
+  },
   detail: { flexShrink: 1 },
-  amount: { textAlign: 'right' },
   figures: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
   beside: { width: 480, maxWidth: '100%' },
   figure: { flexGrow: 1, alignItems: 'flex-end', paddingStart: space.xs },

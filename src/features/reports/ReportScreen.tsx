@@ -1,16 +1,15 @@
 import type { ReactElement } from 'react';
 
-import { t } from '@/i18n/t';
 import { useBreakpoints } from '@/ui/breakpoints';
 import { Screen } from '@/ui/Screen';
 
 import type { ScreenProps } from '../routes';
-import { ReportPane } from './ReportPane';
+import { ReportPane, type FrameProps } from './ReportPane';
 
-export function ReportScreen({ route: { params } }: ScreenProps<'Report'>): ReactElement {
-  return (
-    <Screen title={t(`reports.${params.name}.title`)} body="fill">
-      <ReportPane choice={params} wide={useBreakpoints().twoPane} />
-    </Screen>
-  );
+function WholeScreen(props: FrameProps): ReactElement {
+  return <Screen {...props} body="fill" />;
+}
+
+export function ReportScreen({ route }: ScreenProps<'Report'>): ReactElement {
+  return <ReportPane choice={route.params} Frame={WholeScreen} wide={useBreakpoints().twoPane} />;
 }

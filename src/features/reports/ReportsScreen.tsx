@@ -1,18 +1,34 @@
 import { useState, type ReactElement } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
 
 import { t } from '@/i18n/t';
 import { useBreakpoints } from '@/ui/breakpoints';
 import { Button } from '@/ui/Button';
-import { Section, TwoPanes } from '@/ui/layout';
+import { TwoPanes } from '@/ui/layout';
 import { Row } from '@/ui/Row';
 import { Footer, Screen } from '@/ui/Screen';
+import { space } from '@/ui/theme';
 
 import { useAppNavigation } from '../routes';
 import { REPORTS } from './definitions/catalogue';
 import { REPORT_NAMES, type ReportChoice } from './definitions/report';
 import { Overview } from './Overview';
-import { ReportPane } from './ReportPane';
+import { ReportPane, type FrameProps } from './ReportPane';
+
+function SidePane({ title, actions, children }: FrameProps): ReactElement {
+  return (
+    <>
+      <View style={styles.head}>
+        <Text variant="titleLarge" role="heading" style={styles.title}>
+          {title}
+        </Text>
+        {actions}
+      </View>
+      {children}
+    </>
+  );
+}
 
 export function ReportsScreen(): ReactElement {
   const navigation = useAppNavigation();
@@ -51,11 +67,7 @@ export function ReportsScreen(): ReactElement {
       {twoPane ? (
         <TwoPanes
           list={list}
-          detail={
-            <Section inset title={t(`reports.${beside.name}.title`)} style={{ flex: 1 }}>
-              <ReportPane key={JSON.stringify(beside)} choice={beside} />
-            </Section>
-          }
+          detail={<ReportPane key={JSON.stringify(beside)} choice={beside} Frame={SidePane} />}
         />
       ) : (
         list
@@ -63,3 +75,14 @@ export function ReportsScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  head: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingStart: space.lg,
+    paddingEnd: space.xs,
+    paddingTop: space.sm,
+  },
+  title: { flex: 1 },
+});

@@ -1,87 +1,51 @@
-import { useEffect, useState, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useRef, useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 
-import { verifyPass, type Verification } from '@/data/verify';
-import type { StoreDocument } from '@/domain/document';
+import { verifyPass } from '@/data/verify';
 import { cleanText } from '@/domain/text';
-import { inOneLine } from '@/i18n/bidi';
-import { formatDateTime } from '@/i18n/format';
 import { t } from '@/i18n/t';
-import { describeVehicle } from '@/i18n/wording';
 import { useRead } from '@/ui/books/reads';
 import { Button } from '@/ui/Button';
-import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { Loaded, Loading } from '@/ui/states';
-import { Facts, Figure } from '@/ui/text';
-import { TextField } from '@/ui/TextField';
-import { space } from '@/ui/theme';
+import { TextField, type Focusable } from '@/ui/TextField';
 
 import { useScanner } from '../lines/useScanner';
-import { useAppNavigation } from '../routes';
-import { amount } from './definitions/parts';
-import { describeVerdict, Verdict } from './Verdict';
+import { RecordedPass } from './RecordedPass';
+import { Verdict } from './Verdict';
 
 /** Of a long text that matched nothing, as much as is worth repeating. */
 const ECHOED_CHARACTERS = 60;
 
-function RecordedPass({ pass }: { pass: StoreDocument }): ReactElement {
-  const navigation = useAppNavigation();
-  return (
-    <>
-      <Facts
-        facts={[
-          [t('reports.column.receiver'), inOneLine(pass.partyName, pass.partyCompany)],
-          [t('reports.column.vehicle'), describeVehicle(pass.vehicleNo)],
-          [t('reports.column.date'), formatDateTime(pass.issuedAt, pass.utcOffset)],
-          [t('reports.column.driver'), pass.driverName],
-        ]}
-      />
-      <View style={styles.lines}>
-        {pass.lines.map(({ itemId, name, sku, remark, quantity, unit }) => (
-          <Row
-            key={itemId}
-            title={name}
-            detail={inOneLine(sku, remark)}
-            end={<Figure>{amount(quantity, unit)}</Figure>}
-          />
-        ))}
-      </View>
-      <Button
-        label={t('reports.verify.open', { number: pass.number })}
-        onPress={() => navigation.navigate('Document', { id: pass.id })}
-      />
-    </>
-  );
-}
-
-function Answer({ answer, typed }: { answer: Verification; typed: string }): ReactElement {
-  const spoken = describeVerdict(answer, typed).join('. ');
-  // The focus stays in the field for the next scan, so a screen reader would not come upon the answer.
-  useEffect(() => AccessibilityInfo.announceForAccessibility(spoken), [spoken]);
-  return (
-    <>
-      <Verdict answer={answer} typed={typed} />
-      {answer.pass && <RecordedPass pass={answer.pass} />}
-    </>
-  );
-}
-
 export function VerifyScreen(): ReactElement {
   const [asked, setAsked] = useState('');
   const [blank, setBlank] = useState(false);
+  const field = useRef<Focusable>(null);
   const scanner = useScanner((code) => setAsked(code));
   const read = useRead(verifyPass, asked, { enabled: asked !== '' });
+  const answered = asked !== '' && scanner.text === '';
 
   function submit(): void {
     setBlank(cleanText(scanner.text) === '');
     scanner.input.onSubmitEditing();
   }
+  // Enter keeps the focus for the next scan. The button is for someone who typed, and now wants to read.
+  function submitTyped(): void {
+    if (cleanText(scanner.text) !== '') Keyboard.dismiss();
+    submit();
+  }
+  // The field empties itself for the next scan, so one wrong letter would mean typing all of it again.
+  function correct(): void {
+    scanner.setText(asked);
+    field.current?.focus();
+  }
 
   return (
     <Screen
       title={t('reports.verify.title')}
-      footer={<Button grow kind="main" label={t('reports.verify.action')} onPress={submit} />}
+      footer={
+        !answered && <Button grow kind="main" label={t('reports.verify.action')} onPress={submitTyped} />
+      }
     >
       <TextField
         label={t('reports.verify.field')}
@@ -90,18 +54,27 @@ export function VerifyScreen(): ReactElement {
         autoFocus
         autoCapitalize="characters"
         returnKeyType="search"
+        inputRef={(input) => (field.current = input)}
         {...scanner.input}
         onSubmitEditing={submit}
       />
       {asked !== '' && (
         <Loaded read={read}>
           {(answer) =>
-            read.stale ? <Loading /> : <Answer answer={answer} typed={asked.slice(0, ECHOED_CHARACTERS)} />
+            read.stale ? (
+              <Loading />
+            ) : (
+              <>
+                <Verdict answer={answer} typed={asked.slice(0, ECHOED_CHARACTERS)} />
+                {answered && answer.verdict === 'noMatch' && answer.cause !== 'altered' && (
+                  <Button icon="pencil-outline" label={t('reports.verify.correct')} onPress={correct} />
+                )}
+                {answer.pass && <RecordedPass pass={answer.pass} />}
+              </>
+            )
           }
         </Loaded>
       )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ lines: { marginHorizontal: -space.lg } });

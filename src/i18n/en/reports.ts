@@ -53,7 +53,7 @@ export const reports = {
   dispatch: {
     title: 'Dispatch by receiver',
     about: 'Who was sent what',
-    note: 'Cancelled passes are left out. Exports list each receiver’s items.',
+    note: 'Cancelled passes are left out.',
     empty: 'No dispatches to show',
   },
   returnables: {
@@ -123,21 +123,21 @@ export const reports = {
   verify: {
     title: 'Verify pass',
     field: 'Number or check code',
-    hint: 'Scan the QR code with a scanner, or type the number and the check code, such as GP-00042 3F9A-07C2-B81D. Either one alone also finds the pass.',
+    hint: 'Scan the QR code with a scanner, or type the number, the check code or both.\nFor example: GP-00042 3F9A-07C2-B81D',
     action: 'Verify',
     valid: 'Valid',
     cancelled: 'Cancelled',
     noMatch: 'No match',
     compareLines: '{{number}} was issued here with this check code. Compare the lines below with the paper.',
-    compareCode:
-      '{{number}} was issued here. The paper must show the lines below and this check code:\n{{code}}',
+    compareCode: '{{number}} was issued here. The paper must show the lines below and this check code:',
     wasCancelled: '{{number}} was cancelled on {{at, dateTime}}: {{reason}}',
     unknown:
-      'No pass on this device matches {{typed}}. Check it against the paper. A check code has 12 letters and digits.',
+      'No pass on this device matches “{{typed}}”. Check it against the paper. A check code has 12 letters and digits.',
     wrongCode:
       'This is not the check code of {{number}}. Check it against the paper. The recorded pass is below.',
     altered:
       'The record of {{number}} no longer agrees with its seal, so what is below may not be what was issued. Use Check books in Settings.',
+    correct: 'Correct what was typed',
     open: 'Open {{number}}',
   },
   chart: {

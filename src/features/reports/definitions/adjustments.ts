@@ -4,18 +4,17 @@ import { t } from '@/i18n/t';
 
 import { movementView } from './ledger';
 import { column, itemColumns, nameColumn } from './parts';
-import type { Report, RowView } from './report';
+import type { Report } from './report';
 
 function reasonOf({ reason }: ReasonGroup): string {
   return reason === null ? t('reports.adjustments.counts') : reason || t('reports.adjustments.noReason');
 }
 
-function headingOf(group: ReasonGroup): RowView['heading'] {
-  const totals = [...group.byUnit].flatMap(([unit, { added, removed }]) => [
+function totalsOf(group: ReasonGroup): (string | false)[] {
+  return [...group.byUnit].flatMap(([unit, { added, removed }]) => [
     added > 0 && t('reports.adjustments.added', { quantity: added, unit }),
     removed > 0 && t('reports.adjustments.removed', { quantity: removed, unit }),
   ]);
-  return { title: reasonOf(group), detail: inOneLine(...totals) };
 }
 
 export const adjustments: Report<AdjustmentRow> = {
@@ -24,7 +23,10 @@ export const adjustments: Report<AdjustmentRow> = {
   source: adjustmentsByReason,
   view: (row, previous) => ({
     ...movementView(row, inOneLine(row.sku, row.number)),
-    heading: row.group === previous?.group ? undefined : headingOf(row.group),
+    heading:
+      row.group === previous?.group
+        ? undefined
+        : { title: reasonOf(row.group), detail: inOneLine(...totalsOf(row.group)) },
   }),
   columns: () => [
     nameColumn('reason'),
@@ -35,6 +37,15 @@ export const adjustments: Report<AdjustmentRow> = {
     column('balance', 'quantity'),
   ],
   cells: (row) => [
-    [reasonOf(row.group), row.at, row.number, row.sku, row.name, row.unit, row.delta, row.balance],
+    reasonOf(row.group),
+    row.at,
+    row.number,
+    row.sku,
+    row.name,
+    row.unit,
+    row.delta,
+    row.balance,
   ],
+  total: ({ group }, previous) =>
+    group === previous?.group ? undefined : inOneLine(reasonOf(group), ...totalsOf(group)),
 };

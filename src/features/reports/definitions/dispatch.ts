@@ -1,29 +1,48 @@
-import { dispatchByReceiver, type DispatchRow } from '@/data/reports/dispatch';
+import { dispatchByReceiver, type DispatchedItem, type DispatchRow } from '@/data/reports/dispatch';
+import type { Batches, Reader, ReportArgs } from '@/data/reports/reading';
 import type { Quantity } from '@/domain/quantity';
 import { inOneLine } from '@/i18n/bidi';
 import { t } from '@/i18n/t';
 
 import { amount, column, itemColumns, nameColumn } from './parts';
-import type { Report } from './report';
+import type { Report, RowView } from './report';
 
-function totalsByUnit({ items }: DispatchRow): string[] {
-  const totals = new Map<string, Quantity>();
-  for (const { unit, quantity } of items) totals.set(unit, (totals.get(unit) ?? 0) + quantity);
-  return [...totals].map(([unit, quantity]) => amount(quantity, unit));
+interface DispatchLine {
+  receiver: DispatchRow;
+  item: DispatchedItem;
 }
 
-export const dispatch: Report<DispatchRow> = {
+async function* dispatchLines(store: Reader, args: ReportArgs): Batches<DispatchLine> {
+  for await (const { rows, done } of dispatchByReceiver(store, args))
+    yield { rows: rows.flatMap((receiver) => receiver.items.map((item) => ({ receiver, item }))), done };
+}
+
+function headingOf({ partyName, partyCompany, passes, items }: DispatchRow): RowView['heading'] {
+  const byUnit = new Map<string, Quantity>();
+  for (const { unit, quantity } of items) byUnit.set(unit, (byUnit.get(unit) ?? 0) + quantity);
+  const totals = [...byUnit].map(([unit, quantity]) => amount(quantity, unit));
+  return {
+    title: inOneLine(partyName, partyCompany),
+    detail: inOneLine(t('reports.passes', { count: passes }), ...totals),
+  };
+}
+
+export const dispatch: Report<DispatchLine> = {
   icon: 'truck-outline',
   usualPeriod: 'thisMonth',
-  source: dispatchByReceiver,
-  view: (row) => ({
-    title: row.partyName,
-    details: [
-      row.partyCompany,
-      inOneLine(t('reports.passes', { count: row.passes }), t('common.items', { count: row.items.length })),
-    ],
-    amount: totalsByUnit(row).join('\n'),
-    link: { ledger: { partyKey: row.partyKey, label: inOneLine(row.partyName, row.partyCompany) } },
+  source: dispatchLines,
+  view: ({ receiver, item }, previous) => ({
+    heading: receiver === previous?.receiver ? undefined : headingOf(receiver),
+    title: item.name,
+    details: [inOneLine(item.sku, t('reports.passes', { count: item.passes }))],
+    amount: amount(item.quantity, item.unit),
+    link: {
+      ledger: {
+        partyKey: receiver.partyKey,
+        itemId: item.itemId,
+        label: inOneLine(item.name, receiver.partyName),
+      },
+    },
   }),
   columns: () => [
     nameColumn('receiver'),
@@ -32,14 +51,13 @@ export const dispatch: Report<DispatchRow> = {
     column('quantity', 'quantity'),
     column('passes', 'number'),
   ],
-  cells: ({ partyName, partyCompany, items }) =>
-    items.map((item) => [
-      partyName,
-      partyCompany,
-      item.sku,
-      item.name,
-      item.unit,
-      item.quantity,
-      item.passes,
-    ]),
+  cells: ({ receiver, item }) => [
+    receiver.partyName,
+    receiver.partyCompany,
+    item.sku,
+    item.name,
+    item.unit,
+    item.quantity,
+    item.passes,
+  ],
 };

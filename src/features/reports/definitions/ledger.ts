@@ -1,19 +1,17 @@
 import { itemLedger, type LedgerRow } from '@/data/reports/item-ledger';
-import { inOneLine } from '@/i18n/bidi';
+import { inOneLine, isolated } from '@/i18n/bidi';
 import { formatChange, formatDateTime } from '@/i18n/format';
 import { t } from '@/i18n/t';
 
-import { column, itemColumns, nameColumn } from './parts';
+import { column, inOneCell, itemColumns, nameColumn } from './parts';
 import type { Report, RowView } from './report';
 
-export function movementView(row: LedgerRow, about: string): RowView {
+export function movementView(row: LedgerRow, ...about: string[]): RowView {
   return {
     title: row.name,
-    details: [
-      about,
-      inOneLine(formatDateTime(row.at), t('reports.ledger.balance', { balance: row.balance })),
-    ],
-    amount: t('reports.ledger.change', { change: formatChange(row.delta), unit: row.unit }),
+    details: [...about, formatDateTime(row.at)],
+    balance: t('reports.ledger.balance', { balance: row.balance }),
+    amount: t('reports.ledger.change', { change: isolated(formatChange(row.delta)), unit: row.unit }),
     link: row.documentId === null ? { itemId: row.itemId } : { documentId: row.documentId },
   };
 }
@@ -26,7 +24,7 @@ export const ledger: Report<LedgerRow> = {
     const event = inOneLine(t(`common.movement.${row.type}`), row.number);
     const why = inOneLine(row.partyName, row.partyCompany, row.reason);
     return scope?.itemId === undefined
-      ? movementView(row, inOneLine(event, why))
+      ? movementView(row, event, why)
       : { ...movementView(row, why), title: event };
   },
   columns: () => [
@@ -40,17 +38,15 @@ export const ledger: Report<LedgerRow> = {
     column('balance', 'quantity'),
   ],
   cells: (row) => [
-    [
-      row.at,
-      row.sku,
-      row.name,
-      row.unit,
-      t(`common.movement.${row.type}`),
-      row.number,
-      inOneLine(row.partyName, row.partyCompany),
-      row.reason,
-      row.delta,
-      row.balance,
-    ],
+    row.at,
+    row.sku,
+    row.name,
+    row.unit,
+    t(`common.movement.${row.type}`),
+    row.number,
+    inOneCell(row.partyName, row.partyCompany),
+    row.reason,
+    row.delta,
+    row.balance,
   ],
 };

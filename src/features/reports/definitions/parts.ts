@@ -23,6 +23,11 @@ export function figure(name: ColumnName, value: string): [string, string] {
   return [t(`reports.column.${name}`), value];
 }
 
+/** Facts that share a cell. Unlike a screen's line it has no hidden direction marks, which would defeat a look-up. */
+export function inOneCell(...facts: (string | false | null)[]): string {
+  return facts.filter(Boolean).join(' · ');
+}
+
 export function amount(quantity: Quantity, unit: string): string {
   return t('common.amount', { quantity, unit });
 }

@@ -6,7 +6,7 @@ import { formatDateTime } from '@/i18n/format';
 import { t } from '@/i18n/t';
 import { describeVehicle } from '@/i18n/wording';
 
-import { column, nameColumn } from './parts';
+import { column, inOneCell, nameColumn } from './parts';
 import type { Report, RowView } from './report';
 
 function gapNumbers({ first, last, count }: RegisterGap): string {
@@ -32,8 +32,12 @@ function passView(pass: RegisterPass): RowView {
   return {
     title: pass.number,
     details: [
-      inOneLine(pass.partyName, pass.partyCompany, describeVehicle(pass.vehicleNo)),
-      inOneLine(formatDateTime(pass.issuedAt, pass.utcOffset), t('common.lines', { count: pass.lineCount })),
+      inOneLine(pass.partyName, pass.partyCompany),
+      inOneLine(
+        formatDateTime(pass.issuedAt, pass.utcOffset),
+        describeVehicle(pass.vehicleNo),
+        t('common.lines', { count: pass.lineCount }),
+      ),
       ...passNotes(pass),
     ],
     tag:
@@ -68,7 +72,7 @@ function passCells(pass: RegisterPass): Cell[] {
     pass.reference,
     pass.lineCount,
     pass.seal && checkCode(pass.seal),
-    inOneLine(...passNotes(pass)),
+    inOneCell(...passNotes(pass)),
   ];
 }
 
@@ -91,9 +95,8 @@ export const register: Report<RegisterRow> = {
     column('checkCode', 'text', 17),
     nameColumn('note'),
   ],
-  cells: (row) => [
+  cells: (row) =>
     row.entry === 'pass'
       ? passCells(row)
       : [gapNumbers(row), gapStatus(row), ...Array<Cell>(PASS_ONLY_CELLS).fill(null), gapNote(row)],
-  ],
 };

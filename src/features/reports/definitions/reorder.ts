@@ -27,15 +27,13 @@ export const reorder: Report<ReorderRow> = {
     column('daysOfCover', 'number'),
   ],
   cells: (row) => [
-    [
-      row.sku,
-      row.name,
-      row.unit.code,
-      row.quantity,
-      row.threshold,
-      row.shortfall,
-      row.issued,
-      row.daysOfCover,
-    ],
+    row.sku,
+    row.name,
+    row.unit.code,
+    row.quantity,
+    row.threshold,
+    row.shortfall,
+    row.issued,
+    row.daysOfCover,
   ],
 };

@@ -35,6 +35,8 @@ export interface RowView {
   title: string;
   details: (string | null | false)[];
   amount?: string;
+  /** Stands under the amount. */
+  balance?: string;
   tag?: { label: string; tone: Tone; icon?: string };
   stock?: { quantity: number; threshold: number };
   figures?: [label: string, value: string][];
@@ -48,16 +50,33 @@ export interface Report<Row = unknown> {
   source: ReportSource<Row>;
   view(row: Row, previous: Row | undefined, scope?: Scope): RowView;
   columns(): Column[];
-  /** A row may take several in a table. */
-  cells(row: Row): Cell[][];
+  cells(row: Row): Cell[];
+  /** The totals of a row's group, for a PDF to list below its table. */
+  total?(row: Row, previous: Row | undefined): string | undefined;
+}
+
+export interface ReportTable extends Table {
+  /** Of the pages that were last read. */
+  totals(): string[];
 }
 
 /** The report for export. Each reading of its pages starts from the books as they are then. */
-export function reportTable(report: Report, store: Store, args: ReportArgs): Table {
+export function reportTable(report: Report, store: Store, args: ReportArgs): ReportTable {
+  let totals: string[] = [];
   return {
     columns: report.columns(),
+    totals: () => totals,
     async *pages() {
-      for await (const { rows } of report.source(store, args)) yield rows.flatMap((row) => report.cells(row));
+      let previous: unknown;
+      totals = [];
+      for await (const { rows } of report.source(store, args)) {
+        for (const row of rows) {
+          const total = report.total?.(row, previous);
+          if (total) totals.push(total);
+          previous = row;
+        }
+        yield rows.map((row) => report.cells(row));
+      }
     },
   };
 }

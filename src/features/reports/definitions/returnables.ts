@@ -2,7 +2,7 @@ import { openReturnables, type ReturnableRow } from '@/data/reports/returnables'
 import { inOneLine } from '@/i18n/bidi';
 import { t } from '@/i18n/t';
 
-import { amount, column, itemColumns, nameColumn } from './parts';
+import { amount, column, inOneCell, itemColumns, nameColumn } from './parts';
 import type { Report } from './report';
 
 export const returnables: Report<ReturnableRow> = {
@@ -42,18 +42,16 @@ export const returnables: Report<ReturnableRow> = {
     column('stillOut', 'quantity'),
   ],
   cells: (row) => [
-    [
-      row.number,
-      { at: row.issuedAt, utcOffset: row.utcOffset },
-      inOneLine(row.partyName, row.partyCompany),
-      row.partyPhone,
-      row.dueOn,
-      row.daysOverdue,
-      row.sku,
-      row.name,
-      row.unit,
-      row.issued,
-      row.stillOut,
-    ],
+    row.number,
+    { at: row.issuedAt, utcOffset: row.utcOffset },
+    inOneCell(row.partyName, row.partyCompany),
+    row.partyPhone,
+    row.dueOn,
+    row.daysOverdue,
+    row.sku,
+    row.name,
+    row.unit,
+    row.issued,
+    row.stillOut,
   ],
 };

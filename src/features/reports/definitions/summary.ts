@@ -1,5 +1,5 @@
 import { stockSummary, type SummaryRow } from '@/data/reports/stock-summary';
-import { inOneLine } from '@/i18n/bidi';
+import { inOneLine, isolated } from '@/i18n/bidi';
 import { formatChange, formatQuantity } from '@/i18n/format';
 
 import { column, figure, itemColumns } from './parts';
@@ -15,10 +15,10 @@ export const summary: Report<SummaryRow> = {
     title: row.name,
     details: [inOneLine(row.sku, row.category, row.unit)],
     figures: FIGURES.map((name) =>
-      figure(name, (name === 'adjusted' ? formatChange : formatQuantity)(row[name])),
+      figure(name, isolated((name === 'adjusted' ? formatChange : formatQuantity)(row[name]))),
     ),
     link: { ledger: { itemId: row.itemId, label: row.name } },
   }),
   columns: () => [...itemColumns(), column('category'), ...FIGURES.map((name) => column(name, 'quantity'))],
-  cells: (row) => [[row.sku, row.name, row.unit, row.category, ...FIGURES.map((name) => row[name])]],
+  cells: (row) => [row.sku, row.name, row.unit, row.category, ...FIGURES.map((name) => row[name])],
 };
