@@ -48,6 +48,7 @@ test('a pass is found, read and cancelled with a reason', async () => {
   await type('Reason', 'Wrong truck');
   await press('Cancel pass');
   await see(/Reason: Wrong truck/);
+  await see('Gate pass · Cancelled');
   expect(screen.queryByRole('button', { name: 'Cancel pass' })).toBeNull();
   expect(await stockOf(store, drill)).toBe('10');
 });
@@ -117,6 +118,8 @@ test('an overdue pass is reached from Inventory, partly returned and the rest wr
   await type('Reason', 'Lost on site');
   await press('Write off');
   await see('Closed');
+  await press('Back');
+  await see('No pass is overdue');
   expect(await stockOf(store, drill)).toBe('8');
 });
 

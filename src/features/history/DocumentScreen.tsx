@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { ScreenProps } from '@/features/routes';
+import { inOneLine } from '@/i18n/bidi';
 import { t } from '@/i18n/t';
 import { useBreakpoints } from '@/ui/breakpoints';
 import { Screen } from '@/ui/Screen';
@@ -15,7 +16,11 @@ export function DocumentScreen({ route }: ScreenProps<'Document'>): ReactElement
   return (
     <Screen
       title={head?.number ?? t('common.tabs.history')}
-      subtitle={head ? kindName(head) : undefined}
+      subtitle={
+        head
+          ? inOneLine(kindName(head), head.status === 'cancelled' && t('common.status.cancelled'))
+          : undefined
+      }
       actions={menu}
       body={twoPane ? 'fill' : 'column'}
     >

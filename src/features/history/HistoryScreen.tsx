@@ -16,7 +16,18 @@ import { EmptyState } from '@/ui/states';
 import { DocumentPane } from './DocumentPane';
 import { DocumentRow } from './DocumentRow';
 import { HistoryFilters } from './HistoryFilters';
-import { NO_CHOICES, useHistoryFilter } from './useHistoryFilter';
+import { NO_CHOICES, useHistoryFilter, type HistoryChoices } from './useHistoryFilter';
+
+/** No open or overdue pass is good news, and no search to try again. */
+function nothingFound({ show, search, period }: HistoryChoices): {
+  icon: string;
+  title: string;
+  body?: string;
+} {
+  return show && !search && !period
+    ? { icon: 'check-circle-outline', title: t(`history.none.${show}`) }
+    : { icon: 'magnify', title: t('history.noMatch'), body: t('history.noMatchHelp') };
+}
 
 export function HistoryScreen(): ReactElement {
   const navigation = useAppNavigation();
@@ -50,7 +61,7 @@ export function HistoryScreen(): ReactElement {
           <DocumentRow row={item} today={today} selected={item.id === shownId} onPress={open} />
         )}
         ListEmptyComponent={
-          <EmptyState icon="magnify" title={t('history.noMatch')} body={t('history.noMatchHelp')}>
+          <EmptyState {...nothingFound(choices)}>
             <Button label={t('history.clearFilters')} onPress={() => choose(NO_CHOICES)} />
           </EmptyState>
         }

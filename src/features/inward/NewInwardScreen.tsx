@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { recordInward } from '@/data/inward';
-
-import { FlowScreen } from '../passes/FlowScreen';
-import type { ScreenProps } from '../routes';
+import { FlowScreen } from '@/features/passes/FlowScreen';
+import type { ScreenProps } from '@/features/routes';
 
 export function NewInwardScreen({ route }: ScreenProps<'NewInward'>): ReactElement {
   return <FlowScreen source={{ kind: 'inward', ...route.params }} command={recordInward} />;

@@ -3,6 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { getStockItems } from '@/data/ledger';
 import type { PartyOf } from '@/data/parties';
+import { ReceiveDialog } from '@/features/inventory/detail/ReceiveDialog';
+import { ItemFormDialog } from '@/features/inventory/form/ItemFormDialog';
 import { t } from '@/i18n/t';
 import { useStore } from '@/ui/books/BooksProvider';
 import { useBreakpoints } from '@/ui/breakpoints';
@@ -13,8 +15,6 @@ import { EmptyState, Loaded } from '@/ui/states';
 import type { Focusable } from '@/ui/TextField';
 import { space } from '@/ui/theme';
 
-import { ItemFormDialog } from '../inventory/form/ItemFormDialog';
-import { ReceiveDialog } from '../inventory/detail/ReceiveDialog';
 import { EntryList, lineEntries, type EntryListProps } from './EntryList';
 import { ScanBox } from './ScanBox';
 import { UnknownCodes } from './UnknownCodes';

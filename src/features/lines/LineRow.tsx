@@ -1,23 +1,21 @@
 import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 
 import { LINE_FLOW, type DraftKind } from '@/domain/draft';
 import { checkItemLines, type LineValues } from '@/domain/lines';
 import { problemsOf } from '@/domain/problem';
 import { withKeys, type KeyRun } from '@/domain/scan';
 import type { StockItem } from '@/domain/stock';
-import { isolated } from '@/i18n/bidi';
 import { locale } from '@/i18n/locale';
 import { t } from '@/i18n/t';
 import { describeProblem } from '@/i18n/wording';
 import { ActionMenu, type MenuChoice } from '@/ui/ActionMenu';
-import { Muted } from '@/ui/text';
 import { TextField, type Focusable } from '@/ui/TextField';
-import { space, TARGET, useColors } from '@/ui/theme';
+import { space, useColors } from '@/ui/theme';
 import { useAnnouncement } from '@/ui/useAnnouncement';
 
 import { LineProblem } from './LineProblem';
+import { QuantityRow } from './QuantityRow';
 import type { LineActions } from './useLines';
 
 export interface RowEvents {
@@ -38,9 +36,6 @@ interface Props {
   actions: LineActions;
   events: RowEvents;
 }
-
-/** A longer unit would crowd the figure out of its field. It still shows beside the stock. */
-const LONGEST_INLINE_UNIT = 5;
 
 export const LineRow = memo(function LineRow(props: Props): ReactElement {
   const { kind, line, item, strict, lit, wantsCursor, actions, events } = props;
@@ -85,43 +80,30 @@ export const LineRow = memo(function LineRow(props: Props): ReactElement {
       aria-label={name}
       style={[styles.line, { backgroundColor: ground, borderColor: colors.outlineVariant }]}
     >
-      <View style={styles.row}>
-        <View style={styles.words}>
-          <Text variant="titleMedium" numberOfLines={3}>
-            {isolated(name)}
-          </Text>
-          {item && (
-            <>
-              <Muted variant="bodySmall">{item.sku}</Muted>
-              <Muted>{t(`passes.${kind}.available`, { quantity: item.quantity, unit })}</Muted>
-            </>
-          )}
-        </View>
-        <TextField
-          hideLabel
-          label={t('passes.lines.quantity', { item: name })}
-          unit={unit.length > LONGEST_INLINE_UNIT ? '' : unit}
-          value={line.quantity}
-          invalid={problem !== undefined && !atRemark}
-          accessibilityHint={error}
-          inputRef={(field) => (input.current = field)}
-          onChangeText={(quantity) => {
-            const before = actions.current().find((each) => each.itemId === itemId)?.quantity ?? '';
-            run.current = withKeys(run.current, before, quantity, Date.now());
-            actions.change(itemId, { quantity });
-          }}
-          selectTextOnFocus={filled}
-          onFocus={() => (run.current = null)}
-          onBlur={() => setFilled(line.quantity !== '')}
-          contentStyle={styles.figure}
-          onSubmitEditing={() => {
-            events.entered(itemId, run.current && { ...run.current, enteredAt: Date.now() });
-            run.current = null;
-          }}
-          style={styles.quantity}
-        />
+      <QuantityRow
+        name={name}
+        sku={item?.sku}
+        stock={item ? t(`passes.${kind}.available`, { quantity: item.quantity, unit }) : undefined}
+        unit={unit}
+        value={line.quantity}
+        invalid={problem !== undefined && !atRemark}
+        accessibilityHint={error}
+        inputRef={(field) => (input.current = field)}
+        onChangeText={(quantity) => {
+          const before = actions.current().find((each) => each.itemId === itemId)?.quantity ?? '';
+          run.current = withKeys(run.current, before, quantity, Date.now());
+          actions.change(itemId, { quantity });
+        }}
+        selectTextOnFocus={filled}
+        onFocus={() => (run.current = null)}
+        onBlur={() => setFilled(line.quantity !== '')}
+        onSubmitEditing={() => {
+          events.entered(itemId, run.current && { ...run.current, enteredAt: Date.now() });
+          run.current = null;
+        }}
+      >
         <ActionMenu label={t('passes.lines.options', { item: name })} choices={choices} />
-      </View>
+      </QuantityRow>
       {(remarking || line.remark !== '') && (
         <TextField
           hideLabel
@@ -148,9 +130,5 @@ const styles = StyleSheet.create({
     gap: space.sm,
     borderBottomWidth: StyleSheet.hairlineWidth,
   },
-  row: { flexDirection: 'row', alignItems: 'center' },
-  words: { flex: 1, paddingEnd: space.sm },
-  quantity: { width: '40%', maxWidth: 200 },
-  figure: { minHeight: TARGET, fontWeight: '700', fontVariant: ['tabular-nums'] },
   below: { marginEnd: space.lg },
 });

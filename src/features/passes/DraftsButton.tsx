@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { countDrafts } from '@/data/drafts';
+import { useAppNavigation } from '@/features/routes';
 import { t } from '@/i18n/t';
 import { useRead } from '@/ui/books/reads';
 import { Chip } from '@/ui/Chips';
-
-import { useAppNavigation } from '../routes';
 
 /** Leads to unfinished passes and inward notes, while there are any. */
 export function DraftsButton(): ReactElement | null {

@@ -3,14 +3,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { LINE_FLOW, type DraftKind } from '@/domain/draft';
 import { checkItemLines } from '@/domain/lines';
+import type { Lines } from '@/features/lines/useLines';
 import { locale } from '@/i18n/locale';
 import { t } from '@/i18n/t';
 import { describeProblem } from '@/i18n/wording';
 import { Banner, Problems } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { column, space } from '@/ui/theme';
+import { useCramped } from '@/ui/useCramped';
 
-import type { Lines } from '../lines/useLines';
 import { ITEMS, type Flow } from './useFlow';
 
 function countFailing({ values, itemOf }: Lines, kind: DraftKind): number {
@@ -24,8 +25,8 @@ function countFailing({ values, itemOf }: Lines, kind: DraftKind): number {
 export function FlowNotes({ kind, flow }: { kind: DraftKind; flow: Flow }): ReactElement | null {
   const { unsaved, replaced } = flow;
   const failing = flow.strict && flow.step === ITEMS ? countFailing(flow.lines, kind) : 0;
-  // One failing line is in sight already, and the keyboard leaves no room to say so twice.
-  const several = failing > 1;
+  // One failing line is in sight already, and above a keyboard there is room for no more.
+  const several = !useCramped() && failing > 1;
   const irreplaceable = replaced && !replaced.pass.ok ? replaced.pass.problems : [];
   const problems = flow.problems.filter(({ code }) => !irreplaceable.some((each) => each.code === code));
   if (!unsaved && !several && irreplaceable.length + problems.length === 0) return null;

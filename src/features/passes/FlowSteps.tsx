@@ -1,6 +1,8 @@
 import { useMemo, useState, type ReactElement } from 'react';
 
 import { isBlank, type Draft } from '@/domain/draft';
+import { LineEditor } from '@/features/lines/LineEditor';
+import { useAppNavigation } from '@/features/routes';
 import { inOneLine } from '@/i18n/bidi';
 import { t } from '@/i18n/t';
 import { Banner } from '@/ui/Banner';
@@ -9,8 +11,6 @@ import { IconButton } from '@/ui/IconButton';
 import { Screen } from '@/ui/Screen';
 import { useCramped } from '@/ui/useCramped';
 
-import { LineEditor } from '../lines/LineEditor';
-import { useAppNavigation } from '../routes';
 import { DiscardDraftDialog } from './DiscardDraftDialog';
 import { FinishButtons } from './FinishButtons';
 import { FlowNotes } from './FlowNotes';
@@ -43,7 +43,7 @@ export function FlowSteps({ draft, command }: { draft: Draft; command: Finish })
   const next = !searching && <Button grow kind="main" label={t('common.next')} onPress={flow.next} />;
   const blank = isBlank({ header: form.values, lines: lines.values });
   const { partyName, partyCompany } = form.values;
-  const summary = inOneLine(partyName, t('common.lines', { count: lines.values.length }));
+  const summary = inOneLine(t('common.lines', { count: lines.values.length }), partyName);
 
   return (
     <Screen

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { issuePass } from '@/data/passes';
+import type { ScreenProps } from '@/features/routes';
 
-import type { ScreenProps } from '../routes';
 import { FlowScreen } from './FlowScreen';
 
 export function NewPassScreen({ route }: ScreenProps<'NewPass'>): ReactElement {

@@ -9,6 +9,8 @@ import { utcOffsetAt } from '@/domain/day';
 import type { DocumentLink, StoreDocument } from '@/domain/document';
 import type { DraftKind } from '@/domain/draft';
 import { documentFacts } from '@/features/history/document-facts';
+import type { UnknownCode } from '@/features/lines/useLineScans';
+import { DocumentPreview } from '@/features/printing/DocumentPreview';
 import { t } from '@/i18n/t';
 import { Banner } from '@/ui/Banner';
 import { useRead } from '@/ui/books/reads';
@@ -19,8 +21,6 @@ import { Page } from '@/ui/Page';
 import { Loaded } from '@/ui/states';
 import { Facts, Figure, Muted } from '@/ui/text';
 
-import type { UnknownCode } from '../lines/useLineScans';
-import { DocumentPreview } from '../printing/DocumentPreview';
 import { FirstLines } from './FirstLines';
 import type { Checked } from './useFlow';
 

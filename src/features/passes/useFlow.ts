@@ -11,6 +11,8 @@ import { LINE_FLOW, type Draft, type DraftContent } from '@/domain/draft';
 import { checkHeader } from '@/domain/header';
 import { checkLines, snapshotLine } from '@/domain/lines';
 import { ok, type Problem, type Result } from '@/domain/problem';
+import { useLines, type Lines } from '@/features/lines/useLines';
+import { useLineScans, type LineScans } from '@/features/lines/useLineScans';
 import { locale } from '@/i18n/locale';
 import { describeProblem } from '@/i18n/wording';
 import { useStore } from '@/ui/books/BooksProvider';
@@ -18,8 +20,6 @@ import { useRead } from '@/ui/books/reads';
 import { attempt } from '@/ui/useAction';
 import { useForm, type Form } from '@/ui/useForm';
 
-import { useLines, type Lines } from '../lines/useLines';
-import { useLineScans, type LineScans } from '../lines/useLineScans';
 import { useAutosave } from './useAutosave';
 
 export const HEADER = 0;

@@ -1,13 +1,11 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 
 import type { OutLine } from '@/domain/returns';
-import { inOneLine, isolated } from '@/i18n/bidi';
+import { QuantityRow } from '@/features/lines/QuantityRow';
 import { t } from '@/i18n/t';
 import { FieldNote } from '@/ui/FieldNote';
-import { Muted } from '@/ui/text';
-import { TextField, type TextFieldProps } from '@/ui/TextField';
+import type { TextFieldProps } from '@/ui/TextField';
 import { space, useColors } from '@/ui/theme';
 
 /** A line that is out, with a field for how much of it is settled. Its error gets the row's whole width. */
@@ -20,22 +18,16 @@ function LineField({
   const unit = line.unit.code;
   return (
     <View style={[styles.line, { borderColor: colors.outlineVariant }]}>
-      <View style={styles.row}>
-        <View style={styles.words}>
-          <Text variant="bodyLarge">{isolated(line.name)}</Text>
-          <Muted>{inOneLine(line.sku, t('returns.out', { quantity: line.quantity, unit }))}</Muted>
-        </View>
-        <TextField
-          hideLabel
-          label={t('returns.quantityOf', { item: line.name })}
-          unit={unit}
-          placeholder="0"
-          invalid={error !== undefined}
-          accessibilityHint={error}
-          style={styles.field}
-          {...field}
-        />
-      </View>
+      <QuantityRow
+        name={line.name}
+        sku={line.sku}
+        stock={t('returns.out', { quantity: line.quantity, unit })}
+        unit={unit}
+        placeholder="0"
+        invalid={error !== undefined}
+        accessibilityHint={error}
+        {...field}
+      />
       <FieldNote error={error} />
     </View>
   );
@@ -49,7 +41,4 @@ export const OutLineField = memo(
 
 const styles = StyleSheet.create({
   line: { gap: space.xs, paddingVertical: space.sm, borderBottomWidth: StyleSheet.hairlineWidth },
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  words: { flex: 3 },
-  field: { flex: 2 },
 });

@@ -6,6 +6,7 @@ export const history = {
   newPass: 'New gate pass',
   noMatch: 'Nothing matches',
   noMatchHelp: 'Try other words, or a wider date range.',
+  none: { open: 'Nothing is out on a returnable pass', overdue: 'No pass is overdue' },
   clearFilters: 'Clear filters',
   kind: 'Kind of record',
   kindIs: 'Kind of record: {{kind}}',

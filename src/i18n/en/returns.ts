@@ -8,7 +8,6 @@ export const returns = {
   nothing: 'Clear all',
   returnHelp: 'Enter what came back. The rest stays out on the pass.',
   writeOffHelp: 'Enter what will not come back. Stock does not change, and this cannot be undone.',
-  quantityOf: 'Quantity of {{item}}',
   out: '{{quantity, quantity}} {{unit}} still out',
   recorded: '{{number}} recorded',
   overdue: '{{count, number}} overdue',
