@@ -175,6 +175,16 @@ test('above a keyboard, two matches and a red line’s reason are in sight', asy
   await expect(button(page, 'Next')).toBeInViewport();
 });
 
+test('the line being typed stays in sight as the keyboard opens', async ({ page }) => {
+  await goToItems(page);
+  await page.keyboard.type('wire\nBLT-10\n22423\n');
+  await expect(quantity(page, 'Cake stand')).toHaveValue('1');
+  await quantity(page, 'Wire').click();
+  await page.setViewportSize({ width: 360, height: 340 });
+  await expect(page.getByRole('group', { name: 'Wire' })).toBeInViewport({ ratio: 0.9 });
+  await expect(quantity(page, 'Wire')).toBeFocused();
+});
+
 test('Next on a repeated returnable pass shows that it wants a due date', async ({ page }) => {
   await openStore(page, [{ dueOn: '2999-01-01' }]);
   for (const name of ['History', /GP-00002/, 'Repeat this pass']) await button(page, name).click();

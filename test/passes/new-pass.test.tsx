@@ -207,3 +207,18 @@ test('the swipe of iOS goes back one step at a time', async () => {
   expect(await field('Receiver name')).toHaveDisplayValue('North depot');
   expect(guarded()).toEqual([]);
 });
+
+test('markup in a name is shown as typed on the line, on Review and on the pass', async () => {
+  const name = 'Pipe <10mm & "A"><img src=x>';
+  const store = await freshStore();
+  await addItem(store, { sku: 'P1', name, opening: '9' });
+  await launch();
+  await startPass();
+  await addLine(name, '4');
+  await press('Next');
+  await field('Enlarge preview');
+  await see(name);
+  await press('Issue');
+  await see('Cancel pass');
+  await see(name);
+});

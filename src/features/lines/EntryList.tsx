@@ -1,5 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import type { DraftKind } from '@/domain/draft';
 import type { LineValues } from '@/domain/lines';
@@ -35,6 +36,9 @@ export interface EntryListProps {
   footer?: ReactElement | null;
 }
 
+/** A list that loses more height than this has met the keyboard, and not a banner. */
+const KEYBOARD_AT_LEAST = 100;
+
 /** Lines, items to choose from, or on a phone both in one list. */
 export function EntryList(props: EntryListProps): ReactElement {
   const { kind, entries, lines, strict, events, search, onEndReached, footer } = props;
@@ -43,15 +47,24 @@ export function EntryList(props: EntryListProps): ReactElement {
   const added = new Set(lines.values.map((line) => line.itemId));
 
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [search]);
-  const litIndex = entries.findIndex(
-    (entry) => entry.type === 'line' && entry.line.itemId === spotlight?.itemId,
-  );
+  const indexOf = (itemId?: number | null): number =>
+    entries.findIndex((entry) => entry.type === 'line' && entry.line.itemId === itemId);
+  const litIndex = indexOf(spotlight?.itemId);
   const reveal = useEffectEvent(() => {
     if (litIndex === 0) list.current?.scrollToOffset({ offset: 0, animated: false });
     else if (litIndex > 0) void list.current?.scrollToIndex({ index: litIndex, viewPosition: 0.5 });
   });
   const listed = litIndex >= 0;
   useEffect(() => reveal(), [spotlight, listed]);
+
+  const [typingIn, setTypingIn] = useState<number | null>(null);
+  const height = useRef(0);
+  function keepAboveKeyboard({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    const index = indexOf(typingIn);
+    if (index >= 0 && height.current - layout.height > KEYBOARD_AT_LEAST)
+      void list.current?.scrollToIndex({ index });
+    height.current = layout.height;
+  }
 
   function renderEntry({ item: entry }: { item: Entry }): ReactElement {
     if (entry.type === 'heading')
@@ -82,25 +95,30 @@ export function EntryList(props: EntryListProps): ReactElement {
         wantsCursor={lit && spotlight.typing}
         actions={lines.actions}
         events={events}
+        onCursor={setTypingIn}
       />
     );
   }
 
   return (
-    <FlashList
-      ref={list}
-      data={entries}
-      renderItem={renderEntry}
-      keyExtractor={keyOf}
-      getItemType={typeOf}
-      onEndReached={onEndReached}
-      onEndReachedThreshold={2}
-      keyboardShouldPersistTaps="always"
-      maintainVisibleContentPosition={{ disabled: true }}
-      ListFooterComponent={footer}
-    />
+    <View style={styles.fill} onLayout={keepAboveKeyboard}>
+      <FlashList
+        ref={list}
+        data={entries}
+        renderItem={renderEntry}
+        keyExtractor={keyOf}
+        getItemType={typeOf}
+        onEndReached={onEndReached}
+        onEndReachedThreshold={2}
+        keyboardShouldPersistTaps="always"
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListFooterComponent={footer}
+      />
+    </View>
   );
 }
 
 const keyOf = (entry: Entry): string => entry.key;
 const typeOf = (entry: Entry): string => entry.type;
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

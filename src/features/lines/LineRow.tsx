@@ -13,6 +13,7 @@ import { ActionMenu, type MenuChoice } from '@/ui/ActionMenu';
 import { TextField, type Focusable } from '@/ui/TextField';
 import { space, useColors } from '@/ui/theme';
 import { useAnnouncement } from '@/ui/useAnnouncement';
+import { useCramped } from '@/ui/useCramped';
 
 import { LineProblem } from './LineProblem';
 import { QuantityRow } from './QuantityRow';
@@ -35,10 +36,13 @@ interface Props {
   wantsCursor: boolean;
   actions: LineActions;
   events: RowEvents;
+  /** Tells the list which line has the cursor. */
+  onCursor(itemId: number | null): void;
 }
 
 export const LineRow = memo(function LineRow(props: Props): ReactElement {
-  const { kind, line, item, strict, lit, wantsCursor, actions, events } = props;
+  const { kind, line, item, strict, lit, wantsCursor, actions, events, onCursor } = props;
+  const cramped = useCramped();
   const colors = useColors();
   const input = useRef<Focusable | null>(null);
   const run = useRef<KeyRun | null>(null);
@@ -85,6 +89,7 @@ export const LineRow = memo(function LineRow(props: Props): ReactElement {
         sku={item?.sku}
         stock={item ? t(`passes.${kind}.available`, { quantity: item.quantity, unit }) : undefined}
         unit={unit}
+        brief={cramped}
         value={line.quantity}
         invalid={problem !== undefined && !atRemark}
         accessibilityHint={error}
@@ -95,8 +100,14 @@ export const LineRow = memo(function LineRow(props: Props): ReactElement {
           actions.change(itemId, { quantity });
         }}
         selectTextOnFocus={filled}
-        onFocus={() => (run.current = null)}
-        onBlur={() => setFilled(line.quantity !== '')}
+        onFocus={() => {
+          run.current = null;
+          onCursor(itemId);
+        }}
+        onBlur={() => {
+          setFilled(line.quantity !== '');
+          onCursor(null);
+        }}
         onSubmitEditing={() => {
           events.entered(itemId, run.current && { ...run.current, enteredAt: Date.now() });
           run.current = null;

@@ -14,6 +14,8 @@ interface Props extends Omit<TextFieldProps, 'label' | 'children'> {
   /** How much there is to draw on. */
   stock?: string;
   unit: string;
+  /** Keeps a long name to one line, where the field would otherwise be pushed out of sight. */
+  brief?: boolean;
   /** A control after the field. */
   children?: ReactNode;
 }
@@ -25,12 +27,17 @@ const FIELD_CHARACTERS = 10;
 const LONGEST_INLINE_UNIT = 5;
 
 /** An item and the field for its quantity, on a pass, an inward note or a return. */
-export function QuantityRow({ name, sku, stock, unit, children, ...field }: Props): ReactElement {
+export function QuantityRow({ name, sku, stock, unit, brief, children, ...field }: Props): ReactElement {
   const long = name.length > LONGEST_NAME_BESIDE;
   const unitFits =
     unit.length <= Math.min(LONGEST_INLINE_UNIT, FIELD_CHARACTERS - (field.value ?? '').length);
   const title = (
-    <Text variant="titleMedium" style={long && styles.above}>
+    <Text
+      variant="titleMedium"
+      numberOfLines={long && brief ? 1 : undefined}
+      ellipsizeMode="middle"
+      style={long && styles.above}
+    >
       {isolated(name)}
     </Text>
   );

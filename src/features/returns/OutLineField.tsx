@@ -23,7 +23,6 @@ function LineField({
         sku={line.sku}
         stock={t('returns.out', { quantity: line.quantity, unit })}
         unit={unit}
-        placeholder="0"
         invalid={error !== undefined}
         accessibilityHint={error}
         {...field}
