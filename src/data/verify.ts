@@ -1,11 +1,12 @@
-import { and, desc, eq, getTableColumns, lt, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 import type { DocumentLink, StoreDocument } from '@/domain/document';
-import { readPassClaims, type PassClaim } from '@/domain/pass-claim';
+import { readPassClaims } from '@/domain/pass-claim';
 import { CHECK_CODE_DIGITS, letterheadDigest, sealOf, type SealedContent } from '@/domain/seal';
 
 import { letterheadColumns } from './business';
 import { getDocument } from './documents';
+import { prepared } from './prepared';
 import { documents, letterheads, lines, series } from './schema';
 import type { Db } from './store';
 
@@ -85,31 +86,40 @@ export type Verification =
   | { verdict: 'noMatch'; cause: 'wrongCode' | 'altered'; pass: StoreDocument }
   | { verdict: 'noMatch'; cause: 'unknown'; pass: null };
 
-async function newestPass(
-  db: Db,
-  where: SQL | undefined,
-): Promise<{ id: number; seal: string | null } | undefined> {
-  const { id, seal } = documents;
-  return db.select({ id, seal }).from(documents).where(and(isPass, where)).orderBy(desc(id)).limit(1).get();
-}
+/** A pass's id, and the seal on which its own was made. */
+const link = {
+  id: documents.id,
+  previousSeal: sql<string | null>`(SELECT seal FROM documents AS earlier
+    WHERE earlier.kind = 'pass' AND earlier.id < documents.id ORDER BY earlier.id DESC LIMIT 1)`,
+};
 
-async function findClaimed(db: Db, { number, code }: PassClaim): Promise<{ id: number } | undefined> {
-  if (!number) return newestPass(db, sql`substr(${documents.seal}, 1, ${CHECK_CODE_DIGITS}) = ${code}`);
-  const inSeries = number.prefixKey === '' ? eq(series.current, true) : eq(series.key, number.prefixKey);
+const byCode = prepared((db) =>
+  db
+    .select(link)
+    .from(documents)
+    .where(and(isPass, sql`substr(${documents.seal}, 1, ${CHECK_CODE_DIGITS}) = ${sql.placeholder('code')}`))
+    .orderBy(desc(documents.id))
+    .limit(1),
+);
+
+const byNumber = prepared((db) => {
+  const prefix = sql.placeholder('prefixKey');
   return db
-    .select({ id: documents.id })
+    .select(link)
     .from(series)
-    .innerJoin(documents, and(eq(documents.seriesId, series.id), eq(documents.sequence, number.sequence)))
-    .where(and(inSeries, eq(series.kind, 'pass')))
-    .get();
-}
+    .crossJoin(documents)
+    .where(
+      and(
+        eq(series.kind, 'pass'),
+        sql`iif(${prefix} = '', ${series.current}, ${series.key} = ${prefix})`,
+        eq(documents.seriesId, series.id),
+        eq(documents.sequence, sql.placeholder('sequence')),
+      ),
+    );
+});
 
-async function judge(db: Db, pass: StoreDocument, code: string | null): Promise<Verification> {
-  const previous = await newestPass(db, lt(documents.id, pass.id));
-  const seal = sealOf(
-    { ...pass, letterheadDigest: letterheadDigest(pass.letterhead) },
-    previous?.seal ?? null,
-  );
+function judge(pass: StoreDocument, previousSeal: string | null, code: string | null): Verification {
+  const seal = sealOf({ ...pass, letterheadDigest: letterheadDigest(pass.letterhead) }, previousSeal);
   if (seal !== pass.seal) return { verdict: 'noMatch', cause: 'altered', pass };
   if (code !== null && !seal.startsWith(code)) return { verdict: 'noMatch', cause: 'wrongCode', pass };
   return { verdict: pass.status === 'issued' ? 'valid' : 'cancelled', pass, codeCompared: code !== null };
@@ -117,10 +127,10 @@ async function judge(db: Db, pass: StoreDocument, code: string | null): Promise<
 
 /** Answers for a QR code's text, or for a typed number, check code, or both. */
 export async function verifyPass(db: Db, typed: string): Promise<Verification> {
-  for (const claim of readPassClaims(typed)) {
-    const found = await findClaimed(db, claim);
+  for (const { number, code } of readPassClaims(typed)) {
+    const found = await (number ? byNumber(db).get(number) : byCode(db).get({ code }));
     const pass = found && (await getDocument(db, found.id));
-    if (pass) return judge(db, pass, claim.code);
+    if (pass) return judge(pass, found.previousSeal, code);
   }
   return { verdict: 'noMatch', cause: 'unknown', pass: null };
 }

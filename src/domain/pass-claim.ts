@@ -9,7 +9,7 @@ export interface PassClaim {
 }
 
 const LONGEST_CLAIM = 100;
-const NUMBER = /^(.*?)[- ]?(\p{Nd}+)$/u;
+const NUMBER = /^([^ ]*?)[- ]?(\p{Nd}+)$/u;
 const ENDS_IN_CODE = /^(?:(.*?) )??((?:[\p{L}\p{Nd}]{4}[- ]?){3})$/u;
 
 function readNumber(text: string): PassClaim['number'] {

@@ -6,19 +6,9 @@ import { uniqueKey } from '@/domain/text';
 import { items, movements, units } from '../schema';
 import { inSet } from '../sets';
 import { ledgerRows, type LedgerRow } from './item-ledger';
-import {
-  boundsOf,
-  deliver,
-  entry,
-  gather,
-  inBatches,
-  inKeyOrder,
-  inTimeSlices,
-  takeCut,
-  type Batches,
-  type Reader,
-  type ReportArgs,
-} from './reading';
+import { quickRows } from './quick-rows';
+import { boundsOf, inTimeSlices, takeCut, type Batches, type Reader, type ReportArgs } from './reading';
+import { deliver, entry, gather, inBatches, inKeyOrder } from './stages';
 
 export interface ReasonGroup {
   /** As first typed. Null stands for the differences that stock counts found. */
@@ -37,14 +27,18 @@ export async function* adjustmentsByReason(store: Reader, { period }: ReportArgs
   const cut = await store.read(takeCut);
   const groups = new Map<string, ReasonGroup>();
   const { id, type, reason, delta } = movements;
+  const fields = { id, type, reason, delta, unit: units.code };
   yield* gather(
     inTimeSlices(store, movements.createdAt, boundsOf(period), (db, inSlice) =>
-      db
-        .select({ id, type, reason, delta, unit: units.code })
-        .from(movements)
-        .innerJoin(items, eq(items.id, movements.itemId))
-        .innerJoin(units, eq(units.id, items.unitId))
-        .where(and(inSlice, inArray(type, ['adjust', 'count']), lte(sql`+${id}`, cut.movement))),
+      quickRows(
+        fields,
+        db
+          .select(fields)
+          .from(movements)
+          .innerJoin(items, eq(items.id, movements.itemId))
+          .innerJoin(units, eq(units.id, items.unitId))
+          .where(and(inSlice, inArray(type, ['adjust', 'count']), lte(sql`+${id}`, cut.movement))),
+      ),
     ),
     (movement) => {
       const typed = movement.type === 'count' ? null : movement.reason;
@@ -71,7 +65,7 @@ export async function* adjustmentsByReason(store: Reader, { period }: ReportArgs
       const byId = new Map(rows.map((row) => [row.id, row]));
       return some.flatMap(({ movementId, group }) => {
         const row = byId.get(movementId);
-        return row ? [{ ...row, group }] : [];
+        return row ? [Object.assign(row, { group })] : [];
       });
     }),
     (rows) => rows,

@@ -9,11 +9,6 @@ import type { Db } from '../store';
 import {
   boundsOf,
   cancelledAtCut,
-  deliver,
-  entry,
-  gather,
-  inBatches,
-  inKeyOrder,
   inTimeSlices,
   isPass,
   takeCut,
@@ -22,6 +17,7 @@ import {
   type ReportArgs,
 } from './reading';
 import { SLICE_ROWS } from './sizes';
+import { deliver, entry, gather, inBatches, inKeyOrder } from './stages';
 
 const PASSES_PER_BATCH = Math.ceil(SLICE_ROWS / MAX_LINES);
 

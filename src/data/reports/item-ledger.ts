@@ -5,6 +5,7 @@ import type { MovementType } from '@/domain/stock';
 
 import { documents, items, movements, units } from '../schema';
 import type { Db } from '../store';
+import { quickRows } from './quick-rows';
 import {
   boundsOf,
   inTimeSlices,
@@ -33,25 +34,27 @@ export interface LedgerRow {
   partyCompany: string | null;
 }
 
+const LEDGER_FIELDS = {
+  id: movements.id,
+  at: movements.createdAt,
+  type: movements.type,
+  delta: movements.delta,
+  balance: movements.balance,
+  reason: movements.reason,
+  itemId: movements.itemId,
+  sku: items.sku,
+  name: items.name,
+  unit: units.code,
+  documentId: movements.documentId,
+  number: documents.number,
+  partyName: documents.partyName,
+  partyCompany: documents.partyCompany,
+};
+
 /** Up to a batch of movements, in order of entry. */
 export function ledgerRows(db: Db, where: SQL | undefined): Promise<LedgerRow[]> {
-  return db
-    .select({
-      id: movements.id,
-      at: movements.createdAt,
-      type: movements.type,
-      delta: movements.delta,
-      balance: movements.balance,
-      reason: movements.reason,
-      itemId: movements.itemId,
-      sku: items.sku,
-      name: items.name,
-      unit: units.code,
-      documentId: movements.documentId,
-      number: documents.number,
-      partyName: documents.partyName,
-      partyCompany: documents.partyCompany,
-    })
+  const query = db
+    .select(LEDGER_FIELDS)
     .from(movements)
     .leftJoin(documents, eq(documents.id, movements.documentId))
     .crossJoin(items)
@@ -59,6 +62,7 @@ export function ledgerRows(db: Db, where: SQL | undefined): Promise<LedgerRow[]>
     .where(and(where, eq(items.id, movements.itemId), eq(units.id, items.unitId)))
     .orderBy(movements.id)
     .limit(BATCH_ROWS);
+  return quickRows(LEDGER_FIELDS, query);
 }
 
 /** The period's movements: all of them, one item's, or one party's. */

@@ -4,7 +4,7 @@ import { periodBounds, type Period } from '@/domain/day';
 
 import { documents, movements } from '../schema';
 import type { Db, Store } from '../store';
-import { BATCH_ROWS, SLICE_ROWS } from './sizes';
+import { SLICE_ROWS } from './sizes';
 
 // A report is read in many short queries, so that an Issue never waits for it. A cut keeps it consistent.
 
@@ -69,10 +69,15 @@ export function within(column: TimeColumn | SQL, { start, end }: Bounds): SQL {
   return and(gte(sql`${column}`, start), lt(sql`${column}`, end)) as SQL;
 }
 
-function instantAt(db: Db, column: TimeColumn, bounds: Bounds, place: SQL): Promise<[number] | undefined> {
-  return db.get(
-    sql`SELECT ${column} FROM ${column.table} WHERE ${within(column, bounds)} ORDER BY ${column} ${place}`,
-  );
+function instantAt(column: TimeColumn, bounds: Bounds, place: SQL): SQL {
+  return sql`(SELECT ${column} FROM ${column.table} WHERE ${within(column, bounds)} ORDER BY ${column} ${place})`;
+}
+
+/** The first and last instant within the bounds, and the one at which a second slice would begin. */
+function survey(db: Db, column: TimeColumn, bounds: Bounds): Promise<(number | null)[]> {
+  const places = [sql`LIMIT 1`, sql`DESC LIMIT 1`, sql`LIMIT 1 OFFSET ${SLICE_ROWS}`];
+  const instants = places.map((place) => instantAt(column, bounds, place));
+  return db.get(sql`SELECT ${sql.join(instants, sql`, `)}`);
 }
 
 /** Cuts a stretch of time into slices of about `SLICE_ROWS` rows, and runs the query on each in turn. */
@@ -82,59 +87,14 @@ export async function* inTimeSlices<T>(
   bounds: Bounds,
   query: (db: Db, inSlice: SQL) => Promise<T[]>,
 ): Batches<T> {
-  const [first, last] = await store.read(async (db) => [
-    (await instantAt(db, column, bounds, sql`LIMIT 1`))?.[0],
-    (await instantAt(db, column, bounds, sql`DESC LIMIT 1`))?.[0],
-  ]);
-  if (first === undefined || last === undefined) return;
-
-  for (let start = first; start <= last;) {
-    const rest = { start, end: last + 1 };
-    const next = await store.read((db) => instantAt(db, column, rest, sql`LIMIT 1 OFFSET ${SLICE_ROWS}`));
-    const slice = { start, end: next ? Math.max(next[0], start + 1) : rest.end };
+  let whole: Bounds | undefined;
+  for (let rest = bounds; rest.start < rest.end;) {
+    const [first = null, last = null, next = null] = await store.read((db) => survey(db, column, rest));
+    if (first === null || last === null) return;
+    whole ??= { start: first, end: last + 1 };
+    const slice = { start: first, end: next === null ? whole.end : Math.max(next, first + 1) };
     const rows = await store.read((db) => query(db, within(column, slice)));
-    start = slice.end;
-    yield { rows, done: (start - first) / (rest.end - first) };
+    rest = { start: slice.end, end: whole.end };
+    yield { rows, done: (slice.end - whole.start) / (whole.end - whole.start) };
   }
-}
-
-/** Runs the query on each batch of a list in turn. */
-export async function* inBatches<Key, Row>(
-  store: Reader,
-  keys: readonly Key[],
-  query: (db: Db, some: Key[]) => Promise<Row[]>,
-  size = BATCH_ROWS,
-): Batches<Row> {
-  for (let from = 0; from < keys.length; from += size) {
-    const some = keys.slice(from, from + size);
-    yield { rows: await store.read(query, some), done: (from + some.length) / keys.length };
-  }
-}
-
-/** The share of a report's work that comes before its first row. */
-const GATHERING = 0.8;
-
-/** A report's first stage: hands each row to `take`, and gives out only its progress. */
-export async function* gather<T>(batches: Batches<T>, take: (row: T) => void): Batches<never> {
-  for await (const { rows, done } of batches) {
-    rows.forEach(take);
-    yield { rows: [], done: done * GATHERING };
-  }
-}
-
-/** A report's second stage, which turns what it reads into the report's rows. */
-export async function* deliver<T, Row>(batches: Batches<T>, shape: (rows: T[]) => Row[]): Batches<Row> {
-  for await (const { rows, done } of batches)
-    yield { rows: shape(rows), done: GATHERING + done * (1 - GATHERING) };
-}
-
-/** The value at a key, which is set to `initial` if it is new. */
-export function entry<Key, Value>(map: Map<Key, Value>, key: Key, initial: Value): Value {
-  if (!map.has(key)) map.set(key, initial);
-  return map.get(key) as Value;
-}
-
-/** A map's values in the order of its keys. */
-export function inKeyOrder<Value>(map: Map<string, Value>): Value[] {
-  return [...map.keys()].sort().map((key) => map.get(key) as Value);
 }

@@ -1,14 +1,14 @@
-import { and, between, eq, gt, lt, lte, max, min, sql } from 'drizzle-orm';
+import { and, between, eq, lte, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 import { documentNumber } from '@/domain/series';
 
 import { documents, gaps, series } from '../schema';
 import type { StoredSeries } from '../series';
 import type { Db } from '../store';
+import { quickRows } from './quick-rows';
 import {
   boundsOf,
   cancelledAtCut,
-  entry,
   inTimeSlices,
   isPass,
   takeCut,
@@ -19,6 +19,7 @@ import {
   type ReportArgs,
 } from './reading';
 import { BATCH_ROWS } from './sizes';
+import { entry } from './stages';
 
 type Gap = typeof gaps.$inferSelect;
 type PassFacts =
@@ -61,19 +62,13 @@ interface Span {
 
 /** Takes in the unexplained numbers just before the span, and those after it if it ends the series. */
 async function widen(db: Db, of: StoredSeries, recorded: Gap[], span: Span): Promise<Span> {
-  const inSeries = eq(documents.seriesId, of.id);
-  const [before] = await db
-    .select({ sequence: max(documents.sequence) })
-    .from(documents)
-    .where(and(inSeries, lt(documents.sequence, span.first)));
-  const [after] = await db
-    .select({ sequence: min(documents.sequence) })
-    .from(documents)
-    .where(and(inSeries, gt(documents.sequence, span.last), lte(documents.sequence, of.highest)));
+  const [before, after] = await db.get<[number | null, number | null]>(sql`
+    SELECT (SELECT max(sequence) FROM documents WHERE series_id = ${of.id} AND sequence < ${span.first}),
+           (SELECT min(sequence) FROM documents WHERE series_id = ${of.id} AND sequence > ${span.last} AND sequence <= ${of.highest})`);
   const earlierGaps = recorded.map((gap) => gap.last).filter((last) => last < span.first);
-  const endsSeries = !after?.sequence && recorded.every((gap) => gap.first <= span.last);
+  const endsSeries = after === null && recorded.every((gap) => gap.first <= span.last);
   return {
-    first: Math.max(before?.sequence ?? 0, ...earlierGaps) + 1,
+    first: Math.max(before ?? 0, ...earlierGaps) + 1,
     last: endsSeries ? Math.max(of.highest, span.last) : span.last,
   };
 }
@@ -87,22 +82,26 @@ async function passesIn(
 ): Promise<RegisterPass[]> {
   const { id, sequence, number, issuedAt, utcOffset, partyName, partyCompany, vehicleNo } = documents;
   const { reference, lineCount, cancelledAt, cancelReason, seal } = documents;
-  const rows = await db
-    .select({
-      ...{ id, sequence, number, issuedAt, utcOffset, partyName, partyCompany, vehicleNo },
-      ...{ reference, lineCount, cancelledAt, cancelReason, seal },
-      cancelled: cancelledAtCut(cut).mapWith(Boolean),
-    })
+  const onceCancelled = <T>(column: SQLWrapper): SQL<T | null> =>
+    sql`iif(${cancelledAtCut(cut)}, ${column}, NULL)`;
+  const fields = {
+    ...{ id, sequence, number, issuedAt, utcOffset, partyName, partyCompany, vehicleNo },
+    ...{ reference, lineCount, seal },
+    cancelledAt: onceCancelled<number>(cancelledAt),
+    cancelReason: onceCancelled<string>(cancelReason),
+  };
+  const query = db
+    .select(fields)
     .from(documents)
     .where(and(eq(documents.seriesId, seriesId), between(sequence, span.first, span.last)))
     .orderBy(sequence)
     .limit(BATCH_ROWS);
-  return rows.map(({ cancelled, ...pass }) => ({
-    ...pass,
-    ...(cancelled ? {} : { cancelledAt: null, cancelReason: null }),
-    entry: 'pass',
-    outsidePeriod: pass.issuedAt < bounds.start || pass.issuedAt >= bounds.end,
-  }));
+  return (await quickRows(fields, query)).map((pass) =>
+    Object.assign(pass, {
+      entry: 'pass' as const,
+      outsidePeriod: pass.issuedAt < bounds.start || pass.issuedAt >= bounds.end,
+    }),
+  );
 }
 
 /** Accounts for a run of numbers that no pass carries. `recorded` is in order. */

@@ -11,7 +11,6 @@ import type { Db } from '../store';
 import {
   boundsOf,
   cancelledAtCut,
-  gather,
   inTimeSlices,
   takeCut,
   type Batches,
@@ -20,6 +19,7 @@ import {
   type ReportArgs,
 } from './reading';
 import { BATCH_ROWS } from './sizes';
+import { gather } from './stages';
 
 export interface ReorderRow extends StockItem {
   /** What would bring the stock back to its threshold. */

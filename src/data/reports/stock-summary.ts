@@ -1,18 +1,15 @@
-import { eq, inArray, lte, sql, type SQL } from 'drizzle-orm';
+import { eq, inArray, sql, type SQL } from 'drizzle-orm';
 
 import type { Quantity } from '@/domain/quantity';
 import { MOVEMENT_TYPES, type MovementType } from '@/domain/stock';
 
 import { categories, items, movements, units } from '../schema';
-import { inSet } from '../sets';
+import { jsonRows } from '../sets';
 import type { Db } from '../store';
+import { quickRows } from './quick-rows';
 import {
   ALL_TIME,
   boundsOf,
-  deliver,
-  entry,
-  gather,
-  inBatches,
   inTimeSlices,
   takeCut,
   type Batches,
@@ -20,6 +17,7 @@ import {
   type Reader,
   type ReportArgs,
 } from './reading';
+import { deliver, entry, gather, inBatches } from './stages';
 
 type Flow = 'in' | 'out' | 'adjusted';
 
@@ -66,12 +64,10 @@ async function changesIn(db: Db, inSlice: SQL, end: number, cut: Cut): Promise<I
   return JSON.parse(json) as ItemChanges[];
 }
 
-function itemIdsByName(db: Db, cut: Cut): Promise<{ id: number }[]> {
-  return db
-    .select({ id: items.id })
-    .from(items)
-    .where(lte(sql`+${items.id}`, cut.item))
-    .orderBy(items.archived, items.searchKey, items.id);
+async function itemIdsByName(db: Db, cut: Cut): Promise<number[]> {
+  const [json] = await db.get<[string]>(sql`
+    SELECT json_group_array(id) FROM (SELECT id FROM items WHERE +id <= ${cut.item} ORDER BY archived, search_key, id)`);
+  return JSON.parse(json) as number[];
 }
 
 type ItemAtCut = Omit<SummaryRow, Flow | 'opening' | 'closing'> & {
@@ -81,23 +77,27 @@ type ItemAtCut = Omit<SummaryRow, Flow | 'opening' | 'closing'> & {
 };
 
 function itemsAtCut(db: Db, ids: number[], cut: Cut): Promise<ItemAtCut[]> {
-  return db
-    .select({
-      itemId: items.id,
-      sku: items.sku,
-      name: items.name,
-      category: categories.name,
-      unit: units.code,
-      archived: items.archived,
-      createdAt: items.createdAt,
-      stock: sql<number>`${items.quantity} - (
-        SELECT coalesce(sum(delta), 0) FROM movements WHERE item_id = ${items.id} AND movements.id > ${cut.movement})`,
-    })
-    .from(items)
+  const sinceCut = sql`iif((SELECT max(id) FROM movements) > ${cut.movement}, (
+    SELECT coalesce(sum(delta), 0) FROM movements WHERE item_id = ${items.id} AND movements.id > ${cut.movement}), 0)`;
+  const fields = {
+    itemId: items.id,
+    sku: items.sku,
+    name: items.name,
+    category: categories.name,
+    unit: units.code,
+    archived: items.archived,
+    createdAt: items.createdAt,
+    stock: sql<number>`${items.quantity} - ${sinceCut}`,
+  };
+  const query = db
+    .select(fields)
+    .from(jsonRows(ids))
+    .crossJoin(items)
     .innerJoin(units, eq(units.id, items.unitId))
     .leftJoin(categories, eq(categories.id, items.categoryId))
-    .where(inSet(items.id, ids))
-    .orderBy(sql`+${items.archived}`, items.searchKey, items.id);
+    .where(eq(items.id, sql`json_each.value`))
+    .orderBy(sql`json_each.key`);
+  return quickRows(fields, query);
 }
 
 /** Works back from today's stock, so that a recent period never reads the years before it. */
@@ -118,17 +118,18 @@ export async function* stockSummary(store: Reader, { period }: ReportArgs): Batc
     },
   );
 
-  function summarise({ stock, archived, createdAt, ...item }: ItemAtCut): SummaryRow[] {
-    const changes = changesOf.get(item.itemId) ?? UNCHANGED;
-    const closing = stock - changes.later;
-    const opening = closing - changes.in - changes.out - changes.adjusted;
-    const figures = { opening, in: changes.in, out: 0 - changes.out, adjusted: changes.adjusted, closing };
-    const idle = Object.values(figures).every((figure) => figure === 0);
-    return idle && (archived || createdAt >= end) ? [] : [{ ...item, ...figures }];
+  function summarise(item: ItemAtCut): SummaryRow | null {
+    const { itemId, sku, name, category, unit } = item;
+    const { in: came, out: went, adjusted, later } = changesOf.get(itemId) ?? UNCHANGED;
+    const closing = item.stock - later;
+    const opening = closing - came - went - adjusted;
+    const idle = closing === 0 && came === 0 && went === 0 && adjusted === 0;
+    if (idle && (item.archived || item.createdAt >= end)) return null;
+    return { itemId, sku, name, category, unit, opening, in: came, out: 0 - went, adjusted, closing };
   }
-  const ids = (await store.read(itemIdsByName, cut)).map(({ id }) => id);
+  const ids = await store.read(itemIdsByName, cut);
   yield* deliver(
     inBatches(store, ids, (db, some) => itemsAtCut(db, some, cut)),
-    (rows) => rows.flatMap(summarise),
+    (rows) => rows.map(summarise).filter((row) => row !== null),
   );
 }

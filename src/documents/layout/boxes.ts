@@ -49,16 +49,17 @@ export function blank(height: number): Box {
 }
 
 export function joinBlocks(blocks: readonly Block[]): Block {
-  return {
-    html: blocks.map((block) => block.html).join(''),
-    height: blocks.reduce((sum, block) => sum + block.height, 0),
-  };
+  const joined = { html: '', height: 0 };
+  for (const { html, height } of blocks) {
+    joined.html += html;
+    joined.height += height;
+  }
+  return joined;
 }
 
 export function stack(parts: readonly Part[], gap = 0): Box {
-  const boxes = parts
-    .filter(isPresent)
-    .flatMap((box, index) => (index > 0 && gap > 0 ? [blank(gap), box] : [box]));
+  const present = parts.filter(isPresent);
+  const boxes = gap > 0 ? present.flatMap((box) => [blank(gap), box]).slice(1) : present;
   return (width) => joinBlocks(boxes.map((box) => box(width)));
 }
 
@@ -77,15 +78,15 @@ export function across(
   const taken = present.reduce((sum, cell) => sum + (cell.width ?? 0) + gap, -gap);
   const sharing = present.filter((cell) => cell.width === undefined).length;
   return (width) => {
-    const blocks = present.map((cell) => {
-      const block = cell.box?.(cell.width ?? (width - taken) / sharing) ?? { html: '', height: 0 };
+    let html = '';
+    let height = 0;
+    for (const cell of present) {
+      const block = cell.box?.(cell.width ?? (width - taken) / sharing);
       const size = cell.width === undefined ? '' : ` style="flex:0 0 ${cell.width}px"`;
-      return { html: `<div${size}>${block.html}</div>`, height: block.height };
-    });
-    return {
-      html: `<div class="across" style="align-items:${align};--gap:${gap}px">${joinBlocks(blocks).html}</div>`,
-      height: Math.max(0, ...blocks.map((block) => block.height)),
-    };
+      html += `<div${size}>${block?.html ?? ''}</div>`;
+      height = Math.max(height, block?.height ?? 0);
+    }
+    return { html: `<div class="across" style="align-items:${align};--gap:${gap}px">${html}</div>`, height };
   };
 }
 

@@ -36,20 +36,27 @@ export interface Font {
   bold?: boolean;
 }
 
-const known = new Map<string, number>();
+/** By code point, as they are met. */
+const known = new Map<number, number>();
 
-function characterWidth(character: string): number {
-  let width = known.get(character);
+function characterWidth(code: number): number {
+  let width = known.get(code);
   if (width === undefined) {
+    const character = String.fromCodePoint(code);
     width = WIDTHS.find(([characters]) => characters.test(character))?.[1] ?? OTHER_WIDTH;
-    known.set(character, width);
+    known.set(code, width);
   }
   return width;
 }
 
 export function textWidth(value: string, { size, bold }: Font): number {
   let ems = (value.match(ARABIC_TAIL)?.length ?? 0) * TAIL_WIDTH;
-  for (const character of value) ems += characterWidth(character);
+  // By index: an iterator over a string makes an object for every character.
+  for (let at = 0; at < value.length; at++) {
+    const code = value.codePointAt(at)!;
+    ems += characterWidth(code);
+    if (code > 0xffff) at++;
+  }
   return ems * size * (bold ? BOLD : 1);
 }
 

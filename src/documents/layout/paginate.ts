@@ -9,10 +9,14 @@ export interface Piece extends Block {
 }
 
 function withHeadings(pieces: readonly Piece[], before: Piece | undefined): Block[] {
-  return pieces.flatMap((piece, index) => {
-    const previous = index === 0 ? before : pieces[index - 1];
-    return piece.heading && piece.heading !== previous?.heading ? [piece.heading, piece] : [piece];
-  });
+  const blocks: Block[] = [];
+  let heading = before?.heading;
+  for (const piece of pieces) {
+    if (piece.heading && piece.heading !== heading) blocks.push(piece.heading);
+    blocks.push(piece);
+    heading = piece.heading;
+  }
+  return blocks;
 }
 
 function heightOf(pieces: readonly Piece[], before?: Piece): number {

@@ -49,7 +49,7 @@ export const printing = {
     },
     ios: {
       title: 'Bluetooth printer on iPhone and iPad',
-      body: 'The print window lists AirPrint printers only. For a printer that has only Bluetooth, choose 58 mm or 80 mm on the pass, press Share, and send the PDF to the printer maker’s app.',
+      body: 'The print window lists AirPrint printers only. For a printer that has only Bluetooth, choose 58 mm or 80 mm on the pass, press Share, and send the PDF to the printer maker’s app.\nOn a printer that prints on both sides, turn Double-sided off in the print window. Otherwise two copies share a sheet.',
     },
     wifi: {
       title: 'Wi-Fi and office printers',
