@@ -14,6 +14,7 @@ test.each([
   ['UTF-8', 'Café', '436166c3a9'],
   ['UTF-8', '螺', 'e89eba'],
   ['Windows-1252', 'Türgriff groß', '54fc7267726966662067726fdf'],
+  ['Windows-1250', 'Młotek', '4db36f74656b'],
   ['Windows-1252', 'Größe', '4772f6df65'],
   ['Windows-1252', 'Tile 25 m² ½ inch', '54696c65203235206db220bd20696e6368'],
   [
@@ -41,6 +42,8 @@ test.each([
   ['windows-1251', 'Гайка М8', 'c3e0e9eae020cc38'],
   ['ibm866', 'Болт оцинкованный', '81aeabe220aee6a8adaaaea2a0adadeba9'],
   ['windows-1256', 'مسمار', 'e3d3e3c7d1'],
+  ['windows-1254', 'Cıvata', '43fd76617461'],
+  ['macintosh', 'Türgriff', '549f726772696666'],
 ])('in %s, %s is too little to go by: it asks, and offers the right reading', async (encoding, name, hex) => {
   const file = listWith(Buffer.from(hex, 'hex'));
   expect(problemsOf(await readFile(file))).toMatchObject([{ code: 'whichEncoding' }]);

@@ -32,6 +32,8 @@ const LATIN = /^(?:windows-125[02478]|iso-8859-2)$/;
 const BEYOND_ASCII = /[^\0-\x7f]/g;
 /** In Latin text such letters stand alone, or as a pair in a word. Other scripts read as Latin make runs of them. */
 const ACCENTS = /(?<=[a-z])[^\0-\x7f]{2}(?![^\0-\x7f])|(?<![^\0-\x7f])[^\0-\x7f](?![^\0-\x7f])/g;
+/** What Turkish, Central European and Macintosh letters turn into, and a Western list seldom holds. */
+const NOT_WESTERN = /[ðýþŠšŽžŸ‡ˆ‰ƒ¹]|[a-z][³¿][a-z]/i;
 const UNREADABLE = /[\u0080-\u009f\ue000-\uf8ff\ufffd]/;
 
 /** The cells or words that go beyond ASCII. Among many English ones, a few Russian names would be read as accents. */
@@ -56,6 +58,7 @@ export function detectEncoding(bytes: Uint8Array): { encoding: string; sure: boo
   const encoding = normalizeEncoding(likeliest?.name ?? '') ?? 'windows-1252';
 
   const text = legacyHookDecode(sample, encoding);
+  if (encoding === 'windows-1252' && NOT_WESTERN.test(text)) return { encoding, sure: false };
   const lengthOf = (letters: RegExp): number => text.match(letters)?.join('').length ?? 0;
   const sure = LATIN.test(encoding)
     ? lengthOf(ACCENTS) * 2 > lengthOf(BEYOND_ASCII)
