@@ -1,7 +1,8 @@
-import { eq } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 
 import { ok, type Result } from '@/domain/problem';
 
+import { prepared } from './prepared';
 import { preferences } from './schema';
 import type { Db, Tx } from './store';
 
@@ -11,9 +12,28 @@ export interface Preference<T> {
   fallback: T;
 }
 
-export async function getPreference<T>(db: Db, { key, fallback }: Preference<T>): Promise<T> {
-  const row = await db.select().from(preferences).where(eq(preferences.key, key)).get();
-  return row ? (JSON.parse(row.value) as T) : fallback;
+const byKeys = prepared((db) =>
+  db
+    .select()
+    .from(preferences)
+    .where(sql`${preferences.key} IN (SELECT value FROM json_each(${sql.placeholder('keys')}))`),
+);
+
+/** Several preferences in one statement, in the order asked for. */
+export async function getPreferences<Values extends unknown[]>(
+  db: Db,
+  ...wanted: { [At in keyof Values]: Preference<Values[At]> }
+): Promise<Values> {
+  const rows = await byKeys(db).all({ keys: JSON.stringify(wanted.map(({ key }) => key)) });
+  return wanted.map(({ key, fallback }): unknown => {
+    const row = rows.find((each) => each.key === key);
+    return row ? JSON.parse(row.value) : fallback;
+  }) as Values;
+}
+
+export async function getPreference<T>(db: Db, preference: Preference<T>): Promise<T> {
+  const [value] = await getPreferences<[T]>(db, preference);
+  return value;
 }
 
 export async function setPreference<T>(

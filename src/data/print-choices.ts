@@ -1,6 +1,6 @@
 import { COPY_HOLDERS, PAPERS, type Copies, type Paper } from '@/domain/paper';
 
-import { getPreference, type Preference } from './preferences';
+import { getPreferences, type Preference } from './preferences';
 import type { Db } from './store';
 
 export const PAPER: Preference<Paper> = { key: 'paper', fallback: 'A4' };
@@ -13,8 +13,7 @@ export interface PrintChoices {
 
 /** A choice that this version does not offer, from a restored file, must not stop the printing. */
 export async function getPrintChoices(db: Db): Promise<PrintChoices> {
-  const paper = await getPreference(db, PAPER);
-  const copies = await getPreference(db, COPIES);
+  const [paper, copies] = await getPreferences(db, PAPER, COPIES);
   return {
     paper: PAPERS.includes(paper) ? paper : PAPER.fallback,
     copies: copies in COPY_HOLDERS ? copies : COPIES.fallback,

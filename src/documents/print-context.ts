@@ -1,6 +1,6 @@
 import { PRINT_LANGUAGE } from '@/data/language';
-import { getPreference } from '@/data/preferences';
-import { isSampleStore } from '@/data/sample-mark';
+import { getPreferences } from '@/data/preferences';
+import { SAMPLE_MARK } from '@/data/sample-mark';
 import type { Db } from '@/data/store';
 import type { Language } from '@/domain/language';
 import { printLanguage, type PrintLanguage } from '@/i18n/languages';
@@ -23,12 +23,8 @@ function localeTagFor(language: Language | null): string | undefined {
 }
 
 export async function getPrintContext(db: Db): Promise<PrintContext> {
-  const chosen = await getPreference(db, PRINT_LANGUAGE);
-  return {
-    ...(await printLanguage(chosen)),
-    sample: await isSampleStore(db),
-    localeTag: localeTagFor(chosen),
-  };
+  const [chosen, sample] = await getPreferences(db, PRINT_LANGUAGE, SAMPLE_MARK);
+  return { ...(await printLanguage(chosen)), sample, localeTag: localeTagFor(chosen) };
 }
 
 /** Has every date and number formatted for the printout while `write` runs, which must not await anything. */
