@@ -18,7 +18,15 @@ export function doubleText() {
     element.style.fontSize = `${size * scale}px`;
     if (height) element.style.lineHeight = `${height * scale}px`;
   }
-  return { undo: () => sizes.forEach(({ element, style }) => (element.style.cssText = style)) };
+  // A browser shrinks any text to fit its row. A phone shrinks only text that asks for it.
+  const asOnPhones = document.head.appendChild(document.createElement('style'));
+  asOnPhones.textContent = ':where(div[dir=auto], h1) { flex-shrink: 0; min-width: 0; max-width: 100% }';
+  return {
+    undo() {
+      asOnPhones.remove();
+      for (const { element, style } of sizes) element.style.cssText = style;
+    },
+  };
 }
 
 /** Texts and icons that reach past the screen or a box that hides them, where no scrolling brings them back. */

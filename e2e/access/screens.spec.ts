@@ -64,10 +64,11 @@ for (const { run, language, use } of RUNS) {
 test('each of the checks can fail', async ({ page }) => {
   await page.setContent(`<html lang="en"><title>Faults</title>
     <div style="height: 20px; overflow: hidden">A box of fixed height</div>
+    <div style="display: flex; overflow: hidden"><b>Label_of_some_length</b><div dir="auto">Words that do not ask to shrink in a row</div></div>
     <button style="width: 48px; height: 40px"></button>`);
   expect(await faultsOf(page, 'faults')).toEqual({
     axe: [expect.stringContaining('button-name')],
     small: [': 48 x 40'],
-    clipped: ['A box of fixed height'],
+    clipped: ['A box of fixed height', 'Words that do not ask to shrink in a row'],
   });
 });

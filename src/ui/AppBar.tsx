@@ -5,8 +5,8 @@ import { Text } from 'react-native-paper';
 import { t } from '@/i18n/t';
 
 import { IconButton, OnBar } from './IconButton';
-import { useKeyboardTop } from './keyboard';
 import { space, useColors } from './theme';
+import { useSqueezed } from './useCramped';
 
 export interface AppBarProps {
   title: string;
@@ -17,12 +17,9 @@ export interface AppBarProps {
   onBack?: () => void;
 }
 
-/** Above the keyboard of a phone on its side there is room for one field and its button, and no more. */
-const LEAST_ROOM = 240;
-
 export function AppBar({ title, subtitle, actions, onBack }: AppBarProps): ReactElement {
   const { onBar: color } = useColors();
-  const squeezed = useKeyboardTop() < LEAST_ROOM;
+  const squeezed = useSqueezed();
   return (
     <OnBar value>
       <View style={[styles.bar, squeezed && styles.squeezed]}>

@@ -5,7 +5,7 @@ import { ActivityIndicator, Text, TouchableRipple } from 'react-native-paper';
 import { Icon } from './Icon';
 import { RADIUS, space, TARGET, useColors } from './theme';
 
-export interface ButtonProps {
+interface Props {
   label: string;
   onPress(): void;
   /** `main` is the screen's one main action. `danger` cancels or deletes a record. */
@@ -21,7 +21,7 @@ export interface ButtonProps {
 }
 
 /** Paper's own button cuts its label to one line, which long translations and large text do not fit. */
-export function Button(props: ButtonProps): ReactElement {
+export function Button(props: Props): ReactElement {
   const { label, onPress, kind = 'outlined', icon, busy = false, disabled = false, grow, style } = props;
   const colors = useColors();
   const [backgroundColor, color, borderColor] = {

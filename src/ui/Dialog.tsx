@@ -15,6 +15,7 @@ import { Overlay, type OverlayProps } from './Overlay';
 import { Page } from './Page';
 import { RADIUS, space, useColors } from './theme';
 import { useAnnouncement } from './useAnnouncement';
+import { useSqueezed } from './useCramped';
 
 interface Props extends OverlayProps {
   /** For a dialog that holds typed text: a tap outside does nothing, and closing asks first. */
@@ -54,12 +55,13 @@ function Sheet({ title, sticky, working, flush, actions, onClose, children }: Pr
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const centred = useBreakpoints().rail;
+  const squeezed = useSqueezed();
   const ground = { backgroundColor: colors.elevation.level3 };
   return (
     <AboveKeyboard inset={insets.bottom} style={{ paddingTop: insets.top }}>
       <View style={[styles.stage, centred && styles.centred]}>
         <View style={[styles.sheet, ground, centred && styles.box]}>
-          <View style={styles.head}>
+          <View style={[styles.head, squeezed && styles.gone]}>
             <Text variant="titleLarge" role="heading" style={styles.title}>
               {title}
             </Text>
@@ -94,6 +96,7 @@ const styles = StyleSheet.create({
   box: { width: 520, borderRadius: RADIUS * 2 },
   underHomeBar: { position: 'absolute', start: 0, end: 0, bottom: 0 },
   head: { flexDirection: 'row', alignItems: 'center', padding: space.xs, paddingStart: space.lg },
+  gone: { display: 'none' },
   title: { flex: 1, paddingVertical: space.sm },
   body: { paddingTop: 0, paddingBottom: space.sm, gap: space.md },
   question: { width: '100%' },

@@ -16,7 +16,7 @@ export async function attempt<T>(job: () => Promise<Result<T>>): Promise<Result<
   }
 }
 
-export interface Action<Args extends unknown[], T> {
+interface Action<Args extends unknown[], T> {
   /** A press while the job runs joins that run. */
   run(...args: Args): Promise<Result<T>>;
   busy: boolean;

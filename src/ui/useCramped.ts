@@ -3,8 +3,14 @@ import { useWindowDimensions } from 'react-native';
 import { useKeyboardTop } from './keyboard';
 
 const ROOMY_HEIGHT = 420;
+const LEAST_HEIGHT = 240;
 
 /** Whether the keyboard, or a phone on its side, leaves so little height that all but the work should give way. */
 export function useCramped(): boolean {
   return Math.min(useWindowDimensions().height, useKeyboardTop()) < ROOMY_HEIGHT;
+}
+
+/** Whether the keyboard of a phone on its side leaves room for one field and its button, and none for a title. */
+export function useSqueezed(): boolean {
+  return useKeyboardTop() < LEAST_HEIGHT;
 }

@@ -29,6 +29,15 @@ test('a view mounted over an open keyboard stands on it, and on the home bar onc
   expect(view).toHaveStyle({ paddingBottom: 34 });
 });
 
+test('titles give way to the keyboard of a phone on its side', async () => {
+  await show(<Failing inDialog />);
+  await keyboard('keyboardWillShow', 180);
+  expect(screen.queryByRole('heading', { name: 'Dialog' })).toBeNull();
+  expect(screen.getByRole('button', { name: 'Save' })).toBeVisible();
+  await keyboard('keyboardWillHide', 360);
+  expect(screen.getByRole('heading', { name: 'Dialog' })).toBeVisible();
+});
+
 function Failing({ inDialog }: { inDialog: boolean }) {
   const notify = useNotify();
   const button = <Button label="Save" onPress={() => notify('Storage is full', 'error')} />;

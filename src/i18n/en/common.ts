@@ -11,7 +11,6 @@ export const common = {
   remove: 'Remove',
   retry: 'Try again',
   more: 'More',
-  all: 'All',
   clear: 'Clear',
   loading: 'Loading',
   reason: 'Reason',
