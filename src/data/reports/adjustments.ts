@@ -1,13 +1,21 @@
-import { and, eq, inArray, lte, sql } from 'drizzle-orm';
+import { and, eq, inArray, lte, min, sql, type SQL } from 'drizzle-orm';
 
 import type { Quantity } from '@/domain/quantity';
 import { uniqueKey } from '@/domain/text';
 
 import { items, movements, units } from '../schema';
 import { inSet } from '../sets';
+import type { Db } from '../store';
 import { ledgerRows, type LedgerRow } from './item-ledger';
-import { quickRows } from './quick-rows';
-import { boundsOf, inTimeSlices, takeCut, type Batches, type Reader, type ReportArgs } from './reading';
+import {
+  boundsOf,
+  inTimeSlices,
+  takeCut,
+  type Batches,
+  type Cut,
+  type Reader,
+  type ReportArgs,
+} from './reading';
 import { deliver, entry, gather, inBatches, inKeyOrder } from './stages';
 
 export interface ReasonGroup {
@@ -22,31 +30,48 @@ export interface AdjustmentRow extends LedgerRow {
   group: ReasonGroup;
 }
 
+interface ReasonSum {
+  reason: string | null;
+  unit: string;
+  added: Quantity;
+  removed: Quantity;
+  /** A JSON list. */
+  ids: string;
+}
+
+/** A row for each reason and unit, in the order in which they first came. */
+function sumsIn(db: Db, inSlice: SQL, cut: Cut): Promise<ReasonSum[]> {
+  const { id, type, delta } = movements;
+  const reason = sql<string | null>`iif(${type} = 'count', NULL, ${movements.reason})`;
+  return db
+    .select({
+      reason,
+      unit: units.code,
+      added: sql<number>`sum(max(${delta}, 0))`,
+      removed: sql<number>`sum(max(-${delta}, 0))`,
+      ids: sql<string>`json_group_array(${id})`,
+    })
+    .from(movements)
+    .innerJoin(items, eq(items.id, movements.itemId))
+    .innerJoin(units, eq(units.id, items.unitId))
+    .where(and(inSlice, inArray(type, ['adjust', 'count']), lte(sql`+${id}`, cut.movement)))
+    .groupBy(reason, units.code)
+    .orderBy(min(id));
+}
+
 /** Adjustments and count differences, with those of one reason together, whatever its case. */
 export async function* adjustmentsByReason(store: Reader, { period }: ReportArgs): Batches<AdjustmentRow> {
   const cut = await store.read(takeCut);
   const groups = new Map<string, ReasonGroup>();
-  const { id, type, reason, delta } = movements;
-  const fields = { id, type, reason, delta, unit: units.code };
   yield* gather(
-    inTimeSlices(store, movements.createdAt, boundsOf(period), (db, inSlice) =>
-      quickRows(
-        fields,
-        db
-          .select(fields)
-          .from(movements)
-          .innerJoin(items, eq(items.id, movements.itemId))
-          .innerJoin(units, eq(units.id, items.unitId))
-          .where(and(inSlice, inArray(type, ['adjust', 'count']), lte(sql`+${id}`, cut.movement))),
-      ),
-    ),
-    (movement) => {
-      const typed = movement.type === 'count' ? null : movement.reason;
-      const key = typed === null ? '' : `:${uniqueKey(typed)}`;
-      const group = entry(groups, key, { reason: typed, movementIds: [], byUnit: new Map() });
-      group.movementIds.push(movement.id);
-      const sums = entry(group.byUnit, movement.unit, { added: 0, removed: 0 });
-      sums[movement.delta > 0 ? 'added' : 'removed'] += Math.abs(movement.delta);
+    inTimeSlices(store, movements.createdAt, boundsOf(period), (db, inSlice) => sumsIn(db, inSlice, cut)),
+    ({ reason, unit, added, removed, ids }) => {
+      const key = reason === null ? '' : `:${uniqueKey(reason)}`;
+      const group = entry(groups, key, { reason, movementIds: [], byUnit: new Map() });
+      for (const id of JSON.parse(ids) as number[]) group.movementIds.push(id);
+      const sums = entry(group.byUnit, unit, { added: 0, removed: 0 });
+      sums.added += added;
+      sums.removed += removed;
     },
   );
 
@@ -55,13 +80,8 @@ export async function* adjustmentsByReason(store: Reader, { period }: ReportArgs
   );
   yield* deliver(
     inBatches(store, inOrder, async (db, some) => {
-      const rows = await ledgerRows(
-        db,
-        inSet(
-          id,
-          some.map(({ movementId }) => movementId),
-        ),
-      );
+      const ids = some.map(({ movementId }) => movementId);
+      const rows = await ledgerRows(db, inSet(movements.id, ids));
       const byId = new Map(rows.map((row) => [row.id, row]));
       return some.flatMap(({ movementId, group }) => {
         const row = byId.get(movementId);
