@@ -105,7 +105,7 @@ async function matchesSearch(db: Db, search: string): Promise<SQL | undefined> {
  * The list follows the order of entry and not the clock, so a period becomes the span of ids that holds it.
  * A unary plus keeps SQLite from an index whose rows it would have to sort.
  */
-export async function historyCondition(db: Db, filter: HistoryFilter, before?: number): Promise<SQL> {
+async function historyCondition(db: Db, filter: HistoryFilter, before?: number): Promise<SQL> {
   const { search = '', period, kind, open, overdueOn } = filter;
   const conditions: (SQL | undefined)[] = [];
   let first = 0;

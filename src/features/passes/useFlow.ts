@@ -24,7 +24,7 @@ import { useAutosave } from './useAutosave';
 
 export const HEADER = 0;
 export const ITEMS = 1;
-export const REVIEW = 2;
+const REVIEW = 2;
 
 export type Finish = Command<DocumentValues & Pick<DraftContent, 'replaces'>, DocumentLink>;
 
