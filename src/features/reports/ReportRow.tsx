@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { inOneLine, isolated } from '@/i18n/bidi';
+import { useBreakpoints } from '@/ui/breakpoints';
 import { Row } from '@/ui/Row';
 import { StockBadge, Tag } from '@/ui/Tag';
 import { Figure, Muted } from '@/ui/text';
@@ -40,11 +41,14 @@ interface Props {
 export function ReportRow({ view, wide, onOpen }: Props): ReactElement {
   const colors = useColors();
   const { heading, title, details, amount, balance, tag, stock, link } = view;
+  const roomy = useBreakpoints().rail;
+  // On a phone, a tag alone at the end would squeeze the words into a narrow column.
+  const tagAtEnd = roomy || amount !== undefined;
   const figures = view.figures && <Figures figures={view.figures} wide={wide} />;
-  const detail = wide ? inOneLine(...details) : details.filter(Boolean).join('\n');
-  const end = amount && (
+  const detail = roomy ? inOneLine(...details) : details.filter(Boolean).join('\n');
+  const end = tagAtEnd && (amount ?? tag) && (
     <>
-      <Figure>{amount}</Figure>
+      {amount ? <Figure>{amount}</Figure> : null}
       {balance ? <Muted>{balance}</Muted> : null}
       {tag && <Tag {...tag} />}
     </>
@@ -61,7 +65,7 @@ export function ReportRow({ view, wide, onOpen }: Props): ReactElement {
       )}
       <Row title={title} end={(wide && figures) || end} onPress={link && (() => onOpen(link))}>
         <View style={styles.details}>
-          {tag && !amount && <Tag {...tag} />}
+          {tag && !tagAtEnd && <Tag {...tag} />}
           <Muted style={styles.detail}>{detail}</Muted>
           {stock && <StockBadge item={stock} />}
         </View>

@@ -11,5 +11,5 @@ function WholeScreen(props: FrameProps): ReactElement {
 }
 
 export function ReportScreen({ route }: ScreenProps<'Report'>): ReactElement {
-  return <ReportPane choice={route.params} Frame={WholeScreen} wide={useBreakpoints().twoPane} />;
+  return <ReportPane choice={route.params} Frame={WholeScreen} wide={useBreakpoints().rail} />;
 }
