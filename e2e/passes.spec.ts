@@ -192,3 +192,9 @@ test('Next on a repeated returnable pass shows that it wants a due date', async 
   await button(page, 'Next').click();
   await expect(page.getByText('Fill this in.')).toBeInViewport();
 });
+
+test('Add a remark puts the cursor in the remark', async ({ page }) => {
+  await goToItems(page);
+  for (const name of [/^Add Wire/, 'Options for Wire', 'Add a remark']) await button(page, name).click();
+  await expect(page.getByRole('textbox', { name: 'Remark for Wire' })).toBeFocused();
+});

@@ -10,12 +10,13 @@ import { locale } from '@/i18n/locale';
 import { t } from '@/i18n/t';
 import { describeProblem } from '@/i18n/wording';
 import { ActionMenu, type MenuChoice } from '@/ui/ActionMenu';
-import { TextField, type Focusable } from '@/ui/TextField';
+import type { Focusable } from '@/ui/TextField';
 import { space, useColors } from '@/ui/theme';
 import { useAnnouncement } from '@/ui/useAnnouncement';
 import { useCramped } from '@/ui/useCramped';
 
 import { LineProblem } from './LineProblem';
+import { LineRemark } from './LineRemark';
 import { QuantityRow } from './QuantityRow';
 import type { LineActions } from './useLines';
 
@@ -46,7 +47,7 @@ export const LineRow = memo(function LineRow(props: Props): ReactElement {
   const colors = useColors();
   const input = useRef<Focusable | null>(null);
   const run = useRef<KeyRun | null>(null);
-  const [remarking, setRemarking] = useState(false);
+  const [remarkAsked, setRemarkAsked] = useState(0);
   // Selecting comes a moment after the focus, and in an empty field would catch the first digit typed.
   const [filled, setFilled] = useState(line.quantity !== '');
   useEffect(() => {
@@ -70,7 +71,11 @@ export const LineRow = memo(function LineRow(props: Props): ReactElement {
   const remove = (): void => events.remove(itemId);
   const receive = (): void => events.receive(itemId);
   const choices: MenuChoice[] = [
-    { label: t('passes.lines.addRemark'), icon: 'comment-text-outline', onPress: () => setRemarking(true) },
+    {
+      label: t('passes.lines.addRemark'),
+      icon: 'comment-text-outline',
+      onPress: () => setRemarkAsked(remarkAsked + 1),
+    },
     ...(kind === 'pass' && item
       ? [{ label: t('passes.lines.receive'), icon: 'tray-arrow-down', onPress: receive }]
       : []),
@@ -115,20 +120,17 @@ export const LineRow = memo(function LineRow(props: Props): ReactElement {
       >
         <ActionMenu label={t('passes.lines.options', { item: name })} choices={choices} />
       </QuantityRow>
-      {(remarking || line.remark !== '') && (
-        <TextField
-          hideLabel
-          label={t('passes.lines.remarkFor', { item: name })}
-          placeholder={t('passes.lines.remark')}
-          autoFocus={remarking && line.remark === ''}
-          value={line.remark}
-          invalid={atRemark}
-          onFocus={() => setRemarking(true)}
-          onChangeText={(remark) => actions.change(itemId, { remark })}
-          onSubmitEditing={() => events.entered(itemId, null)}
-          style={styles.below}
-        />
-      )}
+      <LineRemark
+        name={name}
+        asked={remarkAsked}
+        value={line.remark}
+        invalid={atRemark}
+        onFocus={() => onCursor(itemId)}
+        onBlur={() => onCursor(null)}
+        onChangeText={(remark) => actions.change(itemId, { remark })}
+        onSubmitEditing={() => events.entered(itemId, null)}
+        style={styles.below}
+      />
       {problem && <LineProblem name={name} problem={problem} onReceive={receive} onRemove={remove} />}
     </View>
   );

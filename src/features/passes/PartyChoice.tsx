@@ -47,6 +47,8 @@ const styles = StyleSheet.create({
   choice: {
     flexGrow: 1,
     flexBasis: '40%',
+    // One left alone on its row would look like the screen's main button.
+    maxWidth: '49%',
     minHeight: TARGET,
     justifyContent: 'center',
     borderRadius: RADIUS,
