@@ -7,6 +7,7 @@ import { searchWords } from '@/domain/text';
 import { hasWord } from './item-search';
 import { stockItemColumns } from './ledger';
 import { PAGE_SIZE, pageOf, type Page, type PageArgs } from './page';
+import { prepared } from './prepared';
 import { categories, countEntries, counts, items, units } from './schema';
 import type { Db } from './store';
 
@@ -22,17 +23,17 @@ export function inCountScope(categoryId: number | null): SQL | undefined {
   return and(eq(items.archived, false), categoryId === null ? undefined : eq(items.categoryId, categoryId));
 }
 
-function readCounts(db: Db, where?: SQL): Promise<OpenCount[]> {
-  return db
+const openCounts = prepared((db) =>
+  db
     .select({ ...getTableColumns(counts), category: categories.name })
     .from(counts)
     .leftJoin(categories, eq(categories.id, counts.categoryId))
-    .where(where)
-    .orderBy(counts.id);
-}
+    .orderBy(counts.id),
+);
 
+/** Few counts are open at once: at most one for each category. */
 export async function findCount(db: Db, id: number): Promise<OpenCount | null> {
-  return (await readCounts(db, eq(counts.id, id)))[0] ?? null;
+  return (await openCounts(db).all()).find((open) => open.id === id) ?? null;
 }
 
 async function withProgress(db: Db, open: OpenCount): Promise<CountProgress> {
@@ -55,7 +56,7 @@ export async function getCountProgress(db: Db, id: number): Promise<CountProgres
 }
 
 export async function listOpenCounts(db: Db): Promise<CountProgress[]> {
-  return Promise.all((await readCounts(db)).map((open) => withProgress(db, open)));
+  return Promise.all((await openCounts(db).all()).map((open) => withProgress(db, open)));
 }
 
 export interface CountLine extends StockItem {

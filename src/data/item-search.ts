@@ -1,10 +1,11 @@
-import { and, asc, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { and, asc, desc, eq, sql, type Placeholder, type SQL } from 'drizzle-orm';
 
 import type { StockItem } from '@/domain/stock';
 import { searchWords, uniqueKey } from '@/domain/text';
 
 import { stockItemColumns } from './ledger';
 import { PAGE_SIZE, pageOf, type Page, type PageArgs } from './page';
+import { prepared } from './prepared';
 import { categories, isLow, items, units } from './schema';
 import type { Db } from './store';
 
@@ -34,25 +35,16 @@ export interface ItemRow extends StockItem {
 
 export type ItemCursor = readonly [sortValue: string | number, id: number];
 
-/** The rows that meet a condition, which should name few: nothing here limits them. */
-export function selectItems(db: Db, where: SQL | undefined, ...order: SQL[]): Promise<ItemRow[]> {
-  return db
-    .select({
-      ...stockItemColumns,
-      barcode: items.barcode,
-      category: categories.name,
-      notes: items.notes,
-      searchKey: items.searchKey,
-    })
-    .from(items)
-    .innerJoin(units, eq(units.id, items.unitId))
-    .leftJoin(categories, eq(categories.id, items.categoryId))
-    .where(where)
-    .orderBy(...order);
-}
+/** Selects an `ItemRow` from `items` joined to `units` and `categories`. */
+export const itemRowColumns = {
+  ...stockItemColumns,
+  barcode: items.barcode,
+  category: categories.name,
+  notes: items.notes,
+  searchKey: items.searchKey,
+};
 
-function hasCode(code: string): SQL {
-  const key = uniqueKey(code);
+function hasCode(key: string | Placeholder): SQL {
   return sql`(${items.skuKey} = ${key} OR (${items.barcodeKey} = ${key} AND ${items.barcodeKey} IS NOT NULL))`;
 }
 
@@ -85,6 +77,7 @@ export async function listItems(
 ): Promise<Page<ItemRow, ItemCursor>> {
   const { search = '', sort = 'name', after, size = PAGE_SIZE } = query;
   const words = searchWords(search);
+  const key = uniqueKey(search);
   const column = sort === 'name' ? items.searchKey : items.quantity;
   const [direction, beyond] = sort === 'quantityDown' ? [desc, sql`<`] : [asc, sql`>`];
   const order = [direction(column), direction(items.id)];
@@ -92,20 +85,29 @@ export async function listItems(
     filterOf(query),
     after && sql`(${column}, ${items.id}) ${beyond} (${after[0]}, ${after[1]})`,
     ...words.map(hasWord),
-    words.length > 0 ? sql`${hasCode(search)} IS NOT TRUE` : undefined,
+    words.length > 0 ? sql`${hasCode(key)} IS NOT TRUE` : undefined,
   );
-  const ids = sql`SELECT id FROM items INDEXED BY ${sql.raw(indexFor(query))}
+  const pageIds = sql`SELECT id FROM items INDEXED BY ${sql.raw(indexFor(query))}
     WHERE ${where} ORDER BY ${sql.join(order, sql`, `)} LIMIT ${size}`;
-  const rows = await selectItems(db, sql`${items.id} IN (${ids})`, ...order);
-  const page = pageOf(rows, size, (row): ItemCursor => [
+  // IS TRUE keeps SQLite from choosing an index for the filter over the two for the code.
+  const exactId = sql`SELECT id FROM items WHERE ${hasCode(key)} AND (${filterOf(query)}) IS TRUE`;
+  const leads = !after && words.length > 0;
+  const ids = leads ? sql`SELECT id FROM (${pageIds}) UNION ALL ${exactId}` : pageIds;
+  const rows = await db
+    .select(itemRowColumns)
+    .from(items)
+    .innerJoin(units, eq(units.id, items.unitId))
+    .leftJoin(categories, eq(categories.id, items.categoryId))
+    .where(sql`${items.id} IN (${ids})`)
+    .orderBy(...order);
+
+  const exact = leads ? rows.filter(({ sku, barcode }) => [sku, barcode].map(uniqueKey).includes(key)) : [];
+  const others = rows.filter((row) => !exact.includes(row));
+  const page = pageOf(others, size, (row): ItemCursor => [
     sort === 'name' ? row.searchKey : row.quantity,
     row.id,
   ]);
-  if (after || words.length === 0) return page;
-
-  // IS TRUE keeps SQLite from choosing an index for the filter over the two for the code.
-  const exact = await selectItems(db, and(hasCode(search), sql`(${filterOf(query)}) IS TRUE`));
-  return { ...page, rows: [...exact, ...rows] };
+  return { ...page, rows: [...exact, ...others] };
 }
 
 export function listArchivedItems(
@@ -115,10 +117,18 @@ export function listArchivedItems(
   return listItems(db, { ...query, archived: true });
 }
 
+const itemWithCode = prepared((db) =>
+  db
+    .select(itemRowColumns)
+    .from(items)
+    .innerJoin(units, eq(units.id, items.unitId))
+    .leftJoin(categories, eq(categories.id, items.categoryId))
+    .where(hasCode(sql.placeholder('key'))),
+);
+
 /** The item with this SKU or barcode, archived or not. */
 export async function findItemByCode(db: Db, code: string): Promise<ItemRow | null> {
-  const [item] = await selectItems(db, hasCode(code));
-  return item ?? null;
+  return (await itemWithCode(db).get({ key: uniqueKey(code) })) ?? null;
 }
 
 /** How many items carry a marker, amber or red. */

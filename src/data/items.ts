@@ -4,9 +4,10 @@ import type { ItemValues } from '@/domain/item';
 import { unitChangeProblem, type UnitTies } from '@/domain/item-edit';
 import { ok, problemsOf, refuse, type Problem, type Result } from '@/domain/problem';
 
-import { selectItems, type ItemRow } from './item-search';
+import { itemRowColumns, type ItemRow } from './item-search';
 import { checkItemInBooks, itemDetails } from './new-items';
-import { items } from './schema';
+import { prepared } from './prepared';
+import { categories, items, units } from './schema';
 import type { Db, Tx } from './store';
 import { findUnit, hasMoved } from './units';
 
@@ -16,10 +17,10 @@ export interface Item extends ItemRow, UnitTies {
   onDocument: string | null;
 }
 
-export async function getItem(db: Db, id: number): Promise<Item | null> {
-  const [item] = await selectItems(db, eq(items.id, id));
-  const ties = await db
+const itemById = prepared((db) =>
+  db
     .select({
+      ...itemRowColumns,
       moved: hasMoved.mapWith(Boolean),
       beingCounted: sql`EXISTS (SELECT 1 FROM count_entries WHERE item_id = items.id)`.mapWith(Boolean),
       onDraft: sql`EXISTS (SELECT 1 FROM draft_items WHERE item_id = items.id)`.mapWith(Boolean),
@@ -27,9 +28,13 @@ export async function getItem(db: Db, id: number): Promise<Item | null> {
         WHERE documents.id = (SELECT max(document_id) FROM lines WHERE item_id = items.id))`,
     })
     .from(items)
-    .where(eq(items.id, id))
-    .get();
-  return item && ties ? { ...item, ...ties } : null;
+    .innerJoin(units, eq(units.id, items.unitId))
+    .leftJoin(categories, eq(categories.id, items.categoryId))
+    .where(eq(items.id, sql.placeholder('id'))),
+);
+
+export async function getItem(db: Db, id: number): Promise<Item | null> {
+  return (await itemById(db).get({ id })) ?? null;
 }
 
 /** Whether any item exists, archived or not. */
