@@ -147,4 +147,14 @@ test.describe('on a phone on its side', () => {
     const { texts } = await openStore(page);
     await expect(texts('Settings')).toBeInViewport({ ratio: 1 });
   });
+
+  test('an empty screen scrolls to its button', async ({ page }) => {
+    const { press, type, button } = stepsOn(page);
+    await page.goto('/');
+    await type('Business name', 'Yard');
+    await press('Save');
+    await button('Add item').hover();
+    await page.mouse.wheel(0, 300);
+    await expect(button('Import items')).toBeInViewport({ ratio: 1 });
+  });
 });

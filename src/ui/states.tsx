@@ -7,6 +7,7 @@ import { t } from '@/i18n/t';
 import type { Read } from './books/reads';
 import { Button } from './Button';
 import { Icon } from './Icon';
+import { Page } from './Page';
 import { Muted } from './text';
 import { space, useColors } from './theme';
 
@@ -22,14 +23,15 @@ interface EmptyProps {
 export function EmptyState({ icon, title, body, children }: EmptyProps): ReactElement {
   const colors = useColors();
   return (
-    <View style={styles.middle}>
+    // It scrolls, or large text would push its buttons out of reach.
+    <Page contentContainerStyle={styles.middle}>
       <Icon name={icon} size={48} color={colors.primary} />
       <Text variant="titleLarge" role="heading" style={styles.words}>
         {title}
       </Text>
       {body ? <Muted style={styles.words}>{body}</Muted> : null}
       {children ? <View style={styles.buttons}>{children}</View> : null}
-    </View>
+    </Page>
   );
 }
 

@@ -20,7 +20,7 @@ export function wordsOf(language: Language) {
     new RegExp(
       `^\u2068?${word(key)
         .replace(/[.*+?()[\]]/g, '\\$&')
-        .replace(/\{\{.*?\}\}/g, '.+')}`,
+        .replace(/\{\{.*?\}\}/g, '.+')}(?=$|[ ,.:\u2069])`,
     );
   return { word, starting };
 }
