@@ -45,7 +45,11 @@ export function ReportRow({ view, wide, onOpen }: Props): ReactElement {
   // On a phone, a tag alone at the end would squeeze the words into a narrow column.
   const tagAtEnd = roomy || amount !== undefined;
   const figures = view.figures && <Figures figures={view.figures} wide={wide} />;
-  const detail = roomy ? inOneLine(...details) : details.filter(Boolean).join('\n');
+  const lines = roomy ? [details.flat()] : details;
+  const detail = lines
+    .map((facts) => inOneLine(...facts))
+    .filter(Boolean)
+    .join('\n');
   const end = tagAtEnd && (amount ?? tag) && (
     <>
       {amount ? <Figure>{amount}</Figure> : null}

@@ -22,7 +22,7 @@ export const adjustments: Report<AdjustmentRow> = {
   usualPeriod: 'thisMonth',
   source: adjustmentsByReason,
   view: (row, previous) => ({
-    ...movementView(row, inOneLine(row.sku, row.number)),
+    ...movementView(row, [row.sku, row.number]),
     heading:
       row.group === previous?.group
         ? undefined

@@ -34,7 +34,7 @@ export const dispatch: Report<DispatchLine> = {
   view: ({ receiver, item }, previous) => ({
     heading: receiver === previous?.receiver ? undefined : headingOf(receiver),
     title: item.name,
-    details: [inOneLine(item.sku, t('reports.passes', { count: item.passes }))],
+    details: [[item.sku, t('reports.passes', { count: item.passes })]],
     amount: amount(item.quantity, item.unit),
     link: {
       ledger: {

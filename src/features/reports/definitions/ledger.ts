@@ -6,10 +6,10 @@ import { t } from '@/i18n/t';
 import { column, inOneCell, itemColumns, nameColumn } from './parts';
 import type { Report, RowView } from './report';
 
-export function movementView(row: LedgerRow, ...about: string[]): RowView {
+export function movementView(row: LedgerRow, ...about: RowView['details']): RowView {
   return {
     title: row.name,
-    details: [...about, formatDateTime(row.at)],
+    details: [...about, [formatDateTime(row.at)]],
     balance: t('reports.ledger.balance', { balance: row.balance }),
     amount: t('reports.ledger.change', { change: isolated(formatChange(row.delta)), unit: row.unit }),
     link: row.documentId === null ? { itemId: row.itemId } : { documentId: row.documentId },
@@ -21,11 +21,11 @@ export const ledger: Report<LedgerRow> = {
   usualPeriod: 'thisMonth',
   source: itemLedger,
   view: (row, _previous, scope) => {
-    const event = inOneLine(t(`common.movement.${row.type}`), row.number);
-    const why = inOneLine(row.partyName, row.partyCompany, row.reason);
+    const event = [t(`common.movement.${row.type}`), row.number];
+    const why = [row.partyName, row.partyCompany, row.reason];
     return scope?.itemId === undefined
       ? movementView(row, event, why)
-      : { ...movementView(row, why), title: event };
+      : { ...movementView(row, why), title: inOneLine(...event) };
   },
   columns: () => [
     column('date', 'date'),

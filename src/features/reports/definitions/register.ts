@@ -1,7 +1,6 @@
 import { passRegister, type RegisterGap, type RegisterPass, type RegisterRow } from '@/data/reports/register';
 import type { Cell } from '@/documents/tables/table';
 import { checkCode } from '@/domain/seal';
-import { inOneLine } from '@/i18n/bidi';
 import { formatDateTime } from '@/i18n/format';
 import { t } from '@/i18n/t';
 import { describeVehicle } from '@/i18n/wording';
@@ -32,13 +31,13 @@ function passView(pass: RegisterPass): RowView {
   return {
     title: pass.number,
     details: [
-      inOneLine(pass.partyName, pass.partyCompany),
-      inOneLine(
+      [pass.partyName, pass.partyCompany],
+      [
         formatDateTime(pass.issuedAt, pass.utcOffset),
         describeVehicle(pass.vehicleNo),
         t('common.lines', { count: pass.lineCount }),
-      ),
-      ...passNotes(pass),
+      ],
+      passNotes(pass),
     ],
     tag:
       pass.cancelledAt === null
@@ -52,7 +51,7 @@ function gapView(gap: RegisterGap): RowView {
   const missing = gap.reason === 'missing';
   return {
     title: gapNumbers(gap),
-    details: [gapNote(gap)],
+    details: [[gapNote(gap)]],
     tag: {
       label: gapStatus(gap),
       tone: missing ? 'red' : 'plain',

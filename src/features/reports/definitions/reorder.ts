@@ -1,5 +1,4 @@
 import { reorderList, type ReorderRow } from '@/data/reports/reorder';
-import { inOneLine } from '@/i18n/bidi';
 import { formatNumber, formatQuantity } from '@/i18n/format';
 
 import { column, figure, itemColumns } from './parts';
@@ -11,7 +10,7 @@ export const reorder: Report<ReorderRow> = {
   source: reorderList,
   view: (row) => ({
     title: row.name,
-    details: [inOneLine(row.sku, row.unit.code)],
+    details: [[row.sku, row.unit.code]],
     stock: row,
     figures: [
       figure('inStock', formatQuantity(row.quantity)),

@@ -33,7 +33,8 @@ export interface RowView {
   /** Shown once, above the first of the rows that share it. */
   heading?: { title: string; detail: string };
   title: string;
-  details: (string | null | false)[];
+  /** Lines of short facts, which a tablet runs together. Empty facts are left out. */
+  details: (string | null | false)[][];
   amount?: string;
   /** Stands under the amount. */
   balance?: string;

@@ -18,7 +18,7 @@ export const returnables: Report<ReturnableRow> = {
             detail: inOneLine(t('reports.returnables.due', { day: row.dueOn }), row.purpose, row.partyPhone),
           },
     title: row.name,
-    details: [inOneLine(row.sku, t('reports.returnables.issued', { quantity: row.issued }))],
+    details: [[row.sku, t('reports.returnables.issued', { quantity: row.issued })]],
     amount: amount(row.stillOut, row.unit),
     tag:
       row.daysOverdue > 0

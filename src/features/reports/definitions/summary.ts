@@ -1,5 +1,5 @@
 import { stockSummary, type SummaryRow } from '@/data/reports/stock-summary';
-import { inOneLine, isolated } from '@/i18n/bidi';
+import { isolated } from '@/i18n/bidi';
 import { formatChange, formatQuantity } from '@/i18n/format';
 
 import { column, figure, itemColumns } from './parts';
@@ -13,7 +13,7 @@ export const summary: Report<SummaryRow> = {
   source: stockSummary,
   view: (row) => ({
     title: row.name,
-    details: [inOneLine(row.sku, row.category, row.unit)],
+    details: [[row.sku, row.category, row.unit]],
     figures: FIGURES.map((name) =>
       figure(name, isolated((name === 'adjusted' ? formatChange : formatQuantity)(row[name]))),
     ),
