@@ -43,6 +43,22 @@ test('a long list pages and sorts, and a scanner and keyboard alone receive stoc
   await expect(page.getByRole('heading', { name: /GP-00001/ })).toBeVisible();
 });
 
+test('a scan opens its item though an earlier search is still in the box', async ({ page }) => {
+  const { store, bytes } = await openNodeStore();
+  await stockYard(store);
+  await seedDatabase(page, bytes());
+  const { press, type } = stepsOn(page);
+
+  await type('Search items', 'ladd');
+  await press(/^Ladder/);
+  await press('Back');
+  await press('All');
+  // A scan is told from typing by the pause before it.
+  await page.waitForTimeout(500);
+  await page.keyboard.type('8901\n');
+  await expect(page.getByRole('heading', { name: 'Drill' })).toBeVisible();
+});
+
 test.describe('with the keyboard open', () => {
   test.use({ viewport: { width: 360, height: 340 } });
 

@@ -138,9 +138,14 @@ test('words that find nothing become the name of a new item, not its code', asyn
   expect(screen.queryByText(/No item has/)).toBeNull();
   await press('Add this item');
   await type('SKU', 'GRD');
+  await press('Fasteners');
   await press('Save');
   await see('0 pcs');
-  expect(await store.read(findItemByCode, 'GRD')).toMatchObject({ name: 'Angle grinder 900', barcode: '' });
+  expect(await store.read(findItemByCode, 'GRD')).toMatchObject({
+    name: 'Angle grinder 900',
+    barcode: '',
+    category: 'Fasteners',
+  });
 });
 
 test('Receive and Adjust show the new balance first, and happen once', async () => {

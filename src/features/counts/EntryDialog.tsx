@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { listCountLines, type CountLine, type OpenCount } from '@/data/count-lines';
 import { clearCount, enterCount } from '@/data/counts';
 import { ok } from '@/domain/problem';
-import { inOneLine } from '@/i18n/bidi';
+import { inOneLine, isolated } from '@/i18n/bidi';
 import { scanLikelihood, withKeys, type KeyRun } from '@/domain/scan';
 import { t } from '@/i18n/t';
 import { Banner, Problems } from '@/ui/Banner';
@@ -81,7 +81,7 @@ export function EntryDialog({ count, first, onwards, onClose }: Props): ReactEle
   const book = t('counts.book', { quantity: line.quantity, unit });
   return (
     <Dialog
-      title={line.name}
+      title={isolated(line.name)}
       sticky={form.dirty}
       onClose={onClose}
       actions={

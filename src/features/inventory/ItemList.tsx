@@ -42,12 +42,13 @@ export function ItemList({ list, selectedId, onOpen }: Props): ReactElement {
       {!(searching && cramped) && (
         <Footer>
           <Button
+            grow
             icon="plus"
             label={t('inventory.addItem')}
             onPress={() => navigation.navigate('ItemForm')}
           />
           <Button
-            grow
+            style={styles.main}
             kind="main"
             icon="truck-outline"
             label={t('inventory.newPass')}
@@ -59,4 +60,4 @@ export function ItemList({ list, selectedId, onOpen }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ rows: { flex: 1 } });
+const styles = StyleSheet.create({ rows: { flex: 1 }, main: { flexGrow: 8, flexShrink: 1 } });

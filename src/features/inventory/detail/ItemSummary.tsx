@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import type { ItemRow } from '@/data/item-search';
+import { isolated } from '@/i18n/bidi';
 import { t } from '@/i18n/t';
 import { Banner } from '@/ui/Banner';
 import { StockBadge } from '@/ui/Tag';
@@ -16,7 +17,7 @@ export function ItemSummary({ item, actions }: { item: ItemRow; actions?: ReactN
     <View style={styles.summary}>
       <View style={styles.head}>
         <Text variant="titleLarge" role="heading" selectable style={styles.fill}>
-          {item.name}
+          {isolated(item.name)}
         </Text>
         {actions}
       </View>

@@ -5,6 +5,7 @@ import { Text } from 'react-native-paper';
 import { problemsOf } from '@/domain/problem';
 import type { StockItem } from '@/domain/stock';
 import { checkDelta, type StockChangeValues } from '@/domain/stock-change';
+import { inOneLine, isolated } from '@/i18n/bidi';
 import { locale } from '@/i18n/locale';
 import { t } from '@/i18n/t';
 import { describeProblem } from '@/i18n/wording';
@@ -15,6 +16,7 @@ import { Dialog } from '@/ui/Dialog';
 import { Figure, Muted } from '@/ui/text';
 import { TextField } from '@/ui/TextField';
 import { space, useColors } from '@/ui/theme';
+import { useAnnouncement } from '@/ui/useAnnouncement';
 import type { Form } from '@/ui/useForm';
 
 interface Props {
@@ -36,6 +38,8 @@ export function StockChangeDialog({ title, item, form, modes, reasons, onClose }
   const delta = checkDelta(item, form.values, locale().decimalMark);
   // Other problems wait for Save, since half a number is often a wrong one.
   const beyond = problemsOf(delta).find(({ code }) => code === 'overStock' || code === 'stockCap');
+  const balance = delta.ok ? t('common.amount', { quantity: item.quantity + delta.value, unit }) : undefined;
+  useAnnouncement(balance && inOneLine(t('inventory.change.after'), balance));
   return (
     <Dialog
       title={title}
@@ -43,11 +47,9 @@ export function StockChangeDialog({ title, item, form, modes, reasons, onClose }
       onClose={onClose}
       actions={
         <>
-          <View accessible aria-live="polite" style={styles.half}>
+          <View accessible role="status" style={styles.half}>
             <Muted variant="bodySmall">{t('inventory.change.after')}</Muted>
-            <Figure style={{ color: colors.primary }}>
-              {delta.ok ? t('common.amount', { quantity: item.quantity + delta.value, unit }) : '–'}
-            </Figure>
+            <Figure style={{ color: colors.primary }}>{balance ?? '–'}</Figure>
           </View>
           <Button
             kind="main"
@@ -61,7 +63,7 @@ export function StockChangeDialog({ title, item, form, modes, reasons, onClose }
     >
       <View accessible style={styles.item}>
         <Text variant="bodyLarge" numberOfLines={2} style={styles.name}>
-          {item.name}
+          {isolated(item.name)}
         </Text>
         <Muted>{t('inventory.change.inStock', { quantity: item.quantity, unit })}</Muted>
       </View>

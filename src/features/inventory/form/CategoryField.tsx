@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { listCategories } from '@/data/categories';
 import { t } from '@/i18n/t';
 import { useRead } from '@/ui/books/reads';
-import { Chip, ChipWrap } from '@/ui/Chips';
+import { Chip, ChipBar } from '@/ui/Chips';
 import { TextField, type TextFieldProps } from '@/ui/TextField';
+import { space } from '@/ui/theme';
 
 const SUGGESTIONS = 6;
 
@@ -16,11 +17,16 @@ export function CategoryField(binding: Omit<TextFieldProps, 'label'>): ReactElem
   return (
     <View>
       <TextField label={t('inventory.field.category')} autoCapitalize="sentences" {...binding} />
-      <ChipWrap>
-        {offered.map(({ id, name }) => (
-          <Chip key={id} label={name} onPress={() => binding.onChangeText?.(name)} />
-        ))}
-      </ChipWrap>
+      <View style={styles.offered}>
+        <ChipBar>
+          {offered.map(({ id, name }) => (
+            <Chip key={id} label={name} onPress={() => binding.onChangeText?.(name)} />
+          ))}
+        </ChipBar>
+      </View>
     </View>
   );
 }
+
+// One line, out to the form's edges, so that the fields below stay still while a category is typed.
+const styles = StyleSheet.create({ offered: { marginHorizontal: -space.lg } });
