@@ -8,7 +8,7 @@ import { foreignKeyChecks } from './audit/links';
 import { everyKindHasSeries, numberChecks } from './audit/numbers';
 import { balancesChain, stockIsLastBalance } from './audit/stock';
 import type { Db } from './store';
-import { checkSeals, type SealCheck } from './verify';
+import { checkSeals, type SealCheck } from './seal-chain';
 
 /** Runs one step. A `Store` is one, and lets writes in between steps. */
 export interface Reader {

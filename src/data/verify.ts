@@ -9,8 +9,6 @@ import { prepared } from './prepared';
 import { documents, series } from './schema';
 import type { Db } from './store';
 
-export { checkSeals, type SealCheck } from './seal-chain';
-
 export type Verification =
   /** `codeCompared` is false where only a number was given. */
   | { verdict: 'valid' | 'cancelled'; pass: StoreDocument; codeCompared: boolean }

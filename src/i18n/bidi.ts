@@ -2,13 +2,12 @@ import { directionOf } from '@/domain/language';
 
 import { currentLanguage } from './languages';
 
-const STARTS_IN_ARABIC_SCRIPT = /^[\u0621-\u064a\u0671-\u06d3]/;
+/** Begins in Arabic script, or with an isolate: a line of isolates, isolated again, would run left to right. */
+const IN_ORDER = /^[\u0621-\u064a\u0671-\u06d3\u2068]/;
 
 /** Keeps a value in its own order among right-to-left words, which would turn "+91 98765" or "2 inch pipe" round. */
 export function isolated(text: string): string {
-  return directionOf(currentLanguage()) === 'rtl' && !STARTS_IN_ARABIC_SCRIPT.test(text)
-    ? `\u2068${text}\u2069`
-    : text;
+  return directionOf(currentLanguage()) === 'rtl' && !IN_ORDER.test(text) ? `\u2068${text}\u2069` : text;
 }
 
 /** Short facts on one line of a screen. Empty ones are left out. */

@@ -53,7 +53,12 @@ export function SampleSwitch({ children }: { children: ReactNode }): ReactElemen
           },
         ]}
       >
-        <Text variant="titleSmall" style={[styles.fill, { color: colors.onPrimaryContainer }]}>
+        <Text
+          variant="titleSmall"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.3}
+          style={[styles.fill, { color: colors.onPrimaryContainer }]}
+        >
           {t('sample.banner')}
         </Text>
         <Button kind="text" label={t('sample.leave')} onPress={leave} style={styles.leave} />
