@@ -158,3 +158,14 @@ test.describe('on a phone on its side', () => {
     await expect(button('Import items')).toBeInViewport({ ratio: 1 });
   });
 });
+
+test.describe('on an upright tablet', () => {
+  test.use({ viewport: { width: 744, height: 1133 } });
+  test('an item stands beside the list, and a report takes the screen', async ({ page }) => {
+    const { press, button } = await openStore(page);
+    for (const name of ['New gate pass', 'Receive stock']) await expect(button(name)).toBeInViewport();
+    await press('Reports');
+    await press(/^Stock summary/);
+    await expect(button('Back')).toBeVisible();
+  });
+});

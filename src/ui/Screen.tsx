@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AboveKeyboard } from './AboveKeyboard';
 import { AppBar, type AppBarProps } from './AppBar';
 import { useBreakpoints } from './breakpoints';
-import { ButtonRow } from './layout';
+import { Footer } from './Footer';
 import { NoticeShelf } from './NoticeShelf';
 import { Page } from './Page';
 import { column, space, useColors } from './theme';
@@ -23,17 +23,6 @@ interface Props extends AppBarProps {
   /** For a page with nothing to tab to, which a keyboard could not otherwise scroll. */
   textOnly?: boolean;
   children: ReactNode;
-}
-
-/** The foot of a screen or of one of its panes. */
-export function Footer({ children }: { children: ReactNode }): ReactElement {
-  const colors = useColors();
-  return (
-    <View style={[styles.footer, { borderColor: colors.outlineVariant }]}>
-      <NoticeShelf onFooter />
-      <ButtonRow style={styles.buttons}>{children}</ButtonRow>
-    </View>
-  );
 }
 
 export function Screen({ footer, body = 'form', textOnly, children, ...bar }: Props): ReactElement {
@@ -72,6 +61,4 @@ export function Screen({ footer, body = 'form', textOnly, children, ...bar }: Pr
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   rows: { paddingBottom: space.xl },
-  footer: { borderTopWidth: StyleSheet.hairlineWidth },
-  buttons: { ...column, paddingHorizontal: space.lg, paddingVertical: space.sm },
 });

@@ -1,9 +1,14 @@
 import { useWindowDimensions } from 'react-native';
 
 const RAIL_WIDTH = 600;
-const TWO_PANE_WIDTH = 840;
+/** The smallest iPad, upright, is 744 wide. A phone on its side can be too, but its notch takes the room. */
+const UPRIGHT_TABLET = { width: 740, height: 600 };
+const WIDE_WIDTH = 840;
 
-export function useBreakpoints(): { rail: boolean; twoPane: boolean } {
-  const { width } = useWindowDimensions();
-  return { rail: width >= RAIL_WIDTH, twoPane: width >= TWO_PANE_WIDTH };
+/** `twoPane` has room for a detail beside its list, and `wide` for a table there. */
+export function useBreakpoints(): { rail: boolean; twoPane: boolean; wide: boolean } {
+  const { width, height } = useWindowDimensions();
+  const wide = width >= WIDE_WIDTH;
+  const tablet = width >= UPRIGHT_TABLET.width && height >= UPRIGHT_TABLET.height;
+  return { rail: width >= RAIL_WIDTH, twoPane: wide || tablet, wide };
 }

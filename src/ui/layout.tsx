@@ -47,6 +47,6 @@ const styles = StyleSheet.create({
   section: { gap: space.md },
   inset: { paddingHorizontal: space.lg, paddingTop: space.xl, paddingBottom: space.xs },
   panes: { flex: 1, flexDirection: 'row' },
-  list: { flex: 5, borderEndWidth: 1 },
+  list: { flex: 5, minWidth: 330, borderEndWidth: 1 },
   detail: { flex: 6 },
 });

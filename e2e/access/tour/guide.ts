@@ -66,7 +66,8 @@ export function guideOn(app: App, language: Language, look: (stop: string) => Pr
     },
     /** A tablet shows a detail beside its list, with nothing to leave. */
     async leaveDetail() {
-      if (page.viewportSize()!.width < 840) await back();
+      await settle(page);
+      if (await steps.button(word('common.back')).isVisible()) await back();
     },
     async enterSample() {
       await page.goto('/');

@@ -18,7 +18,7 @@ import { Folded } from '@/ui/Folded';
 import { ButtonRow, Section, TwoPanes } from '@/ui/layout';
 import { Page } from '@/ui/Page';
 import { PagedList } from '@/ui/PagedList';
-import { Footer } from '@/ui/Screen';
+import { Footer } from '@/ui/Footer';
 import { EmptyState, Loaded } from '@/ui/states';
 import { space } from '@/ui/theme';
 

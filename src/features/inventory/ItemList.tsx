@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { t } from '@/i18n/t';
 import { Button } from '@/ui/Button';
 import { PagedList } from '@/ui/PagedList';
-import { Footer } from '@/ui/Screen';
+import { Footer } from '@/ui/Footer';
 import { useCramped } from '@/ui/useCramped';
 
 import { useAppNavigation } from '../routes';

@@ -7,7 +7,8 @@ import { useBreakpoints } from '@/ui/breakpoints';
 import { Button } from '@/ui/Button';
 import { TwoPanes } from '@/ui/layout';
 import { Row } from '@/ui/Row';
-import { Footer, Screen } from '@/ui/Screen';
+import { Footer } from '@/ui/Footer';
+import { Screen } from '@/ui/Screen';
 import { space } from '@/ui/theme';
 
 import { useAppNavigation } from '../routes';
@@ -32,9 +33,9 @@ function SidePane({ title, actions, children }: FrameProps): ReactElement {
 
 export function ReportsScreen(): ReactElement {
   const navigation = useAppNavigation();
-  const { twoPane } = useBreakpoints();
+  const { wide } = useBreakpoints();
   const [beside, setBeside] = useState<ReportChoice>({ name: 'register' });
-  const open = twoPane ? setBeside : (choice: ReportChoice) => navigation.navigate('Report', choice);
+  const open = wide ? setBeside : (choice: ReportChoice) => navigation.navigate('Report', choice);
 
   const list = (
     <>
@@ -46,7 +47,7 @@ export function ReportsScreen(): ReactElement {
             icon={REPORTS[name].icon}
             title={t(`reports.${name}.title`)}
             detail={t(`reports.${name}.about`)}
-            selected={twoPane && name === beside.name}
+            selected={wide && name === beside.name}
             onPress={() => open({ name })}
           />
         ))}
@@ -64,7 +65,7 @@ export function ReportsScreen(): ReactElement {
   );
   return (
     <Screen title={t('common.tabs.reports')} body="fill">
-      {twoPane ? (
+      {wide ? (
         <TwoPanes
           list={list}
           detail={<ReportPane key={JSON.stringify(beside)} choice={beside} Frame={SidePane} />}

@@ -8,7 +8,7 @@ import { usePages } from '@/ui/books/reads';
 import { Button } from '@/ui/Button';
 import { Section } from '@/ui/layout';
 import { PagedList } from '@/ui/PagedList';
-import { Footer } from '@/ui/Screen';
+import { Footer } from '@/ui/Footer';
 import { Muted } from '@/ui/text';
 import { space } from '@/ui/theme';
 
