@@ -36,7 +36,6 @@ const DATE = { day: 'numeric', month: 'short', year: 'numeric' } as const;
 const TIME = { hour: 'numeric', minute: '2-digit' } as const;
 
 export const formatDate = clockFormat(DATE);
-export const formatTime = clockFormat(TIME);
 export const formatDateTime = clockFormat({ ...DATE, ...TIME });
 export const formatShortDate = clockFormat({ day: 'numeric', month: 'short' });
 

@@ -14,7 +14,7 @@ import { must } from '../support/books';
 type Source = string | Uint8Array;
 type Options = Choices & { store?: Store; addUp?: boolean };
 
-export async function tryPlan(source: Source, { store, addUp, ...choices }: Options = {}) {
+async function tryPlan(source: Source, { store, addUp, ...choices }: Options = {}) {
   const bytes = typeof source === 'string' ? new Uint8Array(Buffer.from(source)) : source;
   const file = await readFile({ name: 'stock', bytes });
   if (!file.ok) return file;
