@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { SampleSwitch } from '@/features/sample/SampleSwitch';
 import { applyLanguage, useChosenLanguage, useLanguage } from '@/features/settings/app-language';
 import { setLocale } from '@/i18n/locale';
-import { deviceLocale } from '@/platform/locale';
-import { logUncaughtErrors } from '@/platform/uncaught-errors';
+import { deviceLocale } from '@/platform/device/locale';
+import { logUncaughtErrors } from '@/platform/errors/uncaught-errors';
 
 import { ErrorBoundary } from './ErrorBoundary';
 import { Frame } from './Frame';

@@ -1,8 +1,8 @@
 import { Component, type ReactElement, type ReactNode } from 'react';
 
 import { t } from '@/i18n/t';
-import { logError } from '@/platform/log';
-import { shareLog } from '@/platform/share-log';
+import { logError } from '@/platform/errors/log';
+import { shareLog } from '@/platform/errors/share-log';
 import { Button } from '@/ui/Button';
 import { Screen } from '@/ui/Screen';
 import { EmptyState } from '@/ui/states';

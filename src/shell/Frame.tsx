@@ -5,7 +5,7 @@ import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { useLanguage } from '@/features/settings/app-language';
-import { rootViewProps } from '@/platform/direction';
+import { rootViewProps } from '@/platform/device/direction';
 import { Icon } from '@/ui/Icon';
 import { Notices } from '@/ui/Notices';
 import { darkTheme, fittedTo, lightTheme } from '@/ui/theme';

@@ -17,7 +17,7 @@ import { SetupScreen } from '@/features/business/SetupScreen';
 import type { Routes } from '@/features/routes';
 import { useLanguage } from '@/features/settings/app-language';
 import { t } from '@/i18n/t';
-import { useBackSteps } from '@/platform/back';
+import { useBackSteps } from '@/platform/device/back';
 import { useRead } from '@/ui/books/reads';
 import { Loaded } from '@/ui/states';
 

@@ -11,7 +11,7 @@ import {
 import { Modal, Platform, StyleSheet } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { useBackSteps } from '@/platform/back';
+import { useBackSteps } from '@/platform/device/back';
 
 import { OnBar } from './IconButton';
 import { useOpenDialog } from './open-dialogs';

@@ -1,12 +1,12 @@
 import { configureFonts, MD3DarkTheme, MD3LightTheme, useTheme, type MD3Theme } from 'react-native-paper';
 
 import type { Language } from '@/domain/language';
-import { START_ALIGNED } from '@/platform/direction';
+import { START_ALIGNED } from '@/platform/device/direction';
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 export const RADIUS = 6;
 export const TARGET = 48;
-export const FORM_WIDTH = 640;
+const FORM_WIDTH = 640;
 /** The style of a column that a tablet keeps narrow. */
 export const column = { width: '100%', maxWidth: FORM_WIDTH, alignSelf: 'center' } as const;
 

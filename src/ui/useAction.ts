@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 
 import { refuse, type Result } from '@/domain/problem';
 import { describeProblem } from '@/i18n/wording';
-import { logError } from '@/platform/log';
+import { logError } from '@/platform/errors/log';
 
 import { useNotify } from './Notices';
 

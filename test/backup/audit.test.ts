@@ -4,7 +4,7 @@ import { cancelPass } from '@/data/passes';
 import { drizzleOver } from '@/data/store';
 import { EMPTY_ITEM } from '@/domain/item';
 import { describeFinding } from '@/features/backup/finding-words';
-import { connectTo } from '@/platform/database';
+import { connectTo } from '@/platform/books/database';
 import { deserializeDatabaseAsync } from 'expo-sqlite';
 
 import { addItem, issue, must, setUpBusiness } from '../support/books';

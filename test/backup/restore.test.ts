@@ -18,7 +18,7 @@ import { prepareSnapshot } from '@/features/backup/candidate';
 import { restore } from '@/features/backup/restore';
 import { listSnapshots, takeSnapshot } from '@/features/backup/snapshots';
 import { describeProblem } from '@/i18n/wording';
-import { readNotes } from '@/platform/device-notes';
+import { readNotes } from '@/platform/device/device-notes';
 
 import { dialogs } from '../fakes/dialogs';
 import { CACHE, disk, OUTSIDE } from '../fakes/disk';

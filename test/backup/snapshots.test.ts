@@ -3,8 +3,8 @@ import { problemsOf } from '@/domain/problem';
 import { SNAPSHOTS_KEPT } from '@/domain/snapshot';
 import { prepareSnapshot } from '@/features/backup/candidate';
 import { listSnapshots, takeDailySnapshotIfDue, takeSnapshot } from '@/features/backup/snapshots';
-import { chooseBackupFolder } from '@/platform/backup-folder';
-import { readNotes } from '@/platform/device-notes';
+import { chooseBackupFolder } from '@/platform/books/backup-folder';
+import { readNotes } from '@/platform/device/device-notes';
 import { File } from 'expo-file-system';
 
 import { disk, DOCUMENTS, OUTSIDE } from '../fakes/disk';

@@ -5,7 +5,7 @@ import { makeBackup } from '@/features/backup/make-backup';
 import { openBooks } from '@/features/backup/open-books';
 import { preparePickedFile, type RestoreTarget } from '@/features/backup/candidate';
 import { restore } from '@/features/backup/restore';
-import { connectTo } from '@/platform/database';
+import { connectTo } from '@/platform/books/database';
 import { deserializeDatabaseAsync } from 'expo-sqlite';
 
 import { dialogs } from '../fakes/dialogs';

@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 import { SNAPSHOTS_KEPT } from '@/domain/snapshot';
-import { chooseBackupFolder, copyToBackupFolder } from '@/platform/backup-folder';
-import { changeNotes, readNotes } from '@/platform/device-notes';
+import { chooseBackupFolder, copyToBackupFolder } from '@/platform/books/backup-folder';
+import { changeNotes, readNotes } from '@/platform/device/device-notes';
 import { CACHE, disk, DOCUMENTS, OUTSIDE } from '../fakes/disk';
 import { pickers } from '../fakes/pickers';
 

@@ -1,7 +1,7 @@
 import { DrizzleQueryError } from 'drizzle-orm';
-import { LOG_PAGE_BYTES, logError } from '@/platform/log';
-import { shareLog } from '@/platform/share-log';
-import { logUncaughtErrors } from '@/platform/uncaught-errors';
+import { LOG_PAGE_BYTES, logError } from '@/platform/errors/log';
+import { shareLog } from '@/platform/errors/share-log';
+import { logUncaughtErrors } from '@/platform/errors/uncaught-errors';
 import { dialogs } from '../fakes/dialogs';
 import { disk } from '../fakes/disk';
 

@@ -1,10 +1,10 @@
 import { Platform } from 'react-native';
-import { pickFile, pickStoredFile, saveFile, saveStoredFile } from '@/platform/files';
-import { safeFileName } from '@/platform/file-name';
-import { pickLogo } from '@/platform/logo';
-import { clearOutbox, putInOutbox } from '@/platform/outbox';
-import { printHtml, savePdf, sharePdf } from '@/platform/print';
-import { shareFile, shareText } from '@/platform/share';
+import { safeFileName } from '@/platform/exchange/file-name';
+import { pickFile, pickStoredFile, saveFile, saveStoredFile } from '@/platform/exchange/files';
+import { pickLogo } from '@/platform/exchange/logo';
+import { clearOutbox, putInOutbox } from '@/platform/exchange/outbox';
+import { printHtml, savePdf, sharePdf } from '@/platform/exchange/print';
+import { shareFile, shareText } from '@/platform/exchange/share';
 import { dialogs, readFile } from '../fakes/dialogs';
 import { CACHE, disk, OUTSIDE } from '../fakes/disk';
 import { pickers } from '../fakes/pickers';

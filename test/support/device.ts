@@ -1,7 +1,7 @@
 import { migrate } from '@/data/migrate';
 import { MIGRATIONS } from '@/data/migration-list';
 import { Store } from '@/data/store';
-import { connectTo, DATABASE_NAME } from '@/platform/database';
+import { connectTo, DATABASE_NAME } from '@/platform/books/database';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { disk } from '../fakes/disk';
 import { closeAllDatabases } from '../fakes/native-sqlite';

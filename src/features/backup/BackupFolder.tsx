@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { SNAPSHOTS_KEPT } from '@/domain/snapshot';
 import { t } from '@/i18n/t';
-import { chooseBackupFolder } from '@/platform/backup-folder';
-import { changeNotes } from '@/platform/device-notes';
+import { chooseBackupFolder } from '@/platform/books/backup-folder';
+import { changeNotes } from '@/platform/device/device-notes';
 import { Banner } from '@/ui/Banner';
 import { useStore } from '@/ui/books/BooksProvider';
 import { Button } from '@/ui/Button';

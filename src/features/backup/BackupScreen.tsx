@@ -3,8 +3,8 @@ import { Text } from 'react-native-paper';
 
 import { SNAPSHOTS_KEPT } from '@/domain/snapshot';
 import { t } from '@/i18n/t';
-import { canKeepFolder } from '@/platform/backup-folder';
-import { OFFER_WAYS } from '@/platform/database-copies';
+import { canKeepFolder } from '@/platform/books/backup-folder';
+import { OFFER_WAYS } from '@/platform/books/database-copies';
 import { Banner, Problems } from '@/ui/Banner';
 import { useStore } from '@/ui/books/BooksProvider';
 import { Button } from '@/ui/Button';

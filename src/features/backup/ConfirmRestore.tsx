@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { DOCUMENT_KINDS, type DocumentKind } from '@/domain/document';
 import { documentNumber } from '@/domain/series';
 import { t } from '@/i18n/t';
-import { useBackSteps } from '@/platform/back';
+import { useBackSteps } from '@/platform/device/back';
 import { Problems } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { Folded } from '@/ui/Folded';

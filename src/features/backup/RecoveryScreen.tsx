@@ -3,8 +3,8 @@ import { ActivityIndicator } from 'react-native-paper';
 
 import { backupFileName } from '@/domain/backup-file';
 import { t } from '@/i18n/t';
-import { copyOfLiveFile, OFFER_WAYS } from '@/platform/database-copies';
-import { shareLog } from '@/platform/share-log';
+import { copyOfLiveFile, OFFER_WAYS } from '@/platform/books/database-copies';
+import { shareLog } from '@/platform/errors/share-log';
 import { ConfirmDialog } from '@/ui/ConfirmDialog';
 import { Section } from '@/ui/layout';
 import { Row, type RowProps } from '@/ui/Row';

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { Snapshot } from '@/domain/snapshot';
 import { formatDateTime } from '@/i18n/format';
 import { t } from '@/i18n/t';
-import { logError } from '@/platform/log';
+import { logError } from '@/platform/errors/log';
 import { Section } from '@/ui/layout';
 import { Row } from '@/ui/Row';
 import { Muted } from '@/ui/text';

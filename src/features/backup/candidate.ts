@@ -6,9 +6,9 @@ import { drizzleOver, type Db, type Store } from '@/data/store';
 import { MAX_BACKUP_BYTES, timeInFileName } from '@/domain/backup-file';
 import { ok, refuse, type Result } from '@/domain/problem';
 import type { Snapshot } from '@/domain/snapshot';
-import { pickDatabaseFile } from '@/platform/database-copies';
-import type { DatabaseFile } from '@/platform/database-file';
-import { copyOfSnapshot } from '@/platform/snapshot-files';
+import { pickDatabaseFile } from '@/platform/books/database-copies';
+import type { DatabaseFile } from '@/platform/books/database-file';
+import { copyOfSnapshot } from '@/platform/books/snapshot-files';
 
 import { refusalFor } from './failures';
 import { describeFinding } from './finding-words';

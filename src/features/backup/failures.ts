@@ -1,7 +1,7 @@
 import { isStorageFull } from '@/data/connection';
 import { refuse, type Refusal } from '@/domain/problem';
-import { isStorageFull as isDeviceFull } from '@/platform/free-space';
-import { logError } from '@/platform/log';
+import { isStorageFull as isDeviceFull } from '@/platform/errors/free-space';
+import { logError } from '@/platform/errors/log';
 
 /** Copying a database can run out of space in SQLite or in the file system, and each says so its own way. */
 export function refusalFor(

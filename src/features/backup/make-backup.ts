@@ -5,10 +5,10 @@ import { isSampleStore } from '@/data/sample-mark';
 import { drizzleOver, type Store } from '@/data/store';
 import { backupFileName } from '@/domain/backup-file';
 import { ok, refuse, type Result } from '@/domain/problem';
-import { copyOfBooks } from '@/platform/database-copies';
-import type { DatabaseFile, OfferWay } from '@/platform/database-file';
-import { changeNotes } from '@/platform/device-notes';
-import type { Handover } from '@/platform/handover';
+import { copyOfBooks } from '@/platform/books/database-copies';
+import type { DatabaseFile, OfferWay } from '@/platform/books/database-file';
+import { changeNotes } from '@/platform/device/device-notes';
+import type { Handover } from '@/platform/exchange/handover';
 
 import { refusalFor } from './failures';
 import { closeQuietly, stage } from './staging';

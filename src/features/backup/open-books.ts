@@ -5,8 +5,8 @@ import { databaseState, migrate, tuneConnection } from '@/data/migrate';
 import { MIGRATIONS } from '@/data/migration-list';
 import { drizzleOver } from '@/data/store';
 import { ok, type Refusal, type Result } from '@/domain/problem';
-import { changeNotes, readNotes } from '@/platform/device-notes';
-import { deleteLiveDatabase, liveFileSize, openLiveDatabase } from '@/platform/live-database';
+import { deleteLiveDatabase, liveFileSize, openLiveDatabase } from '@/platform/books/live-database';
+import { changeNotes, readNotes } from '@/platform/device/device-notes';
 
 import { refusalFor } from './failures';
 import { holding, keepSnapshot, listSnapshots } from './snapshots';

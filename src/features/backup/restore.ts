@@ -7,9 +7,9 @@ import { isSampleStore } from '@/data/sample-mark';
 import { listSeries, nextNumber } from '@/data/series';
 import { drizzleOver } from '@/data/store';
 import { ok, refuse, type Result } from '@/domain/problem';
-import { closingAfter, copyDatabase } from '@/platform/database';
-import { changeNotes } from '@/platform/device-notes';
-import { openLiveDatabase } from '@/platform/live-database';
+import { closingAfter, copyDatabase } from '@/platform/books/database';
+import { openLiveDatabase } from '@/platform/books/live-database';
+import { changeNotes } from '@/platform/device/device-notes';
 
 import type { Candidate, RestoreTarget } from './candidate';
 import { refusalFor } from './failures';

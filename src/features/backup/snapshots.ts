@@ -13,9 +13,9 @@ import {
   type Snapshot,
   type SnapshotReason,
 } from '@/domain/snapshot';
-import { copyToBackupFolder } from '@/platform/backup-folder';
-import type { Lender } from '@/platform/database-file';
-import { deleteSnapshotFile, listSnapshotFiles, writeSnapshotFile } from '@/platform/snapshot-files';
+import { copyToBackupFolder } from '@/platform/books/backup-folder';
+import type { Lender } from '@/platform/books/database-file';
+import { deleteSnapshotFile, listSnapshotFiles, writeSnapshotFile } from '@/platform/books/snapshot-files';
 
 import { refusalFor } from './failures';
 

@@ -8,9 +8,9 @@ import { drizzleOver } from '@/data/store';
 import { checkBackupHeader, HEADER_BYTES } from '@/domain/backup-file';
 import type { Finding } from '@/domain/finding';
 import { ok, refuse, type Result } from '@/domain/problem';
-import { closeDatabase, closingAfter, openScratchDatabase } from '@/platform/database';
-import type { DatabaseFile } from '@/platform/database-file';
-import { logError } from '@/platform/log';
+import { closeDatabase, closingAfter, openScratchDatabase } from '@/platform/books/database';
+import type { DatabaseFile } from '@/platform/books/database-file';
+import { logError } from '@/platform/errors/log';
 
 import { refusalFor } from './failures';
 

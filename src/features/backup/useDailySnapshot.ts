@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
 import type { Store } from '@/data/store';
-import { logError } from '@/platform/log';
+import { logError } from '@/platform/errors/log';
 
 import { takeDailySnapshotIfDue } from './snapshots';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Image, StyleSheet } from 'react-native';
 
 import { t } from '@/i18n/t';
-import { pickLogo } from '@/platform/logo';
+import { pickLogo } from '@/platform/exchange/logo';
 import { Button } from '@/ui/Button';
 import { IconButton } from '@/ui/IconButton';
 import { ButtonRow } from '@/ui/layout';

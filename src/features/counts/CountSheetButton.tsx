@@ -5,7 +5,7 @@ import { countSheetName, countSheetTable, readCountSheet } from '@/documents/cou
 import { checkPrintable } from '@/documents/table-pages';
 import { ExportMenu } from '@/features/export/ExportMenu';
 import { t } from '@/i18n/t';
-import { printHtml } from '@/platform/print';
+import { printHtml } from '@/platform/exchange/print';
 import { useStore } from '@/ui/books/BooksProvider';
 import { IconButton } from '@/ui/IconButton';
 import { useAction } from '@/ui/useAction';

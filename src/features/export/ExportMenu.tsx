@@ -5,7 +5,7 @@ import type { TableFormat } from '@/documents/tables/table-file';
 import type { Watcher } from '@/domain/pace';
 import type { Problem, Result } from '@/domain/problem';
 import { t } from '@/i18n/t';
-import { shareFile } from '@/platform/share';
+import { shareFile } from '@/platform/exchange/share';
 import { ActionMenu, type MenuChoice } from '@/ui/ActionMenu';
 import { Problems } from '@/ui/Banner';
 import { Button } from '@/ui/Button';

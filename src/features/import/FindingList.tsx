@@ -5,7 +5,7 @@ import { describeFinding, findingsTable } from '@/documents/tables/findings-tabl
 import type { Finding, FindingKind } from '@/domain/import/findings';
 import { inOneLine } from '@/i18n/bidi';
 import { t } from '@/i18n/t';
-import { useBackSteps } from '@/platform/back';
+import { useBackSteps } from '@/platform/device/back';
 import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { Tag } from '@/ui/Tag';

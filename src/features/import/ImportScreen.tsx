@@ -5,7 +5,7 @@ import type { Finding } from '@/domain/import/findings';
 import { inMegabytes, MAX_FILE_BYTES, MAX_ITEM_ROWS } from '@/domain/import/limits';
 import { ok, type Problem } from '@/domain/problem';
 import { t } from '@/i18n/t';
-import { pickFile } from '@/platform/files';
+import { pickFile } from '@/platform/exchange/files';
 import { Problems } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { Screen } from '@/ui/Screen';

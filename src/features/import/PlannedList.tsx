@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import type { Plan, PlannedItem } from '@/domain/import/plan';
 import { inOneLine } from '@/i18n/bidi';
 import { t } from '@/i18n/t';
-import { useBackSteps } from '@/platform/back';
+import { useBackSteps } from '@/platform/device/back';
 import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { Figure, Muted } from '@/ui/text';

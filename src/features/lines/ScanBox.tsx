@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useImperativeHandle, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
 
-import { useScannerFocus } from '@/platform/scanner-focus';
+import { useScannerFocus } from '@/platform/device/scanner-focus';
 import { useAnyDialogOpen } from '@/ui/open-dialogs';
 import { SearchBox } from '@/ui/SearchBox';
 import type { Focusable } from '@/ui/TextField';

@@ -1,6 +1,6 @@
 import { useIsFocused, useNavigation, usePreventRemove } from '@react-navigation/native';
 
-import { useBackSteps } from '@/platform/back';
+import { useBackSteps } from '@/platform/device/back';
 
 /** Makes Android's Back, the browser's Back and the swipe of iOS each go back one step, while there is one. */
 export function useStepBack(step: number, back: () => void): void {

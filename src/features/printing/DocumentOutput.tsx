@@ -6,9 +6,9 @@ import { readRecordPages, readRecordText } from '@/documents/records/stored-reco
 import { PAPERS } from '@/domain/paper';
 import type { Result } from '@/domain/problem';
 import { t } from '@/i18n/t';
-import type { Handover, PrintJob } from '@/platform/handover';
-import { printHtml, savePdf, sharePdf } from '@/platform/print';
-import { shareText } from '@/platform/share';
+import type { Handover, PrintJob } from '@/platform/exchange/handover';
+import { printHtml, savePdf, sharePdf } from '@/platform/exchange/print';
+import { shareText } from '@/platform/exchange/share';
 import { ActionMenu } from '@/ui/ActionMenu';
 import { useStore } from '@/ui/books/BooksProvider';
 import { Button } from '@/ui/Button';

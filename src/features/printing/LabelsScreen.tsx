@@ -5,7 +5,7 @@ import { getLabelStart, type LabelStart } from '@/data/labels';
 import type { LabelItem } from '@/domain/label';
 import { refuse } from '@/domain/problem';
 import { t } from '@/i18n/t';
-import { printHtml } from '@/platform/print';
+import { printHtml } from '@/platform/exchange/print';
 import { useStore } from '@/ui/books/BooksProvider';
 import { useRead } from '@/ui/books/reads';
 import { Button } from '@/ui/Button';

@@ -6,7 +6,7 @@ import { readTestPage } from '@/documents/records/test-page';
 import { PAPERS } from '@/domain/paper';
 import { formatNumber } from '@/i18n/format';
 import { t } from '@/i18n/t';
-import { printHtml } from '@/platform/print';
+import { printHtml } from '@/platform/exchange/print';
 import { useStore } from '@/ui/books/BooksProvider';
 import { useRead } from '@/ui/books/reads';
 import { usePreference } from '@/ui/books/usePreference';

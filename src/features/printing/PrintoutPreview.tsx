@@ -4,7 +4,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { previewOf, type Preview } from '@/documents/layout/preview';
 import type { Printout } from '@/documents/layout/printout';
 import { t } from '@/i18n/t';
-import { PageView } from '@/platform/PageView';
+import { PageView } from '@/platform/exchange/PageView';
 import { Icon } from '@/ui/Icon';
 import { Muted } from '@/ui/text';
 import { space, useColors } from '@/ui/theme';

@@ -10,7 +10,7 @@ import type { Result } from '@/domain/problem';
 import { inOneLine } from '@/i18n/bidi';
 import { printLanguage } from '@/i18n/languages';
 import { t } from '@/i18n/t';
-import { savePdf } from '@/platform/print';
+import { savePdf } from '@/platform/exchange/print';
 import { useStore } from '@/ui/books/BooksProvider';
 import { useNotify } from '@/ui/Notices';
 

@@ -3,7 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 
 import type { Batches, ReportArgs, ReportSource } from '@/data/reports/reading';
 import { pacer } from '@/domain/pace';
-import { logError } from '@/platform/log';
+import { logError } from '@/platform/errors/log';
 import { useStore } from '@/ui/books/BooksProvider';
 import type { Pages } from '@/ui/books/reads';
 

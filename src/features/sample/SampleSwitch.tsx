@@ -6,7 +6,7 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 import type { Store } from '@/data/store';
 import { ok } from '@/domain/problem';
 import { t } from '@/i18n/t';
-import { logError } from '@/platform/log';
+import { logError } from '@/platform/errors/log';
 import { BooksProvider } from '@/ui/books/BooksProvider';
 import { Button } from '@/ui/Button';
 import { space, useColors } from '@/ui/theme';

@@ -7,7 +7,7 @@ import { Store } from '@/data/store';
 import type { Language } from '@/domain/language';
 import { currentLanguage } from '@/i18n/languages';
 import { locale } from '@/i18n/locale';
-import { closeDatabase, openScratchDatabase } from '@/platform/database';
+import { closeDatabase, openScratchDatabase } from '@/platform/books/database';
 
 import { tradeForAMonth } from './sample-month';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Text } from 'react-native-paper';
 
 import { t } from '@/i18n/t';
-import { appVersion } from '@/platform/app-version';
+import { appVersion } from '@/platform/device/app-version';
 import { Section } from '@/ui/layout';
 import { Screen } from '@/ui/Screen';
 import { Muted } from '@/ui/text';

@@ -5,7 +5,7 @@ import { setPreference } from '@/data/preferences';
 import { LANGUAGES, type Language } from '@/domain/language';
 import { LANGUAGE_NAMES } from '@/i18n/languages';
 import { t } from '@/i18n/t';
-import { restartToLayOut } from '@/platform/direction';
+import { restartToLayOut } from '@/platform/device/direction';
 import { ActionMenu, type MenuChoice } from '@/ui/ActionMenu';
 import { useStore } from '@/ui/books/BooksProvider';
 import { usePreference } from '@/ui/books/usePreference';

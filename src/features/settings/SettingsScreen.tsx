@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { t } from '@/i18n/t';
-import { shareLog } from '@/platform/share-log';
+import { shareLog } from '@/platform/errors/share-log';
 import { Section } from '@/ui/layout';
 import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';

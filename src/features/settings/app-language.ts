@@ -4,9 +4,9 @@ import { APP_LANGUAGE } from '@/data/language';
 import { getPreference } from '@/data/preferences';
 import { bestLanguage, type Language } from '@/domain/language';
 import { currentLanguage, onLanguageChange, speak } from '@/i18n/languages';
-import { keepDirection, layOutFor } from '@/platform/direction';
-import { deviceLocale } from '@/platform/locale';
-import { logError } from '@/platform/log';
+import { keepDirection, layOutFor } from '@/platform/device/direction';
+import { deviceLocale } from '@/platform/device/locale';
+import { logError } from '@/platform/errors/log';
 import { useRead } from '@/ui/books/reads';
 
 /** The language that a choice means: null follows the device. */

@@ -3,7 +3,7 @@ import { useEffect, useId, useMemo } from 'react';
 
 import type { Page, PageArgs } from '@/data/page';
 import type { Query } from '@/data/store';
-import { logError } from '@/platform/log';
+import { logError } from '@/platform/errors/log';
 
 import { useScreenVisible } from '../useScreenVisible';
 import { useStore } from './BooksProvider';

@@ -1,5 +1,6 @@
 import { ok, type Result } from '@/domain/problem';
-import { callDevice } from './device-call';
+import { callDevice } from '@/platform/errors/device-call';
+
 import type { Handover } from './handover';
 
 export { saveFile as shareFile } from './files.web';

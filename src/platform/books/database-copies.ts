@@ -4,14 +4,14 @@ import { openDatabaseAsync } from 'expo-sqlite';
 import { vacuumInto } from '@/data/backup';
 import type { Connection } from '@/data/connection';
 import { ok, type Result } from '@/domain/problem';
+import type { FileLimit } from '@/platform/exchange/choose-file';
+import { pickStoredFile, saveStoredFile } from '@/platform/exchange/files';
+import { outboxFile } from '@/platform/exchange/outbox';
+import { shareStoredFile } from '@/platform/exchange/share';
 
-import type { FileLimit } from './choose-file';
 import { closingAfter, connectTo } from './database';
 import { DATABASE_TYPE, type DatabaseFile, type OfferWay } from './database-file';
-import { pickStoredFile, saveStoredFile } from './files';
 import { liveFile } from './live-database';
-import { outboxFile } from './outbox';
-import { shareStoredFile } from './share';
 
 export const OFFER_WAYS: readonly OfferWay[] = ['save', 'share'];
 

@@ -1,7 +1,9 @@
 import { Directory, File, Paths } from 'expo-file-system';
+
+import { logError } from '@/platform/errors/log';
+
 import { safeFileName } from './file-name';
 import type { OutgoingFile, StoredFile } from './handover';
-import { logError } from './log';
 
 const OUTBOX = 'outbox';
 // Where Expo's modules leave their own copies.

@@ -1,7 +1,9 @@
 import { isAvailableAsync, shareAsync } from 'expo-sharing';
 import { Platform, Share } from 'react-native';
+
 import { ok, refuse, type Result } from '@/domain/problem';
-import { callDevice, oneAtATime } from './device-call';
+import { callDevice, oneAtATime } from '@/platform/errors/device-call';
+
 import type { Handover, OutgoingFile, StoredFile } from './handover';
 import { putInOutbox } from './outbox';
 

@@ -1,10 +1,12 @@
 import { Platform } from 'react-native';
+
 import { ok, type Result } from '@/domain/problem';
-import { appVersion } from './app-version';
+import { appVersion } from '@/platform/device/app-version';
+import type { Handover } from '@/platform/exchange/handover';
+import { shareFile } from '@/platform/exchange/share';
+
 import { callDevice } from './device-call';
-import type { Handover } from './handover';
 import { logPages } from './log-pages';
-import { shareFile } from './share';
 
 export async function shareLog(): Promise<Result<Handover>> {
   const entries = await callDevice('fileUnreadable', async () => ok(logPages.read()));

@@ -1,7 +1,7 @@
 // expo-sqlite runs every database in one worker and has no way to start another, so this loads its SQLite directly.
-import { Factory } from '../../node_modules/expo-sqlite/web/wa-sqlite/sqlite-api';
-import loadModule from '../../node_modules/expo-sqlite/web/wa-sqlite/wa-sqlite';
-import wasm from '../../node_modules/expo-sqlite/web/wa-sqlite/wa-sqlite.wasm';
+import { Factory } from '../../../node_modules/expo-sqlite/web/wa-sqlite/sqlite-api';
+import loadModule from '../../../node_modules/expo-sqlite/web/wa-sqlite/wa-sqlite';
+import wasm from '../../../node_modules/expo-sqlite/web/wa-sqlite/wa-sqlite.wasm';
 
 async function query({ content, sql }) {
   const sqlite = Factory(await loadModule({ locateFile: () => wasm }));

@@ -1,4 +1,5 @@
-import { logError } from './log';
+import { logError } from '@/platform/errors/log';
+
 import { notesFile } from './notes-file';
 
 export interface BackupFolder {

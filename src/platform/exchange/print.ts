@@ -1,9 +1,11 @@
 import { File } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import PQueue from 'p-queue';
+
 import { ok, type Result } from '@/domain/problem';
-import { callDevice, oneAtATime } from './device-call';
-import { errorCode } from './device-errors';
+import { callDevice, oneAtATime } from '@/platform/errors/device-call';
+import { errorCode } from '@/platform/errors/device-errors';
+
 import { saveStoredFile } from './files';
 import type { Handover, PrintJob, StoredFile } from './handover';
 import { outboxFile } from './outbox';

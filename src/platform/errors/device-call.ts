@@ -1,5 +1,6 @@
 import { refuse, type Result } from '@/domain/problem';
 import type { DeviceFailure } from '@/domain/problems/device';
+
 import { isStorageFull } from './free-space';
 import { logError } from './log';
 

@@ -1,3 +1,3 @@
-import config from '../../app.json';
+import config from '../../../app.json';
 
 export const appVersion = { name: config.expo.version, build: config.expo.android.versionCode };

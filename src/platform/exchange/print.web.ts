@@ -1,5 +1,6 @@
 import { ok, type Result } from '@/domain/problem';
-import { oneAtATime } from './device-call';
+import { oneAtATime } from '@/platform/errors/device-call';
+
 import { safeFileName } from './file-name';
 import type { Handover, PrintJob } from './handover';
 

@@ -1,8 +1,10 @@
 import type { DocumentPickerAsset } from 'expo-document-picker';
 import { File } from 'expo-file-system';
+
 import { ok, type Result } from '@/domain/problem';
+import { callDevice, oneAtATime } from '@/platform/errors/device-call';
+
 import { chooseFile, type FileLimit, type PickedFile } from './choose-file';
-import { callDevice, oneAtATime } from './device-call';
 import { copyBesideNamesakes, pickFolder } from './folders';
 import type { Handover, OutgoingFile, StoredFile } from './handover';
 import { outboxFile, putInOutbox } from './outbox';

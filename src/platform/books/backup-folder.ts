@@ -4,11 +4,11 @@ import { Platform } from 'react-native';
 import { backupFileName } from '@/domain/backup-file';
 import { ok, type Result } from '@/domain/problem';
 import { SNAPSHOTS_KEPT, type Snapshot } from '@/domain/snapshot';
+import { changeNotes, readNotes, type BackupFolder } from '@/platform/device/device-notes';
+import { callDevice } from '@/platform/errors/device-call';
+import { pickFolder, putIfFree, shownName } from '@/platform/exchange/folders';
+import { outboxFile } from '@/platform/exchange/outbox';
 
-import { callDevice } from './device-call';
-import { changeNotes, readNotes, type BackupFolder } from './device-notes';
-import { pickFolder, putIfFree, shownName } from './folders';
-import { outboxFile } from './outbox';
 import { snapshotFile } from './snapshot-files';
 
 /** iOS forgets a picked folder when the app closes. */

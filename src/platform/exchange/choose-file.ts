@@ -1,6 +1,7 @@
 import { getDocumentAsync, type DocumentPickerAsset } from 'expo-document-picker';
+
 import { ok, refuse, type Result } from '@/domain/problem';
-import { oneAtATime } from './device-call';
+import { oneAtATime } from '@/platform/errors/device-call';
 
 export interface FileLimit {
   maxBytes: number;

@@ -1,9 +1,9 @@
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
 import type { Connection } from '@/data/connection';
+import { logError } from '@/platform/errors/log';
 
 import { connectTo, DATABASE_NAME } from './database';
-import { logError } from './log';
 
 // After a reload, the page before this one lets go of the lock, and then of the files, a moment late.
 const RELOAD_GRACE_MS = 2000;

@@ -1,7 +1,8 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
+
 import { ok, type Result } from '@/domain/problem';
-import { oneAtATime } from './device-call';
+import { oneAtATime } from '@/platform/errors/device-call';
 
 // Unlike resize(), these bounds never enlarge a small picture.
 const BOUNDS = { maxWidth: 400, maxHeight: 400 };

@@ -1,8 +1,9 @@
 import { Directory, File } from 'expo-file-system';
 
-import { errorCode } from './device-errors';
+import { errorCode } from '@/platform/errors/device-errors';
+import { logError } from '@/platform/errors/log';
+
 import { numberedFileName } from './file-name';
-import { logError } from './log';
 
 // Folders outside the app, on phones. On Android one is a content:// URI, whose files have ids and not paths.
 

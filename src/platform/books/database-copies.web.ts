@@ -2,11 +2,11 @@ import { deserializeDatabaseAsync } from 'expo-sqlite';
 
 import type { Connection } from '@/data/connection';
 import type { Result } from '@/domain/problem';
+import { chooseFile, type FileLimit } from '@/platform/exchange/choose-file';
+import { saveFile } from '@/platform/exchange/files.web';
 
-import { chooseFile, type FileLimit } from './choose-file';
 import { closingAfter, connectTo, databaseBehind } from './database';
 import { DATABASE_TYPE, type DatabaseFile, type OfferWay } from './database-file';
-import { saveFile } from './files.web';
 import { liveBlob } from './live-database.web';
 import { queryApart } from './query-apart.web';
 

@@ -1,6 +1,7 @@
 import { ok, type Result } from '@/domain/problem';
+import { callDevice } from '@/platform/errors/device-call';
+
 import { chooseFile, type FileLimit, type PickedFile } from './choose-file';
-import { callDevice } from './device-call';
 import { safeFileName } from './file-name';
 import type { Handover, OutgoingFile } from './handover';
 

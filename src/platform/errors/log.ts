@@ -1,4 +1,5 @@
 import { logger } from 'react-native-logs';
+
 import { describeError } from './log-entry';
 import { logPages } from './log-pages';
 

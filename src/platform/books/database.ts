@@ -1,8 +1,8 @@
 import { backupDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
 import type { Connection } from '@/data/connection';
+import { logError } from '@/platform/errors/log';
 
-import { logError } from './log';
 import { statementRunner } from './statements';
 
 export const DATABASE_NAME = 'gate-pass.db';

@@ -1,7 +1,6 @@
 import type { Connection } from '@/data/connection';
 import type { Result } from '@/domain/problem';
-
-import type { Handover } from './handover';
+import type { Handover } from '@/platform/exchange/handover';
 
 export const DATABASE_TYPE = 'application/octet-stream';
 
