@@ -2,6 +2,7 @@ import { stockYard } from '../test/history/yard';
 import { issue } from '../test/support/books';
 import { openNodeStore } from '../test/support/node-store';
 import { seedDatabase } from './support/database';
+import { stepsOn } from './support/steps';
 import { expect, test } from './support/test';
 
 test('in Kolkata, 31 March ends at 18:30 UTC', async ({ page }) => {
@@ -21,3 +22,22 @@ test('in Kolkata, 31 March ends at 18:30 UTC', async ({ page }) => {
   await page.getByRole('button', { name: 'Yesterday' }).click();
   await expect(passes).toHaveText([/GP-00001/]);
 });
+
+for (const [locale, firstDay] of [
+  ['en-GB', 'Mon'],
+  ['en-IN', 'Sun'],
+]) {
+  test.describe(locale, () => {
+    test.use({ locale });
+    test(`the calendar's week starts on ${firstDay}`, async ({ page }) => {
+      const { press, texts } = stepsOn(page);
+      await page.goto('/');
+      await press('Try with sample data');
+      await press('History');
+      await press(/^Date range/);
+      await press('Choose dates');
+      await press(/^From/);
+      await expect(texts(/^(Mon|Sun)$/).first()).toHaveText(firstDay);
+    });
+  });
+}

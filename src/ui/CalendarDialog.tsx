@@ -10,6 +10,7 @@ import { dayOf, dayStart, shiftDay, type Day } from '@/domain/day';
 import { formatDay, formatNumber } from '@/i18n/format';
 import { locale } from '@/i18n/locale';
 import { t } from '@/i18n/t';
+import { firstWeekday } from '@/platform/device/week';
 
 import { Dialog } from './Dialog';
 import { IconButton } from './IconButton';
@@ -30,8 +31,8 @@ const WEEK = [0, 1, 2, 3, 4, 5, 6];
 const MOST_WEEKS = 6;
 
 function weeksOf(month: Date): Day[][] {
-  return eachWeekOfInterval({ start: month, end: endOfMonth(month) }).map((first) =>
-    WEEK.map((days) => shiftDay(dayOf(first), days)),
+  return eachWeekOfInterval({ start: month, end: endOfMonth(month) }, { weekStartsOn: firstWeekday() }).map(
+    (first) => WEEK.map((days) => shiftDay(dayOf(first), days)),
   );
 }
 
