@@ -5,7 +5,7 @@ import { findItemByCode } from '@/data/item-search';
 import { getItem } from '@/data/items';
 import type { Store } from '@/data/store';
 
-import { launch, openDeviceStore, press, see, TABLET, type, wipeDevice } from '../support/app';
+import { launch, openDeviceStore, PHONE, press, see, TABLET, type, wipeDevice } from '../support/app';
 import { addItem, issue, setUpBusiness, stockOf } from '../support/books';
 import { allRows } from '../support/rows';
 
@@ -257,4 +257,16 @@ test('Settings renames a category, and adds and deletes a unit', async () => {
   await press('Back');
   await press('Inventory');
   await screen.findByRole('button', { name: 'Category: Coatings' }, PATIENCE);
+});
+
+test('under large text, Add item is an icon and the filters still work', async () => {
+  await stockTheShelves();
+  await launch(PHONE, 2);
+  await listed(['Bolt', 'Cement', 'Diesel']);
+  expect(screen.queryByText('Add item')).toBeNull();
+  await type('Search items', 'bolt');
+  await press('Out');
+  await listed([]);
+  await press('Add item');
+  await screen.findByLabelText('Opening quantity');
 });

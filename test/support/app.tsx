@@ -5,12 +5,12 @@ import { App } from '@/shell/App';
 
 export { openDeviceStore, wipeDevice } from './device';
 
-const PHONE = { width: 360, height: 640 };
+export const PHONE = { width: 360, height: 640 };
 export const TABLET = { width: 1280, height: 800 };
 
 /** Starts the whole app on whatever the device holds. */
-export async function launch(size = PHONE) {
-  const metrics = { ...size, scale: 2, fontScale: 1 };
+export async function launch(size = PHONE, fontScale = 1) {
+  const metrics = { ...size, scale: 2, fontScale };
   Dimensions.set({ window: metrics, screen: metrics });
   await render(<App />);
 }

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { getDocument, type DocumentHead } from '@/data/documents';
 import { listDocumentLines } from '@/data/history';
@@ -21,15 +21,13 @@ import { PagedList } from '@/ui/PagedList';
 import { Footer } from '@/ui/Footer';
 import { EmptyState, Loaded } from '@/ui/states';
 import { space } from '@/ui/theme';
+import { useShortWindow } from '@/ui/useCramped';
 
 import { DocumentLineRow } from './DocumentLineRow';
 import { DocumentSummary } from './DocumentSummary';
 
 /** Every record but a long count comes in one page. */
 const LINES_A_PAGE = MAX_LINES + 1;
-
-/** Below this height, in dp of unscaled text, buttons fixed at the foot would leave no room to read. */
-const ROOM_FOR_FOOTER = 480;
 
 function StoredPreview({ id }: { id: number }): ReactElement {
   return (
@@ -50,8 +48,7 @@ export function DocumentBody({ head, choices, previewBeside }: Props): ReactElem
   const [differencesOnly, setDifferencesOnly] = useState(false);
   const pages = usePages(listDocumentLines, { documentId: head.id, differencesOnly, size: LINES_A_PAGE });
   const open = pages.data?.some(({ out }) => out !== null) ?? false;
-  const { height, fontScale } = useWindowDimensions();
-  const pinned = height / fontScale >= ROOM_FOR_FOOTER;
+  const pinned = !useShortWindow();
   const preview = head.lineCount <= MAX_PRINTED_ROWS && <StoredPreview id={head.id} />;
   const output = (
     <Footer>

@@ -9,11 +9,13 @@ import { Button } from '@/ui/Button';
 import { TwoPanes } from '@/ui/layout';
 import { Screen } from '@/ui/Screen';
 import { EmptyState, Loaded } from '@/ui/states';
+import { useShortWindow } from '@/ui/useCramped';
 
 import { ExportItems } from '../export/ExportItems';
 import { useAppNavigation } from '../routes';
 import { InventoryMenu } from './InventoryMenu';
 import { ItemList } from './ItemList';
+import { MainActions } from './MainActions';
 import { ItemPane } from './detail/ItemPane';
 import { useItemList } from './useItemList';
 
@@ -38,7 +40,9 @@ function NoItems(): ReactElement {
 
 export function InventoryScreen(): ReactElement {
   const navigation = useAppNavigation();
-  const { twoPane } = useBreakpoints();
+  const { rail, twoPane } = useBreakpoints();
+  // A phone on its side has width to spare in the bar, and no height for a footer.
+  const sideways = useShortWindow() && rail;
   const [shownId, setShownId] = useState<number>();
   const open = (id: number): void => (twoPane ? setShownId(id) : navigation.navigate('ItemDetail', { id }));
   const list = useItemList(open);
@@ -50,13 +54,21 @@ export function InventoryScreen(): ReactElement {
   if (twoPane && shownId === undefined && firstId !== undefined) setShownId(firstId);
 
   const lowLine = low ? t('inventory.low', { count: low }) : t('inventory.noneLow');
-  const items = <ItemList list={list} selectedId={twoPane ? shownId : undefined} onOpen={open} />;
+  const items = (
+    <ItemList
+      list={list}
+      selectedId={twoPane ? shownId : undefined}
+      onOpen={open}
+      actions={!sideways && <MainActions />}
+    />
+  );
   return (
     <Screen
       title={t('common.tabs.inventory')}
       subtitle={stocked.data && low !== undefined ? lowLine : undefined}
       actions={
         <>
+          {stocked.data && sideways && <MainActions onBar />}
           {stocked.data && <ExportItems query={list.query} />}
           <InventoryMenu />
         </>

@@ -1,13 +1,12 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { t } from '@/i18n/t';
-import { Button } from '@/ui/Button';
+import { ChipBar } from '@/ui/Chips';
 import { PagedList } from '@/ui/PagedList';
 import { Footer } from '@/ui/Footer';
-import { useCramped } from '@/ui/useCramped';
+import { useCramped, useShortWindow } from '@/ui/useCramped';
 
-import { useAppNavigation } from '../routes';
+import { FilterChips } from './FilterChips';
 import { ItemListControls } from './ItemListControls';
 import { ItemListRow } from './ItemListRow';
 import { NoRows } from './NoRows';
@@ -18,15 +17,20 @@ interface Props {
   list: ItemListState;
   selectedId?: number;
   onOpen(id: number): void;
+  /** Buttons for the foot of the list. */
+  actions: ReactNode;
 }
 
-export function ItemList({ list, selectedId, onOpen }: Props): ReactElement {
-  const navigation = useAppNavigation();
+export function ItemList({ list, selectedId, onOpen, actions }: Props): ReactElement {
   const searching = list.scanner.text !== '';
   const cramped = useCramped();
+  // A short window has no room to pin the filters, so they scroll away with the list.
+  const short = useShortWindow();
+  const filters = <FilterChips list={list} />;
+  const header = searching ? short && <ChipBar>{filters}</ChipBar> : <Shortcuts chips={short && filters} />;
   return (
     <>
-      <ItemListControls list={list} />
+      <ItemListControls list={list} chips={!short && filters} />
       <View style={styles.rows}>
         <PagedList
           pages={list.pages}
@@ -35,29 +39,13 @@ export function ItemList({ list, selectedId, onOpen }: Props): ReactElement {
           renderItem={({ item }) => (
             <ItemListRow item={item} selected={item.id === selectedId} onPress={() => onOpen(item.id)} />
           )}
-          ListHeaderComponent={searching ? null : Shortcuts}
+          ListHeaderComponent={header || null}
           ListEmptyComponent={<NoRows list={list} />}
         />
       </View>
-      {!(searching && cramped) && (
-        <Footer>
-          <Button
-            grow
-            icon="plus"
-            label={t('inventory.addItem')}
-            onPress={() => navigation.navigate('ItemForm')}
-          />
-          <Button
-            style={styles.main}
-            kind="main"
-            icon="truck-outline"
-            label={t('inventory.newPass')}
-            onPress={() => navigation.navigate('NewPass')}
-          />
-        </Footer>
-      )}
+      {actions && !(searching && cramped) && <Footer>{actions}</Footer>}
     </>
   );
 }
 
-const styles = StyleSheet.create({ rows: { flex: 1 }, main: { flexGrow: 8, flexShrink: 1 } });
+const styles = StyleSheet.create({ rows: { flex: 1 } });

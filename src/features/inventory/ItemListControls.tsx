@@ -1,19 +1,18 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ITEM_SORTS, STOCK_FILTERS } from '@/data/item-search';
+import { ITEM_SORTS } from '@/data/item-search';
 import { t } from '@/i18n/t';
 import { ActionMenu } from '@/ui/ActionMenu';
-import { ChipBar, ChoiceChips } from '@/ui/Chips';
+import { ChipBar } from '@/ui/Chips';
 import { space } from '@/ui/theme';
 
 import { ScanBox } from '../lines/ScanBox';
 import { useAppNavigation } from '../routes';
-import { CategoryChip } from './CategoryChip';
 import { UnknownCodeBanner } from './UnknownCodeBanner';
 import type { ItemListState } from './useItemList';
 
-export function ItemListControls({ list }: { list: ItemListState }): ReactElement {
+export function ItemListControls({ list, chips }: { list: ItemListState; chips: ReactNode }): ReactElement {
   const navigation = useAppNavigation();
   const { scanner, filters, setFilters, unknownCode: code } = list;
   const sorts = ITEM_SORTS.map((sort) => ({
@@ -26,14 +25,7 @@ export function ItemListControls({ list }: { list: ItemListState }): ReactElemen
       <ScanBox label={t('inventory.search')} scanner={scanner}>
         <ActionMenu label={t('inventory.sort.title')} icon="sort" choices={sorts} />
       </ScanBox>
-      <ChipBar>
-        <ChoiceChips
-          choices={STOCK_FILTERS.map((value) => ({ value, label: t(`inventory.stock.${value}`) }))}
-          value={filters.stock}
-          onChange={(stock) => setFilters({ stock })}
-        />
-        <CategoryChip value={filters.categoryId} onChange={(categoryId) => setFilters({ categoryId })} />
-      </ChipBar>
+      {chips && <ChipBar>{chips}</ChipBar>}
       {code !== null && (
         <View style={styles.offer}>
           <UnknownCodeBanner

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { t } from '@/i18n/t';
 import { Chip, ChipBar } from '@/ui/Chips';
@@ -9,13 +9,14 @@ import { OverdueChip } from '../returns/OverdueChip';
 import { useAppNavigation } from '../routes';
 import { DAILY_JOBS } from './jobs';
 
-/** What waits to be done, then the store's other jobs. One line, which scrolls away with the list. */
-export function Shortcuts(): ReactElement {
+/** Any `chips`, what waits to be done, then the store's other jobs. One line, which scrolls away with the list. */
+export function Shortcuts({ chips }: { chips: ReactNode }): ReactElement {
   const navigation = useAppNavigation();
   return (
     <>
       <BackupReminder />
       <ChipBar>
+        {chips}
         <OverdueChip />
         <DraftsButton />
         {DAILY_JOBS.map(({ route, label, icon }) => (

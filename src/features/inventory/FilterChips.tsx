@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+
+import { STOCK_FILTERS } from '@/data/item-search';
+import { t } from '@/i18n/t';
+import { ChoiceChips } from '@/ui/Chips';
+
+import { CategoryChip } from './CategoryChip';
+import type { ItemListState } from './useItemList';
+
+export function FilterChips({ list: { filters, setFilters } }: { list: ItemListState }): ReactElement {
+  return (
+    <>
+      <ChoiceChips
+        choices={STOCK_FILTERS.map((value) => ({ value, label: t(`inventory.stock.${value}`) }))}
+        value={filters.stock}
+        onChange={(stock) => setFilters({ stock })}
+      />
+      <CategoryChip value={filters.categoryId} onChange={(categoryId) => setFilters({ categoryId })} />
+    </>
+  );
+}
