@@ -141,11 +141,29 @@ test('a form keeps the field in use and its button in sight as the keyboard open
   await expect(button('Save')).toBeInViewport({ ratio: 1 });
 });
 
+test('a refused field at the foot of the screen shows its error', async ({ page }) => {
+  const { press, field } = await openStore(page);
+  await press('Add item');
+  await field('Name').fill('Nails');
+  await field('SKU').fill('NAILS');
+  const last = field('Opening quantity');
+  await last.fill('1.5');
+  await last.evaluate((input) => input.scrollIntoView({ block: 'end' }));
+  await press('Save');
+  await expect(page.getByRole('alert')).toBeInViewport({ ratio: 1 });
+});
+
 test.describe('on a phone on its side', () => {
   test.use({ viewport: { width: 640, height: 300 } });
   test('the whole rail is in sight', async ({ page }) => {
     const { texts } = await openStore(page);
     await expect(texts('Settings')).toBeInViewport({ ratio: 1 });
+  });
+
+  test('Inventory shows a whole row, its filters and its main action', async ({ page }) => {
+    const { button } = await openStore(page);
+    for (const name of [/^Wire/, 'Low', 'Add item', 'New gate pass'])
+      await expect(button(name)).toBeInViewport({ ratio: 1 });
   });
 
   test('an empty screen scrolls to its button', async ({ page }) => {

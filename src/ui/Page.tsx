@@ -1,6 +1,8 @@
 import {
   createContext,
+  useCallback,
   useImperativeHandle,
+  useMemo,
   useRef,
   type ReactElement,
   type Ref,
@@ -17,8 +19,15 @@ import {
 
 import { column, space } from './theme';
 
-/** Where the field that has the cursor leaves its view for the page that holds it. */
-export const FieldInUse = createContext<RefObject<HostInstance | null> | null>(null);
+interface FieldHolder {
+  /** Where the field that has the cursor leaves its view. */
+  fieldRef: RefObject<HostInstance | null>;
+  /** Scrolls down until the whole of that field is in sight. */
+  reveal(): void;
+}
+
+/** What a page offers the fields in it. */
+export const FieldInUse = createContext<FieldHolder | null>(null);
 
 interface Props extends Pick<ScrollViewProps, 'children' | 'contentContainerStyle' | 'tabIndex'> {
   /** No padding, for edge-to-edge rows. */
@@ -31,15 +40,22 @@ export function Page({ flush, contentContainerStyle, children, tabIndex, ref }: 
   const scroller = useRef<ScrollViewInstance>(null);
   const fieldRef = useRef<HostInstance>(null);
   const scrolled = useRef(0);
+  const pageHeight = useRef(Infinity);
   useImperativeHandle(ref, () => scroller.current!, []);
 
-  function revealField({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+  const reveal = useCallback(() => {
     const content = scroller.current?.getInnerViewRef();
     if (!content) return;
     fieldRef.current?.measureLayout(content, (_x, top, _width, height) => {
-      const y = Math.min(top, top + height + space.sm - layout.height);
+      const y = Math.min(top, top + height + space.sm - pageHeight.current);
       if (y > scrolled.current) scroller.current?.scrollTo({ y, animated: false });
     });
+  }, []);
+  const holder = useMemo(() => ({ fieldRef, reveal }), [reveal]);
+
+  function resize({ nativeEvent }: LayoutChangeEvent): void {
+    pageHeight.current = nativeEvent.layout.height;
+    reveal();
   }
 
   return (
@@ -49,10 +65,10 @@ export function Page({ flush, contentContainerStyle, children, tabIndex, ref }: 
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={100}
       onScroll={({ nativeEvent }) => (scrolled.current = nativeEvent.contentOffset.y)}
-      onLayout={revealField}
+      onLayout={resize}
       contentContainerStyle={[styles.page, !flush && styles.padded, contentContainerStyle]}
     >
-      <FieldInUse value={fieldRef}>{children}</FieldInUse>
+      <FieldInUse value={holder}>{children}</FieldInUse>
     </ScrollView>
   );
 }

@@ -67,13 +67,17 @@ export function TextField(props: TextFieldProps): ReactElement {
   const colors = useColors();
   const whole = useRef<HostInstance>(null);
   const field = useRef<Focusable | null>(null);
-  const inUseRef = useContext(FieldInUse);
+  const { fieldRef: inUseRef, reveal } = useContext(FieldInUse) ?? {};
   const [focused, setFocused] = useState(false);
   const { takesKeys } = useLayer();
   const [focusesLate] = useState(autoFocus && !takesKeys);
   useEffect(() => {
     if (focusesLate && takesKeys) field.current?.focus();
   }, [focusesLate, takesKeys]);
+  // Focus brings only the input into sight, and its error stands below that.
+  useEffect(() => {
+    if (focused && error !== undefined) reveal?.();
+  }, [focused, error, reveal]);
 
   const isQuantity = unit !== undefined;
   const borderColor = invalid ? colors.error : focused ? colors.primary : colors.outline;
