@@ -19,6 +19,7 @@ import { useLanguage } from '@/features/settings/app-language';
 import { t } from '@/i18n/t';
 import { useBackSteps } from '@/platform/device/back';
 import { useRead } from '@/ui/books/reads';
+import { useLeaveErrorBehind } from '@/ui/Notices';
 import { Loaded } from '@/ui/states';
 
 import { stackScreens } from './screens';
@@ -46,6 +47,7 @@ export function Navigation(): ReactElement {
   // React Navigation answers Android's Back itself.
   useBackSteps(Platform.OS === 'web' ? depth : 0, () => container.goBack());
   const theme = useNavigationTheme();
+  const leaveErrorBehind = useLeaveErrorBehind();
   return (
     <Loaded read={useRead(currentLetterhead)}>
       {(business) => (
@@ -57,6 +59,7 @@ export function Navigation(): ReactElement {
           onStateChange={(state) => {
             lastState.current = state;
             setDepth(depthOf(state));
+            leaveErrorBehind();
           }}
           theme={theme}
           documentTitle={{ formatter: () => t('common.appName') }}

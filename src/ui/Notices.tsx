@@ -15,6 +15,7 @@ import { AccessibilityInfo } from 'react-native';
 interface Notice {
   text: string;
   kind: 'done' | 'error';
+  at: number;
 }
 
 interface Shelf {
@@ -33,10 +34,13 @@ interface Board {
 type Notify = (text: string, kind?: Notice['kind']) => void;
 
 const DURATION = { done: 3000, error: 12_000 };
+/** An error this new came with the change of screen, such as a draft that could not be saved on leaving. */
+const JUST_GIVEN_MS = 1000;
 
 const NotifyContext = createContext<Notify>(() => {
   throw new Error('No Notices above this component');
 });
+const LeaveContext = createContext(() => {});
 const BoardContext = createContext<Board>({ notice: null, close() {}, shelves: [], setShelves() {} });
 
 /** Keeps the one short message of the moment, which outlives the screen or dialog that gave it. */
@@ -44,8 +48,12 @@ export function Notices({ children }: { children: ReactNode }): ReactElement {
   const [notice, setNotice] = useState<Notice | null>(null);
   const [shelves, setShelves] = useState<Shelf[]>([]);
   const notify = useCallback<Notify>((text, kind = 'done') => {
-    setNotice({ text, kind });
+    setNotice({ text, kind, at: Date.now() });
     AccessibilityInfo.announceForAccessibility(text);
+  }, []);
+  const leave = useCallback(() => {
+    const now = Date.now();
+    setNotice((shown) => (shown?.kind === 'error' && now - shown.at > JUST_GIVEN_MS ? null : shown));
   }, []);
   useEffect(() => {
     if (!notice) return undefined;
@@ -55,7 +63,7 @@ export function Notices({ children }: { children: ReactNode }): ReactElement {
   return (
     <NotifyContext value={notify}>
       <BoardContext value={{ notice, close: () => setNotice(null), shelves, setShelves }}>
-        {children}
+        <LeaveContext value={leave}>{children}</LeaveContext>
       </BoardContext>
     </NotifyContext>
   );
@@ -63,6 +71,11 @@ export function Notices({ children }: { children: ReactNode }): ReactElement {
 
 export function useNotify(): Notify {
   return useContext(NotifyContext);
+}
+
+/** To be called on a change of screen, so that an error does not follow the user to where it makes no sense. */
+export function useLeaveErrorBehind(): () => void {
+  return useContext(LeaveContext);
 }
 
 /** The notice, for the last of the shelves in sight that has the highest rank. The others get null. */
