@@ -3,6 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { recordInward } from '@/data/inward';
 import { dayOf, shiftDay } from '@/domain/day';
 
+import { dialogs } from '../fakes/dialogs';
 import { launch, press, see, TABLET, type } from '../support/app';
 import { addItem, issue, must, passValues, stockOf } from '../support/books';
 import { openDeviceStore, wipeDevice } from '../support/device';
@@ -113,11 +114,14 @@ test('an overdue pass is reached from Inventory, partly returned and the rest wr
   await see('2 pcs still out');
   await see('RET-00001');
 
+  await see('Cancel and reissue');
   await press('Write off');
   await press('Everything');
   await type('Reason', 'Lost on site');
   await press('Write off');
   await see('Closed');
+  await gone('Cancel and reissue');
+  await see('Repeat this pass');
   await press('Back');
   await see('No pass is overdue');
   expect(await stockOf(store, drill)).toBe('8');
@@ -156,4 +160,17 @@ test('a long return has a field for every line, and Everything fills them all', 
   await press('Save return');
   await see('RET-00001 recorded');
   expect([await stockOf(store, ids[38]!), await stockOf(store, ids[39]!)]).toEqual(['2', '1']);
+});
+
+test('an error that has been in sight does not follow the user to another screen', async () => {
+  const { store, drill } = await yard();
+  await issue(store, [[drill, 1]]);
+  dialogs.hasShareTarget = false;
+  await launch();
+  for (const name of ['History', /GP-00001/, 'Share as text']) await press(name);
+  await see(/No app available to share/);
+  const later = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 2000);
+  await press('Back');
+  later.mockRestore();
+  expect(screen.queryByText(/No app available to share/)).toBeNull();
 });

@@ -1,9 +1,11 @@
 import { useState, type ReactElement } from 'react';
 
 import type { DocumentHead } from '@/data/documents';
+import { outstandingOnPass } from '@/data/returns';
 import { useAppNavigation } from '@/features/routes';
 import { t } from '@/i18n/t';
 import type { MenuChoice } from '@/ui/ActionMenu';
+import { useRead } from '@/ui/books/reads';
 
 import { CancelDialog, ReissueDialog } from './CancelDialog';
 
@@ -16,6 +18,8 @@ interface DocumentActions {
 export function useDocumentActions(head: DocumentHead | null | undefined): DocumentActions {
   const navigation = useAppNavigation();
   const [asking, setAsking] = useState<'cancel' | 'reissue' | null>(null);
+  const returnable = typeof head?.dueOn === 'string';
+  const out = useRead(outstandingOnPass, head?.id ?? 0, { enabled: returnable }).data;
   if (!head) return { choices: [], dialog: null };
 
   const { id, kind, status } = head;
@@ -41,7 +45,9 @@ export function useDocumentActions(head: DocumentHead | null | undefined): Docum
   };
   const choices: MenuChoice[] = [];
   if (kind === 'pass') choices.push(repeat);
-  if (kind === 'pass' && status === 'issued') choices.push(reissue, cancel);
+  // A reissue copies only what is still out, which on a closed pass is nothing.
+  const closed = returnable && !out?.length;
+  if (kind === 'pass' && status === 'issued') choices.push(...(closed ? [cancel] : [reissue, cancel]));
   if (kind === 'inward' && status === 'issued') choices.push(labels, cancel);
 
   const Asking = asking === 'cancel' ? CancelDialog : ReissueDialog;
