@@ -65,6 +65,7 @@ test('a count is typed and scanned, printed, reviewed and posted', async () => {
   await see(/The stock of 3 items will change/);
   await press('Post');
   await see('CNT-00001');
+  await see('All categories');
   expect(await Promise.all([cement, drill, ladder].map((item) => stockOf(store, item)))).toEqual([
     '49.5',
     '2',

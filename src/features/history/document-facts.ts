@@ -15,7 +15,7 @@ export function documentFacts(head: Omit<StoreDocument, 'lines'>): [label: strin
   const { kind, dueOn, datedOn, seal, remarks } = head;
   if (kind === 'count') {
     return [
-      [t('history.facts.counted'), head.purpose || t('counts.allItems')],
+      [t('inventory.field.category'), head.purpose || t('inventory.allCategories')],
       [t('history.facts.note'), remarks],
     ];
   }

@@ -52,4 +52,4 @@ export function ReturnableFields({ form, purpose }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ loan: { gap: space.xs } });
+const styles = StyleSheet.create({ loan: { gap: space.xs, paddingTop: space.sm } });

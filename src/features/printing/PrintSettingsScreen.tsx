@@ -39,7 +39,7 @@ export function PrintSettingsScreen(): ReactElement {
 
   return (
     <Screen
-      title={t('printing.settings.title')}
+      title={t('settings.rows.printing')}
       footer={
         <Button
           grow

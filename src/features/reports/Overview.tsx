@@ -70,7 +70,7 @@ export function Overview({ onOpen }: { onOpen(choice: ReportChoice): void }): Re
         <Count
           label={t('reports.overview.overdue')}
           count={useRead(countOverdue, today).data}
-          alarm={{ icon: 'clock-alert', color: colors.error }}
+          alarm={{ icon: 'clock-alert', color: colors.amber }}
           onPress={() => onOpen({ name: 'returnables' })}
         />
       </View>

@@ -34,7 +34,6 @@ export const history = {
     purpose: 'Purpose',
     due: 'Due back',
     returnedOn: 'Date returned',
-    counted: 'Items counted',
     remarks: 'Remarks',
     note: 'Note',
     checkCode: 'Check code',

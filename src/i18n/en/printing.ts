@@ -24,7 +24,6 @@ export const printing = {
     save: 'Save signature',
   },
   settings: {
-    title: 'Printing',
     paperHelp:
       'Print uses this paper. Export PDF and Share use A4, unless you choose another paper on the pass.',
     copies: 'Copies of a pass',
