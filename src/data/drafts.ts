@@ -10,10 +10,11 @@ import {
   type DraftKind,
 } from '@/domain/draft';
 import { ok, type Result } from '@/domain/problem';
-import { quantityText, type DecimalMark, type Quantity } from '@/domain/quantity';
+import { quantityText, type DecimalMark } from '@/domain/quantity';
 
-import { findIssued, getDocument } from './documents';
+import { getDocument } from './documents';
 import { linesStillOut } from './passes';
+import { lessSettledSince, quantitiesOf } from './reissue';
 import { documents, draftItems, drafts, items } from './schema';
 import { inSet } from './sets';
 import { newToken, type Db, type Tx } from './store';
@@ -77,7 +78,7 @@ export interface DraftSource {
 export async function startDraft(db: Db, source: DraftSource & { mark: DecimalMark }): Promise<Draft> {
   const { kind, draftToken, repeatOf, reissueOf, mark } = source;
   const saved = draftToken && (await db.select().from(drafts).where(eq(drafts.token, draftToken)).get());
-  if (saved) return fromRow(saved);
+  if (saved) return { ...saved, content: await lessSettledSince(db, fromRow(saved).content, mark) };
 
   const issuedBy = await lastIssuer(db, kind);
   const content: DraftContent = { header: { ...EMPTY_HEADER, issuedBy }, lines: [], atItems: false };
@@ -85,9 +86,9 @@ export async function startDraft(db: Db, source: DraftSource & { mark: DecimalMa
   const original = originalId === undefined ? null : await getDocument(db, originalId);
   if (original) {
     content.header = reissueOf ? headerOf(original) : repeatedHeader(original, issuedBy);
-    content.replaces = reissueOf;
     // What has come back or been written off must not leave a second time on the corrected pass.
     const copied = reissueOf ? await linesStillOut(db, original) : original.lines;
+    content.replaces = reissueOf && { ...reissueOf, out: quantitiesOf(copied) };
     content.lines = copied.map(({ itemId, quantity, remark }) => ({
       itemId,
       quantity: quantityText(quantity, mark),
@@ -95,17 +96,4 @@ export async function startDraft(db: Db, source: DraftSource & { mark: DecimalMa
     }));
   }
   return { token: newToken(), kind, content };
-}
-
-export interface ReplacedPass {
-  number: string;
-  /** What cancelling it puts back in stock. */
-  released: { itemId: number; quantity: Quantity }[];
-}
-
-/** The pass that a draft replaces, or why it can no longer be replaced. */
-export async function getReplacedPass(db: Db, id: number): Promise<Result<ReplacedPass>> {
-  const pass = await findIssued(db, 'pass', id);
-  if (!pass.ok) return pass;
-  return ok({ number: pass.value.number, released: await linesStillOut(db, pass.value) });
 }

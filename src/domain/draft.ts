@@ -1,9 +1,11 @@
-import { EMPTY_HEADER, type DocumentKind, type Header } from './document';
+import { EMPTY_HEADER, type DocumentKind, type Header, type Line } from './document';
 import type { LineFlow, LineValues } from './lines';
 
 export type DraftKind = Extract<DocumentKind, 'pass' | 'inward'>;
 
 export const LINE_FLOW: Record<DraftKind, LineFlow> = { pass: 'issue', inward: 'inward' };
+
+export type ItemQuantity = Pick<Line, 'itemId' | 'quantity'>;
 
 /** A pass or an inward note as far as it has been typed. */
 export interface DraftContent {
@@ -12,7 +14,12 @@ export interface DraftContent {
   /** Whether the typist had reached the items. */
   atItems: boolean;
   /** The mistaken pass that is cancelled as this one is issued. */
-  replaces?: { id: number; reason: string };
+  replaces?: {
+    id: number;
+    reason: string;
+    /** What was out on it when the lines were made. Without this, all of it was. */
+    out?: ItemQuantity[];
+  };
 }
 
 export interface Draft {

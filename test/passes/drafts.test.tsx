@@ -201,6 +201,46 @@ describe('cancel and reissue', () => {
     expect([await stockOf(store, drill), await stockOf(store, saw)]).toEqual(['8', '10']);
   });
 
+  test.each([
+    ['this version', (replaces) => replaces],
+    ['version 1.0.0', ({ id, reason }) => ({ id, reason })],
+  ])('what comes back while a copy by %s waits as a draft does not leave again', async (_, asSaved) => {
+    const store = await freshStore();
+    const drill = await addItem(store, { sku: 'Drill', opening: '10' });
+    const saw = await addItem(store, { sku: 'Saw', opening: '10' });
+    const { id } = await issue(
+      store,
+      [
+        [drill, 5],
+        [saw, 1],
+      ],
+      { dueOn: '2999-01-01' },
+    );
+    const giveBack = async (back) => {
+      const { lines } = passValues(back);
+      must(await store.write(recordReturn, { passId: id, lines, datedOn: dayOf(Date.now()), note: '' }));
+    };
+    const open = (source) => store.read(startDraft, { kind: 'pass', mark: '.', ...source });
+    const draft = await open({ reissueOf: { id, reason: 'Wrong vehicle' } });
+    draft.content.replaces = asSaved(draft.content.replaces);
+    must(await store.write(saveDraft, draft));
+
+    await giveBack([
+      [drill, 1],
+      [saw, 1],
+    ]);
+    must(await store.write(saveDraft, await open({ draftToken: draft.token })));
+    await giveBack([[drill, 2]]);
+    await launch();
+    await resume('Site office');
+    await press('Next');
+    expect(await screen.findByLabelText('Quantity of Drill')).toHaveDisplayValue('2');
+    await press('Next');
+    await press('Issue');
+    await see('Cancel pass');
+    expect([await stockOf(store, drill), await stockOf(store, saw)]).toEqual(['8', '10']);
+  });
+
   test('a draft whose old pass was cancelled meanwhile can become a pass of its own', async () => {
     const { store, bolt, id } = await reissueOfAllStock();
     must(await store.write(cancelPass, { id, reason: 'Never left' }));

@@ -2,7 +2,7 @@ import { useMemo, useRef, useState } from 'react';
 import { AccessibilityInfo, Keyboard } from 'react-native';
 
 import type { DocumentValues } from '@/data/documents';
-import { getReplacedPass, type ReplacedPass } from '@/data/drafts';
+import { getReplacedPass, type ReplacedPass } from '@/data/reissue';
 import { getStockItems } from '@/data/ledger';
 import type { Command } from '@/data/store';
 import { dayOf } from '@/domain/day';
