@@ -61,10 +61,12 @@ export const importing = {
     western: 'Western European',
     central: 'Central European',
     cyrillic: 'Cyrillic',
+    greek: 'Greek',
     turkish: 'Turkish',
     arabic: 'Arabic and Urdu',
     chinese: 'Chinese',
     japanese: 'Japanese',
+    korean: 'Korean',
   },
   done: {
     title: 'Import finished',
