@@ -1,5 +1,6 @@
 import type { StockItem } from './stock';
 import { ONE, parseOptionalQuantity, quantityText, type DecimalMark } from './quantity';
+import { cleanText } from './text';
 
 /** The typed quantity after more scans. One that cannot be read is left for the typist to mend. */
 export function raisedQuantity(typed: string, item: StockItem, scans: number, mark: DecimalMark): string {
@@ -7,21 +8,26 @@ export function raisedQuantity(typed: string, item: StockItem, scans: number, ma
   return quantity.ok ? quantityText(quantity.value + scans * ONE, mark) : typed;
 }
 
-/** Keys that reached a quantity field one after another, without a pause. */
+/** Keys that reached a field one after another, without a pause. */
 export interface KeyRun {
   /** The field's text before the first of them. */
   before: string;
   typed: string;
   /** A paste is one stroke, however long. */
   strokes: number;
+  /** How long the field had been left alone before them. */
+  pauseMs: number;
   firstAt: number;
   lastAt: number;
-  /** When Enter followed them. */
-  enteredAt?: number;
 }
+
+/** A run, and when Enter followed it. */
+export type EnteredRun = KeyRun & { enteredAt: number };
 
 /** Nobody puts down a phone and pulls a scanner's trigger in less. */
 const PAUSE_MS = 400;
+/** A busy phone can break a scan with a pause, but not with one this long. */
+const LONG_PAUSE_MS = 1500;
 const SCANNER_KEY_MS = 75;
 const SHORTEST_CODE = 3;
 /** No finger keeps up this pace for this many keys. */
@@ -33,9 +39,10 @@ const NOT_A_QUANTITY = /\p{L}|\d{8}/u;
 export function withKeys(run: KeyRun | null, from: string, to: string, at: number): KeyRun {
   // Text that does not extend the last has replaced a selection.
   const added = to.length > from.length && to.startsWith(from) ? to.slice(from.length) : null;
-  return run && added !== null && at - run.lastAt < PAUSE_MS
+  const pauseMs = run ? at - run.lastAt : Infinity;
+  return run && added !== null && pauseMs < PAUSE_MS
     ? { ...run, typed: run.typed + added, strokes: run.strokes + 1, lastAt: at }
-    : { before: from, typed: added ?? to, strokes: 1, firstAt: at, lastAt: at };
+    : { before: from, typed: added ?? to, strokes: 1, pauseMs, firstAt: at, lastAt: at };
 }
 
 function beyondFingers(strokes: number, ms: number): boolean {
@@ -43,8 +50,8 @@ function beyondFingers(strokes: number, ms: number): boolean {
 }
 
 /** Whether a run that ended in Enter came from a scanner. A `maybe` did only if it is some item's code. */
-export function scanLikelihood(run: KeyRun): 'sure' | 'maybe' | 'no' {
-  const { typed, strokes, firstAt, lastAt, enteredAt = Infinity } = run;
+export function scanLikelihood(run: EnteredRun): 'sure' | 'maybe' | 'no' {
+  const { typed, strokes, firstAt, lastAt, enteredAt } = run;
   const keys = typed.length;
   if (keys < SHORTEST_CODE) return 'no';
   // Enter is a stroke too, which is what tells a code of three digits from a quantity.
@@ -55,4 +62,18 @@ export function scanLikelihood(run: KeyRun): 'sure' | 'maybe' | 'no' {
   const quick = lastAt - firstAt < keys * SCANNER_KEY_MS;
   if (NOT_A_QUANTITY.test(typed)) return quick ? 'sure' : 'maybe';
   return quick ? 'maybe' : 'no';
+}
+
+export interface ScanBehindText {
+  code: string;
+  /** The text before it cannot be the start of the same scan. */
+  apart: boolean;
+}
+
+/** The scan that landed behind text left in a box, if one did. A person looks at the matches before pressing Enter. */
+export function scanBehindText(run: EnteredRun): ScanBehindText | null {
+  const atOnce = run.enteredAt - run.lastAt < SCANNER_KEY_MS;
+  return run.before !== '' && atOnce && scanLikelihood(run) === 'sure'
+    ? { code: cleanText(run.typed), apart: run.strokes > 1 && run.pauseMs >= LONG_PAUSE_MS }
+    : null;
 }

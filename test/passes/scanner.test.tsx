@@ -4,6 +4,7 @@ import { scanLikelihood, withKeys, type KeyRun } from '@/domain/scan';
 
 import { launch, see } from '../support/app';
 import { addItem } from '../support/books';
+import { keyIn } from '../support/keys';
 import { addLine, eventually, field, freshStore, startPass } from './steps';
 
 async function openItems() {
@@ -61,14 +62,36 @@ test('a scan behind a search left in the box is read alone, unless the two make 
   expect(await field('Quantity of BLT-10')).toHaveDisplayValue('1');
 });
 
+test('a short or unknown code behind a search left in the box is read alone', async () => {
+  const { box, store } = await openItems();
+  await addItem(store, { sku: '550', name: 'Zinc', opening: '9' });
+  await keyIn(box, { before: 'part', keys: '550' });
+  expect(await field('Quantity of Zinc')).toHaveDisplayValue('1');
+  await keyIn(box, { before: 'part', keys: '5012345678900' });
+  await see('No item has the code 5012345678900.');
+});
+
+test('a search whose last word is another item’s code is still a search', async () => {
+  const { box, store } = await openItems();
+  await addItem(store, { sku: 'M10', name: 'Nut', opening: '9' });
+  await addItem(store, { sku: 'B-7', name: 'Bolt M10', opening: '9' });
+  await fireEvent.changeText(box, 'bolt ');
+  const later = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 1000);
+  await fireEvent.changeText(box, 'bolt m10');
+  later.mockRestore();
+  await see('Matches for “bolt m10”');
+  const muchLater = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 2000);
+  await fireEvent(box, 'submitEditing');
+  muchLater.mockRestore();
+  expect(await field('Quantity of Bolt M10')).toHaveDisplayValue('');
+  expect(screen.queryByLabelText('Quantity of Nut')).toBeNull();
+});
+
 test('an unknown code of three digits, scanned into a quantity, is offered as a new item', async () => {
   await openItems();
   await addLine('Part A1', '');
   const quantity = await field('Quantity of Part A1');
-  const frozen = jest.spyOn(Date, 'now').mockReturnValue(Date.now());
-  for (const text of ['5', '55', '550']) await fireEvent.changeText(quantity, text);
-  await fireEvent(quantity, 'submitEditing');
-  frozen.mockRestore();
+  await keyIn(quantity, { keys: '550' });
   await see('No item has the code 550.');
   expect(quantity).toHaveDisplayValue('');
 });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { LINE_FLOW, type DraftKind } from '@/domain/draft';
 import { checkItemLines, type LineValues } from '@/domain/lines';
 import { problemsOf } from '@/domain/problem';
-import { withKeys, type KeyRun } from '@/domain/scan';
+import { withKeys, type EnteredRun, type KeyRun } from '@/domain/scan';
 import type { StockItem } from '@/domain/stock';
 import { locale } from '@/i18n/locale';
 import { t } from '@/i18n/t';
@@ -22,7 +22,7 @@ import type { LineActions } from './useLines';
 
 export interface RowEvents {
   /** Enter was pressed in a line, after these keys if they went to its quantity. */
-  entered(itemId: number, run: KeyRun | null): void;
+  entered(itemId: number, run: EnteredRun | null): void;
   receive(itemId: number): void;
   remove(itemId: number): void;
 }

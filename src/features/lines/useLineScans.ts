@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { findItemByCode, listItems } from '@/data/item-search';
-import { scanLikelihood, type KeyRun } from '@/domain/scan';
+import { scanLikelihood, type EnteredRun } from '@/domain/scan';
 import { cleanText, uniqueKey } from '@/domain/text';
 import { useStore } from '@/ui/books/BooksProvider';
 
@@ -21,7 +21,7 @@ export interface LineScans {
   unknown: UnknownCode[];
   forget(code: string): void;
   /** Takes keys that ended with Enter in a line's quantity back out of it, if they were a code. */
-  rescue(itemId: number, run: KeyRun): void;
+  rescue(itemId: number, run: EnteredRun): void;
 }
 
 /** Longer than the gap between a scanner's keys, so that a scan starts no search and hides no line. */
@@ -61,7 +61,7 @@ export function useLineScans(lines: LineActions): LineScans {
     return () => clearTimeout(timer);
   }, [typed]);
 
-  function rescue(itemId: number, run: KeyRun): void {
+  function rescue(itemId: number, run: EnteredRun): void {
     const likelihood = scanLikelihood(run);
     if (likelihood === 'no') return;
     void scanner.enqueue(async () => {

@@ -5,7 +5,7 @@ import { Platform, type TextInputProps } from 'react-native';
 import { findItemByCode } from '@/data/item-search';
 import type { Db } from '@/data/store';
 import { ok } from '@/domain/problem';
-import { scanLikelihood, withKeys, type KeyRun } from '@/domain/scan';
+import { scanBehindText, withKeys, type KeyRun, type ScanBehindText } from '@/domain/scan';
 import { cleanText } from '@/domain/text';
 import { describeProblem } from '@/i18n/wording';
 import { useStore } from '@/ui/books/BooksProvider';
@@ -29,8 +29,9 @@ export interface Scanner {
 }
 
 /** A scan may land behind words left in the box. The whole text comes first, since a busy phone can break a run. */
-async function codeAmong(db: Db, { whole, tail }: { whole: string; tail: string }): Promise<string> {
-  return !(await findItemByCode(db, whole)) && (await findItemByCode(db, tail)) ? tail : whole;
+async function codeAmong(db: Db, { whole, tail }: { whole: string; tail: ScanBehindText }): Promise<string> {
+  if (await findItemByCode(db, whole)) return whole;
+  return tail.apart || (await findItemByCode(db, tail.code)) ? tail.code : whole;
 }
 
 /** A box that a scanner types into. Enter empties it at once, and the codes are handled one by one, in order. */
@@ -75,8 +76,7 @@ export function useScanner(onCode: (code: string, putBack: () => void) => Promis
     },
     onSubmitEditing: () => {
       const code = cleanText(box.current.text);
-      const keys = run.current;
-      const tail = keys?.before && scanLikelihood(keys) === 'sure' ? cleanText(keys.typed) : '';
+      const tail = run.current && scanBehindText({ ...run.current, enteredAt: Date.now() });
       box.current.spent = box.current.held.length;
       setText('');
       // Words that turn out to be a search go back in the box, unless something else has been typed since.
