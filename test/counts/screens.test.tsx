@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 
 import { listOpenCounts } from '@/data/count-lines';
 
@@ -6,6 +7,7 @@ import { dialogs } from '../fakes/dialogs';
 import { stockYard } from '../history/yard';
 import { launch, openDeviceStore, press, see, type, wipeDevice } from '../support/app';
 import { stockOf } from '../support/books';
+import { keyIn } from '../support/keys';
 
 jest.setTimeout(60_000);
 
@@ -77,11 +79,13 @@ test('a shelf is scanned once and its figure typed, which can be removed again',
   await countingYard();
   await scan('8901');
   await press('Type its quantity');
-  await press('Save and next');
+  await press('Save');
   await see('Fill this in.');
   await type('Counted quantity', '9');
-  await press('Save');
+  await fireEvent(screen.getByLabelText('Counted quantity'), 'submitEditing');
   await see('9 pcs');
+  // The next scan must reach the search box, and not the next item's figure.
+  await waitFor(() => expect(screen.queryByLabelText('Counted quantity')).toBeNull());
   await gone(/^Last scan/);
 
   await scan('drl 1');
@@ -121,15 +125,27 @@ test('a clock behind the last entry is warned of before a count is posted', asyn
   await see(/clock is earlier than the last entry/);
 });
 
-test('a code scanned into a count’s quantity is not saved as the figure', async () => {
+test.each([0, 60])(
+  'a code scanned into a count’s quantity, a key every %i ms, is not saved as the figure',
+  async (gap) => {
+    await countingYard();
+    await press(/Cement/);
+    await type('Counted quantity', '');
+    const field = screen.getByLabelText('Counted quantity');
+    await keyIn(field, { keys: '8901', gap });
+    await see(/^A scan is not a quantity/);
+    expect(field.props.value).toBe('');
+  },
+);
+
+test('Add item, opened from a count with a search in the box, outlives its own keyboard', async () => {
   await countingYard();
-  await press(/Cement/);
-  await type('Counted quantity', '');
-  const field = screen.getByLabelText('Counted quantity');
-  const frozen = jest.spyOn(Date, 'now').mockReturnValue(Date.now());
-  for (const keys of ['8', '89', '890', '8901']) await fireEvent.changeText(field, keys);
-  frozen.mockRestore();
-  await fireEvent(field, 'submitEditing');
-  await see(/^A scan is not a quantity/);
-  expect(field.props.value).toBe('');
+  await scan('NEW-7');
+  await see('No item has the code NEW-7.');
+  await type('Search or scan an item', 'dri');
+  await press('Add this item');
+  await type('Name', 'Trowel');
+  await act(() => void DeviceEventEmitter.emit('keyboardWillShow', { endCoordinates: { screenY: 380 } }));
+  expect(screen.getByDisplayValue('Trowel')).toBeOnTheScreen();
+  await act(() => void DeviceEventEmitter.emit('keyboardWillHide', { endCoordinates: { screenY: 1334 } }));
 });

@@ -8,6 +8,7 @@ import { t } from '@/i18n/t';
 import { usePages } from '@/ui/books/reads';
 import { Button } from '@/ui/Button';
 import { ChipBar, ChoiceChips } from '@/ui/Chips';
+import { useAnyDialogOpen } from '@/ui/open-dialogs';
 import { PagedList } from '@/ui/PagedList';
 import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
@@ -49,13 +50,15 @@ function Counting({ count }: { count: CountProgress }): ReactElement {
   const navigation = useAppNavigation();
   const scans = useCountScans(count);
   const { search } = scans;
-  const onlyMatches = useCramped() && scans.scanner.text !== '';
+  // A dialog's own keyboard must not take away the part of the screen that opened it.
+  const covered = useAnyDialogOpen();
+  const onlyMatches = useCramped() && scans.scanner.text !== '' && !covered;
   const [view, setView] = useState<CountView>('all');
-  const [entering, setEntering] = useState<CountLine | null>(null);
-  const enter = (line: CountLine): void => {
+  const [entering, setEntering] = useState<{ first: CountLine; onwards?: { search: string } } | null>(null);
+  const enter = (first: CountLine, onwards?: { search: string }): void => {
     // The last scan's figure may be about to change.
     scans.forgetLast();
-    setEntering(line);
+    setEntering({ first, onwards });
   };
   const pages = usePages(listCountLines, { countId: count.id, view, search });
   const finished = view === 'uncounted' && count.uncounted === 0;
@@ -95,7 +98,7 @@ function Counting({ count }: { count: CountProgress }): ReactElement {
         pages={pages}
         keyExtractor={({ id }) => String(id)}
         renderItem={({ item }) => (
-          <CountingRow line={item} hideBook={count.hideBook} onPress={() => enter(item)} />
+          <CountingRow line={item} hideBook={count.hideBook} onPress={() => enter(item, { search })} />
         )}
         ListEmptyComponent={
           <EmptyState
@@ -104,9 +107,7 @@ function Counting({ count }: { count: CountProgress }): ReactElement {
           />
         }
       />
-      {entering && (
-        <EntryDialog count={count} first={entering} onwards={{ search }} onClose={() => setEntering(null)} />
-      )}
+      {entering && <EntryDialog count={count} {...entering} onClose={() => setEntering(null)} />}
     </Screen>
   );
 }

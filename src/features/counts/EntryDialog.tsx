@@ -3,9 +3,11 @@ import { View } from 'react-native';
 
 import { listCountLines, type CountLine, type OpenCount } from '@/data/count-lines';
 import { clearCount, enterCount } from '@/data/counts';
+import { findItemByCode } from '@/data/item-search';
+import type { Store } from '@/data/store';
 import { ok } from '@/domain/problem';
 import { inOneLine, isolated } from '@/i18n/bidi';
-import { scanLikelihood, withKeys, type KeyRun } from '@/domain/scan';
+import { scanLikelihood, withKeys, type EnteredRun, type KeyRun } from '@/domain/scan';
 import { t } from '@/i18n/t';
 import { Banner, Problems } from '@/ui/Banner';
 import { useStore } from '@/ui/books/BooksProvider';
@@ -25,6 +27,13 @@ interface Props {
 }
 
 type Intent = 'save' | 'saveAndNext' | 'skip';
+
+async function isScan(store: Store, run: EnteredRun): Promise<boolean> {
+  const likelihood = scanLikelihood(run);
+  return likelihood === 'maybe'
+    ? (await store.read(findItemByCode, run.typed)) !== null
+    : likelihood === 'sure';
+}
 
 /**
  * Takes the figure of one item after another, with the keyboard staying up. The field starts empty even for a
@@ -62,15 +71,16 @@ export function EntryDialog({ count, first, onwards, onClose }: Props): ReactEle
     form.set({ counted });
   };
   // A code of a few digits would otherwise be saved as the figure, by the scanner's own Enter.
-  const enter = (): void => {
+  const enter = useAction(async () => {
     const keys = run.current;
     run.current = null;
-    if (keys && scanLikelihood({ ...keys, enteredAt: Date.now() }) === 'sure') {
+    if (keys && (await isScan(store, { ...keys, enteredAt: Date.now() }))) {
       form.set({ counted: keys.before });
       setScanned(true);
     } else if (onwards) submit(form.dirty ? 'saveAndNext' : 'skip');
     else submit('save');
-  };
+    return ok();
+  });
   const clear = useAction(async () => {
     const cleared = await store.write(clearCount, target);
     if (cleared.ok) onClose();
@@ -110,7 +120,7 @@ export function EntryDialog({ count, first, onwards, onClose }: Props): ReactEle
         unit={unit}
         {...form.field('counted')}
         onChangeText={change}
-        onSubmitEditing={enter}
+        onSubmitEditing={() => void enter.run()}
       />
       {scanned && <Banner tone="amber" icon="barcode-off" text={t('counts.scannedHere')} />}
       {line.entry && <Button kind="text" label={t('counts.clear')} onPress={() => void clear.run()} />}
