@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
-import { TextInput } from 'react-native';
+import { Keyboard, TextInput } from 'react-native';
 
 import { findItemByCode } from '@/data/item-search';
 import { getItem } from '@/data/items';
@@ -110,6 +110,17 @@ test('a scanned code opens its item, and an unknown one offers to add it', async
   await scan('8901');
   await see('Item detail');
   await see('50 pcs');
+});
+
+test('a scan that turns out to be a search leaves the cursor in the box', async () => {
+  await stockTheShelves();
+  await launch();
+  await see('Bolt');
+  const dismiss = jest.spyOn(Keyboard, 'dismiss');
+  await scan('BLT');
+  await waitFor(() => expect(screen.getByLabelText('Search items')).toHaveDisplayValue('BLT'), PATIENCE);
+  expect(dismiss).not.toHaveBeenCalled();
+  dismiss.mockRestore();
 });
 
 test('the search box holds the cursor for a scanner, and raises the keyboard only after a tap', async () => {

@@ -52,7 +52,8 @@ export function useItemList(open: (id: number) => void): ItemListState {
     setMissed(!isSearch || looksLikeCode(code) ? code : null);
     if (isSearch) {
       putBack();
-      Keyboard.dismiss();
+      // With no keyboard up, this would only take the cursor from a box that waits for the next scan.
+      if (Keyboard.isVisible()) Keyboard.dismiss();
     }
   });
   const holder = useRead(findItemByCode, missed ?? '', { enabled: missed !== null });

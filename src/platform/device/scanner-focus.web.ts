@@ -4,7 +4,11 @@ import type { TextInputProps } from 'react-native';
 /** A browser reports every key, so the box takes the cursor only as the first one arrives, and gets that key too. */
 export function useScannerFocus(listening: boolean, focus: () => void): TextInputProps {
   const onKey = useEffectEvent(({ key, ctrlKey, metaKey, altKey, target }: KeyboardEvent) => {
-    const inField = target instanceof Element && target.matches('input, textarea');
+    // Back can leave the cursor in a field of a screen that is now hidden.
+    const inField =
+      target instanceof Element &&
+      target.matches('input, textarea') &&
+      !target.closest('[aria-hidden="true"]');
     if (/^\S$/u.test(key) && !ctrlKey && !metaKey && !altKey && !inField) focus();
   });
   useEffect(() => {
