@@ -105,6 +105,8 @@ test('an overdue pass is reached from Inventory, partly returned and the rest wr
   await press('Record return');
   await press('Save return');
   await see('Enter a quantity for at least one item.');
+  await type('Quantity of Drill', '0.0');
+  await see('Enter a quantity for at least one item.');
   await type('Quantity of Drill', '6');
   await gone('Enter a quantity for at least one item.');
   await press('Save return');

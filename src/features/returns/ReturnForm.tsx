@@ -4,10 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { recordReturn, writeOff, type OpenPass } from '@/data/returns';
 import { dayOf } from '@/domain/day';
 import { lineField } from '@/domain/lines';
+import { parseOptionalQuantity } from '@/domain/quantity';
 import type { OutLine } from '@/domain/returns';
 import { useAppNavigation } from '@/features/routes';
 import { inOneLine } from '@/i18n/bidi';
 import { quantityInput } from '@/i18n/format';
+import { locale } from '@/i18n/locale';
 import { t } from '@/i18n/t';
 import { Problems } from '@/ui/Banner';
 import { useStore } from '@/ui/books/BooksProvider';
@@ -65,7 +67,10 @@ export function ReturnForm({ title, lost, pass, out }: Props): ReactElement {
   });
   const shown = useDeferredValue(out.length, Math.min(out.length, FIRST_LINES));
   const fields = out.map((line) => ({ line, ...form.field(lineField(line.itemId)) }));
-  const anyTyped = fields.some(({ value }) => /[^0\s]/.test(value ?? ''));
+  const anyTyped = fields.some(({ line, value = '' }) => {
+    const quantity = parseOptionalQuantity(value, line.unit, locale().decimalMark);
+    return !quantity.ok || quantity.value > 0;
+  });
   const problems = form.problems.filter(({ code }) => code !== 'noQuantities' || !anyTyped);
 
   return (
