@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import { stockYard } from '../test/history/yard';
 import { issue } from '../test/support/books';
 import { openNodeStore } from '../test/support/node-store';
@@ -41,3 +43,30 @@ for (const [locale, firstDay] of [
     });
   });
 }
+
+async function openHistory(page: Page) {
+  const { store, bytes } = await openNodeStore();
+  const { drill } = await stockYard(store);
+  await issue(store, [[drill, 1]]);
+  await seedDatabase(page, bytes());
+  const steps = stepsOn(page);
+  await steps.press('History');
+  return steps;
+}
+
+test('a record’s notice is in sight on a phone on its side', async ({ page }) => {
+  await page.setViewportSize({ width: 740, height: 360 });
+  const { press } = await openHistory(page);
+  await press(/GP-00001/);
+  await press('Share as text');
+  await expect(page.getByText('Copied. Paste it into a message.')).toBeInViewport({ ratio: 1 });
+});
+
+test('after Back from History’s search, a scan reaches Inventory', async ({ page }) => {
+  const { see } = await openHistory(page);
+  await page.getByRole('searchbox').last().click();
+  await page.goBack();
+  await see('New gate pass');
+  await page.keyboard.type('8901\n');
+  await see('Item detail');
+});

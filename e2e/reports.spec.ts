@@ -64,6 +64,13 @@ test('an auditor reads each report and follows it to its records', async ({ page
     await button(page, 'Back').click();
   }
 
+  await button(page, 'Dispatch by receiver').click();
+  await button(page, 'Item ledger · Annexe').click();
+  await expect(button(page, /Issued · GP-00001/)).toBeVisible();
+  await expect(button(page, /GP-00010/)).toBeHidden();
+  await button(page, 'Back').click();
+  await button(page, 'Back').click();
+
   await button(page, 'Stock summary').click();
   await button(page, 'Date range').click();
   await button(page, 'Last month').click();

@@ -47,6 +47,11 @@ test('the preview shows the chosen paper, and a drawn signature reaches the prin
   for (let step = 1; step < 30; step++)
     await page.mouse.move(x + 30 + step * 9, y + 75 + 40 * Math.cos(step));
   await page.mouse.up();
+  // Wide enough for two panes, and back: turning the phone must not lose the signature.
+  const upright = page.viewportSize()!;
+  await page.setViewportSize({ width: 844, height: 390 });
+  await expect.poll(async () => (await pad.boundingBox())?.width).toBeGreaterThan(upright.width);
+  await page.setViewportSize(upright);
   await button('Save signature').click();
   await expect(page.getByRole('img', { name: 'Signed: Driver' })).toBeVisible();
 

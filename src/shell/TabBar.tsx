@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
 
 import type { TabRoutes } from '@/features/routes';
-import { useBreakpoints } from '@/ui/breakpoints';
+import { useRail } from '@/ui/breakpoints';
 import { Icon } from '@/ui/Icon';
 import { RADIUS, space, useColors } from '@/ui/theme';
 
@@ -18,7 +18,7 @@ const ICONS: Record<keyof TabRoutes, string> = {
 /** A bar at the foot of a phone, and a rail at the side of a tablet. */
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactElement {
   const colors = useColors();
-  const { rail } = useBreakpoints();
+  const rail = useRail();
   const frame = rail
     ? {
         backgroundColor: colors.bar,

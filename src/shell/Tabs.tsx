@@ -7,14 +7,14 @@ import { ReportsScreen } from '@/features/reports/ReportsScreen';
 import type { TabRoutes } from '@/features/routes';
 import { SettingsScreen } from '@/features/settings/SettingsScreen';
 import { t } from '@/i18n/t';
-import { useBreakpoints } from '@/ui/breakpoints';
+import { useRail } from '@/ui/breakpoints';
 
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 export function Tabs(): ReactElement {
-  const { rail } = useBreakpoints();
+  const rail = useRail();
   // The navigator's left is the start of the line, so the rail mirrors with the language.
   const options: BottomTabNavigationOptions = {
     headerShown: false,

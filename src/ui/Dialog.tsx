@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '@/i18n/t';
 
 import { AboveKeyboard } from './AboveKeyboard';
-import { useBreakpoints } from './breakpoints';
+import { useRail } from './breakpoints';
 import { Button } from './Button';
 import { IconButton } from './IconButton';
 import { ButtonRow } from './layout';
@@ -54,7 +54,7 @@ export function Dialog({ visible, onGone, ...props }: Props): ReactElement {
 function Sheet({ title, sticky, working, flush, actions, onClose, children }: Props): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const centred = useBreakpoints().rail;
+  const centred = useRail();
   const squeezed = useSqueezed();
   const ground = { backgroundColor: colors.elevation.level3 };
   return (

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AboveKeyboard } from './AboveKeyboard';
 import { AppBar, type AppBarProps } from './AppBar';
-import { useBreakpoints } from './breakpoints';
+import { useRail } from './breakpoints';
 import { Footer } from './Footer';
 import { NoticeShelf } from './NoticeShelf';
 import { Page } from './Page';
@@ -30,7 +30,7 @@ export function Screen({ footer, body = 'form', textOnly, children, ...bar }: Pr
   const insets = useSafeAreaInsets();
   const navigation = useContext(NavigationContext);
   const inTabs = useContext(BottomTabBarHeightContext) !== undefined;
-  const { rail } = useBreakpoints();
+  const rail = useRail();
   const onBack = bar.onBack ?? (!inTabs && navigation?.canGoBack() ? navigation.goBack : undefined);
   const side = Math.max(insets.left, insets.right);
   const sides = { paddingStart: inTabs && rail ? 0 : side, paddingEnd: side };

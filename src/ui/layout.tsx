@@ -15,10 +15,10 @@ export function ButtonRow({ children, style }: BoxProps): ReactElement {
 }
 
 /** A headed group. `inset` pads the heading on a screen of edge-to-edge rows. */
-export function Section(props: BoxProps & { title: string; inset?: boolean }): ReactElement {
+export function Section(props: { title: string; inset?: boolean; children?: ReactNode }): ReactElement {
   const colors = useColors();
   return (
-    <View style={[!props.inset && styles.section, props.style]}>
+    <View style={!props.inset && styles.section}>
       <Text
         variant="titleMedium"
         role="heading"

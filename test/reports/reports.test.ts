@@ -160,11 +160,12 @@ test('dispatch leaves out cancelled passes and never adds one unit to another', 
   const { store } = await aStoresMarch();
   const rows = await readReport(REPORTS.dispatch.source, store);
   const views = rows.map((row, at) => REPORTS.dispatch.view(row, rows[at - 1]));
+  const ledgerOf = (label: string) => ({ ledger: { label, partyKey: `${label.toLowerCase()}\t` } });
   expect(views.map(({ heading, amount }) => [heading, amount])).toEqual([
-    [{ title: 'Annexe', detail: '3 passes · 20 pcs · 0.5 kg' }, '20 pcs'],
+    [{ title: 'Annexe', detail: '3 passes · 20 pcs · 0.5 kg', link: ledgerOf('Annexe') }, '20 pcs'],
     [undefined, '0.5 kg'],
-    [{ title: 'Bridge site', detail: '1 pass · 5 pcs' }, '5 pcs'],
-    [{ title: 'Canteen', detail: '1 pass · 1 pcs' }, '1 pcs'],
+    [{ title: 'Bridge site', detail: '1 pass · 5 pcs', link: ledgerOf('Bridge site') }, '5 pcs'],
+    [{ title: 'Canteen', detail: '1 pass · 1 pcs', link: ledgerOf('Canteen') }, '1 pcs'],
   ]);
   expect((await store.read(passesPerDay, '2026-03-12')).slice(-3).map((day) => day.passes)).toEqual([
     0, 3, 2,

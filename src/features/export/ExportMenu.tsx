@@ -19,7 +19,7 @@ interface Props {
   /** A function is called once a format has been chosen. */
   table: Table | (() => Table | Promise<Table>);
   /** Adds "Export PDF", which this makes and hands over. */
-  pdf?: (table: Table, watcher: Watcher) => Promise<Result<unknown>>;
+  pdf?: (watcher: Watcher) => Promise<Result<unknown>>;
   /** More choices after the formats. */
   extra?: readonly MenuChoice[];
   /** The button's name, where "Export" would not say of what. */
@@ -55,7 +55,7 @@ export function ExportMenu({ name, table, pdf, extra = [], label, anchor }: Prop
       const onProgress = (rows: number): void => {
         if (!signal.aborted) setJob({ rows, rowCount: source.rowCount });
       };
-      if (typeof format === 'function') return format(source, { signal, onProgress });
+      if (typeof format === 'function') return format({ signal, onProgress });
       const { tableFile } = await import('@/documents/tables/table-file');
       const file = await tableFile(source, { name, format, signal, onProgress });
       // The dialog stays until the share sheet is done with: on iOS, closing it would take the sheet along.

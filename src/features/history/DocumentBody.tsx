@@ -50,15 +50,11 @@ export function DocumentBody({ head, choices, previewBeside }: Props): ReactElem
   const open = pages.data?.some(({ out }) => out !== null) ?? false;
   const pinned = !useShortWindow();
   const preview = head.lineCount <= MAX_PRINTED_ROWS && <StoredPreview id={head.id} />;
-  const output = (
-    <Footer>
-      <DocumentOutput documentId={head.id} />
-    </Footer>
-  );
+  const output = <DocumentOutput documentId={head.id} />;
 
   const top = (
     <>
-      {!pinned && output}
+      {!pinned && <ButtonRow style={styles.output}>{output}</ButtonRow>}
       <DocumentSummary head={head} open={open} />
       <Section inset title={t('common.lines', { count: head.lineCount })}>
         {head.kind === 'count' && (
@@ -100,12 +96,13 @@ export function DocumentBody({ head, choices, previewBeside }: Props): ReactElem
         ListFooterComponent={foot}
         ListEmptyComponent={<EmptyState icon="check-circle-outline" title={t('counts.noDifferences')} />}
       />
-      {pinned && output}
+      {pinned && <Footer>{output}</Footer>}
     </>
   );
   return previewBeside && preview ? <TwoPanes list={record} detail={<Page>{preview}</Page>} /> : record;
 }
 
 const styles = StyleSheet.create({
+  output: { paddingHorizontal: space.lg, paddingVertical: space.sm },
   foot: { gap: space.lg, padding: space.lg },
 });

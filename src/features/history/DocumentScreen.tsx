@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { ScreenProps } from '@/features/routes';
 import { inOneLine } from '@/i18n/bidi';
 import { t } from '@/i18n/t';
-import { useBreakpoints } from '@/ui/breakpoints';
+import { usePanes } from '@/ui/breakpoints';
 import { Screen } from '@/ui/Screen';
 
 import { kindName } from './document-facts';
@@ -11,7 +11,7 @@ import { useDocumentParts } from './useDocumentParts';
 
 /** Pass detail, and the same for every other kind of record. */
 export function DocumentScreen({ route }: ScreenProps<'Document'>): ReactElement {
-  const { twoPane } = useBreakpoints();
+  const { twoPane } = usePanes();
   const { head, menu, body } = useDocumentParts(route.params.id, twoPane);
   return (
     <Screen

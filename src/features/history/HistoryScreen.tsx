@@ -6,7 +6,7 @@ import { useToday } from '@/features/returns/useToday';
 import { useAppNavigation } from '@/features/routes';
 import { t } from '@/i18n/t';
 import { usePages } from '@/ui/books/reads';
-import { useBreakpoints } from '@/ui/breakpoints';
+import { usePanes } from '@/ui/breakpoints';
 import { Button } from '@/ui/Button';
 import { TwoPanes } from '@/ui/layout';
 import { PagedList } from '@/ui/PagedList';
@@ -31,7 +31,7 @@ function nothingFound({ show, search, period }: HistoryChoices): {
 
 export function HistoryScreen(): ReactElement {
   const navigation = useAppNavigation();
-  const { twoPane } = useBreakpoints();
+  const { twoPane } = usePanes();
   const today = useToday();
   const { choices, choose, filter, narrowed } = useHistoryFilter(today);
   const pages = usePages(listHistory, filter);

@@ -4,7 +4,7 @@ import { lowCount } from '@/data/item-search';
 import { hasItems } from '@/data/items';
 import { t } from '@/i18n/t';
 import { useRead } from '@/ui/books/reads';
-import { useBreakpoints } from '@/ui/breakpoints';
+import { usePanes, useRail } from '@/ui/breakpoints';
 import { Button } from '@/ui/Button';
 import { TwoPanes } from '@/ui/layout';
 import { Screen } from '@/ui/Screen';
@@ -40,7 +40,8 @@ function NoItems(): ReactElement {
 
 export function InventoryScreen(): ReactElement {
   const navigation = useAppNavigation();
-  const { rail, twoPane } = useBreakpoints();
+  const rail = useRail();
+  const { twoPane } = usePanes();
   // A phone on its side has width to spare in the bar, and no height for a footer.
   const sideways = useShortWindow() && rail;
   const [shownId, setShownId] = useState<number>();

@@ -7,7 +7,7 @@ import { ReceiveDialog } from '@/features/inventory/detail/ReceiveDialog';
 import { ItemFormDialog } from '@/features/inventory/form/ItemFormDialog';
 import { t } from '@/i18n/t';
 import { useStore } from '@/ui/books/BooksProvider';
-import { useBreakpoints } from '@/ui/breakpoints';
+import { usePanes } from '@/ui/breakpoints';
 import { Button } from '@/ui/Button';
 import { IconButton } from '@/ui/IconButton';
 import { TwoPanes } from '@/ui/layout';
@@ -33,7 +33,7 @@ interface Props {
 /** Search or scan items, and type a quantity for each. */
 export function LineEditor({ party, lines, scans, strict }: Props): ReactElement {
   const store = useStore();
-  const { twoPane } = useBreakpoints();
+  const { twoPane } = usePanes();
   const box = useRef<Focusable>(null);
   const [adding, setAdding] = useState<{ name?: string; unknown?: UnknownCode } | null>(null);
   const [receiving, setReceiving] = useState<number | null>(null);

@@ -6,7 +6,7 @@ import type { Header } from '@/domain/document';
 import type { DraftKind, Party } from '@/domain/draft';
 import { t } from '@/i18n/t';
 import { useRead } from '@/ui/books/reads';
-import { useBreakpoints } from '@/ui/breakpoints';
+import { useRail } from '@/ui/breakpoints';
 import { TextField } from '@/ui/TextField';
 import { space } from '@/ui/theme';
 import type { Form } from '@/ui/useForm';
@@ -27,7 +27,7 @@ export function PartyField({ kind, form, field }: Props): ReactElement {
   // Only typing narrows the suggestions, so the right one is still there after a tap on the wrong one.
   const [search, setSearch] = useState('');
   const parties = useRead(listParties, { kind, search }).data ?? [];
-  const shown = useBreakpoints().rail ? SHOWN.tablet : SHOWN.phone;
+  const shown = useRail() ? SHOWN.tablet : SHOWN.phone;
   const isChosen = ({ partyName, partyCompany }: Party): boolean =>
     partyName === form.values.partyName && partyCompany === form.values.partyCompany;
   const choose = (party: Party): void => {

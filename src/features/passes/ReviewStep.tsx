@@ -14,7 +14,7 @@ import { DocumentPreview } from '@/features/printing/DocumentPreview';
 import { t } from '@/i18n/t';
 import { Banner } from '@/ui/Banner';
 import { useRead } from '@/ui/books/reads';
-import { useBreakpoints } from '@/ui/breakpoints';
+import { usePanes } from '@/ui/breakpoints';
 import { ClockWarning } from '@/ui/ClockWarning';
 import { TwoPanes } from '@/ui/layout';
 import { Page } from '@/ui/Page';
@@ -44,7 +44,7 @@ interface Props {
 }
 
 export function ReviewStep({ kind, checked, replaces, unknown, notice }: Props): ReactElement {
-  const { twoPane } = useBreakpoints();
+  const { twoPane } = usePanes();
   const heading = useRead(readHeading, kind);
   const [issuedAt] = useState(Date.now);
   const { header, lines } = checked;

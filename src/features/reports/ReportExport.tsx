@@ -52,5 +52,5 @@ export function ReportExport({ name, args, scopeLabel }: Props): ReactElement {
     return saved;
   }
 
-  return <ExportMenu name={fileName} table={table} pdf={(_, watcher) => exportPdf(watcher)} />;
+  return <ExportMenu name={fileName} table={table} pdf={exportPdf} />;
 }

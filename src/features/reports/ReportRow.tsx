@@ -3,7 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { inOneLine, isolated } from '@/i18n/bidi';
-import { useBreakpoints } from '@/ui/breakpoints';
+import { t } from '@/i18n/t';
+import { useRail } from '@/ui/breakpoints';
+import { IconButton } from '@/ui/IconButton';
 import { Row } from '@/ui/Row';
 import { StockBadge, Tag } from '@/ui/Tag';
 import { Figure, Muted } from '@/ui/text';
@@ -38,10 +40,31 @@ interface Props {
   onOpen(link: RowLink): void;
 }
 
-export function ReportRow({ view, wide, onOpen }: Props): ReactElement {
+function GroupHeading(props: NonNullable<RowView['heading']> & Pick<Props, 'onOpen'>): ReactElement {
+  const { title, detail, link, onOpen } = props;
   const colors = useColors();
+  return (
+    <View style={[styles.heading, { backgroundColor: colors.surfaceVariant }]}>
+      <View style={styles.headingWords}>
+        <Text variant="titleMedium" role="heading">
+          {isolated(title)}
+        </Text>
+        <Muted>{detail}</Muted>
+      </View>
+      {link && (
+        <IconButton
+          icon="book-open-variant"
+          label={inOneLine(t('reports.ledger.title'), title)}
+          onPress={() => onOpen(link)}
+        />
+      )}
+    </View>
+  );
+}
+
+export function ReportRow({ view, wide, onOpen }: Props): ReactElement {
   const { heading, title, details, amount, balance, tag, stock, link } = view;
-  const roomy = useBreakpoints().rail;
+  const roomy = useRail();
   // On a phone, a tag alone at the end would squeeze the words into a narrow column.
   const tagAtEnd = roomy || amount !== undefined;
   const figures = view.figures && <Figures figures={view.figures} wide={wide} />;
@@ -59,14 +82,7 @@ export function ReportRow({ view, wide, onOpen }: Props): ReactElement {
   );
   return (
     <>
-      {heading && (
-        <View style={[styles.heading, { backgroundColor: colors.surfaceVariant }]}>
-          <Text variant="titleMedium" role="heading">
-            {isolated(heading.title)}
-          </Text>
-          <Muted>{heading.detail}</Muted>
-        </View>
-      )}
+      {heading && <GroupHeading {...heading} onOpen={onOpen} />}
       <Row title={title} end={(wide && figures) || end} onPress={link && (() => onOpen(link))}>
         <View style={styles.details}>
           {tag && !tagAtEnd && <Tag {...tag} />}
@@ -80,7 +96,8 @@ export function ReportRow({ view, wide, onOpen }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  heading: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+  heading: { flexDirection: 'row', alignItems: 'center', paddingEnd: space.xs },
+  headingWords: { flex: 1, paddingStart: space.lg, paddingEnd: space.md, paddingVertical: space.sm },
   details: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -91,5 +108,5 @@ const styles = StyleSheet.create({
   detail: { flexShrink: 1 },
   figures: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
   beside: { width: 480, maxWidth: '100%' },
-  figure: { flexGrow: 1, alignItems: 'flex-end', paddingStart: space.xs },
+  figure: { flexGrow: 1, alignItems: 'flex-end', paddingStart: space.sm },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useBreakpoints } from '@/ui/breakpoints';
+import { useRail } from '@/ui/breakpoints';
 import { Screen } from '@/ui/Screen';
 
 import type { ScreenProps } from '../routes';
@@ -11,5 +11,5 @@ function WholeScreen(props: FrameProps): ReactElement {
 }
 
 export function ReportScreen({ route }: ScreenProps<'Report'>): ReactElement {
-  return <ReportPane choice={route.params} Frame={WholeScreen} wide={useBreakpoints().rail} />;
+  return <ReportPane choice={route.params} Frame={WholeScreen} wide={useRail()} />;
 }

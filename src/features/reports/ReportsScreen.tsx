@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { t } from '@/i18n/t';
-import { useBreakpoints } from '@/ui/breakpoints';
+import { usePanes } from '@/ui/breakpoints';
 import { Button } from '@/ui/Button';
 import { TwoPanes } from '@/ui/layout';
 import { Row } from '@/ui/Row';
@@ -33,7 +33,7 @@ function SidePane({ title, actions, children }: FrameProps): ReactElement {
 
 export function ReportsScreen(): ReactElement {
   const navigation = useAppNavigation();
-  const { wide } = useBreakpoints();
+  const { wide } = usePanes();
   const [beside, setBeside] = useState<ReportChoice>({ name: 'register' });
   const open = wide ? setBeside : (choice: ReportChoice) => navigation.navigate('Report', choice);
 

@@ -17,13 +17,14 @@ async function* dispatchLines(store: Reader, args: ReportArgs): Batches<Dispatch
     yield { rows: rows.flatMap((receiver) => receiver.items.map((item) => ({ receiver, item }))), done };
 }
 
-function headingOf({ partyName, partyCompany, passes, items }: DispatchRow): RowView['heading'] {
+function headingOf({ partyKey, partyName, partyCompany, passes, items }: DispatchRow): RowView['heading'] {
   const byUnit = new Map<string, Quantity>();
   for (const { unit, quantity } of items) byUnit.set(unit, (byUnit.get(unit) ?? 0) + quantity);
   const totals = [...byUnit].map(([unit, quantity]) => amount(quantity, unit));
   return {
     title: inOneLine(partyName, partyCompany),
     detail: inOneLine(t('reports.passes', { count: passes }), ...totals),
+    link: { ledger: { partyKey, label: partyName } },
   };
 }
 

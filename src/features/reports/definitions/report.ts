@@ -31,7 +31,7 @@ export type RowLink = { documentId: number } | { itemId: number } | { ledger: Sc
 /** A row as the screen shows it. */
 export interface RowView {
   /** Shown once, above the first of the rows that share it. */
-  heading?: { title: string; detail: string };
+  heading?: { title: string; detail: string; link?: RowLink };
   title: string;
   /** Lines of short facts, which a tablet runs together. Empty facts are left out. */
   details: (string | null | false)[][];
