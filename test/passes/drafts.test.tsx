@@ -176,35 +176,7 @@ describe('cancel and reissue', () => {
     expect(await stockOf(store, bolt)).toBe('2');
   });
 
-  test('a returnable pass is copied without what has come back', async () => {
-    const store = await freshStore();
-    const drill = await addItem(store, { sku: 'Drill', opening: '10' });
-    const saw = await addItem(store, { sku: 'Saw', opening: '10' });
-    const { id } = await issue(
-      store,
-      [
-        [drill, 5],
-        [saw, 1],
-      ],
-      { dueOn: '2999-01-01' },
-    );
-    const { lines } = passValues([
-      [drill, 3],
-      [saw, 1],
-    ]);
-    must(await store.write(recordReturn, { passId: id, lines, datedOn: dayOf(Date.now()), note: '' }));
-
-    const reissueOf = { id, reason: 'Wrong vehicle' };
-    const { content } = await store.read(startDraft, { kind: 'pass', reissueOf, mark: '.' });
-    expect(content.lines).toMatchObject([{ itemId: drill, quantity: '2' }]);
-    must(await store.write(issuePass, content));
-    expect([await stockOf(store, drill), await stockOf(store, saw)]).toEqual(['8', '10']);
-  });
-
-  test.each([
-    ['this version', (replaces) => replaces],
-    ['version 1.0.0', ({ id, reason }) => ({ id, reason })],
-  ])('what comes back while a copy by %s waits as a draft does not leave again', async (_, asSaved) => {
+  async function lendTools() {
     const store = await freshStore();
     const drill = await addItem(store, { sku: 'Drill', opening: '10' });
     const saw = await addItem(store, { sku: 'Saw', opening: '10' });
@@ -220,6 +192,28 @@ describe('cancel and reissue', () => {
       const { lines } = passValues(back);
       must(await store.write(recordReturn, { passId: id, lines, datedOn: dayOf(Date.now()), note: '' }));
     };
+    return { store, drill, saw, id, giveBack };
+  }
+
+  test('a returnable pass is copied without what has come back', async () => {
+    const { store, drill, saw, id, giveBack } = await lendTools();
+    await giveBack([
+      [drill, 3],
+      [saw, 1],
+    ]);
+
+    const reissueOf = { id, reason: 'Wrong vehicle' };
+    const { content } = await store.read(startDraft, { kind: 'pass', reissueOf, mark: '.' });
+    expect(content.lines).toMatchObject([{ itemId: drill, quantity: '2' }]);
+    must(await store.write(issuePass, content));
+    expect([await stockOf(store, drill), await stockOf(store, saw)]).toEqual(['8', '10']);
+  });
+
+  test.each([
+    ['this version', (replaces) => replaces],
+    ['version 1.0.0', ({ id, reason }) => ({ id, reason })],
+  ])('what comes back while a copy by %s waits as a draft does not leave again', async (_, asSaved) => {
+    const { store, drill, saw, id, giveBack } = await lendTools();
     const open = (source) => store.read(startDraft, { kind: 'pass', mark: '.', ...source });
     const draft = await open({ reissueOf: { id, reason: 'Wrong vehicle' } });
     draft.content.replaces = asSaved(draft.content.replaces);
