@@ -12,6 +12,8 @@ const listWith = (name: Buffer) => ({
 
 test.each([
   ['UTF-8', 'Café', '436166c3a9'],
+  ['UTF-8', 'Thüringer', '5468c3bc72696e676572'],
+  ['UTF-8', 'हाथ', 'e0a4b9e0a4bee0a4a5'],
   ['UTF-8', '螺', 'e89eba'],
   ['Windows-1252', 'Türgriff groß', '54fc7267726966662067726fdf'],
   ['Windows-1250', 'Młotek Śruba', '4db36f74656b208c72756261'],

@@ -67,8 +67,9 @@ export function detectEncoding(bytes: Uint8Array): { encoding: string; sure: boo
   const marked = getBOMEncoding(bytes);
   if (marked) return { encoding: marked, sure: true };
   const sample = beyondAscii(bytes);
-  if (sample.length === 0)
-    return { encoding: bytes.includes(NO_BREAK_SPACE) ? WESTERN : 'utf-8', sure: true };
+  if (sample.length === 0 && bytes.includes(NO_BREAK_SPACE)) return { encoding: WESTERN, sure: true };
+  // Other text is hardly ever valid as UTF-8, yet for a word or two chardet may rank Western above it.
+  if (!legacyHookDecode(sample, 'utf-8').includes('\ufffd')) return { encoding: 'utf-8', sure: true };
 
   const likeliest = analyse(sample).find(
     ({ name, confidence }) => confidence > MERELY_POSSIBLE && !ALWAYS_MARKED.test(name),
