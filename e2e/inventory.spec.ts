@@ -53,8 +53,8 @@ test('a scan opens its item though an earlier search is still in the box', async
   await press(/^Ladder/);
   await press('Back');
   await press('All');
-  // A scan is told from typing by the pause before it.
-  await page.waitForTimeout(500);
+  // A scan is told from typing by the pause before it and by its pace, which must not hang on this machine's.
+  await page.clock.setFixedTime(Date.now() + 500);
   await page.keyboard.type('8901\n');
   await expect(page.getByRole('heading', { name: 'Drill' })).toBeVisible();
 });

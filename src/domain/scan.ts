@@ -49,17 +49,20 @@ function beyondFingers(strokes: number, ms: number): boolean {
   return strokes >= BEYOND_FINGERS.strokes && ms < (strokes - 1) * BEYOND_FINGERS.keyMs;
 }
 
+function isQuick({ typed, firstAt, lastAt }: KeyRun): boolean {
+  return lastAt - firstAt < typed.length * SCANNER_KEY_MS;
+}
+
 /** Whether a run that ended in Enter came from a scanner. A `maybe` did only if it is some item's code. */
 export function scanLikelihood(run: EnteredRun): 'sure' | 'maybe' | 'no' {
   const { typed, strokes, firstAt, lastAt, enteredAt } = run;
-  const keys = typed.length;
-  if (keys < SHORTEST_CODE) return 'no';
+  if (typed.length < SHORTEST_CODE) return 'no';
   // Enter is a stroke too, which is what tells a code of three digits from a quantity.
   const unbroken =
     beyondFingers(strokes, lastAt - firstAt) || beyondFingers(strokes + 1, enteredAt - firstAt);
   // A weighing scale that types is as fast, and sends a decimal mark.
   if (unbroken && !/[.,]/.test(typed)) return 'sure';
-  const quick = lastAt - firstAt < keys * SCANNER_KEY_MS;
+  const quick = isQuick(run);
   if (NOT_A_QUANTITY.test(typed)) return quick ? 'sure' : 'maybe';
   return quick ? 'maybe' : 'no';
 }
@@ -70,10 +73,11 @@ export interface ScanBehindText {
   apart: boolean;
 }
 
-/** The scan that landed behind text left in a box, if one did. A person looks at the matches before pressing Enter. */
+/** What may be a scan behind text left in a box. A busy phone spreads its keys out, so the pace asked for is loose. */
 export function scanBehindText(run: EnteredRun): ScanBehindText | null {
-  const atOnce = run.enteredAt - run.lastAt < SCANNER_KEY_MS;
-  return run.before !== '' && atOnce && scanLikelihood(run) === 'sure'
-    ? { code: cleanText(run.typed), apart: run.strokes > 1 && run.pauseMs >= LONG_PAUSE_MS }
-    : null;
+  const likelihood = scanLikelihood(run);
+  if (run.before === '' || likelihood === 'no' || !isQuick(run) || run.enteredAt - run.lastAt >= PAUSE_MS)
+    return null;
+  const apart = likelihood === 'sure' && run.strokes > 1 && run.pauseMs >= LONG_PAUSE_MS;
+  return { code: cleanText(run.typed), apart };
 }

@@ -66,26 +66,31 @@ test('a short or unknown code behind a search left in the box is read alone', as
   const { box, store } = await openItems();
   await addItem(store, { sku: '550', name: 'Zinc', opening: '9' });
   await keyIn(box, { before: 'part', keys: '550' });
-  expect(await field('Quantity of Zinc')).toHaveDisplayValue('1');
+  await keyIn(box, { before: 'part', keys: '550', gap: 100 });
+  await eventually(async () => expect(await field('Quantity of Zinc')).toHaveDisplayValue('2'));
   await keyIn(box, { before: 'part', keys: '5012345678900' });
   await see('No item has the code 5012345678900.');
 });
 
-test('a search whose last word is another item’s code is still a search', async () => {
-  const { box, store } = await openItems();
-  await addItem(store, { sku: 'M10', name: 'Nut', opening: '9' });
-  await addItem(store, { sku: 'B-7', name: 'Bolt M10', opening: '9' });
-  await fireEvent.changeText(box, 'bolt ');
-  const later = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 1000);
-  await fireEvent.changeText(box, 'bolt m10');
-  later.mockRestore();
-  await see('Matches for “bolt m10”');
-  const muchLater = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 2000);
-  await fireEvent(box, 'submitEditing');
-  muchLater.mockRestore();
-  expect(await field('Quantity of Bolt M10')).toHaveDisplayValue('');
-  expect(screen.queryByLabelText('Quantity of Nut')).toBeNull();
-});
+test.each([0, 1000])(
+  'a search that ends in another item’s code, with Enter %i ms later, is still a search',
+  async (wait) => {
+    const { box, store } = await openItems();
+    await addItem(store, { sku: 'M10', name: 'Nut', opening: '9' });
+    await addItem(store, { sku: 'B-7', name: 'Bolt M10', opening: '9' });
+    await fireEvent.changeText(box, 'bolt ');
+    const typedAt = Date.now() + 1000;
+    const later = jest.spyOn(Date, 'now').mockReturnValue(typedAt);
+    await fireEvent.changeText(box, 'bolt m10');
+    later.mockRestore();
+    await see('Matches for “bolt m10”');
+    const muchLater = jest.spyOn(Date, 'now').mockReturnValue(typedAt + wait);
+    await fireEvent(box, 'submitEditing');
+    muchLater.mockRestore();
+    expect(await field('Quantity of Bolt M10')).toHaveDisplayValue('');
+    expect(screen.queryByLabelText('Quantity of Nut')).toBeNull();
+  },
+);
 
 test('an unknown code of three digits, scanned into a quantity, is offered as a new item', async () => {
   await openItems();

@@ -2,7 +2,7 @@ import PQueue from 'p-queue';
 import { useRef, useState } from 'react';
 import { Platform, type TextInputProps } from 'react-native';
 
-import { findItemByCode } from '@/data/item-search';
+import { findItemByCode, listItems } from '@/data/item-search';
 import type { Db } from '@/data/store';
 import { ok } from '@/domain/problem';
 import { scanBehindText, withKeys, type KeyRun, type ScanBehindText } from '@/domain/scan';
@@ -31,6 +31,8 @@ export interface Scanner {
 /** A scan may land behind words left in the box. The whole text comes first, since a busy phone can break a run. */
 async function codeAmong(db: Db, { whole, tail }: { whole: string; tail: ScanBehindText }): Promise<string> {
   if (await findItemByCode(db, whole)) return whole;
+  // Words that find an item were typed as a search, even if the last of them is another item's code.
+  if ((await listItems(db, { search: whole, size: 1 })).rows.length > 0) return whole;
   return tail.apart || (await findItemByCode(db, tail.code)) ? tail.code : whole;
 }
 
