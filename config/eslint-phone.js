@@ -64,7 +64,7 @@ module.exports = [
     },
   },
   {
-    files: ['src/{ui,features,shell}/**'],
+    files: ['src/{ui,common,features,shell}/**'],
     rules: {
       'no-restricted-syntax': [
         'error',

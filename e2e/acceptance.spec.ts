@@ -1,7 +1,7 @@
 import { writeFileSync } from 'node:fs';
 
 import { CHECKS, type User } from '../test/acceptance/checks';
-import { openNodeStore } from '../test/support/node-store';
+import { openNodeBooks } from '../test/support/node-store';
 import { Pdf } from './paper/pdf';
 import { readDatabase, seedDatabase } from './support/database';
 import { stepsOn } from './support/steps';
@@ -14,8 +14,8 @@ for (const [title, check] of CHECKS) {
       async open(prepare, size) {
         if (size) await page.setViewportSize(size);
         if (!prepare) return void (await page.goto('/'));
-        const { store, bytes } = await openNodeStore();
-        await prepare(store);
+        const { books, bytes } = await openNodeBooks();
+        await prepare(books);
         await seedDatabase(page, bytes());
       },
       press,
@@ -51,7 +51,7 @@ for (const [title, check] of CHECKS) {
       },
       // Every browser test already fails on a request beyond the app's own files. This cuts off those too.
       goOffline: () => context.setOffline(true),
-      books: async () => (await openNodeStore({ bytes: await readDatabase(page) })).store,
+      books: async () => (await openNodeBooks({ bytes: await readDatabase(page) })).books,
       equal: (actual, expected) => expect(actual).toEqual(expected),
     };
     await check(user);

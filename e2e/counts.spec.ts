@@ -1,11 +1,11 @@
 import { stockYard } from '../test/history/yard';
-import { openNodeStore } from '../test/support/node-store';
+import { openNodeBooks } from '../test/support/node-store';
 import { seedDatabase } from './support/database';
 import { expect, test } from './support/test';
 
 test('a count takes figures from the keyboard alone, and a burst of scans', async ({ page }) => {
-  const { store, bytes } = await openNodeStore();
-  await stockYard(store);
+  const { books, bytes } = await openNodeBooks();
+  await stockYard(books);
   await seedDatabase(page, bytes());
   for (const name of ['Stock counts', 'New count', 'Start count', /^Cement/])
     await page.getByRole('button', { name }).click();

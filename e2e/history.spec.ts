@@ -2,18 +2,18 @@ import type { Page } from '@playwright/test';
 
 import { stockYard } from '../test/history/yard';
 import { issue } from '../test/support/books';
-import { openNodeStore } from '../test/support/node-store';
+import { openNodeBooks } from '../test/support/node-store';
 import { seedDatabase } from './support/database';
 import { stepsOn } from './support/steps';
 import { expect, test } from './support/test';
 
 test('in Kolkata, 31 March ends at 18:30 UTC', async ({ page }) => {
   let now = Date.parse('2027-03-31T18:29:59Z');
-  const { store, bytes } = await openNodeStore({ now: () => now });
-  const { drill } = await stockYard(store);
-  await issue(store, [[drill, 1]]);
+  const { books, bytes } = await openNodeBooks({ now: () => now });
+  const { drill } = await stockYard(books);
+  await issue(books, [[drill, 1]]);
   now = Date.parse('2027-03-31T18:30:00Z');
-  await issue(store, [[drill, 1]]);
+  await issue(books, [[drill, 1]]);
   await page.clock.install({ time: '2027-04-01T06:00:00Z' });
   await seedDatabase(page, bytes());
 
@@ -45,9 +45,9 @@ for (const [locale, firstDay] of [
 }
 
 async function openHistory(page: Page) {
-  const { store, bytes } = await openNodeStore();
-  const { drill } = await stockYard(store);
-  await issue(store, [[drill, 1]]);
+  const { books, bytes } = await openNodeBooks();
+  const { drill } = await stockYard(books);
+  await issue(books, [[drill, 1]]);
   await seedDatabase(page, bytes());
   const steps = stepsOn(page);
   await steps.press('History');

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import type { Page } from '@playwright/test';
 
 import { setUpBusiness } from '../test/support/books';
-import { openNodeStore } from '../test/support/node-store';
+import { openNodeBooks } from '../test/support/node-store';
 import { readDatabase, seedDatabase } from './support/database';
 import { chooseStockList, confirmButton, confirmImport, longStockList } from './support/importing';
 import { expect, test } from './support/test';
@@ -13,15 +13,15 @@ const button = (page: Page, name: string | RegExp) => page.getByRole('button', {
 const figure = (page: Page, name: string) => page.getByRole('group', { name, exact: true });
 
 async function openImport(page: Page) {
-  const { store, bytes } = await openNodeStore();
-  await setUpBusiness(store);
+  const { books, bytes } = await openNodeBooks();
+  await setUpBusiness(books);
   await seedDatabase(page, bytes());
   await button(page, 'Import items').click();
 }
 
 /** The number of items and their total stock, from the database itself. */
 async function storedFigures(page: Page) {
-  const { connection } = await openNodeStore({ bytes: await readDatabase(page) });
+  const { connection } = await openNodeBooks({ bytes: await readDatabase(page) });
   return (await connection.query('SELECT count(*), total(quantity) / 1000 FROM items'))[0];
 }
 

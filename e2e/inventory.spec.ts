@@ -1,24 +1,24 @@
 import { stockYard } from '../test/history/yard';
 import { addItem, issue, setUpBusiness } from '../test/support/books';
-import { openNodeStore } from '../test/support/node-store';
+import { openNodeBooks } from '../test/support/node-store';
 import { seedDatabase } from './support/database';
 import { stepsOn } from './support/steps';
 import { expect, test } from './support/test';
 
 test('a long list pages and sorts, and a scanner and keyboard alone receive stock', async ({ page }) => {
-  const { store, bytes } = await openNodeStore();
-  await setUpBusiness(store);
+  const { books, bytes } = await openNodeBooks();
+  await setUpBusiness(books);
   for (let size = 100; size < 220; size++) {
-    await addItem(store, { name: `Washer ${size}`, sku: `W-${size}`, opening: String(size) });
+    await addItem(books, { name: `Washer ${size}`, sku: `W-${size}`, opening: String(size) });
   }
-  const wire = await addItem(store, {
+  const wire = await addItem(books, {
     name: 'Binding wire',
     sku: 'WIR',
     barcode: '8901',
     unit: 'kg',
     opening: '5',
   });
-  await issue(store, [[wire, 2]]);
+  await issue(books, [[wire, 2]]);
   await seedDatabase(page, bytes());
   const button = (name: string | RegExp) => page.getByRole('button', { name, exact: true });
 
@@ -44,8 +44,8 @@ test('a long list pages and sorts, and a scanner and keyboard alone receive stoc
 });
 
 test('a scan opens its item though an earlier search is still in the box', async ({ page }) => {
-  const { store, bytes } = await openNodeStore();
-  await stockYard(store);
+  const { books, bytes } = await openNodeBooks();
+  await stockYard(books);
   await seedDatabase(page, bytes());
   const { press, type } = stepsOn(page);
 
@@ -63,8 +63,8 @@ test.describe('with the keyboard open', () => {
   test.use({ viewport: { width: 360, height: 340 } });
 
   test('a search shows its matches, and Adjust the new balance', async ({ page }) => {
-    const { store, bytes } = await openNodeStore();
-    await stockYard(store);
+    const { books, bytes } = await openNodeBooks();
+    await stockYard(books);
     await seedDatabase(page, bytes());
     const { button, press, type, texts } = stepsOn(page);
 

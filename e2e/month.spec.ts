@@ -1,5 +1,5 @@
 import { setUpBusiness } from '../test/support/books';
-import { openNodeStore } from '../test/support/node-store';
+import { openNodeBooks } from '../test/support/node-store';
 import { seedDatabase } from './support/database';
 import { stepsOn } from './support/steps';
 import { expect, test } from './support/test';
@@ -37,8 +37,8 @@ test('one store’s month, from the first delivery to the count', async ({ page,
     await press(new RegExp(`^${number}`));
   };
 
-  const { store, bytes } = await openNodeStore({ now: () => Date.parse('2027-02-28') });
-  await setUpBusiness(store);
+  const { books, bytes } = await openNodeBooks({ now: () => Date.parse('2027-02-28') });
+  await setUpBusiness(books);
   await onDay(1);
   await seedDatabase(page, bytes());
 

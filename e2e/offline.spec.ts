@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { expect, test, type Page } from '@playwright/test';
 
 import { addItem, setUpBusiness } from '../test/support/books';
-import { openNodeStore } from '../test/support/node-store';
+import { openNodeBooks } from '../test/support/node-store';
 import { seedDatabase } from './support/database';
 import { launchApp, type App, type AppOptions } from './support/launch';
 
@@ -28,9 +28,9 @@ async function visit(options: AppOptions, work: (app: App) => Promise<void>): Pr
 }
 
 async function install({ page }: App): Promise<void> {
-  const { store, bytes } = await openNodeStore();
-  await setUpBusiness(store);
-  await addItem(store, { sku: 'BLT-10', name: 'Hex bolt' });
+  const { books, bytes } = await openNodeBooks();
+  await setUpBusiness(books);
+  await addItem(books, { sku: 'BLT-10', name: 'Hex bolt' });
   await seedDatabase(page, bytes());
   await seesTheBooks(page);
   await page.evaluate(() => navigator.serviceWorker.ready.then(() => {}));

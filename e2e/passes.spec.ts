@@ -1,9 +1,9 @@
 import type { Locator, Page } from '@playwright/test';
 
-import type { Header } from '@/domain/document';
+import type { Header } from '@/domain/records/record';
 
 import { addItem, issue, setUpBusiness } from '../test/support/books';
-import { openNodeStore } from '../test/support/node-store';
+import { openNodeBooks } from '../test/support/node-store';
 import { seedDatabase } from './support/database';
 import { expect, test } from './support/test';
 
@@ -12,17 +12,17 @@ const quantity = (page: Page, item: string) =>
   page.getByRole('textbox', { name: `Quantity of ${item}`, exact: true });
 
 async function openStore(page: Page, trips: Partial<Header>[] = []) {
-  const { store, bytes } = await openNodeStore();
-  await setUpBusiness(store);
-  await addItem(store, { sku: 'BLT-10', name: 'Bolt M10', barcode: '8901234567890', opening: '500' });
-  await addItem(store, { sku: '22423', name: 'Cake stand', opening: '500' });
-  const wire = await addItem(store, { sku: 'WIRE', name: 'Wire', unit: 'kg', opening: '80' });
-  await issue(store, [[wire, 5]], {
+  const { books, bytes } = await openNodeBooks();
+  await setUpBusiness(books);
+  await addItem(books, { sku: 'BLT-10', name: 'Bolt M10', barcode: '8901234567890', opening: '500' });
+  await addItem(books, { sku: '22423', name: 'Cake stand', opening: '500' });
+  const wire = await addItem(books, { sku: 'WIRE', name: 'Wire', unit: 'kg', opening: '80' });
+  await issue(books, [[wire, 5]], {
     partyName: 'North depot',
     partyCompany: 'Hill Builders',
     driverName: 'Night driver',
   });
-  for (const trip of trips) await issue(store, [[wire, 1]], trip);
+  for (const trip of trips) await issue(books, [[wire, 1]], trip);
   await seedDatabase(page, bytes());
 }
 

@@ -3,14 +3,14 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { pathToFileURL } from 'node:url';
 import type { Page } from '@playwright/test';
 
-import { getDocument } from '@/data/documents';
-import { cancelPass } from '@/data/passes';
-import { adjustStock } from '@/data/stock';
-import { MAX_PRINTED_ROWS } from '@/domain/paper';
-import { verificationText } from '@/domain/seal';
+import { getRecord } from '@/data/records/records';
+import { cancelPass } from '@/data/records/passes';
+import { adjustStock } from '@/data/items/stock';
+import { MAX_PRINTED_ROWS } from '@/domain/printing/paper';
+import { verificationText } from '@/domain/records/seal';
 
 import { addItem, issue, must, setUpBusiness } from '../test/support/books';
-import { openNodeStore } from '../test/support/node-store';
+import { openNodeBooks } from '../test/support/node-store';
 import { seedDatabase } from './support/database';
 import { expect, test } from './support/test';
 
@@ -27,24 +27,24 @@ async function openReports(page: Page, bytes: Uint8Array) {
 }
 
 async function smallStore() {
-  const books = await openNodeStore({ now: () => ISSUED });
-  const { store } = books;
-  await setUpBusiness(store);
-  const sand = await addItem(store, {
+  const opened = await openNodeBooks({ now: () => ISSUED });
+  const { books } = opened;
+  await setUpBusiness(books);
+  const sand = await addItem(books, {
     sku: '00123',
     name: FORMULA,
     unit: 'kg',
     opening: '50',
     threshold: '45',
   });
-  const drill = await addItem(store, { sku: '1-2', name: 'Drill', opening: '4' });
-  await issue(store, [[sand, '7.25']], { partyName: 'Annexe' });
-  const mistaken = await issue(store, [[sand, 9]], { partyName: 'Bridge site' });
-  must(await store.write(cancelPass, { id: mistaken.id, reason: 'Wrong site' }));
-  await setUpBusiness(store, {}, { nextNumber: '10' });
-  await issue(store, [[drill, 2]], { partyName: 'Canteen', dueOn: '2026-03-17' });
-  must(await store.write(adjustStock, { itemId: drill, mode: 'remove', quantity: '1', reason: 'Damaged' }));
-  return books;
+  const drill = await addItem(books, { sku: '1-2', name: 'Drill', opening: '4' });
+  await issue(books, [[sand, '7.25']], { partyName: 'Annexe' });
+  const mistaken = await issue(books, [[sand, 9]], { partyName: 'Bridge site' });
+  must(await books.write(cancelPass, { id: mistaken.id, reason: 'Wrong site' }));
+  await setUpBusiness(books, {}, { nextNumber: '10' });
+  await issue(books, [[drill, 2]], { partyName: 'Canteen', dueOn: '2026-03-17' });
+  must(await books.write(adjustStock, { itemId: drill, mode: 'remove', quantity: '1', reason: 'Damaged' }));
+  return opened;
 }
 
 test('an auditor reads each report and follows it to its records', async ({ page }) => {
@@ -95,8 +95,8 @@ test('an auditor reads each report and follows it to its records', async ({ page
 });
 
 test('a guard scans one pass after another', async ({ page }) => {
-  const { store, bytes } = await smallStore();
-  const [first, second] = [(await store.read(getDocument, 1))!, (await store.read(getDocument, 2))!];
+  const { books, bytes } = await smallStore();
+  const [first, second] = [(await books.read(getRecord, 1))!, (await books.read(getRecord, 2))!];
   await openReports(page, bytes());
   await button(page, 'Verify pass').click();
   await expect(page.getByLabel('Number or check code')).toBeFocused();
@@ -166,12 +166,12 @@ test('exports open in LibreOffice with the right types, and print', async ({ pag
 });
 
 test('a report too long for a PDF says so and offers CSV', async ({ page, app }) => {
-  const { store, bytes } = await openNodeStore({ now: () => ISSUED });
-  await setUpBusiness(store);
+  const { books, bytes } = await openNodeBooks({ now: () => ISSUED });
+  await setUpBusiness(books);
   const lines: [number, number][] = [];
   while (lines.length < 100)
-    lines.push([await addItem(store, { sku: `S${lines.length}`, opening: '99' }), 1]);
-  for (let rows = 0; rows < MAX_PRINTED_ROWS; rows += lines.length) await issue(store, lines);
+    lines.push([await addItem(books, { sku: `S${lines.length}`, opening: '99' }), 1]);
+  for (let rows = 0; rows < MAX_PRINTED_ROWS; rows += lines.length) await issue(books, lines);
   await openReports(page, bytes());
 
   await button(page, 'Item ledger').click();

@@ -1,5 +1,5 @@
 import { addItem, setUpBusiness } from '../test/support/books';
-import { openNodeStore } from '../test/support/node-store';
+import { openNodeBooks } from '../test/support/node-store';
 import { seedDatabase } from './support/database';
 import { stepsOn } from './support/steps';
 import { expect, test } from './support/test';
@@ -15,9 +15,9 @@ test('spreadsheet code and unused languages load only when they are needed', asy
   });
   const loaded = async (marker: string) => (await Promise.all(scripts)).some((code) => code.includes(marker));
 
-  const { store, bytes } = await openNodeStore();
-  await setUpBusiness(store);
-  await addItem(store, { sku: 'BLT', opening: '5' });
+  const { books, bytes } = await openNodeBooks();
+  await setUpBusiness(books);
+  await addItem(books, { sku: 'BLT', opening: '5' });
   await seedDatabase(page, bytes());
   await see('5 pcs');
   expect([await loaded(SPREADSHEET_CODE), await loaded(A_SPANISH_STRING)]).toEqual([false, false]);

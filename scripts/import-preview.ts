@@ -2,9 +2,9 @@ import { readFileSync, statSync } from 'node:fs';
 import { basename, resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { describeFinding } from '@/documents/tables/findings-table';
-import { readFile } from '@/documents/tables/read-file';
-import { ENCODINGS } from '@/documents/tables/text-encoding';
+import { describeFinding } from '@/spreadsheets/findings-table';
+import { readFile } from '@/spreadsheets/read-file';
+import { ENCODINGS } from '@/spreadsheets/text-encoding';
 import { EMPTY_BOOKS } from '@/domain/import/books';
 import { FIELDS, type Columns, type Field } from '@/domain/import/fields';
 import { columnLetters, type Sheet } from '@/domain/import/grid';

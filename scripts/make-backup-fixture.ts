@@ -3,15 +3,15 @@ import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { keepEveryKind } from '../test/backup/every-kind';
-import { openNodeStore, readMigrations } from '../test/support/node-store';
+import { openNodeBooks, readMigrations } from '../test/support/node-store';
 
 const DAY = '2026-03-31';
 
 async function main(): Promise<void> {
   process.env.TZ = 'Asia/Kolkata';
   let clock = Date.parse(`${DAY}T04:00:00Z`);
-  const { store, connection, bytes } = await openNodeStore({ now: () => (clock += 60_000) });
-  await keepEveryKind(store, DAY);
+  const { books, connection, bytes } = await openNodeBooks({ now: () => (clock += 60_000) });
+  await keepEveryKind(books, DAY);
   await connection.exec('VACUUM');
   const file = path.join(__dirname, `../test/backup/fixtures/format-${readMigrations().length}.db`);
   writeFileSync(file, bytes());

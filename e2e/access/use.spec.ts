@@ -1,16 +1,16 @@
 import type { Page } from '@playwright/test';
 
 import { addItem, setUpBusiness } from '../../test/support/books';
-import { openNodeStore } from '../../test/support/node-store';
+import { openNodeBooks } from '../../test/support/node-store';
 import { seedDatabase } from '../support/database';
 import { stepsOn } from '../support/steps';
 import { expect, test } from '../support/test';
 import { wordsOf } from './tour/words';
 
 async function openStore(page: Page) {
-  const { store, bytes } = await openNodeStore();
-  await setUpBusiness(store);
-  await addItem(store, { sku: 'WIRE', name: 'Wire', unit: 'kg', opening: '2500' });
+  const { books, bytes } = await openNodeBooks();
+  await setUpBusiness(books);
+  await addItem(books, { sku: 'WIRE', name: 'Wire', unit: 'kg', opening: '2500' });
   await seedDatabase(page, bytes());
   return stepsOn(page);
 }

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
-import type { Printout } from '@/documents/layout/printout';
-import type { StoreDocument } from '@/domain/document';
+import type { Printout } from '@/printouts/layout/printout';
+import type { BookRecord } from '@/domain/records/record';
 
 import { skuOf } from '../../test/printing/records';
 import type { Pdf } from './pdf';
@@ -12,7 +12,7 @@ const EDGE = 11.3;
 const squeeze = (text: string) => text.replace(/\s/g, '');
 
 /** What must hold of any pass on any paper. */
-export function expectWholePass(pdf: Pdf, printout: Printout, pass: StoreDocument) {
+export function expectWholePass(pdf: Pdf, printout: Printout, pass: BookRecord) {
   const pages = pdf.pages().map(squeeze);
   expect(pages).toHaveLength(printout.pages);
   for (const [index, page] of pages.entries()) {

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
-import { labelPages, type LabelOrder } from '@/documents/labels/label-pages';
-import { LABEL_CODES, LABEL_STOCKS, type LabelStockName } from '@/domain/label';
+import { labelPages, type LabelOrder } from '@/printouts/labels/label-pages';
+import { LABEL_CODES, LABEL_STOCKS, type LabelStockName } from '@/domain/printing/label';
 
 import { ENGLISH, SCRIPTS } from '../../test/printing/records';
 import { must } from '../../test/support/books';

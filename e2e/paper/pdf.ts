@@ -4,7 +4,7 @@ import { join } from 'node:path';
 
 import { test as base, type Page } from '@playwright/test';
 
-import type { Printout } from '@/documents/layout/printout';
+import type { Printout } from '@/printouts/layout/printout';
 
 import { chromiumOptions } from '../support/chromium';
 

@@ -1,10 +1,10 @@
 import { writeFileSync } from 'node:fs';
 
-import { recordInward } from '@/data/inward';
+import { recordInward } from '@/data/records/inward';
 
 import { LOGO } from '../../test/printing/records';
 import { addItem, issue, must, passValues, setUpBusiness } from '../../test/support/books';
-import { openNodeStore } from '../../test/support/node-store';
+import { openNodeBooks } from '../../test/support/node-store';
 import { seedDatabase } from '../support/database';
 import { expect, test } from '../support/test';
 import { Pdf, scan } from './pdf';
@@ -12,13 +12,13 @@ import { Pdf, scan } from './pdf';
 const PIPE = 'Pipe <10mm & "A"><img src=x>';
 
 test.beforeEach(async ({ page }) => {
-  const { store, bytes } = await openNodeStore();
-  await setUpBusiness(store, { logo: LOGO });
-  const pipe = await addItem(store, { sku: 'PIPE-10', name: PIPE, opening: '50' });
-  const cement = await addItem(store, { sku: 'सीमेंट-50', barcode: '8901234567890', name: 'White cement' });
-  await issue(store, [[pipe, 5]]);
+  const { books, bytes } = await openNodeBooks();
+  await setUpBusiness(books, { logo: LOGO });
+  const pipe = await addItem(books, { sku: 'PIPE-10', name: PIPE, opening: '50' });
+  const cement = await addItem(books, { sku: 'सीमेंट-50', barcode: '8901234567890', name: 'White cement' });
+  await issue(books, [[pipe, 5]]);
   must(
-    await store.write(
+    await books.write(
       recordInward,
       passValues(
         [

@@ -1,12 +1,12 @@
 import { expect } from '@playwright/test';
 
-import { textWidth } from '@/documents/layout/measure';
-import { recordPages } from '@/documents/records/record-pages';
-import { recordText } from '@/documents/records/record-text';
-import { tablePages } from '@/documents/table-pages';
-import { PAPERS } from '@/domain/paper';
+import { textWidth } from '@/printouts/layout/measure';
+import { recordPages } from '@/printouts/records/record-pages';
+import { recordText } from '@/printouts/records/record-text';
+import { tablePages } from '@/printouts/table-pages';
+import { PAPERS } from '@/domain/printing/paper';
 import { i18n } from '@/i18n/t';
-import ur from '@/i18n/translations/ur.json';
+import ur from '@/i18n/translations/ur';
 
 import {
   CANCELLED,

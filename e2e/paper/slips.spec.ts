@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { recordPages } from '@/documents/records/record-pages';
+import { recordPages } from '@/printouts/records/record-pages';
 
 import { ENGLISH, linesOf, passOf } from '../../test/printing/records';
 import { must } from '../../test/support/books';

@@ -1,19 +1,19 @@
 import type { Page } from '@playwright/test';
 
 import { keepEveryKind, LOGO } from '../../test/backup/every-kind';
-import { openNodeStore } from '../../test/support/node-store';
+import { openNodeBooks } from '../../test/support/node-store';
 import { allRows } from '../../test/support/rows';
 import { readDatabase, seedDatabase } from '../support/database';
 import { launchApp, type App } from '../support/launch';
 import { expect, test } from '../support/test';
 
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
-const rowsOf = async (bytes: Uint8Array) => allRows((await openNodeStore({ bytes })).store);
+const rowsOf = async (bytes: Uint8Array) => allRows((await openNodeBooks({ bytes })).books);
 const OTHER_TAB = 'Gate Pass is open in another tab';
 
 async function openBooks(page: Page) {
-  const { store, bytes } = await openNodeStore();
-  await keepEveryKind(store);
+  const { books, bytes } = await openNodeBooks();
+  await keepEveryKind(books);
   const file = bytes();
   await seedDatabase(page, file);
   await expect(page.getByText('Hex bolt')).toBeVisible();

@@ -6,10 +6,10 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import type { Page } from '@playwright/test';
 
-import { auditBooks } from '@/data/audit';
+import { auditBooks } from '@/data/audit/audit';
 
 import { addItem, issue, setUpBusiness, stockOf } from '../../test/support/books';
-import { openNodeStore } from '../../test/support/node-store';
+import { openNodeBooks } from '../../test/support/node-store';
 import { readDatabase, seedDatabase } from '../support/database';
 import { launchApp, type App } from '../support/launch';
 
@@ -19,13 +19,13 @@ const OPENING = 100_000;
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 
 async function firstBooks() {
-  const { store, bytes } = await openNodeStore();
-  await setUpBusiness(store);
+  const { books, bytes } = await openNodeBooks();
+  await setUpBusiness(books);
   const amounts: [number, number][] = [];
   for (let line = 1; line <= LINES; line++) {
-    amounts.push([await addItem(store, { sku: `ITEM-${line}`, opening: String(OPENING) }), line]);
+    amounts.push([await addItem(books, { sku: `ITEM-${line}`, opening: String(OPENING) }), line]);
   }
-  await issue(store, amounts);
+  await issue(books, amounts);
   return bytes();
 }
 
@@ -95,9 +95,9 @@ async function issueUntilKilled(app: App, shown: Set<string>, random: () => numb
 async function checkSurvivors({ page }: App, shown: Set<string>) {
   await page.goto('/');
   await button(page, 'New gate pass').waitFor();
-  const { store, connection } = await openNodeStore({ bytes: await readDatabase(page) });
+  const { books, connection } = await openNodeBooks({ bytes: await readDatabase(page) });
   assert.deepEqual(await connection.query('PRAGMA integrity_check'), [['ok']]);
-  assert.deepEqual(await store.read(auditBooks), []);
+  assert.deepEqual(await books.read(auditBooks), []);
   assert.deepEqual(await connection.query('SELECT * FROM gaps'), []);
   const numbers = (await connection.query('SELECT number FROM documents')).flat();
   assert.deepEqual(
@@ -105,7 +105,7 @@ async function checkSurvivors({ page }: App, shown: Set<string>) {
     [],
     'Shown as issued, and lost',
   );
-  assert.equal(await stockOf(store, LINES), String(OPENING - LINES * numbers.length));
+  assert.equal(await stockOf(books, LINES), String(OPENING - LINES * numbers.length));
   return numbers.length;
 }
 

@@ -10,8 +10,8 @@ import {
   type AnySQLiteColumn,
 } from 'drizzle-orm/sqlite-core';
 
-import { DOCUMENT_KINDS, DOCUMENT_STATUSES } from '../domain/document';
-import { MOVEMENT_TYPES } from '../domain/stock';
+import { MOVEMENT_TYPES } from '../domain/items/stock';
+import { RECORD_KINDS, RECORD_STATUSES } from '../domain/records/record';
 
 // Quantities are integer thousandths and instants are milliseconds since 1970 UTC.
 // The triggers that freeze issued records are in the migrations, since drizzle cannot describe them.
@@ -44,7 +44,7 @@ export const series = sqliteTable(
   'series',
   {
     id: integer('id').primaryKey({ autoIncrement: true }),
-    kind: text('kind', { enum: DOCUMENT_KINDS }).notNull(),
+    kind: text('kind', { enum: RECORD_KINDS }).notNull(),
     prefix: text('prefix').notNull(),
     key: text('key').notNull().unique(),
     width: integer('width').notNull(),
@@ -57,7 +57,7 @@ export const series = sqliteTable(
     uniqueIndex('series_current')
       .on(table.kind)
       .where(sql`current = 1`),
-    check('series_kind', oneOf('kind', DOCUMENT_KINDS)),
+    check('series_kind', oneOf('kind', RECORD_KINDS)),
     check('series_next', sql`next_number > highest AND highest >= 0`),
   ],
 );
@@ -138,17 +138,17 @@ export const items = sqliteTable(
   ],
 );
 
-export const documents = sqliteTable(
+export const records = sqliteTable(
   'documents',
   {
     id: integer('id').primaryKey({ autoIncrement: true }),
-    kind: text('kind', { enum: DOCUMENT_KINDS }).notNull(),
+    kind: text('kind', { enum: RECORD_KINDS }).notNull(),
     seriesId: integer('series_id')
       .notNull()
       .references(() => series.id),
     sequence: integer('sequence').notNull(),
     number: text('number').notNull(),
-    status: text('status', { enum: DOCUMENT_STATUSES }).notNull().default('issued'),
+    status: text('status', { enum: RECORD_STATUSES }).notNull().default('issued'),
     issuedAt: integer('issued_at').notNull(),
     utcOffset: integer('utc_offset').notNull(),
     letterheadId: integer('letterhead_id')
@@ -171,8 +171,8 @@ export const documents = sqliteTable(
     purpose: text('purpose').notNull(),
     dueOn: text('due_on'),
     datedOn: text('dated_on'),
-    parentId: integer('parent_id').references((): AnySQLiteColumn => documents.id),
-    replacesId: integer('replaces_id').references((): AnySQLiteColumn => documents.id),
+    parentId: integer('parent_id').references((): AnySQLiteColumn => records.id),
+    replacesId: integer('replaces_id').references((): AnySQLiteColumn => records.id),
     seal: text('seal'),
     cancelledAt: integer('cancelled_at'),
     cancelReason: text('cancel_reason'),
@@ -188,8 +188,8 @@ export const documents = sqliteTable(
     uniqueIndex('documents_replaces')
       .on(table.replacesId)
       .where(sql`replaces_id IS NOT NULL`),
-    check('documents_kind', oneOf('kind', DOCUMENT_KINDS)),
-    check('documents_status', oneOf('status', DOCUMENT_STATUSES)),
+    check('documents_kind', oneOf('kind', RECORD_KINDS)),
+    check('documents_status', oneOf('status', RECORD_STATUSES)),
     check(
       'documents_cancelled',
       sql`(status = 'cancelled') = (cancelled_at IS NOT NULL AND cancel_reason IS NOT NULL)`,
@@ -202,9 +202,9 @@ export const documents = sqliteTable(
 export const lines = sqliteTable(
   'lines',
   {
-    documentId: integer('document_id')
+    recordId: integer('document_id')
       .notNull()
-      .references(() => documents.id),
+      .references(() => records.id),
     position: integer('position').notNull(),
     itemId: integer('item_id')
       .notNull()
@@ -217,8 +217,8 @@ export const lines = sqliteTable(
     remark: text('remark').notNull(),
   },
   (table) => [
-    primaryKey({ columns: [table.documentId, table.position] }),
-    uniqueIndex('lines_item').on(table.itemId, table.documentId),
+    primaryKey({ columns: [table.recordId, table.position] }),
+    uniqueIndex('lines_item').on(table.itemId, table.recordId),
     check('lines_quantity', sql`${wholeAtLeast('quantity', 0)} AND (quantity > 0 OR book IS NOT NULL)`),
   ],
 );
@@ -234,13 +234,13 @@ export const movements = sqliteTable(
     delta: integer('delta').notNull(),
     balance: integer('balance').notNull(),
     reason: text('reason').notNull().default(''),
-    documentId: integer('document_id').references(() => documents.id),
+    recordId: integer('document_id').references(() => records.id),
     createdAt: integer('created_at').notNull(),
   },
   (table) => [
     index('movements_item').on(table.itemId),
     index('movements_document')
-      .on(table.documentId)
+      .on(table.recordId)
       .where(sql`document_id IS NOT NULL`),
     index('movements_created').on(table.createdAt),
     check('movements_type', oneOf('type', MOVEMENT_TYPES)),
@@ -254,16 +254,16 @@ export const movements = sqliteTable(
 export const outstanding = sqliteTable(
   'outstanding',
   {
-    documentId: integer('document_id')
+    recordId: integer('document_id')
       .notNull()
-      .references(() => documents.id),
+      .references(() => records.id),
     itemId: integer('item_id')
       .notNull()
       .references(() => items.id),
     quantity: integer('quantity').notNull(),
   },
   (table) => [
-    primaryKey({ columns: [table.documentId, table.itemId] }),
+    primaryKey({ columns: [table.recordId, table.itemId] }),
     index('outstanding_item').on(table.itemId),
     check('outstanding_quantity', wholeAtLeast('quantity', 1)),
   ],
@@ -273,30 +273,30 @@ export const outstanding = sqliteTable(
 export const parties = sqliteTable(
   'parties',
   {
-    kind: text('kind', { enum: DOCUMENT_KINDS }).notNull(),
+    kind: text('kind', { enum: RECORD_KINDS }).notNull(),
     key: text('key').notNull(),
-    documentId: integer('document_id')
+    recordId: integer('document_id')
       .notNull()
-      .references(() => documents.id),
+      .references(() => records.id),
   },
   (table) => [
     primaryKey({ columns: [table.kind, table.key] }),
-    index('parties_recent').on(table.kind, table.documentId, table.key),
+    index('parties_recent').on(table.kind, table.recordId, table.key),
   ],
 );
 
 export const signatures = sqliteTable(
   'signatures',
   {
-    documentId: integer('document_id')
+    recordId: integer('document_id')
       .notNull()
-      .references(() => documents.id),
+      .references(() => records.id),
     role: text('role', { enum: ['issuer', 'driver', 'receiver'] }).notNull(),
     /** SVG path data. */
     path: text('path').notNull(),
     signedAt: integer('signed_at').notNull(),
   },
-  (table) => [primaryKey({ columns: [table.documentId, table.role] })],
+  (table) => [primaryKey({ columns: [table.recordId, table.role] })],
 );
 
 /** A pass or inward note being typed. `content` is JSON, since half-typed values fit no column. */

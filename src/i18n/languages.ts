@@ -13,10 +13,10 @@ export const LANGUAGE_NAMES: Record<Language, string> = {
 
 // These translations are model-made. Each loads when it is first used.
 const TRANSLATIONS: Record<Exclude<Language, 'en'>, () => Promise<{ default: object }>> = {
-  hi: () => import('./translations/hi.json'),
-  ur: () => import('./translations/ur.json'),
-  ar: () => import('./translations/ar.json'),
-  es: () => import('./translations/es.json'),
+  hi: () => import('./translations/hi'),
+  ur: () => import('./translations/ur'),
+  ar: () => import('./translations/ar'),
+  es: () => import('./translations/es'),
 };
 
 async function load(language: Language): Promise<void> {

@@ -1,5 +1,5 @@
-import { BY_HAND } from '@/domain/header';
 import type { Problem } from '@/domain/problem';
+import { BY_HAND } from '@/domain/records/header';
 
 import { t, type Translate } from './t';
 

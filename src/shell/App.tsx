@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { applyLanguage, useChosenLanguage, useLanguage } from '@/common/language/app-language';
 import { SampleSwitch } from '@/features/sample/SampleSwitch';
-import { applyLanguage, useChosenLanguage, useLanguage } from '@/features/settings/app-language';
 import { setLocale } from '@/i18n/locale';
 import { deviceLocale } from '@/platform/device/locale';
 import { logUncaughtErrors } from '@/platform/errors/uncaught-errors';

@@ -3,10 +3,10 @@ import { Component, type ReactElement, type ReactNode } from 'react';
 import { t } from '@/i18n/t';
 import { logError } from '@/platform/errors/log';
 import { shareLog } from '@/platform/errors/share-log';
-import { Button } from '@/ui/Button';
-import { Screen } from '@/ui/Screen';
-import { EmptyState } from '@/ui/states';
-import { useAction } from '@/ui/useAction';
+import { Button } from '@/ui/controls/Button';
+import { useAction } from '@/ui/hooks/useAction';
+import { Screen } from '@/ui/layout/Screen';
+import { EmptyState } from '@/ui/layout/states';
 
 interface State {
   hasFailed: boolean;

@@ -4,10 +4,10 @@ import { StyleSheet, useColorScheme, View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { useLanguage } from '@/features/settings/app-language';
+import { useLanguage } from '@/common/language/app-language';
 import { rootViewProps } from '@/platform/device/direction';
-import { Icon } from '@/ui/Icon';
-import { Notices } from '@/ui/Notices';
+import { Icon } from '@/ui/controls/Icon';
+import { Notices } from '@/ui/overlays/Notices';
 import { darkTheme, fittedTo, lightTheme } from '@/ui/theme';
 
 const PAPER_SETTINGS = { icon: (props: ComponentProps<typeof Icon>) => <Icon {...props} /> };

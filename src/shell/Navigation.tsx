@@ -11,16 +11,16 @@ import { useRef, useState, type ComponentType, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { currentLetterhead } from '@/data/business';
+import { useLanguage } from '@/common/language/app-language';
+import { currentLetterhead } from '@/data/settings/business';
 import { directionOf } from '@/domain/language';
 import { SetupScreen } from '@/features/business/SetupScreen';
-import type { Routes } from '@/features/routes';
-import { useLanguage } from '@/features/settings/app-language';
 import { t } from '@/i18n/t';
 import { useBackSteps } from '@/platform/device/back';
+import type { Routes } from '@/routes';
 import { useRead } from '@/ui/books/reads';
-import { useLeaveErrorBehind } from '@/ui/Notices';
-import { Loaded } from '@/ui/states';
+import { Loaded } from '@/ui/layout/states';
+import { useLeaveErrorBehind } from '@/ui/overlays/Notices';
 
 import { stackScreens } from './screens';
 import { Tabs } from './Tabs';

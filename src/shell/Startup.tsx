@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 
-import { Store } from '@/data/store';
-import { openBooks, type OpenFailure } from '@/features/backup/open-books';
+import { openBooks, type OpenFailure } from '@/common/books/open-books';
+import { Books } from '@/data/books/books';
 import { RecoveryScreen } from '@/features/backup/RecoveryScreen';
 import { useDailySnapshot } from '@/features/backup/useDailySnapshot';
 import { locale } from '@/i18n/locale';
@@ -10,10 +10,10 @@ import { claimStorage } from '@/platform/books/live-database';
 import { logError } from '@/platform/errors/log';
 import { clearOutbox } from '@/platform/exchange/outbox';
 import { BooksProvider } from '@/ui/books/BooksProvider';
-import { Screen } from '@/ui/Screen';
-import { EmptyState, Loading } from '@/ui/states';
+import { Screen } from '@/ui/layout/Screen';
+import { EmptyState, Loading } from '@/ui/layout/states';
 
-type Phase = 'opening' | 'otherTab' | { store: Store } | { failure: OpenFailure };
+type Phase = 'opening' | 'otherTab' | { books: Books } | { failure: OpenFailure };
 
 async function open(show: (phase: Phase) => void, options?: { mayBeEmpty: boolean }): Promise<void> {
   try {
@@ -26,13 +26,13 @@ async function open(show: (phase: Phase) => void, options?: { mayBeEmpty: boolea
   const opened = await openBooks(options);
   if ('failure' in opened) return show(opened);
   show({
-    store: new Store(opened.connection, { now: () => Date.now(), decimalMark: () => locale().decimalMark }),
+    books: new Books(opened.connection, { now: () => Date.now(), decimalMark: () => locale().decimalMark }),
   });
 }
 
-function OpenBooks({ store, children }: { store: Store; children: ReactNode }): ReactNode {
-  useDailySnapshot(store);
-  return <BooksProvider store={store}>{children}</BooksProvider>;
+function OpenBooks({ books, children }: { books: Books; children: ReactNode }): ReactNode {
+  useDailySnapshot(books);
+  return <BooksProvider books={books}>{children}</BooksProvider>;
 }
 
 /** Opens the books, and shows its children once they are open. */
@@ -54,5 +54,5 @@ export function Startup({ children }: { children: ReactNode }): ReactNode {
   if ('failure' in phase) {
     return <RecoveryScreen failure={phase.failure} onReopen={(options) => void open(setPhase, options)} />;
   }
-  return <OpenBooks store={phase.store}>{children}</OpenBooks>;
+  return <OpenBooks books={phase.books}>{children}</OpenBooks>;
 }

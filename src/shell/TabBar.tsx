@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
 
-import type { TabRoutes } from '@/features/routes';
-import { useRail } from '@/ui/breakpoints';
-import { Icon } from '@/ui/Icon';
+import type { TabRoutes } from '@/routes';
+import { Icon } from '@/ui/controls/Icon';
+import { useRail } from '@/ui/layout/breakpoints';
 import { RADIUS, space, useColors } from '@/ui/theme';
 
 const ICONS: Record<keyof TabRoutes, string> = {

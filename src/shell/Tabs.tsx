@@ -4,10 +4,10 @@ import type { ReactElement } from 'react';
 import { HistoryScreen } from '@/features/history/HistoryScreen';
 import { InventoryScreen } from '@/features/inventory/InventoryScreen';
 import { ReportsScreen } from '@/features/reports/ReportsScreen';
-import type { TabRoutes } from '@/features/routes';
 import { SettingsScreen } from '@/features/settings/SettingsScreen';
 import { t } from '@/i18n/t';
-import { useRail } from '@/ui/breakpoints';
+import type { TabRoutes } from '@/routes';
+import { useRail } from '@/ui/layout/breakpoints';
 
 import { TabBar } from './TabBar';
 

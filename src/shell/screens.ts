@@ -1,9 +1,11 @@
 import { backupScreens } from '@/features/backup/routes';
 import { countsScreens } from '@/features/counts/routes';
+import { gateScreens } from '@/features/gate/routes';
 import { historyScreens } from '@/features/history/routes';
 import { importScreens } from '@/features/import/routes';
 import { inventoryScreens } from '@/features/inventory/routes';
 import { inwardScreens } from '@/features/inward/routes';
+import { labelsScreens } from '@/features/labels/routes';
 import { passesScreens } from '@/features/passes/routes';
 import { printingScreens } from '@/features/printing/routes';
 import { reportsScreens } from '@/features/reports/routes';
@@ -14,10 +16,12 @@ import { settingsScreens } from '@/features/settings/routes';
 export const stackScreens = {
   ...backupScreens,
   ...countsScreens,
+  ...gateScreens,
   ...historyScreens,
   ...importScreens,
   ...inventoryScreens,
   ...inwardScreens,
+  ...labelsScreens,
   ...passesScreens,
   ...printingScreens,
   ...reportsScreens,

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { dialogs, readFile } from '../fakes/dialogs';
 import { disk, OUTSIDE } from '../fakes/disk';
 import { pickers } from '../fakes/pickers';
-import { launch, openDeviceStore, press, see, type, wipeDevice } from '../support/app';
+import { launch, openDeviceBooks, press, see, type, wipeDevice } from '../support/app';
 import { CHECKS, type Name, type User } from './checks';
 
 type Element = ReturnType<typeof screen.getByText>;
@@ -25,7 +25,7 @@ const network = jest.fn();
 
 const user: User = {
   async open(prepare, size) {
-    if (prepare) await prepare(await openDeviceStore());
+    if (prepare) await prepare(await openDeviceBooks());
     await launch(size);
   },
   press,
@@ -51,7 +51,7 @@ const user: User = {
   async goOffline() {
     Object.assign(globalThis, { fetch: network, XMLHttpRequest: network, WebSocket: network });
   },
-  books: openDeviceStore,
+  books: openDeviceBooks,
   equal: (actual, expected) => expect(actual).toEqual(expected),
 };
 

@@ -1,5 +1,5 @@
-import { getItem } from '@/data/items';
-import type { Store } from '@/data/store';
+import { getItem } from '@/data/items/items';
+import type { Books } from '@/data/books/books';
 
 import { addItem, issue, setUpBusiness, stockOf } from '../support/books';
 
@@ -17,7 +17,7 @@ export interface Paper {
 
 export interface User {
   /** Starts the app, on a device that `prepare` has filled or on a new one. */
-  open(prepare?: (store: Store) => Promise<unknown>, size?: { width: number; height: number }): Promise<void>;
+  open(prepare?: (books: Books) => Promise<unknown>, size?: { width: number; height: number }): Promise<void>;
   press(name: Name): Promise<void>;
   type(label: string, text: string): Promise<void>;
   see(text: Name): Promise<void>;
@@ -30,7 +30,7 @@ export interface User {
   /** From now on, any request beyond the app's own files fails the check. */
   goOffline(): Promise<void>;
   /** The books as they now stand on the device. Ask last. */
-  books(): Promise<Store>;
+  books(): Promise<Books>;
   equal(actual: unknown, expected: unknown): void;
 }
 
@@ -41,10 +41,10 @@ const BOLT = 1;
 
 const withBolts =
   (opening: number, passes: number[] = []) =>
-  async (store: Store) => {
-    await setUpBusiness(store);
-    await addItem(store, { name: 'Hex bolt', sku: 'BLT-10', opening: `${opening}`, threshold: '20' });
-    for (const quantity of passes) await issue(store, [[BOLT, quantity]]);
+  async (books: Books) => {
+    await setUpBusiness(books);
+    await addItem(books, { name: 'Hex bolt', sku: 'BLT-10', opening: `${opening}`, threshold: '20' });
+    for (const quantity of passes) await issue(books, [[BOLT, quantity]]);
   };
 
 async function typePass(user: User, quantity: number) {
@@ -168,11 +168,11 @@ export const CHECKS: [string, (user: User) => Promise<void>][] = [
     '8. PDF export',
     async (user) => {
       const skus = Array.from({ length: 40 }, (_, n) => `PART-${100 + n}`);
-      await user.open(async (store) => {
-        await setUpBusiness(store);
+      await user.open(async (books) => {
+        await setUpBusiness(books);
         const amounts: [number, number][] = [];
-        for (const sku of skus) amounts.push([await addItem(store, { sku, opening: '5' }), 1]);
-        await issue(store, amounts);
+        for (const sku of skus) amounts.push([await addItem(books, { sku, opening: '5' }), 1]);
+        await issue(books, amounts);
       });
       await openPass(user, 'GP-00001');
       expectPass(user, await user.output('Export PDF'), skus);

@@ -1,21 +1,21 @@
-import { auditBooks, auditInSteps, type Reader } from '@/data/audit';
-import { createItem } from '@/data/new-items';
-import { cancelPass } from '@/data/passes';
-import { drizzleOver } from '@/data/store';
-import { EMPTY_ITEM } from '@/domain/item';
+import { auditBooks, auditInSteps, type Reader } from '@/data/audit/audit';
+import { createItem } from '@/data/items/new-items';
+import { cancelPass } from '@/data/records/passes';
+import { drizzleOver } from '@/data/books/books';
+import { EMPTY_ITEM } from '@/domain/items/item';
 import { describeFinding } from '@/features/backup/finding-words';
 import { connectTo } from '@/platform/books/database';
 import { deserializeDatabaseAsync } from 'expo-sqlite';
 
 import { addItem, issue, must, setUpBusiness } from '../support/books';
-import { openNodeStore } from '../support/node-store';
+import { openNodeBooks } from '../support/node-store';
 import { keepEveryKind } from './every-kind';
 import { forged } from './support';
 
 let sound: Uint8Array;
 beforeAll(async () => {
-  const { store, bytes } = await openNodeStore();
-  await keepEveryKind(store);
+  const { books, bytes } = await openNodeBooks();
+  await keepEveryKind(books);
   sound = bytes();
 });
 
@@ -101,22 +101,22 @@ test.each([
 });
 
 test('writes between its steps cause no finding, and progress rises to the end', async () => {
-  const { store } = await openNodeStore();
-  const { bolt, drill } = await keepEveryKind(store);
+  const { books } = await openNodeBooks();
+  const { bolt, drill } = await keepEveryKind(books);
   let steps = 0;
   const interrupted: Reader = {
     async read(query) {
       const pass = await issue(
-        store,
+        books,
         [
           [bolt, 1],
           [drill, 1],
         ],
         { dueOn: '2999-01-01', purpose: 'Loan' },
       );
-      const answer = await store.read(query);
-      must(await store.write(cancelPass, { id: pass.id, reason: 'Test' }));
-      must(await store.write(createItem, { ...EMPTY_ITEM, name: 'New', sku: `N${steps++}`, opening: '1' }));
+      const answer = await books.read(query);
+      must(await books.write(cancelPass, { id: pass.id, reason: 'Test' }));
+      must(await books.write(createItem, { ...EMPTY_ITEM, name: 'New', sku: `N${steps++}`, opening: '1' }));
       return answer;
     },
   };
@@ -128,9 +128,9 @@ test('writes between its steps cause no finding, and progress rises to the end',
 });
 
 test.each([10_000, 10_001, 20_001])('a fault at movement %d, on the edge of a step, is found', async (id) => {
-  const { store, connection, bytes } = await openNodeStore();
-  await setUpBusiness(store);
-  const item = await addItem(store, { sku: 'A' });
+  const { books, connection, bytes } = await openNodeBooks();
+  await setUpBusiness(books);
+  const item = await addItem(books, { sku: 'A' });
   await connection.exec(`
     WITH RECURSIVE n(i) AS (SELECT 1 UNION ALL SELECT i + 1 FROM n WHERE i < 20001)
     INSERT INTO movements (item_id, type, delta, balance, created_at) SELECT ${item}, 'receive', 1 + (i = ${id}), i, 0 FROM n;

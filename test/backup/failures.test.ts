@@ -1,10 +1,10 @@
-import { auditBooks } from '@/data/audit';
-import { nextNumber } from '@/data/series';
-import { Store } from '@/data/store';
+import { auditBooks } from '@/data/audit/audit';
+import { nextNumber } from '@/data/records/series';
+import { Books } from '@/data/books/books';
 import { problemsOf } from '@/domain/problem';
 import type { RestoreTarget } from '@/features/backup/candidate';
 import { restore } from '@/features/backup/restore';
-import { listSnapshots } from '@/features/backup/snapshots';
+import { listSnapshots } from '@/common/books/snapshots';
 
 import { disk, DOCUMENTS } from '../fakes/disk';
 import { statements } from '../fakes/statements';
@@ -19,7 +19,7 @@ import {
   edited,
   LIVE_FILE,
   restart,
-  restartedStore,
+  restartedBooks,
   updateApp,
 } from './support';
 
@@ -53,10 +53,10 @@ async function tryRestore(target: RestoreTarget) {
 
 beforeAll(async () => {
   await wipeDevice();
-  const store = await restartedStore();
-  const { bolt } = await keepEveryKind(store);
-  backup = await backUp(store);
-  await issue(store, [[bolt, 1]]);
+  const books = await restartedBooks();
+  const { bolt } = await keepEveryKind(books);
+  backup = await backUp(books);
+  await issue(books, [[bolt, 1]]);
   live = disk.read(LIVE_FILE);
   jest.useFakeTimers({
     advanceTimers: false,
@@ -69,48 +69,48 @@ afterEach(downgradeApp);
 test('a failure at each statement of restoring an older format leaves the old books or the new', async () => {
   updateApp();
   await deviceHolding(live);
-  let store = await restartedStore();
-  const [updated, before] = [disk.read(LIVE_FILE), await allRows(store)];
-  must(await tryRestore(store));
-  const after = await allRows(store);
+  let books = await restartedBooks();
+  const [updated, before] = [disk.read(LIVE_FILE), await allRows(books)];
+  must(await tryRestore(books));
+  const after = await allRows(books);
   expect(after).not.toEqual(before);
 
   const count = await atEveryStatement(async (arm) => {
     await deviceHolding(updated);
-    store = await restartedStore();
+    books = await restartedBooks();
     arm();
-    const { ok } = await tryRestore(store);
+    const { ok } = await tryRestore(books);
     disarm();
     expect(ok).toBe(!failed);
-    expect(await allRows(store)).toEqual(ok ? after : before);
-    expect(await allRows(await restartedStore())).toEqual(ok ? after : before);
+    expect(await allRows(books)).toEqual(ok ? after : before);
+    expect(await allRows(await restartedBooks())).toEqual(ok ? after : before);
   });
   expect(count).toBeGreaterThan(60);
 });
 
 test('a restore that failed at its last step can be tried again', async () => {
   await deviceHolding(live);
-  let store = await restartedStore();
-  let candidate = must(await choose(store, backup))!;
+  let books = await restartedBooks();
+  let candidate = must(await choose(books, backup))!;
   statements.reset();
-  must(await restore(store, candidate));
+  must(await restore(books, candidate));
   const steps = statements.count;
 
   await deviceHolding(live);
-  store = await restartedStore();
-  candidate = must(await choose(store, backup))!;
+  books = await restartedBooks();
+  candidate = must(await choose(books, backup))!;
   statements.failNth(steps, 'diskFull');
-  expect(problemsOf(await restore(store, candidate))).toEqual([{ code: 'storageFull' }]);
-  expect(must(await restore(store, candidate))).toBe('GP-00012');
-  expect(await store.read(auditBooks)).toEqual([]);
+  expect(problemsOf(await restore(books, candidate))).toEqual([{ code: 'storageFull' }]);
+  expect(must(await restore(books, candidate))).toBe('GP-00012');
+  expect(await books.read(auditBooks)).toEqual([]);
 });
 
 test('without room for the safety copy nothing is replaced', async () => {
   await deviceHolding(live);
-  const store = await restartedStore();
-  const candidate = must(await choose(store, backup))!;
+  const books = await restartedBooks();
+  const candidate = must(await choose(books, backup))!;
   disk.full = true;
-  expect(problemsOf(await restore(store, candidate))).toEqual([{ code: 'storageFull' }]);
+  expect(problemsOf(await restore(books, candidate))).toEqual([{ code: 'storageFull' }]);
   expect(Buffer.compare(disk.read(LIVE_FILE), live)).toBe(0);
 });
 
@@ -125,7 +125,7 @@ test('a failure at each statement of a recovery keeps the damaged file, and neve
     expect([LIVE_FILE, ...snapshots].some((file) => Buffer.compare(disk.read(file), damaged) === 0)).toBe(
       true,
     );
-    if (ok) expect(await (await restartedStore()).read(nextNumber, 'pass')).toBe('GP-00011');
+    if (ok) expect(await (await restartedBooks()).read(nextNumber, 'pass')).toBe('GP-00011');
     else expect(await restart()).toEqual({ failure: expect.stringMatching(/damaged|missing/) });
   });
 });
@@ -134,7 +134,7 @@ test('a failure at each statement of a migration leaves the old format or the ne
   updateApp();
   updateApp('ALTER TABLE items ADD shelf text');
   await deviceHolding(live);
-  const after = await allRows(await restartedStore());
+  const after = await allRows(await restartedBooks());
   expect(after.categories).toEqual([[1, 'Fasteners', 'fasteners', 'fasteners', 'grey']]);
 
   const count = await atEveryStatement(async (arm) => {
@@ -148,7 +148,7 @@ test('a failure at each statement of a migration leaves the old format or the ne
       expect(snapshots).toMatchObject([{ reason: 'migration' }]);
       expect(Buffer.compare(disk.read(`${DOCUMENTS}/snapshots/${snapshots[0]!.name}`), live)).toBe(0);
     }
-    expect(await allRows(await restartedStore())).toEqual(after);
+    expect(await allRows(await restartedBooks())).toEqual(after);
   });
   expect(count).toBeGreaterThan(10);
 });
@@ -163,7 +163,7 @@ describe('books that will not open are left as they are', () => {
     ['a migration that breaks a link', 'updateFailed', () => (updateApp('DELETE FROM categories'), live)],
   ])('%s: %s', async (_, failure, make) => {
     await deviceHolding(live);
-    expect(await restartedStore()).toBeInstanceOf(Store);
+    expect(await restartedBooks()).toBeInstanceOf(Books);
     const bytes = await make();
     disk.write(LIVE_FILE, bytes);
     expect(await restart()).toEqual({ failure });

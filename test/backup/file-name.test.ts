@@ -1,4 +1,4 @@
-import { backupFileName, timeInFileName } from '@/domain/backup-file';
+import { backupFileName, timeInFileName } from '@/domain/backup/backup-file';
 
 const at = new Date(2026, 2, 31, 17, 45, 2).getTime();
 

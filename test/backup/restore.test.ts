@@ -1,22 +1,22 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { auditBooks } from '@/data/audit';
-import { getDocument } from '@/data/documents';
-import { MIGRATIONS } from '@/data/migration-list';
-import { setPreference } from '@/data/preferences';
-import { SAMPLE_MARK } from '@/data/sample-mark';
-import { saveSeries } from '@/data/series';
-import type { Store } from '@/data/store';
-import { readRecordPages } from '@/documents/records/stored-record';
-import { MAX_BACKUP_BYTES } from '@/domain/backup-file';
-import { readPaperNumber } from '@/domain/paper-number';
+import { auditBooks } from '@/data/audit/audit';
+import { getRecord } from '@/data/records/records';
+import { MIGRATIONS } from '@/data/books/migration-list';
+import { setPreference } from '@/data/settings/preferences';
+import { SAMPLE_MARK } from '@/data/settings/sample-mark';
+import { saveSeries } from '@/data/records/series';
+import type { Books } from '@/data/books/books';
+import { readRecordPages } from '@/printouts/records/stored-record';
+import { MAX_BACKUP_BYTES } from '@/domain/backup/backup-file';
+import { readPaperNumber } from '@/domain/backup/paper-number';
 import { problemsOf } from '@/domain/problem';
 import { checkConfirmation, EMPTY_CONFIRMATION } from '@/features/backup/confirmation';
 import { makeBackup } from '@/features/backup/make-backup';
 import { prepareSnapshot } from '@/features/backup/candidate';
 import { restore } from '@/features/backup/restore';
-import { listSnapshots, takeSnapshot } from '@/features/backup/snapshots';
+import { listSnapshots, takeSnapshot } from '@/common/books/snapshots';
 import { describeProblem } from '@/i18n/wording';
 import { readNotes } from '@/platform/device/device-notes';
 
@@ -35,68 +35,68 @@ import {
   edited,
   forged,
   LIVE_FILE,
-  restartedStore,
+  restartedBooks,
   restoreFrom,
   updateApp,
   withDamagedTable,
 } from './support';
 
-let store: Store;
+let books: Books;
 let bolt: number;
 let backup: Uint8Array;
 
 async function newDevice() {
   await wipeDevice();
-  store = await restartedStore();
+  books = await restartedBooks();
 }
-const select = (sql: string) => store.borrow((connection) => connection.query(sql));
+const select = (sql: string) => books.borrow((connection) => connection.query(sql));
 const skipped = () =>
   select("SELECT prefix, first, last FROM gaps JOIN series s ON s.id = series_id WHERE reason = 'restore'");
 const startSeries = async (prefix: string, nextNumber: string) =>
-  store.write(saveSeries, { kind: 'pass', values: { prefix, nextNumber, width: '5' } });
-const issueOne = async () => (await issue(store, [[bolt, 1]])).number;
+  books.write(saveSeries, { kind: 'pass', values: { prefix, nextNumber, width: '5' } });
+const issueOne = async () => (await issue(books, [[bolt, 1]])).number;
 const filesInTransit = () =>
   disk.list(`${CACHE}/outbox`).flatMap((folder) => disk.list(`${CACHE}/outbox/${folder}`));
 
 beforeEach(async () => {
   await newDevice();
-  ({ bolt } = await keepEveryKind(store));
-  backup = await backUp(store);
+  ({ bolt } = await keepEveryKind(books));
+  backup = await backUp(books);
 });
 afterEach(downgradeApp);
 
 describe('backing up', () => {
   test('back up, wipe and restore gives identical rows and an identical printed pass', async () => {
-    const print = async () => must(await store.read(readRecordPages, { id: 1 })).html;
-    const [rows, printed] = [await allRows(store), await print()];
+    const print = async () => must(await books.read(readRecordPages, { id: 1 })).html;
+    const [rows, printed] = [await allRows(books), await print()];
     expect(printed).toContain(LOGO);
     expect(dialogs.shared[0]!.name).toMatch(/^gate-pass-backup-\d{4}-\d\d-\d\d-\d{6}\.db$/);
 
     await newDevice();
-    expect(await restoreFrom(store, backup)).toBe('GP-00011');
-    store = await restartedStore();
-    expect(await allRows(store)).toEqual(rows);
+    expect(await restoreFrom(books, backup)).toBe('GP-00011');
+    books = await restartedBooks();
+    expect(await allRows(books)).toEqual(rows);
     expect(await print()).toBe(printed);
   });
 
   test('a renamed backup still tells when it was made', async () => {
     const { backedUpAt } = readNotes();
     await newDevice();
-    const candidate = must(await choose(store, backup))!;
+    const candidate = must(await choose(books, backup))!;
     expect(candidate).toMatchObject({ name: 'backup.db', madeAt: expect.any(Number) });
     expect(candidate.madeAt).toBe(backedUpAt);
-    must(await restore(store, candidate));
+    must(await restore(books, candidate));
     expect(readNotes().backedUpAt).toBe(backedUpAt);
   });
 
   test('only a backup that left counts as one', async () => {
     await newDevice();
-    await setUpBusiness(store);
-    expect(must(await makeBackup(store, 'save')).handover).toBe('cancelled');
+    await setUpBusiness(books);
+    expect(must(await makeBackup(books, 'save')).handover).toBe('cancelled');
     expect(readNotes().backedUpAt).toBeUndefined();
 
     pickers.folder = `${OUTSIDE}/card`;
-    const { name } = must(await makeBackup(store, 'save'));
+    const { name } = must(await makeBackup(books, 'save'));
     expect(disk.list(pickers.folder)).toEqual([name]);
     expect(readNotes().backedUpAt).toBeDefined();
     expect(filesInTransit()).toEqual([]);
@@ -104,33 +104,33 @@ describe('backing up', () => {
 
   test('a full disk is named, and nothing is offered', async () => {
     disk.full = true;
-    expect(problemsOf(await makeBackup(store, 'share'))).toEqual([{ code: 'storageFull' }]);
+    expect(problemsOf(await makeBackup(books, 'share'))).toEqual([{ code: 'storageFull' }]);
     expect(dialogs.shared).toHaveLength(1);
   });
 
   test('damaged books fail the check, and can still be restored over', async () => {
     disk.write(LIVE_FILE, await withDamagedTable(backup, 'documents'));
-    store = await restartedStore();
-    expect(problemsOf(await makeBackup(store, 'share'))).toEqual([{ code: 'backupFailedCheck' }]);
+    books = await restartedBooks();
+    expect(problemsOf(await makeBackup(books, 'share'))).toEqual([{ code: 'backupFailedCheck' }]);
     expect(dialogs.shared).toHaveLength(1);
-    await restoreFrom(store, backup);
-    expect(await store.read(auditBooks)).toEqual([]);
+    await restoreFrom(books, backup);
+    expect(await books.read(auditBooks)).toEqual([]);
   });
 
   test('books that do not add up are offered with that said, and their snapshot can come back', async () => {
     disk.write(LIVE_FILE, await forged(backup, 'DELETE FROM outstanding'));
-    store = await restartedStore();
-    expect(must(await makeBackup(store, 'share')).addsUp).toBe(false);
-    must(await takeSnapshot(store, 'import'));
-    expect(must(await prepareSnapshot(store, (await listSnapshots())[0]!)).findings).toHaveLength(1);
+    books = await restartedBooks();
+    expect(must(await makeBackup(books, 'share')).addsUp).toBe(false);
+    must(await takeSnapshot(books, 'import'));
+    expect(must(await prepareSnapshot(books, (await listSnapshots())[0]!)).findings).toHaveLength(1);
   });
 
   test('the sample store is not backed up, restored over or kept as a snapshot', async () => {
-    must(await store.write(setPreference<boolean>, { preference: SAMPLE_MARK, value: true }));
+    must(await books.write(setPreference<boolean>, { preference: SAMPLE_MARK, value: true }));
     const refusal = [{ code: 'sampleNotKept' }];
-    expect(problemsOf(await makeBackup(store, 'share'))).toEqual(refusal);
-    expect(problemsOf(await restore(store, must(await choose(store, backup))!))).toEqual(refusal);
-    must(await takeSnapshot(store, 'import'));
+    expect(problemsOf(await makeBackup(books, 'share'))).toEqual(refusal);
+    expect(problemsOf(await restore(books, must(await choose(books, backup))!))).toEqual(refusal);
+    must(await takeSnapshot(books, 'import'));
     expect(await listSnapshots()).toEqual([]);
   });
 });
@@ -194,7 +194,7 @@ describe('a bad file is refused with its cause, and changes nothing', () => {
     '$name',
     async ({ make, cause, size }) => {
       const [before, inTransit] = [disk.read(LIVE_FILE), filesInTransit()];
-      const problems = problemsOf(await choose(store, await make(), size));
+      const problems = problemsOf(await choose(books, await make(), size));
       expect(problems.map(describeProblem)).toEqual([expect.stringMatching(cause)]);
       expect(Buffer.compare(disk.read(LIVE_FILE), before)).toBe(0);
       expect(filesInTransit()).toEqual(inTransit);
@@ -213,7 +213,7 @@ test('a backup with stray bytes is refused with a cause, or comes back with its 
     for (let stray = 0; stray < 3; stray++)
       bytes[(below(bytes.length / 4096) * 4096 + bytes.length - 300 + below(320)) % bytes.length] =
         below(256);
-    const chosen = await choose(store, bytes);
+    const chosen = await choose(books, bytes);
     if (chosen.ok) {
       expect(await chosen.value!.connection.query(ledger)).toEqual(expected);
       await chosen.value!.discard();
@@ -228,71 +228,71 @@ test('a backup with stray bytes is refused with a cause, or comes back with its 
 describe('numbers', () => {
   test('back up at GP-00010, issue up to GP-00015, restore: the next is GP-00016', async () => {
     for (let count = 0; count < 4; count++) await issueOne();
-    await addItem(store, { sku: 'NEW', opening: '0' });
-    const candidate = must(await choose(store, backup))!;
+    await addItem(books, { sku: 'NEW', opening: '0' });
+    const candidate = must(await choose(books, backup))!;
     expect(candidate).toMatchObject({
       needsPaper: false,
-      summary: { business: 'Northgate Stores', items: 3, passes: 6, otherDocuments: 6, lastPass: 'GP-00010' },
-      replaces: { documents: 4, first: 'GP-00011', last: 'GP-00014', movements: 4, items: 1 },
+      summary: { business: 'Northgate Stores', items: 3, passes: 6, otherRecords: 6, lastPass: 'GP-00010' },
+      replaces: { records: 4, first: 'GP-00011', last: 'GP-00014', movements: 4, items: 1 },
     });
     expect(await issueOne()).toBe('GP-00015');
 
-    expect(must(await restore(store, candidate))).toBe('GP-00016');
-    expect(await stockOf(store, bolt)).toBe('100');
-    expect((await store.read(getDocument, 1))?.letterhead.logo).toBe(LOGO);
+    expect(must(await restore(books, candidate))).toBe('GP-00016');
+    expect(await stockOf(books, bolt)).toBe('100');
+    expect((await books.read(getRecord, 1))?.letterhead.logo).toBe(LOGO);
     expect(await issueOne()).toBe('GP-00016');
     expect(await skipped()).toEqual([['GP', 11, 15]]);
-    expect(await store.read(auditBooks)).toEqual([]);
+    expect(await books.read(auditBooks)).toEqual([]);
   });
 
   test('a prefix that the backup lacks keeps its counter', async () => {
     must(await startSeries('GP/27', '1'));
     await issueOne();
     await issueOne();
-    await restoreFrom(store, backup);
+    await restoreFrom(books, backup);
     expect(problemsOf(await startSeries('gp/27', '2'))).toMatchObject([{ code: 'numberUsed', next: 3 }]);
     expect(await skipped()).toEqual([['GP/27', 1, 2]]);
-    expect(await store.read(auditBooks)).toEqual([]);
+    expect(await books.read(auditBooks)).toEqual([]);
   });
 
   test('the safety copy comes back without reissuing what was issued in between', async () => {
     expect(await issueOne()).toBe('GP-00011');
-    await restoreFrom(store, backup);
+    await restoreFrom(books, backup);
     expect(await issueOne()).toBe('GP-00012');
 
     const [safetyCopy] = await listSnapshots();
-    const candidate = must(await prepareSnapshot(store, safetyCopy!));
-    expect(candidate.replaces).toMatchObject({ documents: 1, last: 'GP-00012', movements: 1 });
-    expect(must(await restore(store, candidate))).toBe('GP-00013');
+    const candidate = must(await prepareSnapshot(books, safetyCopy!));
+    expect(candidate.replaces).toMatchObject({ records: 1, last: 'GP-00012', movements: 1 });
+    expect(must(await restore(books, candidate))).toBe('GP-00013');
     expect(await select('SELECT number FROM documents ORDER BY id DESC LIMIT 1')).toEqual([['GP-00011']]);
     expect(await skipped()).toEqual([['GP', 12, 12]]);
-    expect(await store.read(auditBooks)).toEqual([]);
+    expect(await books.read(auditBooks)).toEqual([]);
   });
 
   test('a device that has issued nothing asks the paper, which may name a later series', async () => {
     await newDevice();
-    await setUpBusiness(store, { name: 'Typed in haste' });
-    await addItem(store, { sku: 'X' });
-    const candidate = must(await choose(store, backup))!;
+    await setUpBusiness(books, { name: 'Typed in haste' });
+    await addItem(books, { sku: 'X' });
+    const candidate = must(await choose(books, backup))!;
     const confirm = (typed: object) =>
       checkConfirmation({ ...EMPTY_CONFIRMATION, word: 'RESTORE', ...typed }, candidate);
     expect(problemsOf(confirm({}))).toEqual([{ code: 'required', field: 'pass' }]);
     expect(problemsOf(confirm({ pass: 'GRN-7' }))).toMatchObject([{ code: 'prefixTaken', field: 'pass' }]);
 
     const paper = must(confirm({ pass: 'GP/27-28-00004', inward: '9' }));
-    expect(must(await restore(store, candidate, paper))).toBe('GP/27-28-00005');
+    expect(must(await restore(books, candidate, paper))).toBe('GP/27-28-00005');
     expect(await skipped()).toEqual([
       ['GP/27-28', 1, 4],
       ['GRN', 3, 9],
     ]);
-    expect(await store.read(auditBooks)).toEqual([]);
+    expect(await books.read(auditBooks)).toEqual([]);
   });
 
   test('so does a device that has issued less than the backup, such as one trial pass', async () => {
     await newDevice();
-    await setUpBusiness(store);
-    await issue(store, [[await addItem(store, { sku: 'X', opening: '1' }), 1]]);
-    expect(must(await choose(store, backup))!.needsPaper).toBe(true);
+    await setUpBusiness(books);
+    await issue(books, [[await addItem(books, { sku: 'X', opening: '1' }), 1]]);
+    expect(must(await choose(books, backup))!.needsPaper).toBe(true);
   });
 
   test.each([
@@ -332,8 +332,8 @@ describe('backups made by earlier versions', () => {
   )('%s restores in %s version', async (name, version) => {
     if (version !== 'this') updateApp();
     await newDevice();
-    await restoreFrom(store, readFileSync(path.join(folder, name)));
-    store = await restartedStore();
+    await restoreFrom(books, readFileSync(path.join(folder, name)));
+    books = await restartedBooks();
 
     expect(await select('PRAGMA user_version')).toEqual([[MIGRATIONS.length]]);
     expect(
@@ -354,8 +354,8 @@ describe('backups made by earlier versions', () => {
       'CNT-00001',
       'GP-00010',
     ]);
-    expect(await Promise.all([1, 2, 3].map((id) => stockOf(store, id)))).toEqual(['100', '51.005', '7']);
-    expect(await store.read(getDocument, 1)).toMatchObject({
+    expect(await Promise.all([1, 2, 3].map((id) => stockOf(books, id)))).toEqual(['100', '51.005', '7']);
+    expect(await books.read(getRecord, 1)).toMatchObject({
       letterhead: { name: 'Northgate Stores', logo: LOGO },
       utcOffset: 330,
       lines: [
@@ -364,6 +364,6 @@ describe('backups made by earlier versions', () => {
       ],
     });
     expect(await issueOne()).toBe('GP-00011');
-    expect(await store.read(auditBooks)).toEqual([]);
+    expect(await books.read(auditBooks)).toEqual([]);
   });
 });

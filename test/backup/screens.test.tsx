@@ -1,16 +1,16 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { AppState, Platform } from 'react-native';
 
-import { listSnapshots, takeSnapshot } from '@/features/backup/snapshots';
+import { listSnapshots, takeSnapshot } from '@/common/books/snapshots';
 
 import { dialogs } from '../fakes/dialogs';
 import { disk, OUTSIDE } from '../fakes/disk';
 import { closeAllDatabases } from '../fakes/native-sqlite';
 import { pickers } from '../fakes/pickers';
-import { launch, openDeviceStore, press, see, type, wipeDevice } from '../support/app';
+import { launch, openDeviceBooks, press, see, type, wipeDevice } from '../support/app';
 import { addItem, issue, must, setUpBusiness } from '../support/books';
 import { keepEveryKind } from './every-kind';
-import { backUp, LIVE_FILE, restartedStore } from './support';
+import { backUp, LIVE_FILE, restartedBooks } from './support';
 
 const DAY = 86_400_000;
 const REMINDER = /a week without a backup/;
@@ -24,17 +24,17 @@ async function openSetting(name: string) {
 }
 
 async function storeWithSnapshot() {
-  const store = await restartedStore();
-  const { bolt } = await keepEveryKind(store);
-  must(await takeSnapshot(store, 'daily'));
-  await issue(store, [[bolt, 1]]);
-  return store;
+  const books = await restartedBooks();
+  const { bolt } = await keepEveryKind(books);
+  must(await takeSnapshot(books, 'daily'));
+  await issue(books, [[bolt, 1]]);
+  return books;
 }
 
 test('first run: a backup is shown, and restored once the paper number and the word are typed', async () => {
-  const store = await restartedStore();
-  await keepEveryKind(store);
-  const bytes = await backUp(store);
+  const books = await restartedBooks();
+  await keepEveryKind(books);
+  const bytes = await backUp(books);
   await wipeDevice();
   await launch();
   await press('Restore a backup');
@@ -71,11 +71,11 @@ test('a snapshot says what will be lost before it is restored', async () => {
 });
 
 test('Check books says that sound books add up, and names what does not', async () => {
-  const store = await storeWithSnapshot();
+  const books = await storeWithSnapshot();
   await openSetting('Check books');
   await see('The books add up');
 
-  await store.borrow((connection) => connection.exec('DELETE FROM outstanding'));
+  await books.borrow((connection) => connection.exec('DELETE FROM outstanding'));
   await press('Check again');
   await see('1 thing does not add up');
   await press(/What is still out on GP-00004/);
@@ -86,9 +86,9 @@ test.each([
   [6, false],
   [8, true],
 ])('with a pass %d days old, the reminder shows: %s', async (age, shows) => {
-  const store = await openDeviceStore(() => Date.now() - age * DAY);
-  await setUpBusiness(store);
-  await issue(store, [[await addItem(store, { sku: 'A', name: 'Anchor', opening: '5' }), 1]]);
+  const books = await openDeviceBooks(() => Date.now() - age * DAY);
+  await setUpBusiness(books);
+  await issue(books, [[await addItem(books, { sku: 'A', name: 'Anchor', opening: '5' }), 1]]);
   await launch();
   await see('Anchor');
   if (shows) {
@@ -106,7 +106,7 @@ test.each([
 });
 
 test('the daily snapshot is not on the way to Inventory, and is taken as the app is put away', async () => {
-  await keepEveryKind(await restartedStore());
+  await keepEveryKind(await restartedBooks());
   const listen = jest.mocked(AppState.addEventListener);
   listen.mockClear();
   await launch();
@@ -119,7 +119,7 @@ test('the daily snapshot is not on the way to Inventory, and is taken as the app
 });
 
 test('on Android, choosing a folder makes the first copy at once', async () => {
-  await keepEveryKind(await restartedStore());
+  await keepEveryKind(await restartedBooks());
   await launch();
   await press('Settings');
   const android = jest.replaceProperty(Platform, 'OS', 'android');

@@ -1,8 +1,8 @@
-import { MIGRATIONS } from '@/data/migration-list';
-import type { UsedCounter } from '@/data/restore';
-import { Store } from '@/data/store';
+import { MIGRATIONS } from '@/data/books/migration-list';
+import type { UsedCounter } from '@/data/backup/restore';
+import { Books } from '@/data/books/books';
 import { makeBackup } from '@/features/backup/make-backup';
-import { openBooks } from '@/features/backup/open-books';
+import { openBooks } from '@/common/books/open-books';
 import { preparePickedFile, type RestoreTarget } from '@/features/backup/candidate';
 import { restore } from '@/features/backup/restore';
 import { connectTo } from '@/platform/books/database';
@@ -22,14 +22,14 @@ export function restart() {
   return openBooks();
 }
 
-export async function restartedStore() {
+export async function restartedBooks() {
   const opened = await restart();
   if ('failure' in opened) throw new Error(`The books did not open: ${opened.failure}`);
-  return new Store(opened.connection, { now: () => Date.now(), decimalMark: () => '.' });
+  return new Books(opened.connection, { now: () => Date.now(), decimalMark: () => '.' });
 }
 
-export async function backUp(store: Store) {
-  must(await makeBackup(store, 'share'));
+export async function backUp(books: Books) {
+  must(await makeBackup(books, 'share'));
   return dialogs.shared.at(-1)!.bytes;
 }
 

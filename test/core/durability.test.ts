@@ -1,4 +1,4 @@
-import { openBooks } from '@/features/backup/open-books';
+import { openBooks } from '@/common/books/open-books';
 
 import { wipeDevice } from '../support/device';
 

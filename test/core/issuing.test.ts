@@ -1,42 +1,42 @@
-import { getDocument } from '@/data/documents';
-import { addItems } from '@/data/new-items';
-import { cancelPass, issuePass } from '@/data/passes';
-import { nextNumber } from '@/data/series';
-import { receiveStock } from '@/data/stock';
-import type { Store } from '@/data/store';
+import { getRecord } from '@/data/records/records';
+import { addItems } from '@/data/items/new-items';
+import { cancelPass, issuePass } from '@/data/records/passes';
+import { nextNumber } from '@/data/records/series';
+import { receiveStock } from '@/data/items/stock';
+import type { Books } from '@/data/books/books';
 
 import { disk } from '../fakes/disk';
 import { statements } from '../fakes/statements';
-import { openDeviceStore, wipeDevice } from '../support/device';
+import { openDeviceBooks, wipeDevice } from '../support/device';
 import { addItem, issue, must, passValues, setUpBusiness, stockOf } from '../support/books';
 import { allRows } from '../support/rows';
 
-let store: Store;
+let books: Books;
 beforeEach(async () => {
   await wipeDevice();
-  store = await openDeviceStore();
-  await setUpBusiness(store);
+  books = await openDeviceBooks();
+  await setUpBusiness(books);
 });
 
 async function manyItems(count: number) {
   const unit = { code: 'pcs', wholeOnly: true };
   const blank = { barcode: '', category: '', unit, opening: 50_000, threshold: 0, notes: '' };
   const items = Array.from({ length: count }, (_, n) => ({ ...blank, name: `Item ${n}`, sku: `S${n}` }));
-  return must(await store.write(addItems, items));
+  return must(await books.write(addItems, items));
 }
 
 test('0.3 kg less 0.1 and 0.2 is exactly nothing', async () => {
-  const wax = await addItem(store, { sku: 'WAX', unit: 'kg', opening: '0.3' });
-  await issue(store, [[wax, '0.1']]);
-  await issue(store, [[wax, '0.2']]);
-  expect(await stockOf(store, wax)).toBe('0');
+  const wax = await addItem(books, { sku: 'WAX', unit: 'kg', opening: '0.3' });
+  await issue(books, [[wax, '0.1']]);
+  await issue(books, [[wax, '0.2']]);
+  expect(await stockOf(books, wax)).toBe('0');
 });
 
 test('lines of one item are merged, before stock is checked', async () => {
-  const bolt = await addItem(store, { sku: 'BLT', name: 'Bolt', opening: '10' });
-  const before = await allRows(store);
+  const bolt = await addItem(books, { sku: 'BLT', name: 'Bolt', opening: '10' });
+  const before = await allRows(books);
   expect(
-    await store.write(
+    await books.write(
       issuePass,
       passValues([
         [bolt, 6],
@@ -46,19 +46,19 @@ test('lines of one item are merged, before stock is checked', async () => {
   ).toMatchObject({
     problems: [{ code: 'overStock', item: 'Bolt', wanted: 12_000 }],
   });
-  expect(await allRows(store)).toEqual(before);
+  expect(await allRows(books)).toEqual(before);
 
-  const { id } = await issue(store, [
+  const { id } = await issue(books, [
     [bolt, 6],
     [bolt, 4],
   ]);
-  expect((await store.read(getDocument, id))!.lines).toMatchObject([{ quantity: 10_000 }]);
+  expect((await books.read(getRecord, id))!.lines).toMatchObject([{ quantity: 10_000 }]);
 });
 
 test('every failing line is reported', async () => {
   const [a, b, c, d] = (await manyItems(4)) as [number, number, number, number];
   expect(
-    await store.write(
+    await books.write(
       issuePass,
       passValues([
         [a, 51],
@@ -78,14 +78,14 @@ test('every failing line is reported', async () => {
 
 test('a pass has from 1 to 200 lines, and costs the same statements at either end', async () => {
   const amounts = (await manyItems(201)).map((id) => [id, 1] as const);
-  expect(await store.write(issuePass, passValues([]))).toMatchObject({ problems: [{ code: 'noLines' }] });
-  expect(await store.write(issuePass, passValues(amounts))).toMatchObject({
+  expect(await books.write(issuePass, passValues([]))).toMatchObject({ problems: [{ code: 'noLines' }] });
+  expect(await books.write(issuePass, passValues(amounts))).toMatchObject({
     problems: [{ code: 'tooManyLines' }],
   });
 
   const cost = async (lines: number) => {
     statements.reset();
-    await issue(store, amounts.slice(0, lines));
+    await issue(books, amounts.slice(0, lines));
     return statements.count;
   };
   const one = await cost(1);
@@ -94,82 +94,82 @@ test('a pass has from 1 to 200 lines, and costs the same statements at either en
 });
 
 test('two drafts preview one number; pressing the first Issue twice issues it once', async () => {
-  await setUpBusiness(store, {}, { nextNumber: '7' });
-  const bolt = await addItem(store, { sku: 'BLT', opening: '40' });
-  expect(await store.read(nextNumber, 'pass')).toBe('GP-00007');
+  await setUpBusiness(books, {}, { nextNumber: '7' });
+  const bolt = await addItem(books, { sku: 'BLT', opening: '40' });
+  expect(await books.read(nextNumber, 'pass')).toBe('GP-00007');
 
-  const press = (token: string) => store.write(issuePass, passValues([[bolt, 4]]), { token });
+  const press = (token: string) => books.write(issuePass, passValues([[bolt, 4]]), { token });
   const results = await Promise.all([press('first'), press('first'), press('second')]);
   expect(results.map((result) => must(result).number)).toEqual(['GP-00007', 'GP-00007', 'GP-00008']);
-  expect(await stockOf(store, bolt)).toBe('32');
+  expect(await stockOf(books, bolt)).toBe('32');
 });
 
 test('cancelling twice restores once', async () => {
-  const bolt = await addItem(store, { sku: 'BLT', opening: '40' });
-  const { id } = await issue(store, [[bolt, 4]]);
-  expect(await store.write(cancelPass, { id, reason: ' ' })).toMatchObject({
+  const bolt = await addItem(books, { sku: 'BLT', opening: '40' });
+  const { id } = await issue(books, [[bolt, 4]]);
+  expect(await books.write(cancelPass, { id, reason: ' ' })).toMatchObject({
     problems: [{ field: 'reason' }],
   });
-  must(await store.write(cancelPass, { id, reason: 'Wrong truck' }));
-  expect(await store.write(cancelPass, { id, reason: 'Again' })).toMatchObject({
+  must(await books.write(cancelPass, { id, reason: 'Wrong truck' }));
+  expect(await books.write(cancelPass, { id, reason: 'Again' })).toMatchObject({
     problems: [{ code: 'alreadyCancelled' }],
   });
-  expect(await stockOf(store, bolt)).toBe('40');
+  expect(await stockOf(books, bolt)).toBe('40');
   expect(
-    await store.borrow((db) => db.query("SELECT count(*) FROM movements WHERE type = 'cancelReturn'")),
+    await books.borrow((db) => db.query("SELECT count(*) FROM movements WHERE type = 'cancelReturn'")),
   ).toEqual([[1]]);
 });
 
 test('the cap stops a receipt and never a cancellation', async () => {
-  const sand = await addItem(store, { sku: 'SAND', opening: '9999999' });
-  const { id } = await issue(store, [[sand, 5]]);
+  const sand = await addItem(books, { sku: 'SAND', opening: '9999999' });
+  const { id } = await issue(books, [[sand, 5]]);
   const receive = (quantity: string) =>
-    store.write(receiveStock, { itemId: sand, quantity, reason: 'Delivery' });
+    books.write(receiveStock, { itemId: sand, quantity, reason: 'Delivery' });
   expect(await receive('6')).toMatchObject({ problems: [{ code: 'stockCap' }] });
   must(await receive('5'));
-  must(await store.write(cancelPass, { id, reason: 'Not sent' }));
-  expect(await stockOf(store, sand)).toBe('10000004');
+  must(await books.write(cancelPass, { id, reason: 'Not sent' }));
+  expect(await stockOf(books, sand)).toBe('10000004');
 });
 
 test('a refused reissue leaves the mistaken pass standing', async () => {
-  const bolt = await addItem(store, { sku: 'BLT', opening: '10' });
-  const first = await issue(store, [[bolt, 8]]);
+  const bolt = await addItem(books, { sku: 'BLT', opening: '10' });
+  const first = await issue(books, [[bolt, 8]]);
   const reissue = (quantity: number) =>
-    store.write(issuePass, {
+    books.write(issuePass, {
       ...passValues([[bolt, quantity]]),
       replaces: { id: first.id, reason: 'Mistake' },
     });
 
   expect((await reissue(11)).ok).toBe(false);
-  expect(await store.read(getDocument, first.id)).toMatchObject({ status: 'issued' });
+  expect(await books.read(getRecord, first.id)).toMatchObject({ status: 'issued' });
   const second = must(await reissue(10));
-  expect(await store.read(getDocument, first.id)).toMatchObject({ status: 'cancelled', replacedBy: second });
-  expect(await store.read(getDocument, second.id)).toMatchObject({ replaces: first });
+  expect(await books.read(getRecord, first.id)).toMatchObject({ status: 'cancelled', replacedBy: second });
+  expect(await books.read(getRecord, second.id)).toMatchObject({ replaces: first });
 });
 
 test('a pass keeps the letterhead it was issued under', async () => {
-  const { id } = await issue(store, [[await addItem(store, { sku: 'BLT', opening: '1' }), 1]]);
-  await setUpBusiness(store, { name: 'New name' }, { nextNumber: '2' });
-  expect((await store.read(getDocument, id))!.letterhead.name).toBe('Northgate Stores');
+  const { id } = await issue(books, [[await addItem(books, { sku: 'BLT', opening: '1' }), 1]]);
+  await setUpBusiness(books, { name: 'New name' }, { nextNumber: '2' });
+  expect((await books.read(getRecord, id))!.letterhead.name).toBe('Northgate Stores');
 });
 
 test('a full disk refuses the pass, and it issues once there is room', async () => {
   const amounts = (await manyItems(200)).map((id) => [id, 1] as const);
-  const before = await allRows(store);
-  const press = () => store.write(issuePass, passValues(amounts), { token: 'draft' });
+  const before = await allRows(books);
+  const press = () => books.write(issuePass, passValues(amounts), { token: 'draft' });
   disk.full = true;
   expect(await press()).toMatchObject({ problems: [{ code: 'storageFull' }] });
   disk.full = false;
-  expect(await allRows(store)).toEqual(before);
+  expect(await allRows(books)).toEqual(before);
   expect(must(await press()).number).toBe('GP-00001');
 });
 
 test('a failure never quotes what was being written', async () => {
-  const bolt = await addItem(store, { sku: 'BLT', opening: '1' });
-  await store.borrow((db) =>
+  const bolt = await addItem(books, { sku: 'BLT', opening: '1' });
+  await books.borrow((db) =>
     db.exec("CREATE TRIGGER t BEFORE INSERT ON documents BEGIN SELECT RAISE(ABORT, 'stop'); END"),
   );
-  const error = await store
+  const error = await books
     .write(issuePass, passValues([[bolt, 1]], { partyName: 'Secret' }))
     .catch((e) => e);
   expect(error.message).toContain('stop');
@@ -193,9 +193,9 @@ test.each([
   'UPDATE series SET next_number = 1',
 ])('the schema refuses: %s', async (statement) => {
   const [bolt] = (await manyItems(2)) as [number];
-  await issue(store, [[bolt, 4]]);
-  must(await store.write(cancelPass, { id: (await issue(store, [[bolt, 4]])).id, reason: 'Mistake' }));
-  await expect(store.borrow((db) => db.exec(statement))).rejects.toThrow(
+  await issue(books, [[bolt, 4]]);
+  must(await books.write(cancelPass, { id: (await issue(books, [[bolt, 4]])).id, reason: 'Mistake' }));
+  await expect(books.borrow((db) => db.exec(statement))).rejects.toThrow(
     /cannot be|only movements|constraint failed/,
   );
 });

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { MAX_QUANTITY, parsePositiveQuantity, parseQuantity, quantityText } from '@/domain/quantity';
-import { stockMarker } from '@/domain/stock';
+import { stockMarker } from '@/domain/items/stock';
 import { describeProblem } from '@/i18n/wording';
 
 const kg = { code: 'kg', wholeOnly: false };

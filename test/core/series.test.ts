@@ -1,28 +1,28 @@
-import { saveSeries } from '@/data/series';
-import type { Store } from '@/data/store';
-import { numberAsFileName } from '@/domain/series';
+import { saveSeries } from '@/data/records/series';
+import type { Books } from '@/data/books/books';
+import { numberAsFileName } from '@/domain/records/series';
 
 import { addItem, issue, must, setUpBusiness } from '../support/books';
-import { openNodeStore } from '../support/node-store';
+import { openNodeBooks } from '../support/node-store';
 
-let store: Store;
+let books: Books;
 let bolt: number;
 beforeEach(async () => {
-  ({ store } = await openNodeStore());
-  await setUpBusiness(store);
-  bolt = await addItem(store, { sku: 'BLT', opening: '100' });
+  ({ books } = await openNodeBooks());
+  await setUpBusiness(books);
+  bolt = await addItem(books, { sku: 'BLT', opening: '100' });
 });
 
-const next = async () => (await issue(store, [[bolt, 1]])).number;
+const next = async () => (await issue(books, [[bolt, 1]])).number;
 const start = (prefix: string, nextNumber: number) =>
-  store.write(saveSeries, { kind: 'pass', values: { prefix, nextNumber: String(nextNumber), width: '5' } });
-const gaps = () => store.borrow((db) => db.query('SELECT first, last, reason FROM gaps'));
+  books.write(saveSeries, { kind: 'pass', values: { prefix, nextNumber: String(nextNumber), width: '5' } });
+const gaps = () => books.borrow((db) => db.query('SELECT first, last, reason FROM gaps'));
 
 test('saving a form opened before a pass was issued does not go back', async () => {
   must(await start('GP', 5));
   const shown = { prefix: 'GP', nextNumber: '5', width: '5' };
   await next();
-  must(await store.write(saveSeries, { kind: 'pass', values: shown, shown }));
+  must(await books.write(saveSeries, { kind: 'pass', values: shown, shown }));
   expect(await next()).toBe('GP-00006');
 });
 

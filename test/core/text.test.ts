@@ -1,6 +1,6 @@
-import { EMPTY_HEADER } from '@/domain/document';
-import { checkHeader } from '@/domain/header';
-import { checkSku } from '@/domain/item';
+import { EMPTY_HEADER } from '@/domain/records/record';
+import { checkHeader } from '@/domain/records/header';
+import { checkSku } from '@/domain/items/item';
 import { checkText, searchKey, uniqueKey } from '@/domain/text';
 
 test.each([

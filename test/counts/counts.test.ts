@@ -1,96 +1,103 @@
-import { listCategories } from '@/data/categories';
-import { getCountProgress, listCountLines, listOpenCounts, type CountView } from '@/data/count-lines';
-import { clearCount, discardCount, enterCount, postCount, raiseCount, startCount } from '@/data/counts';
-import { getDocument } from '@/data/documents';
-import { listDocumentLines } from '@/data/history';
-import { readCountSheet } from '@/documents/count-sheet';
+import { listCategories } from '@/data/items/categories';
+import { getCountProgress, listCountLines, listOpenCounts, type CountView } from '@/data/counts/count-lines';
+import {
+  clearCount,
+  discardCount,
+  enterCount,
+  postCount,
+  raiseCount,
+  startCount,
+} from '@/data/counts/counts';
+import { getRecord } from '@/data/records/records';
+import { listRecordLines } from '@/data/records/history';
+import { readCountSheet } from '@/printouts/count-sheet';
 
 import { addItem, issue, must, stockOf } from '../support/books';
-import { openNodeStore } from '../support/node-store';
+import { openNodeBooks } from '../support/node-store';
 import { allRows } from '../support/rows';
 import { codes, stockYard } from '../history/yard';
 
 async function counting(category?: string, hideBook = false) {
-  const { store, connection } = await openNodeStore();
-  const yard = await stockYard(store);
+  const { books, connection } = await openNodeBooks();
+  const yard = await stockYard(books);
   const idOf = async (search?: string) =>
-    search ? (await store.read(listCategories, { search })).rows[0]!.id : null;
-  const start = async (name?: string) => store.write(startCount, { categoryId: await idOf(name), hideBook });
+    search ? (await books.read(listCategories, { search })).rows[0]!.id : null;
+  const start = async (name?: string) => books.write(startCount, { categoryId: await idOf(name), hideBook });
   const countId = must(await start(category));
   return {
-    ...{ store, connection, ...yard, countId, start, idOf },
-    enter: (itemId: number, counted: string) => store.write(enterCount, { countId, itemId, counted }),
-    post: () => store.write(postCount, { countId, note: '' }),
+    ...{ books, connection, ...yard, countId, start, idOf },
+    enter: (itemId: number, counted: string) => books.write(enterCount, { countId, itemId, counted }),
+    post: () => books.write(postCount, { countId, note: '' }),
     names: async (view: CountView, search = '') =>
-      (await store.read(listCountLines, { countId, view, search })).rows.map(({ name }) => name),
+      (await books.read(listCountLines, { countId, view, search })).rows.map(({ name }) => name),
   };
 }
 
 test('trucks keep leaving: each difference is against the book figure when it was counted', async () => {
-  const { store, drill, ladder, cement, enter, post } = await counting();
-  await issue(store, [[drill, 2]]);
+  const { books, drill, ladder, cement, enter, post } = await counting();
+  await issue(books, [[drill, 2]]);
   must(await enter(drill, '7'));
   must(await enter(cement, '50'));
-  await issue(store, [
+  await issue(books, [
     [drill, 4],
     [cement, 10],
     [ladder, 1],
   ]);
 
   const { id } = must(await post());
-  expect(await Promise.all([drill, cement, ladder].map((item) => stockOf(store, item)))).toEqual([
+  expect(await Promise.all([drill, cement, ladder].map((item) => stockOf(books, item)))).toEqual([
     '3',
     '40',
     '19',
   ]);
-  expect(await store.read(getDocument, id)).toMatchObject({
+  expect(await books.read(getRecord, id)).toMatchObject({
     number: 'CNT-00001',
     lines: [
       { name: 'Cement', quantity: 50_000, book: 50_000 },
       { name: 'Drill', quantity: 7000, book: 8000 },
     ],
   });
-  expect((await store.read(listDocumentLines, { documentId: id, differencesOnly: true })).rows).toMatchObject(
-    [{ name: 'Drill' }],
-  );
+  expect((await books.read(listRecordLines, { recordId: id, differencesOnly: true })).rows).toMatchObject([
+    { name: 'Drill' },
+  ]);
 });
 
 test('a count is posted once', async () => {
-  const { store, drill, enter, post } = await counting();
+  const { books, drill, enter, post } = await counting();
   expect(codes(await post())).toEqual(['nothingCounted']);
   must(await enter(drill, '0'));
   must(await post());
-  const before = await allRows(store);
+  const before = await allRows(books);
   expect(codes(await post())).toEqual(['countClosed']);
   expect(codes(await enter(drill, '1'))).toEqual(['countClosed']);
-  expect(await allRows(store)).toEqual(before);
-  expect(await stockOf(store, drill)).toBe('0');
-  expect(await store.read(listOpenCounts)).toEqual([]);
+  expect(await allRows(books)).toEqual(before);
+  expect(await stockOf(books, drill)).toBe('0');
+  expect(await books.read(listOpenCounts)).toEqual([]);
 });
 
 test('when more has left than was found, the item must be counted again', async () => {
-  const { store, drill, enter, post } = await counting();
+  const { books, drill, enter, post } = await counting();
   must(await enter(drill, '2'));
-  await issue(store, [[drill, 5]]);
-  const before = await allRows(store);
+  await issue(books, [[drill, 5]]);
+  const before = await allRows(books);
   expect(await post()).toMatchObject({ problems: [{ code: 'countOutdated', item: 'Drill' }] });
-  expect(await allRows(store)).toEqual(before);
+  expect(await allRows(books)).toEqual(before);
 
   must(await enter(drill, '4'));
   must(await post());
-  expect(await stockOf(store, drill)).toBe('4');
+  expect(await stockOf(books, drill)).toBe('4');
 });
 
 test('figures are typed, raised by scans and cleared', async () => {
-  const { store, countId, drill, ladder, cement, enter, names } = await counting();
+  const { books, countId, drill, ladder, cement, enter, names } = await counting();
   expect(codes(await enter(drill, '1.5'))).toEqual(['notWhole']);
   expect(codes(await enter(drill, '-1'))).toEqual(['negative']);
   must(await enter(drill, '8'));
-  await Promise.all([drill, drill, ladder].map((itemId) => store.write(raiseCount, { countId, itemId })));
+  await Promise.all([drill, drill, ladder].map((itemId) => books.write(raiseCount, { countId, itemId })));
   must(await enter(cement, '1.005'));
-  must(await store.write(clearCount, { countId, itemId: cement }));
+  must(await books.write(clearCount, { countId, itemId: cement }));
 
-  expect(await store.read(getCountProgress, countId)).toMatchObject({
+  expect(await books.read(getCountProgress, countId)).toMatchObject({
     counted: 2,
     uncounted: 1,
     differences: 1,
@@ -102,7 +109,7 @@ test('figures are typed, raised by scans and cleared', async () => {
 });
 
 test('no item is in two open counts', async () => {
-  const { store, connection, countId, drill, cement, enter, start, idOf, names } = await counting('Tools');
+  const { books, connection, countId, drill, cement, enter, start, idOf, names } = await counting('Tools');
   expect(await names('all')).toEqual(['Drill', 'Ladder']);
   expect(codes(await enter(cement, '1'))).toEqual(['notInCount']);
   expect(codes(await start())).toEqual(['countOverlaps']);
@@ -111,21 +118,21 @@ test('no item is in two open counts', async () => {
 
   must(await enter(drill, '9'));
   await connection.query('UPDATE items SET category_id = ? WHERE id = ?', [await idOf('Building'), drill]);
-  const inOther = () => store.write(raiseCount, { countId: other, itemId: drill });
+  const inOther = () => books.write(raiseCount, { countId: other, itemId: drill });
   expect(codes(await inOther())).toEqual(['inOtherCount']);
 
-  must(await store.write(discardCount, countId));
-  expect(await stockOf(store, drill)).toBe('10');
+  must(await books.write(discardCount, countId));
+  expect(await stockOf(books, drill)).toBe('10');
   must(await inOther());
 });
 
 test('pages hold each item once, also among items of one name', async () => {
-  const { store, countId } = await counting();
-  for (const sku of ['A', 'B', 'C']) await addItem(store, { sku, name: 'Drill' });
+  const { books, countId } = await counting();
+  for (const sku of ['A', 'B', 'C']) await addItem(books, { sku, name: 'Drill' });
   const skus = [];
   let after;
   do {
-    const page: Awaited<ReturnType<typeof listCountLines>> = await store.read(listCountLines, {
+    const page: Awaited<ReturnType<typeof listCountLines>> = await books.read(listCountLines, {
       countId,
       view: 'all',
       size: 2,
@@ -138,8 +145,8 @@ test('pages hold each item once, also among items of one name', async () => {
 });
 
 test.each([false, true])('the sheet shows the book figure unless it is hidden (%s)', async (hideBook) => {
-  const { store, countId } = await counting('Building', hideBook);
-  const { html } = must(await store.read(readCountSheet, (await store.read(getCountProgress, countId))!));
+  const { books, countId } = await counting('Building', hideBook);
+  const { html } = must(await books.read(readCountSheet, (await books.read(getCountProgress, countId))!));
   expect(html).toContain('Cement');
   expect(html).not.toContain('Drill');
   expect(html.includes('>50<')).toBe(!hideBook);

@@ -1,11 +1,11 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 
-import { listOpenCounts } from '@/data/count-lines';
+import { listOpenCounts } from '@/data/counts/count-lines';
 
 import { dialogs } from '../fakes/dialogs';
 import { stockYard } from '../history/yard';
-import { launch, openDeviceStore, press, see, type, wipeDevice } from '../support/app';
+import { launch, openDeviceBooks, press, see, type, wipeDevice } from '../support/app';
 import { stockOf } from '../support/books';
 import { keyIn } from '../support/keys';
 
@@ -13,11 +13,11 @@ jest.setTimeout(60_000);
 
 async function openYard(now = Date.now) {
   await wipeDevice();
-  const store = await openDeviceStore(now);
-  const items = await stockYard(store);
+  const books = await openDeviceBooks(now);
+  const items = await stockYard(books);
   await launch();
   await press('Stock counts');
-  return { store, ...items };
+  return { books, ...items };
 }
 
 /** The yard, on the screen of a new count of all its items. */
@@ -38,7 +38,7 @@ async function scan(code: string) {
 }
 
 test('a count is typed and scanned, printed, reviewed and posted', async () => {
-  const { store, drill, ladder, cement } = await countingYard();
+  const { books, drill, ladder, cement } = await countingYard();
 
   await press(/Cement/);
   await type('Counted quantity', '49.5');
@@ -68,7 +68,7 @@ test('a count is typed and scanned, printed, reviewed and posted', async () => {
   await press('Post');
   await see('CNT-00001');
   await see('All categories');
-  expect(await Promise.all([cement, drill, ladder].map((item) => stockOf(store, item)))).toEqual([
+  expect(await Promise.all([cement, drill, ladder].map((item) => stockOf(books, item)))).toEqual([
     '49.5',
     '2',
     '20',
@@ -96,7 +96,7 @@ test('a shelf is scanned once and its figure typed, which can be removed again',
 });
 
 test('a blind count of one category hides the book figure, refuses other items, and is discarded', async () => {
-  const { store } = await openYard();
+  const { books } = await openYard();
   await press('New count');
   await press('Category: All items');
   await press('Tools');
@@ -114,7 +114,7 @@ test('a blind count of one category hides the book figure, refuses other items, 
   await see('Discard this count?');
   await press('Discard count');
   await see('No count under way');
-  expect(await store.read(listOpenCounts)).toEqual([]);
+  expect(await books.read(listOpenCounts)).toEqual([]);
 });
 
 test('a clock behind the last entry is warned of before a count is posted', async () => {

@@ -1,30 +1,30 @@
-import { listHistory, type HistoryFilter } from '@/data/history';
-import { recordInward } from '@/data/inward';
-import { addItems } from '@/data/new-items';
-import { countOverdue, listSettlements, outstandingOfItem, outstandingOnPass } from '@/data/returns';
-import { drizzleOver } from '@/data/store';
+import { listHistory, type HistoryFilter } from '@/data/records/history';
+import { recordInward } from '@/data/records/inward';
+import { addItems } from '@/data/items/new-items';
+import { countOverdue, listSettlements, outstandingOfItem, outstandingOnPass } from '@/data/records/returns';
+import { drizzleOver } from '@/data/books/books';
 
 import { issue, must, passValues, setUpBusiness } from '../support/books';
-import { openNodeStore } from '../support/node-store';
+import { openNodeBooks } from '../support/node-store';
 import { numbers, stockYard } from './yard';
 
 async function yard() {
   const clock = { now: new Date(2027, 2, 10, 9).getTime() };
-  const { store, connection } = await openNodeStore({ now: () => clock.now });
-  return { store, connection, clock, ...(await stockYard(store)) };
+  const { books, connection } = await openNodeBooks({ now: () => clock.now });
+  return { books, connection, clock, ...(await stockYard(books)) };
 }
 
 test('GP-100000 follows GP-99999 and is listed first, even with the clock set back', async () => {
-  const { store, clock, drill } = await yard();
-  await setUpBusiness(store, {}, { nextNumber: '99999' });
-  await issue(store, [[drill, 1]]);
+  const { books, clock, drill } = await yard();
+  await setUpBusiness(books, {}, { nextNumber: '99999' });
+  await issue(books, [[drill, 1]]);
   clock.now -= 60_000;
-  await issue(store, [[drill, 1]]);
-  expect(await numbers(store)).toEqual(['GP-100000', 'GP-99999']);
+  await issue(books, [[drill, 1]]);
+  expect(await numbers(books)).toEqual(['GP-100000', 'GP-99999']);
 });
 
 test('a period is whole local days, both ends included, whatever the order of the clock', async () => {
-  const { store, clock, drill } = await yard();
+  const { books, clock, drill } = await yard();
   const times = [
     [2, 30, 0, 0, 0],
     [2, 31, 23, 59, 59],
@@ -34,26 +34,26 @@ test('a period is whole local days, both ends included, whatever the order of th
   ] as const;
   for (const [month, day, ...time] of times) {
     clock.now = new Date(2027, month, day, ...time).getTime();
-    await issue(store, [[drill, 1]]);
+    await issue(books, [[drill, 1]]);
   }
-  const within = (from: string, to: string) => numbers(store, { period: { from, to } });
+  const within = (from: string, to: string) => numbers(books, { period: { from, to } });
   expect(await within('2027-03-31', '2027-03-31')).toEqual(['GP-00002']);
   expect(await within('2027-03-30', '2027-03-31')).toEqual(['GP-00005', 'GP-00002', 'GP-00001']);
   expect(await within('2027-05-01', '2027-05-31')).toEqual([]);
 });
 
 test('search finds a number, a receiver, a vehicle or an item', async () => {
-  const { store, drill, ladder, cement } = await yard();
-  await issue(store, [[drill, 1]], { partyName: 'Almacén Cañada', vehicleNo: 'ka 05 xy 77' });
+  const { books, drill, ladder, cement } = await yard();
+  await issue(books, [[drill, 1]], { partyName: 'Almacén Cañada', vehicleNo: 'ka 05 xy 77' });
   await issue(
-    store,
+    books,
     [
       [ladder, 1],
       [cement, 1],
     ],
     { partyName: '100% Builders', partyCompany: 'Apex' },
   );
-  must(await store.write(recordInward, passValues([[cement, 5]], { partyName: 'Quarry', vehicleNo: '' })));
+  must(await books.write(recordInward, passValues([[cement, 5]], { partyName: 'Quarry', vehicleNo: '' })));
 
   const cases = {
     'gp-00002': ['GP-00002'],
@@ -70,12 +70,12 @@ test('search finds a number, a receiver, a vehicle or an item', async () => {
     _: [],
   };
   for (const [search, expected] of Object.entries(cases)) {
-    expect([search, await numbers(store, { search })]).toEqual([search, expected]);
+    expect([search, await numbers(books, { search })]).toEqual([search, expected]);
   }
-  expect(await numbers(store, { search: 'cement', kind: 'pass' })).toEqual(['GP-00002']);
+  expect(await numbers(books, { search: 'cement', kind: 'pass' })).toEqual(['GP-00002']);
 });
 
-async function addWashers(store: Awaited<ReturnType<typeof yard>>['store']) {
+async function addWashers(books: Awaited<ReturnType<typeof yard>>['books']) {
   const unit = { code: 'pcs', wholeOnly: true };
   const blank = { barcode: '', category: '', notes: '', threshold: 0, opening: 1000, unit };
   const washers = Array.from({ length: 250 }, (_, size) => ({
@@ -83,23 +83,23 @@ async function addWashers(store: Awaited<ReturnType<typeof yard>>['store']) {
     name: `Washer ${size}`,
     sku: `W${size}`,
   }));
-  return must(await store.write(addItems, washers));
+  return must(await books.write(addItems, washers));
 }
 
 test('a word that many items share finds their documents too', async () => {
-  const { store, drill } = await yard();
-  const washers = await addWashers(store);
-  await issue(store, [[washers.at(-1)!, 1]]);
-  await issue(store, [[drill, 1]]);
-  expect(await numbers(store, { search: 'washer' })).toEqual(['GP-00001']);
+  const { books, drill } = await yard();
+  const washers = await addWashers(books);
+  await issue(books, [[washers.at(-1)!, 1]]);
+  await issue(books, [[drill, 1]]);
+  expect(await numbers(books, { search: 'washer' })).toEqual(['GP-00001']);
 });
 
 test('a page follows on from the last, though a pass was issued in between', async () => {
-  const { store, ladder } = await yard();
-  for (let pass = 0; pass < 3; pass++) await issue(store, [[ladder, 1]]);
-  const first = await store.read(listHistory, { size: 2 });
-  await issue(store, [[ladder, 1]]);
-  const second = await store.read(listHistory, { size: 2, after: first.next! });
+  const { books, ladder } = await yard();
+  for (let pass = 0; pass < 3; pass++) await issue(books, [[ladder, 1]]);
+  const first = await books.read(listHistory, { size: 2 });
+  await issue(books, [[ladder, 1]]);
+  const second = await books.read(listHistory, { size: 2, after: first.next! });
   expect([...first.rows, ...second.rows].map(({ number }) => number)).toEqual([
     'GP-00003',
     'GP-00002',
@@ -109,8 +109,8 @@ test('a page follows on from the last, though a pass was issued in between', asy
 });
 
 test('no list scans or sorts a history table', async () => {
-  const { store, connection } = await yard();
-  await addWashers(store);
+  const { books, connection } = await yard();
+  await addWashers(books);
   let plan: string[] = [];
   const db = drizzleOver({
     ...connection,

@@ -1,5 +1,5 @@
-import { getDocument } from '@/data/documents';
-import { cancelPass } from '@/data/passes';
+import { getRecord } from '@/data/records/records';
+import { cancelPass } from '@/data/records/passes';
 import {
   countOverdue,
   listSettlements,
@@ -7,20 +7,20 @@ import {
   outstandingOnPass,
   recordReturn,
   writeOff,
-} from '@/data/returns';
-import { listMovements, receiveStock } from '@/data/stock';
+} from '@/data/records/returns';
+import { listMovements, receiveStock } from '@/data/items/stock';
 
 import { issue, must, stockOf, type Amounts } from '../support/books';
-import { openNodeStore } from '../support/node-store';
+import { openNodeBooks } from '../support/node-store';
 import { allRows } from '../support/rows';
 import { codes, numbers, stockYard, typedLines } from './yard';
 
 async function lend() {
   const clock = { now: new Date(2027, 2, 10, 9).getTime() };
-  const { store } = await openNodeStore({ now: () => clock.now });
-  const yard = await stockYard(store);
+  const { books } = await openNodeBooks({ now: () => clock.now });
+  const yard = await stockYard(books);
   const pass = await issue(
-    store,
+    books,
     [
       [yard.drill, 5],
       [yard.cement, '2.5'],
@@ -29,33 +29,33 @@ async function lend() {
   );
   clock.now = new Date(2027, 2, 15, 9).getTime();
   const giveBack = (amounts: Amounts, datedOn = '2027-03-15', token?: string) =>
-    store.write(
+    books.write(
       recordReturn,
       { passId: pass.id, lines: typedLines(amounts), datedOn, note: 'Clean' },
       { token },
     );
   const out = async () =>
-    (await store.read(outstandingOnPass, pass.id)).map(({ sku, quantity }) => [sku, quantity]);
+    (await books.read(outstandingOnPass, pass.id)).map(({ sku, quantity }) => [sku, quantity]);
   const movements = async (itemId: number) =>
-    (await store.read(listMovements, { itemId })).rows.map(({ type, delta }) => [type, delta]);
-  return { store, ...yard, pass, giveBack, out, movements };
+    (await books.read(listMovements, { itemId })).rows.map(({ type, delta }) => [type, delta]);
+  return { books, ...yard, pass, giveBack, out, movements };
 }
 
 test('5 out, 3 back, then 3 more: the last is refused, 2 are outstanding, and cancelling restores 2', async () => {
-  const { store, drill, pass, giveBack, out, movements } = await lend();
+  const { books, drill, pass, giveBack, out, movements } = await lend();
   must(await giveBack([[drill, 3]]));
-  const before = await allRows(store);
+  const before = await allRows(books);
   expect(await giveBack([[drill, 3]])).toEqual({
     ok: false,
     problems: [{ code: 'moreThanOut', item: 'Drill', out: 2000, unit: 'pcs', field: `line-${drill}` }],
   });
-  expect(await allRows(store)).toEqual(before);
+  expect(await allRows(books)).toEqual(before);
   expect(await out()).toEqual([
     ['DRL-1', 2000],
     ['CEM-1', 2500],
   ]);
 
-  must(await store.write(cancelPass, { id: pass.id, reason: 'Mistake' }));
+  must(await books.write(cancelPass, { id: pass.id, reason: 'Mistake' }));
   expect(await movements(drill)).toEqual([
     ['cancelReturn', 2000],
     ['return', 3000],
@@ -67,17 +67,17 @@ test('5 out, 3 back, then 3 more: the last is refused, 2 are outstanding, and ca
 });
 
 test('40 in stock, 4 issued and cancelled twice leaves 40 and one movement back', async () => {
-  const { store, ladder, movements } = await lend();
-  must(await store.write(receiveStock, { itemId: ladder, quantity: '20', reason: 'Bought' }));
-  const { id } = await issue(store, [[ladder, 4]]);
-  const cancel = () => store.write(cancelPass, { id, reason: 'Truck left' });
+  const { books, ladder, movements } = await lend();
+  must(await books.write(receiveStock, { itemId: ladder, quantity: '20', reason: 'Bought' }));
+  const { id } = await issue(books, [[ladder, 4]]);
+  const cancel = () => books.write(cancelPass, { id, reason: 'Truck left' });
   expect((await Promise.all([cancel(), cancel()])).map(codes)).toEqual([[], ['alreadyCancelled']]);
-  expect(await stockOf(store, ladder)).toBe('40');
+  expect(await stockOf(books, ladder)).toBe('40');
   expect((await movements(ladder)).filter(([type]) => type === 'cancelReturn')).toHaveLength(1);
 });
 
 test('a return is a numbered record under the pass and its party, and happens once', async () => {
-  const { store, drill, cement, pass, giveBack } = await lend();
+  const { books, drill, cement, pass, giveBack } = await lend();
   const press = () =>
     giveBack(
       [
@@ -89,7 +89,7 @@ test('a return is a numbered record under the pass and its party, and happens on
     );
   const [receipt, again] = (await Promise.all([press(), press()])).map(must);
   expect(again).toEqual(receipt);
-  expect(await store.read(getDocument, receipt!.id)).toMatchObject({
+  expect(await books.read(getRecord, receipt!.id)).toMatchObject({
     kind: 'return',
     number: 'RET-00001',
     parent: pass,
@@ -98,12 +98,12 @@ test('a return is a numbered record under the pass and its party, and happens on
     remarks: 'Clean',
     lines: [{ sku: 'CEM-1', quantity: 300 }],
   });
-  expect(await stockOf(store, cement)).toBe('47.8');
+  expect(await stockOf(books, cement)).toBe('47.8');
 });
 
 test('bad returns are refused and change nothing', async () => {
-  const { store, drill, ladder, cement, giveBack } = await lend();
-  const before = await allRows(store);
+  const { books, drill, ladder, cement, giveBack } = await lend();
+  const before = await allRows(books);
   expect(codes(await giveBack([[drill, 1]], '2027-03-09'))).toEqual(['returnBeforeIssue']);
   expect(codes(await giveBack([[drill, 1]], '2027-03-16'))).toEqual(['returnInFuture']);
   expect(codes(await giveBack([[drill, 1]], '2027-02-30'))).toEqual(['notADate']);
@@ -132,30 +132,30 @@ test('bad returns are refused and change nothing', async () => {
       ]),
     ),
   ).toEqual(['notWhole', 'notOut', 'moreThanOut']);
-  expect(await allRows(store)).toEqual(before);
+  expect(await allRows(books)).toEqual(before);
 });
 
 test('a plain pass takes no return', async () => {
-  const { store, ladder } = await lend();
-  const { id: passId } = await issue(store, [[ladder, 1]]);
+  const { books, ladder } = await lend();
+  const { id: passId } = await issue(books, [[ladder, 1]]);
   const values = { passId, lines: typedLines([[ladder, 1]]), datedOn: '2027-03-15', note: '' };
-  expect(codes(await store.write(recordReturn, values))).toEqual(['nothingOut']);
+  expect(codes(await books.write(recordReturn, values))).toEqual(['nothingOut']);
 });
 
 test('the cap on stock never turns a return away', async () => {
-  const { store, drill, giveBack } = await lend();
-  must(await store.write(receiveStock, { itemId: drill, quantity: '9999994', reason: 'Bought' }));
+  const { books, drill, giveBack } = await lend();
+  must(await books.write(receiveStock, { itemId: drill, quantity: '9999994', reason: 'Bought' }));
   must(await giveBack([[drill, 5]]));
-  expect(await stockOf(store, drill)).toBe('10000004');
+  expect(await stockOf(books, drill)).toBe('10000004');
 });
 
 test('a write-off needs a reason, moves no stock, and closes the pass with the returns', async () => {
-  const { store, drill, cement, pass, giveBack, out } = await lend();
+  const { books, drill, cement, pass, giveBack, out } = await lend();
   const lose = (reason: string) =>
-    store.write(writeOff, { passId: pass.id, lines: typedLines([[drill, 1]]), reason });
+    books.write(writeOff, { passId: pass.id, lines: typedLines([[drill, 1]]), reason });
   expect(codes(await lose(' '))).toEqual(['required']);
   expect(must(await lose('Stolen')).number).toBe('WOFF-00001');
-  expect(await stockOf(store, drill)).toBe('5');
+  expect(await stockOf(books, drill)).toBe('5');
 
   must(
     await giveBack([
@@ -164,23 +164,23 @@ test('a write-off needs a reason, moves no stock, and closes the pass with the r
     ]),
   );
   expect(await out()).toEqual([]);
-  expect(await stockOf(store, drill)).toBe('9');
+  expect(await stockOf(books, drill)).toBe('9');
   expect(codes(await lose('Again'))).toEqual(['nothingOut']);
-  expect(await store.read(listSettlements, pass.id)).toMatchObject([
+  expect(await books.read(listSettlements, pass.id)).toMatchObject([
     { kind: 'writeOff', remarks: 'Stolen' },
     { kind: 'return' },
   ]);
 });
 
 test('a pass is overdue from the day after its due date, until it is settled', async () => {
-  const { store, drill, cement, giveBack } = await lend();
-  await issue(store, [[drill, 2]], { partyName: 'East depot', dueOn: '2027-03-20' });
-  await issue(store, [[drill, 1]]);
-  expect(await store.read(countOverdue, '2027-03-12')).toBe(0);
-  expect(await store.read(countOverdue, '2027-03-13')).toBe(1);
-  expect(await numbers(store, { open: true })).toEqual(['GP-00002', 'GP-00001']);
-  expect(await numbers(store, { overdueOn: '2027-03-15' })).toEqual(['GP-00001']);
-  expect(await store.read(outstandingOfItem, drill)).toMatchObject([
+  const { books, drill, cement, giveBack } = await lend();
+  await issue(books, [[drill, 2]], { partyName: 'East depot', dueOn: '2027-03-20' });
+  await issue(books, [[drill, 1]]);
+  expect(await books.read(countOverdue, '2027-03-12')).toBe(0);
+  expect(await books.read(countOverdue, '2027-03-13')).toBe(1);
+  expect(await numbers(books, { open: true })).toEqual(['GP-00002', 'GP-00001']);
+  expect(await numbers(books, { overdueOn: '2027-03-15' })).toEqual(['GP-00001']);
+  expect(await books.read(outstandingOfItem, drill)).toMatchObject([
     { partyName: 'Workshop', quantity: 5000 },
     { partyName: 'East depot', quantity: 2000 },
   ]);
@@ -191,6 +191,6 @@ test('a pass is overdue from the day after its due date, until it is settled', a
       [cement, '2.5'],
     ]),
   );
-  expect(await store.read(countOverdue, '2027-03-15')).toBe(0);
-  expect(await numbers(store, { open: true })).toEqual(['GP-00002']);
+  expect(await books.read(countOverdue, '2027-03-15')).toBe(0);
+  expect(await numbers(books, { open: true })).toEqual(['GP-00002']);
 });

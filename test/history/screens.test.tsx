@@ -1,12 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { recordInward } from '@/data/inward';
+import { recordInward } from '@/data/records/inward';
 import { dayOf, shiftDay } from '@/domain/day';
 
 import { dialogs } from '../fakes/dialogs';
 import { launch, press, see, TABLET, type } from '../support/app';
 import { addItem, issue, must, passValues, stockOf } from '../support/books';
-import { openDeviceStore, wipeDevice } from '../support/device';
+import { openDeviceBooks, wipeDevice } from '../support/device';
 import { stockYard } from './yard';
 
 const WEEK = 7 * 24 * 3_600_000;
@@ -14,8 +14,8 @@ const WEEK = 7 * 24 * 3_600_000;
 /** The yard, with its entries made a week ago unless another age is given. */
 async function yard(age = WEEK) {
   await wipeDevice();
-  const store = await openDeviceStore(() => Date.now() - age);
-  return { store, ...(await stockYard(store)) };
+  const books = await openDeviceBooks(() => Date.now() - age);
+  return { books, ...(await stockYard(books)) };
 }
 
 const gone = (text: string | RegExp) =>
@@ -29,9 +29,9 @@ test('an empty History says so', async () => {
 });
 
 test('a pass is found, read and cancelled with a reason', async () => {
-  const { store, drill, ladder } = await yard();
-  await issue(store, [[drill, 4]], { partyName: 'Workshop', driverName: 'Night driver' });
-  await issue(store, [[ladder, 1]], { partyName: 'East depot' });
+  const { books, drill, ladder } = await yard();
+  await issue(books, [[drill, 4]], { partyName: 'Workshop', driverName: 'Night driver' });
+  await issue(books, [[ladder, 1]], { partyName: 'East depot' });
   await launch();
   await press('History');
   await see('GP-00002');
@@ -51,12 +51,12 @@ test('a pass is found, read and cancelled with a reason', async () => {
   await see(/Reason: Wrong truck/);
   await see('Gate pass · Cancelled');
   expect(screen.queryByRole('button', { name: 'Cancel pass' })).toBeNull();
-  expect(await stockOf(store, drill)).toBe('10');
+  expect(await stockOf(books, drill)).toBe('10');
 });
 
 test('Cancel and reissue cancels nothing until the new pass is issued, and the two name each other', async () => {
-  const { store, drill } = await yard();
-  await issue(store, [[drill, 10]]);
+  const { books, drill } = await yard();
+  await issue(books, [[drill, 10]]);
   await launch();
   await press('History');
   await press(/GP-00001/);
@@ -64,7 +64,7 @@ test('Cancel and reissue cancels nothing until the new pass is issued, and the t
   await type('Reason', 'Wrong truck');
   await press('Next');
   await type('Vehicle number', 'KA05XY77');
-  expect(await stockOf(store, drill)).toBe('0');
+  expect(await stockOf(books, drill)).toBe('0');
   await press('Next');
   await screen.findByLabelText('Quantity of Drill');
   await press('Next');
@@ -75,9 +75,9 @@ test('Cancel and reissue cancels nothing until the new pass is issued, and the t
 });
 
 test('on a tablet the record stands beside the list, and an inward note whose stock has left stays', async () => {
-  const { store, drill } = await yard();
-  must(await store.write(recordInward, passValues([[drill, 5]], { partyName: 'Toolco' })));
-  await issue(store, [[drill, 12]]);
+  const { books, drill } = await yard();
+  must(await books.write(recordInward, passValues([[drill, 5]], { partyName: 'Toolco' })));
+  await issue(books, [[drill, 12]]);
   await launch(TABLET);
   await press('History');
   await press(/GRN-00001/);
@@ -91,9 +91,9 @@ test('on a tablet the record stands beside the list, and an inward note whose st
 });
 
 test('an overdue pass is reached from Inventory, partly returned and the rest written off', async () => {
-  const { store, drill, ladder } = await yard();
-  await issue(store, [[drill, 5]], { dueOn: shiftDay(dayOf(Date.now()), -1) });
-  await issue(store, [[ladder, 1]], { dueOn: dayOf(Date.now()) });
+  const { books, drill, ladder } = await yard();
+  await issue(books, [[drill, 5]], { dueOn: shiftDay(dayOf(Date.now()), -1) });
+  await issue(books, [[ladder, 1]], { dueOn: dayOf(Date.now()) });
   await launch();
   await press('1 overdue');
   await see('GP-00001');
@@ -126,12 +126,12 @@ test('an overdue pass is reached from Inventory, partly returned and the rest wr
   await see('Repeat this pass');
   await press('Back');
   await see('No pass is overdue');
-  expect(await stockOf(store, drill)).toBe('8');
+  expect(await stockOf(books, drill)).toBe('8');
 });
 
 test('a clock behind the last entry is warned of before a cancellation and a return', async () => {
-  const { store, drill } = await yard(-WEEK);
-  await issue(store, [[drill, 5]], { dueOn: shiftDay(dayOf(Date.now()), 30) });
+  const { books, drill } = await yard(-WEEK);
+  await issue(books, [[drill, 5]], { dueOn: shiftDay(dayOf(Date.now()), 30) });
   const warning = /clock is earlier than the last entry/;
   await launch();
   await press('History');
@@ -148,11 +148,11 @@ test('a clock behind the last entry is warned of before a cancellation and a ret
 });
 
 test('a long return has a field for every line, and Everything fills them all', async () => {
-  const { store } = await yard();
+  const { books } = await yard();
   const ids = [];
-  for (let n = 1; n <= 40; n++) ids.push(await addItem(store, { sku: `Prop-${n}`, opening: '2' }));
+  for (let n = 1; n <= 40; n++) ids.push(await addItem(books, { sku: `Prop-${n}`, opening: '2' }));
   await issue(
-    store,
+    books,
     ids.map((id) => [id, 2]),
     { dueOn: '2999-01-01' },
   );
@@ -161,12 +161,12 @@ test('a long return has a field for every line, and Everything fills them all', 
   await type('Quantity of Prop-40', '1');
   await press('Save return');
   await see('RET-00001 recorded');
-  expect([await stockOf(store, ids[38]!), await stockOf(store, ids[39]!)]).toEqual(['2', '1']);
+  expect([await stockOf(books, ids[38]!), await stockOf(books, ids[39]!)]).toEqual(['2', '1']);
 });
 
 test('an error that has been in sight does not follow the user to another screen', async () => {
-  const { store, drill } = await yard();
-  await issue(store, [[drill, 1]]);
+  const { books, drill } = await yard();
+  await issue(books, [[drill, 1]]);
   dialogs.hasShareTarget = false;
   await launch();
   for (const name of ['History', /GP-00001/, 'Share as text']) await press(name);

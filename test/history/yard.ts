@@ -1,14 +1,14 @@
-import { listHistory, type HistoryFilter } from '@/data/history';
-import type { Store } from '@/data/store';
+import { listHistory, type HistoryFilter } from '@/data/records/history';
+import type { Books } from '@/data/books/books';
 import type { Result } from '@/domain/problem';
 
 import { addItem, setUpBusiness, type Amounts } from '../support/books';
 
 /** A small store: 10 drills and 20 ladders under Tools, and 50 kg of cement under Building. */
-export async function stockYard(store: Store) {
-  await setUpBusiness(store);
+export async function stockYard(books: Books) {
+  await setUpBusiness(books);
   return {
-    drill: await addItem(store, {
+    drill: await addItem(books, {
       sku: 'DRL-1',
       name: 'Drill',
       category: 'Tools',
@@ -16,14 +16,14 @@ export async function stockYard(store: Store) {
       opening: '10',
       barcode: '8901',
     }),
-    ladder: await addItem(store, {
+    ladder: await addItem(books, {
       sku: 'LAD-1',
       name: 'Ladder',
       category: 'Tools',
       unit: 'pcs',
       opening: '20',
     }),
-    cement: await addItem(store, {
+    cement: await addItem(books, {
       sku: 'CEM-1',
       name: 'Cement',
       category: 'Building',
@@ -38,6 +38,6 @@ export const typedLines = (amounts: Amounts) =>
 
 export const codes = (result: Result<unknown>) => (result.ok ? [] : result.problems.map(({ code }) => code));
 
-export async function numbers(store: Store, filter: HistoryFilter = {}) {
-  return (await store.read(listHistory, filter)).rows.map(({ number }) => number);
+export async function numbers(books: Books, filter: HistoryFilter = {}) {
+  return (await books.read(listHistory, filter)).rows.map(({ number }) => number);
 }

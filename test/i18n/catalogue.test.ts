@@ -23,7 +23,7 @@ function required(language: string) {
 
 describe.each(LANGUAGES.filter((language) => language !== 'en'))('the %s translation', (language) => {
   test('has every string and no other, each with its placeholders', () => {
-    const strings = flatten(require(`@/i18n/translations/${language}.json`)).filter(([, text]) =>
+    const strings = flatten(require(`@/i18n/translations/${language}`).default).filter(([, text]) =>
       text.trim(),
     );
     expect(Object.fromEntries(strings.map(([key, text]) => [key, placeholders(text)]))).toEqual(

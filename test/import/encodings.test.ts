@@ -1,5 +1,5 @@
-import { readFile } from '@/documents/tables/read-file';
-import { readingsOf } from '@/documents/tables/text-encoding';
+import { readFile } from '@/spreadsheets/read-file';
+import { readingsOf } from '@/spreadsheets/text-encoding';
 import { problemsOf } from '@/domain/problem';
 
 import { must } from '../support/books';

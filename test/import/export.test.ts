@@ -6,12 +6,12 @@ import { pathToFileURL } from 'node:url';
 
 import { read, utils } from '@e965/xlsx';
 
-import { historyTable, movementsTable } from '@/documents/tables/list-tables';
-import type { Table } from '@/documents/tables/table';
-import { tableFile } from '@/documents/tables/table-file';
+import { historyTable, movementsTable } from '@/spreadsheets/list-tables';
+import type { Table } from '@/spreadsheets/table';
+import { tableFile } from '@/spreadsheets/table-file';
 
 import { addItem, issue, must, setUpBusiness } from '../support/books';
-import { openNodeStore } from '../support/node-store';
+import { openNodeBooks } from '../support/node-store';
 
 const TEXTS = [
   '=1+1',
@@ -85,21 +85,21 @@ test('a table too long for a sheet is refused, and a cancelled one stops', async
 });
 
 test('movements and the filtered History export their rows', async () => {
-  const { store } = await openNodeStore();
-  await setUpBusiness(store);
-  const wire = await addItem(store, { sku: 'WIRE', unit: 'kg', opening: '10' });
-  await issue(store, [[wire, 2.5]], { partyName: 'Workshop' });
-  await issue(store, [[wire, 1]], { partyName: 'East depot' });
+  const { books } = await openNodeBooks();
+  await setUpBusiness(books);
+  const wire = await addItem(books, { sku: 'WIRE', unit: 'kg', opening: '10' });
+  await issue(books, [[wire, 2.5]], { partyName: 'Workshop' });
+  await issue(books, [[wire, 1]], { partyName: 'East depot' });
   const rowsOf = async (source: Table) => {
     const { bytes } = must(await tableFile(source, { name: 'List', format: 'xlsx' }));
     return utils.sheet_to_json(read(bytes).Sheets.List!);
   };
-  expect(await rowsOf(movementsTable(store, wire, 'kg'))).toMatchObject([
+  expect(await rowsOf(movementsTable(books, wire, 'kg'))).toMatchObject([
     { Change: -1, Balance: 6.5, Number: 'GP-00002' },
     { Change: -2.5, Balance: 7.5, 'Receiver or supplier': 'Workshop' },
     { Type: 'Opening stock', Change: 10 },
   ]);
-  expect(await rowsOf(historyTable(store, { search: 'workshop' }))).toMatchObject([
+  expect(await rowsOf(historyTable(books, { search: 'workshop' }))).toMatchObject([
     { Number: 'GP-00001', Lines: 1 },
   ]);
 });

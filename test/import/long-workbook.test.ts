@@ -1,9 +1,9 @@
 import { utils, write, type WorkSheet } from '@e965/xlsx';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
-import { readFile } from '@/documents/tables/read-file';
-import { readWorkbook } from '@/documents/tables/read-workbook';
-import { splitXlsx } from '@/documents/tables/split-xlsx';
+import { readFile } from '@/spreadsheets/read-file';
+import { readWorkbook } from '@/spreadsheets/read-workbook';
+import { splitXlsx } from '@/spreadsheets/split-xlsx';
 import { MAX_SHEET_ROWS } from '@/domain/import/limits';
 import { problemsOf } from '@/domain/problem';
 

@@ -1,16 +1,16 @@
-import { listItems } from '@/data/item-search';
+import { listItems } from '@/data/items/item-search';
 
 import { pickers } from '../fakes/pickers';
 import { launch, press, see } from '../support/app';
 import { setUpBusiness } from '../support/books';
-import { openDeviceStore, wipeDevice } from '../support/device';
+import { openDeviceBooks, wipeDevice } from '../support/device';
 import { workbook } from './support';
 
 beforeEach(wipeDevice);
 
 test('a workbook picked on a phone is previewed and imported', async () => {
-  const store = await openDeviceStore();
-  await setUpBusiness(store);
+  const books = await openDeviceBooks();
+  await setUpBusiness(books);
   pickers.file = {
     name: 'stock.xlsx',
     bytes: workbook({
@@ -24,15 +24,15 @@ test('a workbook picked on a phone is previewed and imported', async () => {
   await press('Import items');
   await press('Choose file');
   await see('Repaired rows');
-  expect((await store.read(listItems, {})).rows).toEqual([]);
+  expect((await books.read(listItems, {})).rows).toEqual([]);
 
   await press('Import 1 item');
   await see('Import finished');
-  expect((await store.read(listItems, {})).rows).toMatchObject([{ sku: 'N-1', name: 'Nut', quantity: 7000 }]);
+  expect((await books.read(listItems, {})).rows).toMatchObject([{ sku: 'N-1', name: 'Nut', quantity: 7000 }]);
 });
 
 test('each doubt is a question, answered with one tap', async () => {
-  await setUpBusiness(await openDeviceStore());
+  await setUpBusiness(await openDeviceBooks());
   const name = Buffer.from('c2ddcba8', 'hex');
   pickers.file = {
     name: 'stock.csv',

@@ -1,8 +1,8 @@
 import { utils, write, type BookType, type WorkSheet } from '@e965/xlsx';
 
-import { importItems, readKnownBooks, type ImportOrder } from '@/data/import';
-import type { Store } from '@/data/store';
-import { readFile } from '@/documents/tables/read-file';
+import { importItems, readKnownBooks, type ImportOrder } from '@/data/import/import';
+import type { Books } from '@/data/books/books';
+import { readFile } from '@/spreadsheets/read-file';
 import { EMPTY_BOOKS } from '@/domain/import/books';
 import { proposeLayout, type Choices } from '@/domain/import/layout';
 import { planImport, type Plan } from '@/domain/import/plan';
@@ -12,14 +12,14 @@ import { quantityText } from '@/domain/quantity';
 import { must } from '../support/books';
 
 type Source = string | Uint8Array;
-type Options = Choices & { store?: Store; addUp?: boolean };
+type Options = Choices & { books?: Books; addUp?: boolean };
 
-async function tryPlan(source: Source, { store, addUp, ...choices }: Options = {}) {
+async function tryPlan(source: Source, { books, addUp, ...choices }: Options = {}) {
   const bytes = typeof source === 'string' ? new Uint8Array(Buffer.from(source)) : source;
   const file = await readFile({ name: 'stock', bytes });
   if (!file.ok) return file;
-  const books = store ? await readKnownBooks(store) : EMPTY_BOOKS;
-  return planImport(proposeLayout(file.value.sheets, choices), books, { addUp });
+  const known = books ? await readKnownBooks(books) : EMPTY_BOOKS;
+  return planImport(proposeLayout(file.value.sheets, choices), known, { addUp });
 }
 
 export const plan = async (source: Source, options?: Options) => must(await tryPlan(source, options));
@@ -34,8 +34,8 @@ export const itemsOf = ({ items }: Plan) =>
 export const findingsOf = ({ findings }: Plan) =>
   findings.map(({ row, kind, problem }) => `${row} ${kind} ${problem.code}`);
 
-export async function importInto(store: Store, source: Source, order: Partial<ImportOrder> = {}) {
-  return store.write(importItems, { plan: await plan(source, { store }), ...order });
+export async function importInto(books: Books, source: Source, order: Partial<ImportOrder> = {}) {
+  return books.write(importItems, { plan: await plan(source, { books }), ...order });
 }
 
 export function workbook(sheets: Record<string, unknown[][] | WorkSheet>, bookType: BookType = 'xlsx') {

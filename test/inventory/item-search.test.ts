@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { listCategories } from '@/data/categories';
+import { listCategories } from '@/data/items/categories';
 import {
   findItemByCode,
   ITEM_SORTS,
@@ -8,45 +8,45 @@ import {
   lowCount,
   STOCK_FILTERS,
   type ItemQuery,
-} from '@/data/item-search';
-import { archiveItem } from '@/data/items';
-import { listMovements } from '@/data/stock';
-import { Store } from '@/data/store';
+} from '@/data/items/item-search';
+import { archiveItem } from '@/data/items/items';
+import { listMovements } from '@/data/items/stock';
+import { Books } from '@/data/books/books';
 import { quantityText } from '@/domain/quantity';
-import { stockMarker } from '@/domain/stock';
+import { stockMarker } from '@/domain/items/stock';
 
 import { addItem, issue, must, setUpBusiness } from '../support/books';
-import { openNodeStore } from '../support/node-store';
+import { openNodeBooks } from '../support/node-store';
 
-async function allRows(store: Store, query: ItemQuery, size = 50) {
-  let page = await store.read(listItems, { ...query, size });
+async function allRows(books: Books, query: ItemQuery, size = 50) {
+  let page = await books.read(listItems, { ...query, size });
   const rows = [...page.rows];
   while (page.next) {
-    page = await store.read(listItems, { ...query, size, after: page.next });
+    page = await books.read(listItems, { ...query, size, after: page.next });
     rows.push(...page.rows);
   }
   return rows;
 }
 
-const skus = async (store: Store, query: ItemQuery, size?: number) =>
-  (await allRows(store, query, size)).map((row) => row.sku);
+const skus = async (books: Books, query: ItemQuery, size?: number) =>
+  (await allRows(books, query, size)).map((row) => row.sku);
 
 describe('search', () => {
-  let store: Store;
+  let books: Books;
   beforeAll(async () => {
-    ({ store } = await openNodeStore());
-    await addItem(store, { sku: 'BLT-100', name: 'Anchor bolt', category: 'Fasteners', opening: '5' });
-    await addItem(store, {
+    ({ books } = await openNodeBooks());
+    await addItem(books, { sku: 'BLT-100', name: 'Anchor bolt', category: 'Fasteners', opening: '5' });
+    await addItem(books, {
       sku: 'BLT-10',
       name: 'Hex bolt',
       category: 'Fasteners',
       barcode: '8901234567890',
     });
-    await addItem(store, { sku: 'WSH', name: 'Washer for BLT-10' });
-    await addItem(store, { sku: 'ACID_5', name: 'Acid 5%' });
-    await addItem(store, { sku: 'ÉCROU', name: 'Écrou à œil' });
-    await addItem(store, { sku: 'کیل-۱', name: 'کیل' });
-    must(await store.write(archiveItem, await addItem(store, { sku: 'OLD', name: 'Old bolt' })));
+    await addItem(books, { sku: 'WSH', name: 'Washer for BLT-10' });
+    await addItem(books, { sku: 'ACID_5', name: 'Acid 5%' });
+    await addItem(books, { sku: 'ÉCROU', name: 'Écrou à œil' });
+    await addItem(books, { sku: 'کیل-۱', name: 'کیل' });
+    must(await books.write(archiveItem, await addItem(books, { sku: 'OLD', name: 'Old bolt' })));
   });
 
   test.each([
@@ -61,21 +61,21 @@ describe('search', () => {
     ['8901234567890', ['BLT-10']],
     ["' OR 1=1 --", []],
   ])('%s finds %j', async (search, expected) => {
-    expect(await skus(store, { search })).toEqual(expected);
+    expect(await skus(books, { search })).toEqual(expected);
   });
 
   test.each([1, 2, 50])('an exact SKU comes first, and once, in pages of %i', async (size) => {
-    expect(await skus(store, { search: 'blt-10' }, size)).toEqual(['BLT-10', 'BLT-100', 'WSH']);
+    expect(await skus(books, { search: 'blt-10' }, size)).toEqual(['BLT-10', 'BLT-100', 'WSH']);
   });
 
   test('an exact SKU still obeys the filters', async () => {
-    expect(await skus(store, { search: 'BLT-100', stock: 'out' })).toEqual([]);
-    expect(await skus(store, { search: 'OLD' })).toEqual([]);
-    expect(await skus(store, { search: 'OLD', archived: true })).toEqual(['OLD']);
+    expect(await skus(books, { search: 'BLT-100', stock: 'out' })).toEqual([]);
+    expect(await skus(books, { search: 'OLD' })).toEqual([]);
+    expect(await skus(books, { search: 'OLD', archived: true })).toEqual(['OLD']);
   });
 
   test('a code is a whole SKU or barcode, in any case or Unicode form', async () => {
-    const found = async (code: string) => (await store.read(findItemByCode, code))?.sku;
+    const found = async (code: string) => (await books.read(findItemByCode, code))?.sku;
     expect(await found(' blt-10 ')).toBe('BLT-10');
     expect(await found('8901234567890')).toBe('BLT-10');
     expect(await found('e\u0301crou')).toBe('ÉCROU');
@@ -86,17 +86,17 @@ describe('search', () => {
 });
 
 test('0.3 kg less 0.1 and 0.2 is exactly 0, and shows under Out', async () => {
-  const { store } = await openNodeStore();
-  await setUpBusiness(store);
-  const id = await addItem(store, { sku: 'FLUX', unit: 'kg', opening: '0.3' });
-  await issue(store, [[id, '0.1']]);
-  expect(await skus(store, { stock: 'out' })).toEqual([]);
-  await issue(store, [[id, '0.2']]);
-  expect(await allRows(store, { stock: 'out' })).toMatchObject([{ id, quantity: 0 }]);
+  const { books } = await openNodeBooks();
+  await setUpBusiness(books);
+  const id = await addItem(books, { sku: 'FLUX', unit: 'kg', opening: '0.3' });
+  await issue(books, [[id, '0.1']]);
+  expect(await skus(books, { stock: 'out' })).toEqual([]);
+  await issue(books, [[id, '0.2']]);
+  expect(await allRows(books, { stock: 'out' })).toMatchObject([{ id, quantity: 0 }]);
 });
 
 test('every filter and sort agrees with the markers, page after page', async () => {
-  const { store } = await openNodeStore();
+  const { books } = await openNodeBooks();
   const amount = fc.constantFrom(0, 1, 9999, 10_000, 19_999, 20_000, 20_001);
   const arbitrary = fc.record({
     name: fc.constantFrom('a', 'B', 'c'),
@@ -108,7 +108,7 @@ test('every filter and sort agrees with the markers, page after page', async () 
   const model = [];
   for (const [index, item] of fc.sample(arbitrary, { seed: 7, numRuns: 150 }).entries()) {
     const sku = `S${1000 + index}`;
-    const id = await addItem(store, {
+    const id = await addItem(books, {
       sku,
       name: item.name,
       category: item.category,
@@ -116,11 +116,11 @@ test('every filter and sort agrees with the markers, page after page', async () 
       opening: quantityText(item.quantity),
       threshold: quantityText(item.threshold),
     });
-    if (item.archived) must(await store.write(archiveItem, id));
+    if (item.archived) must(await books.write(archiveItem, id));
     else model.push({ ...item, id, sku });
   }
   type Modelled = (typeof model)[number];
-  const paint = (await store.read(listCategories, {})).rows[0]!.id;
+  const paint = (await books.read(listCategories, {})).rows[0]!.id;
   const keeps = { all: () => true, low: stockMarker, out: (item: Modelled) => item.quantity === 0 };
   const orders = {
     name: (a: Modelled, b: Modelled) => a.name.localeCompare(b.name) || a.id - b.id,
@@ -132,17 +132,17 @@ test('every filter and sort agrees with the markers, page after page', async () 
       for (const categoryId of [undefined, paint]) {
         const expected = model.filter((item) => keeps[stock](item) && (!categoryId || item.category));
         expect(expected.length).toBeGreaterThan(3);
-        expect(await skus(store, { stock, sort, categoryId }, 3)).toEqual(
+        expect(await skus(books, { stock, sort, categoryId }, 3)).toEqual(
           expected.sort(orders[sort]).map((item) => item.sku),
         );
       }
     }
   }
-  expect(await store.read(lowCount)).toBe(model.filter(stockMarker).length);
+  expect(await books.read(lowCount)).toBe(model.filter(stockMarker).length);
 });
 
 test('later pages seek into an index, and the log never sorts', async () => {
-  const { connection } = await openNodeStore();
+  const { connection } = await openNodeBooks();
   const plans: string[] = [];
   const explaining = {
     ...connection,
@@ -153,18 +153,18 @@ test('later pages seek into an index, and the log never sorts', async () => {
       return connection.query(sql, params);
     },
   };
-  const store = new Store(explaining, { now: Date.now, decimalMark: () => '.' });
+  const books = new Books(explaining, { now: Date.now, decimalMark: () => '.' });
   const planOf = async (read: Promise<unknown>) => read.then(() => plans.splice(0).join('\n'));
 
   const after = ['m', 5] as const;
-  expect(await planOf(store.read(listItems, { after }))).toMatch(
+  expect(await planOf(books.read(listItems, { after }))).toMatch(
     /items_name \(archived=\? AND \(?search_key/,
   );
-  expect(await planOf(store.read(listItems, { after, stock: 'low' }))).toMatch(/items_low \(search_key>/);
-  expect(await planOf(store.read(listItems, { after: [9, 5], sort: 'quantityDown' }))).toMatch(/quantity</);
-  expect(await planOf(store.read(listItems, { search: 'bolt' }))).not.toMatch(/SCAN items/);
-  expect(await planOf(store.read(findItemByCode, 'BLT'))).not.toMatch(/SCAN/);
-  const log = await planOf(store.read(listMovements, { itemId: 1, after: 9 }));
+  expect(await planOf(books.read(listItems, { after, stock: 'low' }))).toMatch(/items_low \(search_key>/);
+  expect(await planOf(books.read(listItems, { after: [9, 5], sort: 'quantityDown' }))).toMatch(/quantity</);
+  expect(await planOf(books.read(listItems, { search: 'bolt' }))).not.toMatch(/SCAN items/);
+  expect(await planOf(books.read(findItemByCode, 'BLT'))).not.toMatch(/SCAN/);
+  const log = await planOf(books.read(listMovements, { itemId: 1, after: 9 }));
   expect(log).toMatch(/movements_item \(item_id=\? AND rowid<\?\)/);
   expect(log).not.toMatch(/SCAN|TEMP/);
 });

@@ -1,21 +1,21 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { Keyboard, TextInput } from 'react-native';
 
-import { findItemByCode } from '@/data/item-search';
-import { getItem } from '@/data/items';
-import type { Store } from '@/data/store';
+import { findItemByCode } from '@/data/items/item-search';
+import { getItem } from '@/data/items/items';
+import type { Books } from '@/data/books/books';
 
-import { launch, openDeviceStore, PHONE, press, see, TABLET, type, wipeDevice } from '../support/app';
+import { launch, openDeviceBooks, PHONE, press, see, TABLET, type, wipeDevice } from '../support/app';
 import { addItem, issue, setUpBusiness, stockOf } from '../support/books';
 import { allRows } from '../support/rows';
 
 jest.setTimeout(60_000);
 
-let store: Store;
+let books: Books;
 beforeEach(async () => {
   await wipeDevice();
-  store = await openDeviceStore();
-  await setUpBusiness(store);
+  books = await openDeviceBooks();
+  await setUpBusiness(books);
 });
 
 const PATIENCE = { timeout: 15_000 };
@@ -41,15 +41,15 @@ async function pressTwice(name: string) {
 }
 
 async function stockTheShelves() {
-  const bolt = await addItem(store, {
+  const bolt = await addItem(books, {
     sku: 'BLT-10',
     name: 'Bolt',
     category: 'Fasteners',
     opening: '50',
     barcode: '8901',
   });
-  await addItem(store, { sku: 'CEM', name: 'Cement', opening: '15', threshold: '20' });
-  await addItem(store, { sku: 'DSL', name: 'Diesel', unit: 'litre' });
+  await addItem(books, { sku: 'CEM', name: 'Cement', opening: '15', threshold: '20' });
+  await addItem(books, { sku: 'DSL', name: 'Diesel', unit: 'litre' });
   return bolt;
 }
 
@@ -64,18 +64,18 @@ test('a first item is added in a custom unit, after its mistakes are shown at th
   await type('Unit name', 'bundle');
   await fireEvent(await screen.findByLabelText('Whole numbers only'), 'valueChange', true);
   await type('Opening quantity', '2.5');
-  const before = await allRows(store);
+  const before = await allRows(books);
   await press('Save');
   await see('Use a whole number: bundle cannot be split.');
   expect(screen.getByLabelText('SKU').props.accessibilityHint).toMatch(/^Use only letters/);
-  expect(await allRows(store)).toEqual(before);
+  expect(await allRows(books)).toEqual(before);
 
   await type('SKU', 'P-1');
   await type('Opening quantity', '3');
   await pressTwice('Save');
   await see(name);
   await see('3 bundle');
-  expect(await store.read(findItemByCode, 'P-1')).toMatchObject({ name, unit: { wholeOnly: true } });
+  expect(await books.read(findItemByCode, 'P-1')).toMatchObject({ name, unit: { wholeOnly: true } });
 });
 
 test('search and filters narrow the list, and the header counts Low', async () => {
@@ -152,7 +152,7 @@ test('words that find nothing become the name of a new item, not its code', asyn
   await press('Fasteners');
   await press('Save');
   await see('0 pcs');
-  expect(await store.read(findItemByCode, 'GRD')).toMatchObject({
+  expect(await books.read(findItemByCode, 'GRD')).toMatchObject({
     name: 'Angle grinder 900',
     barcode: '',
     category: 'Fasteners',
@@ -176,18 +176,18 @@ test('Receive and Adjust show the new balance first, and happen once', async () 
   await see('61 pcs');
   await press('Save');
   await see('Fill this in.');
-  expect(await stockOf(store, bolt)).toBe('60');
+  expect(await stockOf(books, bolt)).toBe('60');
   await press('Count');
   await pressTwice('Save');
   await see('Balance 61');
   await see('Count');
-  expect(await stockOf(store, bolt)).toBe('61');
+  expect(await stockOf(books, bolt)).toBe('61');
   await press('Back');
   await see('61 pcs');
 });
 
 test('a clock behind the last entry is warned of before stock changes', async () => {
-  await addItem(await openDeviceStore(() => Date.now() + 86_400_000), { sku: 'Bolt', opening: '1' });
+  await addItem(await openDeviceBooks(() => Date.now() + 86_400_000), { sku: 'Bolt', opening: '1' });
   await launch();
   await press(/^Bolt/);
   await press('Receive stock');
@@ -205,12 +205,12 @@ test('Delete asks first, and returns to the list even from a changed form', asyn
   await see(/with its stock of 50 pcs/);
   await press(/^Delete$/);
   await listed(['Cement', 'Diesel']);
-  expect(await store.read(getItem, bolt)).toBeNull();
+  expect(await books.read(getItem, bolt)).toBeNull();
 });
 
 test('an item on a pass is archived in place of deleted, and comes back from Settings', async () => {
   const bolt = await stockTheShelves();
-  await issue(store, [[bolt, 5]]);
+  await issue(books, [[bolt, 5]]);
   await launch();
   await press(/^Bolt/);
   await see('GP-00001 · Site office');
@@ -226,7 +226,7 @@ test('an item on a pass is archived in place of deleted, and comes back from Set
   await press(/^Bolt/);
   await press('Bring back');
   await see('Receive stock');
-  expect(await store.read(getItem, bolt)).toMatchObject({ archived: false, quantity: 45_000 });
+  expect(await books.read(getItem, bolt)).toMatchObject({ archived: false, quantity: 45_000 });
 });
 
 test('a tablet shows the chosen item beside the list', async () => {
@@ -241,7 +241,7 @@ test('a tablet shows the chosen item beside the list', async () => {
 
 test('Settings renames a category, and adds and deletes a unit', async () => {
   await stockTheShelves();
-  await addItem(store, { sku: 'P', category: 'Paint' });
+  await addItem(books, { sku: 'P', category: 'Paint' });
   await launch();
   await press(/^Category$/);
   await press('Paint');

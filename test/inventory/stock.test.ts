@@ -1,22 +1,22 @@
-import { cancelPass } from '@/data/passes';
-import { adjustStock, listMovements, receiveStock } from '@/data/stock';
+import { cancelPass } from '@/data/records/passes';
+import { adjustStock, listMovements, receiveStock } from '@/data/items/stock';
 
 import { addItem, issue, must, stockOf } from '../support/books';
 import { openBooks } from './books';
 
 test('receiving 1.005 kg gives 1.005, once however often it is sent', async () => {
-  const { store } = await openBooks();
-  const itemId = await addItem(store, { sku: 'A', unit: 'kg' });
-  const send = () => store.write(receiveStock, { itemId, quantity: '1.005', reason: '' }, { token: 'one' });
+  const { books } = await openBooks();
+  const itemId = await addItem(books, { sku: 'A', unit: 'kg' });
+  const send = () => books.write(receiveStock, { itemId, quantity: '1.005', reason: '' }, { token: 'one' });
   (await Promise.all([send(), send()])).forEach(must);
-  expect(await stockOf(store, itemId)).toBe('1.005');
+  expect(await stockOf(books, itemId)).toBe('1.005');
 });
 
 test('a quantity is read with the device’s decimal mark', async () => {
-  const { store, refusal } = await openBooks({ decimalMark: () => ',' });
-  const itemId = await addItem(store, { sku: 'A', unit: 'kg' });
-  must(await store.write(receiveStock, { itemId, quantity: '1,500', reason: '' }));
-  expect(await stockOf(store, itemId)).toBe('1.5');
+  const { books, refusal } = await openBooks({ decimalMark: () => ',' });
+  const itemId = await addItem(books, { sku: 'A', unit: 'kg' });
+  must(await books.write(receiveStock, { itemId, quantity: '1,500', reason: '' }));
+  expect(await stockOf(books, itemId)).toBe('1.5');
   expect(await refusal(receiveStock, { itemId, quantity: '1.500', reason: '' })).toEqual([
     'quantity:ambiguousNumber',
   ]);
@@ -28,11 +28,11 @@ test.each([
   ['set', '25', '25'],
   ['set', '0', '0'],
 ] as const)('with 10 in stock, %s %s leaves %s', async (mode, quantity, left) => {
-  const { store } = await openBooks();
-  const itemId = await addItem(store, { sku: 'A', opening: '10' });
-  must(await store.write(adjustStock, { itemId, mode, quantity, reason: ' Count ' }));
-  expect(await stockOf(store, itemId)).toBe(left);
-  const [latest] = (await store.read(listMovements, { itemId })).rows;
+  const { books } = await openBooks();
+  const itemId = await addItem(books, { sku: 'A', opening: '10' });
+  must(await books.write(adjustStock, { itemId, mode, quantity, reason: ' Count ' }));
+  expect(await stockOf(books, itemId)).toBe(left);
+  const [latest] = (await books.read(listMovements, { itemId })).rows;
   expect(latest).toMatchObject({ type: 'adjust', reason: 'Count', balance: Number(left) * 1000 });
 });
 
@@ -46,39 +46,39 @@ test.each([
   ['set', '-1', 'x'.repeat(201), ['quantity:negative', 'reason:tooLong']],
   ['set', '', '', ['quantity:required', 'reason:required']],
 ] as const)('with 10 in stock, %s "%s" is refused at its field', async (mode, quantity, reason, expected) => {
-  const { store, refusal } = await openBooks();
-  const itemId = await addItem(store, { sku: 'A', opening: '10' });
+  const { books, refusal } = await openBooks();
+  const itemId = await addItem(books, { sku: 'A', opening: '10' });
   expect(await refusal(adjustStock, { itemId, mode, quantity, reason })).toEqual(expected);
 });
 
 test('the cap stops a receipt, but neither a cancellation nor a removal after it', async () => {
-  const { store, refusal } = await openBooks();
-  const itemId = await addItem(store, { sku: 'A', opening: '9999999' });
-  const pass = await issue(store, [[itemId, 5]]);
+  const { books, refusal } = await openBooks();
+  const itemId = await addItem(books, { sku: 'A', opening: '9999999' });
+  const pass = await issue(books, [[itemId, 5]]);
   expect(await refusal(receiveStock, { itemId, quantity: '6', reason: '' })).toEqual(['quantity:stockCap']);
-  must(await store.write(receiveStock, { itemId, quantity: '5', reason: '' }));
-  must(await store.write(cancelPass, { id: pass.id, reason: 'Mistake' }));
-  must(await store.write(adjustStock, { itemId, mode: 'remove', quantity: '1', reason: 'Lost' }));
-  expect(await stockOf(store, itemId)).toBe('10000003');
+  must(await books.write(receiveStock, { itemId, quantity: '5', reason: '' }));
+  must(await books.write(cancelPass, { id: pass.id, reason: 'Mistake' }));
+  must(await books.write(adjustStock, { itemId, mode: 'remove', quantity: '1', reason: 'Lost' }));
+  expect(await stockOf(books, itemId)).toBe('10000003');
 });
 
 test('the log follows the order of entry when the clock runs backwards, and names each document', async () => {
   let clock = Date.UTC(2026, 5, 1);
-  const { store } = await openBooks({ now: () => (clock -= 60_000) });
-  const itemId = await addItem(store, { sku: 'A', opening: '10' });
-  await addItem(store, { sku: 'B', opening: '1' });
-  const pass = await issue(store, [[itemId, 4]]);
-  must(await store.write(receiveStock, { itemId, quantity: '2', reason: 'Bill 17' }));
+  const { books } = await openBooks({ now: () => (clock -= 60_000) });
+  const itemId = await addItem(books, { sku: 'A', opening: '10' });
+  await addItem(books, { sku: 'B', opening: '1' });
+  const pass = await issue(books, [[itemId, 4]]);
+  must(await books.write(receiveStock, { itemId, quantity: '2', reason: 'Bill 17' }));
 
-  const first = await store.read(listMovements, { itemId, size: 2 });
-  const second = await store.read(listMovements, { itemId, size: 2, after: first.next! });
+  const first = await books.read(listMovements, { itemId, size: 2 });
+  const second = await books.read(listMovements, { itemId, size: 2, after: first.next! });
   expect([...first.rows, ...second.rows]).toMatchObject([
-    { type: 'receive', delta: 2000, balance: 8000, reason: 'Bill 17', document: null },
+    { type: 'receive', delta: 2000, balance: 8000, reason: 'Bill 17', record: null },
     {
       type: 'issue',
       delta: -4000,
       balance: 6000,
-      document: { ...pass, kind: 'pass', partyName: 'Site office' },
+      record: { ...pass, kind: 'pass', partyName: 'Site office' },
     },
     { type: 'opening', delta: 10_000, balance: 10_000 },
   ]);

@@ -1,26 +1,26 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
-import { getDocument } from '@/data/documents';
-import { saveDraft, startDraft } from '@/data/drafts';
-import { archiveItem, deleteItem } from '@/data/items';
-import { cancelPass, issuePass } from '@/data/passes';
-import { recordReturn } from '@/data/returns';
+import { getRecord } from '@/data/records/records';
+import { saveDraft, startDraft } from '@/data/records/drafts';
+import { archiveItem, deleteItem } from '@/data/items/items';
+import { cancelPass, issuePass } from '@/data/records/passes';
+import { recordReturn } from '@/data/records/returns';
 import { dayOf } from '@/domain/day';
 
 import { disk } from '../fakes/disk';
 import { launch, press, see, type } from '../support/app';
 import { addItem, issue, must, passValues, stockOf } from '../support/books';
-import { addLine, draftsIn, eventually, field, freshStore, resume, seedDraft, startPass } from './steps';
+import { addLine, draftsIn, eventually, field, freshBooks, resume, seedDraft, startPass } from './steps';
 
 test('half-typed values survive a restart, and the draft is listed, resumed and discarded', async () => {
-  const store = await freshStore();
-  const wire = await addItem(store, { sku: 'Wire', unit: 'kg', opening: '9' });
+  const books = await freshBooks();
+  const wire = await addItem(books, { sku: 'Wire', unit: 'kg', opening: '9' });
   await launch();
   await startPass();
   await addLine('Wire', '1,');
   await eventually(async () =>
-    expect(await draftsIn(store)).toMatchObject([{ lines: [{ quantity: '1,' }] }]),
+    expect(await draftsIn(books)).toMatchObject([{ lines: [{ quantity: '1,' }] }]),
   );
   await screen.unmount();
 
@@ -30,12 +30,12 @@ test('half-typed values survive a restart, and the draft is listed, resumed and 
   await press('Discard draft');
   await press('Discard');
   await see('No drafts');
-  expect(await stockOf(store, wire)).toBe('9');
+  expect(await stockOf(books, wire)).toBe('9');
 });
 
 test('leaving saves what was just typed, and a form that was emptied leaves no draft', async () => {
-  const store = await freshStore();
-  await addItem(store, { sku: 'Bolt' });
+  const books = await freshBooks();
+  await addItem(books, { sku: 'Bolt' });
   await launch();
   await press('New gate pass');
   await type('Receiver name', 'Work');
@@ -47,8 +47,8 @@ test('leaving saves what was just typed, and a form that was emptied leaves no d
 });
 
 test('going to the background saves without waiting for a pause, and a failed save is shown', async () => {
-  const store = await freshStore();
-  await addItem(store, { sku: 'Bolt' });
+  const books = await freshBooks();
+  await addItem(books, { sku: 'Bolt' });
   await launch();
   await press('New gate pass');
   await field('Receiver name');
@@ -59,7 +59,7 @@ test('going to the background saves without waiting for a pause, and a failed sa
   await act(async () => listeners.at(-1)![1]('background'));
   jest.useRealTimers();
   await eventually(async () =>
-    expect(await draftsIn(store)).toMatchObject([{ header: { partyName: 'Work' } }]),
+    expect(await draftsIn(books)).toMatchObject([{ header: { partyName: 'Work' } }]),
   );
 
   disk.full = true;
@@ -68,11 +68,11 @@ test('going to the background saves without waiting for a pause, and a failed sa
 });
 
 test('two drafts preview the same number, and a double press issues the first once', async () => {
-  const store = await freshStore();
-  const bolt = await addItem(store, { sku: 'Bolt', opening: '40' });
-  for (let n = 0; n < 6; n++) await issue(store, [[bolt, 1]]);
-  await seedDraft(store, [[bolt, 4]], 'First');
-  await seedDraft(store, [[bolt, 10]], 'Second');
+  const books = await freshBooks();
+  const bolt = await addItem(books, { sku: 'Bolt', opening: '40' });
+  for (let n = 0; n < 6; n++) await issue(books, [[bolt, 1]]);
+  await seedDraft(books, [[bolt, 4]], 'First');
+  await seedDraft(books, [[bolt, 10]], 'Second');
   await launch();
   await resume('Second');
   await press('Next');
@@ -95,46 +95,46 @@ test('two drafts preview the same number, and a double press issues the first on
   await see('Cancel pass');
   await press('Back');
   await see('No drafts');
-  expect(await store.read(getDocument, 8)).toMatchObject({ number: 'GP-00008', partyName: 'Second' });
-  expect(await stockOf(store, bolt)).toBe('20');
+  expect(await books.read(getRecord, 8)).toMatchObject({ number: 'GP-00008', partyName: 'Second' });
+  expect(await stockOf(books, bolt)).toBe('20');
 });
 
 test('a save that arrives after the issue does not bring the draft back', async () => {
-  const store = await freshStore();
+  const books = await freshBooks();
   const draft = await seedDraft(
-    store,
-    [[await addItem(store, { sku: 'Bolt', opening: '9' }), 1]],
+    books,
+    [[await addItem(books, { sku: 'Bolt', opening: '9' }), 1]],
     'Workshop',
   );
   const { token, content } = draft;
-  must(await store.write(issuePass, { ...content, draftToken: token }, { token }));
-  must(await store.write(saveDraft, draft));
-  expect(await draftsIn(store)).toEqual([]);
+  must(await books.write(issuePass, { ...content, draftToken: token }, { token }));
+  must(await books.write(saveDraft, draft));
+  expect(await draftsIn(books)).toEqual([]);
 });
 
 test('an item in a draft cannot be deleted, and once archived the draft says so', async () => {
-  const store = await freshStore();
-  await addItem(store, { sku: 'Nut' });
-  const bolt = await addItem(store, { sku: 'Bolt', opening: '9' });
-  await seedDraft(store, [[bolt, 1]], 'Workshop');
-  expect((await store.write(deleteItem, bolt)).ok).toBe(false);
-  must(await store.write(archiveItem, bolt));
+  const books = await freshBooks();
+  await addItem(books, { sku: 'Nut' });
+  const bolt = await addItem(books, { sku: 'Bolt', opening: '9' });
+  await seedDraft(books, [[bolt, 1]], 'Workshop');
+  expect((await books.write(deleteItem, bolt)).ok).toBe(false);
+  must(await books.write(archiveItem, bolt));
   await launch();
   await resume('Workshop');
   await see(/^Bolt is archived/);
   await press('Remove Bolt');
-  await eventually(async () => expect(await draftsIn(store)).toMatchObject([{ lines: [] }]));
+  await eventually(async () => expect(await draftsIn(books)).toMatchObject([{ lines: [] }]));
 });
 
 test('a repeat keeps the receiver and the lines, and drops what belonged to the first trip', async () => {
-  const store = await freshStore();
-  const wire = await addItem(store, { sku: 'Wire', unit: 'kg', opening: '9' });
-  const { id } = await issue(store, [[wire, 1.5]], {
+  const books = await freshBooks();
+  const wire = await addItem(books, { sku: 'Wire', unit: 'kg', opening: '9' });
+  const { id } = await issue(books, [[wire, 1.5]], {
     driverName: 'Night driver',
     reference: 'PO-1',
     dueOn: '2999-01-01',
   });
-  expect((await store.read(startDraft, { kind: 'pass', repeatOf: id, mark: ',' })).content).toMatchObject({
+  expect((await books.read(startDraft, { kind: 'pass', repeatOf: id, mark: ',' })).content).toMatchObject({
     header: { partyName: 'Site office', driverName: 'Night driver', reference: '', dueOn: '' },
     lines: [{ itemId: wire, quantity: '1,5' }],
   });
@@ -142,20 +142,20 @@ test('a repeat keeps the receiver and the lines, and drops what belonged to the 
 
 describe('cancel and reissue', () => {
   async function reissueOfAllStock() {
-    const store = await freshStore();
-    const bolt = await addItem(store, { sku: 'Bolt', opening: '10' });
-    const { id } = await issue(store, [[bolt, 10]]);
-    const draft = await store.read(startDraft, {
+    const books = await freshBooks();
+    const bolt = await addItem(books, { sku: 'Bolt', opening: '10' });
+    const { id } = await issue(books, [[bolt, 10]]);
+    const draft = await books.read(startDraft, {
       kind: 'pass',
       reissueOf: { id, reason: 'Wrong count' },
       mark: '.',
     });
-    must(await store.write(saveDraft, draft));
-    return { store, bolt, id };
+    must(await books.write(saveDraft, draft));
+    return { books, bolt, id };
   }
 
   test('the old pass lends its stock, and stands until the new one is issued', async () => {
-    const { store, bolt, id } = await reissueOfAllStock();
+    const { books, bolt, id } = await reissueOfAllStock();
     await launch();
     await resume('Site office');
     await see(/^GP-00001 is cancelled when this pass is issued/);
@@ -164,24 +164,24 @@ describe('cancel and reissue', () => {
     await type('Quantity of Bolt', '8');
     await press('Next');
     await see('GP-00002');
-    expect(await store.read(getDocument, id)).toMatchObject({ status: 'issued' });
+    expect(await books.read(getRecord, id)).toMatchObject({ status: 'issued' });
 
     await press('Issue');
     await see('Cancel pass');
-    expect(await store.read(getDocument, id)).toMatchObject({
+    expect(await books.read(getRecord, id)).toMatchObject({
       status: 'cancelled',
       cancelReason: 'Wrong count',
       replacedBy: { number: 'GP-00002' },
     });
-    expect(await stockOf(store, bolt)).toBe('2');
+    expect(await stockOf(books, bolt)).toBe('2');
   });
 
   async function lendTools() {
-    const store = await freshStore();
-    const drill = await addItem(store, { sku: 'Drill', opening: '10' });
-    const saw = await addItem(store, { sku: 'Saw', opening: '10' });
+    const books = await freshBooks();
+    const drill = await addItem(books, { sku: 'Drill', opening: '10' });
+    const saw = await addItem(books, { sku: 'Saw', opening: '10' });
     const { id } = await issue(
-      store,
+      books,
       [
         [drill, 5],
         [saw, 1],
@@ -190,40 +190,40 @@ describe('cancel and reissue', () => {
     );
     const giveBack = async (back) => {
       const { lines } = passValues(back);
-      must(await store.write(recordReturn, { passId: id, lines, datedOn: dayOf(Date.now()), note: '' }));
+      must(await books.write(recordReturn, { passId: id, lines, datedOn: dayOf(Date.now()), note: '' }));
     };
-    return { store, drill, saw, id, giveBack };
+    return { books, drill, saw, id, giveBack };
   }
 
   test('a returnable pass is copied without what has come back', async () => {
-    const { store, drill, saw, id, giveBack } = await lendTools();
+    const { books, drill, saw, id, giveBack } = await lendTools();
     await giveBack([
       [drill, 3],
       [saw, 1],
     ]);
 
     const reissueOf = { id, reason: 'Wrong vehicle' };
-    const { content } = await store.read(startDraft, { kind: 'pass', reissueOf, mark: '.' });
+    const { content } = await books.read(startDraft, { kind: 'pass', reissueOf, mark: '.' });
     expect(content.lines).toMatchObject([{ itemId: drill, quantity: '2' }]);
-    must(await store.write(issuePass, content));
-    expect([await stockOf(store, drill), await stockOf(store, saw)]).toEqual(['8', '10']);
+    must(await books.write(issuePass, content));
+    expect([await stockOf(books, drill), await stockOf(books, saw)]).toEqual(['8', '10']);
   });
 
   test.each([
     ['this version', (replaces) => replaces],
     ['version 1.0.0', ({ id, reason }) => ({ id, reason })],
   ])('what comes back while a copy by %s waits as a draft does not leave again', async (_, asSaved) => {
-    const { store, drill, saw, id, giveBack } = await lendTools();
-    const open = (source) => store.read(startDraft, { kind: 'pass', mark: '.', ...source });
+    const { books, drill, saw, id, giveBack } = await lendTools();
+    const open = (source) => books.read(startDraft, { kind: 'pass', mark: '.', ...source });
     const draft = await open({ reissueOf: { id, reason: 'Wrong vehicle' } });
     draft.content.replaces = asSaved(draft.content.replaces);
-    must(await store.write(saveDraft, draft));
+    must(await books.write(saveDraft, draft));
 
     await giveBack([
       [drill, 1],
       [saw, 1],
     ]);
-    must(await store.write(saveDraft, await open({ draftToken: draft.token })));
+    must(await books.write(saveDraft, await open({ draftToken: draft.token })));
     await giveBack([[drill, 2]]);
     await launch();
     await resume('Site office');
@@ -232,12 +232,12 @@ describe('cancel and reissue', () => {
     await press('Next');
     await press('Issue');
     await see('Cancel pass');
-    expect([await stockOf(store, drill), await stockOf(store, saw)]).toEqual(['8', '10']);
+    expect([await stockOf(books, drill), await stockOf(books, saw)]).toEqual(['8', '10']);
   });
 
   test('a draft whose old pass was cancelled meanwhile can become a pass of its own', async () => {
-    const { store, bolt, id } = await reissueOfAllStock();
-    must(await store.write(cancelPass, { id, reason: 'Never left' }));
+    const { books, bolt, id } = await reissueOfAllStock();
+    must(await books.write(cancelPass, { id, reason: 'Never left' }));
     await launch();
     await resume('Site office');
     await see('GP-00001 has already been cancelled.');
@@ -247,6 +247,6 @@ describe('cancel and reissue', () => {
     await press('Next');
     await press('Issue');
     await see('Cancel pass');
-    expect(await stockOf(store, bolt)).toBe('0');
+    expect(await stockOf(books, bolt)).toBe('0');
   });
 });

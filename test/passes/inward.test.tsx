@@ -1,14 +1,14 @@
-import { getDocument } from '@/data/documents';
-import { cancelInward, recordInward } from '@/data/inward';
+import { getRecord } from '@/data/records/records';
+import { cancelInward, recordInward } from '@/data/records/inward';
 
 import { launch, press, see, TABLET, type } from '../support/app';
 import { addItem, issue, must, passValues, stockOf } from '../support/books';
-import { addLine, draftsIn, eventually, freshStore, resume, scan } from './steps';
+import { addLine, draftsIn, eventually, freshBooks, resume, scan } from './steps';
 
 test('an inward note is left as a draft, resumed, scanned and recorded in its own series', async () => {
-  const store = await freshStore();
-  const bolt = await addItem(store, { sku: 'Bolt', barcode: '890123' });
-  const wire = await addItem(store, { sku: 'Wire', unit: 'kg', opening: '1' });
+  const books = await freshBooks();
+  const bolt = await addItem(books, { sku: 'Bolt', barcode: '890123' });
+  const wire = await addItem(books, { sku: 'Wire', unit: 'kg', opening: '1' });
   await launch(TABLET);
   await press('More');
   await press(/Goods inward$/);
@@ -26,18 +26,18 @@ test('an inward note is left as a draft, resumed, scanned and recorded in its ow
   await see('Left out, because no item has the code: 555000');
   await press('Record');
 
-  await eventually(async () => expect(await stockOf(store, wire)).toBe('2.005'));
-  expect(await stockOf(store, bolt)).toBe('2');
-  expect(await store.read(getDocument, 1)).toMatchObject({ number: 'GRN-00001', reference: 'INV-88' });
-  expect(await draftsIn(store)).toEqual([]);
+  await eventually(async () => expect(await stockOf(books, wire)).toBe('2.005'));
+  expect(await stockOf(books, bolt)).toBe('2');
+  expect(await books.read(getRecord, 1)).toMatchObject({ number: 'GRN-00001', reference: 'INV-88' });
+  expect(await draftsIn(books)).toEqual([]);
 });
 
 test('cancelling is refused, naming the item, while its stock has left', async () => {
-  const store = await freshStore();
-  const bolt = await addItem(store, { sku: 'Bolt' });
-  const nut = await addItem(store, { sku: 'Nut' });
+  const books = await freshBooks();
+  const bolt = await addItem(books, { sku: 'Bolt' });
+  const nut = await addItem(books, { sku: 'Nut' });
   const { id } = must(
-    await store.write(
+    await books.write(
       recordInward,
       passValues([
         [bolt, 10],
@@ -45,18 +45,18 @@ test('cancelling is refused, naming the item, while its stock has left', async (
       ]),
     ),
   );
-  await issue(store, [[nut, 3]]);
+  await issue(books, [[nut, 3]]);
 
-  expect(await store.write(cancelInward, { id, reason: 'Wrong supplier' })).toMatchObject({
+  expect(await books.write(cancelInward, { id, reason: 'Wrong supplier' })).toMatchObject({
     problems: [{ code: 'overStock', item: 'Nut', available: 7000, wanted: 10_000 }],
   });
-  expect(await store.read(getDocument, id)).toMatchObject({ status: 'issued' });
-  expect(await stockOf(store, bolt)).toBe('10');
+  expect(await books.read(getRecord, id)).toMatchObject({ status: 'issued' });
+  expect(await stockOf(books, bolt)).toBe('10');
 
-  must(await store.write(recordInward, passValues([[nut, 3]])));
-  must(await store.write(cancelInward, { id, reason: 'Wrong supplier' }));
-  expect(await store.write(cancelInward, { id, reason: 'Again' })).toMatchObject({
+  must(await books.write(recordInward, passValues([[nut, 3]])));
+  must(await books.write(cancelInward, { id, reason: 'Wrong supplier' }));
+  expect(await books.write(cancelInward, { id, reason: 'Again' })).toMatchObject({
     problems: [{ code: 'alreadyCancelled' }],
   });
-  expect([await stockOf(store, bolt), await stockOf(store, nut)]).toEqual(['0', '0']);
+  expect([await stockOf(books, bolt), await stockOf(books, nut)]).toEqual(['0', '0']);
 });

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { getDocument } from '@/data/documents';
+import { getRecord } from '@/data/records/records';
 import { dayOf, shiftDay } from '@/domain/day';
 import { lightTheme } from '@/ui/theme';
 
@@ -13,7 +13,7 @@ import {
   draftsIn,
   eventually,
   field,
-  freshStore,
+  freshBooks,
   resume,
   scan,
   seedDraft,
@@ -23,8 +23,8 @@ import {
 const RED = { backgroundColor: lightTheme.colors.errorContainer };
 
 test('the receiver and the vehicle are checked at their fields', async () => {
-  const store = await freshStore();
-  await addItem(store, { sku: 'Bolt' });
+  const books = await freshBooks();
+  await addItem(books, { sku: 'Bolt' });
   await launch();
   await press('New gate pass');
   await field('Receiver name');
@@ -47,10 +47,10 @@ test('the receiver and the vehicle are checked at their fields', async () => {
 });
 
 test('every failing line turns red with its reason, and mended lines are issued', async () => {
-  const store = await freshStore();
-  const bolt = await addItem(store, { sku: 'Bolt', opening: '9' });
-  const gloves = await addItem(store, { sku: 'Gloves', unit: 'box', opening: '4' });
-  const wire = await addItem(store, { sku: 'Wire', unit: 'kg', opening: '0.3' });
+  const books = await freshBooks();
+  const bolt = await addItem(books, { sku: 'Bolt', opening: '9' });
+  const gloves = await addItem(books, { sku: 'Gloves', unit: 'box', opening: '4' });
+  const wire = await addItem(books, { sku: 'Wire', unit: 'kg', opening: '0.3' });
   await launch();
   await startPass();
   await addLine('Bolt', '10');
@@ -76,7 +76,7 @@ test('every failing line turns red with its reason, and mended lines are issued'
   await press('Next');
   await press('Issue');
   await see('Cancel pass');
-  expect([await stockOf(store, bolt), await stockOf(store, gloves), await stockOf(store, wire)]).toEqual([
+  expect([await stockOf(books, bolt), await stockOf(books, gloves), await stockOf(books, wire)]).toEqual([
     '0',
     '2',
     '0',
@@ -84,9 +84,9 @@ test('every failing line turns red with its reason, and mended lines are issued'
 });
 
 test('a suggestion fills in the last trip, and the optional fields reach the pass', async () => {
-  const store = await freshStore();
-  await addItem(store, { sku: 'Anchor', opening: '5' });
-  const drill = await addItem(store, { sku: 'Drill', opening: '5' });
+  const books = await freshBooks();
+  await addItem(books, { sku: 'Anchor', opening: '5' });
+  const drill = await addItem(books, { sku: 'Drill', opening: '5' });
   const trip = {
     partyName: 'North depot',
     partyCompany: 'Hill Builders',
@@ -95,8 +95,8 @@ test('a suggestion fills in the last trip, and the optional fields reach the pas
     driverName: 'Night driver',
     destination: 'Site 4',
   };
-  await issue(store, [[drill, 1]], { ...trip, reference: 'OLD' });
-  await issue(store, [[drill, 1]], { partyName: 'Paint shop', issuedBy: 'Day shift' });
+  await issue(books, [[drill, 1]], { ...trip, reference: 'OLD' });
+  await issue(books, [[drill, 1]], { partyName: 'Paint shop', issuedBy: 'Day shift' });
   await launch();
   await press('New gate pass');
   await field('Use receiver Paint shop');
@@ -123,7 +123,7 @@ test('a suggestion fills in the last trip, and the optional fields reach the pas
   for (const fact of [...Object.values(trip), 'Due back', 'Repair', 'PO-7']) await see(fact);
   await press('Issue');
   await see('Cancel pass');
-  expect(await store.read(getDocument, 3)).toMatchObject({
+  expect(await books.read(getRecord, 3)).toMatchObject({
     ...trip,
     issuedBy: 'Day shift',
     reference: 'PO-7',
@@ -134,11 +134,11 @@ test('a suggestion fills in the last trip, and the optional fields reach the pas
 });
 
 test('a 201st line is refused, and the 200 are issued', async () => {
-  const store = await freshStore();
+  const books = await freshBooks();
   const ids = [];
-  for (let n = 1; n <= 201; n++) ids.push(await addItem(store, { sku: `P${n}`, opening: '5' }));
+  for (let n = 1; n <= 201; n++) ids.push(await addItem(books, { sku: `P${n}`, opening: '5' }));
   await seedDraft(
-    store,
+    books,
     ids.slice(0, 200).map((id) => [id, 1]),
     'Workshop',
   );
@@ -149,15 +149,15 @@ test('a 201st line is refused, and the 200 are issued', async () => {
   await scan('P200');
   await press('Next');
   await press('Issue');
-  await eventually(async () => expect(await stockOf(store, ids[199]!)).toBe('3'));
-  expect((await store.read(getDocument, 1))?.lines).toHaveLength(200);
-  expect(await stockOf(store, ids[200]!)).toBe('5');
+  await eventually(async () => expect(await stockOf(books, ids[199]!)).toBe('3'));
+  expect((await books.read(getRecord, 1))?.lines).toHaveLength(200);
+  expect(await stockOf(books, ids[200]!)).toBe('5');
 });
 
 test('a full disk while issuing keeps the books and the draft, and Issue works once there is room', async () => {
-  const store = await freshStore();
-  const bolt = await addItem(store, { sku: 'Bolt', opening: '9' });
-  await seedDraft(store, [[bolt, 4]], 'Workshop');
+  const books = await freshBooks();
+  const bolt = await addItem(books, { sku: 'Bolt', opening: '9' });
+  await seedDraft(books, [[bolt, 4]], 'Workshop');
   await launch();
   await resume('Workshop');
   await field('Quantity of Bolt');
@@ -168,18 +168,18 @@ test('a full disk while issuing keeps the books and the draft, and Issue works o
   statements.failNth(9, 'diskFull');
   await press('Issue');
   await see(/^Storage is full/);
-  expect(await stockOf(store, bolt)).toBe('9');
-  expect(await draftsIn(store)).toHaveLength(1);
+  expect(await stockOf(books, bolt)).toBe('9');
+  expect(await draftsIn(books)).toHaveLength(1);
 
   await press('Issue');
   await see('Cancel pass');
-  expect(await store.read(getDocument, 1)).toMatchObject({ number: 'GP-00001' });
-  expect(await stockOf(store, bolt)).toBe('5');
+  expect(await books.read(getRecord, 1)).toMatchObject({ number: 'GP-00001' });
+  expect(await stockOf(books, bolt)).toBe('5');
 });
 
 test('Review warns of a clock that is behind, and a failure to print says that the pass is issued', async () => {
-  const store = await freshStore(() => Date.now() + 86_400_000);
-  const bolt = await addItem(store, { sku: 'Bolt', opening: '9' });
+  const books = await freshBooks(() => Date.now() + 86_400_000);
+  const bolt = await addItem(books, { sku: 'Bolt', opening: '9' });
   await launch();
   await startPass();
   await addLine('Bolt', '4');
@@ -189,12 +189,12 @@ test('Review warns of a clock that is behind, and a failure to print says that t
   await press('Issue and print');
   await see(/is issued/);
   await see('Cancel pass');
-  expect(await stockOf(store, bolt)).toBe('5');
+  expect(await stockOf(books, bolt)).toBe('5');
 });
 
 test('the swipe of iOS goes back one step at a time', async () => {
-  const store = await freshStore();
-  await addItem(store, { sku: 'Bolt', opening: '9' });
+  const books = await freshBooks();
+  await addItem(books, { sku: 'Bolt', opening: '9' });
   await launch();
   await startPass();
   await addLine('Bolt', '4');
@@ -210,8 +210,8 @@ test('the swipe of iOS goes back one step at a time', async () => {
 
 test('markup in a name is shown as typed on the line, on Review and on the pass', async () => {
   const name = 'Pipe <10mm & "A"><img src=x>';
-  const store = await freshStore();
-  await addItem(store, { sku: 'P1', name, opening: '9' });
+  const books = await freshBooks();
+  await addItem(books, { sku: 'P1', name, opening: '9' });
   await launch();
   await startPass();
   await addLine(name, '4');

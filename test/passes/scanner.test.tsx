@@ -1,15 +1,15 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { scanLikelihood, withKeys, type KeyRun } from '@/domain/scan';
+import { scanLikelihood, withKeys, type KeyRun } from '@/domain/scanning/scan';
 
 import { launch, see } from '../support/app';
 import { addItem } from '../support/books';
 import { keyIn } from '../support/keys';
-import { addLine, eventually, field, freshStore, startPass } from './steps';
+import { addLine, eventually, field, freshBooks, startPass } from './steps';
 
 async function openItems() {
-  const store = await freshStore();
-  for (const sku of ['A1', 'B2', 'A1B2']) await addItem(store, { sku, name: `Part ${sku}`, opening: '9' });
+  const books = await freshBooks();
+  for (const sku of ['A1', 'B2', 'A1B2']) await addItem(books, { sku, name: `Part ${sku}`, opening: '9' });
   await launch();
   await startPass();
   const box = await field('Search or scan items');
@@ -20,7 +20,7 @@ async function openItems() {
       await fireEvent.changeText(box, text);
     }
   };
-  return { store, box, keys, enter: () => fireEvent(box, 'submitEditing') };
+  return { books, box, keys, enter: () => fireEvent(box, 'submitEditing') };
 }
 
 test('a scan that arrives before the phone has emptied the box is read on its own', async () => {
@@ -49,8 +49,8 @@ test('Enter after a search keeps several matches on show, and takes the only one
 });
 
 test('a scan behind a search left in the box is read alone, unless the two make a code', async () => {
-  const { keys, enter, store } = await openItems();
-  for (const sku of ['BLT-10', 'XBLT-10']) await addItem(store, { sku, opening: '9' });
+  const { keys, enter, books } = await openItems();
+  for (const sku of ['BLT-10', 'XBLT-10']) await addItem(books, { sku, opening: '9' });
   for (const left of ['part', 'X']) {
     await keys(left);
     const later = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 1000);
@@ -63,8 +63,8 @@ test('a scan behind a search left in the box is read alone, unless the two make 
 });
 
 test('a short or unknown code behind a search left in the box is read alone', async () => {
-  const { box, store } = await openItems();
-  await addItem(store, { sku: '550', name: 'Zinc', opening: '9' });
+  const { box, books } = await openItems();
+  await addItem(books, { sku: '550', name: 'Zinc', opening: '9' });
   await keyIn(box, { before: 'part', keys: '550' });
   await keyIn(box, { before: 'part', keys: '550', gap: 100 });
   await eventually(async () => expect(await field('Quantity of Zinc')).toHaveDisplayValue('2'));
@@ -75,9 +75,9 @@ test('a short or unknown code behind a search left in the box is read alone', as
 test.each([0, 1000])(
   'a search that ends in another item’s code, with Enter %i ms later, is still a search',
   async (wait) => {
-    const { box, store } = await openItems();
-    await addItem(store, { sku: 'M10', name: 'Nut', opening: '9' });
-    await addItem(store, { sku: 'B-7', name: 'Bolt M10', opening: '9' });
+    const { box, books } = await openItems();
+    await addItem(books, { sku: 'M10', name: 'Nut', opening: '9' });
+    await addItem(books, { sku: 'B-7', name: 'Bolt M10', opening: '9' });
     await fireEvent.changeText(box, 'bolt ');
     const typedAt = Date.now() + 1000;
     const later = jest.spyOn(Date, 'now').mockReturnValue(typedAt);

@@ -1,10 +1,10 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { listDrafts, saveDraft } from '@/data/drafts';
-import { newToken, type Store } from '@/data/store';
-import type { DraftContent } from '@/domain/draft';
+import { listDrafts, saveDraft } from '@/data/records/drafts';
+import { newToken, type Books } from '@/data/books/books';
+import type { DraftContent } from '@/domain/records/draft';
 
-import { openDeviceStore, press, type, wipeDevice } from '../support/app';
+import { openDeviceBooks, press, type, wipeDevice } from '../support/app';
 import { must, passValues, setUpBusiness, type Amounts } from '../support/books';
 
 const PATIENCE = { timeout: 15_000 };
@@ -12,15 +12,15 @@ const PATIENCE = { timeout: 15_000 };
 export const eventually = (check: () => unknown) => waitFor(check, PATIENCE);
 export const field = (label: string) => screen.findByLabelText(label, {}, PATIENCE);
 
-export async function freshStore(now?: () => number) {
+export async function freshBooks(now?: () => number) {
   await wipeDevice();
-  const store = await openDeviceStore(now);
-  await setUpBusiness(store);
-  return store;
+  const books = await openDeviceBooks(now);
+  await setUpBusiness(books);
+  return books;
 }
 
 export async function seedDraft(
-  store: Store,
+  books: Books,
   amounts: Amounts,
   partyName: string,
   more: Partial<DraftContent> = {},
@@ -31,11 +31,11 @@ export async function seedDraft(
     kind: 'pass' as const,
     content: { header, lines: [...lines], atItems: true, ...more },
   };
-  must(await store.write(saveDraft, draft));
+  must(await books.write(saveDraft, draft));
   return draft;
 }
 
-export const draftsIn = async (store: Store) => (await store.read(listDrafts)).map((draft) => draft.content);
+export const draftsIn = async (books: Books) => (await books.read(listDrafts)).map((draft) => draft.content);
 
 export async function resume(partyName: string) {
   await press(/^Drafts/);

@@ -1,35 +1,35 @@
 import fc from 'fast-check';
 
-import { recordInward } from '@/data/inward';
-import { PRINT_LANGUAGE } from '@/data/language';
-import { cancelPass } from '@/data/passes';
-import { setPreference } from '@/data/preferences';
-import { COPIES, PAPER } from '@/data/print-choices';
-import { recordReturn, writeOff } from '@/data/returns';
-import { SAMPLE_MARK } from '@/data/sample-mark';
-import { getSignatures, signDocument } from '@/data/signatures';
-import type { Store } from '@/data/store';
-import { paginate, type Piece } from '@/documents/layout/paginate';
-import { recordPages } from '@/documents/records/record-pages';
-import { readRecordPages, readRecordText } from '@/documents/records/stored-record';
-import { tablePages } from '@/documents/table-pages';
-import { PAPERS } from '@/domain/paper';
+import { recordInward } from '@/data/records/inward';
+import { PRINT_LANGUAGE } from '@/data/settings/language';
+import { cancelPass } from '@/data/records/passes';
+import { setPreference } from '@/data/settings/preferences';
+import { COPIES, PAPER } from '@/data/settings/print-choices';
+import { recordReturn, writeOff } from '@/data/records/returns';
+import { SAMPLE_MARK } from '@/data/settings/sample-mark';
+import { getSignatures, signRecord } from '@/data/records/signatures';
+import type { Books } from '@/data/books/books';
+import { paginate, type Piece } from '@/printouts/layout/paginate';
+import { recordPages } from '@/printouts/records/record-pages';
+import { readRecordPages, readRecordText } from '@/printouts/records/stored-record';
+import { tablePages } from '@/printouts/table-pages';
+import { PAPERS } from '@/domain/printing/paper';
 import { formatNumber } from '@/i18n/format';
 import { locale, setLocale } from '@/i18n/locale';
 
 import { addItem, issue, must, passValues, setUpBusiness } from '../support/books';
-import { openNodeStore } from '../support/node-store';
+import { openNodeBooks } from '../support/node-store';
 import { CANCELLED, ENGLISH, linesOf, LOGO, longestPass, passOf, SCRIBBLE } from './records';
 
 const wordsOf = (html: string) => [...html.matchAll(/<p [^>]*>([^<]*)/g)].map(([, words]) => words);
-const pagesOf = async (store: Store, id: number, choices = {}) =>
-  must(await store.read(readRecordPages, { id, ...choices }));
+const pagesOf = async (books: Books, id: number, choices = {}) =>
+  must(await books.read(readRecordPages, { id, ...choices }));
 
 async function storeWithPass(name = 'Hex bolt', header = {}) {
-  const books = await openNodeStore({ now: () => new Date(2026, 2, 31, 12).getTime() });
-  await setUpBusiness(books.store, { taxId: 'OLD-TAX', footerNote: 'Old note', securityBox: true });
-  const itemId = await addItem(books.store, { sku: 'BLT-10', name, opening: '50' });
-  return { ...books, itemId, pass: await issue(books.store, [[itemId, 5]], header) };
+  const opened = await openNodeBooks({ now: () => new Date(2026, 2, 31, 12).getTime() });
+  await setUpBusiness(opened.books, { taxId: 'OLD-TAX', footerNote: 'Old note', securityBox: true });
+  const itemId = await addItem(opened.books, { sku: 'BLT-10', name, opening: '50' });
+  return { ...opened, itemId, pass: await issue(opened.books, [[itemId, 5]], header) };
 }
 
 test('the paginator keeps order, headings and room, and starts no empty page', () => {
@@ -63,15 +63,15 @@ test('the paginator keeps order, headings and room, and starts no empty page', (
 });
 
 test('a pass prints with the business as it was at issue', async () => {
-  const { store, pass, itemId } = await storeWithPass();
-  await setUpBusiness(store, { name: 'Southgate Traders', taxId: 'NEW-TAX' }, { nextNumber: '2' });
-  const later = await issue(store, [[itemId, 1]]);
+  const { books, pass, itemId } = await storeWithPass();
+  await setUpBusiness(books, { name: 'Southgate Traders', taxId: 'NEW-TAX' }, { nextNumber: '2' });
+  const later = await issue(books, [[itemId, 1]]);
 
-  expect(wordsOf((await pagesOf(store, pass.id)).html)).toEqual(
+  expect(wordsOf((await pagesOf(books, pass.id)).html)).toEqual(
     expect.arrayContaining(['Northgate Stores', 'Tax ID: OLD-TAX', 'Old note', 'Security']),
   );
-  expect((await pagesOf(store, pass.id)).html).not.toMatch(/Southgate|NEW-TAX/);
-  expect((await pagesOf(store, later.id)).html).not.toMatch(/Northgate|OLD-TAX|>Security/);
+  expect((await pagesOf(books, pass.id)).html).not.toMatch(/Southgate|NEW-TAX/);
+  expect((await pagesOf(books, later.id)).html).not.toMatch(/Northgate|OLD-TAX|>Security/);
 });
 
 test('the time is the one on the clock where the pass was issued', () => {
@@ -82,8 +82,8 @@ test('the time is the one on the clock where the pass was issued', () => {
 });
 
 test('markup in a name is printed as typed', async () => {
-  const { store, pass } = await storeWithPass('Pipe <10mm & "A"><img src=x>');
-  const { html } = await pagesOf(store, pass.id);
+  const { books, pass } = await storeWithPass('Pipe <10mm & "A"><img src=x>');
+  const { html } = await pagesOf(books, pass.id);
   expect(wordsOf(html)).toContain('Pipe &lt;10mm &amp; &quot;A&quot;&gt;&lt;img src=x&gt;');
   expect(html).not.toContain('<img');
   expect(html).toContain("default-src 'none'");
@@ -114,17 +114,17 @@ test('the logo is held once, however many pages and copies there are', () => {
 test.each(['A4', '58mm'])(
   'each kind of record has its own words on %s, and only a pass has copies',
   async (paper) => {
-    const { store, itemId, pass } = await storeWithPass('Drill', {
+    const { books, itemId, pass } = await storeWithPass('Drill', {
       dueOn: '2026-04-30',
       purpose: 'For repair',
       vehicleNo: 'BYHAND',
     });
     const lines = [{ itemId, quantity: '1' }];
     const back = must(
-      await store.write(recordReturn, { passId: pass.id, lines, datedOn: '2026-03-31', note: 'Works' }),
+      await books.write(recordReturn, { passId: pass.id, lines, datedOn: '2026-03-31', note: 'Works' }),
     );
-    const lost = must(await store.write(writeOff, { passId: pass.id, lines, reason: 'Burnt out' }));
-    const inward = must(await store.write(recordInward, passValues([[itemId, 9]], { reference: 'INV-4' })));
+    const lost = must(await books.write(writeOff, { passId: pass.id, lines, reason: 'Burnt out' }));
+    const inward = must(await books.write(recordInward, passValues([[itemId, 9]], { reference: 'INV-4' })));
 
     for (const [record, pages, words] of [
       [
@@ -136,7 +136,7 @@ test.each(['A4', '58mm'])(
       [lost, 1, ['WRITE-OFF', 'GP-00001', 'Burnt out', 'Approved by']],
       [inward, 1, ['GOODS INWARD NOTE', 'Supplier', 'INV-4', 'Received by']],
     ] as const) {
-      const printout = await pagesOf(store, record.id, { paper, copies: 2 });
+      const printout = await pagesOf(books, record.id, { paper, copies: 2 });
       expect(wordsOf(printout.html)).toEqual(expect.arrayContaining([record.number, ...words]));
       expect(printout.pages).toBe(pages);
     }
@@ -144,12 +144,12 @@ test.each(['A4', '58mm'])(
 );
 
 test('a chosen print language sets the months and digits, and leaves those of the screens alone', async () => {
-  const { store, pass } = await storeWithPass();
+  const { books, pass } = await storeWithPass();
   const device = locale();
   setLocale({ tag: 'ar-EG', decimalMark: '.' });
-  const asTheDevice = wordsOf((await pagesOf(store, pass.id)).html);
-  await store.write(setPreference, { preference: PRINT_LANGUAGE, value: 'en' });
-  const inEnglish = (await pagesOf(store, pass.id)).html + must(await store.read(readRecordText, pass.id));
+  const asTheDevice = wordsOf((await pagesOf(books, pass.id)).html);
+  await books.write(setPreference, { preference: PRINT_LANGUAGE, value: 'en' });
+  const inEnglish = (await pagesOf(books, pass.id)).html + must(await books.read(readRecordText, pass.id));
   const onScreen = formatNumber(5);
   setLocale(device);
 
@@ -160,19 +160,19 @@ test('a chosen print language sets the months and digits, and leaves those of th
 });
 
 test('the sample store marks its pages and its messages', async () => {
-  const { store, pass } = await storeWithPass();
-  expect((await pagesOf(store, pass.id)).html).not.toContain('SAMPLE');
-  await store.write(setPreference, { preference: SAMPLE_MARK, value: true });
+  const { books, pass } = await storeWithPass();
+  expect((await pagesOf(books, pass.id)).html).not.toContain('SAMPLE');
+  await books.write(setPreference, { preference: SAMPLE_MARK, value: true });
   for (const paper of PAPERS)
-    expect(wordsOf((await pagesOf(store, pass.id, { paper })).html)).toContain('SAMPLE');
-  expect(must(await store.read(readRecordText, pass.id))).toMatch(/^SAMPLE\n/);
+    expect(wordsOf((await pagesOf(books, pass.id, { paper })).html)).toContain('SAMPLE');
+  expect(must(await books.read(readRecordText, pass.id))).toMatch(/^SAMPLE\n/);
 });
 
 test('a paper that this version does not know falls back to one A4 copy', async () => {
-  const { store, pass } = await storeWithPass();
-  await store.write(setPreference<unknown>, { preference: PAPER, value: 'A0' });
-  await store.write(setPreference<unknown>, { preference: COPIES, value: 9 });
-  expect(await pagesOf(store, pass.id)).toMatchObject({ width: 595, height: 842, pages: 1 });
+  const { books, pass } = await storeWithPass();
+  await books.write(setPreference<unknown>, { preference: PAPER, value: 'A0' });
+  await books.write(setPreference<unknown>, { preference: COPIES, value: 9 });
+  expect(await pagesOf(books, pass.id)).toMatchObject({ width: 595, height: 842, pages: 1 });
 });
 
 test('a table past the limit is refused', () => {
@@ -184,9 +184,9 @@ test('a table past the limit is refused', () => {
 });
 
 test('a signature is printed, travels with the database, and cannot be changed', async () => {
-  const { store, pass, connection, bytes } = await storeWithPass();
+  const { books, pass, connection, bytes } = await storeWithPass();
   const sign = (role: 'driver' | 'issuer', path: string) =>
-    store.write(signDocument, { documentId: pass.id, kind: 'pass', role, path });
+    books.write(signRecord, { recordId: pass.id, kind: 'pass', role, path });
   const refusal = (code: string) => ({ ok: false, problems: [{ code }] });
 
   for (const path of ['', 'M5 5L5 5', `${SCRIBBLE}"/>`])
@@ -195,10 +195,10 @@ test('a signature is printed, travels with the database, and cannot be changed',
   must(await sign('driver', SCRIBBLE));
   expect(await sign('driver', 'M1 1L2 2L3 3L4 4')).toMatchObject(refusal('alreadySigned'));
   await expect(connection.exec("UPDATE signatures SET path = 'M1 1'")).rejects.toThrow('cannot be changed');
-  must(await store.write(cancelPass, { id: pass.id, reason: 'Mistake' }));
+  must(await books.write(cancelPass, { id: pass.id, reason: 'Mistake' }));
   expect(await sign('issuer', SCRIBBLE)).toMatchObject(refusal('alreadyCancelled'));
 
-  const copy = (await openNodeStore({ bytes: bytes() })).store;
+  const copy = (await openNodeBooks({ bytes: bytes() })).books;
   expect(await copy.read(getSignatures, pass.id)).toEqual({ driver: SCRIBBLE });
   expect((await pagesOf(copy, pass.id)).html).toContain(SCRIBBLE);
 });

@@ -1,11 +1,11 @@
 import { deflateSync, crc32 } from 'node:zlib';
 
-import type { PrintContext } from '@/documents/print-context';
+import type { PrintContext } from '@/printouts/print-context';
 import { EMPTY_LETTERHEAD } from '@/domain/business';
-import { EMPTY_HEADER, type Line, type StoreDocument } from '@/domain/document';
+import { EMPTY_HEADER, type Line, type BookRecord } from '@/domain/records/record';
 import { TEXT_LIMITS } from '@/domain/limits';
 import { MAX_QUANTITY } from '@/domain/quantity';
-import { signaturePath, type Point } from '@/domain/signature';
+import { signaturePath, type Point } from '@/domain/records/signature';
 import { t } from '@/i18n/t';
 
 export const ENGLISH: PrintContext = { t, language: 'en', direction: 'ltr', sample: false };
@@ -75,7 +75,7 @@ export function linesOf(count: number, names = NAMES): Line[] {
   }));
 }
 
-export function passOf(lines: Line[], changes: Partial<StoreDocument> = {}): StoreDocument {
+export function passOf(lines: Line[], changes: Partial<BookRecord> = {}): BookRecord {
   return {
     ...EMPTY_HEADER,
     id: 1,
@@ -120,7 +120,7 @@ export const CANCELLED = {
 } as const;
 
 /** A cancelled, returnable pass with every field at its limit, in one script. */
-export function longestPass(words: string, lineCount: number): StoreDocument {
+export function longestPass(words: string, lineCount: number): BookRecord {
   const fill = (length: number) =>
     (words.length > 1 ? `${words} ` : words).repeat(length).slice(0, length).trim();
   const longest = (field: keyof typeof TEXT_LIMITS) => fill(TEXT_LIMITS[field]);

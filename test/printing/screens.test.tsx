@@ -1,22 +1,22 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { getSignatures } from '@/data/signatures';
-import type { Store } from '@/data/store';
+import { getSignatures } from '@/data/records/signatures';
+import type { Books } from '@/data/books/books';
 
 import { dialogs } from '../fakes/dialogs';
 import { disk } from '../fakes/disk';
-import { launch, openDeviceStore, press, see, type, wipeDevice } from '../support/app';
+import { launch, openDeviceBooks, press, see, type, wipeDevice } from '../support/app';
 import { addItem, issue, setUpBusiness } from '../support/books';
 import { allRows } from '../support/rows';
 
-let store: Store;
+let books: Books;
 
 beforeEach(async () => {
   await wipeDevice();
-  store = await openDeviceStore();
-  await setUpBusiness(store, {}, { prefix: 'GP/26-27' });
-  await issue(store, [[await addItem(store, { sku: 'BLT-10', name: 'Hex bolt', opening: '50' }), 5]]);
-  await addItem(store, { sku: 'پائپ-12', name: 'Pipe' });
+  books = await openDeviceBooks();
+  await setUpBusiness(books, {}, { prefix: 'GP/26-27' });
+  await issue(books, [[await addItem(books, { sku: 'BLT-10', name: 'Hex bolt', opening: '50' }), 5]]);
+  await addItem(books, { sku: 'پائپ-12', name: 'Pipe' });
   await launch();
 });
 
@@ -63,12 +63,12 @@ test('Print follows Settings, while Share stays one A4 copy, and the test page c
   await screen.findByRole('button', { name: '58 mm', selected: true });
   await press('3');
   await see(/^Three copies/);
-  const before = await allRows(store);
+  const before = await allRows(books);
   expect(await sentBy('Print a test page', dialogs.printed)).toMatchObject({
     width: 164,
     html: expect.stringContaining('TEST PAGE'),
   });
-  expect(await allRows(store)).toEqual(before);
+  expect(await allRows(books)).toEqual(before);
 
   await press('Back');
   await openPass();
@@ -105,7 +105,7 @@ test('a signature is drawn, saved once, and printed', async () => {
 
   await screen.findByRole('img', { name: 'Signed: Driver' });
   expect(screen.queryByRole('button', { name: 'Sign: Driver' })).toBeNull();
-  const { driver } = await store.read(getSignatures, 1);
+  const { driver } = await books.read(getSignatures, 1);
   expect(driver).toBe('M50 100L50 100L100 100L150 100L200 100');
   expect((await sentBy('Print', dialogs.printed)).html).toContain(driver);
 });

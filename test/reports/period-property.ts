@@ -2,14 +2,14 @@ import assert from 'node:assert/strict';
 
 import fc from 'fast-check';
 
-import { cancelPass, issuePass } from '@/data/passes';
+import { cancelPass, issuePass } from '@/data/records/passes';
 import { itemLedger } from '@/data/reports/item-ledger';
 import { passRegister } from '@/data/reports/register';
 import { stockSummary } from '@/data/reports/stock-summary';
-import { adjustStock, receiveStock } from '@/data/stock';
+import { adjustStock, receiveStock } from '@/data/items/stock';
 
 import { addItem, must, passValues, setUpBusiness } from '../support/books';
-import { openNodeStore } from '../support/node-store';
+import { openNodeBooks } from '../support/node-store';
 import { readReport } from './read-report';
 
 // Run as a script, with TZ set and a day near which that zone's clocks change: Jest cannot change its own zone.
@@ -36,9 +36,9 @@ const cuts = fc.uniqueArray(fc.integer({ min: -3, max: 3 }), { minLength: 3, max
 let checked = 0;
 const periodsJoin = fc.asyncProperty(entries, cuts, async (steps, offsets) => {
   let now = centre - 10 * DAY;
-  const { store } = await openNodeStore({ now: () => now });
-  await setUpBusiness(store);
-  const itemId = await addItem(store, { sku: 'SAND', unit: 'kg', opening: '1000' });
+  const { books } = await openNodeBooks({ now: () => now });
+  await setUpBusiness(books);
+  const itemId = await addItem(books, { sku: 'SAND', unit: 'kg', opening: '1000' });
 
   const log = [{ day: calendar.format(now), flow: 'in', grams: 1_000_000 }];
   const standing: { id: number; grams: number }[] = [];
@@ -48,11 +48,11 @@ const periodsJoin = fc.asyncProperty(entries, cuts, async (steps, offsets) => {
     const day = calendar.format(now);
     const entry = { itemId, quantity: (grams / 1000).toFixed(3), reason: 'Test' };
     if (action === 'receive') {
-      must(await store.write(receiveStock, entry));
+      must(await books.write(receiveStock, entry));
       log.push({ day, flow: 'in', grams });
     } else if (action === 'issue') {
       standing.push({
-        id: must(await store.write(issuePass, passValues([[itemId, entry.quantity]]))).id,
+        id: must(await books.write(issuePass, passValues([[itemId, entry.quantity]]))).id,
         grams,
       });
       log.push({ day, flow: 'out', grams: -grams });
@@ -60,10 +60,10 @@ const periodsJoin = fc.asyncProperty(entries, cuts, async (steps, offsets) => {
     } else if (action === 'cancel') {
       const pass = standing.shift();
       if (!pass) continue;
-      must(await store.write(cancelPass, { id: pass.id, reason: 'Test' }));
+      must(await books.write(cancelPass, { id: pass.id, reason: 'Test' }));
       log.push({ day, flow: 'out', grams: pass.grams });
     } else {
-      must(await store.write(adjustStock, { ...entry, mode: action }));
+      must(await books.write(adjustStock, { ...entry, mode: action }));
       log.push({ day, flow: 'adjusted', grams: action === 'add' ? grams : -grams });
     }
   }
@@ -78,7 +78,7 @@ const periodsJoin = fc.asyncProperty(entries, cuts, async (steps, offsets) => {
     const isInside = (day: string) => day >= period.from && day <= period.to;
     const during = log.filter(({ day }) => isInside(day));
     const flow = (name: string) => total(during.filter((row) => row.flow === name));
-    const [row] = await readReport(stockSummary, store, { period });
+    const [row] = await readReport(stockSummary, books, { period });
     assert(row);
     assert.equal(row.opening + row.in - row.out + row.adjusted, row.closing);
     assert.equal(row.opening, lastClosing ?? row.opening);
@@ -88,12 +88,12 @@ const periodsJoin = fc.asyncProperty(entries, cuts, async (steps, offsets) => {
     );
     lastClosing = row.closing;
 
-    const ledger = await readReport(itemLedger, store, { period });
+    const ledger = await readReport(itemLedger, books, { period });
     assert.deepEqual(
       ledger.map(({ delta }) => delta),
       during.map(({ grams }) => grams),
     );
-    const register = await readReport(passRegister, store, { period });
+    const register = await readReport(passRegister, books, { period });
     assert.deepEqual(
       register.flatMap((pass) =>
         pass.entry === 'pass' && pass.outsidePeriod ? [] : [pass.entry === 'pass' && pass.sequence],

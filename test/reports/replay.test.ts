@@ -1,4 +1,4 @@
-import { auditBooks } from '@/data/audit';
+import { auditBooks } from '@/data/audit/audit';
 import { adjustmentsByReason } from '@/data/reports/adjustments';
 import { dispatchByReceiver } from '@/data/reports/dispatch';
 import { itemLedger } from '@/data/reports/item-ledger';
@@ -87,13 +87,13 @@ const HISTORIES = [
 
 (SAMPLES_DIR ? describe : describe.skip).each(HISTORIES)('$name, replayed', (history) => {
   const { period, tooLong } = history;
-  let books: Replay;
+  let opened: Replay;
   let sales: Sale[];
   let inPeriod: Sale[];
   let supplied: [sku: string, opening: number][];
 
   beforeAll(async () => {
-    books = await replay(history.dispatches());
+    opened = await replay(history.dispatches());
     const asked = history.sales();
     sales = asked.filter((sale) => !tooLong.includes(sale.order));
     inPeriod = sales.filter(({ day }) => day >= period.from && day <= period.to);
@@ -101,8 +101,8 @@ const HISTORIES = [
   });
 
   test('gives the published figures, gapless numbers and a clean audit', async () => {
-    const register = await readReport(passRegister, books.store);
-    const summary = await readReport(stockSummary, books.store);
+    const register = await readReport(passRegister, opened.books);
+    const summary = await readReport(stockSummary, opened.books);
     expect({
       passes: register.length,
       lines: register.reduce((sum, row) => sum + (row.entry === 'pass' ? row.lineCount : 0), 0),
@@ -114,20 +114,20 @@ const HISTORIES = [
     expect(register.map((row) => row.entry === 'pass' && row.number)).toEqual(
       register.map((_, index) => `GP-${String(index + 1).padStart(5, '0')}`),
     );
-    expect(books.refused).toMatchObject(
+    expect(opened.refused).toMatchObject(
       tooLong.map((reference) => ({ reference, problems: [{ code: 'tooManyLines' }] })),
     );
-    expect(await books.store.read(auditBooks)).toEqual([]);
+    expect(await opened.books.read(auditBooks)).toEqual([]);
   });
 
   test('the pass register lists the period’s orders', async () => {
-    const rows = await readReport(passRegister, books.store, { period });
+    const rows = await readReport(passRegister, opened.books, { period });
     expect(rows.map((row) => row.entry === 'pass' && row.reference)).toEqual(ordersOf(inPeriod));
   });
 
   test('the stock summary opens and closes on the files’ figures', async () => {
     const [before, during] = [unitsBySku(sales.filter(({ day }) => day < period.from)), unitsBySku(inPeriod)];
-    const rows = await readReport(stockSummary, books.store, { period });
+    const rows = await readReport(stockSummary, opened.books, { period });
     const expected = supplied.map(([sku, stock]) => {
       const [opening, out] = [stock - (before[sku] ?? 0), during[sku] ?? 0];
       return [sku, [opening, 0, out, 0, opening - out].map((units) => units * 1000)];
@@ -141,7 +141,7 @@ const HISTORIES = [
 
   test('the ledger has each merged line, with its number and party', async () => {
     const orders = ordersOf(sales);
-    const rows = await readReport(itemLedger, books.store, { period });
+    const rows = await readReport(itemLedger, opened.books, { period });
     expect(
       rows.map((row) => [`${Number(row.number!.slice(3))} ${row.partyName} ${row.sku}`, row.delta / -1000]),
     ).toEqual(
@@ -150,7 +150,7 @@ const HISTORIES = [
   });
 
   test('dispatch by receiver adds up each receiver’s items and passes', async () => {
-    const rows = await readReport(dispatchByReceiver, books.store, { period });
+    const rows = await readReport(dispatchByReceiver, opened.books, { period });
     const sent = rows.flatMap((row) =>
       row.items.map((item) => [`${row.partyName} ${item.sku}`, item.quantity / 1000]),
     );
@@ -166,7 +166,7 @@ const HISTORIES = [
       const cover = left === 0 ? 0 : during[sku] ? Math.floor((left * history.days) / during[sku]) : null;
       return left < REPLAY_THRESHOLD ? [[sku, [REPLAY_THRESHOLD - left, cover]]] : [];
     });
-    const rows = await readReport(reorderList, books.store, { period, now: books.clock.now });
+    const rows = await readReport(reorderList, opened.books, { period, now: opened.clock.now });
     expect(rows.length).toBeGreaterThan(10);
     expect(Object.fromEntries(rows.map((row) => [row.sku, [row.shortfall / 1000, row.daysOfCover]]))).toEqual(
       Object.fromEntries(expected),
@@ -174,12 +174,12 @@ const HISTORIES = [
   });
 
   test('passes per day are the files’ orders, and nothing is lent or adjusted', async () => {
-    const days = await books.store.read(passesPerDay, period.to);
+    const days = await opened.books.read(passesPerDay, period.to);
     expect(days.map(({ passes }) => passes)).toEqual(
       days.map(({ day }) => ordersOf(sales.filter((sale) => sale.day === day)).length),
     );
     expect(days.at(-1)!.passes).toBeGreaterThan(0);
-    expect(await readReport(openReturnables, books.store)).toEqual([]);
-    expect(await readReport(adjustmentsByReason, books.store)).toEqual([]);
+    expect(await readReport(openReturnables, opened.books)).toEqual([]);
+    expect(await readReport(adjustmentsByReason, opened.books)).toEqual([]);
   });
 });

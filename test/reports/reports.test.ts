@@ -1,6 +1,6 @@
-import { enterCount, postCount, startCount } from '@/data/counts';
-import { cancelInward, recordInward } from '@/data/inward';
-import { cancelPass, issuePass } from '@/data/passes';
+import { enterCount, postCount, startCount } from '@/data/counts/counts';
+import { cancelInward, recordInward } from '@/data/records/inward';
+import { cancelPass, issuePass } from '@/data/records/passes';
 import { adjustmentsByReason } from '@/data/reports/adjustments';
 import { dispatchByReceiver } from '@/data/reports/dispatch';
 import { itemLedger } from '@/data/reports/item-ledger';
@@ -10,16 +10,16 @@ import { reorderList } from '@/data/reports/reorder';
 import { openReturnables } from '@/data/reports/returnables';
 import { stockSummary } from '@/data/reports/stock-summary';
 import { stockTrend } from '@/data/reports/stock-trend';
-import { recordReturn, writeOff } from '@/data/returns';
-import { adjustStock } from '@/data/stock';
-import { reportPages } from '@/documents/report-pages';
+import { recordReturn, writeOff } from '@/data/records/returns';
+import { adjustStock } from '@/data/items/stock';
+import { reportPages } from '@/printouts/report-pages';
 import { REPORTS } from '@/features/reports/definitions/catalogue';
 import { reportTable } from '@/features/reports/definitions/report';
 import { speak } from '@/i18n/languages';
 
 import { ENGLISH } from '../printing/records';
 import { addItem, issue, must, passValues, setUpBusiness } from '../support/books';
-import { openNodeStore } from '../support/node-store';
+import { openNodeBooks } from '../support/node-store';
 import { readReport } from './read-report';
 
 // Tiny batches, so that a few records cross every boundary that a million would.
@@ -33,46 +33,46 @@ const march = (from: number, to: number) => ({
 
 async function aStoresMarch() {
   let now = noon(10);
-  const opened = await openNodeStore({ now: () => now++ });
-  const { store } = opened;
-  await setUpBusiness(store);
-  const bolts = await addItem(store, { sku: 'BOLT', opening: '100', threshold: '90' });
-  const drills = await addItem(store, { sku: 'DRILL', opening: '8' });
-  const sand = await addItem(store, { sku: 'SAND', unit: 'kg', opening: '50.5' });
+  const opened = await openNodeBooks({ now: () => now++ });
+  const { books } = opened;
+  await setUpBusiness(books);
+  const bolts = await addItem(books, { sku: 'BOLT', opening: '100', threshold: '90' });
+  const drills = await addItem(books, { sku: 'DRILL', opening: '8' });
+  const sand = await addItem(books, { sku: 'SAND', unit: 'kg', opening: '50.5' });
 
   now = noon(11);
   await issue(
-    store,
+    books,
     [
       [bolts, 10],
       [sand, '0.5'],
     ],
     { partyName: 'Annexe' },
   );
-  const mistaken = await issue(store, [[bolts, 30]], { partyName: 'Bridge site' });
-  await issue(store, [[bolts, 5]], { partyName: 'ANNEXE' });
-  const lent = await issue(store, [[drills, 5]], { partyName: 'Bridge site', dueOn: '2026-03-17' });
-  const note = must(await store.write(recordInward, passValues([[sand, 7]], { partyName: 'Quarry' })));
+  const mistaken = await issue(books, [[bolts, 30]], { partyName: 'Bridge site' });
+  await issue(books, [[bolts, 5]], { partyName: 'ANNEXE' });
+  const lent = await issue(books, [[drills, 5]], { partyName: 'Bridge site', dueOn: '2026-03-17' });
+  const note = must(await books.write(recordInward, passValues([[sand, 7]], { partyName: 'Quarry' })));
 
   now = noon(12);
-  must(await store.write(cancelPass, { id: mistaken.id, reason: 'Wrong site' }));
-  must(await store.write(cancelInward, { id: note.id, reason: 'Twice' }));
-  await setUpBusiness(store, {}, { nextNumber: '10' });
-  await issue(store, [[bolts, 5]], { partyName: 'Annexe' });
-  await issue(store, [[drills, 1]], { partyName: 'Canteen', dueOn: '2026-03-20' });
+  must(await books.write(cancelPass, { id: mistaken.id, reason: 'Wrong site' }));
+  must(await books.write(cancelInward, { id: note.id, reason: 'Twice' }));
+  await setUpBusiness(books, {}, { nextNumber: '10' });
+  await issue(books, [[bolts, 5]], { partyName: 'Annexe' });
+  await issue(books, [[drills, 1]], { partyName: 'Canteen', dueOn: '2026-03-20' });
   const back = (quantity: string) => ({ passId: lent.id, lines: [{ itemId: drills, quantity }] });
-  must(await store.write(recordReturn, { ...back('2'), datedOn: '2026-03-12', note: '' }));
-  must(await store.write(writeOff, { ...back('1'), reason: 'Broken' }));
+  must(await books.write(recordReturn, { ...back('2'), datedOn: '2026-03-12', note: '' }));
+  must(await books.write(writeOff, { ...back('1'), reason: 'Broken' }));
   for (const [itemId, mode, quantity, reason] of [
     [bolts, 'remove', '2', 'Damaged'],
     [sand, 'add', '1', 'Found'],
     [sand, 'remove', '1.25', 'damaged'],
   ] as const) {
-    must(await store.write(adjustStock, { itemId, mode, quantity, reason }));
+    must(await books.write(adjustStock, { itemId, mode, quantity, reason }));
   }
-  const countId = must(await store.write(startCount, { categoryId: null, hideBook: false }));
-  must(await store.write(enterCount, { countId, itemId: bolts, counted: '75' }));
-  must(await store.write(postCount, { countId, note: '' }));
+  const countId = must(await books.write(startCount, { categoryId: null, hideBook: false }));
+  must(await books.write(enterCount, { countId, itemId: bolts, counted: '75' }));
+  must(await books.write(postCount, { countId, note: '' }));
   return { ...opened, bolts, drills, sand, setClock: (to: number) => (now = to) };
 }
 
@@ -86,29 +86,29 @@ const registerOf = async (
   );
 
 test('the register accounts for every number in every series', async () => {
-  const { store, bolts, setClock } = await aStoresMarch();
-  await setUpBusiness(store, {}, { prefix: 'X' });
+  const { books, bolts, setClock } = await aStoresMarch();
+  await setUpBusiness(books, {}, { prefix: 'X' });
   for (const day of [14, 13, 14]) {
     setClock(noon(day));
-    await issue(store, [[bolts, 1]]);
+    await issue(books, [[bolts, 1]]);
   }
   const eleventh = ['GP-00001', 'GP-00002 Wrong site', 'GP-00003', 'GP-00004'];
   const twelfth = ['GP-00005..GP-00009 start', 'GP-00010', 'GP-00011'];
-  expect(await registerOf(store)).toEqual([...eleventh, ...twelfth, 'X-00001', 'X-00002', 'X-00003']);
-  expect(await registerOf(store, march(11, 11))).toEqual(eleventh);
-  expect(await registerOf(store, march(12, 12))).toEqual(twelfth);
-  expect(await registerOf(store, march(14, 14))).toEqual(['X-00001', 'X-00002 outside', 'X-00003']);
-  expect(await registerOf(store, march(15, 19))).toEqual([]);
+  expect(await registerOf(books)).toEqual([...eleventh, ...twelfth, 'X-00001', 'X-00002', 'X-00003']);
+  expect(await registerOf(books, march(11, 11))).toEqual(eleventh);
+  expect(await registerOf(books, march(12, 12))).toEqual(twelfth);
+  expect(await registerOf(books, march(14, 14))).toEqual(['X-00001', 'X-00002 outside', 'X-00003']);
+  expect(await registerOf(books, march(15, 19))).toEqual([]);
 });
 
 test('the register explains numbers lost to a restore, and flags those that nothing explains', async () => {
-  const { store, connection } = await aStoresMarch();
+  const { books, connection } = await aStoresMarch();
   await connection.exec(`
     PRAGMA foreign_keys = OFF; DROP TRIGGER documents_kept;
     DELETE FROM documents WHERE number IN ('GP-00001', 'GP-00004');
     UPDATE series SET highest = 17, next_number = 18 WHERE key = 'gp';
     INSERT INTO gaps (series_id, first, last, reason, created_at) VALUES (1, 12, 15, 'restore', ${noon(13)})`);
-  expect(await registerOf(store)).toEqual([
+  expect(await registerOf(books)).toEqual([
     'GP-00001..GP-00001 missing',
     'GP-00002 Wrong site',
     'GP-00003',
@@ -122,9 +122,9 @@ test('the register explains numbers lost to a restore, and flags those that noth
 });
 
 test('the summary takes cancellations off the flow that they reverse', async () => {
-  const { store } = await aStoresMarch();
+  const { books } = await aStoresMarch();
   const figures = async (from: number, to: number) =>
-    (await readReport(stockSummary, store, march(from, to))).map((row) => [
+    (await readReport(stockSummary, books, march(from, to))).map((row) => [
       row.sku,
       ...[row.opening, row.in, row.out, row.adjusted, row.closing].map((each) => each / 1000),
     ]);
@@ -138,27 +138,27 @@ test('the summary takes cancellations off the flow that they reverse', async () 
     ['DRILL', 8, 0, 5, 0, 3],
     ['SAND', 50.5, 7, 0.5, 0, 57],
   ]);
-  expect(await readReport(stockSummary, store, { period: { from: '2026-02-01', to: '2026-02-28' } })).toEqual(
+  expect(await readReport(stockSummary, books, { period: { from: '2026-02-01', to: '2026-02-28' } })).toEqual(
     [],
   );
 });
 
 test('the ledger narrows to an item or a party', async () => {
-  const { store, drills } = await aStoresMarch();
-  const ofItem = await readReport(itemLedger, store, { ...march(11, 12), itemId: drills });
+  const { books, drills } = await aStoresMarch();
+  const ofItem = await readReport(itemLedger, books, { ...march(11, 12), itemId: drills });
   expect(ofItem.map((row) => [row.number, row.partyName, row.delta, row.balance])).toEqual([
     ['GP-00004', 'Bridge site', -5000, 3000],
     ['GP-00011', 'Canteen', -1000, 2000],
     ['RET-00001', 'Bridge site', 2000, 4000],
   ]);
-  const [, bridge] = await readReport(dispatchByReceiver, store);
-  const ofParty = await readReport(itemLedger, store, { partyKey: bridge!.partyKey });
+  const [, bridge] = await readReport(dispatchByReceiver, books);
+  const ofParty = await readReport(itemLedger, books, { partyKey: bridge!.partyKey });
   expect(ofParty.map((row) => row.type)).toEqual(['issue', 'issue', 'cancelReturn', 'return']);
 });
 
 test('dispatch leaves out cancelled passes and never adds one unit to another', async () => {
-  const { store } = await aStoresMarch();
-  const rows = await readReport(REPORTS.dispatch.source, store);
+  const { books } = await aStoresMarch();
+  const rows = await readReport(REPORTS.dispatch.source, books);
   const views = rows.map((row, at) => REPORTS.dispatch.view(row, rows[at - 1]));
   const ledgerOf = (label: string) => ({ ledger: { label, partyKey: `${label.toLowerCase()}\t` } });
   expect(views.map(({ heading, amount }) => [heading, amount])).toEqual([
@@ -167,23 +167,23 @@ test('dispatch leaves out cancelled passes and never adds one unit to another', 
     [{ title: 'Bridge site', detail: '1 pass · 5 pcs', link: ledgerOf('Bridge site') }, '5 pcs'],
     [{ title: 'Canteen', detail: '1 pass · 1 pcs', link: ledgerOf('Canteen') }, '1 pcs'],
   ]);
-  expect((await store.read(passesPerDay, '2026-03-12')).slice(-3).map((day) => day.passes)).toEqual([
+  expect((await books.read(passesPerDay, '2026-03-12')).slice(-3).map((day) => day.passes)).toEqual([
     0, 3, 2,
   ]);
 });
 
 test('returnables show what is still out, and are not overdue on the due date', async () => {
-  const { store } = await aStoresMarch();
-  expect(await readReport(openReturnables, store, march(10, 20))).toMatchObject([
+  const { books } = await aStoresMarch();
+  expect(await readReport(openReturnables, books, march(10, 20))).toMatchObject([
     { number: 'GP-00004', issued: 5000, stillOut: 2000, daysOverdue: 3 },
     { number: 'GP-00011', issued: 1000, stillOut: 1000, daysOverdue: 0 },
   ]);
-  expect(await readReport(openReturnables, store, march(12, 12))).toHaveLength(1);
+  expect(await readReport(openReturnables, books, march(12, 12))).toHaveLength(1);
 });
 
 test('adjustments gather under their reason, with totals for each unit', async () => {
-  const { store } = await aStoresMarch();
-  const rows = await readReport(adjustmentsByReason, store, march(12, 12));
+  const { books } = await aStoresMarch();
+  const rows = await readReport(adjustmentsByReason, books, march(12, 12));
   expect(rows.map((row, at) => [row.delta, REPORTS.adjustments.view(row, rows[at - 1]).heading])).toEqual([
     [-3000, { title: 'Stock count differences', detail: '3 pcs removed' }],
     [-2000, { title: 'Damaged', detail: '2 pcs removed · 1.25 kg removed' }],
@@ -193,43 +193,43 @@ test('adjustments gather under their reason, with totals for each unit', async (
 });
 
 test('a PDF of adjustments leaves out empty columns, and ends with the totals of each reason', async () => {
-  const { store } = await aStoresMarch();
-  const table = reportTable(REPORTS.adjustments, store, march(12, 12));
+  const { books } = await aStoresMarch();
+  const table = reportTable(REPORTS.adjustments, books, march(12, 12));
   const titles = { name: 'x', title: 'x', business: 'x', empty: 'None', totals: table.totals };
   const { html, width } = must(await reportPages(table, titles, ENGLISH));
   expect(width).toBe(595);
   expect(html).toMatch(/Balance[^]*>Damaged · 2 pcs removed · 1\.25 kg removed<[^]*>Found · 1 kg added</);
 
-  const ledger = reportTable(REPORTS.ledger, store, march(10, 10));
+  const ledger = reportTable(REPORTS.ledger, books, march(10, 10));
   const openings = must(await reportPages(ledger, titles, ENGLISH)).html;
   expect([openings.includes('>Change<'), openings.includes('>Party<')]).toEqual([true, false]);
 });
 
 test('in Urdu, no exported cell holds a hidden direction mark', async () => {
-  const { store } = await aStoresMarch();
+  const { books } = await aStoresMarch();
   await speak('ur', () => undefined);
   const cells = [];
   for (const report of Object.values(REPORTS))
-    for await (const page of reportTable(report, store, march(10, 20)).pages()) cells.push(...page.flat());
+    for await (const page of reportTable(report, books, march(10, 20)).pages()) cells.push(...page.flat());
   await speak('en', () => undefined);
   expect(cells).toContain('Quarry');
   expect(cells.filter((cell) => /[\u2066-\u2069]/.test(String(cell)))).toEqual([]);
 });
 
 test('days of cover count only the days that the books have existed', async () => {
-  const { store } = await aStoresMarch();
+  const { books } = await aStoresMarch();
   // 20 issued in the 11 days from the 10th to the 20th, so 75 last 41 days.
   expect(
-    await readReport(reorderList, store, { period: { from: '2026-01-01', to: '2026-12-31' }, now: noon(20) }),
+    await readReport(reorderList, books, { period: { from: '2026-01-01', to: '2026-12-31' }, now: noon(20) }),
   ).toMatchObject([{ sku: 'BOLT', shortfall: 15_000, issued: 20_000, daysOfCover: 41 }]);
-  expect(await readReport(reorderList, store, march(15, 20))).toMatchObject([{ daysOfCover: null }]);
+  expect(await readReport(reorderList, books, march(15, 20))).toMatchObject([{ daysOfCover: null }]);
 });
 
 test('the chart of stock never runs backwards in time', async () => {
-  const { store, drills, setClock } = await aStoresMarch();
+  const { books, drills, setClock } = await aStoresMarch();
   setClock(noon(1));
-  await issue(store, [[drills, 4]]);
-  const { points } = (await store.read(stockTrend, drills))!;
+  await issue(books, [[drills, 4]]);
+  const { points } = (await books.read(stockTrend, drills))!;
   expect(points.map((point) => point.balance / 1000)).toEqual([8, 3, 2, 4, 0]);
   expect(points[4]!.at).toBe(points[3]!.at);
 });
@@ -237,18 +237,18 @@ test('the chart of stock never runs backwards in time', async () => {
 test.each(Object.entries(REPORTS))(
   '%s is not changed by what is entered while it is read',
   async (_, report) => {
-    const { store, bolts } = await aStoresMarch();
-    const before = await readReport(report.source, store, march(10, 20));
+    const { books, bolts } = await aStoresMarch();
+    const before = await readReport(report.source, books, march(10, 20));
     let standing = 6;
     let steps = 0;
-    const during = await readReport(report.source, store, march(10, 20), async () => {
+    const during = await readReport(report.source, books, march(10, 20), async () => {
       const values = {
         ...passValues([[bolts, 1]], { partyName: 'Zinc shop' }),
         replaces: { id: standing, reason: 'Again' },
       };
-      standing = must(await store.write(issuePass, values)).id;
-      must(await store.write(adjustStock, { itemId: bolts, mode: 'remove', quantity: '1', reason: 'Lost' }));
-      await addItem(store, { sku: `A${(steps += 1)}`, opening: '1', threshold: '5' });
+      standing = must(await books.write(issuePass, values)).id;
+      must(await books.write(adjustStock, { itemId: bolts, mode: 'remove', quantity: '1', reason: 'Lost' }));
+      await addItem(books, { sku: `A${(steps += 1)}`, opening: '1', threshold: '5' });
     });
     expect(before.length * steps).toBeGreaterThan(0);
     expect(during).toEqual(before);

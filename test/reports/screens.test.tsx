@@ -2,14 +2,14 @@ import { screen } from '@testing-library/react-native';
 
 import { launch, press, see, TABLET, type } from '../support/app';
 import { addItem, issue, setUpBusiness } from '../support/books';
-import { openDeviceStore, wipeDevice } from '../support/device';
+import { openDeviceBooks, wipeDevice } from '../support/device';
 
 beforeEach(async () => {
   await wipeDevice();
-  const store = await openDeviceStore();
-  await setUpBusiness(store);
-  await issue(store, [
-    [await addItem(store, { sku: 'BLT-10', name: 'Bolts', opening: '50', threshold: '20' }), 35],
+  const books = await openDeviceBooks();
+  await setUpBusiness(books);
+  await issue(books, [
+    [await addItem(books, { sku: 'BLT-10', name: 'Bolts', opening: '50', threshold: '20' }), 35],
   ]);
 });
 

@@ -1,25 +1,25 @@
-import { auditBooks } from '@/data/audit';
-import { getDocument } from '@/data/documents';
-import { cancelPass } from '@/data/passes';
-import { verifyPass } from '@/data/verify';
-import { checkCode, verificationText } from '@/domain/seal';
+import { auditBooks } from '@/data/audit/audit';
+import { getRecord } from '@/data/records/records';
+import { cancelPass } from '@/data/records/passes';
+import { verifyPass } from '@/data/gate/verify';
+import { checkCode, verificationText } from '@/domain/records/seal';
 
 import { addItem, issue, must, setUpBusiness } from '../support/books';
-import { openNodeStore } from '../support/node-store';
+import { openNodeBooks } from '../support/node-store';
 
 async function threePasses(prefix = 'GP') {
-  const { store, connection } = await openNodeStore();
-  await setUpBusiness(store, {}, { prefix });
-  const bolts = await addItem(store, { sku: 'BLT-10', opening: '100' });
-  const nuts = await addItem(store, { sku: 'NUT-10', opening: '100' });
+  const { books, connection } = await openNodeBooks();
+  await setUpBusiness(books, {}, { prefix });
+  const bolts = await addItem(books, { sku: 'BLT-10', opening: '100' });
+  const nuts = await addItem(books, { sku: 'NUT-10', opening: '100' });
   for (const quantity of [1, 2, 3])
-    await issue(store, [
+    await issue(books, [
       [bolts, quantity],
       [nuts, 5],
     ]);
-  const second = (await store.read(getDocument, 2))!;
+  const second = (await books.read(getRecord, 2))!;
   return {
-    store,
+    books,
     connection,
     code: checkCode(second.seal!),
     qr: verificationText(second.number, second.seal!),
@@ -29,7 +29,7 @@ async function threePasses(prefix = 'GP') {
 test.each(['GP', 'GP/26-27', 'ABCDEFG', 'गेट'])(
   'a pass of series %s is found however it is typed',
   async (prefix) => {
-    const { store, qr, code } = await threePasses(prefix);
+    const { books, qr, code } = await threePasses(prefix);
     const sloppy = code.toLowerCase().replace(/-/g, ' ').replace(/0/g, 'O').replace(/1/g, 'l');
     for (const typed of [
       qr,
@@ -39,13 +39,13 @@ test.each(['GP', 'GP/26-27', 'ABCDEFG', 'गेट'])(
       `${prefix} 2 ${sloppy}`,
       `2 ${code.replace(/-/g, '')}`,
     ]) {
-      expect([typed, await store.read(verifyPass, typed)]).toMatchObject([
+      expect([typed, await books.read(verifyPass, typed)]).toMatchObject([
         typed,
         { verdict: 'valid', codeCompared: true, pass: { id: 2, lines: [{ quantity: 2000 }, {}] } },
       ]);
     }
     for (const typed of [`${prefix}-00002`, '2', `${prefix}-٢`]) {
-      expect(await store.read(verifyPass, typed)).toMatchObject({
+      expect(await books.read(verifyPass, typed)).toMatchObject({
         verdict: 'valid',
         codeCompared: false,
         pass: { id: 2 },
@@ -55,18 +55,18 @@ test.each(['GP', 'GP/26-27', 'ABCDEFG', 'गेट'])(
 );
 
 test('a cancelled pass says so, and leaves the chain whole', async () => {
-  const { store, qr } = await threePasses();
-  must(await store.write(cancelPass, { id: 2, reason: 'Wrong truck' }));
-  expect(await store.read(verifyPass, qr)).toMatchObject({
+  const { books, qr } = await threePasses();
+  must(await books.write(cancelPass, { id: 2, reason: 'Wrong truck' }));
+  expect(await books.read(verifyPass, qr)).toMatchObject({
     verdict: 'cancelled',
     pass: { cancelReason: 'Wrong truck' },
   });
-  expect(await store.read(auditBooks)).toEqual([]);
+  expect(await books.read(auditBooks)).toEqual([]);
 });
 
 test('another pass’s code, an unknown number, part of a code and nonsense do not match', async () => {
-  const { store, code } = await threePasses();
-  expect(await store.read(verifyPass, `GP-00003 ${code}`)).toMatchObject({
+  const { books, code } = await threePasses();
+  expect(await books.read(verifyPass, `GP-00003 ${code}`)).toMatchObject({
     verdict: 'noMatch',
     cause: 'wrongCode',
   });
@@ -81,17 +81,17 @@ test('another pass’s code, an unknown number, part of a code and nonsense do n
     '9'.repeat(50_000),
   ];
   for (const typed of unknown)
-    expect(await store.read(verifyPass, typed)).toMatchObject({ verdict: 'noMatch', pass: null });
+    expect(await books.read(verifyPass, typed)).toMatchObject({ verdict: 'noMatch', pass: null });
 });
 
 describe('a record changed directly in the database', () => {
   async function tampered(change: string) {
-    const books = await threePasses();
-    const triggers = await books.connection.query(`SELECT name FROM sqlite_master WHERE type = 'trigger'`);
-    await books.connection.exec(
+    const opened = await threePasses();
+    const triggers = await opened.connection.query(`SELECT name FROM sqlite_master WHERE type = 'trigger'`);
+    await opened.connection.exec(
       `PRAGMA foreign_keys = OFF; ${triggers.map(([name]) => `DROP TRIGGER ${name};`).join('')} ${change}`,
     );
-    return books;
+    return opened;
   }
 
   test.each([
@@ -103,9 +103,9 @@ describe('a record changed directly in the database', () => {
     ['the pass before it removed', 'DELETE FROM documents WHERE id = 1', 'GP-00002'],
     ['the business’s name', `UPDATE letterheads SET name = 'Another firm'`, 'GP-00001'],
   ])('%s is not called valid, and the audit names the pass', async (_, change, number) => {
-    const { store, qr } = await tampered(change);
-    expect(await store.read(verifyPass, qr)).toMatchObject({ verdict: 'noMatch', cause: 'altered' });
-    const seals = (await store.read(auditBooks)).filter(({ code }) => /seal/i.test(code));
+    const { books, qr } = await tampered(change);
+    expect(await books.read(verifyPass, qr)).toMatchObject({ verdict: 'noMatch', cause: 'altered' });
+    const seals = (await books.read(auditBooks)).filter(({ code }) => /seal/i.test(code));
     expect(seals).toMatchObject([{ number }]);
   });
 });

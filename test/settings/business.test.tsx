@@ -1,25 +1,25 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { auditBooks } from '@/data/audit';
-import { getBusiness } from '@/data/business';
+import { auditBooks } from '@/data/audit/audit';
+import { getBusiness } from '@/data/settings/business';
 import { openSampleStore } from '@/features/sample/sample-store';
 
 import { pickers } from '../fakes/pickers';
-import { launch, openDeviceStore, press, see, type, wipeDevice } from '../support/app';
+import { launch, openDeviceBooks, press, see, type, wipeDevice } from '../support/app';
 import { addItem, issue, setUpBusiness } from '../support/books';
 import { allRows } from '../support/rows';
 
 beforeEach(wipeDevice);
 
 test('the first run reports each bad field, keeps what was typed, and saves the logo', async () => {
-  const store = await openDeviceStore();
+  const books = await openDeviceBooks();
   await launch();
   await type('Receipt prefix', 'G P');
   await type('Contact', 'Extension 4');
   await press('Save');
   await see('Fill this in.');
   await see('Use only letters, digits, - and /.');
-  expect(await store.read(getBusiness)).toBeNull();
+  expect(await books.read(getBusiness)).toBeNull();
 
   await type('Business name', 'Northgate');
   await type('Receipt prefix', 'GP/27');
@@ -30,7 +30,7 @@ test('the first run reports each bad field, keeps what was typed, and saves the 
   await see('Change logo');
   await press('Save');
   await see('Settings');
-  expect(await store.read(getBusiness)).toMatchObject({
+  expect(await books.read(getBusiness)).toMatchObject({
     name: 'Northgate',
     contact: 'Extension 4',
     logo: expect.stringMatching(/^data:image\/png;base64,/),
@@ -38,20 +38,20 @@ test('the first run reports each bad field, keeps what was typed, and saves the 
 });
 
 test('declining the photo picker leaves the logo empty', async () => {
-  const store = await openDeviceStore();
+  const books = await openDeviceBooks();
   await launch();
   await type('Business name', 'Northgate');
   await press('Choose logo');
   await press('Save');
   await see('Settings');
-  expect(await store.read(getBusiness)).toMatchObject({ logo: '' });
+  expect(await books.read(getBusiness)).toMatchObject({ logo: '' });
 });
 
 test('Settings refuses a used number, and asks before dropping typed text', async () => {
-  const store = await openDeviceStore();
-  await setUpBusiness(store);
-  const bolt = await addItem(store, { sku: 'BLT', opening: '9' });
-  await issue(store, [[bolt, 1]]);
+  const books = await openDeviceBooks();
+  await setUpBusiness(books);
+  const bolt = await addItem(books, { sku: 'BLT', opening: '9' });
+  await issue(books, [[bolt, 1]]);
   await launch();
   await press('Settings');
   await press('Business setup');
@@ -65,11 +65,11 @@ test('Settings refuses a used number, and asks before dropping typed text', asyn
   await press('Save');
   await see('Business details saved');
   expect(screen.queryByText('Discard your changes?')).toBeNull();
-  expect((await issue(store, [[bolt, 1]])).number).toBe('GP/28-00001');
+  expect((await issue(books, [[bolt, 1]])).number).toBe('GP/28-00001');
 });
 
 test('another series is renumbered, with an example prefix of its own', async () => {
-  await setUpBusiness(await openDeviceStore());
+  await setUpBusiness(await openDeviceBooks());
   await launch();
   await press('Settings');
   await press('Number series');
@@ -83,19 +83,19 @@ test('another series is renumbered, with an example prefix of its own', async ()
 });
 
 test('the sample store is entered and left without touching the real books', async () => {
-  const store = await openDeviceStore();
-  const before = await allRows(store);
+  const books = await openDeviceBooks();
+  const before = await allRows(books);
   await launch();
   await press('Try with sample data');
   await see('Sample data: nothing is kept');
   await press('Leave sample');
   await see('Business setup');
-  expect(await allRows(store)).toEqual(before);
+  expect(await allRows(books)).toEqual(before);
 });
 
 test('the sample store has sound books', async () => {
-  const { store, close } = await openSampleStore();
-  expect((await allRows(store)).documents!.length).toBeGreaterThan(30);
-  expect(await store.read(auditBooks)).toEqual([]);
+  const { books, close } = await openSampleStore();
+  expect((await allRows(books)).documents!.length).toBeGreaterThan(30);
+  expect(await books.read(auditBooks)).toEqual([]);
   await close();
 });

@@ -1,47 +1,47 @@
-import { auditBooks } from '@/data/audit';
-import { saveBusiness } from '@/data/business';
-import { deleteCategory, renameCategory } from '@/data/categories';
-import { discardCount, enterCount, postCount, raiseCount, startCount } from '@/data/counts';
-import { discardDraft, saveDraft } from '@/data/drafts';
-import { cancelInward, recordInward } from '@/data/inward';
-import { archiveItem, bringBackItem, deleteItem, updateItem } from '@/data/items';
-import { PRINT_LANGUAGE } from '@/data/language';
-import { createItem } from '@/data/new-items';
-import { cancelPass, issuePass } from '@/data/passes';
-import { setPreference } from '@/data/preferences';
-import { recordReturn, writeOff } from '@/data/returns';
-import { saveSeries } from '@/data/series';
-import { signDocument } from '@/data/signatures';
-import { adjustStock, receiveStock } from '@/data/stock';
-import type { Command, Store } from '@/data/store';
-import { addUnit, deleteUnit, updateUnit } from '@/data/units';
+import { auditBooks } from '@/data/audit/audit';
+import { saveBusiness } from '@/data/settings/business';
+import { deleteCategory, renameCategory } from '@/data/items/categories';
+import { discardCount, enterCount, postCount, raiseCount, startCount } from '@/data/counts/counts';
+import { discardDraft, saveDraft } from '@/data/records/drafts';
+import { cancelInward, recordInward } from '@/data/records/inward';
+import { archiveItem, bringBackItem, deleteItem, updateItem } from '@/data/items/items';
+import { PRINT_LANGUAGE } from '@/data/settings/language';
+import { createItem } from '@/data/items/new-items';
+import { cancelPass, issuePass } from '@/data/records/passes';
+import { setPreference } from '@/data/settings/preferences';
+import { recordReturn, writeOff } from '@/data/records/returns';
+import { saveSeries } from '@/data/records/series';
+import { signRecord } from '@/data/records/signatures';
+import { adjustStock, receiveStock } from '@/data/items/stock';
+import type { Command, Books } from '@/data/books/books';
+import { addUnit, deleteUnit, updateUnit } from '@/data/items/units';
 import { EMPTY_LETTERHEAD } from '@/domain/business';
 import { dayOf } from '@/domain/day';
-import { EMPTY_ITEM } from '@/domain/item';
+import { EMPTY_ITEM } from '@/domain/items/item';
 
 import { statements } from '../fakes/statements';
 import { must, passValues } from '../support/books';
-import { openDeviceStore, wipeDevice } from '../support/device';
+import { openDeviceBooks, wipeDevice } from '../support/device';
 import { allRows } from '../support/rows';
 
 const NOON = new Date(2027, 0, 6, 12).getTime();
 const today = dayOf(NOON);
 
 /** Fails the command at each of its statements in turn, from BEGIN to COMMIT, and then lets it through. */
-function failingEverywhere(store: Store) {
+function failingEverywhere(books: Books) {
   return async <Input, T>(command: Command<Input, T>, input: Input): Promise<T> => {
-    const before = await allRows(store);
+    const before = await allRows(books);
     for (let nth = 1; ; nth++) {
       for (const fault of ['error', 'diskFull'] as const) {
         statements.failNth(nth, fault);
-        const result = await store.write(command, input).catch((error: Error) => error);
+        const result = await books.write(command, input).catch((error: Error) => error);
         const { failed } = statements;
         statements.reset();
         if (!failed) {
           if (result instanceof Error) throw result;
           const value = must(result);
           expect(nth).toBeGreaterThan(3);
-          expect(await allRows(store)).not.toEqual(before);
+          expect(await allRows(books)).not.toEqual(before);
           return value;
         }
         const expected =
@@ -49,7 +49,7 @@ function failingEverywhere(store: Store) {
             ? { message: expect.stringContaining('I/O') }
             : { problems: [{ code: 'storageFull' }] };
         expect({ command: command.name, nth, result }).toMatchObject({ result: expected });
-        expect(await allRows(store)).toEqual(before);
+        expect(await allRows(books)).toEqual(before);
       }
     }
   };
@@ -57,8 +57,8 @@ function failingEverywhere(store: Store) {
 
 test('a failure at any statement of any command leaves the books as they were', async () => {
   await wipeDevice();
-  const store = await openDeviceStore(() => NOON);
-  const write = failingEverywhere(store);
+  const books = await openDeviceBooks(() => NOON);
+  const write = failingEverywhere(books);
   const series = { prefix: 'GP', nextNumber: '5', width: '5' };
   const reason = 'Mistake';
 
@@ -91,8 +91,8 @@ test('a failure at any statement of any command leaves the books as they were', 
   await write(saveDraft, { token: 'kept', kind: 'pass', content });
   const mistaken = await write(issuePass, { ...plain, draftToken: 'kept' });
   const reissued = await write(issuePass, { ...plain, replaces: { id: mistaken.id, reason } });
-  await write(signDocument, {
-    documentId: reissued.id,
+  await write(signRecord, {
+    recordId: reissued.id,
     kind: 'pass',
     role: 'driver',
     path: 'M10 10L30 60L50 10L70 60L90 10L110 60L130 10L150 60',
@@ -113,5 +113,5 @@ test('a failure at any statement of any command leaves the books as they were', 
   await write(raiseCount, { countId, itemId });
   await write(postCount, { countId, note: '' });
 
-  expect(await store.read(auditBooks)).toEqual([]);
+  expect(await books.read(auditBooks)).toEqual([]);
 });

@@ -1,19 +1,19 @@
-import { auditBooks } from '@/data/audit';
-import { discardCount, enterCount, postCount, startCount } from '@/data/counts';
-import { cancelInward, recordInward } from '@/data/inward';
-import { archiveItem, bringBackItem, deleteItem } from '@/data/items';
-import { createItem } from '@/data/new-items';
-import { cancelPass, issuePass } from '@/data/passes';
-import { recordReturn, writeOff } from '@/data/returns';
-import { saveSeries } from '@/data/series';
-import { adjustStock, receiveStock } from '@/data/stock';
-import type { Command, Store } from '@/data/store';
+import { auditBooks } from '@/data/audit/audit';
+import { discardCount, enterCount, postCount, startCount } from '@/data/counts/counts';
+import { cancelInward, recordInward } from '@/data/records/inward';
+import { archiveItem, bringBackItem, deleteItem } from '@/data/items/items';
+import { createItem } from '@/data/items/new-items';
+import { cancelPass, issuePass } from '@/data/records/passes';
+import { recordReturn, writeOff } from '@/data/records/returns';
+import { saveSeries } from '@/data/records/series';
+import { adjustStock, receiveStock } from '@/data/items/stock';
+import type { Command, Books } from '@/data/books/books';
 import { dayOf } from '@/domain/day';
-import { EMPTY_ITEM } from '@/domain/item';
+import { EMPTY_ITEM } from '@/domain/items/item';
 
 import { statements } from '../fakes/statements';
 import { passValues, setUpBusiness } from '../support/books';
-import { openDeviceStore, wipeDevice } from '../support/device';
+import { openDeviceBooks, wipeDevice } from '../support/device';
 import { seededRandom } from '../support/random';
 import { Model, type Amounts } from './model';
 
@@ -24,7 +24,7 @@ const typed = (amount: number) => (amount / 1000).toFixed(3);
 
 /** One thing to do to the app, and the same thing to do to the model. */
 function step<Input>(command: Command<Input, unknown>, input: Input, expected: () => boolean) {
-  return { name: command.name, input, expected, run: (store: Store) => store.write(command, input) };
+  return { name: command.name, input, expected, run: (books: Books) => books.write(command, input) };
 }
 
 function randomSteps(model: Model, seed: number) {
@@ -101,8 +101,8 @@ function randomSteps(model: Model, seed: number) {
   return () => pick<() => ReturnType<typeof step<unknown>>>(makers as never)();
 }
 
-async function expectAgreement(store: Store, model: Model) {
-  const rows = (sql: string) => store.borrow((db) => db.query(sql));
+async function expectAgreement(books: Books, model: Model) {
+  const rows = (sql: string) => books.borrow((db) => db.query(sql));
   const byItem = (pick: (paper: Model['papers'][number]) => Map<number, number> | undefined) =>
     model.papers.flatMap((paper, index) =>
       [...(pick(paper) ?? [])].sort(([a], [b]) => a - b).map((line) => [index + 1, ...line]),
@@ -124,8 +124,8 @@ test.each([1, 2])(
   'thousands of random steps, some failing part-way, agree with a plain model (seed %i)',
   async (seed) => {
     await wipeDevice();
-    const store = await openDeviceStore(() => NOON);
-    await setUpBusiness(store);
+    const books = await openDeviceBooks(() => NOON);
+    await setUpBusiness(books);
     const model = new Model();
     const nextStep = randomSteps(model, seed);
     const faults = seededRandom(-seed);
@@ -136,7 +136,7 @@ test.each([1, 2])(
       statements.reset();
       if (faults.below(5) === 0)
         statements.failNth(1 + faults.below(14), faults.pick(['error', 'diskFull'] as const));
-      const result = await run(store).catch((error) => {
+      const result = await run(books).catch((error) => {
         if (!statements.failed) throw error;
         return { ok: false };
       });
@@ -146,7 +146,7 @@ test.each([1, 2])(
       const where = JSON.stringify({ n, name, input, result });
       expect(`${where} ${result.ok}`).toBe(`${where} ${!failed && expected()}`);
       seen.add(`${name} ${failed ? 'failed' : result.ok ? 'accepted' : 'refused'}`);
-      if (n % 250 === 0) await expectAgreement(store, model);
+      if (n % 250 === 0) await expectAgreement(books, model);
     }
 
     const commands = [
@@ -164,6 +164,6 @@ test.each([1, 2])(
       ['accepted', 'refused', 'failed'].map((outcome) => `${name} ${outcome}`),
     );
     expect([...seen]).toEqual(expect.arrayContaining(outcomes));
-    expect(await store.read(auditBooks)).toEqual([]);
+    expect(await books.read(auditBooks)).toEqual([]);
   },
 );

@@ -3,7 +3,7 @@ import { Dimensions } from 'react-native';
 
 import { App } from '@/shell/App';
 
-export { openDeviceStore, wipeDevice } from './device';
+export { openDeviceBooks, wipeDevice } from './device';
 
 export const PHONE = { width: 360, height: 640 };
 export const TABLET = { width: 1280, height: 800 };

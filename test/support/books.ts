@@ -1,14 +1,14 @@
-import { saveBusiness } from '@/data/business';
-import { getStockItems } from '@/data/ledger';
-import { createItem } from '@/data/new-items';
-import { issuePass, type PassValues } from '@/data/passes';
-import type { Store } from '@/data/store';
+import { saveBusiness } from '@/data/settings/business';
+import { getStockItems } from '@/data/records/ledger';
+import { createItem } from '@/data/items/new-items';
+import { issuePass, type PassValues } from '@/data/records/passes';
+import type { Books } from '@/data/books/books';
 import { EMPTY_LETTERHEAD, type Letterhead } from '@/domain/business';
-import { EMPTY_HEADER, type DocumentLink, type Header } from '@/domain/document';
-import { EMPTY_ITEM, type ItemValues } from '@/domain/item';
+import { EMPTY_HEADER, type RecordLink, type Header } from '@/domain/records/record';
+import { EMPTY_ITEM, type ItemValues } from '@/domain/items/item';
 import type { Result } from '@/domain/problem';
 import { quantityText } from '@/domain/quantity';
-import type { SeriesValues } from '@/domain/series';
+import type { SeriesValues } from '@/domain/records/series';
 
 // A storekeeper's everyday steps through the app's own commands, for Jest, Playwright and scripts alike.
 
@@ -18,20 +18,20 @@ export function must<T>(result: Result<T>): T {
 }
 
 export async function setUpBusiness(
-  store: Store,
+  books: Books,
   letterhead: Partial<Letterhead> = {},
   series: Partial<SeriesValues> = {},
 ): Promise<void> {
   must(
-    await store.write(saveBusiness, {
+    await books.write(saveBusiness, {
       letterhead: { ...EMPTY_LETTERHEAD, name: 'Northgate Stores', ...letterhead },
       series: { values: { prefix: 'GP', nextNumber: '1', width: '5', ...series } },
     }),
   );
 }
 
-export async function addItem(store: Store, values: Partial<ItemValues> & { sku: string }): Promise<number> {
-  return must(await store.write(createItem, { ...EMPTY_ITEM, name: values.sku, ...values }));
+export async function addItem(books: Books, values: Partial<ItemValues> & { sku: string }): Promise<number> {
+  return must(await books.write(createItem, { ...EMPTY_ITEM, name: values.sku, ...values }));
 }
 
 export type Amounts = readonly (readonly [itemId: number, quantity: string | number])[];
@@ -44,16 +44,16 @@ export function passValues(amounts: Amounts, header: Partial<Header> = {}): Pass
 }
 
 export async function issue(
-  store: Store,
+  books: Books,
   amounts: Amounts,
   header: Partial<Header> = {},
-): Promise<DocumentLink> {
-  return must(await store.write(issuePass, passValues(amounts, header)));
+): Promise<RecordLink> {
+  return must(await books.write(issuePass, passValues(amounts, header)));
 }
 
 /** An item's stock as a decimal string. */
-export async function stockOf(store: Store, itemId: number): Promise<string> {
-  const item = (await store.read(getStockItems, [itemId])).get(itemId);
+export async function stockOf(books: Books, itemId: number): Promise<string> {
+  const item = (await books.read(getStockItems, [itemId])).get(itemId);
   if (!item) throw new Error(`No item ${itemId}`);
   return quantityText(item.quantity);
 }

@@ -1,16 +1,16 @@
-import { migrate } from '@/data/migrate';
-import { MIGRATIONS } from '@/data/migration-list';
-import { Store } from '@/data/store';
+import { migrate } from '@/data/books/migrate';
+import { MIGRATIONS } from '@/data/books/migration-list';
+import { Books } from '@/data/books/books';
 import { connectTo, DATABASE_NAME } from '@/platform/books/database';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { disk } from '../fakes/disk';
 import { closeAllDatabases } from '../fakes/native-sqlite';
 
 /** A store on the app's own database file, through expo-sqlite: for seeding before `launch`, and for checks after. */
-export async function openDeviceStore(now = Date.now) {
+export async function openDeviceBooks(now = Date.now) {
   const connection = connectTo(await openDatabaseAsync(DATABASE_NAME));
   await migrate(connection, MIGRATIONS);
-  return new Store(connection, { now, decimalMark: () => '.' });
+  return new Books(connection, { now, decimalMark: () => '.' });
 }
 
 /** A device on which the app has just been installed. */

@@ -3,9 +3,9 @@ import path from 'node:path';
 
 import initSqlJs, { type Database } from 'sql.js';
 
-import type { Connection } from '@/data/connection';
-import { migrate } from '@/data/migrate';
-import { Store, type Device } from '@/data/store';
+import type { Connection } from '@/data/books/connection';
+import { migrate } from '@/data/books/migrate';
+import { Books, type Device } from '@/data/books/books';
 
 const folder = path.join(__dirname, '../../src/data/migrations');
 
@@ -31,23 +31,23 @@ function connectTo(database: Database): Connection {
   };
 }
 
-export interface NodeStore {
-  store: Store;
+export interface NodeBooks {
+  books: Books;
   connection: Connection;
   /** The database as a file. */
   bytes(): Uint8Array;
 }
 
 /** The app's store on SQLite in plain Node, for scripts and for seeding the browser. */
-export async function openNodeStore(
+export async function openNodeBooks(
   options: Partial<Device> & { bytes?: Uint8Array } = {},
-): Promise<NodeStore> {
+): Promise<NodeBooks> {
   const { bytes, now = Date.now, decimalMark = () => '.' } = options;
   const database = new (await initSqlJs()).Database(bytes);
   const connection = connectTo(database);
   await migrate(connection, readMigrations());
   return {
-    store: new Store(connection, { now, decimalMark }),
+    books: new Books(connection, { now, decimalMark }),
     connection,
     bytes: () => {
       const file = database.export();

@@ -3,11 +3,11 @@ import path from 'node:path';
 
 import Papa from 'papaparse';
 
-import { issuePass } from '@/data/passes';
+import { issuePass } from '@/data/records/passes';
 import type { Problem } from '@/domain/problem';
 
 import { addItem, passValues, setUpBusiness } from './books';
-import { openNodeStore, type NodeStore } from './node-store';
+import { openNodeBooks, type NodeBooks } from './node-store';
 
 // Public dispatch histories, issued as gate passes on their own dates. The files are not part of the project.
 
@@ -68,7 +68,7 @@ export function openingFor(demand: number): number {
   return demand + (demand % 60);
 }
 
-export interface Replay extends NodeStore {
+export interface Replay extends NodeBooks {
   refused: { reference: string; problems: Problem[] }[];
   clock: { now: number };
 }
@@ -77,9 +77,9 @@ export interface Replay extends NodeStore {
 export async function replay(dispatches: readonly Dispatch[]): Promise<Replay> {
   const instant = (at: string): number => new Date(at.replace(' ', 'T')).getTime();
   const clock = { now: instant(dispatches[0]!.at) - 86_400_000 };
-  const opened = await openNodeStore({ now: () => clock.now });
-  const { store } = opened;
-  await setUpBusiness(store);
+  const opened = await openNodeBooks({ now: () => clock.now });
+  const { books } = opened;
+  await setUpBusiness(books);
 
   const wanted = new Map<string, { name: string; demand: number }>();
   for (const { sku, name, quantity } of dispatches.flatMap(({ lines }) => lines)) {
@@ -89,14 +89,14 @@ export async function replay(dispatches: readonly Dispatch[]): Promise<Replay> {
   const ids = new Map<string, number>();
   for (const [sku, { name, demand }] of wanted) {
     const stock = { opening: String(openingFor(demand)), threshold: String(REPLAY_THRESHOLD) };
-    ids.set(sku, await addItem(store, { sku, name, ...stock }));
+    ids.set(sku, await addItem(books, { sku, name, ...stock }));
   }
 
   const refused: Replay['refused'] = [];
   for (const { reference, receiver, at, lines } of dispatches) {
     clock.now = instant(at);
     const amounts = lines.map(({ sku, quantity }) => [ids.get(sku)!, quantity] as const);
-    const issued = await store.write(issuePass, passValues(amounts, { partyName: receiver, reference }));
+    const issued = await books.write(issuePass, passValues(amounts, { partyName: receiver, reference }));
     if (!issued.ok) refused.push({ reference, problems: issued.problems });
   }
   return { ...opened, refused, clock };

@@ -1,8 +1,8 @@
-import type { Store } from '@/data/store';
+import type { Books } from '@/data/books/books';
 
 /** Every row of every table, to prove that something changed nothing. */
-export function allRows(store: Store) {
-  return store.borrow(async (connection) => {
+export function allRows(books: Books) {
+  return books.borrow(async (connection) => {
     const tables = await connection.query(
       "SELECT name FROM sqlite_schema WHERE type = 'table' ORDER BY name",
     );

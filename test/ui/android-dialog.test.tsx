@@ -2,8 +2,8 @@ import { act, render, screen } from '@testing-library/react-native';
 import { Platform, TextInput, type ModalProps } from 'react-native';
 
 import { Frame } from '@/shell/Frame';
-import { Dialog } from '@/ui/Dialog';
-import { TextField } from '@/ui/TextField';
+import { Dialog } from '@/ui/overlays/Dialog';
+import { TextField } from '@/ui/controls/TextField';
 
 let mockWindow: ModalProps;
 jest.mock('react-native/Libraries/Modal/Modal', () => ({

@@ -3,14 +3,14 @@ import type { ReactElement } from 'react';
 import { AccessibilityInfo, DeviceEventEmitter, Text } from 'react-native';
 
 import { Frame } from '@/shell/Frame';
-import { AboveKeyboard } from '@/ui/AboveKeyboard';
-import { Problems } from '@/ui/Banner';
-import { Button } from '@/ui/Button';
-import { CalendarDialog } from '@/ui/CalendarDialog';
-import { Dialog } from '@/ui/Dialog';
-import { useNotify } from '@/ui/Notices';
-import { Screen } from '@/ui/Screen';
-import { SwitchRow } from '@/ui/SwitchRow';
+import { AboveKeyboard } from '@/ui/layout/AboveKeyboard';
+import { Problems } from '@/ui/layout/Banner';
+import { Button } from '@/ui/controls/Button';
+import { CalendarDialog } from '@/ui/overlays/CalendarDialog';
+import { Dialog } from '@/ui/overlays/Dialog';
+import { useNotify } from '@/ui/overlays/Notices';
+import { Screen } from '@/ui/layout/Screen';
+import { SwitchRow } from '@/ui/controls/SwitchRow';
 
 import { press } from '../support/app';
 

@@ -1,5 +1,5 @@
 import { keepEveryKind } from '../../../test/backup/every-kind';
-import { openNodeStore } from '../../../test/support/node-store';
+import { openNodeBooks } from '../../../test/support/node-store';
 import { seedDatabase } from '../../support/database';
 import type { Guide } from './guide';
 
@@ -44,10 +44,10 @@ export async function emptyStore(guide: Guide) {
 
 export async function safekeeping(guide: Guide) {
   const { app, page, exactly, see, at, open, visit, back, close } = guide;
-  const { store, bytes } = await openNodeStore();
-  await keepEveryKind(store);
-  const books = bytes();
-  await seedDatabase(page, books);
+  const { books, bytes } = await openNodeBooks();
+  await keepEveryKind(books);
+  const file = bytes();
+  await seedDatabase(page, file);
   await exactly('common.tabs.settings');
   await open('settings.rows.backup');
   const backup = await app.download(() => exactly('backup.make.download'));
@@ -63,7 +63,7 @@ export async function safekeeping(guide: Guide) {
   await see('backup.confirm.holds');
   await at('confirm restore');
 
-  await seedDatabase(page, books.slice().fill(0, 0, 4096));
+  await seedDatabase(page, file.slice().fill(0, 0, 4096));
   await see('backup.recovery.heading');
   await at('recovery');
   await visit('backup.recovery.startEmpty', close);

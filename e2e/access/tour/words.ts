@@ -1,15 +1,13 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
-
 import type { Language } from '@/domain/language';
 import { en } from '@/i18n/en/catalogue';
-
-const TRANSLATIONS = path.join(__dirname, '../../../src/i18n/translations');
+import ar from '@/i18n/translations/ar';
+import es from '@/i18n/translations/es';
+import hi from '@/i18n/translations/hi';
+import ur from '@/i18n/translations/ur';
 
 /** Finds controls by catalogue key, so that one tour serves every language. */
 export function wordsOf(language: Language) {
-  const translated =
-    language === 'en' ? en : JSON.parse(readFileSync(`${TRANSLATIONS}/${language}.json`, 'utf8'));
+  const translated = { ar, en, es, hi, ur }[language];
   const word = (key: string): string => {
     const lookUp = (catalogue: any) => key.split('.').reduce((part, name) => part?.[name], catalogue);
     const found = lookUp(translated) ?? lookUp(en);

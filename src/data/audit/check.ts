@@ -1,8 +1,8 @@
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
-import type { Finding } from '@/domain/finding';
+import type { Finding } from '@/domain/audit/finding';
 
-import type { Db } from '../store';
+import type { Db } from '../books/books';
 
 /** The rows whose id is above `after`, up to and including `upTo`. */
 export interface IdRange {

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 
-import type { Db } from '../store';
 import { within, type Check } from './check';
+import type { Db } from '../books/books';
 
 /** SQLite's own `foreign_key_check` cannot be run a range at a time. */
 export async function foreignKeyChecks(db: Db): Promise<Check[]> {

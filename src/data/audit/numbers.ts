@@ -1,11 +1,11 @@
 import { sql, type SQL } from 'drizzle-orm';
 
-import { DOCUMENT_KINDS } from '@/domain/document';
-import type { Finding } from '@/domain/finding';
-import { documentNumber } from '@/domain/series';
+import type { Finding } from '@/domain/audit/finding';
+import { RECORD_KINDS } from '@/domain/records/record';
+import { recordNumber } from '@/domain/records/series';
 
-import type { Db } from '../store';
 import { MAX_FINDINGS, within, type Check } from './check';
+import type { Db } from '../books/books';
 
 /** `runs` selects `series_id`, `first` and `last`. */
 async function runsAsFindings(
@@ -18,8 +18,8 @@ async function runsAsFindings(
     WHERE r.first <= r.last LIMIT ${MAX_FINDINGS}`);
   return rows.map(([prefix, width, first, last]) => ({
     code,
-    first: documentNumber({ prefix, width }, first),
-    last: documentNumber({ prefix, width }, last),
+    first: recordNumber({ prefix, width }, first),
+    last: recordNumber({ prefix, width }, last),
   }));
 }
 
@@ -64,5 +64,5 @@ export const numberChecks: Check[] = [
 
 export async function everyKindHasSeries(db: Db): Promise<Finding[]> {
   const kinds = await db.values(sql`SELECT kind FROM series WHERE current = 1`);
-  return kinds.length === DOCUMENT_KINDS.length ? [] : [{ code: 'noSeries' }];
+  return kinds.length === RECORD_KINDS.length ? [] : [{ code: 'noSeries' }];
 }

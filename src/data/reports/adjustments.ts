@@ -3,9 +3,6 @@ import { and, eq, inArray, lte, min, sql, type SQL } from 'drizzle-orm';
 import type { Quantity } from '@/domain/quantity';
 import { uniqueKey } from '@/domain/text';
 
-import { items, movements, units } from '../schema';
-import { inSet } from '../sets';
-import type { Db } from '../store';
 import { ledgerRows, type LedgerRow } from './item-ledger';
 import {
   boundsOf,
@@ -17,6 +14,9 @@ import {
   type ReportArgs,
 } from './reading';
 import { deliver, entry, gather, inBatches, inKeyOrder } from './stages';
+import type { Db } from '../books/books';
+import { inSet } from '../books/sets';
+import { items, movements, units } from '../schema';
 
 export interface ReasonGroup {
   /** As first typed. Null stands for the differences that stock counts found. */
@@ -60,11 +60,11 @@ function sumsIn(db: Db, inSlice: SQL, cut: Cut): Promise<ReasonSum[]> {
 }
 
 /** Adjustments and count differences, with those of one reason together, whatever its case. */
-export async function* adjustmentsByReason(store: Reader, { period }: ReportArgs): Batches<AdjustmentRow> {
-  const cut = await store.read(takeCut);
+export async function* adjustmentsByReason(books: Reader, { period }: ReportArgs): Batches<AdjustmentRow> {
+  const cut = await books.read(takeCut);
   const groups = new Map<string, ReasonGroup>();
   yield* gather(
-    inTimeSlices(store, movements.createdAt, boundsOf(period), (db, inSlice) => sumsIn(db, inSlice, cut)),
+    inTimeSlices(books, movements.createdAt, boundsOf(period), (db, inSlice) => sumsIn(db, inSlice, cut)),
     ({ reason, unit, added, removed, ids }) => {
       const key = reason === null ? '' : `:${uniqueKey(reason)}`;
       const group = entry(groups, key, { reason, movementIds: [], byUnit: new Map() });
@@ -79,7 +79,7 @@ export async function* adjustmentsByReason(store: Reader, { period }: ReportArgs
     group.movementIds.sort((a, b) => a - b).map((movementId) => ({ movementId, group })),
   );
   yield* deliver(
-    inBatches(store, inOrder, async (db, some) => {
+    inBatches(books, inOrder, async (db, some) => {
       const ids = some.map(({ movementId }) => movementId);
       const rows = await ledgerRows(db, inSet(movements.id, ids));
       const byId = new Map(rows.map((row) => [row.id, row]));

@@ -3,9 +3,6 @@ import { and, count, eq, lte, not, sql } from 'drizzle-orm';
 import { MAX_LINES } from '@/domain/limits';
 import type { Quantity } from '@/domain/quantity';
 
-import { documents, items, lines } from '../schema';
-import { jsonRows } from '../sets';
-import type { Db } from '../store';
 import {
   boundsOf,
   cancelledAtCut,
@@ -18,6 +15,9 @@ import {
 } from './reading';
 import { SLICE_ROWS } from './sizes';
 import { deliver, entry, gather, inBatches, inKeyOrder } from './stages';
+import type { Db } from '../books/books';
+import { jsonRows } from '../books/sets';
+import { records, items, lines } from '../schema';
 
 const PASSES_PER_BATCH = Math.ceil(SLICE_ROWS / MAX_LINES);
 
@@ -57,7 +57,7 @@ function sumLines(db: Db, passes: [passId: number, receiver: number][]): Promise
     .from(sql`${jsonRows(passes)} AS pass`)
     .crossJoin(lines)
     .crossJoin(items)
-    .where(and(eq(lines.documentId, sql`pass.value ->> 0`), eq(items.id, lines.itemId)))
+    .where(and(eq(lines.recordId, sql`pass.value ->> 0`), eq(items.id, lines.itemId)))
     .groupBy(receiver, lines.itemId)
     .orderBy(receiver);
 }
@@ -68,16 +68,16 @@ function finish({ passIds, ...receiver }: Receiver, sums: Map<number, Dispatched
 }
 
 /** What each receiver was sent on the period's passes, leaving out the cancelled ones. */
-export async function* dispatchByReceiver(store: Reader, { period }: ReportArgs): Batches<DispatchRow> {
-  const cut = await store.read(takeCut);
+export async function* dispatchByReceiver(books: Reader, { period }: ReportArgs): Batches<DispatchRow> {
+  const cut = await books.read(takeCut);
   const byKey = new Map<string, Receiver>();
-  const { id, partyKey, partyName, partyCompany } = documents;
+  const { id, partyKey, partyName, partyCompany } = records;
   yield* gather(
-    inTimeSlices(store, documents.issuedAt, boundsOf(period), (db, inSlice) =>
+    inTimeSlices(books, records.issuedAt, boundsOf(period), (db, inSlice) =>
       db
         .select({ partyKey, partyName, partyCompany, ids: sql<string>`json_group_array(${id})` })
-        .from(documents)
-        .where(and(inSlice, isPass, lte(sql`+${id}`, cut.document), not(cancelledAtCut(cut))))
+        .from(records)
+        .where(and(inSlice, isPass, lte(sql`+${id}`, cut.record), not(cancelledAtCut(cut))))
         .groupBy(sql`+${partyKey}`),
     ),
     ({ ids, ...party }) => {
@@ -94,7 +94,7 @@ export async function* dispatchByReceiver(store: Reader, { period }: ReportArgs)
   const passes = receivers.flatMap(({ passIds }, index) =>
     passIds.map((passId): [number, number] => [passId, index]),
   );
-  yield* deliver(inBatches(store, passes, sumLines, PASSES_PER_BATCH), (sums) => {
+  yield* deliver(inBatches(books, passes, sumLines, PASSES_PER_BATCH), (sums) => {
     const rows: DispatchRow[] = [];
     for (const { receiver, ...more } of sums) {
       if (receiver !== open.receiver) {

@@ -1,10 +1,8 @@
 import { and, between, eq, lte, sql, type SQL } from 'drizzle-orm';
 
+import type { MovementType } from '@/domain/items/stock';
 import type { Quantity } from '@/domain/quantity';
-import type { MovementType } from '@/domain/stock';
 
-import { documents, items, movements, units } from '../schema';
-import type { Db } from '../store';
 import { quickRows } from './quick-rows';
 import {
   boundsOf,
@@ -16,6 +14,8 @@ import {
   type ReportArgs,
 } from './reading';
 import { BATCH_ROWS, SLICE_ROWS } from './sizes';
+import type { Db } from '../books/books';
+import { records, items, movements, units } from '../schema';
 
 export interface LedgerRow {
   id: number;
@@ -28,7 +28,7 @@ export interface LedgerRow {
   sku: string;
   name: string;
   unit: string;
-  documentId: number | null;
+  recordId: number | null;
   number: string | null;
   partyName: string | null;
   partyCompany: string | null;
@@ -45,10 +45,10 @@ const LEDGER_FIELDS = {
   sku: items.sku,
   name: items.name,
   unit: units.code,
-  documentId: movements.documentId,
-  number: documents.number,
-  partyName: documents.partyName,
-  partyCompany: documents.partyCompany,
+  recordId: movements.recordId,
+  number: records.number,
+  partyName: records.partyName,
+  partyCompany: records.partyCompany,
 };
 
 /** Up to a batch of movements, in order of entry. */
@@ -56,7 +56,7 @@ export function ledgerRows(db: Db, where: SQL | undefined): Promise<LedgerRow[]>
   const query = db
     .select(LEDGER_FIELDS)
     .from(movements)
-    .leftJoin(documents, eq(documents.id, movements.documentId))
+    .leftJoin(records, eq(records.id, movements.recordId))
     .crossJoin(items)
     .crossJoin(units)
     .where(and(where, eq(items.id, movements.itemId), eq(units.id, items.unitId)))
@@ -67,14 +67,14 @@ export function ledgerRows(db: Db, where: SQL | undefined): Promise<LedgerRow[]>
 
 /** The period's movements: all of them, one item's, or one party's. */
 export async function* itemLedger(
-  store: Reader,
+  books: Reader,
   { period, itemId, partyKey }: ReportArgs,
 ): Batches<LedgerRow> {
   const bounds = boundsOf(period);
-  const cut = await store.read(takeCut);
+  const cut = await books.read(takeCut);
   // After a clock was set back the period's movements are not one run of ids, but they lie between these two.
   let [first, last] = [Infinity, 0];
-  const spans = inTimeSlices(store, movements.createdAt, bounds, (db, inSlice) =>
+  const spans = inTimeSlices(books, movements.createdAt, bounds, (db, inSlice) =>
     db
       .select({
         low: sql<number | null>`min(${movements.id})`,
@@ -92,12 +92,12 @@ export async function* itemLedger(
   const wanted = and(
     within(sql`+${movements.createdAt}`, bounds),
     itemId === undefined ? undefined : eq(movements.itemId, itemId),
-    partyKey === undefined ? undefined : eq(sql`+${documents.partyKey}`, partyKey),
+    partyKey === undefined ? undefined : eq(sql`+${records.partyKey}`, partyKey),
   );
   for (let from = first; from <= last;) {
     // An item's movements have an index. Other filters look at every row, so each query gets a short stretch.
     const to = itemId === undefined ? Math.min(last, from + SLICE_ROWS) : last;
-    const rows = await store.read(ledgerRows, and(between(movements.id, from, to), wanted));
+    const rows = await books.read(ledgerRows, and(between(movements.id, from, to), wanted));
     from = (rows[BATCH_ROWS - 1]?.id ?? to) + 1;
     yield { rows, done: (from - first) / (last + 1 - first) };
   }

@@ -2,9 +2,9 @@ import { sql } from 'drizzle-orm';
 
 import { periodBounds, shiftDay, type Day } from '@/domain/day';
 
-import { jsonRows } from '../sets';
-import type { Db } from '../store';
 import { isPass } from './reading';
+import type { Db } from '../books/books';
+import { jsonRows } from '../books/sets';
 
 const CHARTED_DAYS = 14;
 

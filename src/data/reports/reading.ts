@@ -2,13 +2,13 @@ import { and, gte, lt, sql, type SQL } from 'drizzle-orm';
 
 import { periodBounds, type Period } from '@/domain/day';
 
-import { documents, movements } from '../schema';
-import type { Db, Store } from '../store';
+import type { Db, Books } from '../books/books';
+import { records, movements } from '../schema';
 import { SLICE_ROWS } from './sizes';
 
 // A report is read in many short queries, so that an Issue never waits for it. A cut keeps it consistent.
 
-export type Reader = Pick<Store, 'read'>;
+export type Reader = Pick<Books, 'read'>;
 
 export interface ReportArgs {
   /** Null means any date. */
@@ -26,21 +26,21 @@ export interface Batch<Row> {
 }
 
 export type Batches<Row> = AsyncGenerator<Batch<Row>, void>;
-export type ReportSource<Row> = (store: Reader, args: ReportArgs) => Batches<Row>;
+export type ReportSource<Row> = (books: Reader, args: ReportArgs) => Batches<Row>;
 
 /** The newest ids when a report began. Ids only rise, so everything entered later lies above them. */
 export interface Cut {
   item: number;
-  document: number;
+  record: number;
   movement: number;
 }
 
 export async function takeCut(db: Db): Promise<Cut> {
-  const [item, document, movement] = await db.get<[number, number, number]>(sql`
+  const [item, record, movement] = await db.get<[number, number, number]>(sql`
     SELECT (SELECT coalesce(max(id), 0) FROM items),
            (SELECT coalesce(max(id), 0) FROM documents),
            (SELECT coalesce(max(id), 0) FROM movements)`);
-  return { item, document, movement };
+  return { item, record, movement };
 }
 
 /** True of a row of `documents` that was already cancelled at the cut. */
@@ -50,7 +50,7 @@ export function cancelledAtCut(cut: Cut): SQL {
 }
 
 /** The plus keeps SQLite from the index on kind, which nearly every document would match. */
-export const isPass = sql`+${documents.kind} = 'pass'`;
+export const isPass = sql`+${records.kind} = 'pass'`;
 
 export interface Bounds {
   start: number;
@@ -63,7 +63,7 @@ export function boundsOf(period: Period | null): Bounds {
   return period ? periodBounds(period) : ALL_TIME;
 }
 
-type TimeColumn = typeof movements.createdAt | typeof documents.issuedAt;
+type TimeColumn = typeof movements.createdAt | typeof records.issuedAt;
 
 export function within(column: TimeColumn | SQL, { start, end }: Bounds): SQL {
   return and(gte(sql`${column}`, start), lt(sql`${column}`, end)) as SQL;
@@ -82,18 +82,18 @@ function survey(db: Db, column: TimeColumn, bounds: Bounds): Promise<(number | n
 
 /** Cuts a stretch of time into slices of about `SLICE_ROWS` rows, and runs the query on each in turn. */
 export async function* inTimeSlices<T>(
-  store: Reader,
+  books: Reader,
   column: TimeColumn,
   bounds: Bounds,
   query: (db: Db, inSlice: SQL) => Promise<T[]>,
 ): Batches<T> {
   let whole: Bounds | undefined;
   for (let rest = bounds; rest.start < rest.end;) {
-    const [first = null, last = null, next = null] = await store.read((db) => survey(db, column, rest));
+    const [first = null, last = null, next = null] = await books.read((db) => survey(db, column, rest));
     if (first === null || last === null) return;
     whole ??= { start: first, end: last + 1 };
     const slice = { start: first, end: next === null ? whole.end : Math.max(next, first + 1) };
-    const rows = await store.read((db) => query(db, within(column, slice)));
+    const rows = await books.read((db) => query(db, within(column, slice)));
     rest = { start: slice.end, end: whole.end };
     yield { rows, done: (slice.end - whole.start) / (whole.end - whole.start) };
   }

@@ -1,10 +1,7 @@
 import { and, between, eq, lte, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
-import { documentNumber } from '@/domain/series';
+import { recordNumber } from '@/domain/records/series';
 
-import { documents, gaps, series } from '../schema';
-import type { StoredSeries } from '../series';
-import type { Db } from '../store';
 import { quickRows } from './quick-rows';
 import {
   boundsOf,
@@ -20,6 +17,9 @@ import {
 } from './reading';
 import { BATCH_ROWS } from './sizes';
 import { entry } from './stages';
+import type { Db } from '../books/books';
+import type { StoredSeries } from '../records/series';
+import { records, gaps, series } from '../schema';
 
 type Gap = typeof gaps.$inferSelect;
 type PassFacts =
@@ -37,7 +37,7 @@ type PassFacts =
   | 'cancelReason'
   | 'seal';
 
-export interface RegisterPass extends Pick<typeof documents.$inferSelect, PassFacts> {
+export interface RegisterPass extends Pick<typeof records.$inferSelect, PassFacts> {
   entry: 'pass';
   /** Numbered between two passes of the period but dated outside it, as happens when the clock is changed. */
   outsidePeriod: boolean;
@@ -80,8 +80,8 @@ async function passesIn(
   bounds: Bounds,
   cut: Cut,
 ): Promise<RegisterPass[]> {
-  const { id, sequence, number, issuedAt, utcOffset, partyName, partyCompany, vehicleNo } = documents;
-  const { reference, lineCount, cancelledAt, cancelReason, seal } = documents;
+  const { id, sequence, number, issuedAt, utcOffset, partyName, partyCompany, vehicleNo } = records;
+  const { reference, lineCount, cancelledAt, cancelReason, seal } = records;
   const onceCancelled = <T>(column: SQLWrapper): SQL<T | null> =>
     sql`iif(${cancelledAtCut(cut)}, ${column}, NULL)`;
   const fields = {
@@ -92,8 +92,8 @@ async function passesIn(
   };
   const query = db
     .select(fields)
-    .from(documents)
-    .where(and(eq(documents.seriesId, seriesId), between(sequence, span.first, span.last)))
+    .from(records)
+    .where(and(eq(records.seriesId, seriesId), between(sequence, span.first, span.last)))
     .orderBy(sequence)
     .limit(BATCH_ROWS);
   return (await quickRows(fields, query)).map((pass) =>
@@ -112,8 +112,8 @@ function explain(of: StoredSeries, recorded: Gap[], span: Span): RegisterGap[] {
     if (last < next) return;
     rows.push({
       entry: 'gap',
-      first: documentNumber(of, next),
-      last: documentNumber(of, last),
+      first: recordNumber(of, next),
+      last: recordNumber(of, last),
       count: last - next + 1,
       reason: gap?.reason ?? 'missing',
       recordedAt: gap?.createdAt ?? null,
@@ -137,9 +137,9 @@ async function registerBasis(db: Db): Promise<{ cut: Cut; allSeries: StoredSerie
 }
 
 /** For each series, every number from the period's first to its last: as a pass, or within a gap. */
-export async function* passRegister(store: Reader, { period }: ReportArgs): Batches<RegisterRow> {
+export async function* passRegister(books: Reader, { period }: ReportArgs): Batches<RegisterRow> {
   const bounds = boundsOf(period);
-  const { cut, allSeries, allGaps } = await store.read(registerBasis);
+  const { cut, allSeries, allGaps } = await books.read(registerBasis);
   const spans = new Map<number, Span>();
   const include = ({ seriesId, first, last }: Span & { seriesId: number }): void => {
     const span = entry(spans, seriesId, { first, last });
@@ -147,12 +147,12 @@ export async function* passRegister(store: Reader, { period }: ReportArgs): Batc
     span.last = Math.max(span.last, last);
   };
   allGaps.filter(({ createdAt }) => createdAt >= bounds.start && createdAt < bounds.end).forEach(include);
-  const { id, seriesId, sequence } = documents;
-  for await (const { rows } of inTimeSlices(store, documents.issuedAt, bounds, (db, inSlice) =>
+  const { id, seriesId, sequence } = records;
+  for await (const { rows } of inTimeSlices(books, records.issuedAt, bounds, (db, inSlice) =>
     db
       .select({ seriesId, first: sql<number>`min(${sequence})`, last: sql<number>`max(${sequence})` })
-      .from(documents)
-      .where(and(inSlice, isPass, lte(sql`+${id}`, cut.document)))
+      .from(records)
+      .where(and(inSlice, isPass, lte(sql`+${id}`, cut.record)))
       .groupBy(sql`+${seriesId}`),
   )) {
     rows.forEach(include);
@@ -162,9 +162,9 @@ export async function* passRegister(store: Reader, { period }: ReportArgs): Batc
   const used = allSeries.filter((each) => spans.has(each.id));
   for (const [index, of] of used.entries()) {
     const recorded = allGaps.filter((gap) => gap.seriesId === of.id);
-    const { first, last } = await store.read((db) => widen(db, of, recorded, spans.get(of.id) as Span));
+    const { first, last } = await books.read((db) => widen(db, of, recorded, spans.get(of.id) as Span));
     for (let next = first; next <= last;) {
-      const passes = await store.read((db) => passesIn(db, of.id, { first: next, last }, bounds, cut));
+      const passes = await books.read((db) => passesIn(db, of.id, { first: next, last }, bounds, cut));
       const rows: RegisterRow[] = [];
       for (const pass of passes) {
         rows.push(...explain(of, recorded, { first: next, last: pass.sequence - 1 }), pass);

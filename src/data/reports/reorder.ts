@@ -1,13 +1,9 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { and, eq, lte, min, not, sql, type SQL } from 'drizzle-orm';
 
+import type { StockItem } from '@/domain/items/stock';
 import type { Quantity } from '@/domain/quantity';
-import type { StockItem } from '@/domain/stock';
 
-import { stockItemColumns } from '../ledger';
-import { documents, isLow, items, movements, units } from '../schema';
-import { inSet } from '../sets';
-import type { Db } from '../store';
 import {
   boundsOf,
   cancelledAtCut,
@@ -20,6 +16,10 @@ import {
 } from './reading';
 import { BATCH_ROWS } from './sizes';
 import { gather } from './stages';
+import type { Db } from '../books/books';
+import { inSet } from '../books/sets';
+import { stockItemColumns } from '../records/ledger';
+import { records, isLow, items, movements, units } from '../schema';
 
 export interface ReorderRow extends StockItem {
   /** What would bring the stock back to its threshold. */
@@ -52,14 +52,14 @@ function issuedIn(
   return db
     .select({ itemId, issued: sql<number>`-sum(${movements.delta})` })
     .from(movements)
-    .crossJoin(documents)
+    .crossJoin(records)
     .where(
       and(
         inSlice,
         eq(movements.type, 'issue'),
         inSet(itemId, itemIds),
         lte(sql`+${movements.id}`, cut.movement),
-        eq(documents.id, movements.documentId),
+        eq(records.id, movements.recordId),
         not(cancelledAtCut(cut)),
       ),
     )
@@ -67,15 +67,15 @@ function issuedIn(
 }
 
 /** The items that are low now, those that run out soonest first. The period sets the rate of issue. */
-export async function* reorderList(store: Reader, { period, now }: ReportArgs): Batches<ReorderRow> {
+export async function* reorderList(books: Reader, { period, now }: ReportArgs): Batches<ReorderRow> {
   const bounds = boundsOf(period);
-  const { cut, low, firstEntry } = await store.read(reorderBasis);
+  const { cut, low, firstEntry } = await books.read(reorderBasis);
   if (low.length === 0) return;
 
   const issuedOf = new Map<number, Quantity>();
   const ids = low.map((item) => item.id);
   yield* gather(
-    inTimeSlices(store, movements.createdAt, bounds, (db, inSlice) => issuedIn(db, inSlice, ids, cut)),
+    inTimeSlices(books, movements.createdAt, bounds, (db, inSlice) => issuedIn(db, inSlice, ids, cut)),
     ({ itemId, issued }) => issuedOf.set(itemId, (issuedOf.get(itemId) ?? 0) + issued),
   );
 

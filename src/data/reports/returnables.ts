@@ -4,12 +4,12 @@ import { and, eq, sql } from 'drizzle-orm';
 import { dayStart, type Day } from '@/domain/day';
 import type { Quantity } from '@/domain/quantity';
 
-import { documents, lines, outstanding } from '../schema';
+import { records, lines, outstanding } from '../schema';
 import { boundsOf, within, type Batches, type Reader, type ReportArgs } from './reading';
 import { BATCH_ROWS } from './sizes';
 
 export interface ReturnableRow extends Pick<
-  typeof documents.$inferSelect,
+  typeof records.$inferSelect,
   'number' | 'issuedAt' | 'utcOffset' | 'partyName' | 'partyCompany' | 'partyPhone' | 'purpose'
 > {
   passId: number;
@@ -24,20 +24,20 @@ export interface ReturnableRow extends Pick<
 }
 
 /** The lines still out on passes issued in the period, the longest overdue first. */
-export async function* openReturnables(store: Reader, { period, now }: ReportArgs): Batches<ReturnableRow> {
+export async function* openReturnables(books: Reader, { period, now }: ReportArgs): Batches<ReturnableRow> {
   // One query: `outstanding` holds only open lines, and a return changes it in place, so no cut could cover it.
-  const open = await store.read((db) =>
+  const open = await books.read((db) =>
     db
       .select({
-        passId: documents.id,
-        number: documents.number,
-        issuedAt: documents.issuedAt,
-        utcOffset: documents.utcOffset,
-        partyName: documents.partyName,
-        partyCompany: documents.partyCompany,
-        partyPhone: documents.partyPhone,
-        purpose: documents.purpose,
-        dueOn: sql<Day>`${documents.dueOn}`,
+        passId: records.id,
+        number: records.number,
+        issuedAt: records.issuedAt,
+        utcOffset: records.utcOffset,
+        partyName: records.partyName,
+        partyCompany: records.partyCompany,
+        partyPhone: records.partyPhone,
+        purpose: records.purpose,
+        dueOn: sql<Day>`${records.dueOn}`,
         sku: lines.sku,
         name: lines.name,
         unit: lines.unit,
@@ -45,17 +45,17 @@ export async function* openReturnables(store: Reader, { period, now }: ReportArg
         stillOut: outstanding.quantity,
       })
       .from(outstanding)
-      .crossJoin(documents)
+      .crossJoin(records)
       .crossJoin(lines)
       .where(
         and(
-          eq(documents.id, outstanding.documentId),
-          eq(lines.documentId, outstanding.documentId),
+          eq(records.id, outstanding.recordId),
+          eq(lines.recordId, outstanding.recordId),
           eq(lines.itemId, outstanding.itemId),
-          within(documents.issuedAt, boundsOf(period)),
+          within(records.issuedAt, boundsOf(period)),
         ),
       )
-      .orderBy(documents.dueOn, documents.id, lines.position),
+      .orderBy(records.dueOn, records.id, lines.position),
   );
   for (let from = 0; from < open.length; from += BATCH_ROWS) {
     const rows = open.slice(from, from + BATCH_ROWS).map((line) => ({

@@ -1,19 +1,19 @@
-import type { Db } from '../store';
 import type { Batches, Reader } from './reading';
 import { BATCH_ROWS } from './sizes';
+import type { Db } from '../books/books';
 
 // Most reports first add up the period's rows, and then give out their own rows in order.
 
 /** Runs the query on each batch of a list in turn. */
 export async function* inBatches<Key, Row>(
-  store: Reader,
+  books: Reader,
   keys: readonly Key[],
   query: (db: Db, some: Key[]) => Promise<Row[]>,
   size = BATCH_ROWS,
 ): Batches<Row> {
   for (let from = 0; from < keys.length; from += size) {
     const some = keys.slice(from, from + size);
-    yield { rows: await store.read(query, some), done: (from + some.length) / keys.length };
+    yield { rows: await books.read(query, some), done: (from + some.length) / keys.length };
   }
 }
 

@@ -1,11 +1,8 @@
 import { eq, inArray, sql, type SQL } from 'drizzle-orm';
 
+import { MOVEMENT_TYPES, type MovementType } from '@/domain/items/stock';
 import type { Quantity } from '@/domain/quantity';
-import { MOVEMENT_TYPES, type MovementType } from '@/domain/stock';
 
-import { categories, items, movements, units } from '../schema';
-import { jsonRows } from '../sets';
-import type { Db } from '../store';
 import { quickRows } from './quick-rows';
 import {
   ALL_TIME,
@@ -18,6 +15,9 @@ import {
   type ReportArgs,
 } from './reading';
 import { deliver, entry, gather, inBatches } from './stages';
+import type { Db } from '../books/books';
+import { jsonRows } from '../books/sets';
+import { categories, items, movements, units } from '../schema';
 
 type Flow = 'in' | 'out' | 'adjusted';
 
@@ -101,12 +101,12 @@ function itemsAtCut(db: Db, ids: number[], cut: Cut): Promise<ItemAtCut[]> {
 }
 
 /** Works back from today's stock, so that a recent period never reads the years before it. */
-export async function* stockSummary(store: Reader, { period }: ReportArgs): Batches<SummaryRow> {
+export async function* stockSummary(books: Reader, { period }: ReportArgs): Batches<SummaryRow> {
   const { start, end } = boundsOf(period);
-  const cut = await store.read(takeCut);
+  const cut = await books.read(takeCut);
   const changesOf = new Map<number, Changes>();
   yield* gather(
-    inTimeSlices(store, movements.createdAt, { ...ALL_TIME, start }, (db, inSlice) =>
+    inTimeSlices(books, movements.createdAt, { ...ALL_TIME, start }, (db, inSlice) =>
       changesIn(db, inSlice, end, cut),
     ),
     ([itemId, came, went, adjusted, later]) => {
@@ -127,9 +127,9 @@ export async function* stockSummary(store: Reader, { period }: ReportArgs): Batc
     if (idle && (item.archived || item.createdAt >= end)) return null;
     return { itemId, sku, name, category, unit, opening, in: came, out: 0 - went, adjusted, closing };
   }
-  const ids = await store.read(itemIdsByName, cut);
+  const ids = await books.read(itemIdsByName, cut);
   yield* deliver(
-    inBatches(store, ids, (db, some) => itemsAtCut(db, some, cut)),
+    inBatches(books, ids, (db, some) => itemsAtCut(db, some, cut)),
     (rows) => rows.map(summarise).filter((row) => row !== null),
   );
 }

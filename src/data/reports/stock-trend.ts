@@ -1,11 +1,11 @@
 import { desc, eq } from 'drizzle-orm';
 
+import type { StockItem } from '@/domain/items/stock';
 import type { Quantity } from '@/domain/quantity';
-import type { StockItem } from '@/domain/stock';
 
-import { getStockItems } from '../ledger';
+import type { Db } from '../books/books';
+import { getStockItems } from '../records/ledger';
 import { movements } from '../schema';
-import type { Db } from '../store';
 
 /** About one for each point of a phone's width. Thinning a longer stretch would hide its stock-outs. */
 const CHARTED_MOVEMENTS = 400;

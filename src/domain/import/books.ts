@@ -1,7 +1,7 @@
-import type { CheckedItem } from '../item';
-import type { UnitTies } from '../item-edit';
+import type { CheckedItem } from '../items/item';
+import type { UnitTies } from '../items/item-edit';
+import type { StockItem } from '../items/stock';
 import type { Unit } from '../quantity';
-import type { StockItem } from '../stock';
 
 /** An item that the store already has. */
 export interface KnownItem extends StockItem, UnitTies, Pick<CheckedItem, 'barcode' | 'category' | 'notes'> {

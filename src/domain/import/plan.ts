@@ -1,5 +1,5 @@
-import type { CheckedItem } from '../item';
-import { unitChangeProblem } from '../item-edit';
+import type { CheckedItem } from '../items/item';
+import { unitChangeProblem } from '../items/item-edit';
 import { pacer, type Watcher } from '../pace';
 import { ok, refuse, type Problem, type Result } from '../problem';
 import { MAX_QUANTITY, type Quantity } from '../quantity';

@@ -1,4 +1,4 @@
-import { checkItem, type CheckedItem, type ItemValues } from '../item';
+import { checkItem, type CheckedItem, type ItemValues } from '../items/item';
 import { problemsOf, type Problem } from '../problem';
 import { quantityText, type Unit } from '../quantity';
 import { cleanText, uniqueKey } from '../text';

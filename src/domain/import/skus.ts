@@ -1,4 +1,4 @@
-import { NOT_SKU_CHARACTERS } from '../item';
+import { NOT_SKU_CHARACTERS } from '../items/item';
 import type { Problem } from '../problem';
 import { cleanText, uniqueKey } from '../text';
 import type { KnownItem } from './books';

@@ -1,26 +1,26 @@
 import type { ReactElement } from 'react';
 
-import { SNAPSHOTS_KEPT } from '@/domain/snapshot';
+import { takeSnapshot } from '@/common/books/snapshots';
+import { SNAPSHOTS_KEPT } from '@/domain/backup/snapshot';
 import { t } from '@/i18n/t';
 import { chooseBackupFolder } from '@/platform/books/backup-folder';
 import { changeNotes } from '@/platform/device/device-notes';
-import { Banner } from '@/ui/Banner';
-import { useStore } from '@/ui/books/BooksProvider';
-import { Button } from '@/ui/Button';
-import { ButtonRow, Section } from '@/ui/layout';
+import { useBooks } from '@/ui/books/BooksProvider';
+import { Button } from '@/ui/controls/Button';
+import { useAction } from '@/ui/hooks/useAction';
+import { Banner } from '@/ui/layout/Banner';
+import { ButtonRow, Section } from '@/ui/layout/layout';
 import { Muted } from '@/ui/text';
-import { useAction } from '@/ui/useAction';
 
-import { takeSnapshot } from './snapshots';
 import { useDeviceNotes } from './useDeviceNotes';
 
 export function BackupFolder(): ReactElement {
-  const store = useStore();
+  const books = useBooks();
   const { folder } = useDeviceNotes();
   // The first copy is made at once, so that a folder that cannot be written to shows while the user is here.
   const choose = useAction<[], unknown>(async () => {
     const chosen = await chooseBackupFolder();
-    return chosen.ok && chosen.value ? takeSnapshot(store, 'daily') : chosen;
+    return chosen.ok && chosen.value ? takeSnapshot(books, 'daily') : chosen;
   });
   return (
     <Section title={t('backup.folder.title')}>

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { firstPassSince } from '@/data/backup';
-import type { Db } from '@/data/store';
+import { firstPassSince } from '@/data/backup/backup';
+import type { Db } from '@/data/books/books';
 import { t } from '@/i18n/t';
-import { Banner } from '@/ui/Banner';
+import { useAppNavigation } from '@/routes';
 import { useRead } from '@/ui/books/reads';
-import { Button } from '@/ui/Button';
+import { Button } from '@/ui/controls/Button';
+import { Banner } from '@/ui/layout/Banner';
 import { space } from '@/ui/theme';
 
-import { useAppNavigation } from '../routes';
 import { useDeviceNotes } from './useDeviceNotes';
 
 const WEEK_MS = 7 * 24 * 3_600_000;

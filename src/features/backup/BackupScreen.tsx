@@ -1,19 +1,19 @@
 import type { ReactElement } from 'react';
 import { Text } from 'react-native-paper';
 
-import { SNAPSHOTS_KEPT } from '@/domain/snapshot';
+import { SNAPSHOTS_KEPT } from '@/domain/backup/snapshot';
 import { t } from '@/i18n/t';
 import { canKeepFolder } from '@/platform/books/backup-folder';
 import { OFFER_WAYS } from '@/platform/books/database-copies';
-import { Banner, Problems } from '@/ui/Banner';
-import { useStore } from '@/ui/books/BooksProvider';
-import { Button } from '@/ui/Button';
-import { Section } from '@/ui/layout';
-import { Screen } from '@/ui/Screen';
-import { Progress } from '@/ui/states';
+import { useAppNavigation } from '@/routes';
+import { useBooks } from '@/ui/books/BooksProvider';
+import { Button } from '@/ui/controls/Button';
+import { Banner, Problems } from '@/ui/layout/Banner';
+import { Section } from '@/ui/layout/layout';
+import { Screen } from '@/ui/layout/Screen';
+import { Progress } from '@/ui/layout/states';
 import { Muted } from '@/ui/text';
 
-import { useAppNavigation } from '../routes';
 import { BackupFolder } from './BackupFolder';
 import { makeBackup, type MadeBackup } from './make-backup';
 import { OwnBooksOnly } from './OwnBooksOnly';
@@ -27,7 +27,7 @@ function Outcome({ made: { name, handover, addsUp } }: { made: MadeBackup }): Re
 }
 
 export function BackupScreen(): ReactElement {
-  const store = useStore();
+  const books = useBooks();
   const navigation = useAppNavigation();
   const { backedUpAt } = useDeviceNotes();
   const { start, busy, done, result } = useLongJob<MadeBackup>();
@@ -38,7 +38,7 @@ export function BackupScreen(): ReactElement {
       kind={way === OFFER_WAYS.at(-1) ? 'main' : 'outlined'}
       label={t(OFFER_WAYS.length > 1 ? `backup.make.${way}` : 'backup.make.download')}
       disabled={busy}
-      onPress={() => start((options) => makeBackup(store, way, options))}
+      onPress={() => start((options) => makeBackup(books, way, options))}
     />
   ));
 

@@ -3,25 +3,25 @@ import { Text } from 'react-native-paper';
 
 import { formatDateTime, formatNumber } from '@/i18n/format';
 import { t } from '@/i18n/t';
-import { Banner } from '@/ui/Banner';
-import { Section } from '@/ui/layout';
+import { Banner } from '@/ui/layout/Banner';
+import { Section } from '@/ui/layout/layout';
 import { Facts, Muted } from '@/ui/text';
 
-import { describeFinding } from './finding-words';
 import type { Candidate } from './candidate';
+import { describeFinding } from './finding-words';
 
 const timeOf = (at: number | null): string | null => (at === null ? null : formatDateTime(at));
 
 function lossesInWords({
   business,
-  documents,
+  records,
   first,
   last,
   movements,
   items,
 }: NonNullable<Candidate['replaces']>): string[] {
   const sentences: string[] = [t('backup.confirm.replaces', { business })];
-  if (documents > 0) sentences.push(t('backup.confirm.lostDocuments', { count: documents, first, last }));
+  if (records > 0) sentences.push(t('backup.confirm.lostDocuments', { count: records, first, last }));
   if (movements > 0) sentences.push(t('backup.confirm.lostMovements', { count: movements }));
   if (items > 0) sentences.push(t('backup.confirm.lostItems', { count: items }));
   return sentences;
@@ -46,7 +46,7 @@ export function CandidateFacts({ candidate }: { candidate: Candidate }): ReactEl
             [t('backup.confirm.lastEntry'), timeOf(summary.lastEntryAt)],
             [t('backup.confirm.items'), formatNumber(summary.items)],
             [t('backup.confirm.passes'), formatNumber(summary.passes)],
-            [t('backup.confirm.others'), formatNumber(summary.otherDocuments)],
+            [t('backup.confirm.others'), formatNumber(summary.otherRecords)],
           ]}
         />
         {finding && (

@@ -1,23 +1,23 @@
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { auditInSteps } from '@/data/audit';
+import { auditInSteps } from '@/data/audit/audit';
 import { MAX_FINDINGS } from '@/data/audit/check';
-import type { Finding } from '@/domain/finding';
+import type { Finding } from '@/domain/audit/finding';
 import { ok } from '@/domain/problem';
 import { t } from '@/i18n/t';
-import { Banner } from '@/ui/Banner';
-import { useStore } from '@/ui/books/BooksProvider';
-import { Button } from '@/ui/Button';
-import { Icon } from '@/ui/Icon';
-import { Row } from '@/ui/Row';
-import { Screen } from '@/ui/Screen';
-import { EmptyState, Progress } from '@/ui/states';
+import { useAppNavigation } from '@/routes';
+import { useBooks } from '@/ui/books/BooksProvider';
+import { Button } from '@/ui/controls/Button';
+import { Icon } from '@/ui/controls/Icon';
+import { useAnnouncement } from '@/ui/hooks/useAnnouncement';
+import { Banner } from '@/ui/layout/Banner';
+import { Row } from '@/ui/layout/Row';
+import { Screen } from '@/ui/layout/Screen';
+import { EmptyState, Progress } from '@/ui/layout/states';
 import { Muted } from '@/ui/text';
 import { space } from '@/ui/theme';
-import { useAnnouncement } from '@/ui/useAnnouncement';
 
-import { useAppNavigation } from '../routes';
 import { describeFinding } from './finding-words';
 import { useLongJob } from './useLongJob';
 
@@ -27,7 +27,7 @@ const PROVED = ['stock', 'lines', 'returns', 'numbers', 'seals'] as const;
 function FindingRow({ finding }: { finding: Finding }): ReactElement {
   const navigation = useAppNavigation();
   let open: (() => void) | undefined;
-  if ('documentId' in finding) open = () => navigation.navigate('Document', { id: finding.documentId });
+  if ('recordId' in finding) open = () => navigation.navigate('Record', { id: finding.recordId });
   if ('itemId' in finding) open = () => navigation.navigate('ItemDetail', { id: finding.itemId });
   return (
     <Row whole title={describeFinding(finding)} end={open && <Icon name="chevron-right" />} onPress={open} />
@@ -65,9 +65,9 @@ function Verdict({ findings }: { findings: Finding[] }): ReactElement {
 }
 
 export function CheckBooksScreen(): ReactElement {
-  const store = useStore();
+  const books = useBooks();
   const { start, busy, done, result } = useLongJob<Finding[]>();
-  const check = (): void => start(async (options) => ok(await auditInSteps(store, options)));
+  const check = (): void => start(async (options) => ok(await auditInSteps(books, options)));
   const checkOnOpening = useEffectEvent(check);
   useEffect(() => checkOnOpening(), []);
 

@@ -1,19 +1,19 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { DOCUMENT_KINDS, type DocumentKind } from '@/domain/document';
-import { documentNumber } from '@/domain/series';
+import { RECORD_KINDS, type RecordKind } from '@/domain/records/record';
+import { recordNumber } from '@/domain/records/series';
 import { t } from '@/i18n/t';
 import { useBackSteps } from '@/platform/device/back';
-import { Problems } from '@/ui/Banner';
-import { Button } from '@/ui/Button';
-import { Folded } from '@/ui/Folded';
-import { Section } from '@/ui/layout';
-import { Screen } from '@/ui/Screen';
-import { Progress } from '@/ui/states';
+import { Button } from '@/ui/controls/Button';
+import { Folded } from '@/ui/controls/Folded';
+import { TextField } from '@/ui/controls/TextField';
+import { useForm } from '@/ui/hooks/useForm';
+import { Problems } from '@/ui/layout/Banner';
+import { Section } from '@/ui/layout/layout';
+import { Screen } from '@/ui/layout/Screen';
+import { Progress } from '@/ui/layout/states';
 import { Muted } from '@/ui/text';
-import { TextField } from '@/ui/TextField';
-import { useForm } from '@/ui/useForm';
 
 import type { Candidate, RestoreTarget } from './candidate';
 import { CandidateFacts } from './CandidateFacts';
@@ -27,7 +27,7 @@ interface Props {
   onRestored(nextPass: string): void;
 }
 
-const OTHER_KINDS = DOCUMENT_KINDS.filter((kind) => kind !== 'pass');
+const OTHER_KINDS = RECORD_KINDS.filter((kind) => kind !== 'pass');
 
 export function ConfirmRestore({ target, candidate, onBack, onRestored }: Props): ReactElement {
   const form = useForm({
@@ -42,10 +42,10 @@ export function ConfirmRestore({ target, candidate, onBack, onRestored }: Props)
   const goBack = (): void => void (form.isSubmitting || onBack());
   useBackSteps(1, goBack);
 
-  const paperField = (kind: DocumentKind): ReactElement => {
+  const paperField = (kind: RecordKind): ReactElement => {
     const counter = currentCounter(candidate, kind);
     const hint = counter?.highest
-      ? t('backup.confirm.paperHint', { last: documentNumber(counter, counter.highest) })
+      ? t('backup.confirm.paperHint', { last: recordNumber(counter, counter.highest) })
       : t('backup.confirm.paperHintNone');
     return (
       <TextField

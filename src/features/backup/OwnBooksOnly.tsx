@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { isSampleStore } from '@/data/sample-mark';
+import { isSampleStore } from '@/data/settings/sample-mark';
 import { t } from '@/i18n/t';
-import { Banner } from '@/ui/Banner';
 import { useRead } from '@/ui/books/reads';
-import { Screen } from '@/ui/Screen';
+import { Banner } from '@/ui/layout/Banner';
+import { Screen } from '@/ui/layout/Screen';
 
 /** Stands in for a screen that has no business in the sample store. Unreadable books still get their screen. */
 export function OwnBooksOnly({ title, children }: { title: string; children: ReactNode }): ReactNode {

@@ -1,19 +1,19 @@
 import { useState, type ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native-paper';
 
-import { backupFileName } from '@/domain/backup-file';
+import { refusalFor } from '@/common/books/failures';
+import { setAsideLiveFile, type OpenFailure } from '@/common/books/open-books';
+import { backupFileName } from '@/domain/backup/backup-file';
 import { t } from '@/i18n/t';
 import { copyOfLiveFile, OFFER_WAYS } from '@/platform/books/database-copies';
 import { shareLog } from '@/platform/errors/share-log';
-import { ConfirmDialog } from '@/ui/ConfirmDialog';
-import { Section } from '@/ui/layout';
-import { Row, type RowProps } from '@/ui/Row';
-import { Screen } from '@/ui/Screen';
-import { EmptyState } from '@/ui/states';
-import { useAction } from '@/ui/useAction';
+import { useAction } from '@/ui/hooks/useAction';
+import { Section } from '@/ui/layout/layout';
+import { Row, type RowProps } from '@/ui/layout/Row';
+import { Screen } from '@/ui/layout/Screen';
+import { EmptyState } from '@/ui/layout/states';
+import { ConfirmDialog } from '@/ui/overlays/ConfirmDialog';
 
-import { refusalFor } from './failures';
-import { setAsideLiveFile, type OpenFailure } from './open-books';
 import { RestoreFlow } from './RestoreFlow';
 
 interface Props {

@@ -1,18 +1,18 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { inTurn } from '@/common/books/snapshots';
 import { t } from '@/i18n/t';
-import { Problems } from '@/ui/Banner';
-import { Button } from '@/ui/Button';
-import { useNotify } from '@/ui/Notices';
-import { Screen } from '@/ui/Screen';
-import { Progress } from '@/ui/states';
+import { Button } from '@/ui/controls/Button';
+import { Problems } from '@/ui/layout/Banner';
+import { Screen } from '@/ui/layout/Screen';
+import { Progress } from '@/ui/layout/states';
+import { useNotify } from '@/ui/overlays/Notices';
 import { space } from '@/ui/theme';
 
-import { ConfirmRestore } from './ConfirmRestore';
 import { preparePickedFile, prepareSnapshot, type Candidate, type RestoreTarget } from './candidate';
+import { ConfirmRestore } from './ConfirmRestore';
 import { SnapshotList } from './SnapshotList';
-import { inTurn } from './snapshots';
 import { useLongJob } from './useLongJob';
 
 interface Props {

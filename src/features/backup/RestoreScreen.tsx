@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 
 import { t } from '@/i18n/t';
-import { useStore } from '@/ui/books/BooksProvider';
-import { EmptyState } from '@/ui/states';
+import { useAppNavigation } from '@/routes';
+import { useBooks } from '@/ui/books/BooksProvider';
+import { EmptyState } from '@/ui/layout/states';
 
-import { useAppNavigation } from '../routes';
 import { OwnBooksOnly } from './OwnBooksOnly';
 import { RestoreFlow } from './RestoreFlow';
 
 export function RestoreScreen(): ReactElement {
-  const store = useStore();
+  const books = useBooks();
   const navigation = useAppNavigation();
   // The screens below hold ids from the old books. On first run there is no Home yet, and it arrives by itself.
   const startAfresh = (): void => {
@@ -17,7 +17,7 @@ export function RestoreScreen(): ReactElement {
   };
   return (
     <OwnBooksOnly title={t('backup.restore')}>
-      <RestoreFlow title={t('backup.restore')} target={store} onRestored={startAfresh}>
+      <RestoreFlow title={t('backup.restore')} target={books} onRestored={startAfresh}>
         <EmptyState icon="backup-restore" title={t('backup.choose.title')} body={t('backup.choose.intro')} />
       </RestoreFlow>
     </OwnBooksOnly>

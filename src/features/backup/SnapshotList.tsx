@@ -1,16 +1,15 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { Snapshot } from '@/domain/snapshot';
+import { inTurn, listSnapshots } from '@/common/books/snapshots';
+import type { Snapshot } from '@/domain/backup/snapshot';
 import { formatDateTime } from '@/i18n/format';
 import { t } from '@/i18n/t';
 import { logError } from '@/platform/errors/log';
-import { Section } from '@/ui/layout';
-import { Row } from '@/ui/Row';
+import { Section } from '@/ui/layout/layout';
+import { Row } from '@/ui/layout/Row';
 import { Muted } from '@/ui/text';
 import { space } from '@/ui/theme';
-
-import { inTurn, listSnapshots } from './snapshots';
 
 export function SnapshotList({ onChoose }: { onChoose(snapshot: Snapshot): void }): ReactElement | null {
   const [snapshots, setSnapshots] = useState<Snapshot[]>();

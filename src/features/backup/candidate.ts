@@ -1,21 +1,21 @@
-import type { AuditOptions } from '@/data/audit';
-import { unlessDamaged } from '@/data/backup-check';
-import { readBackupDate } from '@/data/backup-date';
-import { lossesFrom, summariseBooks, type Losses } from '@/data/restore';
-import { drizzleOver, type Db, type Store } from '@/data/store';
-import { MAX_BACKUP_BYTES, timeInFileName } from '@/domain/backup-file';
+import { refusalFor } from '@/common/books/failures';
+import { closeQuietly, stage, type Staged } from '@/common/books/staging';
+import type { AuditOptions } from '@/data/audit/audit';
+import { unlessDamaged } from '@/data/backup/backup-check';
+import { readBackupDate } from '@/data/backup/backup-date';
+import { lossesFrom, summariseBooks, type Losses } from '@/data/backup/restore';
+import { drizzleOver, type Db, type Books } from '@/data/books/books';
+import { MAX_BACKUP_BYTES, timeInFileName } from '@/domain/backup/backup-file';
+import type { Snapshot } from '@/domain/backup/snapshot';
 import { ok, refuse, type Result } from '@/domain/problem';
-import type { Snapshot } from '@/domain/snapshot';
 import { pickDatabaseFile } from '@/platform/books/database-copies';
 import type { DatabaseFile } from '@/platform/books/database-file';
 import { copyOfSnapshot } from '@/platform/books/snapshot-files';
 
-import { refusalFor } from './failures';
 import { describeFinding } from './finding-words';
-import { closeQuietly, stage, type Staged } from './staging';
 
 /** Where a restore goes: over the open books, or with null, in place of books that would not open. */
-export type RestoreTarget = Store | null;
+export type RestoreTarget = Books | null;
 
 /** Checked books that are waiting for the user's word. */
 export interface Candidate extends Staged {

@@ -1,7 +1,7 @@
-import type { UsedCounter } from '@/data/restore';
-import { DOCUMENT_KINDS, type DocumentKind } from '@/domain/document';
-import { readPaperNumber } from '@/domain/paper-number';
+import type { UsedCounter } from '@/data/backup/restore';
+import { readPaperNumber } from '@/domain/backup/paper-number';
 import { ok, refuse, type Problem, type Result } from '@/domain/problem';
+import { RECORD_KINDS, type RecordKind } from '@/domain/records/record';
 import { uniqueKey } from '@/domain/text';
 
 import type { Candidate } from './candidate';
@@ -10,7 +10,7 @@ import type { Candidate } from './candidate';
 export const CONFIRMING_WORD = 'RESTORE';
 
 /** The word, and the last number on paper for each kind of document. */
-export type Confirmation = Record<DocumentKind | 'word', string>;
+export type Confirmation = Record<RecordKind | 'word', string>;
 
 export const EMPTY_CONFIRMATION: Confirmation = {
   pass: '',
@@ -21,7 +21,7 @@ export const EMPTY_CONFIRMATION: Confirmation = {
   word: '',
 };
 
-export function currentCounter({ summary }: Candidate, kind: DocumentKind): UsedCounter | undefined {
+export function currentCounter({ summary }: Candidate, kind: RecordKind): UsedCounter | undefined {
   return summary.series.find((series) => series.current && series.kind === kind);
 }
 
@@ -29,7 +29,7 @@ export function currentCounter({ summary }: Candidate, kind: DocumentKind): Used
 export function checkConfirmation(values: Confirmation, candidate: Candidate): Result<UsedCounter[]> {
   const paper: UsedCounter[] = [];
   const problems: Problem[] = [];
-  for (const kind of candidate.needsPaper ? DOCUMENT_KINDS : []) {
+  for (const kind of candidate.needsPaper ? RECORD_KINDS : []) {
     const current = currentCounter(candidate, kind);
     if (!current || (kind !== 'pass' && values[kind].trim() === '')) continue;
     const read = readPaperNumber(values[kind], current);

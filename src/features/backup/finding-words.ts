@@ -1,4 +1,4 @@
-import type { Finding } from '@/domain/finding';
+import type { Finding } from '@/domain/audit/finding';
 import { t } from '@/i18n/t';
 
 export function describeFinding(finding: Finding): string {

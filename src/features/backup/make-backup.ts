@@ -1,17 +1,16 @@
-import type { AuditOptions } from '@/data/audit';
-import { isCorruption } from '@/data/backup-check';
-import { dateBackup } from '@/data/backup-date';
-import { isSampleStore } from '@/data/sample-mark';
-import { drizzleOver, type Store } from '@/data/store';
-import { backupFileName } from '@/domain/backup-file';
+import { refusalFor } from '@/common/books/failures';
+import { closeQuietly, stage } from '@/common/books/staging';
+import type { AuditOptions } from '@/data/audit/audit';
+import { isCorruption } from '@/data/backup/backup-check';
+import { dateBackup } from '@/data/backup/backup-date';
+import { drizzleOver, type Books } from '@/data/books/books';
+import { isSampleStore } from '@/data/settings/sample-mark';
+import { backupFileName } from '@/domain/backup/backup-file';
 import { ok, refuse, type Result } from '@/domain/problem';
 import { copyOfBooks } from '@/platform/books/database-copies';
 import type { DatabaseFile, OfferWay } from '@/platform/books/database-file';
 import { changeNotes } from '@/platform/device/device-notes';
 import type { Handover } from '@/platform/exchange/handover';
-
-import { refusalFor } from './failures';
-import { closeQuietly, stage } from './staging';
 
 export interface MadeBackup {
   name: string;
@@ -22,15 +21,15 @@ export interface MadeBackup {
 
 /** Copies the books, reads the copy back as Restore would, and only then offers it. */
 export async function makeBackup(
-  store: Store,
+  books: Books,
   way: OfferWay,
   options: AuditOptions = {},
 ): Promise<Result<MadeBackup>> {
   const at = Date.now();
   let file: DatabaseFile | undefined;
   try {
-    if (await store.read(isSampleStore)) return refuse({ code: 'sampleNotKept' });
-    file = await store.borrow((live) => copyOfBooks(live, backupFileName('backup', at)));
+    if (await books.read(isSampleStore)) return refuse({ code: 'sampleNotKept' });
+    file = await books.borrow((live) => copyOfBooks(live, backupFileName('backup', at)));
     await file.edit((copy) => dateBackup(drizzleOver(copy), at));
   } catch (error) {
     file?.discard();

@@ -1,21 +1,21 @@
-import { unlessDamaged } from '@/data/backup-check';
-import { removeBackupDate } from '@/data/backup-date';
-import { currentLetterhead } from '@/data/business';
-import { transaction, type Connection } from '@/data/connection';
-import { carryNumbers, type UsedCounter } from '@/data/restore';
-import { isSampleStore } from '@/data/sample-mark';
-import { listSeries, nextNumber } from '@/data/series';
-import { drizzleOver } from '@/data/store';
+import { refusalFor } from '@/common/books/failures';
+import { setAsideLiveFile } from '@/common/books/open-books';
+import { holding, inTurn, keepSnapshot } from '@/common/books/snapshots';
+import type { Staged } from '@/common/books/staging';
+import { unlessDamaged } from '@/data/backup/backup-check';
+import { removeBackupDate } from '@/data/backup/backup-date';
+import { carryNumbers, type UsedCounter } from '@/data/backup/restore';
+import { drizzleOver } from '@/data/books/books';
+import { transaction, type Connection } from '@/data/books/connection';
+import { listSeries, nextNumber } from '@/data/records/series';
+import { currentLetterhead } from '@/data/settings/business';
+import { isSampleStore } from '@/data/settings/sample-mark';
 import { ok, refuse, type Result } from '@/domain/problem';
 import { closingAfter, copyDatabase } from '@/platform/books/database';
 import { openLiveDatabase } from '@/platform/books/live-database';
 import { changeNotes } from '@/platform/device/device-notes';
 
 import type { Candidate, RestoreTarget } from './candidate';
-import { refusalFor } from './failures';
-import { setAsideLiveFile } from './open-books';
-import { holding, inTurn, keepSnapshot } from './snapshots';
-import type { Staged } from './staging';
 
 /** Turns the copy into books to go on with, and gives the number of the next pass. */
 function takeUp({ connection }: Staged, used: readonly UsedCounter[]): Promise<string> {

@@ -1,4 +1,5 @@
-import type { Screens } from '../routes';
+import type { Screens } from '@/routes';
+
 import { BackupScreen } from './BackupScreen';
 import { CheckBooksScreen } from './CheckBooksScreen';
 import { RestoreScreen } from './RestoreScreen';

@@ -1,19 +1,18 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
-import type { Store } from '@/data/store';
+import { takeDailySnapshotIfDue } from '@/common/books/snapshots';
+import type { Books } from '@/data/books/books';
 import { logError } from '@/platform/errors/log';
-
-import { takeDailySnapshotIfDue } from './snapshots';
 
 const QUIET_MS = 20_000;
 
 /** Takes the day's snapshot when nobody is waiting: in a lull between writes, or as the app is put away. */
-export function useDailySnapshot(store: Store): void {
+export function useDailySnapshot(books: Books): void {
   useEffect(() => {
-    const take = (): void => void takeDailySnapshotIfDue(store).catch(logError);
+    const take = (): void => void takeDailySnapshotIfDue(books).catch(logError);
     let timer = setTimeout(take, QUIET_MS);
-    const stopWatching = store.subscribe(() => {
+    const stopWatching = books.subscribe(() => {
       clearTimeout(timer);
       timer = setTimeout(take, QUIET_MS);
     });
@@ -23,5 +22,5 @@ export function useDailySnapshot(store: Store): void {
       stopWatching();
       appState.remove();
     };
-  }, [store]);
+  }, [books]);
 }

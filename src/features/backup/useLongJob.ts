@@ -1,8 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
 
-import type { AuditOptions } from '@/data/audit';
+import type { AuditOptions } from '@/data/audit/audit';
 import type { Result } from '@/domain/problem';
-import { attempt } from '@/ui/useAction';
+import { attempt } from '@/ui/hooks/useAction';
 
 export interface LongJob<T> {
   /** Does nothing while another run is under way. */

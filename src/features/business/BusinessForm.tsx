@@ -1,23 +1,23 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getBusinessSetup, saveBusiness, type BusinessSetup } from '@/data/business';
+import { getBusinessSetup, saveBusiness, type BusinessSetup } from '@/data/settings/business';
 import { EMPTY_LETTERHEAD } from '@/domain/business';
-import { seriesValues } from '@/domain/series';
+import { seriesValues } from '@/domain/records/series';
 import { t } from '@/i18n/t';
-import { Problems } from '@/ui/Banner';
-import { useStore } from '@/ui/books/BooksProvider';
+import { useBooks } from '@/ui/books/BooksProvider';
 import { useRead } from '@/ui/books/reads';
-import { Button } from '@/ui/Button';
-import { Folded } from '@/ui/Folded';
-import { Section } from '@/ui/layout';
-import { LeaveGuard } from '@/ui/LeaveGuard';
-import { Screen } from '@/ui/Screen';
-import { Loaded } from '@/ui/states';
-import { SwitchRow } from '@/ui/SwitchRow';
+import { Button } from '@/ui/controls/Button';
+import { Folded } from '@/ui/controls/Folded';
+import { SwitchRow } from '@/ui/controls/SwitchRow';
+import { TextField } from '@/ui/controls/TextField';
+import { useForm } from '@/ui/hooks/useForm';
+import { Problems } from '@/ui/layout/Banner';
+import { Section } from '@/ui/layout/layout';
+import { Screen } from '@/ui/layout/Screen';
+import { Loaded } from '@/ui/layout/states';
+import { LeaveGuard } from '@/ui/overlays/LeaveGuard';
 import { Muted } from '@/ui/text';
-import { TextField } from '@/ui/TextField';
-import { useForm } from '@/ui/useForm';
 
 import { LogoField } from './LogoField';
 import { SeriesFields } from './SeriesFields';
@@ -31,12 +31,12 @@ interface Props {
 
 function Fields({ setup, onSaved, actions, children }: Props & { setup: BusinessSetup }): ReactElement {
   const { business, passSeries, allSeries } = setup;
-  const store = useStore();
+  const books = useBooks();
   const [shown] = useState(() => seriesValues(passSeries));
   const form = useForm({
     initialValues: { ...(business ?? EMPTY_LETTERHEAD), ...shown },
     submit: (values, token) =>
-      store.write(saveBusiness, { letterhead: values, series: { values, shown } }, { token }),
+      books.write(saveBusiness, { letterhead: values, series: { values, shown } }, { token }),
     onDone: () => onSaved?.(),
   });
   const { taxId, footerNote, approverBox, securityBox, logo } = form.values;

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { t } from '@/i18n/t';
-import { useNotify } from '@/ui/Notices';
+import { useAppNavigation } from '@/routes';
+import { useNotify } from '@/ui/overlays/Notices';
 
-import { useAppNavigation } from '../routes';
 import { BusinessForm } from './BusinessForm';
 
 export function BusinessScreen(): ReactElement {

@@ -3,11 +3,11 @@ import { Image, StyleSheet } from 'react-native';
 
 import { t } from '@/i18n/t';
 import { pickLogo } from '@/platform/exchange/logo';
-import { Button } from '@/ui/Button';
-import { IconButton } from '@/ui/IconButton';
-import { ButtonRow } from '@/ui/layout';
+import { Button } from '@/ui/controls/Button';
+import { IconButton } from '@/ui/controls/IconButton';
+import { useAction } from '@/ui/hooks/useAction';
+import { ButtonRow } from '@/ui/layout/layout';
 import { RADIUS } from '@/ui/theme';
-import { useAction } from '@/ui/useAction';
 
 export function LogoField({ logo, onChange }: { logo: string; onChange(logo: string): void }): ReactElement {
   const choose = useAction(async () => {

@@ -1,16 +1,16 @@
 import { useState, type ReactElement } from 'react';
 
-import { listSeries, saveSeries, type StoredSeries } from '@/data/series';
-import { DOCUMENT_KINDS } from '@/domain/document';
-import { documentNumber, seriesValues } from '@/domain/series';
+import { listSeries, saveSeries, type StoredSeries } from '@/data/records/series';
+import { RECORD_KINDS } from '@/domain/records/record';
+import { recordNumber, seriesValues } from '@/domain/records/series';
 import { t } from '@/i18n/t';
-import { useStore } from '@/ui/books/BooksProvider';
+import { useBooks } from '@/ui/books/BooksProvider';
 import { useRead } from '@/ui/books/reads';
-import { FormDialog } from '@/ui/FormDialog';
-import { Row } from '@/ui/Row';
-import { Screen } from '@/ui/Screen';
-import { Loaded } from '@/ui/states';
-import { useForm } from '@/ui/useForm';
+import { useForm } from '@/ui/hooks/useForm';
+import { Row } from '@/ui/layout/Row';
+import { Screen } from '@/ui/layout/Screen';
+import { Loaded } from '@/ui/layout/states';
+import { FormDialog } from '@/ui/overlays/FormDialog';
 
 import { SeriesFields } from './SeriesFields';
 
@@ -21,11 +21,11 @@ interface DialogProps {
 }
 
 function SeriesDialog({ series, known, onClose }: DialogProps): ReactElement {
-  const store = useStore();
+  const books = useBooks();
   const shown = seriesValues(series);
   const form = useForm({
     initialValues: shown,
-    submit: (values, token) => store.write(saveSeries, { kind: series.kind, values, shown }, { token }),
+    submit: (values, token) => books.write(saveSeries, { kind: series.kind, values, shown }, { token }),
     onDone: onClose,
   });
   return (
@@ -47,13 +47,13 @@ export function NumberingScreen(): ReactElement {
       <Loaded read={useRead(listSeries)}>
         {(known) => (
           <>
-            {DOCUMENT_KINDS.flatMap((kind) => known.filter((each) => each.kind === kind && each.current)).map(
+            {RECORD_KINDS.flatMap((kind) => known.filter((each) => each.kind === kind && each.current)).map(
               (series) => (
                 <Row
                   key={series.kind}
                   title={t(`common.kind.${series.kind}`)}
                   detail={t('settings.series.upcoming', {
-                    number: documentNumber(series, series.nextNumber),
+                    number: recordNumber(series, series.nextNumber),
                   })}
                   onPress={() => setEditing(series)}
                 />

@@ -1,16 +1,16 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { StoredSeries } from '@/data/series';
+import type { StoredSeries } from '@/data/records/series';
 import { TEXT_LIMITS } from '@/domain/limits';
-import { checkSeries, documentNumber, type SeriesValues } from '@/domain/series';
+import { checkSeries, recordNumber, type SeriesValues } from '@/domain/records/series';
 import { uniqueKey } from '@/domain/text';
 import { t } from '@/i18n/t';
-import { FieldNote } from '@/ui/FieldNote';
+import { FieldNote } from '@/ui/controls/FieldNote';
+import { TextField } from '@/ui/controls/TextField';
+import type { Form } from '@/ui/hooks/useForm';
 import { Figure } from '@/ui/text';
-import { TextField } from '@/ui/TextField';
 import { space } from '@/ui/theme';
-import type { Form } from '@/ui/useForm';
 
 interface Props {
   form: Pick<Form<SeriesValues>, 'values' | 'field' | 'set'>;
@@ -55,7 +55,7 @@ export function SeriesFields({ form, known, firstRun }: Props): ReactElement {
       </View>
       {checked.ok && (
         <Figure>
-          {t('settings.series.upcoming', { number: documentNumber(checked.value, checked.value.nextNumber) })}
+          {t('settings.series.upcoming', { number: recordNumber(checked.value, checked.value.nextNumber) })}
         </Figure>
       )}
       {!firstRun && <FieldNote hint={t('settings.series.newYear', { example })} />}

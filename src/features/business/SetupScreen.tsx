@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
+import { AppLanguageMenu } from '@/common/language/LanguageMenus';
 import { t } from '@/i18n/t';
-import { Button } from '@/ui/Button';
-import { ButtonRow } from '@/ui/layout';
+import { useAppNavigation } from '@/routes';
+import { Button } from '@/ui/controls/Button';
+import { ButtonRow } from '@/ui/layout/layout';
 
-import { useAppNavigation } from '../routes';
-import { TrySampleButton } from '../sample/SampleSwitch';
-import { AppLanguageMenu } from '../settings/LanguageMenus';
 import { BusinessForm } from './BusinessForm';
+import { TrySampleButton } from '../sample/SampleSwitch';
 
 /** The first run. Saving makes a business, and the navigator then shows Inventory in this screen's place. */
 export function SetupScreen(): ReactElement {

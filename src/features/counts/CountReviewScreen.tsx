@@ -1,21 +1,21 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { listCountLines, type CountLine, type CountProgress } from '@/data/count-lines';
-import { isOutdated } from '@/domain/count';
-import type { ScreenProps } from '@/features/routes';
+import { DifferenceRow } from '@/common/records/DifferenceRow';
+import { listCountLines, type CountLine, type CountProgress } from '@/data/counts/count-lines';
+import { isOutdated } from '@/domain/counts/count';
 import { formatNumber } from '@/i18n/format';
 import { t } from '@/i18n/t';
+import type { ScreenProps } from '@/routes';
 import { usePages } from '@/ui/books/reads';
-import { Button } from '@/ui/Button';
-import { PagedList } from '@/ui/PagedList';
-import { Screen } from '@/ui/Screen';
-import { EmptyState } from '@/ui/states';
+import { Button } from '@/ui/controls/Button';
+import { PagedList } from '@/ui/layout/PagedList';
+import { Screen } from '@/ui/layout/Screen';
+import { EmptyState } from '@/ui/layout/states';
 import { Figure, Muted } from '@/ui/text';
 import { space } from '@/ui/theme';
 
 import { describeScope } from './count-words';
-import { DifferenceRow } from './DifferenceRow';
 import { EntryDialog } from './EntryDialog';
 import { PostCountDialog } from './PostCountDialog';
 import { WithCount } from './WithCount';

@@ -1,20 +1,25 @@
 import { useState, type ReactElement } from 'react';
 
-import { listCountLines, type CountLine, type CountProgress, type CountView } from '@/data/count-lines';
-import { ScanBox } from '@/features/lines/ScanBox';
-import { useAppNavigation, type ScreenProps } from '@/features/routes';
+import { ScanBox } from '@/common/scanning/ScanBox';
+import {
+  listCountLines,
+  type CountLine,
+  type CountProgress,
+  type CountView,
+} from '@/data/counts/count-lines';
 import { inOneLine } from '@/i18n/bidi';
 import { t } from '@/i18n/t';
+import { useAppNavigation, type ScreenProps } from '@/routes';
 import { usePages } from '@/ui/books/reads';
-import { Button } from '@/ui/Button';
-import { ChipBar, ChoiceChips } from '@/ui/Chips';
-import { useAnyDialogOpen } from '@/ui/open-dialogs';
-import { PagedList } from '@/ui/PagedList';
-import { Row } from '@/ui/Row';
-import { Screen } from '@/ui/Screen';
-import { EmptyState } from '@/ui/states';
+import { Button } from '@/ui/controls/Button';
+import { ChipBar, ChoiceChips } from '@/ui/controls/Chips';
+import { useCramped } from '@/ui/hooks/useCramped';
+import { PagedList } from '@/ui/layout/PagedList';
+import { Row } from '@/ui/layout/Row';
+import { Screen } from '@/ui/layout/Screen';
+import { EmptyState } from '@/ui/layout/states';
+import { useAnyDialogOpen } from '@/ui/overlays/open-dialogs';
 import { Figure, Muted } from '@/ui/text';
-import { useCramped } from '@/ui/useCramped';
 
 import { describeProgress, describeScope } from './count-words';
 import { CountSheetButton } from './CountSheetButton';

@@ -1,19 +1,19 @@
 import { useState, type ReactElement } from 'react';
 
-import { listOpenCounts, type CountProgress } from '@/data/count-lines';
-import { listHistory } from '@/data/history';
-import { DocumentRow } from '@/features/history/DocumentRow';
-import { useToday } from '@/features/returns/useToday';
-import { useAppNavigation } from '@/features/routes';
+import { RecordRow } from '@/common/records/RecordRow';
+import { listOpenCounts, type CountProgress } from '@/data/counts/count-lines';
+import { listHistory } from '@/data/records/history';
 import { t } from '@/i18n/t';
+import { useAppNavigation } from '@/routes';
 import { usePages, useRead } from '@/ui/books/reads';
-import { Button } from '@/ui/Button';
-import { Icon } from '@/ui/Icon';
-import { Section } from '@/ui/layout';
-import { PagedList } from '@/ui/PagedList';
-import { Row } from '@/ui/Row';
-import { Screen } from '@/ui/Screen';
-import { EmptyState, Loaded } from '@/ui/states';
+import { Button } from '@/ui/controls/Button';
+import { Icon } from '@/ui/controls/Icon';
+import { useToday } from '@/ui/hooks/useToday';
+import { Section } from '@/ui/layout/layout';
+import { PagedList } from '@/ui/layout/PagedList';
+import { Row } from '@/ui/layout/Row';
+import { Screen } from '@/ui/layout/Screen';
+import { EmptyState, Loaded } from '@/ui/layout/states';
 import { Muted } from '@/ui/text';
 
 import { describeProgress, describeScope } from './count-words';
@@ -66,7 +66,7 @@ export function CountsScreen(): ReactElement {
               pages={posted}
               keyExtractor={({ id }) => String(id)}
               renderItem={({ item }) => (
-                <DocumentRow row={item} today={today} onPress={(id) => navigation.push('Document', { id })} />
+                <RecordRow row={item} today={today} onPress={(id) => navigation.push('Record', { id })} />
               )}
               ListHeaderComponent={
                 <>

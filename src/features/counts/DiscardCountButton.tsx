@@ -1,20 +1,20 @@
 import { useState, type ReactElement } from 'react';
 
-import type { OpenCount } from '@/data/count-lines';
-import { discardCount } from '@/data/counts';
-import { useAppNavigation } from '@/features/routes';
+import type { OpenCount } from '@/data/counts/count-lines';
+import { discardCount } from '@/data/counts/counts';
 import { t } from '@/i18n/t';
-import { useStore } from '@/ui/books/BooksProvider';
-import { ConfirmDialog } from '@/ui/ConfirmDialog';
-import { IconButton } from '@/ui/IconButton';
-import { useAction } from '@/ui/useAction';
+import { useAppNavigation } from '@/routes';
+import { useBooks } from '@/ui/books/BooksProvider';
+import { IconButton } from '@/ui/controls/IconButton';
+import { useAction } from '@/ui/hooks/useAction';
+import { ConfirmDialog } from '@/ui/overlays/ConfirmDialog';
 
 export function DiscardCountButton({ count }: { count: OpenCount }): ReactElement {
-  const store = useStore();
+  const books = useBooks();
   const navigation = useAppNavigation();
   const [asking, setAsking] = useState(false);
   const discard = useAction(async () => {
-    const discarded = await store.write(discardCount, count.id);
+    const discarded = await books.write(discardCount, count.id);
     setAsking(false);
     if (discarded.ok) navigation.goBack();
     return discarded;

@@ -1,22 +1,22 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { listCountLines, type CountLine, type OpenCount } from '@/data/count-lines';
-import { clearCount, enterCount } from '@/data/counts';
-import { findItemByCode } from '@/data/item-search';
-import type { Store } from '@/data/store';
+import type { Books } from '@/data/books/books';
+import { listCountLines, type CountLine, type OpenCount } from '@/data/counts/count-lines';
+import { clearCount, enterCount } from '@/data/counts/counts';
+import { findItemByCode } from '@/data/items/item-search';
 import { ok } from '@/domain/problem';
+import { scanLikelihood, withKeys, type EnteredRun, type KeyRun } from '@/domain/scanning/scan';
 import { inOneLine, isolated } from '@/i18n/bidi';
-import { scanLikelihood, withKeys, type EnteredRun, type KeyRun } from '@/domain/scan';
 import { t } from '@/i18n/t';
-import { Banner, Problems } from '@/ui/Banner';
-import { useStore } from '@/ui/books/BooksProvider';
-import { Button } from '@/ui/Button';
-import { Dialog } from '@/ui/Dialog';
+import { useBooks } from '@/ui/books/BooksProvider';
+import { Button } from '@/ui/controls/Button';
+import { TextField } from '@/ui/controls/TextField';
+import { useAction } from '@/ui/hooks/useAction';
+import { useForm } from '@/ui/hooks/useForm';
+import { Banner, Problems } from '@/ui/layout/Banner';
+import { Dialog } from '@/ui/overlays/Dialog';
 import { Muted } from '@/ui/text';
-import { TextField } from '@/ui/TextField';
-import { useAction } from '@/ui/useAction';
-import { useForm } from '@/ui/useForm';
 
 interface Props {
   count: OpenCount;
@@ -28,10 +28,10 @@ interface Props {
 
 type Intent = 'save' | 'saveAndNext' | 'skip';
 
-async function isScan(store: Store, run: EnteredRun): Promise<boolean> {
+async function isScan(books: Books, run: EnteredRun): Promise<boolean> {
   const likelihood = scanLikelihood(run);
   return likelihood === 'maybe'
-    ? (await store.read(findItemByCode, run.typed)) !== null
+    ? (await books.read(findItemByCode, run.typed)) !== null
     : likelihood === 'sure';
 }
 
@@ -40,18 +40,18 @@ async function isScan(store: Store, run: EnteredRun): Promise<boolean> {
  * counted item: an old figure saved again would be set against today's book figure.
  */
 export function EntryDialog({ count, first, onwards, onClose }: Props): ReactElement {
-  const store = useStore();
+  const books = useBooks();
   const [line, setLine] = useState(first);
   const intent = useRef<Intent>('save');
   const target = { countId: count.id, itemId: line.id };
   const form = useForm({
     initialValues: { counted: '' },
     submit: async ({ counted }) => {
-      const saved = intent.current === 'skip' ? ok() : await store.write(enterCount, { ...target, counted });
+      const saved = intent.current === 'skip' ? ok() : await books.write(enterCount, { ...target, counted });
       if (!saved.ok) return saved;
       if (intent.current === 'save') return ok(undefined);
       const following = { ...onwards, countId: count.id, view: 'uncounted', after: line, size: 1 } as const;
-      return ok((await store.read(listCountLines, following)).rows[0]);
+      return ok((await books.read(listCountLines, following)).rows[0]);
     },
     onDone: (next) => {
       if (!next) return onClose();
@@ -74,7 +74,7 @@ export function EntryDialog({ count, first, onwards, onClose }: Props): ReactEle
   const enter = useAction(async () => {
     const keys = run.current;
     run.current = null;
-    if (keys && (await isScan(store, { ...keys, enteredAt: Date.now() }))) {
+    if (keys && (await isScan(books, { ...keys, enteredAt: Date.now() }))) {
       form.set({ counted: keys.before });
       setScanned(true);
     } else if (onwards) submit(form.dirty ? 'saveAndNext' : 'skip');
@@ -82,7 +82,7 @@ export function EntryDialog({ count, first, onwards, onClose }: Props): ReactEle
     return ok();
   });
   const clear = useAction(async () => {
-    const cleared = await store.write(clearCount, target);
+    const cleared = await books.write(clearCount, target);
     if (cleared.ok) onClose();
     return cleared;
   });

@@ -1,29 +1,29 @@
 import type { ReactElement } from 'react';
 import { Text } from 'react-native-paper';
 
-import type { CountProgress } from '@/data/count-lines';
-import { postCount } from '@/data/counts';
-import { useAppNavigation } from '@/features/routes';
+import { ClockWarning } from '@/common/records/ClockWarning';
+import type { CountProgress } from '@/data/counts/count-lines';
+import { postCount } from '@/data/counts/counts';
 import { t } from '@/i18n/t';
-import { useStore } from '@/ui/books/BooksProvider';
-import { ClockWarning } from '@/ui/ClockWarning';
-import { FormDialog } from '@/ui/FormDialog';
-import { TextField } from '@/ui/TextField';
-import { useForm } from '@/ui/useForm';
+import { useAppNavigation } from '@/routes';
+import { useBooks } from '@/ui/books/BooksProvider';
+import { TextField } from '@/ui/controls/TextField';
+import { useForm } from '@/ui/hooks/useForm';
+import { FormDialog } from '@/ui/overlays/FormDialog';
 
 /** The review marks every item to count again, so the dialog need only name the first few. */
 const NAMED_PROBLEMS = 5;
 
 export function PostCountDialog({ count, onClose }: { count: CountProgress; onClose(): void }): ReactElement {
-  const store = useStore();
+  const books = useBooks();
   const navigation = useAppNavigation();
   const form = useForm({
     initialValues: { note: '' },
-    submit: ({ note }, token) => store.write(postCount, { countId: count.id, note }, { token }),
+    submit: ({ note }, token) => books.write(postCount, { countId: count.id, note }, { token }),
     onDone: ({ id }) => {
       onClose();
       navigation.popTo('Counts');
-      navigation.navigate('Document', { id });
+      navigation.navigate('Record', { id });
     },
   });
   return (

@@ -1,16 +1,16 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { CountLine, OpenCount } from '@/data/count-lines';
-import { ItemFormDialog } from '@/features/inventory/form/ItemFormDialog';
-import { UnknownCodeBanner } from '@/features/inventory/UnknownCodeBanner';
+import { ItemFormDialog } from '@/common/items/ItemFormDialog';
+import { UnknownCodeBanner } from '@/common/scanning/UnknownCodeBanner';
+import type { CountLine, OpenCount } from '@/data/counts/count-lines';
 import { t } from '@/i18n/t';
 import { describeProblem } from '@/i18n/wording';
-import { Banner } from '@/ui/Banner';
-import { Chip, ChipWrap } from '@/ui/Chips';
-import { IconButton } from '@/ui/IconButton';
+import { Chip, ChipWrap } from '@/ui/controls/Chips';
+import { IconButton } from '@/ui/controls/IconButton';
+import { useAnnouncement } from '@/ui/hooks/useAnnouncement';
+import { Banner } from '@/ui/layout/Banner';
 import { space } from '@/ui/theme';
-import { useAnnouncement } from '@/ui/useAnnouncement';
 
 import type { CountScans } from './useCountScans';
 

@@ -1,23 +1,23 @@
 import type { ReactElement } from 'react';
 
-import { startCount } from '@/data/counts';
-import { CategoryChip } from '@/features/inventory/CategoryChip';
-import { useAppNavigation } from '@/features/routes';
+import { CategoryChip } from '@/common/items/CategoryChip';
+import { startCount } from '@/data/counts/counts';
 import { t } from '@/i18n/t';
-import { useStore } from '@/ui/books/BooksProvider';
-import { ChipWrap } from '@/ui/Chips';
-import { FormDialog } from '@/ui/FormDialog';
-import { SwitchRow } from '@/ui/SwitchRow';
+import { useAppNavigation } from '@/routes';
+import { useBooks } from '@/ui/books/BooksProvider';
+import { ChipWrap } from '@/ui/controls/Chips';
+import { SwitchRow } from '@/ui/controls/SwitchRow';
+import { useForm } from '@/ui/hooks/useForm';
+import { FormDialog } from '@/ui/overlays/FormDialog';
 import { Muted } from '@/ui/text';
-import { useForm } from '@/ui/useForm';
 
 export function StartCountDialog({ onClose }: { onClose(): void }): ReactElement {
-  const store = useStore();
+  const books = useBooks();
   const navigation = useAppNavigation();
   const form = useForm({
     initialValues: { categoryId: undefined as number | undefined, hideBook: false },
     submit: ({ categoryId = null, hideBook }, token) =>
-      store.write(startCount, { categoryId, hideBook }, { token }),
+      books.write(startCount, { categoryId, hideBook }, { token }),
     onDone: (id) => {
       onClose();
       navigation.navigate('Counting', { id });

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { getCountProgress, type CountProgress } from '@/data/count-lines';
+import { getCountProgress, type CountProgress } from '@/data/counts/count-lines';
 import { t } from '@/i18n/t';
 import { useRead } from '@/ui/books/reads';
-import { Screen } from '@/ui/Screen';
-import { EmptyState, Loaded } from '@/ui/states';
+import { Screen } from '@/ui/layout/Screen';
+import { EmptyState, Loaded } from '@/ui/layout/states';
 
 /** Shows a screen of an open count, or else that it is loading or closed. */
 export function WithCount(props: { id: number; children(count: CountProgress): ReactElement }): ReactElement {

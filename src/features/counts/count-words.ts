@@ -1,4 +1,4 @@
-import type { CountProgress, OpenCount } from '@/data/count-lines';
+import type { CountProgress, OpenCount } from '@/data/counts/count-lines';
 import { t } from '@/i18n/t';
 
 export function describeScope({ category }: OpenCount): string {

@@ -1,4 +1,5 @@
-import type { Screens } from '../routes';
+import type { Screens } from '@/routes';
+
 import { CountingScreen } from './CountingScreen';
 import { CountReviewScreen } from './CountReviewScreen';
 import { CountsScreen } from './CountsScreen';

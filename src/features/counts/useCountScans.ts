@@ -1,13 +1,13 @@
 import { useState } from 'react';
 
-import { listCountLines, type CountLine, type OpenCount } from '@/data/count-lines';
-import { raiseCount } from '@/data/counts';
-import { findItemByCode } from '@/data/item-search';
-import type { CountEntry } from '@/domain/count';
-import { looksLikeCode } from '@/domain/item-edit';
+import { useScanner, type Scanner } from '@/common/scanning/useScanner';
+import { listCountLines, type CountLine, type OpenCount } from '@/data/counts/count-lines';
+import { raiseCount } from '@/data/counts/counts';
+import { findItemByCode } from '@/data/items/item-search';
+import type { CountEntry } from '@/domain/counts/count';
+import { looksLikeCode } from '@/domain/items/item-edit';
 import type { Problem } from '@/domain/problem';
-import { useScanner, type Scanner } from '@/features/lines/useScanner';
-import { useStore } from '@/ui/books/BooksProvider';
+import { useBooks } from '@/ui/books/BooksProvider';
 
 /** A scan that counted nothing: its code is unknown, or else it was refused. */
 interface Miss {
@@ -30,14 +30,14 @@ export interface CountScans {
 
 /** Each code counts one more of its item. Misses wait their turn, so a run of scans hides none. */
 export function useCountScans(count: OpenCount): CountScans {
-  const store = useStore();
+  const books = useBooks();
   const [last, setLast] = useState<CountScans['last']>();
   const [misses, setMisses] = useState<Miss[]>([]);
   const [kept, setKept] = useState('');
   const missed = (miss: Miss): void => setMisses((earlier) => [...earlier, miss]);
 
   async function raise(code: string, itemId: number): Promise<void> {
-    const raised = await store.write(raiseCount, { countId: count.id, itemId });
+    const raised = await books.write(raiseCount, { countId: count.id, itemId });
     if (!raised.ok) return missed({ code, problem: raised.problems[0] });
     const { item, counted } = raised.value;
     setLast({ ...item, entry: { counted, book: item.quantity } });
@@ -45,11 +45,11 @@ export function useCountScans(count: OpenCount): CountScans {
 
   const scanner = useScanner(async (code) => {
     setKept('');
-    const item = await store.read(findItemByCode, code);
+    const item = await books.read(findItemByCode, code);
     if (item) return raise(code, item.id);
     // Enter after words of a name is a search. It stays out of the box, where a scan may be arriving.
     const named = { countId: count.id, view: 'all', search: code, size: 1 } as const;
-    if (!looksLikeCode(code) && (await store.read(listCountLines, named)).next) return setKept(code);
+    if (!looksLikeCode(code) && (await books.read(listCountLines, named)).next) return setKept(code);
     missed({ code });
   });
 

@@ -1,21 +1,21 @@
 import type { ReactElement } from 'react';
 import { Text } from 'react-native-paper';
 
-import type { DocumentHead } from '@/data/documents';
-import { cancelInward } from '@/data/inward';
-import { cancelPass } from '@/data/passes';
-import { checkReason } from '@/domain/header';
-import { useAppNavigation } from '@/features/routes';
+import { ClockWarning } from '@/common/records/ClockWarning';
+import { cancelInward } from '@/data/records/inward';
+import { cancelPass } from '@/data/records/passes';
+import type { RecordHead } from '@/data/records/records';
+import { checkReason } from '@/domain/records/header';
 import { t } from '@/i18n/t';
-import { useStore } from '@/ui/books/BooksProvider';
-import { ClockWarning } from '@/ui/ClockWarning';
-import { FormDialog } from '@/ui/FormDialog';
-import { useNotify } from '@/ui/Notices';
-import { TextField } from '@/ui/TextField';
-import { useForm, type Form } from '@/ui/useForm';
+import { useAppNavigation } from '@/routes';
+import { useBooks } from '@/ui/books/BooksProvider';
+import { TextField } from '@/ui/controls/TextField';
+import { useForm, type Form } from '@/ui/hooks/useForm';
+import { FormDialog } from '@/ui/overlays/FormDialog';
+import { useNotify } from '@/ui/overlays/Notices';
 
 interface Props {
-  head: DocumentHead;
+  head: RecordHead;
   onClose(): void;
 }
 
@@ -33,13 +33,13 @@ function ReasonDialog(
 }
 
 export function CancelDialog({ head, onClose }: Props): ReactElement {
-  const store = useStore();
+  const books = useBooks();
   const notify = useNotify();
   const kind = head.kind === 'inward' ? 'inward' : 'pass';
   const form = useForm({
     initialValues: { reason: '' },
     submit: ({ reason }, token) =>
-      store.write(kind === 'inward' ? cancelInward : cancelPass, { id: head.id, reason }, { token }),
+      books.write(kind === 'inward' ? cancelInward : cancelPass, { id: head.id, reason }, { token }),
     onDone: () => {
       notify(t('history.cancel.done', { number: head.number }));
       onClose();

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { DOCUMENT_KINDS, type DocumentKind } from '@/domain/document';
+import { RECORD_KINDS, type RecordKind } from '@/domain/records/record';
 import { t } from '@/i18n/t';
-import { ActionMenu } from '@/ui/ActionMenu';
-import { Chip, ChipBar } from '@/ui/Chips';
-import { PeriodChip } from '@/ui/PeriodChip';
-import { SearchBox } from '@/ui/SearchBox';
+import { Chip, ChipBar } from '@/ui/controls/Chips';
+import { PeriodChip } from '@/ui/controls/PeriodChip';
+import { SearchBox } from '@/ui/controls/SearchBox';
+import { ActionMenu } from '@/ui/overlays/ActionMenu';
 
 import type { HistoryChoices } from './useHistoryFilter';
 
@@ -14,7 +14,7 @@ interface Props {
   choose(changes: Partial<HistoryChoices>): void;
 }
 
-function kindLabel(kind: DocumentKind | null): string {
+function kindLabel(kind: RecordKind | null): string {
   return kind ? t(`common.kind.${kind}`) : t('history.allKinds');
 }
 
@@ -43,7 +43,7 @@ export function HistoryFilters({ choices, choose }: Props): ReactElement {
         ))}
         <ActionMenu
           label={t('history.kind')}
-          choices={[null, ...DOCUMENT_KINDS].map((kind) => ({
+          choices={[null, ...RECORD_KINDS].map((kind) => ({
             label: kindLabel(kind),
             selected: kind === choices.kind,
             onPress: () => choose({ kind, show: null }),

@@ -1,21 +1,21 @@
 import { useState, type ReactElement } from 'react';
 
-import { listHistory } from '@/data/history';
-import { ExportHistory } from '@/features/export/ExportHistory';
-import { useToday } from '@/features/returns/useToday';
-import { useAppNavigation } from '@/features/routes';
+import { ExportHistory } from '@/common/export/ExportHistory';
+import { RecordRow } from '@/common/records/RecordRow';
+import { listHistory } from '@/data/records/history';
 import { t } from '@/i18n/t';
+import { useAppNavigation } from '@/routes';
 import { usePages } from '@/ui/books/reads';
-import { usePanes } from '@/ui/breakpoints';
-import { Button } from '@/ui/Button';
-import { TwoPanes } from '@/ui/layout';
-import { PagedList } from '@/ui/PagedList';
-import { Screen } from '@/ui/Screen';
-import { EmptyState } from '@/ui/states';
+import { Button } from '@/ui/controls/Button';
+import { useToday } from '@/ui/hooks/useToday';
+import { usePanes } from '@/ui/layout/breakpoints';
+import { TwoPanes } from '@/ui/layout/layout';
+import { PagedList } from '@/ui/layout/PagedList';
+import { Screen } from '@/ui/layout/Screen';
+import { EmptyState } from '@/ui/layout/states';
 
-import { DocumentPane } from './DocumentPane';
-import { DocumentRow } from './DocumentRow';
 import { HistoryFilters } from './HistoryFilters';
+import { RecordPane } from './RecordPane';
 import { NO_CHOICES, useHistoryFilter, type HistoryChoices } from './useHistoryFilter';
 
 /** No open or overdue pass is good news, and no search to try again. */
@@ -39,7 +39,7 @@ export function HistoryScreen(): ReactElement {
   const shownId = twoPane
     ? (pages.data?.find(({ id }) => id === chosenId) ?? pages.data?.[0])?.id
     : undefined;
-  const open = twoPane ? setChosenId : (id: number) => navigation.push('Document', { id });
+  const open = twoPane ? setChosenId : (id: number) => navigation.push('Record', { id });
 
   if (pages.data?.length === 0 && !pages.stale && !pages.failed && !narrowed) {
     return (
@@ -58,7 +58,7 @@ export function HistoryScreen(): ReactElement {
         pages={pages}
         keyExtractor={({ id }) => String(id)}
         renderItem={({ item }) => (
-          <DocumentRow row={item} today={today} selected={item.id === shownId} onPress={open} />
+          <RecordRow row={item} today={today} selected={item.id === shownId} onPress={open} />
         )}
         ListEmptyComponent={
           <EmptyState {...nothingFound(choices)}>
@@ -71,7 +71,7 @@ export function HistoryScreen(): ReactElement {
   return (
     <Screen title={t('common.tabs.history')} actions={<ExportHistory filter={filter} />} body="fill">
       {twoPane ? (
-        <TwoPanes list={list} detail={shownId !== undefined && <DocumentPane key={shownId} id={shownId} />} />
+        <TwoPanes list={list} detail={shownId !== undefined && <RecordPane key={shownId} id={shownId} />} />
       ) : (
         list
       )}

@@ -1,8 +1,9 @@
-import type { Screens } from '../routes';
-import { DocumentScreen } from './DocumentScreen';
+import type { Screens } from '@/routes';
+
+import { RecordScreen } from './RecordScreen';
 
 export interface HistoryRoutes {
-  Document: { id: number };
+  Record: { id: number };
 }
 
-export const historyScreens: Screens<HistoryRoutes> = { Document: DocumentScreen };
+export const historyScreens: Screens<HistoryRoutes> = { Record: RecordScreen };

@@ -1,15 +1,15 @@
 import { useNavigation, useRoute, type NavigationProp, type RouteProp } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
-import type { HistoryFilter } from '@/data/history';
+import type { HistoryFilter } from '@/data/records/history';
 import type { Day, Period } from '@/domain/day';
-import type { DocumentKind } from '@/domain/document';
-import type { TabRoutes } from '@/features/routes';
+import type { RecordKind } from '@/domain/records/record';
+import type { TabRoutes } from '@/routes';
 
 export interface HistoryChoices {
   search: string;
   period: Period | null;
-  kind: DocumentKind | null;
+  kind: RecordKind | null;
   show: 'open' | 'overdue' | null;
 }
 

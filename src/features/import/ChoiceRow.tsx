@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { t } from '@/i18n/t';
-import { ActionMenu } from '@/ui/ActionMenu';
-import { Icon } from '@/ui/Icon';
-import { Row } from '@/ui/Row';
+import { Icon } from '@/ui/controls/Icon';
+import { Row } from '@/ui/layout/Row';
+import { ActionMenu } from '@/ui/overlays/ActionMenu';
 import { Figure } from '@/ui/text';
 import { space } from '@/ui/theme';
 

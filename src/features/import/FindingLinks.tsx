@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { countRows, FINDING_KINDS, type Finding, type FindingKind } from '@/domain/import/findings';
 import { formatNumber } from '@/i18n/format';
 import { t } from '@/i18n/t';
-import { Row } from '@/ui/Row';
+import { Row } from '@/ui/layout/Row';
 import { Figure } from '@/ui/text';
 
 const ICONS = {

@@ -1,16 +1,15 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement } from 'react';
 
-import { describeFinding, findingsTable } from '@/documents/tables/findings-table';
+import { ExportMenu } from '@/common/export/ExportMenu';
 import type { Finding, FindingKind } from '@/domain/import/findings';
 import { inOneLine } from '@/i18n/bidi';
 import { t } from '@/i18n/t';
 import { useBackSteps } from '@/platform/device/back';
-import { Row } from '@/ui/Row';
-import { Screen } from '@/ui/Screen';
-import { Tag } from '@/ui/Tag';
-
-import { ExportMenu } from '../export/ExportMenu';
+import { describeFinding, findingsTable } from '@/spreadsheets/findings-table';
+import { Tag } from '@/ui/controls/Tag';
+import { Row } from '@/ui/layout/Row';
+import { Screen } from '@/ui/layout/Screen';
 
 interface Props {
   kind: FindingKind;

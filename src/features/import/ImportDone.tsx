@@ -1,15 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { Imported } from '@/data/import';
+import type { Imported } from '@/data/import/import';
 import type { Finding, FindingKind } from '@/domain/import/findings';
 import { t } from '@/i18n/t';
-import { Button } from '@/ui/Button';
-import { Screen } from '@/ui/Screen';
-import { EmptyState } from '@/ui/states';
-import { useAnnouncement } from '@/ui/useAnnouncement';
+import { useAppNavigation } from '@/routes';
+import { Button } from '@/ui/controls/Button';
+import { useAnnouncement } from '@/ui/hooks/useAnnouncement';
+import { Screen } from '@/ui/layout/Screen';
+import { EmptyState } from '@/ui/layout/states';
 
-import { useAppNavigation } from '../routes';
 import { FindingLinks } from './FindingLinks';
 import { FindingList } from './FindingList';
 

@@ -1,22 +1,22 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Imported } from '@/data/import';
-import type { SourceFile } from '@/documents/tables/read-file';
+import type { Imported } from '@/data/import/import';
 import type { Finding, FindingKind } from '@/domain/import/findings';
 import type { Plan } from '@/domain/import/plan';
 import { TEXT_LIMITS } from '@/domain/limits';
 import { problemsOf } from '@/domain/problem';
 import { cleanText } from '@/domain/text';
 import { t } from '@/i18n/t';
-import { Problems } from '@/ui/Banner';
-import { Button } from '@/ui/Button';
-import { Dialog } from '@/ui/Dialog';
-import { IconButton } from '@/ui/IconButton';
-import { Section } from '@/ui/layout';
-import { Screen } from '@/ui/Screen';
-import { Progress } from '@/ui/states';
-import { SwitchRow } from '@/ui/SwitchRow';
+import type { SourceFile } from '@/spreadsheets/read-file';
+import { Button } from '@/ui/controls/Button';
+import { IconButton } from '@/ui/controls/IconButton';
+import { SwitchRow } from '@/ui/controls/SwitchRow';
+import { Problems } from '@/ui/layout/Banner';
+import { Section } from '@/ui/layout/layout';
+import { Screen } from '@/ui/layout/Screen';
+import { Progress } from '@/ui/layout/states';
+import { Dialog } from '@/ui/overlays/Dialog';
 import { space } from '@/ui/theme';
 
 import { ChoiceRow } from './ChoiceRow';

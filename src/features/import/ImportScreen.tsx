@@ -1,16 +1,16 @@
 import { useState, type ReactElement } from 'react';
 
-import type { Imported } from '@/data/import';
+import type { Imported } from '@/data/import/import';
 import type { Finding } from '@/domain/import/findings';
 import { inMegabytes, MAX_FILE_BYTES, MAX_ITEM_ROWS } from '@/domain/import/limits';
 import { ok, type Problem } from '@/domain/problem';
 import { t } from '@/i18n/t';
 import { pickFile } from '@/platform/exchange/files';
-import { Problems } from '@/ui/Banner';
-import { Button } from '@/ui/Button';
-import { Screen } from '@/ui/Screen';
-import { EmptyState } from '@/ui/states';
-import { attempt } from '@/ui/useAction';
+import { Button } from '@/ui/controls/Button';
+import { attempt } from '@/ui/hooks/useAction';
+import { Problems } from '@/ui/layout/Banner';
+import { Screen } from '@/ui/layout/Screen';
+import { EmptyState } from '@/ui/layout/states';
 
 import { ImportDone } from './ImportDone';
 import type { ImportPreview, PreviewProps } from './ImportPreview';

@@ -5,8 +5,8 @@ import type { FindingKind } from '@/domain/import/findings';
 import { stockDifferences, type Plan } from '@/domain/import/plan';
 import { formatNumber } from '@/i18n/format';
 import { t } from '@/i18n/t';
-import { Row } from '@/ui/Row';
-import { SwitchRow } from '@/ui/SwitchRow';
+import { SwitchRow } from '@/ui/controls/SwitchRow';
+import { Row } from '@/ui/layout/Row';
 import { Figure } from '@/ui/text';
 import { space } from '@/ui/theme';
 

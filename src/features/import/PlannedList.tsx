@@ -5,8 +5,8 @@ import type { Plan, PlannedItem } from '@/domain/import/plan';
 import { inOneLine } from '@/i18n/bidi';
 import { t } from '@/i18n/t';
 import { useBackSteps } from '@/platform/device/back';
-import { Row } from '@/ui/Row';
-import { Screen } from '@/ui/Screen';
+import { Row } from '@/ui/layout/Row';
+import { Screen } from '@/ui/layout/Screen';
 import { Figure, Muted } from '@/ui/text';
 
 interface Props {

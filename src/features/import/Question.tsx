@@ -3,9 +3,9 @@ import { View } from 'react-native';
 
 import type { Problem } from '@/domain/problem';
 import { describeProblem } from '@/i18n/wording';
-import { Section } from '@/ui/layout';
-import { Row } from '@/ui/Row';
-import { useAnnouncement } from '@/ui/useAnnouncement';
+import { useAnnouncement } from '@/ui/hooks/useAnnouncement';
+import { Section } from '@/ui/layout/layout';
+import { Row } from '@/ui/layout/Row';
 
 import type { Choice } from './choices';
 

@@ -1,4 +1,3 @@
-import { ENCODINGS, type Reading } from '@/documents/tables/text-encoding';
 import type { FileColumn } from '@/domain/import/columns';
 import { FIELDS } from '@/domain/import/fields';
 import { columnLetters, filledCells, type Sheet } from '@/domain/import/grid';
@@ -6,7 +5,8 @@ import type { Choices, Layout } from '@/domain/import/layout';
 import { MAX_HEADER_ROW } from '@/domain/import/limits';
 import { inOneLine } from '@/i18n/bidi';
 import { t } from '@/i18n/t';
-import type { MenuChoice } from '@/ui/ActionMenu';
+import { ENCODINGS, type Reading } from '@/spreadsheets/text-encoding';
+import type { MenuChoice } from '@/ui/overlays/ActionMenu';
 
 /** One part of how a file is read, and the ways to read it. */
 export interface Choice {

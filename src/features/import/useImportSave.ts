@@ -1,11 +1,10 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { importItems, type Imported, type ImportOrder } from '@/data/import';
+import { takeSnapshot } from '@/common/books/snapshots';
+import { importItems, type Imported, type ImportOrder } from '@/data/import/import';
 import type { Result } from '@/domain/problem';
-import { useStore } from '@/ui/books/BooksProvider';
-import { useAction } from '@/ui/useAction';
-
-import { takeSnapshot } from '../backup/snapshots';
+import { useBooks } from '@/ui/books/BooksProvider';
+import { useAction } from '@/ui/hooks/useAction';
 
 interface ImportSave {
   run(order: ImportOrder): Promise<Result<Imported>>;
@@ -17,7 +16,7 @@ interface ImportSave {
 
 /** Takes a snapshot and then imports. Leaving the screen cancels it. */
 export function useImportSave(): ImportSave {
-  const store = useStore();
+  const books = useBooks();
   const [written, setWritten] = useState(0);
   const running = useRef<AbortController | null>(null);
   useEffect(() => () => running.current?.abort(), []);
@@ -25,8 +24,8 @@ export function useImportSave(): ImportSave {
   const { run, busy } = useAction(async (order: ImportOrder) => {
     const { signal } = (running.current = new AbortController());
     setWritten(0);
-    const kept = await takeSnapshot(store, 'import');
-    return kept.ok ? store.write(importItems, { ...order, signal, onProgress: setWritten }) : kept;
+    const kept = await takeSnapshot(books, 'import');
+    return kept.ok ? books.write(importItems, { ...order, signal, onProgress: setWritten }) : kept;
   });
   return { run, busy, written, cancel: () => running.current?.abort() };
 }

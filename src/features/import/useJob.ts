@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 import type { Watcher } from '@/domain/pace';
 import type { Result } from '@/domain/problem';
-import { attempt } from '@/ui/useAction';
+import { attempt } from '@/ui/hooks/useAction';
 
 export type Job<T> = (watcher: Watcher) => Promise<Result<T>>;
 

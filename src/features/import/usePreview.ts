@@ -1,13 +1,13 @@
 import { useMemo, useState } from 'react';
 
-import { readKnownBooks } from '@/data/import';
-import { readFile, type ReadFile, type SourceFile } from '@/documents/tables/read-file';
-import { readingsOf } from '@/documents/tables/text-encoding';
+import { readKnownBooks } from '@/data/import/import';
 import type { KnownBooks } from '@/domain/import/books';
 import { proposeLayout, type Choices, type Layout } from '@/domain/import/layout';
 import { planImport, type Plan } from '@/domain/import/plan';
 import { ok, problemsOf, type Problem, type Result } from '@/domain/problem';
-import { useStore } from '@/ui/books/BooksProvider';
+import { readFile, type ReadFile, type SourceFile } from '@/spreadsheets/read-file';
+import { readingsOf } from '@/spreadsheets/text-encoding';
+import { useBooks } from '@/ui/books/BooksProvider';
 
 import { encodingChoices, layoutChoices, type Choice } from './choices';
 import { useJob, type Job } from './useJob';
@@ -38,11 +38,11 @@ export function usePreview(
   onChange: (settings: PreviewSettings) => void,
 ): Preview {
   const { encoding, choices, addUp } = settings;
-  const store = useStore();
-  const newBooksJob = (): Job<KnownBooks> => async () => ok(await readKnownBooks(store));
+  const books = useBooks();
+  const newBooksJob = (): Job<KnownBooks> => async () => ok(await readKnownBooks(books));
   const [booksJob, setBooksJob] = useState(newBooksJob);
   const known = useJob(booksJob);
-  const books = valueOf(known.result);
+  const knownBooks = valueOf(known.result);
 
   const read = useJob(
     useMemo((): Job<ReadFile> => (watcher) => readFile(file, { encoding, ...watcher }), [file, encoding]),
@@ -52,8 +52,8 @@ export function usePreview(
   const planned = useJob(
     useMemo(
       (): Job<Plan> | null =>
-        layout && books ? (watcher) => planImport(layout, books, { addUp, ...watcher }) : null,
-      [layout, books, addUp],
+        layout && knownBooks ? (watcher) => planImport(layout, knownBooks, { addUp, ...watcher }) : null,
+      [layout, knownBooks, addUp],
     ),
   );
   const problems = [known, read, planned].flatMap(({ result }) => (result ? problemsOf(result) : []));

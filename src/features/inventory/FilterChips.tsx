@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { STOCK_FILTERS } from '@/data/item-search';
+import { CategoryChip } from '@/common/items/CategoryChip';
+import { STOCK_FILTERS } from '@/data/items/item-search';
 import { t } from '@/i18n/t';
-import { ChoiceChips } from '@/ui/Chips';
+import { ChoiceChips } from '@/ui/controls/Chips';
 
-import { CategoryChip } from './CategoryChip';
 import type { ItemListState } from './useItemList';
 
 export function FilterChips({ list: { filters, setFilters } }: { list: ItemListState }): ReactElement {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { t } from '@/i18n/t';
-import { ActionMenu } from '@/ui/ActionMenu';
+import { useAppNavigation } from '@/routes';
+import { ActionMenu } from '@/ui/overlays/ActionMenu';
 
-import { useAppNavigation } from '../routes';
 import { ALL_JOBS } from './jobs';
 
 /** Every job, also those whose shortcut is out of sight. */

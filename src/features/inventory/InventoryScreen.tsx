@@ -1,22 +1,22 @@
 import { useState, type ReactElement } from 'react';
 
-import { lowCount } from '@/data/item-search';
-import { hasItems } from '@/data/items';
+import { ExportItems } from '@/common/export/ExportItems';
+import { lowCount } from '@/data/items/item-search';
+import { hasItems } from '@/data/items/items';
 import { t } from '@/i18n/t';
+import { useAppNavigation } from '@/routes';
 import { useRead } from '@/ui/books/reads';
-import { usePanes, useRail } from '@/ui/breakpoints';
-import { Button } from '@/ui/Button';
-import { TwoPanes } from '@/ui/layout';
-import { Screen } from '@/ui/Screen';
-import { EmptyState, Loaded } from '@/ui/states';
-import { useShortWindow } from '@/ui/useCramped';
+import { Button } from '@/ui/controls/Button';
+import { useShortWindow } from '@/ui/hooks/useCramped';
+import { usePanes, useRail } from '@/ui/layout/breakpoints';
+import { TwoPanes } from '@/ui/layout/layout';
+import { Screen } from '@/ui/layout/Screen';
+import { EmptyState, Loaded } from '@/ui/layout/states';
 
-import { ExportItems } from '../export/ExportItems';
-import { useAppNavigation } from '../routes';
+import { ItemPane } from './detail/ItemPane';
 import { InventoryMenu } from './InventoryMenu';
 import { ItemList } from './ItemList';
 import { MainActions } from './MainActions';
-import { ItemPane } from './detail/ItemPane';
 import { useItemList } from './useItemList';
 
 function NoItems(): ReactElement {

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ChipBar } from '@/ui/Chips';
-import { PagedList } from '@/ui/PagedList';
-import { Footer } from '@/ui/Footer';
-import { useCramped, useShortWindow } from '@/ui/useCramped';
+import { ChipBar } from '@/ui/controls/Chips';
+import { useCramped, useShortWindow } from '@/ui/hooks/useCramped';
+import { Footer } from '@/ui/layout/Footer';
+import { PagedList } from '@/ui/layout/PagedList';
 
 import { FilterChips } from './FilterChips';
 import { ItemListControls } from './ItemListControls';

@@ -1,15 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ITEM_SORTS } from '@/data/item-search';
+import { ScanBox } from '@/common/scanning/ScanBox';
+import { UnknownCodeBanner } from '@/common/scanning/UnknownCodeBanner';
+import { ITEM_SORTS } from '@/data/items/item-search';
 import { t } from '@/i18n/t';
-import { ActionMenu } from '@/ui/ActionMenu';
-import { ChipBar } from '@/ui/Chips';
+import { useAppNavigation } from '@/routes';
+import { ChipBar } from '@/ui/controls/Chips';
+import { ActionMenu } from '@/ui/overlays/ActionMenu';
 import { space } from '@/ui/theme';
 
-import { ScanBox } from '../lines/ScanBox';
-import { useAppNavigation } from '../routes';
-import { UnknownCodeBanner } from './UnknownCodeBanner';
 import type { ItemListState } from './useItemList';
 
 export function ItemListControls({ list, chips }: { list: ItemListState; chips: ReactNode }): ReactElement {

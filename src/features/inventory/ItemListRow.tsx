@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import type { ItemRow } from '@/data/item-search';
+import type { ItemRow } from '@/data/items/item-search';
 import { inOneLine } from '@/i18n/bidi';
 import { t } from '@/i18n/t';
-import { Row } from '@/ui/Row';
-import { StockBadge } from '@/ui/Tag';
+import { StockBadge } from '@/ui/controls/Tag';
+import { Row } from '@/ui/layout/Row';
 import { Figure } from '@/ui/text';
 
 interface Props {

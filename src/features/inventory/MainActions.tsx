@@ -2,11 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { t } from '@/i18n/t';
-import { Button } from '@/ui/Button';
-import { IconButton } from '@/ui/IconButton';
-import { useShortWindow } from '@/ui/useCramped';
-
-import { useAppNavigation } from '../routes';
+import { useAppNavigation } from '@/routes';
+import { Button } from '@/ui/controls/Button';
+import { IconButton } from '@/ui/controls/IconButton';
+import { useShortWindow } from '@/ui/hooks/useCramped';
 
 /** Add item and New gate pass. In a short window Add item is only an icon, so that the two share one line. */
 export function MainActions({ onBar }: { onBar?: boolean }): ReactElement {

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { looksLikeCode } from '@/domain/item-edit';
+import { looksLikeCode } from '@/domain/items/item-edit';
 import { cleanText } from '@/domain/text';
 import { t } from '@/i18n/t';
-import { Button } from '@/ui/Button';
-import { EmptyState } from '@/ui/states';
+import { useAppNavigation } from '@/routes';
+import { Button } from '@/ui/controls/Button';
+import { EmptyState } from '@/ui/layout/states';
 
-import { useAppNavigation } from '../routes';
 import type { ItemListState } from './useItemList';
 
 /** Why a store that has items lists none, and the way on. */

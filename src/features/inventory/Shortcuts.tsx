@@ -1,13 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { t } from '@/i18n/t';
-import { Chip, ChipBar } from '@/ui/Chips';
+import { useAppNavigation } from '@/routes';
+import { Chip, ChipBar } from '@/ui/controls/Chips';
 
+import { DAILY_JOBS } from './jobs';
 import { BackupReminder } from '../backup/BackupReminder';
 import { DraftsButton } from '../passes/DraftsButton';
 import { OverdueChip } from '../returns/OverdueChip';
-import { useAppNavigation } from '../routes';
-import { DAILY_JOBS } from './jobs';
 
 /** Any `chips`, what waits to be done, then the store's other jobs. One line, which scrolls away with the list. */
 export function Shortcuts({ chips }: { chips: ReactNode }): ReactElement {

@@ -1,8 +1,9 @@
-import type { Screens } from '../routes';
-import { ArchivedItemsScreen } from './lists/ArchivedItemsScreen';
-import { CategoriesScreen } from './lists/CategoriesScreen';
+import type { Screens } from '@/routes';
+
 import { ItemDetailScreen } from './detail/ItemDetailScreen';
 import { ItemFormScreen } from './form/ItemFormScreen';
+import { ArchivedItemsScreen } from './lists/ArchivedItemsScreen';
+import { CategoriesScreen } from './lists/CategoriesScreen';
 import { UnitsScreen } from './lists/UnitsScreen';
 
 export interface InventoryRoutes {

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
+import { useScanner, type Scanner } from '@/common/scanning/useScanner';
 import {
   findItemByCode,
   listItems,
@@ -8,12 +9,10 @@ import {
   type ItemRow,
   type ItemSort,
   type StockFilter,
-} from '@/data/item-search';
-import { looksLikeCode } from '@/domain/item-edit';
-import { useStore } from '@/ui/books/BooksProvider';
+} from '@/data/items/item-search';
+import { looksLikeCode } from '@/domain/items/item-edit';
+import { useBooks } from '@/ui/books/BooksProvider';
 import { usePages, useRead, type Pages } from '@/ui/books/reads';
-
-import { useScanner, type Scanner } from '../lines/useScanner';
 
 export interface ItemFilters {
   stock: StockFilter;
@@ -35,12 +34,12 @@ export interface ItemListState {
 
 /** Inventory's search, filters and rows. A code followed by Enter opens its item. */
 export function useItemList(open: (id: number) => void): ItemListState {
-  const store = useStore();
+  const books = useBooks();
   const [filters, setAll] = useState<ItemFilters>({ stock: 'all', sort: 'name' });
   const [missed, setMissed] = useState<string | null>(null);
 
   const scanner = useScanner(async (code, putBack) => {
-    const item = await store.read(findItemByCode, code);
+    const item = await books.read(findItemByCode, code);
     if (item) {
       setMissed(null);
       open(item.id);
@@ -48,7 +47,7 @@ export function useItemList(open: (id: number) => void): ItemListState {
     }
     // Several words, or any that find items, were typed as a search.
     const isSearch =
-      code.includes(' ') || (await store.read(listItems, { search: code, size: 1 })).rows.length > 0;
+      code.includes(' ') || (await books.read(listItems, { search: code, size: 1 })).rows.length > 0;
     setMissed(!isSearch || looksLikeCode(code) ? code : null);
     if (isSearch) {
       putBack();

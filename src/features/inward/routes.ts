@@ -1,4 +1,5 @@
-import type { Screens } from '../routes';
+import type { Screens } from '@/routes';
+
 import { NewInwardScreen } from './NewInwardScreen';
 
 export interface InwardRoutes {

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { discardDraft } from '@/data/drafts';
+import { discardDraft } from '@/data/records/drafts';
 import { t } from '@/i18n/t';
-import { useStore } from '@/ui/books/BooksProvider';
-import { ConfirmDialog } from '@/ui/ConfirmDialog';
-import { useAction } from '@/ui/useAction';
+import { useBooks } from '@/ui/books/BooksProvider';
+import { useAction } from '@/ui/hooks/useAction';
+import { ConfirmDialog } from '@/ui/overlays/ConfirmDialog';
 
 interface Props {
   token: string;
@@ -13,9 +13,9 @@ interface Props {
 }
 
 export function DiscardDraftDialog({ token, onDiscarded, onClose }: Props): ReactElement {
-  const store = useStore();
+  const books = useBooks();
   const discard = useAction(async () => {
-    const result = await store.write(discardDraft, token, { token });
+    const result = await books.write(discardDraft, token, { token });
     if (result.ok) onDiscarded();
     return result;
   });

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { SavedDraft } from '@/data/drafts';
-import { useAppNavigation } from '@/features/routes';
+import type { SavedDraft } from '@/data/records/drafts';
 import { inOneLine } from '@/i18n/bidi';
 import { formatDateTime } from '@/i18n/format';
 import { t } from '@/i18n/t';
 import { describeVehicle } from '@/i18n/wording';
-import { IconButton } from '@/ui/IconButton';
-import { Row } from '@/ui/Row';
-import { Tag } from '@/ui/Tag';
+import { useAppNavigation } from '@/routes';
+import { IconButton } from '@/ui/controls/IconButton';
+import { Tag } from '@/ui/controls/Tag';
+import { Row } from '@/ui/layout/Row';
 import { Muted } from '@/ui/text';
 import { space, useColors } from '@/ui/theme';
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { countDrafts } from '@/data/drafts';
-import { useAppNavigation } from '@/features/routes';
+import { countDrafts } from '@/data/records/drafts';
 import { t } from '@/i18n/t';
+import { useAppNavigation } from '@/routes';
 import { useRead } from '@/ui/books/reads';
-import { Chip } from '@/ui/Chips';
+import { Chip } from '@/ui/controls/Chips';
 
 /** Leads to unfinished passes and inward notes, while there are any. */
 export function DraftsButton(): ReactElement | null {

@@ -1,11 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 
-import { listDrafts } from '@/data/drafts';
+import { listDrafts } from '@/data/records/drafts';
 import { t } from '@/i18n/t';
 import { useRead } from '@/ui/books/reads';
-import { Screen } from '@/ui/Screen';
-import { EmptyState, Loaded } from '@/ui/states';
+import { Screen } from '@/ui/layout/Screen';
+import { EmptyState, Loaded } from '@/ui/layout/states';
 
 import { DiscardDraftDialog } from './DiscardDraftDialog';
 import { DraftRow } from './DraftRow';

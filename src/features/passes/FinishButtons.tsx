@@ -1,10 +1,10 @@
 import { useEffect, useState, type ReactElement } from 'react';
 
-import type { DraftKind } from '@/domain/draft';
-import { usePrintDocument } from '@/features/printing/usePrintDocument';
-import { useAppNavigation } from '@/features/routes';
+import { usePrintRecord } from '@/common/printing/usePrintRecord';
+import type { DraftKind } from '@/domain/records/draft';
 import { t } from '@/i18n/t';
-import { Button } from '@/ui/Button';
+import { useAppNavigation } from '@/routes';
+import { Button } from '@/ui/controls/Button';
 
 import type { Flow } from './useFlow';
 
@@ -13,7 +13,7 @@ const DOUBLE_TAP_MS = 350;
 /** Issue, with or without printing. It appears where Next was, and must not take the second half of a double tap. */
 export function FinishButtons({ kind, flow }: { kind: DraftKind; flow: Flow }): ReactElement {
   const navigation = useAppNavigation();
-  const printDocument = usePrintDocument();
+  const printRecord = usePrintRecord();
   const [settled, setSettled] = useState(false);
   useEffect(() => {
     const timer = setTimeout(() => setSettled(true), DOUBLE_TAP_MS);
@@ -24,8 +24,8 @@ export function FinishButtons({ kind, flow }: { kind: DraftKind; flow: Flow }): 
     const recorded = await flow.finish();
     if (!recorded) return;
     // Replaced and not pushed, so that Back cannot reopen a finished document's steps.
-    navigation.replace('Document', { id: recorded.id });
-    if (print) await printDocument(recorded.id);
+    navigation.replace('Record', { id: recorded.id });
+    if (print) await printRecord(recorded.id);
   }
 
   return (

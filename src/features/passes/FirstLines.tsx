@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
-import type { Line } from '@/domain/document';
+import type { Line } from '@/domain/records/record';
 import { isolated } from '@/i18n/bidi';
 import { t } from '@/i18n/t';
 import { Figure, Muted } from '@/ui/text';

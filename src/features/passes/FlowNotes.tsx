@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { LINE_FLOW, type DraftKind } from '@/domain/draft';
-import { checkItemLines } from '@/domain/lines';
-import type { Lines } from '@/features/lines/useLines';
+import type { Lines } from '@/common/lines/useLines';
+import { LINE_FLOW, type DraftKind } from '@/domain/records/draft';
+import { checkItemLines } from '@/domain/records/lines';
 import { locale } from '@/i18n/locale';
 import { t } from '@/i18n/t';
 import { describeProblem } from '@/i18n/wording';
-import { Banner, Problems } from '@/ui/Banner';
-import { Button } from '@/ui/Button';
+import { Button } from '@/ui/controls/Button';
+import { useCramped } from '@/ui/hooks/useCramped';
+import { Banner, Problems } from '@/ui/layout/Banner';
 import { column, space } from '@/ui/theme';
-import { useCramped } from '@/ui/useCramped';
 
 import { ITEMS, type Flow } from './useFlow';
 

@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 
-import { startDraft, type DraftSource } from '@/data/drafts';
-import type { Draft } from '@/domain/draft';
+import { startDraft, type DraftSource } from '@/data/records/drafts';
+import type { Draft } from '@/domain/records/draft';
 import { locale } from '@/i18n/locale';
 import { t } from '@/i18n/t';
 import { useRead } from '@/ui/books/reads';
-import { Screen } from '@/ui/Screen';
-import { Loaded } from '@/ui/states';
+import { Screen } from '@/ui/layout/Screen';
+import { Loaded } from '@/ui/layout/states';
 
 import { FlowSteps } from './FlowSteps';
 import type { Finish } from './useFlow';

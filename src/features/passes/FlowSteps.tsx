@@ -1,15 +1,15 @@
 import { useMemo, useState, type ReactElement } from 'react';
 
-import { isBlank, type Draft } from '@/domain/draft';
-import { LineEditor } from '@/features/lines/LineEditor';
-import { useAppNavigation } from '@/features/routes';
+import { LineEditor } from '@/common/lines/LineEditor';
+import { isBlank, type Draft } from '@/domain/records/draft';
 import { inOneLine } from '@/i18n/bidi';
 import { t } from '@/i18n/t';
-import { Banner } from '@/ui/Banner';
-import { Button } from '@/ui/Button';
-import { IconButton } from '@/ui/IconButton';
-import { Screen } from '@/ui/Screen';
-import { useCramped } from '@/ui/useCramped';
+import { useAppNavigation } from '@/routes';
+import { Button } from '@/ui/controls/Button';
+import { IconButton } from '@/ui/controls/IconButton';
+import { useCramped } from '@/ui/hooks/useCramped';
+import { Banner } from '@/ui/layout/Banner';
+import { Screen } from '@/ui/layout/Screen';
 
 import { DiscardDraftDialog } from './DiscardDraftDialog';
 import { FinishButtons } from './FinishButtons';

@@ -1,14 +1,14 @@
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ScrollViewInstance } from 'react-native';
 
-import type { Header } from '@/domain/document';
-import type { DraftKind } from '@/domain/draft';
+import type { DraftKind } from '@/domain/records/draft';
+import type { Header } from '@/domain/records/record';
 import { t } from '@/i18n/t';
-import { Folded } from '@/ui/Folded';
-import { Page } from '@/ui/Page';
-import { TextField } from '@/ui/TextField';
+import { Folded } from '@/ui/controls/Folded';
+import { TextField } from '@/ui/controls/TextField';
+import type { Form } from '@/ui/hooks/useForm';
+import { Page } from '@/ui/layout/Page';
 import { space } from '@/ui/theme';
-import type { Form } from '@/ui/useForm';
 
 import { PartyField } from './PartyField';
 import { ReturnableFields } from './ReturnableFields';

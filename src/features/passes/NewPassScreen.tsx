@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { issuePass } from '@/data/passes';
-import type { ScreenProps } from '@/features/routes';
+import { issuePass } from '@/data/records/passes';
+import type { ScreenProps } from '@/routes';
 
 import { FlowScreen } from './FlowScreen';
 

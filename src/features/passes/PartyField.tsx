@@ -1,15 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { listParties } from '@/data/parties';
-import type { Header } from '@/domain/document';
-import type { DraftKind, Party } from '@/domain/draft';
+import { listParties } from '@/data/parties/parties';
+import type { DraftKind, Party } from '@/domain/records/draft';
+import type { Header } from '@/domain/records/record';
 import { t } from '@/i18n/t';
 import { useRead } from '@/ui/books/reads';
-import { useRail } from '@/ui/breakpoints';
-import { TextField } from '@/ui/TextField';
+import { TextField } from '@/ui/controls/TextField';
+import type { Form } from '@/ui/hooks/useForm';
+import { useRail } from '@/ui/layout/breakpoints';
 import { space } from '@/ui/theme';
-import type { Form } from '@/ui/useForm';
 
 import { PartyChoice } from './PartyChoice';
 

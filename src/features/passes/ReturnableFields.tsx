@@ -2,14 +2,14 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { dayOf, shiftDay } from '@/domain/day';
-import type { Header } from '@/domain/document';
+import type { Header } from '@/domain/records/record';
 import { t } from '@/i18n/t';
-import { ChipWrap, ChoiceChips } from '@/ui/Chips';
-import { DayField } from '@/ui/DayField';
-import { SwitchRow } from '@/ui/SwitchRow';
-import { TextField } from '@/ui/TextField';
+import { ChipWrap, ChoiceChips } from '@/ui/controls/Chips';
+import { DayField } from '@/ui/controls/DayField';
+import { SwitchRow } from '@/ui/controls/SwitchRow';
+import { TextField } from '@/ui/controls/TextField';
+import type { Form } from '@/ui/hooks/useForm';
 import { space } from '@/ui/theme';
-import type { Form } from '@/ui/useForm';
 
 const USUAL_LOAN_DAYS = [1, 7, 30];
 

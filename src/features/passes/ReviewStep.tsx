@@ -1,24 +1,24 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { getBusiness } from '@/data/business';
-import { nextNumber } from '@/data/series';
-import type { Db } from '@/data/store';
+import type { UnknownCode } from '@/common/lines/useLineScans';
+import { RecordPreview } from '@/common/printing/RecordPreview';
+import { ClockWarning } from '@/common/records/ClockWarning';
+import { recordFacts } from '@/common/records/record-facts';
+import type { Db } from '@/data/books/books';
+import { nextNumber } from '@/data/records/series';
+import { getBusiness } from '@/data/settings/business';
 import type { Letterhead } from '@/domain/business';
 import { utcOffsetAt } from '@/domain/day';
-import type { DocumentLink, StoreDocument } from '@/domain/document';
-import type { DraftKind } from '@/domain/draft';
-import { documentFacts } from '@/features/history/document-facts';
-import type { UnknownCode } from '@/features/lines/useLineScans';
-import { DocumentPreview } from '@/features/printing/DocumentPreview';
+import type { DraftKind } from '@/domain/records/draft';
+import type { RecordLink, BookRecord } from '@/domain/records/record';
 import { t } from '@/i18n/t';
-import { Banner } from '@/ui/Banner';
 import { useRead } from '@/ui/books/reads';
-import { usePanes } from '@/ui/breakpoints';
-import { ClockWarning } from '@/ui/ClockWarning';
-import { TwoPanes } from '@/ui/layout';
-import { Page } from '@/ui/Page';
-import { Loaded } from '@/ui/states';
+import { Banner } from '@/ui/layout/Banner';
+import { usePanes } from '@/ui/layout/breakpoints';
+import { TwoPanes } from '@/ui/layout/layout';
+import { Page } from '@/ui/layout/Page';
+import { Loaded } from '@/ui/layout/states';
 import { Facts, Figure, Muted } from '@/ui/text';
 
 import { FirstLines } from './FirstLines';
@@ -37,7 +37,7 @@ async function readHeading(db: Db, kind: DraftKind): Promise<Heading | null> {
 interface Props {
   kind: DraftKind;
   checked: Checked;
-  replaces: DocumentLink | null;
+  replaces: RecordLink | null;
   unknown: readonly UnknownCode[];
   /** Stands above the summary. */
   notice: ReactNode;
@@ -49,7 +49,7 @@ export function ReviewStep({ kind, checked, replaces, unknown, notice }: Props):
   const [issuedAt] = useState(Date.now);
   const { header, lines } = checked;
   const unissued = useMemo(
-    (): StoreDocument | null | undefined =>
+    (): BookRecord | null | undefined =>
       heading.data && {
         ...header,
         ...heading.data,
@@ -87,10 +87,10 @@ export function ReviewStep({ kind, checked, replaces, unknown, notice }: Props):
         />
       )}
       <FirstLines lines={lines} />
-      <Facts facts={documentFacts(unissued)} />
+      <Facts facts={recordFacts(unissued)} />
     </>
   );
-  const preview = <DocumentPreview document={unissued} />;
+  const preview = <RecordPreview record={unissued} />;
   return twoPane ? (
     <TwoPanes list={<Page tabIndex={0}>{summary}</Page>} detail={<Page>{preview}</Page>} />
   ) : (

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { t } from '@/i18n/t';
+import { useAnnouncement } from '@/ui/hooks/useAnnouncement';
+import { useCramped } from '@/ui/hooks/useCramped';
 import { column, space, useColors } from '@/ui/theme';
-import { useAnnouncement } from '@/ui/useAnnouncement';
-import { useCramped } from '@/ui/useCramped';
 
 /** Which step this is. It gives its room to the fields while the keyboard is open. */
 export function StepStrip({ names, step }: { names: readonly string[]; step: number }): ReactElement | null {

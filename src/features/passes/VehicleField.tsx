@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { BY_HAND } from '@/domain/header';
+import { BY_HAND } from '@/domain/records/header';
 import { t } from '@/i18n/t';
 import { describeVehicle } from '@/i18n/wording';
-import { Chip } from '@/ui/Chips';
-import { FieldNote } from '@/ui/FieldNote';
-import { TextField, type TextFieldProps } from '@/ui/TextField';
+import { Chip } from '@/ui/controls/Chips';
+import { FieldNote } from '@/ui/controls/FieldNote';
+import { TextField, type TextFieldProps } from '@/ui/controls/TextField';
 import { space } from '@/ui/theme';
 
 /** The vehicle's number, with a shortcut for goods carried on foot. */

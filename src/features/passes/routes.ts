@@ -1,4 +1,5 @@
-import type { Screens } from '../routes';
+import type { Screens } from '@/routes';
+
 import { DraftsScreen } from './DraftsScreen';
 import { NewPassScreen } from './NewPassScreen';
 

@@ -1,14 +1,14 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 
-import { saveDraft } from '@/data/drafts';
-import { isBlank, type Draft } from '@/domain/draft';
+import { saveDraft } from '@/data/records/drafts';
 import type { Problem } from '@/domain/problem';
+import { isBlank, type Draft } from '@/domain/records/draft';
 import { t } from '@/i18n/t';
 import { describeProblem } from '@/i18n/wording';
-import { useStore } from '@/ui/books/BooksProvider';
-import { useNotify } from '@/ui/Notices';
-import { attempt } from '@/ui/useAction';
+import { useBooks } from '@/ui/books/BooksProvider';
+import { attempt } from '@/ui/hooks/useAction';
+import { useNotify } from '@/ui/overlays/Notices';
 
 const SAVE_AFTER_MS = 400;
 
@@ -21,7 +21,7 @@ function describeFailure(problems: Problem[]): string {
  * `draft` must keep its identity between changes. Gives the reason while the draft could not be saved.
  */
 export function useAutosave(draft: Draft, isFinished: () => boolean): string | null {
-  const store = useStore();
+  const books = useBooks();
   const notify = useNotify();
   const [opened] = useState(draft);
   const saved = useRef(draft);
@@ -29,7 +29,7 @@ export function useAutosave(draft: Draft, isFinished: () => boolean): string | n
 
   const save = useEffectEvent(async () => {
     if (draft === saved.current || isFinished()) return;
-    const result = await attempt(() => store.write(saveDraft, draft, { quiet: true }));
+    const result = await attempt(() => books.write(saveDraft, draft, { quiet: true }));
     if (result.ok) saved.current = draft;
     setFailure(result.ok ? null : describeFailure(result.problems));
   });
@@ -37,7 +37,7 @@ export function useAutosave(draft: Draft, isFinished: () => boolean): string | n
   // This one is not quiet, so that the screens behind learn of the draft.
   const leave = useEffectEvent(async () => {
     if (draft === opened || isFinished()) return;
-    const result = await attempt(() => store.write(saveDraft, draft));
+    const result = await attempt(() => books.write(saveDraft, draft));
     if (!result.ok) notify(describeFailure(result.problems), 'error');
     else if (!isBlank(draft.content) && !isFinished()) notify(t('passes.drafts.kept'));
   });

@@ -1,24 +1,24 @@
 import { useMemo, useRef, useState } from 'react';
 import { AccessibilityInfo, Keyboard } from 'react-native';
 
-import type { DocumentValues } from '@/data/documents';
-import { getReplacedPass, type ReplacedPass } from '@/data/reissue';
-import { getStockItems } from '@/data/ledger';
-import type { Command } from '@/data/store';
+import { useLines, type Lines } from '@/common/lines/useLines';
+import { useLineScans, type LineScans } from '@/common/lines/useLineScans';
+import type { Command } from '@/data/books/books';
+import { getStockItems } from '@/data/records/ledger';
+import type { RecordValues } from '@/data/records/records';
+import { getReplacedPass, type ReplacedPass } from '@/data/records/reissue';
 import { dayOf } from '@/domain/day';
-import type { DocumentLink, Header, Line } from '@/domain/document';
-import { LINE_FLOW, type Draft, type DraftContent } from '@/domain/draft';
-import { checkHeader } from '@/domain/header';
-import { checkLines, snapshotLine } from '@/domain/lines';
 import { ok, type Problem, type Result } from '@/domain/problem';
-import { useLines, type Lines } from '@/features/lines/useLines';
-import { useLineScans, type LineScans } from '@/features/lines/useLineScans';
+import { LINE_FLOW, type Draft, type DraftContent } from '@/domain/records/draft';
+import { checkHeader } from '@/domain/records/header';
+import { checkLines, snapshotLine } from '@/domain/records/lines';
+import type { RecordLink, Header, Line } from '@/domain/records/record';
 import { locale } from '@/i18n/locale';
 import { describeProblem } from '@/i18n/wording';
-import { useStore } from '@/ui/books/BooksProvider';
+import { useBooks } from '@/ui/books/BooksProvider';
 import { useRead } from '@/ui/books/reads';
-import { attempt } from '@/ui/useAction';
-import { useForm, type Form } from '@/ui/useForm';
+import { attempt } from '@/ui/hooks/useAction';
+import { useForm, type Form } from '@/ui/hooks/useForm';
 
 import { useAutosave } from './useAutosave';
 
@@ -26,7 +26,7 @@ export const HEADER = 0;
 export const ITEMS = 1;
 const REVIEW = 2;
 
-export type Finish = Command<DocumentValues & Pick<DraftContent, 'replaces'>, DocumentLink>;
+export type Finish = Command<RecordValues & Pick<DraftContent, 'replaces'>, RecordLink>;
 
 /** The header and the lines as they will be recorded. */
 export interface Checked {
@@ -52,7 +52,7 @@ export interface Flow {
   back(): void;
   next(): void;
   /** Gives the document the first time that it is recorded, and null for a refusal or a second press. */
-  finish(): Promise<DocumentLink | null>;
+  finish(): Promise<RecordLink | null>;
   stopReplacing(): void;
   /** Ends the autosave of a draft that has been discarded. */
   abandon(): void;
@@ -60,7 +60,7 @@ export interface Flow {
 
 /** One draft on its way through the three steps. */
 export function useFlow({ token, kind, content }: Draft, command: Finish): Flow {
-  const store = useStore();
+  const books = useBooks();
   const [step, setStep] = useState(content.atItems ? ITEMS : HEADER);
   const [checked, setChecked] = useState<Checked | null>(null);
   const [linesRefused, setLinesRefused] = useState(0);
@@ -115,7 +115,7 @@ export function useFlow({ token, kind, content }: Draft, command: Finish): Flow 
     const header = check(form.values);
     if (!header.ok) return header;
     const typed = lines.actions.current();
-    const stock = await store.read(
+    const stock = await books.read(
       getStockItems,
       typed.map((line) => line.itemId),
     );
@@ -131,12 +131,12 @@ export function useFlow({ token, kind, content }: Draft, command: Finish): Flow 
     goTo(REVIEW);
   }
 
-  async function finish(): Promise<DocumentLink | null> {
+  async function finish(): Promise<RecordLink | null> {
     if (finishing.current) return null;
     finishing.current = true;
     setBusy(true);
     const values = { header: form.values, lines: lines.actions.current(), replaces, draftToken: token };
-    const result = await attempt(() => store.write(command, values, { token }));
+    const result = await attempt(() => books.write(command, values, { token }));
     if (result.ok) {
       finished.current = true;
       return result.value;

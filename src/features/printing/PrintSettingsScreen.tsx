@@ -1,24 +1,23 @@
 import type { ReactElement } from 'react';
 
-import { COPIES, PAPER } from '@/data/print-choices';
-import type { Db } from '@/data/store';
-import { readTestPage } from '@/documents/records/test-page';
-import { PAPERS } from '@/domain/paper';
+import { PrintoutPreview } from '@/common/printing/PrintoutPreview';
+import type { Db } from '@/data/books/books';
+import { COPIES, PAPER } from '@/data/settings/print-choices';
+import { PAPERS } from '@/domain/printing/paper';
 import { formatNumber } from '@/i18n/format';
 import { t } from '@/i18n/t';
 import { printHtml } from '@/platform/exchange/print';
-import { useStore } from '@/ui/books/BooksProvider';
+import { readTestPage } from '@/printouts/records/test-page';
+import { useAppNavigation } from '@/routes';
+import { useBooks } from '@/ui/books/BooksProvider';
 import { useRead } from '@/ui/books/reads';
 import { usePreference } from '@/ui/books/usePreference';
-import { Button } from '@/ui/Button';
-import { ChipWrap, ChoiceChips } from '@/ui/Chips';
-import { Section } from '@/ui/layout';
-import { Screen } from '@/ui/Screen';
+import { Button } from '@/ui/controls/Button';
+import { ChipWrap, ChoiceChips } from '@/ui/controls/Chips';
+import { useAction } from '@/ui/hooks/useAction';
+import { Section } from '@/ui/layout/layout';
+import { Screen } from '@/ui/layout/Screen';
 import { Muted } from '@/ui/text';
-import { useAction } from '@/ui/useAction';
-
-import { useAppNavigation } from '../routes';
-import { PrintoutPreview } from './PrintoutPreview';
 
 const COPY_COUNTS = [1, 2, 3] as const;
 
@@ -27,13 +26,13 @@ function readTestPageNow(db: Db): ReturnType<typeof readTestPage> {
 }
 
 export function PrintSettingsScreen(): ReactElement {
-  const store = useStore();
+  const books = useBooks();
   const navigation = useAppNavigation();
   const [paper = PAPER.fallback, setPaper] = usePreference(PAPER);
   const [copies = COPIES.fallback, setCopies] = usePreference(COPIES);
   const testPage = useRead(readTestPageNow).data;
   const print = useAction(async () => {
-    const page = await store.read(readTestPageNow);
+    const page = await books.read(readTestPageNow);
     return page.ok ? printHtml(page.value) : page;
   });
 

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { Text } from 'react-native-paper';
 
 import { t } from '@/i18n/t';
-import { Section } from '@/ui/layout';
-import { Screen } from '@/ui/Screen';
+import { Section } from '@/ui/layout/layout';
+import { Screen } from '@/ui/layout/Screen';
 
 const TOPICS = ['android', 'ios', 'wifi', 'size'] as const;
 

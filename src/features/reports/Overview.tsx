@@ -2,18 +2,18 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
-import { lowCount } from '@/data/item-search';
+import { lowCount } from '@/data/items/item-search';
+import { countOverdue } from '@/data/records/returns';
 import { passesPerDay } from '@/data/reports/passes-per-day';
-import { countOverdue } from '@/data/returns';
 import { presetPeriod } from '@/domain/period-presets';
 import { formatNumber } from '@/i18n/format';
 import { t } from '@/i18n/t';
 import { useRead } from '@/ui/books/reads';
-import { Icon } from '@/ui/Icon';
+import { Icon } from '@/ui/controls/Icon';
+import { useToday } from '@/ui/hooks/useToday';
 import { Figure, Muted } from '@/ui/text';
 import { space, useColors } from '@/ui/theme';
 
-import { useToday } from '../returns/useToday';
 import type { ReportChoice } from './definitions/report';
 import { PassesChart } from './PassesChart';
 

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { currentLetterhead } from '@/data/business';
+import { ExportMenu } from '@/common/export/ExportMenu';
 import type { ReportArgs } from '@/data/reports/reading';
-import { getPrintContext } from '@/documents/print-context';
-import { reportPages } from '@/documents/report-pages';
+import { currentLetterhead } from '@/data/settings/business';
 import { dayOf } from '@/domain/day';
 import type { Watcher } from '@/domain/pace';
 import type { Result } from '@/domain/problem';
@@ -11,10 +10,11 @@ import { inOneLine } from '@/i18n/bidi';
 import { printLanguage } from '@/i18n/languages';
 import { t } from '@/i18n/t';
 import { savePdf } from '@/platform/exchange/print';
-import { useStore } from '@/ui/books/BooksProvider';
-import { useNotify } from '@/ui/Notices';
+import { getPrintContext } from '@/printouts/print-context';
+import { reportPages } from '@/printouts/report-pages';
+import { useBooks } from '@/ui/books/BooksProvider';
+import { useNotify } from '@/ui/overlays/Notices';
 
-import { ExportMenu } from '../export/ExportMenu';
 import { REPORTS } from './definitions/catalogue';
 import { reportTable, type ReportName, type ReportTable } from './definitions/report';
 
@@ -25,13 +25,13 @@ interface Props {
 }
 
 export function ReportExport({ name, args, scopeLabel }: Props): ReactElement {
-  const store = useStore();
+  const books = useBooks();
   const notify = useNotify();
   const { period } = args;
   const title = t(`reports.${name}.title`);
   const days = period ? new Set([period.from, period.to]) : [dayOf(new Date())];
   const fileName = [title, ...days].join(' ');
-  const table = (): ReportTable => reportTable(REPORTS[name], store, { ...args, now: Date.now() });
+  const table = (): ReportTable => reportTable(REPORTS[name], books, { ...args, now: Date.now() });
 
   async function exportPdf(watcher: Watcher): Promise<Result<unknown>> {
     const report = table();
@@ -40,12 +40,12 @@ export function ReportExport({ name, args, scopeLabel }: Props): ReactElement {
       name: fileName,
       title,
       subtitle: inOneLine(scopeLabel ?? null, dates, t('reports.asAt', { at: Date.now() })),
-      business: (await store.read(currentLetterhead))?.name ?? '',
+      business: (await books.read(currentLetterhead))?.name ?? '',
       empty: t(`reports.${name}.empty`),
       totals: report.totals,
     };
     // A report is for whoever reads the screen, so it takes the app's language, not that of printed passes.
-    const context = { ...(await store.read(getPrintContext)), ...(await printLanguage(null)) };
+    const context = { ...(await books.read(getPrintContext)), ...(await printLanguage(null)) };
     const pages = await reportPages(report, titles, context, watcher);
     const saved = pages.ok ? await savePdf(pages.value) : pages;
     if (saved.ok && saved.value === 'saved') notify(t('printing.pdfSaved'));

@@ -4,14 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { dayOf, type Period } from '@/domain/day';
 import { presetPeriod } from '@/domain/period-presets';
 import { t } from '@/i18n/t';
-import { ChipWrap } from '@/ui/Chips';
-import { PagedList } from '@/ui/PagedList';
-import { PeriodChip } from '@/ui/PeriodChip';
-import { EmptyState, Progress } from '@/ui/states';
+import { useAppNavigation } from '@/routes';
+import { ChipWrap } from '@/ui/controls/Chips';
+import { PeriodChip } from '@/ui/controls/PeriodChip';
+import { PagedList } from '@/ui/layout/PagedList';
+import { EmptyState, Progress } from '@/ui/layout/states';
 import { Muted } from '@/ui/text';
 import { space, useColors } from '@/ui/theme';
 
-import { useAppNavigation } from '../routes';
 import { REPORTS } from './definitions/catalogue';
 import type { ReportChoice, RowLink } from './definitions/report';
 import { ReportExport } from './ReportExport';
@@ -49,7 +49,7 @@ export function ReportPane({ choice, Frame, wide = false }: Props): ReactElement
   const pages = useReportRows(report.source, args);
 
   function open(link: RowLink): void {
-    if ('documentId' in link) navigation.push('Document', { id: link.documentId });
+    if ('recordId' in link) navigation.push('Record', { id: link.recordId });
     else if ('itemId' in link) navigation.push('ItemDetail', { id: link.itemId });
     else navigation.push('Report', { name: 'ledger', period, scope: link.ledger });
   }

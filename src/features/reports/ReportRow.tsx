@@ -4,10 +4,10 @@ import { Text } from 'react-native-paper';
 
 import { inOneLine, isolated } from '@/i18n/bidi';
 import { t } from '@/i18n/t';
-import { useRail } from '@/ui/breakpoints';
-import { IconButton } from '@/ui/IconButton';
-import { Row } from '@/ui/Row';
-import { StockBadge, Tag } from '@/ui/Tag';
+import { IconButton } from '@/ui/controls/IconButton';
+import { StockBadge, Tag } from '@/ui/controls/Tag';
+import { useRail } from '@/ui/layout/breakpoints';
+import { Row } from '@/ui/layout/Row';
 import { Figure, Muted } from '@/ui/text';
 import { space, useColors } from '@/ui/theme';
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { useRail } from '@/ui/breakpoints';
-import { Screen } from '@/ui/Screen';
+import type { ScreenProps } from '@/routes';
+import { useRail } from '@/ui/layout/breakpoints';
+import { Screen } from '@/ui/layout/Screen';
 
-import type { ScreenProps } from '../routes';
 import { ReportPane, type FrameProps } from './ReportPane';
 
 function WholeScreen(props: FrameProps): ReactElement {

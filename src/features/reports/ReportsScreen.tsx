@@ -3,15 +3,15 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { t } from '@/i18n/t';
-import { usePanes } from '@/ui/breakpoints';
-import { Button } from '@/ui/Button';
-import { TwoPanes } from '@/ui/layout';
-import { Row } from '@/ui/Row';
-import { Footer } from '@/ui/Footer';
-import { Screen } from '@/ui/Screen';
+import { useAppNavigation } from '@/routes';
+import { Button } from '@/ui/controls/Button';
+import { usePanes } from '@/ui/layout/breakpoints';
+import { Footer } from '@/ui/layout/Footer';
+import { TwoPanes } from '@/ui/layout/layout';
+import { Row } from '@/ui/layout/Row';
+import { Screen } from '@/ui/layout/Screen';
 import { space } from '@/ui/theme';
 
-import { useAppNavigation } from '../routes';
 import { REPORTS } from './definitions/catalogue';
 import { REPORT_NAMES, type ReportChoice } from './definitions/report';
 import { Overview } from './Overview';

@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from 'react';
 
-import { listItems } from '@/data/item-search';
+import { listItems } from '@/data/items/item-search';
 import { t } from '@/i18n/t';
 import { useRead } from '@/ui/books/reads';
-import { Chip } from '@/ui/Chips';
-import { Dialog } from '@/ui/Dialog';
-import { Row } from '@/ui/Row';
-import { SearchBox } from '@/ui/SearchBox';
-import { EmptyState, Loaded } from '@/ui/states';
+import { Chip } from '@/ui/controls/Chips';
+import { SearchBox } from '@/ui/controls/SearchBox';
+import { Row } from '@/ui/layout/Row';
+import { EmptyState, Loaded } from '@/ui/layout/states';
+import { Dialog } from '@/ui/overlays/Dialog';
 
 import type { Scope } from './definitions/report';
 

@@ -4,7 +4,7 @@ import { useEffect, useRef, useState } from 'react';
 import type { Batches, ReportArgs, ReportSource } from '@/data/reports/reading';
 import { pacer } from '@/domain/pace';
 import { logError } from '@/platform/errors/log';
-import { useStore } from '@/ui/books/BooksProvider';
+import { useBooks } from '@/ui/books/BooksProvider';
 import type { Pages } from '@/ui/books/reads';
 
 /** Enough to fill a tablet and scroll a little. */
@@ -56,22 +56,22 @@ export function useReportRows<Row>(
   source: ReportSource<Row>,
   args: Omit<ReportArgs, 'now'>,
 ): Pages<Row> & Pick<Shown<Row>, 'progress'> {
-  const store = useStore();
+  const books = useBooks();
   const focused = useIsFocused();
   const [commits, setCommits] = useState(0);
   const [edition, setEdition] = useState(0);
-  useEffect(() => store.subscribe(() => setCommits((count) => count + 1)), [store]);
+  useEffect(() => books.subscribe(() => setCommits((count) => count + 1)), [books]);
   if (focused && edition !== commits) setEdition(commits);
 
   const [shown, setShown] = useState<(Shown<Row> & { of: object }) | null>(null);
   const readMore = useRef<() => Promise<void>>(null);
   useEffect(() => {
     const run = new AbortController();
-    const batches = source(store, { ...args, now: Date.now() });
+    const batches = source(books, { ...args, now: Date.now() });
     readMore.current = readOnDemand(batches, run.signal, (next) => setShown({ ...next, of: args }));
     void readMore.current();
     return () => run.abort();
-  }, [source, store, args, edition]);
+  }, [source, books, args, edition]);
 
   // Rows of another period must never stand under this one's name.
   const current = shown?.of === args ? shown : { rows: [], progress: 0, failed: false };

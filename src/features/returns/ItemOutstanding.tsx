@@ -1,18 +1,17 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { outstandingOfItem } from '@/data/returns';
-import { useAppNavigation } from '@/features/routes';
+import { OpenTag } from '@/common/records/OpenTag';
+import { outstandingOfItem } from '@/data/records/returns';
 import { t } from '@/i18n/t';
+import { useAppNavigation } from '@/routes';
 import { useRead } from '@/ui/books/reads';
-import { Button } from '@/ui/Button';
-import { Section } from '@/ui/layout';
-import { Row } from '@/ui/Row';
+import { Button } from '@/ui/controls/Button';
+import { useToday } from '@/ui/hooks/useToday';
+import { Section } from '@/ui/layout/layout';
+import { Row } from '@/ui/layout/Row';
 import { Figure, Muted } from '@/ui/text';
 import { space } from '@/ui/theme';
-
-import { OpenTag } from './OpenTag';
-import { useToday } from './useToday';
 
 const FIRST_FEW = 5;
 
@@ -41,7 +40,7 @@ export function ItemOutstanding({ itemId }: { itemId: number }): ReactElement | 
               <OpenTag dueOn={dueOn} today={today} />
             </>
           }
-          onPress={() => navigation.push('Document', { id })}
+          onPress={() => navigation.push('Record', { id })}
         />
       ))}
       {shown.length < holders.length && (

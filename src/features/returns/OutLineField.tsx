@@ -1,11 +1,11 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { OutLine } from '@/domain/returns';
-import { QuantityRow } from '@/features/lines/QuantityRow';
+import { QuantityRow } from '@/common/lines/QuantityRow';
+import type { OutLine } from '@/domain/records/returns';
 import { t } from '@/i18n/t';
-import { FieldNote } from '@/ui/FieldNote';
-import type { TextFieldProps } from '@/ui/TextField';
+import { FieldNote } from '@/ui/controls/FieldNote';
+import type { TextFieldProps } from '@/ui/controls/TextField';
 import { space, useColors } from '@/ui/theme';
 
 /** A line that is out, with a field for how much of it is settled. Its error gets the row's whole width. */

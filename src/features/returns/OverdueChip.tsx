@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { countOverdue } from '@/data/returns';
-import { useAppNavigation } from '@/features/routes';
+import { countOverdue } from '@/data/records/returns';
 import { t } from '@/i18n/t';
+import { useAppNavigation } from '@/routes';
 import { useRead } from '@/ui/books/reads';
-import { Chip } from '@/ui/Chips';
-
-import { useToday } from './useToday';
+import { Chip } from '@/ui/controls/Chips';
+import { useToday } from '@/ui/hooks/useToday';
 
 /** How many returnable passes are overdue, when any are. */
 export function OverdueChip(): ReactElement | null {

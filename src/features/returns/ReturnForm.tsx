@@ -1,28 +1,28 @@
 import { useDeferredValue, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { recordReturn, writeOff, type OpenPass } from '@/data/returns';
+import { ClockWarning } from '@/common/records/ClockWarning';
+import { recordReturn, writeOff, type OpenPass } from '@/data/records/returns';
 import { dayOf } from '@/domain/day';
-import { lineField } from '@/domain/lines';
 import { parseOptionalQuantity } from '@/domain/quantity';
-import type { OutLine } from '@/domain/returns';
-import { useAppNavigation } from '@/features/routes';
+import { lineField } from '@/domain/records/lines';
+import type { OutLine } from '@/domain/records/returns';
 import { inOneLine } from '@/i18n/bidi';
 import { quantityInput } from '@/i18n/format';
 import { locale } from '@/i18n/locale';
 import { t } from '@/i18n/t';
-import { Problems } from '@/ui/Banner';
-import { useStore } from '@/ui/books/BooksProvider';
-import { Button } from '@/ui/Button';
-import { Chip, ChipWrap } from '@/ui/Chips';
-import { ClockWarning } from '@/ui/ClockWarning';
-import { DayField } from '@/ui/DayField';
-import { LeaveGuard } from '@/ui/LeaveGuard';
-import { useNotify } from '@/ui/Notices';
-import { Screen } from '@/ui/Screen';
+import { useAppNavigation } from '@/routes';
+import { useBooks } from '@/ui/books/BooksProvider';
+import { Button } from '@/ui/controls/Button';
+import { Chip, ChipWrap } from '@/ui/controls/Chips';
+import { DayField } from '@/ui/controls/DayField';
+import { TextField } from '@/ui/controls/TextField';
+import { useForm } from '@/ui/hooks/useForm';
+import { Problems } from '@/ui/layout/Banner';
+import { Screen } from '@/ui/layout/Screen';
+import { LeaveGuard } from '@/ui/overlays/LeaveGuard';
+import { useNotify } from '@/ui/overlays/Notices';
 import { Muted } from '@/ui/text';
-import { TextField } from '@/ui/TextField';
-import { useForm } from '@/ui/useForm';
 
 import { OutLineField } from './OutLineField';
 
@@ -43,7 +43,7 @@ interface Props extends OpenPass {
 }
 
 export function ReturnForm({ title, lost, pass, out }: Props): ReactElement {
-  const store = useStore();
+  const books = useBooks();
   const navigation = useAppNavigation();
   const notify = useNotify();
   const [initialValues] = useState<Values>(() => ({
@@ -57,8 +57,8 @@ export function ReturnForm({ title, lost, pass, out }: Props): ReactElement {
     submit: ({ datedOn, note, reason, ...typed }, token) => {
       const lines = out.map(({ itemId }) => ({ itemId, quantity: typed[lineField(itemId)] ?? '' }));
       return lost
-        ? store.write(writeOff, { passId: pass.id, lines, reason }, { token })
-        : store.write(recordReturn, { passId: pass.id, lines, datedOn, note }, { token });
+        ? books.write(writeOff, { passId: pass.id, lines, reason }, { token })
+        : books.write(recordReturn, { passId: pass.id, lines, datedOn, note }, { token });
     },
     onDone: ({ number }) => {
       notify(t('returns.recorded', { number }));

@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 
-import { findOpenPass, type OpenPass } from '@/data/returns';
-import type { ScreenProps } from '@/features/routes';
+import { findOpenPass, type OpenPass } from '@/data/records/returns';
 import { t } from '@/i18n/t';
-import { Problems } from '@/ui/Banner';
+import type { ScreenProps } from '@/routes';
 import { useRead } from '@/ui/books/reads';
-import { Screen } from '@/ui/Screen';
-import { Loaded } from '@/ui/states';
+import { Problems } from '@/ui/layout/Banner';
+import { Screen } from '@/ui/layout/Screen';
+import { Loaded } from '@/ui/layout/states';
 
 import { ReturnForm } from './ReturnForm';
 

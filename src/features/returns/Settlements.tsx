@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { listSettlements } from '@/data/returns';
-import { useAppNavigation } from '@/features/routes';
+import { listSettlements } from '@/data/records/returns';
 import { inOneLine } from '@/i18n/bidi';
 import { formatDate, formatDay } from '@/i18n/format';
 import { t } from '@/i18n/t';
+import { useAppNavigation } from '@/routes';
 import { useRead } from '@/ui/books/reads';
-import { Section } from '@/ui/layout';
-import { Row } from '@/ui/Row';
+import { Section } from '@/ui/layout/layout';
+import { Row } from '@/ui/layout/Row';
 import { Muted } from '@/ui/text';
 
 /** The returns and write-offs recorded against a pass, if there are any. */
@@ -28,7 +28,7 @@ export function Settlements({ passId }: { passId: number }): ReactElement | null
               <Muted>{t('common.lines', { count: lineCount })}</Muted>
             </>
           }
-          onPress={() => navigation.push('Document', { id })}
+          onPress={() => navigation.push('Record', { id })}
         />
       ))}
     </Section>

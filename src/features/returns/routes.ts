@@ -1,4 +1,5 @@
-import type { Screens } from '../routes';
+import type { Screens } from '@/routes';
+
 import { ReturnScreen } from './ReturnScreen';
 
 export interface ReturnsRoutes {

@@ -3,19 +3,18 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { Store } from '@/data/store';
+import { useLanguage } from '@/common/language/app-language';
+import type { Books } from '@/data/books/books';
 import { ok } from '@/domain/problem';
 import { t } from '@/i18n/t';
 import { logError } from '@/platform/errors/log';
 import { BooksProvider } from '@/ui/books/BooksProvider';
-import { Button } from '@/ui/Button';
+import { Button } from '@/ui/controls/Button';
+import { useAction } from '@/ui/hooks/useAction';
 import { space, useColors } from '@/ui/theme';
-import { useAction } from '@/ui/useAction';
-
-import { useLanguage } from '../settings/app-language';
 
 interface Sample {
-  store: Store;
+  books: Books;
   close(): Promise<void>;
 }
 
@@ -37,7 +36,7 @@ export function SampleSwitch({ children }: { children: ReactNode }): ReactElemen
     sample.close().catch(logError);
   };
   return (
-    <BooksProvider store={sample.store}>
+    <BooksProvider books={sample.books}>
       <View style={styles.fill}>
         <SafeAreaInsetsContext value={{ ...insets, bottom: 0 }}>{children}</SafeAreaInsetsContext>
       </View>

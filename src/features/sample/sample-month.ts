@@ -1,16 +1,16 @@
-import { saveBusiness } from '@/data/business';
-import type { DocumentValues } from '@/data/documents';
-import { recordInward } from '@/data/inward';
-import { createItem } from '@/data/new-items';
-import { cancelPass, issuePass } from '@/data/passes';
-import { recordReturn } from '@/data/returns';
-import { adjustStock } from '@/data/stock';
-import type { Command, Store } from '@/data/store';
+import type { Command, Books } from '@/data/books/books';
+import { createItem } from '@/data/items/new-items';
+import { adjustStock } from '@/data/items/stock';
+import { recordInward } from '@/data/records/inward';
+import { cancelPass, issuePass } from '@/data/records/passes';
+import type { RecordValues } from '@/data/records/records';
+import { recordReturn } from '@/data/records/returns';
+import { saveBusiness } from '@/data/settings/business';
 import { EMPTY_LETTERHEAD } from '@/domain/business';
 import { dayOf, dayStart, shiftDay } from '@/domain/day';
-import { EMPTY_HEADER, type Header } from '@/domain/document';
-import { BY_HAND } from '@/domain/header';
-import { EMPTY_ITEM } from '@/domain/item';
+import { EMPTY_ITEM } from '@/domain/items/item';
+import { BY_HAND } from '@/domain/records/header';
+import { EMPTY_HEADER, type Header } from '@/domain/records/record';
 import { t } from '@/i18n/t';
 
 import { SAMPLE_LOGO } from './sample-logo';
@@ -42,12 +42,12 @@ const DAYS = 28;
 const HOUR = 3_600_000;
 
 /** Sets up a builders' merchant and runs it for four weeks, through the same commands as the screens. */
-export async function tradeForAMonth(store: Store, setClock: (time: number) => void): Promise<void> {
+export async function tradeForAMonth(books: Books, setClock: (time: number) => void): Promise<void> {
   const today = dayOf(Date.now());
   const at = (daysAgo: number, hour: number): void =>
     setClock(Math.min(Date.now(), dayStart(shiftDay(today, -daysAgo)).getTime() + hour * HOUR));
   async function run<Input, T>(command: Command<Input, T>, input: Input): Promise<T> {
-    const result = await store.write(command, input);
+    const result = await books.write(command, input);
     if (!result.ok) throw new Error(`The sample store was refused: ${result.problems[0]?.code}`);
     return result.value;
   }
@@ -76,7 +76,7 @@ export async function tradeForAMonth(store: Store, setClock: (time: number) => v
     });
   }
 
-  const paper = (header: Partial<Header>, amounts: Amounts): DocumentValues => ({
+  const paper = (header: Partial<Header>, amounts: Amounts): RecordValues => ({
     header: { ...EMPTY_HEADER, issuedBy: t('sample.issuedBy'), ...header },
     lines: amounts.map(([name, quantity]) => ({ itemId: ids[name], quantity: `${quantity}`, remark: '' })),
   });

@@ -1,9 +1,9 @@
-import { APP_LANGUAGE } from '@/data/language';
-import { migrate } from '@/data/migrate';
-import { MIGRATIONS } from '@/data/migration-list';
-import { setPreference } from '@/data/preferences';
-import { SAMPLE_MARK } from '@/data/sample-mark';
-import { Store } from '@/data/store';
+import { Books } from '@/data/books/books';
+import { migrate } from '@/data/books/migrate';
+import { MIGRATIONS } from '@/data/books/migration-list';
+import { APP_LANGUAGE } from '@/data/settings/language';
+import { setPreference } from '@/data/settings/preferences';
+import { SAMPLE_MARK } from '@/data/settings/sample-mark';
 import type { Language } from '@/domain/language';
 import { currentLanguage } from '@/i18n/languages';
 import { locale } from '@/i18n/locale';
@@ -12,17 +12,17 @@ import { closeDatabase, openScratchDatabase } from '@/platform/books/database';
 import { tradeForAMonth } from './sample-month';
 
 /** Books of their own, in memory, so that nothing done in them can touch real records or numbers. */
-export async function openSampleStore(): Promise<{ store: Store; close(): Promise<void> }> {
+export async function openSampleStore(): Promise<{ books: Books; close(): Promise<void> }> {
   const connection = await openScratchDatabase();
   await migrate(connection, MIGRATIONS);
   let pastTime: number | undefined;
-  const store = new Store(connection, {
+  const books = new Books(connection, {
     now: () => pastTime ?? Date.now(),
     decimalMark: () => locale().decimalMark,
   });
-  await store.write(setPreference<boolean>, { preference: SAMPLE_MARK, value: true });
-  await store.write(setPreference<Language | null>, { preference: APP_LANGUAGE, value: currentLanguage() });
-  await tradeForAMonth(store, (time) => (pastTime = time));
+  await books.write(setPreference<boolean>, { preference: SAMPLE_MARK, value: true });
+  await books.write(setPreference<Language | null>, { preference: APP_LANGUAGE, value: currentLanguage() });
+  await tradeForAMonth(books, (time) => (pastTime = time));
   pastTime = undefined;
-  return { store, close: () => store.borrow(closeDatabase) };
+  return { books, close: () => books.borrow(closeDatabase) };
 }

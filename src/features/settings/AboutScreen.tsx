@@ -3,8 +3,8 @@ import { Text } from 'react-native-paper';
 
 import { t } from '@/i18n/t';
 import { appVersion } from '@/platform/device/app-version';
-import { Section } from '@/ui/layout';
-import { Screen } from '@/ui/Screen';
+import { Section } from '@/ui/layout/layout';
+import { Screen } from '@/ui/layout/Screen';
 import { Muted } from '@/ui/text';
 
 export function AboutScreen(): ReactElement {

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 
+import { AppLanguageMenu, PrintLanguageMenu } from '@/common/language/LanguageMenus';
 import { t } from '@/i18n/t';
 import { shareLog } from '@/platform/errors/share-log';
-import { Section } from '@/ui/layout';
-import { Row } from '@/ui/Row';
-import { Screen } from '@/ui/Screen';
-import { useAction } from '@/ui/useAction';
+import { useAppNavigation, type Routes } from '@/routes';
+import { useAction } from '@/ui/hooks/useAction';
+import { Section } from '@/ui/layout/layout';
+import { Row } from '@/ui/layout/Row';
+import { Screen } from '@/ui/layout/Screen';
 
 import { useDeviceNotes } from '../backup/useDeviceNotes';
-import { useAppNavigation, type Routes } from '../routes';
-import { AppLanguageMenu, PrintLanguageMenu } from './LanguageMenus';
 
 type PlainRoute = { [Name in keyof Routes]: Routes[Name] extends undefined ? Name : never }[keyof Routes];
 

@@ -1,7 +1,8 @@
+import type { Screens } from '@/routes';
+
+import { AboutScreen } from './AboutScreen';
 import { BusinessScreen } from '../business/BusinessScreen';
 import { NumberingScreen } from '../business/NumberingScreen';
-import type { Screens } from '../routes';
-import { AboutScreen } from './AboutScreen';
 
 export interface SettingsRoutes {
   Business: undefined;

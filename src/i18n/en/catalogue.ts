@@ -1,29 +1,42 @@
 import type { Problem } from '@/domain/problem';
 
+import { audit } from './audit';
 import { backup, backupProblems } from './backup';
+import { camera, cameraProblems } from './camera';
 import { common, coreProblems } from './common';
 import { counts } from './counts';
 import { device, deviceProblems } from './device';
 import { exporting } from './exporting';
+import { gate, gateProblems } from './gate';
 import { history } from './history';
 import { importing, importingProblems } from './importing';
 import { inventory, inventoryProblems } from './inventory';
+import { lines } from './lines';
+import { parties, partiesProblems } from './parties';
 import { passes } from './passes';
 import { printing, printingProblems } from './printing';
+import { records, recordsProblems } from './records';
 import { reports, reportsProblems } from './reports';
-import { returns, returnsProblems } from './returns';
+import { returns } from './returns';
 import { sample } from './sample';
+import { scanning, scanningProblems } from './scanning';
 import { settings } from './settings';
+import { stores, storesProblems } from './stores';
 
 const problems = {
   ...coreProblems,
   ...inventoryProblems,
-  ...returnsProblems,
   ...backupProblems,
   ...importingProblems,
   ...printingProblems,
   ...reportsProblems,
   ...deviceProblems,
+  ...cameraProblems,
+  ...gateProblems,
+  ...partiesProblems,
+  ...recordsProblems,
+  ...scanningProblems,
+  ...storesProblems,
 } satisfies Record<Problem['code'], string>;
 
 export const en = {
@@ -41,5 +54,13 @@ export const en = {
   settings,
   sample,
   device,
+  audit,
+  camera,
+  gate,
+  lines,
+  parties,
+  records,
+  scanning,
+  stores,
   problems,
 };

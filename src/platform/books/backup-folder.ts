@@ -1,9 +1,9 @@
 import { Directory, File } from 'expo-file-system';
 import { Platform } from 'react-native';
 
-import { backupFileName } from '@/domain/backup-file';
+import { backupFileName } from '@/domain/backup/backup-file';
+import { SNAPSHOTS_KEPT, type Snapshot } from '@/domain/backup/snapshot';
 import { ok, type Result } from '@/domain/problem';
-import { SNAPSHOTS_KEPT, type Snapshot } from '@/domain/snapshot';
 import { changeNotes, readNotes, type BackupFolder } from '@/platform/device/device-notes';
 import { callDevice } from '@/platform/errors/device-call';
 import { pickFolder, putIfFree, shownName } from '@/platform/exchange/folders';

@@ -1,8 +1,8 @@
 import { File } from 'expo-file-system';
 import { openDatabaseAsync } from 'expo-sqlite';
 
-import { vacuumInto } from '@/data/backup';
-import type { Connection } from '@/data/connection';
+import { vacuumInto } from '@/data/backup/backup';
+import type { Connection } from '@/data/books/connection';
 import { ok, type Result } from '@/domain/problem';
 import type { FileLimit } from '@/platform/exchange/choose-file';
 import { pickStoredFile, saveStoredFile } from '@/platform/exchange/files';

@@ -1,6 +1,6 @@
 import { deserializeDatabaseAsync } from 'expo-sqlite';
 
-import type { Connection } from '@/data/connection';
+import type { Connection } from '@/data/books/connection';
 import type { Result } from '@/domain/problem';
 import { chooseFile, type FileLimit } from '@/platform/exchange/choose-file';
 import { saveFile } from '@/platform/exchange/files.web';

@@ -1,4 +1,4 @@
-import type { Connection } from '@/data/connection';
+import type { Connection } from '@/data/books/connection';
 import type { Result } from '@/domain/problem';
 import type { Handover } from '@/platform/exchange/handover';
 

@@ -1,6 +1,6 @@
 import { backupDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
-import type { Connection } from '@/data/connection';
+import type { Connection } from '@/data/books/connection';
 import { logError } from '@/platform/errors/log';
 
 import { statementRunner } from './statements';

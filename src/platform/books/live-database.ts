@@ -1,7 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
-import type { Connection } from '@/data/connection';
+import type { Connection } from '@/data/books/connection';
 
 import { connectTo, DATABASE_NAME } from './database';
 

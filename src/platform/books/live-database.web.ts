@@ -1,6 +1,6 @@
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
-import type { Connection } from '@/data/connection';
+import type { Connection } from '@/data/books/connection';
 import { logError } from '@/platform/errors/log';
 
 import { connectTo, DATABASE_NAME } from './database';

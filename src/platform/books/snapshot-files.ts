@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
-import { changeCount } from '@/data/backup';
+import { changeCount } from '@/data/backup/backup';
 
 import { copyOfFile, fillOrRemove } from './database-copies';
 import type { DatabaseFile, Lender } from './database-file';

@@ -1,6 +1,6 @@
 import type { SQLiteDatabase, SQLiteStatement } from 'expo-sqlite';
 
-import type { Connection } from '@/data/connection';
+import type { Connection } from '@/data/books/connection';
 
 /** More than a day's work uses. Searches of many words, each with a text of its own, push out the oldest. */
 export const KEPT_STATEMENTS = 100;

@@ -1,9 +1,9 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { createContext, useContext, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 
-import type { Store } from '@/data/store';
+import type { Books } from '@/data/books/books';
 
-const StoreContext = createContext<Store | null>(null);
+const BooksContext = createContext<Books | null>(null);
 
 function newClient(): QueryClient {
   return new QueryClient({
@@ -13,18 +13,18 @@ function newClient(): QueryClient {
 }
 
 /** Gives screens the store, and refreshes every visible read after each commit. */
-export function BooksProvider({ store, children }: { store: Store; children: ReactNode }): ReactElement {
+export function BooksProvider({ books, children }: { books: Books; children: ReactNode }): ReactElement {
   const [client] = useState(newClient);
-  useEffect(() => store.subscribe(() => void client.invalidateQueries()), [store, client]);
+  useEffect(() => books.subscribe(() => void client.invalidateQueries()), [books, client]);
   return (
-    <StoreContext value={store}>
+    <BooksContext value={books}>
       <QueryClientProvider client={client}>{children}</QueryClientProvider>
-    </StoreContext>
+    </BooksContext>
   );
 }
 
-export function useStore(): Store {
-  const store = useContext(StoreContext);
-  if (!store) throw new Error('No BooksProvider above this component');
-  return store;
+export function useBooks(): Books {
+  const books = useContext(BooksContext);
+  if (!books) throw new Error('No BooksProvider above this component');
+  return books;
 }

@@ -1,12 +1,12 @@
 import { keepPreviousData, useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useId, useMemo } from 'react';
 
-import type { Page, PageArgs } from '@/data/page';
-import type { Query } from '@/data/store';
+import type { Query } from '@/data/books/books';
+import type { Page, PageArgs } from '@/data/books/page';
 import { logError } from '@/platform/errors/log';
 
-import { useScreenVisible } from '../useScreenVisible';
-import { useStore } from './BooksProvider';
+import { useBooks } from './BooksProvider';
+import { useScreenVisible } from '../hooks/useScreenVisible';
 
 export interface Read<T> {
   /** Undefined until the first answer. After the arguments change it is the last answer, and `stale` is set. */
@@ -52,11 +52,11 @@ export function useRead<Args, T>(
   args?: Args,
   options?: { enabled: boolean },
 ): Read<T> {
-  const store = useStore();
+  const books = useBooks();
   const { data, isPlaceholderData, isError, refetch } = useQuery({
     ...useReadOptions(args),
     enabled: options?.enabled ?? true,
-    queryFn: ({ signal }) => logged(store.read(query, args as Args, signal), signal),
+    queryFn: ({ signal }) => logged(books.read(query, args as Args, signal), signal),
   });
   return {
     data: data as T | undefined,
@@ -71,13 +71,13 @@ export function usePages<Args extends object, Row, Cursor>(
   query: Query<Args & PageArgs<Cursor>, Page<Row, Cursor>>,
   args: NoInfer<Args>,
 ): Pages<Row> {
-  const store = useStore();
+  const books = useBooks();
   const { data, isPlaceholderData, isError, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
     ...useReadOptions(args),
     initialPageParam: undefined as Cursor | undefined,
     getNextPageParam: (page: Page<Row, Cursor>) => page.next,
     queryFn: ({ pageParam, signal }) =>
-      logged(store.read(query, { ...args, after: pageParam as Cursor | undefined }, signal), signal),
+      logged(books.read(query, { ...args, after: pageParam as Cursor | undefined }, signal), signal),
   });
   const rows = useMemo(() => data?.pages.flatMap((page) => page.rows), [data]);
   return {

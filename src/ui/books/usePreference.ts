@@ -1,13 +1,13 @@
-import { getPreference, setPreference, type Preference } from '@/data/preferences';
+import { getPreference, setPreference, type Preference } from '@/data/settings/preferences';
 
-import { useAction } from '../useAction';
-import { useStore } from './BooksProvider';
+import { useBooks } from './BooksProvider';
 import { useRead } from './reads';
+import { useAction } from '../hooks/useAction';
 
 /** A remembered choice, which is undefined until it has been read, and a way to change it. */
 export function usePreference<T>(preference: Preference<T>): [T | undefined, (value: T) => void] {
-  const store = useStore();
+  const books = useBooks();
   const { data } = useRead(getPreference<T>, preference);
-  const save = useAction((value: T) => store.write(setPreference<T>, { preference, value }));
+  const save = useAction((value: T) => books.write(setPreference<T>, { preference, value }));
   return [data, (value) => void save.run(value)];
 }

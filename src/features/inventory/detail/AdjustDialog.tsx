@@ -1,23 +1,22 @@
 import type { ReactElement } from 'react';
 
-import { adjustStock } from '@/data/stock';
-import type { StockItem } from '@/domain/stock';
-import { ADJUST_MODES, type AdjustMode } from '@/domain/stock-change';
+import { StockChangeDialog } from '@/common/items/StockChangeDialog';
+import { adjustStock } from '@/data/items/stock';
+import type { StockItem } from '@/domain/items/stock';
+import { ADJUST_MODES, type AdjustMode } from '@/domain/items/stock-change';
 import { t } from '@/i18n/t';
-import { useStore } from '@/ui/books/BooksProvider';
-import { ChipWrap, ChoiceChips } from '@/ui/Chips';
-import { useForm } from '@/ui/useForm';
-
-import { StockChangeDialog } from './StockChangeDialog';
+import { useBooks } from '@/ui/books/BooksProvider';
+import { ChipWrap, ChoiceChips } from '@/ui/controls/Chips';
+import { useForm } from '@/ui/hooks/useForm';
 
 const USUAL_REASONS = ['damaged', 'lost', 'count', 'sample'] as const;
 
 export function AdjustDialog({ item, onClose }: { item: StockItem; onClose(): void }): ReactElement {
-  const store = useStore();
+  const books = useBooks();
   const form = useForm({
     // Goods that arrive have Receive stock, so most adjustments are losses.
     initialValues: { mode: 'remove' as AdjustMode, quantity: '', reason: '' },
-    submit: (values, token) => store.write(adjustStock, { ...values, itemId: item.id }, { token }),
+    submit: (values, token) => books.write(adjustStock, { ...values, itemId: item.id }, { token }),
     onDone: () => onClose(),
   });
   const { mode, quantity, reason } = form.values;

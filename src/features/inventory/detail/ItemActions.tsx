@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 
-import type { StockItem } from '@/domain/stock';
+import { ExportMovements } from '@/common/export/ExportMovements';
+import type { StockItem } from '@/domain/items/stock';
 import { t } from '@/i18n/t';
-import { IconButton } from '@/ui/IconButton';
-
-import { ExportMovements } from '@/features/export/ExportMovements';
-import { useAppNavigation } from '@/features/routes';
+import { useAppNavigation } from '@/routes';
+import { IconButton } from '@/ui/controls/IconButton';
 
 export function ItemActions({ item }: { item: StockItem }): ReactElement {
   const navigation = useAppNavigation();

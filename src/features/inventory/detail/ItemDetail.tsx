@@ -1,23 +1,23 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Item } from '@/data/items';
-import { listMovements } from '@/data/stock';
+import { ReceiveDialog } from '@/common/items/ReceiveDialog';
+import type { Item } from '@/data/items/items';
+import { listMovements } from '@/data/items/stock';
+import { StockChart } from '@/features/reports/StockChart';
+import { ItemOutstanding } from '@/features/returns/ItemOutstanding';
 import { t } from '@/i18n/t';
 import { usePages } from '@/ui/books/reads';
-import { Button } from '@/ui/Button';
-import { Section } from '@/ui/layout';
-import { PagedList } from '@/ui/PagedList';
-import { Footer } from '@/ui/Footer';
+import { Button } from '@/ui/controls/Button';
+import { Footer } from '@/ui/layout/Footer';
+import { Section } from '@/ui/layout/layout';
+import { PagedList } from '@/ui/layout/PagedList';
 import { Muted } from '@/ui/text';
 import { space } from '@/ui/theme';
 
-import { StockChart } from '@/features/reports/StockChart';
-import { ItemOutstanding } from '@/features/returns/ItemOutstanding';
 import { AdjustDialog } from './AdjustDialog';
 import { ItemSummary } from './ItemSummary';
 import { MovementListRow } from './MovementListRow';
-import { ReceiveDialog } from './ReceiveDialog';
 import { useBringBack } from './useBringBack';
 
 interface Props {

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { getItem } from '@/data/items';
+import { getItem } from '@/data/items/items';
 import { t } from '@/i18n/t';
+import type { ScreenProps } from '@/routes';
 import { useRead } from '@/ui/books/reads';
-import { Screen } from '@/ui/Screen';
-import { EmptyState, Loaded } from '@/ui/states';
+import { Screen } from '@/ui/layout/Screen';
+import { EmptyState, Loaded } from '@/ui/layout/states';
 
-import type { ScreenProps } from '@/features/routes';
 import { ItemActions } from './ItemActions';
 import { ItemDetail } from './ItemDetail';
 

@@ -1,10 +1,10 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getItem } from '@/data/items';
+import { getItem } from '@/data/items/items';
 import { t } from '@/i18n/t';
 import { useRead } from '@/ui/books/reads';
-import { EmptyState, Loaded } from '@/ui/states';
+import { EmptyState, Loaded } from '@/ui/layout/states';
 
 import { ItemActions } from './ItemActions';
 import { ItemDetail } from './ItemDetail';

@@ -2,11 +2,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
-import type { ItemRow } from '@/data/item-search';
+import type { ItemRow } from '@/data/items/item-search';
 import { isolated } from '@/i18n/bidi';
 import { t } from '@/i18n/t';
-import { Banner } from '@/ui/Banner';
-import { StockBadge } from '@/ui/Tag';
+import { StockBadge } from '@/ui/controls/Tag';
+import { Banner } from '@/ui/layout/Banner';
 import { Facts, Figure, Muted } from '@/ui/text';
 import { RADIUS, space, useColors } from '@/ui/theme';
 

@@ -1,16 +1,16 @@
-import { bringBackItem } from '@/data/items';
-import type { StockItem } from '@/domain/stock';
+import { bringBackItem } from '@/data/items/items';
+import type { StockItem } from '@/domain/items/stock';
 import { t } from '@/i18n/t';
-import { useStore } from '@/ui/books/BooksProvider';
-import { useNotify } from '@/ui/Notices';
-import { useAction } from '@/ui/useAction';
+import { useBooks } from '@/ui/books/BooksProvider';
+import { useAction } from '@/ui/hooks/useAction';
+import { useNotify } from '@/ui/overlays/Notices';
 
 /** What pressing Bring back does. */
 export function useBringBack({ id, name }: StockItem): () => void {
-  const store = useStore();
+  const books = useBooks();
   const notify = useNotify();
   const action = useAction(async () => {
-    const result = await store.write(bringBackItem, id);
+    const result = await books.write(bringBackItem, id);
     if (result.ok) notify(t('inventory.detail.broughtBack', { name }));
     return result;
   });

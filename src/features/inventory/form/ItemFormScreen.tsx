@@ -1,25 +1,25 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getItem, updateItem, type Item } from '@/data/items';
-import type { ItemValues } from '@/domain/item';
+import { ItemFields } from '@/common/items/ItemFields';
+import { useNewItemForm, type ItemStart } from '@/common/items/useNewItemForm';
+import { getItem, updateItem, type Item } from '@/data/items/items';
+import type { ItemValues } from '@/domain/items/item';
 import { quantityInput } from '@/i18n/format';
 import { t } from '@/i18n/t';
-import { Problems } from '@/ui/Banner';
-import { useStore } from '@/ui/books/BooksProvider';
+import { useAppNavigation, type ScreenProps } from '@/routes';
+import { useBooks } from '@/ui/books/BooksProvider';
 import { useRead } from '@/ui/books/reads';
-import { Button } from '@/ui/Button';
-import { LeaveGuard } from '@/ui/LeaveGuard';
-import { useNotify } from '@/ui/Notices';
-import { Screen } from '@/ui/Screen';
-import { EmptyState, Loaded } from '@/ui/states';
+import { Button } from '@/ui/controls/Button';
+import { useForm, type Form } from '@/ui/hooks/useForm';
+import { Problems } from '@/ui/layout/Banner';
+import { Screen } from '@/ui/layout/Screen';
+import { EmptyState, Loaded } from '@/ui/layout/states';
+import { LeaveGuard } from '@/ui/overlays/LeaveGuard';
+import { useNotify } from '@/ui/overlays/Notices';
 import { space } from '@/ui/theme';
-import { useForm, type Form } from '@/ui/useForm';
 
-import { useAppNavigation, type ScreenProps } from '@/features/routes';
-import { ItemFields } from './ItemFields';
 import { ItemRemoval } from './ItemRemoval';
-import { useNewItemForm, type ItemStart } from './useNewItemForm';
 
 interface PageProps {
   form: Form<ItemValues>;
@@ -69,10 +69,10 @@ function valuesOf({ name, sku, barcode, category, unit, threshold, notes }: Item
 }
 
 function EditForm({ item, onDone }: { item: Item; onDone(): void }): ReactElement {
-  const store = useStore();
+  const books = useBooks();
   const form = useForm({
     initialValues: valuesOf(item),
-    submit: (values, token) => store.write(updateItem, { id: item.id, values }, { token }),
+    submit: (values, token) => books.write(updateItem, { id: item.id, values }, { token }),
     onDone,
   });
   return (

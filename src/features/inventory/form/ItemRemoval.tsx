@@ -1,20 +1,20 @@
 import { useState, type ReactElement } from 'react';
 
-import { archiveItem, deleteItem, deletionProblem, type Item } from '@/data/items';
+import { archiveItem, deleteItem, deletionProblem, type Item } from '@/data/items/items';
 import { t } from '@/i18n/t';
 import { describeProblem } from '@/i18n/wording';
-import { useStore } from '@/ui/books/BooksProvider';
-import { Button } from '@/ui/Button';
-import { ConfirmDialog } from '@/ui/ConfirmDialog';
-import { ButtonRow } from '@/ui/layout';
-import { useNotify } from '@/ui/Notices';
-import { useAction } from '@/ui/useAction';
+import { useBooks } from '@/ui/books/BooksProvider';
+import { Button } from '@/ui/controls/Button';
+import { useAction } from '@/ui/hooks/useAction';
+import { ButtonRow } from '@/ui/layout/layout';
+import { ConfirmDialog } from '@/ui/overlays/ConfirmDialog';
+import { useNotify } from '@/ui/overlays/Notices';
 
 type Removal = 'delete' | 'archive';
 
 /** Delete and Archive. Where a record holds the item, Delete says so and offers to archive it. */
 export function ItemRemoval({ item, onRemoved }: { item: Item; onRemoved(): void }): ReactElement {
-  const store = useStore();
+  const books = useBooks();
   const notify = useNotify();
   const [asked, setAsked] = useState<Removal | null>(null);
   const { id, name, quantity, unit, archived } = item;
@@ -22,7 +22,7 @@ export function ItemRemoval({ item, onRemoved }: { item: Item; onRemoved(): void
   const close = (): void => setAsked(null);
 
   const removal = useAction(async (how: Removal) => {
-    const result = await store.write(how === 'delete' ? deleteItem : archiveItem, id);
+    const result = await books.write(how === 'delete' ? deleteItem : archiveItem, id);
     close();
     if (result.ok) {
       notify(t(how === 'delete' ? 'inventory.form.deleted' : 'inventory.form.archived', { name }));

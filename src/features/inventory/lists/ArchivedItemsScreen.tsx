@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { listArchivedItems } from '@/data/item-search';
+import { listArchivedItems } from '@/data/items/item-search';
 import { t } from '@/i18n/t';
-import { Screen } from '@/ui/Screen';
+import { useAppNavigation } from '@/routes';
+import { Screen } from '@/ui/layout/Screen';
 
-import { useAppNavigation } from '@/features/routes';
 import { ItemListRow } from '../ItemListRow';
 import { SearchedList } from './SearchedList';
 

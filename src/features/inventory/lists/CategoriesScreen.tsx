@@ -1,22 +1,22 @@
 import { useState, type ReactElement } from 'react';
 
-import { deleteCategory, listCategories, renameCategory, type Category } from '@/data/categories';
+import { deleteCategory, listCategories, renameCategory, type Category } from '@/data/items/categories';
 import { t } from '@/i18n/t';
-import { useStore } from '@/ui/books/BooksProvider';
-import { FormDialog } from '@/ui/FormDialog';
-import { Screen } from '@/ui/Screen';
-import { TextField } from '@/ui/TextField';
-import { useForm } from '@/ui/useForm';
+import { useBooks } from '@/ui/books/BooksProvider';
+import { TextField } from '@/ui/controls/TextField';
+import { useForm } from '@/ui/hooks/useForm';
+import { Screen } from '@/ui/layout/Screen';
+import { FormDialog } from '@/ui/overlays/FormDialog';
 
 import { DeleteEntryDialog } from './DeleteEntryDialog';
 import { EntryRow } from './EntryRow';
 import { SearchedList } from './SearchedList';
 
 function RenameDialog({ id, name, onClose }: Category & { onClose(): void }): ReactElement {
-  const store = useStore();
+  const books = useBooks();
   const form = useForm({
     initialValues: { name },
-    submit: (values, token) => store.write(renameCategory, { id, ...values }, { token }),
+    submit: (values, token) => books.write(renameCategory, { id, ...values }, { token }),
     onDone: onClose,
   });
   return (

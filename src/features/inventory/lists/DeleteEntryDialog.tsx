@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import type { Command } from '@/data/store';
+import type { Command } from '@/data/books/books';
 import { t } from '@/i18n/t';
-import { useStore } from '@/ui/books/BooksProvider';
-import { ConfirmDialog } from '@/ui/ConfirmDialog';
-import { useAction } from '@/ui/useAction';
+import { useBooks } from '@/ui/books/BooksProvider';
+import { useAction } from '@/ui/hooks/useAction';
+import { ConfirmDialog } from '@/ui/overlays/ConfirmDialog';
 
 interface Props {
   id: number;
@@ -15,8 +15,8 @@ interface Props {
 
 /** Asks before an unused category or unit is deleted. */
 export function DeleteEntryDialog({ id, name, command, onClose }: Props): ReactElement {
-  const store = useStore();
-  const deletion = useAction(() => store.write(command, id));
+  const books = useBooks();
+  const deletion = useAction(() => books.write(command, id));
   return (
     <ConfirmDialog
       danger

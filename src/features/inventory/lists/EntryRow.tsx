@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { inOneLine } from '@/i18n/bidi';
 import { t } from '@/i18n/t';
-import { IconButton } from '@/ui/IconButton';
-import { Row } from '@/ui/Row';
-import { Tag } from '@/ui/Tag';
+import { IconButton } from '@/ui/controls/IconButton';
+import { Tag } from '@/ui/controls/Tag';
+import { Row } from '@/ui/layout/Row';
 
 interface Props {
   name: string;

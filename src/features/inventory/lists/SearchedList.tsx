@@ -1,12 +1,12 @@
 import { useState, type ComponentProps, type ReactElement } from 'react';
 
-import type { Page, PageArgs } from '@/data/page';
-import type { Query } from '@/data/store';
+import type { Query } from '@/data/books/books';
+import type { Page, PageArgs } from '@/data/books/page';
 import { t } from '@/i18n/t';
 import { usePages } from '@/ui/books/reads';
-import { PagedList } from '@/ui/PagedList';
-import { SearchBox } from '@/ui/SearchBox';
-import { EmptyState } from '@/ui/states';
+import { SearchBox } from '@/ui/controls/SearchBox';
+import { PagedList } from '@/ui/layout/PagedList';
+import { EmptyState } from '@/ui/layout/states';
 
 interface Props<Row, Cursor> {
   label: string;

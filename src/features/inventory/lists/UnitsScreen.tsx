@@ -1,29 +1,29 @@
 import { useState, type ReactElement } from 'react';
 
-import { addUnit, deleteUnit, listUnitUse, updateUnit, type StoredUnit } from '@/data/units';
+import { WholeOnlySwitch } from '@/common/items/WholeOnlySwitch';
+import { addUnit, deleteUnit, listUnitUse, updateUnit, type StoredUnit } from '@/data/items/units';
 import { t } from '@/i18n/t';
-import { useStore } from '@/ui/books/BooksProvider';
+import { useBooks } from '@/ui/books/BooksProvider';
 import { useRead } from '@/ui/books/reads';
-import { Button } from '@/ui/Button';
-import { FieldNote } from '@/ui/FieldNote';
-import { FormDialog } from '@/ui/FormDialog';
-import { Screen } from '@/ui/Screen';
-import { Loaded } from '@/ui/states';
-import { TextField } from '@/ui/TextField';
-import { useForm } from '@/ui/useForm';
+import { Button } from '@/ui/controls/Button';
+import { FieldNote } from '@/ui/controls/FieldNote';
+import { TextField } from '@/ui/controls/TextField';
+import { useForm } from '@/ui/hooks/useForm';
+import { Screen } from '@/ui/layout/Screen';
+import { Loaded } from '@/ui/layout/states';
+import { FormDialog } from '@/ui/overlays/FormDialog';
 
 import { DeleteEntryDialog } from './DeleteEntryDialog';
 import { EntryRow } from './EntryRow';
-import { WholeOnlySwitch } from '../form/WholeOnlySwitch';
 
 function UnitDialog({ unit, onClose }: { unit?: StoredUnit; onClose(): void }): ReactElement {
-  const store = useStore();
+  const books = useBooks();
   const form = useForm({
     initialValues: { code: unit?.code ?? '', wholeOnly: unit?.wholeOnly ?? false },
     submit: (values, token) =>
       unit
-        ? store.write(updateUnit, { id: unit.id, ...values }, { token })
-        : store.write(addUnit, values, { token }),
+        ? books.write(updateUnit, { id: unit.id, ...values }, { token })
+        : books.write(addUnit, values, { token }),
     onDone: onClose,
   });
   return (

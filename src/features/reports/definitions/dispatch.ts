@@ -12,8 +12,8 @@ interface DispatchLine {
   item: DispatchedItem;
 }
 
-async function* dispatchLines(store: Reader, args: ReportArgs): Batches<DispatchLine> {
-  for await (const { rows, done } of dispatchByReceiver(store, args))
+async function* dispatchLines(books: Reader, args: ReportArgs): Batches<DispatchLine> {
+  for await (const { rows, done } of dispatchByReceiver(books, args))
     yield { rows: rows.flatMap((receiver) => receiver.items.map((item) => ({ receiver, item }))), done };
 }
 

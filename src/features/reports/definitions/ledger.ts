@@ -12,7 +12,7 @@ export function movementView(row: LedgerRow, ...about: RowView['details']): RowV
     details: [...about, [formatDateTime(row.at)]],
     balance: t('reports.ledger.balance', { balance: row.balance }),
     amount: t('reports.ledger.change', { change: isolated(formatChange(row.delta)), unit: row.unit }),
-    link: row.documentId === null ? { itemId: row.itemId } : { documentId: row.documentId },
+    link: row.recordId === null ? { itemId: row.itemId } : { recordId: row.recordId },
   };
 }
 

@@ -1,7 +1,7 @@
-import type { Column, ColumnType } from '@/documents/tables/table';
 import type { Quantity } from '@/domain/quantity';
 import type { reports } from '@/i18n/en/reports';
 import { t } from '@/i18n/t';
+import type { Column, ColumnType } from '@/spreadsheets/table';
 
 export type ColumnName = keyof typeof reports.column;
 

@@ -1,9 +1,9 @@
 import { passRegister, type RegisterGap, type RegisterPass, type RegisterRow } from '@/data/reports/register';
-import type { Cell } from '@/documents/tables/table';
-import { checkCode } from '@/domain/seal';
+import { checkCode } from '@/domain/records/seal';
 import { formatDateTime } from '@/i18n/format';
 import { t } from '@/i18n/t';
 import { describeVehicle } from '@/i18n/wording';
+import type { Cell } from '@/spreadsheets/table';
 
 import { column, inOneCell, nameColumn } from './parts';
 import type { Report, RowView } from './report';
@@ -43,7 +43,7 @@ function passView(pass: RegisterPass): RowView {
       pass.cancelledAt === null
         ? undefined
         : { label: t('common.status.cancelled'), tone: 'plain', icon: 'cancel' },
-    link: { documentId: pass.id },
+    link: { recordId: pass.id },
   };
 }
 

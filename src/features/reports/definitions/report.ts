@@ -1,9 +1,9 @@
+import type { Books } from '@/data/books/books';
 import type { ReportArgs, ReportSource } from '@/data/reports/reading';
-import type { Store } from '@/data/store';
-import type { Cell, Column, Table } from '@/documents/tables/table';
 import type { Period } from '@/domain/day';
 import type { PeriodPreset } from '@/domain/period-presets';
-import type { Tone } from '@/ui/Tag';
+import type { Cell, Column, Table } from '@/spreadsheets/table';
+import type { Tone } from '@/ui/controls/Tag';
 
 export const REPORT_NAMES = [
   'register',
@@ -26,7 +26,7 @@ export interface ReportChoice {
   scope?: Scope;
 }
 
-export type RowLink = { documentId: number } | { itemId: number } | { ledger: Scope };
+export type RowLink = { recordId: number } | { itemId: number } | { ledger: Scope };
 
 /** A row as the screen shows it. */
 export interface RowView {
@@ -62,7 +62,7 @@ export interface ReportTable extends Table {
 }
 
 /** The report for export. Each reading of its pages starts from the books as they are then. */
-export function reportTable(report: Report, store: Store, args: ReportArgs): ReportTable {
+export function reportTable(report: Report, books: Books, args: ReportArgs): ReportTable {
   let totals: string[] = [];
   return {
     columns: report.columns(),
@@ -70,7 +70,7 @@ export function reportTable(report: Report, store: Store, args: ReportArgs): Rep
     async *pages() {
       let previous: unknown;
       totals = [];
-      for await (const { rows } of report.source(store, args)) {
+      for await (const { rows } of report.source(books, args)) {
         for (const row of rows) {
           const total = report.total?.(row, previous);
           if (total) totals.push(total);

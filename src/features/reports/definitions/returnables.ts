@@ -28,7 +28,7 @@ export const returnables: Report<ReturnableRow> = {
             icon: 'clock-alert',
           }
         : undefined,
-    link: { documentId: row.passId },
+    link: { recordId: row.passId },
   }),
   columns: () => [
     column('number', 'text', 14),

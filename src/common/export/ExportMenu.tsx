@@ -1,0 +1,108 @@
+import { useEffect, useRef, useState, type ComponentProps, type ReactElement } from 'react';
+
+import type { Watcher } from '@/domain/pace';
+import type { Problem, Result } from '@/domain/problem';
+import { t } from '@/i18n/t';
+import { shareFile } from '@/platform/exchange/share';
+import type { Table } from '@/spreadsheets/table';
+import type { TableFormat } from '@/spreadsheets/table-file';
+import { Button } from '@/ui/controls/Button';
+import { attempt } from '@/ui/hooks/useAction';
+import { Problems } from '@/ui/layout/Banner';
+import { Progress } from '@/ui/layout/states';
+import { ActionMenu, type MenuChoice } from '@/ui/overlays/ActionMenu';
+import { Dialog } from '@/ui/overlays/Dialog';
+
+interface Props {
+  /** Of the file, without its extension, and of the sheet. */
+  name: string;
+  /** A function is called once a format has been chosen. */
+  table: Table | (() => Table | Promise<Table>);
+  /** Adds "Export PDF", which this makes and hands over. */
+  pdf?: (watcher: Watcher) => Promise<Result<unknown>>;
+  /** More choices after the formats. */
+  extra?: readonly MenuChoice[];
+  /** The button's name, where "Export" would not say of what. */
+  label?: string;
+  anchor?: ComponentProps<typeof ActionMenu>['anchor'];
+}
+
+interface Job {
+  rows: number;
+  rowCount?: number;
+  problems?: Problem[];
+}
+
+const TOO_LONG: readonly string[] = ['sheetTooLong', 'pdfTooLong', 'tooLongToPrint'];
+
+/** An app-bar action that exports a table as CSV or XLSX, with progress and a way to stop. */
+export function ExportMenu({ name, table, pdf, extra = [], label, anchor }: Props): ReactElement {
+  const [job, setJob] = useState<Job | null>(null);
+  const running = useRef<AbortController | null>(null);
+  useEffect(() => () => running.current?.abort(), []);
+
+  function close(): void {
+    running.current?.abort();
+    setJob(null);
+  }
+
+  async function start(format: TableFormat | NonNullable<Props['pdf']>): Promise<void> {
+    running.current?.abort();
+    const { signal } = (running.current = new AbortController());
+    setJob({ rows: 0 });
+    const made = await attempt<unknown>(async () => {
+      const source = typeof table === 'function' ? await table() : table;
+      const onProgress = (rows: number): void => {
+        if (!signal.aborted) setJob({ rows, rowCount: source.rowCount });
+      };
+      if (typeof format === 'function') return format({ signal, onProgress });
+      const { tableFile } = await import('@/spreadsheets/table-file');
+      const file = await tableFile(source, { name, format, signal, onProgress });
+      // The dialog stays until the share sheet is done with: on iOS, closing it would take the sheet along.
+      return file.ok ? shareFile(file.value) : file;
+    });
+    if (!signal.aborted) setJob(made.ok ? null : { rows: 0, problems: made.problems });
+  }
+
+  const choices = [
+    { label: t('exporting.csv'), icon: 'file-delimited-outline', onPress: () => void start('csv') },
+    { label: t('exporting.xlsx'), icon: 'file-table-outline', onPress: () => void start('xlsx') },
+    ...(pdf ? [{ label: t('exporting.pdf'), icon: 'file-pdf-box', onPress: () => void start(pdf) }] : []),
+    ...extra,
+  ];
+  const offersCsv = job?.problems?.some(({ code }) => TOO_LONG.includes(code));
+  return (
+    <>
+      <ActionMenu
+        label={label ?? t('exporting.menu')}
+        icon="export-variant"
+        choices={choices}
+        anchor={anchor}
+      />
+      {job && (
+        <Dialog
+          title={name}
+          working
+          onClose={close}
+          actions={
+            <>
+              <Button grow label={t('common.cancel')} onPress={close} />
+              {offersCsv && (
+                <Button grow kind="main" label={t('exporting.csv')} onPress={() => void start('csv')} />
+              )}
+            </>
+          }
+        >
+          {job.problems ? (
+            <Problems problems={job.problems} />
+          ) : (
+            <Progress
+              label={t('exporting.progress', { count: job.rows })}
+              done={job.rowCount ? job.rows / job.rowCount : undefined}
+            />
+          )}
+        </Dialog>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+
+import { t } from '@/i18n/t';
+import { FormDialog } from '@/ui/overlays/FormDialog';
+
+import { ItemFields } from './ItemFields';
+import { useNewItemForm, type ItemStart } from './useNewItemForm';
+
+interface Props extends ItemStart {
+  /** Called in place of `onClose` once the item is saved. */
+  onAdded(id: number): void;
+  onClose(): void;
+}
+
+/** Adds an item without leaving the screen. */
+export function ItemFormDialog({ onAdded, onClose, ...start }: Props): ReactElement {
+  const form = useNewItemForm(start, (id) => onAdded(id));
+  return (
+    <FormDialog title={t('inventory.addItem')} form={form} confirm={t('common.save')} onClose={onClose}>
+      <ItemFields form={form} />
+    </FormDialog>
+  );
+}

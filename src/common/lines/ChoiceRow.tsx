@@ -1,0 +1,33 @@
+import { memo, type ReactElement } from 'react';
+
+import type { StockItem } from '@/domain/items/stock';
+import { t } from '@/i18n/t';
+import { StockBadge, Tag } from '@/ui/controls/Tag';
+import { Row } from '@/ui/layout/Row';
+import { Figure } from '@/ui/text';
+
+interface Props {
+  item: StockItem;
+  added: boolean;
+  onPick(item: StockItem): void;
+}
+
+/** An item that a tap puts on the document. */
+export const ChoiceRow = memo(function ChoiceRow({ item, added, onPick }: Props): ReactElement {
+  const amount = t('common.amount', { quantity: item.quantity, unit: item.unit.code });
+  return (
+    <Row
+      icon={added ? 'check' : 'plus'}
+      title={item.name}
+      detail={item.sku}
+      accessibilityLabel={t('passes.lines.add', { item: item.name, sku: item.sku, amount })}
+      end={
+        <>
+          <Figure>{amount}</Figure>
+          {added ? <Tag tone="info" label={t('passes.lines.added')} /> : <StockBadge item={item} />}
+        </>
+      }
+      onPress={() => onPick(item)}
+    />
+  );
+});

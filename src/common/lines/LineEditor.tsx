@@ -1,0 +1,152 @@
+import { useEffect, useLayoutEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ItemFormDialog } from '@/common/items/ItemFormDialog';
+import { ReceiveDialog } from '@/common/items/ReceiveDialog';
+import { ScanBox } from '@/common/scanning/ScanBox';
+import type { PartyOf } from '@/data/parties/parties';
+import { getStockItems } from '@/data/records/ledger';
+import { t } from '@/i18n/t';
+import { useBooks } from '@/ui/books/BooksProvider';
+import { Button } from '@/ui/controls/Button';
+import { IconButton } from '@/ui/controls/IconButton';
+import type { Focusable } from '@/ui/controls/TextField';
+import { usePanes } from '@/ui/layout/breakpoints';
+import { TwoPanes } from '@/ui/layout/layout';
+import { EmptyState, Loaded } from '@/ui/layout/states';
+import { space } from '@/ui/theme';
+
+import { EntryList, lineEntries, type EntryListProps } from './EntryList';
+import { UnknownCodes } from './UnknownCodes';
+import { useChoices } from './useChoices';
+import type { Lines } from './useLines';
+import type { LineScans, UnknownCode } from './useLineScans';
+
+interface Props {
+  party: PartyOf;
+  lines: Lines;
+  scans: LineScans;
+  /** Marks empty quantities too. */
+  strict: boolean;
+}
+
+/** Search or scan items, and type a quantity for each. */
+export function LineEditor({ party, lines, scans, strict }: Props): ReactElement {
+  const books = useBooks();
+  const { twoPane } = usePanes();
+  const box = useRef<Focusable>(null);
+  const [adding, setAdding] = useState<{ name?: string; unknown?: UnknownCode } | null>(null);
+  const [receiving, setReceiving] = useState<number | null>(null);
+  const { search } = scans;
+  const choices = useChoices(party, search);
+
+  // A scanner's keys go nowhere unless the box has the cursor, so it takes it back after each detour.
+  const [detours, setDetours] = useState(0);
+  useEffect(() => {
+    if (detours > 0) box.current?.focus();
+  }, [detours]);
+  function resume(): void {
+    setAdding(null);
+    setReceiving(null);
+    setDetours((count) => count + 1);
+  }
+
+  const { actions } = lines;
+  const latestScans = useRef(scans);
+  useLayoutEffect(() => {
+    latestScans.current = scans;
+  });
+  const events = useMemo(
+    (): EntryListProps['events'] => ({
+      pick: (item) => {
+        latestScans.current.scanner.setText('');
+        actions.add(item);
+      },
+      entered: (itemId, run) => {
+        box.current?.focus();
+        if (run) latestScans.current.rescue(itemId, run);
+      },
+      receive: setReceiving,
+      remove: (itemId) => {
+        actions.remove(itemId);
+        setDetours((count) => count + 1);
+      },
+    }),
+    [actions],
+  );
+
+  function addCreated(itemId: number): void {
+    const unknown = adding?.unknown;
+    resume();
+    scans.scanner.setText('');
+    if (unknown) scans.forget(unknown.code);
+    void scans.scanner.enqueue(async () => {
+      const item = (await books.read(getStockItems, [itemId])).get(itemId);
+      if (item) actions.add(item, unknown?.scans);
+    });
+  }
+
+  const newItem = (): void => setAdding({ name: search });
+  const nothingToChoose = (
+    <Loaded read={choices}>
+      {(rows) =>
+        rows.length === 0 && (
+          <EmptyState
+            icon={search ? 'magnify' : 'package-variant'}
+            title={search ? t('passes.lines.noMatch', { search }) : t('passes.lines.noItems')}
+            body={search ? t('passes.lines.noMatchHelp') : t('passes.lines.noItemsHelp')}
+          >
+            <Button kind="tonal" icon="plus" label={t('passes.lines.newItem')} onPress={newItem} />
+          </EmptyState>
+        )
+      }
+    </Loaded>
+  );
+  const shared = { kind: party.kind, lines, strict, events };
+  const entered = lineEntries(lines);
+  const picker = (
+    <View style={styles.fill}>
+      <ScanBox ref={box} autoFocus label={t('passes.lines.search')} scanner={scans.scanner}>
+        <IconButton icon="plus-box-outline" label={t('passes.lines.newItem')} onPress={newItem} />
+      </ScanBox>
+      <View style={styles.unknown}>
+        {search === '' && (
+          <UnknownCodes scans={scans} onSkipped={resume} onAdd={(unknown) => setAdding({ unknown })} />
+        )}
+      </View>
+      <EntryList
+        {...shared}
+        entries={[...(twoPane || search ? [] : entered), ...(choices.data ?? [])]}
+        search={search}
+        onEndReached={choices.loadMore}
+        footer={nothingToChoose}
+      />
+    </View>
+  );
+  const beside =
+    lines.values.length > 0 ? (
+      <EntryList {...shared} entries={entered} />
+    ) : (
+      <EmptyState icon="playlist-plus" title={t('passes.lines.none')} body={t('passes.lines.noneHelp')} />
+    );
+
+  return (
+    <>
+      {twoPane ? <TwoPanes list={picker} detail={beside} /> : picker}
+      {adding && (
+        <ItemFormDialog
+          code={adding.unknown?.code}
+          name={adding.name}
+          onAdded={addCreated}
+          onClose={resume}
+        />
+      )}
+      {receiving !== null && <ReceiveDialog itemId={receiving} onClose={resume} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  unknown: { paddingHorizontal: space.lg, paddingBottom: space.xs },
+});

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+
+import { t } from '@/i18n/t';
+import { Button } from '@/ui/controls/Button';
+import { IconButton } from '@/ui/controls/IconButton';
+import { Banner } from '@/ui/layout/Banner';
+
+import type { LineScans, UnknownCode } from './useLineScans';
+
+interface Props {
+  scans: LineScans;
+  onAdd(unknown: UnknownCode): void;
+  onSkipped(): void;
+}
+
+/** Offers to add the latest unknown code as an item. The others wait behind it. */
+export function UnknownCodes({ scans, onAdd, onSkipped }: Props): ReactElement | null {
+  const latest = scans.unknown.at(-1);
+  if (!latest) return null;
+  const { code } = latest;
+  const count = scans.unknown.length - 1;
+  return (
+    <Banner
+      tone="amber"
+      icon="barcode-off"
+      text={
+        count > 0 ? t('passes.lines.unknownCodes', { code, count }) : t('passes.lines.unknownCode', { code })
+      }
+    >
+      <Button
+        label={t('passes.lines.newItem')}
+        accessibilityLabel={t('passes.lines.newItemWithCode', { code })}
+        onPress={() => onAdd(latest)}
+      />
+      <IconButton
+        icon="close"
+        label={t('passes.lines.skipCode', { code })}
+        onPress={() => {
+          scans.forget(code);
+          onSkipped();
+        }}
+      />
+    </Banner>
+  );
+}

@@ -1,0 +1,29 @@
+import { useMemo, type ReactElement } from 'react';
+
+import { getSignatures } from '@/data/records/signatures';
+import { getPrintChoices } from '@/data/settings/print-choices';
+import type { BookRecord } from '@/domain/records/record';
+import { t } from '@/i18n/t';
+import { getPrintContext } from '@/printouts/print-context';
+import { recordPages } from '@/printouts/records/record-pages';
+import { useRead } from '@/ui/books/reads';
+import { Problems } from '@/ui/layout/Banner';
+
+import { PrintoutPreview } from './PrintoutPreview';
+import { usePaper } from './usePaper';
+
+/** A record as it will print, in all its copies. One that is not issued yet has the id 0 and no seal. */
+export function RecordPreview({ record: record }: { record: BookRecord }): ReactElement | null {
+  const { paper } = usePaper(record.id);
+  const copies = useRead(getPrintChoices).data?.copies;
+  const context = useRead(getPrintContext).data;
+  const signed = useRead(getSignatures, record.id);
+  const signatures = signed.stale ? undefined : signed.data;
+  const pages = useMemo(
+    () => paper && context && recordPages(record, { paper, copies, signatures }, context),
+    [record, paper, copies, signatures, context],
+  );
+  if (!pages || !paper) return null;
+  if (!pages.ok) return <Problems problems={pages.problems} />;
+  return <PrintoutPreview printout={pages.value} paper={t(`printing.papers.${paper}`)} />;
+}

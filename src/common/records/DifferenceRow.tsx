@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+
+import { countDifference, type CountEntry } from '@/domain/counts/count';
+import { formatChange } from '@/i18n/format';
+import { t } from '@/i18n/t';
+import { Tag } from '@/ui/controls/Tag';
+import { Row } from '@/ui/layout/Row';
+import { Figure, Muted } from '@/ui/text';
+
+interface Props {
+  name: string;
+  sku: string;
+  unit: string;
+  entry: CountEntry;
+  outdated?: boolean;
+  onPress?: () => void;
+}
+
+/** A counted item against its book figure. */
+export function DifferenceRow({ name, sku, unit, entry, outdated, onPress }: Props): ReactElement {
+  const difference = countDifference(entry);
+  return (
+    <Row
+      whole
+      title={name}
+      detail={sku}
+      onPress={onPress}
+      end={
+        <>
+          {difference === 0 ? (
+            <Muted>{t('counts.agrees')}</Muted>
+          ) : (
+            <Figure>{t('counts.change', { change: formatChange(difference), unit })}</Figure>
+          )}
+          {outdated && <Tag tone="red" icon="alert-circle" label={t('counts.countAgain')} />}
+        </>
+      }
+    >
+      <Muted>{t('counts.bookAndFound', { ...entry, unit })}</Muted>
+    </Row>
+  );
+}

@@ -1,0 +1,40 @@
+import type { Connection } from '../books/connection';
+
+/** No platform gives a code for it, so SQLite's own words are all there is to go by. */
+export function isCorruption(error: unknown): boolean {
+  const cause = error instanceof Error && error.cause instanceof Error ? error.cause : error;
+  return /malformed|not a database|unsupported file format|SQLITE_CORRUPT|SQLITE_NOTADB/i.test(String(cause));
+}
+
+async function schemaOf(connection: Connection): Promise<string> {
+  // Statistics come from a mere ANALYZE, and carriage returns from a checkout on Windows.
+  const rows = await connection.query(`
+    SELECT type, name, tbl_name, replace(sql, char(13), '') FROM sqlite_schema
+    WHERE NOT (type = 'table' AND name IN ('sqlite_stat1', 'sqlite_stat4')) ORDER BY type, name`);
+  return JSON.stringify(rows);
+}
+
+/** Ask this first of an untrusted file: until it holds, any other query could run the file's own SQL. */
+export async function hasSameSchema(file: Connection, reference: Connection): Promise<boolean> {
+  return (await schemaOf(file)) === (await schemaOf(reference));
+}
+
+/** Every page, index and constraint. */
+export async function hasSoundPages(query: (sql: string) => Promise<unknown[][]>): Promise<boolean> {
+  return (await query('PRAGMA integrity_check(1)'))[0]?.[0] === 'ok';
+}
+
+/** What the schema cannot promise: that JSON parses, and that no logo is an address to be fetched. */
+export async function hasSoundValues(file: Connection): Promise<boolean> {
+  const odd = await file.query(`
+    SELECT 1 FROM preferences WHERE NOT json_valid(value)
+    UNION ALL SELECT 1 FROM drafts WHERE NOT json_valid(content)
+    UNION ALL SELECT 1 FROM letterheads WHERE logo <> '' AND substr(logo, 1, 11) <> 'data:image/'
+    LIMIT 1`);
+  return odd.length === 0;
+}
+
+/** Books that opened may still have damaged pages, which is just when a restore is wanted. */
+export function unlessDamaged<T>(read: Promise<T>, fallback: T): Promise<T> {
+  return read.catch((error: unknown) => (isCorruption(error) ? fallback : Promise.reject(error)));
+}

@@ -1,0 +1,30 @@
+import { and, eq, gt, sql } from 'drizzle-orm';
+
+import type { Db } from '../books/books';
+import type { Connection } from '../books/connection';
+import { records } from '../schema';
+import { isSampleStore } from '../settings/sample-mark';
+
+/** Writes a compact copy, free of deleted records, to a plain path that does not exist yet. */
+export async function vacuumInto(connection: Connection, path: string): Promise<void> {
+  await connection.query('VACUUM INTO ?', [path]);
+}
+
+/** Rises with every row that this connection writes, even one that is rolled back. */
+export async function changeCount(connection: Connection): Promise<unknown> {
+  return (await connection.query('SELECT total_changes()'))[0]?.[0];
+}
+
+/** When the oldest pass that came after a backup was issued. Null if there is none, or nothing to back up. */
+export async function firstPassSince(db: Db, backedUpAt: number): Promise<number | null> {
+  if (await isSampleStore(db)) return null;
+  const first = await db
+    .select({ at: records.issuedAt })
+    .from(records)
+    // The plus keeps SQLite on the index of dates.
+    .where(and(gt(records.issuedAt, backedUpAt), eq(sql`+${records.kind}`, 'pass')))
+    .orderBy(records.issuedAt)
+    .limit(1)
+    .get();
+  return first?.at ?? null;
+}

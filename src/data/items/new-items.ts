@@ -1,0 +1,133 @@
+import { gt, max } from 'drizzle-orm';
+
+import { checkItem, type CheckedItem, type ItemValues } from '@/domain/items/item';
+import { ok, problemsOf, refuse, type Problem, type Result } from '@/domain/problem';
+import { joinedSearchKey, searchKey, uniqueKey } from '@/domain/text';
+
+import { findItemByCode } from './item-search';
+import type { Db, Tx } from '../books/books';
+import { inSet, insertRows } from '../books/sets';
+import { postMovements } from '../records/ledger';
+import { categories, items, units } from '../schema';
+import { findUnit } from './units';
+
+/** The id for each key, after adding the rows whose key is new. Where a key repeats, its first row counts. */
+async function idsByKey<T extends typeof categories | typeof units>(
+  db: Db,
+  table: T,
+  rows: readonly T['$inferInsert'][],
+): Promise<Map<string, number>> {
+  const wanted = new Map<string, T['$inferInsert']>();
+  for (const row of rows) if (!wanted.has(row.key)) wanted.set(row.key, row);
+  if (wanted.size === 0) return new Map();
+
+  const read = async (): Promise<Map<string, number>> => {
+    const found = await db
+      .select({ key: table.key, id: table.id })
+      .from(table as typeof categories | typeof units)
+      .where(inSet(table.key, [...wanted.keys()]));
+    return new Map(found.map(({ key, id }) => [key, id]));
+  };
+  const known = await read();
+  const missing = [...wanted.values()].filter((row) => !known.has(row.key));
+  if (missing.length === 0) return known;
+  await insertRows(db, table, missing);
+  return read();
+}
+
+export type ItemDetails = Pick<
+  typeof items.$inferSelect,
+  | 'name'
+  | 'sku'
+  | 'skuKey'
+  | 'barcode'
+  | 'barcodeKey'
+  | 'searchKey'
+  | 'categoryId'
+  | 'unitId'
+  | 'threshold'
+  | 'notes'
+>;
+
+/** The stored form of each item's details, creating the categories and units that are new. */
+export async function itemDetails(db: Db, checked: readonly CheckedItem[]): Promise<ItemDetails[]> {
+  const categoryRows = [...new Set(checked.map((item) => item.category))]
+    .filter(Boolean)
+    .map((name) => ({ name, key: uniqueKey(name), searchKey: searchKey(name) }));
+  const categoryIds = await idsByKey(db, categories, categoryRows);
+  const unitIds = await idsByKey(
+    db,
+    units,
+    checked.map(({ unit }) => ({ code: unit.code, wholeOnly: unit.wholeOnly, key: uniqueKey(unit.code) })),
+  );
+  return checked.map(({ name, sku, barcode, category, unit, threshold, notes }) => ({
+    name,
+    sku,
+    skuKey: uniqueKey(sku),
+    barcode,
+    barcodeKey: barcode === '' ? null : uniqueKey(barcode),
+    searchKey: joinedSearchKey(name, sku, barcode),
+    categoryId: categoryIds.get(uniqueKey(category)) ?? null,
+    unitId: unitIds.get(uniqueKey(unit.code)) as number,
+    threshold,
+    notes,
+  }));
+}
+
+/** Adds items whose codes are known to be free, with their opening stock. Gives their ids in order. */
+export async function addItems(tx: Tx, checked: readonly CheckedItem[]): Promise<Result<number[]>> {
+  const { db, now } = tx;
+  const details = await itemDetails(db, checked);
+  const [before] = await db.select({ id: max(items.id) }).from(items);
+  await insertRows(
+    db,
+    items,
+    details.map((item) => ({ ...item, createdAt: now, updatedAt: now })),
+  );
+  const added = await db
+    .select({ id: items.id })
+    .from(items)
+    .where(gt(items.id, before?.id ?? 0))
+    .orderBy(items.id);
+  const ids = added.map(({ id }) => id);
+  const changes = checked.map((item, index) => ({
+    item: { ...item, id: ids[index] as number, quantity: 0, archived: false },
+    delta: item.opening,
+  }));
+  const posted = await postMovements(tx, { type: 'opening', changes });
+  return posted.ok ? ok(ids) : posted;
+}
+
+/** A scanned code must lead to one item, so a SKU and a barcode clash with each other too. */
+async function codeClashes(db: Db, values: ItemValues, ownId?: number): Promise<Problem[]> {
+  const problems: Problem[] = [];
+  for (const field of ['sku', 'barcode'] as const) {
+    const typed = values[field].trim();
+    const holder = typed === '' ? null : await findItemByCode(db, typed);
+    if (!holder || holder.id === ownId) continue;
+    const item = holder.name;
+    if (holder.archived) problems.push({ code: 'codeArchived', typed, item, field });
+    else if (field === 'sku') problems.push({ code: 'duplicateSku', sku: typed, item, field });
+    else problems.push({ code: 'duplicateBarcode', barcode: typed, item, field });
+  }
+  return problems;
+}
+
+/** The item form's whole check, against the books. `ownId` is the item being edited. */
+export async function checkItemInBooks(
+  tx: Tx,
+  values: ItemValues,
+  ownId?: number,
+): Promise<Result<CheckedItem>> {
+  const unit = await findUnit(tx.db, values.unit);
+  const checked = checkItem(values, unit, tx.decimalMark);
+  const clashes = await codeClashes(tx.db, values, ownId);
+  return clashes.length > 0 ? refuse(...problemsOf(checked), ...clashes) : checked;
+}
+
+export async function createItem(tx: Tx, values: ItemValues): Promise<Result<number>> {
+  const checked = await checkItemInBooks(tx, values);
+  if (!checked.ok) return checked;
+  const added = await addItems(tx, [checked.value]);
+  return added.ok ? ok(added.value[0] as number) : added;
+}

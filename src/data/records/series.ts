@@ -1,0 +1,87 @@
+import { and, eq, ne, sql } from 'drizzle-orm';
+
+import { ok, refuse, type Result } from '@/domain/problem';
+import type { RecordKind } from '@/domain/records/record';
+import { checkSeries, recordNumber, type SeriesValues } from '@/domain/records/series';
+import { uniqueKey } from '@/domain/text';
+
+import type { Db, Tx } from '../books/books';
+import { prepared } from '../books/prepared';
+import { gaps, series } from '../schema';
+
+export type StoredSeries = typeof series.$inferSelect;
+
+export function listSeries(db: Db): Promise<StoredSeries[]> {
+  return db.select().from(series).orderBy(series.id);
+}
+
+const seriesInUse = prepared((db) =>
+  db
+    .select()
+    .from(series)
+    .where(and(eq(series.kind, sql.placeholder('kind')), eq(series.current, true))),
+);
+
+export async function currentSeries(db: Db, kind: RecordKind): Promise<StoredSeries> {
+  const found = await seriesInUse(db).get({ kind });
+  if (!found) throw new Error(`No current series for ${kind}`);
+  return found;
+}
+
+/** The number that the next document would get. It is provisional: only issuing takes it. */
+export async function nextNumber(db: Db, kind: RecordKind): Promise<string> {
+  const current = await currentSeries(db, kind);
+  return recordNumber(current, current.nextNumber);
+}
+
+export async function takeNumber(
+  { db, now }: Tx,
+  kind: RecordKind,
+): Promise<{ seriesId: number; sequence: number; number: string }> {
+  const current = await currentSeries(db, kind);
+  const { id: seriesId, nextNumber: sequence, highest } = current;
+  // Recorded here and not when the start is raised, so that a mistyped start leaves no trace until it is used.
+  if (sequence > highest + 1) {
+    await db
+      .insert(gaps)
+      .values({ seriesId, first: highest + 1, last: sequence - 1, reason: 'start', createdAt: now });
+  }
+  await db
+    .update(series)
+    .set({ highest: sequence, nextNumber: sequence + 1 })
+    .where(eq(series.id, seriesId));
+  return { seriesId, sequence, number: recordNumber(current, sequence) };
+}
+
+export interface SeriesChange {
+  kind: RecordKind;
+  values: SeriesValues;
+  /** What the form showed when it opened. A number left as shown follows the documents issued meanwhile. */
+  shown?: SeriesValues;
+}
+
+export async function saveSeries({ db }: Tx, { kind, values, shown }: SeriesChange): Promise<Result<void>> {
+  const checked = checkSeries(values);
+  if (!checked.ok) return checked;
+  const { prefix, width } = checked.value;
+  const key = uniqueKey(prefix);
+
+  const known = await db.select().from(series).where(eq(series.key, key)).get();
+  if (known && known.kind !== kind && (known.current || known.highest > 0)) {
+    return refuse({ code: 'prefixTaken', prefix, field: 'prefix' });
+  }
+  const untouched = shown && uniqueKey(shown.prefix) === key && shown.nextNumber === values.nextNumber;
+  const next = known && untouched ? known.nextNumber : checked.value.nextNumber;
+  if (known && next <= known.highest) {
+    const last = recordNumber(known, known.highest);
+    return refuse({ code: 'numberUsed', last, next: known.highest + 1, field: 'nextNumber' });
+  }
+
+  const row = { kind, prefix, key, width, nextNumber: next, current: true };
+  await db
+    .update(series)
+    .set({ current: false })
+    .where(and(eq(series.kind, kind), ne(series.key, key)));
+  await db.insert(series).values(row).onConflictDoUpdate({ target: series.key, set: row });
+  return ok();
+}

@@ -1,0 +1,63 @@
+import { eq } from 'drizzle-orm';
+
+import { ok, refuse, type Result } from '@/domain/problem';
+import type { RecordKind } from '@/domain/records/record';
+import {
+  checkSignature,
+  isSignaturePath,
+  type SignaturePaths,
+  type Signer,
+} from '@/domain/records/signature';
+
+import { findIssued } from './records';
+import type { Db, Tx } from '../books/books';
+import { records, signatures } from '../schema';
+
+/** A restored file may hold anything, so a path that no pad could have drawn is left out. */
+export async function getSignatures(db: Db, recordId: number): Promise<SignaturePaths> {
+  const rows = await db.select().from(signatures).where(eq(signatures.recordId, recordId));
+  return Object.fromEntries(
+    rows.filter(({ path }) => isSignaturePath(path)).map(({ role, path }) => [role, path]),
+  );
+}
+
+export interface Signing {
+  kind: RecordKind;
+  cancelled: boolean;
+  paths: SignaturePaths;
+}
+
+export async function getSigning(db: Db, recordId: number): Promise<Signing | null> {
+  const { id, kind, status } = records;
+  const row = await db.select({ kind, status }).from(records).where(eq(id, recordId)).get();
+  if (!row) return null;
+  return {
+    kind: row.kind,
+    cancelled: row.status === 'cancelled',
+    paths: await getSignatures(db, recordId),
+  };
+}
+
+export interface NewSignature {
+  recordId: number;
+  kind: RecordKind;
+  role: Signer;
+  path: string;
+}
+
+export async function signRecord(
+  { db, now }: Tx,
+  { kind, ...signature }: NewSignature,
+): Promise<Result<void>> {
+  const found = await findIssued(db, kind, signature.recordId);
+  if (!found.ok) return found;
+  const checked = checkSignature(signature.path);
+  if (!checked.ok) return checked;
+
+  const saved = await db
+    .insert(signatures)
+    .values({ ...signature, signedAt: now })
+    .onConflictDoNothing()
+    .returning({ role: signatures.role });
+  return saved.length > 0 ? ok() : refuse({ code: 'alreadySigned' });
+}

@@ -1,0 +1,59 @@
+import { eq, sql } from 'drizzle-orm';
+
+import {
+  LABEL_CODES,
+  LABEL_STOCKS,
+  type LabelCode,
+  type LabelItem,
+  type LabelStockName,
+} from '@/domain/printing/label';
+
+import { getPreference, type Preference } from './preferences';
+import type { Db } from '../books/books';
+import { jsonRows } from '../books/sets';
+import { items, lines } from '../schema';
+
+export interface LabelFormat {
+  stock: LabelStockName;
+  code: LabelCode;
+}
+
+export const LABEL_FORMAT: Preference<LabelFormat> = {
+  key: 'labelFormat',
+  fallback: { stock: 'sheet24', code: 'code128' },
+};
+
+export interface LabelSource {
+  itemIds?: number[];
+  recordId?: number;
+}
+
+const columns = { id: items.id, name: items.name, sku: items.sku, barcode: items.barcode };
+
+/** Items as they are now, not as a document recorded them: a label must hold a code that still finds its item. */
+function labelItems(db: Db, { itemIds = [], recordId }: LabelSource): Promise<LabelItem[]> {
+  if (recordId === undefined) {
+    return db
+      .select(columns)
+      .from(jsonRows(itemIds))
+      .innerJoin(items, eq(items.id, sql`value`))
+      .orderBy(sql`json_each.key`);
+  }
+  return db
+    .select(columns)
+    .from(lines)
+    .innerJoin(items, eq(items.id, lines.itemId))
+    .where(eq(lines.recordId, recordId))
+    .orderBy(lines.position);
+}
+
+export interface LabelStart {
+  items: LabelItem[];
+  format: LabelFormat;
+}
+
+export async function getLabelStart(db: Db, source: LabelSource): Promise<LabelStart> {
+  const format = await getPreference(db, LABEL_FORMAT);
+  const offered = format.stock in LABEL_STOCKS && LABEL_CODES.includes(format.code);
+  return { items: await labelItems(db, source), format: offered ? format : LABEL_FORMAT.fallback };
+}

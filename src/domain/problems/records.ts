@@ -1,0 +1,17 @@
+import type { Day } from '../day';
+import type { Quantity } from '../quantity';
+
+export type RecordsProblem =
+  | { code: 'nothingOut'; number: string }
+  | { code: 'notOut' }
+  | { code: 'moreThanOut'; item: string; out: Quantity; unit: string }
+  | { code: 'noQuantities' }
+  | { code: 'returnBeforeIssue'; issuedOn: Day }
+  | { code: 'returnInFuture' }
+  | { code: 'countOverlaps' }
+  | { code: 'nothingToCount' }
+  | { code: 'countClosed' }
+  | { code: 'notInCount'; item: string }
+  | { code: 'inOtherCount'; item: string }
+  | { code: 'nothingCounted' }
+  | { code: 'countOutdated'; item: string };

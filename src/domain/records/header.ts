@@ -1,0 +1,42 @@
+import { checkDay, type Day } from '../day';
+import type { Header } from './record';
+import { MAX_REMARK_LINES, MIN_VEHICLE_LENGTH, TEXT_LIMITS } from '../limits';
+import { combine, ok, refuse, type Result } from '../problem';
+import { checkText, cleanText } from '../text';
+
+/** The vehicle of goods carried out on foot. It is shown and printed in the reader's language. */
+export const BY_HAND = 'BYHAND';
+
+function checkVehicle(typed: string, required: boolean): Result<string> {
+  const plate = cleanText(typed).replace(/ /g, '').toUpperCase();
+  const checked = checkText(plate, { max: TEXT_LIMITS.vehicleNo, required });
+  const tooShort = plate !== '' && [...plate].length < MIN_VEHICLE_LENGTH;
+  return tooShort ? refuse({ code: 'tooShort', min: MIN_VEHICLE_LENGTH }) : checked;
+}
+
+function checkDueDay(dueOn: Day, today: Day): Result<Day> {
+  const day = checkDay(dueOn);
+  return day.ok && day.value < today ? refuse({ code: 'dueBeforeIssue' }) : day;
+}
+
+/** `dueOn` is null on a plain pass, and empty on a returnable one whose date is not chosen yet. */
+export function checkHeader(values: Header, kind: 'pass' | 'inward', today: Day): Result<Header> {
+  const dueOn = kind === 'pass' ? values.dueOn : null;
+  return combine<Header>({
+    partyName: checkText(values.partyName, { max: TEXT_LIMITS.partyName, required: true }),
+    partyCompany: checkText(values.partyCompany, { max: TEXT_LIMITS.partyCompany }),
+    partyPhone: checkText(values.partyPhone, { max: TEXT_LIMITS.partyPhone }),
+    vehicleNo: checkVehicle(values.vehicleNo, kind === 'pass'),
+    driverName: checkText(values.driverName, { max: TEXT_LIMITS.driverName }),
+    destination: checkText(values.destination, { max: TEXT_LIMITS.destination }),
+    remarks: checkText(values.remarks, { max: TEXT_LIMITS.remarks, lines: MAX_REMARK_LINES }),
+    issuedBy: checkText(values.issuedBy, { max: TEXT_LIMITS.issuedBy }),
+    reference: checkText(values.reference, { max: TEXT_LIMITS.reference }),
+    purpose: dueOn === null ? ok('') : checkText(values.purpose, { max: TEXT_LIMITS.purpose }),
+    dueOn: dueOn === null ? ok(null) : checkDueDay(dueOn, today),
+  });
+}
+
+export function checkReason(typed: string): Result<{ reason: string }> {
+  return combine({ reason: checkText(typed, { max: TEXT_LIMITS.reason, required: true }) });
+}

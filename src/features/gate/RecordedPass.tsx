@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { BookRecord } from '@/domain/records/record';
+import { amount } from '@/features/reports/definitions/parts';
+import { inOneLine } from '@/i18n/bidi';
+import { formatDateTime, formatDay } from '@/i18n/format';
+import { t } from '@/i18n/t';
+import { describeVehicle } from '@/i18n/wording';
+import { useAppNavigation } from '@/routes';
+import { Button } from '@/ui/controls/Button';
+import { Row } from '@/ui/layout/Row';
+import { Facts, Figure } from '@/ui/text';
+import { space } from '@/ui/theme';
+
+/** What a guard compares with the paper. */
+export function RecordedPass({ pass }: { pass: BookRecord }): ReactElement {
+  const navigation = useAppNavigation();
+  return (
+    <>
+      <Facts
+        facts={[
+          [t('reports.column.receiver'), inOneLine(pass.partyName, pass.partyCompany)],
+          [t('reports.column.vehicle'), describeVehicle(pass.vehicleNo)],
+          [t('reports.column.date'), formatDateTime(pass.issuedAt, pass.utcOffset)],
+          [t('reports.column.driver'), pass.driverName],
+          [t('printing.paper.dueOn'), pass.dueOn && formatDay(pass.dueOn)],
+          [t('printing.paper.replacedBy'), pass.replacedBy?.number ?? null],
+        ]}
+      />
+      <View style={styles.lines}>
+        {pass.lines.map(({ itemId, name, sku, remark, quantity, unit }) => (
+          <Row
+            key={itemId}
+            title={name}
+            detail={inOneLine(sku, remark)}
+            end={<Figure>{amount(quantity, unit)}</Figure>}
+          />
+        ))}
+      </View>
+      <Button
+        label={t('reports.verify.open', { number: pass.number })}
+        onPress={() => navigation.navigate('Record', { id: pass.id })}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ lines: { marginHorizontal: -space.lg } });

@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+
+import type { Verification } from '@/data/gate/verify';
+import { checkCode } from '@/domain/records/seal';
+import { isolated } from '@/i18n/bidi';
+import { t } from '@/i18n/t';
+import { Icon } from '@/ui/controls/Icon';
+import { useTone } from '@/ui/controls/Tag';
+import { useAnnouncement } from '@/ui/hooks/useAnnouncement';
+import { Figure } from '@/ui/text';
+import { RADIUS, space } from '@/ui/theme';
+
+const ICONS = { valid: 'check-circle', cancelled: 'cancel', noMatch: 'close-octagon' };
+
+function explanation(answer: Verification, typed: string): string {
+  if (answer.verdict === 'noMatch') {
+    return t(`reports.verify.${answer.cause}`, { typed: isolated(typed), number: answer.pass?.number ?? '' });
+  }
+  const { number, cancelledAt, cancelReason } = answer.pass;
+  if (cancelledAt !== null)
+    return t('reports.verify.wasCancelled', { number, at: cancelledAt, reason: cancelReason ?? '' });
+  return answer.codeCompared
+    ? t('reports.verify.compareLines', { number })
+    : t('reports.verify.compareCode', { number });
+}
+
+/** Where only a number was given, the code that the paper must carry. */
+function codeToCompare(answer: Verification): string {
+  return answer.verdict === 'valid' && !answer.codeCompared ? checkCode(answer.pass.seal ?? '') : '';
+}
+
+/** The answer, large enough to read at arm's length. */
+export function Verdict({ answer, typed }: { answer: Verification; typed: string }): ReactElement {
+  const { backgroundColor, color } = useTone(answer.verdict === 'valid' ? 'info' : 'red');
+  const verdict = t(`reports.verify.${answer.verdict}`);
+  const why = explanation(answer, typed);
+  const code = codeToCompare(answer);
+  // The focus stays in the field for the next scan, so a screen reader would not come upon the answer.
+  useAnnouncement(`${verdict}. ${why} ${code}`);
+  return (
+    <View accessible role="alert" style={[styles.verdict, { backgroundColor }]}>
+      <View style={styles.word}>
+        <Icon name={ICONS[answer.verdict]} size={36} color={color} />
+        <Text variant="headlineMedium" style={[styles.shrink, { color }]}>
+          {verdict}
+        </Text>
+      </View>
+      <Text variant="bodyLarge" style={{ color }}>
+        {why}
+      </Text>
+      {code !== '' && (
+        <Figure variant="titleLarge" style={{ color }}>
+          {isolated(code)}
+        </Figure>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  verdict: { borderRadius: RADIUS, padding: space.md, gap: space.xs },
+  word: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  shrink: { flexShrink: 1 },
+});

@@ -1,0 +1,106 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { RecordOutput } from '@/common/printing/RecordOutput';
+import { RecordPreview } from '@/common/printing/RecordPreview';
+import { Signatures } from '@/common/signatures/Signatures';
+import { listRecordLines } from '@/data/records/history';
+import { getRecord, type RecordHead } from '@/data/records/records';
+import { MAX_LINES } from '@/domain/limits';
+import { MAX_PRINTED_ROWS } from '@/domain/printing/paper';
+import { Settlements } from '@/features/returns/Settlements';
+import { t } from '@/i18n/t';
+import { usePages, useRead } from '@/ui/books/reads';
+import { Button } from '@/ui/controls/Button';
+import { ChipBar, ChoiceChips } from '@/ui/controls/Chips';
+import { Folded } from '@/ui/controls/Folded';
+import { useShortWindow } from '@/ui/hooks/useCramped';
+import { Footer } from '@/ui/layout/Footer';
+import { ButtonRow, Section, TwoPanes } from '@/ui/layout/layout';
+import { Page } from '@/ui/layout/Page';
+import { PagedList } from '@/ui/layout/PagedList';
+import { EmptyState, Loaded } from '@/ui/layout/states';
+import type { MenuChoice } from '@/ui/overlays/ActionMenu';
+import { space } from '@/ui/theme';
+
+import { RecordLineRow } from './RecordLineRow';
+import { RecordSummary } from './RecordSummary';
+
+/** Every record but a long count comes in one page. */
+const LINES_A_PAGE = MAX_LINES + 1;
+
+function StoredPreview({ id }: { id: number }): ReactElement {
+  return (
+    <Loaded read={useRead(getRecord, id)}>{(record) => record && <RecordPreview record={record} />}</Loaded>
+  );
+}
+
+interface Props {
+  head: RecordHead;
+  choices: MenuChoice[];
+  /** Shows the printout in a second pane, and not folded under the lines. */
+  previewBeside: boolean;
+}
+
+export function RecordBody({ head, choices, previewBeside }: Props): ReactElement {
+  const [differencesOnly, setDifferencesOnly] = useState(false);
+  const pages = usePages(listRecordLines, { recordId: head.id, differencesOnly, size: LINES_A_PAGE });
+  const open = pages.data?.some(({ out }) => out !== null) ?? false;
+  const pinned = !useShortWindow();
+  const preview = head.lineCount <= MAX_PRINTED_ROWS && <StoredPreview id={head.id} />;
+  const output = <RecordOutput recordId={head.id} />;
+
+  const top = (
+    <>
+      {!pinned && <ButtonRow style={styles.output}>{output}</ButtonRow>}
+      <RecordSummary head={head} open={open} />
+      <Section inset title={t('common.lines', { count: head.lineCount })}>
+        {head.kind === 'count' && (
+          <ChipBar>
+            <ChoiceChips
+              choices={[
+                { value: false, label: t('counts.view.all') },
+                { value: true, label: t('counts.view.differences') },
+              ]}
+              value={differencesOnly}
+              onChange={setDifferencesOnly}
+            />
+          </ChipBar>
+        )}
+      </Section>
+    </>
+  );
+  const foot = (
+    <>
+      {head.dueOn !== null && <Settlements passId={head.id} />}
+      <View style={styles.foot}>
+        <Signatures recordId={head.id} />
+        {preview && !previewBeside && <Folded label={t('history.preview')}>{preview}</Folded>}
+        <ButtonRow>
+          {choices.map(({ label, icon, onPress }) => (
+            <Button key={label} grow label={label} icon={icon} onPress={onPress} />
+          ))}
+        </ButtonRow>
+      </View>
+    </>
+  );
+  const record = (
+    <>
+      <PagedList
+        pages={pages}
+        keyExtractor={({ position }) => String(position)}
+        renderItem={({ item }) => <RecordLineRow line={item} />}
+        ListHeaderComponent={top}
+        ListFooterComponent={foot}
+        ListEmptyComponent={<EmptyState icon="check-circle-outline" title={t('counts.noDifferences')} />}
+      />
+      {pinned && <Footer>{output}</Footer>}
+    </>
+  );
+  return previewBeside && preview ? <TwoPanes list={record} detail={<Page>{preview}</Page>} /> : record;
+}
+
+const styles = StyleSheet.create({
+  output: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+  foot: { gap: space.lg, padding: space.lg },
+});

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { kindName } from '@/common/records/record-facts';
+import { Figure, Muted } from '@/ui/text';
+import { space } from '@/ui/theme';
+
+import { useRecordParts } from './useRecordParts';
+
+/** The record beside the list on a tablet. */
+export function RecordPane({ id }: { id: number }): ReactElement {
+  const { head, menu, body } = useRecordParts(id);
+  return (
+    <>
+      {head && (
+        <View style={styles.head}>
+          <View style={styles.titles}>
+            <Figure variant="headlineSmall" role="heading">
+              {head.number}
+            </Figure>
+            <Muted>{kindName(head)}</Muted>
+          </View>
+          {menu}
+        </View>
+      )}
+      {body}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  head: { flexDirection: 'row', paddingTop: space.md, paddingStart: space.lg, paddingEnd: space.xs },
+  titles: { flex: 1 },
+});

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+
+import { kindName } from '@/common/records/record-facts';
+import { inOneLine } from '@/i18n/bidi';
+import { t } from '@/i18n/t';
+import type { ScreenProps } from '@/routes';
+import { usePanes } from '@/ui/layout/breakpoints';
+import { Screen } from '@/ui/layout/Screen';
+
+import { useRecordParts } from './useRecordParts';
+
+/** Pass detail, and the same for every other kind of record. */
+export function RecordScreen({ route }: ScreenProps<'Record'>): ReactElement {
+  const { twoPane } = usePanes();
+  const { head, menu, body } = useRecordParts(route.params.id, twoPane);
+  return (
+    <Screen
+      title={head?.number ?? t('common.tabs.history')}
+      subtitle={
+        head
+          ? inOneLine(kindName(head), head.status === 'cancelled' && t('common.status.cancelled'))
+          : undefined
+      }
+      actions={menu}
+      body={twoPane ? 'fill' : 'column'}
+    >
+      {body}
+    </Screen>
+  );
+}

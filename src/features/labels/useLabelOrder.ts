@@ -1,0 +1,99 @@
+import { useState } from 'react';
+
+import { LABEL_FORMAT, type LabelFormat, type LabelStart } from '@/data/settings/labels';
+import { setPreference } from '@/data/settings/preferences';
+import { LABEL_STOCKS, MAX_LABELS, mostUsedLabels, type LabelItem } from '@/domain/printing/label';
+import { combine, ok, problemsOf, type Problem, type Result } from '@/domain/problem';
+import { checkWholeNumber } from '@/domain/text';
+import { describeProblem } from '@/i18n/wording';
+import { labelField, labelPages } from '@/printouts/labels/label-pages';
+import type { Printout } from '@/printouts/layout/printout';
+import { getPrintContext } from '@/printouts/print-context';
+import { useBooks } from '@/ui/books/BooksProvider';
+
+export interface LabelLine {
+  item: LabelItem;
+  /** As typed. */
+  copies: string;
+}
+
+interface Order {
+  lines: LabelLine[];
+  format: LabelFormat;
+  used: string;
+}
+
+export interface LabelOrder extends Order {
+  total: number;
+  errorAt(field: string): string | undefined;
+  change(change: Partial<Order>): void;
+  /** Puts an item on top, or gives it one more label. */
+  add(item: LabelItem): void;
+  /** The pages, unless a field has an error. The format is then remembered. */
+  render(): Promise<Result<Printout>>;
+}
+
+function countOf({ copies }: LabelLine): number {
+  const count = checkWholeNumber(copies, 1, MAX_LABELS);
+  return count.ok ? count.value : 0;
+}
+
+function checkCounts({ lines, format, used }: Order): Result<Record<string, number>> {
+  const most = mostUsedLabels(LABEL_STOCKS[format.stock]);
+  return combine<Record<string, number>>({
+    used: most === 0 || used.trim() === '' ? ok(0) : checkWholeNumber(used, 0, most),
+    ...Object.fromEntries(
+      lines.map(({ item, copies }) => [labelField(item.id), checkWholeNumber(copies, 1, MAX_LABELS)]),
+    ),
+  });
+}
+
+export function useLabelOrder(start: LabelStart): LabelOrder {
+  const books = useBooks();
+  const [order, setOrder] = useState<Order>({
+    lines: start.items.map((item) => ({ item, copies: '1' })),
+    format: start.format,
+    used: '',
+  });
+  const [problems, setProblems] = useState<Problem[]>([]);
+
+  function add(item: LabelItem): void {
+    setOrder((last) => {
+      const known = last.lines.find((line) => line.item.id === item.id);
+      const line = { item, copies: String((known ? countOf(known) : 0) + 1) };
+      return { ...last, lines: [line, ...last.lines.filter((each) => each !== known)] };
+    });
+  }
+  function change(changed: Partial<Order>): void {
+    setOrder((last) => ({ ...last, ...changed }));
+    setProblems([]);
+  }
+  function errorAt(field: string): string | undefined {
+    const problem = problems.find((each) => each.field === field);
+    return problem && describeProblem(problem);
+  }
+  async function render(): Promise<Result<Printout>> {
+    const { lines, format } = order;
+    const counts = checkCounts(order);
+    const wanted = lines.map((line) => ({ item: line.item, copies: countOf(line) }));
+    const pages = counts.ok
+      ? labelPages({ ...format, wanted, used: counts.value.used }, await books.read(getPrintContext))
+      : counts;
+    setProblems(problemsOf(pages));
+    if (pages.ok)
+      await books.write(
+        setPreference<LabelFormat>,
+        { preference: LABEL_FORMAT, value: format },
+        { quiet: true },
+      );
+    return pages;
+  }
+  return {
+    ...order,
+    total: order.lines.reduce((sum, line) => sum + countOf(line), 0),
+    errorAt,
+    change,
+    add,
+    render,
+  };
+}

@@ -1,0 +1,3 @@
+export const camera = {} as const;
+
+export const cameraProblems = {} as const;

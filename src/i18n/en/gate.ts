@@ -1,0 +1,3 @@
+export const gate = {} as const;
+
+export const gateProblems = {} as const;

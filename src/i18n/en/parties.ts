@@ -1,0 +1,3 @@
+export const parties = {} as const;
+
+export const partiesProblems = {} as const;

@@ -1,0 +1,3 @@
+export const scanning = {} as const;
+
+export const scanningProblems = {} as const;

@@ -1,0 +1,3 @@
+export const stores = {} as const;
+
+export const storesProblems = {} as const;

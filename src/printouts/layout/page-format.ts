@@ -1,0 +1,53 @@
+import type { Paper } from '@/domain/printing/paper';
+
+/** iOS lays a page out at 1.25 CSS pixels to the point and Chromium at 1.33. What fits the first fits both. */
+export const PIXELS_PER_POINT = 1.25;
+export const CHROMIUM_PIXELS_PER_POINT = 96 / 72;
+export const POINTS_PER_MM = 72 / 25.4;
+
+export interface PageFormat {
+  /** In points. On a roll the height is the longest that one page may be. */
+  width: number;
+  height: number;
+  pixelsPerPoint: number;
+  /** In pixels. */
+  side: number;
+  top: number;
+  bottom: number;
+  roll: boolean;
+}
+
+const METRE = 2835;
+
+function sheet(width: number, height: number, margin: number): PageFormat {
+  return {
+    width,
+    height,
+    pixelsPerPoint: PIXELS_PER_POINT,
+    side: margin,
+    top: margin,
+    bottom: margin,
+    roll: false,
+  };
+}
+
+/** Spare height would be wasted paper, so a roll is laid out for Chromium. WebKit shrinks a wider page to fit. */
+function roll(width: number, printableMm: number): PageFormat {
+  const pixelsPerPoint = CHROMIUM_PIXELS_PER_POINT;
+  const side = Math.ceil(((width - printableMm * POINTS_PER_MM) * pixelsPerPoint) / 2 + 0.5);
+  return { width, height: METRE, pixelsPerPoint, side, top: 8, bottom: 12, roll: true };
+}
+
+export const PAGE_FORMATS: Record<Paper, PageFormat> = {
+  A4: sheet(595, 842, 30),
+  A5: sheet(420, 595, 22),
+  Letter: sheet(612, 792, 30),
+  '80mm': roll(227, 72),
+  '58mm': roll(164, 48),
+};
+
+export const A4_LANDSCAPE = sheet(842, 595, 30);
+
+export function contentWidth({ width, side, pixelsPerPoint }: PageFormat): number {
+  return Math.floor(width * pixelsPerPoint - 2 * side);
+}

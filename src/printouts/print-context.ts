@@ -1,0 +1,44 @@
+import type { Db } from '@/data/books/books';
+import { PRINT_LANGUAGE } from '@/data/settings/language';
+import { getPreferences } from '@/data/settings/preferences';
+import { SAMPLE_MARK } from '@/data/settings/sample-mark';
+import type { Language } from '@/domain/language';
+import { printLanguage, type PrintLanguage } from '@/i18n/languages';
+import { locale, setLocale } from '@/i18n/locale';
+
+/** What every printout needs besides its content. */
+export interface PrintContext extends PrintLanguage {
+  /** Marks every page as a sample. */
+  sample: boolean;
+  /** For dates and numbers, where the device's would not suit the language. */
+  localeTag?: string;
+}
+
+/** An English pass from an Arabic phone is for someone who may read neither its months nor its digits. */
+function localeTagFor(language: Language | null): string | undefined {
+  const [own, ...subtags] = locale().tag.split('-u-')[0]!.split('-');
+  if (language === null || language === own) return undefined;
+  const region = subtags.filter((subtag) => /^([A-Z]{2}|\d{3})$/.test(subtag));
+  return [language, ...region, 'u-ca-gregory'].join('-');
+}
+
+export async function getPrintContext(db: Db): Promise<PrintContext> {
+  const [chosen, sample] = await getPreferences(db, PRINT_LANGUAGE, SAMPLE_MARK);
+  return { ...(await printLanguage(chosen)), sample, localeTag: localeTagFor(chosen) };
+}
+
+/** Has every date and number formatted for the printout while `write` runs, which must not await anything. */
+export function inPrintLocale<T>({ localeTag }: PrintContext, write: () => T): T {
+  const device = locale();
+  setLocale({ ...device, tag: localeTag ?? device.tag });
+  try {
+    return write();
+  } finally {
+    setLocale(device);
+  }
+}
+
+/** Among right-to-left words, "1234567-8" would otherwise come out as "8-1234567". */
+export function inOwnOrder(value: string, { direction }: PrintContext): string {
+  return direction === 'rtl' ? `\u2068${value}\u2069` : value;
+}

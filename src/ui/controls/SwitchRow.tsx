@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { Switch, Text } from 'react-native-paper';
+
+import { Muted } from '../text';
+import { space, TARGET } from '../theme';
+
+interface Props {
+  label: string;
+  hint?: string;
+  value: boolean;
+  onChange(value: boolean): void;
+}
+
+export function SwitchRow({ label, hint, value, onChange }: Props): ReactElement {
+  return (
+    <View style={styles.row}>
+      <Pressable aria-hidden tabIndex={-1} onPress={() => onChange(!value)} style={styles.words}>
+        <Text variant="bodyLarge">{label}</Text>
+        {hint ? <Muted variant="bodySmall">{hint}</Muted> : null}
+      </Pressable>
+      <Switch accessibilityLabel={label} accessibilityHint={hint} value={value} onValueChange={onChange} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  words: { flex: 1, minHeight: TARGET, justifyContent: 'center', paddingVertical: space.xs },
+});

@@ -1,0 +1,150 @@
+import { useContext, useEffect, useRef, useState, type ReactElement } from 'react';
+import {
+  I18nManager,
+  StyleSheet,
+  TextInput,
+  View,
+  type HostInstance,
+  type StyleProp,
+  type TextInputProps,
+  type TextStyle,
+  type ViewStyle,
+} from 'react-native';
+import { Text } from 'react-native-paper';
+
+import { t } from '@/i18n/t';
+
+import { FieldLabel, FieldNote } from './FieldNote';
+import { FieldInUse } from '../layout/Page';
+import { useLayer } from '../overlays/Overlay';
+import { RADIUS, space, TARGET, useColors } from '../theme';
+
+export interface Focusable {
+  focus(): void;
+}
+
+export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+  /** Shown above the field, and its accessible name. */
+  label: string;
+  /** For a field in a row that already says what it is. */
+  hideLabel?: boolean;
+  required?: boolean;
+  error?: string;
+  /** Marks the field as `error` does, where the row words the error itself. */
+  invalid?: boolean;
+  hint?: string;
+  /** Makes it a quantity field: a number pad, and the unit after the figure. */
+  unit?: string;
+  inputRef?: (input: Focusable | null) => void;
+  style?: StyleProp<ViewStyle>;
+  contentStyle?: StyleProp<TextStyle>;
+}
+
+/** What every input shares. Enter keeps the focus, and the browser knows that only as `blurOnSubmit`. */
+export const PLAIN_INPUT = {
+  autoCorrect: false,
+  autoComplete: 'off',
+  submitBehavior: 'submit',
+  blurOnSubmit: false,
+} as const;
+
+/** The box around an input shows its focus, in place of the browser's ring around the text alone. */
+export const inputText = (color: string): TextStyle => ({
+  color,
+  // Left and right, since an input would take its start from the text in it.
+  textAlign: I18nManager.isRTL ? 'right' : 'left',
+  outlineStyle: 'solid',
+  outlineWidth: 0,
+  flex: 1,
+  minWidth: 0,
+  fontSize: 16,
+});
+
+/** Paper's own field has a fixed height, which clips large text. */
+export function TextField(props: TextFieldProps): ReactElement {
+  const { label, hideLabel, required, error, hint, unit, inputRef, style, contentStyle, ...rest } = props;
+  const { invalid = error !== undefined, autoFocus, ...input } = rest;
+  const colors = useColors();
+  const whole = useRef<HostInstance>(null);
+  const field = useRef<Focusable | null>(null);
+  const { fieldRef: inUseRef, reveal } = useContext(FieldInUse) ?? {};
+  const [focused, setFocused] = useState(false);
+  const { takesKeys } = useLayer();
+  const [focusesLate] = useState(autoFocus && !takesKeys);
+  useEffect(() => {
+    if (focusesLate && takesKeys) field.current?.focus();
+  }, [focusesLate, takesKeys]);
+  // Focus brings only the input into sight, and its error stands below that.
+  useEffect(() => {
+    if (focused && error !== undefined) reveal?.();
+  }, [focused, error, reveal]);
+
+  const isQuantity = unit !== undefined;
+  const borderColor = invalid ? colors.error : focused ? colors.primary : colors.outline;
+  return (
+    <View ref={whole} collapsable={false} style={[styles.field, style]}>
+      {!hideLabel && <FieldLabel text={required ? `${label} *` : label} />}
+      <View style={[styles.box, { backgroundColor: colors.background }]}>
+        <View style={[styles.outline, { borderColor, borderWidth: focused || invalid ? 2 : 1 }]} />
+        <TextInput
+          {...PLAIN_INPUT}
+          {...(input.multiline ? { submitBehavior: 'newline' } : { returnKeyType: 'next' })}
+          aria-label={label}
+          aria-required={required}
+          aria-invalid={invalid}
+          accessibilityHint={error ?? hint}
+          autoFocus={autoFocus && !focusesLate}
+          inputMode={isQuantity ? 'decimal' : undefined}
+          selectTextOnFocus={isQuantity}
+          // iOS's number pads have no Enter. They get a button for it, which is otherwise in English.
+          inputAccessoryViewButtonLabel={t(input.returnKeyType === 'done' ? 'common.done' : 'common.next')}
+          placeholderTextColor={colors.onSurfaceVariant}
+          cursorColor={colors.primary}
+          {...input}
+          ref={(instance) => {
+            field.current = instance;
+            inputRef?.(instance);
+          }}
+          onFocus={(event) => {
+            setFocused(true);
+            if (inUseRef) inUseRef.current = whole.current;
+            input.onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            if (inUseRef?.current === whole.current) inUseRef.current = null;
+            input.onBlur?.(event);
+          }}
+          style={[
+            inputText(colors.onSurface),
+            styles.input,
+            input.multiline && styles.multiline,
+            contentStyle,
+          ]}
+        />
+        {unit ? (
+          <Text
+            variant="bodyLarge"
+            numberOfLines={1}
+            aria-hidden
+            onPress={() => field.current?.focus()}
+            style={[styles.unit, { color: colors.onSurfaceVariant }]}
+          >
+            {unit}
+          </Text>
+        ) : null}
+      </View>
+      <FieldNote error={error} hint={hint} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: space.xs },
+  box: { flexDirection: 'row', alignItems: 'center', borderRadius: RADIUS },
+  // Apart from the text, so that a thicker line moves nothing.
+  outline: { ...StyleSheet.absoluteFill, borderRadius: RADIUS, pointerEvents: 'none' },
+  input: { minHeight: TARGET, paddingHorizontal: space.md, paddingVertical: space.xs },
+  multiline: { minHeight: 84, paddingVertical: space.md, textAlignVertical: 'top' },
+  unit: { maxWidth: '40%', paddingEnd: space.md },
+});

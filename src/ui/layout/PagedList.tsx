@@ -1,0 +1,34 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement } from 'react';
+
+import { Loaded } from './states';
+import type { Pages } from '../books/reads';
+
+interface Props<Row> extends Omit<FlashListProps<Row>, 'data'> {
+  pages: Pages<Row>;
+}
+
+/** A list that asks for its next page as the end comes near. */
+export function PagedList<Row>({ pages, ...list }: Props<Row>): ReactElement {
+  const flashList = useRef<FlashListRef<Row>>(null);
+  // Another search or filter starts from its top.
+  useEffect(() => {
+    if (pages.stale) flashList.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [pages.stale]);
+  return (
+    <Loaded read={pages}>
+      {(rows) => (
+        <FlashList
+          ref={flashList}
+          data={rows}
+          onEndReached={pages.loadMore}
+          onEndReachedThreshold={2}
+          keyboardShouldPersistTaps="handled"
+          // Otherwise a new first row arrives out of sight, above the one that was first.
+          maintainVisibleContentPosition={{ disabled: true }}
+          {...list}
+        />
+      )}
+    </Loaded>
+  );
+}
