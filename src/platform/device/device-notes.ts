@@ -1,3 +1,4 @@
+import type { Language } from '@/domain/language';
 import { logError } from '@/platform/errors/log';
 
 import { notesFile } from './notes-file';
@@ -17,6 +18,8 @@ export interface DeviceNotes {
   /** Up to when the books are in a file made for outside the app. */
   backedUpAt?: number;
   folder?: BackupFolder;
+  /** The language chosen in the books, for the screens that show before they are open. */
+  language?: Language | null;
 }
 
 const listeners = new Set<() => void>();
