@@ -20,6 +20,8 @@ export interface DeviceNotes {
   folder?: BackupFolder;
   /** The language chosen in the books, for the screens that show before they are open. */
   language?: Language | null;
+  /** The name of the camera last chosen for scanning. */
+  lens?: string;
 }
 
 const listeners = new Set<() => void>();
