@@ -22,9 +22,13 @@ function localeTagFor(language: Language | null): string | undefined {
   return [language, ...region, 'u-ca-gregory'].join('-');
 }
 
+/** Null stands for the app's own language. */
+export async function printContext(language: Language | null, sample: boolean): Promise<PrintContext> {
+  return { ...(await printLanguage(language)), sample, localeTag: localeTagFor(language) };
+}
+
 export async function getPrintContext(db: Db): Promise<PrintContext> {
-  const [chosen, sample] = await getPreferences(db, PRINT_LANGUAGE, SAMPLE_MARK);
-  return { ...(await printLanguage(chosen)), sample, localeTag: localeTagFor(chosen) };
+  return printContext(...(await getPreferences(db, PRINT_LANGUAGE, SAMPLE_MARK)));
 }
 
 /** Has every date and number formatted for the printout while `write` runs, which must not await anything. */

@@ -10,7 +10,7 @@ import { tablePages, type TitledTable } from './table-pages';
 
 const NUMBER_FORMATS = { quantity: formatQuantity, date: formatDateTime, number: formatNumber };
 
-function cellText(cell: Cell, type: ColumnType): string {
+export function cellText(cell: Cell, type: ColumnType): string {
   if (cell === null) return '';
   if (typeof cell === 'object') return formatDateTime(cell.at, cell.utcOffset);
   if (typeof cell === 'string') return type === 'day' ? formatDay(cell) : cell;

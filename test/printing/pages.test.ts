@@ -11,7 +11,7 @@ import { getSignatures, signRecord } from '@/data/records/signatures';
 import type { Books } from '@/data/books/books';
 import { paginate, type Piece } from '@/printouts/layout/paginate';
 import { recordPages } from '@/printouts/records/record-pages';
-import { readRecordPages, readRecordText } from '@/printouts/records/stored-record';
+import { readRecordPages, readRecordText } from '@/common/printing/stored-record';
 import { tablePages } from '@/printouts/table-pages';
 import { PAPERS } from '@/domain/printing/paper';
 import { formatNumber } from '@/i18n/format';

@@ -3,7 +3,7 @@ import { t } from '@/i18n/t';
 import { describeProblem } from '@/i18n/wording';
 import type { Handover } from '@/platform/exchange/handover';
 import { printHtml } from '@/platform/exchange/print';
-import { readRecordPages } from '@/printouts/records/stored-record';
+import { readRecordPages } from './stored-record';
 import { useBooks } from '@/ui/books/BooksProvider';
 import { attempt } from '@/ui/hooks/useAction';
 import { useNotify } from '@/ui/overlays/Notices';

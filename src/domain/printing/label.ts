@@ -1,6 +1,11 @@
 export const LABEL_CODES = ['code128', 'qr'] as const;
 export type LabelCode = (typeof LABEL_CODES)[number];
 
+export interface LabelFormat {
+  stock: LabelStockName;
+  code: LabelCode;
+}
+
 /** In millimetres. The labels stand in the middle of the paper, `gap` apart across it and touching down it. */
 export interface LabelStock {
   paper: { width: number; height: number | 'continuous' };

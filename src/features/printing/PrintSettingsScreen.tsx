@@ -7,7 +7,7 @@ import { PAPERS } from '@/domain/printing/paper';
 import { formatNumber } from '@/i18n/format';
 import { t } from '@/i18n/t';
 import { printHtml } from '@/platform/exchange/print';
-import { readTestPage } from '@/printouts/records/test-page';
+import { readTestPage } from './read-test-page';
 import { useAppNavigation } from '@/routes';
 import { useBooks } from '@/ui/books/BooksProvider';
 import { useRead } from '@/ui/books/reads';

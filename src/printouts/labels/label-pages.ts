@@ -1,8 +1,8 @@
-import type { LabelFormat } from '@/data/settings/labels';
 import {
   LABEL_STOCKS,
   MAX_LABELS,
   mostUsedLabels,
+  type LabelFormat,
   type LabelItem,
   type LabelStock,
 } from '@/domain/printing/label';

@@ -1,21 +1,22 @@
-import type { Db } from '@/data/books/books';
-import { getBusiness } from '@/data/settings/business';
-import { getPrintChoices } from '@/data/settings/print-choices';
+import type { Letterhead } from '@/domain/business';
 import { utcOffsetAt } from '@/domain/day';
-import { refuse, type Result } from '@/domain/problem';
+import type { Paper } from '@/domain/printing/paper';
+import type { Result } from '@/domain/problem';
 import { ONE } from '@/domain/quantity';
 import { BY_HAND } from '@/domain/records/header';
 import { EMPTY_HEADER, type BookRecord } from '@/domain/records/record';
 
 import type { Printout } from '../layout/printout';
-import { getPrintContext } from '../print-context';
+import type { PrintContext } from '../print-context';
 import { recordPages } from './record-pages';
 
-/** A made-up pass on the business's letterhead and the remembered paper. It takes no number and verifies as no match. */
-export async function readTestPage(db: Db, now: number): Promise<Result<Printout>> {
-  const letterhead = await getBusiness(db);
-  if (!letterhead) return refuse({ code: 'noBusiness' });
-  const context = await getPrintContext(db);
+/** A made-up pass on the business's letterhead. It takes no number and verifies as no match. */
+export function testPage(
+  letterhead: Letterhead,
+  paper: Paper,
+  now: number,
+  context: PrintContext,
+): Result<Printout> {
   const { t } = context;
   const checks = [t('printing.test.edges'), t('printing.test.size')];
   const record: BookRecord = {
@@ -46,6 +47,5 @@ export async function readTestPage(db: Db, now: number): Promise<Result<Printout
     replaces: null,
     replacedBy: null,
   };
-  const { paper } = await getPrintChoices(db);
   return recordPages(record, { paper, stamp: t('printing.test.stamp') }, context);
 }

@@ -1,0 +1,34 @@
+import type { Db } from '@/data/books/books';
+import { getRecord } from '@/data/records/records';
+import { getSignatures } from '@/data/records/signatures';
+import { getPrintChoices, type PrintChoices } from '@/data/settings/print-choices';
+import { ok, refuse, type Result } from '@/domain/problem';
+import type { Printout } from '@/printouts/layout/printout';
+import { recordPages } from '@/printouts/records/record-pages';
+import { recordText } from '@/printouts/records/record-text';
+import { checkPrintable } from '@/printouts/table-pages';
+
+import { getPrintContext } from './stored-context';
+
+/** The record as it stands now. Paper and copies are the remembered ones unless they are given. */
+export async function readRecordPages(
+  db: Db,
+  wanted: { id: number } & Partial<PrintChoices>,
+): Promise<Result<Printout>> {
+  const record = await getRecord(db, wanted.id);
+  if (!record) return refuse({ code: 'documentMissing' });
+  const remembered = await getPrintChoices(db);
+  const { paper = remembered.paper, copies = remembered.copies } = wanted;
+  return recordPages(
+    record,
+    { paper, copies, signatures: await getSignatures(db, record.id) },
+    await getPrintContext(db),
+  );
+}
+
+export async function readRecordText(db: Db, id: number): Promise<Result<string>> {
+  const record = await getRecord(db, id);
+  if (!record) return refuse({ code: 'documentMissing' });
+  const printable = checkPrintable(record.lines.length);
+  return printable.ok ? ok(recordText(record, await getPrintContext(db))) : printable;
+}

@@ -1,0 +1,93 @@
+import type { Books } from '@/data/books/books';
+import { listItems, type ItemQuery, type ItemRow } from '@/data/items/item-search';
+import { listMovements, type MovementRow } from '@/data/items/stock';
+import { listHistory, type HistoryFilter, type HistoryRow } from '@/data/records/history';
+import { FIELDS, type Field } from '@/domain/import/fields';
+import { t } from '@/i18n/t';
+import { describeVehicle } from '@/i18n/wording';
+import type { Cell, ColumnType, Table } from '@/spreadsheets/table';
+
+import { queryPages } from './query-pages';
+
+const WIDE = 40;
+
+/** A table's columns, each with the cell that it takes from a row. */
+type Spec<Row> = readonly (readonly [
+  heading: string,
+  type: ColumnType,
+  cell: (row: Row) => Cell,
+  width?: number,
+])[];
+
+function tableOf<Row>(
+  spec: Spec<Row>,
+  pages: (cells: (row: Row) => Cell[]) => ReturnType<Table['pages']>,
+): Table {
+  return {
+    columns: spec.map(([heading, type, , width]) => ({ heading, type, width })),
+    pages: () => pages((row) => spec.map(([, , cell]) => cell(row))),
+  };
+}
+
+/** Looks each label up once, since a table repeats a few of them in every row. */
+function labels<Key>(lookUp: (key: Key) => string): (key: Key) => string {
+  const known = new Map<Key, string>();
+  return (key) => known.get(key) ?? known.set(key, lookUp(key)).get(key) ?? '';
+}
+
+const ITEM_CELLS: Record<Field, readonly [ColumnType, (item: ItemRow) => Cell, number?]> = {
+  sku: ['text', (item) => item.sku],
+  name: ['text', (item) => item.name, WIDE],
+  quantity: ['quantity', (item) => item.quantity],
+  unit: ['text', (item) => item.unit.code, 8],
+  category: ['text', (item) => item.category],
+  threshold: ['quantity', (item) => item.threshold],
+  barcode: ['text', (item) => item.barcode],
+  notes: ['text', (item) => item.notes, WIDE],
+  wholeOnly: ['number', (item) => Number(item.unit.wholeOnly)],
+};
+
+/** Has a column for every field that import reads, so that it imports back unchanged. */
+export function itemsTable(books: Books, query: ItemQuery): Table {
+  return tableOf<ItemRow>(
+    FIELDS.map((field) => [t(`exporting.fields.${field}`), ...ITEM_CELLS[field]]),
+    (cells) => queryPages(books, listItems, query, cells),
+  );
+}
+
+export function movementsTable(books: Books, itemId: number, unit: string): Table {
+  const typeLabel = labels((type: MovementRow['type']) => t(`common.movement.${type}`));
+  return tableOf<MovementRow>(
+    [
+      [t('exporting.columns.date'), 'date', (row) => row.createdAt],
+      [t('exporting.columns.type'), 'text', (row) => typeLabel(row.type)],
+      [t('exporting.columns.change'), 'quantity', (row) => row.delta],
+      [t('exporting.columns.balance'), 'quantity', (row) => row.balance],
+      [t('exporting.fields.unit'), 'text', () => unit, 8],
+      [t('exporting.columns.number'), 'text', (row) => row.record?.number ?? null],
+      [t('exporting.columns.party'), 'text', (row) => row.record?.partyName ?? null],
+      [t('common.reason'), 'text', (row) => row.reason, WIDE],
+    ],
+    (cells) => queryPages(books, listMovements, { itemId }, cells),
+  );
+}
+
+export function historyTable(books: Books, filter: HistoryFilter): Table {
+  const kindLabel = labels((kind: HistoryRow['kind']) => t(`common.kind.${kind}`));
+  const statusLabel = labels((status: HistoryRow['status']) => t(`common.status.${status}`));
+  return tableOf<HistoryRow>(
+    [
+      [t('exporting.columns.number'), 'text', (row) => row.number],
+      [t('exporting.columns.date'), 'date', (row) => ({ at: row.issuedAt, utcOffset: row.utcOffset })],
+      [t('exporting.columns.type'), 'text', (row) => kindLabel(row.kind)],
+      [t('exporting.columns.status'), 'text', (row) => statusLabel(row.status)],
+      [t('exporting.columns.party'), 'text', (row) => row.partyName],
+      [t('exporting.columns.company'), 'text', (row) => row.partyCompany],
+      [t('exporting.columns.vehicle'), 'text', (row) => describeVehicle(row.vehicleNo)],
+      [t('exporting.columns.lines'), 'number', (row) => row.lineCount],
+      [t('exporting.columns.purpose'), 'text', (row) => row.purpose],
+      [t('exporting.columns.due'), 'day', (row) => row.dueOn],
+    ],
+    (cells) => queryPages(books, listHistory, filter, cells),
+  );
+}
