@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
+import { useShareAsText } from '@/common/printing/useShareAsText';
 import type { RecordHead } from '@/data/records/records';
 import { outstandingOnPass } from '@/data/records/returns';
 import { t } from '@/i18n/t';
@@ -17,6 +18,7 @@ interface RecordActions {
 /** What can be done with a record besides printing it, and the dialog that asks for a reason. */
 export function useRecordActions(head: RecordHead | null | undefined): RecordActions {
   const navigation = useAppNavigation();
+  const shareAsText = useShareAsText();
   const [asking, setAsking] = useState<'cancel' | 'reissue' | null>(null);
   const returnable = typeof head?.dueOn === 'string';
   const out = useRead(outstandingOnPass, head?.id ?? 0, { enabled: returnable }).data;
@@ -43,7 +45,9 @@ export function useRecordActions(head: RecordHead | null | undefined): RecordAct
     icon: 'cancel',
     onPress: () => setAsking('cancel'),
   };
-  const choices: MenuChoice[] = [];
+  const choices: MenuChoice[] = [
+    { label: t('printing.shareText'), icon: 'message-text-outline', onPress: () => shareAsText(id) },
+  ];
   if (kind === 'pass') choices.push(repeat);
   // A reissue copies only what is still out, which on a closed pass is nothing.
   const closed = returnable && !out?.length;

@@ -24,8 +24,7 @@ export const printing = {
     save: 'Save signature',
   },
   settings: {
-    paperHelp:
-      'Print uses this paper. Export PDF and Share use A4, unless you choose another paper on the pass.',
+    paperHelp: 'Print, Export PDF and Share use this paper, unless you choose another on the pass.',
     copies: 'Copies of a pass',
     copies1: 'One copy',
     copies2: 'Two copies: receiver and gate',
