@@ -3,16 +3,16 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { usePrintRecord } from '@/common/printing/usePrintRecord';
 import type { DraftKind } from '@/domain/records/draft';
 import { t } from '@/i18n/t';
-import { useAppNavigation } from '@/routes';
 import { Button } from '@/ui/controls/Button';
 
 import type { Flow } from './useFlow';
+import { useLeaveFlow } from './useLeaveFlow';
 
 const DOUBLE_TAP_MS = 350;
 
 /** Issue, with or without printing. It appears where Next was, and must not take the second half of a double tap. */
 export function FinishButtons({ kind, flow }: { kind: DraftKind; flow: Flow }): ReactElement {
-  const navigation = useAppNavigation();
+  const leave = useLeaveFlow();
   const printRecord = usePrintRecord();
   const [settled, setSettled] = useState(false);
   useEffect(() => {
@@ -23,8 +23,7 @@ export function FinishButtons({ kind, flow }: { kind: DraftKind; flow: Flow }): 
   async function finish(print: boolean): Promise<void> {
     const recorded = await flow.finish();
     if (!recorded) return;
-    // Replaced and not pushed, so that Back cannot reopen a finished document's steps.
-    navigation.replace('Record', { id: recorded.id });
+    await leave(recorded.id);
     if (print) await printRecord(recorded.id);
   }
 

@@ -4,7 +4,6 @@ import { LineEditor } from '@/common/lines/LineEditor';
 import { isBlank, type Draft } from '@/domain/records/draft';
 import { inOneLine } from '@/i18n/bidi';
 import { t } from '@/i18n/t';
-import { useAppNavigation } from '@/routes';
 import { Button } from '@/ui/controls/Button';
 import { IconButton } from '@/ui/controls/IconButton';
 import { useCramped } from '@/ui/hooks/useCramped';
@@ -18,11 +17,12 @@ import { HeaderStep } from './HeaderStep';
 import { ReviewStep } from './ReviewStep';
 import { StepStrip } from './StepStrip';
 import { HEADER, ITEMS, useFlow, type Finish } from './useFlow';
+import { useLeaveFlow } from './useLeaveFlow';
 import { useStepBack } from './useStepBack';
 
 export function FlowSteps({ draft, command }: { draft: Draft; command: Finish }): ReactElement {
   const { kind, token } = draft;
-  const navigation = useAppNavigation();
+  const leave = useLeaveFlow();
   const flow = useFlow(draft, command);
   const { step, form, lines, checked } = flow;
   const [discarding, setDiscarding] = useState(false);
@@ -92,7 +92,7 @@ export function FlowSteps({ draft, command }: { draft: Draft; command: Finish })
           onClose={() => setDiscarding(false)}
           onDiscarded={() => {
             flow.abandon();
-            navigation.goBack();
+            void leave();
           }}
         />
       )}

@@ -10,6 +10,7 @@ import type { Form } from '@/ui/hooks/useForm';
 import { Page } from '@/ui/layout/Page';
 import { space } from '@/ui/theme';
 
+import { OptionalFields } from './OptionalFields';
 import { PartyField } from './PartyField';
 import { ReturnableFields } from './ReturnableFields';
 import { VehicleField } from './VehicleField';
@@ -54,30 +55,15 @@ export function HeaderStep({ kind, form, notice }: Props): ReactElement {
           <ReturnableFields form={form} purpose={field('purpose')} />
         </View>
       )}
-      <View style={styles.pairs}>
-        <TextField
-          label={t('passes.header.driver')}
-          autoCapitalize="words"
-          style={styles.half}
-          {...field('driverName')}
-        />
-        {isPass && (
-          <TextField label={t('passes.header.destination')} style={styles.half} {...field('destination')} />
-        )}
-        <TextField
-          label={t('passes.header.company')}
-          autoCapitalize="words"
-          style={styles.half}
-          {...field('partyCompany')}
-        />
-        <TextField
-          label={t('passes.header.phone')}
-          inputMode="tel"
-          style={styles.half}
-          {...field('partyPhone')}
-        />
-      </View>
-      <TextField multiline label={t('passes.header.remarks')} {...field('remarks')} />
+      <OptionalFields
+        fields={[
+          { label: t('passes.header.driver'), autoCapitalize: 'words', ...field('driverName') },
+          ...(isPass ? [{ label: t('passes.header.destination'), ...field('destination') }] : []),
+          { label: t('passes.header.company'), autoCapitalize: 'words', ...field('partyCompany') },
+          { label: t('passes.header.phone'), inputMode: 'tel', ...field('partyPhone') },
+          { label: t('passes.header.remarks'), multiline: true, ...field('remarks') },
+        ]}
+      />
       <Folded
         label={more ?? t('passes.header.more')}
         open={errorOf('issuedBy') !== undefined || (isPass && values.reference !== '')}
@@ -89,9 +75,4 @@ export function HeaderStep({ kind, form, notice }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  page: { gap: space.md },
-  pairs: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
-  // Two abreast on a tablet, and one on a phone.
-  half: { flexGrow: 1, flexShrink: 1, flexBasis: 260 },
-});
+const styles = StyleSheet.create({ page: { gap: space.md } });

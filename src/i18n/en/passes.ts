@@ -46,6 +46,7 @@ export const passes = {
     dueOn: 'Due date',
     inDays_one: 'In {{count, number}} day',
     inDays_other: 'In {{count, number}} days',
+    add: 'Add: {{field}}',
   },
   lines: {
     search: 'Search or scan items',
