@@ -5,7 +5,6 @@ import { TouchableRipple } from 'react-native-paper';
 import { lowCount } from '@/data/items/item-search';
 import { countOverdue } from '@/data/records/returns';
 import { passesPerDay } from '@/data/reports/passes-per-day';
-import { presetPeriod } from '@/domain/period-presets';
 import { formatNumber } from '@/i18n/format';
 import { t } from '@/i18n/t';
 import { useRead } from '@/ui/books/reads';
@@ -59,7 +58,7 @@ export function Overview({ onOpen }: { onOpen(choice: ReportChoice): void }): Re
         <Count
           label={t('reports.overview.today')}
           count={days?.at(-1)?.passes}
-          onPress={() => onOpen({ name: 'register', period: presetPeriod('today', today) })}
+          onPress={() => onOpen({ name: 'register', period: 'today' })}
         />
         <Count
           label={t('reports.overview.low')}

@@ -1,8 +1,6 @@
 import { useMemo, useState, type ComponentType, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { dayOf, type Period } from '@/domain/day';
-import { presetPeriod } from '@/domain/period-presets';
 import { t } from '@/i18n/t';
 import { useAppNavigation } from '@/routes';
 import { ChipWrap } from '@/ui/controls/Chips';
@@ -17,12 +15,12 @@ import type { ReportChoice, RowLink } from './definitions/report';
 import { ReportExport } from './ReportExport';
 import { ReportRow } from './ReportRow';
 import { ScopeChip } from './ScopeChip';
+import { ReportTable } from './table/ReportTable';
+import { useReportPeriod } from './useReportPeriod';
 import { useReportRows } from './useReportRows';
 
-function openingPeriod({ name, period }: ReportChoice): Period | null {
-  const { usualPeriod } = REPORTS[name];
-  return period === undefined ? usualPeriod && presetPeriod(usualPeriod, dayOf(new Date())) : period;
-}
+/** The narrowest window in which a table fits beside the list of reports, at the usual size of text. */
+const TABLE_WIDTH = 1200;
 
 export interface FrameProps {
   title: string;
@@ -43,10 +41,14 @@ export function ReportPane({ choice, Frame, wide = false }: Props): ReactElement
   const report = REPORTS[name];
   const colors = useColors();
   const navigation = useAppNavigation();
-  const [period, setPeriod] = useState(() => openingPeriod(choice));
+  const [period, setPeriod] = useReportPeriod(
+    choice.period === undefined ? report.usualPeriod : choice.period,
+  );
   const [scope, setScope] = useState(choice.scope);
   const args = useMemo(() => ({ period, itemId: scope?.itemId, partyKey: scope?.partyKey }), [period, scope]);
-  const pages = useReportRows(report.source, args);
+  const { width, fontScale } = useWindowDimensions();
+  const asTable = width / fontScale >= TABLE_WIDTH;
+  const pages = useReportRows(report, args, asTable);
 
   function open(link: RowLink): void {
     if ('recordId' in link) navigation.push('Record', { id: link.recordId });
@@ -54,6 +56,24 @@ export function ReportPane({ choice, Frame, wide = false }: Props): ReactElement
     else navigation.push('Report', { name: 'ledger', period, scope: link.ledger });
   }
 
+  const note = (
+    <Muted variant="bodySmall" style={styles.note}>
+      {t(`reports.${name}.note`)}
+    </Muted>
+  );
+  const working =
+    pages.progress === null ? null : (
+      <View style={styles.progress}>
+        <Progress label={t('reports.working')} done={pages.progress} />
+      </View>
+    );
+  const empty = working ? null : (
+    <EmptyState
+      icon={report.icon}
+      title={t(`reports.${name}.empty`)}
+      body={period && name !== 'reorder' ? t('reports.tryAnotherPeriod') : undefined}
+    />
+  );
   return (
     <Frame
       title={t(`reports.${name}.title`)}
@@ -65,34 +85,24 @@ export function ReportPane({ choice, Frame, wide = false }: Props): ReactElement
           {name === 'ledger' && <ScopeChip scope={scope} onChange={setScope} />}
         </ChipWrap>
       </View>
-      <PagedList
-        key={JSON.stringify(args)}
-        pages={pages}
-        renderItem={({ item, index }) => (
-          <ReportRow view={report.view(item, pages.data?.[index - 1], scope)} wide={wide} onOpen={open} />
-        )}
-        ListHeaderComponent={
-          <Muted variant="bodySmall" style={styles.note}>
-            {t(`reports.${name}.note`)}
-          </Muted>
-        }
-        ListEmptyComponent={
-          pages.progress === null ? (
-            <EmptyState
-              icon={report.icon}
-              title={t(`reports.${name}.empty`)}
-              body={period && name !== 'reorder' ? t('reports.tryAnotherPeriod') : undefined}
-            />
-          ) : null
-        }
-        ListFooterComponent={
-          pages.progress === null ? null : (
-            <View style={styles.progress}>
-              <Progress label={t('reports.working')} done={pages.progress} />
-            </View>
-          )
-        }
-      />
+      {asTable ? (
+        <>
+          {note}
+          <ReportTable key={JSON.stringify(args)} report={report} pages={pages} empty={empty} onOpen={open} />
+          {working}
+        </>
+      ) : (
+        <PagedList
+          key={JSON.stringify(args)}
+          pages={pages}
+          renderItem={({ item, index }) => (
+            <ReportRow view={report.view(item, pages.data?.[index - 1], scope)} wide={wide} onOpen={open} />
+          )}
+          ListHeaderComponent={note}
+          ListEmptyComponent={empty}
+          ListFooterComponent={working}
+        />
+      )}
     </Frame>
   );
 }

@@ -40,7 +40,7 @@ interface Props {
   onOpen(link: RowLink): void;
 }
 
-function GroupHeading(props: NonNullable<RowView['heading']> & Pick<Props, 'onOpen'>): ReactElement {
+export function GroupHeading(props: NonNullable<RowView['heading']> & Pick<Props, 'onOpen'>): ReactElement {
   const { title, detail, link, onOpen } = props;
   const colors = useColors();
   return (

@@ -7,10 +7,9 @@ import { useAppNavigation } from '@/routes';
 import { Button } from '@/ui/controls/Button';
 import { usePanes } from '@/ui/layout/breakpoints';
 import { Footer } from '@/ui/layout/Footer';
-import { TwoPanes } from '@/ui/layout/layout';
 import { Row } from '@/ui/layout/Row';
 import { Screen } from '@/ui/layout/Screen';
-import { space } from '@/ui/theme';
+import { space, useColors } from '@/ui/theme';
 
 import { REPORTS } from './definitions/catalogue';
 import { REPORT_NAMES, type ReportChoice } from './definitions/report';
@@ -21,7 +20,7 @@ function SidePane({ title, actions, children }: FrameProps): ReactElement {
   return (
     <>
       <View style={styles.head}>
-        <Text variant="titleLarge" role="heading" style={styles.title}>
+        <Text variant="titleLarge" role="heading" style={styles.fill}>
           {title}
         </Text>
         {actions}
@@ -33,6 +32,7 @@ function SidePane({ title, actions, children }: FrameProps): ReactElement {
 
 export function ReportsScreen(): ReactElement {
   const navigation = useAppNavigation();
+  const colors = useColors();
   const { wide } = usePanes();
   const [beside, setBeside] = useState<ReportChoice>({ name: 'register' });
   const open = wide ? setBeside : (choice: ReportChoice) => navigation.navigate('Report', choice);
@@ -66,10 +66,12 @@ export function ReportsScreen(): ReactElement {
   return (
     <Screen title={t('common.tabs.reports')} body="fill">
       {wide ? (
-        <TwoPanes
-          list={list}
-          detail={<ReportPane key={JSON.stringify(beside)} choice={beside} Frame={SidePane} />}
-        />
+        <View style={styles.panes}>
+          <View style={[styles.list, { borderColor: colors.outlineVariant }]}>{list}</View>
+          <View style={styles.fill}>
+            <ReportPane key={JSON.stringify(beside)} choice={beside} Frame={SidePane} />
+          </View>
+        </View>
       ) : (
         list
       )}
@@ -85,5 +87,8 @@ const styles = StyleSheet.create({
     paddingEnd: space.xs,
     paddingTop: space.sm,
   },
-  title: { flex: 1 },
+  fill: { flex: 1 },
+  panes: { flex: 1, flexDirection: 'row' },
+  // The list is only a menu, so the report gets all the width that is to spare.
+  list: { width: 300, borderEndWidth: 1 },
 });

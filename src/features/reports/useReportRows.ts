@@ -1,84 +1,108 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 
-import type { Batches, ReportArgs, ReportSource } from '@/data/reports/reading';
+import type { Batches, ReportArgs } from '@/data/reports/reading';
 import { pacer } from '@/domain/pace';
 import { logError } from '@/platform/errors/log';
 import { useBooks } from '@/ui/books/BooksProvider';
 import type { Pages } from '@/ui/books/reads';
+import { useToday } from '@/ui/hooks/useToday';
+import type { Cell } from '@/spreadsheets/table';
+
+import type { Report } from './definitions/report';
+import { Tally } from './table/arrange';
 
 /** Enough to fill a tablet and scroll a little. */
 const ROWS_AT_A_TIME = 100;
+
+/** A table needs all of its rows to sort and add them up, and holds at most this many for that. */
+export const MAX_TABLE_ROWS = 60_000;
 
 interface Shown<Row> {
   rows: Row[];
   /** Set while more rows are being read, from 0 to 1. */
   progress: number | null;
   failed: boolean;
+  /** For a table: the columns that hold anything so far, and the totals once every row has been read. */
+  usedColumns?: number[];
+  totals?: Cell[][];
 }
 
 /** Draws on a report as far as it is asked to, telling `show` of each step. */
 function readOnDemand<Row>(
   batches: Batches<Row>,
+  table: Report<Row> | null,
   signal: AbortSignal,
   show: (shown: Shown<Row>) => void,
 ): () => Promise<void> {
+  const tally = table && new Tally(table.columns());
   let rows: Row[] = [];
   let state: 'idle' | 'reading' | 'ended' = 'idle';
+  function tell(progress: number | null, failed = false): void {
+    const totals = state === 'ended' ? tally?.totals() : undefined;
+    if (!signal.aborted) show({ rows, progress, failed, usedColumns: tally?.usedColumns(), totals });
+  }
   return async () => {
     if (state !== 'idle') return;
     state = 'reading';
-    const wanted = rows.length + ROWS_AT_A_TIME;
+    const wanted = Math.max(rows.length + ROWS_AT_A_TIME, table ? MAX_TABLE_ROWS + 1 : 0);
     let progress = 0;
-    const pace = pacer({
-      signal,
-      onProgress: () => signal.aborted || show({ rows, progress, failed: false }),
-    });
+    const pace = pacer({ signal, onProgress: () => tell(progress) });
     try {
       while (state === 'reading') {
         const { value: batch } = await batches.next();
         if (batch && batch.rows.length > 0) rows = rows.concat(batch.rows);
+        if (batch && tally) for (const row of batch.rows) tally.add(table.cells(row));
         progress = batch?.done ?? 1;
         if (!(await pace(rows.length)).ok) return;
         if (!batch) state = 'ended';
         else if (rows.length >= wanted) state = 'idle';
       }
-      show({ rows, progress: null, failed: false });
+      tell(null);
     } catch (error) {
       logError(error);
-      if (!signal.aborted) show({ rows, progress: null, failed: true });
+      tell(null, true);
     }
   };
 }
 
-/** A report's rows, read as the list scrolls. After a commit it starts again, but only once it is in sight. */
+export type ReportRows<Row> = Pages<Row> & Omit<Shown<Row>, 'rows'>;
+
+/**
+ * A report's rows: for a list as it scrolls, and for a table all at once.
+ * After a commit or midnight it starts again, but only once it is in sight.
+ */
 export function useReportRows<Row>(
-  source: ReportSource<Row>,
+  report: Report<Row>,
   args: Omit<ReportArgs, 'now'>,
-): Pages<Row> & Pick<Shown<Row>, 'progress'> {
+  asTable: boolean,
+): ReportRows<Row> {
   const books = useBooks();
   const focused = useIsFocused();
+  const today = useToday();
   const [commits, setCommits] = useState(0);
-  const [edition, setEdition] = useState(0);
+  const latest = `${today} ${commits}`;
+  const [edition, setEdition] = useState(latest);
   useEffect(() => books.subscribe(() => setCommits((count) => count + 1)), [books]);
-  if (focused && edition !== commits) setEdition(commits);
+  if (focused && edition !== latest) setEdition(latest);
 
-  const [shown, setShown] = useState<(Shown<Row> & { of: object }) | null>(null);
+  const [shown, setShown] = useState<{ of: object; read: Shown<Row> } | null>(null);
   const readMore = useRef<() => Promise<void>>(null);
   useEffect(() => {
     const run = new AbortController();
-    const batches = source(books, { ...args, now: Date.now() });
-    readMore.current = readOnDemand(batches, run.signal, (next) => setShown({ ...next, of: args }));
+    const batches = report.source(books, { ...args, now: Date.now() });
+    readMore.current = readOnDemand(batches, asTable ? report : null, run.signal, (read) =>
+      setShown({ of: args, read }),
+    );
     void readMore.current();
     return () => run.abort();
-  }, [source, books, args, edition]);
+  }, [report, books, args, asTable, edition]);
 
   // Rows of another period must never stand under this one's name.
-  const current = shown?.of === args ? shown : { rows: [], progress: 0, failed: false };
+  const { rows, ...current } = shown?.of === args ? shown.read : { rows: [], progress: 0, failed: false };
   return {
-    data: current.rows,
-    progress: current.progress,
-    failed: current.failed,
+    ...current,
+    data: rows,
     stale: false,
     retry: () => setCommits((count) => count + 1),
     loadMore: () => void readMore.current?.(),

@@ -148,6 +148,12 @@ export const reports = {
     spokenWithThreshold:
       'Stock since {{from, date}}: lowest {{lowest, quantity}}, highest {{highest, quantity}}, now {{quantity, quantity}} {{unit}}. The threshold is {{threshold, quantity}}.',
   },
+  table: {
+    total: 'Total',
+    sort: { by: 'Sort by {{column}}', up: '{{column}}, lowest first', down: '{{column}}, highest first' },
+    tooLong:
+      'Totals and sorting work on up to {{max, number}} rows. Choose a shorter date range, or export the report.',
+  },
 } as const;
 
 export const reportsProblems = {

@@ -5,17 +5,21 @@ import type { Column, ColumnType } from '@/spreadsheets/table';
 
 export type ColumnName = keyof typeof reports.column;
 
-export function column(name: ColumnName, type: ColumnType = 'text', width?: number): Column {
-  return { heading: t(`reports.column.${name}`), type, width };
+export interface ReportColumn extends Column {
+  name: ColumnName;
+}
+
+export function column(name: ColumnName, type: ColumnType = 'text', width?: number): ReportColumn {
+  return { name, heading: t(`reports.column.${name}`), type, width };
 }
 
 const NAME_WIDTH = 32;
 
-export function nameColumn(name: ColumnName): Column {
+export function nameColumn(name: ColumnName): ReportColumn {
   return column(name, 'text', NAME_WIDTH);
 }
 
-export function itemColumns(): Column[] {
+export function itemColumns(): ReportColumn[] {
   return [column('sku', 'text', 14), nameColumn('item'), column('unit', 'text', 8)];
 }
 

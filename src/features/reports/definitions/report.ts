@@ -2,8 +2,10 @@ import type { Books } from '@/data/books/books';
 import type { ReportArgs, ReportSource } from '@/data/reports/reading';
 import type { Period } from '@/domain/day';
 import type { PeriodPreset } from '@/domain/period-presets';
-import type { Cell, Column, Table } from '@/spreadsheets/table';
+import type { Cell, Table } from '@/spreadsheets/table';
 import type { Tone } from '@/ui/controls/Tag';
+
+import type { ReportColumn } from './parts';
 
 export const REPORT_NAMES = [
   'register',
@@ -21,8 +23,8 @@ export type Scope = Pick<ReportArgs, 'itemId' | 'partyKey'> & { label: string };
 
 export interface ReportChoice {
   name: ReportName;
-  /** Left out, it is the report's usual one. */
-  period?: Period | null;
+  /** Left out, it is the report's usual one. A preset moves on at midnight. */
+  period?: Period | PeriodPreset | null;
   scope?: Scope;
 }
 
@@ -50,7 +52,7 @@ export interface Report<Row = unknown> {
   usualPeriod: PeriodPreset | null;
   source: ReportSource<Row>;
   view(row: Row, previous: Row | undefined, scope?: Scope): RowView;
-  columns(): Column[];
+  columns(): ReportColumn[];
   cells(row: Row): Cell[];
   /** The totals of a row's group, for a PDF to list below its table. */
   total?(row: Row, previous: Row | undefined): string | undefined;

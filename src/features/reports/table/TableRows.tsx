@@ -1,0 +1,155 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Text, TouchableRipple } from 'react-native-paper';
+
+import { isolated } from '@/i18n/bidi';
+import { formatChange } from '@/i18n/format';
+import { t } from '@/i18n/t';
+import { cellText } from '@/printouts/report-pages';
+import type { Cell, ColumnType } from '@/spreadsheets/table';
+import { Icon } from '@/ui/controls/Icon';
+import { space, TARGET, useColors } from '@/ui/theme';
+
+import type { Sorting } from './arrange';
+import type { ReportColumn } from '../definitions/parts';
+
+/** A column that is shown, with its place among a row's cells. */
+export type ShownColumn = ReportColumn & { at: number };
+
+/** In characters. */
+const USUAL_WIDTH: Record<ColumnType, number> = { text: 16, number: 9, quantity: 11, date: 13, day: 13 };
+/** Names wrap between their words, and leave the room to numbers and codes, which cannot. */
+const MOST_WIDTH = 22;
+
+function isFigure({ type }: ReportColumn): boolean {
+  return type === 'number' || type === 'quantity';
+}
+
+function cellStyle(column: ReportColumn): ViewStyle {
+  const flex = Math.min(MOST_WIDTH, column.width ?? USUAL_WIDTH[column.type]);
+  return { ...styles.cell, flex, alignItems: isFigure(column) ? 'flex-end' : 'flex-start' };
+}
+
+function textOf({ at, name, type }: ShownColumn, cells: readonly Cell[]): string {
+  const cell = cells[at] ?? null;
+  const signed = typeof cell === 'number' && (name === 'change' || name === 'adjusted');
+  return signed ? formatChange(cell) : cellText(cell, type);
+}
+
+interface HeadProps {
+  columns: readonly ShownColumn[];
+  sorting: Sorting | null;
+  /** Left out while the rows cannot be sorted. */
+  onSort?: (at: number) => void;
+}
+
+export function TableHead({ columns, sorting, onSort }: HeadProps): ReactElement {
+  const colors = useColors();
+  return (
+    <View style={[styles.row, styles.head, { borderColor: colors.onSurface }]}>
+      {columns.map((column) => {
+        const order = sorting?.at !== column.at ? 'by' : sorting.falling ? 'down' : 'up';
+        return (
+          <TouchableRipple
+            key={column.at}
+            role="button"
+            aria-label={t(`reports.table.sort.${order}`, { column: column.heading })}
+            disabled={!onSort}
+            onPress={() => onSort?.(column.at)}
+            style={[cellStyle(column), styles.target]}
+          >
+            <View style={styles.heading}>
+              <Text variant="labelMedium" style={styles.text}>
+                {column.heading}
+              </Text>
+              {order !== 'by' && <Icon name={`arrow-${order}`} size={14} color={colors.primary} />}
+            </View>
+          </TouchableRipple>
+        );
+      })}
+    </View>
+  );
+}
+
+interface RowProps {
+  columns: readonly ShownColumn[];
+  cells: readonly Cell[];
+}
+
+function Cells({ columns, cells, bold, color }: RowProps & { bold?: boolean; color?: string }): ReactElement {
+  return (
+    <View style={styles.row}>
+      {columns.map((column) => (
+        <View key={column.at} style={cellStyle(column)}>
+          <Text
+            variant={bold ? 'titleSmall' : 'bodyMedium'}
+            style={[styles.text, color !== undefined && { color }]}
+          >
+            {isolated(textOf(column, cells))}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+export function TableRow({
+  alarming,
+  onPress,
+  ...row
+}: RowProps & { alarming: boolean; onPress?: () => void }): ReactElement {
+  const colors = useColors();
+  const frame = [styles.target, styles.ruled, { borderColor: colors.outlineVariant }];
+  const content = <Cells {...row} color={alarming ? colors.error : undefined} />;
+  if (!onPress) return <View style={frame}>{content}</View>;
+  const spoken = row.columns.flatMap((column) => {
+    const figure = textOf(column, row.cells);
+    return figure ? `${column.heading}: ${figure}` : [];
+  });
+  return (
+    <TouchableRipple role="button" aria-label={spoken.join(', ')} onPress={onPress} style={frame}>
+      {content}
+    </TouchableRipple>
+  );
+}
+
+/** Stays in sight under the rows. No report adds up its first column, so the word Total stands there. */
+export function TableTotals({
+  columns,
+  totals,
+}: Pick<RowProps, 'columns'> & { totals: readonly Cell[][] }): ReactElement {
+  const colors = useColors();
+  const labelled = columns.map((column, index): ShownColumn =>
+    index === 0 ? { ...column, type: 'text' } : column,
+  );
+  return (
+    <ScrollView
+      role="region"
+      aria-label={t('reports.table.total')}
+      tabIndex={0}
+      style={[styles.totals, { borderColor: colors.onSurface, backgroundColor: colors.surfaceVariant }]}
+      contentContainerStyle={styles.totalRows}
+    >
+      {totals.map(([, ...cells], index) => (
+        <Cells
+          key={index}
+          bold
+          columns={labelled}
+          cells={[index === 0 ? t('reports.table.total') : null, ...cells]}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', paddingHorizontal: space.lg - 6 },
+  cell: { minWidth: TARGET, justifyContent: 'center', paddingHorizontal: 6 },
+  text: { flexShrink: 1, maxWidth: '100%', fontVariant: ['tabular-nums'] },
+  target: { minHeight: TARGET, justifyContent: 'center' },
+  ruled: { paddingVertical: space.xs, borderBottomWidth: StyleSheet.hairlineWidth },
+  head: { borderBottomWidth: 2 },
+  heading: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
+  totals: { flexGrow: 0, flexShrink: 0, maxHeight: 152, borderTopWidth: 2 },
+  totalRows: { gap: 2, paddingVertical: space.sm },
+});
