@@ -29,7 +29,8 @@ test('half-typed values survive a restart, and the draft is listed, resumed and 
   expect(await field('Quantity of Wire')).toHaveDisplayValue('1,');
   await press('Discard draft');
   await press('Discard');
-  await see('No drafts');
+  await see('New gate pass');
+  await eventually(() => expect(screen.queryByText(/^(No d|D)rafts|^Discard/)).toBeNull());
   expect(await stockOf(books, wire)).toBe('9');
 });
 
@@ -94,7 +95,8 @@ test('two drafts preview the same number, and a double press issues the first on
   await press('Issue');
   await see('Cancel pass');
   await press('Back');
-  await see('No drafts');
+  await see('New gate pass');
+  expect(screen.queryByText('No drafts')).toBeNull();
   expect(await books.read(getRecord, 8)).toMatchObject({ number: 'GP-00008', partyName: 'Second' });
   expect(await stockOf(books, bolt)).toBe('20');
 });
