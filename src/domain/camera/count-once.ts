@@ -1,0 +1,31 @@
+import { aimedAt, type Sighting } from './aim';
+
+/** Longer than a lens takes to focus again, and shorter than it takes to put down one box and lift the next. */
+const GONE_AFTER_MS = 1200;
+/** The time in which a stalled device looked at nothing does not show that a code has left. */
+const LONGEST_FRAME_MS = 250;
+
+/** Takes what a frame shows and the time since the last one. Gives the code to count now, if any. */
+export type FrameCounter = (sightings: readonly Sighting[], elapsedMs: number) => string | undefined;
+
+/** Counts a code when it is first aimed at, and not again until it has been out of the whole picture. */
+export function countOnce(): FrameCounter {
+  const inView = new Map<string, { frames: number; missedMs: number; isCounted: boolean }>();
+  return (sightings, elapsedMs) => {
+    const seen = new Set(sightings.map(({ code }) => code));
+    for (const code of seen)
+      if (!inView.has(code)) inView.set(code, { frames: 0, missedMs: 0, isCounted: false });
+    for (const [code, held] of inView) {
+      if (seen.has(code)) held.frames++;
+      held.missedMs = seen.has(code) ? 0 : held.missedMs + Math.min(elapsedMs, LONGEST_FRAME_MS);
+      if (held.missedMs >= GONE_AFTER_MS) inView.delete(code);
+    }
+
+    const aimed = aimedAt(sightings);
+    if (!aimed) return undefined;
+    const held = inView.get(aimed.code)!;
+    if (held.isCounted || (aimed.isBars && held.frames < 2)) return undefined;
+    held.isCounted = true;
+    return aimed.code;
+  };
+}

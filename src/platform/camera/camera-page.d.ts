@@ -1,0 +1,4 @@
+/** Written by config/camera-page.js whenever Metro starts. */
+declare module 'camera-page' {
+  export const html: string;
+}

@@ -1,0 +1,32 @@
+import { aimedAt, type Sighting } from '@/domain/camera/aim';
+
+import { findCodes, TURNS, type Cutout } from './decoder.web';
+
+/** The video fills its box, and what is cut off at the sides is not worth reading. */
+function visiblePart(video: HTMLVideoElement): Cutout {
+  const { videoWidth, videoHeight, clientWidth, clientHeight } = video;
+  const scale = Math.min(videoWidth / clientWidth, videoHeight / clientHeight);
+  return {
+    picture: video,
+    pictureWidth: videoWidth,
+    pictureHeight: videoHeight,
+    width: clientWidth * scale,
+    height: clientHeight * scale,
+  };
+}
+
+/** Reads the video's frame of the moment at the tilt that last worked, and failing that at one other. */
+export function frameReader(video: HTMLVideoElement): () => Promise<Sighting[] | null> {
+  const turns: number[] = [...TURNS];
+  return async () => {
+    if (video.readyState < video.HAVE_CURRENT_DATA || !video.clientWidth || !video.clientHeight) return null;
+    const cutout = visiblePart(video);
+    const first = await findCodes(cutout, turns[0]!);
+    if (aimedAt(first)) return first;
+    const other = turns.splice(1, 1)[0]!;
+    const second = await findCodes(cutout, other);
+    if (aimedAt(second)) turns.unshift(other);
+    else turns.push(other);
+    return [...first, ...second];
+  };
+}
