@@ -7,7 +7,7 @@ import { dialogs } from '../fakes/dialogs';
 import { stockYard } from '../history/yard';
 import { launch, openDeviceBooks, press, see, type, wipeDevice } from '../support/app';
 import { stockOf } from '../support/books';
-import { keyIn } from '../support/keys';
+import { keyIn, scanInto } from '../support/keys';
 
 jest.setTimeout(60_000);
 
@@ -32,10 +32,9 @@ async function countingYard(now = Date.now) {
 const gone = (text: string | RegExp) =>
   waitFor(() => expect(screen.queryByText(text)).toBeNull(), { timeout: 15_000 });
 
-async function scan(code: string) {
-  await type('Search or scan an item', code);
-  await fireEvent(screen.getByLabelText('Search or scan an item'), 'submitEditing');
-}
+const box = () => screen.findByLabelText('Search or scan an item', {}, { timeout: 15_000 });
+const scan = async (code: string) => scanInto(await box(), code);
+const search = async (words: string) => keyIn(await box(), { keys: words, gap: 200 });
 
 test('a count is typed and scanned, printed, reviewed and posted', async () => {
   const { books, drill, ladder, cement } = await countingYard();
@@ -47,7 +46,7 @@ test('a count is typed and scanned, printed, reviewed and posted', async () => {
   await screen.findByRole('heading', { name: 'Ladder' });
   await press('Close');
 
-  await scan('ladd');
+  await search('ladd');
   await see('Clear the search for “ladd”');
   await gone('Cement');
   for (const code of ['8901', 'NEW-7', 'drl-1', 'NEW-7']) await scan(code);
@@ -88,7 +87,7 @@ test('a shelf is scanned once and its figure typed, which can be removed again',
   await waitFor(() => expect(screen.queryByLabelText('Counted quantity')).toBeNull());
   await gone(/^Last scan/);
 
-  await scan('drl 1');
+  await search('drl 1');
   await see('Clear the search for “drl 1”');
   await press(/^Drill/);
   await press('Remove this figure');
@@ -133,7 +132,7 @@ test.each([0, 60])(
     await type('Counted quantity', '');
     const field = screen.getByLabelText('Counted quantity');
     await keyIn(field, { keys: '8901', gap });
-    await see(/^A scan is not a quantity/);
+    await see('Last scan: Drill, now 1 pcs');
     expect(field.props.value).toBe('');
   },
 );

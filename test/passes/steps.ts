@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { listDrafts, saveDraft } from '@/data/records/drafts';
 import { newToken, type Books } from '@/data/books/books';
@@ -6,6 +6,7 @@ import type { DraftContent } from '@/domain/records/draft';
 
 import { openDeviceBooks, press, type, wipeDevice } from '../support/app';
 import { must, passValues, setUpBusiness, type Amounts } from '../support/books';
+import { scanInto } from '../support/keys';
 
 const PATIENCE = { timeout: 15_000 };
 
@@ -55,7 +56,5 @@ export async function addLine(item: string, quantity: string) {
 }
 
 export async function scan(code: string) {
-  const box = await field('Search or scan items');
-  await fireEvent.changeText(box, code);
-  await fireEvent(box, 'submitEditing');
+  await scanInto(await field('Search or scan items'), code);
 }

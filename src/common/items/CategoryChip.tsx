@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 
 import { PAGE_SIZE } from '@/data/books/page';
 import { getCategory, listCategories } from '@/data/items/categories';
@@ -57,7 +57,11 @@ function CategoryChoices({ value, onChange }: Props): ReactElement {
 export function CategoryChip({ value, onChange, whenAll }: Props & { whenAll?: string }): ReactElement {
   const [open, setOpen] = useState(false);
   const label = t('inventory.field.category');
-  const chosen = useRead(getCategory, value ?? 0, { enabled: value !== undefined }).data;
+  const { data: chosen, stale } = useRead(getCategory, value ?? 0, { enabled: value !== undefined });
+  const deleted = value !== undefined && chosen === null && !stale;
+  useEffect(() => {
+    if (deleted) onChange(undefined);
+  }, [deleted, onChange]);
   const name = value === undefined ? whenAll : chosen?.name;
   const choose = (id: number | undefined): void => {
     setOpen(false);

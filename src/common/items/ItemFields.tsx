@@ -1,6 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { ClockWarning } from '@/common/records/ClockWarning';
+import { ScanArea } from '@/common/scanning/ScanArea';
+import { UnseenScanBox } from '@/common/scanning/UnseenScanBox';
+import { useScanner } from '@/common/scanning/useScanner';
 import type { Item } from '@/data/items/items';
 import { listUnits } from '@/data/items/units';
 import type { ItemValues } from '@/domain/items/item';
@@ -10,19 +13,38 @@ import { useRead } from '@/ui/books/reads';
 import { TextField } from '@/ui/controls/TextField';
 import type { Form } from '@/ui/hooks/useForm';
 import { Loaded } from '@/ui/layout/states';
+import { useNotify } from '@/ui/overlays/Notices';
 
+import { BarcodeField } from './BarcodeField';
 import { CategoryField } from './CategoryField';
 import { UnitField } from './UnitField';
 
-/** The fields of the item form. `item` is the one being edited. */
-export function ItemFields({ form, item }: { form: Form<ItemValues>; item?: Item }): ReactElement {
+interface Props {
+  form: Form<ItemValues>;
+  /** The one being edited. */
+  item?: Item;
+  withoutOpening?: boolean;
+}
+
+/** The fields of the item form. A scan goes to Barcode, unless the cursor is in SKU. */
+export function ItemFields({ form, item, withoutOpening }: Props): ReactElement {
+  const notify = useNotify();
+  const scanner = useScanner({
+    onScan: ({ text, forms }) => {
+      if (!['', ...forms].includes(form.values.barcode)) return notify(t('scanning.barcodeKept'), 'error');
+      form.set({ barcode: text });
+      notify(t('scanning.barcodeSet', { code: text }));
+    },
+  });
+  const opens = !item && !withoutOpening;
   const unit = form.values.unit.slice(0, TEXT_LIMITS.unit);
   return (
     <Loaded read={useRead(listUnits)}>
       {(units) => (
-        <>
+        <ScanArea scanner={scanner}>
           <TextField label={t('inventory.field.name')} required autoFocus={!item} {...form.field('name')} />
           <TextField
+            holds="code"
             label={t('inventory.field.sku')}
             required
             hint={t('inventory.field.skuHint')}
@@ -31,22 +53,18 @@ export function ItemFields({ form, item }: { form: Form<ItemValues>; item?: Item
           />
           <CategoryField {...form.field('category')} />
           <UnitField form={form} binding={form.field('unit')} units={units} locked={item?.moved ?? false} />
-          {!item && <TextField label={t('inventory.field.opening')} unit={unit} {...form.field('opening')} />}
+          {opens && <TextField label={t('inventory.field.opening')} unit={unit} {...form.field('opening')} />}
           <TextField
             label={t('inventory.field.threshold')}
             hint={t('inventory.field.thresholdHint')}
             unit={unit}
             {...form.field('threshold')}
           />
-          <TextField
-            label={t('inventory.field.barcode')}
-            hint={t('inventory.field.barcodeHint')}
-            autoCapitalize="none"
-            {...form.field('barcode')}
-          />
+          <BarcodeField {...form.field('barcode')} />
           <TextField label={t('inventory.field.notes')} multiline {...form.field('notes')} />
-          {!item && <ClockWarning />}
-        </>
+          {opens && <ClockWarning />}
+          <UnseenScanBox amongFields />
+        </ScanArea>
       )}
     </Loaded>
   );

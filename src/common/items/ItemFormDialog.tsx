@@ -7,17 +7,18 @@ import { ItemFields } from './ItemFields';
 import { useNewItemForm, type ItemStart } from './useNewItemForm';
 
 interface Props extends ItemStart {
+  withoutOpening?: boolean;
   /** Called in place of `onClose` once the item is saved. */
   onAdded(id: number): void;
   onClose(): void;
 }
 
 /** Adds an item without leaving the screen. */
-export function ItemFormDialog({ onAdded, onClose, ...start }: Props): ReactElement {
+export function ItemFormDialog({ withoutOpening, onAdded, onClose, ...start }: Props): ReactElement {
   const form = useNewItemForm(start, (id) => onAdded(id));
   return (
     <FormDialog title={t('inventory.addItem')} form={form} confirm={t('common.save')} onClose={onClose}>
-      <ItemFields form={form} />
+      <ItemFields form={form} withoutOpening={withoutOpening} />
     </FormDialog>
   );
 }

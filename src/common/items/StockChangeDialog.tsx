@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { ClockWarning } from '@/common/records/ClockWarning';
+import { NoScans } from '@/common/scanning/NoScans';
 import type { StockItem } from '@/domain/items/stock';
 import { checkDelta, type StockChangeValues } from '@/domain/items/stock-change';
 import { problemsOf } from '@/domain/problem';
@@ -68,23 +69,25 @@ export function StockChangeDialog({ title, item, form, modes, reasons, onClose }
         <Muted>{t('inventory.change.inStock', { quantity: item.quantity, unit })}</Muted>
       </View>
       {modes}
-      <TextField
-        label={t('common.quantity')}
-        required
-        autoFocus
-        unit={unit}
-        {...quantity}
-        error={beyond ? describeProblem(beyond) : quantity.error}
-      />
-      <View>
+      <NoScans>
         <TextField
-          label={t('common.reason')}
-          required={form.values.mode !== 'receive'}
-          returnKeyType="done"
-          {...form.field('reason')}
+          label={t('common.quantity')}
+          required
+          autoFocus
+          unit={unit}
+          {...quantity}
+          error={beyond ? describeProblem(beyond) : quantity.error}
         />
-        {reasons}
-      </View>
+        <View>
+          <TextField
+            label={t('common.reason')}
+            required={form.values.mode !== 'receive'}
+            returnKeyType="done"
+            {...form.field('reason')}
+          />
+          {reasons}
+        </View>
+      </NoScans>
       <ClockWarning />
       <Problems problems={form.problems} />
     </Dialog>

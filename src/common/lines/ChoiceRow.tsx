@@ -12,7 +12,7 @@ interface Props {
   onPick(item: StockItem): void;
 }
 
-/** An item that a tap puts on the document. */
+/** An item that a tap puts on the pass or inward note. */
 export const ChoiceRow = memo(function ChoiceRow({ item, added, onPick }: Props): ReactElement {
   const amount = t('common.amount', { quantity: item.quantity, unit: item.unit.code });
   return (

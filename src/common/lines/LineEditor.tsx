@@ -1,16 +1,19 @@
-import { useEffect, useLayoutEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ArchivedMatches } from '@/common/items/ArchivedMatches';
 import { ItemFormDialog } from '@/common/items/ItemFormDialog';
 import { ReceiveDialog } from '@/common/items/ReceiveDialog';
+import { ScanArea } from '@/common/scanning/ScanArea';
 import { ScanBox } from '@/common/scanning/ScanBox';
 import type { PartyOf } from '@/data/parties/parties';
 import { getStockItems } from '@/data/records/ledger';
+import type { UnknownCode } from '@/domain/scanning/code';
 import { t } from '@/i18n/t';
+import { whenDrawn } from '@/platform/device/scanner-focus';
 import { useBooks } from '@/ui/books/BooksProvider';
 import { Button } from '@/ui/controls/Button';
 import { IconButton } from '@/ui/controls/IconButton';
-import type { Focusable } from '@/ui/controls/TextField';
 import { usePanes } from '@/ui/layout/breakpoints';
 import { TwoPanes } from '@/ui/layout/layout';
 import { EmptyState, Loaded } from '@/ui/layout/states';
@@ -20,7 +23,7 @@ import { EntryList, lineEntries, type EntryListProps } from './EntryList';
 import { UnknownCodes } from './UnknownCodes';
 import { useChoices } from './useChoices';
 import type { Lines } from './useLines';
-import type { LineScans, UnknownCode } from './useLineScans';
+import type { LineScans } from './useLineScans';
 
 interface Props {
   party: PartyOf;
@@ -34,7 +37,7 @@ interface Props {
 export function LineEditor({ party, lines, scans, strict }: Props): ReactElement {
   const books = useBooks();
   const { twoPane } = usePanes();
-  const box = useRef<Focusable>(null);
+  const box = scans.scanner.actions;
   const [adding, setAdding] = useState<{ name?: string; unknown?: UnknownCode } | null>(null);
   const [receiving, setReceiving] = useState<number | null>(null);
   const { search } = scans;
@@ -42,9 +45,7 @@ export function LineEditor({ party, lines, scans, strict }: Props): ReactElement
 
   // A scanner's keys go nowhere unless the box has the cursor, so it takes it back after each detour.
   const [detours, setDetours] = useState(0);
-  useEffect(() => {
-    if (detours > 0) box.current?.focus();
-  }, [detours]);
+  useEffect(() => (detours > 0 ? whenDrawn(box.focus) : undefined), [detours, box]);
   function resume(): void {
     setAdding(null);
     setReceiving(null);
@@ -52,27 +53,20 @@ export function LineEditor({ party, lines, scans, strict }: Props): ReactElement
   }
 
   const { actions } = lines;
-  const latestScans = useRef(scans);
-  useLayoutEffect(() => {
-    latestScans.current = scans;
-  });
   const events = useMemo(
     (): EntryListProps['events'] => ({
       pick: (item) => {
-        latestScans.current.scanner.setText('');
+        box.setText('');
         actions.add(item);
       },
-      entered: (itemId, run) => {
-        box.current?.focus();
-        if (run) latestScans.current.rescue(itemId, run);
-      },
+      entered: box.focus,
       receive: setReceiving,
       remove: (itemId) => {
         actions.remove(itemId);
         setDetours((count) => count + 1);
       },
     }),
-    [actions],
+    [actions, box],
   );
 
   function addCreated(itemId: number): void {
@@ -87,18 +81,20 @@ export function LineEditor({ party, lines, scans, strict }: Props): ReactElement
   }
 
   const newItem = (): void => setAdding({ name: search });
+  const offerNew = (
+    <EmptyState
+      icon={search ? 'magnify' : 'package-variant'}
+      title={search ? t('passes.lines.noMatch', { search }) : t('passes.lines.noItems')}
+      body={search ? t('passes.lines.noMatchHelp') : t('passes.lines.noItemsHelp')}
+    >
+      <Button kind="tonal" icon="plus" label={t('passes.lines.newItem')} onPress={newItem} />
+    </EmptyState>
+  );
   const nothingToChoose = (
     <Loaded read={choices}>
       {(rows) =>
-        rows.length === 0 && (
-          <EmptyState
-            icon={search ? 'magnify' : 'package-variant'}
-            title={search ? t('passes.lines.noMatch', { search }) : t('passes.lines.noItems')}
-            body={search ? t('passes.lines.noMatchHelp') : t('passes.lines.noItemsHelp')}
-          >
-            <Button kind="tonal" icon="plus" label={t('passes.lines.newItem')} onPress={newItem} />
-          </EmptyState>
-        )
+        rows.length === 0 &&
+        (search ? <ArchivedMatches search={search}>{offerNew}</ArchivedMatches> : offerNew)
       }
     </Loaded>
   );
@@ -106,7 +102,7 @@ export function LineEditor({ party, lines, scans, strict }: Props): ReactElement
   const entered = lineEntries(lines);
   const picker = (
     <View style={styles.fill}>
-      <ScanBox ref={box} autoFocus label={t('passes.lines.search')} scanner={scans.scanner}>
+      <ScanBox many autoFocus label={t('passes.lines.search')} scanner={scans.scanner}>
         <IconButton icon="plus-box-outline" label={t('passes.lines.newItem')} onPress={newItem} />
       </ScanBox>
       <View style={styles.unknown}>
@@ -131,18 +127,20 @@ export function LineEditor({ party, lines, scans, strict }: Props): ReactElement
     );
 
   return (
-    <>
+    <ScanArea scanner={scans.scanner}>
       {twoPane ? <TwoPanes list={picker} detail={beside} /> : picker}
       {adding && (
         <ItemFormDialog
           code={adding.unknown?.code}
           name={adding.name}
+          // What has been delivered goes on the line, and as opening stock too it would be counted twice.
+          withoutOpening={party.kind === 'inward'}
           onAdded={addCreated}
           onClose={resume}
         />
       )}
       {receiving !== null && <ReceiveDialog itemId={receiving} onClose={resume} />}
-    </>
+    </ScanArea>
   );
 }
 

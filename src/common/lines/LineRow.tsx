@@ -5,10 +5,10 @@ import type { StockItem } from '@/domain/items/stock';
 import { problemsOf } from '@/domain/problem';
 import { LINE_FLOW, type DraftKind } from '@/domain/records/draft';
 import { checkItemLines, type LineValues } from '@/domain/records/lines';
-import { withKeys, type EnteredRun, type KeyRun } from '@/domain/scanning/scan';
 import { locale } from '@/i18n/locale';
 import { t } from '@/i18n/t';
 import { describeProblem } from '@/i18n/wording';
+import { whenDrawn } from '@/platform/device/scanner-focus';
 import type { Focusable } from '@/ui/controls/TextField';
 import { useAnnouncement } from '@/ui/hooks/useAnnouncement';
 import { useCramped } from '@/ui/hooks/useCramped';
@@ -21,8 +21,8 @@ import { QuantityRow } from './QuantityRow';
 import type { LineActions } from './useLines';
 
 export interface RowEvents {
-  /** Enter was pressed in a line, after these keys if they went to its quantity. */
-  entered(itemId: number, run: EnteredRun | null): void;
+  /** Enter was pressed in a line. */
+  entered(): void;
   receive(itemId: number): void;
   remove(itemId: number): void;
 }
@@ -46,14 +46,15 @@ export const LineRow = memo(function LineRow(props: Props): ReactElement {
   const cramped = useCramped();
   const colors = useColors();
   const input = useRef<Focusable | null>(null);
-  const run = useRef<KeyRun | null>(null);
   const [remarkAsked, setRemarkAsked] = useState(0);
   // Selecting comes a moment after the focus, and in an empty field would catch the first digit typed.
   const [filled, setFilled] = useState(line.quantity !== '');
   useEffect(() => {
-    if (!wantsCursor) return;
-    input.current?.focus();
-    actions.focused();
+    if (!wantsCursor) return undefined;
+    return whenDrawn(() => {
+      input.current?.focus();
+      actions.focused();
+    });
   }, [wantsCursor, actions]);
 
   const { itemId } = line;
@@ -99,24 +100,14 @@ export const LineRow = memo(function LineRow(props: Props): ReactElement {
         invalid={problem !== undefined && !atRemark}
         accessibilityHint={error}
         inputRef={(field) => (input.current = field)}
-        onChangeText={(quantity) => {
-          const before = actions.current().find((each) => each.itemId === itemId)?.quantity ?? '';
-          run.current = withKeys(run.current, before, quantity, Date.now());
-          actions.change(itemId, { quantity });
-        }}
+        onChangeText={(quantity) => actions.change(itemId, { quantity })}
         selectTextOnFocus={filled}
-        onFocus={() => {
-          run.current = null;
-          onCursor(itemId);
-        }}
+        onFocus={() => onCursor(itemId)}
         onBlur={() => {
           setFilled(line.quantity !== '');
           onCursor(null);
         }}
-        onSubmitEditing={() => {
-          events.entered(itemId, run.current && { ...run.current, enteredAt: Date.now() });
-          run.current = null;
-        }}
+        onSubmitEditing={events.entered}
       >
         <ActionMenu label={t('passes.lines.options', { item: name })} choices={choices} />
       </QuantityRow>
@@ -128,7 +119,7 @@ export const LineRow = memo(function LineRow(props: Props): ReactElement {
         onFocus={() => onCursor(itemId)}
         onBlur={() => onCursor(null)}
         onChangeText={(remark) => actions.change(itemId, { remark })}
-        onSubmitEditing={() => events.entered(itemId, null)}
+        onSubmitEditing={events.entered}
         style={styles.below}
       />
       {problem && <LineProblem name={name} problem={problem} onReceive={receive} onRemove={remove} />}

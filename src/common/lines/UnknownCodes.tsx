@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 
+import { TEXT_LIMITS } from '@/domain/limits';
+import type { UnknownCode } from '@/domain/scanning/code';
 import { t } from '@/i18n/t';
 import { Button } from '@/ui/controls/Button';
 import { IconButton } from '@/ui/controls/IconButton';
 import { Banner } from '@/ui/layout/Banner';
 
-import type { LineScans, UnknownCode } from './useLineScans';
+import type { LineScans } from './useLineScans';
 
 interface Props {
   scans: LineScans;
@@ -17,7 +19,7 @@ interface Props {
 export function UnknownCodes({ scans, onAdd, onSkipped }: Props): ReactElement | null {
   const latest = scans.unknown.at(-1);
   if (!latest) return null;
-  const { code } = latest;
+  const code = latest.code.slice(0, TEXT_LIMITS.barcode);
   const count = scans.unknown.length - 1;
   return (
     <Banner
@@ -36,7 +38,7 @@ export function UnknownCodes({ scans, onAdd, onSkipped }: Props): ReactElement |
         icon="close"
         label={t('passes.lines.skipCode', { code })}
         onPress={() => {
-          scans.forget(code);
+          scans.forget(latest.code);
           onSkipped();
         }}
       />

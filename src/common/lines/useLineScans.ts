@@ -1,17 +1,20 @@
 import { useEffect, useState } from 'react';
 
+import type { ScanAnswer } from '@/common/camera/ScanButton';
+import { unknownAnswer } from '@/common/scanning/answers';
 import { useScanner, type Scanner } from '@/common/scanning/useScanner';
-import { findItemByCode, listItems } from '@/data/items/item-search';
-import { scanLikelihood, type EnteredRun } from '@/domain/scanning/scan';
-import { cleanText, uniqueKey } from '@/domain/text';
+import { listItems } from '@/data/items/item-search';
+import { findCode } from '@/data/scanning/find-code';
+import { looksLikeCode } from '@/domain/items/item-edit';
+import { withUnknown, type Code, type UnknownCode } from '@/domain/scanning/code';
+import { cleanText } from '@/domain/text';
+import { isolated } from '@/i18n/bidi';
+import { t } from '@/i18n/t';
 import { useBooks } from '@/ui/books/BooksProvider';
 
 import type { LineActions } from './useLines';
 
-export interface UnknownCode {
-  code: string;
-  scans: number;
-}
+export type { UnknownCode };
 
 export interface LineScans {
   scanner: Scanner;
@@ -20,39 +23,51 @@ export interface LineScans {
   /** Codes that no item has, oldest first. They wait without stopping the scans that follow. */
   unknown: UnknownCode[];
   forget(code: string): void;
-  /** Takes keys that ended with Enter in a line's quantity back out of it, if they were a code. */
-  rescue(itemId: number, run: EnteredRun): void;
 }
 
 /** Longer than the gap between a scanner's keys, so that a scan starts no search and hides no line. */
 const SEARCH_AFTER_MS = 120;
 
-/** Each scanned code adds its item to the lines, or one more of it. */
-export function useLineScans(lines: LineActions): LineScans {
+/** Each scanned code adds its item to the lines, or one more of it. `onScanned` hears of every scan. */
+export function useLineScans(
+  lines: LineActions,
+  waiting: UnknownCode[] = [],
+  onScanned?: (answer: ScanAnswer) => void,
+): LineScans {
   const books = useBooks();
   const [search, setSearch] = useState('');
-  const [unknown, setUnknown] = useState<UnknownCode[]>([]);
+  const [unknown, setUnknown] = useState(waiting);
 
-  async function scan(code: string): Promise<void> {
-    const item = await books.read(findItemByCode, code);
-    if (item) return lines.add(item, 1);
-    const same = (each: UnknownCode): boolean => uniqueKey(each.code) === uniqueKey(code);
-    setUnknown((codes) =>
-      codes.some(same)
-        ? codes.map((each) => (same(each) ? { ...each, scans: each.scans + 1 } : each))
-        : [...codes, { code, scans: 1 }],
-    );
+  async function add(code: Code): Promise<ScanAnswer> {
+    const item = await books.read(findCode, code);
+    if (!item) {
+      setUnknown((codes) => withUnknown(codes, code, 1));
+      return unknownAnswer(code.text);
+    }
+    lines.add(item, 1);
+    const line = lines.current().find(({ itemId }) => itemId === item.id);
+    const name = isolated(item.name);
+    return line
+      ? { taken: true, text: t('lines.scanned', { item: name, typed: line.quantity, unit: item.unit.code }) }
+      : { taken: false, text: t('lines.notAdded', { item: name }) };
   }
 
-  /** A person who has seen the matches presses Enter for the only one, or to go on looking at them. */
-  async function enter(text: string, putBack: () => void): Promise<void> {
-    if (text !== search || (await books.read(findItemByCode, text))) return scan(text);
-    const [first, second] = (await books.read(listItems, { search: text, size: 2 })).rows;
-    if (!first) return scan(text);
-    if (second) putBack();
-    else lines.add(first);
-  }
-  const scanner = useScanner(enter);
+  const scanner = useScanner({
+    onScan: async (code) => {
+      const answer = await add(code);
+      onScanned?.(answer);
+      return answer;
+    },
+    // Enter picks the item with that code, or the only one with those words, and its quantity is typed next.
+    onTyped: async (code, putBack) => {
+      const item = await books.read(findCode, code);
+      if (item) return lines.add(item);
+      const [first, second] = (await books.read(listItems, { search: code.text, size: 2 })).rows;
+      // BLT-1 is not BLT-10, however alone that is among the matches.
+      if (!looksLikeCode(code.text)) return first && !second ? lines.add(first) : putBack();
+      return first ? putBack() : setUnknown((codes) => withUnknown(codes, code, 0));
+    },
+  });
 
   const typed = cleanText(scanner.text);
   if (typed === '' && search !== '') setSearch('');
@@ -61,21 +76,6 @@ export function useLineScans(lines: LineActions): LineScans {
     return () => clearTimeout(timer);
   }, [typed]);
 
-  function rescue(itemId: number, run: EnteredRun): void {
-    const likelihood = scanLikelihood(run);
-    if (likelihood === 'no') return;
-    void scanner.enqueue(async () => {
-      // A code that starts with the quantity that it replaced looks as if only its tail had been typed.
-      const item =
-        (await books.read(findItemByCode, run.typed)) ??
-        (await books.read(findItemByCode, run.before + run.typed));
-      if (!item && likelihood === 'maybe') return;
-      lines.change(itemId, { quantity: run.before });
-      if (item) lines.add(item, 1);
-      else await scan(run.typed);
-    });
-  }
-
   const forget = (code: string): void => setUnknown((codes) => codes.filter((each) => each.code !== code));
-  return { scanner, search, unknown, forget, rescue };
+  return { scanner, search, unknown, forget };
 }

@@ -7,7 +7,7 @@ import { MAX_LINES } from '@/domain/limits';
 import type { Problem } from '@/domain/problem';
 import type { Quantity } from '@/domain/quantity';
 import { lineField, lineRemarkField, type LineValues } from '@/domain/records/lines';
-import { raisedQuantity } from '@/domain/scanning/scan';
+import { raisedQuantity } from '@/domain/scanning/raised-quantity';
 import { locale } from '@/i18n/locale';
 import { describeProblem } from '@/i18n/wording';
 import { useRead } from '@/ui/books/reads';
@@ -37,7 +37,7 @@ export interface Lines {
   values: LineValues[];
   /** A line's item: null if it has been deleted, and undefined until it has been read. */
   itemOf(itemId: number): StockItem | null | undefined;
-  /** The item with the stock that this document may draw on. */
+  /** The item with the stock that this record may draw on. */
   withReleased(item: StockItem): StockItem;
   spotlight: Spotlight | null;
   actions: LineActions;
@@ -48,7 +48,7 @@ async function readItems(db: Db, ids: number[]): Promise<Record<number, StockIte
   return Object.fromEntries(ids.map((id) => [id, items.get(id) ?? null]));
 }
 
-/** A document's lines, one for each item. `released` is stock that comes back as the document is issued. */
+/** A record's lines, one for each item. `released` is stock that comes back as the record is issued. */
 export function useLines(
   initial: LineValues[],
   released: readonly { itemId: number; quantity: Quantity }[] | undefined,

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { TEXT_LIMITS } from '@/domain/limits';
 import { t } from '@/i18n/t';
 import { Button } from '@/ui/controls/Button';
 import { IconButton } from '@/ui/controls/IconButton';
 import { Banner } from '@/ui/layout/Banner';
+
+import { unknownAnswer } from './answers';
 
 interface Props {
   code: string;
@@ -13,7 +14,7 @@ interface Props {
 }
 
 export function UnknownCodeBanner({ code, onAdd, onClose }: Props): ReactElement {
-  const text = t('inventory.unknownCode', { code: code.slice(0, TEXT_LIMITS.barcode) });
+  const { text } = unknownAnswer(code);
   return (
     <Banner tone="amber" icon="barcode-off" text={text}>
       <Button

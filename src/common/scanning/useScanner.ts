@@ -1,93 +1,102 @@
 import PQueue from 'p-queue';
-import { useRef, useState } from 'react';
-import { Platform, type TextInputProps } from 'react-native';
+import { useLayoutEffect, useMemo, useRef, useState } from 'react';
 
+import type { ScanAnswer } from '@/common/camera/ScanButton';
 import type { Db } from '@/data/books/books';
-import { findItemByCode, listItems } from '@/data/items/item-search';
+import { listItems } from '@/data/items/item-search';
+import { findCode } from '@/data/scanning/find-code';
 import { ok } from '@/domain/problem';
-import { scanBehindText, withKeys, type KeyRun, type ScanBehindText } from '@/domain/scanning/scan';
+import { readCode, type Code } from '@/domain/scanning/code';
+import type { KeyedScan } from '@/domain/scanning/keys';
 import { cleanText } from '@/domain/text';
 import { describeProblem } from '@/i18n/wording';
 import { useBooks } from '@/ui/books/BooksProvider';
+import type { Focusable } from '@/ui/controls/TextField';
 import { attempt } from '@/ui/hooks/useAction';
 import { useNotify } from '@/ui/overlays/Notices';
 
-interface ScannerInput extends Pick<TextInputProps, 'onChange' | 'onSelectionChange'> {
-  value: string;
-  onChangeText(text: string): void;
-  onSubmitEditing(): void;
+interface Handlers {
+  /** A code from a scanner or the camera. The camera's view shows the answer. */
+  onScan(code: Code): Promise<ScanAnswer | void> | void;
+  /** A finger typed this in the box and pressed Enter, which emptied it. `putBack` leaves it there as a search. */
+  onTyped?(code: Code, putBack: () => void): Promise<unknown> | void;
 }
 
-export interface Scanner {
-  /** What has been typed since the last Enter. */
-  text: string;
+/** These never change. Codes are handled one by one, in the order in which they came. */
+export interface ScannerActions {
   setText(text: string): void;
-  /** Props for a `SearchBox`. */
-  input: ScannerInput;
   /** Runs a job in its turn among the codes. */
-  enqueue(job: () => Promise<unknown> | void): Promise<void>;
+  enqueue<T>(job: () => Promise<T> | T): Promise<T | undefined>;
+  /** Takes what the camera has read. */
+  take(scanned: string): Promise<ScanAnswer | void>;
+  /** Takes keys that landed in another field than the box. If they were no scan after all, `giveBack` is called. */
+  takeKeys(scan: KeyedScan, giveBack: () => void): void;
+  /** Takes the box's text, which may end in a scan, and empties the box. */
+  takeBox(text: string, scan: KeyedScan | null): void;
+  /** Names the box, which `focus` gives the cursor to. */
+  attach(box: Focusable | null): void;
+  focus(): void;
 }
 
-/** A scan may land behind words left in the box. The whole text comes first, since a busy phone can break a run. */
-async function codeAmong(db: Db, { whole, tail }: { whole: string; tail: ScanBehindText }): Promise<string> {
-  if (await findItemByCode(db, whole)) return whole;
+export interface Scanner extends ScannerActions {
+  /** What is in the box. */
+  text: string;
+  actions: ScannerActions;
+}
+
+/** The scan in a box, which may have landed behind words left there. Null if all of it was typed. */
+async function scanInBox(db: Db, { text, scan }: { text: string; scan: KeyedScan }): Promise<string | null> {
+  if (scan.broken && (await findCode(db, readCode(text)))) return scan.sure ? text : null;
+  if (scan.sure) return scan.code;
+  if (!(await findCode(db, readCode(scan.code)))) return null;
   // Words that find an item were typed as a search, even if the last of them is another item's code.
-  if ((await listItems(db, { search: whole, size: 1 })).rows.length > 0) return whole;
-  return tail.apart || (await findItemByCode(db, tail.code)) ? tail.code : whole;
+  const isSearch = text !== scan.code && (await listItems(db, { search: text, size: 1 })).rows.length > 0;
+  return isSearch ? null : scan.code;
 }
 
-/** A box that a scanner types into. Enter empties it at once, and the codes are handled one by one, in order. */
-export function useScanner(onCode: (code: string, putBack: () => void) => Promise<unknown> | void): Scanner {
+/** Gives a screen its codes. The screen puts its fields in a `ScanArea`, with a `ScanBox` or an `UnseenScanBox`. */
+export function useScanner(handlers: Handlers): Scanner {
   const books = useBooks();
   const notify = useNotify();
-  const [text, showText] = useState('');
-  const [queue] = useState(() => new PQueue({ concurrency: 1 }));
-  // A phone ignores a request to empty a field in which another key has landed since. The next code then arrives
-  // behind the last one, so `spent` counts the characters of `held` that have been handled.
-  const box = useRef({ text: '', held: '', spent: 0 });
-  const run = useRef<KeyRun | null>(null);
+  const [text, setText] = useState('');
+  const box = useRef<Focusable | null>(null);
+  const latest = useRef(handlers);
+  useLayoutEffect(() => {
+    latest.current = handlers;
+  });
 
-  function setText(next: string): void {
-    run.current = null;
-    box.current.text = next;
-    showText(next);
-  }
-
-  function enqueue(job: () => Promise<unknown> | void): Promise<void> {
-    return queue.add(async () => {
-      const result = await attempt(async () => ok(await job()));
-      if (!result.ok) notify(result.problems.map(describeProblem).join('\n'), 'error');
-    });
-  }
-
-  const input: ScannerInput = {
-    value: text,
-    onChange: ({ nativeEvent }) => {
-      if (Platform.OS === 'web') return;
-      if (nativeEvent.text.slice(0, -1) !== box.current.held) box.current.spent = 0;
-      box.current.held = nativeEvent.text;
-    },
-    onSelectionChange: ({ nativeEvent }) => {
-      if (nativeEvent.selection.end === 0) box.current.spent = 0;
-    },
-    onChangeText: (typed) => {
-      const next = typed === box.current.held ? typed.slice(box.current.spent) : typed;
-      const keys = withKeys(run.current, box.current.text, next, Date.now());
-      setText(next);
-      run.current = keys;
-    },
-    onSubmitEditing: () => {
-      const code = cleanText(box.current.text);
-      const tail = run.current && scanBehindText({ ...run.current, enteredAt: Date.now() });
-      box.current.spent = box.current.held.length;
-      setText('');
-      // Words that turn out to be a search go back in the box, unless something else has been typed since.
-      const putBack = (): void => setText(box.current.text || code);
-      if (code === '') return;
-      void enqueue(async () =>
-        onCode(tail ? await books.read(codeAmong, { whole: code, tail }) : code, putBack),
-      );
-    },
-  };
-  return { text, setText, input, enqueue };
+  const actions = useMemo((): ScannerActions => {
+    const queue = new PQueue({ concurrency: 1 });
+    const enqueue: ScannerActions['enqueue'] = (job) =>
+      queue.add(async () => {
+        const result = await attempt(async () => ok(await job()));
+        if (result.ok) return result.value;
+        notify(result.problems.map(describeProblem).join('\n'), 'error');
+        return undefined;
+      });
+    const handle = async (scanned: string): Promise<ScanAnswer | void> =>
+      latest.current.onScan(readCode(scanned));
+    return {
+      setText,
+      enqueue,
+      take: (scanned) => enqueue(() => handle(scanned)),
+      takeKeys: ({ code, sure }, giveBack) =>
+        void enqueue(async () =>
+          sure || (await books.read(findCode, readCode(code))) ? handle(code) : giveBack(),
+        ),
+      takeBox: (typed, scan) => {
+        setText('');
+        if (cleanText(typed) === '') return;
+        void enqueue(async () => {
+          const scanned = scan && (await books.read(scanInBox, { text: typed, scan }));
+          if (scanned) return handle(scanned);
+          // Whatever has been typed since stays.
+          return latest.current.onTyped?.(readCode(typed), () => setText((now) => now || cleanText(typed)));
+        });
+      },
+      attach: (input) => void (box.current = input),
+      focus: () => box.current?.focus(),
+    };
+  }, [books, notify]);
+  return { ...actions, text, actions };
 }

@@ -2,6 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { DifferenceRow } from '@/common/records/DifferenceRow';
+import { NoScans } from '@/common/scanning/NoScans';
+import { UnseenScanBox } from '@/common/scanning/UnseenScanBox';
 import { listCountLines, type CountLine, type CountProgress } from '@/data/counts/count-lines';
 import { isOutdated } from '@/domain/counts/count';
 import { formatNumber } from '@/i18n/format';
@@ -71,8 +73,11 @@ function Review({ count }: { count: CountProgress }): ReactElement {
           />
         }
       />
-      {entering && <EntryDialog count={count} first={entering} onClose={() => setEntering(null)} />}
-      {posting && <PostCountDialog count={count} onClose={() => setPosting(false)} />}
+      <NoScans>
+        <UnseenScanBox />
+        {entering && <EntryDialog count={count} first={entering} onClose={() => setEntering(null)} />}
+        {posting && <PostCountDialog count={count} onClose={() => setPosting(false)} />}
+      </NoScans>
     </Screen>
   );
 }

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { ExportMenu } from '@/common/export/ExportMenu';
+import { countSheetTable, readCountSheet } from '@/common/printing/count-sheet';
 import type { CountProgress } from '@/data/counts/count-lines';
 import { t } from '@/i18n/t';
 import { printHtml } from '@/platform/exchange/print';
-import { countSheetName, countSheetTable, readCountSheet } from '@/printouts/count-sheet';
+import { countSheetName } from '@/printouts/count-pages';
 import { checkPrintable } from '@/printouts/table-pages';
 import { useBooks } from '@/ui/books/BooksProvider';
 import { IconButton } from '@/ui/controls/IconButton';

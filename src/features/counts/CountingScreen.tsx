@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
+import { ScanArea } from '@/common/scanning/ScanArea';
 import { ScanBox } from '@/common/scanning/ScanBox';
 import {
   listCountLines,
@@ -24,7 +25,7 @@ import { Figure, Muted } from '@/ui/text';
 import { describeProgress, describeScope } from './count-words';
 import { CountSheetButton } from './CountSheetButton';
 import { DiscardCountButton } from './DiscardCountButton';
-import { EntryDialog } from './EntryDialog';
+import { EntryDialog, type Entering } from './EntryDialog';
 import { ScanFeedback } from './ScanFeedback';
 import { useCountScans } from './useCountScans';
 import { WithCount } from './WithCount';
@@ -53,18 +54,19 @@ function CountingRow(props: { line: CountLine; hideBook: boolean; onPress(): voi
 
 function Counting({ count }: { count: CountProgress }): ReactElement {
   const navigation = useAppNavigation();
-  const scans = useCountScans(count);
+  const [entering, setEntering] = useState<Entering | null>(null);
+  const scans = useCountScans(count, {
+    onNamed: (first) => setEntering({ first }),
+    onScanned: (scanned) => setEntering((open) => open && { ...open, scanned }),
+  });
   const { search } = scans;
   // A dialog's own keyboard must not take away the part of the screen that opened it.
   const covered = useAnyDialogOpen();
   const onlyMatches = useCramped() && scans.scanner.text !== '' && !covered;
   const [view, setView] = useState<CountView>('all');
-  const [entering, setEntering] = useState<{ first: CountLine; onwards?: { search: string } } | null>(null);
-  const enter = (first: CountLine, onwards?: { search: string }): void => {
-    // The last scan's figure may be about to change.
-    scans.forgetLast();
-    setEntering({ first, onwards });
-  };
+  const enter = (first: CountLine, onwards?: { search: string }): void => setEntering({ first, onwards });
+  // The last scan's figure may be about to change.
+  if (entering && !entering.scanned && scans.last) scans.forgetLast();
   const pages = usePages(listCountLines, { countId: count.id, view, search });
   const finished = view === 'uncounted' && count.uncounted === 0;
   return (
@@ -90,29 +92,31 @@ function Counting({ count }: { count: CountProgress }): ReactElement {
         )
       }
     >
-      <ScanBox label={t('counts.search')} scanner={scans.scanner} />
-      <ChipBar>
-        <ChoiceChips
-          choices={VIEWS.map((value) => ({ value, label: t(`counts.view.${value}`) }))}
-          value={view}
-          onChange={setView}
-        />
-      </ChipBar>
-      {!onlyMatches && <ScanFeedback count={count} scans={scans} onEnter={enter} />}
-      <PagedList
-        pages={pages}
-        keyExtractor={({ id }) => String(id)}
-        renderItem={({ item }) => (
-          <CountingRow line={item} hideBook={count.hideBook} onPress={() => enter(item, { search })} />
-        )}
-        ListEmptyComponent={
-          <EmptyState
-            icon={finished ? 'check-circle-outline' : 'magnify'}
-            title={t(finished ? 'counts.allCounted' : 'counts.noItems')}
+      <ScanArea scanner={scans.scanner}>
+        <ScanBox many label={t('counts.search')} scanner={scans.scanner} />
+        <ChipBar>
+          <ChoiceChips
+            choices={VIEWS.map((value) => ({ value, label: t(`counts.view.${value}`) }))}
+            value={view}
+            onChange={setView}
           />
-        }
-      />
-      {entering && <EntryDialog count={count} {...entering} onClose={() => setEntering(null)} />}
+        </ChipBar>
+        {!onlyMatches && <ScanFeedback count={count} scans={scans} onEnter={enter} />}
+        <PagedList
+          pages={pages}
+          keyExtractor={({ id }) => String(id)}
+          renderItem={({ item }) => (
+            <CountingRow line={item} hideBook={count.hideBook} onPress={() => enter(item, { search })} />
+          )}
+          ListEmptyComponent={
+            <EmptyState
+              icon={finished ? 'check-circle-outline' : 'magnify'}
+              title={t(finished ? 'counts.allCounted' : 'counts.noItems')}
+            />
+          }
+        />
+        {entering && <EntryDialog count={count} {...entering} onClose={() => setEntering(null)} />}
+      </ScanArea>
     </Screen>
   );
 }

@@ -1,12 +1,10 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { Books } from '@/data/books/books';
+import type { ScanAnswer } from '@/common/camera/ScanButton';
 import { listCountLines, type CountLine, type OpenCount } from '@/data/counts/count-lines';
 import { clearCount, enterCount } from '@/data/counts/counts';
-import { findItemByCode } from '@/data/items/item-search';
 import { ok } from '@/domain/problem';
-import { scanLikelihood, withKeys, type EnteredRun, type KeyRun } from '@/domain/scanning/scan';
 import { inOneLine, isolated } from '@/i18n/bidi';
 import { t } from '@/i18n/t';
 import { useBooks } from '@/ui/books/BooksProvider';
@@ -18,28 +16,26 @@ import { Banner, Problems } from '@/ui/layout/Banner';
 import { Dialog } from '@/ui/overlays/Dialog';
 import { Muted } from '@/ui/text';
 
-interface Props {
-  count: OpenCount;
+export interface Entering {
   first: CountLine;
   /** Offers to move on to the next uncounted item that matches this search. */
   onwards?: { search: string };
+  /** What came of the last scan made while the dialog was open. */
+  scanned?: ScanAnswer;
+}
+
+interface Props extends Entering {
+  count: OpenCount;
   onClose(): void;
 }
 
 type Intent = 'save' | 'saveAndNext' | 'skip';
 
-async function isScan(books: Books, run: EnteredRun): Promise<boolean> {
-  const likelihood = scanLikelihood(run);
-  return likelihood === 'maybe'
-    ? (await books.read(findItemByCode, run.typed)) !== null
-    : likelihood === 'sure';
-}
-
 /**
  * Takes the figure of one item after another, with the keyboard staying up. The field starts empty even for a
  * counted item: an old figure saved again would be set against today's book figure.
  */
-export function EntryDialog({ count, first, onwards, onClose }: Props): ReactElement {
+export function EntryDialog({ count, first, onwards, onClose, scanned }: Props): ReactElement {
   const books = useBooks();
   const [line, setLine] = useState(first);
   const intent = useRef<Intent>('save');
@@ -63,24 +59,12 @@ export function EntryDialog({ count, first, onwards, onClose }: Props): ReactEle
     intent.current = how;
     form.submit();
   };
-  const run = useRef<KeyRun | null>(null);
-  const [scanned, setScanned] = useState(false);
-  const change = (counted: string): void => {
-    run.current = withKeys(run.current, form.values.counted, counted, Date.now());
-    setScanned(false);
-    form.set({ counted });
-  };
-  // A code of a few digits would otherwise be saved as the figure, by the scanner's own Enter.
-  const enter = useAction(async () => {
-    const keys = run.current;
-    run.current = null;
-    if (keys && (await isScan(books, { ...keys, enteredAt: Date.now() }))) {
-      form.set({ counted: keys.before });
-      setScanned(true);
-    } else if (onwards) submit(form.dirty ? 'saveAndNext' : 'skip');
-    else submit('save');
-    return ok();
-  });
+  const enter = (): void => submit(!onwards ? 'save' : form.dirty ? 'saveAndNext' : 'skip');
+  // Whoever scans has moved on, unless there is a typed figure still to be saved.
+  const giveWay = useEffectEvent(() => !form.dirty && onClose());
+  useEffect(() => {
+    if (scanned) giveWay();
+  }, [scanned]);
   const clear = useAction(async () => {
     const cleared = await books.write(clearCount, target);
     if (cleared.ok) onClose();
@@ -119,10 +103,9 @@ export function EntryDialog({ count, first, onwards, onClose }: Props): ReactEle
         hint={t('counts.foundHelp')}
         unit={unit}
         {...form.field('counted')}
-        onChangeText={change}
-        onSubmitEditing={() => void enter.run()}
+        onSubmitEditing={enter}
       />
-      {scanned && <Banner tone="amber" icon="barcode-off" text={t('counts.scannedHere')} />}
+      {scanned && <Banner tone={scanned.taken ? 'info' : 'amber'} icon="barcode-scan" text={scanned.text} />}
       {line.entry && <Button kind="text" label={t('counts.clear')} onPress={() => void clear.run()} />}
       <Problems problems={form.problems} />
     </Dialog>

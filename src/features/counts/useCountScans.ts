@@ -1,12 +1,16 @@
 import { useState } from 'react';
 
+import type { ScanAnswer } from '@/common/camera/ScanButton';
+import { unknownAnswer } from '@/common/scanning/answers';
 import { useScanner, type Scanner } from '@/common/scanning/useScanner';
 import { listCountLines, type CountLine, type OpenCount } from '@/data/counts/count-lines';
 import { raiseCount } from '@/data/counts/counts';
-import { findItemByCode } from '@/data/items/item-search';
+import { findCode } from '@/data/scanning/find-code';
 import type { CountEntry } from '@/domain/counts/count';
 import { looksLikeCode } from '@/domain/items/item-edit';
 import type { Problem } from '@/domain/problem';
+import { t } from '@/i18n/t';
+import { describeProblem } from '@/i18n/wording';
 import { useBooks } from '@/ui/books/BooksProvider';
 
 /** A scan that counted nothing: its code is unknown, or else it was refused. */
@@ -28,29 +32,53 @@ export interface CountScans {
   countMissAs(itemId: number): void;
 }
 
-/** Each code counts one more of its item. Misses wait their turn, so a run of scans hides none. */
-export function useCountScans(count: OpenCount): CountScans {
+interface CountEvents {
+  /** A finger typed this item's code, and its figure is to be asked for. */
+  onNamed(line: CountLine): void;
+  onScanned(answer: ScanAnswer): void;
+}
+
+/** Each scan counts one more of its item. Misses wait their turn, so a run of scans hides none. */
+export function useCountScans(count: OpenCount, { onNamed, onScanned }: CountEvents): CountScans {
   const books = useBooks();
   const [last, setLast] = useState<CountScans['last']>();
   const [misses, setMisses] = useState<Miss[]>([]);
   const [kept, setKept] = useState('');
   const missed = (miss: Miss): void => setMisses((earlier) => [...earlier, miss]);
 
-  async function raise(code: string, itemId: number): Promise<void> {
+  async function raise(code: string, itemId: number): Promise<ScanAnswer> {
     const raised = await books.write(raiseCount, { countId: count.id, itemId });
-    if (!raised.ok) return missed({ code, problem: raised.problems[0] });
+    if (!raised.ok) {
+      missed({ code, problem: raised.problems[0] });
+      return { taken: false, text: raised.problems.map(describeProblem).join(' ') };
+    }
     const { item, counted } = raised.value;
     setLast({ ...item, entry: { counted, book: item.quantity } });
+    return {
+      taken: true,
+      text: t('counts.scanned', { item: item.name, quantity: counted, unit: item.unit.code }),
+    };
   }
 
-  const scanner = useScanner(async (code) => {
-    setKept('');
-    const item = await books.read(findItemByCode, code);
-    if (item) return raise(code, item.id);
-    // Enter after words of a name is a search. It stays out of the box, where a scan may be arriving.
-    const named = { countId: count.id, view: 'all', search: code, size: 1 } as const;
-    if (!looksLikeCode(code) && (await books.read(listCountLines, named)).next) return setKept(code);
-    missed({ code });
+  const scanner = useScanner({
+    onScan: async (code) => {
+      setKept('');
+      const item = await books.read(findCode, code);
+      if (!item) missed({ code: code.text });
+      const answer = item ? await raise(code.text, item.id) : unknownAnswer(code.text);
+      onScanned(answer);
+      return answer;
+    },
+    onTyped: async (code) => {
+      setKept('');
+      const item = await books.read(findCode, code);
+      const named = { countId: count.id, view: 'all', search: item?.sku ?? code.text } as const;
+      const { rows } = await books.read(listCountLines, named);
+      const line = rows.find(({ id }) => id === item?.id);
+      if (line) onNamed(line);
+      else if (item || rows.length > 0 || !looksLikeCode(code.text)) setKept(named.search);
+      else missed({ code: code.text });
+    },
   });
 
   const [miss] = misses;

@@ -32,6 +32,7 @@ export function RecordedPass({ pass }: { pass: BookRecord }): ReactElement {
         {pass.lines.map(({ itemId, name, sku, remark, quantity, unit }) => (
           <Row
             key={itemId}
+            whole
             title={name}
             detail={inOneLine(sku, remark)}
             end={<Figure>{amount(quantity, unit)}</Figure>}

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { ExportItems } from '@/common/export/ExportItems';
+import { ScanArea } from '@/common/scanning/ScanArea';
 import { lowCount } from '@/data/items/item-search';
 import { hasItems } from '@/data/items/items';
 import { t } from '@/i18n/t';
@@ -56,12 +57,14 @@ export function InventoryScreen(): ReactElement {
 
   const lowLine = low ? t('inventory.low', { count: low }) : t('inventory.noneLow');
   const items = (
-    <ItemList
-      list={list}
-      selectedId={twoPane ? shownId : undefined}
-      onOpen={open}
-      actions={!sideways && <MainActions />}
-    />
+    <ScanArea scanner={list.scanner}>
+      <ItemList
+        list={list}
+        selectedId={twoPane ? shownId : undefined}
+        onOpen={open}
+        actions={!sideways && <MainActions />}
+      />
+    </ScanArea>
   );
   return (
     <Screen

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { ArchivedMatches } from '@/common/items/ArchivedMatches';
 import { looksLikeCode } from '@/domain/items/item-edit';
 import { cleanText } from '@/domain/text';
 import { t } from '@/i18n/t';
@@ -20,12 +21,13 @@ export function NoRows({ list }: { list: ItemListState }): ReactElement | null {
     const missing = stock === 'all' && categoryId === undefined;
     const add = (): void =>
       navigation.navigate('ItemForm', looksLikeCode(search) ? { code: search } : { name: search });
-    return (
+    const noMatch = (
       <EmptyState icon="magnify" title={t('inventory.noMatch')}>
         {missing && <Button kind="tonal" icon="plus" label={t('inventory.addCodeName')} onPress={add} />}
         {showAll}
       </EmptyState>
     );
+    return missing ? <ArchivedMatches search={search}>{noMatch}</ArchivedMatches> : noMatch;
   }
   if (list.pages.stale) return null;
   if (stock !== 'all') {

@@ -3,14 +3,15 @@ import { Keyboard } from 'react-native';
 
 import { useScanner, type Scanner } from '@/common/scanning/useScanner';
 import {
-  findItemByCode,
   listItems,
   type ItemQuery,
   type ItemRow,
   type ItemSort,
   type StockFilter,
 } from '@/data/items/item-search';
+import { findCode } from '@/data/scanning/find-code';
 import { looksLikeCode } from '@/domain/items/item-edit';
+import { readCode, type Code } from '@/domain/scanning/code';
 import { useBooks } from '@/ui/books/BooksProvider';
 import { usePages, useRead, type Pages } from '@/ui/books/reads';
 
@@ -38,24 +39,33 @@ export function useItemList(open: (id: number) => void): ItemListState {
   const [filters, setAll] = useState<ItemFilters>({ stock: 'all', sort: 'name' });
   const [missed, setMissed] = useState<string | null>(null);
 
-  const scanner = useScanner(async (code, putBack) => {
-    const item = await books.read(findItemByCode, code);
-    if (item) {
-      setMissed(null);
-      open(item.id);
-      return;
-    }
-    // Several words, or any that find items, were typed as a search.
-    const isSearch =
-      code.includes(' ') || (await books.read(listItems, { search: code, size: 1 })).rows.length > 0;
-    setMissed(!isSearch || looksLikeCode(code) ? code : null);
-    if (isSearch) {
+  async function openItem(code: Code): Promise<boolean> {
+    const item = await books.read(findCode, code);
+    if (!item) return false;
+    setMissed(null);
+    open(item.id);
+    return true;
+  }
+
+  const scanner = useScanner({
+    onScan: async (code) => {
+      if (!(await openItem(code))) setMissed(code.text);
+    },
+    onTyped: async (code, putBack) => {
+      if (await openItem(code)) return;
+      const { text } = code;
+      // Several words, or any that find items, were typed as a search.
+      const finds = async (archived: boolean): Promise<boolean> =>
+        (await books.read(listItems, { search: text, archived, size: 1 })).rows.length > 0;
+      const isSearch = text.includes(' ') || (await finds(false)) || (await finds(true));
+      setMissed(!isSearch || looksLikeCode(text) ? text : null);
+      if (!isSearch) return;
       putBack();
       // With no keyboard up, this would only take the cursor from a box that waits for the next scan.
       if (Keyboard.isVisible()) Keyboard.dismiss();
-    }
+    },
   });
-  const holder = useRead(findItemByCode, missed ?? '', { enabled: missed !== null });
+  const holder = useRead(findCode, readCode(missed ?? ''), { enabled: missed !== null });
 
   const setFilters = (changes: Partial<ItemFilters>): void => setAll((last) => ({ ...last, ...changes }));
   const query = { ...filters, search: scanner.text };

@@ -34,9 +34,7 @@ export function LabelList({ order, search, onPick }: Props): ReactElement {
       <LabelRow
         {...line}
         error={order.errorAt(labelField(item.id))}
-        onChange={(copies) =>
-          change({ lines: lines.map((each) => (each === line ? { item, copies } : each)) })
-        }
+        onChange={(copies) => order.setCopies(item.id, copies)}
         onRemove={() => change({ lines: lines.filter((each) => each !== line) })}
       />
     ) : (

@@ -1,20 +1,24 @@
 import type { ReactElement } from 'react';
 
+import { unknownAnswer } from '@/common/scanning/answers';
+import { ScanArea } from '@/common/scanning/ScanArea';
+import { ScanBox } from '@/common/scanning/ScanBox';
 import { useScanner } from '@/common/scanning/useScanner';
-import { findItemByCode } from '@/data/items/item-search';
+import { findCode } from '@/data/scanning/find-code';
 import { getLabelStart, type LabelStart } from '@/data/settings/labels';
 import type { LabelItem } from '@/domain/printing/label';
 import { refuse } from '@/domain/problem';
+import { isolated } from '@/i18n/bidi';
 import { t } from '@/i18n/t';
 import { printHtml } from '@/platform/exchange/print';
 import type { ScreenProps } from '@/routes';
 import { useBooks } from '@/ui/books/BooksProvider';
 import { useRead } from '@/ui/books/reads';
 import { Button } from '@/ui/controls/Button';
-import { SearchBox } from '@/ui/controls/SearchBox';
 import { useAction } from '@/ui/hooks/useAction';
 import { Screen } from '@/ui/layout/Screen';
 import { Loaded } from '@/ui/layout/states';
+import { useNotify } from '@/ui/overlays/Notices';
 
 import { LabelList } from './LabelList';
 import { useLabelOrder } from './useLabelOrder';
@@ -22,10 +26,23 @@ import { useLabelOrder } from './useLabelOrder';
 function LabelsForm({ start }: { start: LabelStart }): ReactElement {
   const books = useBooks();
   const order = useLabelOrder(start);
-  const scanner = useScanner(async (code, putBack) => {
-    const item = await books.read(findItemByCode, code);
-    if (item) order.add(item);
-    else putBack();
+  const notify = useNotify();
+  const scanner = useScanner({
+    onScan: async (code) => {
+      const item = await books.read(findCode, code);
+      if (item)
+        return {
+          taken: true,
+          text: t('lines.labels', { item: isolated(item.name), copies: order.add(item) }),
+        };
+      const answer = unknownAnswer(code.text);
+      notify(answer.text, 'error');
+      return answer;
+    },
+    onTyped: async (code, putBack) => {
+      const item = await books.read(findCode, code);
+      return item ? order.add(item) : putBack();
+    },
   });
   const print = useAction(async () => {
     const pages = await order.render();
@@ -54,8 +71,10 @@ function LabelsForm({ start }: { start: LabelStart }): ReactElement {
         />
       }
     >
-      <SearchBox label={t('printing.labels.search')} {...scanner.input} />
-      <LabelList order={order} search={scanner.text.trim()} onPick={pick} />
+      <ScanArea scanner={scanner}>
+        <ScanBox many label={t('printing.labels.search')} scanner={scanner} />
+        <LabelList order={order} search={scanner.text.trim()} onPick={pick} />
+      </ScanArea>
     </Screen>
   );
 }

@@ -1,14 +1,20 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
-import { LABEL_FORMAT, type LabelFormat, type LabelStart } from '@/data/settings/labels';
+import { getPrintContext } from '@/common/printing/stored-context';
+import { LABEL_FORMAT, type LabelStart } from '@/data/settings/labels';
 import { setPreference } from '@/data/settings/preferences';
-import { LABEL_STOCKS, MAX_LABELS, mostUsedLabels, type LabelItem } from '@/domain/printing/label';
+import {
+  LABEL_STOCKS,
+  MAX_LABELS,
+  mostUsedLabels,
+  type LabelFormat,
+  type LabelItem,
+} from '@/domain/printing/label';
 import { combine, ok, problemsOf, type Problem, type Result } from '@/domain/problem';
 import { checkWholeNumber } from '@/domain/text';
 import { describeProblem } from '@/i18n/wording';
 import { labelField, labelPages } from '@/printouts/labels/label-pages';
 import type { Printout } from '@/printouts/layout/printout';
-import { getPrintContext } from '@/printouts/print-context';
 import { useBooks } from '@/ui/books/BooksProvider';
 
 export interface LabelLine {
@@ -27,8 +33,9 @@ export interface LabelOrder extends Order {
   total: number;
   errorAt(field: string): string | undefined;
   change(change: Partial<Order>): void;
-  /** Puts an item on top, or gives it one more label. */
-  add(item: LabelItem): void;
+  /** Puts an item on top, or gives it one more label. Gives how many it now has. */
+  add(item: LabelItem): number;
+  setCopies(itemId: number, copies: string): void;
   /** The pages, unless a field has an error. The format is then remembered. */
   render(): Promise<Result<Printout>>;
 }
@@ -57,16 +64,25 @@ export function useLabelOrder(start: LabelStart): LabelOrder {
   });
   const [problems, setProblems] = useState<Problem[]>([]);
 
-  function add(item: LabelItem): void {
-    setOrder((last) => {
-      const known = last.lines.find((line) => line.item.id === item.id);
-      const line = { item, copies: String((known ? countOf(known) : 0) + 1) };
-      return { ...last, lines: [line, ...last.lines.filter((each) => each !== known)] };
-    });
-  }
+  // Scans can follow one another faster than the screen is drawn.
+  const latest = useRef(order);
+
   function change(changed: Partial<Order>): void {
-    setOrder((last) => ({ ...last, ...changed }));
+    latest.current = { ...latest.current, ...changed };
+    setOrder(latest.current);
     setProblems([]);
+  }
+  function add(item: LabelItem): number {
+    const { lines } = latest.current;
+    const known = lines.find((line) => line.item.id === item.id);
+    const copies = (known ? countOf(known) : 0) + 1;
+    change({ lines: [{ item, copies: String(copies) }, ...lines.filter((each) => each !== known)] });
+    return copies;
+  }
+  function setCopies(itemId: number, copies: string): void {
+    change({
+      lines: latest.current.lines.map((line) => (line.item.id === itemId ? { ...line, copies } : line)),
+    });
   }
   function errorAt(field: string): string | undefined {
     const problem = problems.find((each) => each.field === field);
@@ -94,6 +110,7 @@ export function useLabelOrder(start: LabelStart): LabelOrder {
     errorAt,
     change,
     add,
+    setCopies,
     render,
   };
 }

@@ -1,3 +1,7 @@
-export const scanning = {} as const;
+export const scanning = {
+  notHere: 'That scan was not used. Type here, or go back to the list to scan.',
+  barcodeSet: 'Barcode: {{code}}',
+  barcodeKept: 'This item has a barcode already. To change it, scan into the Barcode field.',
+} as const;
 
 export const scanningProblems = {} as const;

@@ -1,34 +1,35 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { useContext, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { t } from '@/i18n/t';
 
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
-import { inputText, PLAIN_INPUT, type Focusable } from './TextField';
+import { FieldInput, inputText, PLAIN_INPUT, type InputProps } from './TextField';
 import { RADIUS, space, TARGET, useColors } from '../theme';
 
-interface Props extends TextInputProps {
+interface Props extends InputProps {
   label: string;
   value: string;
   onChangeText(text: string): void;
-  inputRef?: (input: Focusable | null) => void;
+  /** A button at the end of the box, while it is empty. */
+  whenEmpty?: ReactNode;
   /** A button after the box. */
   children?: ReactNode;
 }
 
 /** Stands above a list. Enter keeps the focus, so that a scanner can type one code after another. */
-export function SearchBox({ label, inputRef, children, ...input }: Props): ReactElement {
+export function SearchBox({ label, whenEmpty, children, ...input }: Props): ReactElement {
   const colors = useColors();
+  const { Input } = useContext(FieldInput);
   const [focused, setFocused] = useState(false);
   const borderColor = focused ? colors.primary : colors.surfaceVariant;
   return (
     <View style={styles.row}>
       <View style={[styles.box, { backgroundColor: colors.surfaceVariant, borderColor }]}>
         <Icon name="magnify" size={22} />
-        <TextInput
+        <Input
           {...PLAIN_INPUT}
-          ref={inputRef}
           role="searchbox"
           aria-label={label}
           placeholder={label}
@@ -49,7 +50,9 @@ export function SearchBox({ label, inputRef, children, ...input }: Props): React
             input.onBlur?.(event);
           }}
         />
-        {input.value !== '' && (
+        {input.value === '' ? (
+          whenEmpty
+        ) : (
           <IconButton icon="close" label={t('common.clear')} onPress={() => input.onChangeText('')} />
         )}
       </View>

@@ -1,4 +1,12 @@
-import { useContext, useEffect, useRef, useState, type ReactElement } from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useRef,
+  useState,
+  type ComponentType,
+  type ReactElement,
+} from 'react';
 import {
   I18nManager,
   StyleSheet,
@@ -12,6 +20,7 @@ import {
 } from 'react-native';
 import { Text } from 'react-native-paper';
 
+import type { FieldContent } from '@/domain/scanning/keys';
 import { t } from '@/i18n/t';
 
 import { FieldLabel, FieldNote } from './FieldNote';
@@ -23,7 +32,20 @@ export interface Focusable {
   focus(): void;
 }
 
-export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+export interface InputProps extends TextInputProps {
+  /** What belongs in the field, which decides what becomes of a scan that lands in it. */
+  holds?: FieldContent;
+  inputRef?: (input: Focusable | null) => void;
+}
+
+function PlainInput({ holds, inputRef, ...input }: InputProps): ReactElement {
+  return <TextInput {...input} ref={inputRef} />;
+}
+
+/** The input inside every field. A screen that takes scans puts one of its own here. */
+export const FieldInput = createContext<{ Input: ComponentType<InputProps> }>({ Input: PlainInput });
+
+export interface TextFieldProps extends Omit<InputProps, 'style'> {
   /** Shown above the field, and its accessible name. */
   label: string;
   /** For a field in a row that already says what it is. */
@@ -35,7 +57,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   hint?: string;
   /** Makes it a quantity field: a number pad, and the unit after the figure. */
   unit?: string;
-  inputRef?: (input: Focusable | null) => void;
+  /** An icon button at the end of the box. */
+  button?: ReactElement;
   style?: StyleProp<ViewStyle>;
   contentStyle?: StyleProp<TextStyle>;
 }
@@ -63,8 +86,9 @@ export const inputText = (color: string): TextStyle => ({
 /** Paper's own field has a fixed height, which clips large text. */
 export function TextField(props: TextFieldProps): ReactElement {
   const { label, hideLabel, required, error, hint, unit, inputRef, style, contentStyle, ...rest } = props;
-  const { invalid = error !== undefined, autoFocus, ...input } = rest;
+  const { invalid = error !== undefined, autoFocus, button, ...input } = rest;
   const colors = useColors();
+  const { Input } = useContext(FieldInput);
   const whole = useRef<HostInstance>(null);
   const field = useRef<Focusable | null>(null);
   const { fieldRef: inUseRef, reveal } = useContext(FieldInUse) ?? {};
@@ -86,7 +110,8 @@ export function TextField(props: TextFieldProps): ReactElement {
       {!hideLabel && <FieldLabel text={required ? `${label} *` : label} />}
       <View style={[styles.box, { backgroundColor: colors.background }]}>
         <View style={[styles.outline, { borderColor, borderWidth: focused || invalid ? 2 : 1 }]} />
-        <TextInput
+        <Input
+          holds={isQuantity || input.inputMode === 'numeric' ? 'figure' : 'text'}
           {...PLAIN_INPUT}
           {...(input.multiline ? { submitBehavior: 'newline' } : { returnKeyType: 'next' })}
           aria-label={label}
@@ -101,7 +126,7 @@ export function TextField(props: TextFieldProps): ReactElement {
           placeholderTextColor={colors.onSurfaceVariant}
           cursorColor={colors.primary}
           {...input}
-          ref={(instance) => {
+          inputRef={(instance) => {
             field.current = instance;
             inputRef?.(instance);
           }}
@@ -133,6 +158,7 @@ export function TextField(props: TextFieldProps): ReactElement {
             {unit}
           </Text>
         ) : null}
+        {button}
       </View>
       <FieldNote error={error} hint={hint} />
     </View>
