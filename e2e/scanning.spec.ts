@@ -58,7 +58,8 @@ interface ScanningScreen {
   open: Step;
   cursors: Record<string, Cursor>;
   code?(turn: number): string;
-  landed(user: User, item: string): Promise<unknown>;
+  /** Checks that the item has been scanned this many times. */
+  landed(user: User, item: string, times: number): Promise<unknown>;
   /** Clears the way for the next scan. */
   next?: Step;
   /** What a brisk finger types is no scan, though it is an item's code. */
@@ -105,7 +106,7 @@ function linesScreen(start: string, party: string): ScanningScreen {
         keeps: [remark, 'lot 80'],
       },
     },
-    landed: ({ holds }, item) => holds(`Quantity of ${item}`, '1'),
+    landed: ({ holds }, item, times) => holds(`Quantity of ${item}`, String(times)),
     finger: async ({ typeIn, holds, field, see }) => {
       await typeIn(quantity, '100\n');
       await typeIn(remark, 'IT-007\n');
@@ -151,14 +152,15 @@ const SCREENS: Record<string, ScanningScreen> = {
         },
       },
       'behind a figure': {
-        put: async ({ press, field, typeIn }) => {
-          if (!(await field('Counted quantity').count())) await press(/^Cement/);
+        put: async ({ page, press, typeIn }) => {
+          // The dialog stays open while it holds a figure.
+          if (!(await page.locator('input[value="5"]').count())) await press(/^Cement/);
           await typeIn('Counted quantity', '5');
         },
         keeps: ['Counted quantity', '5'],
       },
     },
-    landed: ({ see }, item) => see(`Last scan: ${item}, now 1 pcs`),
+    landed: ({ see }, item, times) => see(`Last scan: ${item}, now ${times} pcs`),
     finger: async ({ typeIn, see }) => {
       await typeIn('Search or scan an item', 'CEM-50\n');
       await typeIn('Counted quantity', '100\n');
@@ -175,7 +177,7 @@ const SCREENS: Record<string, ScanningScreen> = {
       'behind a count': inField(COPIES, '5'),
       'on a selected count': overSelected(COPIES, '8'),
     },
-    landed: ({ holds }, item) => holds(`Labels for ${item}`, '1'),
+    landed: ({ holds }, item, times) => holds(`Labels for ${item}`, String(times)),
     finger: async ({ typeIn, button }) => {
       await typeIn(COPIES, '100\n');
       await expect(button('Print 100 labels')).toBeVisible();
@@ -231,19 +233,22 @@ test.use({ viewport: { width: 1280, height: 900 } });
 
 for (const [name, { open, cursors, code, landed, next, finger }] of Object.entries(SCREENS)) {
   test.describe(`on ${name}`, () => {
-    for (const [place, { put, keeps }] of Object.entries(cursors)) {
-      test(`fast and slow scans land with the cursor ${place}`, async ({ page }) => {
-        const user = await openStore(page);
-        await open(user);
+    test('fast and slow scans land wherever the cursor is', async ({ page }) => {
+      test.slow();
+      const user = await openStore(page);
+      await open(user);
+      for (const [round, [place, { put, keeps }]] of Object.entries(cursors).entries()) {
         for (const [turn, scan] of SCANS.entries()) {
-          await put(user);
-          await user.keys(`${code?.(turn) ?? scan.code}\n`, scan.gap);
-          await landed(user, scan.item);
-          if (keeps) await user.holds(...keeps);
-          await next?.(user);
+          await test.step(`${place}, a key every ${scan.gap} ms`, async () => {
+            await put(user);
+            await user.keys(`${code?.(turn) ?? scan.code}\n`, scan.gap);
+            await landed(user, scan.item, round + 1);
+            if (keeps) await user.holds(...keeps);
+            await next?.(user);
+          });
         }
-      });
-    }
+      }
+    });
 
     test('a brisk finger is not taken for a scanner', async ({ page }) => {
       const user = await openStore(page);

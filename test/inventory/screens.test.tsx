@@ -2,11 +2,12 @@ import { fireEvent, screen, waitFor, within } from '@testing-library/react-nativ
 import { Keyboard, TextInput } from 'react-native';
 
 import { findItemByCode } from '@/data/items/item-search';
-import { getItem } from '@/data/items/items';
+import { getItem, updateItem } from '@/data/items/items';
 import type { Books } from '@/data/books/books';
+import { EMPTY_ITEM } from '@/domain/items/item';
 
 import { launch, openDeviceBooks, PHONE, press, see, TABLET, type, wipeDevice } from '../support/app';
-import { addItem, issue, setUpBusiness, stockOf } from '../support/books';
+import { addItem, issue, must, setUpBusiness, stockOf } from '../support/books';
 import { allRows } from '../support/rows';
 
 jest.setTimeout(60_000);
@@ -279,4 +280,19 @@ test('under large text, Add item is an icon and the filters still work', async (
   await listed([]);
   await press('Add item');
   await screen.findByLabelText('Opening quantity');
+});
+
+test('a filter does not stay on a category that has been deleted', async () => {
+  await stockTheShelves();
+  const id = await addItem(books, { sku: 'P', category: 'Paint' });
+  must(await books.write(updateItem, { id, values: { ...EMPTY_ITEM, name: 'P', sku: 'P' } }));
+  await launch();
+  await press(/^Category$/);
+  await press('Paint');
+  await see('No items match');
+  for (const name of ['Settings', /^Categories/, 'Delete Paint', /^Delete$/]) await press(name);
+  await gone('Paint');
+  await press('Back');
+  await press('Inventory');
+  await listed(['Bolt', 'Cement', 'Diesel']);
 });

@@ -7,8 +7,8 @@ export class FieldKeys {
   private strokes: Stroke[] = [];
   private selected = false;
   private enteredAt = -Infinity;
-  /** What a phone last said that its field holds. */
-  private held = '';
+  /** What a phone last said that its field holds. A browser says nothing. */
+  private held: string | null = null;
   /**
    * A phone ignores a new text for a field in which another key has landed since. The next scan then arrives behind
    * the last one, so the first `length` characters of what it holds are read as `text`.
@@ -26,7 +26,7 @@ export class FieldKeys {
   /** The app has taken a scan out of the field, and left this text. */
   overwrite(text: string): void {
     this.show(text);
-    this.overwritten = { length: this.held.length, text };
+    if (this.held !== null) this.overwritten = { length: this.held.length, text };
   }
 
   /** A phone says what its field holds, just before it reports the change. */
