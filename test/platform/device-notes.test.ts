@@ -1,5 +1,5 @@
 import { Platform } from 'react-native';
-import { SNAPSHOTS_KEPT } from '@/domain/backup/snapshot';
+import { SNAPSHOTS_KEPT } from '@/domain/backup/retention';
 import { chooseBackupFolder, copyToBackupFolder } from '@/platform/books/backup-folder';
 import { changeNotes, readNotes } from '@/platform/device/device-notes';
 import { CACHE, disk, DOCUMENTS, OUTSIDE } from '../fakes/disk';

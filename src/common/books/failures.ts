@@ -12,3 +12,12 @@ export function refusalFor(
   logError(cause);
   return refuse({ code: isStorageFull(cause) || isDeviceFull(cause) ? 'storageFull' : otherwise });
 }
+
+/** The device failed, which says nothing about the file that it was working on. */
+export function isDeviceFault({ problems }: Refusal): boolean {
+  return problems.some(({ code }) => code === 'storageFull' || code === 'unexpected');
+}
+
+export function isFullStorage({ problems }: Refusal): boolean {
+  return problems.some(({ code }) => code === 'storageFull');
+}

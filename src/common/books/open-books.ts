@@ -1,22 +1,25 @@
 import { isCorruption } from '@/data/backup/backup-check';
+import { carryNumbers } from '@/data/backup/numbering';
 import { drizzleOver } from '@/data/books/books';
-import type { Connection } from '@/data/books/connection';
+import { transaction, type Connection } from '@/data/books/connection';
 import { databaseState, migrate, tuneConnection } from '@/data/books/migrate';
 import { MIGRATIONS } from '@/data/books/migration-list';
 import { currentLetterhead } from '@/data/settings/business';
 import { ok, type Refusal, type Result } from '@/domain/problem';
+import { closeDatabase } from '@/platform/books/database';
 import { deleteLiveDatabase, liveFileSize, openLiveDatabase } from '@/platform/books/live-database';
 import { changeNotes, readNotes } from '@/platform/device/device-notes';
+import { logError } from '@/platform/errors/log';
 
-import { refusalFor } from './failures';
-import { holding, keepSnapshot, listSnapshots } from './snapshots';
-import { closeQuietly } from './staging';
+import { isFullStorage, refusalFor } from './failures';
+import { knownNumbers } from './known-numbers';
+import { keepSnapshot, listSnapshots } from './snapshots';
 
 export type OpenFailure = 'damaged' | 'newer' | 'missing' | 'updateFailed' | 'storageFull' | 'unavailable';
 export type Opening = { connection: Connection } | { failure: OpenFailure };
 
-const unlessFull = ({ problems }: Refusal, failure: OpenFailure): OpenFailure =>
-  problems[0]?.code === 'storageFull' ? 'storageFull' : failure;
+const unlessFull = (refusal: Refusal, failure: OpenFailure): OpenFailure =>
+  isFullStorage(refusal) ? 'storageFull' : failure;
 
 function failureFrom(error: unknown, otherwise: OpenFailure): OpenFailure {
   const refusal = refusalFor(error);
@@ -27,13 +30,27 @@ async function hadBooks(): Promise<boolean> {
   return readNotes().hasBooks === true || (await listSnapshots()).length > 0;
 }
 
+/** An update that fails at every start must not add a snapshot each time. */
+async function keepBeforeUpdate(): Promise<Result<unknown>> {
+  const [newest] = await listSnapshots();
+  const isKept = newest?.reason === 'migration' && newest.size === (await liveFileSize()) && !newest.check;
+  return isKept ? ok() : keepSnapshot('migration');
+}
+
+/** Empty books that take the place of lost ones go on from the numbers that the device remembers. */
+async function carryKnownNumbers(connection: Connection): Promise<void> {
+  const [lost] = knownNumbers();
+  const db = drizzleOver(connection);
+  if (lost) await transaction(connection, () => carryNumbers({ db, now: Date.now() }, lost.series));
+}
+
 async function makeReady(connection: Connection, mayBeEmpty: boolean): Promise<OpenFailure | null> {
   const state = await databaseState(connection, MIGRATIONS.length);
   if (state === 'foreign') return 'damaged';
   if (state === 'newer') return 'newer';
   if (state === 'empty' && !mayBeEmpty && (await hadBooks())) return 'missing';
   if (state === 'older') {
-    const kept = await keepSnapshot('migration', holding(connection));
+    const kept = await keepBeforeUpdate();
     if (!kept.ok) return unlessFull(kept, 'updateFailed');
   }
   try {
@@ -42,6 +59,7 @@ async function makeReady(connection: Connection, mayBeEmpty: boolean): Promise<O
     return failureFrom(error, state === 'older' ? 'updateFailed' : 'unavailable');
   }
   await tuneConnection(connection);
+  if (state === 'empty') await carryKnownNumbers(connection);
   // Every screen waits on this read, so damage here would leave no way to reach Restore.
   await currentLetterhead(drizzleOver(connection));
   if (!readNotes().hasBooks) changeNotes({ hasBooks: true });
@@ -59,15 +77,20 @@ export async function openBooks({ mayBeEmpty = false } = {}): Promise<Opening> {
   } catch (error) {
     failure = failureFrom(error, 'unavailable');
   }
-  if (connection) await closeQuietly(connection);
+  if (connection) await closeDatabase(connection).catch(logError);
   return { failure };
 }
 
-/** Keeps a file that would not open among the snapshots, and only then clears its place. */
-export async function setAsideLiveFile(): Promise<Result<void>> {
-  if ((await liveFileSize()) === 0) return ok();
+/** Keeps a file that would not open among the snapshots. False means that there was none. */
+export async function keepUnopenedFile(): Promise<Result<boolean>> {
+  if ((await liveFileSize()) === 0) return ok(false);
   const kept = await keepSnapshot('damaged');
-  if (!kept.ok) return kept;
-  await deleteLiveDatabase();
-  return ok();
+  return kept.ok ? ok(true) : kept;
+}
+
+/** Clears the place of a file that would not open, once it has been kept. */
+export async function setAsideLiveFile(): Promise<Result<unknown>> {
+  const kept = await keepUnopenedFile();
+  if (kept.ok && kept.value) await deleteLiveDatabase();
+  return kept;
 }

@@ -1,23 +1,21 @@
 import PQueue from 'p-queue';
 
+import { unlessDamaged } from '@/data/backup/backup-check';
 import type { Db, Books } from '@/data/books/books';
-import type { Connection } from '@/data/books/connection';
 import { currentLetterhead } from '@/data/settings/business';
 import { isSampleStore } from '@/data/settings/sample-mark';
-import {
-  displacedSnapshots,
-  isDailyDue,
-  nextSnapshot,
-  readSnapshotNames,
-  type Snapshot,
-  type SnapshotReason,
-} from '@/domain/backup/snapshot';
-import { ok, type Result } from '@/domain/problem';
-import { copyToBackupFolder } from '@/platform/books/backup-folder';
+import { nextSnapshot, readSnapshots, type Snapshot, type SnapshotNote, type SnapshotReason } from '@/domain/backup/snapshot';
+import { ok, refuse, type Result } from '@/domain/problem';
 import type { Lender } from '@/platform/books/database-file';
+import { liveFileSize } from '@/platform/books/live-database';
 import { deleteSnapshotFile, listSnapshotFiles, writeSnapshotFile } from '@/platform/books/snapshot-files';
+import { changeNotes, readNotes } from '@/platform/device/device-notes';
+import { freeBytes } from '@/platform/errors/free-space';
 
 import { refusalFor } from './failures';
+
+/** A daily snapshot must not take the space that the next passes need. */
+const SPARE_BYTES = 20_000_000;
 
 const turns = new PQueue({ concurrency: 1 });
 
@@ -28,22 +26,34 @@ export function inTurn<T>(job: () => Promise<T>): Promise<T> {
 
 /** Newest first. */
 export async function listSnapshots(): Promise<Snapshot[]> {
-  return readSnapshotNames(await listSnapshotFiles());
+  return readSnapshots(await listSnapshotFiles(), readNotes().snapshots);
 }
 
-/** For a caller that already has the connection to itself. */
-export function holding(connection: Connection): Lender {
-  return { borrow: (job) => job(connection) };
+/** Adds to what is known of the snapshots with these names. */
+export function noteSnapshots(changes: Record<string, SnapshotNote>): void {
+  const { snapshots = {} } = readNotes();
+  for (const [name, change] of Object.entries(changes)) snapshots[name] = { ...snapshots[name], ...change };
+  changeNotes({ snapshots });
 }
 
-/** Older snapshots go only once the new one is whole. */
-export async function keepSnapshot(reason: SnapshotReason, lender?: Lender): Promise<Result<Snapshot>> {
+export async function deleteSnapshot(name: string): Promise<void> {
+  await deleteSnapshotFile(name);
+  const { snapshots = {} } = readNotes();
+  delete snapshots[name];
+  changeNotes({ snapshots });
+}
+
+/**
+ * Only copies the file, since someone may be waiting. It is checked later, and displaces nothing until then.
+ * Give `books` whenever the app could write to them meanwhile.
+ */
+export async function keepSnapshot(reason: SnapshotReason, books?: Lender): Promise<Result<string>> {
   try {
-    const taken = await listSnapshots();
-    const snapshot = nextSnapshot(taken, reason, Date.now());
-    await writeSnapshotFile(snapshot.name, lender);
-    for (const { name } of displacedSnapshots(taken, reason)) await deleteSnapshotFile(name);
-    return ok(snapshot);
+    const needed = (await liveFileSize()) + (reason === 'daily' ? SPARE_BYTES : 0);
+    if ((await freeBytes()) < needed) return refuse({ code: 'storageFull' });
+    const { name } = nextSnapshot(await listSnapshots(), reason, Date.now());
+    await writeSnapshotFile(name, books);
+    return ok(name);
   } catch (error) {
     return refusalFor(error, 'snapshotFailed');
   }
@@ -53,20 +63,11 @@ async function isWorthKeeping(db: Db): Promise<boolean> {
   return (await currentLetterhead(db)) !== null && !(await isSampleStore(db));
 }
 
-/** Call it outside any write. A daily one also goes to the chosen folder, if there is one. */
+/** Call it outside any write. */
 export function takeSnapshot(books: Books, reason: 'import' | 'daily'): Promise<Result<void>> {
-  return inTurn(() => snapshotOf(books, reason));
-}
-
-export function takeDailySnapshotIfDue(books: Books): Promise<Result<void>> {
-  return inTurn(async () =>
-    isDailyDue(await listSnapshots(), Date.now()) ? snapshotOf(books, 'daily') : ok(),
-  );
-}
-
-async function snapshotOf(books: Books, reason: SnapshotReason): Promise<Result<void>> {
-  if (!(await books.read(isWorthKeeping))) return ok();
-  const kept = await keepSnapshot(reason, books);
-  if (!kept.ok) return kept;
-  return reason === 'daily' ? copyToBackupFolder(kept.value) : ok();
+  return inTurn(async () => {
+    if (!(await unlessDamaged(books.read(isWorthKeeping), true))) return ok();
+    const kept = await keepSnapshot(reason, books);
+    return kept.ok ? ok() : kept;
+  });
 }

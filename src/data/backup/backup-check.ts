@@ -20,18 +20,26 @@ export async function hasSameSchema(file: Connection, reference: Connection): Pr
 }
 
 /** Every page, index and constraint. */
-export async function hasSoundPages(query: (sql: string) => Promise<unknown[][]>): Promise<boolean> {
-  return (await query('PRAGMA integrity_check(1)'))[0]?.[0] === 'ok';
+export async function hasSoundPages(file: Connection): Promise<boolean> {
+  return (await file.query('PRAGMA integrity_check(1)'))[0]?.[0] === 'ok';
 }
 
 /** What the schema cannot promise: that JSON parses, and that no logo is an address to be fetched. */
+const ODD_PREFERENCES = 'preferences WHERE NOT json_valid(value)';
+const ODD_DRAFTS = 'drafts WHERE NOT json_valid(content)';
+const HAS_ODD_LOGO = "logo <> '' AND substr(logo, 1, 11) <> 'data:image/'";
+
 export async function hasSoundValues(file: Connection): Promise<boolean> {
   const odd = await file.query(`
-    SELECT 1 FROM preferences WHERE NOT json_valid(value)
-    UNION ALL SELECT 1 FROM drafts WHERE NOT json_valid(content)
-    UNION ALL SELECT 1 FROM letterheads WHERE logo <> '' AND substr(logo, 1, 11) <> 'data:image/'
-    LIMIT 1`);
+    SELECT 1 FROM ${ODD_PREFERENCES} UNION ALL SELECT 1 FROM ${ODD_DRAFTS}
+    UNION ALL SELECT 1 FROM letterheads WHERE ${HAS_ODD_LOGO} LIMIT 1`);
   return odd.length === 0;
+}
+
+/** For a rescue, which has lifted the guard on letterheads. */
+export function dropUnsoundValues(rescued: Connection): Promise<void> {
+  return rescued.exec(`
+    DELETE FROM ${ODD_PREFERENCES}; DELETE FROM ${ODD_DRAFTS}; UPDATE letterheads SET logo = '' WHERE ${HAS_ODD_LOGO}`);
 }
 
 /** Books that opened may still have damaged pages, which is just when a restore is wanted. */

@@ -5,11 +5,6 @@ import type { Connection } from '../books/connection';
 import { records } from '../schema';
 import { isSampleStore } from '../settings/sample-mark';
 
-/** Writes a compact copy, free of deleted records, to a plain path that does not exist yet. */
-export async function vacuumInto(connection: Connection, path: string): Promise<void> {
-  await connection.query('VACUUM INTO ?', [path]);
-}
-
 /** Rises with every row that this connection writes, even one that is rolled back. */
 export async function changeCount(connection: Connection): Promise<unknown> {
   return (await connection.query('SELECT total_changes()'))[0]?.[0];

@@ -1,36 +1,40 @@
+import type { Counter } from './numbering';
+import { MAX_SEQUENCE } from '../limits';
 import { ok, refuse, type Result } from '../problem';
-import { checkSeries, recordNumber, type Series } from '../records/series';
-import { cleanText, uniqueKey, westernDigits } from '../text';
+import { checkSeries, recordNumber } from '../records/series';
+import { checkWholeNumber, uniqueKey, westernDigits } from '../text';
 
-/** The highest number that a prefix has put on paper, or 0. */
-export interface Counter extends Series {
-  highest: number;
-}
+/** Skipping more numbers than this is more likely a slip of the finger, and cannot be taken back. */
+export const LARGE_JUMP = 100;
 
-const NUMBER = /^(?:(.+)-)?(\p{Nd}+)$/u;
+/** A file's name has hyphens where the prefix has slashes, so the two are one prefix to whoever copies it. */
+const looseKey = (text: string): string => westernDigits(uniqueKey(text)).replace(/\//g, '-');
 
-/** Only the known prefix may go without its hyphen, or `1 500` would begin a series named 1. */
-function withoutPrefix(text: string, { prefix }: Series): string {
-  const hasPrefix = uniqueKey(text.slice(0, prefix.length)) === uniqueKey(prefix);
-  return hasPrefix ? text.slice(prefix.length).replace(/^[ -]+/, '') : text;
-}
-
-/**
- * Reads the last number on paper, typed whole or as its digits alone. A prefix other than the current one is a
- * series that began after the backup.
- */
-export function readPaperNumber(typed: string, current: Counter): Result<Counter> {
-  const text = cleanText(typed);
+/** Reads the last number on paper of one series. Its own prefix may stand before the digits, and no other. */
+export function readPaperNumber(typed: string, counter: Counter): Result<Counter> {
+  const [text, prefix] = [looseKey(typed), looseKey(counter.prefix)];
   if (text === '') return refuse({ code: 'required' });
-  const [, prefix = current.prefix, digits = ''] =
-    NUMBER.exec(text) ?? NUMBER.exec(withoutPrefix(text, current)) ?? [];
-  const highest = Number(westernDigits(digits) || NaN);
-  const series = checkSeries({ prefix, nextNumber: String(highest + 1), width: String(current.width) });
-  if (!series.ok) {
-    return refuse({ code: 'notADocumentNumber', example: recordNumber(current, current.highest || 1) });
-  }
-  if (uniqueKey(prefix) === uniqueKey(current.prefix) && highest < current.highest) {
-    return refuse({ code: 'belowBackup', last: recordNumber(current, current.highest) });
-  }
-  return ok({ ...series.value, highest });
+  const hasPrefix = /\D/.test(text) && text.startsWith(prefix);
+  const last = checkWholeNumber(hasPrefix ? text.slice(prefix.length).replace(/^[ -]+/, '') : text, 0, MAX_SEQUENCE - 1);
+  if (!last.ok) return refuse({ code: 'notALastNumber', prefix: counter.prefix });
+  if (last.value < counter.highest) return refuse({ code: 'belowKnownNumber', last: recordNumber(counter, counter.highest) });
+  return ok({ ...counter, highest: last.value, nextNumber: Math.max(counter.nextNumber, last.value + 1) });
+}
+
+/** The series that a kind changed to after the backup. `asked` are those that have a field already. */
+export function readNewSeries(
+  { kind, prefix }: Pick<Counter, 'kind' | 'prefix'>,
+  series: readonly Counter[],
+  asked: readonly Counter[],
+): Result<Counter> {
+  const width = asked.find((counter) => counter.kind === kind)?.width;
+  const checked = checkSeries({ prefix, nextNumber: '1', width: String(width) });
+  if (!checked.ok) return checked;
+  const letters = (text: string): string => looseKey(text).replace(/-/g, '');
+  const known = [...asked, ...series.filter(({ highest }) => highest > 0)].find(
+    (counter) => letters(counter.prefix) === letters(prefix),
+  );
+  if (known && known.kind !== kind) return refuse({ code: 'prefixTaken', prefix: known.prefix, field: 'prefix' });
+  if (known && asked.includes(known)) return refuse({ code: 'prefixListed', prefix: known.prefix, field: 'prefix' });
+  return ok({ ...(known ?? { ...checked.value, kind, key: uniqueKey(prefix), highest: 0 }), current: true });
 }

@@ -7,10 +7,9 @@ export type BackupProblem =
   | { code: 'backupNewer' }
   | { code: 'backupAltered' }
   | { code: 'backupWithoutBusiness' }
-  | { code: 'backupDisagrees'; finding: string }
-  | { code: 'backupFailedCheck' }
   | { code: 'snapshotFailed' }
   | { code: 'sampleNotKept' }
   | { code: 'restoreNotConfirmed'; word: string }
-  | { code: 'notADocumentNumber'; example: string }
-  | { code: 'belowBackup'; last: string };
+  | { code: 'notALastNumber'; prefix: string }
+  | { code: 'prefixListed'; prefix: string }
+  | { code: 'belowKnownNumber'; last: string };

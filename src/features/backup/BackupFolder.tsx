@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { takeSnapshot } from '@/common/books/snapshots';
-import { SNAPSHOTS_KEPT } from '@/domain/backup/snapshot';
+import { SNAPSHOTS_KEPT } from '@/domain/backup/retention';
 import { t } from '@/i18n/t';
 import { chooseBackupFolder } from '@/platform/books/backup-folder';
 import { changeNotes } from '@/platform/device/device-notes';
@@ -12,6 +11,7 @@ import { Banner } from '@/ui/layout/Banner';
 import { ButtonRow, Section } from '@/ui/layout/layout';
 import { Muted } from '@/ui/text';
 
+import { tendSnapshots } from './tend-snapshots';
 import { useDeviceNotes } from './useDeviceNotes';
 
 export function BackupFolder(): ReactElement {
@@ -20,7 +20,7 @@ export function BackupFolder(): ReactElement {
   // The first copy is made at once, so that a folder that cannot be written to shows while the user is here.
   const choose = useAction<[], unknown>(async () => {
     const chosen = await chooseBackupFolder();
-    return chosen.ok && chosen.value ? takeSnapshot(books, 'daily') : chosen;
+    return chosen.ok && chosen.value ? tendSnapshots(books, { takeOneNow: true }) : chosen;
   });
   return (
     <Section title={t('backup.folder.title')}>

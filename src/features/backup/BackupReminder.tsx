@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { firstPassSince } from '@/data/backup/backup';
 import type { Db } from '@/data/books/books';
+import { isSampleStore } from '@/data/settings/sample-mark';
 import { t } from '@/i18n/t';
 import { useAppNavigation } from '@/routes';
 import { useRead } from '@/ui/books/reads';
@@ -10,6 +11,7 @@ import { Button } from '@/ui/controls/Button';
 import { Banner } from '@/ui/layout/Banner';
 import { space } from '@/ui/theme';
 
+import { BooksWarning, warningIn } from './BooksWarning';
 import { useDeviceNotes } from './useDeviceNotes';
 
 const WEEK_MS = 7 * 24 * 3_600_000;
@@ -21,16 +23,23 @@ async function isBackupDue(db: Db, backedUpAt: number): Promise<boolean> {
   return oldest !== null && now - oldest >= WEEK_MS;
 }
 
-/** Nothing, until a pass has gone a week without a backup made for outside the app. */
+/** Nothing, until the daily snapshot meets trouble, or a pass has gone a week without a backup. */
 export function BackupReminder(): ReactElement | null {
   const navigation = useAppNavigation();
-  const { data: due } = useRead(isBackupDue, useDeviceNotes().backedUpAt ?? 0);
-  if (!due) return null;
+  const notes = useDeviceNotes();
+  const { data: due } = useRead(isBackupDue, notes.backedUpAt ?? 0);
+  const hasWarning = warningIn(notes) !== undefined;
+  const { data: isSample } = useRead(isSampleStore, undefined, { enabled: hasWarning });
+  if (isSample || (!due && !hasWarning)) return null;
   return (
     <View style={styles.reminder}>
-      <Banner tone="plain" icon="content-save-outline" text={t('backup.reminder')}>
-        <Button kind="text" label={t('backup.backUp')} onPress={() => navigation.navigate('Backup')} />
-      </Banner>
+      {hasWarning ? (
+        <BooksWarning notes={notes} />
+      ) : (
+        <Banner tone="plain" icon="content-save-outline" text={t('backup.reminder')}>
+          <Button kind="text" label={t('backup.backUp')} onPress={() => navigation.navigate('Backup')} />
+        </Banner>
+      )}
     </View>
   );
 }

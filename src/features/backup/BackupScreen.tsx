@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text } from 'react-native-paper';
 
-import { SNAPSHOTS_KEPT } from '@/domain/backup/snapshot';
+import { SNAPSHOTS_KEPT } from '@/domain/backup/retention';
 import { t } from '@/i18n/t';
 import { canKeepFolder } from '@/platform/books/backup-folder';
 import { OFFER_WAYS } from '@/platform/books/database-copies';
@@ -20,9 +20,9 @@ import { OwnBooksOnly } from './OwnBooksOnly';
 import { useDeviceNotes } from './useDeviceNotes';
 import { useLongJob } from './useLongJob';
 
-function Outcome({ made: { name, handover, addsUp } }: { made: MadeBackup }): ReactElement | null {
+function Outcome({ made: { name, handover, state } }: { made: MadeBackup }): ReactElement | null {
   if (handover === 'cancelled' || handover === 'copied') return null;
-  if (!addsUp) return <Banner tone="red" text={t('backup.make.disagrees')} />;
+  if (state !== 'sound') return <Banner tone="red" text={t(`backup.make.${state}`, { name })} />;
   return <Banner icon="check-circle" text={t(`backup.make.${handover}`, { name })} />;
 }
 

@@ -1,6 +1,10 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Text } from 'react-native-paper';
 
+import type { Losses } from '@/data/backup/compare';
+import { currentCounters, isSameBusiness, type Numbering } from '@/domain/backup/numbering';
+import { recordNumber } from '@/domain/records/series';
+import { inOneLine } from '@/i18n/bidi';
 import { formatDateTime, formatNumber } from '@/i18n/format';
 import { t } from '@/i18n/t';
 import { Banner } from '@/ui/layout/Banner';
@@ -9,60 +13,62 @@ import { Facts, Muted } from '@/ui/text';
 
 import type { Candidate } from './candidate';
 import { describeFinding } from './finding-words';
+import { Findings } from './Findings';
 
 const timeOf = (at: number | null): string | null => (at === null ? null : formatDateTime(at));
 
-function lossesInWords({
-  business,
-  records,
-  first,
-  last,
-  movements,
-  items,
-}: NonNullable<Candidate['replaces']>): string[] {
-  const sentences: string[] = [t('backup.confirm.replaces', { business })];
-  if (records > 0) sentences.push(t('backup.confirm.lostDocuments', { count: records, first, last }));
-  if (movements > 0) sentences.push(t('backup.confirm.lostMovements', { count: movements }));
-  if (items > 0) sentences.push(t('backup.confirm.lostItems', { count: items }));
-  return sentences;
+export function WhatItHolds({ candidate, children }: { candidate: Candidate; children: ReactNode }): ReactElement {
+  const { summary, source, findings, isRescued } = candidate;
+  return (
+    <Section title={t('backup.confirm.holds')}>
+      {isRescued && <Banner tone="red" text={t('backup.confirm.rescued')} />}
+      <Facts
+        facts={[
+          [t('backup.confirm.business'), summary.business],
+          [t(source === 'file' ? 'backup.confirm.made' : 'backup.confirm.taken'), timeOf(candidate.madeAt)],
+          [t('backup.confirm.lastNumber'), summary.lastPass],
+          [t('backup.confirm.lastEntry'), timeOf(summary.lastEntryAt)],
+          [t('backup.confirm.items'), formatNumber(summary.items)],
+          [t('backup.confirm.passes'), formatNumber(summary.passes)],
+          [t('backup.confirm.others'), formatNumber(summary.otherRecords)],
+        ]}
+      />
+      {findings.length > 0 && <Banner tone="red" text={t('backup.confirm.disagrees')} />}
+      <Findings findings={findings.map(describeFinding)} />
+      {children}
+    </Section>
+  );
 }
 
-/** What a backup holds, and what restoring it would cost. */
-export function CandidateFacts({ candidate }: { candidate: Candidate }): ReactElement {
-  const {
-    summary,
-    snapshot,
-    replaces,
-    findings: [finding],
-  } = candidate;
+function lossesInWords({ records, first, last, movements, items, drafts, counts }: Losses): string[] {
+  return [
+    records > 0 && t('backup.confirm.lostRecords', { count: records, first, last }),
+    movements > 0 && t('backup.confirm.lostMovements', { count: movements }),
+    items > 0 && t('backup.confirm.lostItems', { count: items }),
+    drafts > 0 && t('backup.confirm.lostDrafts', { count: drafts }),
+    counts > 0 && t('backup.confirm.lostCounts', { count: counts }),
+  ].flatMap((sentence): string | never[] => sentence || []);
+}
+
+/** The same business under another name would have to count these in with its numbers on paper. */
+function OtherBusiness({ books: { business, series } }: { books: Numbering }): ReactElement | null {
+  const used = currentCounters(series).filter(({ highest }) => highest > 0);
+  const numbers = inOneLine(...used.map((counter) => recordNumber(counter, counter.highest)));
+  return numbers ? <Banner text={t('backup.confirm.otherBusiness', { business, numbers })} /> : null;
+}
+
+export function WhatIsLost({ candidate: { replaces, losses, summary } }: { candidate: Candidate }): ReactElement | null {
+  if (!replaces) return null;
+  const sentences = [t('backup.confirm.replaces', { business: replaces.business }), ...(losses ? lossesInWords(losses) : [])];
   return (
-    <>
-      <Section title={t('backup.confirm.holds')}>
-        <Facts
-          facts={[
-            [t('backup.confirm.business'), summary.business],
-            [t(snapshot ? 'backup.confirm.taken' : 'backup.confirm.made'), timeOf(candidate.madeAt)],
-            [t('backup.confirm.lastNumber'), summary.lastPass],
-            [t('backup.confirm.lastEntry'), timeOf(summary.lastEntryAt)],
-            [t('backup.confirm.items'), formatNumber(summary.items)],
-            [t('backup.confirm.passes'), formatNumber(summary.passes)],
-            [t('backup.confirm.others'), formatNumber(summary.otherRecords)],
-          ]}
-        />
-        {finding && (
-          <Banner tone="red" text={t('backup.confirm.disagrees', { finding: describeFinding(finding) })} />
-        )}
-      </Section>
-      {replaces && (
-        <Section title={t('backup.confirm.lost')}>
-          {lossesInWords(replaces).map((sentence) => (
-            <Text key={sentence} variant="bodyLarge">
-              {sentence}
-            </Text>
-          ))}
-          <Muted>{t('backup.confirm.safetyCopy')}</Muted>
-        </Section>
-      )}
-    </>
+    <Section title={t('backup.confirm.lost')}>
+      {sentences.map((sentence) => (
+        <Text key={sentence} variant="bodyLarge">
+          {sentence}
+        </Text>
+      ))}
+      <Muted>{t('backup.confirm.safetyCopy')}</Muted>
+      {!isSameBusiness(replaces, summary) && <OtherBusiness books={replaces} />}
+    </Section>
   );
 }

@@ -1,7 +1,9 @@
-import type { ReactElement } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { RECORD_KINDS, type RecordKind } from '@/domain/records/record';
+import { currentCounters, type Counter } from '@/domain/backup/numbering';
+import { LARGE_JUMP } from '@/domain/backup/paper-number';
+import { refuse } from '@/domain/problem';
 import { recordNumber } from '@/domain/records/series';
 import { t } from '@/i18n/t';
 import { useBackSteps } from '@/platform/device/back';
@@ -13,11 +15,14 @@ import { Problems } from '@/ui/layout/Banner';
 import { Section } from '@/ui/layout/layout';
 import { Screen } from '@/ui/layout/Screen';
 import { Progress } from '@/ui/layout/states';
-import { Muted } from '@/ui/text';
+import { ConfirmDialog } from '@/ui/overlays/ConfirmDialog';
+import { Facts, Muted } from '@/ui/text';
 
 import type { Candidate, RestoreTarget } from './candidate';
-import { CandidateFacts } from './CandidateFacts';
-import { checkConfirmation, CONFIRMING_WORD, currentCounter, EMPTY_CONFIRMATION } from './confirmation';
+import { WhatIsLost, WhatItHolds } from './CandidateFacts';
+import { checkConfirmation, CONFIRMING_WORD, paperField, readPaper, withPaper, type Confirmation } from './confirmation';
+import { CopyRecords } from './CopyRecords';
+import { PaperNumbers } from './PaperNumbers';
 import { restore } from './restore';
 
 interface Props {
@@ -25,44 +30,75 @@ interface Props {
   candidate: Candidate;
   onBack(): void;
   onRestored(nextPass: string): void;
+  /** What else can be done with the copy. */
+  children?: ReactNode;
 }
 
-const OTHER_KINDS = RECORD_KINDS.filter((kind) => kind !== 'pass');
+/** Empty where no answer is far beyond the last number known. */
+function largeJumpsInWords(asked: readonly Counter[], paper: readonly Counter[]): string {
+  return asked
+    .flatMap(({ key, highest }) => {
+      const answer = paper.find((counter) => counter.key === key);
+      if (!answer || answer.highest - highest <= LARGE_JUMP) return [];
+      return t('backup.paper.jump', { last: recordNumber(answer, answer.highest), skipped: answer.highest - highest });
+    })
+    .join('\n\n');
+}
 
-export function ConfirmRestore({ target, candidate, onBack, onRestored }: Props): ReactElement {
-  const form = useForm({
-    initialValues: EMPTY_CONFIRMATION,
+function NextNumbers({ series }: { series: readonly Counter[] }): ReactElement {
+  return (
+    <Section title={t('backup.paper.next')}>
+      <Facts facts={currentCounters(series).map((counter) => [t(`common.kind.${counter.kind}`), recordNumber(counter, counter.nextNumber)])} />
+    </Section>
+  );
+}
+
+export function ConfirmRestore({ target, candidate, onBack, onRestored, children }: Props): ReactElement {
+  const { plan, source, summary } = candidate;
+  const [asked, setAsked] = useState(plan.inUse);
+  const [showing, setShowing] = useState<'records' | 'jumps' | 'leaving'>();
+  const agreedJumps = useRef('');
+  const form = useForm<Confirmation, string>({
+    initialValues: { word: '', ...Object.fromEntries(plan.inUse.map((counter) => [paperField(counter), ''])) },
     submit: async (values) => {
-      const paper = checkConfirmation(values, candidate);
-      return paper.ok ? restore(target, candidate, paper.value) : paper;
+      const paper = checkConfirmation(values, asked, plan);
+      if (!paper.ok) return paper;
+      if (['', agreedJumps.current].includes(largeJumpsInWords(asked, paper.value))) return restore(target, candidate, paper.value);
+      setShowing('jumps');
+      return refuse();
     },
     onDone: onRestored,
   });
 
-  const goBack = (): void => void (form.isSubmitting || onBack());
+  const close = (): void => setShowing(undefined);
+  const goBack = (): void => {
+    if (form.isSubmitting) return;
+    if (form.dirty) setShowing('leaving');
+    else onBack();
+  };
   useBackSteps(1, goBack);
 
-  const paperField = (kind: RecordKind): ReactElement => {
-    const counter = currentCounter(candidate, kind);
-    const hint = counter?.highest
-      ? t('backup.confirm.paperHint', { last: recordNumber(counter, counter.highest) })
-      : t('backup.confirm.paperHintNone');
-    return (
-      <TextField
-        key={kind}
-        label={t(`backup.confirm.paperLabel.${kind}`)}
-        required={kind === 'pass'}
-        hint={hint}
-        autoCapitalize="characters"
-        {...form.field(kind)}
-      />
-    );
-  };
+  const subtitle = typeof source === 'object' ? t(`backup.snapshots.${source.reason}`) : candidate.file.name;
+  if (showing === 'records') return <CopyRecords connection={candidate.connection} subtitle={subtitle} onBack={close} />;
+
+  const { paper } = readPaper(form.values, asked, plan);
+  const jumps = largeJumpsInWords(asked, paper);
+  const paperNumbers = (
+    <PaperNumbers
+      plan={plan}
+      questions={asked.map((counter) => ({ counter, field: form.field(paperField(counter)) }))}
+      onAdd={(counter) => {
+        form.set({ [paperField(counter)]: '' });
+        setAsked([...asked, counter]);
+      }}
+      onRemove={(counter) => setAsked(asked.filter((other) => other !== counter))}
+    />
+  );
 
   return (
     <Screen
       title={t('backup.restore')}
-      subtitle={candidate.snapshot ? t(`backup.snapshots.${candidate.snapshot.reason}`) : candidate.name}
+      subtitle={subtitle}
       onBack={goBack}
       footer={
         <>
@@ -72,26 +108,28 @@ export function ConfirmRestore({ target, candidate, onBack, onRestored }: Props)
               <Problems problems={form.problems} />
             </View>
           )}
-          <Button
-            grow
-            kind="main"
-            label={t('backup.restore')}
-            busy={form.isSubmitting}
-            onPress={form.submit}
-          />
+          <Button grow kind="main" label={t('backup.restore')} busy={form.isSubmitting} onPress={form.submit} />
         </>
       }
     >
-      <CandidateFacts candidate={candidate} />
-      {candidate.needsPaper && (
-        <Section title={t('backup.confirm.paper')}>
-          <Muted>{t('backup.confirm.paperIntro')}</Muted>
-          {paperField('pass')}
-          <Folded label={t('backup.confirm.paperOthers')} open={OTHER_KINDS.some(form.errorOf)}>
-            {OTHER_KINDS.map(paperField)}
-          </Folded>
+      <WhatItHolds candidate={candidate}>
+        {summary.passes + summary.otherRecords > 0 && (
+          <Button kind="tonal" icon="book-open-outline" label={t('backup.confirm.records')} disabled={form.isSubmitting} onPress={() => setShowing('records')} />
+        )}
+        {children}
+      </WhatItHolds>
+      <WhatIsLost candidate={candidate} />
+      {plan.needsPaper ? (
+        <Section title={t('backup.paper.title')}>
+          <Muted>{t('backup.paper.intro')}</Muted>
+          {paperNumbers}
         </Section>
+      ) : (
+        <Folded label={t('backup.paper.elsewhere')} open={asked.some((counter) => form.values[paperField(counter)] || !plan.inUse.includes(counter))}>
+          {paperNumbers}
+        </Folded>
       )}
+      <NextNumbers series={withPaper(plan, paper)} />
       <TextField
         required
         label={t('backup.confirm.typeWord', { word: CONFIRMING_WORD })}
@@ -99,6 +137,23 @@ export function ConfirmRestore({ target, candidate, onBack, onRestored }: Props)
         returnKeyType="done"
         {...form.field('word')}
       />
+      {showing === 'jumps' && (
+        <ConfirmDialog
+          title={t('backup.paper.jumpTitle')}
+          body={jumps}
+          confirm={t('backup.paper.jumpIsRight')}
+          dismiss={t('common.leave.stay')}
+          onConfirm={() => {
+            agreedJumps.current = jumps;
+            close();
+            form.submit();
+          }}
+          onClose={close}
+        />
+      )}
+      {showing === 'leaving' && (
+        <ConfirmDialog danger title={t('common.leave.title')} body={t('common.leave.body')} confirm={t('common.leave.discard')} dismiss={t('common.leave.stay')} onConfirm={onBack} onClose={close} />
+      )}
     </Screen>
   );
 }

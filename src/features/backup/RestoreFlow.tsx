@@ -1,18 +1,21 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { inTurn } from '@/common/books/snapshots';
 import { t } from '@/i18n/t';
 import { Button } from '@/ui/controls/Button';
-import { Problems } from '@/ui/layout/Banner';
+import { Banner, Problems } from '@/ui/layout/Banner';
 import { Screen } from '@/ui/layout/Screen';
 import { Progress } from '@/ui/layout/states';
 import { useNotify } from '@/ui/overlays/Notices';
 import { space } from '@/ui/theme';
 
-import { preparePickedFile, prepareSnapshot, type Candidate, type RestoreTarget } from './candidate';
+import { preparePickedFile, prepareRescue, prepareSnapshot, type Candidate, type RestoreTarget } from './candidate';
 import { ConfirmRestore } from './ConfirmRestore';
+import type { ListedSnapshot } from './listed-snapshots';
+import { SnapshotActions } from './SnapshotActions';
 import { SnapshotList } from './SnapshotList';
+import { useDeviceNotes } from './useDeviceNotes';
 import { useLongJob } from './useLongJob';
 
 interface Props {
@@ -34,15 +37,22 @@ export function RestoreFlow({ title, target, onRestored, children, after }: Prop
   const { start, busy, done, result, clear } = useLongJob<Candidate | null>(discard);
   const candidate = result?.ok ? result.value : null;
   useEffect(() => () => discard(candidate), [candidate]);
+  const [snapshot, setSnapshot] = useState<ListedSnapshot>();
+  const snapshotActions = snapshot && <SnapshotActions snapshot={snapshot} onDeleted={clear} />;
+  const { health } = useDeviceNotes();
 
   if (candidate) {
     const finish = (number: string): void => {
       notify(t('backup.confirm.done', { number }));
       onRestored();
     };
-    return <ConfirmRestore target={target} candidate={candidate} onBack={clear} onRestored={finish} />;
+    return <ConfirmRestore target={target} candidate={candidate} onBack={clear} onRestored={finish}>{snapshotActions}</ConfirmRestore>;
   }
-  const pick = (): void => start((options) => preparePickedFile(target, options));
+  const open = (job: Parameters<typeof start>[0], chosen?: ListedSnapshot): void => {
+    setSnapshot(chosen);
+    start(job);
+  };
+  const pick = (): void => open((options) => preparePickedFile(target, options));
   return (
     <Screen
       title={title}
@@ -53,14 +63,20 @@ export function RestoreFlow({ title, target, onRestored, children, after }: Prop
         <View style={styles.head}>
           {busy && <Progress label={t('backup.choose.checking')} done={done} />}
           {result?.ok === false && <Problems problems={result.problems} />}
+          {result?.ok === false && snapshotActions}
         </View>
       )}
       {!busy && (
         <>
-          <View>{children}</View>
-          <SnapshotList
-            onChoose={(snapshot) => start((options) => prepareSnapshot(target, snapshot, options))}
-          />
+          {target && health?.isDamaged ? (
+            <View style={styles.head}>
+              <Banner tone="red" text={t('backup.choose.damaged')} />
+              <Button kind="tonal" label={t('backup.choose.rescue')} onPress={() => open((options) => prepareRescue(target, options))} />
+            </View>
+          ) : (
+            <View>{children}</View>
+          )}
+          <SnapshotList target={target} onChoose={(chosen) => open((options) => prepareSnapshot(target, chosen, options), chosen)} />
           {after}
         </>
       )}
@@ -68,4 +84,4 @@ export function RestoreFlow({ title, target, onRestored, children, after }: Prop
   );
 }
 
-const styles = StyleSheet.create({ head: { padding: space.lg, paddingBottom: 0 } });
+const styles = StyleSheet.create({ head: { padding: space.lg, paddingBottom: 0, gap: space.md } });

@@ -1,103 +1,90 @@
 import { refusalFor } from '@/common/books/failures';
-import { closeQuietly, stage, type Staged } from '@/common/books/staging';
+import { knownNumbers } from '@/common/books/known-numbers';
+import { inTurn } from '@/common/books/snapshots';
+import { discardStaged, stage, stageOwnCopy, withEmptyBooks, type Staged } from '@/common/books/staging';
 import type { AuditOptions } from '@/data/audit/audit';
 import { unlessDamaged } from '@/data/backup/backup-check';
 import { readBackupDate } from '@/data/backup/backup-date';
-import { lossesFrom, summariseBooks, type Losses } from '@/data/backup/restore';
-import { drizzleOver, type Db, type Books } from '@/data/books/books';
-import { MAX_BACKUP_BYTES, timeInFileName } from '@/domain/backup/backup-file';
+import { lossesFrom, type Losses } from '@/data/backup/compare';
+import { readNumbering, supplyMissingSeries } from '@/data/backup/numbering';
+import { drizzleOver, type Books } from '@/data/books/books';
+import { MIGRATIONS } from '@/data/books/migration-list';
+import { backupFileName, MAX_BACKUP_BYTES, timeInFileName } from '@/domain/backup/backup-file';
+import { planNumbering, withNumbering, type Numbering, type NumberingPlan } from '@/domain/backup/numbering';
 import type { Snapshot } from '@/domain/backup/snapshot';
-import { ok, refuse, type Result } from '@/domain/problem';
-import { pickDatabaseFile } from '@/platform/books/database-copies';
+import { ok, type Result } from '@/domain/problem';
+import { copyOfLiveFile, pickDatabaseFile } from '@/platform/books/database-copies';
 import type { DatabaseFile } from '@/platform/books/database-file';
 import { copyOfSnapshot } from '@/platform/books/snapshot-files';
-
-import { describeFinding } from './finding-words';
 
 /** Where a restore goes: over the open books, or with null, in place of books that would not open. */
 export type RestoreTarget = Books | null;
 
+/** A picked file, the live books themselves, or a snapshot. */
+type Source = 'file' | 'live' | Snapshot;
+
 /** Checked books that are waiting for the user's word. */
 export interface Candidate extends Staged {
-  name: string;
+  source: Source;
   /** Null where neither the file nor its name tells. */
   madeAt: number | null;
-  snapshot?: Snapshot;
   /** Null where the device has no books that could be read. */
-  replaces: (Losses & { business: string }) | null;
-  /** The backup's numbers were not issued here, so only the paper can tell how far they went. */
-  needsPaper: boolean;
+  replaces: Numbering | null;
+  /** Null also where the device's books are too damaged to compare. */
+  losses: Losses | null;
+  plan: NumberingPlan;
   discard(): Promise<void>;
 }
 
-type Comparison = Pick<Candidate, 'replaces' | 'needsPaper'>;
-const NOTHING_KNOWN: Comparison = { replaces: null, needsPaper: true };
-
-async function comparison(live: Db, { connection, summary }: Staged): Promise<Comparison> {
-  const now = await summariseBooks(live);
-  if (!now) return NOTHING_KNOWN;
-  const highestHere = new Map(now.series.map(({ key, highest }) => [key, highest]));
-  const isBehind = summary.series.some(({ key, highest }) => highest > (highestHere.get(key) ?? 0));
-  return {
-    replaces: { ...(await lossesFrom(live, drizzleOver(connection))), business: now.business },
-    needsPaper: isBehind || now.series.every(({ highest }) => highest === 0),
-  };
+/** How the books would go on numbering if they took the place of `live` now. */
+export function planFor(backup: Numbering, source: Source, live: Numbering | null): NumberingPlan {
+  // Books that left this device may have gone on elsewhere, unless it is its own copy that brings them back.
+  const known = knownNumbers().map((books) => ({ ...books, isComplete: books.isComplete && source !== 'file' }));
+  return planNumbering(backup, live ? withNumbering(known, { ...live, isComplete: true }) : known);
 }
 
-async function compare(target: RestoreTarget, staged: Staged): Promise<Comparison> {
-  return target ? unlessDamaged(target.read(comparison, staged), NOTHING_KNOWN) : NOTHING_KNOWN;
+async function compare(target: RestoreTarget, staged: Staged, source: Source): Promise<Result<Candidate>> {
+  const db = drizzleOver(staged.connection);
+  if (staged.findings.length > 0)
+    await withEmptyBooks(MIGRATIONS.length, (empty) => supplyMissingSeries(db, drizzleOver(empty)));
+  const summary = { ...staged.summary, ...(await readNumbering(db)) };
+  const replaces = target && (await unlessDamaged(target.read(readNumbering), null));
+  return ok({
+    ...staged,
+    summary,
+    source,
+    madeAt: typeof source === 'object' ? source.at : ((await readBackupDate(db)) ?? timeInFileName(staged.file.name)),
+    replaces,
+    losses: target && replaces && (await unlessDamaged(target.read(lossesFrom, db), null)),
+    plan: planFor(summary, source, replaces),
+    discard: () => discardStaged(staged),
+  });
 }
 
-async function prepare(
-  target: RestoreTarget,
-  file: DatabaseFile,
-  options: AuditOptions,
-  snapshot?: Snapshot,
-): Promise<Result<Candidate>> {
-  const staged = await stage(file, options);
-  const discard = async (): Promise<void> => {
-    if (staged.ok) await closeQuietly(staged.value.connection);
+async function prepare(target: RestoreTarget, file: DatabaseFile, source: Source, options: AuditOptions): Promise<Result<Candidate>> {
+  const staged = await (source === 'file' ? stage : stageOwnCopy)(file, options);
+  if (!staged.ok) {
     file.discard();
-  };
-  let prepared: Result<Candidate>;
-  try {
-    // The app's own snapshots come back even if they do not add up: one may be all that is left.
-    const [finding] = staged.ok && !snapshot ? staged.value.findings : [];
-    if (!staged.ok) prepared = staged;
-    else if (finding) prepared = refuse({ code: 'backupDisagrees', finding: describeFinding(finding) });
-    else
-      prepared = ok({
-        ...staged.value,
-        ...(await compare(target, staged.value)),
-        name: file.name,
-        madeAt:
-          snapshot?.at ??
-          (await readBackupDate(drizzleOver(staged.value.connection))) ??
-          timeInFileName(file.name),
-        snapshot,
-        discard,
-      });
-  } catch (error) {
-    prepared = refusalFor(error);
+    return staged;
   }
-  if (!prepared.ok) await discard();
+  const prepared = await compare(target, staged.value, source).catch(refusalFor);
+  if (!prepared.ok) await discardStaged(staged.value);
   return prepared;
 }
 
 /** Null means that the user cancelled the picker. */
-export async function preparePickedFile(
-  target: RestoreTarget,
-  options: AuditOptions = {},
-): Promise<Result<Candidate | null>> {
+export async function preparePickedFile(target: RestoreTarget, options: AuditOptions = {}): Promise<Result<Candidate | null>> {
   const picked = await pickDatabaseFile({ maxBytes: MAX_BACKUP_BYTES });
   if (!picked.ok) return picked;
-  return picked.value ? prepare(target, picked.value, options) : ok(null);
+  return picked.value ? prepare(target, picked.value, 'file', options) : ok(null);
 }
 
-export function prepareSnapshot(
-  target: RestoreTarget,
-  snapshot: Snapshot,
-  options: AuditOptions = {},
-): Promise<Result<Candidate>> {
-  return copyOfSnapshot(snapshot.name).then((file) => prepare(target, file, options, snapshot), refusalFor);
+export function prepareSnapshot(target: RestoreTarget, snapshot: Snapshot, options: AuditOptions = {}): Promise<Result<Candidate>> {
+  return copyOfSnapshot(snapshot.name).then((file) => prepare(target, file, snapshot, options), refusalFor);
+}
+
+/** What can still be read of damaged books, to be restored in their place. */
+export function prepareRescue(books: Books, options: AuditOptions = {}): Promise<Result<Candidate>> {
+  const copying = inTurn(() => copyOfLiveFile(backupFileName('damaged', Date.now()), books));
+  return copying.then((file) => prepare(books, file, 'live', options), refusalFor);
 }

@@ -1,49 +1,45 @@
-import type { UsedCounter } from '@/data/backup/restore';
+import { goingOnWith, raisedTo, type Counter, type NumberingPlan } from '@/domain/backup/numbering';
 import { readPaperNumber } from '@/domain/backup/paper-number';
 import { ok, refuse, type Problem, type Result } from '@/domain/problem';
-import { RECORD_KINDS, type RecordKind } from '@/domain/records/record';
 import { uniqueKey } from '@/domain/text';
-
-import type { Candidate } from './candidate';
 
 /** The same in every language, so that instructions given over the phone hold. */
 export const CONFIRMING_WORD = 'RESTORE';
 
-/** The word, and the last number on paper for each kind of document. */
-export type Confirmation = Record<RecordKind | 'word', string>;
+/** The word, and under each series' `paperField` its last number on paper. */
+export type Confirmation = Record<string, string>;
 
-export const EMPTY_CONFIRMATION: Confirmation = {
-  pass: '',
-  inward: '',
-  return: '',
-  writeOff: '',
-  count: '',
-  word: '',
-};
+export const paperField = ({ key }: Pick<Counter, 'key'>): string => `last-${key}`;
 
-export function currentCounter({ summary }: Candidate, kind: RecordKind): UsedCounter | undefined {
-  return summary.series.find((series) => series.current && series.kind === kind);
+/** A series that has never been used may be left empty. Passes, and a series that the user has added, may not. */
+export function needsAnswer(counter: Counter, { needsPaper, inUse }: NumberingPlan): boolean {
+  return !inUse.includes(counter) || (needsPaper && (counter.kind === 'pass' || counter.nextNumber > 1));
+}
+
+/** The counters that the paper shows, and what is wrong with the other answers. */
+export function readPaper(values: Confirmation, asked: readonly Counter[], plan: NumberingPlan): { paper: Counter[]; problems: Problem[] } {
+  const paper: Counter[] = [];
+  const problems: Problem[] = [];
+  for (const counter of asked) {
+    const field = paperField(counter);
+    const typed = values[field] ?? '';
+    if (typed.trim() === '' && !needsAnswer(counter, plan)) continue;
+    const read = readPaperNumber(typed, counter);
+    if (read.ok) paper.push(read.value);
+    else problems.push(...read.problems.map((problem) => ({ ...problem, field })));
+  }
+  return { paper, problems };
+}
+
+/** The counters to go on with, once the paper has had its say. */
+export function withPaper({ series }: NumberingPlan, paper: readonly Counter[]): Counter[] {
+  return paper.filter(({ current }) => current).reduce(goingOnWith, raisedTo(series, paper));
 }
 
 /** Gives the counters that the paper shows. */
-export function checkConfirmation(values: Confirmation, candidate: Candidate): Result<UsedCounter[]> {
-  const paper: UsedCounter[] = [];
-  const problems: Problem[] = [];
-  for (const kind of candidate.needsPaper ? RECORD_KINDS : []) {
-    const current = currentCounter(candidate, kind);
-    if (!current || (kind !== 'pass' && values[kind].trim() === '')) continue;
-    const read = readPaperNumber(values[kind], current);
-    if (!read.ok) problems.push(...read.problems.map((problem) => ({ ...problem, field: kind })));
-    else if (
-      candidate.summary.series.some(
-        (other) => other.kind !== kind && other.key === uniqueKey(read.value.prefix),
-      )
-    ) {
-      problems.push({ code: 'prefixTaken', prefix: read.value.prefix, field: kind });
-    } else paper.push({ ...read.value, kind, isFromPaper: true });
-  }
-  if (uniqueKey(values.word) !== uniqueKey(CONFIRMING_WORD)) {
+export function checkConfirmation(values: Confirmation, asked: readonly Counter[], plan: NumberingPlan): Result<Counter[]> {
+  const { paper, problems } = readPaper(values, asked, plan);
+  if (uniqueKey(values.word ?? '') !== uniqueKey(CONFIRMING_WORD))
     problems.push({ code: 'restoreNotConfirmed', word: CONFIRMING_WORD, field: 'word' });
-  }
   return problems.length > 0 ? refuse(...problems) : ok(paper);
 }

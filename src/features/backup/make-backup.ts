@@ -1,54 +1,62 @@
-import { refusalFor } from '@/common/books/failures';
-import { closeQuietly, stage } from '@/common/books/staging';
+import { isDeviceFault, refusalFor } from '@/common/books/failures';
+import { inTurn } from '@/common/books/snapshots';
+import { stageOwnCopy } from '@/common/books/staging';
 import type { AuditOptions } from '@/data/audit/audit';
-import { isCorruption } from '@/data/backup/backup-check';
+import { unlessDamaged } from '@/data/backup/backup-check';
 import { dateBackup } from '@/data/backup/backup-date';
 import { drizzleOver, type Books } from '@/data/books/books';
 import { isSampleStore } from '@/data/settings/sample-mark';
 import { backupFileName } from '@/domain/backup/backup-file';
 import { ok, refuse, type Result } from '@/domain/problem';
-import { copyOfBooks } from '@/platform/books/database-copies';
+import { copyOfLiveFile } from '@/platform/books/database-copies';
 import type { DatabaseFile, OfferWay } from '@/platform/books/database-file';
 import { changeNotes } from '@/platform/device/device-notes';
 import type { Handover } from '@/platform/exchange/handover';
 
+import { healthOf, UNREADABLE } from './health';
+
+/** Restore takes all but an `unreadable` file, which is offered only so that someone can try to repair it. */
+type BackupState = 'sound' | 'disagrees' | 'rescued' | 'unreadable';
+
 export interface MadeBackup {
   name: string;
   handover: Handover;
-  /** Books that do not add up are still worth a copy, but Restore will not take it. */
-  addsUp: boolean;
+  state: BackupState;
 }
 
-/** Copies the books, reads the copy back as Restore would, and only then offers it. */
-export async function makeBackup(
-  books: Books,
-  way: OfferWay,
-  options: AuditOptions = {},
-): Promise<Result<MadeBackup>> {
+async function check(copy: DatabaseFile, options: AuditOptions): Promise<Result<{ file: DatabaseFile; state: BackupState }>> {
+  const staged = await stageOwnCopy(copy, options);
+  if (!staged.ok && isDeviceFault(staged)) return staged;
+  const health = staged.ok ? await healthOf(staged.value).finally(staged.value.connection.close) : UNREADABLE;
+  // A check that was stopped half way has not seen every fault.
+  if (!options.signal?.aborted) changeNotes({ health });
+  if (!staged.ok) return ok({ file: copy, state: 'unreadable' });
+  const { file, isRescued, findings } = staged.value;
+  return ok({ file, state: isRescued ? 'rescued' : findings.length > 0 ? 'disagrees' : 'sound' });
+}
+
+/** Copies the books, reads the copy back as Restore would, and offers it, whatever state they are in. */
+export async function makeBackup(books: Books, way: OfferWay, options: AuditOptions = {}): Promise<Result<MadeBackup>> {
   const at = Date.now();
   let file: DatabaseFile | undefined;
+  let isShared = false;
   try {
-    if (await books.read(isSampleStore)) return refuse({ code: 'sampleNotKept' });
-    file = await books.borrow((live) => copyOfBooks(live, backupFileName('backup', at)));
-    await file.edit((copy) => dateBackup(drizzleOver(copy), at));
+    if (await unlessDamaged(books.read(isSampleStore), false)) return refuse({ code: 'sampleNotKept' });
+    file = await inTurn(() => copyOfLiveFile(backupFileName('backup', at), books));
+    await unlessDamaged(file.edit((copy) => dateBackup(drizzleOver(copy), at)), undefined);
+    const checked = await check(file, options);
+    if (!checked.ok) return checked;
+    file = checked.value.file;
+
+    const offered = options.signal?.aborted ? ok<Handover>('cancelled') : await file.offer(way);
+    if (!offered.ok) return offered;
+    isShared = offered.value === 'offered';
+    const { state } = checked.value;
+    if (offered.value !== 'cancelled' && state !== 'unreadable') changeNotes({ backedUpAt: at });
+    return ok({ name: file.name, handover: offered.value, state });
   } catch (error) {
-    file?.discard();
-    return isCorruption(error) ? refuse({ code: 'backupFailedCheck' }) : refusalFor(error);
+    return refusalFor(error);
+  } finally {
+    if (!isShared) file?.discard();
   }
-
-  const staged = await stage(file, options);
-  if (!staged.ok) {
-    file.discard();
-    const isDeviceFault = staged.problems.some(({ code }) => code === 'storageFull' || code === 'unexpected');
-    return isDeviceFault ? staged : refuse({ code: 'backupFailedCheck' });
-  }
-  await closeQuietly(staged.value.connection);
-
-  const offered = options.signal?.aborted ? ok<Handover>('cancelled') : await file.offer(way);
-  if (!offered.ok || offered.value !== 'offered') file.discard();
-  if (!offered.ok) return offered;
-
-  const addsUp = staged.value.findings.length === 0;
-  if (offered.value !== 'cancelled' && addsUp) changeNotes({ backedUpAt: at });
-  return ok({ name: file.name, handover: offered.value, addsUp });
 }

@@ -16,7 +16,11 @@ export const backup = {
     saved: '{{name}} was checked and saved.',
     downloaded: '{{name}} was checked and sent to your downloads.',
     disagrees:
-      'These books do not add up, so Restore will refuse this backup. Keep your earlier backups too, and run Check books.',
+      '{{name}} can be restored, but the books in it do not add up. Keep your earlier backups too, and run Check books.',
+    rescued:
+      'Your books are damaged. {{name}} holds all that could be read, and can be restored. Keep your earlier backups too.',
+    unreadable:
+      'Your books are too damaged for a backup. {{name}} is the file as it is, for repair. Restore a snapshot or an earlier backup.',
   },
   folder: {
     title: 'Daily copy to a folder',
@@ -30,21 +34,34 @@ export const backup = {
   },
   snapshots: {
     title: 'Snapshots on this device',
-    what: 'Copies that the app made by itself.',
+    what: 'Copies that the app made by itself. Open one to see what it holds.',
     intro:
-      'The app keeps a snapshot of each of the last {{kept, number}} days it was used, and takes one before each import, restore and update. They undo a mistake, but are lost with the device.',
+      'The app keeps a snapshot of each of the last {{kept, number}} working days, then one a week and one a month, in up to a quarter of the free space. It also takes one before each import, restore and update. They undo a mistake, but are lost with the device.',
     open: 'See snapshots',
     daily: 'Daily',
     migration: 'Before an app update',
     restore: 'Safety copy, before a restore',
     import: 'Before an import',
     damaged: 'Books that would not open',
+    upTo: 'Up to {{number}}',
+    isDamaged: 'Damaged',
+    onlyHere: 'Has records found nowhere else',
+    deleteTitle: 'Delete the snapshot of {{at, dateTime}}?',
+    deleteBody: {
+      elsewhere: 'All of its records are also in your books or in another snapshot.',
+      onlyHere:
+        'It has records found nowhere else on this device. They will be gone for good, unless you export the file first.',
+      unknown: 'It may have records found nowhere else. To keep them, export the file first.',
+    },
   },
   choose: {
     title: 'Bring back your books',
     intro: 'You will see what a backup holds before anything changes.',
     file: 'Choose backup file',
     checking: 'Checking the backup',
+    damaged:
+      'The file that holds your books is damaged. Rescue what can still be read, or go back to a snapshot or backup. You will see the result before anything changes.',
+    rescue: 'Rescue what can be read',
   },
   confirm: {
     holds: 'What this backup holds',
@@ -54,36 +71,33 @@ export const backup = {
     lastEntry: 'Last entry',
     items: 'Items',
     passes: 'Gate passes',
-    others: 'Other documents',
+    others: 'Other records',
     lastNumber: 'Last pass',
     lost: 'What will be lost',
     replaces: 'Everything now on this device for {{business}} will be replaced.',
-    lostDocuments_one: '{{count, number}} document here is not in the backup: {{last}}.',
-    lostDocuments_other:
-      '{{count, number}} documents here are not in the backup, from {{first}} to {{last}}.',
+    lostRecords_one: '{{count, number}} record here is not in the backup: {{last}}.',
+    lostRecords_other: '{{count, number}} records here are not in the backup, from {{first}} to {{last}}.',
     lostMovements_one: '{{count, number}} stock movement here is not in the backup.',
     lostMovements_other: '{{count, number}} stock movements here are not in the backup.',
     lostItems_one: '{{count, number}} item here is not in the backup.',
     lostItems_other: '{{count, number}} items here are not in the backup.',
     safetyCopy:
       'A safety copy is kept first, and you can bring it back from Restore. No number is issued twice.',
-    disagrees: 'The books in this snapshot do not add up. {{finding}}',
-    paper: 'Numbers already on paper',
-    paperIntro:
-      'This device cannot know what was issued after the backup. Look at your latest printed pass, so that no number is issued twice.',
-    paperHint: 'The backup ends at {{last}}.',
-    paperHintNone: 'The backup has none. Type 0 if none was issued.',
-    paperOthers: 'Other documents on paper',
-    paperLabel: {
-      pass: 'Last pass number on paper',
-      inward: 'Last goods inward number on paper',
-      return: 'Last return receipt number on paper',
-      writeOff: 'Last write-off number on paper',
-      count: 'Last stock count number on paper',
-    },
+    disagrees:
+      'These books do not add up. You can still restore them, and Check books will keep what was found.',
     typeWord: 'Type {{word}} to confirm',
     working: 'Restoring. Keep the app open.',
     done: 'Restored. The next pass is {{number}}.',
+    lostDrafts_one: '{{count, number}} draft here is not in the backup.',
+    lostDrafts_other: '{{count, number}} drafts here are not in the backup.',
+    lostCounts_one: '{{count, number}} open count here is not in the backup, or has gone further.',
+    lostCounts_other: '{{count, number}} open counts here are not in the backup, or have gone further.',
+    records: 'Records in this copy',
+    rescued: 'This copy is damaged. What you see here is all that could be read from it.',
+    allFindings: 'Show all that was found',
+    keptFindings: 'Found in the backup restored on {{at, date}}',
+    otherBusiness:
+      'This backup is of another business, so it does not go on from the numbers of {{business}} ({{numbers}}). If the two are one business, count those in below.',
   },
   check: {
     title: 'Check books',
@@ -145,6 +159,39 @@ export const backup = {
     startEmptyBody:
       'The app will start with no items and no passes. Your snapshots are kept, and so is the old file. When you set up the business, start above the last number on paper.',
   },
+  paper: {
+    title: 'Numbers already on paper',
+    label: {
+      pass: 'Last pass number on paper',
+      inward: 'Last goods inward number on paper',
+      return: 'Last return receipt number on paper',
+      writeOff: 'Last write-off number on paper',
+      count: 'Last stock count number on paper',
+    },
+    intro:
+      'This device cannot know what was issued after the backup. Look at the latest paper of each kind, so that no number is issued twice.',
+    elsewhere: 'Numbers were issued on another device too',
+    labelOfPrefix: 'Last {{prefix}} number on paper',
+    known: 'The last one known here is {{last}}.',
+    zeroIfNone: 'Type 0 if none was issued.',
+    emptyIfNone: 'Leave it empty if none was issued.',
+    newPrefix: 'New prefix since the backup',
+    prefix: 'Prefix',
+    prefixHint: 'All that stands before the last hyphen. In GP/27-28-00004 it is GP/27-28.',
+    jumpTitle: 'Were so many issued?',
+    jump: '{{last}} is {{skipped, number}} past the last number known here. The numbers in between can never be used.',
+    jumpIsRight: 'Yes, restore',
+    next: 'Next numbers after the restore',
+  },
+  warning: {
+    damaged: 'The file that holds your books is damaged.',
+    disagrees: 'Your books do not add up.',
+    storageFull: 'Storage is full, so today has no snapshot. Free some space.',
+    snapshotFailed: 'Today’s snapshot failed.',
+    folder: 'The daily copy did not reach its folder.',
+    whatToDo: 'What to do',
+  },
+  updating: 'Updating your books for this version. Keep the app open.',
 } as const;
 
 export const backupProblems = {
@@ -156,12 +203,10 @@ export const backupProblems = {
   backupNewer: 'This backup was made by a newer version of Gate Pass. Update the app, then restore it.',
   backupAltered: 'This backup has been altered by another program. Choose one as Gate Pass made it.',
   backupWithoutBusiness: 'This backup holds no business. Choose another one.',
-  backupDisagrees: 'The books in this backup do not add up. {{finding}} Choose another one.',
-  backupFailedCheck:
-    'The backup failed its check, so it was not offered. Your records may be damaged: run Check books.',
   snapshotFailed: 'A safety snapshot could not be taken first, so nothing was changed. Try again.',
   sampleNotKept: 'This is the sample store. Leave it to back up or restore your own books.',
   restoreNotConfirmed: 'Type {{word}} to go on.',
-  notADocumentNumber: 'Type the number as it is printed, such as {{example}}, or just its last digits.',
-  belowBackup: 'The backup already reaches {{last}}. Type that number or a later one.',
+  notALastNumber: 'Type only the digits that follow {{prefix}}.',
+  prefixListed: '{{prefix}} is in the list already. Type its last number there.',
+  belowKnownNumber: '{{last}} has been issued already. Type that number or a later one.',
 } as const;

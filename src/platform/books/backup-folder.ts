@@ -2,7 +2,8 @@ import { Directory, File } from 'expo-file-system';
 import { Platform } from 'react-native';
 
 import { backupFileName } from '@/domain/backup/backup-file';
-import { SNAPSHOTS_KEPT, type Snapshot } from '@/domain/backup/snapshot';
+import { SNAPSHOTS_KEPT } from '@/domain/backup/retention';
+import type { Snapshot } from '@/domain/backup/snapshot';
 import { ok, type Result } from '@/domain/problem';
 import { changeNotes, readNotes, type BackupFolder } from '@/platform/device/device-notes';
 import { callDevice } from '@/platform/errors/device-call';

@@ -1,7 +1,6 @@
 import { File } from 'expo-file-system';
 import { openDatabaseAsync } from 'expo-sqlite';
 
-import { vacuumInto } from '@/data/backup/backup';
 import type { Connection } from '@/data/books/connection';
 import { ok, type Result } from '@/domain/problem';
 import type { FileLimit } from '@/platform/exchange/choose-file';
@@ -9,8 +8,9 @@ import { pickStoredFile, saveStoredFile } from '@/platform/exchange/files';
 import { outboxFile } from '@/platform/exchange/outbox';
 import { shareStoredFile } from '@/platform/exchange/share';
 
-import { closingAfter, connectTo } from './database';
-import { DATABASE_TYPE, type DatabaseFile, type OfferWay } from './database-file';
+import { copyUndisturbed } from './copy-undisturbed';
+import { closeDatabase, closingAfter, connectTo, copyDatabase } from './database';
+import { DATABASE_TYPE, type DatabaseFile, type Lender, type OfferWay } from './database-file';
 import { liveFile } from './live-database';
 
 export const OFFER_WAYS: readonly OfferWay[] = ['save', 'share'];
@@ -19,7 +19,7 @@ function remove(file: File): void {
   if (file.exists) file.delete();
 }
 
-function asDatabaseFile(file: File, name = file.name): DatabaseFile {
+export function asDatabaseFile(file: File, name = file.name): DatabaseFile {
   const open = async (): Promise<Connection> =>
     connectTo(await openDatabaseAsync(file.name, { useNewConnection: true }, file.parentDirectory.uri));
   return {
@@ -35,8 +35,10 @@ function asDatabaseFile(file: File, name = file.name): DatabaseFile {
         handle.close();
       }
     },
-    open,
-    queryApart: async (sql) => closingAfter(await open(), (connection) => connection.query(sql)),
+    async open() {
+      const from = await open();
+      return { ...from, copyInto: (to) => copyDatabase({ from, to }), close: () => closeDatabase(from) };
+    },
     edit: async (change) => void (await closingAfter(await open(), change)),
     offer: (way) =>
       ({ share: shareStoredFile, save: saveStoredFile })[way]({ uri: file.uri, mimeType: DATABASE_TYPE }),
@@ -61,15 +63,15 @@ export async function copyOfFile(source: File, name: string): Promise<DatabaseFi
   return asDatabaseFile(copy);
 }
 
-export async function copyOfBooks(connection: Connection, name: string): Promise<DatabaseFile> {
-  const copy = outboxFile(name);
-  await fillOrRemove(copy, () => vacuumInto(connection, decodeURIComponent(copy.uri.replace('file://', ''))));
-  return asDatabaseFile(copy);
+export function emptyDatabaseFile(name: string): DatabaseFile {
+  return asDatabaseFile(outboxFile(name));
 }
 
-/** The live file byte for byte, whether or not SQLite can read it. */
-export function copyOfLiveFile(name: string): Promise<DatabaseFile> {
-  return copyOfFile(liveFile(), name);
+/** The live file byte for byte, whether or not SQLite can read it. Give `books` if they are open. */
+export async function copyOfLiveFile(name: string, books?: Lender): Promise<DatabaseFile> {
+  const copy = outboxFile(name);
+  await fillOrRemove(copy, () => copyUndisturbed(books, () => liveFile().copy(copy, { overwrite: true })));
+  return asDatabaseFile(copy);
 }
 
 /** Null means that the user cancelled. */

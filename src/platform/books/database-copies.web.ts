@@ -1,49 +1,50 @@
-import { deserializeDatabaseAsync } from 'expo-sqlite';
-
-import type { Connection } from '@/data/books/connection';
 import type { Result } from '@/domain/problem';
 import { chooseFile, type FileLimit } from '@/platform/exchange/choose-file';
 import { saveFile } from '@/platform/exchange/files.web';
 
-import { closingAfter, connectTo, databaseBehind } from './database';
-import { DATABASE_TYPE, type DatabaseFile, type OfferWay } from './database-file';
+import { copyUndisturbed } from './copy-undisturbed';
+import { DATABASE_TYPE, type DatabaseFile, type Lender, type OfferWay } from './database-file';
 import { liveBlob } from './live-database.web';
-import { queryApart } from './query-apart.web';
+import { openApart } from './open-apart.web';
 
 export const OFFER_WAYS: readonly OfferWay[] = ['save'];
 
 const bytesOf = async (blob: Blob): Promise<Uint8Array> => new Uint8Array(await blob.arrayBuffer());
-const blobOf = async (connection: Connection): Promise<Blob> =>
-  new Blob([(await databaseBehind(connection).serializeAsync()) as Uint8Array<ArrayBuffer>]);
 
-// Copies open in memory: expo-sqlite's pool has six files in all, and the books and their journal need them.
 export function asDatabaseFile(source: Blob, name: string): DatabaseFile {
   let content = source;
-  // Without its own options, a later scratch database would be given this one.
-  const open = async (): Promise<Connection> =>
-    connectTo(await deserializeDatabaseAsync(await bytesOf(content), { useNewConnection: true }));
   return {
     name,
     get size() {
       return content.size;
     },
     readStart: (length) => bytesOf(content.slice(0, length)),
-    open,
-    queryApart: (sql) => queryApart(content, sql),
+    open: () => openApart(content),
     async edit(change) {
-      content = await closingAfter(await open(), (copy) => change(copy).then(() => blobOf(copy)));
+      const copy = await openApart(content);
+      try {
+        await change(copy);
+        content = new Blob([await copy.bytes()]);
+      } finally {
+        await copy.close();
+      }
     },
     offer: async () => saveFile({ name, mimeType: DATABASE_TYPE, bytes: await bytesOf(content) }),
     discard() {},
   };
 }
 
-export async function copyOfBooks(connection: Connection, name: string): Promise<DatabaseFile> {
-  return asDatabaseFile(await blobOf(connection), name);
+export function emptyDatabaseFile(name: string): DatabaseFile {
+  return asDatabaseFile(new Blob(), name);
 }
 
-export async function copyOfLiveFile(name: string): Promise<DatabaseFile> {
-  return asDatabaseFile(await liveBlob(), name);
+/** Browsers only. The live file's own blob is a view of it, which is void after the next write. */
+export function liveContent(books?: Lender): Promise<Blob> {
+  return copyUndisturbed(books, async () => new Response((await liveBlob()).stream()).blob());
+}
+
+export async function copyOfLiveFile(name: string, books?: Lender): Promise<DatabaseFile> {
+  return asDatabaseFile(await liveContent(books), name);
 }
 
 export function pickDatabaseFile(limit: FileLimit): Promise<Result<DatabaseFile | null>> {

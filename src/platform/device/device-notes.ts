@@ -1,3 +1,5 @@
+import type { KnownNumbering } from '@/domain/backup/numbering';
+import type { Health, SnapshotNote } from '@/domain/backup/snapshot';
 import type { Language } from '@/domain/language';
 import { logError } from '@/platform/errors/log';
 
@@ -18,6 +20,15 @@ export interface DeviceNotes {
   /** Up to when the books are in a file made for outside the app. */
   backedUpAt?: number;
   folder?: BackupFolder;
+  /** By the snapshot's name. */
+  snapshots?: Record<string, SnapshotNote>;
+  /** Why the last daily snapshot was not taken, or not checked. */
+  snapshotTrouble?: 'storageFull' | 'snapshotFailed';
+  /** The live books, as their latest copy was found. */
+  health?: Health;
+  /** The faults that the user has been shown already. */
+  seenFaults?: string;
+  numbers?: KnownNumbering[];
   /** The language chosen in the books, for the screens that show before they are open. */
   language?: Language | null;
   /** The name of the camera last chosen for scanning. */
@@ -26,7 +37,8 @@ export interface DeviceNotes {
 
 const listeners = new Set<() => void>();
 
-// Losing a note costs a reminder at most, so neither reading nor writing may stop the app.
+// Losing a note costs no record: a snapshot is checked again, or a question is asked. So neither reading nor writing
+// may stop the app.
 
 export function readNotes(): DeviceNotes {
   try {

@@ -8,3 +8,7 @@ export function isStorageFull(error: unknown): boolean {
     /ENOSPC|No space left|enough space/i.test(String(error)) || Paths.availableDiskSpace < NEARLY_FULL_BYTES
   );
 }
+
+export async function freeBytes(): Promise<number> {
+  return Paths.availableDiskSpace;
+}

@@ -1,0 +1,75 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
+import { startOfMonth } from 'date-fns/startOfMonth';
+
+import { isSpare, type Snapshot } from './snapshot';
+
+/** How many snapshots of each kind are wanted, where there is room. */
+export const SNAPSHOTS_KEPT = { daily: 7, weekly: 4, monthly: 12, migration: 2, restore: 3, import: 2, damaged: 2 } as const;
+
+/** How much snapshots may take of the space that would be free without them. */
+export const SHARE_OF_FREE_SPACE = 1 / 4;
+
+const LONG_WEEKEND_DAYS = 4;
+
+/** A jump of the date may be a wrong clock, so only a small step forward is taken for a day that has passed. */
+function isNextWorkingDay(later: Snapshot, earlier: Snapshot): boolean {
+  const days = differenceInCalendarDays(later.at, earlier.at);
+  return days >= 1 && days <= LONG_WEEKEND_DAYS;
+}
+
+function lastDays(dailies: readonly Snapshot[]): Snapshot[] {
+  const kept: Snapshot[] = [];
+  let days = 0;
+  for (const snapshot of dailies.slice(0, 2 * SNAPSHOTS_KEPT.daily)) {
+    if (days === SNAPSHOTS_KEPT.daily) break;
+    const later = kept.at(-1);
+    if (!later || isNextWorkingDay(later, snapshot)) days++;
+    kept.push(snapshot);
+  }
+  return kept;
+}
+
+/** The first that was taken in each week or month, which stays the first as later ones come and go. */
+function firstOfEach(dailies: readonly Snapshot[], startOf: (at: number) => Date): Snapshot[] {
+  return [...new Map(dailies.map((snapshot) => [startOf(snapshot.at).getTime(), snapshot])).values()];
+}
+
+/** A list for each kind that is kept, with the most wanted first. */
+function wanted(snapshots: readonly Snapshot[]): Snapshot[][] {
+  const dailies = snapshots
+    .filter(({ reason, check }) => reason === 'daily' && check && !check.isDamaged)
+    .filter(({ check }, index, all) => index === 0 || check?.tip !== all[index + 1]?.check?.tip);
+  const days = lastDays(dailies);
+  // The middle one of the recent dates is right even while a few of them, or the clock, are wrong.
+  const lately = days.map(({ at }) => at).sort((a, b) => a - b)[days.length >> 1] ?? 0;
+  const nearest = (choices: Snapshot[], taken: Snapshot[], count: number): Snapshot[] =>
+    choices
+      .filter((snapshot) => !taken.includes(snapshot))
+      .sort((a, b) => Math.abs(a.at - lately) - Math.abs(b.at - lately))
+      .slice(0, count);
+  const weeks = nearest(firstOfEach(dailies, startOfISOWeek), days, SNAPSHOTS_KEPT.weekly);
+  const months = nearest(firstOfEach(dailies, startOfMonth), [...days, ...weeks], SNAPSHOTS_KEPT.monthly);
+  const others = (['migration', 'restore', 'import', 'damaged'] as const).map((kind) =>
+    snapshots.filter(({ reason }) => reason === kind).slice(0, SNAPSHOTS_KEPT[kind]),
+  );
+  return [days, weeks, months, ...others];
+}
+
+/**
+ * Of these snapshots, newest first, the ones to delete: those that are no longer wanted, and then the last of each
+ * kind until the rest fit their share. One goes only if another that stays holds all of its records.
+ */
+export function surplusSnapshots(snapshots: readonly Snapshot[], freeBytes: number): Snapshot[] {
+  const bytesOf = (some: readonly Snapshot[]): number => some.reduce((sum, { size }) => sum + size, 0);
+  const share = (freeBytes + bytesOf(snapshots)) * SHARE_OF_FREE_SPACE;
+  const places = new Map(wanted(snapshots).flatMap((kind) => kind.map((snapshot, place) => [snapshot, place])));
+  const placeOf = (snapshot: Snapshot): number => places.get(snapshot) ?? snapshots.length;
+
+  let kept = snapshots;
+  for (const snapshot of [...snapshots].sort((a, b) => placeOf(b) - placeOf(a) || a.serial - b.serial)) {
+    if (places.has(snapshot) && bytesOf(kept) <= share) break;
+    if (isSpare(snapshot, kept)) kept = kept.filter((other) => other !== snapshot);
+  }
+  return snapshots.filter((snapshot) => !kept.includes(snapshot));
+}

@@ -1,0 +1,20 @@
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
+
+import type { Staged } from '@/common/books/staging';
+import { listLostRows } from '@/data/backup/rescue';
+import { drizzleOver } from '@/data/books/books';
+import type { Health } from '@/domain/backup/snapshot';
+
+export const UNREADABLE: Health = { isDamaged: true, faults: 'unreadable' };
+
+/** What says which fault a finding is. Its figures are left out, since they move with each day's work. */
+const FAULT_FIELDS = ['code', 'recordId', 'itemId', 'table', 'first'];
+
+export async function healthOf({ connection, findings, isRescued }: Staged): Promise<Health> {
+  const faults = [...(await listLostRows(drizzleOver(connection))), ...findings];
+  return {
+    isDamaged: isRescued,
+    faults: faults.length === 0 ? '' : bytesToHex(sha256(utf8ToBytes(JSON.stringify(faults, FAULT_FIELDS)))),
+  };
+}

@@ -1,0 +1,67 @@
+import PQueue from 'p-queue';
+
+import { isFullStorage, refusalFor } from '@/common/books/failures';
+import { rememberNumbers } from '@/common/books/known-numbers';
+import { deleteSnapshot, inTurn, listSnapshots, takeSnapshot } from '@/common/books/snapshots';
+import { unlessDamaged } from '@/data/backup/backup-check';
+import { readNumbering } from '@/data/backup/numbering';
+import type { Books } from '@/data/books/books';
+import { surplusSnapshots } from '@/domain/backup/retention';
+import { isDailyDue, type Snapshot } from '@/domain/backup/snapshot';
+import { ok, type Refusal, type Result } from '@/domain/problem';
+import { copyToBackupFolder } from '@/platform/books/backup-folder';
+import { changeNotes, readNotes } from '@/platform/device/device-notes';
+import { freeBytes } from '@/platform/errors/free-space';
+
+import { checkSnapshot } from './check-snapshot';
+
+// A check is long, so it has a queue of its own, and no import or restore waits for it.
+const rounds = new PQueue({ concurrency: 1 });
+
+const failed = (error: unknown): Refusal => refusalFor(error, 'snapshotFailed');
+
+async function dropSurplus(): Promise<void> {
+  for (const { name } of surplusSnapshots(await listSnapshots(), await freeBytes())) await deleteSnapshot(name);
+}
+
+/** Only the newest snapshot tells how the live books are, and only if they have not been replaced since. */
+async function isOfLiveBooks({ name, reason }: Snapshot): Promise<boolean> {
+  return reason !== 'restore' && reason !== 'damaged' && (await listSnapshots())[0]?.name === name;
+}
+
+async function checkAndReport(snapshot: Snapshot): Promise<Result<void>> {
+  const checked = await checkSnapshot(snapshot);
+  if (!checked.ok) return checked;
+  const { isDamaged, faults } = checked.value;
+  await inTurn(async () => {
+    if (await isOfLiveBooks(snapshot)) changeNotes({ health: { isDamaged, faults } });
+  });
+  const newestDaily = (await inTurn(listSnapshots)).find(({ reason }) => reason === 'daily');
+  // A failure is noted with the folder, and shown from there.
+  if (snapshot.name === newestDaily?.name && !isDamaged) await copyToBackupFolder(snapshot);
+  return ok();
+}
+
+async function tend(books: Books, isAskedFor: boolean): Promise<Result<void>> {
+  const numbering = await unlessDamaged(books.read(readNumbering), null);
+  if (numbering) rememberNumbers(numbering);
+
+  // The device may have filled since the last round, which makes the snapshots' share smaller.
+  await inTurn(dropSurplus);
+  const isDue = isAskedFor || isDailyDue(await inTurn(listSnapshots), Date.now());
+  const results = isDue ? [await takeSnapshot(books, 'daily')] : [];
+  for (const snapshot of (await inTurn(listSnapshots)).reverse())
+    if (!snapshot.check) results.push(await checkAndReport(snapshot).catch(failed));
+  await inTurn(dropSurplus);
+  return results.find((result) => !result.ok) ?? ok();
+}
+
+/** Takes the day's snapshot if it is due, checks the new ones, drops the surplus, and notes what the user must hear. */
+export function tendSnapshots(books: Books, { takeOneNow = false } = {}): Promise<Result<void>> {
+  return rounds.add(async () => {
+    const tended = await tend(books, takeOneNow).catch(failed);
+    const snapshotTrouble = tended.ok ? undefined : isFullStorage(tended) ? 'storageFull' : 'snapshotFailed';
+    if (snapshotTrouble !== readNotes().snapshotTrouble) changeNotes({ snapshotTrouble });
+    return tended;
+  });
+}
