@@ -7,6 +7,7 @@ import { useDailySnapshot } from '@/features/backup/useDailySnapshot';
 import { locale } from '@/i18n/locale';
 import { t } from '@/i18n/t';
 import { claimStorage } from '@/platform/books/live-database';
+import { forgetPhotos } from '@/platform/camera/photos';
 import { logError } from '@/platform/errors/log';
 import { clearOutbox } from '@/platform/exchange/outbox';
 import { BooksProvider } from '@/ui/books/BooksProvider';
@@ -40,6 +41,7 @@ export function Startup({ children }: { children: ReactNode }): ReactNode {
   const [phase, setPhase] = useState<Phase>('opening');
   useEffect(() => {
     clearOutbox();
+    forgetPhotos();
     void open(setPhase);
   }, []);
 

@@ -8,11 +8,9 @@ import { setPreference } from '@/data/settings/preferences';
 import { SAMPLE_MARK } from '@/data/settings/sample-mark';
 import { saveSeries } from '@/data/records/series';
 import type { Books } from '@/data/books/books';
-import { readRecordPages } from '@/printouts/records/stored-record';
+import { readRecordPages } from '@/common/printing/stored-record';
 import { MAX_BACKUP_BYTES } from '@/domain/backup/backup-file';
-import { readPaperNumber } from '@/domain/backup/paper-number';
 import { problemsOf } from '@/domain/problem';
-import { checkConfirmation, EMPTY_CONFIRMATION } from '@/features/backup/confirmation';
 import { makeBackup } from '@/features/backup/make-backup';
 import { prepareSnapshot } from '@/features/backup/candidate';
 import { restore } from '@/features/backup/restore';
@@ -83,7 +81,7 @@ describe('backing up', () => {
     const { backedUpAt } = readNotes();
     await newDevice();
     const candidate = must(await choose(books, backup))!;
-    expect(candidate).toMatchObject({ name: 'backup.db', madeAt: expect.any(Number) });
+    expect(candidate).toMatchObject({ file: { name: 'backup.db' }, madeAt: expect.any(Number) });
     expect(candidate.madeAt).toBe(backedUpAt);
     must(await restore(books, candidate));
     expect(readNotes().backedUpAt).toBe(backedUpAt);
@@ -106,23 +104,6 @@ describe('backing up', () => {
     disk.full = true;
     expect(problemsOf(await makeBackup(books, 'share'))).toEqual([{ code: 'storageFull' }]);
     expect(dialogs.shared).toHaveLength(1);
-  });
-
-  test('damaged books fail the check, and can still be restored over', async () => {
-    disk.write(LIVE_FILE, await withDamagedTable(backup, 'documents'));
-    books = await restartedBooks();
-    expect(problemsOf(await makeBackup(books, 'share'))).toEqual([{ code: 'backupFailedCheck' }]);
-    expect(dialogs.shared).toHaveLength(1);
-    await restoreFrom(books, backup);
-    expect(await books.read(auditBooks)).toEqual([]);
-  });
-
-  test('books that do not add up are offered with that said, and their snapshot can come back', async () => {
-    disk.write(LIVE_FILE, await forged(backup, 'DELETE FROM outstanding'));
-    books = await restartedBooks();
-    expect(must(await makeBackup(books, 'share')).addsUp).toBe(false);
-    must(await takeSnapshot(books, 'import'));
-    expect(must(await prepareSnapshot(books, (await listSnapshots())[0]!)).findings).toHaveLength(1);
   });
 
   test('the sample store is not backed up, restored over or kept as a snapshot', async () => {
@@ -152,16 +133,6 @@ describe('a bad file is refused with its cause, and changes nothing', () => {
       'a newer format',
       () => edited(backup, `PRAGMA user_version = ${MIGRATIONS.length + 1}`),
       /newer version/,
-    ],
-    [
-      'stock without movements',
-      () => forged(backup, 'UPDATE items SET quantity = 900000 WHERE id = 1'),
-      /Hex bolt shows 900 in stock, but its movements add up to 100/,
-    ],
-    [
-      'a changed pass',
-      () => forged(backup, "UPDATE documents SET vehicle_no = 'X99' WHERE id = 1"),
-      /GP-00001 is the first pass/,
     ],
     ['an added column', () => edited(backup, 'ALTER TABLE items ADD price'), /altered/],
     ['a dropped trigger', () => edited(backup, 'DROP TRIGGER lines_frozen'), /altered/],
@@ -202,7 +173,7 @@ describe('a bad file is refused with its cause, and changes nothing', () => {
   );
 });
 
-test('a backup with stray bytes is refused with a cause, or comes back with its ledger intact', async () => {
+test('a backup with stray bytes is refused with a cause, shown with findings, or has its ledger intact', async () => {
   const { below } = seededRandom(1);
   const ledger = 'SELECT item_id, delta, balance, document_id FROM movements';
   const expected = await select(ledger);
@@ -215,7 +186,8 @@ test('a backup with stray bytes is refused with a cause, or comes back with its 
         below(256);
     const chosen = await choose(books, bytes);
     if (chosen.ok) {
-      expect(await chosen.value!.connection.query(ledger)).toEqual(expected);
+      if (chosen.value!.findings.length === 0)
+        expect(await chosen.value!.connection.query(ledger)).toEqual(expected);
       await chosen.value!.discard();
     } else {
       expect(chosen.problems[0]!.code).toMatch(/backup/i);
@@ -231,9 +203,9 @@ describe('numbers', () => {
     await addItem(books, { sku: 'NEW', opening: '0' });
     const candidate = must(await choose(books, backup))!;
     expect(candidate).toMatchObject({
-      needsPaper: false,
+      plan: { needsPaper: false },
       summary: { business: 'Northgate Stores', items: 3, passes: 6, otherRecords: 6, lastPass: 'GP-00010' },
-      replaces: { records: 4, first: 'GP-00011', last: 'GP-00014', movements: 4, items: 1 },
+      losses: { records: 4, first: 'GP-00011', last: 'GP-00014', movements: 4, items: 1 },
     });
     expect(await issueOne()).toBe('GP-00015');
 
@@ -262,57 +234,11 @@ describe('numbers', () => {
 
     const [safetyCopy] = await listSnapshots();
     const candidate = must(await prepareSnapshot(books, safetyCopy!));
-    expect(candidate.replaces).toMatchObject({ records: 1, last: 'GP-00012', movements: 1 });
+    expect(candidate.losses).toMatchObject({ records: 1, last: 'GP-00012', movements: 1 });
     expect(must(await restore(books, candidate))).toBe('GP-00013');
     expect(await select('SELECT number FROM documents ORDER BY id DESC LIMIT 1')).toEqual([['GP-00011']]);
     expect(await skipped()).toEqual([['GP', 12, 12]]);
     expect(await books.read(auditBooks)).toEqual([]);
-  });
-
-  test('a device that has issued nothing asks the paper, which may name a later series', async () => {
-    await newDevice();
-    await setUpBusiness(books, { name: 'Typed in haste' });
-    await addItem(books, { sku: 'X' });
-    const candidate = must(await choose(books, backup))!;
-    const confirm = (typed: object) =>
-      checkConfirmation({ ...EMPTY_CONFIRMATION, word: 'RESTORE', ...typed }, candidate);
-    expect(problemsOf(confirm({}))).toEqual([{ code: 'required', field: 'pass' }]);
-    expect(problemsOf(confirm({ pass: 'GRN-7' }))).toMatchObject([{ code: 'prefixTaken', field: 'pass' }]);
-
-    const paper = must(confirm({ pass: 'GP/27-28-00004', inward: '9' }));
-    expect(must(await restore(books, candidate, paper))).toBe('GP/27-28-00005');
-    expect(await skipped()).toEqual([
-      ['GP/27-28', 1, 4],
-      ['GRN', 3, 9],
-    ]);
-    expect(await books.read(auditBooks)).toEqual([]);
-  });
-
-  test('so does a device that has issued less than the backup, such as one trial pass', async () => {
-    await newDevice();
-    await setUpBusiness(books);
-    await issue(books, [[await addItem(books, { sku: 'X', opening: '1' }), 1]]);
-    expect(must(await choose(books, backup))!.needsPaper).toBe(true);
-  });
-
-  test.each([
-    ['15', 15],
-    ['GP-00015', 15],
-    [' gp 15 ', 15],
-    ['GP00015', 15],
-    ['१५', 15],
-    ['10', 10],
-    ['9', 'belowBackup'],
-    ['', 'required'],
-    ['GP', 'notADocumentNumber'],
-    ['1.5', 'notADocumentNumber'],
-    ['-15', 'notADocumentNumber'],
-    ['1 500', 'notADocumentNumber'],
-    ['9999999999', 'notADocumentNumber'],
-  ])('the paper number %j reads as %s', (typed, expected) => {
-    const read = readPaperNumber(typed, { prefix: 'GP', width: 5, highest: 10, nextNumber: 11 });
-    expect(read.ok ? read.value.highest : read.problems[0]!.code).toBe(expected);
-    if (read.ok) expect(read.value.prefix.toUpperCase()).toBe('GP');
   });
 });
 

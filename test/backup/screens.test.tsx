@@ -3,14 +3,22 @@ import { AppState, Platform } from 'react-native';
 
 import { listSnapshots, takeSnapshot } from '@/common/books/snapshots';
 
+import { tendSnapshots } from '@/features/backup/tend-snapshots';
+import { APP_LANGUAGE } from '@/data/settings/language';
+import { setPreference } from '@/data/settings/preferences';
+import { applyLanguage } from '@/common/language/app-language';
+import { enterCount } from '@/data/counts/counts';
+import { saveDraft } from '@/data/records/drafts';
+
 import { dialogs } from '../fakes/dialogs';
 import { disk, OUTSIDE } from '../fakes/disk';
 import { closeAllDatabases } from '../fakes/native-sqlite';
 import { pickers } from '../fakes/pickers';
 import { launch, openDeviceBooks, press, see, type, wipeDevice } from '../support/app';
-import { addItem, issue, must, setUpBusiness } from '../support/books';
+import { addItem, issue, must, passValues, setUpBusiness } from '../support/books';
 import { keepEveryKind } from './every-kind';
-import { backUp, LIVE_FILE, restartedBooks } from './support';
+import { paperNumbers } from './paper-numbers';
+import { backUp, LIVE_FILE, restartedBooks, restoreSnapshot } from './support';
 
 const DAY = 86_400_000;
 const REMINDER = /a week without a backup/;
@@ -23,7 +31,11 @@ async function openSetting(name: string) {
   await press(name);
 }
 
-async function storeWithSnapshot() {
+async function typePaperNumbers(lastPass: string) {
+  for (const [label, last] of paperNumbers(lastPass)) await type(label, last);
+}
+
+async function booksWithSnapshot() {
   const books = await restartedBooks();
   const { bolt } = await keepEveryKind(books);
   must(await takeSnapshot(books, 'daily'));
@@ -48,10 +60,10 @@ test('first run: a backup is shown, and restored once the paper number and the w
   await see('Northgate Stores');
   await type('Last pass number on paper', '7');
   await press('Restore');
-  await see(/already reaches GP-00010/);
+  await see(/GP-00010 has been issued already/);
   await see('Type RESTORE to go on.');
 
-  await type('Last pass number on paper', 'GP-00015');
+  await typePaperNumbers('GP-00015');
   await type('Type RESTORE to confirm', 'RESTORE');
   await press('Restore');
   await see('Restored. The next pass is GP-00016.');
@@ -59,10 +71,10 @@ test('first run: a backup is shown, and restored once the paper number and the w
 });
 
 test('a snapshot says what will be lost before it is restored', async () => {
-  await storeWithSnapshot();
+  await booksWithSnapshot();
   await openSetting('Restore');
   await press(/Daily/);
-  await see(/1 document here is not in the backup: GP-00011/);
+  await see(/1 record here is not in the backup: GP-00011/);
   expect(screen.queryByLabelText('Last pass number on paper')).toBeNull();
   await type('Type RESTORE to confirm', 'RESTORE');
   await press('Restore');
@@ -70,8 +82,62 @@ test('a snapshot says what will be lost before it is restored', async () => {
   expect(await listSnapshots()).toMatchObject([{ reason: 'restore' }, { reason: 'daily' }]);
 });
 
+test('what will be lost includes drafts, and counts that have gone further', async () => {
+  const books = await booksWithSnapshot();
+  const { header, lines } = passValues([[1, 2]]);
+  must(
+    await books.write(saveDraft, {
+      token: 'later',
+      kind: 'pass',
+      content: { header, lines: [...lines], atItems: true },
+    }),
+  );
+  must(await books.write(enterCount, { countId: 2, itemId: 1, counted: '90' }));
+  await openSetting('Restore');
+  await press(/Daily/);
+  await see('1 draft here is not in the backup.');
+  await see('1 open count here is not in the backup, or has gone further.');
+});
+
+test('the only copy of a pass is marked, read without restoring it, and deleted only after a warning', async () => {
+  const books = await booksWithSnapshot();
+  await restoreSnapshot(books, (await listSnapshots())[0]!);
+  must(await tendSnapshots(books));
+  const live = disk.read(LIVE_FILE);
+  await openSetting('Restore');
+  expect(await see('Has records found nowhere else')).toHaveLength(1);
+  await press(/Safety copy.*Up to GP-00011.*nowhere else/);
+  await press('Records in this copy');
+  await see('GP-00011');
+  await press('Back');
+  await press('Export the file');
+  await waitFor(() => expect(dialogs.shared).toHaveLength(1));
+  await press('Delete');
+  await see(/They will be gone for good/);
+  expect(await listSnapshots()).toHaveLength(2);
+  await press('Delete');
+  await see('Bring back your books');
+  expect(await listSnapshots()).toMatchObject([{ reason: 'daily' }]);
+  expect(Buffer.compare(disk.read(LIVE_FILE), live)).toBe(0);
+});
+
+test('recovery speaks the language that was chosen in the books', async () => {
+  const books = await booksWithSnapshot();
+  must(await books.write(setPreference<string | null>, { preference: APP_LANGUAGE, value: 'es' }));
+  await launch();
+  await see('Ajustes');
+  await screen.unmount();
+  await applyLanguage(null);
+  closeAllDatabases();
+  disk.write(LIVE_FILE, disk.read(LIVE_FILE).fill(0, 0, 4096));
+  await launch();
+  await see(/El archivo que los contiene está dañado/);
+  await screen.unmount();
+  await applyLanguage(null);
+});
+
 test('Check books says that sound books add up, and names what does not', async () => {
-  const books = await storeWithSnapshot();
+  const books = await booksWithSnapshot();
   await openSetting('Check books');
   await see('The books add up');
 
@@ -137,7 +203,7 @@ test('on Android, choosing a folder makes the first copy at once', async () => {
 describe('recovery', () => {
   let damaged: Uint8Array;
   beforeEach(async () => {
-    await storeWithSnapshot();
+    await booksWithSnapshot();
     closeAllDatabases();
     damaged = disk.read(LIVE_FILE).fill(0, 0, 4096);
     disk.write(LIVE_FILE, damaged);
@@ -151,7 +217,7 @@ describe('recovery', () => {
     expect(Buffer.compare(dialogs.shared[0]!.bytes, damaged)).toBe(0);
 
     await press(/Daily/);
-    await type('Last pass number on paper', '11');
+    await typePaperNumbers('11');
     await type('Type RESTORE to confirm', 'RESTORE');
     await press('Restore');
     await see('Restored. The next pass is GP-00012.');

@@ -1,9 +1,16 @@
 import { MIGRATIONS } from '@/data/books/migration-list';
-import type { UsedCounter } from '@/data/backup/restore';
+import { listSnapshots } from '@/common/books/snapshots';
+import type { Snapshot } from '@/domain/backup/snapshot';
+import { checkConfirmation } from '@/features/backup/confirmation';
 import { Books } from '@/data/books/books';
 import { makeBackup } from '@/features/backup/make-backup';
 import { openBooks } from '@/common/books/open-books';
-import { preparePickedFile, type RestoreTarget } from '@/features/backup/candidate';
+import {
+  preparePickedFile,
+  prepareSnapshot,
+  type Candidate,
+  type RestoreTarget,
+} from '@/features/backup/candidate';
 import { restore } from '@/features/backup/restore';
 import { connectTo } from '@/platform/books/database';
 import { deserializeDatabaseAsync } from 'expo-sqlite';
@@ -38,11 +45,41 @@ export function choose(target: RestoreTarget, bytes: Uint8Array, size?: number) 
   return preparePickedFile(target);
 }
 
-export async function restoreFrom(target: RestoreTarget, bytes: Uint8Array, paper: UsedCounter[] = []) {
-  const candidate = must(await choose(target, bytes))!;
+/** Gives the number of the next pass. */
+export async function restoreCandidate(
+  target: RestoreTarget,
+  candidate: Candidate,
+  typed?: Record<string, string>,
+) {
+  const { plan } = candidate;
+  const paper = typed && must(checkConfirmation({ ...typed, word: 'RESTORE' }, plan.inUse, plan));
   const next = must(await restore(target, candidate, paper));
   await candidate.discard();
   return next;
+}
+
+export async function restoreFrom(target: RestoreTarget, bytes: Uint8Array) {
+  return restoreCandidate(target, must(await choose(target, bytes))!);
+}
+
+export async function restoreSnapshot(target: RestoreTarget, snapshot: Snapshot) {
+  return restoreCandidate(target, must(await prepareSnapshot(target, snapshot)));
+}
+
+/** Newest first. */
+export async function snapshotsOf(reason: string) {
+  return (await listSnapshots()).filter((snapshot) => snapshot.reason === reason);
+}
+
+const PAGE = 4096;
+
+/** The file with zeros in the first page of a table that holds this text. */
+export function withZeroedPage(bytes: Uint8Array, text: string) {
+  const TABLE_LEAF = 13;
+  for (let start = PAGE; start < bytes.length; start += PAGE)
+    if (bytes[start] === TABLE_LEAF && Buffer.from(bytes.subarray(start, start + PAGE)).includes(text))
+      return bytes.slice().fill(0, start, start + PAGE);
+  throw new Error(`No page holds ${text}`);
 }
 
 /** The file after another program has run this SQL on it. */

@@ -4,7 +4,13 @@ import { unlessDamaged } from '@/data/backup/backup-check';
 import type { Db, Books } from '@/data/books/books';
 import { currentLetterhead } from '@/data/settings/business';
 import { isSampleStore } from '@/data/settings/sample-mark';
-import { nextSnapshot, readSnapshots, type Snapshot, type SnapshotNote, type SnapshotReason } from '@/domain/backup/snapshot';
+import {
+  nextSnapshot,
+  readSnapshots,
+  type Snapshot,
+  type SnapshotNote,
+  type SnapshotReason,
+} from '@/domain/backup/snapshot';
 import { ok, refuse, type Result } from '@/domain/problem';
 import type { Lender } from '@/platform/books/database-file';
 import { liveFileSize } from '@/platform/books/live-database';

@@ -61,7 +61,11 @@ function checkPages(file: DatabaseFile): Promise<Result<void>> {
   }).catch(refusalOfFile);
 }
 
-async function checkBooks(file: DatabaseFile, connection: OpenCopy, options: AuditOptions): Promise<Result<Staged>> {
+async function checkBooks(
+  file: DatabaseFile,
+  connection: OpenCopy,
+  options: AuditOptions,
+): Promise<Result<Staged>> {
   await migrate(connection, MIGRATIONS);
   if (!(await hasSoundValues(connection))) return refuse({ code: 'backupAltered' });
   const db = drizzleOver(connection);
@@ -70,14 +74,23 @@ async function checkBooks(file: DatabaseFile, connection: OpenCopy, options: Aud
   return ok({ file, connection, summary, findings: await auditBooks(db, options), isRescued: false });
 }
 
-async function examine(file: DatabaseFile, connection: OpenCopy, format: number, options: AuditOptions): Promise<Result<Staged>> {
-  if (!(await withEmptyBooks(format, (empty) => hasSameSchema(connection, empty)))) return refuse({ code: 'backupAltered' });
+async function examine(
+  file: DatabaseFile,
+  connection: OpenCopy,
+  format: number,
+  options: AuditOptions,
+): Promise<Result<Staged>> {
+  if (!(await withEmptyBooks(format, (empty) => hasSameSchema(connection, empty))))
+    return refuse({ code: 'backupAltered' });
   await tuneConnection(connection);
   // The two long checks run side by side, each on its own connection. A migration writes, so it has to wait.
   const checkingPages = checkPages(file);
   const pagesFirst = format < MIGRATIONS.length ? await checkingPages : ok();
   if (!pagesFirst.ok) return pagesFirst;
-  const [pages, books] = await Promise.all([checkingPages, checkBooks(file, connection, options).catch(refusalOfFile)]);
+  const [pages, books] = await Promise.all([
+    checkingPages,
+    checkBooks(file, connection, options).catch(refusalOfFile),
+  ]);
   return pages.ok ? books : pages;
 }
 
@@ -97,7 +110,11 @@ export async function stage(file: DatabaseFile, options: AuditOptions = {}): Pro
   return staged;
 }
 
-async function rescue(damaged: DatabaseFile, rescued: DatabaseFile, options: AuditOptions): Promise<Result<Staged>> {
+async function rescue(
+  damaged: DatabaseFile,
+  rescued: DatabaseFile,
+  options: AuditOptions,
+): Promise<Result<Staged>> {
   const format = await formatOf(damaged);
   if (!format.ok) return format;
   await rescued.edit(async (to) => {

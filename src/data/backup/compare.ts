@@ -85,7 +85,9 @@ export async function holdsTip(db: Db, tip: string): Promise<boolean> {
   const rows = JSON.parse(tip) as unknown[][];
   for (const [table, columns] of Object.entries(IDENTITY)) {
     const row = rows.shift() ?? [];
-    const [own = []] = await db.values(sql`SELECT ${sql.raw(`${columns} FROM ${table}`)} WHERE id = ${row[0] ?? 0}`);
+    const [own = []] = await db.values(
+      sql`SELECT ${sql.raw(`${columns} FROM ${table}`)} WHERE id = ${row[0] ?? 0}`,
+    );
     if (String(own) !== String(row)) return false;
   }
   return true;

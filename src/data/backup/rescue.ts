@@ -32,8 +32,16 @@ async function keyPastDamage(read: RowReader, damaged: number): Promise<number |
 }
 
 /** Gives the places at which rows were lost. */
-async function rescueTable(from: Connection, to: Connection, table: string, hasRowid: boolean): Promise<string[]> {
-  const columns = (await to.query('SELECT name, pk FROM pragma_table_info(?)', [table])) as [string, number][];
+async function rescueTable(
+  from: Connection,
+  to: Connection,
+  table: string,
+  hasRowid: boolean,
+): Promise<string[]> {
+  const columns = (await to.query('SELECT name, pk FROM pragma_table_info(?)', [table])) as [
+    string,
+    number,
+  ][];
   const names = columns.map(([name]) => `"${name}"`);
   // Without a rowid, a table is stored in the order of its primary key, whose first column is a number here.
   const key = hasRowid ? 'rowid' : names[columns.findIndex(([, place]) => place === 1)];
@@ -50,7 +58,9 @@ async function rescueTable(from: Connection, to: Connection, table: string, hasR
     if (rows) {
       const last: number | undefined = rows.at(-1)?.[0];
       if (last === undefined) break;
-      await to.exec(`INSERT OR IGNORE INTO "${table}" (${names.join()}) VALUES (${rows.map(([, row]) => row).join('),(')})`);
+      await to.exec(
+        `INSERT OR IGNORE INTO "${table}" (${names.join()}) VALUES (${rows.map(([, row]) => row).join('),(')})`,
+      );
       // Damage can put keys out of order, so the position never moves back.
       if (last > start) [start, skip] = [last, rows.filter(([each]) => each === last).length];
       else skip += rows.length;

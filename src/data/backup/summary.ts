@@ -20,7 +20,13 @@ export async function summariseBooks(db: Db): Promise<BooksSummary | null> {
   const numbering = await readNumbering(db);
   if (!numbering) return null;
   const isPass = eq(records.kind, 'pass');
-  const lastPass = await db.select({ number: records.number }).from(records).where(isPass).orderBy(desc(records.id)).limit(1).get();
+  const lastPass = await db
+    .select({ number: records.number })
+    .from(records)
+    .where(isPass)
+    .orderBy(desc(records.id))
+    .limit(1)
+    .get();
   const passes = await db.$count(records, isPass);
   return {
     ...numbering,

@@ -48,7 +48,11 @@ export function raisedTo(series: readonly Counter[], others: readonly Counter[])
   for (const other of others) {
     const own = byKey.get(other.key) ?? { ...other, current: false, highest: 0 };
     if (other.highest > own.highest)
-      byKey.set(own.key, { ...own, highest: other.highest, nextNumber: Math.max(own.nextNumber, other.highest + 1) });
+      byKey.set(own.key, {
+        ...own,
+        highest: other.highest,
+        nextNumber: Math.max(own.nextNumber, other.highest + 1),
+      });
   }
   return [...byKey.values()];
 }
@@ -72,20 +76,28 @@ function byKind(some: readonly Counter[], all: readonly Counter[]): Counter[] {
 }
 
 export function currentCounters(series: readonly Counter[]): Counter[] {
-  return byKind(series.filter(({ current }) => current), series);
+  return byKind(
+    series.filter(({ current }) => current),
+    series,
+  );
 }
 
 /** How a backup goes on numbering, given what this device knows of the books that it has held. */
 export function planNumbering(backup: Numbering, known: readonly KnownNumbering[]): NumberingPlan {
   const related = known.filter((books) => isSameBusiness(books, backup));
   const here = related.find(({ origin }) => origin === backup.origin);
-  const isAhead = here !== undefined && backup.series.every(({ key, highest }) => highest <= highestIn(here.series, key));
+  const isAhead =
+    here !== undefined && backup.series.every(({ key, highest }) => highest <= highestIn(here.series, key));
 
-  const raised = raisedTo(backup.series, related.flatMap((books) => books.series));
+  const raised = raisedTo(
+    backup.series,
+    related.flatMap((books) => books.series),
+  );
   const series = (here?.series ?? [])
     .filter(({ current, key, highest }) => current && (isAhead || highest > highestIn(backup.series, key)))
     .reduce(goingOnWith, raised);
-  const wasCurrent = (key: string): boolean => backup.series.some((counter) => counter.key === key && counter.current);
+  const wasCurrent = (key: string): boolean =>
+    backup.series.some((counter) => counter.key === key && counter.current);
   const inUse = series.filter(({ current, key }) => current || (!isAhead && wasCurrent(key)));
   return { series, inUse: byKind(inUse, series), needsPaper: !(isAhead && here.isComplete) };
 }
@@ -93,5 +105,8 @@ export function planNumbering(backup: Numbering, known: readonly KnownNumbering[
 /** What a device knows once it has seen these counters, the latest books first. No counter is ever lowered. */
 export function withNumbering(known: readonly KnownNumbering[], seen: KnownNumbering): KnownNumbering[] {
   const before = known.find(({ origin }) => origin === seen.origin);
-  return [{ ...seen, series: raisedTo(seen.series, before?.series ?? []) }, ...known.filter((books) => books !== before)];
+  return [
+    { ...seen, series: raisedTo(seen.series, before?.series ?? []) },
+    ...known.filter((books) => books !== before),
+  ];
 }

@@ -15,9 +15,14 @@ export function readPaperNumber(typed: string, counter: Counter): Result<Counter
   const [text, prefix] = [looseKey(typed), looseKey(counter.prefix)];
   if (text === '') return refuse({ code: 'required' });
   const hasPrefix = /\D/.test(text) && text.startsWith(prefix);
-  const last = checkWholeNumber(hasPrefix ? text.slice(prefix.length).replace(/^[ -]+/, '') : text, 0, MAX_SEQUENCE - 1);
+  const last = checkWholeNumber(
+    hasPrefix ? text.slice(prefix.length).replace(/^[ -]+/, '') : text,
+    0,
+    MAX_SEQUENCE - 1,
+  );
   if (!last.ok) return refuse({ code: 'notALastNumber', prefix: counter.prefix });
-  if (last.value < counter.highest) return refuse({ code: 'belowKnownNumber', last: recordNumber(counter, counter.highest) });
+  if (last.value < counter.highest)
+    return refuse({ code: 'belowKnownNumber', last: recordNumber(counter, counter.highest) });
   return ok({ ...counter, highest: last.value, nextNumber: Math.max(counter.nextNumber, last.value + 1) });
 }
 
@@ -34,7 +39,9 @@ export function readNewSeries(
   const known = [...asked, ...series.filter(({ highest }) => highest > 0)].find(
     (counter) => letters(counter.prefix) === letters(prefix),
   );
-  if (known && known.kind !== kind) return refuse({ code: 'prefixTaken', prefix: known.prefix, field: 'prefix' });
-  if (known && asked.includes(known)) return refuse({ code: 'prefixListed', prefix: known.prefix, field: 'prefix' });
+  if (known && known.kind !== kind)
+    return refuse({ code: 'prefixTaken', prefix: known.prefix, field: 'prefix' });
+  if (known && asked.includes(known))
+    return refuse({ code: 'prefixListed', prefix: known.prefix, field: 'prefix' });
   return ok({ ...(known ?? { ...checked.value, kind, key: uniqueKey(prefix), highest: 0 }), current: true });
 }

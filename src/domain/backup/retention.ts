@@ -5,7 +5,15 @@ import { startOfMonth } from 'date-fns/startOfMonth';
 import { isSpare, type Snapshot } from './snapshot';
 
 /** How many snapshots of each kind are wanted, where there is room. */
-export const SNAPSHOTS_KEPT = { daily: 7, weekly: 4, monthly: 12, migration: 2, restore: 3, import: 2, damaged: 2 } as const;
+export const SNAPSHOTS_KEPT = {
+  daily: 7,
+  weekly: 4,
+  monthly: 12,
+  migration: 2,
+  restore: 3,
+  import: 2,
+  damaged: 2,
+} as const;
 
 /** How much snapshots may take of the space that would be free without them. */
 export const SHARE_OF_FREE_SPACE = 1 / 4;
@@ -35,8 +43,7 @@ function firstOfEach(dailies: readonly Snapshot[], startOf: (at: number) => Date
   return [...new Map(dailies.map((snapshot) => [startOf(snapshot.at).getTime(), snapshot])).values()];
 }
 
-/** A list for each kind that is kept, with the most wanted first. */
-function wanted(snapshots: readonly Snapshot[]): Snapshot[][] {
+function wanted(snapshots: readonly Snapshot[]): Snapshot[] {
   const dailies = snapshots
     .filter(({ reason, check }) => reason === 'daily' && check && !check.isDamaged)
     .filter(({ check }, index, all) => index === 0 || check?.tip !== all[index + 1]?.check?.tip);
@@ -50,25 +57,27 @@ function wanted(snapshots: readonly Snapshot[]): Snapshot[][] {
       .slice(0, count);
   const weeks = nearest(firstOfEach(dailies, startOfISOWeek), days, SNAPSHOTS_KEPT.weekly);
   const months = nearest(firstOfEach(dailies, startOfMonth), [...days, ...weeks], SNAPSHOTS_KEPT.monthly);
-  const others = (['migration', 'restore', 'import', 'damaged'] as const).map((kind) =>
+  const others = (['migration', 'restore', 'import', 'damaged'] as const).flatMap((kind) =>
     snapshots.filter(({ reason }) => reason === kind).slice(0, SNAPSHOTS_KEPT[kind]),
   );
-  return [days, weeks, months, ...others];
+  return [...days, ...weeks, ...months, ...others];
 }
 
 /**
- * Of these snapshots, newest first, the ones to delete: those that are no longer wanted, and then the last of each
- * kind until the rest fit their share. One goes only if another that stays holds all of its records.
+ * Of these snapshots, newest first, the ones to delete: those that are no longer wanted, and then the oldest,
+ * until the rest fit their share. One goes only if another that stays holds all of its records.
  */
 export function surplusSnapshots(snapshots: readonly Snapshot[], freeBytes: number): Snapshot[] {
   const bytesOf = (some: readonly Snapshot[]): number => some.reduce((sum, { size }) => sum + size, 0);
   const share = (freeBytes + bytesOf(snapshots)) * SHARE_OF_FREE_SPACE;
-  const places = new Map(wanted(snapshots).flatMap((kind) => kind.map((snapshot, place) => [snapshot, place])));
-  const placeOf = (snapshot: Snapshot): number => places.get(snapshot) ?? snapshots.length;
+  const isWanted = new Set(wanted(snapshots));
+  const firstToGo = [...snapshots].sort(
+    (a, b) => Number(isWanted.has(a)) - Number(isWanted.has(b)) || a.serial - b.serial,
+  );
 
   let kept = snapshots;
-  for (const snapshot of [...snapshots].sort((a, b) => placeOf(b) - placeOf(a) || a.serial - b.serial)) {
-    if (places.has(snapshot) && bytesOf(kept) <= share) break;
+  for (const snapshot of firstToGo) {
+    if (isWanted.has(snapshot) && bytesOf(kept) <= share) break;
     if (isSpare(snapshot, kept)) kept = kept.filter((other) => other !== snapshot);
   }
   return snapshots.filter((snapshot) => !kept.includes(snapshot));

@@ -43,17 +43,31 @@ export interface Snapshot extends SnapshotFile, SnapshotNote {
 const NAME = new RegExp(`^(\\d+)-(${REASONS.join('|')})-(\\d+)\\.db$`);
 
 /** The snapshots among these files, newest first. */
-export function readSnapshots(files: readonly SnapshotFile[], notes: Record<string, SnapshotNote> = {}): Snapshot[] {
+export function readSnapshots(
+  files: readonly SnapshotFile[],
+  notes: Record<string, SnapshotNote> = {},
+): Snapshot[] {
   return files
     .flatMap(({ name, size }) => {
       const [, serial, reason, at] = NAME.exec(name) ?? [];
       if (!reason) return [];
-      return { ...notes[name], name, size, serial: Number(serial), reason: reason as SnapshotReason, at: Number(at) };
+      return {
+        ...notes[name],
+        name,
+        size,
+        serial: Number(serial),
+        reason: reason as SnapshotReason,
+        at: Number(at),
+      };
     })
     .sort((a, b) => b.serial - a.serial);
 }
 
-export function nextSnapshot(taken: readonly Snapshot[], reason: SnapshotReason, at: number): Pick<Snapshot, 'name' | 'at'> {
+export function nextSnapshot(
+  taken: readonly Snapshot[],
+  reason: SnapshotReason,
+  at: number,
+): Pick<Snapshot, 'name' | 'at'> {
   return { name: `${(taken[0]?.serial ?? 0) + 1}-${reason}-${at}.db`, at };
 }
 

@@ -11,7 +11,12 @@ import { Banner } from '@/ui/layout/Banner';
 import { tendSnapshots } from './tend-snapshots';
 
 /** The gravest thing that the daily snapshot has found. */
-export function warningIn({ health, seenFaults, snapshotTrouble, folder }: DeviceNotes): 'damaged' | 'disagrees' | 'folder' | DeviceNotes['snapshotTrouble'] {
+export function warningIn({
+  health,
+  seenFaults,
+  snapshotTrouble,
+  folder,
+}: DeviceNotes): 'damaged' | 'disagrees' | 'folder' | DeviceNotes['snapshotTrouble'] {
   if (health?.isDamaged) return 'damaged';
   if (health?.faults && health.faults !== seenFaults) return 'disagrees';
   return snapshotTrouble ?? (folder?.failed ? 'folder' : undefined);

@@ -17,7 +17,13 @@ import { Findings } from './Findings';
 
 const timeOf = (at: number | null): string | null => (at === null ? null : formatDateTime(at));
 
-export function WhatItHolds({ candidate, children }: { candidate: Candidate; children: ReactNode }): ReactElement {
+export function WhatItHolds({
+  candidate,
+  children,
+}: {
+  candidate: Candidate;
+  children: ReactNode;
+}): ReactElement {
   const { summary, source, findings, isRescued } = candidate;
   return (
     <Section title={t('backup.confirm.holds')}>
@@ -57,9 +63,16 @@ function OtherBusiness({ books: { business, series } }: { books: Numbering }): R
   return numbers ? <Banner text={t('backup.confirm.otherBusiness', { business, numbers })} /> : null;
 }
 
-export function WhatIsLost({ candidate: { replaces, losses, summary } }: { candidate: Candidate }): ReactElement | null {
+export function WhatIsLost({
+  candidate: { replaces, losses, summary },
+}: {
+  candidate: Candidate;
+}): ReactElement | null {
   if (!replaces) return null;
-  const sentences = [t('backup.confirm.replaces', { business: replaces.business }), ...(losses ? lossesInWords(losses) : [])];
+  const sentences = [
+    t('backup.confirm.replaces', { business: replaces.business }),
+    ...(losses ? lossesInWords(losses) : []),
+  ];
   return (
     <Section title={t('backup.confirm.lost')}>
       {sentences.map((sentence) => (

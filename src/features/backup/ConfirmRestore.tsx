@@ -20,7 +20,14 @@ import { Facts, Muted } from '@/ui/text';
 
 import type { Candidate, RestoreTarget } from './candidate';
 import { WhatIsLost, WhatItHolds } from './CandidateFacts';
-import { checkConfirmation, CONFIRMING_WORD, paperField, readPaper, withPaper, type Confirmation } from './confirmation';
+import {
+  checkConfirmation,
+  CONFIRMING_WORD,
+  paperField,
+  readPaper,
+  withPaper,
+  type Confirmation,
+} from './confirmation';
 import { CopyRecords } from './CopyRecords';
 import { PaperNumbers } from './PaperNumbers';
 import { restore } from './restore';
@@ -40,7 +47,10 @@ function largeJumpsInWords(asked: readonly Counter[], paper: readonly Counter[])
     .flatMap(({ key, highest }) => {
       const answer = paper.find((counter) => counter.key === key);
       if (!answer || answer.highest - highest <= LARGE_JUMP) return [];
-      return t('backup.paper.jump', { last: recordNumber(answer, answer.highest), skipped: answer.highest - highest });
+      return t('backup.paper.jump', {
+        last: recordNumber(answer, answer.highest),
+        skipped: answer.highest - highest,
+      });
     })
     .join('\n\n');
 }
@@ -48,7 +58,12 @@ function largeJumpsInWords(asked: readonly Counter[], paper: readonly Counter[])
 function NextNumbers({ series }: { series: readonly Counter[] }): ReactElement {
   return (
     <Section title={t('backup.paper.next')}>
-      <Facts facts={currentCounters(series).map((counter) => [t(`common.kind.${counter.kind}`), recordNumber(counter, counter.nextNumber)])} />
+      <Facts
+        facts={currentCounters(series).map((counter) => [
+          t(`common.kind.${counter.kind}`),
+          recordNumber(counter, counter.nextNumber),
+        ])}
+      />
     </Section>
   );
 }
@@ -59,11 +74,15 @@ export function ConfirmRestore({ target, candidate, onBack, onRestored, children
   const [showing, setShowing] = useState<'records' | 'jumps' | 'leaving'>();
   const agreedJumps = useRef('');
   const form = useForm<Confirmation, string>({
-    initialValues: { word: '', ...Object.fromEntries(plan.inUse.map((counter) => [paperField(counter), ''])) },
+    initialValues: {
+      word: '',
+      ...Object.fromEntries(plan.inUse.map((counter) => [paperField(counter), ''])),
+    },
     submit: async (values) => {
       const paper = checkConfirmation(values, asked, plan);
       if (!paper.ok) return paper;
-      if (['', agreedJumps.current].includes(largeJumpsInWords(asked, paper.value))) return restore(target, candidate, paper.value);
+      if (['', agreedJumps.current].includes(largeJumpsInWords(asked, paper.value)))
+        return restore(target, candidate, paper.value);
       setShowing('jumps');
       return refuse();
     },
@@ -79,7 +98,8 @@ export function ConfirmRestore({ target, candidate, onBack, onRestored, children
   useBackSteps(1, goBack);
 
   const subtitle = typeof source === 'object' ? t(`backup.snapshots.${source.reason}`) : candidate.file.name;
-  if (showing === 'records') return <CopyRecords connection={candidate.connection} subtitle={subtitle} onBack={close} />;
+  if (showing === 'records')
+    return <CopyRecords connection={candidate.connection} subtitle={subtitle} onBack={close} />;
 
   const { paper } = readPaper(form.values, asked, plan);
   const jumps = largeJumpsInWords(asked, paper);
@@ -108,13 +128,25 @@ export function ConfirmRestore({ target, candidate, onBack, onRestored, children
               <Problems problems={form.problems} />
             </View>
           )}
-          <Button grow kind="main" label={t('backup.restore')} busy={form.isSubmitting} onPress={form.submit} />
+          <Button
+            grow
+            kind="main"
+            label={t('backup.restore')}
+            busy={form.isSubmitting}
+            onPress={form.submit}
+          />
         </>
       }
     >
       <WhatItHolds candidate={candidate}>
         {summary.passes + summary.otherRecords > 0 && (
-          <Button kind="tonal" icon="book-open-outline" label={t('backup.confirm.records')} disabled={form.isSubmitting} onPress={() => setShowing('records')} />
+          <Button
+            kind="tonal"
+            icon="book-open-outline"
+            label={t('backup.confirm.records')}
+            disabled={form.isSubmitting}
+            onPress={() => setShowing('records')}
+          />
         )}
         {children}
       </WhatItHolds>
@@ -125,7 +157,10 @@ export function ConfirmRestore({ target, candidate, onBack, onRestored, children
           {paperNumbers}
         </Section>
       ) : (
-        <Folded label={t('backup.paper.elsewhere')} open={asked.some((counter) => form.values[paperField(counter)] || !plan.inUse.includes(counter))}>
+        <Folded
+          label={t('backup.paper.elsewhere')}
+          open={asked.some((counter) => form.values[paperField(counter)] || !plan.inUse.includes(counter))}
+        >
           {paperNumbers}
         </Folded>
       )}
@@ -152,7 +187,15 @@ export function ConfirmRestore({ target, candidate, onBack, onRestored, children
         />
       )}
       {showing === 'leaving' && (
-        <ConfirmDialog danger title={t('common.leave.title')} body={t('common.leave.body')} confirm={t('common.leave.discard')} dismiss={t('common.leave.stay')} onConfirm={onBack} onClose={close} />
+        <ConfirmDialog
+          danger
+          title={t('common.leave.title')}
+          body={t('common.leave.body')}
+          confirm={t('common.leave.discard')}
+          dismiss={t('common.leave.stay')}
+          onConfirm={onBack}
+          onClose={close}
+        />
       )}
     </Screen>
   );

@@ -64,7 +64,9 @@ function Register({ subtitle, onBack }: Props): ReactElement {
 
 /** The register of a backup or snapshot, to be read without restoring it. */
 export function CopyRecords({ connection, ...props }: Props & { connection: Connection }): ReactElement {
-  const [books] = useState(() => new Books(connection, { now: () => Date.now(), decimalMark: () => locale().decimalMark }));
+  const [books] = useState(
+    () => new Books(connection, { now: () => Date.now(), decimalMark: () => locale().decimalMark }),
+  );
   return (
     <BooksProvider books={books}>
       <Register {...props} />

@@ -20,7 +20,9 @@ export function Findings({ findings }: { findings: readonly string[] }): ReactEl
   return (
     <>
       {lines.slice(0, SHOWN_AT_FIRST)}
-      {lines.length > SHOWN_AT_FIRST && <Folded label={t('backup.confirm.allFindings')}>{lines.slice(SHOWN_AT_FIRST)}</Folded>}
+      {lines.length > SHOWN_AT_FIRST && (
+        <Folded label={t('backup.confirm.allFindings')}>{lines.slice(SHOWN_AT_FIRST)}</Folded>
+      )}
     </>
   );
 }

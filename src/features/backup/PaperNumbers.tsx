@@ -39,7 +39,15 @@ function LastNumberField({ counter, field, label, required, onRemove }: FieldPro
         <View style={styles.prefix}>
           <Figure>{isolated(`${counter.prefix}-`)}</Figure>
         </View>
-        <TextField hideLabel label={label} required={required} hint={hintFor(counter, required)} inputMode="numeric" style={styles.number} {...field} />
+        <TextField
+          hideLabel
+          label={label}
+          required={required}
+          hint={hintFor(counter, required)}
+          inputMode="numeric"
+          style={styles.number}
+          {...field}
+        />
         {onRemove && <IconButton icon="close" label={t('common.remove')} onPress={onRemove} />}
       </View>
     </View>
@@ -74,7 +82,9 @@ export function PaperNumbers({ plan, questions, onAdd, onRemove }: Props): React
         />
       ))}
       <Button icon="plus" label={t('backup.paper.newPrefix')} onPress={() => setAdding(true)} />
-      {adding && <NewSeriesDialog series={plan.series} asked={asked} onAdd={onAdd} onClose={() => setAdding(false)} />}
+      {adding && (
+        <NewSeriesDialog series={plan.series} asked={asked} onAdd={onAdd} onClose={() => setAdding(false)} />
+      )}
     </>
   );
 }

@@ -10,7 +10,13 @@ import { Progress } from '@/ui/layout/states';
 import { useNotify } from '@/ui/overlays/Notices';
 import { space } from '@/ui/theme';
 
-import { preparePickedFile, prepareRescue, prepareSnapshot, type Candidate, type RestoreTarget } from './candidate';
+import {
+  preparePickedFile,
+  prepareRescue,
+  prepareSnapshot,
+  type Candidate,
+  type RestoreTarget,
+} from './candidate';
 import { ConfirmRestore } from './ConfirmRestore';
 import type { ListedSnapshot } from './listed-snapshots';
 import { SnapshotActions } from './SnapshotActions';
@@ -46,7 +52,11 @@ export function RestoreFlow({ title, target, onRestored, children, after }: Prop
       notify(t('backup.confirm.done', { number }));
       onRestored();
     };
-    return <ConfirmRestore target={target} candidate={candidate} onBack={clear} onRestored={finish}>{snapshotActions}</ConfirmRestore>;
+    return (
+      <ConfirmRestore target={target} candidate={candidate} onBack={clear} onRestored={finish}>
+        {snapshotActions}
+      </ConfirmRestore>
+    );
   }
   const open = (job: Parameters<typeof start>[0], chosen?: ListedSnapshot): void => {
     setSnapshot(chosen);
@@ -71,12 +81,19 @@ export function RestoreFlow({ title, target, onRestored, children, after }: Prop
           {target && health?.isDamaged ? (
             <View style={styles.head}>
               <Banner tone="red" text={t('backup.choose.damaged')} />
-              <Button kind="tonal" label={t('backup.choose.rescue')} onPress={() => open((options) => prepareRescue(target, options))} />
+              <Button
+                kind="tonal"
+                label={t('backup.choose.rescue')}
+                onPress={() => open((options) => prepareRescue(target, options))}
+              />
             </View>
           ) : (
             <View>{children}</View>
           )}
-          <SnapshotList target={target} onChoose={(chosen) => open((options) => prepareSnapshot(target, chosen, options), chosen)} />
+          <SnapshotList
+            target={target}
+            onChoose={(chosen) => open((options) => prepareSnapshot(target, chosen, options), chosen)}
+          />
           {after}
         </>
       )}

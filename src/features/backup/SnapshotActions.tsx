@@ -14,7 +14,13 @@ import { ConfirmDialog } from '@/ui/overlays/ConfirmDialog';
 
 import type { ListedSnapshot } from './listed-snapshots';
 
-export function SnapshotActions({ snapshot, onDeleted }: { snapshot: ListedSnapshot; onDeleted(): void }): ReactElement {
+export function SnapshotActions({
+  snapshot,
+  onDeleted,
+}: {
+  snapshot: ListedSnapshot;
+  onDeleted(): void;
+}): ReactElement {
   const [asking, setAsking] = useState(false);
   const exportFile = useAction(() =>
     copyOfSnapshot(snapshot.name, backupFileName('snapshot', snapshot.at)).then(
@@ -28,7 +34,12 @@ export function SnapshotActions({ snapshot, onDeleted }: { snapshot: ListedSnaps
   });
   return (
     <ButtonRow>
-      <Button grow label={t('backup.recovery.exportSound')} busy={exportFile.busy} onPress={() => void exportFile.run()} />
+      <Button
+        grow
+        label={t('backup.recovery.exportSound')}
+        busy={exportFile.busy}
+        onPress={() => void exportFile.run()}
+      />
       <Button grow kind="danger" label={t('common.delete')} onPress={() => setAsking(true)} />
       {asking && (
         <ConfirmDialog

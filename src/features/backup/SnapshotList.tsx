@@ -19,10 +19,17 @@ function SnapshotRow({ snapshot, onPress }: { snapshot: ListedSnapshot; onPress(
   const { at, reason, check, records } = snapshot;
   const upTo = check?.lastPass && t('backup.snapshots.upTo', { number: check.lastPass });
   return (
-    <Row icon="history" title={formatDateTime(at)} detail={inOneLine(t(`backup.snapshots.${reason}`), upTo)} onPress={onPress}>
+    <Row
+      icon="history"
+      title={formatDateTime(at)}
+      detail={inOneLine(t(`backup.snapshots.${reason}`), upTo)}
+      onPress={onPress}
+    >
       {(check?.isDamaged || records === 'onlyHere') && (
         <ButtonRow>
-          {check?.isDamaged && <Tag tone="red" icon="alert-octagon" label={t('backup.snapshots.isDamaged')} />}
+          {check?.isDamaged && (
+            <Tag tone="red" icon="alert-octagon" label={t('backup.snapshots.isDamaged')} />
+          )}
           {records === 'onlyHere' && <Tag tone="info" icon="lock" label={t('backup.snapshots.onlyHere')} />}
         </ButtonRow>
       )}

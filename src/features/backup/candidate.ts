@@ -39,7 +39,10 @@ export interface Candidate extends Staged {
 /** How the books would go on numbering if they took the place of `live` now. */
 export function planFor(backup: Numbering, source: Source, live: Numbering | null): NumberingPlan {
   // Books that left this device may have gone on elsewhere, unless it is its own copy that brings them back.
-  const known = knownNumbers().map((books) => ({ ...books, isComplete: books.isComplete && source !== 'file' }));
+  const known = knownNumbers().map((books) => ({
+    ...books,
+    isComplete: books.isComplete && source !== 'file',
+  }));
   return planNumbering(backup, live ? withNumbering(known, { ...live, isComplete: true }) : known);
 }
 
@@ -53,7 +56,10 @@ async function compare(target: RestoreTarget, staged: Staged, source: Source): P
     ...staged,
     summary,
     source,
-    madeAt: typeof source === 'object' ? source.at : ((await readBackupDate(db)) ?? timeInFileName(staged.file.name)),
+    madeAt:
+      typeof source === 'object'
+        ? source.at
+        : ((await readBackupDate(db)) ?? timeInFileName(staged.file.name)),
     replaces,
     losses: target && replaces && (await unlessDamaged(target.read(lossesFrom, db), null)),
     plan: planFor(summary, source, replaces),
@@ -61,7 +67,12 @@ async function compare(target: RestoreTarget, staged: Staged, source: Source): P
   });
 }
 
-async function prepare(target: RestoreTarget, file: DatabaseFile, source: Source, options: AuditOptions): Promise<Result<Candidate>> {
+async function prepare(
+  target: RestoreTarget,
+  file: DatabaseFile,
+  source: Source,
+  options: AuditOptions,
+): Promise<Result<Candidate>> {
   const staged = await (source === 'file' ? stage : stageOwnCopy)(file, options);
   if (!staged.ok) {
     file.discard();
@@ -73,13 +84,20 @@ async function prepare(target: RestoreTarget, file: DatabaseFile, source: Source
 }
 
 /** Null means that the user cancelled the picker. */
-export async function preparePickedFile(target: RestoreTarget, options: AuditOptions = {}): Promise<Result<Candidate | null>> {
+export async function preparePickedFile(
+  target: RestoreTarget,
+  options: AuditOptions = {},
+): Promise<Result<Candidate | null>> {
   const picked = await pickDatabaseFile({ maxBytes: MAX_BACKUP_BYTES });
   if (!picked.ok) return picked;
   return picked.value ? prepare(target, picked.value, 'file', options) : ok(null);
 }
 
-export function prepareSnapshot(target: RestoreTarget, snapshot: Snapshot, options: AuditOptions = {}): Promise<Result<Candidate>> {
+export function prepareSnapshot(
+  target: RestoreTarget,
+  snapshot: Snapshot,
+  options: AuditOptions = {},
+): Promise<Result<Candidate>> {
   return copyOfSnapshot(snapshot.name).then((file) => prepare(target, file, snapshot, options), refusalFor);
 }
 

@@ -34,14 +34,17 @@ async function compareReadable(staged: Staged, others: readonly Snapshot[]): Pro
     if (check?.tip && isAsSound(own, check) && (await holdsTip(db, check.tip))) held.push(other);
   }
   // After going back to an earlier day, the books are still within whatever holds that day's snapshot.
-  const holders = others.flatMap(({ check }) => (check?.tip === own.tip && isAsSound(check, own) ? check.heldBy : []));
+  const holders = others.flatMap(({ check }) =>
+    check?.tip === own.tip && isAsSound(check, own) ? check.heldBy : [],
+  );
   const heldBy = others.filter((other) => holders.includes(other.name) && !held.includes(other));
   return { check: { ...own, heldBy: heldBy.map(({ name }) => name) }, held };
 }
 
 /** Books that stay in use although no copy of them can be read would otherwise fill the device day by day. */
 function compareUnreadable({ serial, reason }: Snapshot, others: readonly Snapshot[]): Comparison {
-  const isDayBefore = (other: Snapshot): boolean => reason === 'daily' && other.reason === 'daily' && other.serial === serial - 1;
+  const isDayBefore = (other: Snapshot): boolean =>
+    reason === 'daily' && other.reason === 'daily' && other.serial === serial - 1;
   return {
     check: { ...UNREADABLE, tip: null, lastPass: null, heldBy: [] },
     held: others.filter((other) => isDayBefore(other) && other.check?.tip === null),
@@ -61,7 +64,9 @@ export async function checkSnapshot(snapshot: Snapshot): Promise<Result<Snapshot
     : compareUnreadable(snapshot, others);
   const notes: Record<string, SnapshotNote> = { [snapshot.name]: { check } };
   for (const { name, check: other } of held)
-    notes[name] = { check: other && { ...other, heldBy: [...stillKept(other.heldBy, others), snapshot.name] } };
+    notes[name] = {
+      check: other && { ...other, heldBy: [...stillKept(other.heldBy, others), snapshot.name] },
+    };
   noteSnapshots(notes);
   return ok(check);
 }

@@ -17,7 +17,11 @@ export function needsAnswer(counter: Counter, { needsPaper, inUse }: NumberingPl
 }
 
 /** The counters that the paper shows, and what is wrong with the other answers. */
-export function readPaper(values: Confirmation, asked: readonly Counter[], plan: NumberingPlan): { paper: Counter[]; problems: Problem[] } {
+export function readPaper(
+  values: Confirmation,
+  asked: readonly Counter[],
+  plan: NumberingPlan,
+): { paper: Counter[]; problems: Problem[] } {
   const paper: Counter[] = [];
   const problems: Problem[] = [];
   for (const counter of asked) {
@@ -37,7 +41,11 @@ export function withPaper({ series }: NumberingPlan, paper: readonly Counter[]):
 }
 
 /** Gives the counters that the paper shows. */
-export function checkConfirmation(values: Confirmation, asked: readonly Counter[], plan: NumberingPlan): Result<Counter[]> {
+export function checkConfirmation(
+  values: Confirmation,
+  asked: readonly Counter[],
+  plan: NumberingPlan,
+): Result<Counter[]> {
   const { paper, problems } = readPaper(values, asked, plan);
   if (uniqueKey(values.word ?? '') !== uniqueKey(CONFIRMING_WORD))
     problems.push({ code: 'restoreNotConfirmed', word: CONFIRMING_WORD, field: 'word' });

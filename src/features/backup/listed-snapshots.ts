@@ -11,18 +11,25 @@ export interface ListedSnapshot extends Snapshot {
   records: 'elsewhere' | 'onlyHere' | 'unknown';
 }
 
-async function whereRecordsAre(live: RestoreTarget, snapshot: Snapshot, all: readonly Snapshot[]): Promise<ListedSnapshot['records']> {
+async function whereRecordsAre(
+  live: RestoreTarget,
+  snapshot: Snapshot,
+  all: readonly Snapshot[],
+): Promise<ListedSnapshot['records']> {
   const { check, hasLostWork, hasLostRecords } = snapshot;
   if (hasLostWork) return 'onlyHere';
   if (isSpare(snapshot, all)) return 'elsewhere';
   if (!check?.tip) return hasLostRecords ? 'onlyHere' : 'unknown';
   const { health = check } = readNotes();
-  const isInLive = live && isAsSound(health, check) && (await unlessDamaged(live.read(holdsTip, check.tip), false));
+  const isInLive =
+    live && isAsSound(health, check) && (await unlessDamaged(live.read(holdsTip, check.tip), false));
   return isInLive ? 'elsewhere' : 'onlyHere';
 }
 
 /** Newest first. */
 export async function listedSnapshots(live: RestoreTarget): Promise<ListedSnapshot[]> {
   const all = await inTurn(listSnapshots);
-  return Promise.all(all.map(async (snapshot) => ({ ...snapshot, records: await whereRecordsAre(live, snapshot, all) })));
+  return Promise.all(
+    all.map(async (snapshot) => ({ ...snapshot, records: await whereRecordsAre(live, snapshot, all) })),
+  );
 }

@@ -24,7 +24,10 @@ export interface MadeBackup {
   state: BackupState;
 }
 
-async function check(copy: DatabaseFile, options: AuditOptions): Promise<Result<{ file: DatabaseFile; state: BackupState }>> {
+async function check(
+  copy: DatabaseFile,
+  options: AuditOptions,
+): Promise<Result<{ file: DatabaseFile; state: BackupState }>> {
   const staged = await stageOwnCopy(copy, options);
   if (!staged.ok && isDeviceFault(staged)) return staged;
   const health = staged.ok ? await healthOf(staged.value).finally(staged.value.connection.close) : UNREADABLE;
@@ -36,14 +39,21 @@ async function check(copy: DatabaseFile, options: AuditOptions): Promise<Result<
 }
 
 /** Copies the books, reads the copy back as Restore would, and offers it, whatever state they are in. */
-export async function makeBackup(books: Books, way: OfferWay, options: AuditOptions = {}): Promise<Result<MadeBackup>> {
+export async function makeBackup(
+  books: Books,
+  way: OfferWay,
+  options: AuditOptions = {},
+): Promise<Result<MadeBackup>> {
   const at = Date.now();
   let file: DatabaseFile | undefined;
   let isShared = false;
   try {
     if (await unlessDamaged(books.read(isSampleStore), false)) return refuse({ code: 'sampleNotKept' });
     file = await inTurn(() => copyOfLiveFile(backupFileName('backup', at), books));
-    await unlessDamaged(file.edit((copy) => dateBackup(drizzleOver(copy), at)), undefined);
+    await unlessDamaged(
+      file.edit((copy) => dateBackup(drizzleOver(copy), at)),
+      undefined,
+    );
     const checked = await check(file, options);
     if (!checked.ok) return checked;
     file = checked.value.file;

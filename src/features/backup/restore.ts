@@ -40,7 +40,11 @@ function takeUp(candidate: Candidate, live: Numbering | null, paper: readonly Co
 }
 
 /** The counters are read while the connection is held, so that a pass issued a moment ago counts too. */
-async function replaceOpenBooks(live: Connection, candidate: Candidate, paper: readonly Counter[]): Promise<Result<TakenUp>> {
+async function replaceOpenBooks(
+  live: Connection,
+  candidate: Candidate,
+  paper: readonly Counter[],
+): Promise<Result<TakenUp>> {
   const db = drizzleOver(live);
   if (await unlessDamaged(isSampleStore(db), false)) return refuse({ code: 'sampleNotKept' });
   const found = await unlessDamaged<Numbering | null | 'damaged'>(readNumbering(db), 'damaged');
@@ -59,7 +63,10 @@ async function replaceOpenBooks(live: Connection, candidate: Candidate, paper: r
 }
 
 /** If this stops half way, the next start comes back to recovery. */
-async function replaceUnopenedBooks(candidate: Candidate, paper: readonly Counter[]): Promise<Result<TakenUp>> {
+async function replaceUnopenedBooks(
+  candidate: Candidate,
+  paper: readonly Counter[],
+): Promise<Result<TakenUp>> {
   const takenUp = await takeUp(candidate, null, paper);
   const kept = await keepUnopenedFile();
   if (!kept.ok) return kept;
@@ -74,7 +81,11 @@ async function replaceUnopenedBooks(candidate: Candidate, paper: readonly Counte
   return write();
 }
 
-async function replaceBooks(target: RestoreTarget, candidate: Candidate, paper: readonly Counter[]): Promise<Result<string>> {
+async function replaceBooks(
+  target: RestoreTarget,
+  candidate: Candidate,
+  paper: readonly Counter[],
+): Promise<Result<string>> {
   const { faults } = await healthOf(candidate);
   const replaced = await (target
     ? target.replace((live) => replaceOpenBooks(live, candidate, paper))
@@ -85,11 +96,16 @@ async function replaceBooks(target: RestoreTarget, candidate: Candidate, paper: 
   rememberNumbers({ ...summary, series: replaced.value.series });
   changeNotes({ health: { isDamaged: false, faults }, seenFaults: faults });
   if (source === 'file') changeNotes({ backedUpAt: madeAt ?? summary.lastEntryAt ?? 0 });
-  else if (source !== 'live' && !isRescued) noteSnapshots({ [source.name]: { hasLostWork: false, hasLostRecords: false } });
+  else if (source !== 'live' && !isRescued)
+    noteSnapshots({ [source.name]: { hasLostWork: false, hasLostRecords: false } });
   return ok(replaced.value.nextPass);
 }
 
 /** Replaces everything or nothing, and gives the number of the next pass. */
-export function restore(target: RestoreTarget, candidate: Candidate, paper: readonly Counter[] = []): Promise<Result<string>> {
+export function restore(
+  target: RestoreTarget,
+  candidate: Candidate,
+  paper: readonly Counter[] = [],
+): Promise<Result<string>> {
   return inTurn(() => replaceBooks(target, candidate, paper).catch(refusalFor));
 }

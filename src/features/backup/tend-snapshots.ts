@@ -21,7 +21,8 @@ const rounds = new PQueue({ concurrency: 1 });
 const failed = (error: unknown): Refusal => refusalFor(error, 'snapshotFailed');
 
 async function dropSurplus(): Promise<void> {
-  for (const { name } of surplusSnapshots(await listSnapshots(), await freeBytes())) await deleteSnapshot(name);
+  for (const { name } of surplusSnapshots(await listSnapshots(), await freeBytes()))
+    await deleteSnapshot(name);
 }
 
 /** Only the newest snapshot tells how the live books are, and only if they have not been replaced since. */
