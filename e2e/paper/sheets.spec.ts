@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import { expect } from '@playwright/test';
 
 import { textWidth } from '@/printouts/layout/measure';
@@ -162,8 +163,12 @@ test('no word is wider in a real typeface than it was reckoned', async ({ page }
     '\ufdfd',
   ];
   const tooNarrow: string[] = [];
-  for (const face of ['Roboto', 'Noto Sans', 'Arial']) {
+  // Liberation Sans has the widths of Arial and Helvetica.
+  for (const face of ['Roboto', 'Noto Sans', 'Liberation Sans']) {
     for (const bold of [false, true]) {
+      // A browser puts another face in place of a missing one, and says nothing.
+      const installed = execFileSync('fc-list', [`${face}:style=${bold ? 'Bold' : 'Regular'}`]).toString();
+      expect(installed, `${face} is installed: see .ci/debian-packages`).not.toBe('');
       const font = `${bold ? 700 : 400} 100px "${face}", "Noto Sans", "Noto Sans Arabic"`;
       const widths = await page.evaluate(
         ({ font, words }) => {

@@ -1,11 +1,12 @@
 // Android runs no script in a page that it prints, so text is measured here. Each width is the most that a
-// character takes in Roboto, Helvetica and the Noto faces: a guess that is too wide only leaves a little white.
+// character takes in Roboto, Arial and the Noto faces: a guess that is too wide only leaves a little white.
 
 /** Widths in ems. The first class that holds a character decides. */
 const WIDTHS: readonly (readonly [characters: RegExp, width: number])[] = [
   [/[\u0300-\u036f\u064b-\u065f\u0670\u0900-\u0902\u093c\u0941-\u0948\u094d\u200c\u200d\ufe0f]/, 0],
   [/[\u061c\u200e\u200f\u2066-\u2069]/, 0],
-  [/[ ijl.,:;'!·\u00a0\u202f]/, 0.29],
+  [/[ ijl.,'·\u00a0\u202f]/, 0.29],
+  [/[:;!]/, 0.31],
   [/[frtI()[\]{}/\\`-]/, 0.42],
   [/[0-9aceksvxyzJL"]/, 0.58],
   [/[bdghnopquF]/, 0.62],
