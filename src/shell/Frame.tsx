@@ -6,6 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { useLanguage } from '@/common/language/app-language';
 import { rootViewProps } from '@/platform/device/direction';
+import { useDoubleTapGuard } from '@/platform/device/double-tap';
 import { Icon } from '@/ui/controls/Icon';
 import { Notices } from '@/ui/overlays/Notices';
 import { darkTheme, fittedTo, lightTheme } from '@/ui/theme';
@@ -17,12 +18,14 @@ export function Frame({ children }: { children: ReactNode }): ReactElement {
   const language = useLanguage();
   const colours = useColorScheme() === 'dark' ? darkTheme : lightTheme;
   const theme = useMemo(() => fittedTo(language, colours), [language, colours]);
+  const doubleTapGuard = useDoubleTapGuard();
   return (
     <SafeAreaProvider>
       <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
         <StatusBar style="light" />
         <View
           {...rootViewProps(language)}
+          {...doubleTapGuard}
           style={[styles.ground, { backgroundColor: theme.colors.background }]}
         >
           <Notices>{children}</Notices>

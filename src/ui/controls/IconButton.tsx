@@ -1,8 +1,9 @@
 import { createContext, useContext, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
+import { IconButton as PaperIconButton } from 'react-native-paper';
 
-import { Icon } from './Icon';
+import { expectAnotherTap } from '@/platform/device/taps';
+
 import { TARGET, useColors } from '../theme';
 
 /** Set inside the app bar, where icons take the bar's colour. */
@@ -13,31 +14,30 @@ interface Props {
   label: string;
   onPress(): void;
   disabled?: boolean;
+  /** For a stepper: every tap of a quick run counts, where a double tap otherwise counts once. */
+  repeats?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, disabled }: Props): ReactElement {
+export function IconButton({ icon, label, onPress, disabled, repeats }: Props): ReactElement {
   const colors = useColors();
   const color = useContext(OnBar) ? colors.onBar : colors.onSurfaceVariant;
   return (
-    <TouchableRipple
-      role="button"
-      aria-label={label}
-      borderless
+    <PaperIconButton
+      icon={icon}
+      iconColor={color}
+      accessibilityLabel={label}
       disabled={disabled}
-      onPress={onPress}
+      // It is full size already, and Paper's margin for the finger would reach over its neighbours.
+      hitSlop={0}
+      onPress={() => {
+        if (repeats) expectAnotherTap();
+        onPress();
+      }}
       style={styles.button}
-    >
-      <Icon name={icon} size={24} color={disabled ? colors.onSurfaceDisabled : color} />
-    </TouchableRipple>
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  button: {
-    width: TARGET,
-    height: TARGET,
-    borderRadius: TARGET / 2,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  button: { width: TARGET, height: TARGET, borderRadius: TARGET / 2, margin: 0 },
 });

@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Switch, Text } from 'react-native-paper';
 
+import { isSecondTap } from '@/platform/device/double-tap';
+
 import { Muted } from '../text';
 import { space, TARGET } from '../theme';
 
@@ -19,7 +21,14 @@ export function SwitchRow({ label, hint, value, onChange }: Props): ReactElement
         <Text variant="bodyLarge">{label}</Text>
         {hint ? <Muted variant="bodySmall">{hint}</Muted> : null}
       </Pressable>
-      <Switch accessibilityLabel={label} accessibilityHint={hint} value={value} onValueChange={onChange} />
+      <Switch
+        accessibilityLabel={label}
+        accessibilityHint={hint}
+        value={value}
+        onValueChange={(on) => {
+          if (!isSecondTap()) onChange(on);
+        }}
+      />
     </View>
   );
 }
