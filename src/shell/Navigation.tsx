@@ -26,6 +26,8 @@ import { stackScreens } from './screens';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<Routes>();
+// On iOS each screen of the stack decides the status bar's colour, whatever the `StatusBar` around it says.
+const SCREEN_OPTIONS = { headerShown: false, statusBarStyle: 'light' } as const;
 
 function useNavigationTheme(): Theme {
   const { dark, colors } = useTheme();
@@ -64,7 +66,7 @@ export function Navigation(): ReactElement {
           theme={theme}
           documentTitle={{ formatter: () => t('common.appName') }}
         >
-          <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
             {business ? (
               <Stack.Screen name="Home" component={Tabs} />
             ) : (

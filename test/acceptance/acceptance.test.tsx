@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { dialogs, readFile } from '../fakes/dialogs';
 import { disk, OUTSIDE } from '../fakes/disk';
+import { networkCalls } from '../fakes/network';
 import { pickers } from '../fakes/pickers';
 import { launch, openDeviceBooks, press, see, type, wipeDevice } from '../support/app';
 import { CHECKS, type Name, type User } from './checks';
@@ -20,8 +21,6 @@ const received = {
   Share: () => dialogs.shared.at(-1),
   'Export PDF': () => disk.list(FOLDER).map((name) => readFile(`${FOLDER}/${name.split('/').pop()}`))[0],
 };
-
-const network = jest.fn();
 
 const user: User = {
   async open(prepare, size) {
@@ -48,9 +47,8 @@ const user: User = {
     const { name, html, width, height } = received[button]()!;
     return { name, text: html, size: [width, height] };
   },
-  async goOffline() {
-    Object.assign(globalThis, { fetch: network, XMLHttpRequest: network, WebSocket: network });
-  },
+  // The fake device never has a network.
+  goOffline: async () => {},
   books: openDeviceBooks,
   equal: (actual, expected) => expect(actual).toEqual(expected),
 };
@@ -58,5 +56,14 @@ const user: User = {
 test.each(CHECKS)('acceptance check %s', async (_, check) => {
   await wipeDevice();
   await check(user);
-  expect(network).not.toHaveBeenCalled();
+  expect(networkCalls).toEqual([]);
+});
+
+test('a network call is seen with the app running, even if its failure is swallowed', async () => {
+  await wipeDevice();
+  await user.open();
+  await user.see('Business setup');
+  for (const call of [() => fetch('data:,'), () => new XMLHttpRequest(), () => new WebSocket('data:,')])
+    expect(call).toThrow('Network request failed');
+  expect(networkCalls.splice(0)).toEqual(['fetch data:,', 'XMLHttpRequest', 'WebSocket data:,']);
 });

@@ -27,7 +27,7 @@ export interface User {
   groundOf(text: Name): Promise<string>;
   expectSideBySide(start: Name, end: Name): Promise<void>;
   output(button: 'Export PDF' | 'Share' | 'Print'): Promise<Paper>;
-  /** From now on, any request beyond the app's own files fails the check. */
+  /** Cuts the device off. A request beyond the app's own files fails any check, with or without this. */
   goOffline(): Promise<void>;
   /** The books as they now stand on the device. Ask last. */
   books(): Promise<Books>;

@@ -1,6 +1,11 @@
 import { posix } from 'node:path';
+import { Platform } from 'react-native';
 import { CACHE, disk, OUTSIDE, pathOf, uriOf } from './disk';
 import { pickers } from './pickers';
+import { windows } from './windows';
+
+/** Where iOS puts its copy of a picked file. */
+export const INBOX = '/app/tmp/app.gatepass-Inbox';
 
 const coded = (code: string) => Object.assign(new Error(code), { code });
 const PDF_HEADER = '%PDF-1.4\n';
@@ -32,6 +37,8 @@ const fresh = () => ({
   /** `resolvesWithoutFile` is iOS's way of failing to save, and `neverAnswers` Android's of losing its view. */
   pdfOutcome: 'made' as 'made' | 'resolvesWithoutFile' | 'empty' | 'neverAnswers',
   hasShareTarget: true,
+  /** The user chooses where to share to, and then backs out of that. */
+  cancelsTarget: false,
   /** Dialogs stay open until this settles. */
   closed: Promise.resolve() as Promise<unknown>,
 });
@@ -53,6 +60,7 @@ export const expoPrint = {
     return { uri: uriOf(path), numberOfPages: 1 };
   },
   async printAsync({ uri }: { uri: string }) {
+    windows.showSheet();
     dialogs.printed.push(receive(uri));
     await dialogs.closed;
     if (dialogs.printOutcome === 'cancelled') throw coded('ERR_PRINT_INCOMPLETE');
@@ -65,6 +73,7 @@ export const expoSharing = {
   // Resolves whether the user sends the file or backs out.
   async shareAsync(uri: string, { mimeType }: { mimeType?: string } = {}) {
     if (!dialogs.hasShareTarget) throw coded('ERR_SHARING_FAILED');
+    windows.showSheet();
     dialogs.shared.push({ ...receive(uri), mimeType });
     await dialogs.closed;
   },
@@ -72,8 +81,11 @@ export const expoSharing = {
 
 export const textSharing = {
   async share({ message }: { message: string }) {
-    if (!dialogs.hasShareTarget) throw coded('E_UNABLE_TO_OPEN_DIALOG');
+    if (!dialogs.hasShareTarget && Platform.OS === 'android') throw coded('E_UNABLE_TO_OPEN_DIALOG');
+    windows.showSheet();
     dialogs.sharedTexts.push(message);
+    // RCTActionSheetManager calls back only if the sharing was completed, or no target was chosen.
+    if (dialogs.cancelsTarget && Platform.OS === 'ios') return new Promise<never>(() => {});
     return { action: 'sharedAction' };
   },
 };
@@ -82,9 +94,10 @@ const CANCELLED = { canceled: true, assets: null };
 
 export const expoDocumentPicker = {
   async getDocumentAsync() {
+    windows.showSheet();
     if (!pickers.file) return CANCELLED;
     const { name, bytes, size = bytes.length } = pickers.file;
-    const path = `${OUTSIDE}/picked-${filesMade++}`;
+    const path = `${Platform.OS === 'ios' ? INBOX : OUTSIDE}/picked-${filesMade++}`;
     const wasFull = disk.full;
     disk.full = false;
     disk.write(path, bytes);

@@ -1,13 +1,19 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
-import type { ModalProps } from 'react-native';
+import { Platform, type ModalProps } from 'react-native';
 
-/** Like iOS's, and unlike React Native's own stand-in, it reports when it has left the screen. */
-export default function Modal({ visible = true, onDismiss, children }: ModalProps) {
+import { windows } from './windows';
+
+/** Unlike React Native's own stand-in, it reports when it is shown, and on iOS when it has left the screen. */
+export default function Modal({ visible = true, onShow, onDismiss, children }: ModalProps) {
   const shown = useRef(false);
-  const dismissed = useEffectEvent(() => onDismiss?.());
+  const report = useEffectEvent(() => {
+    if (visible) onShow?.(undefined as never);
+    else if (shown.current && Platform.OS === 'ios') onDismiss?.();
+  });
   useEffect(() => {
-    if (shown.current && !visible) dismissed();
+    report();
     shown.current = visible;
+    return visible && Platform.OS === 'ios' ? windows.show() : undefined;
   }, [visible]);
   return visible ? children : null;
 }

@@ -4,6 +4,7 @@ import { addressOf, placeAt, treeAt } from './addresses';
 import { CACHE, disk, DOCUMENTS, pathOf, uriOf } from './disk';
 import { engine } from './engine';
 import { pickers } from './pickers';
+import { windows } from './windows';
 
 type Options = { overwrite?: boolean; intermediates?: boolean; idempotent?: boolean };
 type WriteOptions = { append?: boolean; encoding?: 'utf8' | 'base64' };
@@ -205,6 +206,7 @@ export default {
   },
   info: (uri: string) => ({ exists: disk.exists(uri), isDirectory: disk.isFolder(uri) }),
   async pickDirectoryAsync() {
+    windows.showSheet();
     if (!pickers.folder)
       throw coded('The picker was cancelled', {
         android: 'ERR_PICKER_CANCELLED',

@@ -5,7 +5,7 @@ import { pickLogo } from '@/platform/exchange/logo';
 import { clearOutbox, putInOutbox } from '@/platform/exchange/outbox';
 import { printHtml, savePdf, sharePdf } from '@/platform/exchange/print';
 import { shareFile, shareText } from '@/platform/exchange/share';
-import { dialogs, readFile } from '../fakes/dialogs';
+import { dialogs, INBOX, readFile } from '../fakes/dialogs';
 import { CACHE, disk, OUTSIDE } from '../fakes/disk';
 import { pickers } from '../fakes/pickers';
 
@@ -90,6 +90,7 @@ describe('sharing', () => {
   });
 
   test('a device with nothing to share to says so', async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
     dialogs.hasShareTarget = false;
     expect(await sharePdf(pass)).toEqual(refused('noShareTarget'));
     expect(await shareText('GP-00001')).toEqual(refused('noShareTarget'));
@@ -165,6 +166,23 @@ describe('picking a file', () => {
     expect(await pickFile({ maxBytes: 3 })).toEqual(done(null));
     pickers.file = { name: 'stock.csv', bytes: new Uint8Array([1, 2, 3]) };
     expect(await pickFile({ maxBytes: 3 })).toEqual(done(pickers.file));
+  });
+
+  test('the copy that iOS makes is removed, whether it is read or refused', async () => {
+    pickers.file = { name: 'stock.csv', bytes: new Uint8Array([1, 2, 3]) };
+    await pickFile({ maxBytes: 3 });
+    await pickFile({ maxBytes: 2 });
+    const stored = await pickStoredFile({ maxBytes: 3 });
+    expect(disk.isFolder(INBOX)).toBe(true);
+    expect(disk.list(INBOX)).toEqual([]);
+    expect(stored.ok && disk.read(stored.value!.uri)).toEqual(pickers.file.bytes);
+  });
+
+  test('the user’s own file, which Android hands over, stays', async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    pickers.file = { name: 'stock.csv', bytes: new Uint8Array([1, 2, 3]) };
+    await pickFile({ maxBytes: 3 });
+    expect(disk.list(OUTSIDE)).toHaveLength(1);
   });
 
   test.each([20_000_000, 20 * 2 ** 20])('one over a limit of %d is refused unread', async (maxBytes) => {

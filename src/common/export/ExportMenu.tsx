@@ -1,25 +1,28 @@
 import { useEffect, useRef, useState, type ComponentProps, type ReactElement } from 'react';
 
 import type { Watcher } from '@/domain/pace';
-import type { Problem, Result } from '@/domain/problem';
+import { ok, type Problem, type Result } from '@/domain/problem';
 import { t } from '@/i18n/t';
+import type { Delivery } from '@/platform/exchange/handover';
 import { shareFile } from '@/platform/exchange/share';
 import type { Table } from '@/spreadsheets/table';
 import type { TableFormat } from '@/spreadsheets/table-file';
 import { Button } from '@/ui/controls/Button';
-import { attempt } from '@/ui/hooks/useAction';
+import { attempt, useAction } from '@/ui/hooks/useAction';
 import { Problems } from '@/ui/layout/Banner';
 import { Progress } from '@/ui/layout/states';
 import { ActionMenu, type MenuChoice } from '@/ui/overlays/ActionMenu';
 import { Dialog } from '@/ui/overlays/Dialog';
+import { useNotify } from '@/ui/overlays/Notices';
+import { useDialogWindow } from '@/ui/overlays/useDialogWindow';
 
 interface Props {
   /** Of the file, without its extension, and of the sheet. */
   name: string;
   /** A function is called once a format has been chosen. */
   table: Table | (() => Table | Promise<Table>);
-  /** Adds "Export PDF", which this makes and hands over. */
-  pdf?: (watcher: Watcher) => Promise<Result<unknown>>;
+  /** Adds "Export PDF", which this makes. */
+  pdf?: (watcher: Watcher) => Promise<Result<Delivery>>;
   /** More choices after the formats. */
   extra?: readonly MenuChoice[];
   /** The button's name, where "Export" would not say of what. */
@@ -37,20 +40,29 @@ const TOO_LONG: readonly string[] = ['sheetTooLong', 'pdfTooLong', 'tooLongToPri
 
 /** An app-bar action that exports a table as CSV or XLSX, with progress and a way to stop. */
 export function ExportMenu({ name, table, pdf, extra = [], label, anchor }: Props): ReactElement {
-  const [job, setJob] = useState<Job | null>(null);
+  const [job, setJob] = useState<Job>({ rows: 0 });
+  const dialog = useDialogWindow();
+  const notify = useNotify();
   const running = useRef<AbortController | null>(null);
   useEffect(() => () => running.current?.abort(), []);
 
   function close(): void {
     running.current?.abort();
-    setJob(null);
+    dialog.close();
   }
+
+  const handOver = useAction(async (deliver: Delivery) => {
+    const sent = await deliver();
+    if (sent.ok && sent.value === 'saved') notify(t('printing.pdfSaved'));
+    return sent;
+  });
 
   async function start(format: TableFormat | NonNullable<Props['pdf']>): Promise<void> {
     running.current?.abort();
     const { signal } = (running.current = new AbortController());
     setJob({ rows: 0 });
-    const made = await attempt<unknown>(async () => {
+    dialog.open();
+    const made = await attempt<Delivery>(async () => {
       const source = typeof table === 'function' ? await table() : table;
       const onProgress = (rows: number): void => {
         if (!signal.aborted) setJob({ rows, rowCount: source.rowCount });
@@ -58,10 +70,11 @@ export function ExportMenu({ name, table, pdf, extra = [], label, anchor }: Prop
       if (typeof format === 'function') return format({ signal, onProgress });
       const { tableFile } = await import('@/spreadsheets/table-file');
       const file = await tableFile(source, { name, format, signal, onProgress });
-      // The dialog stays until the share sheet is done with: on iOS, closing it would take the sheet along.
-      return file.ok ? shareFile(file.value) : file;
+      return file.ok ? ok(() => shareFile(file.value)) : file;
     });
-    if (!signal.aborted) setJob(made.ok ? null : { rows: 0, problems: made.problems });
+    if (signal.aborted) return;
+    if (made.ok) dialog.closeThen(() => void handOver.run(made.value));
+    else setJob({ rows: 0, problems: made.problems });
   }
 
   const choices = [
@@ -70,7 +83,7 @@ export function ExportMenu({ name, table, pdf, extra = [], label, anchor }: Prop
     ...(pdf ? [{ label: t('exporting.pdf'), icon: 'file-pdf-box', onPress: () => void start(pdf) }] : []),
     ...extra,
   ];
-  const offersCsv = job?.problems?.some(({ code }) => TOO_LONG.includes(code));
+  const offersCsv = job.problems?.some(({ code }) => TOO_LONG.includes(code));
   return (
     <>
       <ActionMenu
@@ -79,30 +92,29 @@ export function ExportMenu({ name, table, pdf, extra = [], label, anchor }: Prop
         choices={choices}
         anchor={anchor}
       />
-      {job && (
-        <Dialog
-          title={name}
-          working
-          onClose={close}
-          actions={
-            <>
-              <Button grow label={t('common.cancel')} onPress={close} />
-              {offersCsv && (
-                <Button grow kind="main" label={t('exporting.csv')} onPress={() => void start('csv')} />
-              )}
-            </>
-          }
-        >
-          {job.problems ? (
-            <Problems problems={job.problems} />
-          ) : (
-            <Progress
-              label={t('exporting.progress', { count: job.rows })}
-              done={job.rowCount ? job.rows / job.rowCount : undefined}
-            />
-          )}
-        </Dialog>
-      )}
+      <Dialog
+        {...dialog.props}
+        title={name}
+        working
+        onClose={close}
+        actions={
+          <>
+            <Button grow label={t('common.cancel')} onPress={close} />
+            {offersCsv && (
+              <Button grow kind="main" label={t('exporting.csv')} onPress={() => void start('csv')} />
+            )}
+          </>
+        }
+      >
+        {job.problems ? (
+          <Problems problems={job.problems} />
+        ) : (
+          <Progress
+            label={t('exporting.progress', { count: job.rows })}
+            done={job.rowCount ? job.rows / job.rowCount : undefined}
+          />
+        )}
+      </Dialog>
     </>
   );
 }

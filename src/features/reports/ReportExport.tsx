@@ -9,11 +9,11 @@ import type { Result } from '@/domain/problem';
 import { inOneLine } from '@/i18n/bidi';
 import { printLanguage } from '@/i18n/languages';
 import { t } from '@/i18n/t';
-import { savePdf } from '@/platform/exchange/print';
+import type { Delivery } from '@/platform/exchange/handover';
+import { preparePdf } from '@/platform/exchange/print';
 import { getPrintContext } from '@/printouts/print-context';
 import { reportPages } from '@/printouts/report-pages';
 import { useBooks } from '@/ui/books/BooksProvider';
-import { useNotify } from '@/ui/overlays/Notices';
 
 import { REPORTS } from './definitions/catalogue';
 import { reportTable, type ReportName, type ReportTable } from './definitions/report';
@@ -26,14 +26,13 @@ interface Props {
 
 export function ReportExport({ name, args, scopeLabel }: Props): ReactElement {
   const books = useBooks();
-  const notify = useNotify();
   const { period } = args;
   const title = t(`reports.${name}.title`);
   const days = period ? new Set([period.from, period.to]) : [dayOf(new Date())];
   const fileName = [title, ...days].join(' ');
   const table = (): ReportTable => reportTable(REPORTS[name], books, { ...args, now: Date.now() });
 
-  async function exportPdf(watcher: Watcher): Promise<Result<unknown>> {
+  async function exportPdf(watcher: Watcher): Promise<Result<Delivery>> {
     const report = table();
     const dates = period ? t('common.dates.range', { ...period }) : t('common.dates.anyDate');
     const titles = {
@@ -47,9 +46,7 @@ export function ReportExport({ name, args, scopeLabel }: Props): ReactElement {
     // A report is for whoever reads the screen, so it takes the app's language, not that of printed passes.
     const context = { ...(await books.read(getPrintContext)), ...(await printLanguage(null)) };
     const pages = await reportPages(report, titles, context, watcher);
-    const saved = pages.ok ? await savePdf(pages.value) : pages;
-    if (saved.ok && saved.value === 'saved') notify(t('printing.pdfSaved'));
-    return saved;
+    return pages.ok ? preparePdf(pages.value) : pages;
   }
 
   return <ExportMenu name={fileName} table={table} pdf={exportPdf} />;

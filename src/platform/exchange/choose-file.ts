@@ -12,21 +12,32 @@ export interface PickedFile {
   bytes: Uint8Array;
 }
 
+interface Handling {
+  /** Gives the size of a file for which the picker gave none. */
+  measure?(file: DocumentPickerAsset): number;
+  /** Called once the file has been read or refused. */
+  release?(file: DocumentPickerAsset): void;
+}
+
 const openPicker = oneAtATime();
 
 /** Lets the user choose a file, and reads it only if it is within the limit. Null means cancelled. */
 export function chooseFile<T>(
   { maxBytes }: FileLimit,
   read: (file: DocumentPickerAsset) => Promise<T>,
-  measure: (file: DocumentPickerAsset) => number = () => 0,
+  { measure, release }: Handling = {},
 ): Promise<Result<T | null>> {
   return openPicker<T | null>('fileUnreadable', async () => {
     // Any type is offered, because phones mislabel CSV files and backups.
     const file = (await getDocumentAsync({ copyToCacheDirectory: false, base64: false })).assets?.[0];
     if (!file) return ok(null);
-    if ((file.size ?? measure(file)) > maxBytes)
-      return refuse({ code: 'pickedFileTooLarge', limitMb: Math.floor(maxBytes / bytesPerMb(maxBytes)) });
-    return ok(await read(file));
+    try {
+      if ((file.size ?? measure?.(file) ?? 0) > maxBytes)
+        return refuse({ code: 'pickedFileTooLarge', limitMb: Math.floor(maxBytes / bytesPerMb(maxBytes)) });
+      return ok(await read(file));
+    } finally {
+      release?.(file);
+    }
   });
 }
 

@@ -7,7 +7,7 @@ import { callDevice, oneAtATime } from '@/platform/errors/device-call';
 import { errorCode } from '@/platform/errors/device-errors';
 
 import { saveStoredFile } from './files';
-import type { Handover, PrintJob, StoredFile } from './handover';
+import type { Delivery, Handover, PrintJob, StoredFile } from './handover';
 import { outboxFile } from './outbox';
 import { shareStoredFile } from './share';
 
@@ -65,8 +65,14 @@ export async function sharePdf(job: PrintJob): Promise<Result<Handover>> {
   return pdf.ok ? shareStoredFile(pdf.value) : pdf;
 }
 
+/** `savePdf` in two steps, for a long PDF that is made behind a dialog: this makes it, and its result saves it. */
+export async function preparePdf(job: PrintJob): Promise<Result<Delivery>> {
+  const pdf = await makePdf(job);
+  return pdf.ok ? ok(() => saveStoredFile(pdf.value)) : pdf;
+}
+
 /** Asks for a folder and saves the PDF there. The browser opens its print dialog instead. */
 export async function savePdf(job: PrintJob): Promise<Result<Handover>> {
-  const pdf = await makePdf(job);
-  return pdf.ok ? saveStoredFile(pdf.value) : pdf;
+  const save = await preparePdf(job);
+  return save.ok ? save.value() : save;
 }

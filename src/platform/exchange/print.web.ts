@@ -2,7 +2,7 @@ import { ok, type Result } from '@/domain/problem';
 import { oneAtATime } from '@/platform/errors/device-call';
 
 import { safeFileName } from './file-name';
-import type { Handover, PrintJob } from './handover';
+import type { Delivery, Handover, PrintJob } from './handover';
 
 const openPrintDialog = oneAtATime();
 
@@ -28,6 +28,10 @@ export function printHtml({ html, width, height, name }: PrintJob): Promise<Resu
 }
 
 export { printHtml as savePdf, printHtml as sharePdf };
+
+export async function preparePdf(job: PrintJob): Promise<Result<Delivery>> {
+  return ok(() => printHtml(job));
+}
 
 function loadInFrame(html: string, title: string): Promise<Window> {
   lastFrame?.remove();

@@ -3,6 +3,7 @@ import { Platform, Share } from 'react-native';
 
 import { ok, refuse, type Result } from '@/domain/problem';
 import { callDevice, oneAtATime } from '@/platform/errors/device-call';
+import { logError } from '@/platform/errors/log';
 
 import type { Handover, OutgoingFile, StoredFile } from './handover';
 import { putInOutbox } from './outbox';
@@ -27,7 +28,10 @@ export async function shareFile(file: OutgoingFile): Promise<Result<Handover>> {
 /** Opens the share sheet. The browser copies the text instead. */
 export function shareText(message: string): Promise<Result<Handover>> {
   return openSheet<Handover>('noShareTarget', async () => {
-    await Share.share({ message });
+    const answer = Share.share({ message });
+    // iOS never answers if the user chooses a target and then backs out of it. Android answers as its sheet opens.
+    if (Platform.OS === 'ios') answer.catch(logError);
+    else await answer;
     return ok('offered');
   });
 }

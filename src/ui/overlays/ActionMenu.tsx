@@ -1,7 +1,7 @@
-import { useState, type ReactElement } from 'react';
-import { Platform } from 'react-native';
+import type { ReactElement } from 'react';
 
 import { Dialog } from './Dialog';
+import { useDialogWindow } from './useDialogWindow';
 import { Icon } from '../controls/Icon';
 import { IconButton } from '../controls/IconButton';
 import { Row } from '../layout/Row';
@@ -27,28 +27,11 @@ interface Props {
 /** A menu as a sheet: within the thumb's reach, with room for long words, and holding the keyboard's focus. */
 export function ActionMenu({ label, icon = 'dots-vertical', choices, anchor }: Props): ReactElement {
   const colors = useColors();
-  const [visible, setVisible] = useState(false);
-  const [chosen, setChosen] = useState<MenuChoice | null>(null);
-  const open = (): void => {
-    setChosen(null);
-    setVisible(true);
-  };
-  const choose = (choice: MenuChoice): void => {
-    setVisible(false);
-    // iOS cannot show a share sheet or another dialog until this one has gone.
-    if (Platform.OS === 'ios') setChosen(choice);
-    else choice.onPress();
-  };
+  const { props, open, close, closeThen } = useDialogWindow();
   return (
     <>
       {anchor ? anchor(open) : <IconButton icon={icon} label={label} onPress={open} />}
-      <Dialog
-        title={label}
-        visible={visible}
-        flush
-        onClose={() => setVisible(false)}
-        onGone={chosen?.onPress}
-      >
+      <Dialog {...props} title={label} flush onClose={close}>
         {choices.map((choice, index) => (
           <Row
             key={index}
@@ -57,7 +40,7 @@ export function ActionMenu({ label, icon = 'dots-vertical', choices, anchor }: P
             icon={choice.icon}
             selected={choice.selected}
             end={choice.selected && <Icon name="check" color={colors.primary} />}
-            onPress={() => choose(choice)}
+            onPress={() => closeThen(choice.onPress)}
           />
         ))}
       </Dialog>

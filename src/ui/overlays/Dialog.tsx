@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,9 +7,8 @@ import { t } from '@/i18n/t';
 
 import { NoticeShelf } from './NoticeShelf';
 import { Overlay, type OverlayProps } from './Overlay';
-import { Button } from '../controls/Button';
+import { useDiscardQuestion } from './useDiscardQuestion';
 import { IconButton } from '../controls/IconButton';
-import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useSqueezed } from '../hooks/useCramped';
 import { AboveKeyboard } from '../layout/AboveKeyboard';
 import { useRail } from '../layout/breakpoints';
@@ -29,24 +28,11 @@ interface Props extends OverlayProps {
 }
 
 /** A sheet at the foot of a phone, and a box in the middle of a tablet. It scrolls, and stays above the keyboard. */
-export function Dialog({ visible, onGone, ...props }: Props): ReactElement {
-  const [closing, setClosing] = useState(false);
-  const asking = closing && props.sticky;
-  const onClose = (): void => (props.sticky ? setClosing(!closing) : props.onClose());
-  const question = t('common.leave.title');
-  useAnnouncement(asking ? question : undefined);
-  const answers = asking && (
-    <>
-      <Text variant="titleMedium" role="alert" style={styles.question}>
-        {question}
-      </Text>
-      <Button grow label={t('common.leave.stay')} onPress={() => setClosing(false)} />
-      <Button grow kind="danger" label={t('common.leave.discard')} onPress={props.onClose} />
-    </>
-  );
+export function Dialog({ visible, onShown, onGone, ...props }: Props): ReactElement {
+  const { requestClose, question } = useDiscardQuestion(props.sticky ?? false, props.onClose);
   return (
-    <Overlay title={props.title} visible={visible} onGone={onGone} onClose={onClose}>
-      <Sheet {...props} actions={answers || props.actions} onClose={onClose} />
+    <Overlay title={props.title} visible={visible} onShown={onShown} onGone={onGone} onClose={requestClose}>
+      <Sheet {...props} actions={question ?? props.actions} onClose={requestClose} />
     </Overlay>
   );
 }
@@ -99,6 +85,5 @@ const styles = StyleSheet.create({
   gone: { display: 'none' },
   title: { flex: 1, paddingVertical: space.sm },
   body: { paddingTop: 0, paddingBottom: space.sm, gap: space.md },
-  question: { width: '100%' },
   actions: { paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: space.md },
 });

@@ -35,15 +35,17 @@ const ANDROID_FOCUS_MS = 100;
 export interface OverlayProps {
   title: string;
   onClose(): void;
-  /** Most overlays are simply mounted while they are open. */
+  /** Most overlays are simply mounted while they are open. The others take these three from `useDialogWindow`. */
   visible?: boolean;
+  onShown?: () => void;
   /** Called on iOS once an overlay that is no longer `visible` has left the screen. */
   onGone?: () => void;
   children?: ReactNode;
 }
 
 /** A window over the screen, which Back and Escape close. It holds a dialog, or a whole `Screen`. */
-export function Overlay({ title, onClose, visible = true, onGone, children }: OverlayProps): ReactElement {
+export function Overlay(props: OverlayProps): ReactElement {
+  const { title, onClose, visible = true, onShown, onGone, children } = props;
   const { depth, cover: coverBelow } = useLayer();
   const [covered, cover] = useState(false);
   const [takesKeys, setTakesKeys] = useState(Platform.OS !== 'android');
@@ -64,7 +66,10 @@ export function Overlay({ title, onClose, visible = true, onGone, children }: Ov
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      onShow={takesKeys ? undefined : () => void setTimeout(() => setTakesKeys(true), ANDROID_FOCUS_MS)}
+      onShow={() => {
+        if (!takesKeys) setTimeout(() => setTakesKeys(true), ANDROID_FOCUS_MS);
+        onShown?.();
+      }}
       onRequestClose={onClose}
       onDismiss={onGone}
     >
