@@ -1,18 +1,19 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
-import { AccessibilityInfo, DeviceEventEmitter, Text } from 'react-native';
+import { AccessibilityInfo, DeviceEventEmitter, Platform, Text } from 'react-native';
 
 import { Frame } from '@/shell/Frame';
 import { AboveKeyboard } from '@/ui/layout/AboveKeyboard';
 import { Problems } from '@/ui/layout/Banner';
 import { Button } from '@/ui/controls/Button';
-import { CalendarDialog } from '@/ui/overlays/CalendarDialog';
+import { DayField } from '@/ui/controls/DayField';
 import { Dialog } from '@/ui/overlays/Dialog';
 import { useNotify } from '@/ui/overlays/Notices';
 import { Screen } from '@/ui/layout/Screen';
 import { SwitchRow } from '@/ui/controls/SwitchRow';
 
-import { press } from '../support/app';
+import { chooseDay, press } from '../support/app';
 
 const show = (content: ReactElement) => render(content, { wrapper: Frame });
 const nothing = () => {};
@@ -76,14 +77,29 @@ test('a switch has its name in the prop that a phone reads', async () => {
   expect(screen.getByRole('switch')).toHaveProp('accessibilityLabel', 'Returnable');
 });
 
-test('the calendar turns by months and years, and offers only the days of its month', async () => {
+test('iOS’s calendar gives its day on Done, also the one that it opened on, and none on Close', async () => {
   const onChange = jest.fn();
-  await show(<CalendarDialog title="From" value="2025-01-31" onChange={onChange} onClose={nothing} />);
-  expect(screen.getByRole('button', { selected: true })).toHaveAccessibleName('Jan 31, 2025');
-  await press('Next month');
-  await press('Previous year');
-  expect(screen.getByText('February 2024')).toBeOnTheScreen();
-  expect(screen.getAllByRole('button', { name: /2024/ })).toHaveLength(29);
-  await press('Feb 29, 2024');
+  await show(<DayField label="From" value="" max="2025-01-31" onChange={onChange} />);
+  await chooseDay('From', '2024-02-29');
+  for (const name of [/^From/, 'Close', /^From/, 'Done']) await press(name);
+  expect(onChange.mock.calls).toEqual([['2024-02-29'], ['2025-01-31']]);
+});
+
+test('the calendar opens even where a wrong clock puts its last day before its first', async () => {
+  await show(<DayField label="From" value="" min="2025-03-01" max="2025-01-31" onChange={nothing} />);
+  await press(/^From/);
+  expect(screen.getByTestId('calendar')).toHaveProp('date', new Date(2025, 2, 1).getTime());
+});
+
+test('Android’s own dialog opens on the chosen day, and gives a local day', async () => {
+  const android = jest.replaceProperty(Platform, 'OS', 'android');
+  const open = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(nothing);
+  const onChange = jest.fn();
+  await show(<DayField label="From" value="2025-01-31" onChange={onChange} />);
+  await press(/^From/);
+  android.restore();
+  const [{ value, onValueChange }] = open.mock.lastCall!;
+  expect(value).toEqual(new Date(2025, 0, 31));
+  onValueChange!(undefined as never, new Date(2024, 1, 29, 23, 59));
   expect(onChange.mock.calls).toEqual([['2024-02-29']]);
 });

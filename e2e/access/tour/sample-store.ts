@@ -85,7 +85,6 @@ export async function records(guide: Guide) {
   await open('common.tabs.history');
   await press('common.dates.title');
   await open('common.dates.custom');
-  await visit('common.dates.from', close);
   await close();
   await exactly('history.overdue');
   await settle(page);

@@ -69,10 +69,6 @@ export const common = {
     apply: 'Apply',
     title: 'Date range',
     labelled: '{{label}}: {{day}}',
-    previousMonth: 'Previous month',
-    nextMonth: 'Next month',
-    previousYear: 'Previous year',
-    nextYear: 'Next year',
   },
 } as const;
 
@@ -102,7 +98,7 @@ export const coreProblems = {
   tooManyLines:
     'The most is {{max, number}} lines, and this has {{lines, number}}. Put the rest on another one.',
   prefixCharacters: 'Use only letters, digits, - and /.',
-  prefixTaken: '{{prefix}} numbers another kind of document. Choose a different prefix.',
+  prefixTaken: '{{prefix}} numbers another kind of record. Choose a different prefix.',
   numberUsed: '{{last}} has been used. Start at {{next}} or higher.',
   noBusiness: 'Set up the business first.',
   documentMissing: 'This record no longer exists.',
