@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { applyLanguage, useChosenLanguage, useLanguage } from '@/common/language/app-language';
 import { SampleSwitch } from '@/features/sample/SampleSwitch';
 import { setLocale } from '@/i18n/locale';
+import { readNotes } from '@/platform/device/device-notes';
 import { deviceLocale } from '@/platform/device/locale';
 import { logUncaughtErrors } from '@/platform/errors/uncaught-errors';
 
@@ -14,7 +15,7 @@ import { Startup } from './Startup';
 logUncaughtErrors();
 setLocale(deviceLocale());
 // Until the books open and say otherwise. The recovery screen has nothing else to go by.
-void applyLanguage(null);
+void applyLanguage(readNotes().language ?? null);
 
 function InChosenLanguage(): ReactElement | null {
   return useChosenLanguage() ? <Navigation /> : null;

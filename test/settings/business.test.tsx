@@ -14,6 +14,9 @@ beforeEach(wipeDevice);
 test('the first run reports each bad field, keeps what was typed, and saves the logo', async () => {
   const books = await openDeviceBooks();
   await launch();
+  await see('Print or share numbered passes');
+  expect(screen.queryByLabelText('Receipt prefix')).toBeNull();
+  await press('Numbering: starts at GP-00001');
   await type('Receipt prefix', 'G P');
   await type('Contact', 'Extension 4');
   await press('Save');

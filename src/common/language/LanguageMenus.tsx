@@ -1,16 +1,17 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { APP_LANGUAGE, PRINT_LANGUAGE } from '@/data/settings/language';
 import { setPreference } from '@/data/settings/preferences';
 import { LANGUAGES, type Language } from '@/domain/language';
 import { LANGUAGE_NAMES } from '@/i18n/languages';
 import { t } from '@/i18n/t';
-import { restartToLayOut } from '@/platform/device/direction';
+import { needsRestart, restartToLayOut } from '@/platform/device/direction';
 import { useBooks } from '@/ui/books/BooksProvider';
 import { usePreference } from '@/ui/books/usePreference';
 import { useAction } from '@/ui/hooks/useAction';
 import { Row } from '@/ui/layout/Row';
 import { ActionMenu, type MenuChoice } from '@/ui/overlays/ActionMenu';
+import { DiscardDialog } from '@/ui/overlays/DiscardDialog';
 
 import { languageFor } from './app-language';
 
@@ -40,23 +41,45 @@ function LanguageMenu({ label, icon, following, value, onChange, asRow }: MenuPr
   return <ActionMenu label={label} icon={icon} choices={choices} anchor={asRow ? row : undefined} />;
 }
 
-export function AppLanguageMenu({ asRow = false }: { asRow?: boolean }): ReactElement {
+interface AppMenuProps {
+  asRow?: boolean;
+  /** The screen holds typed text, which a restart would lose. */
+  unsaved?: boolean;
+}
+
+export function AppLanguageMenu({ asRow = false, unsaved }: AppMenuProps): ReactElement {
   const books = useBooks();
   const [value] = usePreference(APP_LANGUAGE);
+  const [asked, setAsked] = useState<Choice>();
   const choose = useAction(async (choice: Choice) => {
     const saved = await books.write(setPreference<Choice>, { preference: APP_LANGUAGE, value: choice });
     if (saved.ok) await restartToLayOut(languageFor(choice));
     return saved;
   });
+  function change(choice: Choice): void {
+    setAsked(undefined);
+    void choose.run(choice);
+  }
   return (
-    <LanguageMenu
-      asRow={asRow}
-      icon="translate"
-      label={t('settings.language.app')}
-      following={t('settings.language.device')}
-      value={value}
-      onChange={(choice) => void choose.run(choice)}
-    />
+    <>
+      <LanguageMenu
+        asRow={asRow}
+        icon="translate"
+        label={t('settings.language.app')}
+        following={t('settings.language.device')}
+        value={value}
+        onChange={(choice) =>
+          unsaved && needsRestart(languageFor(choice)) ? setAsked(choice) : change(choice)
+        }
+      />
+      {asked !== undefined && (
+        <DiscardDialog
+          body={t('settings.language.restarts')}
+          onDiscard={() => change(asked)}
+          onClose={() => setAsked(undefined)}
+        />
+      )}
+    </>
   );
 }
 

@@ -4,6 +4,7 @@ import { APP_LANGUAGE } from '@/data/settings/language';
 import { getPreference } from '@/data/settings/preferences';
 import { bestLanguage, type Language } from '@/domain/language';
 import { currentLanguage, onLanguageChange, speak } from '@/i18n/languages';
+import { changeNotes, readNotes } from '@/platform/device/device-notes';
 import { keepDirection, layOutFor } from '@/platform/device/direction';
 import { deviceLocale } from '@/platform/device/locale';
 import { logError } from '@/platform/errors/log';
@@ -30,6 +31,8 @@ export function useChosenLanguage(): boolean {
   const [applied, setApplied] = useState(false);
   useEffect(() => {
     if (choice === undefined) return;
+    // Kept outside the books too, for the day when they do not open.
+    if ((readNotes().language ?? null) !== choice) changeNotes({ language: choice });
     keepDirection(languageFor(choice));
     void applyLanguage(choice).then(() => setApplied(true));
   }, [choice]);

@@ -5,9 +5,11 @@ import { Stage } from '@/common/printing/Stage';
 import { signRecord, type NewSignature } from '@/data/records/signatures';
 import { PAD, signaturePath, type Point } from '@/domain/records/signature';
 import { t } from '@/i18n/t';
+import { expectAnotherTap } from '@/platform/device/taps';
 import { useBooks } from '@/ui/books/BooksProvider';
 import { Button } from '@/ui/controls/Button';
 import { useAction } from '@/ui/hooks/useAction';
+import { useDiscardQuestion } from '@/ui/overlays/useDiscardQuestion';
 import { RADIUS, space, useColors } from '@/ui/theme';
 
 import { SignatureInk } from './SignatureInk';
@@ -27,8 +29,11 @@ export function SignatureDialog({ title, signing, onClose }: Props): ReactElemen
   const colors = useColors();
   const [strokes, setStrokes] = useState<Point[][]>([]);
   const path = signaturePath(strokes);
+  const { requestClose, question } = useDiscardQuestion(path !== '', onClose);
 
   function begin(point: Point): void {
+    // Two quick dots are part of a signature, and no double tap.
+    expectAnotherTap();
     setStrokes((drawn) => [...drawn, [point]]);
   }
   function extend(point: Point): void {
@@ -54,7 +59,12 @@ export function SignatureDialog({ title, signing, onClose }: Props): ReactElemen
     </>
   );
   return (
-    <Stage title={title} subtitle={t('printing.signatures.help')} footer={buttons} onClose={onClose}>
+    <Stage
+      title={title}
+      subtitle={t('printing.signatures.help')}
+      footer={question ?? buttons}
+      onClose={requestClose}
+    >
       {(stage) => {
         const scale = Math.min(
           1,

@@ -1,9 +1,11 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppLanguageMenu } from '@/common/language/LanguageMenus';
+import type { Books } from '@/data/books/books';
 import { getBusinessSetup, saveBusiness, type BusinessSetup } from '@/data/settings/business';
-import { EMPTY_LETTERHEAD } from '@/domain/business';
-import { seriesValues } from '@/domain/records/series';
+import { EMPTY_LETTERHEAD, type Letterhead } from '@/domain/business';
+import { recordNumber, seriesValues, type SeriesValues } from '@/domain/records/series';
 import { t } from '@/i18n/t';
 import { useBooks } from '@/ui/books/BooksProvider';
 import { useRead } from '@/ui/books/reads';
@@ -24,28 +26,36 @@ import { SeriesFields } from './SeriesFields';
 
 interface Props {
   onSaved?: () => void;
-  actions?: ReactNode;
   /** Shown above the fields. */
   children?: ReactNode;
 }
 
-function Fields({ setup, onSaved, actions, children }: Props & { setup: BusinessSetup }): ReactElement {
+/** What was typed on the first screen, which is drawn afresh after a change of language or a look at the sample. */
+const unsavedSetups = new WeakMap<Books, Letterhead & SeriesValues>();
+
+function Fields({ setup, onSaved, children }: Props & { setup: BusinessSetup }): ReactElement {
   const { business, passSeries, allSeries } = setup;
   const books = useBooks();
   const [shown] = useState(() => seriesValues(passSeries));
+  const firstRun = business === null;
+  const [resumed] = useState(() => (firstRun ? unsavedSetups.get(books) : undefined));
   const form = useForm({
-    initialValues: { ...(business ?? EMPTY_LETTERHEAD), ...shown },
+    initialValues: resumed ?? { ...(business ?? EMPTY_LETTERHEAD), ...shown },
     submit: (values, token) =>
       books.write(saveBusiness, { letterhead: values, series: { values, shown } }, { token }),
     onDone: () => onSaved?.(),
   });
-  const { taxId, footerNote, approverBox, securityBox, logo } = form.values;
-  const firstRun = business === null;
+  const { taxId, footerNote, approverBox, securityBox, logo, prefix, nextNumber, width } = form.values;
+  const unsaved = form.dirty || resumed !== undefined;
+  useEffect(() => {
+    if (firstRun && unsaved) unsavedSetups.set(books, form.values);
+    else unsavedSetups.delete(books);
+  }, [books, firstRun, unsaved, form.values]);
 
   return (
     <Screen
       title={t('settings.business.title')}
-      actions={actions}
+      actions={firstRun && <AppLanguageMenu unsaved={unsaved} />}
       footer={
         <>
           {form.problems.length > 0 && (
@@ -94,9 +104,16 @@ function Fields({ setup, onSaved, actions, children }: Props & { setup: Business
           onChange={(on) => form.set({ securityBox: on })}
         />
       </Folded>
-      <Section title={t('settings.business.series')}>
-        <SeriesFields form={form} known={allSeries} firstRun={firstRun} />
-      </Section>
+      <Folded
+        label={t('settings.business.numbering', { number: recordNumber(passSeries, passSeries.nextNumber) })}
+        open={
+          !firstRun || prefix !== shown.prefix || nextNumber !== shown.nextNumber || width !== shown.width
+        }
+      >
+        <Section title={t('settings.business.series')}>
+          <SeriesFields form={form} known={allSeries} firstRun={firstRun} />
+        </Section>
+      </Folded>
       {!firstRun && <LeaveGuard form={form} />}
     </Screen>
   );

@@ -27,9 +27,16 @@ function prefixForNextYear(prefix: string): string {
 export function SeriesFields({ form, known, firstRun }: Props): ReactElement {
   const checked = checkSeries(form.values);
   const [example] = useState(() => prefixForNextYear(form.values.prefix));
+  const [numberTyped, setNumberTyped] = useState(false);
+  const changeNumber = (nextNumber: string): void => {
+    setNumberTyped(nextNumber !== '');
+    form.set({ nextNumber });
+  };
   const changePrefix = (prefix: string): void => {
     const usedBefore = known.find((series) => series.key === uniqueKey(prefix));
-    form.set(firstRun ? { prefix } : { prefix, nextNumber: String(usedBefore?.nextNumber ?? 1) });
+    form.set(
+      firstRun || numberTyped ? { prefix } : { prefix, nextNumber: String(usedBefore?.nextNumber ?? 1) },
+    );
   };
   return (
     <>
@@ -45,6 +52,7 @@ export function SeriesFields({ form, known, firstRun }: Props): ReactElement {
           inputMode="numeric"
           style={styles.wide}
           {...form.field('nextNumber')}
+          onChangeText={changeNumber}
         />
         <TextField
           label={t('settings.series.width')}

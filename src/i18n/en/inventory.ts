@@ -63,6 +63,7 @@ export const inventory = {
     archiveTitle: 'Archive this item?',
     archiveBody:
       'An archived item keeps its stock and records, but leaves the list and cannot be issued. You can bring it back in Settings.',
+    archiveSaves: 'Your changes will be saved too.',
     archived: '{{name}} archived',
   },
   detail: {

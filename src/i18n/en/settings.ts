@@ -31,6 +31,13 @@ export const settings = {
     device: 'Same as the device',
     sameAsApp: 'Same as the app',
     machineMade: 'Machine translation',
+    restarts: 'The app restarts to change to this language, and what you typed has not been saved.',
+  },
+  welcome: {
+    title: 'Gate passes and stock',
+    passes: 'Print or share numbered passes',
+    stock: 'Stock goes down as goods go out',
+    offline: 'Works with no signal or account',
   },
   business: {
     title: 'Business setup',
@@ -46,6 +53,7 @@ export const settings = {
     changeLogo: 'Change logo',
     removeLogo: 'Remove logo',
     series: 'Receipt series',
+    numbering: 'Numbering: starts at {{number}}',
     more: 'Tax ID, footer and signature boxes',
     taxId: 'Tax ID',
     footerNote: 'Footer note',

@@ -16,10 +16,14 @@ export function keepDirection(language: Language): void {
   I18nManager.forceRTL(mirrored);
 }
 
+export function needsRestart(language: Language): boolean {
+  return I18nManager.isRTL !== (directionOf(language) === 'rtl');
+}
+
 /** Restarts the app if the language runs the other way. Never call it at start-up, where it could loop. */
 export async function restartToLayOut(language: Language): Promise<void> {
   keepDirection(language);
-  if (I18nManager.isRTL !== (directionOf(language) === 'rtl')) await reloadAppAsync('Language changed');
+  if (needsRestart(language)) await reloadAppAsync('Language changed');
 }
 
 /** A phone's text and views follow the system's direction unaided. */

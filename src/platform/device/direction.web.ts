@@ -14,6 +14,10 @@ export function layOutFor(language: Language): void {
 
 export function keepDirection(_language: Language): void {}
 
+export function needsRestart(_language: Language): boolean {
+  return false;
+}
+
 export async function restartToLayOut(_language: Language): Promise<void> {}
 
 /** Paper aligns its text to the left, which a phone mirrors and a browser does not. */

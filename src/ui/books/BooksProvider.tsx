@@ -12,7 +12,7 @@ function newClient(): QueryClient {
   });
 }
 
-/** Gives screens the store, and refreshes every visible read after each commit. */
+/** Gives screens the books, and refreshes every visible read after each commit. */
 export function BooksProvider({ books, children }: { books: Books; children: ReactNode }): ReactElement {
   const [client] = useState(newClient);
   useEffect(() => books.subscribe(() => void client.invalidateQueries()), [books, client]);

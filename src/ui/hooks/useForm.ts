@@ -26,7 +26,7 @@ export interface Form<Values> extends Pick<FormikProps<Values>, 'values' | 'dirt
 
 interface FormOptions<Values, T> {
   initialValues: Values;
-  /** Give `token` to `store.write`, and the write happens once however often the form is submitted. */
+  /** Give `token` to `books.write`, and the write happens once however often the form is submitted. */
   submit(values: Values, token: string): Promise<Result<T>>;
   onDone(value: T, values: Values): void;
 }

@@ -1,9 +1,7 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 
-import { t } from '@/i18n/t';
-
-import { ConfirmDialog } from './ConfirmDialog';
+import { DiscardDialog } from './DiscardDialog';
 
 /** Asks before a form screen with unsaved text is left, and lets it go once the form is saved. */
 export function LeaveGuard({ form }: { form: { dirty: boolean; saved: boolean } }): ReactElement | null {
@@ -17,15 +15,5 @@ export function LeaveGuard({ form }: { form: { dirty: boolean; saved: boolean } 
   }, [form.saved, leaving, navigation]);
 
   if (!leaving || form.saved) return null;
-  return (
-    <ConfirmDialog
-      danger
-      title={t('common.leave.title')}
-      body={t('common.leave.body')}
-      confirm={t('common.leave.discard')}
-      dismiss={t('common.leave.stay')}
-      onConfirm={() => navigation.dispatch(leaving)}
-      onClose={() => setLeaving(null)}
-    />
-  );
+  return <DiscardDialog onDiscard={() => navigation.dispatch(leaving)} onClose={() => setLeaving(null)} />;
 }

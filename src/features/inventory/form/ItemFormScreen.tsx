@@ -1,10 +1,12 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ItemFields } from '@/common/items/ItemFields';
 import { useNewItemForm, type ItemStart } from '@/common/items/useNewItemForm';
-import { getItem, updateItem, type Item } from '@/data/items/items';
+import type { Tx } from '@/data/books/books';
+import { archiveItem, getItem, updateItem, type Item } from '@/data/items/items';
 import type { ItemValues } from '@/domain/items/item';
+import type { Result } from '@/domain/problem';
 import { quantityInput } from '@/i18n/format';
 import { t } from '@/i18n/t';
 import { useAppNavigation, type ScreenProps } from '@/routes';
@@ -68,16 +70,37 @@ function valuesOf({ name, sku, barcode, category, unit, threshold, notes }: Item
   };
 }
 
+async function updateAndArchive(tx: Tx, change: { id: number; values: ItemValues }): Promise<Result<void>> {
+  const updated = await updateItem(tx, change);
+  return updated.ok ? archiveItem(tx, change.id) : updated;
+}
+
 function EditForm({ item, onDone }: { item: Item; onDone(): void }): ReactElement {
   const books = useBooks();
+  const notify = useNotify();
+  const archiveAsked = useRef(false);
   const form = useForm({
     initialValues: valuesOf(item),
-    submit: (values, token) => books.write(updateItem, { id: item.id, values }, { token }),
+    submit: async (values, token) => {
+      const archives = archiveAsked.current;
+      archiveAsked.current = false;
+      const saved = await books.write(
+        archives ? updateAndArchive : updateItem,
+        { id: item.id, values },
+        { token },
+      );
+      if (saved.ok && archives) notify(t('inventory.form.archived', { name: values.name }));
+      return saved;
+    },
     onDone,
   });
+  function saveAndArchive(): void {
+    archiveAsked.current = true;
+    form.submit();
+  }
   return (
     <FormPage form={form} item={item}>
-      <ItemRemoval item={item} onRemoved={onDone} />
+      <ItemRemoval item={item} changed={form.dirty} onArchive={saveAndArchive} onDeleted={onDone} />
     </FormPage>
   );
 }

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { archiveItem, deleteItem, deletionProblem, type Item } from '@/data/items/items';
+import { deleteItem, deletionProblem, type Item } from '@/data/items/items';
 import { t } from '@/i18n/t';
 import { describeProblem } from '@/i18n/wording';
 import { useBooks } from '@/ui/books/BooksProvider';
@@ -12,8 +12,16 @@ import { useNotify } from '@/ui/overlays/Notices';
 
 type Removal = 'delete' | 'archive';
 
+interface Props {
+  item: Item;
+  /** The form holds changes, which Archive saves. */
+  changed: boolean;
+  onArchive(): void;
+  onDeleted(): void;
+}
+
 /** Delete and Archive. Where a record holds the item, Delete says so and offers to archive it. */
-export function ItemRemoval({ item, onRemoved }: { item: Item; onRemoved(): void }): ReactElement {
+export function ItemRemoval({ item, changed, onArchive, onDeleted }: Props): ReactElement {
   const books = useBooks();
   const notify = useNotify();
   const [asked, setAsked] = useState<Removal | null>(null);
@@ -21,12 +29,12 @@ export function ItemRemoval({ item, onRemoved }: { item: Item; onRemoved(): void
   const problem = deletionProblem(item);
   const close = (): void => setAsked(null);
 
-  const removal = useAction(async (how: Removal) => {
-    const result = await books.write(how === 'delete' ? deleteItem : archiveItem, id);
+  const removal = useAction(async () => {
+    const result = await books.write(deleteItem, id);
     close();
     if (result.ok) {
-      notify(t(how === 'delete' ? 'inventory.form.deleted' : 'inventory.form.archived', { name }));
-      onRemoved();
+      notify(t('inventory.form.deleted', { name }));
+      onDeleted();
     }
     return result;
   });
@@ -58,19 +66,25 @@ export function ItemRemoval({ item, onRemoved }: { item: Item; onRemoved(): void
           body={t('inventory.form.deleteBody', { name, quantity, unit: unit.code })}
           confirm={t('common.delete')}
           busy={removal.busy}
-          onConfirm={() => void removal.run('delete')}
+          onConfirm={() => void removal.run()}
           onClose={close}
         />
       )}
       {(asked === 'archive' || blocked) && (
         <ConfirmDialog
           title={t(blocked ? 'inventory.form.blockedTitle' : 'inventory.form.archiveTitle')}
-          body={[blocked && describeProblem(blocked), t('inventory.form.archiveBody')]
+          body={[
+            blocked && describeProblem(blocked),
+            t('inventory.form.archiveBody'),
+            changed && t('inventory.form.archiveSaves'),
+          ]
             .filter(Boolean)
             .join('\n\n')}
           confirm={t('inventory.form.archive')}
-          busy={removal.busy}
-          onConfirm={() => void removal.run('archive')}
+          onConfirm={() => {
+            close();
+            onArchive();
+          }}
           onClose={close}
         />
       )}
