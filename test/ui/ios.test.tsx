@@ -42,6 +42,7 @@ test('sharing works again after a target was chosen and cancelled', async () => 
   await press('History');
   await press(/GP-00001/);
   for (const times of [1, 2]) {
+    await press('More');
     await press('Share as text');
     await waitFor(() => expect(dialogs.sharedTexts).toHaveLength(times), PATIENCE);
   }

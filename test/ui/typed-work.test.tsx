@@ -92,7 +92,8 @@ test('Back on the signature pad asks before a signature is dropped', async () =>
   await press('Sign: Driver');
   const pad = screen.getByRole('img', { name: 'Signature pad' });
   await fireEvent(pad, 'responderGrant', { nativeEvent: { locationX: 28, locationY: 56 } });
-  await fireEvent(pad, 'responderMove', { nativeEvent: { locationX: 112, locationY: 56 } });
+  for (const locationX of [56, 84, 112])
+    await fireEvent(pad, 'responderMove', { nativeEvent: { locationX, locationY: 56 } });
   await press('Back');
   await press('Keep editing');
   await press('Save signature');

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { HistoryFilter } from '@/data/records/history';
 import { t } from '@/i18n/t';
-import { historyTable } from '@/spreadsheets/list-tables';
+import { historyTable } from '@/common/tables/list-tables';
 import { useBooks } from '@/ui/books/BooksProvider';
 
 import { ExportMenu } from './ExportMenu';

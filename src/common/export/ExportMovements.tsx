@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { StockItem } from '@/domain/items/stock';
 import { t } from '@/i18n/t';
-import { movementsTable } from '@/spreadsheets/list-tables';
+import { movementsTable } from '@/common/tables/list-tables';
 import { useBooks } from '@/ui/books/BooksProvider';
 
 import { ExportMenu } from './ExportMenu';

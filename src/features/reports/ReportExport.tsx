@@ -11,7 +11,7 @@ import { printLanguage } from '@/i18n/languages';
 import { t } from '@/i18n/t';
 import type { Delivery } from '@/platform/exchange/handover';
 import { preparePdf } from '@/platform/exchange/print';
-import { getPrintContext } from '@/printouts/print-context';
+import { getPrintContext } from '@/common/printing/stored-context';
 import { reportPages } from '@/printouts/report-pages';
 import { useBooks } from '@/ui/books/BooksProvider';
 

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import type { Day } from '@/domain/day';
+import { formatDay } from '@/i18n/format';
 import { describeProblem } from '@/i18n/wording';
 
 import type { DayFieldProps } from './day-field';
@@ -15,7 +16,7 @@ const LAST_DAY = '9999-12-31';
 /** On its way to 2027, a year that is being typed passes through 0002, 0020 and 0202. */
 const wholeDay = (typed: string): Day => (typed.startsWith('0') ? '' : typed);
 
-/** The browser's own date field: typed in the order of the user's locale, or chosen from its calendar. */
+/** The browser's own date field, in which a day is typed or chosen from a calendar. */
 export function DayField({
   label,
   value,
@@ -54,7 +55,8 @@ export function DayField({
           outlineColor: colors.primary,
         }}
       />
-      <FieldNote error={fault} />
+{/* The browser's language decides whether day or month comes first, so the day is also said in words. */}
+<FieldNote error={fault} hint={value && formatDay(value)} />
     </View>
   );
 }
