@@ -22,6 +22,11 @@
       #root {
         display: flex;
       }
+      /* The navigator takes a covered screen out of the layout. Its lists would measure nothing, and lose their place. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

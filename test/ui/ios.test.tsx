@@ -15,23 +15,23 @@ beforeEach(async () => {
   await launch();
 });
 
-async function exportSummary(format: string) {
+async function exportSummary(format: RegExp) {
   for (const name of ['Reports', /Stock summary/, 'Export', format]) await press(name);
 }
 
 test('an export is shared once its dialog has gone, time after time', async () => {
-  await exportSummary('Export CSV');
+  await exportSummary(/Export CSV/);
   await waitFor(() => expect(dialogs.shared).toHaveLength(1), PATIENCE);
   await waitFor(() => expect(windows.open).toEqual([]), PATIENCE);
   await press('Export');
-  await press('Export CSV');
+  await press(/Export CSV/);
   await waitFor(() => expect(dialogs.shared).toHaveLength(2), PATIENCE);
   expect(windows).toMatchObject({ open: [], stuck: 0 });
 });
 
 test('a report’s folder is asked for once its dialog has gone', async () => {
   pickers.folder = `${OUTSIDE}/Reports`;
-  await exportSummary('Export PDF');
+  await exportSummary(/Export PDF/);
   await see('PDF saved');
   expect(disk.list(pickers.folder)).toHaveLength(1);
   expect(windows).toMatchObject({ open: [], stuck: 0 });
@@ -43,7 +43,7 @@ test('sharing works again after a target was chosen and cancelled', async () => 
   await press(/GP-00001/);
   for (const times of [1, 2]) {
     await press('More');
-    await press('Share as text');
+    await press(/Share as text/);
     await waitFor(() => expect(dialogs.sharedTexts).toHaveLength(times), PATIENCE);
   }
   await press('Share');

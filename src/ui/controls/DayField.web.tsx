@@ -55,8 +55,8 @@ export function DayField({
           outlineColor: colors.primary,
         }}
       />
-{/* The browser's language decides whether day or month comes first, so the day is also said in words. */}
-<FieldNote error={fault} hint={value && formatDay(value)} />
+      {/* The browser's language decides whether day or month comes first, so the day is also said in words. */}
+      <FieldNote error={fault} hint={value && formatDay(value)} />
     </View>
   );
 }
