@@ -4,53 +4,41 @@ import { parseArgs } from 'node:util';
 
 import { describeFinding } from '@/spreadsheets/findings-table';
 import { readFile } from '@/spreadsheets/read-file';
-import { ENCODINGS } from '@/spreadsheets/text-encoding';
 import { EMPTY_BOOKS } from '@/domain/import/books';
 import { FIELDS, type Columns, type Field } from '@/domain/import/fields';
+import { rowLabel } from '@/domain/import/findings';
 import { columnLetters, type Sheet } from '@/domain/import/grid';
-import { findHeader, headerAt } from '@/domain/import/header-row';
-import { likelySheets, proposeLayout, type Choices } from '@/domain/import/layout';
-import { inMegabytes, MAX_COLUMNS, MAX_FILE_BYTES } from '@/domain/import/limits';
+import { columnsLeftOut, proposeLayout, type List } from '@/domain/import/layout';
+import { inMegabytes, MAX_FILE_BYTES } from '@/domain/import/limits';
 import { planImport } from '@/domain/import/plan';
 import { refuse, type Problem, type Result } from '@/domain/problem';
 import { quantityText } from '@/domain/quantity';
 import { uniqueKey } from '@/domain/text';
 import { describeProblem } from '@/i18n/wording';
 
-const USAGE = `Usage: npm run -s import-preview -- FILE [--sheet NAME] [--map sku=HEADING,name=HEADING,quantity=HEADING]
+const USAGE = `Usage: npm run -s import-preview -- FILE [--sheet NAME]... [--map sku=HEADING,name=HEADING,quantity=HEADING]
        [--header-row NUMBER] [--decimal-mark . | ,] [--encoding NAME]`;
 const OPTION_FOR: Record<string, string> = {
-  sheet: '--sheet NAME',
+  sheet: '--sheet NAME, once for each sheet to take',
   decimalMark: '--decimal-mark',
   encoding: '--encoding NAME',
 };
-
-function candidatesFor(question: Problem): string {
-  if ('sheets' in question) return ` It could be: ${question.sheets}.`;
-  if ('headings' in question) return ` It could be: ${question.headings}.`;
-  return question.code === 'whichEncoding'
-    ? ` Its encoding could be: ${Object.keys(ENCODINGS).join(', ')}.`
-    : '';
-}
 
 function must<T>(result: Result<T>): T {
   if (result.ok) return result.value;
   const lines = result.problems.map((problem) => {
     const option = problem.field && (OPTION_FOR[problem.field] ?? `--map ${problem.field}=HEADING`);
-    return option
-      ? `${describeProblem(problem)}${candidatesFor(problem)} Answer with ${option}.`
-      : describeProblem(problem);
+    const among = 'among' in problem ? ` It could be: ${problem.among.join(', ')}.` : '';
+    return option ? `${describeProblem(problem)}${among} Answer with ${option}.` : describeProblem(problem);
   });
   throw new Error(lines.join('\n'));
 }
 
-function sheetNamed(sheets: readonly Sheet[], name: string): number {
-  const index = sheets.findIndex((sheet) => uniqueKey(sheet.name) === uniqueKey(name));
-  if (index < 0)
-    throw new Error(
-      `No sheet with rows is named "${name}". The file has: ${sheets.map((sheet) => sheet.name).join(', ')}.`,
-    );
-  return index;
+function sheetNamed(sheets: readonly Sheet[], wanted: string): string {
+  const names = sheets.map(({ name }) => name);
+  const found = names.find((name) => uniqueKey(name) === uniqueKey(wanted));
+  if (!found) throw new Error(`No sheet with rows is named "${wanted}". The file has: ${names.join(', ')}.`);
+  return found;
 }
 
 /** A heading may hold commas, so only one before a field's name ends it. */
@@ -64,28 +52,33 @@ function parseMap(map: string): [Field, string][] {
 }
 
 /** A column goes by its heading or its letter. Nothing after the = says that the file has no such column. */
-function mapColumns(sheet: Sheet, map: string, headerRow: number | undefined): Choices {
-  const pairs = parseMap(map);
-  const named = pairs.map(([, heading]) => heading).filter(Boolean);
-  const header = headerRow === undefined ? findHeader(sheet.rows, named) : headerAt(sheet.rows, headerRow);
-  const texts = header.headings.map(({ text }) => text);
-  const letters = Array.from({ length: MAX_COLUMNS }, (_, index) => columnLetters(index));
-  const columns: Partial<Columns> = {};
+function mapColumns(lists: readonly List[], pairs: [Field, string][]): Partial<Columns>[] {
+  const mapped = lists.map((): Partial<Columns> => ({}));
   for (const [field, heading] of pairs) {
-    const byHeading = texts.map(uniqueKey).indexOf(uniqueKey(heading));
-    const column = byHeading >= 0 ? byHeading : letters.indexOf(heading);
-    if (heading && column < 0)
-      throw new Error(`No column is headed "${heading}". The file has: ${texts.join(', ')}.`);
-    columns[field] = heading ? column : null;
+    for (const [at, { fileColumns }] of lists.entries()) {
+      const column =
+        fileColumns.find(({ name }) => uniqueKey(name) === uniqueKey(heading)) ??
+        fileColumns.find(({ index }) => columnLetters(index) === heading);
+      if (column || !heading) mapped[at]![field] = column?.index ?? null;
+    }
+    const names = lists.flatMap(({ header }) => header.headings).join(', ');
+    if (!mapped.some((columns) => field in columns))
+      throw new Error(`No column is headed "${heading}". The file has: ${names}.`);
   }
-  return { headerRow: header.row, columns };
+  return mapped;
 }
 
 async function main(): Promise<void> {
   const text = { type: 'string' } as const;
   const { values, positionals } = parseArgs({
     allowPositionals: true,
-    options: { sheet: text, map: text, 'header-row': text, 'decimal-mark': text, encoding: text },
+    options: {
+      sheet: { ...text, multiple: true },
+      map: text,
+      'header-row': text,
+      'decimal-mark': text,
+      encoding: text,
+    },
   });
   const { 'decimal-mark': decimalMark, 'header-row': row, encoding } = values;
   const markIsKnown = decimalMark === undefined || decimalMark === '.' || decimalMark === ',';
@@ -98,13 +91,17 @@ async function main(): Promise<void> {
     must(refuse({ code: 'pickedFileTooLarge', limitMb: inMegabytes(MAX_FILE_BYTES) }));
   const { sheets } = must(await readFile({ name: basename(path), bytes: readFileSync(path) }, { encoding }));
 
-  const sheet = values.sheet === undefined ? undefined : sheetNamed(sheets, values.sheet);
-  const headerRow = row === undefined ? undefined : Number(row);
-  const [chosen, rival] = sheet === undefined ? likelySheets(sheets) : [sheets[sheet]];
-  const mapped = values.map && chosen && !rival ? mapColumns(chosen, values.map, headerRow) : {};
-  const plan = must(
-    await planImport(proposeLayout(sheets, { sheet, headerRow, decimalMark, ...mapped }), EMPTY_BOOKS),
-  );
+  const pairs = values.map ? parseMap(values.map) : [];
+  const choices = {
+    sheets: values.sheet?.map((name) => sheetNamed(sheets, name)),
+    headerRow: row === undefined ? undefined : Number(row),
+    headings: pairs.flatMap(([, heading]) => heading || []),
+    decimalMark,
+  } as const;
+  let layout = proposeLayout(sheets, choices);
+  if (pairs[0] && layout.lists[0])
+    layout = proposeLayout(sheets, { ...choices, columns: mapColumns(layout.lists, pairs) });
+  const plan = must(await planImport(layout, EMPTY_BOOKS));
 
   const items = plan.items.map(({ item }) => ({
     sku: item.sku,
@@ -114,9 +111,14 @@ async function main(): Promise<void> {
   }));
   const problems = [];
   for (const finding of plan.findings) {
-    if (finding.kind === 'refused') problems.push({ row: finding.row, reason: describeFinding(finding) });
-    else console.error(`Row ${finding.row} ${finding.kind}: ${describeFinding(finding)}`);
+    const { kind, row: number, sheet } = finding;
+    const reason = describeFinding(finding);
+    if (kind === 'refused') problems.push({ row: number, sheet: sheet || undefined, reason });
+    else console.error(`Row ${rowLabel(number, sheet)} ${kind}: ${reason}`);
   }
+  for (const sheet of sheets)
+    if (!layout.sheets.includes(sheet)) console.error(`Sheet left out: ${sheet.name}`);
+  for (const name of columnsLeftOut(layout)) console.error(`Column left out: ${name}`);
   console.log(JSON.stringify({ items, problems }));
 }
 

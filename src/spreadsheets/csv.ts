@@ -1,11 +1,13 @@
+import Papa from 'papaparse';
+
 import { guardText } from '@/domain/import/csv-text';
 import { quantityText, type DecimalMark } from '@/domain/quantity';
 
 import { wallClock, type Cell, type Column, type ColumnType } from './table';
 import type { TableWriter } from './writer';
 
-/** Without it Excel takes UTF-8 for the system's old code page. */
-const BYTE_ORDER_MARK = '\ufeff';
+/** A spreadsheet may split at any of the usual delimiters, and the rest of the text could then start a formula. */
+const needsQuotes = (text: string): boolean => /[,;\t]/.test(text);
 
 function field(cell: Cell, type: ColumnType | undefined, mark: DecimalMark): string {
   if (cell === null || cell === '') return '';
@@ -20,23 +22,18 @@ function field(cell: Cell, type: ColumnType | undefined, mark: DecimalMark): str
     case 'day':
       return String(cell);
     default:
-      return textField(String(cell));
+      return guardText(String(cell));
   }
-}
-
-/** A spreadsheet may split at any of the usual delimiters, and the rest of the text could then start a formula. */
-function textField(typed: string): string {
-  const text = guardText(typed);
-  return /[,;\t"\r\n]/.test(text) ? `"${text.replaceAll('"', '""')}"` : text;
 }
 
 /** Where the comma is the decimal mark, spreadsheets expect semicolons between the fields. */
 export function csvWriter(columns: readonly Column[], mark: DecimalMark): TableWriter {
   const delimiter = mark === ',' ? ';' : ',';
   const encoder = new TextEncoder();
-  const lines = (rows: string[][]): string => rows.map((row) => `${row.join(delimiter)}\r\n`).join('');
+  const lines = (rows: string[][]): string => `${Papa.unparse(rows, { delimiter, quotes: needsQuotes })}\r\n`;
+  // Without the mark, Excel takes UTF-8 for the system's old code page.
   const chunks = [
-    encoder.encode(BYTE_ORDER_MARK + lines([columns.map(({ heading }) => textField(heading))])),
+    encoder.encode(Papa.BYTE_ORDER_MARK + lines([columns.map(({ heading }) => guardText(heading))])),
   ];
   return {
     mimeType: 'text/csv',

@@ -1,22 +1,16 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 
-import { filledCells, type Sheet } from '@/domain/import/grid';
+import { isFilled, type Sheet } from '@/domain/import/grid';
 import { inMegabytes, MAX_FILE_BYTES } from '@/domain/import/limits';
 import type { Watcher } from '@/domain/pace';
 import { ok, refuse, type Result } from '@/domain/problem';
 
 import { readDelimited } from './read-delimited';
-import { detectEncoding } from './text-encoding';
+import { isUnicode, readingsOf } from './text-encoding';
 
 export interface SourceFile {
   name: string;
   bytes: Uint8Array;
-}
-
-export interface ReadFile {
-  sheets: Sheet[];
-  /** Of a text file. */
-  encoding?: string;
 }
 
 const ZIP = [0x50, 0x4b, 0x03, 0x04];
@@ -34,34 +28,40 @@ const MOST_CONTROLS = 0.01;
 const MARKUP = /^\s*<(?:[?!]|html|table|meta|head|body|style|div|workbook)/i;
 const SAMPLE_BYTES = 32_768;
 
-/** SheetJS is large, and a CSV file does not need it. */
-const workbooks = (): Promise<typeof import('./read-workbook')> => import('./read-workbook');
+async function readSheets(
+  bytes: Uint8Array,
+  encoding: string | undefined,
+  watcher: Watcher,
+): Promise<Result<Sheet[]>> {
+  // SheetJS is large, and a CSV file does not need it.
+  const workbook = async (source: Uint8Array | string): Promise<Result<Sheet[]>> =>
+    (await import('./read-workbook')).readWorkbook(source, startsWith(ZIP));
+  const startsWith = (signature: number[]): boolean => signature.every((byte, at) => bytes[at] === byte);
+  if ([ZIP, ...OLD_EXCEL].some(startsWith)) return workbook(bytes);
 
-function withRows(sheets: Result<Sheet[]>, encoding?: string): Result<ReadFile> {
-  if (!sheets.ok) return sheets;
-  const filled = sheets.value.filter(({ rows }) => rows.some((row) => filledCells(row).length > 0));
-  return filled.length > 0 ? ok({ sheets: filled, encoding }) : refuse({ code: 'fileEmpty' });
+  const start = legacyHookDecode(bytes.subarray(0, SAMPLE_BYTES), encoding ?? 'utf-8');
+  const isBinary = (start.match(CONTROL_BYTES)?.length ?? 0) > 1 + start.length * MOST_CONTROLS;
+  if (isBinary && start.includes('PK\x03\x04')) return refuse({ code: 'workbookDamaged' });
+  if (isBinary || NO_TABLE.test(start)) return refuse({ code: 'notATable' });
+  if (!encoding && !isUnicode(bytes))
+    return refuse({
+      code: 'whichEncoding',
+      among: readingsOf(bytes).map((one) => one.encoding),
+      field: 'encoding',
+    });
+  const text = legacyHookDecode(bytes, encoding ?? 'utf-8');
+  return MARKUP.test(start) ? workbook(text.trimStart()) : readDelimited(text, watcher);
 }
 
-/** A file's sheets. Its content says what it is, since programs save text and web pages as ".xls". */
+/** A file's sheets that hold something. Its content says what it is, since programs save text and web pages as ".xls". */
 export async function readFile(
-  { name, bytes }: SourceFile,
-  { encoding: chosen, ...watcher }: Watcher & { encoding?: string } = {},
-): Promise<Result<ReadFile>> {
+  { bytes }: SourceFile,
+  { encoding, ...watcher }: Watcher & { encoding?: string } = {},
+): Promise<Result<{ sheets: Sheet[] }>> {
   if (bytes.length > MAX_FILE_BYTES)
     return refuse({ code: 'pickedFileTooLarge', limitMb: inMegabytes(MAX_FILE_BYTES) });
-  const startsWith = (signature: number[]): boolean => signature.every((byte, at) => bytes[at] === byte);
-  if (startsWith(ZIP)) return withRows(await (await workbooks()).readZippedWorkbook(bytes, watcher));
-  if (OLD_EXCEL.some(startsWith)) return withRows(await (await workbooks()).readWorkbook([bytes], watcher));
-
-  const { encoding, sure } = chosen ? { encoding: chosen, sure: true } : detectEncoding(bytes);
-  const text = legacyHookDecode(bytes, encoding);
-  const start = text.slice(0, SAMPLE_BYTES);
-  const isBinary = (start.match(CONTROL_BYTES)?.length ?? 0) > 1 + start.length * MOST_CONTROLS;
-  if (isBinary || NO_TABLE.test(start)) return refuse({ code: 'notATable' });
-  if (!sure) return refuse({ code: 'whichEncoding', likeliest: encoding, field: 'encoding' });
-  const sheets = MARKUP.test(start)
-    ? await (await workbooks()).readWorkbook([text.trimStart()], watcher)
-    : await readDelimited(text, name, watcher);
-  return withRows(sheets, encoding);
+  const read = await readSheets(bytes, encoding, watcher);
+  if (!read.ok) return read;
+  const sheets = read.value.filter(({ rows }) => rows.some((row) => row.some(isFilled)));
+  return sheets.length > 0 ? ok({ sheets }) : refuse({ code: 'fileEmpty' });
 }

@@ -1,125 +1,111 @@
 import { read, set_cptable, SSF, utils, type CellObject, type WorkBook, type WorkSheet } from '@e965/xlsx';
 import * as codePages from '@e965/xlsx/dist/cpexcel';
-import { unzipSync } from 'fflate';
 
-import { filledCells, type Cell, type Merge, type Sheet } from '@/domain/import/grid';
+import { isFilled, type Cell, type Look, type Sheet } from '@/domain/import/grid';
 import {
   inMegabytes,
   MAX_COLUMNS,
-  MAX_ITEM_ROWS,
+  MAX_OLD_WORKBOOK_BYTES,
   MAX_SHEET_ROWS,
-  MAX_UNPACKED_BYTES,
+  TOO_MANY_COLUMNS,
+  TOO_MANY_ROWS,
 } from '@/domain/import/limits';
-import { pacer, type Watcher } from '@/domain/pace';
+import { remembered } from '@/domain/import/phrases';
 import { ok, refuse, type Result } from '@/domain/problem';
 
-import { splitXlsx, type ZipEntry } from './split-xlsx';
+import { unpackWorkbook } from './unpack-workbook';
 
 // Workbooks from before Excel 97, which accounting programs still write, name a code page.
 set_cptable(codePages);
 
 /** A format such as 00000 or 000-0000, which is where a numeric code keeps its leading zeros. */
 const PADDED = /^0[0\\ -]*0$/;
-/** Read past the limit, so that a sheet over it shows itself even with a few empty rows there. */
-const SPARE_ROWS = 1000;
+const OPTIONS = { dense: true, raw: true, cellNF: true, cellText: false, cellHTML: false };
+
+/** What SheetJS gives of an XLSX file beyond its declared types. */
+interface StyledBook extends WorkBook {
+  Styles?: { Fonts?: { bold?: number }[]; CellXf?: { fontId: number; alignment?: { indent?: string } }[] };
+  Workbook?: { Sheets?: { id?: string; Hidden?: 0 | 1 | 2 }[] };
+}
+
+/** The word after the digits in a format such as 0.00" Kgs". */
+const unitInFormat = remembered((format) =>
+  /^[^;]*[0#] ?["\\]([^;/\d]*\p{L}[^;]*)/u
+    .exec(format)?.[1]
+    ?.replace(/["\\]|_./g, '')
+    .trim(),
+);
 
 function cellOf(cell: CellObject | undefined): Cell {
   if (!cell) return '';
   const { t: type, v: value, z: format, f: formula } = cell;
   if (type === 'e') return utils.format_cell(cell) || '#N/A';
   // A formula that was never worked out is not an empty cell, which would count as 0.
-  if (type === 'z' || value === undefined) return formula ? `=${formula}` : '';
+  if (Number.isNaN(value) || (formula && value === undefined)) return `=${formula ?? ''}`;
+  if (value === undefined) return '';
   if (value instanceof Date) return value.toISOString().slice(0, 10);
   if (typeof value !== 'number') return String(value);
   if (typeof format !== 'string' || format === 'General') return value;
   // Excel makes a date of 1/2, and the date's serial number must not pass for a quantity.
   if (SSF.is_date(format)) return SSF.format('yyyy-mm-dd', value);
+  const unit = unitInFormat(format);
+  if (unit) return { value, unit };
   return PADDED.test(format) && Number.isInteger(value) ? SSF.format(format, value) : value;
 }
 
-function parse(source: Uint8Array | string): Result<WorkBook> {
-  try {
-    return ok(
-      read(source, {
-        type: typeof source === 'string' ? 'string' : 'array',
-        dense: true,
-        raw: true,
-        cellNF: true,
-        cellText: false,
-        cellHTML: false,
-        sheetStubs: true,
-        sheetRows: MAX_SHEET_ROWS + SPARE_ROWS,
-      }),
-    );
-  } catch (error) {
-    const message = error instanceof Error ? error.message : '';
-    if (/password|encrypt/i.test(message)) return refuse({ code: 'workbookLocked' });
-    return refuse({
-      code:
-        typeof source === 'string' || /unsupported|cannot find/i.test(message)
-          ? 'notATable'
-          : 'workbookDamaged',
-    });
+function gridOf(sheet: WorkSheet): Pick<Sheet, 'rows' | 'merged'> {
+  const rows = Array.from((sheet['!data'] ?? []) as CellObject[][], (cells = []) => {
+    const row = Array.from(cells, cellOf);
+    while (row.length > 0 && !isFilled(row.at(-1))) row.pop();
+    return row;
+  });
+  while (rows.at(-1)?.length === 0) rows.pop();
+  const merged: Record<number, Cell>[] = [];
+  for (const { s: start, e: end } of sheet['!merges'] ?? []) {
+    const shown = rows[start.r]?.[start.c];
+    for (let at = start.r + 1; shown && at <= end.r && at < rows.length; at++)
+      (merged[at] ??= {})[start.c] = shown;
   }
+  return { rows, merged };
 }
 
-/** A sheet whose rows arrive in any order. */
-interface Growing extends Sheet {
-  rows: Cell[][];
-  merges: Merge[];
-}
-
-type Step = () => Promise<Result<void>>;
-
-async function addRows(sheet: Growing, part: WorkSheet, step: Step): Promise<Result<void>> {
-  for (const { s, e } of part['!merges'] ?? []) sheet.merges.push({ column: s.c, top: s.r, bottom: e.r });
-  for (const [place, cells] of Object.entries((part['!data'] ?? []) as CellObject[][])) {
-    const row = Array.from(cells ?? [], cellOf);
-    while (row.at(-1) === '') row.pop();
-    if (row.length > MAX_COLUMNS) return refuse({ code: 'tooManyColumns', max: MAX_COLUMNS });
-    if (filledCells(row).length > 0) {
-      if (Number(place) >= MAX_SHEET_ROWS) return refuse({ code: 'tooManyRows', max: MAX_ITEM_ROWS });
-      while (sheet.rows.length < Number(place)) sheet.rows.push([]);
-      sheet.rows[Number(place)] = row;
-    }
-    const going = await step();
-    if (!going.ok) return going;
-  }
-  return ok();
-}
-
-/** Reads a workbook from its parts: XLSX, XLS and ODS, and the HTML or XML that programs save under those names. */
-export async function readWorkbook(
-  parts: Iterable<Uint8Array | string>,
-  watcher: Watcher,
-): Promise<Result<Sheet[]>> {
-  const pace = pacer(watcher);
-  let rowsRead = 0;
-  const sheets: Growing[] = [];
-  for (const part of parts) {
-    const book = parse(part);
-    if (!book.ok) return book;
-    const { SheetNames, Sheets, Workbook } = book.value;
-    for (const [index, name] of SheetNames.entries()) {
-      const hidden = Boolean(Workbook?.Sheets?.[index]?.Hidden);
-      const sheet = (sheets[index] ??= { name, rows: [], merges: [], hidden });
-      if (!Sheets[name]) return refuse({ code: 'workbookDamaged' });
-      const added = await addRows(sheet, Sheets[name], () => pace(++rowsRead));
-      if (!added.ok) return added;
-    }
+function sheetsOf(
+  { SheetNames, Sheets, Workbook, Styles }: StyledBook,
+  rowStyles?: Map<string, number[]>,
+): Result<Sheet[]> {
+  const styles = (Styles?.CellXf ?? []).map(({ fontId, alignment }): Look => ({
+    bold: Boolean(Styles?.Fonts?.[fontId]?.bold),
+    indent: Number(alignment?.indent ?? 0),
+  }));
+  const sheets: Sheet[] = [];
+  for (const [index, name] of SheetNames.entries()) {
+    if (!Sheets[name]) return refuse({ code: 'workbookDamaged' });
+    const { id = '', Hidden } = Workbook?.Sheets?.[index] ?? {};
+    const { rows, merged } = gridOf(Sheets[name]);
+    if (rows.length > MAX_SHEET_ROWS) return refuse(TOO_MANY_ROWS);
+    if (rows.some((row) => row.length > MAX_COLUMNS)) return refuse(TOO_MANY_COLUMNS);
+    const looks = rowStyles?.get(id)?.map((style) => styles[style]);
+    sheets.push({ name, rows, merged, looks, hidden: Boolean(Hidden) });
   }
   return ok(sheets);
 }
 
-/** The zip's directory tells its unpacked size before anything is unpacked. */
-export async function readZippedWorkbook(bytes: Uint8Array, watcher: Watcher): Promise<Result<Sheet[]>> {
+/** Reads XLSX and ODS, which are `zipped`, or XLS, or the HTML or XML that programs save under that name. */
+export async function readWorkbook(source: Uint8Array | string, zipped = false): Promise<Result<Sheet[]>> {
+  const isText = typeof source === 'string';
+  if (!zipped && source.length > MAX_OLD_WORKBOOK_BYTES)
+    return refuse({ code: 'oldWorkbookTooLarge', limitMb: inMegabytes(MAX_OLD_WORKBOOK_BYTES) });
   try {
-    const entries: ZipEntry[] = [];
-    unzipSync(bytes, { filter: (entry) => entries.push(entry) < 0 });
-    if (entries.reduce((sum, { originalSize }) => sum + originalSize, 0) > MAX_UNPACKED_BYTES)
-      return refuse({ code: 'unpacksTooLarge', limitMb: inMegabytes(MAX_UNPACKED_BYTES) });
-    return await readWorkbook(splitXlsx(bytes, entries), watcher);
-  } catch {
-    return refuse({ code: 'workbookDamaged' });
+    if (isText || !zipped) return sheetsOf(read(source, { ...OPTIONS, type: isText ? 'string' : 'array' }));
+    const unpacked = await unpackWorkbook(source);
+    return unpacked.ok
+      ? sheetsOf(read(unpacked.value.bytes, { ...OPTIONS }), unpacked.value.rowStyles)
+      : unpacked;
+  } catch (error) {
+    const message = !zipped && error instanceof Error ? error.message : '';
+    if (/password|encrypt/i.test(message)) return refuse({ code: 'workbookLocked' });
+    return refuse({
+      code: isText || /unsupported|cannot find/i.test(message) ? 'notATable' : 'workbookDamaged',
+    });
   }
 }

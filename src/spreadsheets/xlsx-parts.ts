@@ -8,6 +8,8 @@ export const OFFICE_TYPE = 'application/vnd.openxmlformats-officedocument.spread
 const PACKAGE = 'http://schemas.openxmlformats.org/package/2006';
 const RELATION = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
 const MAX_SHEET_NAME = 31;
+/** Excel keeps this name for its own record of changes. */
+const RESERVED_NAME = /^history$/i;
 
 /** Positions in `cellXfs` below. */
 export const STYLE = { number: 0, quantity: 0, text: 1, day: 2, date: 3, heading: 4 } as const;
@@ -35,7 +37,11 @@ function format(numberFormat: number, font = 0): string {
 
 export function workbookParts(title: string): Record<string, string> {
   const allowed = title.replace(/[\\/?*[\]:']/g, ' ').slice(0, MAX_SHEET_NAME);
-  const sheetName = allowed.replace(/[\ud800-\udbff]$/, '').trim() || '1';
+  const sheetName =
+    allowed
+      .replace(/[\ud800-\udbff]$/, '')
+      .trim()
+      .replace(RESERVED_NAME, '$& 1') || '1';
   return {
     '[Content_Types].xml': `<Types xmlns="${PACKAGE}/content-types">
 <Default Extension="rels" ContentType="application/vnd.openxmlformats-package.relationships+xml"/>

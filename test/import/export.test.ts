@@ -6,7 +6,7 @@ import { pathToFileURL } from 'node:url';
 
 import { read, utils } from '@e965/xlsx';
 
-import { historyTable, movementsTable } from '@/spreadsheets/list-tables';
+import { historyTable, movementsTable } from '@/common/tables/list-tables';
 import type { Table } from '@/spreadsheets/table';
 import { tableFile } from '@/spreadsheets/table-file';
 
@@ -82,6 +82,11 @@ test('a table too long for a sheet is refused, and a cancelled one stops', async
   expect(await tableFile(long, { name: 'Long', format: 'csv', signal: running.signal })).toMatchObject({
     problems: [{ code: 'stopped' }],
   });
+});
+
+test('no sheet is named History, which Excel reserves', async () => {
+  const { name, bytes } = must(await tableFile(table, { name: 'History', format: 'xlsx' }));
+  expect([name, read(bytes).SheetNames]).toEqual(['History.xlsx', ['History 1']]);
 });
 
 test('movements and the filtered History export their rows', async () => {

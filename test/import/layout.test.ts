@@ -60,6 +60,7 @@ test.each([
   ['whichSkuColumn', 'Kennung,Name,Qty\nK-1,Nut,5'],
   ['whichNameColumn', 'SKU,Omschrijving,Qty\nA,Nut,5'],
   ['whichDecimalMark', 'SKU;Name;Qty;Unit\nA;Sand;1.250;kg'],
+  ['whichDecimalMark', 'SKU,Name,Qty,Unit\nA,Tile,2.125,box'],
   ['whichDecimalMark', 'SKU;Name;Qty;Unit\nA;Nut;5.000;pcs'],
   ['whichDecimalMark', 'SKU;Name;Qty\nA;Sand;1.5\nB;Lime;2,5\nC;Grit;1,250'],
 ])('asks %s of %j', async (question, file) => {
@@ -81,7 +82,7 @@ test.each([
 test('the user’s choices answer the questions', async () => {
   const file = 'K-1;Sand;1.250;kg\nK-2;Lime;3;kg';
   expect(await refusals(file)).toContain('whichNameColumn');
-  const columns = { sku: 0, name: 1, quantity: 2, unit: 3 };
+  const columns = [{ sku: 0, name: 1, quantity: 2, unit: 3 }];
   expect(itemsOf(await plan(file, { columns, decimalMark: ',' }))).toEqual([
     'K-1|Sand|1250 kg',
     'K-2|Lime|3 kg',
@@ -93,8 +94,21 @@ test('takes the stock sheet over a log, and asks between two stores', async () =
     ['SKU', 'Name', 'Qty'],
     ['A', 'Nut', quantity],
   ];
-  expect(itemsOf(await plan(workbook({ Sales: list(1), Main: list(2) })))).toEqual(['A|Nut|2 pcs']);
+  expect(
+    itemsOf(
+      await plan(
+        workbook({
+          Sales: [
+            ['Date', 'Name', 'Qty'],
+            ['Monday', 'Nut', 1],
+          ],
+          Main: list(2),
+        }),
+      ),
+    ),
+  ).toEqual(['A|Nut|2 pcs']);
+  expect(await refusals(workbook({ Used: list(1), Stock: list(2) }))).toEqual(['whichSheet']);
   const stores = workbook({ North: list(1), South: list(2) });
   expect(await refusals(stores)).toEqual(['whichSheet']);
-  expect(itemsOf(await plan(stores, { sheet: 1 }))).toEqual(['A|Nut|2 pcs']);
+  expect(itemsOf(await plan(stores, { sheets: ['South'] }))).toEqual(['A|Nut|2 pcs']);
 });

@@ -1,4 +1,5 @@
 import { utils, write, type BookType, type WorkSheet } from '@e965/xlsx';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
 import { importItems, readKnownBooks, type ImportOrder } from '@/data/import/import';
 import type { Books } from '@/data/books/books';
@@ -14,7 +15,7 @@ import { must } from '../support/books';
 type Source = string | Uint8Array;
 type Options = Choices & { books?: Books; addUp?: boolean };
 
-async function tryPlan(source: Source, { books, addUp, ...choices }: Options = {}) {
+export async function tryPlan(source: Source, { books, addUp, ...choices }: Options = {}) {
   const bytes = typeof source === 'string' ? new Uint8Array(Buffer.from(source)) : source;
   const file = await readFile({ name: 'stock', bytes });
   if (!file.ok) return file;
@@ -30,9 +31,11 @@ export const refusals = async (source: Source) => problemsOf(await tryPlan(sourc
 export const itemsOf = ({ items }: Plan) =>
   items.map(({ item }) => `${item.sku}|${item.name}|${quantityText(item.opening)} ${item.unit.code}`);
 
-/** Each finding as "row kind code". */
+/** Each finding as "row kind code", but for the rows of headings. */
 export const findingsOf = ({ findings }: Plan) =>
-  findings.map(({ row, kind, problem }) => `${row} ${kind} ${problem.code}`);
+  findings
+    .filter(({ problem }) => problem.code !== 'headingRow')
+    .map(({ row, kind, problem }) => `${row} ${kind} ${problem.code}`);
 
 export async function importInto(books: Books, source: Source, order: Partial<ImportOrder> = {}) {
   return books.write(importItems, { plan: await plan(source, { books }), ...order });
@@ -44,4 +47,31 @@ export function workbook(sheets: Record<string, unknown[][] | WorkSheet>, bookTy
     utils.book_append_sheet(book, Array.isArray(rows) ? utils.aoa_to_sheet(rows) : rows, name);
   }
   return new Uint8Array(write(book, { bookType, type: 'buffer' }));
+}
+
+export const FIRST_SHEET = 'xl/worksheets/sheet1.xml';
+
+export function rewritten(bytes: Uint8Array, part: string, change: (xml: string) => string) {
+  const parts = unzipSync(bytes);
+  return zipSync({ ...parts, [part]: strToU8(change(strFromU8(parts[part]!))) });
+}
+
+/** A workbook in which a first cell that starts with * is bold, and is indented once for each > before that. */
+export function styledWorkbook(rows: unknown[][]) {
+  const marks = rows.map(([first]) => /^(>*)(\*?)/.exec(String(first ?? ''))!);
+  const plain = rows.map(([first = '', ...rest], at) => [String(first).slice(marks[at]![0].length), ...rest]);
+  const added = marks.map(
+    ([, indent, bold]) =>
+      `<xf numFmtId="0" fontId="${bold!.length}"><alignment indent="${indent!.length}"/></xf>`,
+  );
+  let first = 0;
+  const styled = rewritten(workbook({ Stock: plain }), 'xl/styles.xml', (xml) => {
+    first = Number(/<cellXfs count="(\d+)"/.exec(xml)![1]);
+    return xml
+      .replace('</fonts>', '<font><b/></font></fonts>')
+      .replace('</cellXfs>', `${added.join('')}</cellXfs>`);
+  });
+  return rewritten(styled, FIRST_SHEET, (xml) =>
+    xml.replace(/<c r="A(\d+)"/g, (tag, row) => `${tag} s="${first + Number(row) - 1}"`),
+  );
 }

@@ -1,7 +1,7 @@
 import { eq, gt, sql } from 'drizzle-orm';
 
 import type { KnownBooks, KnownItem } from '@/domain/import/books';
-import type { Plan, PlannedItem } from '@/domain/import/plan';
+import { detailsDiffer, type Plan, type PlannedItem } from '@/domain/import/plan';
 import type { CheckedItem } from '@/domain/items/item';
 import { pacer, type Watcher } from '@/domain/pace';
 import { ok, refuse, type Result } from '@/domain/problem';
@@ -59,11 +59,6 @@ export async function readKnownBooks(books: Books): Promise<KnownBooks> {
 
 type Update = PlannedItem & { known: KnownItem };
 
-function detailsDiffer({ item, known }: Update): boolean {
-  const fields = ['name', 'sku', 'barcode', 'category', 'threshold', 'notes'] as const;
-  return item.unit.code !== known.unit.code || fields.some((field) => item[field] !== known[field]);
-}
-
 async function updateDetails({ db, now }: Tx, updates: readonly Update[]): Promise<void> {
   if (updates.length === 0) return;
   const details = await itemDetails(
@@ -107,18 +102,19 @@ export async function importItems(
     const step = plan.items.slice(from, from + STEP_ITEMS);
     const fresh = step.flatMap(({ item, known }): CheckedItem[] => (known ? [] : [item]));
     const updates = step.filter((planned): planned is Update => planned.known !== undefined);
-    const changes = (adjustReason === undefined || !plan.hasQuantities ? [] : updates)
+    const changes = (adjustReason === undefined ? [] : updates.filter(({ hasQuantity }) => hasQuantity))
       .map(({ item, known }) => ({ item: known, delta: item.opening - known.quantity }))
       .filter(({ delta }) => delta !== 0);
 
     const added = fresh.length > 0 ? await addItems(tx, fresh) : ok();
     if (!added.ok) return added;
-    await updateDetails(tx, updates.filter(detailsDiffer));
+    const edited = updates.filter(detailsDiffer);
+    await updateDetails(tx, edited);
     const adjusted = await postMovements(tx, { type: 'adjust', reason: adjustReason, changes });
     if (!adjusted.ok) return adjusted;
 
     imported.added += fresh.length;
-    imported.updated += updates.length;
+    imported.updated += edited.length;
     imported.adjusted += changes.length;
     const going = await pace(from + step.length);
     if (!going.ok) return going;

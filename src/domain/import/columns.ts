@@ -1,25 +1,38 @@
-import { contentsOf, type Contents } from './column-contents';
-import { perField, type Columns, type Field } from './fields';
-import type { GridRow } from './grid';
-import type { Header } from './header-row';
-import { OPENING_RANK, readHeading, type Heading } from './headings';
-import { MAX_HEADER_ROW } from './limits';
+import { looksLikeCode } from '../items/item-edit';
+import { perField, type Columns, type ReadField } from './fields';
+import { cellText, columnLetters, type Line } from './grid';
+import { isUnderstood, readHeading, type Heading } from './headings';
+import { isAmount, unitIn } from './numbers';
+import { isUnitWord } from './unit-words';
 
+/** A column, and what its first filled cells are like. Shares run from 0 to 1. */
 export interface FileColumn {
   index: number;
+  /** Its heading, or else its letter. */
+  name: string;
   heading: Heading;
-  contents: Contents;
+  values: string[];
+  numbers: number;
+  /** Most are numbers with a known unit after them. */
+  measures: boolean;
+  units: number;
+  codes: number;
+  distinct: number;
+  /** 1, 2, 3 and so on. */
+  countsRows: boolean;
 }
 
 export interface ColumnProposal {
   columns: Columns;
   /** The fields that the user must decide, each with the columns that came into question. */
-  unclear: { field: Field; candidates: FileColumn[] }[];
+  unclear: Map<ReadField, readonly FileColumn[]>;
 }
 
 /** A column goes to the first of these that wants it: "Minimum stock" is no quantity, nor "Bar code" a SKU. */
-const ORDER: readonly Field[] = [
+const ORDER: readonly ReadField[] = [
   'wholeOnly',
+  'perUnit',
+  'smallerUnit',
   'barcode',
   'threshold',
   'quantity',
@@ -29,7 +42,8 @@ const ORDER: readonly Field[] = [
   'category',
   'notes',
 ];
-const VITAL: readonly Field[] = ['sku', 'name', 'quantity'];
+const VITAL: readonly ReadField[] = ['sku', 'name', 'quantity'];
+const SAMPLE = 200;
 const HALF = 0.5;
 const MOST = 0.8;
 const FEW = 0.3;
@@ -38,24 +52,43 @@ const EMPTY = 30;
 const ROW_NUMBER = /^[1-9]\d{0,2}(?:\.\d*)?$/;
 const FLAG_HEADING = /in[ _]?stock|availab|disponi|наличи|verfügbar/i;
 
-export function fileColumns(rows: readonly GridRow[], header: Header): FileColumn[] {
-  const widths = rows.slice(header.body, header.body + MAX_HEADER_ROW).map((row) => row.length);
-  return Array.from({ length: Math.max(header.headings.length, ...widths) }, (_, index) => ({
-    index,
-    heading: header.headings[index] ?? readHeading(''),
-    contents: contentsOf(rows, header.body, index),
-  }));
+export function fileColumns(headings: readonly string[], lines: readonly Line[]): FileColumn[] {
+  const samples = headings.map((): string[] => []);
+  for (const { cells } of lines) {
+    cells.forEach((cell, index) => {
+      const values = (samples[index] ??= []);
+      if (values.length < SAMPLE && cellText(cell) !== '') values.push(cellText(cell));
+    });
+  }
+  return samples.map((values, index) => {
+    const share = (test: (text: string, at: number) => unknown): number =>
+      values.filter(test).length / (values.length || 1);
+    const distinct = new Set(values).size;
+    const following = share((text, at) => Number(text) === 1 || Number(text) === Number(values[at - 1]) + 1);
+    return {
+      index,
+      name: headings[index] || columnLetters(index),
+      heading: readHeading(headings[index] ?? ''),
+      values,
+      numbers: share(isAmount),
+      measures: share((text) => isUnitWord(unitIn(text))) > HALF,
+      units: share(isUnitWord),
+      codes: share(looksLikeCode),
+      distinct: distinct / (values.length || 1),
+      countsRows: distinct > 1 && values.slice(0, 3).map(Number).includes(1) && following >= MOST,
+    };
+  });
 }
 
 /** How far the cells speak against what the heading says. Infinity rules the column out. */
-function objection(field: Field, { heading, contents }: FileColumn): number {
-  const { values, numbers, codes, distinct, countsRows, flags } = contents;
+function objection(field: ReadField, column: FileColumn): number {
+  const { heading, values, numbers, codes, distinct, countsRows } = column;
   if (values.length === 0) return heading.vague || heading.numbering ? Infinity : EMPTY;
   const repeats = distinct < FEW ? DEMOTED : 0;
   const mayBeFlag = FLAG_HEADING.test(heading.text);
   switch (field) {
     case 'quantity':
-      if (mayBeFlag && flags) return Infinity;
+      if (mayBeFlag && values.every((text) => text === '0' || text === '1')) return Infinity;
       // Under a plain "Qty", bad cells are rows to refuse and no reason to look elsewhere.
       return numbers >= HALF
         ? 0
@@ -81,7 +114,7 @@ function objection(field: Field, { heading, contents }: FileColumn): number {
 }
 
 /** The columns that fit the field best: one where the choice is clear. */
-function bestFor(field: Field, free: readonly FileColumn[]): FileColumn[] {
+function bestFor(field: ReadField, free: readonly FileColumn[]): FileColumn[] {
   const scored = free.flatMap((column) => {
     const match = column.heading.matches[field];
     const cost = match ? match.rank + (match.exact ? 0 : HALF) + objection(field, column) : Infinity;
@@ -89,47 +122,35 @@ function bestFor(field: Field, free: readonly FileColumn[]): FileColumn[] {
   });
   const least = Math.min(...scored.map(({ cost }) => cost));
   const best = scored.filter(({ cost }) => cost === least).map(({ column }) => column);
-  const sameCells = best.every(({ contents }) => contents.values.join() === best[0]?.contents.values.join());
+  const sameCells = best.every(({ values }) => values.join() === best[0]?.values.join());
   return sameCells ? best.slice(0, 1) : best;
 }
 
 /** Columns that may hold the field though their headings do not say so, or say so with a doubt. */
-function suspects(field: Field, free: readonly FileColumn[], chosen: FileColumn | undefined): FileColumn[] {
-  const unknown = free.filter(
-    ({ heading, contents }) =>
-      contents.values.length > 0 &&
-      !contents.countsRows &&
-      !heading.other &&
-      !Object.values(heading.matches).some(Boolean),
-  );
-  if (field === 'sku' && !chosen) {
+function suspects(field: ReadField, free: readonly FileColumn[], chosen?: FileColumn): FileColumn[] {
+  const unknown = free.filter(({ heading, countsRows }) => !countsRows && !isUnderstood(heading));
+  if (field === 'sku' && !chosen)
     return unknown.filter(
-      ({ contents }) => contents.codes >= MOST && contents.distinct >= MOST && contents.numbers < HALF,
+      ({ codes, distinct, numbers }) => codes >= MOST && distinct >= MOST && numbers < HALF,
     );
-  }
   if (field !== 'quantity') return [];
-  const numeric = unknown.filter(({ contents }) => contents.numbers >= HALF);
-  if (!chosen) {
-    // To take a list in without its stock is a choice too, as long as any figures but prices are left over.
-    return free.filter(
-      ({ heading, contents }) =>
-        heading.matches.quantity || (contents.numbers >= HALF && !contents.countsRows && !heading.money),
-    );
-  }
+  // To take a list in without its stock is a choice too, as long as any figures but prices are left over.
+  const mayBeStock = ({ heading, numbers, countsRows }: FileColumn): unknown =>
+    heading.matches.quantity || (numbers >= HALF && !countsRows && !heading.money);
+  if (!chosen) return free.filter(mayBeStock);
   // Opening stock beside other figures is seldom today's stock.
-  return chosen.heading.matches.quantity?.rank === OPENING_RANK && numeric.length > 0
-    ? [chosen, ...numeric]
-    : [];
+  const numeric = unknown.filter(({ numbers }) => numbers >= HALF);
+  return chosen.heading.opening && numeric.length > 0 ? [chosen, ...numeric] : [];
 }
 
 /** Gives each field its column by the headings and the cells under them. `chosen` are the user's own choices. */
 export function proposeColumns(all: readonly FileColumn[], chosen: Partial<Columns> = {}): ColumnProposal {
   const columns = perField((field) => chosen[field] ?? null);
   const free = (): FileColumn[] => all.filter(({ index }) => !Object.values(columns).includes(index));
-  const unclear: ColumnProposal['unclear'] = [];
+  const unclear: ColumnProposal['unclear'] = new Map();
   for (const field of ORDER.filter((name) => chosen[name] === undefined)) {
     const best = bestFor(field, free());
-    if (best.length > 1 && VITAL.includes(field)) unclear.push({ field, candidates: best });
+    if (best.length > 1 && VITAL.includes(field)) unclear.set(field, best);
     else columns[field] = best[0]?.index ?? null;
   }
 
@@ -137,15 +158,17 @@ export function proposeColumns(all: readonly FileColumn[], chosen: Partial<Colum
   if (columns.name === null && chosen.sku === undefined && all[columns.sku ?? -1]?.heading.vague) {
     [columns.name, columns.sku] = [columns.sku, null];
   }
-  const isAsked = (field: Field): boolean => unclear.some((question) => question.field === field);
-  const hasBarcodes = (all[columns.barcode ?? -1]?.contents.values.length ?? 0) > 0;
-  if (columns.sku === null && chosen.sku === undefined && !isAsked('sku') && hasBarcodes)
+  const hasBarcodes = all[columns.barcode ?? -1]?.values.length;
+  if (columns.sku === null && chosen.sku === undefined && !unclear.has('sku') && hasBarcodes)
     columns.sku = columns.barcode;
+  const unitWords = free().find(({ units, heading }) => units > HALF && !heading.notUnit);
+  if (unitWords && chosen.unit === undefined && !all[columns.unit ?? -1]?.units)
+    columns.unit = unitWords.index;
 
-  for (const field of VITAL.filter((name) => !isAsked(name))) {
+  for (const field of VITAL.filter((name) => !unclear.has(name))) {
     const candidates = chosen[field] === undefined ? suspects(field, free(), all[columns[field] ?? -1]) : [];
     if (candidates.length > 0 || (field === 'name' && columns.name === null)) {
-      unclear.push({ field, candidates });
+      unclear.set(field, candidates.length > 0 ? candidates : all.filter(({ values }) => values.length > 0));
       columns[field] = null;
     }
   }

@@ -1,80 +1,86 @@
-import { pacer, type Watcher } from '../pace';
-import { ok, type Problem, type Result } from '../problem';
-import { FIELDS, perField, type Field } from './fields';
-import type { Finding } from './findings';
-import { cellText, filledCells, type Cell, type GridRow } from './grid';
-import type { Layout } from './layout';
+import type { Problem } from '../problem';
+import { perField, type Field, type ReadField } from './fields';
+import { LABEL_LENGTH, rowLabel, skipped, type Finding } from './findings';
+import { cellText, filledCells, isFilled, type Cell, type Line } from './grid';
+import type { List } from './layout';
 import { nonItemSpotter } from './non-items';
 
-/** A row that should be an item, with its cells by field. */
+/** A row that is an item, or a part of one, with its cells by field. */
 export interface Entry {
-  row: number;
-  cells: Record<Field, Cell>;
+  line: Line;
+  list: List;
+  cells: Record<ReadField, Cell>;
+  /** Its size, colour and the like. */
+  variant: string;
 }
 
-const LABEL_LENGTH = 80;
+const DITTO = /^(?:["”〃]|''|,,|-+ ?do ?-+|ditto)$/i;
+/** What shops write for a product that has no variants. */
+const NO_VARIANT = /^(?:default title|regular|n\/a|-*)$/i;
+
+export const labelOf = ({ line }: Entry): string => rowLabel(line.row, line.sheet.name);
 
 export function findingFor(
   kind: Finding['kind'],
-  { row, cells }: Entry,
+  { line, cells }: Entry,
   problem: Problem,
   field?: Field,
 ): Finding {
   const label = (name: Field): string => cellText(cells[name]).slice(0, LABEL_LENGTH);
+  const cell = field && { field, text: label(field) };
   return {
     kind,
-    row,
+    sheet: line.sheet.name,
+    row: line.row,
     sku: label('sku'),
     name: label('name'),
     problem,
-    cell: field && { field, text: label(field) },
+    cell,
   };
 }
 
-/** The rows with each merged cell repeated below itself. A merged quantity stays where it is, to count once. */
-function unmerged({ sheet, header, columns }: Layout): readonly GridRow[] {
-  const wanted = FIELDS.filter((field) => field !== 'quantity').map((field) => columns[field]);
-  const rows = [...sheet.rows];
-  for (const { column, top, bottom } of sheet.merges ?? []) {
-    if (top < header.body || !wanted.includes(column)) continue;
-    for (let index = top + 1; index <= Math.min(bottom, rows.length - 1); index++) {
-      if (filledCells(rows[index]).length === 0) continue;
-      rows[index] = Object.assign([...(rows[index] ?? [])], { [column]: rows[top]?.[column] ?? '' });
-    }
-  }
-  return rows;
-}
-
-/** The rows under the header that should be items. Empty rows are passed over, and any others are listed. */
-export async function readEntries(
-  layout: Layout,
-  findings: Finding[],
-  watcher: Watcher,
-): Promise<Result<Entry[]>> {
-  const { sheet, header, columns } = layout;
-  const pace = pacer(watcher);
-  const whyNoItem = nonItemSpotter(layout);
-  // In a text file, cells beyond the headings mean that a stray separator has pushed the others along.
-  const width = sheet.delimiter && header.row > 0 ? header.headings.length : Infinity;
-  const rows = unmerged(layout);
+/** The rows of a list that should be items, with what the rows above them lend. Any others are listed. */
+export function* readEntries(list: List, findings: Finding[]): Generator<void, Entry[]> {
+  const { columns, fileColumns } = list;
+  const whyNoItem = nonItemSpotter(list);
+  const unread = fileColumns.filter(({ index }) => !Object.values(columns).includes(index));
+  const variants = unread.filter(({ heading }) => heading.variant);
+  const parts = unread.filter(({ heading }) => heading.part);
   const entries: Entry[] = [];
-  for (let index = header.body; index < rows.length; index++) {
-    const row = rows[index] ?? [];
-    const filled = filledCells(row);
-    if (filled.length === 0) continue;
-    const entry = { row: index + 1, cells: perField((field) => row[columns[field] ?? -1] ?? '') };
-    const reason = whyNoItem(row, filled);
-    if (reason) {
-      findings.push({
-        ...findingFor('skipped', entry, reason),
-        sku: '',
-        name: filled.join(' · ').slice(0, LABEL_LENGTH),
-      });
-    } else if (row.length > width && filledCells(row.slice(width)).length > 0) {
-      findings.push(findingFor('refused', entry, { code: 'extraCells' }));
-    } else entries.push(entry);
-    const going = await pace(index);
-    if (!going.ok) return going;
+  let title: Line | undefined;
+  for (const [at, line] of list.lines.entries()) {
+    yield;
+    // A merged cell holds for each of its rows, but a merged quantity counts once.
+    const merged = line.sheet.merged?.[line.row - 1];
+    const cells = perField((field) => {
+      const column = columns[field];
+      return column === null
+        ? ''
+        : ((field === 'quantity' ? undefined : merged?.[column]) ?? line.cells[column] ?? '');
+    });
+    const texts = variants.map(({ index }) => cellText(line.cells[index]));
+    const entry = { line, list, cells, variant: texts.filter((text) => !NO_VARIANT.test(text)).join(' ') };
+    const code = whyNoItem(entry, list.lines[at + 1]);
+    if (code) {
+      findings.push(skipped(line, { code }));
+      if (code === 'groupRow' || code === 'totalRow') title = code === 'groupRow' ? line : undefined;
+      continue;
+    }
+
+    // Shops name only the first variant of a product, and registers only the first lot of an item.
+    const above = entries.at(-1)?.line.sheet === line.sheet ? entries.at(-1) : undefined;
+    const isNameless = !isFilled(cells.name);
+    const isPart =
+      isNameless && !isFilled(cells.sku) && parts.some(({ index }) => isFilled(line.cells[index]));
+    if (above && isPart && !entry.variant) [cells.sku, entry.variant] = [above.cells.sku, above.variant];
+    for (const field of ['name', 'category', 'unit'] as const) {
+      const text = cellText(cells[field]);
+      if (above && (text ? DITTO.test(text) : isPart || (isNameless && entry.variant)))
+        cells[field] = above.cells[field];
+    }
+    if (columns.category === null && title?.sheet === line.sheet)
+      cells.category = filledCells(title.cells).join();
+    entries.push(entry);
   }
-  return ok(entries);
+  return entries;
 }

@@ -1,4 +1,4 @@
-/** What a column may hold, in the order of an exported item list. */
+/** The columns of an exported item list, in order. */
 export const FIELDS = [
   'sku',
   'name',
@@ -12,11 +12,15 @@ export const FIELDS = [
 ] as const;
 export type Field = (typeof FIELDS)[number];
 
-/** Each field's column, or null where the file has none. */
-export type Columns = Record<Field, number | null>;
+/** What a column may hold. Billing programs add a smaller unit, and how many of it make one of the item's own. */
+export const READ_FIELDS = [...FIELDS, 'smallerUnit', 'perUnit'] as const;
+export type ReadField = (typeof READ_FIELDS)[number];
 
-export function perField<T>(value: (field: Field) => T): Record<Field, T> {
-  const record = {} as Record<Field, T>;
-  for (const field of FIELDS) record[field] = value(field);
+/** Each field's column, or null where the file has none. */
+export type Columns = Record<ReadField, number | null>;
+
+export function perField<T>(value: (field: ReadField) => T): Record<ReadField, T> {
+  const record = {} as Record<ReadField, T>;
+  for (const field of READ_FIELDS) record[field] = value(field);
   return record;
 }

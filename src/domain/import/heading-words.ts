@@ -1,8 +1,8 @@
-import type { Field } from './fields';
+import type { ReadField } from './fields';
 
 // Headings in English, Spanish, Portuguese, French, German, Russian (with Ukrainian), Arabic, Hindi, Urdu and Chinese.
 
-export const MONEY = `price, prices, cost, costs, value, rate, mrp, amt, tax, gst, vat, discount, profit, margin, revenue,
+const MONEY = `price, prices, cost, costs, value, rate, mrp, amt, tax, gst, vat, discount, profit, margin, revenue,
   usd, eur, inr, rs, precio, costo, coste, valor, importe, pvp, preço, custo, vlr, prix, coût, valeur, montant,
   preis, einzelpreis, wert, lagerwert, bestandswert, kosten, betrag, цена, стоимость, сумма, руб, ціна, سعر, قيمة,
   تكلفة, مبلغ, मूल्य, कीमत, दर, राशि, قیمت, 价, 價, 金额, 金額, 成本`;
@@ -17,7 +17,7 @@ const PARTY = `supplier, vendor, customer, client, manufacturer, mfr, mfg, brand
   owner, proveedor, cliente, marca, fabricante, fornecedor, fournisseur, marque, lieferant, hersteller, kunde,
   поставщик, производитель, مورد, عميل, مستخدم, आपूर्तिकर्ता, 供应商, 客户, 品牌, 厂家`;
 
-const DATES = `date, time, day, days, expiry, expiration, updated, created, fecha, días, data, datum, jours,
+const DATES = `date, time, day, days, exp, vence, expiry, expiration, updated, created, fecha, días, data, datum, jours,
   дата, تاريخ, दिनांक, तारीख, 日期, 时间`;
 
 const MINIMUM = `min, minimum, minimal, reorder, re order, threshold, safety, low, alert, mínimo, mínima, reorden,
@@ -36,9 +36,9 @@ const MOVED = `sold, sales, issued, issue, received, receipt, receipts, purchase
 
 const NOT_AN_AMOUNT = `max, maximum, máximo, máxima, maximal, höchstbestand, макс, максимальн, أقصى, अधिकतम, 最高, 最大,
   上限, status, estado, statut, статус, حالة, 状态, per, por, par, pro, pack, manage, track, tracker, policy, code, id,
-  no, number, código, код, كود, weight, peso, poids, gewicht, вес, وزن, 重量, lead, turnover, age`;
+  no, number, código, код, كود, weight, peso, poids, gewicht, вес, وزن, 重量, lead, turnover, age, alt, alternate, secondary`;
 
-export const OPENING = `opening, open, op, initial, beginning, starting, previous, last, old, inicial, anterior, anfangsbestand,
+const OPENING = `opening, open, op, initial, beginning, starting, previous, last, old, inicial, anterior, anfangsbestand,
   начальн, начало, افتتاحي, أول, प्रारंभिक, 期初, 上月`;
 
 const CATEGORY = `category, categories, group, family, class, categoría, grupo, familia, rubro, catégorie, famille,
@@ -48,7 +48,7 @@ const CATEGORY = `category, categories, group, family, class, categoría, grupo,
 const BARCODE = `barcode, bar code, ean, upc, gtin, isbn, código de barras, código barra, cód barras, code barre,
   code barres, strichcode, штрихкод, штрих код, باركود, بار کوڈ, بارکوڈ, رمز شريطي, बारकोड, बार कोड, 条码, 条形码, 條碼`;
 
-const UNIT = `unit, units, uom, u m, um, unit of measure, measure, unidad, unidades, unidad de medida, medida, ud,
+const UNIT = `unit, units, uom, u m, um, unit of measure, base unit, main unit, stock uom, uqc, u med, measure, unidad, unidades, unidad de medida, medida, ud,
   und, unid, un, unidade, unité, einheit, me, mengeneinheit, ед, ед изм, единица, единица измерения, од, од вим,
   одиниця, وحدة, इकाई, यूनिट, اکائی, یونٹ, 单位, 單位`;
 
@@ -56,20 +56,23 @@ const CODE = `code, ref, reference, código, cód, clave, referencia, référenc
   編碼, 编号, 編號`;
 
 /** These head a name in one file and a code in the next. */
-export const THING = `item, items, product, products, material, materials, part, parts, article, goods, component,
+const THING = `item, items, product, products, material, materials, part, parts, article, goods, component,
   stock item, raw material, ingredient, commodity, supply, spare part, medicamento, mercancía, repuesto, материалы,
   medicine, drug, tool, equipment, asset, producto, productos, artículo, artículos, insumo, produto,
   produtos, artigo, mercadoria, produit, produits, artikel, produkt, ware, товар, товары, продукт, материал, صنف,
   منتج, مادة, سلعة, بند, वस्तु, सामान, सामग्री, उत्पाद, आइटम, मद, माल, آئٹم, چیز, سامان, شے, 商品, 产品, 物料, 物品, 货品, 產品`;
 
-/** These head the row's number in most files, and the item's in some. */
-export const NUMBERING = 'no, nr, number, número, номер, رقم';
+const NUMBERING = 'no, nr, number, número, номер, رقم';
 
-const DESCRIPTION = `description, desc, particulars, details, descripción, detalle, concepto, descrição,
+const DESCRIPTION = `description, desc, descr, descrip, item description, item details, particulars, details, descripción, detalle, concepto, descrição,
   discriminação, beschreibung, kurztext, описание, опис, وصف, بيان, विवरण, تفصیل, 描述`;
 
 const NOT_THIS_ITEMS = `${MONEY}, ${PLACE}, ${STORE}, ${PARTY}, ${DATES}, ${CATEGORY}, parent, attribute, option, image,
   file, lot, batch, lote, charge, order, invoice, po, colour, color, size, status, type`;
+
+/** Under these, "kg" or "M" is not what the stock is counted in. */
+const NOT_THE_UNIT = `weight, peso, poids, gewicht, dimension, size, talla, tamanho, taille, größe, option, gender, handle, tags,
+  secondary, sub, alt, alternate, price`;
 
 interface Vocabulary {
   /** Best first. A heading that merely contains a phrase counts too, except in the ranks under `whole`. */
@@ -78,13 +81,13 @@ interface Vocabulary {
   never: string;
 }
 
-export const HEADING_WORDS: Record<Field, Vocabulary> = {
+export const HEADING_WORDS: Record<ReadField, Vocabulary> = {
   sku: {
     ranks: [
       'sku, артикул, एसकेयू, ایس کے یو',
       `item code, product code, part code, material code, stock code, article code, item number, item no, item num,
        part number, part no, product number, product no, stock number, stock no, material number, material no,
-       article number, article no, art no, internal reference, default code, código producto, código artículo,
+       article number, article no, art no, internal reference, default code, código producto, código artículo, cod art,
        código produto, cód produto, código interno, número de parte, code article, code produit, no article,
        artikelnummer, artikel nr, artikelnr, art nr, artnr, materialnummer, teilenummer, produktnummer, sachnummer,
        код товара, номенклатурный номер, رقم الصنف, كود الصنف, رمز الصنف, رقم القطعة, رقم المادة, 货号, 料号,
@@ -92,7 +95,7 @@ export const HEADING_WORDS: Record<Field, Vocabulary> = {
       { whole: CODE },
       `item id, product id, part id, material id, stock id, inventory id, id producto, id produto, id produit,
        inventory number, asset tag, инвентарный номер, رقم المنتج, catalog number, catalogue number, catalog no, cat no, ${CODE}`,
-      { whole: 'id, p n, mpn, plu, asin, model no, model number, nummer, معرف' },
+      { whole: 'id, alias, p n, mpn, plu, asin, model no, model number, nummer, معرف' },
       { whole: `${THING}, ${NUMBERING}` },
     ],
     never: `${NOT_THIS_ITEMS}, ${BARCODE}, unit, uom, unidad, unidade, hsn, sac, hs, ncm, sat, zip,
@@ -100,7 +103,7 @@ export const HEADING_WORDS: Record<Field, Vocabulary> = {
   },
   name: {
     ranks: [
-      `item name, product name, part name, material name, nombre producto, nombre artículo, nome produto, nom produit,
+      `item name, name of item, name of product, name of material, product name, part name, material name, nombre producto, nombre artículo, nome produto, nom produit,
        nom article, artikelname, produktname, artikelbezeichnung, наименование, найменування, اسم الصنف, اسم المنتج,
        اسم المادة, 品名, 商品名称, 产品名称, 物料名称`,
       `name, title, nombre, denominación, nome, nom, désignation, libellé, intitulé, bezeichnung, benennung, название,
@@ -112,14 +115,14 @@ export const HEADING_WORDS: Record<Field, Vocabulary> = {
   },
   quantity: {
     ranks: [
-      `closing, ending, balance, bal, remaining, current stock, current qty, current quantity,
+      `closing, closing qty, closing stock, closing balance, cl qty, cl stock, cls, clsg, ending, balance, bal, remaining, current stock, current qty, current quantity,
        final stock, stock actual, stock final, existencia actual, cantidad actual, saldo,
        estoque atual, estoque final, quantidade atual, stock actuel, solde, endbestand, aktueller bestand, остаток,
        остатки, залишок, رصيد, متبقي, متبقية, शेष, بقایا, 结存, 期末, 结余, 現存, 现存`,
       'total stock, total qty, total quantity, stock total, cantidad total, quantidade total, gesamtbestand',
       `quantity, quantities, qty, qnty, qoh, soh, stock, stocks, instock, on hand, onhand, in hand, number in stock, no in stock,
        stock amount, amount in stock, inventory, counted,
-       cantidad, cant, existencia, inventario, quantidade, qtd, qtde, qde, quant, estoque, quantité, qté, menge,
+       cantidad, cant, exist, existencia, inventario, quantidade, qtd, qtde, qde, quant, estoque, quantité, qté, menge,
        lagermenge, bestand, anzahl, stückzahl, количество, кол во, кол, кількість, наличие, наличии, كمية, مخزون,
        मात्रा, स्टॉक, مقدار, تعداد, اسٹاک, سٹاک, 数量, 库存, 數量, 庫存, 存量`,
       'available, avail, disponible, disponível, verfügbar, доступно, متاح, متوفر, उपलब्ध, 可用',
@@ -132,8 +135,10 @@ export const HEADING_WORDS: Record<Field, Vocabulary> = {
   },
   unit: {
     ranks: [UNIT],
-    never: `${MONEY}, ${MOVED}, weight, size, per, business, dimension`,
+    never: `${MONEY}, ${MOVED}, ${NOT_THE_UNIT}, per, business`,
   },
+  smallerUnit: { ranks: ['secondary unit, sub unit'], never: MONEY },
+  perUnit: { ranks: ['conversion rate, conversion factor, conversion'], never: 'currency' },
   category: {
     ranks: [
       CATEGORY,
@@ -150,7 +155,7 @@ export const HEADING_WORDS: Record<Field, Vocabulary> = {
       MINIMUM,
     ],
     never: `${MONEY}, date, days, time, moq, min order, minimum order, reorder qty, reorder quantity, in reorder, sale,
-      cart, purchase, max, maximum, أقصى, shelf, temp`,
+      wholesale, cart, purchase, max, maximum, أقصى, shelf, temp`,
   },
   barcode: { ranks: [BARCODE], never: 'type, symbology, image' },
   notes: {
@@ -174,12 +179,28 @@ export const HEADING_WORDS: Record<Field, Vocabulary> = {
   },
 };
 
-/** Headings that are understood, and are none of the fields. */
-export const OTHER_HEADINGS = `${NOT_THIS_ITEMS}, ${MOVED}, ${NOT_AN_AMOUNT}, ${MINIMUM}, amount, total, serial, sr, sl,
-  sno, nr, pos, row, index, hsn, length, width, height, year, discontinued, active, п п, م, 序号, क्रम, क्र`;
+/** What else a heading can say of its column. */
+export const TRAIT_WORDS = {
+  /** Only the cells below can tell whether it is a name or a code. */
+  vague: { whole: THING },
+  /** The row's number in most files, and the item's in some. */
+  numbering: { whole: NUMBERING },
+  opening: OPENING,
+  money: MONEY,
+  notUnit: NOT_THE_UNIT,
+  maker: `${PARTY}, make`,
+  /** It tells apart the kinds of one product. */
+  variant: {
+    whole: `option 1 value, option 2 value, option 3 value, variant, variant name, variation, variation name, size,
+    colour, color, shade, spec, specification, grade, model, dia, thickness, pack, packing, talla, tamanho, cor, taille,
+    couleur, größe, farbe, размер, цвет, مقاس, لون, साइज, रंग, سائز, 规格, 规格型号, 颜色`,
+  },
+  /** It tells apart the parts of one item's stock. */
+  part: `${PLACE}, ${STORE}, lot, batch, lote, charge, expiry, exp`,
+  /** It is understood, and is none of the fields. */
+  other: `${NOT_THIS_ITEMS}, ${MOVED}, ${NOT_AN_AMOUNT}, ${MINIMUM}, amount, total, serial, sr, sl,
+    sno, nr, pos, row, index, hsn, length, width, height, year, discontinued, active, п п, م, 序号, क्रम, क्र`,
+};
 
-export const STOCK_SHEETS = `stock, stocks, inventory, items, products, master, inventario, existencias, productos,
-  estoque, produtos, inventaire, articles, bestand, artikel, остатки, товары, склад, مخزون, أصناف, جرد, स्टॉक, 库存`;
-
-export const MOVEMENT_SHEETS = `${MOVED}, in, transaction, movement, log, history, purchases, movimiento, movimentação,
+export const MOVEMENT_SHEETS = `${MOVED}, transaction, movement, log, history, purchases, movimiento, movimentação,
   movimentações, mouvement, bewegung, движение, حركات, حركة, 流水, 记录`;

@@ -1,82 +1,131 @@
-import { pacer, type Watcher } from '../pace';
-import { ok, type Result } from '../problem';
+import type { Problem } from '../problem';
 import { cleanText, uniqueKey } from '../text';
 import type { KnownItem } from './books';
-import { findingFor, type Entry } from './entries';
-import type { Finding } from './findings';
-import { cellText } from './grid';
-import { codeIn, isSpreadsheetError, repairSku, skuGenerator, spoiledCode } from './skus';
+import { labelOf, type Entry } from './entries';
+import { cellText, isFilled } from './grid';
+import { isUnderstood } from './headings';
+import { unitIn } from './numbers';
+import { codeIn, repairSku, skuFrom, spoiledCode } from './skus';
+import { unitKey } from './unit-words';
 
-export interface NamedEntry extends Entry {
+export type Rows = [Entry, ...Entry[]];
+
+/** All the rows of one item. */
+export interface FileItem {
+  rows: Rows;
   /** As the file has it, or '' where it has none. */
   code: string;
   sku: string;
-  key: string;
+  name: string;
+  /** Why it cannot be told from another item. */
+  problem?: Problem;
 }
 
-interface Options extends Watcher {
-  known: readonly KnownItem[];
-  /** The app wrote the file, so that every cell means just what it says. */
-  literal: boolean;
+/** The app wrote the file, so that every cell means just what it says. */
+export const isLiteral = ({ list }: Entry): boolean => list.columns.wholeOnly !== null;
+export const codeOf = (entry: Entry, field: 'sku' | 'barcode' | 'unit' | 'smallerUnit'): string =>
+  isLiteral(entry) ? cleanText(cellText(entry.cells[field])) : codeIn(entry.cells[field]);
+
+const nameOf = ({ cells }: Entry): string => cellText(cells.name);
+const fullName = (entry: Entry): string => `${nameOf(entry)} ${entry.variant}`.trim();
+
+function grouped<T>(all: readonly T[], textOf: (one: T) => string): Map<string, [T, ...T[]]> {
+  const groups = new Map<string, [T, ...T[]]>();
+  for (const one of all) {
+    const key = uniqueKey(textOf(one));
+    if (!groups.get(key)?.push(one)) groups.set(key, [one]);
+  }
+  return groups;
 }
 
-function whyUnnamed(entry: Entry, literal: boolean): Finding | undefined {
-  const name = cellText(entry.cells.name);
-  if (name === '') return findingFor('refused', entry, { code: 'noName' });
-  if (!literal && isSpreadsheetError(name))
-    return findingFor('refused', entry, { code: 'cellError' }, 'name');
-  const spoiled = spoiledCode(entry.cells.sku);
-  return spoiled && findingFor('refused', entry, spoiled, 'sku');
+/** Rows of one name are one item, unless they differ in more than figures, lots and places. That joins the name. */
+function toldApart(rows: Rows): { rows: Rows; mark: string }[] {
+  if (rows.length === 1) return [{ rows, mark: '' }];
+  const { list } = rows[0];
+  const telling = list.fileColumns.filter(
+    ({ index, heading, numbers }) =>
+      ![list.columns.name, list.columns.unit, list.columns.quantity].includes(index) &&
+      (heading.maker || heading.matches.name || (!isUnderstood(heading) && numbers < 1)),
+  );
+  const details = (entry: Entry): string[] => [
+    cellText(entry.cells.category),
+    unitKey(codeOf(entry, 'unit') || unitIn(entry.cells.quantity)),
+    codeOf(entry, 'barcode'),
+    ...telling.map(({ index }) => (entry.list === list ? cellText(entry.line.cells[index]) : '')),
+  ];
+  let marked = rows.map((entry) => ({ entry, texts: details(entry), mark: '' }));
+  const kinds = (all: typeof marked): number => grouped(all, ({ mark }) => mark).size;
+  for (const at of details(rows[0]).keys()) {
+    const given = (all: typeof marked): typeof marked => all.filter(({ texts }) => texts[at]);
+    const longer = marked.map((one) => ({ ...one, mark: `${one.mark} ${one.texts[at]}` }));
+    if (kinds(given(longer)) > kinds(given(marked))) marked = longer;
+  }
+  return [...grouped(marked, ({ mark }) => mark).values()].map((same) => ({
+    rows: same.map(({ entry }) => entry) as Rows,
+    mark: same[0].mark,
+  }));
 }
 
-/** Gives each row its SKU: its own, repaired where need be, or a generated one. */
-export async function identify(
+/** Gathers the rows into items, by SKU or else by name, and never by their place in the file. */
+export function* identify(
   entries: readonly Entry[],
-  findings: Finding[],
-  { known, literal, ...watcher }: Options,
-): Promise<Result<NamedEntry[]>> {
-  const pace = pacer(watcher);
-  const named: NamedEntry[] = [];
-  /** For each SKU the first row that has it, and the first that has it from a different code. */
-  const holders = new Map<string, { first: NamedEntry; rival?: NamedEntry }>();
-  for (const entry of entries) {
-    const refusal = whyUnnamed(entry, literal);
-    if (refusal) {
-      findings.push(refusal);
-      continue;
-    }
-    const code = literal ? cleanText(cellText(entry.cells.sku)) : codeIn(entry.cells.sku);
-    const sku = repairSku(code);
-    const own = { row: entry.row, cells: entry.cells, code, sku, key: uniqueKey(sku) };
-    named.push(own);
-    const holder = holders.get(own.key);
-    if (!holder) holders.set(own.key, { first: own });
-    else if (uniqueKey(holder.first.code) !== uniqueKey(code)) holder.rival ??= own;
-    const going = await pace(entry.row);
-    if (!going.ok) return going;
-  }
+  known: readonly KnownItem[],
+): Generator<void, FileItem[]> {
+  const byCode = grouped(entries, (entry) => codeOf(entry, 'sku'));
+  const uncoded = byCode.get('') ?? [];
+  byCode.delete('');
+  const kinds = grouped(entries.some(({ variant }) => variant) ? entries : [], nameOf);
+  for (const [key, rows] of kinds)
+    if (rows.every(({ variant }) => variant === rows[0].variant)) kinds.delete(key);
+  const shownName = (entry: Entry): string =>
+    nameOf(entry) && (kinds.has(uniqueKey(nameOf(entry))) ? fullName : nameOf)(entry);
 
-  const generate = holders.has('') ? skuGenerator(known, holders.keys()) : undefined;
-  const identified: NamedEntry[] = [];
-  for (const entry of named) {
-    const { first, rival } = holders.get(entry.key) ?? {};
-    if (generate && entry.code === '') {
-      const sku = generate(cellText(entry.cells.name));
-      identified.push({ ...entry, sku, key: uniqueKey(sku) });
-    } else if (first && rival && entry.sku !== entry.code) {
-      // Neither repaired code may have the SKU, or it would go to whichever the next file happens to list first.
-      const other = uniqueKey(first.code) === uniqueKey(entry.code) ? rival : first;
-      findings.push(
-        findingFor('refused', entry, {
-          code: 'skuCollision',
-          sku: entry.sku,
-          other: other.code,
-          row: other.row,
-        }),
-      );
-    } else identified.push(entry);
-    const going = await pace(entries.length);
-    if (!going.ok) return going;
+  const items: FileItem[] = [];
+  for (const rows of byCode.values()) {
+    const code = codeOf(rows[0], 'sku');
+    const name = shownName(rows.find(({ cells }) => isFilled(cells.name)) ?? rows[0]);
+    // Codes that have lost their digits only look alike.
+    for (const own of spoiledCode(rows[0].cells.sku) ? rows.map((row): Rows => [row]) : [rows])
+      items.push({ rows: own, code, sku: repairSku(code), name });
+    yield;
   }
-  return ok(identified);
+  const bySku = grouped(items, ({ sku }) => sku);
+  // No repaired code may have a SKU that another wants, or it would go to whichever the next file lists first.
+  for (const item of items.filter(({ sku, code }) => sku !== code)) {
+    const rival = bySku
+      .get(uniqueKey(item.sku))
+      ?.slice(0, 2)
+      .find((other) => other !== item);
+    if (rival)
+      item.problem = { code: 'skuCollision', sku: item.sku, other: rival.code, row: labelOf(rival.rows[0]) };
+  }
+  if (uncoded.length === 0) return items;
+
+  const named: FileItem[] = [];
+  for (const same of grouped(uncoded, fullName).values()) {
+    for (const { rows, mark } of toldApart(same)) {
+      const name = nameOf(rows[0]) && cleanText(`${shownName(rows[0])} ${mark}`);
+      named.push({ rows, code: '', sku: skuFrom(`${fullName(rows[0])} ${mark}`), name });
+    }
+    yield;
+  }
+  const made = grouped(named, ({ sku }) => sku);
+  const knownSkus = new Set(known.map(({ skuKey }) => skuKey));
+  const unclaimed = grouped(
+    known.filter(({ skuKey }) => !bySku.has(skuKey) && made.get(skuKey)?.length !== 1),
+    ({ name }) => name,
+  );
+  for (const item of named) {
+    const key = uniqueKey(item.sku);
+    const isShared = bySku.has(key) || made.get(key)?.length !== 1;
+    const isKnown = knownSkus.has(key) && !isShared;
+    const namesakes = unclaimed.get(uniqueKey(item.name));
+    if (namesakes?.length === 1 && !isKnown) item.sku = namesakes[0].sku;
+    else if (namesakes || (!isKnown && unclaimed.has(uniqueKey(nameOf(item.rows[0])))))
+      item.problem = { code: 'nameAmbiguous' };
+    // The hash is short, so now and then two names that begin alike are given one SKU.
+    else if (isShared) item.sku += `-${skuFrom(`${item.sku} ${item.name}`, 0)}`;
+    items.push(item);
+  }
+  return items;
 }

@@ -1,102 +1,145 @@
-import type { Problem } from '../problem';
+import { ok, problemsOf, type Problem } from '../problem';
 import type { DecimalMark } from '../quantity';
-import { fileColumns, proposeColumns, type FileColumn } from './columns';
+import { fileColumns, proposeColumns, type ColumnProposal, type FileColumn } from './columns';
 import { judgeDecimalMark } from './decimal-mark';
-import type { Columns, Field } from './fields';
-import { columnLetters, filledCells, type Sheet } from './grid';
-import { findHeader, headerAt, type Header } from './header-row';
-import { MOVEMENT_SHEETS, STOCK_SHEETS } from './heading-words';
+import type { Columns } from './fields';
+import { skipped, type Finding } from './findings';
+import { filledCells, isFilled, type Line, type Sheet } from './grid';
+import { findHeader, headerAt, isAnotherHeader, type Header } from './header-row';
+import { MOVEMENT_SHEETS } from './heading-words';
 import { Phrases, wordsOf } from './phrases';
-import { unitInHeading } from './unit-words';
 
 /** What the user has decided. Whatever is left out is proposed. */
 export interface Choices {
-  sheet?: number;
+  /** By name. */
+  sheets?: readonly string[];
   /** A row's number in the file, or 0 for a list without headings. */
   headerRow?: number;
-  columns?: Partial<Columns>;
+  /** Headings that the header is known to have. */
+  headings?: readonly string[];
+  /** For each of the layout's lists, by its place among them. */
+  columns?: Record<number, Partial<Columns>>;
   decimalMark?: DecimalMark;
 }
 
-/** How a sheet is to be read. */
-export interface Layout {
-  sheet: Sheet;
+/** The rows under one set of headings, from every section and sheet that has those headings. */
+export interface List extends ColumnProposal {
   header: Header;
+  lines: Line[];
   fileColumns: FileColumn[];
-  columns: Columns;
   decimalMark: DecimalMark;
-  /** The unit that the quantity's heading names, if any. */
-  headingUnit: string;
-  /** What the user must answer first. Each names its field: a column's, `sheet` or `decimalMark`. */
+  /** What the user must answer first. Each names its field: a column's, or `decimalMark`. */
   questions: Problem[];
-  /** The columns that came into question for each field that is asked about. */
-  candidates: Partial<Record<Field, FileColumn[]>>;
 }
 
-const stockSheets = new Phrases(STOCK_SHEETS);
+/** How a file is to be read. Each filled row of the sheets that are taken is in a list or in `headingRows`. */
+export interface Layout {
+  sheets: Sheet[];
+  /** The sheets that look like stock lists. */
+  likely: Sheet[];
+  lists: List[];
+  headingRows: Finding[];
+  questions: Problem[];
+}
+
 const movementSheets = new Phrases(MOVEMENT_SHEETS);
+const SAMPLE_ROWS = 300;
 
-function columnName({ heading, index }: FileColumn): string {
-  return heading.text || columnLetters(index);
+function listsOf(sheets: readonly Sheet[], choices: Choices): Pick<Layout, 'lists' | 'headingRows'> {
+  const sections = new Map<string, Pick<List, 'header' | 'lines'>>();
+  const headingRows: Finding[] = [];
+  for (const source of sheets) {
+    // Rows are known by their sheet's name only where there are several sheets.
+    const sheet = sheets.length > 1 ? source : { ...source, name: '' };
+    const { rows } = sheet;
+    const { headerRow: chosen } = choices;
+    const main = chosen === undefined ? findHeader(rows, choices.headings) : headerAt(rows, chosen);
+    const mainTexts = filledCells(rows[main.row - 1]);
+    const headers = [main];
+    for (let row = (chosen ?? 0) + 1; row <= rows.length && chosen !== 0; row++) {
+      if (!isAnotherHeader(rows[row - 1] ?? [], mainTexts)) continue;
+      const header = headerAt(rows, row);
+      if (header.lastRow < main.row || row > main.lastRow) headers.push(header);
+      row = header.lastRow;
+    }
+    headers.sort((a, b) => a.row - b.row);
+    for (const [at, header] of headers.entries()) {
+      const key = header.headings.join('\t').trimEnd().toLowerCase();
+      const section = sections.get(key) ?? { header, lines: [] };
+      for (let row = at > 0 ? header.row : 1; row < (headers[at + 1]?.row ?? rows.length + 1); row++) {
+        const line = { sheet, row, cells: rows[row - 1] ?? [], aboveHeader: row < header.row };
+        if (!line.cells.some(isFilled)) continue;
+        if (row > header.lastRow || (line.aboveHeader && chosen === undefined)) section.lines.push(line);
+        else headingRows.push(skipped(line, { code: line.aboveHeader ? 'aboveHeader' : 'headingRow' }));
+      }
+      if (section.lines.length > 0 || header === main) sections.set(key, section);
+    }
+  }
+
+  const lists = [...sections.values()].map(({ header, lines }, at): List => {
+    const body = lines.filter(({ aboveHeader }) => !aboveHeader);
+    const all = fileColumns(header.headings, body);
+    const { columns, unclear } = proposeColumns(all, choices.columns?.[at]);
+    const mark = choices.decimalMark ? ok(choices.decimalMark) : judgeDecimalMark(body, all, columns);
+    const questions = [...unclear].map(([field, candidates]): Problem => ({
+      code: field === 'sku' ? 'whichSkuColumn' : field === 'name' ? 'whichNameColumn' : 'whichQuantityColumn',
+      among: candidates.map(({ name }) => name),
+      field,
+    }));
+    questions.push(...problemsOf(mark));
+    return {
+      header,
+      lines,
+      fileColumns: all,
+      columns,
+      unclear,
+      decimalMark: mark.ok ? mark.value : '.',
+      questions,
+    };
+  });
+  return { lists, headingRows };
 }
 
-/** 0 for a sheet that is no list of items. */
-function sheetMerit(sheet: Sheet): number {
-  const { columns, unclear } = proposeColumns(fileColumns(sheet.rows, findHeader(sheet.rows)));
-  const has = (field: keyof Columns): boolean =>
-    columns[field] !== null || unclear.some((doubt) => doubt.field === field && doubt.candidates.length > 0);
-  if (!has('name')) return 0;
-  const words = wordsOf(sheet.name);
-  const byName = movementSheets.areIn(words) ? 0 : stockSheets.are(words) ? 2 : 1;
-  return 1 + byName + (has('quantity') ? 3 : 0) + (sheet.hidden ? 0 : 6);
+/** The sheets with the best claim to be stock lists, and any others that have the same headings. */
+function likelySheets(sheets: readonly Sheet[]): Sheet[] {
+  if (sheets.length < 2) return [...sheets];
+  const claims = sheets.map((sheet) => {
+    const { lists } = listsOf([{ ...sheet, rows: sheet.rows.slice(0, SAMPLE_ROWS) }], {});
+    const has = (field: 'name' | 'quantity'): boolean =>
+      lists.some((list) =>
+        list.fileColumns.some(({ heading, values }) => heading.matches[field] && values[0]),
+      );
+    const words = wordsOf(sheet.name);
+    const isLog = movementSheets.areIn(words) || words.at(-1) === 'in';
+    const merit = has('name') ? (isLog ? 1 : 2) + (has('quantity') ? 2 : 0) + (sheet.hidden ? 0 : 4) : 0;
+    return { sheet, merit, headings: lists[0]?.header.headings.join() };
+  });
+  const best = claims.reduce((one, other) => (other.merit > one.merit ? other : one));
+  return claims
+    .filter(
+      ({ sheet, merit, headings }) =>
+        merit === best.merit || (merit > 0 && !sheet.hidden && headings === best.headings),
+    )
+    .map(({ sheet }) => sheet);
 }
 
-/** The sheets with the best claim to be the stock list: one where the choice is clear. */
-export function likelySheets(sheets: readonly Sheet[]): Sheet[] {
-  const filled = sheets.filter(({ rows }) => rows.some((row) => filledCells(row).length > 0));
-  if (filled.length < 2) return filled;
-  const merits = filled.map(sheetMerit);
-  const best = Math.max(...merits);
-  return filled.filter((_, index) => merits[index] === best);
+/** Proposes the sheets, headers, columns and decimal mark, and asks wherever the file leaves a doubt. */
+export function proposeLayout(all: readonly Sheet[], choices: Choices = {}): Layout {
+  const likely = likelySheets(all);
+  const chosen = all.filter(({ name }) => choices.sheets?.includes(name));
+  if (chosen.length === 0 && likely.length > 1) {
+    const question: Problem = { code: 'whichSheet', among: likely.map(({ name }) => name), field: 'sheet' };
+    return { sheets: [], likely, lists: [], headingRows: [], questions: [question] };
+  }
+  const sheets = chosen.length > 0 ? chosen : likely;
+  const { lists, headingRows } = listsOf(sheets, choices);
+  return { sheets, likely, lists, headingRows, questions: lists.flatMap(({ questions }) => questions) };
 }
 
-/** Proposes the sheet, header, columns and decimal mark, and asks wherever the file leaves a doubt. */
-export function proposeLayout(sheets: readonly Sheet[], choices: Choices = {}): Layout {
-  const likely =
-    choices.sheet === undefined ? likelySheets(sheets) : sheets.slice(choices.sheet, choices.sheet + 1);
-  const sheet = likely[0] ?? { name: '', rows: [] };
-  const { rows, delimiter } = sheet;
-  const header = choices.headerRow === undefined ? findHeader(rows) : headerAt(rows, choices.headerRow);
-  const all = fileColumns(rows, header);
-  const { columns, unclear } = proposeColumns(all, choices.columns);
-  const headingUnit = unitInHeading(all[columns.quantity ?? -1]?.heading.text ?? '');
-  const verdict = choices.decimalMark
-    ? { mark: choices.decimalMark }
-    : judgeDecimalMark({ rows, from: header.body, columns, delimiter, headingUnit });
-
-  const doubts = unclear.map(
-    ({ field, candidates }) => [field, candidates.length > 0 ? candidates : all] as const,
+/** The names of the columns that hold something and are not read. */
+export function columnsLeftOut({ lists }: Layout): string[] {
+  const unread = lists.flatMap(({ fileColumns: all, columns }) =>
+    all.filter(({ index, values }) => values.length > 0 && !Object.values(columns).includes(index)),
   );
-  const questions: Problem[] = doubts.map(([field, candidates]) => ({
-    code: field === 'sku' ? 'whichSkuColumn' : field === 'name' ? 'whichNameColumn' : 'whichQuantityColumn',
-    headings: candidates.slice(0, 12).map(columnName).join(', '),
-    field,
-  }));
-  if ('doubt' in verdict)
-    questions.push({ code: 'whichDecimalMark', ...verdict.doubt, field: 'decimalMark' });
-  const whichSheet: Problem = {
-    code: 'whichSheet',
-    sheets: likely.map(({ name }) => name).join(', '),
-    field: 'sheet',
-  };
-  return {
-    sheet,
-    header,
-    fileColumns: all,
-    columns,
-    decimalMark: 'mark' in verdict ? verdict.mark : '.',
-    headingUnit,
-    questions: likely.length > 1 ? [whichSheet] : questions,
-    candidates: Object.fromEntries(doubts),
-  };
+  return [...new Set(unread.map(({ name }) => name))];
 }

@@ -1,8 +1,14 @@
+// Together these keep an import within a 250 MB heap, which scripts/import-limits.ts checks.
+
 const MB = 1_000_000;
 
 export const MAX_FILE_BYTES = 30 * MB;
-/** A workbook is a zip file, and a small one can unpack to more than a phone's memory. */
-export const MAX_UNPACKED_BYTES = 120 * MB;
+export const MAX_TEXT_CELLS = 2_000_000;
+/** A workbook is a zip file, and a small one can unpack to more than a phone's memory. Pictures do not count. */
+export const MAX_UNPACKED_BYTES = 45 * MB;
+export const MAX_WORKBOOK_CELLS = 750_000;
+/** XLS files and web pages, whose cells cannot be counted before they are all in memory. */
+export const MAX_OLD_WORKBOOK_BYTES = 8 * MB;
 export const MAX_ITEM_ROWS = 100_000;
 /** With room for titles, headings and totals. */
 export const MAX_SHEET_ROWS = MAX_ITEM_ROWS + 100;
@@ -10,4 +16,6 @@ export const MAX_COLUMNS = 256;
 /** How far down the headings may be. */
 export const MAX_HEADER_ROW = 60;
 
+export const TOO_MANY_ROWS = { code: 'tooManyRows', max: MAX_ITEM_ROWS } as const;
+export const TOO_MANY_COLUMNS = { code: 'tooManyColumns', max: MAX_COLUMNS } as const;
 export const inMegabytes = (bytes: number): number => bytes / MB;

@@ -1,9 +1,10 @@
-import type { Problem } from '../problem';
-import { cellText, filledCells, type GridRow } from './grid';
-import type { Layout } from './layout';
-import { looksNumeric, readAmount } from './numbers';
+import { looksLikeCode } from '../items/item-edit';
+import type { Entry } from './entries';
+import { cellText, filledCells, isFilled, type Line } from './grid';
+import { isSummary } from './groups';
+import type { List } from './layout';
+import { figureOf, isAmount } from './numbers';
 import { Phrases, wordsOf } from './phrases';
-import { isUnitWord } from './unit-words';
 
 const TOTALS = `total, totals, grand total, sum, totales, total general, suma, totais, total geral, soma, totaux, somme,
   summe, gesamt, insgesamt, всего, разом, всього, مجموع, إجمالي, جملة, कुल, योग, कुल योग, میزان, ٹوٹل`;
@@ -18,7 +19,8 @@ const sureTotals = new Phrases(SURE_TOTALS);
 const counted = new Phrases(COUNTED);
 const SAMPLE = 200;
 const FULL_ROW = 3;
-const HALF_A_THOUSANDTH = 0.0005;
+
+type Reason = 'aboveHeader' | 'headingRow' | 'totalRow' | 'groupRow' | 'captionRow';
 
 function totalIn(text: string): 'sure' | 'maybe' | undefined {
   const words = wordsOf(text);
@@ -31,69 +33,66 @@ function totalIn(text: string): 'sure' | 'maybe' | undefined {
 }
 
 /** Gives a function that is shown each filled row in turn, and says why it is no item, if it is none. */
-export function nonItemSpotter(layout: Layout): (row: GridRow, filled: string[]) => Problem | undefined {
-  const { sheet, header, columns, decimalMark } = layout;
-  const text = (row: GridRow, column: number | null): string => cellText(row[column ?? -1]);
-  const headerRows = sheet.rows
-    .slice(Math.max(header.row - 1, 0), header.body)
-    .map((row) => filledCells(row).join());
-  const sample = sheet.rows
-    .slice(header.body, header.body + SAMPLE)
-    .filter((row) => filledCells(row).length > 1);
-  const usually = (test: (row: GridRow) => boolean): boolean =>
-    sample.filter(test).length * 2 > sample.length;
-  const hasSkus = usually((row) => text(row, columns.sku) !== '');
-  const hasFullRows = usually((row) => filledCells(row).length >= FULL_ROW);
+export function nonItemSpotter(list: List): (entry: Entry, next?: Line) => Reason | undefined {
+  const { columns, decimalMark } = list;
+  const sample = list.lines.slice(0, SAMPLE).filter(({ cells }) => filledCells(cells).length > 1);
+  const usually = (test: (line: Line) => boolean): boolean => sample.filter(test).length * 2 > sample.length;
+  const hasSkus = usually(({ cells }) => isFilled(cells[columns.sku ?? -1]));
+  const hasFullRows = !isSummary(list) && usually(({ cells }) => filledCells(cells).length >= FULL_ROW);
   const sums = { section: 0, all: 0 };
+  // A first title has others after it. Where it has none, it is more likely the first item.
+  const loneRows = list.lines.filter(
+    ({ cells, aboveHeader }) => !aboveHeader && cells.filter(isFilled).length === 1,
+  );
+  let lastItemRow = loneRows.length > 1 || hasSkus ? 0 : list.header.lastRow;
 
-  function isTotal(row: GridRow, filled: string[], quantity: number): boolean {
-    const [sku, name] = [text(row, columns.sku), text(row, columns.name)];
-    if (sku !== '' && name !== '') {
-      return (
-        text(row, columns.unit) === '' &&
-        !/\d/.test(sku) &&
-        looksNumeric(name.split(' ')[0] ?? '') &&
-        totalIn(sku) === 'sure'
-      );
-    }
-    const addsUp =
-      quantity > 0 && [sums.section, sums.all].some((sum) => Math.abs(sum - quantity) < HALF_A_THOUSANDTH);
-    const labels = name === '' ? filled.filter((cell) => !looksNumeric(cell)) : [name, filled[0] ?? ''];
+  function isTotal({ cells }: Entry, filled: string[], quantity: number): boolean {
+    const [sku, name] = [cellText(cells.sku), cellText(cells.name)];
+    if (sku !== '' && name !== '' && sku !== name)
+      return !/\d/.test(sku) && !isFilled(cells.unit) && /^\d+\b/.test(name) && totalIn(sku) === 'sure';
+    const addsUp = quantity > 0 && [sums.section, sums.all].some((sum) => Math.abs(sum - quantity) < 1);
+    const labels = name === '' ? filled.filter((cell) => !isAmount(cell)) : [name, filled[0] ?? ''];
     if (labels.length === 0) return addsUp && sku === '';
     const signs = labels.map(totalIn);
-    if (signs.includes('sure')) return true;
-    return signs.includes('maybe') && (addsUp || name === '' || (hasSkus && !hasOwnDetails(row)));
+    const isBare = hasSkus && ![cells.unit, cells.category, cells.barcode].some(isFilled);
+    return signs.includes('sure') || (signs.includes('maybe') && (addsUp || name === '' || isBare));
   }
 
-  function hasOwnDetails(row: GridRow): boolean {
-    return [columns.unit, columns.category, columns.barcode].some((column) => text(row, column) !== '');
+  /** Text alone in its row is a group's title, a note, or an item of which only the name or code is known. */
+  function whyAlone({ line, cells }: Entry, text: string, next?: Line): Reason | undefined {
+    const nextName = next?.row === line.row + 1 ? cellText(next.cells[columns.name ?? -1]) : '';
+    const shouts = text === text.toUpperCase() && !/\d/.test(text) && nextName !== nextName.toUpperCase();
+    const standsOut = lastItemRow !== line.row - 1 || shouts || line.sheet.looks?.[line.row - 1]?.bold;
+    const isItem = isFilled(cells.name)
+      ? !text.startsWith('# ') && !(hasFullRows && (hasSkus || standsOut))
+      : isFilled(cells.sku) && looksLikeCode(text) && !text.includes('..');
+    return isItem ? undefined : standsOut && nextName ? 'groupRow' : 'captionRow';
   }
 
-  /** A group's title or a footnote, alone in its row. A lone code is an item that lacks its name. */
-  function isCaption(row: GridRow, [cell = '', ...others]: string[]): boolean {
-    if (others.length > 0 || looksNumeric(cell)) return false;
-    if (/^(?:# |[-=_*]{3,}$)/.test(cell)) return true;
-    return text(row, columns.sku) === '' ? hasFullRows : /\s/.test(cell) || !/\d/.test(cell);
-  }
-
-  return (row, filled) => {
-    const numbersColumns =
-      filled.length >= FULL_ROW && filled.every((cell, index) => cell === String(index + 1));
-    const isRule = filled.every((cell) => /^[-=_:+]{2,}$/.test(cell));
-    const givesUnits =
-      row === sheet.rows[header.body] &&
-      filled.every((cell) => /^[([].*[)\]]$|^-$/.test(cell) || isUnitWord(cell));
-    if (numbersColumns || isRule || givesUnits || headerRows.includes(filled.join()))
-      return { code: 'headingRow' };
-    const quantity =
-      Number(readAmount(row[columns.quantity ?? -1], decimalMark).digits.replace(',', '.')) || 0;
-    if (isTotal(row, filled, quantity)) {
-      sums.section = 0;
-      return { code: 'totalRow' };
+  function why(entry: Entry, quantity: number, next?: Line): Reason | undefined {
+    const { line, cells } = entry;
+    const filled = filledCells(line.cells);
+    const isFull = filled.length >= FULL_ROW;
+    if (line.aboveHeader) {
+      const fits = isFull && isFilled(cells.name) && (!hasSkus || looksLikeCode(cellText(cells.sku)));
+      if (!fits || !isAmount(cellText(cells.quantity)) || filled.join().includes(':')) return 'aboveHeader';
     }
-    if (isCaption(row, filled)) return { code: 'captionRow' };
+    if (filled.every((text, at) => (isFull && text === String(at + 1)) || /^[-=_:+*]{2,}$/.test(text)))
+      return 'headingRow';
+    if (isTotal(entry, filled, quantity)) return 'totalRow';
+    const [first = ''] = filled;
+    if (filled.length === 1 && !isAmount(first)) return whyAlone(entry, first, next);
+    return [cells.sku, cells.name, cells.quantity].some(isFilled) ? undefined : 'captionRow';
+  }
+
+  return (entry, next) => {
+    const quantity = figureOf(entry.cells.quantity, decimalMark);
+    const reason = why(entry, quantity, next);
+    if (reason === 'totalRow') sums.section = 0;
+    if (reason) return reason;
     sums.section += quantity;
     sums.all += quantity;
+    lastItemRow = entry.line.row;
     return undefined;
   };
 }

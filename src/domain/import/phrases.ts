@@ -5,6 +5,17 @@ const HAN = /[\u3400-\u9fff]/;
 /** From this length a word is found inside another too, as German joins its words and scripts drop spaces. */
 const JOINABLE_LENGTH = 7;
 const MAX_LENGTH = 120;
+const REMEMBERED = 2000;
+
+/** Keeps the latest answers, since a file repeats a few words in every row. */
+export function remembered<T>(read: (text: string) => T): (text: string) => T {
+  const answers = new Map<string, T>();
+  return (text) => {
+    if (answers.size > REMEMBERED) answers.clear();
+    if (!answers.has(text)) answers.set(text, read(text));
+    return answers.get(text) as T;
+  };
+}
 
 /** The words of a heading or label, with case, accents, punctuation and Arabic's article forgotten. */
 export function wordsOf(text: string): string[] {
@@ -27,13 +38,14 @@ export class Phrases {
   private readonly whole: Set<string>;
   private readonly parts: string[];
 
-  constructor(list: string) {
-    const phrases = list
+  /** Phrases given as `whole` count only where there are no other words. */
+  constructor(list: string | { whole: string }) {
+    const phrases = (typeof list === 'string' ? list : list.whole)
       .split(',')
       .map(wordsOf)
       .filter((words) => words.length > 0);
     this.whole = new Set(phrases.map((words) => words.join('')));
-    this.parts = phrases.map((words) => {
+    this.parts = (typeof list === 'string' ? phrases : []).map((words) => {
       const phrase = words.join(' ');
       return HAN.test(phrase) || phrase.length >= JOINABLE_LENGTH ? phrase : ` ${phrase} `;
     });

@@ -1,22 +1,23 @@
 import type { CheckedItem } from '../items/item';
-import { unitChangeProblem } from '../items/item-edit';
 import { pacer, type Watcher } from '../pace';
 import { ok, refuse, type Problem, type Result } from '../problem';
-import { MAX_QUANTITY, type Quantity } from '../quantity';
+import type { Quantity } from '../quantity';
 import { uniqueKey } from '../text';
 import type { KnownBooks, KnownItem } from './books';
-import { findingFor, readEntries } from './entries';
-import type { Finding } from './findings';
-import { identify, type NamedEntry } from './identify';
+import { findingFor, labelOf, readEntries, type Entry } from './entries';
+import { rowLabel, type Finding, type FindingKind } from './findings';
+import { cellText, isFilled } from './grid';
+import { withoutGroups } from './groups';
+import { identify } from './identify';
+import { checkFileItem } from './item-check';
 import type { Layout } from './layout';
-import { MAX_ITEM_ROWS } from './limits';
-import { rowChecker } from './row-check';
+import { MAX_ITEM_ROWS, TOO_MANY_ROWS } from './limits';
 
 export interface PlannedItem {
-  /** The first row that names it. */
-  row: number;
   /** Its `opening` is the file's quantity, also where the item is known. */
   item: CheckedItem;
+  /** An empty cell says nothing about the stock. */
+  hasQuantity: boolean;
   known?: KnownItem;
 }
 
@@ -25,147 +26,115 @@ export interface Plan {
   items: PlannedItem[];
   /** In the order of the rows. */
   findings: Finding[];
-  totalQuantity: Quantity;
-  /** Without a quantity column the file says nothing about stock. */
-  hasQuantities: boolean;
+  /** The file's stock in each unit. */
+  totals: Map<string, Quantity>;
   /** Of the books that it was planned against. */
   version: string;
 }
 
 export interface PlanOptions extends Watcher {
-  /** Whether rows that repeat a SKU are added up. Otherwise the first one counts alone. */
+  /** Whether the rows of one item are added up. Otherwise the first one counts alone. */
   addUp?: boolean;
 }
 
-/** The items of a plan as it grows, row by row. */
-class Planner {
-  readonly items = new Map<string, PlannedItem>();
-  private readonly known: Map<string, KnownItem>;
-  /** Each code that a scanner could read, with the key and name of its item. A code must lead to one item. */
-  private readonly codes = new Map<string, { key: string; name: string }>();
-  private readonly check: ReturnType<typeof rowChecker>;
+/** Each row is read, gathered into an item and checked. */
+const STEPS_PER_ROW = 3;
+const STEPS_PER_PAUSE = 100;
 
-  constructor(
-    layout: Layout,
-    books: KnownBooks,
-    entries: readonly NamedEntry[],
-    private readonly findings: Finding[],
-  ) {
-    this.check = rowChecker(layout, books.units);
-    this.known = new Map(books.items.map((item) => [item.skuKey, item]));
-    for (const { key, cells } of entries) this.codes.set(key, { key, name: String(cells.name) });
-    for (const { skuKey, barcodeKey, name } of books.items) {
-      for (const code of [skuKey, barcodeKey ?? skuKey]) this.codes.set(code, { key: skuKey, name });
-    }
-  }
-
-  /** Gives the reason where the row is refused. */
-  addFirst(entry: NamedEntry): Problem | undefined {
-    const holder = this.codes.get(entry.key);
-    if (holder && holder.key !== entry.key)
-      return { code: 'duplicateSku', sku: entry.sku, item: holder.name };
-    const known = this.known.get(entry.key);
-    const { item, findings } = this.check(entry, known);
-    const problem = item && known && unitChangeProblem(known, item.unit);
-    if (problem) return problem;
-
-    this.findings.push(...findings);
-    if (!item) return undefined;
-    if (entry.sku !== entry.code) {
-      this.note('repaired', entry, { code: entry.code ? 'skuRepaired' : 'skuGenerated', sku: entry.sku });
-    }
-    if (!this.claimBarcode(entry, item)) item.barcode = known?.barcode ?? '';
-    this.items.set(entry.key, { row: entry.row, item, known });
-    return undefined;
-  }
-
-  /** A lot or a bin of an item that an earlier row began. It fills in the details that the first row left empty. */
-  addRepeat(entry: NamedEntry, { row, item: first }: PlannedItem): Problem | undefined {
-    const { item, findings } = this.check(entry, first);
-    if (item && item.unit.code !== first.unit.code) return { code: 'repeatUnit', row, unit: first.unit.code };
-    if (item && first.opening + item.opening > MAX_QUANTITY)
-      return { code: 'stockCap', item: first.name, max: MAX_QUANTITY };
-
-    this.findings.push(...findings);
-    if (!item) return undefined;
-    first.opening += item.opening;
-    first.category ||= item.category;
-    first.threshold ||= item.threshold;
-    first.notes ||= item.notes;
-    if (first.barcode === '' && this.claimBarcode(entry, item)) first.barcode = item.barcode;
-    const sameName = uniqueKey(item.name) === uniqueKey(first.name);
-    this.note(
-      'merged',
-      entry,
-      sameName ? { code: 'addedUp', row } : { code: 'addedUpRenamed', row, name: first.name },
-    );
-    return undefined;
-  }
-
-  note(kind: Finding['kind'], entry: NamedEntry, problem: Problem): void {
-    this.findings.push(findingFor(kind, entry, problem));
-  }
-
-  private claimBarcode(entry: NamedEntry, { barcode, name }: CheckedItem): boolean {
-    if (barcode === '') return true;
-    const code = uniqueKey(barcode);
-    const holder = this.codes.get(code) ?? { key: entry.key, name };
-    this.codes.set(code, holder);
-    if (holder.key !== entry.key)
-      this.note('repaired', entry, { code: 'barcodeLeftOut', barcode, item: holder.name });
-    return holder.key === entry.key;
-  }
+export function detailsDiffer({ item, known }: PlannedItem): boolean {
+  const fields = ['name', 'sku', 'barcode', 'category', 'threshold', 'notes'] as const;
+  return item.unit.code !== known?.unit.code || fields.some((field) => item[field] !== known[field]);
 }
 
-const PASSES = 3;
+/** Yields after each step, so that its caller can let the screen draw. */
+function* planning(layout: Layout, books: KnownBooks, addUp: boolean): Generator<void, Result<Plan>> {
+  const findings = [...layout.headingRows];
+  let entries: Entry[] = [];
+  for (const list of layout.lists)
+    entries = entries.concat(withoutGroups(list, yield* readEntries(list, findings), findings));
+  if (entries.length > MAX_ITEM_ROWS) return refuse(TOO_MANY_ROWS);
+  const fileItems = yield* identify(entries, books.items);
 
-/** Works out what the sheet would add and change, and what is to be said of each row. Writes nothing. */
+  const known = new Map(books.items.map((item) => [item.skuKey, item]));
+  const units = new Map(books.units.map((unit) => [uniqueKey(unit.code), unit]));
+  // A code that a scanner reads must lead to one item, be it a SKU or a barcode.
+  const holders = new Map<string, { sku: string; name: string }>();
+  for (const item of fileItems) holders.set(uniqueKey(item.sku), item);
+  for (const item of books.items) holders.set(item.skuKey, item).set(item.barcodeKey ?? item.skuKey, item);
+
+  const plan: Plan = { items: [], findings, totals: new Map(), version: books.version };
+  const note = (kind: FindingKind, entry: Entry, problem: Problem): unknown =>
+    findings.push(findingFor(kind, entry, problem));
+  for (const fileItem of fileItems) {
+    yield;
+    const { rows, code, sku } = fileItem;
+    const [first, key, row] = [rows[0], uniqueKey(sku), labelOf(rows[0])];
+    const otherHolder = (scanned: string): string | undefined => {
+      const holder = holders.get(uniqueKey(scanned));
+      return holder && uniqueKey(holder.sku) !== key ? holder.name : undefined;
+    };
+    if (!addUp) for (const repeat of rows.splice(1)) note('skipped', repeat, { code: 'repeatSkipped', row });
+    const rival = otherHolder(sku);
+    if (rival) fileItem.problem = { code: 'duplicateSku', sku, item: rival };
+    if (known.get(key)?.archived) fileItem.problem = { code: 'metArchived' };
+
+    const { item, findings: own } = checkFileItem(fileItem, known.get(key), units);
+    for (const finding of own) findings.push(finding);
+    if (!item) {
+      const faulty = new Set(own.map((finding) => rowLabel(finding.row, finding.sheet)));
+      const [cause = row] = faulty;
+      for (const entry of rows)
+        if (!faulty.has(labelOf(entry))) note('refused', entry, { code: 'otherRowRefused', row: cause });
+      continue;
+    }
+    if (sku !== code && !known.has(key))
+      note('repaired', first, { code: code ? 'skuRepaired' : 'skuGenerated', sku });
+    const owner = otherHolder(item.barcode);
+    if (owner) {
+      note('repaired', first, { code: 'barcodeLeftOut', barcode: item.barcode, item: owner });
+      item.barcode = known.get(key)?.barcode ?? '';
+    } else if (item.barcode) holders.set(uniqueKey(item.barcode), item);
+    for (const repeat of rows.slice(1)) {
+      const isRenamed = ![cellText(first.cells.name), item.name, '']
+        .map(uniqueKey)
+        .includes(uniqueKey(cellText(repeat.cells.name)));
+      note(
+        'merged',
+        repeat,
+        isRenamed ? { code: 'addedUpRenamed', row, name: item.name } : { code: 'addedUp', row },
+      );
+    }
+    const hasQuantity = rows.some(({ cells }) => isFilled(cells.quantity));
+    plan.items.push({ item, hasQuantity, known: known.get(key) });
+    if (hasQuantity) plan.totals.set(item.unit.code, (plan.totals.get(item.unit.code) ?? 0) + item.opening);
+  }
+
+  const filled = layout.sheets.reduce(
+    (sum, { rows }) => sum + rows.filter((cells) => cells.some(isFilled)).length,
+    0,
+  );
+  const placed = plan.items.length + findings.filter(({ kind }) => kind !== 'repaired').length;
+  if (placed !== filled) throw new Error(`An import placed ${placed} of ${filled} rows`);
+  const order = layout.sheets.map(({ name }) => name);
+  findings.sort((a, b) => order.indexOf(a.sheet) - order.indexOf(b.sheet) || a.row - b.row);
+  return ok(plan);
+}
+
+/** Works out what the file would add and change, and what is to be said of each row. Writes nothing. */
 export async function planImport(
   layout: Layout,
   books: KnownBooks,
-  options: PlanOptions = {},
+  { addUp = true, ...watcher }: PlanOptions = {},
 ): Promise<Result<Plan>> {
   if (layout.questions.length > 0) return refuse(...layout.questions);
-  const { addUp = true, signal, onProgress } = options;
-  const pass = (number: number): Watcher => ({
-    signal,
-    onProgress: (rows) => onProgress?.(Math.round((number * layout.sheet.rows.length + rows) / PASSES)),
-  });
-  const findings: Finding[] = [];
-  const entries = await readEntries(layout, findings, pass(0));
-  if (!entries.ok) return entries;
-  if (entries.value.length > MAX_ITEM_ROWS) return refuse({ code: 'tooManyRows', max: MAX_ITEM_ROWS });
-  const literal = layout.columns.wholeOnly !== null;
-  const named = await identify(entries.value, findings, { known: books.items, literal, ...pass(1) });
-  if (!named.ok) return named;
-
-  const planner = new Planner(layout, books, named.value, findings);
-  const pace = pacer(pass(2));
-  for (const entry of named.value) {
-    const first = planner.items.get(entry.key);
-    if (first && !addUp) planner.note('skipped', entry, { code: 'repeatSkipped', row: first.row });
-    else {
-      const problem = first ? planner.addRepeat(entry, first) : planner.addFirst(entry);
-      if (problem) planner.note('refused', entry, problem);
-    }
-    const going = await pace(entry.row);
+  if (layout.lists.every(({ lines }) => lines.every((line) => line.aboveHeader)))
+    return refuse({ code: 'noItemRows' });
+  const pace = pacer(watcher);
+  const steps = planning(layout, books, addUp);
+  for (let count = 0; ; count++) {
+    const step = steps.next();
+    if (step.done) return step.value;
+    const going = count % STEPS_PER_PAUSE === 0 ? await pace(count / STEPS_PER_ROW) : ok();
     if (!going.ok) return going;
   }
-
-  const items = [...planner.items.values()];
-  if (items.length + findings.length === 0) return refuse({ code: 'noItemRows' });
-  return ok({
-    items,
-    findings: findings.sort((a, b) => a.row - b.row),
-    totalQuantity: items.reduce((sum, { item }) => sum + item.opening, 0),
-    hasQuantities: layout.columns.quantity !== null,
-    version: books.version,
-  });
-}
-
-/** How many known items have another quantity in the file than in the books. */
-export function stockDifferences({ items, hasQuantities }: Plan): number {
-  return hasQuantities
-    ? items.filter(({ item, known }) => known && known.quantity !== item.opening).length
-    : 0;
 }

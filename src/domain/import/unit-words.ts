@@ -1,4 +1,4 @@
-import { wordsOf } from './phrases';
+import { remembered, wordsOf } from './phrases';
 
 /** Other spellings of the units that every store has. */
 const SPELLINGS = {
@@ -18,11 +18,15 @@ const OTHER_UNITS = `g, gm, gms, gr, gram, grams, mg, t, mt, ton, tons, tonne, t
   gallons, cm, mm, km, ft, feet, yd, m2, m3, sqm, sqft, cft, cum, rft, bag, bags, roll, rolls, set, sets, pair, pairs, pack,
   packs, pkt, pkts, packet, packets, carton, cartons, ctn, case, cases, bottle, bottles, btl, can, cans, tin, tins, drum,
   drums, bundle, bundles, sheet, sheets, coil, coils, ream, reams, dozen, doz, pallet, pallets, tube, tubes, jar, jars,
+  bdl, bdls, bndl, bal, bale, bales, bun, btls, cbm, dzn, dz, drm, grs, gross, kl, klr, mlt, pac, pk, prs, pr, rol, sqf, sqy,
+  sft, sq mtr, square feet, square meters, rmt, tbs, tub, yds, yard, yards, inch, quintal, grammes, millilitre, mililitre,
+  strip, strips, stp, tab, tabs, tablet, tablets, cap, caps, capsule, capsules, vial, vials, amp, sachet, sachets, pouch,
+  kit, kits, length, lengths, barrel, barrels, bucket, buckets, reel, reels, pad, pads, frasco, galón, gramo, gramos,
   saco, sacos, bolsa, bolsas, rollo, rollos, rolo, rolos, par, pares, paquete, paquetes, pacote, pacotes, pct, sac, sacs,
   rouleau, rouleaux, karton, rolle, rollen, paar, г, т, уп, упак, компл, рулон, пар, طن, كيس, كرتون, बोरी, 吨, 套, 包, 袋,
   卷, 瓶, 台`;
 
-const keyOf = (text: string): string => wordsOf(text).join('');
+const keyOf = remembered((text) => wordsOf(text.replace(/(?<=\S) ?\(\p{L}+\)$/u, '')).join(''));
 const BUILT_IN = new Map(
   Object.entries(SPELLINGS).flatMap(([code, list]) =>
     list.split(',').map((word) => [keyOf(word), code] as const),
@@ -40,8 +44,12 @@ export function isUnitWord(text: string): boolean {
   return BUILT_IN.has(key) || OTHERS.has(key);
 }
 
-/** The unit in a heading such as "Stock (kg)" or "Остаток, шт". */
-export function unitInHeading(heading: string): string {
-  const word = /[(（[,]\s*(?:in |en |em )?([^\s()（）[\],]+)\s*[)）\]]?$/.exec(heading)?.[1] ?? '';
-  return isUnitWord(word) ? word : '';
-}
+/** The same for every spelling of one unit, such as "Nos" and "pcs", or "Bag" and "bags". */
+export const unitKey = (text: string): string =>
+  builtInUnit(text) ?? (keyOf(text).replace(/(?<=..)s$/, '') || text);
+
+/** The unit in a heading such as "Stock (kg)" or "Остаток, шт", but not "Godown M". */
+export const unitInHeading = remembered((heading): string => {
+  const word = /[(（[, ]\s*(?:in |en |em )?([^\s()（）[\],]+)\s*[)）\]]?$/.exec(heading)?.[1] ?? '';
+  return isUnitWord(word) && !/^(?:[a-z]|units?)$/i.test(heading.split(' ').at(-1) ?? '') ? word : '';
+});

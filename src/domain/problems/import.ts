@@ -2,24 +2,25 @@ type ExportProblem = { code: 'stopped' } | { code: 'sheetTooLong'; max: number }
 
 type FileProblem =
   | { code: 'notATable' | 'fileEmpty' | 'workbookLocked' | 'workbookDamaged' | 'noItemRows' | 'importStale' }
-  | { code: 'tooManyRows' | 'tooManyColumns'; max: number }
-  | { code: 'unpacksTooLarge'; limitMb: number };
+  | { code: 'tooManyRows' | 'tooManyColumns' | 'tooManyCells'; max: number }
+  | { code: 'unpacksTooLarge' | 'oldWorkbookTooLarge'; limitMb: number };
 
+/** `among` holds the likely answers, the likeliest first. */
 type Question =
-  | { code: 'whichEncoding'; likeliest: string }
-  | { code: 'whichSheet'; sheets: string }
-  | { code: 'whichSkuColumn' | 'whichNameColumn' | 'whichQuantityColumn'; headings: string }
+  | { code: `which${'Encoding' | 'Sheet' | 'SkuColumn' | 'NameColumn' | 'QuantityColumn'}`; among: string[] }
   | { code: 'whichDecimalMark'; row: number; value: string };
 
 /** Why a row was refused, repaired, merged or skipped. `row` is the other row concerned. */
 type RowProblem =
-  | { code: 'noName' | 'extraCells' | 'lostDigits' | 'cellError' | 'totalRow' | 'headingRow' | 'captionRow' }
+  | { code: 'noName' | 'extraCells' | 'lostDigits' | 'cellError' | 'nameAmbiguous' | 'metArchived' }
+  | { code: 'aboveHeader' | 'totalRow' | 'headingRow' | 'captionRow' | 'groupRow' | 'closedGroup' }
   | { code: 'skuRepaired' | 'skuGenerated'; sku: string }
-  | { code: 'skuCollision'; sku: string; other: string; row: number }
-  | { code: 'unitsDiffer' | 'unitAssumed'; unit: string }
+  | { code: 'skuCollision'; sku: string; other: string; row: string }
+  | { code: 'unitsDiffer' | 'unitAssumed' | 'unitKept'; unit: string; newUnit?: string }
+  | { code: 'belowZero' | 'rounded' | 'inSmallerUnit'; quantity: number; unit?: string }
   | { code: 'barcodeLeftOut'; barcode: string; item: string }
-  | { code: 'addedUp' | 'repeatSkipped'; row: number }
-  | { code: 'addedUpRenamed'; row: number; name: string }
-  | { code: 'repeatUnit'; row: number; unit: string };
+  | { code: 'addedUp' | 'repeatSkipped' | 'partRow' | 'otherRowRefused'; row: string }
+  | { code: 'addedUpRenamed'; row: string; name: string }
+  | { code: 'repeatUnit'; row: string; unit: string };
 
 export type ImportProblem = ExportProblem | FileProblem | Question | RowProblem;

@@ -10,11 +10,13 @@ import { space } from '@/ui/theme';
 
 import type { Choice } from './choices';
 
-/** Shows what is chosen, unless that is still being `asked`, and opens the options. */
-export function ChoiceRow({ choice, asked }: { choice: Choice; asked: boolean }): ReactElement {
-  const { label } = choice;
-  const options = choice.options.map((option) => ({ ...option, selected: option.selected && !asked }));
-  const figure = options.find(({ selected }) => selected)?.label ?? t('importing.layout.unanswered');
+/** Shows what is chosen, unless that is still in question, and opens the options. */
+export function ChoiceRow({ choice }: { choice: Choice }): ReactElement {
+  const { label, question } = choice;
+  const options = choice.options.map((option) => ({ ...option, selected: option.selected && !question }));
+  const figure =
+    options.flatMap((option) => (option.selected ? option.label : [])).join(', ') ||
+    t('importing.layout.unanswered');
   return (
     <ActionMenu
       label={label}

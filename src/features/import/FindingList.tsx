@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement } from 'react';
 
 import { ExportMenu } from '@/common/export/ExportMenu';
-import type { Finding, FindingKind } from '@/domain/import/findings';
+import { rowLabel, type Finding, type FindingKind } from '@/domain/import/findings';
 import { inOneLine } from '@/i18n/bidi';
 import { t } from '@/i18n/t';
 import { useBackSteps } from '@/platform/device/back';
@@ -17,6 +17,7 @@ interface Props {
   onBack(): void;
 }
 
+const placeOf = ({ row, sheet }: Finding): string => t('importing.lists.row', { row: rowLabel(row, sheet) });
 const isRenamed = ({ problem }: Finding): boolean => problem.code === 'addedUpRenamed';
 
 export function FindingList({ kind, findings, onBack }: Props): ReactElement {
@@ -41,11 +42,11 @@ export function FindingList({ kind, findings, onBack }: Props): ReactElement {
         data={rows}
         renderItem={({ item }) => (
           <Row
-            title={inOneLine(item.sku, item.name) || t('importing.lists.row', { row: item.row })}
+            title={inOneLine(item.sku, item.name) || placeOf(item)}
             detail={describeFinding(item)}
             end={
               <Tag
-                label={t('importing.lists.row', { row: item.row })}
+                label={placeOf(item)}
                 tone={kind === 'refused' ? 'red' : isRenamed(item) ? 'info' : 'plain'}
               />
             }

@@ -3,10 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Imported } from '@/data/import/import';
 import type { Finding, FindingKind } from '@/domain/import/findings';
+import { columnsLeftOut } from '@/domain/import/layout';
 import type { Plan } from '@/domain/import/plan';
 import { TEXT_LIMITS } from '@/domain/limits';
 import { problemsOf } from '@/domain/problem';
 import { cleanText } from '@/domain/text';
+import { inOneLine } from '@/i18n/bidi';
 import { t } from '@/i18n/t';
 import type { SourceFile } from '@/spreadsheets/read-file';
 import { Button } from '@/ui/controls/Button';
@@ -14,6 +16,7 @@ import { IconButton } from '@/ui/controls/IconButton';
 import { SwitchRow } from '@/ui/controls/SwitchRow';
 import { Problems } from '@/ui/layout/Banner';
 import { Section } from '@/ui/layout/layout';
+import { Row } from '@/ui/layout/Row';
 import { Screen } from '@/ui/layout/Screen';
 import { Progress } from '@/ui/layout/states';
 import { Dialog } from '@/ui/overlays/Dialog';
@@ -34,10 +37,14 @@ export interface PreviewProps {
 }
 
 export function ImportPreview({ file, onChoose, onDone }: PreviewProps): ReactElement {
-  const [settings, setSettings] = useState<PreviewSettings>({ choices: {}, addUp: true });
+  const [settings, setSettings] = useState<PreviewSettings>({ addUp: true });
   const [updateStock, setUpdateStock] = useState(false);
   const [list, setList] = useState<FindingKind | 'items' | null>(null);
-  const { layout, plan, problems, choices, done, readBooksAgain } = usePreview(file, settings, setSettings);
+  const { sheets, layout, plan, problems, choices, done, readBooksAgain } = usePreview(
+    file,
+    settings,
+    setSettings,
+  );
   const save = useImportSave();
 
   async function confirm(chosen: Plan): Promise<void> {
@@ -56,8 +63,14 @@ export function ImportPreview({ file, onChoose, onDone }: PreviewProps): ReactEl
 
   const repeats = !settings.addUp || plan?.findings.some(({ kind }) => kind === 'merged');
   const count = plan?.items.length ?? 0;
-  const [question] = layout?.questions.length ? layout.questions : problems;
-  const asked = choices.find(({ field }) => field === question?.field);
+  const asked = choices.find(({ question }) => question)?.question;
+  const leftOut =
+    layout && plan
+      ? ([
+          ['sheetsLeftOut', sheets.flatMap((sheet) => (layout.sheets.includes(sheet) ? [] : sheet.name))],
+          ['columnsLeftOut', columnsLeftOut(layout)],
+        ] as const)
+      : [];
   const isUnreadable = !layout && !asked && problems.length > 0;
   const mainAction = isUnreadable
     ? { label: t('importing.chooseAnother'), onPress: onChoose }
@@ -81,7 +94,18 @@ export function ImportPreview({ file, onChoose, onDone }: PreviewProps): ReactEl
       {plan && (
         <PlanSummary plan={plan} updateStock={updateStock} onUpdateStock={setUpdateStock} onOpen={setList} />
       )}
-      {question && asked && <Question question={question} choice={asked} />}
+      {leftOut.map(
+        ([what, names]) =>
+          names.length > 0 && (
+            <Row
+              key={what}
+              icon="eye-off-outline"
+              title={t(`importing.${what}`)}
+              detail={inOneLine(...names)}
+            />
+          ),
+      )}
+      {asked && <Question {...asked} />}
       {!plan && !asked && (
         <View style={styles.waiting}>
           {problems.length > 0 ? (
@@ -91,14 +115,10 @@ export function ImportPreview({ file, onChoose, onDone }: PreviewProps): ReactEl
           )}
         </View>
       )}
-      {layout && (
+      {layout?.lists[0] && (
         <Section inset title={t('importing.layout.title')}>
           {choices.map((choice) => (
-            <ChoiceRow
-              key={choice.field}
-              choice={choice}
-              asked={layout.questions.some(({ field }) => field === choice.field)}
-            />
+            <ChoiceRow key={choice.label} choice={choice} />
           ))}
         </Section>
       )}

@@ -3,25 +3,31 @@ import { StyleSheet, View } from 'react-native';
 
 import { countRows } from '@/domain/import/findings';
 import type { Plan } from '@/domain/import/plan';
-import { formatNumber, formatQuantity } from '@/i18n/format';
+import { inOneLine } from '@/i18n/bidi';
+import { formatNumber } from '@/i18n/format';
 import { t } from '@/i18n/t';
 import { Figure, Muted } from '@/ui/text';
 import { space, useColors } from '@/ui/theme';
 
-export function PlanCounts({ plan }: { plan: Plan }): ReactElement {
+import { standingOf } from './PlannedList';
+
+export function PlanCounts({ plan, updateStock }: { plan: Plan; updateStock: boolean }): ReactElement {
   const colors = useColors();
-  const updated = plan.items.filter(({ known }) => known).length;
+  const counts = { new: 0, updated: 0, unchanged: 0 };
+  for (const planned of plan.items) counts[standingOf(planned, updateStock)] += 1;
   const refused = countRows(plan.findings, 'refused');
+  const totals = [...plan.totals].map(([unit, quantity]) => t('common.amount', { quantity, unit }));
   const figures = [
-    ['new', formatNumber(plan.items.length - updated)],
-    ['updated', formatNumber(updated)],
-    ['totalQuantity', formatQuantity(plan.totalQuantity)],
-    ['repaired', formatNumber(countRows(plan.findings, 'repaired'))],
+    ['new', formatNumber(counts.new)],
+    ['updated', formatNumber(counts.updated)],
+    ['unchanged', counts.unchanged > 0 ? formatNumber(counts.unchanged) : ''],
     ['refused', formatNumber(refused)],
+    ['totalQuantity', inOneLine(...totals) || formatNumber(0)],
   ] as const;
   return (
     <View style={[styles.counts, { backgroundColor: colors.surfaceVariant }]}>
       {figures.map(([name, figure]) => {
+        if (!figure) return null;
         const label = t(`importing.counts.${name}`);
         return (
           <View
@@ -44,5 +50,5 @@ export function PlanCounts({ plan }: { plan: Plan }): ReactElement {
 
 const styles = StyleSheet.create({
   counts: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md, padding: space.lg },
-  count: { minWidth: 96 },
+  count: { minWidth: 64, maxWidth: '100%' },
 });

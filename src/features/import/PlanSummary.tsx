@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { FindingKind } from '@/domain/import/findings';
-import { stockDifferences, type Plan } from '@/domain/import/plan';
+import type { Plan } from '@/domain/import/plan';
 import { formatNumber } from '@/i18n/format';
 import { t } from '@/i18n/t';
 import { SwitchRow } from '@/ui/controls/SwitchRow';
@@ -12,7 +12,7 @@ import { space } from '@/ui/theme';
 
 import { FindingLinks } from './FindingLinks';
 import { PlanCounts } from './PlanCounts';
-import { PlannedRow } from './PlannedList';
+import { PlannedRow, stockDiffers } from './PlannedList';
 
 interface Props {
   plan: Plan;
@@ -25,10 +25,10 @@ const FIRST_ITEMS = 2;
 
 /** What the import would do: its figures, the first items as proof of a right reading, and the rows to look at. */
 export function PlanSummary({ plan, updateStock, onUpdateStock, onOpen }: Props): ReactElement {
-  const differences = stockDifferences(plan);
+  const differences = plan.items.filter(stockDiffers).length;
   return (
     <>
-      <PlanCounts plan={plan} />
+      <PlanCounts plan={plan} updateStock={updateStock} />
       {differences > 0 && (
         <View style={styles.inset}>
           <SwitchRow
@@ -40,7 +40,7 @@ export function PlanSummary({ plan, updateStock, onUpdateStock, onOpen }: Props)
         </View>
       )}
       {plan.items.slice(0, FIRST_ITEMS).map((planned) => (
-        <PlannedRow key={planned.row} planned={planned} plan={plan} updateStock={updateStock} />
+        <PlannedRow key={planned.item.sku} planned={planned} updateStock={updateStock} />
       ))}
       {plan.items.length > FIRST_ITEMS && (
         <Row

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 
-import type { Plan, PlannedItem } from '@/domain/import/plan';
+import { detailsDiffer, type Plan, type PlannedItem } from '@/domain/import/plan';
 import { inOneLine } from '@/i18n/bidi';
 import { t } from '@/i18n/t';
 import { useBackSteps } from '@/platform/device/back';
@@ -9,19 +9,27 @@ import { Row } from '@/ui/layout/Row';
 import { Screen } from '@/ui/layout/Screen';
 import { Figure, Muted } from '@/ui/text';
 
-interface Props {
-  plan: Plan;
-  updateStock: boolean;
+export const stockDiffers = ({ item, hasQuantity, known }: PlannedItem): boolean =>
+  hasQuantity && !!known && known.quantity !== item.opening;
+
+export function standingOf(planned: PlannedItem, updateStock: boolean): 'new' | 'updated' | 'unchanged' {
+  if (!planned.known) return 'new';
+  return detailsDiffer(planned) || (updateStock && stockDiffers(planned)) ? 'updated' : 'unchanged';
 }
 
 /** The figure is the stock that the item will have. Under it stands the other one, where the file and the books differ. */
-export function PlannedRow({ planned, plan, updateStock }: Props & { planned: PlannedItem }): ReactElement {
+export function PlannedRow({
+  planned,
+  updateStock,
+}: {
+  planned: PlannedItem;
+  updateStock: boolean;
+}): ReactElement {
   const { item, known } = planned;
   const unit = item.unit.code;
-  const differs = known && plan.hasQuantities && known.quantity !== item.opening;
-  const quantity = known && !(differs && updateStock) ? known.quantity : item.opening;
-  let standing: string = t(known ? 'importing.counts.updated' : 'importing.counts.new');
-  if (differs) {
+  const quantity = known && !(updateStock && planned.hasQuantity) ? known.quantity : item.opening;
+  let standing: string = t(`importing.counts.${standingOf(planned, updateStock)}`);
+  if (known && stockDiffers(planned)) {
     standing = updateStock
       ? t('importing.lists.inStock', { quantity: known.quantity, unit: known.unit.code })
       : t('importing.lists.inFile', { quantity: item.opening, unit });
@@ -40,14 +48,16 @@ export function PlannedRow({ planned, plan, updateStock }: Props & { planned: Pl
   );
 }
 
+type Props = { plan: Plan; updateStock: boolean; onBack(): void };
+
 /** Every item as it would be imported. */
-export function PlannedList({ onBack, ...props }: Props & { onBack(): void }): ReactElement {
+export function PlannedList({ plan, updateStock, onBack }: Props): ReactElement {
   useBackSteps(1, onBack);
   return (
     <Screen title={t('importing.lists.items')} body="column" onBack={onBack}>
       <FlashList
-        data={props.plan.items}
-        renderItem={({ item }) => <PlannedRow planned={item} {...props} />}
+        data={plan.items}
+        renderItem={({ item }) => <PlannedRow planned={item} updateStock={updateStock} />}
       />
     </Screen>
   );

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { Problem } from '@/domain/problem';
 import { describeProblem } from '@/i18n/wording';
 import { useAnnouncement } from '@/ui/hooks/useAnnouncement';
 import { Section } from '@/ui/layout/layout';
@@ -10,13 +9,13 @@ import { Row } from '@/ui/layout/Row';
 import type { Choice } from './choices';
 
 /** What the file leaves in doubt, with each answer one tap away. */
-export function Question({ question, choice }: { question: Problem; choice: Choice }): ReactElement {
-  const title = describeProblem(question);
+export function Question({ problem, answers }: NonNullable<Choice['question']>): ReactElement {
+  const title = describeProblem(problem);
   useAnnouncement(title);
   return (
     <View aria-live="polite">
       <Section inset title={title}>
-        {(choice.likely ?? choice.options).map(({ label, detail, onPress }, index) => (
+        {answers.map(({ label, detail, onPress }, index) => (
           <Row key={index} icon="radiobox-blank" title={label} detail={detail} onPress={onPress} />
         ))}
       </Section>

@@ -1,118 +1,133 @@
 import type { FileColumn } from '@/domain/import/columns';
 import { FIELDS } from '@/domain/import/fields';
-import { columnLetters, filledCells, type Sheet } from '@/domain/import/grid';
-import type { Choices, Layout } from '@/domain/import/layout';
+import { rowLabel } from '@/domain/import/findings';
+import { filledCells, isFilled, type Sheet } from '@/domain/import/grid';
+import type { Choices, Layout, List } from '@/domain/import/layout';
 import { MAX_HEADER_ROW } from '@/domain/import/limits';
+import type { Problem } from '@/domain/problem';
 import { inOneLine } from '@/i18n/bidi';
 import { t } from '@/i18n/t';
-import { ENCODINGS, type Reading } from '@/spreadsheets/text-encoding';
+import { ENCODINGS, type readingsOf } from '@/spreadsheets/text-encoding';
 import type { MenuChoice } from '@/ui/overlays/ActionMenu';
 
 /** One part of how a file is read, and the ways to read it. */
 export interface Choice {
-  /** As a question names it. */
-  field: string;
   label: string;
   options: MenuChoice[];
-  /** The options to put first when the user is asked, if not all of them. */
-  likely?: MenuChoice[];
+  /** Where the user must choose before anything is imported. */
+  question?: { problem: Problem; answers: MenuChoice[] };
 }
+
+/** Adds to what is chosen already. */
+type Choose = (choices: Choices & { encoding?: string }) => void;
 
 const GLIMPSE_CELLS = 4;
-const GLIMPSE_LENGTH = 90;
+const GLIMPSE_LENGTH = 45;
 
 const glimpseOf = (cells: readonly string[]): string =>
-  inOneLine(...cells.slice(0, GLIMPSE_CELLS).map((cell) => cell.slice(0, GLIMPSE_LENGTH / 2)));
+  inOneLine(...cells.slice(0, GLIMPSE_CELLS).map((cell) => cell.slice(0, GLIMPSE_LENGTH)));
 
-function sheetChoice(sheets: readonly Sheet[], layout: Layout, change: (choices: Choices) => void): Choice {
-  const options = sheets.map((sheet, index) => ({
+function choice(label: string, options: MenuChoice[], problem?: Problem, answers = options): Choice {
+  return { label, options, question: problem && { problem, answers } };
+}
+
+/** A tap on a sheet takes it, or leaves it out again. */
+function sheetChoice(all: readonly Sheet[], { sheets, likely, questions }: Layout, choose: Choose): Choice {
+  const take = (taken: readonly Sheet[]): void =>
+    choose({ sheets: taken.map(({ name }) => name), headerRow: undefined, columns: {} });
+  const option = (sheet: Sheet): MenuChoice => ({
     label: sheet.name,
-    detail: glimpseOf(filledCells(sheet.rows.find((row) => filledCells(row).length > 0))),
-    selected: sheet === layout.sheet,
-    onPress: () => change({ sheet: index }),
-  }));
-  return { field: 'sheet', label: t('importing.layout.sheet'), options };
+    detail: glimpseOf(filledCells(sheet.rows.find((row) => row.some(isFilled)))),
+    selected: sheets.includes(sheet),
+    onPress: () => take(all.filter((other) => sheets.includes(other) !== (other === sheet))),
+  });
+  const every = {
+    label: t('importing.layout.allSheets'),
+    detail: t('importing.layout.allSheetsHint'),
+    onPress: () => take(likely),
+  };
+  const problem = questions.find(({ field }) => field === 'sheet');
+  return choice(t('importing.layout.sheet'), all.map(option), problem, [every, ...likely.map(option)]);
 }
 
-function headerChoice({ sheet, header }: Layout, change: (headerRow: number) => void): Choice {
-  const rows = sheet.rows
-    .slice(0, MAX_HEADER_ROW)
-    .map((cells, index) => ({ row: index + 1, detail: glimpseOf(filledCells(cells)) }))
-    .filter(({ detail }) => detail);
-  const options = [{ row: 0, detail: undefined }, ...rows].map(({ row, detail }) => ({
+function headerChoice({ rows }: Sheet, { header }: List, choose: Choose): Choice {
+  const options = [[], ...rows.slice(0, MAX_HEADER_ROW)].map((cells, row) => ({
     label: row === 0 ? t('importing.layout.noHeader') : t('importing.lists.row', { row }),
-    detail,
+    detail: glimpseOf(filledCells(cells)),
     selected: row === header.row,
-    onPress: () => change(row),
+    onPress: () => choose({ headerRow: row, columns: {} }),
   }));
-  return { field: 'headerRow', label: t('importing.layout.headerRow'), options };
+  return choice(
+    t('importing.layout.headerRow'),
+    options.filter(({ detail }, row) => detail || row === 0),
+  );
 }
 
-function columnChoices(layout: Layout, change: (columns: Choices['columns']) => void): Choice[] {
+/** `place` tells a list from the file's others. */
+function columnChoices(
+  list: List,
+  place: string,
+  choose: (columns: Partial<List['columns']>) => void,
+): Choice[] {
   return FIELDS.filter((field) => field !== 'wholeOnly').map((field) => {
-    const option = (index: number | null, label: string, detail?: string): MenuChoice => ({
-      label,
-      detail,
-      selected: index === layout.columns[field],
-      onPress: () => change({ [field]: index }),
+    const option = (column: FileColumn | null): MenuChoice => ({
+      label: column
+        ? column.heading.text || t('importing.layout.column', { letters: column.name })
+        : t('importing.layout.none'),
+      detail: glimpseOf(column?.values ?? []),
+      selected: (column && column.index) === list.columns[field],
+      onPress: () => choose({ [field]: column && column.index }),
     });
-    const optionsAmong = (columns: readonly FileColumn[]): MenuChoice[] => [
-      ...columns.map(({ index, heading, contents }) =>
-        option(
-          index,
-          heading.text || t('importing.layout.column', { letters: columnLetters(index) }),
-          glimpseOf(contents.values),
-        ),
-      ),
-      ...(field === 'name' ? [] : [option(null, t('importing.layout.none'))]),
-    ];
-    return {
-      field,
-      label: t(`exporting.fields.${field}`),
-      options: optionsAmong(layout.fileColumns),
-      likely: optionsAmong(layout.candidates[field] ?? []),
-    };
+    const among = (columns: readonly FileColumn[] = []): MenuChoice[] =>
+      (field === 'name' ? columns : [...columns, null]).map(option);
+    const problem = list.questions.find((question) => question.field === field);
+    return choice(
+      t(`exporting.fields.${field}`) + place,
+      among(list.fileColumns),
+      problem,
+      among(list.unclear.get(field)),
+    );
   });
 }
 
-/** A new sheet or header row starts the columns afresh. */
 export function layoutChoices(
   sheets: readonly Sheet[],
   layout: Layout,
   chosen: Choices,
-  change: (choices: Choices) => void,
+  choose: Choose,
 ): Choice[] {
-  const sheet = sheets.length > 1 ? [sheetChoice(sheets, layout, change)] : [];
-  if (layout.questions.some(({ field }) => field === 'sheet')) return sheet;
+  const { lists, questions } = layout;
+  const choices = sheets.length > 1 ? [sheetChoice(sheets, layout, choose)] : [];
+  if (!lists[0] || !layout.sheets[0]) return choices;
+  choices.push(headerChoice(layout.sheets[0], lists[0], choose));
+  for (const [at, list] of lists.entries()) {
+    const row = rowLabel(list.header.row, list.lines[0]?.sheet.name ?? '');
+    const change = (own: object): void =>
+      choose({ columns: { ...chosen.columns, [at]: { ...chosen.columns?.[at], ...own } } });
+    choices.push(...columnChoices(list, at > 0 ? ` · ${t('importing.lists.row', { row })}` : '', change));
+  }
   const marks = (['.', ','] as const).map((decimalMark) => ({
     label: t(decimalMark === '.' ? 'importing.layout.point' : 'importing.layout.comma'),
-    selected: decimalMark === layout.decimalMark,
-    onPress: () => change({ ...chosen, decimalMark }),
+    selected: decimalMark === lists[0]?.decimalMark,
+    onPress: () => choose({ decimalMark }),
   }));
-  return [
-    ...sheet,
-    headerChoice(layout, (headerRow) => change({ sheet: chosen.sheet, headerRow })),
-    ...columnChoices(layout, (columns) => change({ ...chosen, columns: { ...chosen.columns, ...columns } })),
-    { field: 'decimalMark', label: t('importing.layout.decimalMark'), options: marks },
-  ];
+  const doubt = questions.find(({ field }) => field === 'decimalMark');
+  return [...choices, choice(t('importing.layout.decimalMark'), marks, doubt)];
 }
 
-const scriptOf = (encoding: string): string =>
-  encoding in ENCODINGS
-    ? t(`importing.encodings.${ENCODINGS[encoding as keyof typeof ENCODINGS]}`)
-    : encoding;
-
-/** Each option shows the file's own words, since few people know an encoding by its name. None for plain ASCII. */
-export function encodingChoices(readings: readonly Reading[], change: (encoding: string) => void): Choice[] {
-  if (!readings[0]?.glimpse) return [];
-  const options = readings.map(({ encoding, glimpse }, index) => ({
-    label: scriptOf(encoding),
-    detail: glimpse.slice(0, GLIMPSE_LENGTH),
-    selected: index === 0,
-    onPress: () => change(encoding),
-  }));
-  const likely = options
-    .filter((option) => option === options.find(({ detail }) => detail === option.detail))
-    .map((option) => ({ ...option, label: option.detail, detail: option.label }));
-  return [{ field: 'encoding', label: t('importing.layout.encoding'), options, likely }];
+/** Each option shows the file's own words, since few people know an encoding by its name. */
+export function encodingChoice(
+  readings: ReturnType<typeof readingsOf>,
+  chosen: string | Problem,
+  choose: Choose,
+): Choice {
+  const options = readings
+    .filter((reading) => reading === readings.find(({ glimpse }) => glimpse === reading.glimpse))
+    .map(({ encoding, glimpse }) => ({
+      label: glimpse.slice(0, 2 * GLIMPSE_LENGTH),
+      detail: t(`importing.encodings.${ENCODINGS[encoding]}`),
+      selected: encoding === chosen,
+      onPress: () => choose({ encoding }),
+    }));
+  return choice(t('importing.layout.encoding'), options, typeof chosen === 'string' ? undefined : chosen);
 }

@@ -2,23 +2,21 @@ import { useMemo, useState } from 'react';
 
 import { readKnownBooks } from '@/data/import/import';
 import type { KnownBooks } from '@/domain/import/books';
+import type { Sheet } from '@/domain/import/grid';
 import { proposeLayout, type Choices, type Layout } from '@/domain/import/layout';
 import { planImport, type Plan } from '@/domain/import/plan';
 import { ok, problemsOf, type Problem, type Result } from '@/domain/problem';
-import { readFile, type ReadFile, type SourceFile } from '@/spreadsheets/read-file';
+import { readFile, type SourceFile } from '@/spreadsheets/read-file';
 import { readingsOf } from '@/spreadsheets/text-encoding';
 import { useBooks } from '@/ui/books/BooksProvider';
 
-import { encodingChoices, layoutChoices, type Choice } from './choices';
+import { encodingChoice, layoutChoices, type Choice } from './choices';
 import { useJob, type Job } from './useJob';
 
-export interface PreviewSettings {
-  encoding?: string;
-  choices: Choices;
-  addUp: boolean;
-}
+export type PreviewSettings = Choices & { encoding?: string; addUp: boolean };
 
-export interface Preview {
+interface Preview {
+  sheets: Sheet[];
   layout?: Layout;
   plan?: Plan;
   problems: Problem[];
@@ -37,7 +35,7 @@ export function usePreview(
   settings: PreviewSettings,
   onChange: (settings: PreviewSettings) => void,
 ): Preview {
-  const { encoding, choices, addUp } = settings;
+  const { encoding, addUp } = settings;
   const books = useBooks();
   const newBooksJob = (): Job<KnownBooks> => async () => ok(await readKnownBooks(books));
   const [booksJob, setBooksJob] = useState(newBooksJob);
@@ -45,10 +43,13 @@ export function usePreview(
   const knownBooks = valueOf(known.result);
 
   const read = useJob(
-    useMemo((): Job<ReadFile> => (watcher) => readFile(file, { encoding, ...watcher }), [file, encoding]),
+    useMemo(
+      (): Job<{ sheets: Sheet[] }> => (watcher) => readFile(file, { encoding, ...watcher }),
+      [file, encoding],
+    ),
   );
-  const content = valueOf(read.result);
-  const layout = useMemo(() => content && proposeLayout(content.sheets, choices), [content, choices]);
+  const sheets = valueOf(read.result)?.sheets;
+  const layout = useMemo(() => sheets && proposeLayout(sheets, settings), [sheets, settings]);
   const planned = useJob(
     useMemo(
       (): Job<Plan> | null =>
@@ -57,19 +58,17 @@ export function usePreview(
     ),
   );
   const problems = [known, read, planned].flatMap(({ result }) => (result ? problemsOf(result) : []));
-  const readAs = content?.encoding ?? problems.find((problem) => problem.code === 'whichEncoding')?.likeliest;
-  const readings = useMemo(() => (readAs ? readingsOf(file.bytes, readAs) : []), [file, readAs]);
+  const readAs = encoding ?? problems.find(({ code }) => code === 'whichEncoding');
+  const readings = useMemo(() => (readAs ? readingsOf(file.bytes) : []), [file, readAs]);
+  const choose = (chosen: Partial<PreviewSettings>): void => onChange({ ...settings, ...chosen });
+  const choices = sheets && layout ? layoutChoices(sheets, layout, settings, choose) : [];
   return {
+    sheets: sheets ?? [],
     layout,
     plan: valueOf(planned.result),
     problems,
-    choices: [
-      ...(content && layout
-        ? layoutChoices(content.sheets, layout, choices, (next) => onChange({ ...settings, choices: next }))
-        : []),
-      ...encodingChoices(readings, (next) => onChange({ ...settings, encoding: next })),
-    ],
-    done: layout && Math.min(1, planned.rows / layout.sheet.rows.length),
+    choices: readAs ? [...choices, encodingChoice(readings, readAs, choose)] : choices,
+    done: layout && planned.rows / layout.lists.reduce((rows, { lines }) => rows + lines.length, 1),
     readBooksAgain: () => setBooksJob(newBooksJob),
   };
 }
