@@ -6,7 +6,7 @@ const NAMES = ['Anchor bolt', 'Material', 'Total Quartz oil', 'Tool', 'Stock pot
 const ORDERS = [
   ['Item Code', 'Item Name', 'Qty', 'Category'],
   ['Item Code', 'Item Name', 'Category', 'Qty', 'Remarks'],
-  ['Description', 'SKU', 'Closing stock'],
+  ['Group', 'Description', 'Closing stock', 'SKU'],
 ];
 
 /** A cell, and the ten-thousandths that it stands for. */
