@@ -11,7 +11,7 @@ import { columnLetters, type Sheet } from '@/domain/import/grid';
 import { columnsLeftOut, proposeLayout, type List } from '@/domain/import/layout';
 import { inMegabytes, MAX_FILE_BYTES } from '@/domain/import/limits';
 import { planImport } from '@/domain/import/plan';
-import { refuse, type Problem, type Result } from '@/domain/problem';
+import { refuse, type Result } from '@/domain/problem';
 import { quantityText } from '@/domain/quantity';
 import { uniqueKey } from '@/domain/text';
 import { describeProblem } from '@/i18n/wording';

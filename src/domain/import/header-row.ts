@@ -1,3 +1,4 @@
+import { looksLikeCode } from '../items/item-edit';
 import { cleanText, uniqueKey } from '../text';
 import { FIELDS } from './fields';
 import { cellText, filledCells, isFilled, type GridRow } from './grid';
@@ -43,7 +44,8 @@ function continues(top: GridRow, row: GridRow): boolean {
   const names = top.flatMap((cell, column) => (headsItems(cellText(cell)) ? cellText(row[column]) : []));
   if (names.length > 0 && !names.some(Boolean)) return !isFilled(row[0]);
   const isTitle = new Set(above).size < 2 && isFilled(top[0]);
-  if (isTitle || !names.every((text) => text === '' || headsItems(text))) return false;
+  const isItem = isFilled(top[0]) && above.some((text) => isAmount(text) || looksLikeCode(text));
+  if (isTitle || isItem || !names.every((text) => text === '' || headsItems(text))) return false;
   const leavesGaps = top.some((cell, column) => isFilled(cell) && !isFilled(row[column]));
   const belongs = repeats(texts) || (names.length > 0 && (leavesGaps || above.length >= texts.length));
   return belongs && texts.length > 1 && texts.filter(isHeading).length * 2 > texts.length;
