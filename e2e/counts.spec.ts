@@ -1,6 +1,7 @@
 import { stockYard } from '../test/history/yard';
 import { openNodeBooks } from '../test/support/node-store';
 import { seedDatabase } from './support/database';
+import { typeKeys } from './support/keys';
 import { expect, test } from './support/test';
 
 test('a count takes figures from the keyboard alone, and a burst of scans', async ({ page }) => {
@@ -11,14 +12,14 @@ test('a count takes figures from the keyboard alone, and a burst of scans', asyn
     await page.getByRole('button', { name }).click();
 
   await expect(page.getByLabel('Counted quantity')).toBeFocused();
-  await page.keyboard.type('49.5\n');
+  await typeKeys(page, '49.5\n');
   await expect(page.getByRole('heading', { name: 'Drill' })).toBeVisible();
-  await page.keyboard.type('1\n');
+  await typeKeys(page, '1\n');
   await expect(page.getByRole('heading', { name: 'Ladder' })).toBeVisible();
-  await page.keyboard.type('20\n');
+  await typeKeys(page, '20\n');
   await expect(page.getByRole('dialog')).toHaveCount(0);
 
-  await page.keyboard.type('8901\n'.repeat(11));
+  await typeKeys(page, '8901\n'.repeat(11));
   await expect(page.getByText('Last scan: Drill, now 12 pcs')).toBeVisible();
 
   await page.getByRole('button', { name: 'Review differences' }).click();

@@ -2,6 +2,7 @@ import { stockYard } from '../test/history/yard';
 import { addItem, issue, setUpBusiness } from '../test/support/books';
 import { openNodeBooks } from '../test/support/node-store';
 import { seedDatabase } from './support/database';
+import { typeKeys } from './support/keys';
 import { stepsOn } from './support/steps';
 import { expect, test } from './support/test';
 
@@ -32,10 +33,10 @@ test('a long list pages and sorts, and a scanner and keyboard alone receive stoc
   await expect(button(/^Washer 215/)).toBeInViewport();
   await expect(button(/^Washer 219/)).toBeInViewport();
 
-  await page.keyboard.type('8901\n');
+  await typeKeys(page, '8901\n');
   await button('Receive stock').press('Enter');
   await expect(page.getByRole('textbox', { name: 'Quantity' })).toBeFocused();
-  await page.keyboard.type('1.005\nBill 17\n');
+  await typeKeys(page, '1.005\nBill 17\n', 150);
   await expect(page.getByText('Balance 4.005')).toBeAttached();
   await expect(page.getByText('Bill 17')).toBeAttached();
 
@@ -53,9 +54,7 @@ test('a scan opens its item though an earlier search is still in the box', async
   await press(/^Ladder/);
   await press('Back');
   await press('All');
-  // A scan is told from typing by the pause before it and by its pace, which must not hang on this machine's.
-  await page.clock.setFixedTime(Date.now() + 500);
-  await page.keyboard.type('8901\n');
+  await typeKeys(page, '8901\n');
   await expect(page.getByRole('heading', { name: 'Drill' })).toBeVisible();
 });
 

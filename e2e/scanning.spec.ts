@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { addItem, issue, setUpBusiness } from '../test/support/books';
 import { openNodeBooks } from '../test/support/node-store';
 import { seedDatabase } from './support/database';
-import { keyboardOf } from './support/keys';
+import { typeKeys } from './support/keys';
 import { stepsOn } from './support/steps';
 import { expect, test } from './support/test';
 
@@ -27,7 +27,7 @@ async function openStore(page: Page) {
   for (const { item } of SCANS) await issue(books, [[cement, 1]], { partyName: `Buyer of ${item}` });
   await seedDatabase(page, bytes());
   const steps = stepsOn(page);
-  const keys = await keyboardOf(page);
+  const keys = (text: string, gap?: number) => typeKeys(page, text, gap);
   return {
     ...steps,
     page,
@@ -203,8 +203,8 @@ const SCREENS: Record<string, ScanningScreen> = {
     },
   },
   'Verify pass': {
-    open: async ({ page, press, field }) => {
-      await page.getByRole('tab', { name: 'Reports' }).click();
+    open: async ({ press, field }) => {
+      await press('Reports');
       await press(/^Verify pass/);
       await expect(field('Number or check code')).toBeFocused();
     },

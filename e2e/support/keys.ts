@@ -6,16 +6,20 @@ const SPECIAL = {
   '\u001d': { key: ']', modifiers: 2, windowsVirtualKeyCode: 221 },
 };
 
-/** Types with each key stamped `gap` ms after the last, so that the app sees that pace however busy this machine is. */
-export async function keyboardOf(page: Page) {
+const clocks = new WeakMap<Page, number>();
+
+/**
+ * Pauses, then types as a scanner does. Each key is stamped `gap` ms after the last, so the app sees that pace however
+ * busy this machine is, and no real time need pass.
+ */
+export async function typeKeys(page: Page, text: string, gap = 5) {
   const session = await page.context().newCDPSession(page);
-  let now = 0;
-  return async (text: string, gap = 5) => {
-    now = Math.max(now, Date.now()) + 2000;
-    for (const key of text) {
-      const event = { ...(SPECIAL[key] ?? { key, text: key }), timestamp: (now += gap) / 1000 };
-      await session.send('Input.dispatchKeyEvent', { ...event, type: 'keyDown' });
-      await session.send('Input.dispatchKeyEvent', { ...event, type: 'keyUp' });
-    }
-  };
+  let now = Math.max(clocks.get(page) ?? 0, Date.now()) + 2000;
+  for (const key of text) {
+    const event = { ...(SPECIAL[key] ?? { key, text: key }), timestamp: (now += gap) / 1000 };
+    await session.send('Input.dispatchKeyEvent', { ...event, type: 'keyDown' });
+    await session.send('Input.dispatchKeyEvent', { ...event, type: 'keyUp' });
+  }
+  clocks.set(page, now);
+  await session.detach();
 }
