@@ -7,6 +7,7 @@ import { allRows } from '../../test/support/rows';
 import { readDatabase, seedDatabase } from '../support/database';
 import { launchApp, type App } from '../support/launch';
 import { expect, test } from '../support/test';
+import { putAppAway } from './quota-scenes';
 
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 const rowsOf = async (bytes: Uint8Array) => allRows((await openNodeBooks({ bytes })).books);
@@ -42,10 +43,7 @@ async function printFirstPass({ page, print }: App) {
 }
 
 async function takeDailySnapshot(page: Page) {
-  await page.evaluate(`
-    Object.defineProperty(document, 'visibilityState', { value: 'hidden', configurable: true });
-    document.dispatchEvent(new Event('visibilitychange'));
-    delete document.visibilityState;`);
+  await putAppAway(page);
   const sizes = `(async () => {
     const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle('snapshots', { create: true });
     const files = (await Array.fromAsync(folder.values())).filter(({ name }) => name.endsWith('.db'));

@@ -40,12 +40,16 @@ async function withAppClosed(page: Page, action: 'read' | 'write'): Promise<void
   if (failure) throw new Error(`Could not ${action} the browser's database: ${failure}`);
 }
 
+/** Leaves the app and makes these bytes its database. */
+export async function placeDatabase(page: Page, bytes: Uint8Array): Promise<void> {
+  couriers.get(page.context())!.bytes = bytes;
+  await withAppClosed(page, 'write');
+}
+
 /** Makes these bytes the app's database, then opens the app. */
 export async function seedDatabase(page: Page, bytes: Uint8Array): Promise<void> {
-  const courier = couriers.get(page.context())!;
-  courier.bytes = bytes;
-  await withAppClosed(page, 'write');
-  await page.goto(courier.origin);
+  await placeDatabase(page, bytes);
+  await page.goto(couriers.get(page.context())!.origin);
 }
 
 /** Leaves the app and gives its database file. `page.goto('/')` opens it again. */
