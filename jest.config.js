@@ -35,6 +35,7 @@ module.exports = {
     '^\\./ExpoSQLite(\\.js)?$': '<rootDir>/test/fakes/native-sqlite.ts',
     '^\\./SQLiteDevToolsClient(\\.js)?$': '<rootDir>/test/fakes/sqlite-dev-tools.ts',
     '^\\./ExpoFileSystem(\\.js)?$': '<rootDir>/test/fakes/native-file-system.ts',
+    '^expo-crypto$': '<rootDir>/test/fakes/crypto.ts',
     '^@/(.*)$': '<rootDir>/src/$1',
     ...expoPreset.moduleNameMapper,
   },

@@ -5,6 +5,9 @@ import type { Letterhead } from '../business';
 import type { Header, Line } from './record';
 import { cleanText, westernDigits } from '../text';
 
+/** The platform's own SHA-256 of a text's UTF-8 bytes, in hexadecimal. It is far quicker than one in JavaScript. */
+export type Sha256 = (text: string) => Promise<string>;
+
 // The order of the values hashed here is part of the file format: seals already on paper depend on it.
 
 function digest(values: unknown[]): string {
