@@ -15,7 +15,16 @@ const app = Object.assign({}, ...MODULES.split(/\s+/).map((name) => require(path
 
 const HOUR = 3_600_000;
 const DAY = 24 * HOUR;
-const WORDS = ['Hex bolt', 'रेत', 'سیمنٹ', 'Pipe <10mm & "A">', "O'Neil \\ Sons", 'Peña 🚚', '50% / _x_', 'Yard'];
+const WORDS = [
+  'Hex bolt',
+  'रेत',
+  'سیمنٹ',
+  'Pipe <10mm & "A">',
+  "O'Neil \\ Sons",
+  'Peña 🚚',
+  '50% / _x_',
+  'Yard',
+];
 
 function storekeeper(store, clock, seed) {
   const { below, pick } = app.seededRandom(seed);
@@ -55,11 +64,16 @@ function storekeeper(store, clock, seed) {
     archive: async () => store.write(below(5) === 0 ? app.archiveItem : app.bringBackItem, await item()),
     import() {
       const rows = [1, 2, ++made].map((each) => `IMP${each},Imported ${each},${below(90)},kg`);
-      return app.importInto(store, ['SKU,Name,Quantity,Unit', ...rows].join('\n'), { adjustReason: 'Import' });
+      return app.importInto(store, ['SKU,Name,Quantity,Unit', ...rows].join('\n'), {
+        adjustReason: 'Import',
+      });
     },
     pass: async () => store.write(app.issuePass, await values()),
     lend: async () =>
-      store.write(app.issuePass, await values({ dueOn: app.shiftDay(today(), below(20)), purpose: 'Repair' })),
+      store.write(
+        app.issuePass,
+        await values({ dueOn: app.shiftDay(today(), below(20)), purpose: 'Repair' }),
+      ),
     async reissue() {
       const replaces = { id: (await recent('pass'))[0], reason: reason() };
       await store.write(app.issuePass, { ...(await values()), replaces });
@@ -141,7 +155,9 @@ async function keepBooks({ seed, steps, oddClock, damage }) {
   clock.now = right;
   await keeper.leaveWorkInHand();
   if (damage) {
-    const triggers = await books.connection.query(`SELECT name, sql FROM sqlite_schema WHERE type = 'trigger'`);
+    const triggers = await books.connection.query(
+      `SELECT name, sql FROM sqlite_schema WHERE type = 'trigger'`,
+    );
     const [drop, make] = [triggers.map(([name]) => `DROP TRIGGER ${name}`), triggers.map(([, sql]) => sql)];
     await books.connection.exec(['PRAGMA foreign_keys = OFF', ...drop, damage, ...make].join(';'));
   }
@@ -227,7 +243,7 @@ async function main([database]) {
   for (const [name, fixture] of Object.entries(FIXTURES)) {
     process.env.TZ = fixture.zone;
     const books = await keepBooks(fixture);
-    const stem = path.join(__dirname, 'fixtures', name);
+    const stem = path.join(module.path, 'fixtures', name);
     await writeAnswers(books, stem);
     writeFileSync(`${stem}.db.gz`, gzipSync(books.bytes()));
   }
