@@ -1,13 +1,13 @@
 import type { Letterhead } from '../business';
 import type { Day } from '../day';
 import type { Quantity } from '../quantity';
+import type { NumberedKind, RecordKind } from './kinds';
 
-/** Each kind has a number series of its own. A return and a write-off settle part of a returnable pass. */
-export const RECORD_KINDS = ['pass', 'inward', 'return', 'writeOff', 'count'] as const;
-export type RecordKind = (typeof RECORD_KINDS)[number];
+/** `cancelled` once another record has undone it, whether its button said Cancel or Undo. */
+export type RecordStatus = 'issued' | 'cancelled';
 
-export const RECORD_STATUSES = ['issued', 'cancelled'] as const;
-export type RecordStatus = (typeof RECORD_STATUSES)[number];
+/** The `dueOn` of a returnable pass that is due back on no set day. */
+export const NO_DUE_DATE = '';
 
 /** Who the goods go to or come from, and how. The party is a pass's receiver and an inward note's supplier. */
 export interface Header {
@@ -22,7 +22,7 @@ export interface Header {
   /** An order, invoice or e-way bill; on an inward note, the supplier's document number. */
   reference: string;
   purpose: string;
-  /** Set on a returnable pass, and only there. */
+  /** A day or `NO_DUE_DATE` on a returnable pass, and null on any other. */
   dueOn: Day | null;
 }
 
@@ -40,43 +40,93 @@ export const EMPTY_HEADER: Header = {
   dueOn: null,
 };
 
+/** The part of a line that is of one batch or serial number, as it was at the time. */
+export interface LineLot {
+  id: number;
+  code: string;
+  expiresOn: Day | null;
+  quantity: Quantity;
+}
+
 /** A line holds the item's name, SKU and unit as they were at the time. */
 export interface Line {
-  itemId: number;
+  /** Null for goods that are not stock, whose `name` describes them. */
+  itemId: number | null;
   name: string;
   sku: string;
   unit: string;
-  /** On a count, the quantity found. */
+  /** On a figure (a line of a count, or a "Set to"), the quantity found. */
   quantity: Quantity;
-  /** On a count, the book figure when the line was counted. */
+  /** On a figure, what the books said when it was taken. */
   book: Quantity | null;
   remark: string;
+  /** On a figure, the id of the latest movement in the books when it was taken, and the day. */
+  asOf?: number | null;
+  countedOn?: Day | null;
+  /** On a return or write-off, the position of the pass's line that it settles. */
+  settles?: number | null;
+  /** In job work, the settled goods were used up, and each line that came in their place names their position. */
+  usedUp?: boolean | null;
+  madeFrom?: number | null;
+  /** Whatever these leave of the quantity has no lot. A figure has at most one. */
+  lots?: LineLot[] | null;
+  packName?: string | null;
+  packSize?: Quantity | null;
+  /** How many packs were given. The rest of the quantity is loose. */
+  packQuantity?: Quantity | null;
+  shelf?: string | null;
+  taxCode?: string | null;
+  rate?: number | null;
+  taxRate?: number | null;
 }
 
 export interface RecordLink {
   id: number;
+  /** Empty for a kind that has no series. */
   number: string;
 }
 
-/** A numbered record, whole: everything its screen and its printout show. */
-export interface BookRecord extends Header {
-  id: number;
-  kind: RecordKind;
-  number: string;
-  status: RecordStatus;
-  issuedAt: number;
-  /** Minutes ahead of UTC at issue, so that a reprint anywhere shows the same time. */
+/** When a record was entered, and the day on which it counts. */
+export interface RecordTime {
+  enteredAt: number;
+  /** Minutes ahead of UTC at entry, so that a reprint anywhere shows the same time. */
   utcOffset: number;
-  /** On a return, the day the goods came back. */
-  datedOn: Day | null;
-  cancelledAt: number | null;
-  cancelReason: string | null;
-  /** Passes only, once issued. */
+  day: Day;
+}
+
+/** The record that cancelled or undid another. */
+export interface Undoing extends RecordTime {
+  id: number;
+  reason: string;
+}
+
+/** A record of any kind, whole: everything its screen shows. `dueOn` is as issued, and sealed. */
+export interface BookRecord extends Header, RecordLink, RecordTime {
+  kind: RecordKind;
+  status: RecordStatus;
+  undoing: Undoing | null;
+  /** The day that it was entered with, from which `day` differs once its date is corrected. */
+  firstDay: Day;
+  late: boolean;
+  paperNumber: string;
+  /** `dueOn` after every change of due date. */
+  dueNow: Day | null;
+  /** On a change of date, the day to which it moved its parent. */
+  newDay: Day | null;
+  /** The category that a count covered, or empty for every item. */
+  category: string;
   seal: string | null;
-  letterhead: Letterhead;
+  /** Null for a kind that has no printout. */
+  letterhead: Letterhead | null;
   lines: Line[];
-  /** The pass that a return or write-off settles. */
-  parent: RecordLink | null;
+  /** The record that this one settles, undoes or changes. */
+  parent: (RecordLink & { kind: RecordKind }) | null;
   replaces: RecordLink | null;
   replacedBy: RecordLink | null;
+}
+
+/** A record that has a number and a printout. */
+export interface NumberedRecord extends BookRecord {
+  kind: NumberedKind;
+  letterhead: Letterhead;
 }

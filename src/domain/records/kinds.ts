@@ -1,0 +1,91 @@
+import type { Signer } from './signature';
+import type { MovementType } from '../items/stock';
+
+export interface KindRules {
+  /** It takes a number from a series, keeps the letterhead, and has a printout. Its items cannot be deleted. */
+  numbered: boolean;
+  /** History lists it. The others are reached from their item or their parent. */
+  listed: boolean;
+  /** Goods cross the gate with it, so it has a vehicle, and its remarks are not a reason. */
+  crossing: boolean;
+  /** How its lines move stock. A figure moves by its difference from the books, whatever the sign here. */
+  moves: { type: MovementType; sign: 1 | -1 } | null;
+  /** Its lines say what was on the shelf, so it takes up later changes to what came before. */
+  figures: boolean;
+  /** It puts the books right instead of following goods, so an open count must count its items again. */
+  corrects: boolean;
+  /** Its lines take goods off what is out on its parent. */
+  settles: boolean;
+  /** The word on the button that undoes it, or null if it is final. */
+  undo: 'cancel' | 'undo' | null;
+  /** Correct the date can move it. Its day is never before that of its parent. */
+  movable: boolean;
+  /** The issuer is the store's own person and the receiver is the other party, whichever way the goods go. */
+  signers: readonly Signer[];
+}
+
+const NOTE = {
+  numbered: false,
+  listed: false,
+  crossing: false,
+  moves: null,
+  figures: false,
+  corrects: false,
+  settles: false,
+  undo: null,
+  movable: false,
+  signers: [],
+} as const;
+const ENTRY = { ...NOTE, undo: 'undo', movable: true } as const;
+const NUMBERED = { ...ENTRY, numbered: true, listed: true, signers: ['issuer'] } as const;
+const CROSSING = { ...NUMBERED, crossing: true, signers: ['issuer', 'driver', 'receiver'] } as const;
+
+const RULES = {
+  pass: { ...CROSSING, moves: { type: 'issue', sign: -1 }, undo: 'cancel' },
+  inward: { ...CROSSING, moves: { type: 'inward', sign: 1 }, undo: 'cancel' },
+  return: { ...NUMBERED, moves: { type: 'return', sign: 1 }, settles: true, signers: ['issuer', 'receiver'] },
+  writeOff: { ...NUMBERED, settles: true },
+  count: { ...NUMBERED, moves: { type: 'count', sign: 1 }, figures: true, corrects: true },
+  transfer: { ...CROSSING, moves: { type: 'transfer', sign: -1 } },
+  opening: { ...ENTRY, moves: { type: 'opening', sign: 1 } },
+  receipt: { ...ENTRY, moves: { type: 'receive', sign: 1 } },
+  addition: { ...ENTRY, moves: { type: 'adjust', sign: 1 }, corrects: true },
+  removal: { ...ENTRY, moves: { type: 'adjust', sign: -1 }, corrects: true },
+  setTo: { ...ENTRY, moves: { type: 'adjust', sign: 1 }, figures: true, corrects: true },
+  import: { ...ENTRY, listed: true, moves: { type: 'adjust', sign: 1 }, figures: true, corrects: true },
+  deletion: { ...NOTE, moves: { type: 'adjust', sign: -1 } },
+  undo: { ...NOTE, corrects: true, movable: true },
+  dateChange: { ...NOTE, corrects: true },
+  dueChange: NOTE,
+  signature: NOTE,
+  gateLeft: NOTE,
+  gateStopped: NOTE,
+  olderBooks: NOTE,
+} as const satisfies Record<string, KindRules>;
+
+export type RecordKind = keyof typeof RULES;
+
+/** What each kind of record may do. Code asks this table instead of comparing kinds. */
+export const KINDS: Readonly<Record<RecordKind, KindRules>> = RULES;
+
+type Trait = { [Name in keyof KindRules]: KindRules[Name] extends boolean ? Name : never }[keyof KindRules];
+
+export type KindWith<Name extends Trait> = {
+  [Kind in RecordKind]: (typeof RULES)[Kind][Name] extends true ? Kind : never;
+}[RecordKind];
+
+export function kindHas<Name extends Trait>(kind: RecordKind, trait: Name): kind is KindWith<Name> {
+  return KINDS[kind][trait];
+}
+
+export function kindsWith<Name extends Trait>(trait: Name): KindWith<Name>[] {
+  return (Object.keys(KINDS) as RecordKind[]).filter((kind) => kindHas(kind, trait));
+}
+
+export type NumberedKind = KindWith<'numbered'>;
+
+/** Returnable passes share the series of passes until they are given one. */
+export type SeriesKind = NumberedKind | 'returnable';
+
+/** The kinds that all books have a series for. A transfer gets its own with the second store. */
+export const STANDARD_SERIES = ['pass', 'inward', 'return', 'writeOff', 'count'] as const;
