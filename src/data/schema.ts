@@ -23,6 +23,9 @@ function wholeAtLeast(column: string, least: number): SQL {
   return sql.raw(`typeof(${column}) = 'integer' AND ${column} >= ${least}`);
 }
 
+/** The key of a deleted row. No typed text holds a tab, so its code is free for another row. */
+export const freedKey: SQL = sql`char(9) || id`;
+
 /** The business profile. The newest row is the current one; older rows stay for the records entered under them. */
 export const letterheads = sqliteTable('letterheads', {
   id: integer('id').primaryKey({ autoIncrement: true }),

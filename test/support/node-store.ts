@@ -7,6 +7,8 @@ import type { Connection } from '@/data/books/connection';
 import { migrate } from '@/data/books/migrate';
 import { Books, type Device } from '@/data/books/books';
 
+import { sha256 } from './sha256';
+
 const folder = path.join(__dirname, '../../src/data/migrations');
 
 /** The app's migrations, read from disk, for scripts that run without the bundler. */
@@ -47,7 +49,7 @@ export async function openNodeBooks(
   const connection = connectTo(database);
   await migrate(connection, readMigrations());
   return {
-    books: new Books(connection, { now, decimalMark }),
+    books: new Books(connection, { now, decimalMark, sha256 }),
     connection,
     bytes: () => {
       const file = database.export();

@@ -4,17 +4,19 @@ import PQueue from 'p-queue';
 
 import { refuse, type Result } from '@/domain/problem';
 import type { DecimalMark } from '@/domain/quantity';
+import type { Sha256 } from '@/domain/records/seal';
 
 import { isStorageFull, transaction, type Connection } from './connection';
 
 export type Db = Omit<SqliteRemoteDatabase, 'transaction' | 'batch'>;
 
-/** What a command works with. It holds no way back to the store, so a command cannot wait on its own queue. */
+/** What a command works with. It holds no way back to the books, so a command cannot wait on its own queue. */
 export interface Tx {
   db: Db;
   /** The clock, read once for the whole command. */
   now: number;
   decimalMark: DecimalMark;
+  sha256: Sha256;
   /** Whether the write with this token has been committed. */
   isDone(token: string): boolean;
 }
@@ -32,6 +34,7 @@ export interface WriteOptions {
 export interface Device {
   now(): number;
   decimalMark(): DecimalMark;
+  sha256: Sha256;
 }
 
 const REMEMBERED_TOKENS = 500;
@@ -56,12 +59,14 @@ export class Books {
   private readonly listeners = new Set<() => void>();
   private readonly done = new Map<string, Result<unknown>>();
   private readonly db: Db;
+  readonly sha256: Sha256;
 
   constructor(
     private readonly connection: Connection,
     private readonly device: Device,
   ) {
     this.db = drizzleOver(connection);
+    this.sha256 = device.sha256;
   }
 
   /** No write comes between the statements of one query. One aborted while it waits is never run. */
@@ -116,6 +121,7 @@ export class Books {
       db: this.db,
       now: this.device.now(),
       decimalMark: this.device.decimalMark(),
+      sha256: this.sha256,
       isDone: (token) => this.done.has(token),
     };
     try {

@@ -14,19 +14,33 @@ export function inSet(column: SQLWrapper, values: readonly (string | number)[]):
   return sql`${column} IN (SELECT value FROM ${jsonRows(values)})`;
 }
 
-/** Inserts the rows in order. Every row has the keys of the first; other columns take their defaults. */
+function insertion(table: SQLiteTable, rows: readonly Record<string, unknown>[]): SQL {
+  const columns = Object.entries<SQLiteColumn>(getTableColumns(table)).filter(([key]) =>
+    rows.some((row) => row[key] !== undefined),
+  );
+  const names = sql.raw(columns.map(([, column]) => `"${column.name}"`).join(', '));
+  const picks = sql.raw(columns.map((_, index) => `value ->> ${index}`).join(', '));
+  const tuples = rows.map((row) => columns.map(([key]) => row[key]));
+  return sql`INSERT INTO ${table} (${names}) SELECT ${picks} FROM ${jsonRows(tuples)}`;
+}
+
+/** Inserts the rows in order. A column that no row gives takes its default, and one that only some give is null in the rest. */
 export async function insertRows<T extends SQLiteTable>(
   db: Db,
   table: T,
   rows: readonly T['$inferInsert'][],
 ): Promise<void> {
-  const [first] = rows;
-  if (!first) return;
-  const columns = Object.entries<SQLiteColumn>(getTableColumns(table)).filter(([key]) => key in first);
-  const names = sql.raw(columns.map(([, column]) => `"${column.name}"`).join(', '));
-  const picks = sql.raw(columns.map((_, index) => `value ->> ${index}`).join(', '));
-  const tuples = rows.map((row: Record<string, unknown>) => columns.map(([key]) => row[key]));
-  await db.run(sql`INSERT INTO ${table} (${names}) SELECT ${picks} FROM ${jsonRows(tuples)}`);
+  if (rows.length > 0) await db.run(insertion(table, rows));
+}
+
+/** Inserts one row, and gives its id. */
+export async function insertRow<T extends SQLiteTable>(
+  db: Db,
+  table: T,
+  row: T['$inferInsert'],
+): Promise<number> {
+  const [id] = await db.get<[number]>(sql`${insertion(table, [row])} RETURNING id`);
+  return id;
 }
 
 /** Every word is somewhere in the column. `instr` has no wildcards, so % and _ are plain characters. */

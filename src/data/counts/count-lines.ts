@@ -1,4 +1,4 @@
-import { and, count, eq, getTableColumns, ne, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, getTableColumns, ne, not, or, sql, type SQL } from 'drizzle-orm';
 
 import type { CountEntry } from '@/domain/counts/count';
 import type { StockItem } from '@/domain/items/stock';
@@ -17,7 +17,26 @@ export interface CountProgress extends OpenCount {
   counted: number;
   uncounted: number;
   differences: number;
+  /** Lines that read Count again. They are among the uncounted. */
+  again: number;
 }
+
+const ofItsHolding = sql`item_id = count_entries.item_id AND lot_id = count_entries.lot_id
+  AND store_id = (SELECT store_id FROM counts WHERE counts.id = count_entries.count_id)`;
+
+export const hasMovedSince: SQL = sql`EXISTS (SELECT 1 FROM movements WHERE ${ofItsHolding} AND movements.id > count_entries.as_of)`;
+
+/** The books were corrected after the figure was taken, or more has left since than it found. */
+export const needsCountingAgain: SQL = sql`(count_entries.again OR (count_entries.counted < count_entries.book
+  AND count_entries.book - count_entries.counted > (SELECT total(quantity) FROM stock WHERE ${ofItsHolding})))`;
+
+/** Selects a `CountEntry` from `count_entries`. */
+export const entryColumns = {
+  counted: countEntries.counted,
+  book: countEntries.book,
+  again: sql`${needsCountingAgain}`.mapWith(Boolean),
+  moved: sql`${hasMovedSince}`.mapWith(Boolean),
+};
 
 export function inCountScope(categoryId: number | null): SQL | undefined {
   return and(eq(items.archived, false), categoryId === null ? undefined : eq(items.categoryId, categoryId));
@@ -40,14 +59,16 @@ async function withProgress(db: Db, open: OpenCount): Promise<CountProgress> {
   const inScope = inCountScope(open.categoryId);
   const [progress] = await db
     .select({
-      counted: count(),
+      counted: sql<number>`count(*) FILTER (WHERE NOT ${needsCountingAgain})`,
+      again: sql<number>`count(*) FILTER (WHERE ${needsCountingAgain})`,
       uncounted: sql<number>`${db.select({ all: count() }).from(items).where(inScope)} - count(*) FILTER (WHERE ${inScope})`,
-      differences: sql<number>`count(*) FILTER (WHERE counted <> book)`,
+      differences: sql<number>`count(*) FILTER (WHERE counted <> book AND NOT ${needsCountingAgain})`,
     })
     .from(countEntries)
     .innerJoin(items, eq(items.id, countEntries.itemId))
     .where(eq(countEntries.countId, open.id));
-  return { counted: 0, uncounted: 0, differences: 0, ...open, ...progress };
+  const { counted = 0, uncounted = 0, differences = 0, again = 0 } = progress ?? {};
+  return { ...open, counted, uncounted: uncounted + again, differences, again };
 }
 
 export async function getCountProgress(db: Db, id: number): Promise<CountProgress | null> {
@@ -64,7 +85,8 @@ export interface CountLine extends StockItem {
   searchKey: string;
 }
 
-export type CountView = 'all' | 'uncounted' | 'counted' | 'differences';
+/** `review` holds every line that differs, has moved or reads Count again. */
+export type CountView = 'all' | 'uncounted' | 'counted' | 'differences' | 'again' | 'review';
 
 export interface CountFilter {
   countId: number;
@@ -82,29 +104,39 @@ export async function listCountLines(
   const open = await findCount(db, countId);
   if (!open) return { rows: [], next: null };
 
-  const notCounted = sql`NOT EXISTS (SELECT 1 FROM count_entries WHERE count_id = ${countId} AND item_id = items.id)`;
-  const inView = {
-    all: inCountScope(open.categoryId),
-    uncounted: and(inCountScope(open.categoryId), notCounted),
-    counted: eq(countEntries.countId, countId),
-    differences: and(eq(countEntries.countId, countId), ne(countEntries.counted, countEntries.book)),
+  const entered = sql`count_entries.count_id IS NOT NULL`;
+  const ofCount = eq(countEntries.countId, countId);
+  const differs = ne(countEntries.counted, countEntries.book);
+  const inScope = inCountScope(open.categoryId);
+  const strayed = and(ofCount, sql`(${inScope}) IS NOT TRUE`);
+  // Items in the count's scope are read in the order of their index, and the few that have left it are read apart.
+  const parts = {
+    all: [inScope, strayed],
+    uncounted: [and(inScope, or(not(entered), needsCountingAgain)), and(strayed, needsCountingAgain)],
+    counted: [and(ofCount, not(needsCountingAgain))],
+    differences: [and(ofCount, differs, not(needsCountingAgain))],
+    again: [and(ofCount, needsCountingAgain)],
+    review: [and(ofCount, or(differs, needsCountingAgain, hasMovedSince))],
   }[view];
+  const ofItem = and(ofCount, eq(countEntries.itemId, items.id));
+  const wanted = [
+    after && sql`(${items.searchKey}, ${items.id}) > (${after.searchKey}, ${after.id})`,
+    ...searchWords(search).map(hasWord),
+  ];
+  const pageIds = parts.map(
+    (part) => sql`SELECT id FROM (SELECT items.id FROM items LEFT JOIN count_entries ON ${ofItem}
+    WHERE ${and(part, ...wanted)} ORDER BY items.search_key, items.id LIMIT ${size})`,
+  );
   const rows = await db
     .select({
       ...stockItemColumns,
       searchKey: items.searchKey,
-      entry: { counted: countEntries.counted, book: countEntries.book },
+      entry: entryColumns,
     })
     .from(items)
     .innerJoin(units, eq(units.id, items.unitId))
-    .leftJoin(countEntries, and(eq(countEntries.countId, countId), eq(countEntries.itemId, items.id)))
-    .where(
-      and(
-        inView,
-        after && sql`(${items.searchKey}, ${items.id}) > (${after.searchKey}, ${after.id})`,
-        ...searchWords(search).map(hasWord),
-      ),
-    )
+    .leftJoin(countEntries, ofItem)
+    .where(sql`items.id IN (${sql.join(pageIds, sql` UNION ALL `)})`)
     .orderBy(items.searchKey, items.id)
     .limit(size);
   return pageOf(rows, size, ({ searchKey, id }) => ({ searchKey, id }));

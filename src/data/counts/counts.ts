@@ -1,29 +1,31 @@
-import { and, eq, ne, type SQL } from 'drizzle-orm';
+import { and, eq, ne, sql, type SQL } from 'drizzle-orm';
 
-import { countDifference, countsOverlap, isOutdated } from '@/domain/counts/count';
-import type { StockItem } from '@/domain/items/stock';
+import { countsOverlap, type CountEntry } from '@/domain/counts/count';
+import { FIRST_STORE, NO_LOT } from '@/domain/items/stock';
 import { TEXT_LIMITS } from '@/domain/limits';
 import { combine, ok, refuse, type Problem, type Result } from '@/domain/problem';
 import { MAX_QUANTITY, ONE, parseQuantity, type Quantity } from '@/domain/quantity';
 import { lineField, snapshotLine } from '@/domain/records/lines';
-import { EMPTY_HEADER, type RecordLink } from '@/domain/records/record';
+import type { RecordLink } from '@/domain/records/record';
 import { checkText } from '@/domain/text';
 
-import { findCount, inCountScope, type CountLine } from './count-lines';
+import { entryColumns, findCount, inCountScope, type CountLine } from './count-lines';
+import { thisMoment } from './figures';
 import type { Db, Tx } from '../books/books';
-import { postMovements, stockItemColumns } from '../records/ledger';
-import { enterRecord } from '../records/records';
-import { countEntries, counts, items, units } from '../schema';
+import { stockItemColumns } from '../records/ledger';
+import { enterRecord } from '../records/enter';
+import { countEntries, counts, items, lots, stock, units } from '../schema';
 
 export interface CountValues {
   /** Null counts every item. */
   categoryId: number | null;
   hideBook: boolean;
+  storeId?: number;
 }
 
 export async function startCount({ db, now }: Tx, values: CountValues): Promise<Result<number>> {
-  const { categoryId, hideBook } = values;
-  const open = await db.select().from(counts);
+  const { categoryId, hideBook, storeId = FIRST_STORE } = values;
+  const open = await db.select().from(counts).where(eq(counts.storeId, storeId));
   if (open.some((count) => countsOverlap(count.categoryId, categoryId))) {
     return refuse({ code: 'countOverlaps' });
   }
@@ -37,7 +39,7 @@ export async function startCount({ db, now }: Tx, values: CountValues): Promise<
 
   const { id } = await db
     .insert(counts)
-    .values({ categoryId, hideBook, startedAt: now })
+    .values({ categoryId, hideBook, storeId, startedAt: now })
     .returning({ id: counts.id })
     .get();
   return ok(id);
@@ -51,17 +53,26 @@ export async function discardCount({ db }: Tx, countId: number): Promise<Result<
 export interface CountedItem {
   countId: number;
   itemId: number;
+  lotId?: number;
 }
 
-function isEntry({ countId, itemId }: CountedItem): SQL | undefined {
-  return and(eq(countEntries.countId, countId), eq(countEntries.itemId, itemId));
+function isEntry({ countId, itemId, lotId = NO_LOT }: CountedItem): SQL | undefined {
+  return and(
+    eq(countEntries.countId, countId),
+    eq(countEntries.itemId, itemId),
+    eq(countEntries.lotId, lotId),
+  );
+}
+
+interface Countable {
+  item: Omit<CountLine, 'entry'>;
+  /** What the books hold of this lot in the count's store. */
+  book: Quantity;
+  entry: CountEntry | null;
 }
 
 /** The item and its figure so far, if this count may take one for it. */
-async function findCountable(
-  db: Db,
-  target: CountedItem,
-): Promise<Result<{ item: Omit<CountLine, 'entry'>; counted: Quantity | null }>> {
+async function findCountable(db: Db, target: CountedItem): Promise<Result<Countable>> {
   const count = await findCount(db, target.countId);
   if (!count) return refuse({ code: 'countClosed' });
   const found = await db
@@ -69,17 +80,26 @@ async function findCountable(
       ...stockItemColumns,
       searchKey: items.searchKey,
       categoryId: items.categoryId,
-      counted: countEntries.counted,
+      book: sql<Quantity>`coalesce(${stock.quantity}, 0)`,
+      entry: entryColumns,
     })
     .from(items)
     .innerJoin(units, eq(units.id, items.unitId))
     .leftJoin(countEntries, isEntry(target))
-    .where(eq(items.id, target.itemId))
+    .leftJoin(
+      stock,
+      and(
+        eq(stock.itemId, items.id),
+        eq(stock.storeId, count.storeId),
+        eq(stock.lotId, target.lotId ?? NO_LOT),
+      ),
+    )
+    .where(and(eq(items.id, target.itemId), eq(items.deleted, false)))
     .get();
   if (!found) return refuse({ code: 'itemMissing' });
 
-  const { categoryId, counted, ...item } = found;
-  if (counted !== null) return ok({ item, counted });
+  const { categoryId, book, entry, ...item } = found;
+  if (entry) return ok({ item, book, entry });
   if (item.archived) return refuse({ code: 'itemArchived', item: item.name });
   if (count.categoryId !== null && count.categoryId !== categoryId) {
     return refuse({ code: 'notInCount', item: item.name });
@@ -88,27 +108,42 @@ async function findCountable(
   const elsewhere = await db
     .select({ countId: countEntries.countId })
     .from(countEntries)
-    .where(and(eq(countEntries.itemId, item.id), ne(countEntries.countId, count.id)))
+    .innerJoin(counts, eq(counts.id, countEntries.countId))
+    .where(
+      and(
+        eq(countEntries.itemId, item.id),
+        eq(counts.storeId, count.storeId),
+        ne(countEntries.countId, count.id),
+      ),
+    )
     .get();
-  return elsewhere ? refuse({ code: 'inOtherCount', item: item.name }) : ok({ item, counted });
+  return elsewhere ? refuse({ code: 'inOtherCount', item: item.name }) : ok({ item, book, entry });
 }
 
-async function saveEntry(tx: Tx, countId: number, item: StockItem, counted: Quantity): Promise<void> {
-  const figures = { counted, book: item.quantity, countedAt: tx.now };
+async function saveEntry(
+  tx: Tx,
+  { countId, itemId, lotId }: CountedItem,
+  counted: Quantity,
+  book: Quantity,
+): Promise<void> {
+  const figure = { counted, book, again: false, ...(await thisMoment(tx)) };
   await tx.db
     .insert(countEntries)
-    .values({ countId, itemId: item.id, ...figures })
-    .onConflictDoUpdate({ target: [countEntries.countId, countEntries.itemId], set: figures });
+    .values({ countId, itemId, lotId, ...figure })
+    .onConflictDoUpdate({
+      target: [countEntries.countId, countEntries.itemId, countEntries.lotId],
+      set: figure,
+    });
 }
 
 /** Keeps what was found beside the book figure of this moment. */
 export async function enterCount(tx: Tx, values: CountedItem & { counted: string }): Promise<Result<void>> {
   const found = await findCountable(tx.db, values);
   if (!found.ok) return found;
-  const { item } = found.value;
+  const { item, book } = found.value;
   const checked = combine({ counted: parseQuantity(values.counted, item.unit, tx.decimalMark) });
   if (!checked.ok) return checked;
-  await saveEntry(tx, values.countId, item, checked.value.counted);
+  await saveEntry(tx, values, checked.value.counted, book);
   return ok();
 }
 
@@ -119,57 +154,80 @@ export async function clearCount({ db }: Tx, target: CountedItem): Promise<Resul
   return ok();
 }
 
-/** Counts one more, as a scan does. */
-export async function raiseCount(
-  tx: Tx,
-  target: CountedItem,
-): Promise<Result<{ item: Omit<CountLine, 'entry'>; counted: Quantity }>> {
-  const found = await findCountable(tx.db, target);
-  if (!found.ok) return found;
-  const counted = (found.value.counted ?? 0) + ONE;
-  if (counted > MAX_QUANTITY) return refuse({ code: 'tooLarge', max: MAX_QUANTITY });
-  await saveEntry(tx, target.countId, found.value.item, counted);
-  return ok({ item: found.value.item, counted });
+export interface Raised {
+  item: Omit<CountLine, 'entry'>;
+  counted: Quantity;
+  /** Nothing was added, and the line reads Count again. */
+  again: boolean;
 }
 
-/** Closes the count as one numbered record, whose `purpose` names its category, and moves stock by each difference. */
-export async function postCount(
-  tx: Tx,
-  values: { countId: number; note: string },
-): Promise<Result<RecordLink>> {
+/** Counts more, as a scan does. Once stock has moved, nobody can tell whether what left had been scanned already. */
+export async function raiseCount(tx: Tx, target: CountedItem & { by?: Quantity }): Promise<Result<Raised>> {
+  const found = await findCountable(tx.db, target);
+  if (!found.ok) return found;
+  const { item, book, entry } = found.value;
+  if (entry?.again || entry?.moved) {
+    await tx.db.update(countEntries).set({ again: true }).where(isEntry(target));
+    return ok({ item, counted: entry.counted, again: true });
+  }
+  const counted = (entry?.counted ?? 0) + (target.by ?? ONE);
+  if (counted > MAX_QUANTITY) return refuse({ code: 'tooLarge', max: MAX_QUANTITY });
+  await saveEntry(tx, target, counted, book);
+  return ok({ item, counted, again: false });
+}
+
+export interface PostCountValues {
+  countId: number;
+  note: string;
+  /** Posts without the lines that read Count again, which otherwise refuse the count. */
+  leaveOut?: boolean;
+}
+
+/** Closes the count as one numbered record, and moves stock by each difference. */
+export async function postCount(tx: Tx, values: PostCountValues): Promise<Result<RecordLink>> {
   const { db } = tx;
   const count = await findCount(db, values.countId);
   if (!count) return refuse({ code: 'countClosed' });
   const checked = combine({ note: checkText(values.note, { max: TEXT_LIMITS.reason }) });
   if (!checked.ok) return checked;
 
-  const entries = await db
-    .select({ ...stockItemColumns, counted: countEntries.counted, book: countEntries.book })
+  const { moved, ...figure } = entryColumns;
+  const all = await db
+    .select({
+      ...stockItemColumns,
+      ...figure,
+      asOf: countEntries.asOf,
+      countedOn: countEntries.countedOn,
+      lot: { id: lots.id, code: lots.code, expiresOn: lots.expiresOn },
+    })
     .from(countEntries)
     .innerJoin(items, eq(items.id, countEntries.itemId))
     .innerJoin(units, eq(units.id, items.unitId))
+    .leftJoin(lots, eq(lots.id, countEntries.lotId))
     .where(eq(countEntries.countId, count.id))
-    .orderBy(items.searchKey, items.id);
-  if (entries.length === 0) return refuse({ code: 'nothingCounted' });
-  const problems = entries
-    .filter((entry) => isOutdated(entry, entry))
+    .orderBy(items.searchKey, items.id, lots.key);
+  const problems = all
+    .filter(({ again }) => again)
     .map(({ id, name }): Problem => ({ code: 'countOutdated', item: name, field: lineField(id) }));
-  if (problems.length > 0) return { ok: false, problems };
-
-  const { note } = checked.value;
-  const recorded = await enterRecord(tx, {
-    kind: 'count',
-    header: { ...EMPTY_HEADER, purpose: count.category ?? '', remarks: note },
-    lines: entries.map((item) => ({
-      ...snapshotLine({ item, quantity: item.counted, remark: '' }),
-      book: item.book,
-    })),
-  });
-  if (!recorded.ok) return recorded;
+  if (problems.length > 0 && !values.leaveOut) return { ok: false, problems };
+  const entries = all.filter(({ again }) => !again);
+  if (entries.length === 0) return refuse({ code: 'nothingCounted' });
 
   await db.delete(counts).where(eq(counts.id, count.id));
-  const changes = entries.map((item) => ({ item, delta: countDifference(item) }));
-  const recordId = recorded.value.id;
-  const posted = await postMovements(tx, { type: 'count', recordId, reason: note, changes });
-  return posted.ok ? recorded : posted;
+  return enterRecord(tx, {
+    kind: 'count',
+    storeId: count.storeId,
+    category: count.category ?? '',
+    remarks: checked.value.note,
+    lines: entries.map((entry) => {
+      const { counted: quantity, book, asOf, countedOn, lot } = entry;
+      return {
+        ...snapshotLine({ item: entry, quantity, remark: '' }),
+        book,
+        asOf,
+        countedOn,
+        lots: lot && [{ ...lot, quantity }],
+      };
+    }),
+  });
 }

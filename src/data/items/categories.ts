@@ -7,7 +7,7 @@ import { checkText, searchKey, searchWords, uniqueKey } from '@/domain/text';
 import type { Db, Tx } from '../books/books';
 import { PAGE_SIZE, pageOf, type Page, type PageArgs } from '../books/page';
 import { containsWords } from '../books/sets';
-import { categories } from '../schema';
+import { categories, items } from '../schema';
 
 export interface Category {
   id: number;
@@ -31,7 +31,7 @@ export async function listCategories(
       id,
       name,
       key,
-      items: sql<number>`(SELECT count(*) FROM items WHERE category_id = categories.id)`,
+      items: sql<number>`(SELECT count(*) FROM items WHERE category_id = categories.id AND NOT (archived AND deleted))`,
     })
     .from(categories)
     .where(
@@ -68,7 +68,8 @@ export async function renameCategory({ db }: Tx, { id, name: typed }: Category):
 }
 
 export async function deleteCategory({ db }: Tx, id: number): Promise<Result<void>> {
-  const inUse = sql`EXISTS (SELECT 1 FROM items WHERE category_id = categories.id)
+  const inUse =
+    sql`EXISTS (SELECT 1 FROM items WHERE category_id = categories.id AND NOT (archived AND deleted))
     OR EXISTS (SELECT 1 FROM counts WHERE category_id = categories.id)`.mapWith(Boolean);
   const found = await db
     .select({ name: categories.name, inUse })
@@ -77,6 +78,7 @@ export async function deleteCategory({ db }: Tx, id: number): Promise<Result<voi
     .get();
   if (!found) return refuse({ code: 'entryMissing' });
   if (found.inUse) return refuse({ code: 'categoryInUse', name: found.name });
+  await db.update(items).set({ categoryId: null }).where(eq(items.categoryId, id));
   await db.delete(categories).where(eq(categories.id, id));
   return ok();
 }

@@ -57,6 +57,7 @@ export function hasWord(word: string): SQL {
 function filterOf({ stock = 'all', categoryId, archived = false }: ItemQuery): SQL | undefined {
   return and(
     eq(items.archived, archived),
+    archived ? eq(items.deleted, false) : undefined,
     stock === 'all' ? undefined : isLow,
     stock === 'out' ? sql`${items.quantity} = 0` : undefined,
     categoryId === undefined ? undefined : eq(items.categoryId, categoryId),

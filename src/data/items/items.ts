@@ -1,20 +1,26 @@
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, gt, sql } from 'drizzle-orm';
 
+import { dayOf } from '@/domain/day';
 import type { ItemValues } from '@/domain/items/item';
 import { unitChangeProblem, type UnitTies } from '@/domain/items/item-edit';
-import { ok, problemsOf, refuse, type Problem, type Result } from '@/domain/problem';
+import { TEXT_LIMITS } from '@/domain/limits';
+import { combine, ok, problemsOf, refuse, type Problem, type Result } from '@/domain/problem';
+import { snapshotLine } from '@/domain/records/lines';
+import { checkText } from '@/domain/text';
 
 import { itemRowColumns, type ItemRow } from './item-search';
 import { checkItemInBooks, itemDetails } from './new-items';
 import type { Db, Tx } from '../books/books';
 import { prepared } from '../books/prepared';
-import { categories, items, units } from '../schema';
+import { enterRecord } from '../records/enter';
+import { standingMovements } from '../records/standing';
+import { barcodes, categories, freedKey, items, movements, stock, units } from '../schema';
 import { findUnit, hasMoved } from './units';
 
 export interface Item extends ItemRow, UnitTies {
   onDraft: boolean;
-  /** The number of the latest document that holds it. */
-  onDocument: string | null;
+  /** The number of the latest numbered record that holds it. */
+  onRecord: string | null;
 }
 
 const itemById = prepared((db) =>
@@ -24,13 +30,15 @@ const itemById = prepared((db) =>
       moved: hasMoved.mapWith(Boolean),
       beingCounted: sql`EXISTS (SELECT 1 FROM count_entries WHERE item_id = items.id)`.mapWith(Boolean),
       onDraft: sql`EXISTS (SELECT 1 FROM draft_items WHERE item_id = items.id)`.mapWith(Boolean),
-      onDocument: sql<string | null>`(SELECT number FROM documents
-        WHERE documents.id = (SELECT max(document_id) FROM lines WHERE item_id = items.id))`,
+      onRecord: sql<
+        string | null
+      >`(SELECT number FROM lines CROSS JOIN records ON records.id = lines.record_id
+        WHERE lines.item_id = items.id AND number <> '' ORDER BY lines.record_id DESC LIMIT 1)`,
     })
     .from(items)
     .innerJoin(units, eq(units.id, items.unitId))
     .leftJoin(categories, eq(categories.id, items.categoryId))
-    .where(eq(items.id, sql.placeholder('id'))),
+    .where(and(eq(items.id, sql.placeholder('id')), eq(items.deleted, false))),
 );
 
 export async function getItem(db: Db, id: number): Promise<Item | null> {
@@ -39,7 +47,10 @@ export async function getItem(db: Db, id: number): Promise<Item | null> {
 
 /** Whether any item exists, archived or not. */
 export async function hasItems(db: Db): Promise<boolean> {
-  return (await db.select({ id: items.id }).from(items).limit(1).get()) !== undefined;
+  return (
+    (await db.select({ id: items.id }).from(items).where(eq(items.deleted, false)).limit(1).get()) !==
+    undefined
+  );
 }
 
 /** Changes an item's details. Only movements change stock, so an opening quantity in `values` is passed over. */
@@ -66,19 +77,49 @@ export async function updateItem(
 }
 
 /** Why the item may not be deleted, if it may not. */
-export function deletionProblem({ name, onDocument, onDraft, beingCounted }: Item): Problem | undefined {
-  if (onDocument !== null) return { code: 'itemOnDocument', item: name, number: onDocument };
+export function deletionProblem({ name, onRecord, onDraft, beingCounted }: Item): Problem | undefined {
+  if (onRecord !== null) return { code: 'itemOnDocument', item: name, number: onRecord };
   if (onDraft) return { code: 'itemOnDraft', item: name };
   return beingCounted ? { code: 'itemBeingCounted', item: name } : undefined;
 }
 
-/** Removes an item that no document holds, and its movements with it. */
-export async function deleteItem({ db }: Tx, id: number): Promise<Result<void>> {
+/** Takes the item off every list and frees its codes. What is left goes out as an adjustment, and its past stays. */
+export async function deleteItem(
+  tx: Tx,
+  { id, reason }: { id: number; reason: string },
+): Promise<Result<void>> {
+  const { db, now } = tx;
+  const day = dayOf(now);
   const item = await getItem(db, id);
   if (!item) return refuse({ code: 'itemMissing' });
   const problem = deletionProblem(item);
   if (problem) return refuse(problem);
-  await db.delete(items).where(eq(items.id, id));
+  const [ahead] = await standingMovements(db, and(eq(movements.itemId, id), gt(movements.day, day)));
+  if (ahead) return refuse({ code: 'recordInFuture', day: ahead.day });
+  const checked = combine({
+    reason: checkText(reason, { max: TEXT_LIMITS.reason, required: item.quantity > 0 }),
+  });
+  if (!checked.ok) return checked;
+
+  const left = await db.select().from(stock).where(eq(stock.itemId, id));
+  const entered = await enterRecord(tx, {
+    kind: 'deletion',
+    remarks: checked.value.reason,
+    lines: [{ ...snapshotLine({ item, quantity: 0, remark: '' }), book: item.quantity }],
+    corrections: left.map(({ quantity, ...holding }) => ({
+      ...holding,
+      day,
+      type: 'adjust',
+      effect: 'entry',
+      delta: -quantity,
+    })),
+  });
+  if (!entered.ok) return entered;
+  await db.delete(barcodes).where(eq(barcodes.itemId, id));
+  await db
+    .update(items)
+    .set({ deleted: true, archived: true, skuKey: freedKey, barcodeKey: null, updatedAt: now })
+    .where(eq(items.id, id));
   return ok();
 }
 
@@ -86,7 +127,7 @@ async function setArchived({ db, now }: Tx, id: number, archived: boolean): Prom
   const changed = await db
     .update(items)
     .set({ archived, updatedAt: now })
-    .where(eq(items.id, id))
+    .where(and(eq(items.id, id), eq(items.deleted, false)))
     .returning({ id: items.id });
   return changed.length > 0 ? ok() : refuse({ code: 'itemMissing' });
 }

@@ -2,12 +2,14 @@ import { gt, max } from 'drizzle-orm';
 
 import { checkItem, type CheckedItem, type ItemValues } from '@/domain/items/item';
 import { ok, problemsOf, refuse, type Problem, type Result } from '@/domain/problem';
+import { snapshotLine } from '@/domain/records/lines';
+import type { Line } from '@/domain/records/record';
 import { joinedSearchKey, searchKey, uniqueKey } from '@/domain/text';
 
 import { findItemByCode } from './item-search';
 import type { Db, Tx } from '../books/books';
 import { inSet, insertRows } from '../books/sets';
-import { postMovements } from '../records/ledger';
+import { enterRecord } from '../records/enter';
 import { categories, items, units } from '../schema';
 import { findUnit } from './units';
 
@@ -74,8 +76,11 @@ export async function itemDetails(db: Db, checked: readonly CheckedItem[]): Prom
   }));
 }
 
-/** Adds items whose codes are known to be free, with their opening stock. Gives their ids in order. */
-export async function addItems(tx: Tx, checked: readonly CheckedItem[]): Promise<Result<number[]>> {
+/** Adds items whose codes are known to be free. Gives their ids in order, and their opening stock for the caller to enter. */
+export async function addItems(
+  tx: Tx,
+  checked: readonly CheckedItem[],
+): Promise<{ ids: number[]; openings: Line[] }> {
   const { db, now } = tx;
   const details = await itemDetails(db, checked);
   const [before] = await db.select({ id: max(items.id) }).from(items);
@@ -90,12 +95,18 @@ export async function addItems(tx: Tx, checked: readonly CheckedItem[]): Promise
     .where(gt(items.id, before?.id ?? 0))
     .orderBy(items.id);
   const ids = added.map(({ id }) => id);
-  const changes = checked.map((item, index) => ({
-    item: { ...item, id: ids[index] as number, quantity: 0, archived: false },
-    delta: item.opening,
-  }));
-  const posted = await postMovements(tx, { type: 'opening', changes });
-  return posted.ok ? ok(ids) : posted;
+  const openings = checked.flatMap(({ name, sku, unit, opening }, index) =>
+    opening === 0
+      ? []
+      : [
+          snapshotLine({
+            item: { id: ids[index] as number, name, sku, unit },
+            quantity: opening,
+            remark: '',
+          }),
+        ],
+  );
+  return { ids, openings };
 }
 
 /** A scanned code must lead to one item, so a SKU and a barcode clash with each other too. */
@@ -128,6 +139,7 @@ export async function checkItemInBooks(
 export async function createItem(tx: Tx, values: ItemValues): Promise<Result<number>> {
   const checked = await checkItemInBooks(tx, values);
   if (!checked.ok) return checked;
-  const added = await addItems(tx, [checked.value]);
-  return added.ok ? ok(added.value[0] as number) : added;
+  const { ids, openings } = await addItems(tx, [checked.value]);
+  const entered = openings.length > 0 ? await enterRecord(tx, { kind: 'opening', lines: openings }) : ok();
+  return entered.ok ? ok(ids[0] as number) : entered;
 }

@@ -6,7 +6,8 @@ import { ONE, type Unit } from '@/domain/quantity';
 import { checkText, uniqueKey } from '@/domain/text';
 
 import type { Db, Tx } from '../books/books';
-import { items, units } from '../schema';
+import { isUndone } from '../records/status';
+import { freedKey, items, units } from '../schema';
 
 export type StoredUnit = typeof units.$inferSelect;
 
@@ -18,17 +19,21 @@ const one = sql.raw(String(ONE));
 /** Lines count as well as stock, since a cancellation or a return would bring their fractions back. */
 const hasFractions = sql`(items.quantity % ${one} <> 0 OR items.threshold % ${one} <> 0
   OR EXISTS (SELECT 1 FROM count_entries WHERE item_id = items.id AND (counted % ${one} <> 0 OR book % ${one} <> 0))
-  OR EXISTS (SELECT 1 FROM lines JOIN documents ON documents.id = lines.document_id
-    WHERE lines.item_id = items.id AND lines.quantity % ${one} <> 0 AND documents.status = 'issued'))`;
+  OR EXISTS (SELECT 1 FROM lines JOIN records ON records.id = lines.record_id
+    WHERE lines.item_id = items.id AND lines.quantity % ${one} <> 0 AND records.number <> '' AND NOT ${isUndone}))`;
 
 /** The built-in units, then the others in the order they were added. */
 export function listUnits(db: Db): Promise<StoredUnit[]> {
-  return db.select().from(units).orderBy(units.id);
+  return db.select().from(units).where(eq(units.deleted, false)).orderBy(units.id);
 }
 
 /** Each unit with the number of items, archived or not, that use it. */
 export async function listUnitUse(db: Db): Promise<(StoredUnit & { items: number })[]> {
-  const uses = await db.select({ id: items.unitId, items: count() }).from(items).groupBy(items.unitId);
+  const uses = await db
+    .select({ id: items.unitId, items: count() })
+    .from(items)
+    .where(eq(items.deleted, false))
+    .groupBy(items.unitId);
   const counted = new Map(uses.map((use) => [use.id, use.items]));
   return (await listUnits(db)).map((unit) => ({ ...unit, items: counted.get(unit.id) ?? 0 }));
 }
@@ -53,13 +58,13 @@ async function checkUnit(db: Db, typed: Unit, ownId?: number): Promise<Result<Un
 
 async function findCustomUnit(db: Db, id: number): Promise<Result<StoredUnit>> {
   const unit = await db.select().from(units).where(eq(units.id, id)).get();
-  if (!unit) return refuse({ code: 'entryMissing' });
+  if (!unit || unit.deleted) return refuse({ code: 'entryMissing' });
   return unit.builtIn ? refuse({ code: 'unitBuiltIn', unit: unit.code }) : ok(unit);
 }
 
 /** The name of one item that has this unit and meets the condition. */
 async function itemInUnit(db: Db, unitId: number, condition?: SQL): Promise<string | undefined> {
-  const where = and(eq(items.unitId, unitId), condition);
+  const where = and(eq(items.unitId, unitId), eq(items.deleted, false), condition);
   return (await db.select({ name: items.name }).from(items).where(where).limit(1).get())?.name;
 }
 
@@ -90,6 +95,6 @@ export async function deleteUnit({ db }: Tx, id: number): Promise<Result<void>> 
   const found = await findCustomUnit(db, id);
   if (!found.ok) return found;
   if (await itemInUnit(db, id)) return refuse({ code: 'unitInUse', unit: found.value.code });
-  await db.delete(units).where(eq(units.id, id));
+  await db.update(units).set({ deleted: true, key: freedKey }).where(eq(units.id, id));
   return ok();
 }

@@ -1,18 +1,47 @@
-import { and, count, desc, eq, inArray, max, sql } from 'drizzle-orm';
+import { and, count, desc, eq, inArray, isNotNull, max, not, sql } from 'drizzle-orm';
 
 import type { StockItem } from '@/domain/items/stock';
 import type { DraftKind, Party } from '@/domain/records/draft';
-import { searchWords } from '@/domain/text';
+import { joinedSearchKey, searchWords } from '@/domain/text';
 
 import type { Db } from '../books/books';
-import { containsWords } from '../books/sets';
+import { prepared } from '../books/prepared';
+import { containsWords, insertRow } from '../books/sets';
 import { stockItemColumns } from '../records/ledger';
-import { partyKey } from '../records/records';
+import { isUndone } from '../records/status';
 import { records, items, lines, parties, units } from '../schema';
 
 const SUGGESTED_PARTIES = 8;
 const USUAL_ITEMS = 8;
 const TRIPS_REMEMBERED = 20;
+
+const LAST_TRIP = { pass: parties.lastPassId, inward: parties.lastInwardId };
+
+export function partyKey({ partyName, partyCompany }: Pick<Party, 'partyName' | 'partyCompany'>): string {
+  return joinedSearchKey(partyName, partyCompany);
+}
+
+const partyByKey = prepared((db) =>
+  db
+    .select({ id: sql<number>`coalesce(merged_into_id, id)` })
+    .from(parties)
+    .where(eq(parties.key, sql.placeholder('key'))),
+);
+
+/** The party with this name and company, who is added if new. */
+export async function partyIdFor(db: Db, party: Party): Promise<number> {
+  const key = partyKey(party);
+  const known = await partyByKey(db).get({ key });
+  return (
+    known?.id ??
+    insertRow(db, parties, {
+      key,
+      name: party.partyName,
+      company: party.partyCompany,
+      phone: party.partyPhone,
+    })
+  );
+}
 
 /** The receivers or suppliers whose name or company has every typed word, latest first, as on their last trip. */
 export function listParties(db: Db, { kind, search }: { kind: DraftKind; search: string }): Promise<Party[]> {
@@ -20,9 +49,9 @@ export function listParties(db: Db, { kind, search }: { kind: DraftKind; search:
   return db
     .select({ partyName, partyCompany, partyPhone, vehicleNo, driverName, destination })
     .from(parties)
-    .innerJoin(records, eq(records.id, parties.recordId))
-    .where(and(eq(parties.kind, kind), ...containsWords(parties.key, searchWords(search))))
-    .orderBy(desc(parties.recordId))
+    .innerJoin(records, eq(records.id, LAST_TRIP[kind]))
+    .where(and(isNotNull(LAST_TRIP[kind]), ...containsWords(parties.key, searchWords(search))))
+    .orderBy(desc(LAST_TRIP[kind]))
     .limit(SUGGESTED_PARTIES);
 }
 
@@ -35,9 +64,9 @@ export function listUsualItems(db: Db, party: PartyOf): Promise<StockItem[]> {
     .from(records)
     .where(
       and(
-        eq(records.partyKey, partyKey(party)),
-        eq(records.status, 'issued'),
-        // The plus keeps SQLite from walking every document of the kind instead of this party's few.
+        eq(records.partyId, sql`(SELECT id FROM parties WHERE key = ${partyKey(party)})`),
+        not(isUndone),
+        // The plus keeps SQLite from walking every record of the kind instead of this party's few.
         eq(sql`+${records.kind}`, party.kind),
       ),
     )

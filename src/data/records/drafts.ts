@@ -85,15 +85,17 @@ export async function startDraft(db: Db, source: DraftSource & { mark: DecimalMa
   const originalId = reissueOf?.id ?? repeatOf;
   const original = originalId === undefined ? null : await getRecord(db, originalId);
   if (original) {
-    content.header = reissueOf ? headerOf(original) : repeatedHeader(original, issuedBy);
+    content.header = reissueOf
+      ? headerOf({ ...original, dueOn: original.dueNow })
+      : repeatedHeader(original, issuedBy);
     // What has come back or been written off must not leave a second time on the corrected pass.
     const copied = reissueOf ? await linesStillOut(db, original) : original.lines;
     content.replaces = reissueOf && { ...reissueOf, out: quantitiesOf(copied) };
-    content.lines = copied.map(({ itemId, quantity, remark }) => ({
-      itemId,
-      quantity: quantityText(quantity, mark),
-      remark: reissueOf ? remark : '',
-    }));
+    content.lines = copied.flatMap(({ itemId, quantity, remark }) =>
+      itemId === null
+        ? []
+        : [{ itemId, quantity: quantityText(quantity, mark), remark: reissueOf ? remark : '' }],
+    );
   }
   return { token: newToken(), kind, content };
 }

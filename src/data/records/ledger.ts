@@ -1,12 +1,20 @@
-import { desc, eq, sql } from 'drizzle-orm';
+import { and, eq, gt, sql } from 'drizzle-orm';
 
-import { movementProblem, type MovementType, type StockItem } from '@/domain/items/stock';
+import type { Day } from '@/domain/day';
+import { holdingKey, type Holding, type Movement, type StockItem } from '@/domain/items/stock';
 import { ok, type Problem, type Result } from '@/domain/problem';
 import type { Quantity } from '@/domain/quantity';
-import { lineField } from '@/domain/records/lines';
+import {
+  byHolding,
+  closingProblem,
+  postingProblem,
+  withBalances,
+  type DayChange,
+  type HeldStock,
+} from '@/domain/records/posting';
 
-import type { Db, Tx } from '../books/books';
-import { inSet, insertRows, jsonRows } from '../books/sets';
+import type { Db } from '../books/books';
+import { inSet, jsonRows } from '../books/sets';
 import { items, movements, units } from '../schema';
 
 /** Selects a `StockItem` from `items` joined to `units`. */
@@ -29,69 +37,73 @@ export async function getStockItems(db: Db, ids: readonly number[]): Promise<Map
   return new Map(rows.map((item) => [item.id, item]));
 }
 
-export interface Posting {
-  type: MovementType;
-  recordId?: number;
-  reason?: string;
-  /** Each item once, as read in this transaction. The schema rejects a balance built on an older figure. */
-  changes: readonly { item: StockItem; delta: Quantity }[];
-}
+type HeldRow = [
+  at: number,
+  name: string,
+  unit: string,
+  wholeOnly: number,
+  total: Quantity,
+  quantity: Quantity,
+];
 
-/** The only writer of stock. It refuses with every item that would go below zero or over the cap. */
-export async function postMovements({ db, now }: Tx, posting: Posting): Promise<Result<void>> {
-  const { type, recordId = null, reason = '' } = posting;
-  const changes = posting.changes.filter(({ delta }) => delta !== 0);
-  const problems = changes.flatMap(({ item, delta }): Problem[] => {
-    const problem = movementProblem(item, type, delta);
-    return problem ? [{ ...problem, field: lineField(item.id) }] : [];
-  });
-  if (problems.length > 0) return { ok: false, problems };
-  if (changes.length === 0) return ok();
-
-  await insertRows(
-    db,
-    movements,
-    changes.map(({ item, delta }) => ({
-      itemId: item.id,
-      type,
-      delta,
-      balance: item.quantity + delta,
-      reason,
-      recordId,
-      createdAt: now,
-    })),
-  );
-  await db.run(sql`
-    UPDATE items SET quantity = quantity + (change.value ->> 1), updated_at = ${now}
-    FROM ${jsonRows(changes.map(({ item, delta }) => [item.id, delta]))} AS change
-    WHERE items.id = change.value ->> 0`);
-  return ok();
-}
-
-/** Pairs each quantity with its item as it stands now, for a posting that follows from stored lines. */
-export async function changesFor(
-  db: Db,
-  rows: readonly { itemId: number; quantity: Quantity }[],
-  sign: 1 | -1,
-): Promise<Posting['changes']> {
-  const stock = await getStockItems(
-    db,
-    rows.map((row) => row.itemId),
-  );
-  return rows.map(({ itemId, quantity }) => {
-    const item = stock.get(itemId);
-    if (!item) throw new Error('A stored line has lost its item');
-    return { item, delta: sign * quantity };
+/** As one JSON text, since a count has a holding for every item, and fetching rows costs more than finding them. */
+async function readHeld(db: Db, holdings: readonly Holding[]): Promise<HeldStock[]> {
+  const keys = holdings.map(({ itemId, storeId, lotId }) => [itemId, storeId, lotId]);
+  const [json] = await db.get<[string]>(sql`
+    SELECT json_group_array(json_array(held.key, items.name, units.code, units.whole_only, items.quantity, coalesce(stock.quantity, 0)))
+    FROM ${jsonRows(keys)} AS held CROSS JOIN items ON items.id = held.value ->> 0 JOIN units ON units.id = items.unit_id
+    LEFT JOIN stock ON stock.item_id = items.id AND stock.store_id = held.value ->> 1 AND stock.lot_id = held.value ->> 2`);
+  return (JSON.parse(json) as HeldRow[]).map(([at, name, code, wholeOnly, total, quantity]) => {
+    const { itemId, storeId, lotId } = holdings[at] as Holding;
+    return { itemId, storeId, lotId, name, unit: { code, wholeOnly: wholeOnly === 1 }, total, quantity };
   });
 }
 
-/** When the latest movement was entered. A clock earlier than this deserves a warning. */
-export async function lastEntryTime(db: Db): Promise<number | null> {
-  const last = await db
-    .select({ at: movements.createdAt })
+/** What the books hold for these items on each day after the first of these movements. */
+async function postedAfter(db: Db, changes: readonly Movement[]): Promise<Map<string, DayChange[]>> {
+  const first = changes.map(({ day }) => day).reduce((one, other) => (one < other ? one : other));
+  const { itemId, storeId, lotId, day } = movements;
+  // The plus keeps SQLite on the few recent days, and off each item's whole past.
+  const rows = await db
+    .select({ itemId, storeId, lotId, day, delta: sql<number>`sum(delta)` })
     .from(movements)
-    .orderBy(desc(movements.id))
-    .limit(1)
-    .get();
-  return last?.at ?? null;
+    .where(
+      and(
+        gt(day, first),
+        inSet(
+          sql`+item_id`,
+          changes.map((change) => change.itemId),
+        ),
+      ),
+    )
+    .groupBy(day, itemId, storeId, lotId);
+  return byHolding(rows);
+}
+
+export interface Posting {
+  /** The holdings as they stand before it. */
+  stock: HeldStock[];
+  movements: (Movement & { balance: Quantity })[];
+}
+
+/** Refuses with every holding that would go below zero, now or at the close of a day that is restated, or over the cap. */
+export async function planPosting(db: Db, wanted: readonly Movement[], today: Day): Promise<Result<Posting>> {
+  const changes = wanted.filter(({ delta }) => delta !== 0);
+  if (changes.length === 0) return ok({ stock: [], movements: [] });
+
+  const groups = byHolding(changes);
+  const stock = await readHeld(
+    db,
+    [...groups.values()].map(([first]) => first as Holding),
+  );
+  const restates = changes.some(({ day }) => day !== today);
+  const posted = restates ? await postedAfter(db, changes) : null;
+  const problems = stock.flatMap((held): Problem | Problem[] => {
+    const key = holdingKey(held);
+    const own = groups.get(key) ?? [];
+    return (posted && closingProblem(held, own, posted.get(key) ?? [])) ?? postingProblem(held, own) ?? [];
+  });
+  return problems.length > 0
+    ? { ok: false, problems }
+    : ok({ stock, movements: withBalances(changes, stock) });
 }

@@ -1,167 +1,51 @@
-import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 
-import { dayOf, utcOffsetAt, type Day } from '@/domain/day';
-import { combine, ok, refuse, type Result } from '@/domain/problem';
-import { checkHeader, checkReason } from '@/domain/records/header';
-import { checkLines, snapshotLine, type LineValues } from '@/domain/records/lines';
-import type { RecordKind, RecordLink, Header, Line, BookRecord } from '@/domain/records/record';
-import { sealOf } from '@/domain/records/seal';
-import { joinedSearchKey } from '@/domain/text';
+import type { Day } from '@/domain/day';
+import { ok, refuse, type Result } from '@/domain/problem';
+import { kindHas, KINDS, kindsWith, type RecordKind } from '@/domain/records/kinds';
+import type { BookRecord, Line, NumberedRecord } from '@/domain/records/record';
 
-import { getStockItems, postMovements } from './ledger';
-import type { Db, Tx } from '../books/books';
+import { dueNow, recordStatus } from './status';
+import type { Db } from '../books/books';
 import { prepared } from '../books/prepared';
-import { records, drafts, letterheads, lines, parties } from '../schema';
-import { takeNumber } from './series';
-import { insertRows } from '../books/sets';
-import { currentLetterhead, letterheadColumns } from '../settings/business';
+import { records, letterheads, lines } from '../schema';
+import { letterheadColumns } from '../settings/business';
 
-export type RecordRow = typeof records.$inferSelect;
+export type RecordRow = typeof records.$inferSelect & Pick<BookRecord, 'status' | 'dueNow'>;
 
-export function partyKey({ partyName, partyCompany }: Pick<Header, 'partyName' | 'partyCompany'>): string {
-  return joinedSearchKey(partyName, partyCompany);
-}
+const rowColumns = { ...getTableColumns(records), status: recordStatus, dueNow };
 
-const lastPass = prepared((db) =>
+const rowOf = prepared((db) =>
   db
-    .select({ seal: records.seal })
+    .select(rowColumns)
     .from(records)
-    .where(eq(records.kind, 'pass'))
-    .orderBy(desc(records.id))
-    .limit(1),
+    .where(eq(records.id, sql.placeholder('id'))),
 );
 
-async function lastSeal(db: Db): Promise<string | null> {
-  return (await lastPass(db).get())?.seal ?? null;
+export function findRecord(db: Db, id: number): Promise<RecordRow | undefined> {
+  return rowOf(db).get({ id });
 }
 
-export interface NewRecord {
-  kind: RecordKind;
-  header: Header;
-  lines: readonly Line[];
-  datedOn?: Day;
-  parentId?: number;
-  replacesId?: number;
-}
-
-/** Numbers and stores a checked document of any kind, and seals a pass. The caller posts its movements. */
-export async function enterRecord(tx: Tx, record: NewRecord): Promise<Result<RecordLink>> {
-  const { db, now } = tx;
-  const { header, lines: newLines, ...links } = record;
-  const letterhead = await currentLetterhead(db);
-  if (!letterhead) return refuse({ code: 'noBusiness' });
-
-  const stamp = { ...(await takeNumber(tx, record.kind)), issuedAt: now, utcOffset: utcOffsetAt(now) };
-  const { number } = stamp;
-  const sealed = { ...header, ...stamp, letterheadDigest: letterhead.digest, lines: newLines };
-  const { id } = await db
-    .insert(records)
-    .values({
-      ...header,
-      ...links,
-      ...stamp,
-      letterheadId: letterhead.id,
-      lineCount: newLines.length,
-      partyKey: partyKey(header),
-      searchKey: joinedSearchKey(
-        number,
-        header.partyName,
-        header.partyCompany,
-        header.vehicleNo,
-        header.reference,
-      ),
-      seal: record.kind === 'pass' ? sealOf(sealed, await lastSeal(db)) : null,
-    })
-    .returning({ id: records.id })
-    .get();
-  await insertRows(
-    db,
-    lines,
-    newLines.map((line, index) => ({ ...line, recordId: id, position: index + 1 })),
+/** The record, unless it has been undone or is not of the kind asked for. */
+export async function findStanding(db: Db, id: number, kind?: RecordKind): Promise<Result<RecordRow>> {
+  const row = await findRecord(db, id);
+  if (!row || (kind && row.kind !== kind)) return refuse({ code: 'documentMissing' });
+  if (row.status === 'issued') return ok(row);
+  return refuse(
+    KINDS[row.kind].undo === 'cancel'
+      ? { code: 'alreadyCancelled', number: row.number }
+      : { code: 'alreadyUndone' },
   );
-  return ok({ id, number });
 }
 
-/** A pass or an inward note as typed. */
-export interface RecordValues {
-  header: Header;
-  lines: readonly LineValues[];
-  /** The draft that this document finishes. */
-  draftToken?: string;
-}
-
-/** Checks, records and posts goods that cross the gate with a party: out on a pass, or in on an inward note. */
-export async function recordCrossing(
-  tx: Tx,
-  kind: 'pass' | 'inward',
-  values: RecordValues,
-  replacesId?: number,
-): Promise<Result<RecordLink & { lines: Line[] }>> {
-  const { db } = tx;
-  const type = kind === 'pass' ? 'issue' : 'inward';
-  const stock = await getStockItems(
-    db,
-    values.lines.map((line) => line.itemId),
-  );
-  const checked = combine({
-    header: checkHeader(values.header, kind, dayOf(tx.now)),
-    lines: checkLines(values.lines, stock, type, tx.decimalMark),
-  });
-  if (!checked.ok) return checked;
-
-  const { header } = checked.value;
-  const newLines = checked.value.lines.map(snapshotLine);
-  const recorded = await enterRecord(tx, { kind, header, lines: newLines, replacesId });
-  if (!recorded.ok) return recorded;
-
-  const recordId = recorded.value.id;
-  const sign = kind === 'pass' ? -1 : 1;
-  const changes = checked.value.lines.map(({ item, quantity }) => ({ item, delta: sign * quantity }));
-  const posted = await postMovements(tx, { type, recordId, changes });
-  if (!posted.ok) return posted;
-
-  await db
-    .insert(parties)
-    .values({ kind, key: partyKey(header), recordId })
-    .onConflictDoUpdate({ target: [parties.kind, parties.key], set: { recordId } });
-  if (values.draftToken !== undefined) await db.delete(drafts).where(eq(drafts.token, values.draftToken));
-  return ok({ ...recorded.value, lines: newLines });
-}
-
-/** The document, if it is of this kind and still stands. */
-export async function findIssued(db: Db, kind: RecordKind, id: number): Promise<Result<RecordRow>> {
-  const row = await db
-    .select()
+/** The days of the records that settle or undo this one, earliest first. */
+export async function followerDays(db: Db, id: number): Promise<Day[]> {
+  const rows = await db
+    .select({ day: records.day })
     .from(records)
-    .where(and(eq(records.id, id), eq(records.kind, kind)))
-    .get();
-  if (!row) return refuse({ code: 'documentMissing' });
-  return row.status === 'issued' ? ok(row) : refuse({ code: 'alreadyCancelled', number: row.number });
-}
-
-export interface Cancellation {
-  id: number;
-  reason: string;
-}
-
-/** Marks a document cancelled. The caller reverses its movements. */
-export async function markCancelled(
-  { db, now }: Tx,
-  kind: RecordKind,
-  { id, reason: typed }: Cancellation,
-): Promise<Result<{ record: RecordRow; reason: string }>> {
-  const found = await findIssued(db, kind, id);
-  if (!found.ok) return found;
-  const checked = checkReason(typed);
-  if (!checked.ok) return checked;
-
-  const { reason } = checked.value;
-  await db
-    .update(records)
-    .set({ status: 'cancelled', cancelledAt: now, cancelReason: reason })
-    .where(eq(records.id, id));
-  return ok({ record: found.value, reason });
+    .where(and(eq(records.parentId, id), inArray(records.kind, kindsWith('movable'))));
+  return rows.map(({ day }) => day).sort();
 }
 
 const linesOf = prepared((db) => {
@@ -180,23 +64,32 @@ export function getLines(db: Db, id: number): Promise<Line[]> {
 const parent = alias(records, 'parent');
 const replaces = alias(records, 'replaces');
 const replacedBy = alias(records, 'replaced_by');
+const undoing = alias(records, 'undoing');
 
 export type RecordHead = Omit<BookRecord, 'lines'> & { lineCount: number };
 
 const headOf = prepared((db) =>
   db
     .select({
-      ...getTableColumns(records),
+      ...rowColumns,
       letterhead: letterheadColumns,
-      parent: { id: parent.id, number: parent.number },
+      parent: { id: parent.id, number: parent.number, kind: parent.kind },
       replaces: { id: replaces.id, number: replaces.number },
       replacedBy: { id: replacedBy.id, number: replacedBy.number },
+      undoing: {
+        id: undoing.id,
+        day: undoing.day,
+        enteredAt: undoing.enteredAt,
+        utcOffset: undoing.utcOffset,
+        reason: undoing.remarks,
+      },
     })
     .from(records)
-    .innerJoin(letterheads, eq(letterheads.id, records.letterheadId))
+    .leftJoin(letterheads, eq(letterheads.id, records.letterheadId))
     .leftJoin(parent, eq(parent.id, records.parentId))
     .leftJoin(replaces, eq(replaces.id, records.replacesId))
     .leftJoin(replacedBy, eq(replacedBy.replacesId, records.id))
+    .leftJoin(undoing, and(eq(undoing.parentId, records.id), sql`${undoing.kind} = 'undo'`))
     .where(eq(records.id, sql.placeholder('id'))),
 );
 
@@ -207,4 +100,26 @@ export async function getRecordHead(db: Db, id: number): Promise<RecordHead | nu
 export async function getRecord(db: Db, id: number): Promise<BookRecord | null> {
   const head = await getRecordHead(db, id);
   return head && { ...head, lines: await getLines(db, id) };
+}
+
+/** The record, if it is of a kind that has a printout. */
+export async function getNumberedRecord(db: Db, id: number): Promise<NumberedRecord | null> {
+  const record = await getRecord(db, id);
+  if (!record) return null;
+  const { kind, letterhead } = record;
+  return letterhead && kindHas(kind, 'numbered') ? { ...record, kind, letterhead } : null;
+}
+
+export type Correction = Pick<RecordRow, 'id' | 'kind' | 'enteredAt' | 'utcOffset' | 'dueOn' | 'newDay'> & {
+  reason: string;
+};
+
+/** A record's changes of date and of due date, in order of entry. */
+export function listCorrections(db: Db, recordId: number): Promise<Correction[]> {
+  const { id, kind, enteredAt, utcOffset, dueOn, newDay, remarks } = records;
+  return db
+    .select({ id, kind, enteredAt, utcOffset, dueOn, newDay, reason: remarks })
+    .from(records)
+    .where(and(eq(records.parentId, recordId), inArray(kind, ['dateChange', 'dueChange'])))
+    .orderBy(id);
 }

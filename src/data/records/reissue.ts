@@ -5,7 +5,7 @@ import type { Line } from '@/domain/records/record';
 
 import { getStockItems } from './ledger';
 import { linesStillOut } from './passes';
-import { findIssued, getLines } from './records';
+import { findStanding, getLines } from './records';
 import type { Db } from '../books/books';
 
 export interface ReplacedPass {
@@ -15,12 +15,12 @@ export interface ReplacedPass {
 }
 
 export function quantitiesOf(lines: readonly Line[]): ItemQuantity[] {
-  return lines.map(({ itemId, quantity }) => ({ itemId, quantity }));
+  return lines.flatMap(({ itemId, quantity }) => (itemId === null ? [] : [{ itemId, quantity }]));
 }
 
 /** The pass that a draft replaces, or why it can no longer be replaced. */
 export async function getReplacedPass(db: Db, id: number): Promise<Result<ReplacedPass>> {
-  const pass = await findIssued(db, 'pass', id);
+  const pass = await findStanding(db, id, 'pass');
   if (!pass.ok) return pass;
   return ok({ number: pass.value.number, released: quantitiesOf(await linesStillOut(db, pass.value)) });
 }
@@ -40,7 +40,7 @@ export async function lessSettledSince(
   if (!replaces || !pass?.ok) return content;
 
   const out = pass.value.released;
-  const [before, now] = [byItem(replaces.out ?? (await getLines(db, replaces.id))), byItem(out)];
+  const [before, now] = [byItem(replaces.out ?? quantitiesOf(await getLines(db, replaces.id))), byItem(out)];
   const items = await getStockItems(db, [...before.keys()]);
   const lines = content.lines.flatMap((line) => {
     const settled = (before.get(line.itemId) ?? 0) - (now.get(line.itemId) ?? 0);

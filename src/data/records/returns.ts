@@ -1,11 +1,13 @@
-import { and, count, eq, lt, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, inArray, sql } from 'drizzle-orm';
 
 import { dayOf, type Day } from '@/domain/day';
 import { TEXT_LIMITS } from '@/domain/limits';
 import { combine, ok, problemsOf, refuse, type Result } from '@/domain/problem';
 import type { Quantity } from '@/domain/quantity';
-import { checkReason } from '@/domain/records/header';
-import { EMPTY_HEADER, type RecordLink, type Header, type Line } from '@/domain/records/record';
+import { checkDueDay, checkReason } from '@/domain/records/header';
+import { kindsWith } from '@/domain/records/kinds';
+import { isLate } from '@/domain/records/late';
+import type { RecordLink, Header, Line } from '@/domain/records/record';
 import {
   checkReturnDay,
   checkSettledLines,
@@ -14,34 +16,33 @@ import {
 } from '@/domain/records/returns';
 import { checkText } from '@/domain/text';
 
-import { changesFor, postMovements } from './ledger';
-import { findIssued, enterRecord, type RecordRow } from './records';
+import { enterRecord, type NewRecord } from './enter';
+import { settleLines } from './outstanding';
+import { findStanding, type RecordRow } from './records';
+import { dueNow, isOverdueOn, recordStatus } from './status';
 import type { Db, Tx } from '../books/books';
-import { insertRows } from '../books/sets';
 import { records, items, lines, outstanding, units } from '../schema';
 
-/** Passes with something still out. It leads the query, so no settled pass is read. */
-export const isOpen: SQL = sql`${records.id} IN (SELECT document_id FROM outstanding)`;
+const ofItsLine = and(eq(lines.recordId, outstanding.recordId), eq(lines.position, outstanding.position));
+const stillOut = sql<Quantity>`sum(${outstanding.quantity})`;
 
 /** What is still out on a pass, under the names that the pass gave it. */
 export function outstandingOnPass(db: Db, passId: number): Promise<OutLine[]> {
+  const { position, name, sku } = lines;
+  const unit = { code: lines.unit, wholeOnly: units.wholeOnly };
   return db
-    .select({
-      itemId: outstanding.itemId,
-      name: lines.name,
-      sku: lines.sku,
-      unit: { code: lines.unit, wholeOnly: units.wholeOnly },
-      quantity: outstanding.quantity,
-    })
+    .select({ position, itemId: items.id, name, sku, unit, quantity: stillOut })
     .from(outstanding)
-    .innerJoin(lines, and(eq(lines.recordId, outstanding.recordId), eq(lines.itemId, outstanding.itemId)))
+    .innerJoin(lines, ofItsLine)
     .innerJoin(items, eq(items.id, outstanding.itemId))
     .innerJoin(units, eq(units.id, items.unitId))
     .where(eq(outstanding.recordId, passId))
-    .orderBy(lines.position);
+    .groupBy(outstanding.position)
+    .orderBy(outstanding.position);
 }
 
 export interface Holder extends RecordLink, Pick<Header, 'partyName' | 'partyCompany'> {
+  /** The due date as it is now, which may be `NO_DUE_DATE`. */
   dueOn: Day;
   quantity: Quantity;
   unit: string;
@@ -50,36 +51,34 @@ export interface Holder extends RecordLink, Pick<Header, 'partyName' | 'partyCom
 /** Who has an item on a returnable pass, the earliest due first. */
 export async function outstandingOfItem(db: Db, itemId: number): Promise<Holder[]> {
   const { id, number, partyName, partyCompany } = records;
-  const dueOn = sql<Day>`${records.dueOn}`;
+  const dueOn = sql<Day>`${dueNow}`;
   return db
-    .select({ id, number, partyName, partyCompany, dueOn, quantity: outstanding.quantity, unit: lines.unit })
+    .select({ id, number, partyName, partyCompany, dueOn, quantity: stillOut, unit: lines.unit })
     .from(outstanding)
     .innerJoin(records, eq(id, outstanding.recordId))
-    .innerJoin(lines, and(eq(lines.recordId, id), eq(lines.itemId, outstanding.itemId)))
+    .innerJoin(lines, ofItsLine)
     .where(eq(outstanding.itemId, itemId))
-    .orderBy(records.dueOn, id);
+    .groupBy(sql`+${id}`)
+    .orderBy(sql`nullif(${dueNow}, '') NULLS LAST`, id);
 }
 
 export async function countOverdue(db: Db, today: Day): Promise<number> {
-  const [row] = await db
-    .select({ passes: count() })
-    .from(records)
-    .where(and(isOpen, lt(records.dueOn, today)));
+  const [row] = await db.select({ passes: count() }).from(records).where(isOverdueOn(today));
   return row?.passes ?? 0;
 }
 
 export type Settlement = Pick<
   RecordRow,
-  'id' | 'kind' | 'number' | 'issuedAt' | 'utcOffset' | 'datedOn' | 'lineCount' | 'remarks'
+  'id' | 'kind' | 'number' | 'status' | 'enteredAt' | 'utcOffset' | 'day' | 'lineCount' | 'remarks'
 >;
 
-/** A pass's returns and write-offs, in order of entry. */
+/** A pass's returns and write-offs, undone or not, in order of entry. */
 export function listSettlements(db: Db, passId: number): Promise<Settlement[]> {
-  const { id, kind, number, issuedAt, utcOffset, datedOn, lineCount, remarks } = records;
+  const { id, kind, number, enteredAt, utcOffset, day, lineCount, remarks } = records;
   return db
-    .select({ id, kind, number, issuedAt, utcOffset, datedOn, lineCount, remarks })
+    .select({ id, kind, number, status: recordStatus, enteredAt, utcOffset, day, lineCount, remarks })
     .from(records)
-    .where(eq(records.parentId, passId))
+    .where(and(eq(records.parentId, passId), inArray(kind, kindsWith('settles'))))
     .orderBy(id);
 }
 
@@ -89,7 +88,7 @@ export interface OpenPass {
 }
 
 export async function findOpenPass(db: Db, passId: number): Promise<Result<OpenPass>> {
-  const found = await findIssued(db, 'pass', passId);
+  const found = await findStanding(db, passId, 'pass');
   if (!found.ok) return found;
   const out = await outstandingOnPass(db, passId);
   return out.length > 0
@@ -97,26 +96,24 @@ export async function findOpenPass(db: Db, passId: number): Promise<Result<OpenP
     : refuse({ code: 'nothingOut', number: found.value.number });
 }
 
-/** Records the document under the pass's party, and takes its lines off what is out. */
+/** Enters the record under the pass's party and store, and takes its lines off what is out. */
 async function settle(
   tx: Tx,
-  { pass, out }: OpenPass,
-  { remarks, ...record }: { kind: 'return' | 'writeOff'; lines: Line[]; remarks: string; datedOn?: Day },
+  { pass }: OpenPass,
+  record: NewRecord & { lines: Line[] },
 ): Promise<Result<RecordLink>> {
-  const settled = new Map(record.lines.map((line) => [line.itemId, line.quantity]));
-  const left = out
-    .map(({ itemId, quantity }) => ({
-      recordId: pass.id,
-      itemId,
-      quantity: quantity - (settled.get(itemId) ?? 0),
-    }))
-    .filter(({ quantity }) => quantity > 0);
-  await tx.db.delete(outstanding).where(eq(outstanding.recordId, pass.id));
-  await insertRows(tx.db, outstanding, left);
+  await settleLines(tx.db, pass.id, record.lines);
+  const { partyId, partyName, partyCompany, partyPhone, partyAddress, partyTaxId, storeId, storeName } = pass;
+  const party = { partyId, partyName, partyCompany, partyPhone, partyAddress, partyTaxId };
+  return enterRecord(tx, { ...party, storeId, storeName, ...record, parentId: pass.id });
+}
 
-  const { partyName, partyCompany, partyPhone } = pass;
-  const header = { ...EMPTY_HEADER, partyName, partyCompany, partyPhone, remarks };
-  return enterRecord(tx, { ...record, header, parentId: pass.id });
+/** Nothing can follow a pass whose day has not come, so its date is corrected first. */
+async function findPassToSettle({ db, now }: Tx, passId: number): Promise<Result<OpenPass>> {
+  const open = await findOpenPass(db, passId);
+  return open.ok && open.value.pass.day > dayOf(now)
+    ? refuse({ code: 'recordInFuture', day: open.value.pass.day })
+    : open;
 }
 
 export interface ReturnValues {
@@ -124,25 +121,31 @@ export interface ReturnValues {
   lines: readonly SettledValues[];
   datedOn: Day;
   note: string;
+  /** As in `LateValues`. */
+  paperNumber?: string;
+  beforeCount?: boolean;
 }
 
 export async function recordReturn(tx: Tx, values: ReturnValues): Promise<Result<RecordLink>> {
-  const open = await findOpenPass(tx.db, values.passId);
+  const open = await findPassToSettle(tx, values.passId);
   if (!open.ok) return open;
   const checked = combine({
     lines: checkSettledLines(values.lines, open.value.out, tx.decimalMark),
-    datedOn: checkReturnDay(values.datedOn, dayOf(open.value.pass.issuedAt), dayOf(tx.now)),
+    datedOn: checkReturnDay(values.datedOn, open.value.pass.day, dayOf(tx.now)),
+    paperNumber: checkText(values.paperNumber ?? '', { max: TEXT_LIMITS.reference }),
     note: checkText(values.note, { max: TEXT_LIMITS.reason }),
   });
   if (!checked.ok) return checked;
 
-  const { lines: back, datedOn, note } = checked.value;
-  const recorded = await settle(tx, open.value, { kind: 'return', lines: back, datedOn, remarks: note });
-  if (!recorded.ok) return recorded;
-  const changes = await changesFor(tx.db, back, 1);
-  const recordId = recorded.value.id;
-  const posted = await postMovements(tx, { type: 'return', recordId, reason: note, changes });
-  return posted.ok ? recorded : posted;
+  const { lines: back, datedOn: day, paperNumber, note } = checked.value;
+  const when = { day, paperNumber, beforeCount: values.beforeCount };
+  return settle(tx, open.value, {
+    kind: 'return',
+    lines: back,
+    remarks: note,
+    ...when,
+    late: isLate(when, dayOf(tx.now)),
+  });
 }
 
 export interface WriteOffValues {
@@ -153,10 +156,30 @@ export interface WriteOffValues {
 
 /** Closes what will not come back. The goods left stock with the pass, so nothing moves. */
 export async function writeOff(tx: Tx, values: WriteOffValues): Promise<Result<RecordLink>> {
-  const open = await findOpenPass(tx.db, values.passId);
+  const open = await findPassToSettle(tx, values.passId);
   if (!open.ok) return open;
   const lost = checkSettledLines(values.lines, open.value.out, tx.decimalMark);
   const reason = checkReason(values.reason);
   if (!lost.ok || !reason.ok) return refuse(...problemsOf(lost), ...problemsOf(reason));
   return settle(tx, open.value, { kind: 'writeOff', lines: lost.value, remarks: reason.value.reason });
+}
+
+export interface DueChange {
+  passId: number;
+  /** A day, or `NO_DUE_DATE`. */
+  dueOn: Day;
+  reason?: string;
+}
+
+/** The pass itself stays as it was issued, so it keeps its number and its check code. */
+export async function changeDueDate(tx: Tx, change: DueChange): Promise<Result<RecordLink>> {
+  const open = await findPassToSettle(tx, change.passId);
+  if (!open.ok) return open;
+  const { pass } = open.value;
+  const checked = combine({
+    dueOn:
+      change.dueOn === pass.dueNow ? refuse({ code: 'dayUnchanged' }) : checkDueDay(change.dueOn, pass.day),
+    remarks: checkText(change.reason ?? '', { max: TEXT_LIMITS.reason }),
+  });
+  return checked.ok ? enterRecord(tx, { kind: 'dueChange', parentId: pass.id, ...checked.value }) : checked;
 }

@@ -1,7 +1,7 @@
 import { and, eq, ne, sql } from 'drizzle-orm';
 
 import { ok, refuse, type Result } from '@/domain/problem';
-import type { RecordKind } from '@/domain/records/record';
+import type { SeriesKind } from '@/domain/records/kinds';
 import { checkSeries, recordNumber, type SeriesValues } from '@/domain/records/series';
 import { uniqueKey } from '@/domain/text';
 
@@ -22,21 +22,22 @@ const seriesInUse = prepared((db) =>
     .where(and(eq(series.kind, sql.placeholder('kind')), eq(series.current, true))),
 );
 
-export async function currentSeries(db: Db, kind: RecordKind): Promise<StoredSeries> {
+export async function currentSeries(db: Db, kind: SeriesKind): Promise<StoredSeries> {
   const found = await seriesInUse(db).get({ kind });
+  if (!found && kind === 'returnable') return currentSeries(db, 'pass');
   if (!found) throw new Error(`No current series for ${kind}`);
   return found;
 }
 
-/** The number that the next document would get. It is provisional: only issuing takes it. */
-export async function nextNumber(db: Db, kind: RecordKind): Promise<string> {
+/** The number that the next record would get. It is provisional: only issuing takes it. */
+export async function nextNumber(db: Db, kind: SeriesKind): Promise<string> {
   const current = await currentSeries(db, kind);
   return recordNumber(current, current.nextNumber);
 }
 
 export async function takeNumber(
   { db, now }: Tx,
-  kind: RecordKind,
+  kind: SeriesKind,
 ): Promise<{ seriesId: number; sequence: number; number: string }> {
   const current = await currentSeries(db, kind);
   const { id: seriesId, nextNumber: sequence, highest } = current;
@@ -54,9 +55,9 @@ export async function takeNumber(
 }
 
 export interface SeriesChange {
-  kind: RecordKind;
+  kind: SeriesKind;
   values: SeriesValues;
-  /** What the form showed when it opened. A number left as shown follows the documents issued meanwhile. */
+  /** What the form showed when it opened. A number left as shown follows the records issued meanwhile. */
   shown?: SeriesValues;
 }
 

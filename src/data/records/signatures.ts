@@ -1,7 +1,7 @@
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
 import { ok, refuse, type Result } from '@/domain/problem';
-import type { RecordKind } from '@/domain/records/record';
+import type { RecordKind } from '@/domain/records/kinds';
 import {
   checkSignature,
   isSignaturePath,
@@ -9,7 +9,9 @@ import {
   type Signer,
 } from '@/domain/records/signature';
 
-import { findIssued } from './records';
+import { enterRecord } from './enter';
+import { findStanding } from './records';
+import { recordStatus } from './status';
 import type { Db, Tx } from '../books/books';
 import { records, signatures } from '../schema';
 
@@ -28,8 +30,8 @@ export interface Signing {
 }
 
 export async function getSigning(db: Db, recordId: number): Promise<Signing | null> {
-  const { id, kind, status } = records;
-  const row = await db.select({ kind, status }).from(records).where(eq(id, recordId)).get();
+  const { id, kind } = records;
+  const row = await db.select({ kind, status: recordStatus }).from(records).where(eq(id, recordId)).get();
   if (!row) return null;
   return {
     kind: row.kind,
@@ -45,19 +47,18 @@ export interface NewSignature {
   path: string;
 }
 
-export async function signRecord(
-  { db, now }: Tx,
-  { kind, ...signature }: NewSignature,
-): Promise<Result<void>> {
-  const found = await findIssued(db, kind, signature.recordId);
+export async function signRecord(tx: Tx, { kind, ...signature }: NewSignature): Promise<Result<void>> {
+  const found = await findStanding(tx.db, signature.recordId, kind);
   if (!found.ok) return found;
   const checked = checkSignature(signature.path);
   if (!checked.ok) return checked;
 
-  const saved = await db
-    .insert(signatures)
-    .values({ ...signature, signedAt: now })
-    .onConflictDoNothing()
-    .returning({ role: signatures.role });
-  return saved.length > 0 ? ok() : refuse({ code: 'alreadySigned' });
+  const { recordId, role } = signature;
+  const earlier = await tx.db.$count(
+    signatures,
+    and(eq(signatures.recordId, recordId), eq(signatures.role, role)),
+  );
+  if (earlier > 0) return refuse({ code: 'alreadySigned' });
+  const entered = await enterRecord(tx, { kind: 'signature', parentId: recordId, signature });
+  return entered.ok ? ok() : entered;
 }

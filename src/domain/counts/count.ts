@@ -1,20 +1,26 @@
-import { movementProblem, type StockItem } from '../items/stock';
-import { isWhole, type Quantity } from '../quantity';
+import type { StockItem } from '../items/stock';
+import type { Quantity } from '../quantity';
 
 /** What was found on the shelf, and what the books said at that moment. */
-export interface CountEntry {
+export interface Figure {
   counted: Quantity;
   book: Quantity;
 }
 
-export function countDifference({ counted, book }: CountEntry): Quantity {
+export interface CountEntry extends Figure {
+  /** The figure can no longer be trusted, and is not posted until the item is counted again. */
+  again: boolean;
+  /** Goods have come or gone since, and apply on top of the figure. */
+  moved: boolean;
+}
+
+export function countDifference({ counted, book }: Figure): Quantity {
   return counted - book;
 }
 
-/** Whether the figure cannot be right any more: more has left since than was found, or the unit has changed. */
-export function isOutdated(item: StockItem, entry: CountEntry): boolean {
-  const delta = countDifference(entry);
-  return movementProblem(item, 'count', delta) !== undefined || (item.unit.wholeOnly && !isWhole(delta));
+/** The item's stock once the figure is posted. */
+export function stockAfter(item: Pick<StockItem, 'quantity'>, figure: Figure): Quantity {
+  return item.quantity + countDifference(figure);
 }
 
 /** A count covers one category, or every item when its category is null. */

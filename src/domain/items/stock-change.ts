@@ -7,16 +7,14 @@ import { checkText } from '../text';
 export const ADJUST_MODES = ['add', 'remove', 'set'] as const;
 export type AdjustMode = (typeof ADJUST_MODES)[number];
 
-/** A change of stock made by hand, without a document, as typed. */
+/** A change of stock made by hand, without a numbered record, as typed. */
 export interface StockChangeValues {
   mode: AdjustMode | 'receive';
   quantity: string;
   reason: string;
 }
 
-export function movementTypeOf(mode: StockChangeValues['mode']): 'receive' | 'adjust' {
-  return mode === 'receive' ? 'receive' : 'adjust';
-}
+export const KIND_OF_MODE = { receive: 'receipt', add: 'addition', remove: 'removal', set: 'setTo' } as const;
 
 /** The change that a typed quantity makes. It shows the resulting balance, and it refuses the entry. */
 export function checkDelta(
@@ -29,7 +27,7 @@ export function checkDelta(
   const typed = parsed.value;
   const delta = { receive: typed, add: typed, remove: -typed, set: typed - item.quantity }[mode];
   if (delta === 0) return refuse({ code: 'stockUnchanged', quantity: item.quantity, unit: item.unit.code });
-  const problem = movementProblem(item, movementTypeOf(mode), delta);
+  const problem = movementProblem(item, delta);
   return problem ? refuse(problem) : ok(delta);
 }
 

@@ -7,7 +7,11 @@ export type RecordsProblem =
   | { code: 'moreThanOut'; item: string; out: Quantity; unit: string }
   | { code: 'noQuantities' }
   | { code: 'returnBeforeIssue'; issuedOn: Day }
-  | { code: 'returnInFuture' }
+  | { code: 'dayInFuture' | 'dayUnchanged' | 'alreadyUndone' | 'recordFinal' | 'passCancelled' }
+  | { code: 'recordInFuture' | 'beforeParent' | 'afterFollower'; day: Day }
+  | { code: 'dayBelowZero' | 'orderUnanswered' | 'countInFuture' | 'pastMovements'; item: string; day: Day }
+  | { code: 'goodsMoveUnanswered' | 'itemDeleted'; item: string }
+  | { code: 'wouldSplit'; item: string; unit: string }
   | { code: 'countOverlaps' }
   | { code: 'nothingToCount' }
   | { code: 'countClosed' }

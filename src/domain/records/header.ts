@@ -1,5 +1,5 @@
 import { checkDay, type Day } from '../day';
-import type { Header } from './record';
+import { NO_DUE_DATE, type Header } from './record';
 import { MAX_REMARK_LINES, MIN_VEHICLE_LENGTH, TEXT_LIMITS } from '../limits';
 import { combine, ok, refuse, type Result } from '../problem';
 import { checkText, cleanText } from '../text';
@@ -14,13 +14,14 @@ function checkVehicle(typed: string, required: boolean): Result<string> {
   return tooShort ? refuse({ code: 'tooShort', min: MIN_VEHICLE_LENGTH }) : checked;
 }
 
-function checkDueDay(dueOn: Day, today: Day): Result<Day> {
+export function checkDueDay(dueOn: Day, leftOn: Day): Result<Day> {
+  if (dueOn === NO_DUE_DATE) return ok(dueOn);
   const day = checkDay(dueOn);
-  return day.ok && day.value < today ? refuse({ code: 'dueBeforeIssue' }) : day;
+  return day.ok && day.value < leftOn ? refuse({ code: 'dueBeforeIssue' }) : day;
 }
 
-/** `dueOn` is null on a plain pass, and empty on a returnable one whose date is not chosen yet. */
-export function checkHeader(values: Header, kind: 'pass' | 'inward', today: Day): Result<Header> {
+/** `day` is the day on which the goods move. */
+export function checkHeader(values: Header, kind: 'pass' | 'inward', day: Day): Result<Header> {
   const dueOn = kind === 'pass' ? values.dueOn : null;
   return combine<Header>({
     partyName: checkText(values.partyName, { max: TEXT_LIMITS.partyName, required: true }),
@@ -33,7 +34,7 @@ export function checkHeader(values: Header, kind: 'pass' | 'inward', today: Day)
     issuedBy: checkText(values.issuedBy, { max: TEXT_LIMITS.issuedBy }),
     reference: checkText(values.reference, { max: TEXT_LIMITS.reference }),
     purpose: dueOn === null ? ok('') : checkText(values.purpose, { max: TEXT_LIMITS.purpose }),
-    dueOn: dueOn === null ? ok(null) : checkDueDay(dueOn, today),
+    dueOn: dueOn === null ? ok(null) : checkDueDay(dueOn, day),
   });
 }
 

@@ -29,7 +29,11 @@ export function lineRemarkField(itemId: number): string {
   return `remark-${itemId}`;
 }
 
-export function snapshotLine({ item, quantity, remark }: CheckedLine): Line {
+export function snapshotLine({
+  item,
+  quantity,
+  remark,
+}: Omit<CheckedLine, 'item'> & { item: Pick<StockItem, 'id' | 'name' | 'sku' | 'unit'> }): Line {
   return {
     itemId: item.id,
     name: item.name,
@@ -41,11 +45,14 @@ export function snapshotLine({ item, quantity, remark }: CheckedLine): Line {
   };
 }
 
-/** Merges and checks every typed line of one item. It turns a line red, and it refuses the document. */
+/**
+ * Merges and checks every typed line of one item. It turns a line red, and it refuses the record.
+ * A late entry gives no flow, since it is held to the stock of its own day and not to today's.
+ */
 export function checkItemLines(
   typed: readonly LineValues[],
   item: StockItem | undefined,
-  flow: LineFlow,
+  flow: LineFlow | null,
   mark: DecimalMark,
 ): Result<CheckedLine> {
   if (!item) return refuse({ code: 'itemMissing' });
@@ -57,7 +64,7 @@ export function checkItemLines(
     if (!parsed.ok) return parsed;
     quantity += parsed.value;
   }
-  const problem = movementProblem(item, flow, flow === 'issue' ? -quantity : quantity);
+  const problem = flow && movementProblem(item, flow === 'issue' ? -quantity : quantity);
   if (problem) return refuse(problem);
 
   const remarks = new Set(typed.map((line) => line.remark.trim()).filter(Boolean));
@@ -71,7 +78,7 @@ export function checkItemLines(
 export function checkLines(
   typed: readonly LineValues[],
   items: ReadonlyMap<number, StockItem>,
-  flow: LineFlow,
+  flow: LineFlow | null,
   mark: DecimalMark,
 ): Result<CheckedLine[]> {
   const byItem = new Map<number, LineValues[]>();

@@ -1,11 +1,13 @@
-import { checkDay, type Day } from '../day';
+import type { Day } from '../day';
+import { checkPastDay } from './late';
 import { lineField } from './lines';
-import type { Line } from './record';
+import { NO_DUE_DATE, type Line } from './record';
 import { ok, refuse, type Problem, type Result } from '../problem';
 import { parseOptionalQuantity, type DecimalMark, type Quantity, type Unit } from '../quantity';
 
 /** A line of a returnable pass that is not yet settled. `quantity` is what is still out. */
 export interface OutLine {
+  position: number;
   itemId: number;
   name: string;
   sku: string;
@@ -20,15 +22,12 @@ export interface SettledValues {
 }
 
 export function isOverdue(dueOn: Day, today: Day): boolean {
-  return dueOn < today;
+  return dueOn !== NO_DUE_DATE && dueOn < today;
 }
 
 export function checkReturnDay(day: Day, issuedOn: Day, today: Day): Result<Day> {
-  const checked = checkDay(day);
-  if (!checked.ok) return checked;
-  if (day < issuedOn) return refuse({ code: 'returnBeforeIssue', issuedOn });
-  // The day of issue always serves, or a clock that was set back would leave no day to choose.
-  return day > today && day > issuedOn ? refuse({ code: 'returnInFuture' }) : checked;
+  const checked = checkPastDay(day, today);
+  return checked.ok && day < issuedOn ? refuse({ code: 'returnBeforeIssue', issuedOn }) : checked;
 }
 
 /** The lines of a return or a write-off in the pass's order; or the problem of every failing line. */
@@ -50,7 +49,7 @@ export function checkSettledLines(
   }
 
   const lines: Line[] = [];
-  for (const { itemId, name, sku, unit, quantity: most } of out) {
+  for (const { position, itemId, name, sku, unit, quantity: most } of out) {
     const quantity = totals.get(itemId) ?? 0;
     if (quantity > most) {
       problems.push({
@@ -61,7 +60,7 @@ export function checkSettledLines(
         field: lineField(itemId),
       });
     } else if (quantity > 0) {
-      lines.push({ itemId, name, sku, unit: unit.code, quantity, book: null, remark: '' });
+      lines.push({ itemId, name, sku, unit: unit.code, quantity, book: null, remark: '', settles: position });
     }
   }
   if (problems.length > 0) return refuse(...problems);

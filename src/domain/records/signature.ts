@@ -1,16 +1,6 @@
-import type { RecordKind } from './record';
 import { ok, refuse, type Result } from '../problem';
 
 export type Signer = 'issuer' | 'driver' | 'receiver';
-
-/** The issuer is the store's own person and the receiver is the other party, whichever way the goods go. */
-export const SIGNERS: Record<RecordKind, readonly Signer[]> = {
-  pass: ['issuer', 'driver', 'receiver'],
-  inward: ['issuer', 'driver', 'receiver'],
-  return: ['issuer', 'receiver'],
-  writeOff: ['issuer'],
-  count: ['issuer'],
-};
 
 /** SVG path data for each signer who has signed. */
 export type SignaturePaths = Partial<Record<Signer, string>>;

@@ -2,8 +2,9 @@ import type { Command, Books } from '@/data/books/books';
 import { createItem } from '@/data/items/new-items';
 import { adjustStock } from '@/data/items/stock';
 import { recordInward } from '@/data/records/inward';
-import { cancelPass, issuePass } from '@/data/records/passes';
-import type { RecordValues } from '@/data/records/records';
+import { issuePass } from '@/data/records/passes';
+import type { RecordValues } from '@/data/records/crossing';
+import { undoRecord } from '@/data/records/undo';
 import { recordReturn } from '@/data/records/returns';
 import { saveBusiness } from '@/data/settings/business';
 import { EMPTY_LETTERHEAD } from '@/domain/business';
@@ -102,7 +103,7 @@ export async function tradeForAMonth(books: Books, setClock: (time: number) => v
       const load = SOLD.filter((_, index) => (index + passes) % 6 === 0 || (index === 0 && passes % 3 === 1));
       const amounts = load.map((item) => [item[0], item[6]] as const);
       const { id } = await run(issuePass, paper(receivers[passes++ % receivers.length] ?? workshop, amounts));
-      if (daysAgo === 2) await run(cancelPass, { id, reason: t('sample.cancelReason') });
+      if (daysAgo === 2) await run(undoRecord, { id, reason: t('sample.cancelReason') });
     }
     at(daysAgo, 15);
     if (daysAgo === 15) {

@@ -8,6 +8,7 @@ import type { Language } from '@/domain/language';
 import { currentLanguage } from '@/i18n/languages';
 import { locale } from '@/i18n/locale';
 import { closeDatabase, openScratchDatabase } from '@/platform/books/database';
+import { sha256 } from '@/platform/device/sha256';
 
 import { tradeForAMonth } from './sample-month';
 
@@ -19,6 +20,7 @@ export async function openSampleStore(): Promise<{ books: Books; close(): Promis
   const books = new Books(connection, {
     now: () => pastTime ?? Date.now(),
     decimalMark: () => locale().decimalMark,
+    sha256,
   });
   await books.write(setPreference<boolean>, { preference: SAMPLE_MARK, value: true });
   await books.write(setPreference<Language | null>, { preference: APP_LANGUAGE, value: currentLanguage() });

@@ -6,7 +6,25 @@ export const recordsProblems = {
   moreThanOut: 'More than is out: {{out, quantity}} {{unit}} of {{item}} still out.',
   noQuantities: 'Enter a quantity for at least one item.',
   returnBeforeIssue: 'The pass was issued on {{issuedOn, day}}. Choose that day or a later one.',
-  returnInFuture: 'This day has not come yet. Choose today or an earlier day.',
+  dayUnchanged: 'That is its date already. Choose another.',
+  alreadyUndone: 'This record has already been undone.',
+  recordFinal: 'This record is final, and cannot be changed.',
+  passCancelled: 'Its pass has been cancelled, so this can no longer be undone.',
+  recordInFuture:
+    'An entry is dated {{day, day}}, which has not come yet. Check the device’s date, or correct that entry’s date first.',
+  beforeParent: 'It follows a record of {{day, day}}. Choose that day or a later one.',
+  afterFollower:
+    'A return, write-off or undoing follows it on {{day, day}}. Choose that day or an earlier one.',
+  dayBelowZero:
+    '{{item}} would be below zero at the close of {{day, day}}. Check the day, or first enter what came in.',
+  orderUnanswered:
+    '{{item}} was counted on {{day, day}} too. Say whether the goods moved before or after that count.',
+  countInFuture: 'A count of {{item}} is dated {{day, day}}, which has not come yet. Correct its date first.',
+  pastMovements: '{{item}} moved on {{day, day}}. A counted figure cannot be moved past that day.',
+  goodsMoveUnanswered: '{{item}} has been counted since. Say whether goods move now.',
+  itemDeleted: '{{item}} has been deleted, so its records can no longer be changed.',
+  wouldSplit: 'This would leave a fraction of {{item}}, and {{unit}} takes whole numbers only.',
+  dayInFuture: 'This day has not come yet. Choose today or an earlier day.',
   countOverlaps: 'A count under way already covers some of these items. Post or discard it first.',
   nothingToCount: 'There are no items here to count.',
   countClosed: 'This count has already been posted or discarded.',

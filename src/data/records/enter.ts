@@ -1,0 +1,81 @@
+import { dayOf, utcOffsetAt } from '@/domain/day';
+import { FIRST_STORE, type Movement } from '@/domain/items/stock';
+import { ok, refuse, type Result } from '@/domain/problem';
+import { kindHas, KINDS, type RecordKind } from '@/domain/records/kinds';
+import { movementsOf } from '@/domain/records/posting';
+import type { Line, RecordLink } from '@/domain/records/record';
+import { recordSearchKey } from '@/domain/records/search-key';
+
+import { placeLate } from './late';
+import { planPosting } from './ledger';
+import { sealRecord } from './seal';
+import { takeNumber } from './series';
+import type { Tx } from '../books/books';
+import { insertRow, insertRows } from '../books/sets';
+import { markToCountAgain } from '../counts/figures';
+import { lines, movements, records, signatures } from '../schema';
+import { currentLetterhead } from '../settings/business';
+
+type Row = typeof records.$inferInsert;
+type Stamp = Pick<Row, 'seriesId' | 'sequence' | 'number' | 'letterheadId'>;
+type Derived =
+  'id' | 'searchKey' | 'firstDay' | 'enteredAt' | 'utcOffset' | 'lineCount' | 'seal' | 'sealVersion';
+
+/** Checked values. With no `day` it counts today, and with no `storeId` it is in the first store. */
+export interface NewRecord extends Partial<Omit<Row, Derived | keyof Stamp>> {
+  kind: RecordKind;
+  lines?: readonly Line[];
+  /** On a late entry, whether the goods moved before a count of that same day. */
+  beforeCount?: boolean;
+  /** What a correction posts. Any other record's movements follow from its lines. */
+  corrections?: readonly Movement[];
+  signature?: Pick<typeof signatures.$inferInsert, 'recordId' | 'role' | 'path'>;
+}
+
+async function stamp(tx: Tx, { kind, dueOn }: NewRecord): Promise<Result<Stamp>> {
+  if (!kindHas(kind, 'numbered')) return ok({});
+  const letterhead = await currentLetterhead(tx.db);
+  if (!letterhead) return refuse({ code: 'noBusiness' });
+  const number = await takeNumber(tx, typeof dueOn === 'string' ? 'returnable' : kind);
+  return ok({ ...number, letterheadId: letterhead.id });
+}
+
+/** The only writer of records and of stock. It numbers a record, posts its movements and seals it. */
+export async function enterRecord(tx: Tx, record: NewRecord): Promise<Result<RecordLink>> {
+  const { db, now } = tx;
+  const today = dayOf(now);
+  const { lines: newLines = [], corrections, beforeCount, signature, ...given } = record;
+  const head = { ...given, day: given.day ?? today, storeId: given.storeId ?? FIRST_STORE };
+
+  const own = corrections ?? movementsOf({ ...head, lines: newLines });
+  const placed = head.late ? await placeLate(db, own, { day: head.day, beforeCount, today }) : ok(own);
+  if (!placed.ok) return placed;
+  const posting = await planPosting(db, placed.value, today);
+  if (!posting.ok) return posting;
+  const stamped = await stamp(tx, record);
+  if (!stamped.ok) return stamped;
+
+  const id = await insertRow(db, records, {
+    ...head,
+    ...stamped.value,
+    searchKey: recordSearchKey({ ...head, ...stamped.value }, newLines),
+    firstDay: head.day,
+    enteredAt: now,
+    utcOffset: utcOffsetAt(now),
+    lineCount: newLines.length,
+  });
+  await insertRows(
+    db,
+    lines,
+    newLines.map((line, index) => ({ ...line, recordId: id, position: index + 1 })),
+  );
+  await insertRows(
+    db,
+    movements,
+    posting.value.movements.map((movement) => ({ sourceId: id, ...movement, id: undefined, recordId: id })),
+  );
+  if (signature) await db.insert(signatures).values({ ...signature, signedAt: now, sealedById: id });
+  if (head.late || KINDS[head.kind].corrects) await markToCountAgain(db, placed.value);
+  await sealRecord(tx, id);
+  return ok({ id, number: stamped.value.number ?? '' });
+}

@@ -1,0 +1,46 @@
+import { gte } from 'drizzle-orm';
+
+import type { Day } from '@/domain/day';
+import { FIRST_STORE, type Movement } from '@/domain/items/stock';
+import type { Result } from '@/domain/problem';
+import { allPlaced, placeMovement, type Counted, type Placing } from '@/domain/records/take-up';
+
+import type { Db } from '../books/books';
+import { readFigures } from '../counts/figures';
+import { records } from '../schema';
+
+/** A late entry's movements, with those by which later counts take it up. */
+export async function placeLate(
+  db: Db,
+  movements: readonly Movement[],
+  placing: Placing & { today: Day },
+): Promise<Result<readonly Movement[]>> {
+  const figures = await readFigures(db, movements, gte(records.day, placing.day));
+  return allPlaced(movements.map((movement) => placeMovement(movement, placing, figures)));
+}
+
+export interface LatePreview {
+  /** Counted after that day, so today's stock stays. */
+  later: Counted[];
+  /** Counted on that very day, so the entry must say which came first. */
+  sameDay: Counted[];
+}
+
+export async function previewLate(
+  db: Db,
+  { itemIds, day, storeId = FIRST_STORE }: { itemIds: readonly number[]; day: Day; storeId?: number },
+): Promise<LatePreview> {
+  const figures = await readFigures(
+    db,
+    itemIds.map((itemId) => ({ itemId })),
+    gte(records.day, day),
+  );
+  const firstOfEach = (test: (counted: Day) => boolean): Counted[] =>
+    [...figures.values()].flatMap(
+      (each) => each.find((figure) => figure.storeId === storeId && test(figure.day)) ?? [],
+    );
+  return {
+    later: firstOfEach((counted) => counted > day),
+    sameDay: firstOfEach((counted) => counted === day),
+  };
+}

@@ -1,0 +1,150 @@
+import { and, between, eq, ne, sql, type SQL } from 'drizzle-orm';
+
+import { dayOf, type Day } from '@/domain/day';
+import { holdingKey, type Movement } from '@/domain/items/stock';
+import { combine, ok, problemsOf, refuse, type Problem, type Result } from '@/domain/problem';
+import type { Quantity } from '@/domain/quantity';
+import { checkReason } from '@/domain/records/header';
+import { KINDS } from '@/domain/records/kinds';
+import { checkPastDay } from '@/domain/records/late';
+import type { RecordLink } from '@/domain/records/record';
+import { allPlaced, countedSince, placeMovement, type Figures, type Placing } from '@/domain/records/take-up';
+
+import { enterRecord } from './enter';
+import { planPosting } from './ledger';
+import { findRecord, followerDays, type RecordRow } from './records';
+import { deletedItemProblem, ofSource, standingMovements } from './standing';
+import type { Db, Tx } from '../books/books';
+import { inSet } from '../books/sets';
+import { readFigures } from '../counts/figures';
+import { lines, movements } from '../schema';
+
+export interface DateChange extends Placing {
+  id: number;
+}
+
+/** A figure must keep what came before it on one side, and what came after it on the other. */
+async function passingProblem(db: Db, record: RecordRow, day: Day): Promise<Problem | undefined> {
+  const own = await db
+    .select({ itemId: sql<number>`item_id` })
+    .from(lines)
+    .where(eq(lines.recordId, record.id));
+  const figures = await readFigures(db, own, eq(lines.recordId, record.id));
+  const earlier = day < record.day;
+  const others = await standingMovements(
+    db,
+    and(
+      earlier ? between(movements.day, day, record.day) : between(movements.day, record.day, day),
+      ne(movements.day, day),
+      ne(movements.sourceId, record.id),
+      inSet(
+        sql`+item_id`,
+        own.map(({ itemId }) => itemId),
+      ),
+    ),
+  );
+  for (const movement of others) {
+    const [figure] = figures.get(holdingKey(movement)) ?? [];
+    const cameBefore =
+      countedSince(movement, figures) !== undefined ||
+      (movement.effect === 'takeUp' && movement.sourceId < record.id && movement.day < record.day);
+    if (figure && cameBefore === earlier)
+      return { code: 'pastMovements', item: figure.item, day: movement.day };
+  }
+  return undefined;
+}
+
+async function dayProblem(db: Db, record: RecordRow, day: Day): Promise<Problem | undefined> {
+  if (day === record.day) return { code: 'dayUnchanged' };
+  const parent = record.parentId === null ? undefined : await findRecord(db, record.parentId);
+  if (parent && day < parent.day) return { code: 'beforeParent', day: parent.day };
+  const [next] = await followerDays(db, record.id);
+  if (next && day > next) return { code: 'afterFollower', day: next };
+  return KINDS[record.kind].figures && record.status === 'issued'
+    ? passingProblem(db, record, day)
+    : undefined;
+}
+
+/** What moves with a record. What an undoing did to its goods stays on the day of that undoing. */
+function movingWith({ id, kind }: RecordRow): SQL {
+  if (kind === 'undo')
+    return sql`movements.record_id IN (SELECT id FROM records WHERE id = ${id} OR parent_id = ${id})`;
+  return sql`${ofSource(id)} AND NOT EXISTS (SELECT 1 FROM records AS cause LEFT JOIN records AS moved ON moved.id = cause.parent_id
+    WHERE cause.id = movements.record_id AND 'undo' IN (cause.kind, moved.kind))`;
+}
+
+async function planDateChange(
+  db: Db,
+  change: DateChange & { today: Day },
+): Promise<Result<{ record: RecordRow; corrections: Movement[] }>> {
+  const record = await findRecord(db, change.id);
+  if (!record) return refuse({ code: 'documentMissing' });
+  const rules = KINDS[record.kind];
+  if (!rules.movable) return refuse({ code: 'recordFinal' });
+  const deleted = await deletedItemProblem(db, record);
+  if (deleted) return refuse(deleted);
+  const checked = combine({ day: checkPastDay(change.day, change.today) });
+  if (!checked.ok) return checked;
+  const problem = await dayProblem(db, record, change.day);
+  if (problem) return refuse({ ...problem, field: 'day' });
+
+  const standing = await standingMovements(db, movingWith(record));
+  // Only goods that still stand can change sides with a count. A figure passes none, and an undoing has had its answer.
+  const meetsCounts = rules.undo !== null && !rules.figures && record.status === 'issued';
+  const figures: Figures = meetsCounts ? await readFigures(db, standing) : new Map();
+  const placed = allPlaced(
+    standing.map((movement) =>
+      placeMovement({ ...movement, redated: 'on' }, change, figures, countedSince(movement, figures)),
+    ),
+  );
+  if (!placed.ok) return placed;
+  const off = standing.map((movement): Movement => ({ ...movement, redated: 'off', delta: -movement.delta }));
+  return ok({ record, corrections: [...off, ...placed.value] });
+}
+
+export interface StockChange {
+  itemId: number;
+  item: string;
+  unit: string;
+  now: Quantity;
+  after: Quantity;
+}
+
+/** Refuses as `correctDate` would. Today's stock changes only where the record changes sides with the latest count. */
+export async function previewDateChange(
+  db: Db,
+  change: DateChange & { today: Day },
+): Promise<Result<{ changes: StockChange[] }>> {
+  const plan = await planDateChange(db, change);
+  if (!plan.ok) return plan;
+  const posting = await planPosting(db, plan.value.corrections, change.today);
+  if (!posting.ok) return posting;
+
+  const balances = new Map(posting.value.movements.map(({ itemId, balance }) => [itemId, balance]));
+  const changes = new Map(
+    posting.value.stock.map(({ itemId, name, unit, total }) => [
+      itemId,
+      { itemId, item: name, unit: unit.code, now: total, after: balances.get(itemId) ?? total },
+    ]),
+  );
+  return ok({ changes: [...changes.values()].filter(({ now, after }) => now !== after) });
+}
+
+/** Moves a record to another day. It keeps its number and its check code. */
+export async function correctDate(
+  tx: Tx,
+  { reason, ...change }: DateChange & { reason: string },
+): Promise<Result<RecordLink>> {
+  const plan = await planDateChange(tx.db, { ...change, today: dayOf(tx.now) });
+  const checked = checkReason(reason);
+  if (!plan.ok || !checked.ok) return refuse(...problemsOf(plan), ...problemsOf(checked));
+  const { record, corrections } = plan.value;
+  return enterRecord(tx, {
+    kind: 'dateChange',
+    parentId: record.id,
+    storeId: record.storeId,
+    newDay: change.day,
+    remarks: checked.value.reason,
+    corrections,
+  });
+}

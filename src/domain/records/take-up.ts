@@ -1,0 +1,93 @@
+import type { Day } from '../day';
+import { holdingKey, type Holding, type Movement } from '../items/stock';
+import { ok, refuse, type Result } from '../problem';
+import { KINDS, type RecordKind } from './kinds';
+import type { RecordLink } from './record';
+
+// A posted figure has allowed for everything before it. So when the past changes, the first later figure of that
+// holding changes its difference by as much, and today's stock stays.
+
+/** A figure of a count, a "Set to" or an import that still stands. */
+export interface Counted extends Holding {
+  item: string;
+  /** The day on which the shelf was looked at, which may be before the count was posted. */
+  day: Day;
+  asOf: number;
+  count: RecordLink & { kind: RecordKind; day: Day };
+}
+
+/** Each holding's figures in the order they were taken, by `holdingKey`. */
+export type Figures = ReadonlyMap<string, readonly Counted[]>;
+
+/** What remains of a record's movements on one holding and day. `id` is that of the latest of them. */
+export interface Standing extends Movement {
+  id: number;
+  sourceId: number;
+  beforeCountId: number | null;
+}
+
+/** The first figure that allowed for a movement. It goes by order of entry, which a wrong clock cannot upset. */
+export function countedSince(movement: Standing, figures: Figures): Counted | undefined {
+  return figures
+    .get(holdingKey(movement))
+    ?.find(({ asOf, count }) => asOf >= movement.id || count.id >= (movement.beforeCountId ?? Infinity));
+}
+
+/** A day in the past, and whether the goods moved before a count of that same day. */
+export interface Placing {
+  day: Day;
+  beforeCount?: boolean;
+}
+
+/** The first figure after goods that are placed on a day. */
+export function countedAfter(
+  holding: Holding,
+  { day, beforeCount }: Placing,
+  figures: Figures,
+): Result<Counted | undefined> {
+  const next = figures
+    .get(holdingKey(holding))
+    ?.find((figure) => figure.day > day || (figure.day === day && beforeCount !== false));
+  return next?.day === day && beforeCount === undefined
+    ? refuse({ code: 'orderUnanswered', item: next.item, day, field: 'beforeCount' })
+    : ok(next);
+}
+
+/** The movement by which a figure makes up for a change of `delta` before it. */
+export function takeUp(
+  { itemId, storeId, lotId, count }: Counted,
+  delta: number,
+  day: Day = count.day,
+): Movement {
+  const type = KINDS[count.kind].moves?.type ?? 'adjust';
+  return { itemId, storeId, lotId, day, type, effect: 'takeUp', delta: -delta, sourceId: count.id };
+}
+
+/** Puts a movement on a day in the past. `was` is the figure that allowed for it until now. */
+export function placeMovement(
+  movement: Movement,
+  placing: Placing & { today: Day },
+  figures: Figures,
+  was?: Counted,
+): Result<Movement[]> {
+  const found = countedAfter(movement, placing, figures);
+  if (!found.ok) return found;
+  const next = found.value;
+  const placed = { ...movement, day: placing.day, beforeCountId: next?.count.id };
+  if (next === was) return ok([placed]);
+
+  const ahead = [was, next].find((figure) => figure && figure.count.day > placing.today);
+  if (ahead) return refuse({ code: 'countInFuture', item: ahead.item, day: ahead.count.day });
+  return ok([
+    placed,
+    ...(was ? [takeUp(was, -movement.delta)] : []),
+    ...(next ? [takeUp(next, movement.delta)] : []),
+  ]);
+}
+
+/** The movements of every result, or the first refusal. */
+export function allPlaced(results: readonly Result<Movement[]>[]): Result<Movement[]> {
+  return (
+    results.find((result) => !result.ok) ?? ok(results.flatMap((result) => (result.ok ? result.value : [])))
+  );
+}
