@@ -2,6 +2,6 @@ import { createHash } from 'node:crypto';
 
 export const CryptoDigestAlgorithm = { SHA256: 'sha256' };
 
-export async function digestStringAsync(algorithm: string, text: string) {
-  return createHash(algorithm).update(text).digest('hex');
+export async function digest(algorithm: string, bytes: Uint8Array) {
+  return new Uint8Array(createHash(algorithm).update(bytes).digest()).buffer;
 }

@@ -9,7 +9,7 @@ import { closeAllDatabases } from '../fakes/native-sqlite';
 /** A store on the app's own database file, through expo-sqlite: for seeding before `launch`, and for checks after. */
 export async function openDeviceBooks(now = Date.now) {
   const connection = connectTo(await openDatabaseAsync(DATABASE_NAME));
-  await migrate(connection, MIGRATIONS);
+  await migrate(connection, MIGRATIONS, { sha256, now });
   return new Books(connection, { now, decimalMark: () => '.' });
 }
 

@@ -5,6 +5,7 @@ import initSqlJs, { type Database } from 'sql.js';
 
 import type { Connection } from '@/data/books/connection';
 import { migrate } from '@/data/books/migrate';
+import { migrationsFrom } from '@/data/books/migration-steps';
 import { Books, type Device } from '@/data/books/books';
 
 import { sha256 } from './sha256';
@@ -47,7 +48,7 @@ export async function openNodeBooks(
   const { bytes, now = Date.now, decimalMark = () => '.' } = options;
   const database = new (await initSqlJs()).Database(bytes);
   const connection = connectTo(database);
-  await migrate(connection, readMigrations());
+  await migrate(connection, migrationsFrom(readMigrations()), { sha256, now });
   return {
     books: new Books(connection, { now, decimalMark, sha256 }),
     connection,

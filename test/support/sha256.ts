@@ -1,3 +1,3 @@
 import { createHash } from 'node:crypto';
 
-export const sha256 = async (text: string) => createHash('sha256').update(text).digest('hex');
+export const sha256 = async (bytes: Uint8Array) => createHash('sha256').update(bytes).digest('hex');

@@ -1,98 +1,57 @@
 import { sql } from 'drizzle-orm';
 
-import type { Finding } from '@/domain/audit/finding';
+import { distinctFindings, type Finding } from '@/domain/audit/finding';
+import { digestOf } from '@/domain/records/seal';
 
-import { MAX_FINDINGS, type Check } from './check';
+import type { Check } from './check';
 import { foreignKeyChecks } from './links';
-import { everyKindHasSeries, numberChecks } from './numbers';
-import { recordChecks } from './records';
-import { balancesChain, stockIsLastBalance } from './stock';
+import { numberChecks } from './numbers';
+import { findClosing, olderBooksAreUnchanged } from './older-books';
+import { recordsKeepRules } from './records';
+import { olderPassesAreSealed, sealChecks } from './seals';
+import { stockChecks } from './stock';
+import { runChecks, type AuditOptions, type Reader } from './walk';
 import type { Db } from '../books/books';
-import { checkSeals, type SealCheck } from '../records/seal-chain';
+import { SEAL_VERSION } from '../records/seal-text';
 
-/** Runs one step. A `Store` is one, and lets writes in between steps. */
-export interface Reader {
-  read<T>(query: (db: Db) => Promise<T>): Promise<T>;
+/** Checks every rule but the seals, and the other checks along with them. */
+export async function auditRules(reader: Reader, others: Check[], options: AuditOptions): Promise<Finding[]> {
+  const { addUp, compare } = stockChecks();
+  const rules = [addUp, recordsKeepRules, ...numberChecks, ...(await reader.read(foreignKeyChecks))];
+  return runChecks(reader, [[...others, ...rules], [compare]], options);
 }
 
-export interface AuditOptions {
-  /** From 0 to 1. */
-  onProgress?: (done: number) => void;
-  /** Stops the audit, which then gives what it has found so far. */
-  signal?: AbortSignal;
-}
-
-interface PlannedCheck {
-  check: Check;
-  /** Rows written after the audit began are left for the next one. */
-  lastId: number;
-}
-
-async function plan(db: Db): Promise<PlannedCheck[]> {
-  const checks = [stockIsLastBalance, balancesChain, ...recordChecks, ...numberChecks];
-  checks.push(...(await foreignKeyChecks(db)));
-  const lastIds = checks.map(({ table }) => sql`(SELECT max(rowid) FROM ${sql.identifier(table)})`);
-  const [row = []] = await db.values<(number | null)[]>(sql`SELECT ${sql.join(lastIds, sql`, `)}`);
-  return checks.flatMap((check, index) => {
-    const lastId = row[index];
-    return typeof lastId === 'number' ? [{ check, lastId }] : [];
-  });
-}
-
-async function step(
-  db: Db,
-  { check, lastId }: PlannedCheck,
-  after: number,
-): Promise<{ upTo: number; found: Finding[] }> {
-  const [row] = await db.values<[number]>(sql`
-    SELECT rowid FROM ${sql.identifier(check.table)} WHERE rowid > ${after}
-    ORDER BY rowid LIMIT 1 OFFSET ${check.rowsPerStep - 1}`);
-  const upTo = Math.min(row?.[0] ?? lastId, lastId);
-  return { upTo, found: await check.run(db, { after, upTo }) };
-}
-
-/** Hashing is done in JavaScript, so the seals take about as long as all the other checks together. */
-const SEALS_SHARE = 0.5;
-
-async function sealFindings(reader: Reader, lastId: number, options: AuditOptions): Promise<Finding[]> {
-  let check: SealCheck | undefined;
-  do {
-    const after = check?.next ?? null;
-    check = await reader.read((db) => checkSeals(db, after));
-    options.onProgress?.(1 - SEALS_SHARE * (check.next ? 1 - Math.min(check.next.id / lastId, 1) : 0));
-  } while (check.next && !options.signal?.aborted);
-  return check.broken ? [{ code: 'sealBroken', recordId: check.broken.id, number: check.broken.number }] : [];
+/** Where the chain starts if no record closes the older books: after them if that record is lost, or else at 1. */
+async function firstSealedId(db: Db): Promise<number> {
+  const [id] = await db.get<[number]>(sql`
+    SELECT coalesce((SELECT id FROM records WHERE seal_version >= ${SEAL_VERSION} OR seal_version IS NULL
+      ORDER BY id LIMIT 1), (SELECT max(id) + 1 FROM records), 1)`);
+  const older = await db.values(sql`SELECT 1 FROM records WHERE id < ${id} LIMIT 1`);
+  return older.length > 0 ? id : 1;
 }
 
 /** Proves the books in short steps. It reports, up to `MAX_FINDINGS`, and never repairs. */
-export async function auditInSteps(
-  reader: Reader,
-  { onProgress, signal }: AuditOptions = {},
-): Promise<Finding[]> {
-  const planned = await reader.read(plan);
-  const steps = planned.reduce((sum, { check, lastId }) => sum + Math.ceil(lastId / check.rowsPerStep), 0);
-  const findings = new Map<string, Finding>();
-  const note = (found: Finding[]): void => found.forEach((each) => findings.set(JSON.stringify(each), each));
-  note(await reader.read(everyKindHasSeries));
+export async function auditInSteps(reader: Reader, options: AuditOptions = {}): Promise<Finding[]> {
+  const { sha256 } = reader;
+  const closing = await reader.read(findClosing);
+  const firstId = closing?.id ?? (await reader.read(firstSealedId));
+  const seals = sealChecks(firstId, sha256);
+  if (firstId > 1) seals.push(olderBooksAreUnchanged(closing ?? { id: firstId, says: null }, sha256));
+  const findings = await auditRules(reader, seals, options);
 
-  let taken = 0;
-  for (const each of planned) {
-    let after = Number.MIN_SAFE_INTEGER;
-    while (after < each.lastId && findings.size < MAX_FINDINGS && !signal?.aborted) {
-      const { upTo, found } = await reader.read((db) => step(db, each, after));
-      note(found);
-      onProgress?.(Math.min(++taken / steps, 1) * (1 - SEALS_SHARE));
-      // Ids too large for a JavaScript number would otherwise repeat one step for ever.
-      if (upTo <= after || (each.check.firstOnly && found.length > 0)) break;
-      after = upTo;
-    }
-  }
-  const lastRecord = planned.find(({ check }) => check.table === 'documents')?.lastId ?? 0;
-  const seals = await sealFindings(reader, lastRecord, { onProgress, signal });
-  return [...seals, ...findings.values()].slice(0, MAX_FINDINGS);
+  // While the older books are unchanged their passes' seals are as the upgrade found them. Otherwise those say where.
+  if (findings.some(({ code }) => code === 'olderBooksChanged'))
+    findings.unshift(
+      ...(await runChecks(reader, [[olderPassesAreSealed(sha256)]], { signal: options.signal })),
+    );
+  return distinctFindings([...findings, ...(closing?.says?.findings ?? [])]);
 }
 
-/** The whole audit as one query: empty when the books are sound. */
-export function auditBooks(db: Db, options?: AuditOptions | void): Promise<Finding[]> {
-  return auditInSteps({ read: (query) => query(db) }, options ?? {});
+/** The whole audit as one query: empty when the books are sound. Small books can do without the platform's digest. */
+export function auditBooks(
+  db: Db,
+  options?: (AuditOptions & Pick<Reader, 'sha256'>) | void,
+): Promise<Finding[]> {
+  const { sha256, ...rest } = options ?? { sha256: async (bytes: Uint8Array) => digestOf(bytes) };
+  return auditInSteps({ read: (query) => query(db), sha256 }, rest);
 }

@@ -5,12 +5,15 @@ import type { Db } from '../books/books';
 
 /** SQLite's own `foreign_key_check` cannot be run a range at a time. */
 export async function foreignKeyChecks(db: Db): Promise<Check[]> {
-  const keys = await db.values<[table: string, column: string, parent: string, parentColumn: string]>(sql`
-    SELECT t.name, k."from", k."table", k."to" FROM sqlite_schema t, pragma_foreign_key_list(t.name) k
-    WHERE t.type = 'table'`);
+  // A table without a rowid is walked by the first column of its primary key.
+  const keys = await db.values<
+    [table: string, column: string, parent: string, parentColumn: string, key: string]
+  >(sql`
+    SELECT t.name, k."from", k."table", k."to", iif(t.wr, (SELECT name FROM pragma_table_info(t.name) WHERE pk = 1), 'rowid')
+    FROM pragma_table_list t, pragma_foreign_key_list(t.name) k WHERE t.schema = 'main'`);
   const name = sql.identifier;
 
-  return [...new Set(keys.map(([table]) => table))].map((table) => {
+  return [...new Map(keys.map(([table, , , , key]) => [table, key]))].map(([table, key]) => {
     const dangling = keys
       .filter(([owner]) => owner === table)
       .map(
@@ -19,12 +22,12 @@ export async function foreignKeyChecks(db: Db): Promise<Check[]> {
       );
     return {
       table,
-      rowsPerStep: 20_000,
-      firstOnly: true,
+      key,
+      rowsPerStep: 10_000,
       async run(db, range) {
         const rows = await db.values(sql`
           SELECT 1 FROM ${name(table)} child
-          WHERE ${within(sql`child.rowid`, range)} AND (${sql.join(dangling, sql` OR `)}) LIMIT 1`);
+          WHERE ${within(`child.${key}`, range)} AND (${sql.join(dangling, sql` OR `)}) LIMIT 1`);
         return rows.map(() => ({ code: 'linkBroken', table }));
       },
     };

@@ -1,4 +1,5 @@
 import { APPLICATION_ID } from '@/domain/backup/backup-file';
+import type { Sha256 } from '@/domain/records/seal';
 
 import { transaction, type Connection } from './connection';
 
@@ -19,16 +20,31 @@ export async function databaseState(connection: Connection, newestFormat: number
   return format < newestFormat ? 'older' : 'newer';
 }
 
-/** Brings a database up to date in one transaction. Its `user_version` is the number of migrations applied. */
-export async function migrate(connection: Connection, migrations: readonly string[]): Promise<void> {
+export interface MigrationOptions {
+  sha256: Sha256;
+  now?: () => number;
+  /** From 0 to 1. It is called only where there are older books to carry over. */
+  onProgress?: (done: number) => void;
+}
+
+/** Takes a database from one format to the next. */
+export type Migration = (connection: Connection, options: MigrationOptions) => Promise<void>;
+
+/**
+ * Brings a database up to date in one transaction, so one that is cut short leaves the books as they were.
+ * Its `user_version` is the number of migrations applied. Links that were broken before stay so, for the audit to report.
+ */
+export async function migrate(
+  connection: Connection,
+  migrations: readonly Migration[],
+  options: MigrationOptions,
+): Promise<void> {
   const version = await readNumber(connection, 'PRAGMA user_version');
   if (version < migrations.length) {
     // With foreign keys on, rebuilding a table would cascade.
     await connection.exec('PRAGMA foreign_keys = OFF');
     await transaction(connection, async () => {
-      for (const migration of migrations.slice(version)) await connection.exec(migration);
-      const broken = await connection.query('PRAGMA foreign_key_check');
-      if (broken.length > 0) throw new Error('A migration broke a foreign key');
+      for (const migration of migrations.slice(version)) await migration(connection, options);
       await connection.exec(
         `PRAGMA application_id = ${APPLICATION_ID}; PRAGMA user_version = ${migrations.length}`,
       );
@@ -37,7 +53,7 @@ export async function migrate(connection: Connection, migrations: readonly strin
   await connection.exec('PRAGMA foreign_keys = ON');
 }
 
-/** SQLite's own 2 MB is less than one index of a large store. This holds its documents, and fills only with use. */
+/** SQLite's own 2 MB is less than one index of a large store. This holds its records, and fills only with use. */
 const PAGE_CACHE_KB = 64_000;
 
 /** On iOS a plain sync stops at the drive's cache, where a power cut could lose a pass that is already printed. */

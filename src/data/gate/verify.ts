@@ -1,25 +1,25 @@
 import { and, desc, eq, sql } from 'drizzle-orm';
 
 import { readPassClaims } from '@/domain/records/pass-claim';
-import type { BookRecord } from '@/domain/records/record';
-import { CHECK_CODE_DIGITS, letterheadDigest, sealOf } from '@/domain/records/seal';
+import type { NumberedRecord } from '@/domain/records/record';
+import { CHECK_CODE_DIGITS, letterheadDigest } from '@/domain/records/seal';
 
 import type { Db } from '../books/books';
 import { prepared } from '../books/prepared';
-import { getRecord } from '../records/records';
+import { getNumberedRecord } from '../records/records';
+import { recordGivesSeal } from '../records/seal';
 import { records, series } from '../schema';
 
 export type Verification =
   /** `codeCompared` is false where only a number was given. */
-  | { verdict: 'valid' | 'cancelled'; pass: BookRecord; codeCompared: boolean }
-  | { verdict: 'noMatch'; cause: 'wrongCode' | 'altered'; pass: BookRecord }
+  | { verdict: 'valid' | 'cancelled'; pass: NumberedRecord; codeCompared: boolean }
+  | { verdict: 'noMatch'; cause: 'wrongCode' | 'altered'; pass: NumberedRecord }
   | { verdict: 'noMatch'; cause: 'unknown'; pass: null };
 
-/** A pass's id, and the seal on which its own was made. */
+/** A pass's id, and the digest that stands for its letterhead in its seal. */
 const link = {
   id: records.id,
-  previousSeal: sql<string | null>`(SELECT seal FROM documents AS earlier
-    WHERE earlier.kind = 'pass' AND earlier.id < documents.id ORDER BY earlier.id DESC LIMIT 1)`,
+  sealedDigest: sql<string | null>`(SELECT digest FROM letterheads WHERE letterheads.id = letterhead_id)`,
 };
 
 const byCode = prepared((db) =>
@@ -52,10 +52,15 @@ const byNumber = prepared((db) => {
     );
 });
 
-function judge(pass: BookRecord, previousSeal: string | null, code: string | null): Verification {
-  const seal = sealOf({ ...pass, letterheadDigest: letterheadDigest(pass.letterhead) }, previousSeal);
-  if (seal !== pass.seal) return { verdict: 'noMatch', cause: 'altered', pass };
-  if (code !== null && !seal.startsWith(code)) return { verdict: 'noMatch', cause: 'wrongCode', pass };
+async function judge(
+  db: Db,
+  pass: NumberedRecord,
+  sealedDigest: string | null,
+  code: string | null,
+): Promise<Verification> {
+  const isIntact = letterheadDigest(pass.letterhead) === sealedDigest && (await recordGivesSeal(db, pass.id));
+  if (!isIntact) return { verdict: 'noMatch', cause: 'altered', pass };
+  if (code !== null && !pass.seal?.startsWith(code)) return { verdict: 'noMatch', cause: 'wrongCode', pass };
   return { verdict: pass.status === 'issued' ? 'valid' : 'cancelled', pass, codeCompared: code !== null };
 }
 
@@ -63,8 +68,8 @@ function judge(pass: BookRecord, previousSeal: string | null, code: string | nul
 export async function verifyPass(db: Db, typed: string): Promise<Verification> {
   for (const { number, code } of readPassClaims(typed)) {
     const found = await (number ? byNumber(db).get(number) : byCode(db).get({ code }));
-    const pass = found && (await getRecord(db, found.id));
-    if (pass) return judge(pass, found.previousSeal, code);
+    const pass = found && (await getNumberedRecord(db, found.id));
+    if (pass) return judge(db, pass, found.sealedDigest, code);
   }
   return { verdict: 'noMatch', cause: 'unknown', pass: null };
 }

@@ -2,41 +2,21 @@ import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 
 import type { Letterhead } from '../business';
-import type { Header, Line } from './record';
 import { cleanText, westernDigits } from '../text';
 
-/** The platform's own SHA-256 of a text's UTF-8 bytes, in hexadecimal. It is far quicker than one in JavaScript. */
-export type Sha256 = (text: string) => Promise<string>;
+/** The platform's own SHA-256, in hexadecimal. It is far quicker than `digestOf`, so whatever may be long uses it. */
+export type Sha256 = (bytes: Uint8Array<ArrayBuffer>) => Promise<string>;
 
-// The order of the values hashed here is part of the file format: seals already on paper depend on it.
-
-function digest(values: unknown[]): string {
-  return bytesToHex(sha256(utf8ToBytes(JSON.stringify(values))));
+export function digestOf(bytes: Uint8Array): string {
+  return bytesToHex(sha256(bytes));
 }
 
 /** Stands for the letterhead in a seal, so that issuing does not hash the logo again. */
 export function letterheadDigest(head: Letterhead): string {
   const { name, address, contact, taxId, footerNote, approverBox, securityBox, logo } = head;
-  return digest([name, address, contact, taxId, footerNote, approverBox, securityBox, logo]);
-}
-
-export interface SealedContent extends Header {
-  number: string;
-  issuedAt: number;
-  utcOffset: number;
-  letterheadDigest: string;
-  lines: readonly Pick<Line, 'itemId' | 'sku' | 'name' | 'unit' | 'quantity' | 'remark'>[];
-}
-
-/** SHA-256 over a pass and the seal of the pass before it, which is null for the first. */
-export function sealOf(pass: SealedContent, previousSeal: string | null): string {
-  return digest([
-    previousSeal,
-    [pass.number, pass.issuedAt, pass.utcOffset, pass.letterheadDigest],
-    [pass.partyName, pass.partyCompany, pass.partyPhone, pass.vehicleNo, pass.driverName, pass.destination],
-    [pass.remarks, pass.issuedBy, pass.reference, pass.purpose, pass.dueOn],
-    pass.lines.map((line) => [line.itemId, line.sku, line.name, line.unit, line.quantity, line.remark]),
-  ]);
+  // The order of these values is part of the file format: seals already on paper depend on it.
+  const values = [name, address, contact, taxId, footerNote, approverBox, securityBox, logo];
+  return digestOf(utf8ToBytes(JSON.stringify(values)));
 }
 
 export const CHECK_CODE_DIGITS = 12;

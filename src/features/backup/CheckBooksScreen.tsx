@@ -2,8 +2,7 @@ import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { auditInSteps } from '@/data/audit/audit';
-import { MAX_FINDINGS } from '@/data/audit/check';
-import type { Finding } from '@/domain/audit/finding';
+import { MAX_FINDINGS, type Finding } from '@/domain/audit/finding';
 import { ok } from '@/domain/problem';
 import { t } from '@/i18n/t';
 import { useAppNavigation } from '@/routes';
@@ -35,15 +34,14 @@ function FindingRow({ finding }: { finding: Finding }): ReactElement {
 }
 
 function Verdict({ findings }: { findings: Finding[] }): ReactElement {
-  const verdict =
-    findings.length === 0 ? t('backup.check.clean') : t('backup.check.found', { count: findings.length });
+  const verdict = findings.length === 0 ? t('audit.clean') : t('audit.found', { count: findings.length });
   useAnnouncement(verdict);
   if (findings.length === 0) {
     return (
       <View>
         <EmptyState icon="check-decagram" title={verdict} />
         {PROVED.map((rule) => (
-          <Row key={rule} whole icon="check" title={t(`backup.check.proved.${rule}`)} />
+          <Row key={rule} whole icon="check" title={t(`audit.proved.${rule}`)} />
         ))}
       </View>
     );
@@ -52,10 +50,8 @@ function Verdict({ findings }: { findings: Finding[] }): ReactElement {
     <>
       <View style={styles.head}>
         <Banner tone="red" text={verdict} />
-        <Muted>{t('backup.check.advice')}</Muted>
-        {findings.length === MAX_FINDINGS && (
-          <Muted>{t('backup.check.stopped', { max: MAX_FINDINGS })}</Muted>
-        )}
+        <Muted>{t('audit.advice')}</Muted>
+        {findings.length === MAX_FINDINGS && <Muted>{t('audit.stopped', { max: MAX_FINDINGS })}</Muted>}
       </View>
       {findings.map((finding, index) => (
         <FindingRow key={index} finding={finding} />
@@ -75,21 +71,17 @@ export function CheckBooksScreen(): ReactElement {
     <Screen
       textOnly
       body="rows"
-      title={t('backup.check.title')}
-      footer={<Button grow label={t('backup.check.again')} disabled={busy} onPress={check} />}
+      title={t('audit.title')}
+      footer={<Button grow label={t('audit.again')} disabled={busy} onPress={check} />}
     >
       {!result && (
         <View style={styles.head}>
-          <Progress label={t('backup.check.working')} done={done} />
+          <Progress label={t('audit.working')} done={done} />
         </View>
       )}
       {result?.ok && <Verdict findings={result.value} />}
       {result?.ok === false && (
-        <EmptyState
-          icon="alert-circle-outline"
-          title={t('backup.check.failed')}
-          body={t('backup.check.failedHelp')}
-        />
+        <EmptyState icon="alert-circle-outline" title={t('audit.failed')} body={t('audit.failedHelp')} />
       )}
     </Screen>
   );

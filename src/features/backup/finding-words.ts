@@ -1,7 +1,15 @@
-import type { Finding } from '@/domain/audit/finding';
+import type { Finding, RecordFinding } from '@/domain/audit/finding';
+import { formatDateTime } from '@/i18n/format';
 import { t } from '@/i18n/t';
 
+function recordName({ number, enteredAt, subject }: RecordFinding): string {
+  if (number !== '') return number;
+  const when = formatDateTime(enteredAt);
+  return subject === '' ? t('audit.entry', { when }) : t('audit.entryAbout', { when, subject });
+}
+
 export function describeFinding(finding: Finding): string {
-  const key: `backup.finding.${Finding['code']}` = `backup.finding.${finding.code}`;
-  return (t as (key: string, options: { replace: Finding }) => string)(key, { replace: finding });
+  const key: `audit.finding.${Finding['code']}` = `audit.finding.${finding.code}`;
+  const replace = 'recordId' in finding ? { number: recordName(finding) } : finding;
+  return (t as (key: string, options: { replace: object }) => string)(key, { replace });
 }

@@ -1,1 +1,42 @@
-export const audit = {} as const;
+export const audit = {
+  title: 'Check books',
+  working: 'Checking every record. You can still issue passes.',
+  again: 'Check again',
+  clean: 'The books add up',
+  found_one: '{{count, number}} thing does not add up',
+  found_other: '{{count, number}} things do not add up',
+  stopped: 'Only the first {{max, number}} are listed.',
+  advice:
+    'Nothing has been changed. Compare these records with your paper copies. To go back to sound books, restore a snapshot or a backup from before the fault.',
+  failed: 'The books could not be read to the end',
+  failedHelp: 'The file may be damaged. Try again, and if it fails again, restore a snapshot or a backup.',
+  proved: {
+    stock: 'Each item’s stock equals the sum of its movements.',
+    lines: 'Each line of each record moved stock once, and each cancellation put it back.',
+    returns: 'What is out on returnable passes agrees with their returns and write-offs.',
+    numbers: 'No number was used twice, and each skipped number has a reason.',
+    seals: 'Each record and signature still matches its seal.',
+  },
+  entry: 'Entry of {{when}}',
+  entryAbout: '{{subject}} (entry of {{when}})',
+  finding: {
+    stockDiffers:
+      '{{item}} shows {{stock, quantity}} in stock, but its movements add up to {{sum, quantity}}.',
+    balanceBroken: 'A balance in the movements of {{item}} does not follow from the one before.',
+    linesMissing: '{{number}} does not have the number of lines it was issued with.',
+    movementsDiffer: 'The lines of {{number}} do not match the stock that it moved.',
+    outstandingDiffers: 'What is still out on {{number}} does not match its returns and write-offs.',
+    settlementStray: '{{number}} does not match the returnable pass that it should settle.',
+    cancellationWrong: 'A cancellation on {{number}} is not recorded as it should be.',
+    counterBehind: 'The numbering is behind {{number}}, so that number could be issued again.',
+    sealBroken: '{{number}} no longer matches its seal.',
+    recordRemoved: 'What was entered just before {{number}} is gone.',
+    dayWrong: '{{number}} is not on the day that was recorded for it.',
+    holdingDiffers: 'The stock held of {{item}} does not match its movements.',
+    olderBooksChanged: 'The older books, from before the app was updated, no longer match their seal.',
+    numbersUnexplained: 'The numbers from {{first}} to {{last}} are missing, with no reason recorded.',
+    gapOverlaps: 'The numbers from {{first}} to {{last}} are wrongly recorded as skipped.',
+    noSeries: 'One kind of record has no number series.',
+    linkBroken: 'A record in “{{table}}” refers to another that is gone.',
+  },
+} as const;

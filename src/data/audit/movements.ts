@@ -1,0 +1,62 @@
+import { KINDS, kindsWith } from '@/domain/records/kinds';
+
+import { NO_SEAL } from '../records/seal-text';
+
+// Conditions on a record `r`, which work out its movements again from its lines.
+
+function byKind(rule: 'type' | 'sign'): string {
+  const cases = Object.entries(KINDS).flatMap(([kind, { moves }]) =>
+    moves ? [`WHEN '${kind}' THEN ${rule === 'type' ? `'${moves.type}'` : moves.sign}`] : [],
+  );
+  return `CASE r.kind ${cases.join(' ')} END`;
+}
+
+export function kindIs(column: string, trait: Parameters<typeof kindsWith>[0]): string {
+  return `${column} IN ('${kindsWith(trait).join("', '")}')`;
+}
+
+export const isUndone = (id: string): string =>
+  `EXISTS (SELECT 1 FROM records WHERE parent_id = ${id} AND kind = 'undo')`;
+
+/** What line `l` of a returnable pass comes to after its returns and write-offs. */
+export const UNSETTLED = `(l.quantity - (
+  SELECT total(sl.quantity) FROM records s CROSS JOIN lines sl
+  WHERE s.parent_id = l.record_id AND sl.record_id = s.id AND sl.settles = l.position AND NOT ${isUndone('s.id')}))`;
+
+/** Its first day is the date that was typed on it, and its goods count on the day on which it was recorded. */
+export const IS_OLDER_RETURN = `(r.kind = 'return' AND r.seal_version = ${NO_SEAL})`;
+
+/** Nearly every record has one movement for each line, in the same order, and that is quick to see. */
+const FOLLOWS_LINES = `r.line_count > 0 AND r.to_store_id IS NULL AND r.line_count = (
+  SELECT count(*)
+  FROM (SELECT min(id) - 1 AS before, count(*) AS posted, ${byKind('type')} AS type, ${byKind('sign')} AS sign
+    FROM movements WHERE record_id = r.id) own
+  CROSS JOIN lines l CROSS JOIN movements m ON m.id = own.before + l.position
+  WHERE own.posted = r.line_count AND l.record_id = r.id AND +m.record_id = r.id AND +m.item_id = l.item_id
+    AND m.delta = own.sign * l.quantity AND m.type = own.type AND +m.day = r.first_day AND l.book IS NULL)`;
+
+/** What the record calls for, less what it posted, leaves something. A change of date must come to nothing. */
+const SUMS_DIFFER = `EXISTS (
+  SELECT 1 FROM (
+    SELECT item_id, iif(book IS NULL AND ${kindIs('r.kind', 'figures')}, 'opening', ${byKind('type')}) AS type,
+      'entry' AS effect, coalesce(quantity - book, ${byKind('sign')} * quantity) AS delta
+    FROM lines WHERE record_id = r.id AND item_id IS NOT NULL AND used_up IS NOT 1
+    UNION ALL
+    SELECT l.item_id, 'issue', 'undo', ${UNSETTLED} FROM records loan CROSS JOIN lines l
+    WHERE r.kind = 'undo' AND loan.id = r.parent_id AND loan.due_on IS NOT NULL AND l.record_id = loan.id
+      AND l.item_id IS NOT NULL
+    UNION ALL
+    SELECT m.item_id, m.type, 'undo', -m.delta FROM records undone CROSS JOIN movements m
+    WHERE r.kind = 'undo' AND undone.id = r.parent_id AND undone.due_on IS NULL AND +m.record_id < r.id AND m.id IN (
+      SELECT id FROM movements WHERE record_id = undone.id AND +source_id = undone.id
+      UNION ALL SELECT id FROM movements WHERE source_id = undone.id AND source_id <> record_id)
+    UNION ALL
+    SELECT item_id, type, effect, -delta FROM movements m WHERE record_id = r.id
+      AND NOT (effect = 'takeUp' AND redated IS NULL AND EXISTS (
+        SELECT 1 FROM lines INDEXED BY lines_item WHERE item_id = m.item_id AND record_id = m.source_id AND book IS NOT NULL)))
+  GROUP BY item_id, type, effect HAVING total(delta) <> 0)`;
+
+const ON_ANOTHER_DAY = `NOT ${IS_OLDER_RETURN} AND EXISTS (
+  SELECT 1 FROM movements WHERE record_id = r.id AND effect <> 'takeUp' AND redated IS NULL AND day <> r.first_day)`;
+
+export const MOVEMENTS_DIFFER = `iif(${FOLLOWS_LINES}, 0, ${SUMS_DIFFER} OR ${ON_ANOTHER_DAY})`;
