@@ -1,9 +1,11 @@
 import { getRecord } from '@/data/records/records';
 import { addItems } from '@/data/items/new-items';
-import { cancelPass, issuePass } from '@/data/records/passes';
+import { issuePass } from '@/data/records/passes';
+import { undoRecord } from '@/data/records/undo';
 import { nextNumber } from '@/data/records/series';
-import { receiveStock } from '@/data/items/stock';
+import { enterImportedStock, receiveStock } from '@/data/items/stock';
 import type { Books } from '@/data/books/books';
+import { ok } from '@/domain/problem';
 
 import { disk } from '../fakes/disk';
 import { statements } from '../fakes/statements';
@@ -22,7 +24,13 @@ async function manyItems(count: number) {
   const unit = { code: 'pcs', wholeOnly: true };
   const blank = { barcode: '', category: '', unit, opening: 50_000, threshold: 0, notes: '' };
   const items = Array.from({ length: count }, (_, n) => ({ ...blank, name: `Item ${n}`, sku: `S${n}` }));
-  return must(await books.write(addItems, items));
+  return must(
+    await books.write(async (tx) => {
+      const { ids, openings } = await addItems(tx, items);
+      must(await enterImportedStock(tx, { openings, figures: [], reason: '' }));
+      return ok(ids);
+    }, undefined),
+  );
 }
 
 test('0.3 kg less 0.1 and 0.2 is exactly nothing', async () => {
@@ -88,6 +96,7 @@ test('a pass has from 1 to 200 lines, and costs the same statements at either en
     await issue(books, amounts.slice(0, lines));
     return statements.count;
   };
+  await cost(1);
   const one = await cost(1);
   expect(one).toBeGreaterThan(0);
   expect(await cost(200)).toBe(one);
@@ -107,16 +116,16 @@ test('two drafts preview one number; pressing the first Issue twice issues it on
 test('cancelling twice restores once', async () => {
   const bolt = await addItem(books, { sku: 'BLT', opening: '40' });
   const { id } = await issue(books, [[bolt, 4]]);
-  expect(await books.write(cancelPass, { id, reason: ' ' })).toMatchObject({
+  expect(await books.write(undoRecord, { id, reason: ' ' })).toMatchObject({
     problems: [{ field: 'reason' }],
   });
-  must(await books.write(cancelPass, { id, reason: 'Wrong truck' }));
-  expect(await books.write(cancelPass, { id, reason: 'Again' })).toMatchObject({
+  must(await books.write(undoRecord, { id, reason: 'Wrong truck' }));
+  expect(await books.write(undoRecord, { id, reason: 'Again' })).toMatchObject({
     problems: [{ code: 'alreadyCancelled' }],
   });
   expect(await stockOf(books, bolt)).toBe('40');
   expect(
-    await books.borrow((db) => db.query("SELECT count(*) FROM movements WHERE type = 'cancelReturn'")),
+    await books.borrow((db) => db.query("SELECT count(*) FROM movements WHERE effect = 'undo'")),
   ).toEqual([[1]]);
 });
 
@@ -127,7 +136,7 @@ test('the cap stops a receipt and never a cancellation', async () => {
     books.write(receiveStock, { itemId: sand, quantity, reason: 'Delivery' });
   expect(await receive('6')).toMatchObject({ problems: [{ code: 'stockCap' }] });
   must(await receive('5'));
-  must(await books.write(cancelPass, { id, reason: 'Not sent' }));
+  must(await books.write(undoRecord, { id, reason: 'Not sent' }));
   expect(await stockOf(books, sand)).toBe('10000004');
 });
 
@@ -150,7 +159,7 @@ test('a refused reissue leaves the mistaken pass standing', async () => {
 test('a pass keeps the letterhead it was issued under', async () => {
   const { id } = await issue(books, [[await addItem(books, { sku: 'BLT', opening: '1' }), 1]]);
   await setUpBusiness(books, { name: 'New name' }, { nextNumber: '2' });
-  expect((await books.read(getRecord, id))!.letterhead.name).toBe('Northgate Stores');
+  expect((await books.read(getRecord, id))!.letterhead!.name).toBe('Northgate Stores');
 });
 
 test('a full disk refuses the pass, and it issues once there is room', async () => {
@@ -167,7 +176,7 @@ test('a full disk refuses the pass, and it issues once there is room', async () 
 test('a failure never quotes what was being written', async () => {
   const bolt = await addItem(books, { sku: 'BLT', opening: '1' });
   await books.borrow((db) =>
-    db.exec("CREATE TRIGGER t BEFORE INSERT ON documents BEGIN SELECT RAISE(ABORT, 'stop'); END"),
+    db.exec("CREATE TRIGGER t BEFORE INSERT ON records BEGIN SELECT RAISE(ABORT, 'stop'); END"),
   );
   const error = await books
     .write(issuePass, passValues([[bolt, 1]], { partyName: 'Secret' }))
@@ -177,13 +186,14 @@ test('a failure never quotes what was being written', async () => {
 });
 
 test.each([
-  "UPDATE documents SET party_name = 'x'",
-  "UPDATE documents SET status = 'issued', cancelled_at = NULL, cancel_reason = NULL WHERE id = 2",
-  "UPDATE documents SET cancel_reason = 'x' WHERE id = 2",
-  'DELETE FROM documents',
+  "UPDATE records SET party_name = 'x'",
+  "UPDATE records SET day = '2020-01-01'",
+  "UPDATE records SET seal = 'x'",
+  "INSERT INTO movements (record_id, source_id, item_id, day, type, effect, delta, balance) VALUES (1, 1, 2, '', '', '', 1, 50001)",
+  'DELETE FROM records',
   'UPDATE lines SET quantity = 1',
   'DELETE FROM lines',
-  "INSERT INTO lines VALUES (1, 2, 2, 'n', 's', 'pcs', 1000, NULL, '')",
+  "INSERT INTO lines (record_id, position, name, sku, unit, quantity, remark) VALUES (2, 2, 'n', 's', 'pcs', 1000, '')",
   'UPDATE movements SET delta = 1',
   'DELETE FROM movements',
   'UPDATE items SET quantity = 1000',
@@ -194,7 +204,7 @@ test.each([
 ])('the schema refuses: %s', async (statement) => {
   const [bolt] = (await manyItems(2)) as [number];
   await issue(books, [[bolt, 4]]);
-  must(await books.write(cancelPass, { id: (await issue(books, [[bolt, 4]])).id, reason: 'Mistake' }));
+  must(await books.write(undoRecord, { id: (await issue(books, [[bolt, 4]])).id, reason: 'Mistake' }));
   await expect(books.borrow((db) => db.exec(statement))).rejects.toThrow(
     /cannot be|only movements|constraint failed/,
   );

@@ -10,7 +10,7 @@ import {
 } from '@/data/counts/counts';
 import { getRecord } from '@/data/records/records';
 import { listRecordLines } from '@/data/records/history';
-import { readCountSheet } from '@/printouts/count-sheet';
+import { readCountSheet } from '@/common/printing/count-sheet';
 
 import { addItem, issue, must, stockOf } from '../support/books';
 import { openNodeBooks } from '../support/node-store';

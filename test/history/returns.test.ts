@@ -1,5 +1,5 @@
 import { getRecord } from '@/data/records/records';
-import { cancelPass } from '@/data/records/passes';
+import { undoRecord } from '@/data/records/undo';
 import {
   countOverdue,
   listSettlements,
@@ -8,7 +8,8 @@ import {
   recordReturn,
   writeOff,
 } from '@/data/records/returns';
-import { listMovements, receiveStock } from '@/data/items/stock';
+import { receiveStock } from '@/data/items/stock';
+import { listMovements } from '@/data/reports/item-ledger';
 
 import { issue, must, stockOf, type Amounts } from '../support/books';
 import { openNodeBooks } from '../support/node-store';
@@ -37,7 +38,10 @@ async function lend() {
   const out = async () =>
     (await books.read(outstandingOnPass, pass.id)).map(({ sku, quantity }) => [sku, quantity]);
   const movements = async (itemId: number) =>
-    (await books.read(listMovements, { itemId })).rows.map(({ type, delta }) => [type, delta]);
+    (await books.read(listMovements, { itemId })).rows.map(({ type, effect, delta }) => [
+      effect === 'entry' ? type : effect,
+      delta,
+    ]);
   return { books, ...yard, pass, giveBack, out, movements };
 }
 
@@ -55,9 +59,9 @@ test('5 out, 3 back, then 3 more: the last is refused, 2 are outstanding, and ca
     ['CEM-1', 2500],
   ]);
 
-  must(await books.write(cancelPass, { id: pass.id, reason: 'Mistake' }));
+  must(await books.write(undoRecord, { id: pass.id, reason: 'Mistake' }));
   expect(await movements(drill)).toEqual([
-    ['cancelReturn', 2000],
+    ['undo', 2000],
     ['return', 3000],
     ['issue', -5000],
     ['opening', 10_000],
@@ -70,10 +74,10 @@ test('40 in stock, 4 issued and cancelled twice leaves 40 and one movement back'
   const { books, ladder, movements } = await lend();
   must(await books.write(receiveStock, { itemId: ladder, quantity: '20', reason: 'Bought' }));
   const { id } = await issue(books, [[ladder, 4]]);
-  const cancel = () => books.write(cancelPass, { id, reason: 'Truck left' });
+  const cancel = () => books.write(undoRecord, { id, reason: 'Truck left' });
   expect((await Promise.all([cancel(), cancel()])).map(codes)).toEqual([[], ['alreadyCancelled']]);
   expect(await stockOf(books, ladder)).toBe('40');
-  expect((await movements(ladder)).filter(([type]) => type === 'cancelReturn')).toHaveLength(1);
+  expect((await movements(ladder)).filter(([type]) => type === 'undo')).toHaveLength(1);
 });
 
 test('a return is a numbered record under the pass and its party, and happens once', async () => {
@@ -94,7 +98,7 @@ test('a return is a numbered record under the pass and its party, and happens on
     number: 'RET-00001',
     parent: pass,
     partyName: 'Workshop',
-    datedOn: '2027-03-11',
+    day: '2027-03-11',
     remarks: 'Clean',
     lines: [{ sku: 'CEM-1', quantity: 300 }],
   });
@@ -105,7 +109,7 @@ test('bad returns are refused and change nothing', async () => {
   const { books, drill, ladder, cement, giveBack } = await lend();
   const before = await allRows(books);
   expect(codes(await giveBack([[drill, 1]], '2027-03-09'))).toEqual(['returnBeforeIssue']);
-  expect(codes(await giveBack([[drill, 1]], '2027-03-16'))).toEqual(['returnInFuture']);
+  expect(codes(await giveBack([[drill, 1]], '2027-03-16'))).toEqual(['dayInFuture']);
   expect(codes(await giveBack([[drill, 1]], '2027-02-30'))).toEqual(['notADate']);
   expect(
     codes(

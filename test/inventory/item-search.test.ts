@@ -10,7 +10,7 @@ import {
   type ItemQuery,
 } from '@/data/items/item-search';
 import { archiveItem } from '@/data/items/items';
-import { listMovements } from '@/data/items/stock';
+import { listMovements } from '@/data/reports/item-ledger';
 import { Books } from '@/data/books/books';
 import { quantityText } from '@/domain/quantity';
 import { stockMarker } from '@/domain/items/stock';

@@ -1,8 +1,10 @@
 import { findItemByCode, listArchivedItems, listItems, lowCount } from '@/data/items/item-search';
 import { archiveItem, bringBackItem, deleteItem, getItem, updateItem } from '@/data/items/items';
 import { createItem } from '@/data/items/new-items';
-import { cancelPass, issuePass } from '@/data/records/passes';
-import { listMovements, receiveStock } from '@/data/items/stock';
+import { issuePass } from '@/data/records/passes';
+import { undoRecord } from '@/data/records/undo';
+import { receiveStock } from '@/data/items/stock';
+import { listMovements } from '@/data/reports/item-ledger';
 import { EMPTY_ITEM, type ItemValues } from '@/domain/items/item';
 import { itemFromCode } from '@/domain/items/item-edit';
 
@@ -100,19 +102,19 @@ describe('editing', () => {
 });
 
 describe('deleting and archiving', () => {
-  test('an item on no document goes with its movements, and its id is not used again', async () => {
+  test('an item on no numbered record can be deleted, and its id is not used again', async () => {
     const id = await addItem(books, { sku: 'W1', opening: '3' });
     must(await books.write(receiveStock, { itemId: id, quantity: '1', reason: '' }));
-    must(await books.write(deleteItem, id));
-    expect(await connection.query('SELECT * FROM movements')).toEqual([]);
-    expect(await refusal(deleteItem, id)).toEqual(['itemMissing']);
+    must(await books.write(deleteItem, { id, reason: 'Scrapped' }));
+    expect(await connection.query('SELECT delta FROM movements')).toEqual([[3000], [1000], [-4000]]);
+    expect(await refusal(deleteItem, { id, reason: 'Scrapped' })).toEqual(['itemMissing']);
     expect(await addItem(books, { sku: 'W1' })).toBeGreaterThan(id);
   });
 
   test('an item on a pass stays, even once the pass is cancelled', async () => {
     const id = await addItem(books, { sku: 'W1', opening: '3' });
-    must(await books.write(cancelPass, { id: (await issue(books, [[id, 1]])).id, reason: 'Mistake' }));
-    expect(await refusal(deleteItem, id)).toEqual(['itemOnDocument']);
+    must(await books.write(undoRecord, { id: (await issue(books, [[id, 1]])).id, reason: 'Mistake' }));
+    expect(await refusal(deleteItem, { id, reason: 'Scrapped' })).toEqual(['itemOnDocument']);
   });
 
   test('an item on a draft or in an open count stays', async () => {
@@ -122,9 +124,9 @@ describe('deleting and archiving', () => {
       INSERT INTO drafts (token, kind, content, updated_at) VALUES ('t', 'pass', '{}', 0);
       INSERT INTO draft_items (token, item_id) VALUES ('t', ${drafted});
       INSERT INTO counts (id, hide_book, started_at) VALUES (1, 0, 0);
-      INSERT INTO count_entries (count_id, item_id, counted, book, counted_at) VALUES (1, ${id}, 1500, 0, 0);`);
-    expect(await refusal(deleteItem, drafted)).toEqual(['itemOnDraft']);
-    expect(await refusal(deleteItem, id)).toEqual(['itemBeingCounted']);
+      INSERT INTO count_entries (count_id, item_id, counted, book, counted_on, as_of) VALUES (1, ${id}, 1500, 0, '', 0);`);
+    expect(await refusal(deleteItem, { id: drafted, reason: 'Scrapped' })).toEqual(['itemOnDraft']);
+    expect(await refusal(deleteItem, { id, reason: 'Scrapped' })).toEqual(['itemBeingCounted']);
     expect(await refusal(updateItem, { id, values: values({}) })).toEqual(['unit:unitBeingCounted']);
   });
 

@@ -26,7 +26,7 @@ test('a category goes only once no item, archived or not, and no count uses it',
   const { id, items } = (await books.read(listCategories, {})).rows[0]!;
   expect(items).toBe(1);
   expect(await refusal(deleteCategory, id)).toEqual(['categoryInUse']);
-  must(await books.write(deleteItem, itemId));
+  must(await books.write(deleteItem, { id: itemId, reason: 'Scrapped' }));
   await connection.exec(`INSERT INTO counts (category_id, hide_book, started_at) VALUES (${id}, 0, 0)`);
   expect(await refusal(deleteCategory, id)).toEqual(['categoryInUse']);
   await connection.exec('DELETE FROM counts');
@@ -49,7 +49,7 @@ test('a custom unit is added, edited, and deleted when unused; a built-in one is
   must(await books.write(updateUnit, { id, code: 'bag', wholeOnly: true }));
   expect(await books.read(getItem, itemId)).toMatchObject({ unit: { code: 'bag', wholeOnly: true } });
   expect(await refusal(deleteUnit, id)).toEqual(['unitInUse']);
-  must(await books.write(deleteItem, itemId));
+  must(await books.write(deleteItem, { id: itemId, reason: 'Scrapped' }));
   must(await books.write(deleteUnit, id));
   expect(await books.read(findUnit, 'bag')).toBeUndefined();
 });

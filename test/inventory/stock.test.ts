@@ -1,5 +1,6 @@
-import { cancelPass } from '@/data/records/passes';
-import { adjustStock, listMovements, receiveStock } from '@/data/items/stock';
+import { undoRecord } from '@/data/records/undo';
+import { adjustStock, receiveStock } from '@/data/items/stock';
+import { listMovements } from '@/data/reports/item-ledger';
 
 import { addItem, issue, must, stockOf } from '../support/books';
 import { openBooks } from './books';
@@ -57,12 +58,12 @@ test('the cap stops a receipt, but neither a cancellation nor a removal after it
   const pass = await issue(books, [[itemId, 5]]);
   expect(await refusal(receiveStock, { itemId, quantity: '6', reason: '' })).toEqual(['quantity:stockCap']);
   must(await books.write(receiveStock, { itemId, quantity: '5', reason: '' }));
-  must(await books.write(cancelPass, { id: pass.id, reason: 'Mistake' }));
+  must(await books.write(undoRecord, { id: pass.id, reason: 'Mistake' }));
   must(await books.write(adjustStock, { itemId, mode: 'remove', quantity: '1', reason: 'Lost' }));
   expect(await stockOf(books, itemId)).toBe('10000003');
 });
 
-test('the log follows the order of entry when the clock runs backwards, and names each document', async () => {
+test('the log follows the order of entry when the clock runs backwards, and names each record', async () => {
   let clock = Date.UTC(2026, 5, 1);
   const { books } = await openBooks({ now: () => (clock -= 60_000) });
   const itemId = await addItem(books, { sku: 'A', opening: '10' });
@@ -73,12 +74,14 @@ test('the log follows the order of entry when the clock runs backwards, and name
   const first = await books.read(listMovements, { itemId, size: 2 });
   const second = await books.read(listMovements, { itemId, size: 2, after: first.next! });
   expect([...first.rows, ...second.rows]).toMatchObject([
-    { type: 'receive', delta: 2000, balance: 8000, reason: 'Bill 17', record: null },
+    { type: 'receive', delta: 2000, balance: 8000, reason: 'Bill 17', number: '' },
     {
       type: 'issue',
       delta: -4000,
       balance: 6000,
-      record: { ...pass, kind: 'pass', partyName: 'Site office' },
+      recordId: pass.id,
+      number: pass.number,
+      partyName: 'Site office',
     },
     { type: 'opening', delta: 10_000, balance: 10_000 },
   ]);

@@ -1,22 +1,11 @@
 import { eq, sql } from 'drizzle-orm';
 
-import {
-  LABEL_CODES,
-  LABEL_STOCKS,
-  type LabelCode,
-  type LabelItem,
-  type LabelStockName,
-} from '@/domain/printing/label';
+import { LABEL_CODES, LABEL_STOCKS, type LabelFormat, type LabelItem } from '@/domain/printing/label';
 
 import { getPreference, type Preference } from './preferences';
 import type { Db } from '../books/books';
 import { jsonRows } from '../books/sets';
 import { items, lines } from '../schema';
-
-export interface LabelFormat {
-  stock: LabelStockName;
-  code: LabelCode;
-}
 
 export const LABEL_FORMAT: Preference<LabelFormat> = {
   key: 'labelFormat',
@@ -30,7 +19,7 @@ export interface LabelSource {
 
 const columns = { id: items.id, name: items.name, sku: items.sku, barcode: items.barcode };
 
-/** Items as they are now, not as a document recorded them: a label must hold a code that still finds its item. */
+/** Items as they are now, not as a record holds them: a label must hold a code that still finds its item. */
 function labelItems(db: Db, { itemIds = [], recordId }: LabelSource): Promise<LabelItem[]> {
   if (recordId === undefined) {
     return db

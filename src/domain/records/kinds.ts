@@ -8,6 +8,8 @@ export interface KindRules {
   listed: boolean;
   /** Goods cross the gate with it, so it has a vehicle, and its remarks are not a reason. */
   crossing: boolean;
+  /** It lets goods out of the gate, so it has a check code, copies, Repeat and Reissue. */
+  opensGate: boolean;
   /** How its lines move stock. A figure moves by its difference from the books, whatever the sign here. */
   moves: { type: MovementType; sign: 1 | -1 } | null;
   /** Its lines say what was on the shelf, so it takes up later changes to what came before. */
@@ -28,6 +30,7 @@ const NOTE = {
   numbered: false,
   listed: false,
   crossing: false,
+  opensGate: false,
   moves: null,
   figures: false,
   corrects: false,
@@ -41,7 +44,7 @@ const NUMBERED = { ...ENTRY, numbered: true, listed: true, signers: ['issuer'] }
 const CROSSING = { ...NUMBERED, crossing: true, signers: ['issuer', 'driver', 'receiver'] } as const;
 
 const RULES = {
-  pass: { ...CROSSING, moves: { type: 'issue', sign: -1 }, undo: 'cancel' },
+  pass: { ...CROSSING, opensGate: true, moves: { type: 'issue', sign: -1 }, undo: 'cancel' },
   inward: { ...CROSSING, moves: { type: 'inward', sign: 1 }, undo: 'cancel' },
   return: { ...NUMBERED, moves: { type: 'return', sign: 1 }, settles: true, signers: ['issuer', 'receiver'] },
   writeOff: { ...NUMBERED, settles: true },
