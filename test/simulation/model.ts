@@ -44,7 +44,10 @@ export function newModel() {
     today: '',
     items: new Map<number, Item>(),
     papers: [] as Paper[],
-    prefixes: { pass: 'GP', inward: 'GRN', return: 'RET', writeOff: 'WOFF', count: 'CNT' } as Record<string, string>,
+    prefixes: { pass: 'GP', inward: 'GRN', return: 'RET', writeOff: 'WOFF', count: 'CNT' } as Record<
+      string,
+      string
+    >,
     next: { GP: 1, GRN: 1, RET: 1, WOFF: 1, CNT: 1 } as Record<string, number>,
     highest: {} as Record<string, number>,
     lastCountId: 0,
@@ -118,11 +121,18 @@ function restating(model: Model, change: () => void) {
   }
 }
 
+function laterFigure(model: Model, shelf: Shelf, { day, beforeCount }: Late) {
+  const figure = figureAfterDay(shelf, day, beforeCount);
+  // A figure that is dated in the future may have to be corrected first.
+  model.mayRefuse ||= !!figure && figure.countedOn! > model.today;
+  return figure;
+}
+
 function moveGoods(model: Model, paper: Paper, sign: number, late?: Late) {
   const move = () => {
     for (const [id, amount] of paper.lines) {
       const shelf = shelfOf(model, id);
-      const figure = late && figureAfterDay(shelf, late.day, late.beforeCount);
+      const figure = late && laterFigure(model, shelf, late);
       paper.did.set(id, { on: paper, change: sign * amount });
       putBefore(shelf, figure, paper.did.get(id)!);
       need(figure || sign < 0 || paper.kind === 'return' || closingOf(shelf) <= CAP, 'the cap on stock');
@@ -141,9 +151,15 @@ export function addItem(model: Model, whole: boolean, opening: number) {
 
 export function deleteItem(model: Model, id: number) {
   const item = needFits(model, id, 0);
-  need(!model.count?.has(id) && !model.papers.some((paper) => paper.number && paper.lines.has(id)), 'on no record');
+  need(
+    !model.count?.has(id) && !model.papers.some((paper) => paper.number && paper.lines.has(id)),
+    'on no record',
+  );
   const changes = changesOf(item.shelf);
-  need(item.shelf.every(({ on }, at) => on.day <= model.today || !changes[at]), 'a future date is corrected first');
+  need(
+    item.shelf.every(({ on }, at) => on.day <= model.today || !changes[at]),
+    'a future date is corrected first',
+  );
   model.mayRefuse = model.papers.some((paper) => paper.day > model.today && paper.did.has(id));
   const paper = file(model, 'deletion', { lines: new Map([[id, 0]]) });
   item.shelf.push({ on: paper, change: -closingOf(item.shelf) });
@@ -171,7 +187,12 @@ export function setStock(model: Model, kind: 'setTo' | 'import', amounts: Amount
 
 export function issue(model: Model, amounts: Amounts, dueOn: string | null, late?: Late) {
   const lines = usable(model, amounts);
-  moveGoods(model, file(model, 'pass', dueOn === null ? { lines } : { lines, dueOn, out: new Map(lines) }), -1, late);
+  moveGoods(
+    model,
+    file(model, 'pass', dueOn === null ? { lines } : { lines, dueOn, out: new Map(lines) }),
+    -1,
+    late,
+  );
 }
 
 export function inward(model: Model, amounts: Amounts, late?: Late) {
@@ -185,7 +206,13 @@ function openLoan(model: Model, id: number) {
   return pass;
 }
 
-export function settle(model: Model, kind: string, passId: number, [id, amount]: Amounts[number], late?: Late) {
+export function settle(
+  model: Model,
+  kind: string,
+  passId: number,
+  [id, amount]: Amounts[number],
+  late?: Late,
+) {
   const parent = openLoan(model, passId);
   const left = (parent.out!.get(id) ?? 0) - amount;
   needFits(model, id, amount);
@@ -219,7 +246,10 @@ export function undo(model: Model, id: number, goodsMove: boolean | undefined) {
   const parent = model.papers[id - 1];
   need(parent && !parent.undone && ![...FINAL, 'undo'].includes(parent.kind), 'undone once');
   need(!parent.parent?.undone, 'the settlements of a cancelled pass are final');
-  need([parent, ...followersOf(model, parent)].every(({ day }) => day <= model.today), 'a future date first');
+  need(
+    [parent, ...followersOf(model, parent)].every(({ day }) => day <= model.today),
+    'a future date first',
+  );
   const paper = file(model, 'undo', { parent });
   parent.undone = true;
 
@@ -261,7 +291,10 @@ export function correctDate(model: Model, id: number, { day, beforeCount }: Late
   for (const itemId of (paper.parent ?? paper).lines.keys()) needFits(model, itemId, 0);
   need(day !== paper.day && day <= model.today, 'another day, not in the future');
   need(day >= (paper.parent?.day ?? ''), 'not before what it settles or undoes');
-  need(followersOf(model, paper).every((follower) => day <= follower.day), 'not after what settles or undoes it');
+  need(
+    followersOf(model, paper).every((follower) => day <= follower.day),
+    'not after what settles or undoes it',
+  );
 
   const from = paper.day;
   restating(model, () => {
@@ -269,7 +302,7 @@ export function correctDate(model: Model, id: number, { day, beforeCount }: Late
     if (paper.undone || paper.kind === 'undo') return;
     for (const [itemId, happening] of paper.did) {
       const shelf = shelfOf(model, itemId);
-      const figure = figureAfterDay(shelf, day, beforeCount);
+      const figure = laterFigure(model, shelf, { day, beforeCount });
       if (isFigure(happening)) moveFigure(model, shelf, happening, [from, day]);
       else if (figure !== figureAfter(shelf, happening)) {
         takeOut(shelf, happening);

@@ -43,7 +43,9 @@ export function figureAfter(shelf: Shelf, happening: Happening) {
 
 /** The first figure that goods which moved on this day came before. */
 export function figureAfterDay(shelf: Shelf, day: string, beforeCount: boolean) {
-  return shelf.find((each) => isFigure(each) && (beforeCount ? each.countedOn! >= day : each.countedOn! > day));
+  return shelf.find(
+    (each) => isFigure(each) && (beforeCount ? each.countedOn! >= day : each.countedOn! > day),
+  );
 }
 
 export function putBefore(shelf: Shelf, figure: Happening | undefined, happening: Happening) {

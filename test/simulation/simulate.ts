@@ -16,7 +16,8 @@ const DAY = 86_400_000;
 /** Adds up the last value of the rows that agree in the others, and leaves out what comes to nothing. */
 function totals(rows: unknown[][]) {
   const sums = new Map<string, number>();
-  for (const row of rows) sums.set(String(row.slice(0, -1)), (sums.get(String(row.slice(0, -1))) ?? 0) + Number(row.at(-1)));
+  for (const row of rows)
+    sums.set(String(row.slice(0, -1)), (sums.get(String(row.slice(0, -1))) ?? 0) + Number(row.at(-1)));
   return [...sums].filter(([, sum]) => sum !== 0);
 }
 
@@ -25,10 +26,17 @@ function questions(model: Model): [string, unknown[][]][] {
   const { papers } = model;
   const items = [...model.items];
   return [
-    ['SELECT id, quantity, deleted FROM items', items.map(([id, item]) => [id, stockOf(model, id), +item.deleted])],
+    [
+      'SELECT id, quantity, deleted FROM items',
+      items.map(([id, item]) => [id, stockOf(model, id), +item.deleted]),
+    ],
     [
       'SELECT item_id, day, sum(delta) FROM movements GROUP BY 1, 2 HAVING sum(delta)',
-      totals(items.flatMap(([id, { shelf }]) => changesOf(shelf).map((change, at) => [id, shelf[at]!.on.day, change]))),
+      totals(
+        items.flatMap(([id, { shelf }]) =>
+          changesOf(shelf).map((change, at) => [id, shelf[at]!.on.day, change]),
+        ),
+      ),
     ],
     [
       `SELECT item_id, day, sum(delta) FROM movements WHERE type = 'issue' GROUP BY 1, 2 HAVING sum(delta)`,
@@ -63,8 +71,12 @@ async function compare(connection: Connection, model: Model) {
     if (entry) entry.again ??= again === 1;
   }
   for (const [sql, answer] of questions(model)) {
-    const [inApp, inModel] = [new Set((await connection.query(sql)).map(String)), new Set(answer.map(String))];
-    const only = (these: Set<string>, those: Set<string>) => [...these].filter((row) => !those.has(row)).join(' | ');
+    const [inApp, inModel] = [
+      new Set((await connection.query(sql)).map(String)),
+      new Set(answer.map(String)),
+    ];
+    const only = (these: Set<string>, those: Set<string>) =>
+      [...these].filter((row) => !those.has(row)).join(' | ');
     const [extra, missing] = [only(inApp, inModel), only(inModel, inApp)];
     assert.ok(!extra && !missing, `${sql}\nOnly in the app: ${extra}\nOnly in the model: ${missing}`);
   }
@@ -92,7 +104,9 @@ export async function simulate(seed: number, steps: number) {
       model.today = dayOf(rightTime + clockError);
 
       const { name, input, onApp, onModel } = randomStep(model, random);
-      story.push(`#${model.papers.length + 1} ${model.today} ${name} ${JSON.stringify(input, withoutBlanks)}`);
+      story.push(
+        `#${model.papers.length + 1} ${model.today} ${name} ${JSON.stringify(input, withoutBlanks)}`,
+      );
       failsAt = random.below(8) === 0 ? 1 + random.below(16) : 0;
       const result = await onApp(books).catch((error) => (error === injected ? null : Promise.reject(error)));
       failsAt = 0;
@@ -115,5 +129,9 @@ export async function simulate(seed: number, steps: number) {
 }
 
 function withoutBlanks(key: string, value: unknown) {
-  return ['reason', 'remark', 'note', 'path'].includes(key) ? undefined : key === 'header' ? (value as { dueOn: unknown }).dueOn : value;
+  return ['reason', 'remark', 'note', 'path'].includes(key)
+    ? undefined
+    : key === 'header'
+      ? (value as { dueOn: unknown }).dueOn
+      : value;
 }

@@ -5,12 +5,13 @@ import { connectTo, DATABASE_NAME } from '@/platform/books/database';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { disk } from '../fakes/disk';
 import { closeAllDatabases } from '../fakes/native-sqlite';
+import { sha256 } from './sha256';
 
-/** A store on the app's own database file, through expo-sqlite: for seeding before `launch`, and for checks after. */
+/** Books on the app's own database file, through expo-sqlite: for seeding before `launch`, and for checks after. */
 export async function openDeviceBooks(now = Date.now) {
   const connection = connectTo(await openDatabaseAsync(DATABASE_NAME));
   await migrate(connection, MIGRATIONS, { sha256, now });
-  return new Books(connection, { now, decimalMark: () => '.' });
+  return new Books(connection, { now, decimalMark: () => '.', sha256 });
 }
 
 /** A device on which the app has just been installed. */
