@@ -1,4 +1,5 @@
-import type { Command } from '@/data/books/books';
+import { auditBooks } from '@/data/audit/audit';
+import type { Books, Command } from '@/data/books/books';
 import { enterCount, postCount, startCount } from '@/data/counts/counts';
 import { adjustStock, receiveStock } from '@/data/items/stock';
 import { issuePass } from '@/data/records/passes';
@@ -14,12 +15,18 @@ import { addItem, issue, must, passValues, stockOf } from '../support/books';
 
 type Link = { id: number };
 
+const opened: Books[] = [];
+afterEach(async () => {
+  for (const books of opened.splice(0)) expect(await books.read(auditBooks)).toEqual([]);
+});
+
 /** Books with one item, Wire, and a clock that the test moves. Quantities are plain numbers of kilograms. */
 export async function scene(opening: number, firstDay = '2027-01-01') {
   const clock = { now: 0 };
   const on = (day: string) => void (clock.now = dayStart(day).getTime() + 10 * 3_600_000);
   on(firstDay);
   const { books, connection, refusal } = await openBooks({ now: () => clock.now });
+  opened.push(books);
   const itemId = await addItem(books, { sku: 'W', name: 'Wire', unit: 'kg', opening: `${opening}` });
   const run = async <Input, T>(command: Command<Input, T>, input: Input) =>
     must(await books.write(command, input));
