@@ -1,7 +1,7 @@
 import { and, eq } from 'drizzle-orm';
 
 import { ok, refuse, type Result } from '@/domain/problem';
-import type { RecordKind } from '@/domain/records/kinds';
+import { KINDS, type RecordKind } from '@/domain/records/kinds';
 import {
   checkSignature,
   isSignaturePath,
@@ -50,6 +50,7 @@ export interface NewSignature {
 export async function signRecord(tx: Tx, { kind, ...signature }: NewSignature): Promise<Result<void>> {
   const found = await findStanding(tx.db, signature.recordId, kind);
   if (!found.ok) return found;
+  if (!KINDS[kind].signers.includes(signature.role)) return refuse({ code: 'recordFinal' });
   const checked = checkSignature(signature.path);
   if (!checked.ok) return checked;
 
