@@ -5,30 +5,29 @@ import {
   eq,
   getTableColumns,
   gt,
-  gte,
   lt,
-  max,
-  min,
+  inArray,
   ne,
   or,
   sql,
   type SQL,
 } from 'drizzle-orm';
 
-import { periodBounds, type Day, type Period } from '@/domain/day';
+import { type Day, type Period } from '@/domain/day';
 import type { Quantity } from '@/domain/quantity';
-import type { RecordKind, Line } from '@/domain/records/record';
+import { KINDS, kindsWith, type RecordKind } from '@/domain/records/kinds';
+import type { BookRecord, Line } from '@/domain/records/record';
 import { searchWords } from '@/domain/text';
 
-import type { RecordRow } from './records';
-import { isOpen } from './returns';
+import { dueNow, isOpen, isOverdueOn, recordStatus } from './status';
 import type { Db } from '../books/books';
 import { PAGE_SIZE, pageOf, type Page, type PageArgs } from '../books/page';
-import { containsWords, inSet } from '../books/sets';
-import { records, items, lines, outstanding } from '../schema';
+import { containsWords, inSet, jsonRows } from '../books/sets';
+import { idSpan, inPeriod } from '../reports/reading';
+import { records, items, lines } from '../schema';
 
 export interface HistoryFilter {
-  /** Words of a number, party, vehicle or reference; or of an item on the document. */
+  /** Words of a number, party, vehicle or reference; or of an item on the record. */
   search?: string;
   period?: Period | null;
   kind?: RecordKind | null;
@@ -39,25 +38,32 @@ export interface HistoryFilter {
 }
 
 export interface HistoryRow extends Pick<
-  RecordRow,
+  BookRecord,
   | 'id'
   | 'kind'
   | 'number'
   | 'status'
-  | 'issuedAt'
+  | 'day'
+  | 'enteredAt'
   | 'utcOffset'
   | 'partyName'
   | 'partyCompany'
   | 'vehicleNo'
-  | 'lineCount'
+  | 'category'
+  | 'remarks'
   | 'purpose'
-  | 'dueOn'
+  | 'dueNow'
 > {
   open: boolean;
+  lineCount: number;
+  /** The first of its lines. */
+  goods: Pick<Line, 'name' | 'quantity' | 'unit'>[];
 }
 
-/** Up to this many items, their documents are gathered from the index. Past it, most documents hold one. */
+/** Up to this many items, their records are gathered from the index. Past it, most records hold one. */
 const FEW_ITEMS = 200;
+
+const NAMED_GOODS = 2;
 
 /** Digits alone mean a pass or a vehicle, and are part of too many sizes and barcodes: they must be a whole code. */
 function itemMatches(words: string[]): SQL | undefined {
@@ -77,17 +83,17 @@ async function holdsItem(db: Db, words: string[]): Promise<SQL | undefined> {
   if (found.length === 0) return undefined;
   if (found.length > FEW_ITEMS) {
     return sql`EXISTS (SELECT 1 FROM lines CROSS JOIN items ON items.id = lines.item_id
-      WHERE lines.document_id = documents.id AND ${matching})`;
+      WHERE lines.record_id = records.id AND ${matching})`;
   }
   const ids = found.map(({ id }) => id);
-  return sql`+documents.id IN (SELECT document_id FROM lines WHERE ${inSet(lines.itemId, ids)})`;
+  return sql`+records.id IN (SELECT record_id FROM lines WHERE ${inSet(lines.itemId, ids)})`;
 }
 
 /** A number typed without its zeros, such as GP-42. */
 function hasShortNumber([word = '', ...others]: string[]): SQL | undefined {
   const [, prefix, digits] = /^(.+-)(\d{1,9})$/.exec(word) ?? [];
   if (prefix === undefined || others.length > 0) return undefined;
-  return sql`(+documents.sequence = ${Number(digits)} AND instr(documents.search_key, ${prefix}) = 1)`;
+  return sql`(+records.sequence = ${Number(digits)} AND instr(records.search_key, ${prefix}) = 1)`;
 }
 
 async function matchesSearch(db: Db, search: string): Promise<SQL | undefined> {
@@ -100,50 +106,57 @@ async function matchesSearch(db: Db, search: string): Promise<SQL | undefined> {
   );
 }
 
-/**
- * The filter as a condition on `documents`, for rows entered before `before`, to be read in falling order of id.
- * The list follows the order of entry and not the clock, so a period becomes the span of ids that holds it.
- * A unary plus keeps SQLite from an index whose rows it would have to sort.
- */
-async function historyCondition(db: Db, filter: HistoryFilter, before?: number): Promise<SQL> {
-  const { search = '', period, kind, open, overdueOn } = filter;
-  const conditions: (SQL | undefined)[] = [];
-  let first = 0;
-  let last = before === undefined ? Number.MAX_SAFE_INTEGER : before - 1;
-  if (period) {
-    const { start, end } = periodBounds(period);
-    const [span] = await db
-      .select({ first: min(sql`+id`).mapWith(Number), last: max(sql`+id`).mapWith(Number) })
-      .from(records)
-      .where(and(gte(records.issuedAt, start), lt(records.issuedAt, end)));
-    first = span?.first ?? 0;
-    last = Math.min(last, span?.last ?? 0);
-    conditions.push(sql`+documents.issued_at >= ${start} AND +documents.issued_at < ${end}`);
-  }
-  if (open || overdueOn) conditions.push(isOpen);
-  if (overdueOn) conditions.push(lt(records.dueOn, overdueOn));
-  if (kind) conditions.push(eq(records.kind, kind));
-  return and(between(records.id, first, last), ...conditions, await matchesSearch(db, search)) as SQL;
+/** Merges the kinds' own indexes, so that a long run of receipts and adjustments is never walked through. */
+function amongLatest(kinds: readonly RecordKind[], where: SQL | undefined, size: number): SQL {
+  const ofEachKind = kinds.map((kind) => sql`SELECT id FROM records WHERE kind = ${kind} AND ${where}`);
+  return sql`${records.id} IN (${sql.join(ofEachKind, sql` UNION ALL `)} ORDER BY id DESC LIMIT ${size})`;
 }
 
-/** Documents of every kind, the last entered first. */
+/**
+ * The filter as a condition on `records`, to be read in falling order of id.
+ * The list follows the order of entry, so a period becomes the span of ids that holds it.
+ * A unary plus keeps SQLite from an index whose rows it would have to sort.
+ */
+async function historyCondition(db: Db, filter: HistoryFilter, before: number, size: number): Promise<SQL | undefined> {
+  const { search = '', period = null, kind, open, overdueOn } = filter;
+  const { first, last } = period ? await idSpan(db, records, period) : { first: 0, last: before };
+  const dated = and(between(records.id, first, Math.min(last, before - 1)), inPeriod(records, period));
+  const narrowed = and(open || overdueOn ? isOpen : undefined, overdueOn ? isOverdueOn(overdueOn) : undefined, await matchesSearch(db, search));
+  if (kind) return and(dated, eq(records.kind, kind), narrowed);
+  const listed = kindsWith('listed');
+  return narrowed ? and(dated, inArray(sql`+${records.kind}`, listed), narrowed) : amongLatest(listed, dated, size);
+}
+
+const goods = sql`(
+  SELECT json_group_array(json_object('name', name, 'quantity', quantity, 'unit', unit))
+  FROM lines WHERE record_id = records.id AND position <= ${NAMED_GOODS})`.mapWith((json: string): HistoryRow['goods'] => JSON.parse(json));
+
+/** The kinds that History lists, or any one kind, the last entered first. */
 export async function listHistory(
   db: Db,
-  { after, size = PAGE_SIZE, ...filter }: HistoryFilter & PageArgs<number>,
+  { after = Number.MAX_SAFE_INTEGER, size = PAGE_SIZE, ...filter }: HistoryFilter & PageArgs<number>,
 ): Promise<Page<HistoryRow, number>> {
-  const { id, kind, number, status, issuedAt, utcOffset } = records;
-  const { partyName, partyCompany, vehicleNo, lineCount, purpose, dueOn } = records;
-  const open = sql`EXISTS (SELECT 1 FROM outstanding WHERE document_id = documents.id)`.mapWith(Boolean);
+  const { id, kind, number, day, enteredAt, utcOffset, category, remarks } = records;
+  const { partyName, partyCompany, vehicleNo, lineCount, purpose } = records;
+  const open = sql`EXISTS (SELECT 1 FROM outstanding WHERE record_id = records.id)`.mapWith(Boolean);
   const rows = await db
     .select({
-      ...{ id, kind, number, status, issuedAt, utcOffset },
-      ...{ partyName, partyCompany, vehicleNo, lineCount, purpose, dueOn, open },
+      ...{ id, kind, number, status: recordStatus, day, enteredAt, utcOffset, category, remarks },
+      ...{ partyName, partyCompany, vehicleNo, lineCount, purpose, dueNow, open, goods },
     })
     .from(records)
-    .where(await historyCondition(db, filter, after))
+    .where(await historyCondition(db, filter, after, size))
     .orderBy(desc(id))
     .limit(size);
   return pageOf(rows, size, (row) => row.id);
+}
+
+/** The kinds that History can be narrowed to: those that can be undone, and of which the books have a record. */
+export async function kindsInUse(db: Db): Promise<RecordKind[]> {
+  const kinds = Object.entries(KINDS).flatMap(([kind, { undo }]) => (undo ? kind : []));
+  const used = await db.values<[RecordKind]>(sql`
+    SELECT value FROM ${jsonRows(kinds)} WHERE EXISTS (SELECT 1 FROM records WHERE kind = value)`);
+  return used.flat();
 }
 
 export interface RecordLine extends Line {
@@ -152,17 +165,18 @@ export interface RecordLine extends Line {
   out: Quantity | null;
 }
 
-/** A document's lines a page at a time, since a count may have one for every item. */
+/** A record's lines a page at a time, since a count may have one for every item. */
 export async function listRecordLines(
   db: Db,
   args: { recordId: number; differencesOnly?: boolean } & PageArgs<number>,
 ): Promise<Page<RecordLine, number>> {
   const { after = 0, size = PAGE_SIZE } = args;
   const { recordId, ...columns } = getTableColumns(lines);
+  const out = sql<Quantity | null>`(
+    SELECT sum(quantity) FROM outstanding WHERE record_id = lines.record_id AND position = lines.position)`;
   const rows = await db
-    .select({ ...columns, out: outstanding.quantity })
+    .select({ ...columns, out })
     .from(lines)
-    .leftJoin(outstanding, and(eq(outstanding.recordId, recordId), eq(outstanding.itemId, lines.itemId)))
     .where(
       and(
         eq(recordId, args.recordId),

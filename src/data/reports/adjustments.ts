@@ -1,27 +1,22 @@
-import { and, eq, inArray, lte, min, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, min, sql, type SQL } from 'drizzle-orm';
 
 import type { Quantity } from '@/domain/quantity';
 import { uniqueKey } from '@/domain/text';
 
-import { ledgerRows, type LedgerRow } from './item-ledger';
-import {
-  boundsOf,
-  inTimeSlices,
-  takeCut,
-  type Batches,
-  type Cut,
-  type Reader,
-  type ReportArgs,
-} from './reading';
+import { ledgerRows, source, type LedgerRow } from './item-ledger';
+import { inPeriodPages, type Batches, type Reader, type ReportArgs } from './reading';
 import { deliver, entry, gather, inBatches, inKeyOrder } from './stages';
 import type { Db } from '../books/books';
 import { inSet } from '../books/sets';
 import { items, movements, units } from '../schema';
 
+/** A movement, after the one that it is listed under: the difference that it corrects, or else itself. */
+type Listed = [under: number, movementId: number];
+
 export interface ReasonGroup {
   /** As first typed. Null stands for the differences that stock counts found. */
   reason: string | null;
-  movementIds: number[];
+  listed: Listed[];
   /** What was added and what was removed, for each unit. */
   byUnit: Map<string, { added: Quantity; removed: Quantity }>;
 }
@@ -35,40 +30,45 @@ interface ReasonSum {
   unit: string;
   added: Quantity;
   removed: Quantity;
-  /** A JSON list. */
-  ids: string;
+  /** As JSON. */
+  listed: string;
 }
 
 /** A row for each reason and unit, in the order in which they first came. */
-function sumsIn(db: Db, inSlice: SQL, cut: Cut): Promise<ReasonSum[]> {
-  const { id, type, delta } = movements;
-  const reason = sql<string | null>`iif(${type} = 'count', NULL, ${movements.reason})`;
+function sumsIn(db: Db, wanted: SQL | undefined): Promise<ReasonSum[]> {
+  const { id, type, delta, redated } = movements;
+  const reason = sql<string | null>`iif(${type} = 'count', NULL, ${source.remarks})`;
+  // Moving a removal off its day lowers what was removed that day. It adds nothing.
+  const adds = sql`(${delta} > 0) <> (${redated} IS 'off')`;
+  const difference = sql`iif(${movements.effect} = 'takeUp', (
+    SELECT found.id FROM movements AS found
+    WHERE found.record_id = movements.source_id AND found.item_id = movements.item_id), NULL)`;
   return db
     .select({
       reason,
       unit: units.code,
-      added: sql<number>`sum(max(${delta}, 0))`,
-      removed: sql<number>`sum(max(-${delta}, 0))`,
-      ids: sql<string>`json_group_array(${id})`,
+      added: sql<number>`sum(iif(${adds}, ${delta}, 0))`,
+      removed: sql<number>`sum(iif(${adds}, 0, -${delta}))`,
+      listed: sql<string>`json_group_array(json_array(coalesce(${difference}, ${id}), ${id}))`,
     })
     .from(movements)
+    .innerJoin(source, eq(source.id, movements.sourceId))
     .innerJoin(items, eq(items.id, movements.itemId))
     .innerJoin(units, eq(units.id, items.unitId))
-    .where(and(inSlice, inArray(type, ['adjust', 'count']), lte(sql`+${id}`, cut.movement)))
+    .where(and(wanted, inArray(type, ['adjust', 'count'])))
     .groupBy(reason, units.code)
     .orderBy(min(id));
 }
 
 /** Adjustments and count differences, with those of one reason together, whatever its case. */
-export async function* adjustmentsByReason(books: Reader, { period }: ReportArgs): Batches<AdjustmentRow> {
-  const cut = await books.read(takeCut);
+export async function* adjustmentsByReason(books: Reader, args: ReportArgs): Batches<AdjustmentRow> {
   const groups = new Map<string, ReasonGroup>();
   yield* gather(
-    inTimeSlices(books, movements.createdAt, boundsOf(period), (db, inSlice) => sumsIn(db, inSlice, cut)),
-    ({ reason, unit, added, removed, ids }) => {
+    inPeriodPages(books, movements, args, sumsIn),
+    ({ reason, unit, added, removed, listed }) => {
       const key = reason === null ? '' : `:${uniqueKey(reason)}`;
-      const group = entry(groups, key, { reason, movementIds: [], byUnit: new Map() });
-      for (const id of JSON.parse(ids) as number[]) group.movementIds.push(id);
+      const group = entry(groups, key, { reason, listed: [], byUnit: new Map() });
+      group.listed = group.listed.concat(JSON.parse(listed) as Listed[]);
       const sums = entry(group.byUnit, unit, { added: 0, removed: 0 });
       sums.added += added;
       sums.removed += removed;
@@ -76,7 +76,7 @@ export async function* adjustmentsByReason(books: Reader, { period }: ReportArgs
   );
 
   const inOrder = inKeyOrder(groups).flatMap((group) =>
-    group.movementIds.sort((a, b) => a - b).map((movementId) => ({ movementId, group })),
+    group.listed.sort((a, b) => a[0] - b[0] || a[1] - b[1]).map(([, movementId]) => ({ movementId, group })),
   );
   yield* deliver(
     inBatches(books, inOrder, async (db, some) => {

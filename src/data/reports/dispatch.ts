@@ -1,25 +1,13 @@
-import { and, count, eq, lte, not, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
-import { MAX_LINES } from '@/domain/limits';
 import type { Quantity } from '@/domain/quantity';
 
-import {
-  boundsOf,
-  cancelledAtCut,
-  inTimeSlices,
-  isPass,
-  takeCut,
-  type Batches,
-  type Reader,
-  type ReportArgs,
-} from './reading';
-import { SLICE_ROWS } from './sizes';
-import { deliver, entry, gather, inBatches, inKeyOrder } from './stages';
+import { placed, RECORDS_PER_BATCH, recordsByParty, type PartyRecords, type Placed, type ReportParty } from './by-party';
+import type { Batches, Reader, ReportArgs } from './reading';
+import { deliver, entry, inBatches } from './stages';
 import type { Db } from '../books/books';
 import { jsonRows } from '../books/sets';
-import { records, items, lines } from '../schema';
-
-const PASSES_PER_BATCH = Math.ceil(SLICE_ROWS / MAX_LINES);
+import { items, movements, units } from '../schema';
 
 export interface DispatchedItem {
   itemId: number;
@@ -30,71 +18,52 @@ export interface DispatchedItem {
   passes: number;
 }
 
-export interface DispatchRow {
-  partyKey: string;
-  partyName: string;
-  partyCompany: string;
+export interface DispatchRow extends ReportParty {
   passes: number;
   items: DispatchedItem[];
 }
 
-type Receiver = Omit<DispatchRow, 'items' | 'passes'> & { passIds: number[] };
 type ItemSum = DispatchedItem & { receiver: number };
 
-/** Each pass comes with its receiver's place in the report. */
-function sumLines(db: Db, passes: [passId: number, receiver: number][]): Promise<ItemSum[]> {
-  const receiver = sql<number>`pass.value ->> 1`;
+function sumIssues(db: Db, some: Placed[]): Promise<ItemSum[]> {
+  const { recordId, itemId, type, delta } = movements;
+  const receiver = sql<number>`placed.value ->> 1`;
   return db
     .select({
       receiver,
-      itemId: lines.itemId,
+      itemId,
       sku: items.sku,
       name: items.name,
-      unit: lines.unit,
-      quantity: sql<number>`sum(${lines.quantity})`,
-      passes: count(),
+      unit: units.code,
+      quantity: sql<number>`-sum(${delta})`,
+      passes: sql<number>`count(DISTINCT iif(${delta} < 0, ${recordId}, NULL)) - count(DISTINCT iif(${delta} > 0, ${recordId}, NULL))`,
     })
-    .from(sql`${jsonRows(passes)} AS pass`)
-    .crossJoin(lines)
+    .from(sql`${jsonRows(some)} AS placed`)
+    .crossJoin(movements)
     .crossJoin(items)
-    .where(and(eq(lines.recordId, sql`pass.value ->> 0`), eq(items.id, lines.itemId)))
-    .groupBy(receiver, lines.itemId)
+    .crossJoin(units)
+    .where(and(eq(recordId, sql`placed.value ->> 0`), eq(type, 'issue'), eq(items.id, itemId), eq(units.id, items.unitId)))
+    .groupBy(receiver, itemId)
     .orderBy(receiver);
 }
 
-function finish({ passIds, ...receiver }: Receiver, sums: Map<number, DispatchedItem>): DispatchRow {
-  const bySku = [...sums.values()].sort((a, b) => (a.sku < b.sku ? -1 : 1));
-  return { ...receiver, passes: passIds.length, items: bySku };
+/** Goods that were sent and cancelled within the period leave no row. */
+function finish({ recordIds, net, ...party }: PartyRecords, sums: Map<number, DispatchedItem>): DispatchRow[] {
+  const sent = [...sums.values()].filter(({ quantity }) => quantity !== 0);
+  return sent.length > 0 ? [{ ...party, passes: net, items: sent.sort((a, b) => (a.sku < b.sku ? -1 : 1)) }] : [];
 }
 
-/** What each receiver was sent on the period's passes, leaving out the cancelled ones. */
-export async function* dispatchByReceiver(books: Reader, { period }: ReportArgs): Batches<DispatchRow> {
-  const cut = await books.read(takeCut);
-  const byKey = new Map<string, Receiver>();
-  const { id, partyKey, partyName, partyCompany } = records;
-  yield* gather(
-    inTimeSlices(books, records.issuedAt, boundsOf(period), (db, inSlice) =>
-      db
-        .select({ partyKey, partyName, partyCompany, ids: sql<string>`json_group_array(${id})` })
-        .from(records)
-        .where(and(inSlice, isPass, lte(sql`+${id}`, cut.record), not(cancelledAtCut(cut))))
-        .groupBy(sql`+${partyKey}`),
-    ),
-    ({ ids, ...party }) => {
-      const receiver = entry(byKey, party.partyKey, { ...party, passIds: [] });
-      receiver.passIds = receiver.passIds.concat(JSON.parse(ids) as number[]);
-    },
-  );
+/** What each receiver was sent in the period, less what the period's cancellations took back. */
+export async function* dispatchByReceiver(books: Reader, args: ReportArgs): Batches<DispatchRow> {
+  const receivers = yield* recordsByParty(books, args, 'pass');
 
   // A receiver's passes may run over several batches, so its row waits until the next receiver begins.
-  const receivers = inKeyOrder(byKey);
   let open = { receiver: 0, sums: new Map<number, DispatchedItem>() };
-  const closed = (): DispatchRow[] =>
-    open.sums.size > 0 ? [finish(receivers[open.receiver] as Receiver, open.sums)] : [];
-  const passes = receivers.flatMap(({ passIds }, index) =>
-    passIds.map((passId): [number, number] => [passId, index]),
-  );
-  yield* deliver(inBatches(books, passes, sumLines, PASSES_PER_BATCH), (sums) => {
+  const closed = (): DispatchRow[] => {
+    const receiver = receivers[open.receiver];
+    return receiver ? finish(receiver, open.sums) : [];
+  };
+  yield* deliver(inBatches(books, placed(receivers), sumIssues, RECORDS_PER_BATCH), (sums) => {
     const rows: DispatchRow[] = [];
     for (const { receiver, ...more } of sums) {
       if (receiver !== open.receiver) {

@@ -1,98 +1,86 @@
-import { and, between, eq, lte, sql, type SQL } from 'drizzle-orm';
+import { and, asc, between, desc, eq, lt, sql, type SQL } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/sqlite-core';
 
-import type { MovementType } from '@/domain/items/stock';
 import type { Quantity } from '@/domain/quantity';
+import type { RecordKind } from '@/domain/records/kinds';
 
-import { quickRows } from './quick-rows';
-import {
-  boundsOf,
-  inTimeSlices,
-  takeCut,
-  within,
-  type Batches,
-  type Reader,
-  type ReportArgs,
-} from './reading';
+import { idSpan, inPeriod, type Batches, type Reader, type ReportArgs } from './reading';
 import { BATCH_ROWS, SLICE_ROWS } from './sizes';
 import type { Db } from '../books/books';
+import { PAGE_SIZE, pageOf, type Page, type PageArgs } from '../books/page';
+import { recordReason } from '../records/status';
 import { records, items, movements, units } from '../schema';
 
-export interface LedgerRow {
-  id: number;
-  at: number;
-  type: MovementType;
-  delta: Quantity;
-  balance: Quantity;
-  reason: string;
-  itemId: number;
+type MovementFacts = 'id' | 'day' | 'type' | 'effect' | 'redated' | 'delta' | 'balance' | 'itemId';
+
+/** What made a count correct its difference: a record that was entered late, undone or moved to another day. */
+export interface Cause {
+  kind: RecordKind;
+  number: string;
+  by: 'lateEntry' | 'undo' | 'dateChange';
+}
+
+export interface LedgerRow extends Pick<typeof movements.$inferSelect, MovementFacts> {
   sku: string;
   name: string;
   unit: string;
-  recordId: number | null;
-  number: string | null;
-  partyName: string | null;
-  partyCompany: string | null;
+  /** These three are of the entry that posted the movement, such as a cancellation. */
+  enteredAt: number;
+  utcOffset: number;
+  reason: string;
+  /** These four are of the record whose goods they are, such as the pass that was cancelled. */
+  recordId: number;
+  number: string;
+  partyName: string;
+  partyCompany: string;
+  cause: Cause | null;
 }
 
-const LEDGER_FIELDS = {
-  id: movements.id,
-  at: movements.createdAt,
-  type: movements.type,
-  delta: movements.delta,
-  balance: movements.balance,
-  reason: movements.reason,
-  itemId: movements.itemId,
-  sku: items.sku,
-  name: items.name,
-  unit: units.code,
-  recordId: movements.recordId,
-  number: records.number,
-  partyName: records.partyName,
-  partyCompany: records.partyCompany,
-};
+export const source = alias(records, 'source');
 
-/** Up to a batch of movements, in order of entry. */
-export function ledgerRows(db: Db, where: SQL | undefined): Promise<LedgerRow[]> {
-  const query = db
-    .select(LEDGER_FIELDS)
+const cause = sql`iif(movements.effect = 'takeUp', (
+  SELECT json_object('kind', cause.kind, 'number', cause.number, 'by', iif(cause.id = records.id, 'lateEntry', records.kind))
+  FROM records AS cause
+  WHERE cause.id = iif(records.kind IN ('undo', 'dateChange'), records.parent_id, records.id)), NULL)`.mapWith(
+  (json: string): Cause | null => JSON.parse(json),
+);
+
+export function ledgerRows(db: Db, where: SQL | undefined, order = asc, limit = BATCH_ROWS): Promise<LedgerRow[]> {
+  const { id, day, type, effect, redated, delta, balance, itemId } = movements;
+  const { number, partyName, partyCompany } = source;
+  return db
+    .select({
+      ...{ id, day, type, effect, redated, delta, balance, itemId },
+      ...{ sku: items.sku, name: items.name, unit: units.code },
+      ...{ enteredAt: records.enteredAt, utcOffset: records.utcOffset, reason: recordReason },
+      ...{ recordId: source.id, number, partyName, partyCompany, cause },
+    })
     .from(movements)
-    .leftJoin(records, eq(records.id, movements.recordId))
+    .crossJoin(source)
+    .crossJoin(records)
     .crossJoin(items)
     .crossJoin(units)
-    .where(and(where, eq(items.id, movements.itemId), eq(units.id, items.unitId)))
-    .orderBy(movements.id)
-    .limit(BATCH_ROWS);
-  return quickRows(LEDGER_FIELDS, query);
+    .where(and(where, eq(source.id, movements.sourceId), eq(records.id, movements.recordId), eq(items.id, itemId), eq(units.id, items.unitId)))
+    .orderBy(order(id))
+    .limit(limit);
 }
 
-/** The period's movements: all of them, one item's, or one party's. */
-export async function* itemLedger(
-  books: Reader,
-  { period, itemId, partyKey }: ReportArgs,
-): Batches<LedgerRow> {
-  const bounds = boundsOf(period);
-  const cut = await books.read(takeCut);
-  // After a clock was set back the period's movements are not one run of ids, but they lie between these two.
-  let [first, last] = [Infinity, 0];
-  const spans = inTimeSlices(books, movements.createdAt, bounds, (db, inSlice) =>
-    db
-      .select({
-        low: sql<number | null>`min(${movements.id})`,
-        high: sql<number | null>`max(${movements.id})`,
-      })
-      .from(movements)
-      .where(and(inSlice, lte(sql`+${movements.id}`, cut.movement))),
-  );
-  for await (const { rows } of spans) {
-    first = Math.min(first, rows[0]?.low ?? first);
-    last = Math.max(last, rows[0]?.high ?? last);
-    yield { rows: [], done: 0 };
-  }
+/** An item's log, latest entry first. */
+export async function listMovements(
+  db: Db,
+  { itemId, after, size = PAGE_SIZE }: { itemId: number } & PageArgs<number>,
+): Promise<Page<LedgerRow, number>> {
+  const wanted = and(eq(movements.itemId, itemId), after === undefined ? undefined : lt(movements.id, after));
+  return pageOf(await ledgerRows(db, wanted, desc, size), size, (row) => row.id);
+}
 
+/** The period's movements in order of entry: all of them, one item's, or one party's. */
+export async function* itemLedger(books: Reader, { period, itemId, partyId }: ReportArgs): Batches<LedgerRow> {
+  const { first, last } = await books.read((db) => idSpan(db, movements, period));
   const wanted = and(
-    within(sql`+${movements.createdAt}`, bounds),
+    inPeriod(movements, period),
     itemId === undefined ? undefined : eq(movements.itemId, itemId),
-    partyKey === undefined ? undefined : eq(sql`+${records.partyKey}`, partyKey),
+    partyId === undefined ? undefined : eq(sql`+${source.partyId}`, partyId),
   );
   for (let from = first; from <= last;) {
     // An item's movements have an index. Other filters look at every row, so each query gets a short stretch.

@@ -1,12 +1,13 @@
-import { and, gte, lt, sql, type SQL } from 'drizzle-orm';
+import { and, between, sql, type SQL } from 'drizzle-orm';
 
-import { periodBounds, type Period } from '@/domain/day';
+import type { Period } from '@/domain/day';
 
 import type { Db, Books } from '../books/books';
-import { records, movements } from '../schema';
+import type { records, movements } from '../schema';
 import { SLICE_ROWS } from './sizes';
 
-// A report is read in many short queries, so that an Issue never waits for it. A cut keeps it consistent.
+// A report is read in many short queries, so that an Issue never waits for it. It first notes the ids between which
+// its rows lie. Rows are only ever added, with higher ids, so what is entered meanwhile stays out of the report.
 
 export type Reader = Pick<Books, 'read'>;
 
@@ -16,7 +17,7 @@ export interface ReportArgs {
   now: number;
   /** These two narrow the ledger. */
   itemId?: number;
-  partyKey?: string;
+  partyId?: number;
 }
 
 /** The next rows, or none while figures are being added up, and how far the work has come, from 0 to 1. */
@@ -28,73 +29,62 @@ export interface Batch<Row> {
 export type Batches<Row> = AsyncGenerator<Batch<Row>, void>;
 export type ReportSource<Row> = (books: Reader, args: ReportArgs) => Batches<Row>;
 
-/** The newest ids when a report began. Ids only rise, so everything entered later lies above them. */
-export interface Cut {
-  item: number;
-  record: number;
-  movement: number;
+export const ALL_DAYS: Period = { from: '0000-01-01', to: '9999-12-31' };
+
+type Dated = typeof movements | typeof records;
+
+/** The plus keeps SQLite from the index on days, since these queries walk the rows in order of id. */
+export function inPeriod(table: Dated, period: Period | null): SQL | undefined {
+  return period ? between(sql`+${table.day}`, period.from, period.to) : undefined;
 }
 
-export async function takeCut(db: Db): Promise<Cut> {
-  const [item, record, movement] = await db.get<[number, number, number]>(sql`
-    SELECT (SELECT coalesce(max(id), 0) FROM items),
-           (SELECT coalesce(max(id), 0) FROM documents),
-           (SELECT coalesce(max(id), 0) FROM movements)`);
-  return { item, record, movement };
+/** Both ends are included. */
+export interface Span {
+  first: number;
+  last: number;
 }
 
-/** True of a row of `documents` that was already cancelled at the cut. */
-export function cancelledAtCut(cut: Cut): SQL {
-  return sql`(documents.status = 'cancelled' AND NOT EXISTS (
-    SELECT 1 FROM movements AS later WHERE later.document_id = documents.id AND later.id > ${cut.movement}))`;
+/**
+ * The lowest and highest id of the period's rows. After a late entry, rows of other days lie between them too.
+ * It steps from day to day through the index, so its cost does not grow with the number of rows.
+ */
+export async function idSpan(db: Db, table: Dated, period: Period | null): Promise<Span> {
+  const { from, to } = period ?? ALL_DAYS;
+  const [first, last] = await db.get<[number | null, number | null]>(sql`
+    WITH RECURSIVE days(one) AS (
+      SELECT min(day) FROM ${table} WHERE day >= ${from}
+      UNION ALL SELECT (SELECT min(day) FROM ${table} WHERE day > one) FROM days WHERE one < ${to})
+    SELECT min((SELECT min(id) FROM ${table} WHERE day = one)), max((SELECT max(id) FROM ${table} WHERE day = one))
+    FROM days WHERE one <= ${to}`);
+  return { first: first ?? 1, last: last ?? 0 };
 }
 
-/** The plus keeps SQLite from the index on kind, which nearly every document would match. */
-export const isPass = sql`+${records.kind} = 'pass'`;
-
-export interface Bounds {
-  start: number;
-  end: number;
+export async function newestId(db: Db, table: Dated): Promise<number> {
+  const [id] = await db.get<[number]>(sql`SELECT coalesce(max(id), 0) FROM ${table}`);
+  return id;
 }
 
-export const ALL_TIME: Bounds = { start: Number.MIN_SAFE_INTEGER, end: Number.MAX_SAFE_INTEGER };
-
-export function boundsOf(period: Period | null): Bounds {
-  return period ? periodBounds(period) : ALL_TIME;
-}
-
-type TimeColumn = typeof movements.createdAt | typeof records.issuedAt;
-
-export function within(column: TimeColumn | SQL, { start, end }: Bounds): SQL {
-  return and(gte(sql`${column}`, start), lt(sql`${column}`, end)) as SQL;
-}
-
-function instantAt(column: TimeColumn, bounds: Bounds, place: SQL): SQL {
-  return sql`(SELECT ${column} FROM ${column.table} WHERE ${within(column, bounds)} ORDER BY ${column} ${place})`;
-}
-
-/** The first and last instant within the bounds, and the one at which a second slice would begin. */
-function survey(db: Db, column: TimeColumn, bounds: Bounds): Promise<(number | null)[]> {
-  const places = [sql`LIMIT 1`, sql`DESC LIMIT 1`, sql`LIMIT 1 OFFSET ${SLICE_ROWS}`];
-  const instants = places.map((place) => instantAt(column, bounds, place));
-  return db.get(sql`SELECT ${sql.join(instants, sql`, `)}`);
-}
-
-/** Cuts a stretch of time into slices of about `SLICE_ROWS` rows, and runs the query on each in turn. */
-export async function* inTimeSlices<T>(
+/** Runs the query on each page of a span of ids in turn. */
+export async function* inPages<T>(
   books: Reader,
-  column: TimeColumn,
-  bounds: Bounds,
-  query: (db: Db, inSlice: SQL) => Promise<T[]>,
+  table: Dated,
+  { first, last }: Span,
+  query: (db: Db, onPage: SQL) => Promise<T[]>,
 ): Batches<T> {
-  let whole: Bounds | undefined;
-  for (let rest = bounds; rest.start < rest.end;) {
-    const [first = null, last = null, next = null] = await books.read((db) => survey(db, column, rest));
-    if (first === null || last === null) return;
-    whole ??= { start: first, end: last + 1 };
-    const slice = { start: first, end: next === null ? whole.end : Math.max(next, first + 1) };
-    const rows = await books.read((db) => query(db, within(column, slice)));
-    rest = { start: slice.end, end: whole.end };
-    yield { rows, done: (slice.end - whole.start) / (whole.end - whole.start) };
+  for (let from = first; from <= last; from += SLICE_ROWS) {
+    const to = Math.min(last, from + SLICE_ROWS - 1);
+    const rows = await books.read(query, between(table.id, from, to));
+    yield { rows, done: (to + 1 - first) / (last + 1 - first) };
   }
+}
+
+/** Runs the query on each page of the period's rows in turn. */
+export async function* inPeriodPages<T>(
+  books: Reader,
+  table: Dated,
+  { period }: ReportArgs,
+  query: (db: Db, wanted: SQL | undefined) => Promise<T[]>,
+): Batches<T> {
+  const span = await books.read((db) => idSpan(db, table, period));
+  yield* inPages(books, table, span, (db, onPage) => query(db, and(onPage, inPeriod(table, period))));
 }

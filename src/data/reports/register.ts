@@ -1,20 +1,11 @@
-import { and, between, eq, lte, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, between, eq, lte, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/sqlite-core';
 
+import { dayOf, type Day, type Period } from '@/domain/day';
+import type { RecordTime } from '@/domain/records/record';
 import { recordNumber } from '@/domain/records/series';
 
-import { quickRows } from './quick-rows';
-import {
-  boundsOf,
-  cancelledAtCut,
-  inTimeSlices,
-  isPass,
-  takeCut,
-  type Batches,
-  type Bounds,
-  type Cut,
-  type Reader,
-  type ReportArgs,
-} from './reading';
+import { ALL_DAYS, idSpan, inPages, inPeriod, newestId, type Batches, type Reader, type ReportArgs, type Span } from './reading';
 import { BATCH_ROWS } from './sizes';
 import { entry } from './stages';
 import type { Db } from '../books/books';
@@ -26,20 +17,22 @@ type PassFacts =
   | 'id'
   | 'sequence'
   | 'number'
-  | 'issuedAt'
+  | 'day'
+  | 'late'
+  | 'paperNumber'
+  | 'enteredAt'
   | 'utcOffset'
   | 'partyName'
   | 'partyCompany'
   | 'vehicleNo'
   | 'reference'
   | 'lineCount'
-  | 'cancelledAt'
-  | 'cancelReason'
   | 'seal';
 
 export interface RegisterPass extends Pick<typeof records.$inferSelect, PassFacts> {
   entry: 'pass';
-  /** Numbered between two passes of the period but dated outside it, as happens when the clock is changed. */
+  undoing: (RecordTime & { reason: string }) | null;
+  /** Numbered between two passes of the period but dated outside it, as a late entry can be. */
   outsidePeriod: boolean;
 }
 
@@ -55,16 +48,11 @@ export interface RegisterGap {
 
 export type RegisterRow = RegisterPass | RegisterGap;
 
-interface Span {
-  first: number;
-  last: number;
-}
-
 /** Takes in the unexplained numbers just before the span, and those after it if it ends the series. */
 async function widen(db: Db, of: StoredSeries, recorded: Gap[], span: Span): Promise<Span> {
   const [before, after] = await db.get<[number | null, number | null]>(sql`
-    SELECT (SELECT max(sequence) FROM documents WHERE series_id = ${of.id} AND sequence < ${span.first}),
-           (SELECT min(sequence) FROM documents WHERE series_id = ${of.id} AND sequence > ${span.last} AND sequence <= ${of.highest})`);
+    SELECT (SELECT max(sequence) FROM records WHERE series_id = ${of.id} AND sequence < ${span.first}),
+           (SELECT min(sequence) FROM records WHERE series_id = ${of.id} AND sequence > ${span.last} AND sequence <= ${of.highest})`);
   const earlierGaps = recorded.map((gap) => gap.last).filter((last) => last < span.first);
   const endsSeries = after === null && recorded.every((gap) => gap.first <= span.last);
   return {
@@ -73,35 +61,29 @@ async function widen(db: Db, of: StoredSeries, recorded: Gap[], span: Span): Pro
   };
 }
 
-async function passesIn(
-  db: Db,
-  seriesId: number,
-  span: Span,
-  bounds: Bounds,
-  cut: Cut,
-): Promise<RegisterPass[]> {
-  const { id, sequence, number, issuedAt, utcOffset, partyName, partyCompany, vehicleNo } = records;
-  const { reference, lineCount, cancelledAt, cancelReason, seal } = records;
-  const onceCancelled = <T>(column: SQLWrapper): SQL<T | null> =>
-    sql`iif(${cancelledAtCut(cut)}, ${column}, NULL)`;
-  const fields = {
-    ...{ id, sequence, number, issuedAt, utcOffset, partyName, partyCompany, vehicleNo },
-    ...{ reference, lineCount, seal },
-    cancelledAt: onceCancelled<number>(cancelledAt),
-    cancelReason: onceCancelled<string>(cancelReason),
-  };
-  const query = db
-    .select(fields)
+function isWithin(day: Day, period: Period | null): boolean {
+  const { from, to } = period ?? ALL_DAYS;
+  return day >= from && day <= to;
+}
+
+const undoing = alias(records, 'undoing');
+
+/** `newest` is the id of the last record that the report takes in. */
+async function passesIn(db: Db, seriesId: number, span: Span, period: Period | null, newest: number): Promise<RegisterPass[]> {
+  const { id, sequence, number, day, late, paperNumber, enteredAt, utcOffset } = records;
+  const { partyName, partyCompany, vehicleNo, reference, lineCount, seal } = records;
+  const passes = await db
+    .select({
+      ...{ id, sequence, number, day, late, paperNumber, enteredAt, utcOffset },
+      ...{ partyName, partyCompany, vehicleNo, reference, lineCount, seal },
+      undoing: { day: undoing.day, enteredAt: undoing.enteredAt, utcOffset: undoing.utcOffset, reason: undoing.remarks },
+    })
     .from(records)
+    .leftJoin(undoing, and(eq(undoing.parentId, id), eq(undoing.kind, 'undo'), lte(sql`+${undoing.id}`, newest)))
     .where(and(eq(records.seriesId, seriesId), between(sequence, span.first, span.last)))
     .orderBy(sequence)
     .limit(BATCH_ROWS);
-  return (await quickRows(fields, query)).map((pass) =>
-    Object.assign(pass, {
-      entry: 'pass' as const,
-      outsidePeriod: pass.issuedAt < bounds.start || pass.issuedAt >= bounds.end,
-    }),
-  );
+  return passes.map((pass) => Object.assign(pass, { entry: 'pass' as const, outsidePeriod: !isWithin(pass.day, period) }));
 }
 
 /** Accounts for a run of numbers that no pass carries. `recorded` is in order. */
@@ -128,9 +110,17 @@ function explain(of: StoredSeries, recorded: Gap[], span: Span): RegisterGap[] {
   return rows;
 }
 
-async function registerBasis(db: Db): Promise<{ cut: Cut; allSeries: StoredSeries[]; allGaps: Gap[] }> {
+interface Basis {
+  ids: Span;
+  newest: number;
+  allSeries: StoredSeries[];
+  allGaps: Gap[];
+}
+
+async function registerBasis(db: Db, period: Period | null): Promise<Basis> {
   return {
-    cut: await takeCut(db),
+    ids: await idSpan(db, records, period),
+    newest: await newestId(db, records),
     allSeries: await db.select().from(series).where(eq(series.kind, 'pass')).orderBy(series.id),
     allGaps: await db.select().from(gaps).orderBy(gaps.first),
   };
@@ -138,22 +128,22 @@ async function registerBasis(db: Db): Promise<{ cut: Cut; allSeries: StoredSerie
 
 /** For each series, every number from the period's first to its last: as a pass, or within a gap. */
 export async function* passRegister(books: Reader, { period }: ReportArgs): Batches<RegisterRow> {
-  const bounds = boundsOf(period);
-  const { cut, allSeries, allGaps } = await books.read(registerBasis);
+  const { ids, newest, allSeries, allGaps } = await books.read(registerBasis, period);
   const spans = new Map<number, Span>();
   const include = ({ seriesId, first, last }: Span & { seriesId: number }): void => {
     const span = entry(spans, seriesId, { first, last });
     span.first = Math.min(span.first, first);
     span.last = Math.max(span.last, last);
   };
-  allGaps.filter(({ createdAt }) => createdAt >= bounds.start && createdAt < bounds.end).forEach(include);
-  const { id, seriesId, sequence } = records;
-  for await (const { rows } of inTimeSlices(books, records.issuedAt, bounds, (db, inSlice) =>
+  allGaps.filter(({ createdAt }) => isWithin(dayOf(createdAt), period)).forEach(include);
+  const { sequence } = records;
+  const seriesId = sql<number>`+${records.seriesId}`;
+  for await (const { rows } of inPages(books, records, ids, (db, onPage) =>
     db
       .select({ seriesId, first: sql<number>`min(${sequence})`, last: sql<number>`max(${sequence})` })
       .from(records)
-      .where(and(inSlice, isPass, lte(sql`+${id}`, cut.record)))
-      .groupBy(sql`+${seriesId}`),
+      .where(and(onPage, inPeriod(records, period), eq(records.kind, 'pass')))
+      .groupBy(seriesId),
   )) {
     rows.forEach(include);
     yield { rows: [], done: 0 };
@@ -164,7 +154,7 @@ export async function* passRegister(books: Reader, { period }: ReportArgs): Batc
     const recorded = allGaps.filter((gap) => gap.seriesId === of.id);
     const { first, last } = await books.read((db) => widen(db, of, recorded, spans.get(of.id) as Span));
     for (let next = first; next <= last;) {
-      const passes = await books.read((db) => passesIn(db, of.id, { first: next, last }, bounds, cut));
+      const passes = await books.read((db) => passesIn(db, of.id, { first: next, last }, period, newest));
       const rows: RegisterRow[] = [];
       for (const pass of passes) {
         rows.push(...explain(of, recorded, { first: next, last: pass.sequence - 1 }), pass);

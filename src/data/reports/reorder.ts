@@ -1,89 +1,82 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { and, eq, lte, min, not, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 
+import { dayOf, dayStart, type Day, type Period } from '@/domain/day';
 import type { StockItem } from '@/domain/items/stock';
 import type { Quantity } from '@/domain/quantity';
 
-import {
-  boundsOf,
-  cancelledAtCut,
-  inTimeSlices,
-  takeCut,
-  type Batches,
-  type Cut,
-  type Reader,
-  type ReportArgs,
-} from './reading';
+import { ALL_DAYS, idSpan, inPages, inPeriod, type Batches, type Reader, type ReportArgs, type Span } from './reading';
 import { BATCH_ROWS } from './sizes';
 import { gather } from './stages';
 import type { Db } from '../books/books';
 import { inSet } from '../books/sets';
 import { stockItemColumns } from '../records/ledger';
-import { records, isLow, items, movements, units } from '../schema';
+import { isLow, items, movements, units } from '../schema';
 
 export interface ReorderRow extends StockItem {
   /** What would bring the stock back to its threshold. */
   shortfall: Quantity;
-  /** On the period's passes, leaving out the cancelled ones. */
+  /** On the period's passes, less what the period's cancellations took back. */
   issued: Quantity;
   /** Whole days that the stock lasts at that rate. Null where some is left and none was issued. */
   daysOfCover: number | null;
 }
 
-async function reorderBasis(db: Db): Promise<{ cut: Cut; low: StockItem[]; firstEntry: number | null }> {
-  const [first] = await db.select({ at: min(movements.createdAt) }).from(movements);
+type LowItem = StockItem & { createdAt: number };
+
+async function reorderBasis(db: Db, period: Period | null): Promise<{ span: Span; low: LowItem[] }> {
   const low = await db
-    .select(stockItemColumns)
+    .select({ ...stockItemColumns, createdAt: items.createdAt })
     .from(items)
     .innerJoin(units, eq(units.id, items.unitId))
     // Left to itself, SQLite walks every active item in order of name.
     .where(sql`${items.id} IN (SELECT id FROM items INDEXED BY items_low WHERE ${isLow})`)
     .orderBy(items.searchKey);
-  return { cut: await takeCut(db), low, firstEntry: first?.at ?? null };
+  return { span: await idSpan(db, movements, period), low };
 }
 
-function issuedIn(
-  db: Db,
-  inSlice: SQL,
-  itemIds: number[],
-  cut: Cut,
-): Promise<{ itemId: number; issued: Quantity }[]> {
+interface Issues {
+  itemId: number;
+  issued: Quantity;
+  since: Day;
+}
+
+function issuedIn(db: Db, wanted: SQL | undefined, itemIds: number[]): Promise<Issues[]> {
   const itemId = sql<number>`+${movements.itemId}`;
   return db
-    .select({ itemId, issued: sql<number>`-sum(${movements.delta})` })
+    .select({ itemId, issued: sql<number>`-sum(${movements.delta})`, since: sql<Day>`min(${movements.day})` })
     .from(movements)
-    .crossJoin(records)
-    .where(
-      and(
-        inSlice,
-        eq(movements.type, 'issue'),
-        inSet(itemId, itemIds),
-        lte(sql`+${movements.id}`, cut.movement),
-        eq(records.id, movements.recordId),
-        not(cancelledAtCut(cut)),
-      ),
-    )
+    .where(and(wanted, eq(movements.type, 'issue'), inSet(itemId, itemIds)))
     .groupBy(itemId);
+}
+
+/** Days before the item existed, or still to come, would make its rate of issue look lower than it is. */
+function daysOfUse({ from, to }: Period, since: Day, today: Day): number {
+  const [first, last] = [since > from ? since : from, today < to ? today : to];
+  return Math.max(1, differenceInCalendarDays(dayStart(last), dayStart(first)) + 1);
 }
 
 /** The items that are low now, those that run out soonest first. The period sets the rate of issue. */
 export async function* reorderList(books: Reader, { period, now }: ReportArgs): Batches<ReorderRow> {
-  const bounds = boundsOf(period);
-  const { cut, low, firstEntry } = await books.read(reorderBasis);
+  const { span, low } = await books.read(reorderBasis, period);
   if (low.length === 0) return;
 
-  const issuedOf = new Map<number, Quantity>();
-  const ids = low.map((item) => item.id);
+  const uses = new Map(low.map(({ createdAt, ...item }) => [item.id, { item, issued: 0, since: dayOf(createdAt) }]));
+  const ids = [...uses.keys()];
   yield* gather(
-    inTimeSlices(books, movements.createdAt, bounds, (db, inSlice) => issuedIn(db, inSlice, ids, cut)),
-    ({ itemId, issued }) => issuedOf.set(itemId, (issuedOf.get(itemId) ?? 0) + issued),
+    inPages(books, movements, span, (db, onPage) => issuedIn(db, and(onPage, inPeriod(movements, period)), ids)),
+    ({ itemId, issued, since }) => {
+      const use = uses.get(itemId);
+      if (!use) return;
+      use.issued += issued;
+      // A late entry can show that the goods were there before the item was typed in.
+      if (since < use.since) use.since = since;
+    },
   );
 
-  // Days before the books began, or still to come, would make the rate look lower than it is.
-  const [from, to] = [Math.max(bounds.start, firstEntry ?? now), Math.min(bounds.end - 1, now)];
-  const days = Math.max(1, differenceInCalendarDays(to, from) + 1);
-  const rows = low.map((item): ReorderRow => {
-    const issued = issuedOf.get(item.id) ?? 0;
+  const today = dayOf(now);
+  const rows = [...uses.values()].map(({ item, issued, since }): ReorderRow => {
+    const days = daysOfUse(period ?? ALL_DAYS, since, today);
     const cover = issued > 0 ? Math.floor((item.quantity * days) / issued) : null;
     return {
       ...item,

@@ -1,18 +1,22 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { and, eq, sql } from 'drizzle-orm';
 
-import { dayStart, type Day } from '@/domain/day';
+import { dayOf, dayStart, type Day } from '@/domain/day';
 import type { Quantity } from '@/domain/quantity';
+import { NO_DUE_DATE } from '@/domain/records/record';
+import { isOverdue } from '@/domain/records/returns';
 
+import { dueNow } from '../records/status';
 import { records, lines, outstanding } from '../schema';
-import { boundsOf, within, type Batches, type Reader, type ReportArgs } from './reading';
+import { inPeriod, type Batches, type Reader, type ReportArgs } from './reading';
 import { BATCH_ROWS } from './sizes';
 
 export interface ReturnableRow extends Pick<
   typeof records.$inferSelect,
-  'number' | 'issuedAt' | 'utcOffset' | 'partyName' | 'partyCompany' | 'partyPhone' | 'purpose'
+  'number' | 'day' | 'partyName' | 'partyCompany' | 'partyPhone' | 'purpose'
 > {
   passId: number;
+  /** After every change of due date. */
   dueOn: Day;
   /** 0 up to and including the due date. */
   daysOverdue: number;
@@ -25,24 +29,23 @@ export interface ReturnableRow extends Pick<
 
 /** The lines still out on passes issued in the period, the longest overdue first. */
 export async function* openReturnables(books: Reader, { period, now }: ReportArgs): Batches<ReturnableRow> {
-  // One query: `outstanding` holds only open lines, and a return changes it in place, so no cut could cover it.
+  // A return changes `outstanding` in place, so it is read in one query. It holds only the open lines.
   const open = await books.read((db) =>
     db
       .select({
         passId: records.id,
         number: records.number,
-        issuedAt: records.issuedAt,
-        utcOffset: records.utcOffset,
+day: records.day,
         partyName: records.partyName,
         partyCompany: records.partyCompany,
         partyPhone: records.partyPhone,
         purpose: records.purpose,
-        dueOn: sql<Day>`${records.dueOn}`,
+        dueOn: sql<Day>`${dueNow}`,
         sku: lines.sku,
         name: lines.name,
         unit: lines.unit,
         issued: lines.quantity,
-        stillOut: outstanding.quantity,
+        stillOut: sql<Quantity>`sum(${outstanding.quantity})`,
       })
       .from(outstanding)
       .crossJoin(records)
@@ -51,16 +54,18 @@ export async function* openReturnables(books: Reader, { period, now }: ReportArg
         and(
           eq(records.id, outstanding.recordId),
           eq(lines.recordId, outstanding.recordId),
-          eq(lines.itemId, outstanding.itemId),
-          within(records.issuedAt, boundsOf(period)),
+          eq(lines.position, outstanding.position),
+          inPeriod(records, period),
         ),
       )
-      .orderBy(records.dueOn, records.id, lines.position),
+      .groupBy(outstanding.recordId, outstanding.position)
+.orderBy(eq(dueNow, NO_DUE_DATE), dueNow, records.id, lines.position),
   );
+  const today = dayOf(now);
   for (let from = 0; from < open.length; from += BATCH_ROWS) {
     const rows = open.slice(from, from + BATCH_ROWS).map((line) => ({
       ...line,
-      daysOverdue: Math.max(0, differenceInCalendarDays(now, dayStart(line.dueOn))),
+      daysOverdue: isOverdue(line.dueOn, today) ? differenceInCalendarDays(now, dayStart(line.dueOn)) : 0,
     }));
     yield { rows, done: (from + rows.length) / open.length };
   }

@@ -1,19 +1,10 @@
 import { eq, inArray, sql, type SQL } from 'drizzle-orm';
 
+import { periodBounds, type Day } from '@/domain/day';
 import { MOVEMENT_TYPES, type MovementType } from '@/domain/items/stock';
 import type { Quantity } from '@/domain/quantity';
 
-import { quickRows } from './quick-rows';
-import {
-  ALL_TIME,
-  boundsOf,
-  inTimeSlices,
-  takeCut,
-  type Batches,
-  type Cut,
-  type Reader,
-  type ReportArgs,
-} from './reading';
+import { ALL_DAYS, idSpan, inPages, newestId, type Batches, type Reader, type ReportArgs, type Span } from './reading';
 import { deliver, entry, gather, inBatches } from './stages';
 import type { Db } from '../books/books';
 import { jsonRows } from '../books/sets';
@@ -21,17 +12,19 @@ import { categories, items, movements, units } from '../schema';
 
 type Flow = 'in' | 'out' | 'adjusted';
 
-/** A cancellation is taken off the flow it reverses, so a cancelled pass swells neither In nor Out. */
-const FLOW_OF: Record<MovementType, Flow> = {
+/**
+ * An undoing has the type of what it reverses, so a cancelled pass swells neither In nor Out.
+ * A transfer is in no flow, since it leaves the total of all stores as it was.
+ */
+const FLOW_OF: Record<MovementType, Flow | null> = {
   opening: 'in',
   receive: 'in',
   inward: 'in',
-  cancelInward: 'in',
   return: 'in',
   issue: 'out',
-  cancelReturn: 'out',
   adjust: 'adjusted',
   count: 'adjusted',
+  transfer: null,
 };
 
 export interface SummaryRow extends Record<Flow | 'opening' | 'closing', Quantity> {
@@ -40,96 +33,103 @@ export interface SummaryRow extends Record<Flow | 'opening' | 'closing', Quantit
   name: string;
   category: string | null;
   unit: string;
+  deleted: boolean;
 }
 
-/** Signed changes in the period, and all the change after it. */
-type Changes = Record<Flow | 'later', Quantity>;
-const UNCHANGED: Changes = { in: 0, out: 0, adjusted: 0, later: 0 };
+/** The signed changes in the period, and the whole change from its first day until now. */
+type Changes = Record<Flow | 'since', Quantity>;
+const UNCHANGED: Changes = { in: 0, out: 0, adjusted: 0, since: 0 };
 
-type ItemChanges = [itemId: number, came: Quantity, went: Quantity, adjusted: Quantity, later: Quantity];
+type ItemChanges = [itemId: number, came: Quantity, went: Quantity, adjusted: Quantity, since: Quantity];
 
-/** As one JSON text: a slice has nearly as many items as movements, and fetching rows costs more than adding them. */
-async function changesIn(db: Db, inSlice: SQL, end: number, cut: Cut): Promise<ItemChanges[]> {
-  const sumWhere = (test: SQL): SQL<number> =>
-    sql`coalesce(sum(${movements.delta}) FILTER (WHERE ${test}), 0)`;
+/** As one JSON text: a page has nearly as many items as movements, and fetching rows costs more than adding them. */
+async function changesIn(db: Db, onPage: SQL, from: Day, to: Day): Promise<ItemChanges[]> {
   const sumOf = (flow: Flow): SQL<number> => {
     const types = MOVEMENT_TYPES.filter((type) => FLOW_OF[type] === flow);
-    return sumWhere(sql`${movements.createdAt} < ${end} AND ${inArray(movements.type, types)}`);
+    return sql`sum(iif(day <= ${to} AND ${inArray(movements.type, types)}, delta, 0))`;
   };
-  const later = sumWhere(sql`${movements.createdAt} >= ${end}`);
   const [json] = await db.get<[string]>(sql`
-    SELECT json_group_array(json_array(item_id, came, went, adjusted, later)) FROM (
-      SELECT item_id, ${sumOf('in')} AS came, ${sumOf('out')} AS went, ${sumOf('adjusted')} AS adjusted, ${later} AS later
-      FROM movements WHERE ${inSlice} AND +id <= ${cut.movement} GROUP BY +item_id)`);
+    SELECT json_group_array(json_array(item_id, came, went, adjusted, since)) FROM (
+      SELECT item_id, ${sumOf('in')} AS came, ${sumOf('out')} AS went, ${sumOf('adjusted')} AS adjusted, sum(delta) AS since
+      FROM movements WHERE ${onPage} AND +day >= ${from} GROUP BY +item_id)`);
   return JSON.parse(json) as ItemChanges[];
 }
 
-async function itemIdsByName(db: Db, cut: Cut): Promise<number[]> {
-  const [json] = await db.get<[string]>(sql`
-    SELECT json_group_array(id) FROM (SELECT id FROM items WHERE +id <= ${cut.item} ORDER BY archived, search_key, id)`);
-  return JSON.parse(json) as number[];
+interface Basis {
+  span: Span;
+  /** The id of the last movement that the report takes in. */
+  newest: number;
+  /** In order of name, with the archived and deleted ones last. */
+  itemIds: number[];
 }
 
-type ItemAtCut = Omit<SummaryRow, Flow | 'opening' | 'closing'> & {
+async function summaryBasis(db: Db, from: Day): Promise<Basis> {
+  const [json] = await db.get<[string]>(sql`
+    SELECT json_group_array(id) FROM (SELECT id FROM items ORDER BY archived, search_key, id)`);
+  return {
+    span: await idSpan(db, movements, { ...ALL_DAYS, from }),
+    newest: await newestId(db, movements),
+    itemIds: JSON.parse(json) as number[],
+  };
+}
+
+type ItemStock = Omit<SummaryRow, Flow | 'opening' | 'closing'> & {
   stock: Quantity;
   archived: boolean;
   createdAt: number;
 };
 
-function itemsAtCut(db: Db, ids: number[], cut: Cut): Promise<ItemAtCut[]> {
-  const sinceCut = sql`iif((SELECT max(id) FROM movements) > ${cut.movement}, (
-    SELECT coalesce(sum(delta), 0) FROM movements WHERE item_id = ${items.id} AND movements.id > ${cut.movement}), 0)`;
-  const fields = {
+/** The items with the stock that they had when the report began. */
+function itemsAsOf(db: Db, ids: number[], newest: number): Promise<ItemStock[]> {
+  const meanwhile = sql`iif((SELECT max(id) FROM movements) > ${newest}, (
+    SELECT coalesce(sum(delta), 0) FROM movements WHERE item_id = ${items.id} AND movements.id > ${newest}), 0)`;
+  return db.select({
     itemId: items.id,
     sku: items.sku,
     name: items.name,
     category: categories.name,
     unit: units.code,
     archived: items.archived,
+    deleted: items.deleted,
     createdAt: items.createdAt,
-    stock: sql<number>`${items.quantity} - ${sinceCut}`,
-  };
-  const query = db
-    .select(fields)
+    stock: sql<number>`${items.quantity} - ${meanwhile}`,
+  })
     .from(jsonRows(ids))
     .crossJoin(items)
     .innerJoin(units, eq(units.id, items.unitId))
     .leftJoin(categories, eq(categories.id, items.categoryId))
     .where(eq(items.id, sql`json_each.value`))
     .orderBy(sql`json_each.key`);
-  return quickRows(fields, query);
 }
 
 /** Works back from today's stock, so that a recent period never reads the years before it. */
 export async function* stockSummary(books: Reader, { period }: ReportArgs): Batches<SummaryRow> {
-  const { start, end } = boundsOf(period);
-  const cut = await books.read(takeCut);
+  const { from, to } = period ?? ALL_DAYS;
+  const { span, newest, itemIds } = await books.read(summaryBasis, from);
   const changesOf = new Map<number, Changes>();
   yield* gather(
-    inTimeSlices(books, movements.createdAt, { ...ALL_TIME, start }, (db, inSlice) =>
-      changesIn(db, inSlice, end, cut),
-    ),
-    ([itemId, came, went, adjusted, later]) => {
+    inPages(books, movements, span, (db, onPage) => changesIn(db, onPage, from, to)),
+    ([itemId, came, went, adjusted, since]) => {
       const changes = entry(changesOf, itemId, { ...UNCHANGED });
       changes.in += came;
       changes.out += went;
       changes.adjusted += adjusted;
-      changes.later += later;
+      changes.since += since;
     },
   );
 
-  function summarise(item: ItemAtCut): SummaryRow | null {
-    const { itemId, sku, name, category, unit } = item;
-    const { in: came, out: went, adjusted, later } = changesOf.get(itemId) ?? UNCHANGED;
-    const closing = item.stock - later;
-    const opening = closing - came - went - adjusted;
+  const end = period ? periodBounds(period).end : Infinity;
+  function summarise(item: ItemStock): SummaryRow | null {
+    const { itemId, sku, name, category, unit, deleted } = item;
+    const { in: came, out: went, adjusted, since } = changesOf.get(itemId) ?? UNCHANGED;
+    const opening = item.stock - since;
+    const closing = opening + came + went + adjusted;
     const idle = closing === 0 && came === 0 && went === 0 && adjusted === 0;
     if (idle && (item.archived || item.createdAt >= end)) return null;
-    return { itemId, sku, name, category, unit, opening, in: came, out: 0 - went, adjusted, closing };
+    return { itemId, sku, name, category, unit, deleted, opening, in: came, out: 0 - went, adjusted, closing };
   }
-  const ids = await books.read(itemIdsByName, cut);
   yield* deliver(
-    inBatches(books, ids, (db, some) => itemsAtCut(db, some, cut)),
+    inBatches(books, itemIds, (db, some) => itemsAsOf(db, some, newest)),
     (rows) => rows.map(summarise).filter((row) => row !== null),
   );
 }
