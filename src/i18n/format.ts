@@ -37,6 +37,7 @@ const TIME = { hour: 'numeric', minute: '2-digit' } as const;
 
 export const formatDate = clockFormat(DATE);
 export const formatDateTime = clockFormat({ ...DATE, ...TIME });
+export const formatTime = clockFormat(TIME);
 export const formatShortDate = clockFormat({ day: 'numeric', month: 'short' });
 
 export function formatDay(day: Day): string {

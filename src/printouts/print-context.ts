@@ -1,7 +1,3 @@
-import type { Db } from '@/data/books/books';
-import { PRINT_LANGUAGE } from '@/data/settings/language';
-import { getPreferences } from '@/data/settings/preferences';
-import { SAMPLE_MARK } from '@/data/settings/sample-mark';
 import type { Language } from '@/domain/language';
 import { printLanguage, type PrintLanguage } from '@/i18n/languages';
 import { locale, setLocale } from '@/i18n/locale';
@@ -25,10 +21,6 @@ function localeTagFor(language: Language | null): string | undefined {
 /** Null stands for the app's own language. */
 export async function printContext(language: Language | null, sample: boolean): Promise<PrintContext> {
   return { ...(await printLanguage(language)), sample, localeTag: localeTagFor(language) };
-}
-
-export async function getPrintContext(db: Db): Promise<PrintContext> {
-  return printContext(...(await getPreferences(db, PRINT_LANGUAGE, SAMPLE_MARK)));
 }
 
 /** Has every date and number formatted for the printout while `write` runs, which must not await anything. */

@@ -2,7 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 
 import { getSignatures } from '@/data/records/signatures';
 import { getPrintChoices } from '@/data/settings/print-choices';
-import type { BookRecord } from '@/domain/records/record';
+import type { NumberedRecord } from '@/domain/records/record';
 import { t } from '@/i18n/t';
 import { getPrintContext } from './stored-context';
 import { recordPages } from '@/printouts/records/record-pages';
@@ -13,7 +13,7 @@ import { PrintoutPreview } from './PrintoutPreview';
 import { usePaper } from './usePaper';
 
 /** A record as it will print, in all its copies. One that is not issued yet has the id 0 and no seal. */
-export function RecordPreview({ record }: { record: BookRecord }): ReactElement | null {
+export function RecordPreview({ record }: { record: NumberedRecord }): ReactElement | null {
   const { paper } = usePaper(record.id);
   const copies = useRead(getPrintChoices).data?.copies;
   const context = useRead(getPrintContext).data;

@@ -1,5 +1,5 @@
 import type { Db } from '@/data/books/books';
-import { getRecord } from '@/data/records/records';
+import { getNumberedRecord } from '@/data/records/records';
 import { getSignatures } from '@/data/records/signatures';
 import { getPrintChoices, type PrintChoices } from '@/data/settings/print-choices';
 import { ok, refuse, type Result } from '@/domain/problem';
@@ -15,7 +15,7 @@ export async function readRecordPages(
   db: Db,
   wanted: { id: number } & Partial<PrintChoices>,
 ): Promise<Result<Printout>> {
-  const record = await getRecord(db, wanted.id);
+  const record = await getNumberedRecord(db, wanted.id);
   if (!record) return refuse({ code: 'documentMissing' });
   const remembered = await getPrintChoices(db);
   const { paper = remembered.paper, copies = remembered.copies } = wanted;
@@ -27,7 +27,7 @@ export async function readRecordPages(
 }
 
 export async function readRecordText(db: Db, id: number): Promise<Result<string>> {
-  const record = await getRecord(db, id);
+  const record = await getNumberedRecord(db, id);
   if (!record) return refuse({ code: 'documentMissing' });
   const printable = checkPrintable(record.lines.length);
   return printable.ok ? ok(recordText(record, await getPrintContext(db))) : printable;

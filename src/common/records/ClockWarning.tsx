@@ -1,18 +1,54 @@
-import type { ReactElement } from 'react';
-
-import type { Db } from '@/data/books/books';
-import { lastEntryTime } from '@/data/records/ledger';
+import { useState, type ReactElement } from 'react';
 import { t } from '@/i18n/t';
+import { useBooks } from '@/ui/books/BooksProvider';
 import { useRead } from '@/ui/books/reads';
+import { Button } from '@/ui/controls/Button';
+import { useAction } from '@/ui/hooks/useAction';
 import { Banner } from '@/ui/layout/Banner';
+import { ConfirmDialog } from '@/ui/overlays/ConfirmDialog';
+import type { Db } from '@/data/books/books';
+import { clockDoubt, confirmClock } from '@/data/records/clock';
 
-async function entryAheadOfClock(db: Db): Promise<number | null> {
-  const at = await lastEntryTime(db);
-  return at !== null && at > Date.now() ? at : null;
+interface Times {
+  now: number;
+  lastEntryAt: number;
 }
 
-/** Stands above any button that writes to the ledger, while the clock is earlier than the last entry. */
+async function readDoubt(db: Db): Promise<(Times & { doubt: 'behind' | 'ahead' }) | null> {
+  const now = Date.now();
+  const found = await clockDoubt(db, now);
+  return found && { ...found, now };
+}
+
+/** A Yes is remembered. After a No the question stays in the page, since the clock is set outside the app. */
+function DateQuestion(times: Times): ReactElement {
+  const books = useBooks();
+  const [denied, setDenied] = useState(false);
+  const confirm = useAction(() => books.write(confirmClock, undefined));
+  if (denied) {
+    return (
+      <Banner tone="amber" icon="clock-alert" text={t('history.clock.putRight', { now: times.now })}>
+        <Button label={t('history.clock.yes')} busy={confirm.busy} onPress={confirm.run} />
+      </Banner>
+    );
+  }
+  return (
+    <ConfirmDialog
+      title={t('history.clock.title', { now: times.now })}
+      body={t('history.clock.body', { at: times.lastEntryAt })}
+      confirm={t('history.clock.yes')}
+      dismiss={t('history.clock.no')}
+      busy={confirm.busy}
+      onConfirm={confirm.run}
+      onClose={() => setDenied(true)}
+    />
+  );
+}
+
+/** Stands above any button that writes to the ledger, while the clock is behind the last entry or far ahead of it. */
 export function ClockWarning(): ReactElement | null {
-  const at = useRead(entryAheadOfClock).data;
-  return at ? <Banner tone="amber" icon="clock-alert" text={t('common.clockBehind', { at })} /> : null;
+  const found = useRead(readDoubt).data;
+  if (!found) return null;
+  if (found.doubt === 'ahead') return <DateQuestion {...found} />;
+  return <Banner tone="amber" icon="clock-alert" text={t('common.clockBehind', { at: found.lastEntryAt })} />;
 }

@@ -11,7 +11,7 @@ interface Props {
   name: string;
   sku: string;
   unit: string;
-  entry: CountEntry;
+  entry: Pick<CountEntry, 'counted' | 'book'>;
   outdated?: boolean;
   onPress?: () => void;
 }

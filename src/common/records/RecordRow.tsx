@@ -4,8 +4,10 @@ import { Text, TouchableRipple } from 'react-native-paper';
 
 import type { HistoryRow } from '@/data/records/history';
 import type { Day } from '@/domain/day';
-import { inOneLine } from '@/i18n/bidi';
-import { formatDateTime } from '@/i18n/format';
+import { KINDS } from '@/domain/records/kinds';
+import { describeDue, describeEntry, enteredAnotherDay, recordName } from '@/i18n/record-words';
+import { inOneLine, isolated } from '@/i18n/bidi';
+import { formatTime } from '@/i18n/format';
 import { t } from '@/i18n/t';
 import { describeVehicle } from '@/i18n/wording';
 import { Figure, Muted } from '@/ui/text';
@@ -20,9 +22,15 @@ interface Props {
   onPress(id: number): void;
 }
 
-function subjectOf({ kind, purpose, partyName, partyCompany }: HistoryRow): string {
-  if (kind === 'count') return purpose || t('counts.allItems');
-  return inOneLine(partyName, partyCompany);
+function subjectOf({ kind, category, remarks, partyName, partyCompany }: HistoryRow): string {
+  if (!KINDS[kind].numbered) return remarks;
+  return KINDS[kind].figures ? category || t('counts.allItems') : inOneLine(partyName, partyCompany);
+}
+
+function goodsOf({ goods, lineCount }: HistoryRow): string {
+  const named = inOneLine(...goods.map((line) => t('history.goods', { ...line, name: isolated(line.name) })));
+  const more = lineCount - goods.length;
+  return more > 0 ? t('history.andMore', { goods: named, more }) : named;
 }
 
 /** One entry of the register. */
@@ -41,7 +49,10 @@ export function RecordRow({ row, today, selected, onPress }: Props): ReactElemen
     >
       <View style={styles.row}>
         <View style={styles.line}>
-          <Figure style={row.status === 'cancelled' && styles.struck}>{row.number}</Figure>
+          <Figure style={row.status === 'cancelled' && styles.struck}>{recordName(row)}</Figure>
+          <Muted style={styles.time}>
+            {enteredAnotherDay(row) ? '' : formatTime(row.enteredAt, row.utcOffset)}
+          </Muted>
           <StatusTag record={row} today={today} />
         </View>
         <View style={styles.line}>
@@ -50,11 +61,9 @@ export function RecordRow({ row, today, selected, onPress }: Props): ReactElemen
           </Text>
           {row.vehicleNo !== '' && <Figure variant="titleSmall">{describeVehicle(row.vehicleNo)}</Figure>}
         </View>
-        <View style={styles.line}>
-          <Muted>{formatDateTime(row.issuedAt, row.utcOffset)}</Muted>
-          <Muted>{t('common.lines', { count: row.lineCount })}</Muted>
-        </View>
-        {row.open && row.dueOn && <Muted>{t('history.dueBack', { dueOn: row.dueOn })}</Muted>}
+        <Muted numberOfLines={2}>{goodsOf(row)}</Muted>
+        {enteredAnotherDay(row) && <Muted>{describeEntry(row)}</Muted>}
+        {row.open && row.dueNow !== null && <Muted>{describeDue(row.dueNow)}</Muted>}
       </View>
     </TouchableRipple>
   );
@@ -70,6 +79,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: space.md,
   },
+  time: { flexGrow: 1 },
   subject: { flexGrow: 1, flexBasis: '50%' },
   struck: { textDecorationLine: 'line-through' },
 });

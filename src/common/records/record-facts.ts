@@ -1,39 +1,32 @@
+import { KINDS, kindHas } from '@/domain/records/kinds';
 import type { BookRecord } from '@/domain/records/record';
-import { checkCode } from '@/domain/records/seal';
-import { formatDay } from '@/i18n/format';
+import { KIND_LABELS, typedReturnDay } from '@/i18n/record-words';
 import { t } from '@/i18n/t';
-import { describeVehicle } from '@/i18n/wording';
+import { checkCode } from '@/domain/records/seal';
 
-const PARTY = { pass: 'receiver', inward: 'supplier', return: 'returnedBy', writeOff: 'receiver' } as const;
-
-export function kindName({ kind, dueOn }: Pick<BookRecord, 'kind' | 'dueOn'>): string {
-  return dueOn === null ? t(`common.kind.${kind}`) : t('history.returnablePass');
+export function kindName({ kind, dueNow }: Pick<BookRecord, 'kind' | 'dueNow'>): string {
+  return KINDS[kind].crossing && dueNow !== null ? t('history.returnablePass') : t(`common.kind.${kind}`);
 }
 
-/** A record's header under the labels that suit its kind. */
+/** The header's facts besides the party and the vehicle, under the labels that suit its kind. */
 export function recordFacts(head: Omit<BookRecord, 'lines'>): [label: string, value: string | null][] {
-  const { kind, dueOn, datedOn, seal, remarks } = head;
-  if (kind === 'count') {
-    return [
-      [t('inventory.field.category'), head.purpose || t('inventory.allCategories')],
-      [t('history.facts.note'), remarks],
-    ];
-  }
-  const inward = kind === 'inward';
-  const remarksLabel = kind === 'return' ? t('history.facts.note') : t('history.facts.remarks');
+  const { kind, seal, remarks } = head;
+  if (!kindHas(kind, 'numbered')) return [[t('common.reason'), remarks]];
+  const labels = KIND_LABELS[kind];
   return [
-    [t(`history.facts.${PARTY[kind]}`), head.partyName],
-    [t('history.facts.vehicle'), describeVehicle(head.vehicleNo)],
-    [t('history.facts.due'), dueOn && formatDay(dueOn)],
-    [t('history.facts.purpose'), head.purpose],
-    [t('history.facts.company'), head.partyCompany],
-    [t('history.facts.phone'), head.partyPhone],
-    [t('history.facts.driver'), head.driverName],
-    [t('history.facts.destination'), head.destination],
-    [t(inward ? 'history.facts.supplierDocument' : 'history.facts.reference'), head.reference],
-    [t(inward ? 'history.facts.receivedBy' : 'history.facts.issuedBy'), head.issuedBy],
-    [t('history.facts.returnedOn'), datedOn && formatDay(datedOn)],
-    [kind === 'writeOff' ? t('common.reason') : remarksLabel, remarks],
-    [t('history.facts.checkCode'), seal && checkCode(seal)],
+    [
+      t('printing.paper.category'),
+      KINDS[kind].figures ? head.category || t('inventory.allCategories') : null,
+    ],
+    [t('printing.paper.purpose'), head.purpose],
+    [t('printing.paper.driver'), head.driverName],
+    [t('printing.paper.destination'), head.destination],
+    [t('passes.header.phone'), head.partyPhone],
+    [t(labels.reference), head.reference],
+    [t('printing.paper.paperNumber'), head.paperNumber],
+    [t('returns.date'), typedReturnDay(head)],
+    [t(labels.issuer), head.issuedBy],
+    [t(labels.remarks), remarks],
+    [t('printing.paper.checkCode'), KINDS[kind].opensGate && seal ? checkCode(seal) : null],
   ];
 }

@@ -1,8 +1,10 @@
 import type { Books } from '@/data/books/books';
 import { listItems, type ItemQuery, type ItemRow } from '@/data/items/item-search';
-import { listMovements, type MovementRow } from '@/data/items/stock';
+import { listMovements, type LedgerRow } from '@/data/reports/item-ledger';
+import { describeMovement } from '@/i18n/record-words';
 import { listHistory, type HistoryFilter, type HistoryRow } from '@/data/records/history';
 import { FIELDS, type Field } from '@/domain/import/fields';
+import type { RecordTime } from '@/domain/records/record';
 import { t } from '@/i18n/t';
 import { describeVehicle } from '@/i18n/wording';
 import type { Cell, ColumnType, Table } from '@/spreadsheets/table';
@@ -30,9 +32,13 @@ function tableOf<Row>(
 }
 
 /** Looks each label up once, since a table repeats a few of them in every row. */
-function labels<Key>(lookUp: (key: Key) => string): (key: Key) => string {
-  const known = new Map<Key, string>();
-  return (key) => known.get(key) ?? known.set(key, lookUp(key)).get(key) ?? '';
+function labels<Row>(lookUp: (row: Row) => string, keyOf: (row: Row) => string): (row: Row) => string {
+  const known: Record<string, string> = {};
+  return (row) => (known[keyOf(row)] ??= lookUp(row));
+}
+
+export function entryMoment({ enteredAt, utcOffset }: Omit<RecordTime, 'day'>): Cell {
+  return { at: enteredAt, utcOffset };
 }
 
 const ITEM_CELLS: Record<Field, readonly [ColumnType, (item: ItemRow) => Cell, number?]> = {
@@ -56,37 +62,39 @@ export function itemsTable(books: Books, query: ItemQuery): Table {
 }
 
 export function movementsTable(books: Books, itemId: number, unit: string): Table {
-  const typeLabel = labels((type: MovementRow['type']) => t(`common.movement.${type}`));
-  return tableOf<MovementRow>(
+  const typeLabel = labels(describeMovement, ({ type, effect, redated }) => `${type} ${effect} ${redated}`);
+  return tableOf<LedgerRow>(
     [
-      [t('exporting.columns.date'), 'date', (row) => row.createdAt],
-      [t('exporting.columns.type'), 'text', (row) => typeLabel(row.type)],
+      [t('exporting.columns.date'), 'day', (row) => row.day],
+      [t('exporting.columns.type'), 'text', (row) => typeLabel(row)],
       [t('exporting.columns.change'), 'quantity', (row) => row.delta],
       [t('exporting.columns.balance'), 'quantity', (row) => row.balance],
       [t('exporting.fields.unit'), 'text', () => unit, 8],
-      [t('exporting.columns.number'), 'text', (row) => row.record?.number ?? null],
-      [t('exporting.columns.party'), 'text', (row) => row.record?.partyName ?? null],
+      [t('exporting.columns.number'), 'text', (row) => row.number || null],
+      [t('exporting.columns.party'), 'text', (row) => row.partyName || null],
       [t('common.reason'), 'text', (row) => row.reason, WIDE],
+      [t('reports.column.entered'), 'date', entryMoment],
     ],
     (cells) => queryPages(books, listMovements, { itemId }, cells),
   );
 }
 
 export function historyTable(books: Books, filter: HistoryFilter): Table {
-  const kindLabel = labels((kind: HistoryRow['kind']) => t(`common.kind.${kind}`));
-  const statusLabel = labels((status: HistoryRow['status']) => t(`common.status.${status}`));
+  const kindLabel = labels((kind: HistoryRow['kind']) => t(`common.kind.${kind}`), String);
+  const statusLabel = labels((status: HistoryRow['status']) => t(`common.status.${status}`), String);
   return tableOf<HistoryRow>(
     [
       [t('exporting.columns.number'), 'text', (row) => row.number],
-      [t('exporting.columns.date'), 'date', (row) => ({ at: row.issuedAt, utcOffset: row.utcOffset })],
+      [t('exporting.columns.date'), 'day', (row) => row.day],
       [t('exporting.columns.type'), 'text', (row) => kindLabel(row.kind)],
       [t('exporting.columns.status'), 'text', (row) => statusLabel(row.status)],
       [t('exporting.columns.party'), 'text', (row) => row.partyName],
       [t('exporting.columns.company'), 'text', (row) => row.partyCompany],
       [t('exporting.columns.vehicle'), 'text', (row) => describeVehicle(row.vehicleNo)],
       [t('exporting.columns.lines'), 'number', (row) => row.lineCount],
-      [t('exporting.columns.purpose'), 'text', (row) => row.purpose],
-      [t('exporting.columns.due'), 'day', (row) => row.dueOn],
+      [t('exporting.columns.purpose'), 'text', (row) => row.purpose || row.category],
+      [t('exporting.columns.due'), 'day', (row) => row.dueNow || null],
+      [t('reports.column.entered'), 'date', entryMoment],
     ],
     (cells) => queryPages(books, listHistory, filter, cells),
   );

@@ -1,17 +1,4 @@
-import {
-  and,
-  between,
-  desc,
-  eq,
-  getTableColumns,
-  gt,
-  lt,
-  inArray,
-  ne,
-  or,
-  sql,
-  type SQL,
-} from 'drizzle-orm';
+import { and, between, desc, eq, getTableColumns, gt, lt, inArray, ne, or, sql, type SQL } from 'drizzle-orm';
 
 import { type Day, type Period } from '@/domain/day';
 import type { Quantity } from '@/domain/quantity';
@@ -117,19 +104,32 @@ function amongLatest(kinds: readonly RecordKind[], where: SQL | undefined, size:
  * The list follows the order of entry, so a period becomes the span of ids that holds it.
  * A unary plus keeps SQLite from an index whose rows it would have to sort.
  */
-async function historyCondition(db: Db, filter: HistoryFilter, before: number, size: number): Promise<SQL | undefined> {
+async function historyCondition(
+  db: Db,
+  filter: HistoryFilter,
+  before: number,
+  size: number,
+): Promise<SQL | undefined> {
   const { search = '', period = null, kind, open, overdueOn } = filter;
   const { first, last } = period ? await idSpan(db, records, period) : { first: 0, last: before };
   const dated = and(between(records.id, first, Math.min(last, before - 1)), inPeriod(records, period));
-  const narrowed = and(open || overdueOn ? isOpen : undefined, overdueOn ? isOverdueOn(overdueOn) : undefined, await matchesSearch(db, search));
+  const narrowed = and(
+    open || overdueOn ? isOpen : undefined,
+    overdueOn ? isOverdueOn(overdueOn) : undefined,
+    await matchesSearch(db, search),
+  );
   if (kind) return and(dated, eq(records.kind, kind), narrowed);
   const listed = kindsWith('listed');
-  return narrowed ? and(dated, inArray(sql`+${records.kind}`, listed), narrowed) : amongLatest(listed, dated, size);
+  return narrowed
+    ? and(dated, inArray(sql`+${records.kind}`, listed), narrowed)
+    : amongLatest(listed, dated, size);
 }
 
 const goods = sql`(
   SELECT json_group_array(json_object('name', name, 'quantity', quantity, 'unit', unit))
-  FROM lines WHERE record_id = records.id AND position <= ${NAMED_GOODS})`.mapWith((json: string): HistoryRow['goods'] => JSON.parse(json));
+  FROM lines WHERE record_id = records.id AND position <= ${NAMED_GOODS})`.mapWith(
+  (json: string): HistoryRow['goods'] => JSON.parse(json),
+);
 
 /** The kinds that History lists, or any one kind, the last entered first. */
 export async function listHistory(

@@ -63,17 +63,14 @@ function sumsIn(db: Db, wanted: SQL | undefined): Promise<ReasonSum[]> {
 /** Adjustments and count differences, with those of one reason together, whatever its case. */
 export async function* adjustmentsByReason(books: Reader, args: ReportArgs): Batches<AdjustmentRow> {
   const groups = new Map<string, ReasonGroup>();
-  yield* gather(
-    inPeriodPages(books, movements, args, sumsIn),
-    ({ reason, unit, added, removed, listed }) => {
-      const key = reason === null ? '' : `:${uniqueKey(reason)}`;
-      const group = entry(groups, key, { reason, listed: [], byUnit: new Map() });
-      group.listed = group.listed.concat(JSON.parse(listed) as Listed[]);
-      const sums = entry(group.byUnit, unit, { added: 0, removed: 0 });
-      sums.added += added;
-      sums.removed += removed;
-    },
-  );
+  yield* gather(inPeriodPages(books, movements, args, sumsIn), ({ reason, unit, added, removed, listed }) => {
+    const key = reason === null ? '' : `:${uniqueKey(reason)}`;
+    const group = entry(groups, key, { reason, listed: [], byUnit: new Map() });
+    group.listed = group.listed.concat(JSON.parse(listed) as Listed[]);
+    const sums = entry(group.byUnit, unit, { added: 0, removed: 0 });
+    sums.added += added;
+    sums.removed += removed;
+  });
 
   const inOrder = inKeyOrder(groups).flatMap((group) =>
     group.listed.sort((a, b) => a[0] - b[0] || a[1] - b[1]).map(([, movementId]) => ({ movementId, group })),

@@ -62,7 +62,11 @@ function partiesIn(db: Db, wanted: SQL | undefined, kind: RecordKind): Promise<P
  * A report's first stage. For each party, in order of name, it finds the period's records of one kind, and the
  * period's undoings of such records, whenever those were entered.
  */
-export async function* recordsByParty(books: Reader, args: ReportArgs, kind: RecordKind): AsyncGenerator<Batch<never>, PartyRecords[]> {
+export async function* recordsByParty(
+  books: Reader,
+  args: ReportArgs,
+  kind: RecordKind,
+): AsyncGenerator<Batch<never>, PartyRecords[]> {
   const byKey = new Map<string, PartyRecords>();
   yield* gather(
     inPeriodPages(books, records, args, (db, wanted) => partiesIn(db, wanted, kind)),

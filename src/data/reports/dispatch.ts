@@ -2,7 +2,14 @@ import { and, eq, sql } from 'drizzle-orm';
 
 import type { Quantity } from '@/domain/quantity';
 
-import { placed, RECORDS_PER_BATCH, recordsByParty, type PartyRecords, type Placed, type ReportParty } from './by-party';
+import {
+  placed,
+  RECORDS_PER_BATCH,
+  recordsByParty,
+  type PartyRecords,
+  type Placed,
+  type ReportParty,
+} from './by-party';
 import type { Batches, Reader, ReportArgs } from './reading';
 import { deliver, entry, inBatches } from './stages';
 import type { Db } from '../books/books';
@@ -42,15 +49,27 @@ function sumIssues(db: Db, some: Placed[]): Promise<ItemSum[]> {
     .crossJoin(movements)
     .crossJoin(items)
     .crossJoin(units)
-    .where(and(eq(recordId, sql`placed.value ->> 0`), eq(type, 'issue'), eq(items.id, itemId), eq(units.id, items.unitId)))
+    .where(
+      and(
+        eq(recordId, sql`placed.value ->> 0`),
+        eq(type, 'issue'),
+        eq(items.id, itemId),
+        eq(units.id, items.unitId),
+      ),
+    )
     .groupBy(receiver, itemId)
     .orderBy(receiver);
 }
 
 /** Goods that were sent and cancelled within the period leave no row. */
-function finish({ recordIds, net, ...party }: PartyRecords, sums: Map<number, DispatchedItem>): DispatchRow[] {
+function finish(
+  { recordIds, net, ...party }: PartyRecords,
+  sums: Map<number, DispatchedItem>,
+): DispatchRow[] {
   const sent = [...sums.values()].filter(({ quantity }) => quantity !== 0);
-  return sent.length > 0 ? [{ ...party, passes: net, items: sent.sort((a, b) => (a.sku < b.sku ? -1 : 1)) }] : [];
+  return sent.length > 0
+    ? [{ ...party, passes: net, items: sent.sort((a, b) => (a.sku < b.sku ? -1 : 1)) }]
+    : [];
 }
 
 /** What each receiver was sent in the period, less what the period's cancellations took back. */

@@ -1,7 +1,6 @@
 import { and, asc, between, desc, eq, lt, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 
-import type { Quantity } from '@/domain/quantity';
 import type { RecordKind } from '@/domain/records/kinds';
 
 import { idSpan, inPeriod, type Batches, type Reader, type ReportArgs } from './reading';
@@ -45,7 +44,12 @@ const cause = sql`iif(movements.effect = 'takeUp', (
   (json: string): Cause | null => JSON.parse(json),
 );
 
-export function ledgerRows(db: Db, where: SQL | undefined, order = asc, limit = BATCH_ROWS): Promise<LedgerRow[]> {
+export function ledgerRows(
+  db: Db,
+  where: SQL | undefined,
+  order = asc,
+  limit = BATCH_ROWS,
+): Promise<LedgerRow[]> {
   const { id, day, type, effect, redated, delta, balance, itemId } = movements;
   const { number, partyName, partyCompany } = source;
   return db
@@ -60,7 +64,15 @@ export function ledgerRows(db: Db, where: SQL | undefined, order = asc, limit = 
     .crossJoin(records)
     .crossJoin(items)
     .crossJoin(units)
-    .where(and(where, eq(source.id, movements.sourceId), eq(records.id, movements.recordId), eq(items.id, itemId), eq(units.id, items.unitId)))
+    .where(
+      and(
+        where,
+        eq(source.id, movements.sourceId),
+        eq(records.id, movements.recordId),
+        eq(items.id, itemId),
+        eq(units.id, items.unitId),
+      ),
+    )
     .orderBy(order(id))
     .limit(limit);
 }
@@ -75,7 +87,10 @@ export async function listMovements(
 }
 
 /** The period's movements in order of entry: all of them, one item's, or one party's. */
-export async function* itemLedger(books: Reader, { period, itemId, partyId }: ReportArgs): Batches<LedgerRow> {
+export async function* itemLedger(
+  books: Reader,
+  { period, itemId, partyId }: ReportArgs,
+): Batches<LedgerRow> {
   const { first, last } = await books.read((db) => idSpan(db, movements, period));
   const wanted = and(
     inPeriod(movements, period),

@@ -4,7 +4,14 @@ import { alias } from 'drizzle-orm/sqlite-core';
 import type { Day } from '@/domain/day';
 import type { Line } from '@/domain/records/record';
 
-import { isSource, placed, RECORDS_PER_BATCH, recordsByParty, type Placed, type ReportParty } from './by-party';
+import {
+  isSource,
+  placed,
+  RECORDS_PER_BATCH,
+  recordsByParty,
+  type Placed,
+  type ReportParty,
+} from './by-party';
 import { source } from './item-ledger';
 import type { Batches, Reader, ReportArgs } from './reading';
 import { deliver, inBatches } from './stages';
@@ -43,7 +50,14 @@ function lossesOf(db: Db, some: Placed[]): Promise<Loss[]> {
     .crossJoin(source)
     .crossJoin(pass)
     .crossJoin(lines)
-    .where(and(eq(records.id, sql`placed.value ->> 0`), isSource, eq(pass.id, source.parentId), eq(lines.recordId, source.id)))
+    .where(
+      and(
+        eq(records.id, sql`placed.value ->> 0`),
+        isSource,
+        eq(pass.id, source.parentId),
+        eq(lines.recordId, source.id),
+      ),
+    )
     .orderBy(sql`placed.key`, lines.position);
 }
 

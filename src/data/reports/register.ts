@@ -5,7 +5,17 @@ import { dayOf, type Day, type Period } from '@/domain/day';
 import type { RecordTime } from '@/domain/records/record';
 import { recordNumber } from '@/domain/records/series';
 
-import { ALL_DAYS, idSpan, inPages, inPeriod, newestId, type Batches, type Reader, type ReportArgs, type Span } from './reading';
+import {
+  ALL_DAYS,
+  idSpan,
+  inPages,
+  inPeriod,
+  newestId,
+  type Batches,
+  type Reader,
+  type ReportArgs,
+  type Span,
+} from './reading';
 import { BATCH_ROWS } from './sizes';
 import { entry } from './stages';
 import type { Db } from '../books/books';
@@ -15,7 +25,6 @@ import { records, gaps, series } from '../schema';
 type Gap = typeof gaps.$inferSelect;
 type PassFacts =
   | 'id'
-  | 'sequence'
   | 'number'
   | 'day'
   | 'late'
@@ -31,6 +40,7 @@ type PassFacts =
 
 export interface RegisterPass extends Pick<typeof records.$inferSelect, PassFacts> {
   entry: 'pass';
+  sequence: number;
   undoing: (RecordTime & { reason: string }) | null;
   /** Numbered between two passes of the period but dated outside it, as a late entry can be. */
   outsidePeriod: boolean;
@@ -69,21 +79,37 @@ function isWithin(day: Day, period: Period | null): boolean {
 const undoing = alias(records, 'undoing');
 
 /** `newest` is the id of the last record that the report takes in. */
-async function passesIn(db: Db, seriesId: number, span: Span, period: Period | null, newest: number): Promise<RegisterPass[]> {
+async function passesIn(
+  db: Db,
+  seriesId: number,
+  span: Span,
+  period: Period | null,
+  newest: number,
+): Promise<RegisterPass[]> {
   const { id, sequence, number, day, late, paperNumber, enteredAt, utcOffset } = records;
   const { partyName, partyCompany, vehicleNo, reference, lineCount, seal } = records;
   const passes = await db
     .select({
-      ...{ id, sequence, number, day, late, paperNumber, enteredAt, utcOffset },
+      ...{ id, sequence: sql<number>`${sequence}`, number, day, late, paperNumber, enteredAt, utcOffset },
       ...{ partyName, partyCompany, vehicleNo, reference, lineCount, seal },
-      undoing: { day: undoing.day, enteredAt: undoing.enteredAt, utcOffset: undoing.utcOffset, reason: undoing.remarks },
+      undoing: {
+        day: undoing.day,
+        enteredAt: undoing.enteredAt,
+        utcOffset: undoing.utcOffset,
+        reason: undoing.remarks,
+      },
     })
     .from(records)
-    .leftJoin(undoing, and(eq(undoing.parentId, id), eq(undoing.kind, 'undo'), lte(sql`+${undoing.id}`, newest)))
+    .leftJoin(
+      undoing,
+      and(eq(undoing.parentId, id), eq(undoing.kind, 'undo'), lte(sql`+${undoing.id}`, newest)),
+    )
     .where(and(eq(records.seriesId, seriesId), between(sequence, span.first, span.last)))
     .orderBy(sequence)
     .limit(BATCH_ROWS);
-  return passes.map((pass) => Object.assign(pass, { entry: 'pass' as const, outsidePeriod: !isWithin(pass.day, period) }));
+  return passes.map((pass) =>
+    Object.assign(pass, { entry: 'pass' as const, outsidePeriod: !isWithin(pass.day, period) }),
+  );
 }
 
 /** Accounts for a run of numbers that no pass carries. `recorded` is in order. */

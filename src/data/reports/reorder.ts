@@ -5,7 +5,16 @@ import { dayOf, dayStart, type Day, type Period } from '@/domain/day';
 import type { StockItem } from '@/domain/items/stock';
 import type { Quantity } from '@/domain/quantity';
 
-import { ALL_DAYS, idSpan, inPages, inPeriod, type Batches, type Reader, type ReportArgs, type Span } from './reading';
+import {
+  ALL_DAYS,
+  idSpan,
+  inPages,
+  inPeriod,
+  type Batches,
+  type Reader,
+  type ReportArgs,
+  type Span,
+} from './reading';
 import { BATCH_ROWS } from './sizes';
 import { gather } from './stages';
 import type { Db } from '../books/books';
@@ -61,10 +70,14 @@ export async function* reorderList(books: Reader, { period, now }: ReportArgs): 
   const { span, low } = await books.read(reorderBasis, period);
   if (low.length === 0) return;
 
-  const uses = new Map(low.map(({ createdAt, ...item }) => [item.id, { item, issued: 0, since: dayOf(createdAt) }]));
+  const uses = new Map(
+    low.map(({ createdAt, ...item }) => [item.id, { item, issued: 0, since: dayOf(createdAt) }]),
+  );
   const ids = [...uses.keys()];
   yield* gather(
-    inPages(books, movements, span, (db, onPage) => issuedIn(db, and(onPage, inPeriod(movements, period)), ids)),
+    inPages(books, movements, span, (db, onPage) =>
+      issuedIn(db, and(onPage, inPeriod(movements, period)), ids),
+    ),
     ({ itemId, issued, since }) => {
       const use = uses.get(itemId);
       if (!use) return;

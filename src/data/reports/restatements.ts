@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 
 import type { Day, Period } from '@/domain/day';
+import { MOVEMENT_TYPES, type MovementType } from '@/domain/items/stock';
 import type { RecordKind } from '@/domain/records/kinds';
 
 import type { Db } from '../books/books';
@@ -18,18 +19,24 @@ export interface Restatement {
   utcOffset: number;
 }
 
-interface Wanted extends Period {
-  /** The kinds of record that the report shows. Left out, it shows movements of stock, whatever made them. */
-  kinds?: readonly RecordKind[];
+export interface ReportBasis {
+  /** The kind of record that the report shows, with its undoings. Left out, it shows movements of stock. */
+  kind?: RecordKind;
+  types?: readonly MovementType[];
   /** The report shows stock at the period's ends, which a change before its first day alters too. */
   balances?: boolean;
 }
 
 /** The latest entries that changed the period's figures after the days themselves. */
-export async function findRestatements(db: Db, { from, to, kinds, balances }: Wanted): Promise<Restatement[]> {
-  const bears = kinds
-    ? sql`changed.kind IN ${kinds} AND (was BETWEEN ${from} AND ${to} OR became BETWEEN ${from} AND ${to})`
-    : sql`EXISTS (SELECT 1 FROM movements WHERE record_id = entry.id AND +day BETWEEN ${balances ? '' : from} AND ${to})`;
+export async function findRestatements(
+  db: Db,
+  { from, to, kind, types = MOVEMENT_TYPES, balances }: Period & ReportBasis,
+): Promise<Restatement[]> {
+  const bears = kind
+    ? sql`iif(changed.kind = 'undo', (SELECT kind FROM records WHERE id = changed.parent_id), changed.kind) = ${kind}
+          AND (was BETWEEN ${from} AND ${to} OR became BETWEEN ${from} AND ${to})`
+    : sql`EXISTS (SELECT 1 FROM movements WHERE record_id = entry.id
+          AND type IN ${types} AND +day BETWEEN ${balances ? '' : from} AND ${to})`;
   const rows = await db.values<[string]>(sql`
     SELECT json_object('record', json_object('id', changed.id, 'kind', changed.kind, 'number', changed.number),
                        'from', was, 'to', became, 'enteredAt', entry.entered_at, 'utcOffset', entry.utc_offset)

@@ -35,7 +35,7 @@ export async function* openReturnables(books: Reader, { period, now }: ReportArg
       .select({
         passId: records.id,
         number: records.number,
-day: records.day,
+        day: records.day,
         partyName: records.partyName,
         partyCompany: records.partyCompany,
         partyPhone: records.partyPhone,
@@ -59,7 +59,7 @@ day: records.day,
         ),
       )
       .groupBy(outstanding.recordId, outstanding.position)
-.orderBy(eq(dueNow, NO_DUE_DATE), dueNow, records.id, lines.position),
+      .orderBy(eq(dueNow, NO_DUE_DATE), dueNow, records.id, lines.position),
   );
   const today = dayOf(now);
   for (let from = 0; from < open.length; from += BATCH_ROWS) {

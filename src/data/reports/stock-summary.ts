@@ -4,7 +4,16 @@ import { periodBounds, type Day } from '@/domain/day';
 import { MOVEMENT_TYPES, type MovementType } from '@/domain/items/stock';
 import type { Quantity } from '@/domain/quantity';
 
-import { ALL_DAYS, idSpan, inPages, newestId, type Batches, type Reader, type ReportArgs, type Span } from './reading';
+import {
+  ALL_DAYS,
+  idSpan,
+  inPages,
+  newestId,
+  type Batches,
+  type Reader,
+  type ReportArgs,
+  type Span,
+} from './reading';
 import { deliver, entry, gather, inBatches } from './stages';
 import type { Db } from '../books/books';
 import { jsonRows } from '../books/sets';
@@ -83,17 +92,18 @@ type ItemStock = Omit<SummaryRow, Flow | 'opening' | 'closing'> & {
 function itemsAsOf(db: Db, ids: number[], newest: number): Promise<ItemStock[]> {
   const meanwhile = sql`iif((SELECT max(id) FROM movements) > ${newest}, (
     SELECT coalesce(sum(delta), 0) FROM movements WHERE item_id = ${items.id} AND movements.id > ${newest}), 0)`;
-  return db.select({
-    itemId: items.id,
-    sku: items.sku,
-    name: items.name,
-    category: categories.name,
-    unit: units.code,
-    archived: items.archived,
-    deleted: items.deleted,
-    createdAt: items.createdAt,
-    stock: sql<number>`${items.quantity} - ${meanwhile}`,
-  })
+  return db
+    .select({
+      itemId: items.id,
+      sku: items.sku,
+      name: items.name,
+      category: categories.name,
+      unit: units.code,
+      archived: items.archived,
+      deleted: items.deleted,
+      createdAt: items.createdAt,
+      stock: sql<number>`${items.quantity} - ${meanwhile}`,
+    })
     .from(jsonRows(ids))
     .crossJoin(items)
     .innerJoin(units, eq(units.id, items.unitId))
@@ -126,7 +136,19 @@ export async function* stockSummary(books: Reader, { period }: ReportArgs): Batc
     const closing = opening + came + went + adjusted;
     const idle = closing === 0 && came === 0 && went === 0 && adjusted === 0;
     if (idle && (item.archived || item.createdAt >= end)) return null;
-    return { itemId, sku, name, category, unit, deleted, opening, in: came, out: 0 - went, adjusted, closing };
+    return {
+      itemId,
+      sku,
+      name,
+      category,
+      unit,
+      deleted,
+      opening,
+      in: came,
+      out: 0 - went,
+      adjusted,
+      closing,
+    };
   }
   yield* deliver(
     inBatches(books, itemIds, (db, some) => itemsAsOf(db, some, newest)),

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { RECORD_KINDS, type RecordKind } from '@/domain/records/record';
+import { kindsInUse } from '@/data/records/history';
+import type { RecordKind } from '@/domain/records/kinds';
+import { useRead } from '@/ui/books/reads';
 import { t } from '@/i18n/t';
 import { Chip, ChipBar } from '@/ui/controls/Chips';
 import { PeriodChip } from '@/ui/controls/PeriodChip';
@@ -19,6 +21,7 @@ function kindLabel(kind: RecordKind | null): string {
 }
 
 export function HistoryFilters({ choices, choose }: Props): ReactElement {
+  const kinds = useRead(kindsInUse).data ?? [];
   return (
     <>
       <SearchBox
@@ -43,7 +46,7 @@ export function HistoryFilters({ choices, choose }: Props): ReactElement {
         ))}
         <ActionMenu
           label={t('history.kind')}
-          choices={[null, ...RECORD_KINDS].map((kind) => ({
+          choices={[null, ...kinds].map((kind) => ({
             label: kindLabel(kind),
             selected: kind === choices.kind,
             onPress: () => choose({ kind, show: null }),

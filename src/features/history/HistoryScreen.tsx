@@ -14,6 +14,7 @@ import { PagedList } from '@/ui/layout/PagedList';
 import { Screen } from '@/ui/layout/Screen';
 import { EmptyState } from '@/ui/layout/states';
 
+import { DayHeading } from './DayHeading';
 import { HistoryFilters } from './HistoryFilters';
 import { RecordPane } from './RecordPane';
 import { NO_CHOICES, useHistoryFilter, type HistoryChoices } from './useHistoryFilter';
@@ -57,8 +58,11 @@ export function HistoryScreen(): ReactElement {
       <PagedList
         pages={pages}
         keyExtractor={({ id }) => String(id)}
-        renderItem={({ item }) => (
-          <RecordRow row={item} today={today} selected={item.id === shownId} onPress={open} />
+        renderItem={({ item, index }) => (
+          <>
+            {item.day !== pages.data?.[index - 1]?.day && <DayHeading day={item.day} today={today} />}
+            <RecordRow row={item} today={today} selected={item.id === shownId} onPress={open} />
+          </>
         )}
         ListEmptyComponent={
           <EmptyState {...nothingFound(choices)}>

@@ -5,9 +5,10 @@ import { RecordOutput } from '@/common/printing/RecordOutput';
 import { RecordPreview } from '@/common/printing/RecordPreview';
 import { Signatures } from '@/common/signatures/Signatures';
 import { listRecordLines } from '@/data/records/history';
-import { getRecord, type RecordHead } from '@/data/records/records';
+import { getNumberedRecord, type RecordHead } from '@/data/records/records';
 import { MAX_LINES } from '@/domain/limits';
 import { MAX_PRINTED_ROWS } from '@/domain/printing/paper';
+import { KINDS } from '@/domain/records/kinds';
 import { Settlements } from '@/features/returns/Settlements';
 import { t } from '@/i18n/t';
 import { usePages, useRead } from '@/ui/books/reads';
@@ -23,6 +24,8 @@ import { EmptyState, Loaded } from '@/ui/layout/states';
 import type { MenuChoice } from '@/ui/overlays/ActionMenu';
 import { space } from '@/ui/theme';
 
+import { Corrections } from './Corrections';
+import { RecordDetails } from './RecordDetails';
 import { RecordLineRow } from './RecordLineRow';
 import { RecordSummary } from './RecordSummary';
 
@@ -31,7 +34,9 @@ const LINES_A_PAGE = MAX_LINES + 1;
 
 function StoredPreview({ id }: { id: number }): ReactElement {
   return (
-    <Loaded read={useRead(getRecord, id)}>{(record) => record && <RecordPreview record={record} />}</Loaded>
+    <Loaded read={useRead(getNumberedRecord, id)}>
+      {(record) => record && <RecordPreview record={record} />}
+    </Loaded>
   );
 }
 
@@ -47,34 +52,39 @@ export function RecordBody({ head, choices, previewBeside }: Props): ReactElemen
   const pages = usePages(listRecordLines, { recordId: head.id, differencesOnly, size: LINES_A_PAGE });
   const open = pages.data?.some(({ out }) => out !== null) ?? false;
   const pinned = !useShortWindow();
-  const preview = head.lineCount <= MAX_PRINTED_ROWS && <StoredPreview id={head.id} />;
-  const output = <RecordOutput recordId={head.id} />;
+  const { numbered, figures } = KINDS[head.kind];
+  const preview = numbered && head.lineCount <= MAX_PRINTED_ROWS && <StoredPreview id={head.id} />;
+  const output = numbered && <RecordOutput recordId={head.id} />;
 
   const top = (
     <>
-      {!pinned && <ButtonRow style={styles.output}>{output}</ButtonRow>}
+      {output && !pinned && <ButtonRow style={styles.output}>{output}</ButtonRow>}
       <RecordSummary head={head} open={open} />
-      <Section inset title={t('common.lines', { count: head.lineCount })}>
-        {head.kind === 'count' && (
-          <ChipBar>
-            <ChoiceChips
-              choices={[
-                { value: false, label: t('counts.view.all') },
-                { value: true, label: t('counts.view.differences') },
-              ]}
-              value={differencesOnly}
-              onChange={setDifferencesOnly}
-            />
-          </ChipBar>
-        )}
-      </Section>
+      {head.lineCount > 0 && (
+        <Section inset title={t('common.lines', { count: head.lineCount })}>
+          {figures && head.lineCount > 1 && (
+            <ChipBar>
+              <ChoiceChips
+                choices={[
+                  { value: false, label: t('counts.view.all') },
+                  { value: true, label: t('counts.view.differences') },
+                ]}
+                value={differencesOnly}
+                onChange={setDifferencesOnly}
+              />
+            </ChipBar>
+          )}
+        </Section>
+      )}
     </>
   );
   const foot = (
     <>
       {head.dueOn !== null && <Settlements passId={head.id} />}
+      <Corrections head={head} />
       <View style={styles.foot}>
-        <Signatures recordId={head.id} />
+        <RecordDetails head={head} />
+        {numbered && <Signatures recordId={head.id} />}
         {preview && !previewBeside && <Folded label={t('history.preview')}>{preview}</Folded>}
         <ButtonRow>
           {choices.map(({ label, icon, onPress }) => (
@@ -92,9 +102,13 @@ export function RecordBody({ head, choices, previewBeside }: Props): ReactElemen
         renderItem={({ item }) => <RecordLineRow line={item} />}
         ListHeaderComponent={top}
         ListFooterComponent={foot}
-        ListEmptyComponent={<EmptyState icon="check-circle-outline" title={t('counts.noDifferences')} />}
+        ListEmptyComponent={
+          differencesOnly ? (
+            <EmptyState icon="check-circle-outline" title={t('counts.noDifferences')} />
+          ) : null
+        }
       />
-      {pinned && <Footer>{output}</Footer>}
+      {output && pinned && <Footer>{output}</Footer>}
     </>
   );
   return previewBeside && preview ? <TwoPanes list={record} detail={<Page>{preview}</Page>} /> : record;

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { kindName } from '@/common/records/record-facts';
+import { recordName } from '@/i18n/record-words';
 import { Figure, Muted } from '@/ui/text';
 import { space } from '@/ui/theme';
 
@@ -16,9 +17,9 @@ export function RecordPane({ id }: { id: number }): ReactElement {
         <View style={styles.head}>
           <View style={styles.titles}>
             <Figure variant="headlineSmall" role="heading">
-              {head.number}
+              {recordName(head)}
             </Figure>
-            <Muted>{kindName(head)}</Muted>
+            {head.number !== '' && <Muted>{kindName(head)}</Muted>}
           </View>
           {menu}
         </View>

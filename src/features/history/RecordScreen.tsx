@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { kindName } from '@/common/records/record-facts';
 import { inOneLine } from '@/i18n/bidi';
+import { recordName, undoneLabel } from '@/i18n/record-words';
 import { t } from '@/i18n/t';
 import type { ScreenProps } from '@/routes';
 import { usePanes } from '@/ui/layout/breakpoints';
@@ -15,10 +16,10 @@ export function RecordScreen({ route }: ScreenProps<'Record'>): ReactElement {
   const { head, menu, body } = useRecordParts(route.params.id, twoPane);
   return (
     <Screen
-      title={head?.number ?? t('common.tabs.history')}
+      title={head ? recordName(head) : t('common.tabs.history')}
       subtitle={
         head
-          ? inOneLine(kindName(head), head.status === 'cancelled' && t('common.status.cancelled'))
+          ? inOneLine(head.number && kindName(head), head.status === 'cancelled' && undoneLabel(head.kind))
           : undefined
       }
       actions={menu}

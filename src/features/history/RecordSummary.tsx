@@ -1,54 +1,47 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
-
-import { recordFacts } from '@/common/records/record-facts';
-import { StatusTag } from '@/common/records/StatusTag';
 import type { RecordHead } from '@/data/records/records';
-import { formatDateTime } from '@/i18n/format';
+import { KINDS } from '@/domain/records/kinds';
+import { inOneLine } from '@/i18n/bidi';
 import { t } from '@/i18n/t';
 import { useAppNavigation } from '@/routes';
 import { Button } from '@/ui/controls/Button';
 import { useToday } from '@/ui/hooks/useToday';
 import { Banner } from '@/ui/layout/Banner';
 import { ButtonRow } from '@/ui/layout/layout';
-import { Facts } from '@/ui/text';
+import { Muted } from '@/ui/text';
 import { space } from '@/ui/theme';
+import { PartyAndVehicle } from '@/common/records/PartyAndVehicle';
+import { StatusTag } from '@/common/records/StatusTag';
+import { bothDates, describeDay, describeDue } from '@/i18n/record-words';
 
-const LINKS = ['parent', 'replaces', 'replacedBy'] as const;
-
-/** The top of a record: its state, its header, the records it names, and the way to settle what is out. */
+/** What stands above a record's lines: who, in which vehicle and when, its state, and the way to settle what is out. */
 export function RecordSummary({ head, open }: { head: RecordHead; open: boolean }): ReactElement {
   const navigation = useAppNavigation();
   const today = useToday();
-  const { id: passId, cancelledAt, cancelReason } = head;
+  const { id: passId, kind, undoing, dueNow } = head;
+  const { undo, opensGate } = KINDS[kind];
   return (
     <View style={styles.summary}>
-      <ButtonRow style={styles.state}>
-        <Text variant="bodyLarge">{formatDateTime(head.issuedAt, head.utcOffset)}</Text>
+      <PartyAndVehicle header={head} />
+      <ButtonRow>
+        <View style={styles.dates}>
+          <Muted>{inOneLine(...bothDates(head))}</Muted>
+          {opensGate && dueNow !== null && <Muted>{describeDue(dueNow)}</Muted>}
+        </View>
         <StatusTag record={{ ...head, open }} today={today} />
       </ButtonRow>
-      {cancelledAt !== null && (
+      {undoing && undo && (
         <Banner
           tone="plain"
           icon="cancel"
-          text={t('history.cancelledOn', { at: cancelledAt, reason: cancelReason ?? '' })}
+          text={t(`history.${undo}.on`, { when: describeDay(undoing), reason: undoing.reason })}
         />
       )}
-      <Facts facts={recordFacts(head)} />
-      {LINKS.map((name) => {
-        const link = head[name];
-        return (
-          link && (
-            <Button
-              key={name}
-              icon="file-link-outline"
-              label={t(`history.${name}`, { number: link.number })}
-              onPress={() => navigation.push('Record', { id: link.id })}
-            />
-          )
-        );
-      })}
+      {head.late && opensGate && !undoing && (
+        <Banner tone="plain" icon="history" text={t('history.late.notForGate')} />
+      )}
+      {head.day > today && <Banner tone="amber" icon="clock-alert" text={t('history.redate.future')} />}
       {open && (
         <ButtonRow>
           <Button
@@ -70,6 +63,6 @@ export function RecordSummary({ head, open }: { head: RecordHead; open: boolean 
 }
 
 const styles = StyleSheet.create({
-  summary: { gap: space.md, paddingHorizontal: space.lg, paddingTop: space.lg },
-  state: { justifyContent: 'space-between' },
+  summary: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.md },
+  dates: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
 });

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 
 import type { HistoryFilter } from '@/data/records/history';
 import type { Day, Period } from '@/domain/day';
-import type { RecordKind } from '@/domain/records/record';
+import type { RecordKind } from '@/domain/records/kinds';
 import type { TabRoutes } from '@/routes';
 
 export interface HistoryChoices {

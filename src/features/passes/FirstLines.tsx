@@ -15,8 +15,8 @@ export function FirstLines({ lines }: { lines: readonly Line[] }): ReactElement 
   const colors = useColors();
   return (
     <View>
-      {lines.slice(0, SHOWN).map(({ itemId, name, quantity, unit }) => (
-        <View key={itemId} style={[styles.line, { borderColor: colors.outlineVariant }]}>
+      {lines.slice(0, SHOWN).map(({ name, quantity, unit }, index) => (
+        <View key={index} style={[styles.line, { borderColor: colors.outlineVariant }]}>
           <Text variant="bodyLarge" numberOfLines={2} style={styles.name}>
             {isolated(name)}
           </Text>

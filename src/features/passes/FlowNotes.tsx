@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Lines } from '@/common/lines/useLines';
 import { LINE_FLOW, type DraftKind } from '@/domain/records/draft';
 import { checkItemLines } from '@/domain/records/lines';
 import { locale } from '@/i18n/locale';
@@ -14,17 +13,19 @@ import { column, space } from '@/ui/theme';
 
 import { ITEMS, type Flow } from './useFlow';
 
-function countFailing({ values, itemOf }: Lines, kind: DraftKind): number {
+function countFailing({ lines: { values, itemOf }, late }: Flow, kind: DraftKind): number {
   const { decimalMark } = locale();
   return values.filter(
-    (line) => !checkItemLines([line], itemOf(line.itemId) ?? undefined, LINE_FLOW[kind], decimalMark).ok,
+    (line) =>
+      !checkItemLines([line], itemOf(line.itemId) ?? undefined, late ? null : LINE_FLOW[kind], decimalMark)
+        .ok,
   ).length;
 }
 
 /** What stands between the draft and its issue, kept in sight just above the buttons. */
 export function FlowNotes({ kind, flow }: { kind: DraftKind; flow: Flow }): ReactElement | null {
   const { unsaved, replaced } = flow;
-  const failing = flow.strict && flow.step === ITEMS ? countFailing(flow.lines, kind) : 0;
+  const failing = flow.strict && flow.step === ITEMS ? countFailing(flow, kind) : 0;
   // One failing line is in sight already, and above a keyboard there is room for no more.
   const several = !useCramped() && failing > 1;
   const irreplaceable = replaced && !replaced.pass.ok ? replaced.pass.problems : [];

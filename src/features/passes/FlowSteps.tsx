@@ -13,6 +13,7 @@ import { Screen } from '@/ui/layout/Screen';
 import { DiscardDraftDialog } from './DiscardDraftDialog';
 import { FinishButtons } from './FinishButtons';
 import { FlowNotes } from './FlowNotes';
+import { splitValues } from './header-values';
 import { HeaderStep } from './HeaderStep';
 import { ReviewStep } from './ReviewStep';
 import { StepStrip } from './StepStrip';
@@ -41,7 +42,7 @@ export function FlowSteps({ draft, command }: { draft: Draft; command: Finish })
   // Above a keyboard there is room for the matches or for Next, and whoever is searching wants the matches.
   const searching = useCramped() && step === ITEMS && flow.scans.search !== '';
   const next = !searching && <Button grow kind="main" label={t('common.next')} onPress={flow.next} />;
-  const blank = isBlank({ header: form.values, lines: lines.values });
+  const blank = isBlank({ ...splitValues(form.values), lines: lines.values });
   const { partyName, partyCompany } = form.values;
   const summary = inOneLine(t('common.lines', { count: lines.values.length }), partyName);
 
@@ -81,6 +82,8 @@ export function FlowSteps({ draft, command }: { draft: Draft; command: Finish })
           kind={kind}
           checked={checked}
           replaces={replaces}
+          answers={flow.answers}
+          onAnswer={flow.answer}
           unknown={flow.scans.unknown}
           notice={reissuing}
         />

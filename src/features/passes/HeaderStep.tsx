@@ -2,7 +2,9 @@ import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ScrollViewInstance } from 'react-native';
 
 import type { DraftKind } from '@/domain/records/draft';
-import type { Header } from '@/domain/records/record';
+import type { HeaderValues } from './header-values';
+import { KINDS } from '@/domain/records/kinds';
+import { LateFields } from '@/common/records/LateFields';
 import { t } from '@/i18n/t';
 import { Folded } from '@/ui/controls/Folded';
 import { TextField } from '@/ui/controls/TextField';
@@ -17,7 +19,7 @@ import { VehicleField } from './VehicleField';
 
 interface Props {
   kind: DraftKind;
-  form: Form<Header>;
+  form: Form<HeaderValues>;
   /** Stands above the fields. */
   notice: ReactNode;
 }
@@ -25,15 +27,20 @@ interface Props {
 /** Enter visits fields in the order in which they were asked of the form, so they are asked in screen order. */
 export function HeaderStep({ kind, form, notice }: Props): ReactElement {
   const { values, errorOf, field } = form;
-  const isPass = kind === 'pass';
+  const isPass = KINDS[kind].opensGate;
 
   // A refused form takes the cursor to its first bad field, but a day has no cursor.
   const page = useRef<ScrollViewInstance>(null);
   const returnableTop = useRef(0);
-  const dueRefused = !form.isSubmitting && errorOf('dueOn') && !errorOf('partyName') && !errorOf('vehicleNo');
+  const noCursor = !form.isSubmitting && !errorOf('partyName') && !errorOf('vehicleNo');
+  const dueRefused = noCursor && errorOf('dueOn');
   useEffect(() => {
     if (dueRefused) page.current?.scrollTo({ y: returnableTop.current });
   }, [dueRefused]);
+  const dayRefused = noCursor && errorOf('day');
+  useEffect(() => {
+    if (dayRefused) page.current?.scrollToEnd();
+  }, [dayRefused]);
 
   const reference = (): ReactNode => (
     <TextField
@@ -66,10 +73,22 @@ export function HeaderStep({ kind, form, notice }: Props): ReactElement {
       />
       <Folded
         label={more ?? t('passes.header.more')}
-        open={errorOf('issuedBy') !== undefined || (isPass && values.reference !== '')}
+        open={
+          errorOf('issuedBy') !== undefined ||
+          (isPass && values.reference !== '') ||
+          values.day !== '' ||
+          values.paperNumber !== ''
+        }
       >
         <TextField label={t(`passes.${kind}.issuedBy`)} autoCapitalize="words" {...field('issuedBy')} />
         {isPass && reference()}
+        <LateFields
+          label={t(`passes.${kind}.day`)}
+          day={values.day}
+          error={errorOf('day')}
+          paperNumber={field('paperNumber')}
+          onDay={(day) => form.set({ day })}
+        />
       </Folded>
     </Page>
   );

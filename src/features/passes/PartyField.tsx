@@ -3,7 +3,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { listParties } from '@/data/parties/parties';
 import type { DraftKind, Party } from '@/domain/records/draft';
-import type { Header } from '@/domain/records/record';
+import type { HeaderValues } from './header-values';
 import { t } from '@/i18n/t';
 import { useRead } from '@/ui/books/reads';
 import { TextField } from '@/ui/controls/TextField';
@@ -18,8 +18,8 @@ const SHOWN = { phone: 4, tablet: 6 };
 
 interface Props {
   kind: DraftKind;
-  form: Form<Header>;
-  field: ReturnType<Form<Header>['field']>;
+  form: Form<HeaderValues>;
+  field: ReturnType<Form<HeaderValues>['field']>;
 }
 
 /** The name, over the recent receivers or suppliers that it could be. One tap fills in their last trip. */

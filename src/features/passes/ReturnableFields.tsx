@@ -1,50 +1,41 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { dayOf, shiftDay } from '@/domain/day';
-import type { Header } from '@/domain/records/record';
+import { DueDateField } from '@/common/records/DueDateField';
+import type { HeaderValues } from './header-values';
 import { t } from '@/i18n/t';
-import { ChipWrap, ChoiceChips } from '@/ui/controls/Chips';
-import { DayField } from '@/ui/controls/DayField';
+import { useToday } from '@/ui/hooks/useToday';
+import { NO_DUE_DATE } from '@/domain/records/record';
 import { SwitchRow } from '@/ui/controls/SwitchRow';
 import { TextField } from '@/ui/controls/TextField';
 import type { Form } from '@/ui/hooks/useForm';
 import { space } from '@/ui/theme';
 
-const USUAL_LOAN_DAYS = [1, 7, 30];
-
 interface Props {
-  form: Form<Header>;
-  purpose: ReturnType<Form<Header>['field']>;
+  form: Form<HeaderValues>;
+  purpose: ReturnType<Form<HeaderValues>['field']>;
 }
 
 export function ReturnableFields({ form, purpose }: Props): ReactElement {
-  const [today] = useState(() => dayOf(Date.now()));
+  const today = useToday();
   const { dueOn } = form.values;
   const setDue = (day: string | null): void => form.set({ dueOn: day });
-  const usual = USUAL_LOAN_DAYS.map((count) => ({
-    value: shiftDay(today, count),
-    label: t('passes.header.inDays', { count }),
-  }));
   return (
     <>
       <SwitchRow
         label={t('passes.header.returnable')}
         hint={t('passes.header.returnableHint')}
         value={dueOn !== null}
-        onChange={(returnable) => setDue(returnable ? '' : null)}
+        onChange={(returnable) => setDue(returnable ? NO_DUE_DATE : null)}
       />
       {dueOn !== null && (
         <View style={styles.loan}>
-          <DayField
-            label={t('passes.header.dueOn')}
+          <DueDateField
+            from={form.values.day || today}
             value={dueOn}
             error={form.errorOf('dueOn')}
             onChange={setDue}
           />
-          <ChipWrap>
-            <ChoiceChips choices={usual} value={dueOn} onChange={setDue} />
-          </ChipWrap>
           <TextField label={t('passes.header.purpose')} {...purpose} />
         </View>
       )}

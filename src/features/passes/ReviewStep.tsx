@@ -9,9 +9,13 @@ import type { Db } from '@/data/books/books';
 import { nextNumber } from '@/data/records/series';
 import { getBusiness } from '@/data/settings/business';
 import type { Letterhead } from '@/domain/business';
-import { utcOffsetAt } from '@/domain/day';
+import { LateNotes } from '@/common/records/LateNotes';
+import { PartyAndVehicle } from '@/common/records/PartyAndVehicle';
+import { unissuedRecord } from '@/printouts/records/unissued';
+import { describeDue } from '@/i18n/record-words';
 import type { DraftKind } from '@/domain/records/draft';
-import type { RecordLink, BookRecord } from '@/domain/records/record';
+import type { RecordLink } from '@/domain/records/record';
+import { inOneLine } from '@/i18n/bidi';
 import { t } from '@/i18n/t';
 import { useRead } from '@/ui/books/reads';
 import { Banner } from '@/ui/layout/Banner';
@@ -22,7 +26,8 @@ import { Loaded } from '@/ui/layout/states';
 import { Facts, Figure, Muted } from '@/ui/text';
 
 import { FirstLines } from './FirstLines';
-import type { Checked } from './useFlow';
+import { ReissueQuestion } from './ReissueQuestion';
+import type { Answers, Checked } from './useFlow';
 
 interface Heading {
   number: string;
@@ -38,36 +43,31 @@ interface Props {
   kind: DraftKind;
   checked: Checked;
   replaces: RecordLink | null;
+  answers: Answers;
+  onAnswer(answers: Answers): void;
   unknown: readonly UnknownCode[];
   /** Stands above the summary. */
   notice: ReactNode;
 }
 
-export function ReviewStep({ kind, checked, replaces, unknown, notice }: Props): ReactElement {
+export function ReviewStep({
+  kind,
+  checked,
+  replaces,
+  answers,
+  onAnswer,
+  unknown,
+  notice,
+}: Props): ReactElement {
   const { twoPane } = usePanes();
   const heading = useRead(readHeading, kind);
-  const [issuedAt] = useState(Date.now);
-  const { header, lines } = checked;
+  const [enteredAt] = useState(Date.now);
+  const { header, when, lines } = checked;
   const unissued = useMemo(
-    (): BookRecord | null | undefined =>
-      heading.data && {
-        ...header,
-        ...heading.data,
-        id: 0,
-        kind,
-        status: 'issued',
-        issuedAt,
-        utcOffset: utcOffsetAt(issuedAt),
-        datedOn: null,
-        cancelledAt: null,
-        cancelReason: null,
-        seal: null,
-        lines,
-        parent: null,
-        replaces,
-        replacedBy: null,
-      },
-    [heading.data, header, lines, kind, issuedAt, replaces],
+    () =>
+      heading.data &&
+      unissuedRecord({ ...header, ...when, ...heading.data, kind, enteredAt, lines, replaces }),
+    [heading.data, header, when, lines, kind, enteredAt, replaces],
   );
   if (!unissued) return <Loaded read={heading}>{() => null}</Loaded>;
 
@@ -80,11 +80,33 @@ export function ReviewStep({ kind, checked, replaces, unknown, notice }: Props):
         <Muted variant="bodySmall">{t(`passes.${kind}.provisional`)}</Muted>
       </View>
       <ClockWarning />
+      {when.late && (
+        <>
+          <Banner tone="plain" icon="history" text={t('passes.late', { day: when.day })} />
+          <LateNotes
+            itemIds={lines.flatMap(({ itemId }) => itemId ?? [])}
+            day={when.day}
+            answer={answers.beforeCount}
+            onAnswer={(beforeCount) => onAnswer({ beforeCount })}
+          />
+        </>
+      )}
+      {replaces && (
+        <ReissueQuestion
+          pass={replaces}
+          answer={answers.goodsMove}
+          onAnswer={(goodsMove) => onAnswer({ goodsMove })}
+        />
+      )}
       {unknown.length > 0 && (
         <Banner
           tone="amber"
           text={t('passes.lines.leftOut', { codes: unknown.map(({ code }) => code).join(', ') })}
         />
+      )}
+      <PartyAndVehicle header={header} />
+      {header.dueOn !== null && (
+        <Muted>{inOneLine(t('passes.header.returnable'), describeDue(header.dueOn))}</Muted>
       )}
       <FirstLines lines={lines} />
       <Facts facts={recordFacts(unissued)} />

@@ -5,14 +5,15 @@ import { useLines, type Lines } from '@/common/lines/useLines';
 import { useLineScans, type LineScans } from '@/common/lines/useLineScans';
 import type { Command } from '@/data/books/books';
 import { getStockItems } from '@/data/records/ledger';
-import type { RecordValues } from '@/data/records/records';
+import type { RecordValues } from '@/data/records/crossing';
 import { getReplacedPass, type ReplacedPass } from '@/data/records/reissue';
 import { dayOf } from '@/domain/day';
 import { ok, type Problem, type Result } from '@/domain/problem';
 import { LINE_FLOW, type Draft, type DraftContent } from '@/domain/records/draft';
-import { checkHeader } from '@/domain/records/header';
+import { isLate, ON_TIME } from '@/domain/records/late';
+import { useToday } from '@/ui/hooks/useToday';
 import { checkLines, snapshotLine } from '@/domain/records/lines';
-import type { RecordLink, Header, Line } from '@/domain/records/record';
+import type { RecordLink, Line } from '@/domain/records/record';
 import { locale } from '@/i18n/locale';
 import { describeProblem } from '@/i18n/wording';
 import { useBooks } from '@/ui/books/BooksProvider';
@@ -20,6 +21,7 @@ import { useRead } from '@/ui/books/reads';
 import { attempt } from '@/ui/hooks/useAction';
 import { useForm, type Form } from '@/ui/hooks/useForm';
 
+import { checkHeaderValues, splitValues, type CheckedHeader, type HeaderValues } from './header-values';
 import { useAutosave } from './useAutosave';
 
 export const HEADER = 0;
@@ -29,14 +31,23 @@ const REVIEW = 2;
 export type Finish = Command<RecordValues & Pick<DraftContent, 'replaces'>, RecordLink>;
 
 /** The header and the lines as they will be recorded. */
-export interface Checked {
-  header: Header;
+export interface Checked extends CheckedHeader {
   lines: Line[];
+}
+
+/** What Review asks where the shelf has been counted: of a late entry, and of the pass that a reissue cancels. */
+export interface Answers {
+  beforeCount?: boolean;
+  goodsMove?: boolean;
 }
 
 export interface Flow {
   step: number;
-  form: Form<Header>;
+  form: Form<HeaderValues>;
+  /** A late entry is held to the stock of its own day, and not to today's. */
+  late: boolean;
+  answers: Answers;
+  answer(answers: Answers): void;
   lines: Lines;
   scans: LineScans;
   /** Set from Review on. */
@@ -66,16 +77,19 @@ export function useFlow({ token, kind, content }: Draft, command: Finish): Flow 
   const [linesRefused, setLinesRefused] = useState(0);
   const [problems, setProblems] = useState<Problem[]>([]);
   const [replaces, setReplaces] = useState(content.replaces);
+  const [answers, setAnswers] = useState<Answers>({});
   const [busy, setBusy] = useState(false);
   const finishing = useRef(false);
   const finished = useRef(false);
 
-  const check = (header: Header): Result<Header> => checkHeader(header, kind, dayOf(Date.now()));
-  const form = useForm({
-    initialValues: content.header,
-    submit: async (header) => check(header),
+  const check = (values: HeaderValues): Result<CheckedHeader> =>
+    checkHeaderValues(values, kind, dayOf(Date.now()));
+  const form = useForm<HeaderValues, CheckedHeader>({
+    initialValues: { ...content.header, ...ON_TIME, ...content.late },
+    submit: async (values) => check(values),
     onDone: () => goTo(ITEMS),
   });
+  const late = isLate(form.values, useToday());
   const pass = useRead(getReplacedPass, replaces?.id ?? 0, { enabled: replaces !== undefined }).data;
   const replaced = replaces && pass ? { id: replaces.id, pass } : null;
   const lines = useLines(content.lines, replaced?.pass.ok ? replaced.pass.value.released : undefined);
@@ -83,7 +97,7 @@ export function useFlow({ token, kind, content }: Draft, command: Finish): Flow 
 
   const atItems = step !== HEADER;
   const draft = useMemo(
-    () => ({ token, kind, content: { header: form.values, lines: lines.values, atItems, replaces } }),
+    () => ({ token, kind, content: { ...splitValues(form.values), lines: lines.values, atItems, replaces } }),
     [token, kind, form.values, lines.values, atItems, replaces],
   );
   const unsaved = useAutosave(draft, () => finished.current);
@@ -91,6 +105,7 @@ export function useFlow({ token, kind, content }: Draft, command: Finish): Flow 
   function goTo(next: number): void {
     Keyboard.dismiss();
     setProblems([]);
+    setAnswers({});
     setStep(next);
   }
 
@@ -120,8 +135,13 @@ export function useFlow({ token, kind, content }: Draft, command: Finish): Flow 
       typed.map((line) => line.itemId),
     );
     const available = new Map([...stock].map(([id, item]) => [id, lines.withReleased(item)]));
-    const good = checkLines(typed, available, LINE_FLOW[kind], locale().decimalMark);
-    return good.ok ? ok({ header: header.value, lines: good.value.map(snapshotLine) }) : good;
+    const good = checkLines(
+      typed,
+      available,
+      header.value.when.late ? null : LINE_FLOW[kind],
+      locale().decimalMark,
+    );
+    return good.ok ? ok({ ...header.value, lines: good.value.map(snapshotLine) }) : good;
   }
 
   async function review(): Promise<void> {
@@ -135,21 +155,37 @@ export function useFlow({ token, kind, content }: Draft, command: Finish): Flow 
     if (finishing.current) return null;
     finishing.current = true;
     setBusy(true);
-    const values = { header: form.values, lines: lines.actions.current(), replaces, draftToken: token };
+    const { header, late: when } = splitValues(form.values);
+    const values = {
+      header,
+      late: { ...when, beforeCount: answers.beforeCount },
+      lines: lines.actions.current(),
+      replaces: replaces && { ...replaces, goodsMove: answers.goodsMove },
+      draftToken: token,
+    };
     const result = await attempt(() => books.write(command, values, { token }));
     if (result.ok) {
       finished.current = true;
       return result.value;
     }
+    const typed = await attempt(checkDraft);
     finishing.current = false;
     setBusy(false);
-    showRefusal(result.problems);
+    // Some refusals, such as a past day falling below zero, are ones that no line or field would show.
+    if (typed.ok) setProblems(result.problems);
+    else showRefusal(result.problems);
     return null;
   }
 
   return {
     step,
     form,
+    late,
+    answers,
+    answer: (more) => {
+      setAnswers({ ...answers, ...more });
+      setProblems([]);
+    },
     lines,
     scans,
     checked: step === REVIEW ? checked : null,

@@ -14,6 +14,7 @@ import { REPORTS } from './definitions/catalogue';
 import type { ReportChoice, RowLink } from './definitions/report';
 import { ReportExport } from './ReportExport';
 import { ReportRow } from './ReportRow';
+import { RestatedNote } from './RestatedNote';
 import { ScopeChip } from './ScopeChip';
 import { ReportTable } from './table/ReportTable';
 import { useReportPeriod } from './useReportPeriod';
@@ -45,7 +46,7 @@ export function ReportPane({ choice, Frame, wide = false }: Props): ReactElement
     choice.period === undefined ? report.usualPeriod : choice.period,
   );
   const [scope, setScope] = useState(choice.scope);
-  const args = useMemo(() => ({ period, itemId: scope?.itemId, partyKey: scope?.partyKey }), [period, scope]);
+  const args = useMemo(() => ({ period, itemId: scope?.itemId, partyId: scope?.partyId }), [period, scope]);
   const { width, fontScale } = useWindowDimensions();
   const asTable = width / fontScale >= TABLE_WIDTH;
   const pages = useReportRows(report, args, asTable);
@@ -57,9 +58,12 @@ export function ReportPane({ choice, Frame, wide = false }: Props): ReactElement
   }
 
   const note = (
-    <Muted variant="bodySmall" style={styles.note}>
-      {t(`reports.${name}.note`)}
-    </Muted>
+    <>
+      <Muted variant="bodySmall" style={styles.note}>
+        {t(`reports.${name}.note`)}
+      </Muted>
+      <RestatedNote name={name} period={period} />
+    </>
   );
   const working =
     pages.progress === null ? null : (

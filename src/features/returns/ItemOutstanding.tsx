@@ -3,6 +3,8 @@ import { StyleSheet } from 'react-native';
 
 import { OpenTag } from '@/common/records/OpenTag';
 import { outstandingOfItem } from '@/data/records/returns';
+import { NO_DUE_DATE } from '@/domain/records/record';
+import { inOneLine } from '@/i18n/bidi';
 import { t } from '@/i18n/t';
 import { useAppNavigation } from '@/routes';
 import { useRead } from '@/ui/books/reads';
@@ -33,7 +35,11 @@ export function ItemOutstanding({ itemId }: { itemId: number }): ReactElement | 
         <Row
           key={id}
           title={partyName}
-          detail={t('returns.due', { number, dueOn })}
+          detail={
+            dueOn === NO_DUE_DATE
+              ? inOneLine(number, t('returns.noDueDate'))
+              : t('returns.due', { number, dueOn })
+          }
           end={
             <>
               <Figure>{t('common.amount', { quantity, unit })}</Figure>

@@ -2,9 +2,13 @@ import { useDeferredValue, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ClockWarning } from '@/common/records/ClockWarning';
+import { LateNotes } from '@/common/records/LateNotes';
+import { Folded } from '@/ui/controls/Folded';
+import { useToday } from '@/ui/hooks/useToday';
 import { recordReturn, writeOff, type OpenPass } from '@/data/records/returns';
 import { dayOf } from '@/domain/day';
 import { parseOptionalQuantity } from '@/domain/quantity';
+import { isLate } from '@/domain/records/late';
 import { lineField } from '@/domain/records/lines';
 import type { OutLine } from '@/domain/records/returns';
 import { inOneLine } from '@/i18n/bidi';
@@ -15,7 +19,7 @@ import { useAppNavigation } from '@/routes';
 import { useBooks } from '@/ui/books/BooksProvider';
 import { Button } from '@/ui/controls/Button';
 import { Chip, ChipWrap } from '@/ui/controls/Chips';
-import { DayField } from '@/ui/controls/DayField';
+import { LateFields } from '@/common/records/LateFields';
 import { TextField } from '@/ui/controls/TextField';
 import { useForm } from '@/ui/hooks/useForm';
 import { Problems } from '@/ui/layout/Banner';
@@ -26,8 +30,8 @@ import { Muted } from '@/ui/text';
 
 import { OutLineField } from './OutLineField';
 
-/** Besides these, one quantity under each line's field name. */
-type Values = Record<'datedOn' | 'note' | 'reason', string> & Record<string, string>;
+/** `datedOn` is empty for today. Besides these, there is one quantity under each line's field name. */
+type Values = Record<'datedOn' | 'paperNumber' | 'note' | 'reason', string> & Record<string, string>;
 
 function quantities(out: readonly OutLine[], text: (line: OutLine) => string): Record<string, string> {
   return Object.fromEntries(out.map((line) => [lineField(line.itemId), text(line)]));
@@ -48,17 +52,24 @@ export function ReturnForm({ title, lost, pass, out }: Props): ReactElement {
   const notify = useNotify();
   const [initialValues] = useState<Values>(() => ({
     ...quantities(out, () => ''),
-    datedOn: dayOf(Date.now()),
+    datedOn: '',
+    paperNumber: '',
     note: '',
     reason: '',
   }));
+  const today = useToday();
+  const [beforeCount, setBeforeCount] = useState<boolean>();
   const form = useForm({
     initialValues,
-    submit: ({ datedOn, note, reason, ...typed }, token) => {
+    submit: ({ datedOn, paperNumber, note, reason, ...typed }, token) => {
       const lines = out.map(({ itemId }) => ({ itemId, quantity: typed[lineField(itemId)] ?? '' }));
       return lost
         ? books.write(writeOff, { passId: pass.id, lines, reason }, { token })
-        : books.write(recordReturn, { passId: pass.id, lines, datedOn, note }, { token });
+        : books.write(
+            recordReturn,
+            { passId: pass.id, lines, datedOn: datedOn || dayOf(Date.now()), paperNumber, beforeCount, note },
+            { token },
+          );
     },
     onDone: ({ number }) => {
       notify(t('returns.recorded', { number }));
@@ -67,11 +78,14 @@ export function ReturnForm({ title, lost, pass, out }: Props): ReactElement {
   });
   const shown = useDeferredValue(out.length, Math.min(out.length, FIRST_LINES));
   const fields = out.map((line) => ({ line, ...form.field(lineField(line.itemId)) }));
-  const anyTyped = fields.some(({ line, value = '' }) => {
+  const typedIn = fields.filter(({ line, value = '' }) => {
     const quantity = parseOptionalQuantity(value, line.unit, locale().decimalMark);
     return !quantity.ok || quantity.value > 0;
   });
-  const problems = form.problems.filter(({ code }) => code !== 'noQuantities' || !anyTyped);
+  const anyTyped = typedIn.length > 0;
+  const mended = [anyTyped && 'noQuantities', beforeCount !== undefined && 'orderUnanswered'];
+  const problems = form.problems.filter(({ code }) => !mended.includes(code));
+  const { datedOn } = form.values;
 
   return (
     <Screen
@@ -115,13 +129,27 @@ export function ReturnForm({ title, lost, pass, out }: Props): ReactElement {
         <TextField label={t('common.reason')} required {...form.field('reason')} />
       ) : (
         <>
-          <DayField
-            label={t('returns.date')}
-            value={form.values.datedOn}
-            error={form.errorOf('datedOn')}
-            onChange={(datedOn) => form.set({ datedOn })}
-          />
           <TextField label={t('returns.note')} {...form.field('note')} />
+          <Folded label={t('passes.header.more')} open={form.errorOf('datedOn') !== undefined}>
+            <LateFields
+              label={t('returns.date')}
+              day={datedOn}
+              error={form.errorOf('datedOn')}
+              paperNumber={form.field('paperNumber')}
+              onDay={(day) => {
+                form.set({ datedOn: day });
+                setBeforeCount(undefined);
+              }}
+            />
+          </Folded>
+          {isLate({ day: datedOn, paperNumber: form.values.paperNumber }, today) && (
+            <LateNotes
+              itemIds={typedIn.map(({ line }) => line.itemId)}
+              day={datedOn || today}
+              answer={beforeCount}
+              onAnswer={setBeforeCount}
+            />
+          )}
         </>
       )}
       <LeaveGuard form={form} />

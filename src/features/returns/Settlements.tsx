@@ -2,7 +2,9 @@ import type { ReactElement } from 'react';
 
 import { listSettlements } from '@/data/records/returns';
 import { inOneLine } from '@/i18n/bidi';
-import { formatDate, formatDay } from '@/i18n/format';
+import { formatDay } from '@/i18n/format';
+import { undoneLabel } from '@/i18n/record-words';
+import { Tag } from '@/ui/controls/Tag';
 import { t } from '@/i18n/t';
 import { useAppNavigation } from '@/routes';
 import { useRead } from '@/ui/books/reads';
@@ -17,15 +19,19 @@ export function Settlements({ passId }: { passId: number }): ReactElement | null
   if (settlements.length === 0) return null;
   return (
     <Section inset title={t('history.settlements')}>
-      {settlements.map(({ id, kind, number, datedOn, issuedAt, utcOffset, lineCount, remarks }) => (
+      {settlements.map(({ id, kind, number, status, day, lineCount, remarks }) => (
         <Row
           key={id}
           title={number}
           detail={inOneLine(t(`common.kind.${kind}`), remarks)}
           end={
             <>
-              <Muted>{datedOn ? formatDay(datedOn) : formatDate(issuedAt, utcOffset)}</Muted>
-              <Muted>{t('common.lines', { count: lineCount })}</Muted>
+              <Muted>{formatDay(day)}</Muted>
+              {status === 'cancelled' ? (
+                <Tag icon="cancel" label={undoneLabel(kind)} />
+              ) : (
+                <Muted>{t('common.lines', { count: lineCount })}</Muted>
+              )}
             </>
           }
           onPress={() => navigation.push('Record', { id })}

@@ -12,6 +12,7 @@ export const passes = {
     finishAndPrint: 'Issue and print',
     provisional: 'Next receipt number. It is taken only when you issue.',
     available: '{{quantity, quantity}} {{unit}} available',
+    day: 'Date the goods left',
   },
   inward: {
     title: 'New goods inward note',
@@ -26,6 +27,7 @@ export const passes = {
     finishAndPrint: 'Record and print',
     provisional: 'Next number. It is taken only when you record the note.',
     available: '{{quantity, quantity}} {{unit}} in stock',
+    day: 'Date the goods came',
   },
   steps: {
     items: 'Items',
@@ -85,6 +87,7 @@ export const passes = {
   reissue: {
     pending: '{{number}} is cancelled when this pass is issued. Its stock counts as available here.',
     asNew: 'Make it a new pass',
+    whichFirst: 'The shelf was counted after {{number}} was issued: {{items}}. Which came first?',
   },
   drafts: {
     title: 'Drafts',
@@ -100,4 +103,5 @@ export const passes = {
     none: 'No drafts',
     noneHelp: 'A gate pass or inward note that you leave unfinished waits here.',
   },
+  late: 'Late entry for {{day, day}}',
 } as const;

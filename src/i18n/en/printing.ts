@@ -103,7 +103,6 @@ export const printing = {
     reference: 'Reference',
     supplierDocument: 'Supplier’s document',
     against: 'Against pass',
-    returnedOn: 'Returned on',
     replaces: 'Replaces',
     replacedBy: 'Replaced by',
     category: 'Category',
@@ -126,6 +125,11 @@ export const printing = {
     approvedBy: 'Approved by',
     security: 'Security',
     copy: { receiver: 'RECEIVER’S COPY', driver: 'DRIVER’S COPY', gate: 'GATE COPY' },
+    notForGate: 'NOT VALID AT THE GATE',
+    leftOn: 'Goods left on',
+    enteredOn: 'Entered on',
+    paperNumber: 'Handwritten paper’s number',
+    firstDue: 'Due date as issued',
   },
 } as const;
 

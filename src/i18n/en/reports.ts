@@ -21,8 +21,8 @@ export const reports = {
     range: '{{first}} to {{last}}',
     skipped: 'Skipped',
     missing: 'Missing',
-    cancelled: 'Cancelled {{at, dateTime}}: {{reason}}',
-    outsidePeriod: 'Dated outside this period, because the clock was changed.',
+    cancelled: 'Cancelled {{when}}: {{reason}}',
+    outsidePeriod: 'Dated outside this period.',
     gap: {
       start_one: '{{count, number}} number passed over when the start was raised ({{at, date}}).',
       start_other: '{{count, number}} numbers passed over when the start was raised ({{at, date}}).',
@@ -31,17 +31,20 @@ export const reports = {
       missing_one: 'No record explains this {{count, number}} number. Use Check books in Settings.',
       missing_other: 'No record explains these {{count, number}} numbers. Use Check books in Settings.',
     },
+    late: 'Entered late',
+    paper: 'Handwritten paper {{paperNumber}}',
   },
   summary: {
     title: 'Stock summary',
     about: 'Opening to closing, and stock on any date',
     note: 'Closing is the stock at the end of the last day. Cancellations are taken off In and Out.',
     empty: 'No items to show',
+    deleted: 'Deleted since',
   },
   ledger: {
     title: 'Item ledger',
-    about: 'Each movement, with its document and party',
-    note: 'In the order of entry, with the item’s balance after each.',
+    about: 'Each movement, with its record and party',
+    note: 'In the order of entry. Balance is the item’s stock just after each was entered.',
     empty: 'No movements to show',
     allItems: 'All items',
     chooseItem: 'Choose an item',
@@ -53,8 +56,9 @@ export const reports = {
   dispatch: {
     title: 'Dispatch by receiver',
     about: 'Who was sent what',
-    note: 'Cancelled passes are left out.',
+    note: 'A cancellation is taken off on its own day, so a month that has ended keeps its figures.',
     empty: 'No dispatches to show',
+    takenBack: 'After cancellations',
   },
   returnables: {
     title: 'Open and overdue returnables',
@@ -119,6 +123,9 @@ export const reports = {
     threshold: 'Threshold',
     shortfall: 'Shortfall',
     daysOfCover: 'Days of cover',
+    holder: 'Holder',
+    pass: 'Pass',
+    entered: 'Entered',
   },
   verify: {
     title: 'Verify pass',
@@ -153,6 +160,17 @@ export const reports = {
     sort: { by: 'Sort by {{column}}', up: '{{column}}, lowest first', down: '{{column}}, highest first' },
     tooLong:
       'Totals and sorting work on up to {{max, number}} rows. Choose a shorter date range, or export the report.',
+  },
+  losses: {
+    title: 'Losses by holder',
+    about: 'Lent goods that were written off',
+    note: 'A write-off that is undone is taken off on the day of the undoing.',
+    empty: 'Nothing was written off',
+  },
+  restated: {
+    note: 'Late entries or corrected dates have restated these days.',
+    show: 'Show which',
+    title: 'Latest changes to these days',
   },
 } as const;
 

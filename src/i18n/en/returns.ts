@@ -7,7 +7,7 @@ export const returns = {
   everything: 'Everything',
   nothing: 'Clear all',
   returnHelp: 'Enter what came back. The rest stays out on the pass.',
-  writeOffHelp: 'Enter what will not come back. Stock does not change, and this cannot be undone.',
+  writeOffHelp: 'Enter what will not come back. Stock does not change.',
   out: '{{quantity, quantity}} {{unit}} still out',
   recorded: '{{number}} recorded',
   overdue: '{{count, number}} overdue',
@@ -15,4 +15,7 @@ export const returns = {
   total: '{{quantity, quantity}} {{unit}} out in all',
   due: '{{number}} · due {{dueOn, day}}',
   showAll: 'Show all {{count, number}} passes',
+  noDueDate: 'No due date',
+  changeDue: 'Change due date',
+  changeDueHelp: 'The pass keeps its number and check code.',
 } as const;

@@ -1,6 +1,7 @@
 import { COPY_HOLDERS, type Copies, type Paper } from '@/domain/printing/paper';
 import { ok, type Result } from '@/domain/problem';
-import type { BookRecord } from '@/domain/records/record';
+import { KINDS } from '@/domain/records/kinds';
+import type { NumberedRecord } from '@/domain/records/record';
 import { numberAsFileName } from '@/domain/records/series';
 import type { SignaturePaths } from '@/domain/records/signature';
 
@@ -25,7 +26,7 @@ export interface RecordOptions {
 
 /** A pass, inward note, return receipt, write-off or count, on any paper. */
 export function recordPages(
-  record: BookRecord,
+  record: NumberedRecord,
   options: RecordOptions,
   context: PrintContext,
 ): Result<Printout> {
@@ -33,13 +34,13 @@ export function recordPages(
   return printable.ok ? ok(inPrintLocale(context, () => layOut(record, options, context))) : printable;
 }
 
-function layOut(record: BookRecord, options: RecordOptions, context: PrintContext): Printout {
+function layOut(record: NumberedRecord, options: RecordOptions, context: PrintContext): Printout {
   const { t } = context;
   const { paper, copies = 1, signatures = {} } = options;
   const format = PAGE_FORMATS[paper];
   const logo = readLogo(record.letterhead.logo);
   const layout = format.roll ? slipLayout : sheetLayout;
-  const holders = COPY_HOLDERS[record.kind === 'pass' ? copies : 1];
+  const holders = COPY_HOLDERS[KINDS[record.kind].opensGate ? copies : 1];
   const plan = {
     ...layout(recordWords(record, signatures, context), logo, contentWidth(format), context),
     name: numberAsFileName(record.number),

@@ -1,4 +1,4 @@
-import type { BookRecord } from '@/domain/records/record';
+import type { NumberedRecord } from '@/domain/records/record';
 import { formatNumber } from '@/i18n/format';
 
 import { isPresent } from '../layout/boxes';
@@ -6,11 +6,11 @@ import { inOwnOrder, inPrintLocale, type PrintContext } from '../print-context';
 import { recordWords, signerLabel, type Fact } from './wording';
 
 /** A record as a message for a chat app. */
-export function recordText(record: BookRecord, context: PrintContext): string {
+export function recordText(record: NumberedRecord, context: PrintContext): string {
   return inPrintLocale(context, () => message(record, context));
 }
 
-function message(record: BookRecord, context: PrintContext): string {
+function message(record: NumberedRecord, context: PrintContext): string {
   const { t, sample } = context;
   const words = recordWords(record, {}, context);
   const own = (value: string): string => inOwnOrder(value, context);

@@ -1,14 +1,13 @@
 import type { Letterhead } from '@/domain/business';
-import { utcOffsetAt } from '@/domain/day';
 import type { Paper } from '@/domain/printing/paper';
 import type { Result } from '@/domain/problem';
 import { ONE } from '@/domain/quantity';
 import { BY_HAND } from '@/domain/records/header';
-import { EMPTY_HEADER, type BookRecord } from '@/domain/records/record';
 
 import type { Printout } from '../layout/printout';
 import type { PrintContext } from '../print-context';
 import { recordPages } from './record-pages';
+import { unissuedRecord } from './unissued';
 
 /** A made-up pass on the business's letterhead. It takes no number and verifies as no match. */
 export function testPage(
@@ -19,19 +18,12 @@ export function testPage(
 ): Result<Printout> {
   const { t } = context;
   const checks = [t('printing.test.edges'), t('printing.test.size')];
-  const record: BookRecord = {
-    ...EMPTY_HEADER,
-    id: 0,
+  const record = unissuedRecord({
     kind: 'pass',
     number: 'TEST-00000',
-    status: 'issued',
-    issuedAt: now,
-    utcOffset: utcOffsetAt(now),
+    enteredAt: now,
     partyName: t('printing.test.receiver'),
     vehicleNo: BY_HAND,
-    datedOn: null,
-    cancelledAt: null,
-    cancelReason: null,
     seal: '0'.repeat(64),
     letterhead,
     lines: checks.map((name, index) => ({
@@ -43,9 +35,6 @@ export function testPage(
       book: null,
       remark: '',
     })),
-    parent: null,
-    replaces: null,
-    replacedBy: null,
-  };
+  });
   return recordPages(record, { paper, stamp: t('printing.test.stamp') }, context);
 }

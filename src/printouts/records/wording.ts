@@ -1,7 +1,10 @@
-import type { RecordKind, Line, BookRecord } from '@/domain/records/record';
+import { KINDS, type NumberedKind } from '@/domain/records/kinds';
+import type { Day } from '@/domain/day';
+import { NO_DUE_DATE, type Line, type NumberedRecord } from '@/domain/records/record';
 import { checkCode, verificationText } from '@/domain/records/seal';
-import { SIGNERS, type SignaturePaths, type Signer } from '@/domain/records/signature';
+import type { SignaturePaths, Signer } from '@/domain/records/signature';
 import { formatChange, formatDateTime, formatDay, formatQuantity } from '@/i18n/format';
+import { describeDay, enteredAnotherDay, KIND_LABELS, typedReturnDay } from '@/i18n/record-words';
 import type { Translate } from '@/i18n/t';
 import { describeVehicle } from '@/i18n/wording';
 
@@ -34,7 +37,7 @@ export interface RecordWords {
   business: { name: string; details: string[]; footerNote: string };
   party: (Fact & { details: string[] }) | null;
   vehicle: Fact | null;
-  /** What a guard must not miss: that it is cancelled, or that the goods must come back. */
+  /** What a guard must not miss: that it is cancelled, that its goods have gone already, or that the goods must come back. */
   notices: { title: string; facts: Fact[] }[];
   facts: Fact[];
   lines: LineWords[];
@@ -43,42 +46,36 @@ export interface RecordWords {
   signatures: SignatureSpace[];
 }
 
-const PARTY_LABELS = {
-  pass: 'receiver',
-  inward: 'supplier',
-  return: 'returnedBy',
-  writeOff: 'heldBy',
-  count: 'heldBy',
-} as const;
-const ISSUER_LABELS = {
-  pass: 'issuedBy',
-  inward: 'receivedBy',
-  return: 'receivedBy',
-  writeOff: 'recordedBy',
-  count: 'countedBy',
-} as const;
-
-export function signerLabel(kind: RecordKind, signer: Signer, t: Translate): string {
-  const labels = { issuer: ISSUER_LABELS[kind], driver: 'driver', receiver: PARTY_LABELS[kind] } as const;
-  return t(`printing.paper.${labels[signer]}`);
+export function signerLabel(kind: NumberedKind, signer: Signer, t: Translate): string {
+  const { issuer, party } = KIND_LABELS[kind];
+  return t(({ issuer, driver: 'printing.paper.driver', receiver: party } as const)[signer]);
 }
 
 function filled(facts: readonly (readonly [label: string, value: string | null | undefined])[]): Fact[] {
   return facts.flatMap(([label, value]) => (value ? [{ label, value }] : []));
 }
 
-function noticesOf(record: BookRecord, t: Translate): RecordWords['notices'] {
+function dueDay(dueOn: Day, t: Translate): string {
+  return dueOn === NO_DUE_DATE ? t('returns.noDueDate') : formatDay(dueOn);
+}
+
+function noticesOf(record: NumberedRecord, t: Translate): RecordWords['notices'] {
   const notices: RecordWords['notices'] = [];
-  if (record.cancelledAt !== null) {
+  const { undoing, dueNow } = record;
+  if (undoing) {
     const facts = filled([
-      [t('printing.paper.cancelledOn'), formatDateTime(record.cancelledAt, record.utcOffset)],
-      [t('common.reason'), record.cancelReason],
+      [t('printing.paper.cancelledOn'), describeDay(undoing)],
+      [t('common.reason'), undoing.reason],
     ]);
     notices.push({ title: t('printing.paper.cancelled'), facts });
   }
-  if (record.dueOn !== null) {
+  if (record.late && KINDS[record.kind].opensGate) {
+    const facts = filled([[t('printing.paper.leftOn'), formatDay(record.day)]]);
+    notices.push({ title: t('printing.paper.notForGate'), facts });
+  }
+  if (dueNow !== null) {
     const facts = filled([
-      [t('printing.paper.dueOn'), record.dueOn && formatDay(record.dueOn)],
+      [t('printing.paper.dueOn'), dueDay(dueNow, t)],
       [t('printing.paper.purpose'), record.purpose],
     ]);
     notices.push({ title: t('printing.paper.returnable'), facts });
@@ -86,32 +83,34 @@ function noticesOf(record: BookRecord, t: Translate): RecordWords['notices'] {
   return notices;
 }
 
-function factsOf(record: BookRecord, t: Translate): Fact[] {
+function factsOf(record: NumberedRecord, t: Translate): Fact[] {
+  const { dueOn, dueNow } = record;
+  const labels = KIND_LABELS[record.kind];
   return filled([
-    [t('printing.paper.against'), record.parent?.number],
     [
-      t('printing.paper.returnedOn'),
-      record.kind === 'return' && record.datedOn ? formatDay(record.datedOn) : null,
+      t('printing.paper.enteredOn'),
+      enteredAnotherDay(record) ? formatDateTime(record.enteredAt, record.utcOffset) : null,
     ],
-    [t('printing.paper.category'), record.kind === 'count' ? record.purpose : null],
+    [t('printing.paper.paperNumber'), record.paperNumber],
+    [t('printing.paper.firstDue'), dueOn === null || dueOn === dueNow ? null : dueDay(dueOn, t)],
+    [t('printing.paper.against'), record.parent?.number],
+    [t('returns.date'), typedReturnDay(record)],
+    [t('printing.paper.category'), record.category],
     [t('printing.paper.driver'), record.driverName],
     [t('printing.paper.destination'), record.destination],
-    [
-      t(record.kind === 'inward' ? 'printing.paper.supplierDocument' : 'printing.paper.reference'),
-      record.reference,
-    ],
+    [t(labels.reference), record.reference],
     [t('printing.paper.replaces'), record.replaces?.number],
     [t('printing.paper.replacedBy'), record.replacedBy?.number],
-    [t(record.kind === 'writeOff' ? 'common.reason' : 'printing.paper.remarks'), record.remarks],
+    [t(labels.remarks), record.remarks],
   ]);
 }
 
-function signaturesOf(record: BookRecord, paths: SignaturePaths, t: Translate): SignatureSpace[] {
+function signaturesOf(record: NumberedRecord, paths: SignaturePaths, t: Translate): SignatureSpace[] {
   const { kind, letterhead } = record;
   const names = { issuer: record.issuedBy, driver: record.driverName, receiver: record.partyName };
-  const crossesGate = SIGNERS[kind].includes('receiver');
+  const crossesGate = KINDS[kind].signers.includes('receiver');
   return [
-    ...SIGNERS[kind].map((signer) => ({
+    ...KINDS[kind].signers.map((signer) => ({
       label: signerLabel(kind, signer, t),
       name: names[signer],
       path: paths[signer],
@@ -140,7 +139,11 @@ function lineWords({ sku, name, unit, remark, quantity, book }: Line, context: P
   return { ...words, ...figures, againstBook: context.t('printing.paper.againstBook', figures) };
 }
 
-export function recordWords(record: BookRecord, paths: SignaturePaths, context: PrintContext): RecordWords {
+export function recordWords(
+  record: NumberedRecord,
+  paths: SignaturePaths,
+  context: PrintContext,
+): RecordWords {
   const { t } = context;
   const { kind, number, seal, letterhead, partyName, vehicleNo } = record;
   const { name, address, contact, taxId, footerNote } = letterhead;
@@ -148,7 +151,7 @@ export function recordWords(record: BookRecord, paths: SignaturePaths, context: 
   return {
     title: t(`common.kind.${kind}`),
     number,
-    when: formatDateTime(record.issuedAt, record.utcOffset),
+    when: describeDay(record),
     business: {
       name,
       details: [
@@ -166,9 +169,10 @@ export function recordWords(record: BookRecord, paths: SignaturePaths, context: 
     facts: factsOf(record, t),
     lines: record.lines.map((line) => lineWords(line, context)),
     total: t('printing.paper.total', { count: record.lines.length }),
-    check: seal
-      ? { label: t('printing.paper.checkCode'), value: checkCode(seal), qr: verificationText(number, seal) }
-      : null,
+    check:
+      seal && KINDS[kind].opensGate
+        ? { label: t('printing.paper.checkCode'), value: checkCode(seal), qr: verificationText(number, seal) }
+        : null,
     signatures: signaturesOf(record, paths, t),
   };
 }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ReceiveDialog } from '@/common/items/ReceiveDialog';
 import type { Item } from '@/data/items/items';
-import { listMovements } from '@/data/items/stock';
+import { listMovements } from '@/data/reports/item-ledger';
 import { StockChart } from '@/features/reports/StockChart';
 import { ItemOutstanding } from '@/features/returns/ItemOutstanding';
 import { t } from '@/i18n/t';

@@ -1,22 +1,26 @@
 import type { ReactElement } from 'react';
 
-import type { MovementRow } from '@/data/items/stock';
+import { movementReasons } from '@/common/records/movement-words';
+import type { LedgerRow } from '@/data/reports/item-ledger';
+import { bothDates, describeMovement } from '@/i18n/record-words';
 import { inOneLine } from '@/i18n/bidi';
-import { formatChange, formatDateTime } from '@/i18n/format';
+import { formatChange } from '@/i18n/format';
 import { t } from '@/i18n/t';
 import { useAppNavigation } from '@/routes';
 import { Row } from '@/ui/layout/Row';
 import { Figure, Muted } from '@/ui/text';
 import { useColors } from '@/ui/theme';
 
-export function MovementListRow({ movement }: { movement: MovementRow }): ReactElement {
+/** It opens its record, which can be undone or moved to another day there. */
+export function MovementListRow({ movement }: { movement: LedgerRow }): ReactElement {
   const navigation = useAppNavigation();
   const colors = useColors();
-  const { type, delta, balance, reason, createdAt, record } = movement;
+  const { delta, balance, recordId, number, partyName } = movement;
+  const reason = inOneLine(...movementReasons(movement));
   return (
     <Row
-      title={t(`common.movement.${type}`)}
-      onPress={record ? () => navigation.push('Record', { id: record.id }) : undefined}
+      title={describeMovement(movement)}
+      onPress={() => navigation.push('Record', { id: recordId })}
       end={
         <>
           <Figure>{formatChange(delta)}</Figure>
@@ -24,11 +28,9 @@ export function MovementListRow({ movement }: { movement: MovementRow }): ReactE
         </>
       }
     >
-      {record && (
-        <Muted style={{ color: colors.primary }}>{inOneLine(record.number, record.partyName)}</Muted>
-      )}
+      {number !== '' && <Muted style={{ color: colors.primary }}>{inOneLine(number, partyName)}</Muted>}
       {reason !== '' && <Muted>{reason}</Muted>}
-      <Muted variant="bodySmall">{formatDateTime(createdAt)}</Muted>
+      <Muted variant="bodySmall">{inOneLine(...bothDates(movement))}</Muted>
     </Row>
   );
 }

@@ -1,9 +1,12 @@
+import { movementReasons } from '@/common/records/movement-words';
+import { entryMoment } from '@/common/tables/list-tables';
+import { describeMovement } from '@/i18n/record-words';
 import { adjustmentsByReason, type AdjustmentRow, type ReasonGroup } from '@/data/reports/adjustments';
 import { inOneLine } from '@/i18n/bidi';
 import { t } from '@/i18n/t';
 
 import { movementView } from './ledger';
-import { column, itemColumns, nameColumn } from './parts';
+import { column, inOneCell, itemColumns, nameColumn } from './parts';
 import type { Report } from './report';
 
 function reasonOf({ reason }: ReasonGroup): string {
@@ -17,12 +20,18 @@ function totalsOf(group: ReasonGroup): (string | false)[] {
   ]);
 }
 
+/** What sets a row apart from the difference or adjustment that was first entered. */
+function correctionOf(row: AdjustmentRow): (string | null)[] {
+  return row.effect === 'entry' && !row.redated ? [] : [describeMovement(row), ...movementReasons(row)];
+}
+
 export const adjustments: Report<AdjustmentRow> = {
   icon: 'plus-minus-variant',
   usualPeriod: 'thisMonth',
+  restatedBy: { types: ['adjust', 'count'] },
   source: adjustmentsByReason,
   view: (row, previous) => ({
-    ...movementView(row, [row.sku, row.number]),
+    ...movementView(row, [row.sku, row.number], correctionOf(row)),
     heading:
       row.group === previous?.group
         ? undefined
@@ -30,21 +39,25 @@ export const adjustments: Report<AdjustmentRow> = {
   }),
   columns: () => [
     nameColumn('reason'),
-    column('date', 'date'),
+    column('date', 'day'),
     column('number', 'text', 14),
     ...itemColumns(),
     column('change', 'quantity'),
     column('balance', 'quantity'),
+    column('entered', 'date'),
+    nameColumn('note'),
   ],
   cells: (row) => [
     reasonOf(row.group),
-    row.at,
+    row.day,
     row.number,
     row.sku,
     row.name,
     row.unit,
     row.delta,
     row.balance,
+    entryMoment(row),
+    inOneCell(...correctionOf(row)),
   ],
   total: ({ group }, previous) =>
     group === previous?.group ? undefined : inOneLine(reasonOf(group), ...totalsOf(group)),

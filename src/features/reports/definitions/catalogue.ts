@@ -1,6 +1,7 @@
 import { adjustments } from './adjustments';
 import { dispatch } from './dispatch';
 import { ledger } from './ledger';
+import { losses } from './losses';
 import { register } from './register';
 import { reorder } from './reorder';
 import type { Report, ReportName } from './report';
@@ -14,5 +15,6 @@ export const REPORTS: Record<ReportName, Report> = {
   dispatch,
   returnables,
   adjustments,
+  losses,
   reorder,
 };

@@ -1,10 +1,9 @@
 import { dispatchByReceiver, type DispatchedItem, type DispatchRow } from '@/data/reports/dispatch';
 import type { Batches, Reader, ReportArgs } from '@/data/reports/reading';
-import type { Quantity } from '@/domain/quantity';
 import { inOneLine } from '@/i18n/bidi';
 import { t } from '@/i18n/t';
 
-import { amount, column, itemColumns, nameColumn } from './parts';
+import { amount, column, itemColumns, nameColumn, totalsByUnit } from './parts';
 import type { Report, RowView } from './report';
 
 interface DispatchLine {
@@ -17,29 +16,32 @@ async function* dispatchLines(books: Reader, args: ReportArgs): Batches<Dispatch
     yield { rows: rows.flatMap((receiver) => receiver.items.map((item) => ({ receiver, item }))), done };
 }
 
-function headingOf({ partyKey, partyName, partyCompany, passes, items }: DispatchRow): RowView['heading'] {
-  const byUnit = new Map<string, Quantity>();
-  for (const { unit, quantity } of items) byUnit.set(unit, (byUnit.get(unit) ?? 0) + quantity);
-  const totals = [...byUnit].map(([unit, quantity]) => amount(quantity, unit));
+/** Where cancellations of earlier passes outweigh the period's own, there is no number of passes to give. */
+function passesOf(count: number): string {
+  return count > 0 ? t('reports.passes', { count }) : t('reports.dispatch.takenBack');
+}
+
+function headingOf({ partyId, partyName, partyCompany, passes, items }: DispatchRow): RowView['heading'] {
   return {
     title: inOneLine(partyName, partyCompany),
-    detail: inOneLine(t('reports.passes', { count: passes }), ...totals),
-    link: { ledger: { partyKey, label: partyName } },
+    detail: inOneLine(passesOf(passes), ...totalsByUnit(items)),
+    link: { ledger: { partyId, label: partyName } },
   };
 }
 
 export const dispatch: Report<DispatchLine> = {
   icon: 'truck-outline',
   usualPeriod: 'thisMonth',
+  restatedBy: { kind: 'pass' },
   source: dispatchLines,
   view: ({ receiver, item }, previous) => ({
     heading: receiver === previous?.receiver ? undefined : headingOf(receiver),
     title: item.name,
-    details: [[item.sku, t('reports.passes', { count: item.passes })]],
+    details: [[item.sku, passesOf(item.passes)]],
     amount: amount(item.quantity, item.unit),
     link: {
       ledger: {
-        partyKey: receiver.partyKey,
+        partyId: receiver.partyId,
         itemId: item.itemId,
         label: inOneLine(item.name, receiver.partyName),
       },

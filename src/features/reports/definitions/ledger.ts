@@ -1,6 +1,9 @@
+import { movementReasons } from '@/common/records/movement-words';
+import { entryMoment } from '@/common/tables/list-tables';
+import { bothDates, describeMovement } from '@/i18n/record-words';
 import { itemLedger, type LedgerRow } from '@/data/reports/item-ledger';
 import { inOneLine, isolated } from '@/i18n/bidi';
-import { formatChange, formatDateTime } from '@/i18n/format';
+import { formatChange } from '@/i18n/format';
 import { t } from '@/i18n/t';
 
 import { column, inOneCell, itemColumns, nameColumn } from './parts';
@@ -9,26 +12,27 @@ import type { Report, RowView } from './report';
 export function movementView(row: LedgerRow, ...about: RowView['details']): RowView {
   return {
     title: row.name,
-    details: [...about, [formatDateTime(row.at)]],
+    details: [...about, bothDates(row)],
     balance: t('reports.ledger.balance', { balance: row.balance }),
     amount: t('reports.ledger.change', { change: isolated(formatChange(row.delta)), unit: row.unit }),
-    link: row.recordId === null ? { itemId: row.itemId } : { recordId: row.recordId },
+    link: { recordId: row.recordId },
   };
 }
 
 export const ledger: Report<LedgerRow> = {
   icon: 'book-open-variant',
   usualPeriod: 'thisMonth',
+  restatedBy: {},
   source: itemLedger,
   view: (row, _previous, scope) => {
-    const event = [t(`common.movement.${row.type}`), row.number];
-    const why = [row.partyName, row.partyCompany, row.reason];
+    const event = [describeMovement(row), row.number];
+    const why = [row.partyName, row.partyCompany, ...movementReasons(row)];
     return scope?.itemId === undefined
       ? movementView(row, event, why)
       : { ...movementView(row, why), title: inOneLine(...event) };
   },
   columns: () => [
-    column('date', 'date'),
+    column('date', 'day'),
     ...itemColumns(),
     column('type', 'text', 15),
     column('number', 'text', 14),
@@ -36,17 +40,19 @@ export const ledger: Report<LedgerRow> = {
     column('reason'),
     column('change', 'quantity'),
     column('balance', 'quantity'),
+    column('entered', 'date'),
   ],
   cells: (row) => [
-    row.at,
+    row.day,
     row.sku,
     row.name,
     row.unit,
-    t(`common.movement.${row.type}`),
+    describeMovement(row),
     row.number,
     inOneCell(row.partyName, row.partyCompany),
-    row.reason,
+    inOneCell(...movementReasons(row)),
     row.delta,
     row.balance,
+    entryMoment(row),
   ],
 };

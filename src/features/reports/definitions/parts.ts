@@ -35,3 +35,9 @@ export function inOneCell(...facts: (string | false | null)[]): string {
 export function amount(quantity: Quantity, unit: string): string {
   return t('common.amount', { quantity, unit });
 }
+
+export function totalsByUnit(lines: readonly { quantity: Quantity; unit: string }[]): string[] {
+  const byUnit = new Map<string, Quantity>();
+  for (const { unit, quantity } of lines) byUnit.set(unit, (byUnit.get(unit) ?? 0) + quantity);
+  return [...byUnit].map(([unit, quantity]) => amount(quantity, unit));
+}

@@ -1,6 +1,7 @@
 import { passRegister, type RegisterGap, type RegisterPass, type RegisterRow } from '@/data/reports/register';
 import { checkCode } from '@/domain/records/seal';
-import { formatDateTime } from '@/i18n/format';
+import { entryMoment } from '@/common/tables/list-tables';
+import { bothDates, describeDay } from '@/i18n/record-words';
 import { t } from '@/i18n/t';
 import { describeVehicle } from '@/i18n/wording';
 import type { Cell } from '@/spreadsheets/table';
@@ -20,9 +21,12 @@ function gapStatus({ reason }: RegisterGap): string {
   return t(reason === 'missing' ? 'reports.register.missing' : 'reports.register.skipped');
 }
 
-function passNotes({ cancelledAt, cancelReason, outsidePeriod }: RegisterPass): (string | false)[] {
+function passNotes({ undoing, late, paperNumber, outsidePeriod }: RegisterPass): (string | false)[] {
   return [
-    cancelledAt !== null && t('reports.register.cancelled', { at: cancelledAt, reason: cancelReason ?? '' }),
+    late && t('reports.register.late'),
+    paperNumber && t('reports.register.paper', { paperNumber }),
+    undoing !== null &&
+      t('reports.register.cancelled', { when: describeDay(undoing), reason: undoing.reason }),
     outsidePeriod && t('reports.register.outsidePeriod'),
   ];
 }
@@ -32,15 +36,11 @@ function passView(pass: RegisterPass): RowView {
     title: pass.number,
     details: [
       [pass.partyName, pass.partyCompany],
-      [
-        formatDateTime(pass.issuedAt, pass.utcOffset),
-        describeVehicle(pass.vehicleNo),
-        t('common.lines', { count: pass.lineCount }),
-      ],
+      [...bothDates(pass), describeVehicle(pass.vehicleNo), t('common.lines', { count: pass.lineCount })],
       passNotes(pass),
     ],
     tag:
-      pass.cancelledAt === null
+      pass.undoing === null
         ? undefined
         : { label: t('common.status.cancelled'), tone: 'plain', icon: 'cancel' },
     link: { recordId: pass.id },
@@ -63,8 +63,8 @@ function gapView(gap: RegisterGap): RowView {
 function passCells(pass: RegisterPass): Cell[] {
   return [
     pass.number,
-    t(pass.cancelledAt === null ? 'common.status.issued' : 'common.status.cancelled'),
-    { at: pass.issuedAt, utcOffset: pass.utcOffset },
+    t(pass.undoing === null ? 'common.status.issued' : 'common.status.cancelled'),
+    pass.day,
     pass.partyName,
     pass.partyCompany,
     describeVehicle(pass.vehicleNo),
@@ -72,6 +72,7 @@ function passCells(pass: RegisterPass): Cell[] {
     pass.lineCount,
     pass.seal && checkCode(pass.seal),
     inOneCell(...passNotes(pass)),
+    entryMoment(pass),
   ];
 }
 
@@ -80,12 +81,13 @@ const PASS_ONLY_CELLS = 7;
 export const register: Report<RegisterRow> = {
   icon: 'format-list-numbered',
   usualPeriod: 'thisMonth',
+  restatedBy: { kind: 'pass' },
   source: passRegister,
   view: (row) => (row.entry === 'pass' ? passView(row) : gapView(row)),
   columns: () => [
     column('number', 'text', 14),
     column('status', 'text', 11),
-    column('date', 'date'),
+    column('date', 'day'),
     column('receiver', 'text', 24),
     column('company'),
     column('vehicle', 'text', 14),
@@ -93,9 +95,10 @@ export const register: Report<RegisterRow> = {
     column('lines', 'number', 7),
     column('checkCode', 'text', 17),
     nameColumn('note'),
+    column('entered', 'date'),
   ],
   cells: (row) =>
     row.entry === 'pass'
       ? passCells(row)
-      : [gapNumbers(row), gapStatus(row), ...Array<Cell>(PASS_ONLY_CELLS).fill(null), gapNote(row)],
+      : [gapNumbers(row), gapStatus(row), ...Array<Cell>(PASS_ONLY_CELLS).fill(null), gapNote(row), null],
 };

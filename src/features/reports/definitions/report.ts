@@ -1,5 +1,6 @@
 import type { Books } from '@/data/books/books';
 import type { ReportArgs, ReportSource } from '@/data/reports/reading';
+import type { ReportBasis } from '@/data/reports/restatements';
 import type { Period } from '@/domain/day';
 import type { PeriodPreset } from '@/domain/period-presets';
 import type { Cell, Table } from '@/spreadsheets/table';
@@ -14,12 +15,13 @@ export const REPORT_NAMES = [
   'dispatch',
   'returnables',
   'adjustments',
+  'losses',
   'reorder',
 ] as const;
 export type ReportName = (typeof REPORT_NAMES)[number];
 
 /** Narrows the ledger to one item or one party. */
-export type Scope = Pick<ReportArgs, 'itemId' | 'partyKey'> & { label: string };
+export type Scope = Pick<ReportArgs, 'itemId' | 'partyId'> & { label: string };
 
 export interface ReportChoice {
   name: ReportName;
@@ -50,6 +52,8 @@ export interface Report<Row = unknown> {
   icon: string;
   /** Null is any date. */
   usualPeriod: PeriodPreset | null;
+  /** Which late entries and changes of date alter its figures. Left out for a report of how things stand now. */
+  restatedBy?: ReportBasis;
   source: ReportSource<Row>;
   view(row: Row, previous: Row | undefined, scope?: Scope): RowView;
   columns(): ReportColumn[];

@@ -15,7 +15,11 @@ export const returnables: Report<ReturnableRow> = {
         ? undefined
         : {
             title: inOneLine(row.number, row.partyName, row.partyCompany),
-            detail: inOneLine(t('reports.returnables.due', { day: row.dueOn }), row.purpose, row.partyPhone),
+            detail: inOneLine(
+              row.dueOn ? t('reports.returnables.due', { day: row.dueOn }) : t('returns.noDueDate'),
+              row.purpose,
+              row.partyPhone,
+            ),
           },
     title: row.name,
     details: [[row.sku, t('reports.returnables.issued', { quantity: row.issued })]],
@@ -32,7 +36,7 @@ export const returnables: Report<ReturnableRow> = {
   }),
   columns: () => [
     column('number', 'text', 14),
-    column('date', 'date'),
+    column('date', 'day'),
     nameColumn('receiver'),
     column('phone', 'text', 16),
     column('due', 'day'),
@@ -43,10 +47,10 @@ export const returnables: Report<ReturnableRow> = {
   ],
   cells: (row) => [
     row.number,
-    { at: row.issuedAt, utcOffset: row.utcOffset },
+    row.day,
     inOneCell(row.partyName, row.partyCompany),
     row.partyPhone,
-    row.dueOn,
+    row.dueOn || null,
     row.daysOverdue,
     row.sku,
     row.name,
