@@ -4,7 +4,7 @@ import { pathToFileURL } from 'node:url';
 import type { Page } from '@playwright/test';
 
 import { getRecord } from '@/data/records/records';
-import { cancelPass } from '@/data/records/passes';
+import { undoRecord } from '@/data/records/undo';
 import { adjustStock } from '@/data/items/stock';
 import { MAX_PRINTED_ROWS } from '@/domain/printing/paper';
 import { verificationText } from '@/domain/records/seal';
@@ -40,7 +40,7 @@ async function smallStore() {
   const drill = await addItem(books, { sku: '1-2', name: 'Drill', opening: '4' });
   await issue(books, [[sand, '7.25']], { partyName: 'Annexe' });
   const mistaken = await issue(books, [[sand, 9]], { partyName: 'Bridge site' });
-  must(await books.write(cancelPass, { id: mistaken.id, reason: 'Wrong site' }));
+  must(await books.write(undoRecord, { id: mistaken.id, reason: 'Wrong site' }));
   await setUpBusiness(books, {}, { nextNumber: '10' });
   await issue(books, [[drill, 2]], { partyName: 'Canteen', dueOn: '2026-03-17' });
   must(await books.write(adjustStock, { itemId: drill, mode: 'remove', quantity: '1', reason: 'Damaged' }));

@@ -86,7 +86,7 @@ async function addWashers(books: Awaited<ReturnType<typeof yard>>['books']) {
   return must(await books.write(addItems, washers));
 }
 
-test('a word that many items share finds their documents too', async () => {
+test('a word that many items share finds their records too', async () => {
   const { books, drill } = await yard();
   const washers = await addWashers(books);
   await issue(books, [[washers.at(-1)!, 1]]);
@@ -134,7 +134,7 @@ test('no list scans or sorts a history table', async () => {
       await listHistory(db, { ...filter, search, after: 9 });
   await listSettlements(db, 1);
   await countOverdue(db, period.to);
-  const scans = /SCAN (documents|lines|movements)/;
+  const scans = /SCAN (records|lines|movements)/;
   expect(plan.filter((step) => scans.test(step) || step.includes('TEMP B-TREE'))).toEqual([]);
 
   // These two put in order only what is out.

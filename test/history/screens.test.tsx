@@ -81,7 +81,7 @@ test('on a tablet the record stands beside the list, and an inward note whose st
   await launch(TABLET);
   await press('History');
   await press(/GRN-00001/);
-  await see('Supplier');
+  await see('Goods inward note');
   expect(screen.getByLabelText('Search history')).toBeOnTheScreen();
   await press('Cancel inward note');
   await type('Reason', 'Twice');

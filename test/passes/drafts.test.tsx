@@ -4,7 +4,8 @@ import { AppState } from 'react-native';
 import { getRecord } from '@/data/records/records';
 import { saveDraft, startDraft } from '@/data/records/drafts';
 import { archiveItem, deleteItem } from '@/data/items/items';
-import { cancelPass, issuePass } from '@/data/records/passes';
+import { undoRecord } from '@/data/records/undo';
+import { issuePass } from '@/data/records/passes';
 import { recordReturn } from '@/data/records/returns';
 import { dayOf } from '@/domain/day';
 
@@ -172,7 +173,7 @@ describe('cancel and reissue', () => {
     await see('Cancel pass');
     expect(await books.read(getRecord, id)).toMatchObject({
       status: 'cancelled',
-      cancelReason: 'Wrong count',
+      undoing: { reason: 'Wrong count' },
       replacedBy: { number: 'GP-00002' },
     });
     expect(await stockOf(books, bolt)).toBe('2');
@@ -239,7 +240,7 @@ describe('cancel and reissue', () => {
 
   test('a draft whose old pass was cancelled meanwhile can become a pass of its own', async () => {
     const { books, bolt, id } = await reissueOfAllStock();
-    must(await books.write(cancelPass, { id, reason: 'Never left' }));
+    must(await books.write(undoRecord, { id, reason: 'Never left' }));
     await launch();
     await resume('Site office');
     await see('GP-00001 has already been cancelled.');

@@ -1,5 +1,6 @@
 import { getRecord } from '@/data/records/records';
-import { cancelInward, recordInward } from '@/data/records/inward';
+import { undoRecord } from '@/data/records/undo';
+import { recordInward } from '@/data/records/inward';
 
 import { launch, press, see, TABLET, type } from '../support/app';
 import { addItem, issue, must, passValues, stockOf } from '../support/books';
@@ -47,15 +48,15 @@ test('cancelling is refused, naming the item, while its stock has left', async (
   );
   await issue(books, [[nut, 3]]);
 
-  expect(await books.write(cancelInward, { id, reason: 'Wrong supplier' })).toMatchObject({
+  expect(await books.write(undoRecord, { id, reason: 'Wrong supplier' })).toMatchObject({
     problems: [{ code: 'overStock', item: 'Nut', available: 7000, wanted: 10_000 }],
   });
   expect(await books.read(getRecord, id)).toMatchObject({ status: 'issued' });
   expect(await stockOf(books, bolt)).toBe('10');
 
   must(await books.write(recordInward, passValues([[nut, 3]])));
-  must(await books.write(cancelInward, { id, reason: 'Wrong supplier' }));
-  expect(await books.write(cancelInward, { id, reason: 'Again' })).toMatchObject({
+  must(await books.write(undoRecord, { id, reason: 'Wrong supplier' }));
+  expect(await books.write(undoRecord, { id, reason: 'Again' })).toMatchObject({
     problems: [{ code: 'alreadyCancelled' }],
   });
   expect([await stockOf(books, bolt), await stockOf(books, nut)]).toEqual(['0', '0']);

@@ -104,8 +104,7 @@ test('a suggestion fills in the last trip, and the optional fields reach the pas
   await eventually(() => expect(screen.queryByLabelText('Use receiver Paint shop')).toBeNull());
   await press(/^Use receiver North depot/);
   await fireEvent(await field('Returnable'), 'valueChange', true);
-  await press('Next');
-  await see('Fill this in.');
+  await screen.findByRole('button', { name: 'No due date', selected: true });
   await press('In 7 days');
   await type('Purpose', 'Repair');
   await press('More details (issued by Day shift)');
@@ -120,7 +119,7 @@ test('a suggestion fills in the last trip, and the optional fields reach the pas
   await press(/Add a remark$/);
   await type('Remark for Drill', 'No case');
   await press('Next');
-  for (const fact of [...Object.values(trip), 'Due back', 'Repair', 'PO-7']) await see(fact);
+  for (const fact of [...Object.values(trip), /^Returnable · Due back/, 'Repair', 'PO-7']) await see(fact);
   await press('Issue');
   await see('Cancel pass');
   expect(await books.read(getRecord, 3)).toMatchObject({

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { recordInward } from '@/data/records/inward';
 import { PRINT_LANGUAGE } from '@/data/settings/language';
-import { cancelPass } from '@/data/records/passes';
+import { undoRecord } from '@/data/records/undo';
 import { setPreference } from '@/data/settings/preferences';
 import { COPIES, PAPER } from '@/data/settings/print-choices';
 import { recordReturn, writeOff } from '@/data/records/returns';
@@ -195,7 +195,7 @@ test('a signature is printed, travels with the database, and cannot be changed',
   must(await sign('driver', SCRIBBLE));
   expect(await sign('driver', 'M1 1L2 2L3 3L4 4')).toMatchObject(refusal('alreadySigned'));
   await expect(connection.exec("UPDATE signatures SET path = 'M1 1'")).rejects.toThrow('cannot be changed');
-  must(await books.write(cancelPass, { id: pass.id, reason: 'Mistake' }));
+  must(await books.write(undoRecord, { id: pass.id, reason: 'Mistake' }));
   expect(await sign('issuer', SCRIBBLE)).toMatchObject(refusal('alreadyCancelled'));
 
   const copy = (await openNodeBooks({ bytes: bytes() })).books;

@@ -2,7 +2,8 @@ import { deflateSync, crc32 } from 'node:zlib';
 
 import type { PrintContext } from '@/printouts/print-context';
 import { EMPTY_LETTERHEAD } from '@/domain/business';
-import { EMPTY_HEADER, type Line, type BookRecord } from '@/domain/records/record';
+import { unissuedRecord } from '@/printouts/records/unissued';
+import type { Line, NumberedRecord } from '@/domain/records/record';
 import { TEXT_LIMITS } from '@/domain/limits';
 import { MAX_QUANTITY } from '@/domain/quantity';
 import { signaturePath, type Point } from '@/domain/records/signature';
@@ -75,14 +76,12 @@ export function linesOf(count: number, names = NAMES): Line[] {
   }));
 }
 
-export function passOf(lines: Line[], changes: Partial<BookRecord> = {}): BookRecord {
-  return {
-    ...EMPTY_HEADER,
+export function passOf(lines: Line[], changes: Partial<NumberedRecord> = {}): NumberedRecord {
+  return unissuedRecord({
     id: 1,
     kind: 'pass',
     number: 'GP-00042',
-    status: 'issued',
-    issuedAt: Date.UTC(2026, 2, 31, 18, 45),
+enteredAt: Date.UTC(2026, 2, 31, 18, 45),
     utcOffset: 330,
     partyName: 'Riverside site office',
     partyCompany: 'Riverside Builders',
@@ -92,9 +91,6 @@ export function passOf(lines: Line[], changes: Partial<BookRecord> = {}): BookRe
     destination: 'Tower B, Ring Road',
     reference: 'PO-7781',
     issuedBy: 'Day shift',
-    datedOn: null,
-    cancelledAt: null,
-    cancelReason: null,
     seal: '3f9a07c2b81d'.padEnd(64, '0'),
     letterhead: {
       ...EMPTY_LETTERHEAD,
@@ -106,21 +102,16 @@ export function passOf(lines: Line[], changes: Partial<BookRecord> = {}): BookRe
       logo: LOGO,
     },
     lines,
-    parent: null,
-    replaces: null,
-    replacedBy: null,
-    ...changes,
-  };
+...changes });
 }
 
 export const CANCELLED = {
   status: 'cancelled',
-  cancelledAt: Date.UTC(2026, 3, 1, 5),
-  cancelReason: 'Wrong vehicle',
+undoing: { id: 2, day: '2026-04-01', enteredAt: Date.UTC(2026, 3, 1, 5), utcOffset: 330, reason: 'Wrong vehicle' },
 } as const;
 
-/** A cancelled, returnable pass with every field at its limit, in one script. */
-export function longestPass(words: string, lineCount: number): BookRecord {
+/** A late, cancelled, returnable pass with every field at its limit, in one script. */
+export function longestPass(words: string, lineCount: number): NumberedRecord {
   const fill = (length: number) =>
     (words.length > 1 ? `${words} ` : words).repeat(length).slice(0, length).trim();
   const longest = (field: keyof typeof TEXT_LIMITS) => fill(TEXT_LIMITS[field]);
@@ -153,7 +144,8 @@ export function longestPass(words: string, lineCount: number): BookRecord {
     number,
     vehicleNo: 'W'.repeat(TEXT_LIMITS.vehicleNo),
     remarks: onLines('remarks', 6),
-    cancelReason: longest('reason'),
+    undoing: { ...CANCELLED.undoing, reason: longest('reason') },
+late: true, day: '2026-03-30', paperNumber: longest('reference'), dueNow: '2026-05-31',
     dueOn: '2026-04-30',
     replaces: { id: 2, number },
     replacedBy: { id: 3, number },

@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 
 import fc from 'fast-check';
 
-import { cancelPass, issuePass } from '@/data/records/passes';
+import { undoRecord } from '@/data/records/undo';
+import { issuePass } from '@/data/records/passes';
 import { itemLedger } from '@/data/reports/item-ledger';
 import { passRegister } from '@/data/reports/register';
 import { stockSummary } from '@/data/reports/stock-summary';
@@ -60,7 +61,7 @@ const periodsJoin = fc.asyncProperty(entries, cuts, async (steps, offsets) => {
     } else if (action === 'cancel') {
       const pass = standing.shift();
       if (!pass) continue;
-      must(await books.write(cancelPass, { id: pass.id, reason: 'Test' }));
+      must(await books.write(undoRecord, { id: pass.id, reason: 'Test' }));
       log.push({ day, flow: 'out', grams: pass.grams });
     } else {
       must(await books.write(adjustStock, { ...entry, mode: action }));

@@ -1,4 +1,4 @@
-import { and, between, desc, eq, getTableColumns, gt, lt, inArray, ne, or, sql, type SQL } from 'drizzle-orm';
+import { and, between, desc, eq, getTableColumns, gt, inArray, ne, or, sql, type SQL } from 'drizzle-orm';
 
 import { type Day, type Period } from '@/domain/day';
 import type { Quantity } from '@/domain/quantity';
