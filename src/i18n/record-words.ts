@@ -71,7 +71,9 @@ export function bothDates(time: RecordTime): [string, string | false] {
 /** A return from before version 2 counts on the day of its entry, and still shows the date that was typed on it. */
 export function typedReturnDay(record: Omit<BookRecord, 'lines'>): string | null {
   const { kind, late, firstDay } = record;
-  return KINDS[kind].settles && !late && enteredAnotherDay({ ...record, day: firstDay }) ? formatDay(firstDay) : null;
+  return KINDS[kind].settles && !late && enteredAnotherDay({ ...record, day: firstDay })
+    ? formatDay(firstDay)
+    : null;
 }
 
 export function describeDue(dueOn: Day): string {

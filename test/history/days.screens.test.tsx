@@ -5,7 +5,16 @@ import { receiveStock } from '@/data/items/stock';
 import { addLine, eventually } from '../passes/steps';
 import { chooseDay, launch, press, see, type } from '../support/app';
 import { addItem, issue, must, stockOf } from '../support/books';
-import { booksOpenedOn, chooseOneDay, choosePeriod, count, pressEach, seeRow, setDate, stockBecomes } from './calendar';
+import {
+  booksOpenedOn,
+  chooseOneDay,
+  choosePeriod,
+  count,
+  pressEach,
+  seeRow,
+  setDate,
+  stockBecomes,
+} from './calendar';
 
 async function bolts(opening: string, day = '2027-01-01') {
   const books = await booksOpenedOn(day);
@@ -59,7 +68,9 @@ test('after a count, a late pass leaves today’s stock alone, and Adjustments l
   await seeRow(/Out ?10 ?Adjusted ?0 ?Closing ?90/);
   await pressEach('Back', /Adjustments by reason/);
   await seeRow(/Jan 5, 2027.*−10 pcs/s);
-  await seeRow(/Difference corrected · GP-00001 was entered afterwards.*Jan 5, 2027 · Entered Jan 6.*\+10 pcs/s);
+  await seeRow(
+    /Difference corrected · GP-00001 was entered afterwards.*Jan 5, 2027 · Entered Jan 6.*\+10 pcs/s,
+  );
 });
 
 test.each([

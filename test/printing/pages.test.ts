@@ -202,3 +202,32 @@ test('a signature is printed, travels with the database, and cannot be changed',
   expect(await copy.read(getSignatures, pass.id)).toEqual({ driver: SCRIBBLE });
   expect((await pagesOf(copy, pass.id)).html).toContain(SCRIBBLE);
 });
+
+test.each(['A4', '58mm'] as const)(
+  'on %s, a late pass has both dates and is not valid at the gate',
+  (paper) => {
+    const late = passOf(linesOf(1), { late: true, day: '2026-03-29', paperNumber: 'B-17' });
+    const { html } = must(recordPages(late, { paper }, ENGLISH));
+    for (const words of ['NOT VALID AT THE GATE', 'Mar 29, 2026', 'Entered on', 'Apr 1, 2026', 'B-17'])
+      expect(html).toContain(words);
+    expect(must(recordPages(passOf(linesOf(1)), { paper }, ENGLISH)).html).not.toMatch(
+      /NOT VALID|Entered on/,
+    );
+  },
+);
+
+test('a cancellation after the change to summer time prints at the hour that the clock showed', () => {
+  const pass = passOf(linesOf(1), {
+    ...{ day: '2026-03-27', enteredAt: Date.UTC(2026, 2, 27, 9), utcOffset: 0, status: 'cancelled' },
+    undoing: {
+      id: 2,
+      day: '2026-03-30',
+      enteredAt: Date.UTC(2026, 2, 30, 9),
+      utcOffset: 60,
+      reason: 'Mistake',
+    },
+  });
+  expect(must(recordPages(pass, { paper: 'A4' }, ENGLISH)).html).toMatch(
+    /Mar 27, 2026, 9:00[^]*Mar 30, 2026, 10:00/,
+  );
+});

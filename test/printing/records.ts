@@ -81,8 +81,9 @@ export function passOf(lines: Line[], changes: Partial<NumberedRecord> = {}): Nu
     id: 1,
     kind: 'pass',
     number: 'GP-00042',
-enteredAt: Date.UTC(2026, 2, 31, 18, 45),
+    enteredAt: Date.UTC(2026, 2, 31, 18, 45),
     utcOffset: 330,
+    day: '2026-04-01',
     partyName: 'Riverside site office',
     partyCompany: 'Riverside Builders',
     partyPhone: '+91 20 5550 0142',
@@ -102,12 +103,19 @@ enteredAt: Date.UTC(2026, 2, 31, 18, 45),
       logo: LOGO,
     },
     lines,
-...changes });
+    ...changes,
+  });
 }
 
 export const CANCELLED = {
   status: 'cancelled',
-undoing: { id: 2, day: '2026-04-01', enteredAt: Date.UTC(2026, 3, 1, 5), utcOffset: 330, reason: 'Wrong vehicle' },
+  undoing: {
+    id: 2,
+    day: '2026-04-01',
+    enteredAt: Date.UTC(2026, 3, 1, 5),
+    utcOffset: 330,
+    reason: 'Wrong vehicle',
+  },
 } as const;
 
 /** A late, cancelled, returnable pass with every field at its limit, in one script. */
@@ -145,7 +153,10 @@ export function longestPass(words: string, lineCount: number): NumberedRecord {
     vehicleNo: 'W'.repeat(TEXT_LIMITS.vehicleNo),
     remarks: onLines('remarks', 6),
     undoing: { ...CANCELLED.undoing, reason: longest('reason') },
-late: true, day: '2026-03-30', paperNumber: longest('reference'), dueNow: '2026-05-31',
+    late: true,
+    day: '2026-03-30',
+    paperNumber: longest('reference'),
+    dueNow: '2026-05-31',
     dueOn: '2026-04-30',
     replaces: { id: 2, number },
     replacedBy: { id: 3, number },

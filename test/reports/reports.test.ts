@@ -234,32 +234,51 @@ test('days of cover count only the days since the item existed', async () => {
   setClock(noon(19));
   await issue(books, [[await addItem(books, { sku: 'NEW', opening: '50', threshold: '40' }), 20]]);
   // 20 issued in two days, so 30 last three.
-  expect((await readReport(reorderList, books, march(10, 20)))[0]).toMatchObject({ sku: 'NEW', daysOfCover: 3 });
+  expect((await readReport(reorderList, books, march(10, 20)))[0]).toMatchObject({
+    sku: 'NEW',
+    daysOfCover: 3,
+  });
 });
 
 test('returnables follow a changed due date, and list a pass with none last', async () => {
   const { books, lent } = await aStoresMarch();
   must(await books.write(changeDueDate, { passId: lent.id, dueOn: '' }));
-  expect(await readReport(openReturnables, books, march(10, 20))).toMatchObject([{ number: 'GP-00011' }, { number: 'GP-00004', dueOn: '', daysOverdue: 0 }]);
+  expect(await readReport(openReturnables, books, march(10, 20))).toMatchObject([
+    { number: 'GP-00011' },
+    { number: 'GP-00004', dueOn: '', daysOverdue: 0 },
+  ]);
 });
 
 test('losses stand under their holder, and an undoing takes one off on its own day', async () => {
   const { books, lost, setClock } = await aStoresMarch();
   setClock(noon(15));
   must(await books.write(undoRecord, { id: lost.id, reason: 'Found' }));
-  const cells = async (from: number, to: number) => (await readReport(REPORTS.losses.source, books, march(from, to))).map((row) => REPORTS.losses.cells(row).join(' | '));
-  expect(await cells(10, 14)).toEqual([`Bridge site | 2026-03-12 | ${lost.number} | GP-00004 | DRILL | DRILL | pcs | 1000 | Broken`]);
-  expect(await cells(15, 20)).toEqual([`Bridge site | 2026-03-15 | ${lost.number} | GP-00004 | DRILL | DRILL | pcs | -1000 | Undone · Found`]);
+  const cells = async (from: number, to: number) =>
+    (await readReport(REPORTS.losses.source, books, march(from, to))).map((row) =>
+      REPORTS.losses.cells(row).join(' | '),
+    );
+  expect(await cells(10, 14)).toEqual([
+    `Bridge site | 2026-03-12 | ${lost.number} | GP-00004 | DRILL | DRILL | pcs | 1000 | Broken`,
+  ]);
+  expect(await cells(15, 20)).toEqual([
+    `Bridge site | 2026-03-15 | ${lost.number} | GP-00004 | DRILL | DRILL | pcs | -1000 | Undone · Found`,
+  ]);
 });
 
 test('a report is said to be restated only where its own figures changed', async () => {
   const { books, sand, setClock } = await aStoresMarch();
   setClock(noon(18));
-  const late = must(await books.write(issuePass, { ...passValues([[sand, 1]]), late: { day: '2026-03-15', paperNumber: '' } }));
+  const late = must(
+    await books.write(issuePass, {
+      ...passValues([[sand, 1]]),
+      late: { day: '2026-03-15', paperNumber: '' },
+    }),
+  );
   const restatedOn = async (day: number) => {
     const names = [];
     for (const name of REPORT_NAMES)
-      if ((await books.read(readRestatements, { name, period: march(day, day).period })).length > 0) names.push(name);
+      if ((await books.read(readRestatements, { name, period: march(day, day).period })).length > 0)
+        names.push(name);
     return names;
   };
   const ofPasses = ['register', 'summary', 'ledger', 'dispatch'];
@@ -279,21 +298,35 @@ test('a report is said to be restated only where its own figures changed', async
 test('an adjustment moved to another day counts once in its reason’s totals, and is one step of the chart', async () => {
   const { books, drills, setClock } = await aStoresMarch();
   setClock(noon(18));
-  const { id } = must(await books.write(adjustStock, { itemId: drills, mode: 'remove', quantity: '1', reason: 'Stolen' }));
+  const { id } = must(
+    await books.write(adjustStock, { itemId: drills, mode: 'remove', quantity: '1', reason: 'Stolen' }),
+  );
   must(await books.write(correctDate, { id, day: '2026-03-15', reason: 'Noticed late' }));
   const [first] = await readReport(adjustmentsByReason, books, march(13, 20));
-  expect(REPORTS.adjustments.view(first, undefined).heading).toEqual({ title: 'Stolen', detail: '1 pcs removed' });
+  expect(REPORTS.adjustments.view(first, undefined).heading).toEqual({
+    title: 'Stolen',
+    detail: '1 pcs removed',
+  });
   const { points } = (await books.read(stockTrend, drills))!;
-  expect(points.map(({ at, balance }) => [new Date(at).getDate(), balance / 1000])).toEqual([[10, 8], [11, 3], [12, 2], [12, 4], [15, 3]]);
+  expect(points.map(({ at, balance }) => [new Date(at).getDate(), balance / 1000])).toEqual([
+    [10, 8],
+    [11, 3],
+    [12, 2],
+    [12, 4],
+    [15, 3],
+  ]);
 });
 
-test('the chart of stock never runs backwards in time', async () => {
-  const { books, drills, setClock } = await aStoresMarch();
-  setClock(noon(1));
-  await issue(books, [[drills, 4]]);
+test('the chart of stock puts a late entry on its own day', async () => {
+  const { books, drills } = await aStoresMarch();
+  must(
+    await books.write(issuePass, {
+      ...passValues([[drills, 1]]),
+      late: { day: '2026-03-10', paperNumber: '' },
+    }),
+  );
   const { points } = (await books.read(stockTrend, drills))!;
-  expect(points.map((point) => point.balance / 1000)).toEqual([8, 3, 2, 4, 0]);
-  expect(points[4]!.at).toBe(points[3]!.at);
+  expect(points.map((point) => point.balance / 1000)).toEqual([8, 7, 2, 1, 3]);
 });
 
 test.each(Object.entries(REPORTS))(

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { launch, press, see, TABLET, type } from '../support/app';
 import { addItem, issue, setUpBusiness } from '../support/books';
@@ -25,6 +25,39 @@ test('a report follows a change made from one of its rows', async () => {
   await see('25 pcs');
   await press('Back');
   await see('No item is low');
+});
+
+test('a wide window shows a table, with totals for each unit, that sorts by any column', async () => {
+  const books = await openDeviceBooks();
+  await addItem(books, { sku: 'Anchors', opening: '200' });
+  await addItem(books, { sku: 'Sand', unit: 'kg', opening: '2.5' });
+  await launch(TABLET);
+  await press('Reports');
+  await press(/Stock summary/);
+  await press('Sort by Closing');
+  const order = () =>
+    screen
+      .getAllByRole('button', { name: /^SKU: / })
+      .map((row) => /Item: (\w+)/.exec(row.props.accessibilityLabel)![1]);
+  await waitFor(() => expect(order()).toEqual(['Sand', 'Bolts', 'Anchors']));
+  await press('Closing, lowest first');
+  await waitFor(() => expect(order()).toEqual(['Anchors', 'Bolts', 'Sand']));
+  expect(screen.getByLabelText('Total')).toHaveTextContent(
+    ['Total', 'pcs', 0, 250, 35, 0, 215, 'kg', 0, 2.5, 0, 0, 2.5].join(''),
+  );
+});
+
+test('the report beside the list moves on after midnight', async () => {
+  const ticks = jest.spyOn(globalThis, 'setInterval');
+  await launch(TABLET);
+  await press('Reports');
+  await press('Passes today: 1');
+  await see('GP-00001');
+  const tomorrow = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 36 * 3_600_000);
+  await act(async () => ticks.mock.calls.forEach(([tick, every]) => every === 60_000 && tick()));
+  await see('No gate passes to show');
+  tomorrow.mockRestore();
+  ticks.mockRestore();
 });
 
 test('Verify pass asks for a number, then shows the recorded lines', async () => {
