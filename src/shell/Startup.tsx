@@ -10,6 +10,7 @@ import { claimStorage } from '@/platform/books/live-database';
 import { forgetPhotos } from '@/platform/camera/photos';
 import { logError } from '@/platform/errors/log';
 import { clearOutbox } from '@/platform/exchange/outbox';
+import { sha256 } from '@/platform/device/sha256';
 import { BooksProvider } from '@/ui/books/BooksProvider';
 import { Screen } from '@/ui/layout/Screen';
 import { EmptyState, Loading } from '@/ui/layout/states';
@@ -27,7 +28,11 @@ async function open(show: (phase: Phase) => void, options?: { mayBeEmpty: boolea
   const opened = await openBooks(options);
   if ('failure' in opened) return show(opened);
   show({
-    books: new Books(opened.connection, { now: () => Date.now(), decimalMark: () => locale().decimalMark }),
+    books: new Books(opened.connection, {
+      now: () => Date.now(),
+      decimalMark: () => locale().decimalMark,
+      sha256,
+    }),
   });
 }
 

@@ -14,6 +14,7 @@ import { listMovements } from '@/data/reports/item-ledger';
 import { Books } from '@/data/books/books';
 import { quantityText } from '@/domain/quantity';
 import { stockMarker } from '@/domain/items/stock';
+import { sha256 } from '@/platform/device/sha256';
 
 import { addItem, issue, must, setUpBusiness } from '../support/books';
 import { openNodeBooks } from '../support/node-store';
@@ -153,7 +154,7 @@ test('later pages seek into an index, and the log never sorts', async () => {
       return connection.query(sql, params);
     },
   };
-  const books = new Books(explaining, { now: Date.now, decimalMark: () => '.' });
+  const books = new Books(explaining, { now: Date.now, decimalMark: () => '.', sha256 });
   const planOf = async (read: Promise<unknown>) => read.then(() => plans.splice(0).join('\n'));
 
   const after = ['m', 5] as const;

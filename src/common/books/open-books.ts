@@ -10,6 +10,7 @@ import { closeDatabase } from '@/platform/books/database';
 import { deleteLiveDatabase, liveFileSize, openLiveDatabase } from '@/platform/books/live-database';
 import { changeNotes, readNotes } from '@/platform/device/device-notes';
 import { logError } from '@/platform/errors/log';
+import { sha256 } from '@/platform/device/sha256';
 
 import { isFullStorage, refusalFor } from './failures';
 import { knownNumbers } from './known-numbers';
@@ -54,7 +55,7 @@ async function makeReady(connection: Connection, mayBeEmpty: boolean): Promise<O
     if (!kept.ok) return unlessFull(kept, 'updateFailed');
   }
   try {
-    await migrate(connection, MIGRATIONS);
+    await migrate(connection, MIGRATIONS, { sha256 });
   } catch (error) {
     return failureFrom(error, state === 'older' ? 'updateFailed' : 'unavailable');
   }

@@ -1,4 +1,5 @@
-import { auditBooks, type AuditOptions } from '@/data/audit/audit';
+import { auditBooks } from '@/data/audit/audit';
+import type { AuditOptions } from '@/data/audit/walk';
 import { hasSameSchema, hasSoundPages, hasSoundValues, isCorruption } from '@/data/backup/backup-check';
 import { rescueRows } from '@/data/backup/rescue';
 import { summariseBooks, type BooksSummary } from '@/data/backup/summary';
@@ -13,6 +14,7 @@ import { closingAfter, openScratchDatabase } from '@/platform/books/database';
 import { emptyDatabaseFile } from '@/platform/books/database-copies';
 import type { DatabaseFile, OpenCopy } from '@/platform/books/database-file';
 import { logError } from '@/platform/errors/log';
+import { sha256 } from '@/platform/device/sha256';
 
 import { isDeviceFault, refusalFor } from './failures';
 
@@ -37,7 +39,7 @@ export async function formatOf(file: DatabaseFile): Promise<Result<number>> {
 
 export async function withEmptyBooks<T>(format: number, job: (empty: Connection) => Promise<T>): Promise<T> {
   return closingAfter(await openScratchDatabase(), async (empty) => {
-    await migrate(empty, MIGRATIONS.slice(0, format));
+    await migrate(empty, MIGRATIONS.slice(0, format), { sha256 });
     return job(empty);
   });
 }
@@ -66,12 +68,18 @@ async function checkBooks(
   connection: OpenCopy,
   options: AuditOptions,
 ): Promise<Result<Staged>> {
-  await migrate(connection, MIGRATIONS);
+  await migrate(connection, MIGRATIONS, { sha256 });
   if (!(await hasSoundValues(connection))) return refuse({ code: 'backupAltered' });
   const db = drizzleOver(connection);
   const summary = await summariseBooks(db);
   if (!summary) return refuse({ code: 'backupWithoutBusiness' });
-  return ok({ file, connection, summary, findings: await auditBooks(db, options), isRescued: false });
+  return ok({
+    file,
+    connection,
+    summary,
+    findings: await auditBooks(db, { ...options, sha256 }),
+    isRescued: false,
+  });
 }
 
 async function examine(
@@ -118,7 +126,7 @@ async function rescue(
   const format = await formatOf(damaged);
   if (!format.ok) return format;
   await rescued.edit(async (to) => {
-    await migrate(to, MIGRATIONS.slice(0, format.value));
+    await migrate(to, MIGRATIONS.slice(0, format.value), { sha256 });
     await tuneConnection(to);
     await reading(damaged, (from) => rescueRows(from, to));
   });

@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
 
 import { getSigning } from '@/data/records/signatures';
-import { PAD, SIGNERS, type Signer } from '@/domain/records/signature';
+import { KINDS } from '@/domain/records/kinds';
+import { PAD, type Signer } from '@/domain/records/signature';
 import { t } from '@/i18n/t';
 import { signerLabel } from '@/printouts/records/wording';
 import { useRead } from '@/ui/books/reads';
@@ -63,7 +64,7 @@ export function Signatures({ recordId }: { recordId: number }): ReactElement | n
   if (!signing || stale) return null;
 
   const { kind, cancelled, paths } = signing;
-  const signers = SIGNERS[kind].filter((signer) => paths[signer] || !cancelled);
+  const signers = KINDS[kind].signers.filter((signer) => paths[signer] || !cancelled);
   if (signers.length === 0) return null;
   return (
     <Section title={t('printing.signatures.title')}>

@@ -14,11 +14,11 @@ export async function changeCount(connection: Connection): Promise<unknown> {
 export async function firstPassSince(db: Db, backedUpAt: number): Promise<number | null> {
   if (await isSampleStore(db)) return null;
   const first = await db
-    .select({ at: records.issuedAt })
+    .select({ at: records.enteredAt })
     .from(records)
     // The plus keeps SQLite on the index of dates.
-    .where(and(gt(records.issuedAt, backedUpAt), eq(sql`+${records.kind}`, 'pass')))
-    .orderBy(records.issuedAt)
+    .where(and(gt(records.enteredAt, backedUpAt), eq(sql`+${records.kind}`, 'pass')))
+    .orderBy(records.enteredAt)
     .limit(1)
     .get();
   return first?.at ?? null;

@@ -15,7 +15,7 @@ export interface Losses {
   counts: number;
 }
 
-const IDENTITY = { documents: 'id, number, issued_at', movements: 'id, item_id, delta, created_at' };
+const IDENTITY = { records: 'id, number, entered_at', movements: 'id, item_id, delta, balance' };
 
 /** Two sets of books share their history up to some row and none of it after, so halving finds that row. */
 async function lastSharedId(live: Db, backup: Db, table: keyof typeof IDENTITY): Promise<number> {
@@ -55,7 +55,7 @@ async function lostWork(live: Db, backup: Db, kind: keyof typeof WORK): Promise<
 
 /** What the live books hold that the backup does not. */
 export async function lossesFrom(live: Db, backup: Db): Promise<Losses> {
-  const isLost = gt(records.id, await lastSharedId(live, backup, 'documents'));
+  const isLost = gt(records.id, await lastSharedId(live, backup, 'records'));
   const numberAt = async (order: typeof records.id | ReturnType<typeof desc>): Promise<string> =>
     (await live.select({ number: records.number }).from(records).where(isLost).orderBy(order).limit(1).get())
       ?.number ?? '';

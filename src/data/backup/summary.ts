@@ -4,7 +4,7 @@ import type { Numbering } from '@/domain/backup/numbering';
 
 import { readNumbering } from './numbering';
 import type { Db } from '../books/books';
-import { lastEntryTime } from '../records/ledger';
+import { lastEntryTime } from '../records/clock';
 import { items, records } from '../schema';
 
 export interface BooksSummary extends Numbering {

@@ -1,23 +1,23 @@
-import { eq, gt, sql } from 'drizzle-orm';
+import { and, eq, gt, sql } from 'drizzle-orm';
 
 import type { KnownBooks, KnownItem } from '@/domain/import/books';
 import { detailsDiffer, type Plan, type PlannedItem } from '@/domain/import/plan';
-import type { CheckedItem } from '@/domain/items/item';
 import { pacer, type Watcher } from '@/domain/pace';
 import { ok, refuse, type Result } from '@/domain/problem';
 
 import type { Db, Books, Tx } from '../books/books';
 import { jsonRows } from '../books/sets';
 import { addItems, itemDetails } from '../items/new-items';
-import { hasMoved } from '../items/units';
-import { postMovements, stockItemColumns } from '../records/ledger';
+import { enterImportedStock } from '../items/stock';
+import { hasMoved, listUnits } from '../items/units';
+import { stockItemColumns } from '../records/ledger';
 import { categories, items, units } from '../schema';
 
 const STEP_ITEMS = 1000;
 
 async function booksVersion(db: Db): Promise<string> {
   const [row] = await db.values(sql`
-    SELECT count(*), max(id), total(updated_at), total(unit_id), (SELECT max(id) FROM movements),
+    SELECT count(*), max(id), total(updated_at), total(unit_id), total(deleted), (SELECT max(id) FROM movements),
       (SELECT count(*) FROM count_entries) FROM items`);
   return JSON.stringify(row);
 }
@@ -37,7 +37,7 @@ function knownItemsAfter(db: Db, after: number): Promise<KnownItem[]> {
     .from(items)
     .innerJoin(units, eq(units.id, items.unitId))
     .leftJoin(categories, eq(categories.id, items.categoryId))
-    .where(gt(items.id, after))
+    .where(and(gt(items.id, after), eq(items.deleted, false)))
     .orderBy(items.id)
     .limit(STEP_ITEMS);
 }
@@ -51,15 +51,11 @@ export async function readKnownBooks(books: Books): Promise<KnownBooks> {
     known.push(...part);
     more = part.length === STEP_ITEMS;
   }
-  const knownUnits = await books.read((db) =>
-    db.select({ code: units.code, wholeOnly: units.wholeOnly }).from(units),
-  );
+  const knownUnits = (await books.read(listUnits)).map(({ code, wholeOnly }) => ({ code, wholeOnly }));
   return { items: known, units: knownUnits, version };
 }
 
-type Update = PlannedItem & { known: KnownItem };
-
-async function updateDetails({ db, now }: Tx, updates: readonly Update[]): Promise<void> {
+async function updateDetails({ db, now }: Tx, updates: readonly PlannedItem[]): Promise<void> {
   if (updates.length === 0) return;
   const details = await itemDetails(
     db,
@@ -67,7 +63,7 @@ async function updateDetails({ db, now }: Tx, updates: readonly Update[]): Promi
   );
   const fields = Object.keys(details[0] ?? {}) as (keyof (typeof details)[number])[];
   const rows = details.map((item, index) => [
-    updates[index]?.known.id,
+    updates[index]?.known?.id,
     ...fields.map((field) => item[field]),
   ]);
   const changes = sql.raw(
@@ -88,6 +84,8 @@ export interface Imported {
   added: number;
   updated: number;
   adjusted: number;
+  /** Of the record that holds the stock changes, if there were any. */
+  recordId?: number;
 }
 
 /** Carries out a plan. Cancelling is a refusal, so that the transaction takes back all that was written. */
@@ -97,27 +95,24 @@ export async function importItems(
 ): Promise<Result<Imported>> {
   if ((await booksVersion(tx.db)) !== plan.version) return refuse({ code: 'importStale' });
   const pace = pacer(watcher);
-  const imported: Imported = { added: 0, updated: 0, adjusted: 0 };
-  for (let from = 0; from < plan.items.length; from += STEP_ITEMS) {
-    const step = plan.items.slice(from, from + STEP_ITEMS);
-    const fresh = step.flatMap(({ item, known }): CheckedItem[] => (known ? [] : [item]));
-    const updates = step.filter((planned): planned is Update => planned.known !== undefined);
-    const changes = (adjustReason === undefined ? [] : updates.filter(({ hasQuantity }) => hasQuantity))
-      .map(({ item, known }) => ({ item: known, delta: item.opening - known.quantity }))
-      .filter(({ delta }) => delta !== 0);
-
-    const added = fresh.length > 0 ? await addItems(tx, fresh) : ok();
-    if (!added.ok) return added;
-    const edited = updates.filter(detailsDiffer);
-    await updateDetails(tx, edited);
-    const adjusted = await postMovements(tx, { type: 'adjust', reason: adjustReason, changes });
-    if (!adjusted.ok) return adjusted;
-
-    imported.added += fresh.length;
-    imported.updated += edited.length;
-    imported.adjusted += changes.length;
-    const going = await pace(from + step.length);
+  const fresh = plan.items.flatMap(({ item, known }) => (known ? [] : item));
+  const edited = plan.items.filter((planned) => planned.known && detailsDiffer(planned));
+  const openings = [];
+  for (let from = 0; from < Math.max(fresh.length, edited.length, 1); from += STEP_ITEMS) {
+    const to = from + STEP_ITEMS;
+    if (from < fresh.length) openings.push(...(await addItems(tx, fresh.slice(from, to))).openings);
+    await updateDetails(tx, edited.slice(from, to));
+    const going = await pace(Math.min(to, fresh.length) + Math.min(to, edited.length));
     if (!going.ok) return going;
   }
-  return ok(imported);
+
+  const figures = plan.items.flatMap(({ item: { name, sku, unit, opening }, hasQuantity, known }) =>
+    known && hasQuantity && adjustReason ? { item: { ...known, name, sku, unit }, quantity: opening } : [],
+  );
+  const record = await enterImportedStock(tx, { openings, figures, reason: adjustReason ?? '' });
+  if (!record.ok) return record;
+  const adjusted = figures.filter(({ item, quantity }) => item.quantity !== quantity).length;
+  return watcher.signal?.aborted
+    ? refuse({ code: 'stopped' })
+    : ok({ added: fresh.length, updated: edited.length, adjusted, recordId: record.value?.id });
 }

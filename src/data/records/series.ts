@@ -1,7 +1,7 @@
 import { and, eq, ne, sql } from 'drizzle-orm';
 
 import { ok, refuse, type Result } from '@/domain/problem';
-import type { SeriesKind } from '@/domain/records/kinds';
+import type { NumberedKind, SeriesKind } from '@/domain/records/kinds';
 import { checkSeries, recordNumber, type SeriesValues } from '@/domain/records/series';
 import { uniqueKey } from '@/domain/text';
 
@@ -22,7 +22,10 @@ const seriesInUse = prepared((db) =>
     .where(and(eq(series.kind, sql.placeholder('kind')), eq(series.current, true))),
 );
 
-export async function currentSeries(db: Db, kind: SeriesKind): Promise<StoredSeries> {
+/** Returnable passes share the series of passes unless they have one of their own. */
+type Numbered = NumberedKind | 'returnable';
+
+export async function currentSeries(db: Db, kind: Numbered): Promise<StoredSeries> {
   const found = await seriesInUse(db).get({ kind });
   if (!found && kind === 'returnable') return currentSeries(db, 'pass');
   if (!found) throw new Error(`No current series for ${kind}`);
@@ -30,14 +33,14 @@ export async function currentSeries(db: Db, kind: SeriesKind): Promise<StoredSer
 }
 
 /** The number that the next record would get. It is provisional: only issuing takes it. */
-export async function nextNumber(db: Db, kind: SeriesKind): Promise<string> {
+export async function nextNumber(db: Db, kind: Numbered): Promise<string> {
   const current = await currentSeries(db, kind);
   return recordNumber(current, current.nextNumber);
 }
 
 export async function takeNumber(
   { db, now }: Tx,
-  kind: SeriesKind,
+  kind: Numbered,
 ): Promise<{ seriesId: number; sequence: number; number: string }> {
   const current = await currentSeries(db, kind);
   const { id: seriesId, nextNumber: sequence, highest } = current;

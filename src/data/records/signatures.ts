@@ -1,7 +1,7 @@
 import { and, eq } from 'drizzle-orm';
 
 import { ok, refuse, type Result } from '@/domain/problem';
-import { KINDS, type RecordKind } from '@/domain/records/kinds';
+import { kindHas, KINDS, type NumberedKind, type RecordKind } from '@/domain/records/kinds';
 import {
   checkSignature,
   isSignaturePath,
@@ -24,7 +24,7 @@ export async function getSignatures(db: Db, recordId: number): Promise<Signature
 }
 
 export interface Signing {
-  kind: RecordKind;
+  kind: NumberedKind;
   cancelled: boolean;
   paths: SignaturePaths;
 }
@@ -32,7 +32,7 @@ export interface Signing {
 export async function getSigning(db: Db, recordId: number): Promise<Signing | null> {
   const { id, kind } = records;
   const row = await db.select({ kind, status: recordStatus }).from(records).where(eq(id, recordId)).get();
-  if (!row) return null;
+  if (!row || !kindHas(row.kind, 'numbered')) return null;
   return {
     kind: row.kind,
     cancelled: row.status === 'cancelled',

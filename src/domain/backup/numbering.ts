@@ -1,9 +1,9 @@
-import type { RecordKind } from '../records/record';
+import type { SeriesKind } from '../records/kinds';
 import type { Series } from '../records/series';
 import { uniqueKey } from '../text';
 
 export interface Counter extends Series {
-  kind: RecordKind;
+  kind: SeriesKind;
   /** The prefix, folded. */
   key: string;
   /** The highest number that the prefix has put on paper, or 0. */

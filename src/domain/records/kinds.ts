@@ -87,8 +87,6 @@ export function kindsWith<Name extends Trait>(trait: Name): KindWith<Name>[] {
 
 export type NumberedKind = KindWith<'numbered'>;
 
-/** Returnable passes share the series of passes until they are given one. */
-export type SeriesKind = NumberedKind | 'returnable';
-
-/** The kinds that all books have a series for. A transfer gets its own with the second store. */
-export const STANDARD_SERIES = ['pass', 'inward', 'return', 'writeOff', 'count'] as const;
+/** The kinds whose series the user sets up. */
+export const SERIES_KINDS = ['pass', 'inward', 'return', 'writeOff', 'count'] as const;
+export type SeriesKind = (typeof SERIES_KINDS)[number];

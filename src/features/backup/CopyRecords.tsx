@@ -5,10 +5,11 @@ import { RecordRow } from '@/common/records/RecordRow';
 import { Books } from '@/data/books/books';
 import type { Connection } from '@/data/books/connection';
 import { listHistory } from '@/data/records/history';
-import { getRecord } from '@/data/records/records';
+import { getNumberedRecord } from '@/data/records/records';
 import { locale } from '@/i18n/locale';
 import { t } from '@/i18n/t';
 import { useBackSteps } from '@/platform/device/back';
+import { sha256 } from '@/platform/device/sha256';
 import { BooksProvider } from '@/ui/books/BooksProvider';
 import { usePages, useRead } from '@/ui/books/reads';
 import { useToday } from '@/ui/hooks/useToday';
@@ -20,7 +21,9 @@ import { Loaded } from '@/ui/layout/states';
 function Printout({ id }: { id: number }): ReactElement {
   return (
     <Page>
-      <Loaded read={useRead(getRecord, id)}>{(record) => record && <RecordPreview record={record} />}</Loaded>
+      <Loaded read={useRead(getNumberedRecord, id)}>
+        {(record) => record && <RecordPreview record={record} />}
+      </Loaded>
     </Page>
   );
 }
@@ -65,7 +68,7 @@ function Register({ subtitle, onBack }: Props): ReactElement {
 /** The register of a backup or snapshot, to be read without restoring it. */
 export function CopyRecords({ connection, ...props }: Props & { connection: Connection }): ReactElement {
   const [books] = useState(
-    () => new Books(connection, { now: () => Date.now(), decimalMark: () => locale().decimalMark }),
+    () => new Books(connection, { now: () => Date.now(), decimalMark: () => locale().decimalMark, sha256 }),
   );
   return (
     <BooksProvider books={books}>

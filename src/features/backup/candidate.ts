@@ -2,7 +2,7 @@ import { refusalFor } from '@/common/books/failures';
 import { knownNumbers } from '@/common/books/known-numbers';
 import { inTurn } from '@/common/books/snapshots';
 import { discardStaged, stage, stageOwnCopy, withEmptyBooks, type Staged } from '@/common/books/staging';
-import type { AuditOptions } from '@/data/audit/audit';
+import type { AuditOptions } from '@/data/audit/walk';
 import { unlessDamaged } from '@/data/backup/backup-check';
 import { readBackupDate } from '@/data/backup/backup-date';
 import { lossesFrom, type Losses } from '@/data/backup/compare';

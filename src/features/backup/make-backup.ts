@@ -1,7 +1,7 @@
 import { isDeviceFault, refusalFor } from '@/common/books/failures';
 import { inTurn } from '@/common/books/snapshots';
 import { stageOwnCopy } from '@/common/books/staging';
-import type { AuditOptions } from '@/data/audit/audit';
+import type { AuditOptions } from '@/data/audit/walk';
 import { unlessDamaged } from '@/data/backup/backup-check';
 import { dateBackup } from '@/data/backup/backup-date';
 import { drizzleOver, type Books } from '@/data/books/books';

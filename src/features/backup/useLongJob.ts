@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 
-import type { AuditOptions } from '@/data/audit/audit';
+import type { AuditOptions } from '@/data/audit/walk';
 import type { Result } from '@/domain/problem';
 import { attempt } from '@/ui/hooks/useAction';
 

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { listSeries, saveSeries, type StoredSeries } from '@/data/records/series';
-import { RECORD_KINDS } from '@/domain/records/record';
+import { SERIES_KINDS } from '@/domain/records/kinds';
 import { recordNumber, seriesValues } from '@/domain/records/series';
 import { t } from '@/i18n/t';
 import { useBooks } from '@/ui/books/BooksProvider';
@@ -47,7 +47,7 @@ export function NumberingScreen(): ReactElement {
       <Loaded read={useRead(listSeries)}>
         {(known) => (
           <>
-            {RECORD_KINDS.flatMap((kind) => known.filter((each) => each.kind === kind && each.current)).map(
+            {SERIES_KINDS.flatMap((kind) => known.filter((each) => each.kind === kind && each.current)).map(
               (series) => (
                 <Row
                   key={series.kind}

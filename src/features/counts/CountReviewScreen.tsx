@@ -5,7 +5,6 @@ import { DifferenceRow } from '@/common/records/DifferenceRow';
 import { NoScans } from '@/common/scanning/NoScans';
 import { UnseenScanBox } from '@/common/scanning/UnseenScanBox';
 import { listCountLines, type CountLine, type CountProgress } from '@/data/counts/count-lines';
-import { isOutdated } from '@/domain/counts/count';
 import { formatNumber } from '@/i18n/format';
 import { t } from '@/i18n/t';
 import type { ScreenProps } from '@/routes';
@@ -59,7 +58,7 @@ function Review({ count }: { count: CountProgress }): ReactElement {
               sku={item.sku}
               unit={item.unit.code}
               entry={item.entry}
-              outdated={isOutdated(item, item.entry)}
+              outdated={item.entry.again}
               onPress={() => setEntering(item)}
             />
           )

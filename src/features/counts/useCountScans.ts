@@ -52,8 +52,9 @@ export function useCountScans(count: OpenCount, { onNamed, onScanned }: CountEve
       missed({ code, problem: raised.problems[0] });
       return { taken: false, text: raised.problems.map(describeProblem).join(' ') };
     }
-    const { item, counted } = raised.value;
-    setLast({ ...item, entry: { counted, book: item.quantity } });
+    const { item, counted, again } = raised.value;
+    setLast({ ...item, entry: { counted, book: item.quantity, again, moved: again } });
+    if (again) return { taken: false, text: describeProblem({ code: 'countOutdated', item: item.name }) };
     return {
       taken: true,
       text: t('counts.scanned', { item: item.name, quantity: counted, unit: item.unit.code }),

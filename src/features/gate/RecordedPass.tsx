@@ -22,9 +22,9 @@ export function RecordedPass({ pass }: { pass: BookRecord }): ReactElement {
         facts={[
           [t('reports.column.receiver'), inOneLine(pass.partyName, pass.partyCompany)],
           [t('reports.column.vehicle'), describeVehicle(pass.vehicleNo)],
-          [t('reports.column.date'), formatDateTime(pass.issuedAt, pass.utcOffset)],
+          [t('reports.column.date'), formatDateTime(pass.enteredAt, pass.utcOffset)],
           [t('reports.column.driver'), pass.driverName],
-          [t('printing.paper.dueOn'), pass.dueOn && formatDay(pass.dueOn)],
+          [t('printing.paper.dueOn'), pass.dueNow && formatDay(pass.dueNow)],
           [t('printing.paper.replacedBy'), pass.replacedBy?.number ?? null],
         ]}
       />

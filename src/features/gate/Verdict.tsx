@@ -18,9 +18,9 @@ function explanation(answer: Verification, typed: string): string {
   if (answer.verdict === 'noMatch') {
     return t(`reports.verify.${answer.cause}`, { typed: isolated(typed), number: answer.pass?.number ?? '' });
   }
-  const { number, cancelledAt, cancelReason } = answer.pass;
-  if (cancelledAt !== null)
-    return t('reports.verify.wasCancelled', { number, at: cancelledAt, reason: cancelReason ?? '' });
+  const { number, undoing } = answer.pass;
+  if (undoing)
+    return t('reports.verify.wasCancelled', { number, at: undoing.enteredAt, reason: undoing.reason });
   return answer.codeCompared
     ? t('reports.verify.compareLines', { number })
     : t('reports.verify.compareCode', { number });

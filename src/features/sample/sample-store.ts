@@ -15,7 +15,7 @@ import { tradeForAMonth } from './sample-month';
 /** Books of their own, in memory, so that nothing done in them can touch real records or numbers. */
 export async function openSampleStore(): Promise<{ books: Books; close(): Promise<void> }> {
   const connection = await openScratchDatabase();
-  await migrate(connection, MIGRATIONS);
+  await migrate(connection, MIGRATIONS, { sha256 });
   let pastTime: number | undefined;
   const books = new Books(connection, {
     now: () => pastTime ?? Date.now(),
