@@ -162,6 +162,17 @@ test('a pass keeps the letterhead it was issued under', async () => {
   expect((await books.read(getRecord, id))!.letterhead!.name).toBe('Northgate Stores');
 });
 
+test('a new record does not inherit the lines of one that was lost', async () => {
+  const bolt = await addItem(books, { sku: 'BLT', opening: '10' });
+  const lost = await issue(books, [[bolt, 1]]);
+  await books.borrow((db) =>
+    db.exec(
+      `PRAGMA foreign_keys = OFF; DROP TRIGGER records_kept; DELETE FROM records WHERE id = ${lost.id}; PRAGMA foreign_keys = ON`,
+    ),
+  );
+  expect((await issue(books, [[bolt, 2]])).id).toBeGreaterThan(lost.id);
+});
+
 test('a full disk refuses the pass, and it issues once there is room', async () => {
   const amounts = (await manyItems(200)).map((id) => [id, 1] as const);
   const before = await allRows(books);

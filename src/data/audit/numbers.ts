@@ -1,7 +1,7 @@
 import { sql, type SQL } from 'drizzle-orm';
 
 import { MAX_FINDINGS, type Finding } from '@/domain/audit/finding';
-import { STANDARD_SERIES } from '@/domain/records/kinds';
+import { SERIES_KINDS } from '@/domain/records/kinds';
 import { recordNumber } from '@/domain/records/series';
 
 import { within, type Check } from './check';
@@ -63,7 +63,7 @@ const everyKindHasSeries: Check = {
   rowsPerStep: 5000,
   async run(db) {
     const kinds = (await db.values<[string]>(sql`SELECT kind FROM series WHERE current = 1`)).flat();
-    return STANDARD_SERIES.every((kind) => kinds.includes(kind)) ? [] : [{ code: 'noSeries' }];
+    return SERIES_KINDS.every((kind) => kinds.includes(kind)) ? [] : [{ code: 'noSeries' }];
   },
 };
 

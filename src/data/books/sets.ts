@@ -14,14 +14,14 @@ export function inSet(column: SQLWrapper, values: readonly (string | number)[]):
   return sql`${column} IN (SELECT value FROM ${jsonRows(values)})`;
 }
 
-function insertion(table: SQLiteTable, rows: readonly Record<string, unknown>[]): SQL {
+function insertion(table: SQLiteTable, rows: readonly Record<string, unknown>[], id?: SQL): SQL {
   const columns = Object.entries<SQLiteColumn>(getTableColumns(table)).filter(([key]) =>
     rows.some((row) => row[key] !== undefined),
   );
   const names = sql.raw(columns.map(([, column]) => `"${column.name}"`).join(', '));
   const picks = sql.raw(columns.map((_, index) => `value ->> ${index}`).join(', '));
   const tuples = rows.map((row) => columns.map(([key]) => row[key]));
-  return sql`INSERT INTO ${table} (${names}) SELECT ${picks} FROM ${jsonRows(tuples)}`;
+  return sql`INSERT INTO ${table} (${id && sql`id, `}${names}) SELECT ${id && sql`${id}, `}${picks} FROM ${jsonRows(tuples)}`;
 }
 
 /** Inserts the rows in order. A column that no row gives takes its default, and one that only some give is null in the rest. */
@@ -33,13 +33,14 @@ export async function insertRows<T extends SQLiteTable>(
   if (rows.length > 0) await db.run(insertion(table, rows));
 }
 
-/** Inserts one row, and gives its id. */
+/** Inserts one row, and gives its id, which is the next free one unless `newId` works it out. */
 export async function insertRow<T extends SQLiteTable>(
   db: Db,
   table: T,
   row: T['$inferInsert'],
+  newId?: SQL,
 ): Promise<number> {
-  const [id] = await db.get<[number]>(sql`${insertion(table, [row])} RETURNING id`);
+  const [id] = await db.get<[number]>(sql`${insertion(table, [row], newId)} RETURNING id`);
   return id;
 }
 

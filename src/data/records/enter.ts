@@ -1,3 +1,5 @@
+import { sql } from 'drizzle-orm';
+
 import { dayOf, utcOffsetAt } from '@/domain/day';
 import { FIRST_STORE, type Movement } from '@/domain/items/stock';
 import { ok, refuse, type Result } from '@/domain/problem';
@@ -32,6 +34,10 @@ export interface NewRecord extends Partial<Omit<Row, Derived | keyof Stamp>> {
   signature?: Pick<typeof signatures.$inferInsert, 'recordId' | 'role' | 'path'>;
 }
 
+/** Rescued books may hold lines or movements whose record was lost, and a new record must not inherit them. */
+const unusedId = sql`1 + max((SELECT coalesce(max(id), 0) FROM records),
+  (SELECT coalesce(max(record_id), 0) FROM lines), (SELECT coalesce(max(record_id), 0) FROM movements))`;
+
 async function stamp(tx: Tx, { kind, dueOn }: NewRecord): Promise<Result<Stamp>> {
   if (!kindHas(kind, 'numbered')) return ok({});
   const letterhead = await currentLetterhead(tx.db);
@@ -55,15 +61,20 @@ export async function enterRecord(tx: Tx, record: NewRecord): Promise<Result<Rec
   const stamped = await stamp(tx, record);
   if (!stamped.ok) return stamped;
 
-  const id = await insertRow(db, records, {
-    ...head,
-    ...stamped.value,
-    searchKey: recordSearchKey({ ...head, ...stamped.value }, newLines),
-    firstDay: head.day,
-    enteredAt: now,
-    utcOffset: utcOffsetAt(now),
-    lineCount: newLines.length,
-  });
+  const id = await insertRow(
+    db,
+    records,
+    {
+      ...head,
+      ...stamped.value,
+      searchKey: recordSearchKey({ ...head, ...stamped.value }, newLines),
+      firstDay: head.day,
+      enteredAt: now,
+      utcOffset: utcOffsetAt(now),
+      lineCount: newLines.length,
+    },
+    unusedId,
+  );
   await insertRows(
     db,
     lines,

@@ -30,7 +30,7 @@ export function ItemRemoval({ item, changed, onArchive, onDeleted }: Props): Rea
   const close = (): void => setAsked(null);
 
   const removal = useAction(async () => {
-    const result = await books.write(deleteItem, id);
+    const result = await books.write(deleteItem, { id, reason: t('inventory.form.delete') });
     close();
     if (result.ok) {
       notify(t('inventory.form.deleted', { name }));
