@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import initSqlJs, { type Database } from 'sql.js';
+import initSqlJs, { type Database, type Statement } from 'sql.js';
 
 import type { Connection } from '@/data/books/connection';
 import { migrate } from '@/data/books/migrate';
@@ -18,16 +18,18 @@ export function readMigrations(): string[] {
   return files.sort().map((file) => readFileSync(path.join(folder, file), 'utf8'));
 }
 
-function connectTo(database: Database): Connection {
+function connectTo(database: Database, prepared: Map<string, Statement>): Connection {
   return {
     query: async (sql, params = []) => {
-      const statement = database.prepare(sql, [...params]);
+      const statement = prepared.get(sql) ?? database.prepare(sql);
+      prepared.set(sql, statement);
       try {
+        statement.bind([...params]);
         const rows: unknown[][] = [];
         while (statement.step()) rows.push(statement.get());
         return rows;
       } finally {
-        statement.free();
+        statement.reset();
       }
     },
     exec: async (sql) => void database.exec(sql),
@@ -41,20 +43,22 @@ export interface NodeBooks {
   bytes(): Uint8Array;
 }
 
-/** The app's store on SQLite in plain Node, for scripts and for seeding the browser. */
+/** The app's books on SQLite in plain Node, for scripts and for seeding the browser. */
 export async function openNodeBooks(
   options: Partial<Device> & { bytes?: Uint8Array } = {},
 ): Promise<NodeBooks> {
   const { bytes, now = Date.now, decimalMark = () => '.' } = options;
   const database = new (await initSqlJs()).Database(bytes);
-  const connection = connectTo(database);
+  const prepared = new Map<string, Statement>();
+  const connection = connectTo(database, prepared);
   await migrate(connection, migrationsFrom(readMigrations()), { sha256, now });
   return {
     books: new Books(connection, { now, decimalMark, sha256 }),
     connection,
     bytes: () => {
       const file = database.export();
-      // Exporting reopens the database, which forgets its settings.
+      // Exporting reopens the database, which forgets its statements and settings.
+      prepared.clear();
       database.exec('PRAGMA foreign_keys = ON');
       return file;
     },
