@@ -122,10 +122,9 @@ function restating(model: Model, change: () => void) {
 }
 
 function laterFigure(model: Model, shelf: Shelf, { day, beforeCount }: Late) {
-  const figure = figureAfterDay(shelf, day, beforeCount);
   // A figure that is dated in the future may have to be corrected first.
-  model.mayRefuse ||= !!figure && figure.countedOn! > model.today;
-  return figure;
+  model.mayRefuse ||= shelf.some((each) => isFigure(each) && each.on.day > model.today);
+  return figureAfterDay(shelf, day, beforeCount);
 }
 
 function moveGoods(model: Model, paper: Paper, sign: number, late?: Late) {
@@ -353,7 +352,10 @@ export function scanCount(model: Model, id: number) {
 }
 
 export function postCount(model: Model, leaveOut: boolean) {
-  for (const [id, { again }] of model.count ?? []) {
+  for (const [id, entry] of model.count ?? []) {
+    const shelf = shelfOf(model, id);
+    // If more has gone out since than was found, the figure must be wrong.
+    const again = entry.again || entry.figure.pencilled! + closingOf(shelf.slice(shelf.indexOf(entry.figure))) < 0;
     need(leaveOut || !again, 'nothing to count again');
     if (again) clearCount(model, id);
   }
@@ -361,6 +363,7 @@ export function postCount(model: Model, leaveOut: boolean) {
   const paper = file(model, 'count');
   for (const [id, { figure }] of model.count) {
     const before = stockOf(model, id);
+    if (figure.countedOn! > model.today) figure.countedOn = model.today;
     paper.lines.set(id, figure.pencilled!);
     paper.did.set(id, Object.assign(figure, { on: paper, found: figure.pencilled }));
     need(stockOf(model, id) <= Math.max(CAP, before), 'the cap on stock');
