@@ -8,10 +8,14 @@ config.resolver.sourceExts.push('sql');
 config.resolver.extraNodeModules['camera-page'] = writeCameraPage();
 config.transformer.babelTransformerPath = require.resolve('./config/metro-transformer');
 
-// expo-sqlite's own file pool can tear the database when the browser's storage is full.
+// Two modules of expo-sqlite's browser worker can corrupt a database. Each file that stands in for one says how.
+const MENDED = new Map([
+  ['./wa-sqlite/AccessHandlePoolVFS', 'file-pool.web.js'],
+  ['./wa-sqlite/sqlite-api', 'sqlite-api.web.js'],
+]);
 config.resolver.resolveRequest = (context, name, platform) =>
-  name === './wa-sqlite/AccessHandlePoolVFS'
-    ? { type: 'sourceFile', filePath: join(__dirname, 'src/platform/books/file-pool.web.js') }
+  MENDED.has(name)
+    ? { type: 'sourceFile', filePath: join(__dirname, 'src/platform/books', MENDED.get(name)) }
     : context.resolveRequest(context, name, platform);
 
 module.exports = config;

@@ -141,6 +141,20 @@ test('a damaged database leads to recovery, where it is exported and a snapshot 
   await expect(button(page, /Books that would not open/)).toBeVisible();
 });
 
+test('a damaged page is told of that day, and the books are rescued', async ({ page }) => {
+  const damaged = (await openBooks(page)).slice();
+  const start = Math.floor(Buffer.from(damaged).indexOf('M10 10L40 60') / 4096) * 4096;
+  await seedDatabase(page, damaged.fill(0, start, start + 4096));
+  await expect(page.getByText('Hex bolt')).toBeVisible();
+  await putAppAway(page);
+  await button(page, 'What to do').click();
+  await button(page, 'Rescue what can be read').click();
+  await confirm(page);
+  await expect(page.getByText('Restored. The next pass is GP-00011.')).toBeVisible();
+  const { connection } = await openNodeBooks({ bytes: await readDatabase(page) });
+  expect(await connection.query('PRAGMA integrity_check')).toEqual([['ok']]);
+});
+
 test('a second tab says so, and opens once the first has closed', async ({ page, context }) => {
   await openBooks(page);
   const second = await context.newPage();

@@ -1,6 +1,5 @@
 // expo-sqlite runs every database in one worker and has no way to start another, so this loads its SQLite directly.
-import { Factory } from '../../../node_modules/expo-sqlite/web/wa-sqlite/sqlite-api';
-import { SQLITE_ROW } from '../../../node_modules/expo-sqlite/web/wa-sqlite/sqlite-constants';
+import { Factory, SQLITE_ROW } from './sqlite-api.web';
 import loadModule from '../../../node_modules/expo-sqlite/web/wa-sqlite/wa-sqlite';
 import wasm from '../../../node_modules/expo-sqlite/web/wa-sqlite/wa-sqlite.wasm';
 

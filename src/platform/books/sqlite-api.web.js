@@ -1,0 +1,29 @@
+// metro.config.js gives this to expo-sqlite's worker in place of the module that it wraps.
+import * as original from '../../../node_modules/expo-sqlite/web/wa-sqlite/sqlite-api';
+
+export * from '../../../node_modules/expo-sqlite/web/wa-sqlite/sqlite-constants';
+
+const FLAGS = original.SQLITE_DESERIALIZE_RESIZEABLE | original.SQLITE_DESERIALIZE_FREEONCLOSE;
+
+/**
+ * expo-sqlite passes each of `sqlite3_deserialize`'s 64-bit sizes as one argument, where its build takes two halves.
+ * The flags are lost, so a database opened from bytes is never freed, and one that grows overwrites other memory.
+ */
+export function Factory(module) {
+  const open = module.cwrap('sqlite3_deserialize', 'number', [
+    'number',
+    'string',
+    ...Array(6).fill('number'),
+  ]);
+  return Object.assign(original.Factory(module), {
+    deserialize(database, schema, bytes) {
+      const size = bytes.byteLength;
+      const address = module._sqlite3_malloc(size);
+      if (size > 0 && !address) throw new Error('There is too little memory to open the database');
+      module.HEAPU8.set(bytes, address);
+      const code = open(database, schema, address, size, 0, size, 0, FLAGS);
+      if (code !== original.SQLITE_OK)
+        throw new Error(`Error code ${code}: the database could not be opened`);
+    },
+  });
+}
