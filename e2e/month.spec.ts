@@ -2,6 +2,7 @@ import { setUpBusiness } from '../test/support/books';
 import { openNodeBooks } from '../test/support/node-store';
 import { seedDatabase } from './support/database';
 import { stepsOn } from './support/steps';
+import { typeKeys } from './support/keys';
 import { expect, test } from './support/test';
 
 test('one store’s month, from the first delivery to the count', async ({ page, app }) => {
@@ -11,7 +12,7 @@ test('one store’s month, from the first delivery to the count', async ({ page,
     page.clock.setSystemTime(`2027-03-${String(day).padStart(2, '0')}T10:00+05:30`);
   const scan = async (box: string, ...codes: string[]) => {
     await field(box).click();
-    await page.keyboard.type(codes.map((code) => `${code}\n`).join(''));
+    await typeKeys(page, codes.map((code) => `${code}\n`).join(''));
   };
   const scanLines = (...codes: string[]) => scan('Search or scan items', ...codes);
   const fromMenu = async (choice: string) => {

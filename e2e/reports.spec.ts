@@ -13,6 +13,7 @@ import { verificationText } from '@/domain/records/seal';
 import { addItem, issue, must, setUpBusiness } from '../test/support/books';
 import { openNodeBooks } from '../test/support/node-store';
 import { seedDatabase } from './support/database';
+import { typeKeys } from './support/keys';
 import { expect, test } from './support/test';
 
 const ISSUED = Date.parse('2026-03-10T09:30:00');
@@ -95,7 +96,10 @@ test('an auditor reads each report and follows it to its records', async ({ page
 
 test('a guard scans one pass after another', async ({ page }) => {
   const { books, bytes, sent, mistaken } = await smallStore();
-  const [first, second] = [(await books.read(getRecord, sent.id))!, (await books.read(getRecord, mistaken.id))!];
+  const [first, second] = [
+    (await books.read(getRecord, sent.id))!,
+    (await books.read(getRecord, mistaken.id))!,
+  ];
   await openReports(page, bytes());
   await button(page, 'Verify pass').click();
   await expect(page.getByLabel('Number or check code')).toBeFocused();
@@ -105,7 +109,7 @@ test('a guard scans one pass after another', async ({ page }) => {
     ['GP-00007', /No match.*GP-00007/],
     [verificationText(first.number, second.seal!), /No match.*not the check code of GP-00001/],
   ] as const) {
-    await page.keyboard.type(`${scan}\n`);
+    await typeKeys(page, `${scan}\n`);
     await expect(page.getByRole('alert')).toHaveText(verdict);
   }
   await expect(page.getByText('7.25 kg')).toBeVisible();
@@ -147,7 +151,13 @@ test('exports open in LibreOffice with the right types, and print', async ({ pag
   }
 
   const words = ['00123', FORMULA, 'kg', 'Issued', 'GP-00001', 'Annexe'].map((text) => `string ${text}`);
-  const typed = ['date 2026-03-10', ...words, 'float -7.25', 'float 42.75', `date ${lightFormat(ISSUED, "yyyy-MM-dd'T'HH:mm:ss")}`];
+  const typed = [
+    'date 2026-03-10',
+    ...words,
+    'float -7.25',
+    'float 42.75',
+    `date ${lightFormat(ISSUED, "yyyy-MM-dd'T'HH:mm:ss")}`,
+  ];
   expect(await firstRow('XLSX')).toEqual(typed);
   // With "Detect special numbers", without which LibreOffice leaves a date with a time as text.
   expect(await firstRow('CSV', '--infilter=CSV:44,34,76,1,,0,false,true')).toEqual(

@@ -53,6 +53,6 @@ export async function reportPages(
   }));
   const isUsed = table.columns.map((_, at) => rows.some((row) => row[at] !== ''));
   const used = <T>(cells: T[]): T[] => cells.filter((_, at) => isUsed[at]);
-  const notes = rows.length === 0 ? [empty] : totals();
+  const notes = rows.length === 0 ? [empty, ...totals()] : totals();
   return tablePages({ ...titles, columns: used(columns), rows: rows.map(used), notes }, context);
 }

@@ -26,7 +26,7 @@ export function LateFields({ label, day, error, paperNumber, onDay }: Props): Re
   return (
     <>
       <View>
-        <DayField label={label} value={day} error={error} onChange={onDay} />
+        <DayField label={label} value={day} max={today} error={error} onChange={onDay} />
         <ChipWrap>
           <ChoiceChips choices={usual} value={day === today ? '' : day} onChange={onDay} />
         </ChipWrap>

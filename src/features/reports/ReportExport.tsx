@@ -17,6 +17,8 @@ import { useBooks } from '@/ui/books/BooksProvider';
 
 import { REPORTS } from './definitions/catalogue';
 import { reportTable, type ReportName, type ReportTable } from './definitions/report';
+import { describeRestatement, readRestatements } from './restated';
+import { recordName } from '@/i18n/record-words';
 
 interface Props {
   name: ReportName;
@@ -35,13 +37,17 @@ export function ReportExport({ name, args, scopeLabel }: Props): ReactElement {
   async function exportPdf(watcher: Watcher): Promise<Result<Delivery>> {
     const report = table();
     const dates = period ? t('common.dates.range', { ...period }) : t('common.dates.anyDate');
+    const restated = (await books.read(readRestatements, { name, period })).map((entry) =>
+      inOneLine(recordName(entry.record), describeRestatement(entry)),
+    );
+    const notes = restated.length > 0 ? [t('reports.restated.note'), ...restated] : [];
     const titles = {
       name: fileName,
       title,
       subtitle: inOneLine(scopeLabel ?? null, dates, t('reports.asAt', { at: Date.now() })),
       business: (await books.read(currentLetterhead))?.name ?? '',
       empty: t(`reports.${name}.empty`),
-      totals: report.totals,
+      totals: () => [...report.totals(), ...notes],
     };
     // A report is for whoever reads the screen, so it takes the app's language, not that of printed passes.
     const context = { ...(await books.read(getPrintContext)), ...(await printLanguage(null)) };

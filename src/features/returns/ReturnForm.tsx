@@ -5,6 +5,7 @@ import { ClockWarning } from '@/common/records/ClockWarning';
 import { LateNotes } from '@/common/records/LateNotes';
 import { Folded } from '@/ui/controls/Folded';
 import { useToday } from '@/ui/hooks/useToday';
+import { NoScans } from '@/common/scanning/NoScans';
 import { recordReturn, writeOff, type OpenPass } from '@/data/records/returns';
 import { dayOf } from '@/domain/day';
 import { parseOptionalQuantity } from '@/domain/quantity';
@@ -121,9 +122,11 @@ export function ReturnForm({ title, lost, pass, out }: Props): ReactElement {
             <Chip label={t('returns.nothing')} onPress={() => form.set(quantities(out, () => ''))} />
           )}
         </ChipWrap>
-        {fields.slice(0, shown).map((field) => (
-          <OutLineField key={field.line.itemId} {...field} />
-        ))}
+        <NoScans>
+          {fields.slice(0, shown).map((field) => (
+            <OutLineField key={field.line.itemId} {...field} />
+          ))}
+        </NoScans>
       </View>
       {lost ? (
         <TextField label={t('common.reason')} required {...form.field('reason')} />

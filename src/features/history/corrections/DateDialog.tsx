@@ -42,6 +42,7 @@ export function DateDialog({ head, onClose }: CorrectionProps): ReactElement {
       <DayField
         label={t('history.redate.day')}
         value={day}
+        max={today}
         error={form.errorOf('day')}
         onChange={(chosen) => form.set({ day: chosen, beforeCount: null })}
       />

@@ -18,7 +18,7 @@ import { space } from '@/ui/theme';
 import { AdjustDialog } from './AdjustDialog';
 import { ItemSummary } from './ItemSummary';
 import { MovementListRow } from './MovementListRow';
-import { useBringBack } from './useBringBack';
+import { useBringBack } from '@/common/items/useBringBack';
 
 interface Props {
   item: Item;
