@@ -1,25 +1,37 @@
 import { auditBooks } from '@/data/audit/audit';
 import { saveBusiness } from '@/data/settings/business';
 import { deleteCategory, renameCategory } from '@/data/items/categories';
-import { discardCount, enterCount, postCount, raiseCount, startCount } from '@/data/counts/counts';
+import {
+  clearCount,
+  discardCount,
+  enterCount,
+  postCount,
+  raiseCount,
+  startCount,
+} from '@/data/counts/counts';
+import { importItems } from '@/data/import/import';
+import { confirmClock } from '@/data/records/clock';
 import { discardDraft, saveDraft } from '@/data/records/drafts';
-import { cancelInward, recordInward } from '@/data/records/inward';
+import { recordInward } from '@/data/records/inward';
 import { archiveItem, bringBackItem, deleteItem, updateItem } from '@/data/items/items';
 import { PRINT_LANGUAGE } from '@/data/settings/language';
 import { createItem } from '@/data/items/new-items';
-import { cancelPass, issuePass } from '@/data/records/passes';
+import { issuePass } from '@/data/records/passes';
 import { setPreference } from '@/data/settings/preferences';
-import { recordReturn, writeOff } from '@/data/records/returns';
+import { correctDate } from '@/data/records/redate';
+import { changeDueDate, recordReturn, writeOff } from '@/data/records/returns';
+import { undoRecord } from '@/data/records/undo';
 import { saveSeries } from '@/data/records/series';
 import { signRecord } from '@/data/records/signatures';
 import { adjustStock, receiveStock } from '@/data/items/stock';
 import type { Command, Books } from '@/data/books/books';
 import { addUnit, deleteUnit, updateUnit } from '@/data/items/units';
 import { EMPTY_LETTERHEAD } from '@/domain/business';
-import { dayOf } from '@/domain/day';
+import { dayOf, shiftDay } from '@/domain/day';
 import { EMPTY_ITEM } from '@/domain/items/item';
 
 import { statements } from '../fakes/statements';
+import { plan } from '../import/support';
 import { must, passValues } from '../support/books';
 import { openDeviceBooks, wipeDevice } from '../support/device';
 import { allRows } from '../support/rows';
@@ -75,14 +87,21 @@ test('a failure at any statement of any command leaves the books as they were', 
   await write(updateItem, { id: itemId, values: { ...values, name: 'Hammer drill' } });
   await write(archiveItem, spare);
   await write(bringBackItem, spare);
-  await write(deleteItem, spare);
+  await write(deleteItem, { id: spare, reason });
   await write(renameCategory, { id: 2, name: 'Unused' });
   await write(deleteCategory, 2);
   await write(addUnit, { code: 'roll', wholeOnly: true });
   await write(updateUnit, { id: 7, code: 'reel', wholeOnly: false });
   await write(deleteUnit, 7);
-  await write(receiveStock, { itemId, quantity: '5', reason });
-  await write(adjustStock, { itemId, quantity: '40', reason, mode: 'set' });
+  const receipt = await write(receiveStock, { itemId, quantity: '5', reason });
+  await write(correctDate, { id: receipt.id, day: shiftDay(today, -3), reason });
+  for (const mode of ['add', 'remove', 'set'] as const)
+    await write(adjustStock, { itemId, quantity: '40', reason, mode });
+  await write(importItems, {
+    plan: await plan('SKU,Name,Quantity\nDRL,Drill,45\nSAW,Saw,3', { books }),
+    adjustReason: reason,
+  });
+  await write(confirmClock, undefined);
 
   const plain = passValues([[itemId, 4]]);
   const content = { header: plain.header, lines: [...plain.lines], atItems: true };
@@ -97,21 +116,29 @@ test('a failure at any statement of any command leaves the books as they were', 
     role: 'driver',
     path: 'M10 10L30 60L50 10L70 60L90 10L110 60L130 10L150 60',
   });
-  await write(cancelPass, { id: reissued.id, reason });
+  await write(undoRecord, { id: reissued.id, reason });
 
   const lent = await write(issuePass, passValues([[itemId, 5]], { dueOn: today }));
   const lines = [{ itemId, quantity: '1' }];
-  await write(recordReturn, { passId: lent.id, lines, datedOn: today, note: '' });
-  await write(writeOff, { passId: lent.id, lines, reason });
-  await write(cancelPass, { id: lent.id, reason });
-  await write(cancelInward, { id: (await write(recordInward, plain)).id, reason });
+  await write(changeDueDate, { passId: lent.id, dueOn: '' });
+  const back = await write(recordReturn, { passId: lent.id, lines, datedOn: today, note: '' });
+  const lost = await write(writeOff, { passId: lent.id, lines, reason });
+  await write(undoRecord, { id: back.id, reason });
+  await write(undoRecord, { id: lost.id, reason });
+  await write(undoRecord, { id: lent.id, reason });
+  await write(undoRecord, { id: (await write(recordInward, plain)).id, reason });
 
   const everything = { categoryId: null, hideBook: false };
   await write(discardCount, await write(startCount, everything));
   const countId = await write(startCount, everything);
   await write(enterCount, { countId, itemId, counted: '30' });
+  await write(clearCount, { countId, itemId });
   await write(raiseCount, { countId, itemId });
-  await write(postCount, { countId, note: '' });
+  const late = await write(issuePass, { ...plain, late: { day: shiftDay(today, -1), paperNumber: '17' } });
+  await write(correctDate, { id: late.id, day: shiftDay(today, -2), reason });
+  await write(undoRecord, { id: late.id, reason, goodsMove: false });
+  await write(enterCount, { countId, itemId, counted: '30' });
+  await write(undoRecord, { id: (await write(postCount, { countId, note: '' })).id, reason });
 
   expect(await books.read(auditBooks)).toEqual([]);
 });

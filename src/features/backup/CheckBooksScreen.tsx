@@ -18,6 +18,7 @@ import { Muted } from '@/ui/text';
 import { space } from '@/ui/theme';
 
 import { describeFinding } from './finding-words';
+import { RestoredFindings } from './Findings';
 import { useLongJob } from './useLongJob';
 
 const PROVED = ['stock', 'lines', 'returns', 'numbers', 'seals'] as const;
@@ -83,6 +84,7 @@ export function CheckBooksScreen(): ReactElement {
       {result?.ok === false && (
         <EmptyState icon="alert-circle-outline" title={t('audit.failed')} body={t('audit.failedHelp')} />
       )}
+      <RestoredFindings />
     </Screen>
   );
 }

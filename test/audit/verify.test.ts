@@ -1,6 +1,6 @@
 import { auditBooks } from '@/data/audit/audit';
 import { getRecord } from '@/data/records/records';
-import { cancelPass } from '@/data/records/passes';
+import { undoRecord } from '@/data/records/undo';
 import { verifyPass } from '@/data/gate/verify';
 import { checkCode, verificationText } from '@/domain/records/seal';
 
@@ -17,7 +17,7 @@ async function threePasses(prefix = 'GP') {
       [bolts, quantity],
       [nuts, 5],
     ]);
-  const second = (await books.read(getRecord, 2))!;
+  const second = (await books.read(getRecord, 4))!;
   return {
     books,
     connection,
@@ -41,14 +41,14 @@ test.each(['GP', 'GP/26-27', 'ABCDEFG', 'गेट'])(
     ]) {
       expect([typed, await books.read(verifyPass, typed)]).toMatchObject([
         typed,
-        { verdict: 'valid', codeCompared: true, pass: { id: 2, lines: [{ quantity: 2000 }, {}] } },
+        { verdict: 'valid', codeCompared: true, pass: { id: 4, lines: [{ quantity: 2000 }, {}] } },
       ]);
     }
     for (const typed of [`${prefix}-00002`, '2', `${prefix}-٢`]) {
       expect(await books.read(verifyPass, typed)).toMatchObject({
         verdict: 'valid',
         codeCompared: false,
-        pass: { id: 2 },
+        pass: { id: 4 },
       });
     }
   },
@@ -56,7 +56,7 @@ test.each(['GP', 'GP/26-27', 'ABCDEFG', 'गेट'])(
 
 test('a cancelled pass says so, and leaves the chain whole', async () => {
   const { books, qr } = await threePasses();
-  must(await books.write(cancelPass, { id: 2, reason: 'Wrong truck' }));
+  must(await books.write(undoRecord, { id: 4, reason: 'Wrong truck' }));
   expect(await books.read(verifyPass, qr)).toMatchObject({
     verdict: 'cancelled',
     pass: { cancelReason: 'Wrong truck' },
@@ -95,17 +95,17 @@ describe('a record changed directly in the database', () => {
   }
 
   test.each([
-    ['a quantity', 'UPDATE lines SET quantity = 9000 WHERE document_id = 2 AND position = 1', 'GP-00002'],
-    ['a receiver', `UPDATE documents SET party_name = 'Someone else' WHERE id = 2`, 'GP-00002'],
-    ['a date', 'UPDATE documents SET issued_at = issued_at - 1 WHERE id = 2', 'GP-00002'],
-    ['a text made a blob', 'UPDATE lines SET name = CAST(name AS BLOB) WHERE document_id = 2', 'GP-00002'],
-    ['a line removed', 'DELETE FROM lines WHERE document_id = 2 AND position = 2', 'GP-00002'],
-    ['the pass before it removed', 'DELETE FROM documents WHERE id = 1', 'GP-00002'],
+    ['a quantity', 'UPDATE lines SET quantity = 9000 WHERE record_id = 4 AND position = 1', 'GP-00002'],
+    ['a receiver', `UPDATE records SET party_name = 'Someone else' WHERE id = 4`, 'GP-00002'],
+    ['a date', 'UPDATE records SET entered_at = entered_at - 1 WHERE id = 4', 'GP-00002'],
+    ['a text made a blob', 'UPDATE lines SET name = CAST(name AS BLOB) WHERE record_id = 4', 'GP-00002'],
+    ['a line removed', 'DELETE FROM lines WHERE record_id = 4 AND position = 2', 'GP-00002'],
+    ['the pass before it removed', 'DELETE FROM records WHERE id = 3', 'GP-00002'],
     ['the business’s name', `UPDATE letterheads SET name = 'Another firm'`, 'GP-00001'],
   ])('%s is not called valid, and the audit names the pass', async (_, change, number) => {
     const { books, qr } = await tampered(change);
     expect(await books.read(verifyPass, qr)).toMatchObject({ verdict: 'noMatch', cause: 'altered' });
-    const seals = (await books.read(auditBooks)).filter(({ code }) => /seal/i.test(code));
+    const seals = (await books.read(auditBooks)).filter(({ code }) => /seal|removed/i.test(code));
     expect(seals).toMatchObject([{ number }]);
   });
 });
