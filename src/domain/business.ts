@@ -2,7 +2,7 @@ import { MAX_ADDRESS_LINES, TEXT_LIMITS } from './limits';
 import { combine, ok, type Result } from './problem';
 import { checkText } from './text';
 
-/** What a printout says about the business. Each document keeps the one it was issued under. */
+/** What a printout says about the business. Each record keeps the one it was issued under. */
 export interface Letterhead {
   name: string;
   address: string;

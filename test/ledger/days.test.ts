@@ -178,6 +178,19 @@ test('a count moves up to its item’s movements but not past them, with what it
   expect([await s.closing('2027-01-03'), await s.stock()]).toEqual([80, 79]);
 });
 
+test('a cancelled pass and its cancellation each stay on their side of a count', async () => {
+  const s = await scene(100);
+  const pass = await s.issue(30);
+  s.on('2027-01-05');
+  await s.count(70);
+  s.on('2027-01-08');
+  const cancellation = await s.undo(pass, true);
+  expect(await s.redateRefusal(pass, '2027-01-06')).toEqual(['day:undonePastCount']);
+  expect(await s.redateRefusal(cancellation, '2027-01-04')).toEqual(['day:undonePastCount']);
+  for (const record of [pass, cancellation]) await s.redate(record, '2027-01-05');
+  expect([await s.closing('2027-01-04'), await s.stock()]).toEqual([100, 100]);
+});
+
 test('a cancellation counts on its own day', async () => {
   const s = await scene(100, '2026-11-20');
   const pass = await s.issue(30);

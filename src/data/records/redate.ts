@@ -8,7 +8,14 @@ import { checkReason } from '@/domain/records/header';
 import { KINDS } from '@/domain/records/kinds';
 import { checkPastDay } from '@/domain/records/late';
 import type { RecordLink } from '@/domain/records/record';
-import { allPlaced, countedSince, placeMovement, type Figures, type Placing } from '@/domain/records/take-up';
+import {
+  allPlaced,
+  countedSince,
+  placeMovement,
+  placeUndone,
+  type Figures,
+  type Placing,
+} from '@/domain/records/take-up';
 
 import { enterRecord } from './enter';
 import { planPosting } from './ledger';
@@ -89,13 +96,16 @@ async function planDateChange(
   if (problem) return refuse({ ...problem, field: 'day' });
 
   const standing = await standingMovements(db, movingWith(record));
-  // Only goods that still stand can change sides with a count. A figure passes none, and an undoing has had its answer.
-  const meetsCounts = rules.undo !== null && !rules.figures && record.status === 'issued';
-  const figures: Figures = meetsCounts ? await readFigures(db, standing) : new Map();
+  // A figure keeps its place among the others, so none of them has anything to take up.
+  const figures: Figures = rules.figures ? new Map() : await readFigures(db, standing);
+  const stands = rules.undo !== null && record.status === 'issued';
   const placed = allPlaced(
-    standing.map((movement) =>
-      placeMovement({ ...movement, redated: 'on' }, change, figures, countedSince(movement, figures)),
-    ),
+    standing.map((movement) => {
+      const moved = { ...movement, redated: 'on' } as const;
+      return stands
+        ? placeMovement(moved, change, figures, countedSince(movement, figures))
+        : placeUndone(moved, change.day, figures);
+    }),
   );
   if (!placed.ok) return placed;
   const off = standing.map((movement): Movement => ({ ...movement, redated: 'off', delta: -movement.delta }));

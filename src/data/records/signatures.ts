@@ -50,7 +50,7 @@ export interface NewSignature {
 export async function signRecord(tx: Tx, { kind, ...signature }: NewSignature): Promise<Result<void>> {
   const found = await findStanding(tx.db, signature.recordId, kind);
   if (!found.ok) return found;
-  if (!KINDS[kind].signers.includes(signature.role)) return refuse({ code: 'recordFinal' });
+  if (!KINDS[found.value.kind].signers.includes(signature.role)) return refuse({ code: 'recordFinal' });
   const checked = checkSignature(signature.path);
   if (!checked.ok) return checked;
 

@@ -1,4 +1,4 @@
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import { LABEL_CODES, LABEL_STOCKS, type LabelFormat, type LabelItem } from '@/domain/printing/label';
 
@@ -32,7 +32,7 @@ function labelItems(db: Db, { itemIds = [], recordId }: LabelSource): Promise<La
     .select(columns)
     .from(lines)
     .innerJoin(items, eq(items.id, lines.itemId))
-    .where(eq(lines.recordId, recordId))
+    .where(and(eq(lines.recordId, recordId), eq(items.deleted, false)))
     .orderBy(lines.position);
 }
 

@@ -9,7 +9,11 @@ export type RecordsProblem =
   | { code: 'returnBeforeIssue'; issuedOn: Day }
   | { code: 'dayInFuture' | 'dayUnchanged' | 'alreadyUndone' | 'recordFinal' | 'passCancelled' }
   | { code: 'recordInFuture' | 'beforeParent' | 'afterFollower'; day: Day }
-  | { code: 'dayBelowZero' | 'orderUnanswered' | 'countInFuture' | 'pastMovements'; item: string; day: Day }
+  | {
+      code: 'dayBelowZero' | 'orderUnanswered' | 'countInFuture' | 'pastMovements' | 'undonePastCount';
+      item: string;
+      day: Day;
+    }
   | { code: 'goodsMoveUnanswered' | 'itemDeleted'; item: string }
   | { code: 'wouldSplit'; item: string; unit: string }
   | { code: 'countOverlaps' }

@@ -14,7 +14,7 @@ export function recordNumber({ prefix, width }: Pick<Series, 'prefix' | 'width'>
   return `${prefix}-${String(sequence).padStart(width, '0')}`;
 }
 
-/** A document's number as a file name, without the extension. */
+/** A record's number as a file name, without the extension. */
 export function numberAsFileName(number: string): string {
   return number.replace(/\//g, '-');
 }

@@ -85,6 +85,24 @@ export function placeMovement(
   ]);
 }
 
+/**
+ * Puts a movement of an undoing, or of what it undid, on another day. The books do not say how much of those goods
+ * ever moved, so no count could take up the change, and the movement must stay on its side of every figure.
+ */
+export function placeUndone(movement: Standing, day: Day, figures: Figures): Result<Movement[]> {
+  const firstLater = countedSince(movement, figures)?.count.id ?? Infinity;
+  const passed = figures
+    .get(holdingKey(movement))
+    ?.find((figure) =>
+      day > movement.day
+        ? figure.count.id >= firstLater && figure.day < day
+        : figure.count.id < firstLater && figure.day > day,
+    );
+  return passed
+    ? refuse({ code: 'undonePastCount', item: passed.item, day: passed.day, field: 'day' })
+    : ok([{ ...movement, day }]);
+}
+
 /** The movements of every result, or the first refusal. */
 export function allPlaced(results: readonly Result<Movement[]>[]): Result<Movement[]> {
   return (

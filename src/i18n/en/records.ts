@@ -21,6 +21,8 @@ export const recordsProblems = {
     '{{item}} was counted on {{day, day}} too. Say whether the goods moved before or after that count.',
   countInFuture: 'A count of {{item}} is dated {{day, day}}, which has not come yet. Correct its date first.',
   pastMovements: '{{item}} moved on {{day, day}}. A counted figure cannot be moved past that day.',
+  undonePastCount:
+    '{{item}} was counted on {{day, day}}. An undoing, or what it undid, cannot be moved past a count.',
   goodsMoveUnanswered: '{{item}} has been counted since. Say whether goods move now.',
   itemDeleted: '{{item}} has been deleted, so its records can no longer be changed.',
   wouldSplit: 'This would leave a fraction of {{item}}, and {{unit}} takes whole numbers only.',
