@@ -2,6 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { mkdirSync } from 'node:fs';
 import path from 'node:path';
 
+import { typeKeys } from '../e2e/support/keys';
 import { launchApp, type App } from '../e2e/support/launch';
 import { stepsOn } from '../e2e/support/steps';
 
@@ -41,7 +42,7 @@ async function main(): Promise<void> {
     await press(/^Use receiver Site office/);
     await press('Next');
     await field('Search or scan items').focus();
-    await app.page.keyboard.type('CEM-50\nSTL-12\nPVC-110\nBLT-10\n');
+    await typeKeys(app.page, 'CEM-50\nSTL-12\nPVC-110\nBLT-10\n');
     await type(/^Quantity of Hex bolt/, '4');
     await type(/^Quantity of PVC pipe/, '36');
     await type(/^Quantity of Steel bar/, '412.5');

@@ -29,6 +29,7 @@ export interface EntryListProps {
   entries: readonly Entry[];
   lines: Lines;
   strict: boolean;
+  late?: boolean;
   events: RowEvents & { pick(item: StockItem): void };
   /** The list goes back to its top when this changes. */
   search?: string;
@@ -41,7 +42,7 @@ const KEYBOARD_AT_LEAST = 100;
 
 /** Lines, items to choose from, or on a phone both in one list. */
 export function EntryList(props: EntryListProps): ReactElement {
-  const { kind, entries, lines, strict, events, search, onEndReached, footer } = props;
+  const { kind, entries, lines, strict, late, events, search, onEndReached, footer } = props;
   const { spotlight } = lines;
   const list = useRef<FlashListRef<Entry>>(null);
   const added = new Set(lines.values.map((line) => line.itemId));
@@ -91,6 +92,7 @@ export function EntryList(props: EntryListProps): ReactElement {
         line={entry.line}
         item={entry.item}
         strict={strict}
+        late={late}
         lit={lit}
         wantsCursor={lit && spotlight.typing}
         actions={lines.actions}

@@ -31,10 +31,12 @@ interface Props {
   scans: LineScans;
   /** Marks empty quantities too. */
   strict: boolean;
+  /** A late entry is held to the stock of its own day, which is checked at Review. */
+  late?: boolean;
 }
 
 /** Search or scan items, and type a quantity for each. */
-export function LineEditor({ party, lines, scans, strict }: Props): ReactElement {
+export function LineEditor({ party, lines, scans, strict, late }: Props): ReactElement {
   const books = useBooks();
   const { twoPane } = usePanes();
   const box = scans.scanner.actions;
@@ -98,7 +100,7 @@ export function LineEditor({ party, lines, scans, strict }: Props): ReactElement
       }
     </Loaded>
   );
-  const shared = { kind: party.kind, lines, strict, events };
+  const shared = { kind: party.kind, lines, strict, late, events };
   const entered = lineEntries(lines);
   const picker = (
     <View style={styles.fill}>

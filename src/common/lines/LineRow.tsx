@@ -33,6 +33,7 @@ interface Props {
   item: StockItem | null;
   /** Set once the typist has tried to go on: until then an empty quantity is only waiting to be typed. */
   strict: boolean;
+  late?: boolean;
   lit: boolean;
   wantsCursor: boolean;
   actions: LineActions;
@@ -42,7 +43,7 @@ interface Props {
 }
 
 export const LineRow = memo(function LineRow(props: Props): ReactElement {
-  const { kind, line, item, strict, lit, wantsCursor, actions, events, onCursor } = props;
+  const { kind, line, item, strict, late, lit, wantsCursor, actions, events, onCursor } = props;
   const cramped = useCramped();
   const colors = useColors();
   const input = useRef<Focusable | null>(null);
@@ -61,7 +62,7 @@ export const LineRow = memo(function LineRow(props: Props): ReactElement {
   const name = item?.name ?? t('passes.lines.missing');
   const unit = item?.unit.code ?? '';
   const [found] = problemsOf(
-    checkItemLines([line], item ?? undefined, LINE_FLOW[kind], locale().decimalMark),
+    checkItemLines([line], item ?? undefined, late ? null : LINE_FLOW[kind], locale().decimalMark),
   );
   const waiting = found?.code === 'required' && !strict;
   const problem = waiting ? undefined : found;

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 
 import type { ScanAnswer } from '@/common/camera/ScanButton';
 import { unknownAnswer } from '@/common/scanning/answers';
+import { useKnownSince } from '@/common/scanning/useKnownSince';
 import { useScanner, type Scanner } from '@/common/scanning/useScanner';
 import { listItems } from '@/data/items/item-search';
 import { findCode } from '@/data/scanning/find-code';
@@ -77,5 +78,9 @@ export function useLineScans(
   }, [typed]);
 
   const forget = (code: string): void => setUnknown((codes) => codes.filter((each) => each.code !== code));
+  useKnownSince(scanner, waiting, ({ code, scans }, item) => {
+    forget(code);
+    lines.add(item, scans);
+  });
   return { scanner, search, unknown, forget };
 }

@@ -1,15 +1,16 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { DifferenceRow } from '@/common/records/DifferenceRow';
 import { NoScans } from '@/common/scanning/NoScans';
 import { UnseenScanBox } from '@/common/scanning/UnseenScanBox';
 import { listCountLines, type CountLine, type CountProgress } from '@/data/counts/count-lines';
+import { unknownCodesOf } from '@/data/scanning/count-codes';
 import { formatNumber } from '@/i18n/format';
 import { t } from '@/i18n/t';
 import type { ScreenProps } from '@/routes';
 import { usePages } from '@/ui/books/reads';
 import { Button } from '@/ui/controls/Button';
+import { Banner } from '@/ui/layout/Banner';
 import { PagedList } from '@/ui/layout/PagedList';
 import { Screen } from '@/ui/layout/Screen';
 import { EmptyState } from '@/ui/layout/states';
@@ -19,9 +20,13 @@ import { space } from '@/ui/theme';
 import { describeScope } from './count-words';
 import { EntryDialog } from './EntryDialog';
 import { PostCountDialog } from './PostCountDialog';
+import { ReviewRow } from './ReviewRow';
 import { WithCount } from './WithCount';
 
 function Totals({ count }: { count: CountProgress }): ReactElement {
+  const codes = unknownCodesOf(count)
+    .map(({ code }) => code)
+    .join(', ');
   return (
     <View style={styles.summary}>
       <View style={styles.totals}>
@@ -33,12 +38,14 @@ function Totals({ count }: { count: CountProgress }): ReactElement {
         ))}
       </View>
       <Muted>{t('counts.reviewHelp')}</Muted>
+      {count.again > 0 && <Banner tone="amber" text={t('counts.againHelp', { lines: count.again })} />}
+      {codes !== '' && <Banner tone="amber" icon="barcode-off" text={t('passes.lines.leftOut', { codes })} />}
     </View>
   );
 }
 
 function Review({ count }: { count: CountProgress }): ReactElement {
-  const pages = usePages(listCountLines, { countId: count.id, view: 'differences' });
+  const pages = usePages(listCountLines, { countId: count.id, view: 'review' });
   const [entering, setEntering] = useState<CountLine | null>(null);
   const [posting, setPosting] = useState(false);
   return (
@@ -46,23 +53,20 @@ function Review({ count }: { count: CountProgress }): ReactElement {
       title={t('counts.review')}
       subtitle={describeScope(count)}
       body="column"
-      footer={<Button grow kind="main" label={t('counts.post')} onPress={() => setPosting(true)} />}
+      footer={
+        <Button
+          grow
+          kind="main"
+          label={t('counts.post')}
+          disabled={count.counted === 0}
+          onPress={() => setPosting(true)}
+        />
+      }
     >
       <PagedList
         pages={pages}
         keyExtractor={({ id }) => String(id)}
-        renderItem={({ item }) =>
-          item.entry && (
-            <DifferenceRow
-              name={item.name}
-              sku={item.sku}
-              unit={item.unit.code}
-              entry={item.entry}
-              outdated={item.entry.again}
-              onPress={() => setEntering(item)}
-            />
-          )
-        }
+        renderItem={({ item }) => <ReviewRow line={item} onPress={() => setEntering(item)} />}
         ListHeaderComponent={<Totals count={count} />}
         ListEmptyComponent={
           <EmptyState

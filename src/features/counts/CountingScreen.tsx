@@ -23,6 +23,7 @@ import { useAnyDialogOpen } from '@/ui/overlays/open-dialogs';
 import { Figure, Muted } from '@/ui/text';
 
 import { describeProgress, describeScope } from './count-words';
+import { CountAgainTag } from './CountAgainTag';
 import { CountSheetButton } from './CountSheetButton';
 import { DiscardCountButton } from './DiscardCountButton';
 import { EntryDialog, type Entering } from './EntryDialog';
@@ -35,14 +36,16 @@ const VIEWS = ['all', 'uncounted', 'counted'] as const;
 function CountingRow(props: { line: CountLine; hideBook: boolean; onPress(): void }): ReactElement {
   const { name, sku, entry, quantity } = props.line;
   const unit = props.line.unit.code;
-  const book = t('counts.book', { quantity: entry?.book ?? quantity, unit });
+  const book = t('counts.book', { quantity: entry && !entry.again ? entry.book : quantity, unit });
   return (
     <Row
       title={name}
       detail={inOneLine(sku, !props.hideBook && book)}
       onPress={props.onPress}
       end={
-        entry ? (
+        entry?.again ? (
+          <CountAgainTag />
+        ) : entry ? (
           <Figure>{t('common.amount', { quantity: entry.counted, unit })}</Figure>
         ) : (
           <Muted>{t('counts.notCounted')}</Muted>
@@ -65,8 +68,6 @@ function Counting({ count }: { count: CountProgress }): ReactElement {
   const onlyMatches = useCramped() && scans.scanner.text !== '' && !covered;
   const [view, setView] = useState<CountView>('all');
   const enter = (first: CountLine, onwards?: { search: string }): void => setEntering({ first, onwards });
-  // The last scan's figure may be about to change.
-  if (entering && !entering.scanned && scans.last) scans.forgetLast();
   const pages = usePages(listCountLines, { countId: count.id, view, search });
   const finished = view === 'uncounted' && count.uncounted === 0;
   return (
@@ -86,7 +87,7 @@ function Counting({ count }: { count: CountProgress }): ReactElement {
             grow
             kind="main"
             label={t('counts.review')}
-            disabled={count.counted === 0}
+            disabled={count.counted + count.again === 0}
             onPress={() => navigation.navigate('CountReview', { id: count.id })}
           />
         )
@@ -115,7 +116,14 @@ function Counting({ count }: { count: CountProgress }): ReactElement {
             />
           }
         />
-        {entering && <EntryDialog count={count} {...entering} onClose={() => setEntering(null)} />}
+        {entering && (
+          <EntryDialog
+            count={count}
+            {...entering}
+            onChanged={scans.forgetScans}
+            onClose={() => setEntering(null)}
+          />
+        )}
       </ScanArea>
     </Screen>
   );

@@ -26,6 +26,8 @@ export interface Entering {
 
 interface Props extends Entering {
   count: OpenCount;
+  /** An item's figure has been saved or removed. */
+  onChanged?(itemId: number): void;
   onClose(): void;
 }
 
@@ -35,7 +37,7 @@ type Intent = 'save' | 'saveAndNext' | 'skip';
  * Takes the figure of one item after another, with the keyboard staying up. The field starts empty even for a
  * counted item: an old figure saved again would be set against today's book figure.
  */
-export function EntryDialog({ count, first, onwards, onClose, scanned }: Props): ReactElement {
+export function EntryDialog({ count, first, onwards, scanned, onChanged, onClose }: Props): ReactElement {
   const books = useBooks();
   const [line, setLine] = useState(first);
   const intent = useRef<Intent>('save');
@@ -45,6 +47,7 @@ export function EntryDialog({ count, first, onwards, onClose, scanned }: Props):
     submit: async ({ counted }) => {
       const saved = intent.current === 'skip' ? ok() : await books.write(enterCount, { ...target, counted });
       if (!saved.ok) return saved;
+      if (intent.current !== 'skip') onChanged?.(line.id);
       if (intent.current === 'save') return ok(undefined);
       const following = { ...onwards, countId: count.id, view: 'uncounted', after: line, size: 1 } as const;
       return ok((await books.read(listCountLines, following)).rows[0]);
@@ -67,7 +70,9 @@ export function EntryDialog({ count, first, onwards, onClose, scanned }: Props):
   }, [scanned]);
   const clear = useAction(async () => {
     const cleared = await books.write(clearCount, target);
-    if (cleared.ok) onClose();
+    if (!cleared.ok) return cleared;
+    onChanged?.(line.id);
+    onClose();
     return cleared;
   });
 
@@ -95,7 +100,11 @@ export function EntryDialog({ count, first, onwards, onClose, scanned }: Props):
     >
       <View>
         <Muted>{inOneLine(line.sku, !count.hideBook && book)}</Muted>
-        {line.entry && <Muted>{t('counts.soFar', { quantity: line.entry.counted, unit })}</Muted>}
+        {line.entry && (
+          <Muted>
+            {t(line.entry.again ? 'counts.outdated' : 'counts.soFar', { quantity: line.entry.counted, unit })}
+          </Muted>
+        )}
       </View>
       <TextField
         autoFocus

@@ -9,6 +9,7 @@ import { useAppNavigation } from '@/routes';
 import { useBooks } from '@/ui/books/BooksProvider';
 import { TextField } from '@/ui/controls/TextField';
 import { useForm } from '@/ui/hooks/useForm';
+import { Banner } from '@/ui/layout/Banner';
 import { FormDialog } from '@/ui/overlays/FormDialog';
 
 /** The review marks every item to count again, so the dialog need only name the first few. */
@@ -19,7 +20,8 @@ export function PostCountDialog({ count, onClose }: { count: CountProgress; onCl
   const navigation = useAppNavigation();
   const form = useForm({
     initialValues: { note: '' },
-    submit: ({ note }, token) => books.write(postCount, { countId: count.id, note }, { token }),
+    submit: ({ note }, token) =>
+      books.write(postCount, { countId: count.id, note, leaveOut: count.again > 0 }, { token }),
     onDone: ({ id }) => {
       onClose();
       navigation.popTo('Counts');
@@ -34,6 +36,7 @@ export function PostCountDialog({ count, onClose }: { count: CountProgress; onCl
       onClose={onClose}
     >
       <Text variant="bodyLarge">{t('counts.postHelp', { count: count.differences })}</Text>
+      {count.again > 0 && <Banner tone="amber" text={t('counts.againHelp', { lines: count.again })} />}
       <ClockWarning />
       <TextField label={t('counts.note')} {...form.field('note')} />
     </FormDialog>

@@ -5,7 +5,7 @@ import { ItemFormDialog } from '@/common/items/ItemFormDialog';
 import { UnknownCodeBanner } from '@/common/scanning/UnknownCodeBanner';
 import type { CountLine, OpenCount } from '@/data/counts/count-lines';
 import { t } from '@/i18n/t';
-import { describeProblem } from '@/i18n/wording';
+import { Button } from '@/ui/controls/Button';
 import { Chip, ChipWrap } from '@/ui/controls/Chips';
 import { IconButton } from '@/ui/controls/IconButton';
 import { useAnnouncement } from '@/ui/hooks/useAnnouncement';
@@ -21,13 +21,14 @@ interface Props {
   onEnter(line: CountLine): void;
 }
 
-/** The outcome of the last scan, and the first miss that has not been dealt with. */
+/** The outcome of the last scan, and the first refusal and unknown code that have not been dealt with. */
 export function ScanFeedback({ count, scans, onEnter }: Props): ReactElement {
-  const { last, miss, search } = scans;
+  const { last, refusal, unknown, search } = scans;
+  const againId = refusal?.againId;
   const [adding, setAdding] = useState(false);
   const outcome =
     last && t('counts.scanned', { item: last.name, quantity: last.entry.counted, unit: last.unit.code });
-  useAnnouncement(outcome);
+  useAnnouncement(outcome ?? refusal?.text);
   return (
     <View style={styles.feedback}>
       {search !== scans.scanner.text && (
@@ -42,21 +43,29 @@ export function ScanFeedback({ count, scans, onEnter }: Props): ReactElement {
           </Banner>
         )}
       </View>
-      {miss?.problem && (
-        <Banner tone="red" text={describeProblem(miss.problem)}>
-          <IconButton icon="close" label={t('common.close')} onPress={scans.forgetMiss} />
+      {refusal && (
+        <Banner tone={againId ? 'amber' : 'red'} text={refusal.text}>
+          {againId ? (
+            <Button label={t('counts.countAgain')} onPress={() => scans.countAgain(againId)} />
+          ) : (
+            <IconButton icon="close" label={t('common.close')} onPress={scans.forgetRefusal} />
+          )}
         </Banner>
       )}
-      {miss && !miss.problem && (
-        <UnknownCodeBanner code={miss.code} onAdd={() => setAdding(true)} onClose={scans.forgetMiss} />
+      {unknown && (
+        <UnknownCodeBanner
+          code={unknown.code}
+          onAdd={() => setAdding(true)}
+          onClose={() => scans.skip(unknown)}
+        />
       )}
-      {miss && adding && (
+      {unknown && adding && (
         <ItemFormDialog
-          code={miss.code}
+          code={unknown.code}
           category={count.category ?? undefined}
-          onAdded={(itemId) => {
+          onAdded={(itemId, { opening }) => {
             setAdding(false);
-            scans.countMissAs(itemId);
+            scans.countAs(unknown, itemId, opening);
           }}
           onClose={() => setAdding(false)}
         />

@@ -2,21 +2,27 @@ import { useState } from 'react';
 
 import type { ScanAnswer } from '@/common/camera/ScanButton';
 import { unknownAnswer } from '@/common/scanning/answers';
+import { useKnownSince } from '@/common/scanning/useKnownSince';
 import { useScanner, type Scanner } from '@/common/scanning/useScanner';
 import { listCountLines, type CountLine, type OpenCount } from '@/data/counts/count-lines';
-import { raiseCount } from '@/data/counts/counts';
+import { clearCount, enterCount, raiseCount } from '@/data/counts/counts';
+import type { ItemRow } from '@/data/items/item-search';
+import { forgetUnknownCode, keepUnknownCode, unknownCodesOf } from '@/data/scanning/count-codes';
 import { findCode } from '@/data/scanning/find-code';
 import type { CountEntry } from '@/domain/counts/count';
 import { looksLikeCode } from '@/domain/items/item-edit';
-import type { Problem } from '@/domain/problem';
+import { problemsOf, refuse, type Result } from '@/domain/problem';
+import { ONE } from '@/domain/quantity';
+import type { Code, UnknownCode } from '@/domain/scanning/code';
 import { t } from '@/i18n/t';
 import { describeProblem } from '@/i18n/wording';
 import { useBooks } from '@/ui/books/BooksProvider';
 
-/** A scan that counted nothing: its code is unknown, or else it was refused. */
-interface Miss {
-  code: string;
-  problem?: Problem;
+/** Why a scan counted nothing. */
+interface Refusal {
+  text: string;
+  /** The item whose figure must be taken afresh. */
+  againId?: number;
 }
 
 export interface CountScans {
@@ -25,11 +31,18 @@ export interface CountScans {
   search: string;
   clearSearch(): void;
   last?: CountLine & { entry: CountEntry };
-  forgetLast(): void;
-  miss?: Miss;
-  forgetMiss(): void;
-  /** Counts each scan of the missed code, now that an item has it. */
-  countMissAs(itemId: number): void;
+  /** An item's figure has been typed or removed, which outdates what was said of its scans. */
+  forgetScans(itemId: number): void;
+  /** The oldest that has not been dealt with. */
+  refusal?: Refusal;
+  forgetRefusal(): void;
+  /** Drops an item's figure, so that the next scan counts from one. */
+  countAgain(itemId: number): void;
+  /** The oldest that is still waiting. */
+  unknown?: UnknownCode;
+  skip(unknown: UnknownCode): void;
+  /** Counts the item that was made for a waiting code: as the figure given, or else one for each scan. */
+  countAs(unknown: UnknownCode, itemId: number, figure: string): void;
 }
 
 interface CountEvents {
@@ -38,63 +51,98 @@ interface CountEvents {
   onScanned(answer: ScanAnswer): void;
 }
 
-/** Each scan counts one more of its item. Misses wait their turn, so a run of scans hides none. */
+/** Each scan counts one more of its item. Refusals and unknown codes wait their turn, so a run of scans hides none. */
 export function useCountScans(count: OpenCount, { onNamed, onScanned }: CountEvents): CountScans {
   const books = useBooks();
+  const countId = count.id;
   const [last, setLast] = useState<CountScans['last']>();
-  const [misses, setMisses] = useState<Miss[]>([]);
+  const [refusals, setRefusals] = useState<Refusal[]>([]);
   const [kept, setKept] = useState('');
-  const missed = (miss: Miss): void => setMisses((earlier) => [...earlier, miss]);
 
-  async function raise(code: string, itemId: number): Promise<ScanAnswer> {
-    const raised = await books.write(raiseCount, { countId: count.id, itemId });
-    if (!raised.ok) {
-      missed({ code, problem: raised.problems[0] });
-      return { taken: false, text: raised.problems.map(describeProblem).join(' ') };
-    }
+  function turnDown(refusal: Refusal): ScanAnswer {
+    setLast(undefined);
+    setRefusals((all) => (all.some(({ text }) => text === refusal.text) ? all : [...all, refusal]));
+    return { taken: false, text: refusal.text };
+  }
+  const report = (result: Result<unknown>): ScanAnswer =>
+    turnDown({ text: problemsOf(result).map(describeProblem).join(' ') });
+  function went(result: Result<unknown>): boolean {
+    if (!result.ok) report(result);
+    return result.ok;
+  }
+
+  function forgetScans(itemId: number): void {
+    setLast(undefined);
+    setRefusals((all) => all.filter(({ againId }) => againId !== itemId));
+  }
+
+  async function raise(itemId: number, scans: number): Promise<ScanAnswer> {
+    const raised = await books.write(raiseCount, { countId, itemId, by: scans * ONE });
+    if (!raised.ok) return report(raised);
     const { item, counted, again } = raised.value;
-    setLast({ ...item, entry: { counted, book: item.quantity, again, moved: again } });
-    if (again) return { taken: false, text: describeProblem({ code: 'countOutdated', item: item.name }) };
+    if (again) return turnDown({ text: t('counts.scanAgain', { item: item.name }), againId: itemId });
+    setLast({ ...item, entry: { counted, book: item.quantity, again, moved: false } });
     return {
       taken: true,
       text: t('counts.scanned', { item: item.name, quantity: counted, unit: item.unit.code }),
     };
   }
 
+  async function keep(code: Code, scans: number): Promise<ScanAnswer> {
+    const saved = await books.write(keepUnknownCode, { countId, code, scans });
+    return saved.ok ? unknownAnswer(code.text) : report(saved);
+  }
+
+  const forget = async ({ code }: UnknownCode): Promise<boolean> =>
+    went(await books.write(forgetUnknownCode, { countId, code }));
+
+  async function countAs(unknown: UnknownCode, itemId: number, counted = ''): Promise<void> {
+    if (!(await forget(unknown))) return;
+    if (counted.trim() !== '') went(await books.write(enterCount, { countId, itemId, counted }));
+    else if (unknown.scans > 0) await raise(itemId, unknown.scans);
+  }
+
+  async function ask({ id, name, searchKey, archived }: ItemRow): Promise<void> {
+    const fromItem = { countId, view: 'all', after: { searchKey, id: id - 1 }, size: 1 } as const;
+    const [line] = (await books.read(listCountLines, fromItem)).rows;
+    if (line?.id === id) onNamed(line);
+    else report(refuse({ code: archived ? 'itemArchived' : 'notInCount', item: name }));
+  }
+
   const scanner = useScanner({
     onScan: async (code) => {
       setKept('');
       const item = await books.read(findCode, code);
-      if (!item) missed({ code: code.text });
-      const answer = item ? await raise(code.text, item.id) : unknownAnswer(code.text);
+      const answer = await (item ? raise(item.id, 1) : keep(code, 1));
       onScanned(answer);
       return answer;
     },
     onTyped: async (code) => {
       setKept('');
       const item = await books.read(findCode, code);
-      const named = { countId: count.id, view: 'all', search: item?.sku ?? code.text } as const;
-      const { rows } = await books.read(listCountLines, named);
-      const line = rows.find(({ id }) => id === item?.id);
-      if (line) onNamed(line);
-      else if (item || rows.length > 0 || !looksLikeCode(code.text)) setKept(named.search);
-      else missed({ code: code.text });
+      if (item) return ask(item);
+      // A search stays out of the box, where a scan may be arriving.
+      const { rows } = await books.read(listCountLines, { countId, view: 'all', search: code.text, size: 1 });
+      return rows.length > 0 || !looksLikeCode(code.text) ? setKept(code.text) : keep(code, 0);
     },
   });
+  const waiting = unknownCodesOf(count);
+  useKnownSince(scanner, waiting, (unknown, item) => countAs(unknown, item.id));
 
-  const [miss] = misses;
-  const forgetMiss = (): void => setMisses((all) => all.filter(({ code }) => code !== miss?.code));
   return {
     scanner,
     search: scanner.text || kept,
     clearSearch: () => setKept(''),
     last,
-    forgetLast: () => setLast(undefined),
-    miss,
-    forgetMiss,
-    countMissAs: (itemId) => {
-      forgetMiss();
-      for (const { code } of misses) if (code === miss?.code) void scanner.enqueue(() => raise(code, itemId));
+    forgetScans,
+    refusal: refusals[0],
+    forgetRefusal: () => setRefusals((all) => all.slice(1)),
+    countAgain: (itemId) => {
+      forgetScans(itemId);
+      void scanner.enqueue(async () => went(await books.write(clearCount, { countId, itemId })));
     },
+    unknown: waiting[0],
+    skip: (unknown) => void scanner.enqueue(() => forget(unknown)),
+    countAs: (...made) => void scanner.enqueue(() => countAs(...made)),
   };
 }

@@ -48,11 +48,19 @@ export const counts = {
   noDifferences: 'No differences',
   noDifferencesHelp: 'Everything counted agrees with the books.',
   countAgain: 'Count again',
+  scanAgain: 'Not counted. The stock of {{item}} has changed since you began, so count all of it again.',
+  outdated:
+    'You counted {{quantity, quantity}} {{unit}}, but its stock has changed since. Count all of it again.',
+  againHelp:
+    'Items to count again: {{lines, number}}. Their stock changed after they were counted, so posting leaves them out.',
+  stockStays: 'Stock stays {{quantity, quantity}} {{unit}}',
+  nowAndAfter: 'Stock now {{quantity, quantity}}, after posting {{after, quantity}} {{unit}}',
+  moved: 'Moved since counted',
   post: 'Post count',
   postTitle: 'Post this count?',
   confirmPost: 'Post',
   postHelp_zero: 'No stock will change. The count is kept as a numbered record.',
-  postHelp_one: 'The stock of {{count, number}} item will change. A posted count cannot be undone.',
-  postHelp_other: 'The stock of {{count, number}} items will change. A posted count cannot be undone.',
+  postHelp_one: 'The stock of {{count, number}} item will change.',
+  postHelp_other: 'The stock of {{count, number}} items will change.',
   note: 'Note',
 } as const;

@@ -1,0 +1,26 @@
+import { useEffect, useEffectEvent } from 'react';
+
+import type { ItemRow } from '@/data/items/item-search';
+import { findCode } from '@/data/scanning/find-code';
+import { readCode, type UnknownCode } from '@/domain/scanning/code';
+import { useBooks } from '@/ui/books/BooksProvider';
+
+import type { Scanner } from './useScanner';
+
+/** As a draft or a count is opened, hands over each of its waiting codes that an item has been given meanwhile. */
+export function useKnownSince(
+  scanner: Scanner,
+  waiting: readonly UnknownCode[],
+  onKnown: (code: UnknownCode, item: ItemRow) => Promise<unknown> | void,
+): void {
+  const books = useBooks();
+  const lookUp = useEffectEvent(() => {
+    for (const unknown of waiting) {
+      void scanner.enqueue(async () => {
+        const item = await books.read(findCode, readCode(unknown.code));
+        if (item) await onKnown(unknown, item);
+      });
+    }
+  });
+  useEffect(() => lookUp(), []);
+}
