@@ -5,6 +5,7 @@ import type { Header } from '@/domain/records/record';
 import { addItem, issue, setUpBusiness } from '../test/support/books';
 import { openNodeBooks } from '../test/support/node-store';
 import { seedDatabase } from './support/database';
+import { typeKeys } from './support/keys';
 import { expect, test } from './support/test';
 
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
@@ -67,7 +68,7 @@ test('a one-line pass to a known receiver prints in six taps, typing only the qu
 
 test('scans with no delay between keys are all counted, around an unknown code', async ({ page }) => {
   await goToItems(page);
-  await page.keyboard.type(`${'BLT-10\n22423\n8901234567890\n'.repeat(10)}NEW-1\nNEW-1\nwire\n`);
+  await typeKeys(page, `${'BLT-10\n22423\n8901234567890\n'.repeat(10)}NEW-1\nNEW-1\nwire\n`);
 
   await expect(quantity(page, 'Wire')).toHaveValue('1');
   await expect(quantity(page, 'Bolt M10')).toHaveValue('20');
@@ -82,7 +83,7 @@ test('scans with no delay between keys are all counted, around an unknown code',
   await button(page, 'Options for Washer').click();
   await button(page, 'Remove').click();
   await expect(quantity(page, 'Washer')).toHaveCount(0);
-  await page.keyboard.type('wire\n');
+  await typeKeys(page, 'wire\n');
   await expect(quantity(page, 'Wire')).toHaveValue('2');
 });
 
@@ -96,10 +97,8 @@ for (const [code, item] of [
     await goToItems(page);
     await button(page, /^Add Wire/).click();
     await expect(quantity(page, 'Wire')).toBeFocused();
-    await page.keyboard.type('7');
-    // The storekeeper picks up the scanner.
-    await page.waitForTimeout(1000);
-    await page.keyboard.type(`${code}\n${code}\n`);
+    await typeKeys(page, '7');
+    await typeKeys(page, `${code}\n${code}\n`);
 
     await expect(quantity(page, item)).toHaveValue('2');
     await expect(quantity(page, 'Wire')).toHaveValue('7');
@@ -177,7 +176,7 @@ test('above a keyboard, two matches and a red line’s reason are in sight', asy
 
 test('the line being typed stays in sight as the keyboard opens', async ({ page }) => {
   await goToItems(page);
-  await page.keyboard.type('wire\nBLT-10\n22423\n');
+  await typeKeys(page, 'wire\nBLT-10\n22423\n');
   await expect(quantity(page, 'Cake stand')).toHaveValue('1');
   await quantity(page, 'Wire').click();
   await page.setViewportSize({ width: 360, height: 340 });

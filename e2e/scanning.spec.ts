@@ -62,8 +62,8 @@ interface ScanningScreen {
   landed(user: User, item: string, times: number): Promise<unknown>;
   /** Clears the way for the next scan. */
   next?: Step;
-  /** What a brisk finger types is no scan, though it is an item's code. */
-  finger: Step;
+  /** What a brisk finger types is no scan, though it is an item's code. Some screens have no field. */
+  finger?: Step;
 }
 
 const nowhere: Cursor = { put: ({ blur }) => blur() };
@@ -122,6 +122,8 @@ function linesScreen(start: string, party: string): ScanningScreen {
   };
 }
 
+const opened = ({ page }: User, name: string) => expect(page.getByRole('heading', { name })).toBeVisible();
+
 const LABEL_BOX = 'Search items to add';
 const COPIES = 'Labels for Cement';
 
@@ -129,7 +131,7 @@ const SCREENS: Record<string, ScanningScreen> = {
   Inventory: {
     open: ({ see }) => see('Cement'),
     cursors: boxCursors('Search items', 'New gate pass'),
-    landed: ({ page }, name) => expect(page.getByRole('heading', { name })).toBeVisible(),
+    landed: opened,
     finger: async ({ typeIn, holds, page }) => {
       await typeIn('Search items', 'zinc 100\n');
       await holds('Search items', 'zinc 100');
@@ -137,6 +139,43 @@ const SCREENS: Record<string, ScanningScreen> = {
     },
   },
   'a pass': linesScreen('New gate pass', 'Receiver name'),
+  'the receiver step': {
+    open: ({ press }) => press('New gate pass'),
+    cursors: {
+      'in the name': inField('Receiver name', 'North depot'),
+      'in the vehicle': inField('Vehicle number', 'MH12'),
+      nowhere,
+      'on a button': onButton('Next'),
+    },
+    landed: ({ see }, item, times) => see(`${item}: ${times} pcs`),
+    finger: async ({ typeIn, holds }) => {
+      await typeIn('Receiver name', 'OIL\n');
+      await holds('Receiver name', 'OIL');
+    },
+  },
+  'the review of a pass': {
+    open: linesScreen('New gate pass', 'Receiver name').open,
+    cursors: {
+      'on Issue': {
+        put: async ({ type, press, button }) => {
+          await type('Quantity of Cement', '5');
+          await press('Next');
+          await button('Issue').focus();
+        },
+      },
+    },
+    landed: ({ holds }, item) => holds(`Quantity of ${item}`, '1'),
+  },
+  'Item detail': {
+    open: async ({ page, press, see }) => {
+      await page.setViewportSize({ width: 360, height: 640 });
+      await expect(page.getByRole('heading', { name: 'Cement' })).toHaveCount(0);
+      await press(/^Cement/);
+      await see('Item detail');
+    },
+    cursors: { nowhere, 'on a button': onButton('Receive stock') },
+    landed: opened,
+  },
   'an inward note': linesScreen('Goods inward', 'Supplier name'),
   'a count': {
     open: async ({ press, see }) => {
@@ -250,6 +289,7 @@ for (const [name, { open, cursors, code, landed, next, finger }] of Object.entri
       }
     });
 
+    if (!finger) return;
     test('a brisk finger is not taken for a scanner', async ({ page }) => {
       const user = await openStore(page);
       await open(user);

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-const SPECIAL = {
+const SPECIAL: Record<string, object> = {
   '\n': { key: 'Enter', text: '\r', windowsVirtualKeyCode: 13 },
   // The separator of a GS1 code is typed as Ctrl+].
   '\u001d': { key: ']', modifiers: 2, windowsVirtualKeyCode: 221 },

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { ArchivedMatches } from '@/common/items/ArchivedMatches';
 import { ItemFormDialog } from '@/common/items/ItemFormDialog';
 import { ReceiveDialog } from '@/common/items/ReceiveDialog';
-import { ScanArea } from '@/common/scanning/ScanArea';
 import { ScanBox } from '@/common/scanning/ScanBox';
 import type { PartyOf } from '@/data/parties/parties';
 import { getStockItems } from '@/data/records/ledger';
@@ -31,11 +30,11 @@ interface Props {
   scans: LineScans;
   /** Marks empty quantities too. */
   strict: boolean;
-  /** A late entry is held to the stock of its own day, which is checked at Review. */
+  /** A late entry is held to the stock of its own day, and not to today's. */
   late?: boolean;
 }
 
-/** Search or scan items, and type a quantity for each. */
+/** Search or scan items, and type a quantity for each. It stands in a `ScanArea`. */
 export function LineEditor({ party, lines, scans, strict, late }: Props): ReactElement {
   const books = useBooks();
   const { twoPane } = usePanes();
@@ -129,7 +128,7 @@ export function LineEditor({ party, lines, scans, strict, late }: Props): ReactE
     );
 
   return (
-    <ScanArea scanner={scans.scanner}>
+    <>
       {twoPane ? <TwoPanes list={picker} detail={beside} /> : picker}
       {adding && (
         <ItemFormDialog
@@ -142,7 +141,7 @@ export function LineEditor({ party, lines, scans, strict, late }: Props): ReactE
         />
       )}
       {receiving !== null && <ReceiveDialog itemId={receiving} onClose={resume} />}
-    </ScanArea>
+    </>
   );
 }
 

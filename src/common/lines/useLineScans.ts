@@ -15,8 +15,6 @@ import { useBooks } from '@/ui/books/BooksProvider';
 
 import type { LineActions } from './useLines';
 
-export type { UnknownCode };
-
 export interface LineScans {
   scanner: Scanner;
   /** The box's text, once the typing pauses. */
@@ -33,7 +31,7 @@ const SEARCH_AFTER_MS = 120;
 export function useLineScans(
   lines: LineActions,
   waiting: UnknownCode[] = [],
-  onScanned?: (answer: ScanAnswer) => void,
+  onScanned: (answer: ScanAnswer) => void,
 ): LineScans {
   const books = useBooks();
   const [search, setSearch] = useState('');
@@ -56,7 +54,7 @@ export function useLineScans(
   const scanner = useScanner({
     onScan: async (code) => {
       const answer = await add(code);
-      onScanned?.(answer);
+      onScanned(answer);
       return answer;
     },
     // Enter picks the item with that code, or the only one with those words, and its quantity is typed next.

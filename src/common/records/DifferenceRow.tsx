@@ -1,9 +1,8 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { countDifference, type CountEntry } from '@/domain/counts/count';
 import { formatChange } from '@/i18n/format';
 import { t } from '@/i18n/t';
-import { Tag } from '@/ui/controls/Tag';
 import { Row } from '@/ui/layout/Row';
 import { Figure, Muted } from '@/ui/text';
 
@@ -12,12 +11,12 @@ interface Props {
   sku: string;
   unit: string;
   entry: Pick<CountEntry, 'counted' | 'book'>;
-  outdated?: boolean;
+  children?: ReactNode;
   onPress?: () => void;
 }
 
 /** A counted item against its book figure. */
-export function DifferenceRow({ name, sku, unit, entry, outdated, onPress }: Props): ReactElement {
+export function DifferenceRow({ name, sku, unit, entry, children, onPress }: Props): ReactElement {
   const difference = countDifference(entry);
   return (
     <Row
@@ -26,17 +25,15 @@ export function DifferenceRow({ name, sku, unit, entry, outdated, onPress }: Pro
       detail={sku}
       onPress={onPress}
       end={
-        <>
-          {difference === 0 ? (
-            <Muted>{t('counts.agrees')}</Muted>
-          ) : (
-            <Figure>{t('counts.change', { change: formatChange(difference), unit })}</Figure>
-          )}
-          {outdated && <Tag tone="red" icon="alert-circle" label={t('counts.countAgain')} />}
-        </>
+        difference === 0 ? (
+          <Muted>{t('counts.agrees')}</Muted>
+        ) : (
+          <Figure>{t('counts.change', { change: formatChange(difference), unit })}</Figure>
+        )
       }
     >
       <Muted>{t('counts.bookAndFound', { ...entry, unit })}</Muted>
+      {children}
     </Row>
   );
 }

@@ -13,8 +13,11 @@ export interface Stroke {
   at: number;
 }
 
-/** What belongs in a field. A `search` is the box that a screen takes its scans in, and a `code` is a SKU or barcode. */
-export type FieldContent = 'figure' | 'text' | 'search' | 'code';
+/**
+ * What belongs in a field. A `search` is the box that a screen takes its scans in, and a `code` is a SKU or barcode.
+ * A `reference` keeps any scan that is no item's code, such as the barcode on an invoice.
+ */
+export type FieldContent = 'figure' | 'text' | 'search' | 'code' | 'reference';
 
 /** The last keys before an Enter, where they look like a scanner's. */
 export interface KeyedScan {
@@ -124,5 +127,5 @@ export function scanAmong(
   const likelihood = (holds === 'figure' ? inFigure : inText)(code, pace, keys.length === 1);
   if (likelihood === 'no' || code.trim() === '') return null;
   const broken = pauseBefore(strokes, start) < LONG_PAUSE_MS;
-  return { code, before: keys[0]!.before, sure: likelihood === 'sure', broken };
+  return { code, before: keys[0]!.before, sure: likelihood === 'sure' && holds !== 'reference', broken };
 }

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { BookRecord } from '@/domain/records/record';
+import { NO_DUE_DATE, type BookRecord } from '@/domain/records/record';
 import { amount } from '@/features/reports/definitions/parts';
 import { inOneLine } from '@/i18n/bidi';
-import { formatDateTime, formatDay } from '@/i18n/format';
+import { formatDay } from '@/i18n/format';
+import { bothDates } from '@/i18n/record-words';
 import { t } from '@/i18n/t';
 import { describeVehicle } from '@/i18n/wording';
 import { useAppNavigation } from '@/routes';
@@ -22,9 +23,12 @@ export function RecordedPass({ pass }: { pass: BookRecord }): ReactElement {
         facts={[
           [t('reports.column.receiver'), inOneLine(pass.partyName, pass.partyCompany)],
           [t('reports.column.vehicle'), describeVehicle(pass.vehicleNo)],
-          [t('reports.column.date'), formatDateTime(pass.enteredAt, pass.utcOffset)],
+          [t('reports.column.date'), inOneLine(...bothDates(pass))],
           [t('reports.column.driver'), pass.driverName],
-          [t('printing.paper.dueOn'), pass.dueNow && formatDay(pass.dueNow)],
+          [
+            t('printing.paper.dueOn'),
+            pass.dueNow === NO_DUE_DATE ? t('returns.noDueDate') : pass.dueNow && formatDay(pass.dueNow),
+          ],
           [t('printing.paper.replacedBy'), pass.replacedBy?.number ?? null],
         ]}
       />

@@ -5,6 +5,7 @@ import { Text } from 'react-native-paper';
 import type { Verification } from '@/data/gate/verify';
 import { checkCode } from '@/domain/records/seal';
 import { isolated } from '@/i18n/bidi';
+import { describeDay } from '@/i18n/record-words';
 import { t } from '@/i18n/t';
 import { Icon } from '@/ui/controls/Icon';
 import { useTone } from '@/ui/controls/Tag';
@@ -12,15 +13,20 @@ import { useAnnouncement } from '@/ui/hooks/useAnnouncement';
 import { Figure } from '@/ui/text';
 import { RADIUS, space } from '@/ui/theme';
 
-const ICONS = { valid: 'check-circle', cancelled: 'cancel', noMatch: 'close-octagon' };
+const FACES = {
+  valid: { word: 'reports.verify.valid', icon: 'check-circle', tone: 'info' },
+  late: { word: 'gate.late', icon: 'clock-alert', tone: 'red' },
+  cancelled: { word: 'reports.verify.cancelled', icon: 'cancel', tone: 'red' },
+  noMatch: { word: 'reports.verify.noMatch', icon: 'close-octagon', tone: 'red' },
+} as const;
 
 function explanation(answer: Verification, typed: string): string {
   if (answer.verdict === 'noMatch') {
     return t(`reports.verify.${answer.cause}`, { typed: isolated(typed), number: answer.pass?.number ?? '' });
   }
-  const { number, undoing } = answer.pass;
-  if (undoing)
-    return t('reports.verify.wasCancelled', { number, at: undoing.enteredAt, reason: undoing.reason });
+  const { number, undoing, late } = answer.pass;
+  if (undoing) return t('gate.cancelled', { number, when: describeDay(undoing), reason: undoing.reason });
+  if (late) return t('history.late.notForGate');
   return answer.codeCompared
     ? t('reports.verify.compareLines', { number })
     : t('reports.verify.compareCode', { number });
@@ -28,13 +34,16 @@ function explanation(answer: Verification, typed: string): string {
 
 /** Where only a number was given, the code that the paper must carry. */
 function codeToCompare(answer: Verification): string {
-  return answer.verdict === 'valid' && !answer.codeCompared ? checkCode(answer.pass.seal ?? '') : '';
+  return answer.verdict === 'valid' && !answer.pass.late && !answer.codeCompared
+    ? checkCode(answer.pass.seal ?? '')
+    : '';
 }
 
 /** The answer, large enough to read at arm's length. */
 export function Verdict({ answer, typed }: { answer: Verification; typed: string }): ReactElement {
-  const { backgroundColor, color } = useTone(answer.verdict === 'valid' ? 'info' : 'red');
-  const verdict = t(`reports.verify.${answer.verdict}`);
+  const face = FACES[answer.verdict === 'valid' && answer.pass.late ? 'late' : answer.verdict];
+  const { backgroundColor, color } = useTone(face.tone);
+  const verdict = t(face.word);
   const why = explanation(answer, typed);
   const code = codeToCompare(answer);
   // The focus stays in the field for the next scan, so a screen reader would not come upon the answer.
@@ -42,7 +51,7 @@ export function Verdict({ answer, typed }: { answer: Verification; typed: string
   return (
     <View accessible role="alert" style={[styles.verdict, { backgroundColor }]}>
       <View style={styles.word}>
-        <Icon name={ICONS[answer.verdict]} size={36} color={color} />
+        <Icon name={face.icon} size={36} color={color} />
         <Text variant="headlineMedium" style={[styles.shrink, { color }]}>
           {verdict}
         </Text>

@@ -1,6 +1,8 @@
 import { useMemo, useState, type ReactElement } from 'react';
 
 import { LineEditor } from '@/common/lines/LineEditor';
+import { ScanArea } from '@/common/scanning/ScanArea';
+import { UnseenScanBox } from '@/common/scanning/UnseenScanBox';
 import { isBlank, type Draft } from '@/domain/records/draft';
 import { inOneLine } from '@/i18n/bidi';
 import { t } from '@/i18n/t';
@@ -42,7 +44,7 @@ export function FlowSteps({ draft, command }: { draft: Draft; command: Finish })
   // Above a keyboard there is room for the matches or for Next, and whoever is searching wants the matches.
   const searching = useCramped() && step === ITEMS && flow.scans.search !== '';
   const next = !searching && <Button grow kind="main" label={t('common.next')} onPress={flow.next} />;
-  const blank = isBlank({ ...splitValues(form.values), lines: lines.values });
+  const blank = isBlank({ ...splitValues(form.values), lines: lines.values, unknown: flow.scans.unknown });
   const { partyName, partyCompany } = form.values;
   const summary = inOneLine(t('common.lines', { count: lines.values.length }), partyName);
 
@@ -68,15 +70,19 @@ export function FlowSteps({ draft, command }: { draft: Draft; command: Finish })
         step={step}
         names={[t(`passes.${kind}.party`), t('passes.steps.items'), t('passes.steps.review')]}
       />
-      {step === HEADER && <HeaderStep kind={kind} form={form} notice={reissuing} />}
-      {step === ITEMS && (
-        <LineEditor
-          party={{ kind, partyName, partyCompany }}
-          lines={lines}
-          scans={flow.scans}
-          strict={flow.strict}
-        />
-      )}
+      <ScanArea scanner={flow.scans.scanner}>
+        {step === HEADER && <HeaderStep kind={kind} form={form} notice={reissuing} />}
+        {step === ITEMS && (
+          <LineEditor
+            party={{ kind, partyName, partyCompany }}
+            lines={lines}
+            scans={flow.scans}
+            strict={flow.strict}
+            late={flow.late}
+          />
+        )}
+        {step !== ITEMS && <UnseenScanBox key={step} amongFields={step === HEADER} />}
+      </ScanArea>
       {checked && (
         <ReviewStep
           kind={kind}

@@ -44,6 +44,7 @@ export function HeaderStep({ kind, form, notice }: Props): ReactElement {
 
   const reference = (): ReactNode => (
     <TextField
+      holds="reference"
       label={t(`passes.${kind}.reference`)}
       hint={t(`passes.${kind}.referenceHint`)}
       autoCapitalize="characters"

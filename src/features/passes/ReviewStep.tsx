@@ -1,7 +1,6 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { UnknownCode } from '@/common/lines/useLineScans';
 import { RecordPreview } from '@/common/printing/RecordPreview';
 import { ClockWarning } from '@/common/records/ClockWarning';
 import { recordFacts } from '@/common/records/record-facts';
@@ -16,6 +15,7 @@ import { describeDue } from '@/i18n/record-words';
 import type { DraftKind } from '@/domain/records/draft';
 import type { RecordLink } from '@/domain/records/record';
 import { inOneLine } from '@/i18n/bidi';
+import type { UnknownCode } from '@/domain/scanning/code';
 import { t } from '@/i18n/t';
 import { useRead } from '@/ui/books/reads';
 import { Banner } from '@/ui/layout/Banner';

@@ -20,6 +20,7 @@ import { useBooks } from '@/ui/books/BooksProvider';
 import { useRead } from '@/ui/books/reads';
 import { attempt } from '@/ui/hooks/useAction';
 import { useForm, type Form } from '@/ui/hooks/useForm';
+import { useNotify } from '@/ui/overlays/Notices';
 
 import { checkHeaderValues, splitValues, type CheckedHeader, type HeaderValues } from './header-values';
 import { useAutosave } from './useAutosave';
@@ -62,7 +63,7 @@ export interface Flow {
   busy: boolean;
   back(): void;
   next(): void;
-  /** Gives the document the first time that it is recorded, and null for a refusal or a second press. */
+  /** Gives the record the first time that it is entered, and null for a refusal or a second press. */
   finish(): Promise<RecordLink | null>;
   stopReplacing(): void;
   /** Ends the autosave of a draft that has been discarded. */
@@ -72,6 +73,7 @@ export interface Flow {
 /** One draft on its way through the three steps. */
 export function useFlow({ token, kind, content }: Draft, command: Finish): Flow {
   const books = useBooks();
+  const notify = useNotify();
   const [step, setStep] = useState(content.atItems ? ITEMS : HEADER);
   const [checked, setChecked] = useState<Checked | null>(null);
   const [linesRefused, setLinesRefused] = useState(0);
@@ -93,12 +95,21 @@ export function useFlow({ token, kind, content }: Draft, command: Finish): Flow 
   const pass = useRead(getReplacedPass, replaces?.id ?? 0, { enabled: replaces !== undefined }).data;
   const replaced = replaces && pass ? { id: replaces.id, pass } : null;
   const lines = useLines(content.lines, replaced?.pass.ok ? replaced.pass.value.released : undefined);
-  const scans = useLineScans(lines.actions);
+  const scans = useLineScans(lines.actions, content.unknown, ({ text, taken }) => {
+    if (step === HEADER) notify(text, taken ? 'done' : 'error');
+    // What was reviewed is no longer what would be recorded.
+    if (!finishing.current) setStep((now) => Math.min(now, ITEMS));
+  });
+  const { unknown } = scans;
 
   const atItems = step !== HEADER;
   const draft = useMemo(
-    () => ({ token, kind, content: { ...splitValues(form.values), lines: lines.values, atItems, replaces } }),
-    [token, kind, form.values, lines.values, atItems, replaces],
+    () => ({
+      token,
+      kind,
+      content: { ...splitValues(form.values), lines: lines.values, unknown, atItems, replaces },
+    }),
+    [token, kind, form.values, lines.values, unknown, atItems, replaces],
   );
   const unsaved = useAutosave(draft, () => finished.current);
 

@@ -1,17 +1,35 @@
 import type { ReactElement } from 'react';
 
+import { unknownAnswer } from '@/common/scanning/answers';
+import { ScanArea } from '@/common/scanning/ScanArea';
+import { UnseenScanBox } from '@/common/scanning/UnseenScanBox';
+import { useScanner } from '@/common/scanning/useScanner';
 import { getItem } from '@/data/items/items';
+import { findCode } from '@/data/scanning/find-code';
 import { t } from '@/i18n/t';
-import type { ScreenProps } from '@/routes';
+import { useAppNavigation, type ScreenProps } from '@/routes';
+import { useBooks } from '@/ui/books/BooksProvider';
 import { useRead } from '@/ui/books/reads';
 import { Screen } from '@/ui/layout/Screen';
 import { EmptyState, Loaded } from '@/ui/layout/states';
+import { useNotify } from '@/ui/overlays/Notices';
 
 import { ItemActions } from './ItemActions';
 import { ItemDetail } from './ItemDetail';
 
 export function ItemDetailScreen({ route }: ScreenProps<'ItemDetail'>): ReactElement {
   const read = useRead(getItem, route.params.id);
+  const books = useBooks();
+  const navigation = useAppNavigation();
+  const notify = useNotify();
+  // A scan in Inventory leads here, so this is where the next one arrives.
+  const scanner = useScanner({
+    onScan: async (code) => {
+      const item = await books.read(findCode, code);
+      if (item) navigation.navigate('ItemDetail', { id: item.id });
+      else notify(unknownAnswer(code.text).text, 'error');
+    },
+  });
   return (
     <Screen
       title={t('inventory.detail.title')}
@@ -27,6 +45,9 @@ export function ItemDetailScreen({ route }: ScreenProps<'ItemDetail'>): ReactEle
           )
         }
       </Loaded>
+      <ScanArea scanner={scanner}>
+        <UnseenScanBox />
+      </ScanArea>
     </Screen>
   );
 }
