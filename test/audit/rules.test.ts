@@ -99,7 +99,7 @@ test.each([
   ['UPDATE outstanding SET quantity = 3000', { code: 'outstandingDiffers', number: 'GP-00004' }],
   ['DELETE FROM outstanding', { code: 'outstandingDiffers', number: 'GP-00004' }],
   [
-    `INSERT INTO outstanding VALUES (${idOf('GP-00001')}, 1, 1000)`,
+    `INSERT INTO outstanding VALUES (${idOf('GP-00001')}, 1, 0, 1, 1000)`,
     { code: 'outstandingDiffers', number: 'GP-00001' },
   ],
   [
@@ -134,6 +134,7 @@ test('writes between its steps cause no finding, and progress rises to the end',
   const { bolt, drill } = await keepEveryKind(books);
   let steps = 0;
   const interrupted: Reader = {
+    sha256: books.sha256,
     async read(query) {
       const pass = await issue(
         books,

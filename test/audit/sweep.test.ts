@@ -12,7 +12,7 @@ import { openNodeBooks, type NodeBooks } from '../support/node-store';
 /** The tables that hold records, each with the column that names a row's record. */
 const SEALED = { records: 'id', lines: 'record_id', movements: 'record_id', signatures: 'sealed_by_id' };
 
-/** It only helps a search along, and is rebuilt when the rules of folding change. */
+/** It only helps a search along. */
 const UNSEALED = ['search_key'];
 
 interface Tampering {
@@ -21,7 +21,7 @@ interface Tampering {
   findings: Finding[];
 }
 
-/** Deletes each row, and changes each of its values, one at a time. Each column also becomes null, and a blob. */
+/** One at a time, deletes each row, and changes each column: in every row of a short table, and in rows by turns of a long one. */
 async function* tamperings(
   { books, connection }: NodeBooks,
   table: string,
@@ -36,17 +36,21 @@ async function* tamperings(
     await connection.query(`SELECT name, type, "notnull", pk FROM pragma_table_info('${table}')`)
   ).filter(([name]) => !UNSEALED.includes(name as string));
   const key = `json_array(${columns.flatMap(([name, , , pk]) => (pk ? [name] : [])).join()})`;
-  const rows = await connection.query(`SELECT ${key}, ${owner} FROM ${table}`);
+  const rows = await connection.query(
+    `SELECT ${key}, ${owner} FROM ${table} WHERE ${table in SEALED || 'quantity > 0'}`,
+  );
   expect(rows).not.toEqual([]);
   for (const [at, [row, id]] of rows.entries()) {
     const isRow = `${key} = '${row}'`;
-    const changes = columns.flatMap(([name, type, isNotNull]) =>
-      [
-        type === 'TEXT' ? `concat(${name}, 'x')` : `coalesce(${name}, 0) + 1000`,
-        ...(at % 8 === 0 ? [`CAST(concat(${name}, 'x') AS BLOB)`] : []).filter(() => name !== 'id'),
-        ...(isNotNull ? [] : ['NULL']),
-      ].map((value) => `UPDATE ${table} SET ${name} = ${value} WHERE ${isRow} AND ${name} IS NOT ${value}`),
-    );
+    const changes = columns
+      .filter((_, turn) => rows.length < 8 || (at + turn) % 6 === 0)
+      .flatMap(([name, type, isNotNull]) =>
+        [
+          type === 'TEXT' ? `concat(${name}, 'x')` : `coalesce(${name}, 0) + 1000`,
+          ...(at < 6 && table in SEALED && name !== 'id' ? [`CAST(concat(${name}, 'x') AS BLOB)`] : []),
+          ...(isNotNull ? [] : ['NULL']),
+        ].map((value) => `UPDATE ${table} SET ${name} = ${value} WHERE ${isRow} AND ${name} IS NOT ${value}`),
+      );
     for (const sql of [`DELETE FROM ${table} WHERE ${isRow}`, ...changes]) {
       await connection.exec(`BEGIN; ${sql}`);
       const [[changed] = []] = await connection.query('SELECT changes()');

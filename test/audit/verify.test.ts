@@ -59,7 +59,7 @@ test('a cancelled pass says so, and leaves the chain whole', async () => {
   must(await books.write(undoRecord, { id: 4, reason: 'Wrong truck' }));
   expect(await books.read(verifyPass, qr)).toMatchObject({
     verdict: 'cancelled',
-    pass: { cancelReason: 'Wrong truck' },
+    pass: { undoing: { reason: 'Wrong truck' } },
   });
   expect(await books.read(auditBooks)).toEqual([]);
 });

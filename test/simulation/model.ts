@@ -298,7 +298,13 @@ export function correctDate(model: Model, id: number, { day, beforeCount }: Late
   const from = paper.day;
   restating(model, () => {
     paper.day = day;
-    if (paper.undone || paper.kind === 'undo') return;
+    if (paper.undone || paper.kind === 'undo') {
+      // Nobody knows how much of these goods really moved, so they stay on their side of every figure.
+      model.mayRefuse ||= [...(paper.parent ?? paper).lines.keys()].some((id) =>
+        shelfOf(model, id).some(isFigure),
+      );
+      return;
+    }
     for (const [itemId, happening] of paper.did) {
       const shelf = shelfOf(model, itemId);
       const figure = laterFigure(model, shelf, { day, beforeCount });
@@ -355,7 +361,8 @@ export function postCount(model: Model, leaveOut: boolean) {
   for (const [id, entry] of model.count ?? []) {
     const shelf = shelfOf(model, id);
     // If more has gone out since than was found, the figure must be wrong.
-    const again = entry.again || entry.figure.pencilled! + closingOf(shelf.slice(shelf.indexOf(entry.figure))) < 0;
+    const again =
+      entry.again || entry.figure.pencilled! + closingOf(shelf.slice(shelf.indexOf(entry.figure))) < 0;
     need(leaveOut || !again, 'nothing to count again');
     if (again) clearCount(model, id);
   }

@@ -37,7 +37,7 @@ const FOLLOWS_LINES = `r.line_count > 0 AND r.to_store_id IS NULL AND r.line_cou
     AND m.store_id = r.store_id AND m.lot_id = 0 AND l.lots IS NULL)`;
 
 const OF_STOCK = 'record_id = r.id AND item_id IS NOT NULL AND used_up IS NOT 1';
-const LOTS = 'iif(json_valid(lots), lots, NULL)';
+export const LOTS = 'iif(json_valid(lots), lots, NULL)';
 
 /** Each line's change by lot. A figure has one lot at most. Of any other line, what its lots leave has no lot. */
 const LINES_BY_LOT = `

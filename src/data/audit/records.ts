@@ -4,7 +4,7 @@ import type { Finding, RecordFault } from '@/domain/audit/finding';
 import { KINDS } from '@/domain/records/kinds';
 
 import { RECORDS, recordsWhere, within, type Check } from './check';
-import { IS_OLDER_RETURN, isUndone, kindIs, MOVEMENTS_DIFFER, UNSETTLED } from './movements';
+import { IS_OLDER_RETURN, isUndone, kindIs, LOTS, MOVEMENTS_DIFFER, UNSETTLED } from './movements';
 
 const UNDOABLE = Object.entries(KINDS).flatMap(([kind, { undo }]) => (undo ? [`'${kind}'`] : []));
 
@@ -16,7 +16,8 @@ const FAULTS = {
 
   outstandingDiffers: `
     EXISTS (SELECT 1 FROM outstanding o WHERE o.record_id = r.id AND (r.due_on IS NULL OR NOT EXISTS (
-      SELECT 1 FROM lines WHERE record_id = r.id AND position = o.position AND item_id IS o.item_id)))
+      SELECT 1 FROM lines WHERE record_id = r.id AND position = o.position AND item_id IS o.item_id
+        AND (o.lot_id = 0 OR o.lot_id IN (SELECT value FROM json_tree(${LOTS}) WHERE key = 'id')))))
     OR r.due_on IS NOT NULL AND EXISTS (SELECT 1 FROM lines l WHERE l.record_id = r.id
       AND (SELECT total(quantity) FROM outstanding WHERE record_id = r.id AND position = l.position)
         <> min(${UNSETTLED}, iif(${isUndone('r.id')}, 0, l.quantity)))`,
