@@ -1,3 +1,7 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { gunzipSync } from 'node:zlib';
+
 import { expect, type Locator, type Page } from '@playwright/test';
 import initSqlJs from 'sql.js';
 
@@ -16,6 +20,8 @@ export interface Scene {
   /** A query, and its answer once the job is done. */
   proof: [sql: string, answer: unknown];
 }
+
+const OLDER_BOOKS = join(__dirname, '../../test/upgrade/fixtures/steady.db.gz');
 
 const showing = (find: (page: Page) => Locator) => (page: Page) => find(page).first().isVisible();
 
@@ -72,6 +78,12 @@ export async function quotaScenes(liveMb: number) {
       },
       isDone: showing((page) => page.getByText('Import finished')),
       proof: [STOCK, 78 + 30 * 5050],
+    },
+    migration: {
+      books: await padded(new Uint8Array(gunzipSync(readFileSync(OLDER_BOOKS))), liveMb),
+      begin: async () => {},
+      isDone: showing((page) => stepsOn(page).button('New gate pass')),
+      proof: ["SELECT count(*) FROM records WHERE kind = 'olderBooks'", 1],
     },
     snapshot: {
       books,

@@ -8,7 +8,7 @@ import type { Scene } from './quota-scenes';
 
 const PATIENCE = { timeout: 60_000, intervals: [50] };
 
-async function inspect(bytes: Uint8Array, sql: string) {
+async function inspect(bytes: Uint8Array, sql = 'SELECT 1') {
   const database = new (await initSqlJs()).Database(bytes.slice());
   const rows = (query: string) => database.exec(query)[0]?.values ?? [];
   expect(rows('PRAGMA integrity_check')).toEqual([['ok']]);
@@ -48,10 +48,9 @@ export async function tryWithRoom(app: App, scene: Scene, spareBytes: number): P
   const isDone = await scene.isDone(page);
 
   const [sql, answer] = scene.proof;
-  const after = await inspect(await readDatabase(page), sql);
+  const after = await inspect(await readDatabase(page), isDone ? sql : undefined);
   if (isDone) expect(after.answer).toBe(answer);
-  else
-    expect(after.content === (await inspect(scene.books, sql)).content, 'The books are unchanged').toBe(true);
+  else expect(after.content === (await inspect(scene.books)).content, 'The books are unchanged').toBe(true);
   await devTools.send('Storage.overrideQuotaForOrigin', { origin });
   await devTools.detach();
   return isDone ? 'done' : 'full';

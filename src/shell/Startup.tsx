@@ -13,9 +13,9 @@ import { clearOutbox } from '@/platform/exchange/outbox';
 import { sha256 } from '@/platform/device/sha256';
 import { BooksProvider } from '@/ui/books/BooksProvider';
 import { Screen } from '@/ui/layout/Screen';
-import { EmptyState, Loading } from '@/ui/layout/states';
+import { EmptyState, Loading, Progress } from '@/ui/layout/states';
 
-type Phase = 'opening' | 'otherTab' | { books: Books } | { failure: OpenFailure };
+type Phase = 'opening' | 'otherTab' | { updated: number } | { books: Books } | { failure: OpenFailure };
 
 async function open(show: (phase: Phase) => void, options?: { mayBeEmpty: boolean }): Promise<void> {
   try {
@@ -25,7 +25,7 @@ async function open(show: (phase: Phase) => void, options?: { mayBeEmpty: boolea
     return show({ failure: 'unavailable' });
   }
   show('opening');
-  const opened = await openBooks(options);
+  const opened = await openBooks({ ...options, onProgress: (updated) => show({ updated }) });
   if ('failure' in opened) return show(opened);
   show({
     books: new Books(opened.connection, {
@@ -55,6 +55,13 @@ export function Startup({ children }: { children: ReactNode }): ReactNode {
     return (
       <Screen title={t('common.appName')}>
         <EmptyState icon="tab" title={t('backup.otherTab.title')} body={t('backup.otherTab.body')} />
+      </Screen>
+    );
+  }
+  if ('updated' in phase) {
+    return (
+      <Screen title={t('common.appName')}>
+        <Progress label={t('backup.updating')} done={phase.updated} />
       </Screen>
     );
   }

@@ -160,7 +160,11 @@ describe('books that will not open are left as they are', () => {
     ['another app’s file', 'damaged', () => edited(live, 'PRAGMA application_id = 5')],
     ['a newer format', 'newer', () => edited(live, 'PRAGMA user_version = 999')],
     ['a file that has been emptied', 'missing', () => new Uint8Array()],
-    ['a migration that breaks a link', 'updateFailed', () => (updateApp('DELETE FROM categories'), live)],
+    [
+      'a migration that fails',
+      'updateFailed',
+      () => (updateApp('DELETE FROM drafts; DROP TABLE absent'), live),
+    ],
   ])('%s: %s', async (_, failure, make) => {
     await deviceHolding(live);
     expect(await restartedBooks()).toBeInstanceOf(Books);

@@ -48,6 +48,8 @@ async function newDevice() {
   books = await restartedBooks();
 }
 const select = (sql: string) => books.borrow((connection) => connection.query(sql));
+const firstPassId = async () =>
+  (await select("SELECT id FROM records WHERE number = 'GP-00001'"))[0]![0] as number;
 const skipped = () =>
   select("SELECT prefix, first, last FROM gaps JOIN series s ON s.id = series_id WHERE reason = 'restore'");
 const startSeries = async (prefix: string, nextNumber: string) =>
@@ -65,7 +67,7 @@ afterEach(downgradeApp);
 
 describe('backing up', () => {
   test('back up, wipe and restore gives identical rows and an identical printed pass', async () => {
-    const print = async () => must(await books.read(readRecordPages, { id: 1 })).html;
+    const print = async () => must(await books.read(readRecordPages, { id: await firstPassId() })).html;
     const [rows, printed] = [await allRows(books), await print()];
     expect(printed).toContain(LOGO);
     expect(dialogs.shared[0]!.name).toMatch(/^gate-pass-backup-\d{4}-\d\d-\d\d-\d{6}\.db$/);
@@ -175,7 +177,7 @@ describe('a bad file is refused with its cause, and changes nothing', () => {
 
 test('a backup with stray bytes is refused with a cause, shown with findings, or has its ledger intact', async () => {
   const { below } = seededRandom(1);
-  const ledger = 'SELECT item_id, delta, balance, document_id FROM movements';
+  const ledger = 'SELECT item_id, delta, balance, record_id FROM movements';
   const expected = await select(ledger);
   let refused = 0;
   for (let trial = 0; trial < 60; trial++) {
@@ -211,7 +213,7 @@ describe('numbers', () => {
 
     expect(must(await restore(books, candidate))).toBe('GP-00016');
     expect(await stockOf(books, bolt)).toBe('100');
-    expect((await books.read(getRecord, 1))?.letterhead.logo).toBe(LOGO);
+    expect((await books.read(getRecord, await firstPassId()))?.letterhead.logo).toBe(LOGO);
     expect(await issueOne()).toBe('GP-00016');
     expect(await skipped()).toEqual([['GP', 11, 15]]);
     expect(await books.read(auditBooks)).toEqual([]);
@@ -236,7 +238,7 @@ describe('numbers', () => {
     const candidate = must(await prepareSnapshot(books, safetyCopy!));
     expect(candidate.losses).toMatchObject({ records: 1, last: 'GP-00012', movements: 1 });
     expect(must(await restore(books, candidate))).toBe('GP-00013');
-    expect(await select('SELECT number FROM documents ORDER BY id DESC LIMIT 1')).toEqual([['GP-00011']]);
+    expect(await select('SELECT number FROM records ORDER BY id DESC LIMIT 1')).toEqual([['GP-00011']]);
     expect(await skipped()).toEqual([['GP', 12, 12]]);
     expect(await books.read(auditBooks)).toEqual([]);
   });
@@ -264,7 +266,8 @@ describe('backups made by earlier versions', () => {
     expect(await select('PRAGMA user_version')).toEqual([[MIGRATIONS.length]]);
     expect(
       (
-        await select("SELECT number || iif(status = 'issued', '', ' cancelled') FROM documents ORDER BY id")
+        await select(`SELECT number || iif(id IN (SELECT parent_id FROM records WHERE kind = 'undo'), ' cancelled', '')
+          FROM records WHERE number <> '' ORDER BY id`)
       ).flat(),
     ).toEqual([
       'GP-00001',
@@ -281,7 +284,7 @@ describe('backups made by earlier versions', () => {
       'GP-00010',
     ]);
     expect(await Promise.all([1, 2, 3].map((id) => stockOf(books, id)))).toEqual(['100', '51.005', '7']);
-    expect(await books.read(getRecord, 1)).toMatchObject({
+    expect(await books.read(getRecord, await firstPassId())).toMatchObject({
       letterhead: { name: 'Northgate Stores', logo: LOGO },
       utcOffset: 330,
       lines: [

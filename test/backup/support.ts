@@ -1,3 +1,5 @@
+import type { Migration } from '@/data/books/migrate';
+import { sha256 } from '@/platform/device/sha256';
 import { MIGRATIONS } from '@/data/books/migration-list';
 import { listSnapshots } from '@/common/books/snapshots';
 import type { Snapshot } from '@/domain/backup/snapshot';
@@ -32,7 +34,7 @@ export function restart() {
 export async function restartedBooks() {
   const opened = await restart();
   if ('failure' in opened) throw new Error(`The books did not open: ${opened.failure}`);
-  return new Books(opened.connection, { now: () => Date.now(), decimalMark: () => '.' });
+  return new Books(opened.connection, { now: () => Date.now(), decimalMark: () => '.', sha256 });
 }
 
 export async function backUp(books: Books) {
@@ -128,9 +130,9 @@ export function updateApp(
     DROP TABLE categories;
     ALTER TABLE new_categories RENAME TO categories;`,
 ) {
-  (MIGRATIONS as string[]).push(migration);
+  (MIGRATIONS as Migration[]).push((connection) => connection.exec(migration));
 }
 
 export function downgradeApp() {
-  (MIGRATIONS as string[]).length = released;
+  (MIGRATIONS as Migration[]).length = released;
 }

@@ -19,6 +19,12 @@ import { keepSnapshot, listSnapshots } from './snapshots';
 export type OpenFailure = 'damaged' | 'newer' | 'missing' | 'updateFailed' | 'storageFull' | 'unavailable';
 export type Opening = { connection: Connection } | { failure: OpenFailure };
 
+export interface OpenOptions {
+  mayBeEmpty?: boolean;
+  /** From 0 to 1, while older books are being brought up to date. */
+  onProgress?: (done: number) => void;
+}
+
 const unlessFull = (refusal: Refusal, failure: OpenFailure): OpenFailure =>
   isFullStorage(refusal) ? 'storageFull' : failure;
 
@@ -45,21 +51,25 @@ async function carryKnownNumbers(connection: Connection): Promise<void> {
   if (lost) await transaction(connection, () => carryNumbers({ db, now: Date.now() }, lost.series));
 }
 
-async function makeReady(connection: Connection, mayBeEmpty: boolean): Promise<OpenFailure | null> {
+async function makeReady(
+  connection: Connection,
+  { mayBeEmpty, onProgress }: OpenOptions,
+): Promise<OpenFailure | null> {
   const state = await databaseState(connection, MIGRATIONS.length);
   if (state === 'foreign') return 'damaged';
   if (state === 'newer') return 'newer';
   if (state === 'empty' && !mayBeEmpty && (await hadBooks())) return 'missing';
   if (state === 'older') {
+    onProgress?.(0);
     const kept = await keepBeforeUpdate();
     if (!kept.ok) return unlessFull(kept, 'updateFailed');
   }
+  await tuneConnection(connection);
   try {
-    await migrate(connection, MIGRATIONS, { sha256 });
+    await migrate(connection, MIGRATIONS, { sha256, onProgress });
   } catch (error) {
     return failureFrom(error, state === 'older' ? 'updateFailed' : 'unavailable');
   }
-  await tuneConnection(connection);
   if (state === 'empty') await carryKnownNumbers(connection);
   // Every screen waits on this read, so damage here would leave no way to reach Restore.
   await currentLetterhead(drizzleOver(connection));
@@ -68,12 +78,12 @@ async function makeReady(connection: Connection, mayBeEmpty: boolean): Promise<O
 }
 
 /** Opens the device's books and brings them up to date. It starts empty ones only on a new device, or when told. */
-export async function openBooks({ mayBeEmpty = false } = {}): Promise<Opening> {
+export async function openBooks(options: OpenOptions = {}): Promise<Opening> {
   let connection: Connection | undefined;
   let failure: OpenFailure | null;
   try {
     connection = await openLiveDatabase();
-    failure = await makeReady(connection, mayBeEmpty);
+    failure = await makeReady(connection, options);
     if (!failure) return { connection };
   } catch (error) {
     failure = failureFrom(error, 'unavailable');

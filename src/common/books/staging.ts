@@ -63,23 +63,30 @@ function checkPages(file: DatabaseFile): Promise<Result<void>> {
   }).catch(refusalOfFile);
 }
 
+/** How much of the time goes on migrating older books, and not on auditing them. */
+const MIGRATION_SHARE = 0.75;
+
 async function checkBooks(
   file: DatabaseFile,
   connection: OpenCopy,
   options: AuditOptions,
 ): Promise<Result<Staged>> {
-  await migrate(connection, MIGRATIONS, { sha256 });
+  const { onProgress, signal } = options;
+  let migrated = 0;
+  await migrate(connection, MIGRATIONS, {
+    sha256,
+    onProgress: (done) => onProgress?.((migrated = done * MIGRATION_SHARE)),
+  });
   if (!(await hasSoundValues(connection))) return refuse({ code: 'backupAltered' });
   const db = drizzleOver(connection);
   const summary = await summariseBooks(db);
   if (!summary) return refuse({ code: 'backupWithoutBusiness' });
-  return ok({
-    file,
-    connection,
-    summary,
-    findings: await auditBooks(db, { ...options, sha256 }),
-    isRescued: false,
+  const findings = await auditBooks(db, {
+    sha256,
+    signal,
+    onProgress: (done) => onProgress?.(migrated + done * (1 - migrated)),
   });
+  return ok({ file, connection, summary, findings, isRescued: false });
 }
 
 async function examine(

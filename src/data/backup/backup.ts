@@ -1,4 +1,6 @@
-import { and, eq, gt, sql } from 'drizzle-orm';
+import { and, eq, gt, gte, sql } from 'drizzle-orm';
+
+import { dayOf } from '@/domain/day';
 
 import type { Db } from '../books/books';
 import type { Connection } from '../books/connection';
@@ -16,9 +18,15 @@ export async function firstPassSince(db: Db, backedUpAt: number): Promise<number
   const first = await db
     .select({ at: records.enteredAt })
     .from(records)
-    // The plus keeps SQLite on the index of dates.
-    .where(and(gt(records.enteredAt, backedUpAt), eq(sql`+${records.kind}`, 'pass')))
-    .orderBy(records.enteredAt)
+    // The plus keeps SQLite on the index of days.
+    .where(
+      and(
+        gte(records.day, dayOf(backedUpAt)),
+        gt(records.enteredAt, backedUpAt),
+        eq(sql`+${records.kind}`, 'pass'),
+      ),
+    )
+    .orderBy(records.day)
     .limit(1)
     .get();
   return first?.at ?? null;

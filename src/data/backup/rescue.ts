@@ -50,8 +50,11 @@ async function rescueTable(
   const read: RowReader = (start, count, skip = 0) =>
     unlessDamaged(from.query(select, [start, count, skip]) as ReturnType<RowReader>, null);
 
-  const lost: string[] = [];
-  let start: number | null = 0;
+  const startsWell = (await read(0, 1)) !== null;
+  const lost = startsWell ? [] : [`${table} 0`];
+  let start = startsWell ? 0 : await keyPastDamage(read, 0);
+  // A table that is lost altogether keeps what new books start with, such as their units and series.
+  if (start !== null) await to.exec(`DELETE FROM "${table}"`);
   let [skip, count] = [0, ROWS_PER_STEP];
   while (start !== null) {
     const rows: Awaited<ReturnType<RowReader>> = await read(start, count, skip);
@@ -87,7 +90,6 @@ export async function rescueRows(from: Connection, to: Connection): Promise<void
     for (const [name] of triggers) await to.exec(`DROP TRIGGER "${String(name)}"`);
     const lost: string[] = [];
     for (const [table, hasRowid] of tables) {
-      await to.exec(`DELETE FROM "${table}"`);
       lost.push(...(await rescueTable(from, to, table, hasRowid === 1)));
     }
     await dropUnsoundValues(to);

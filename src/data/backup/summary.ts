@@ -1,16 +1,16 @@
-import { desc, eq } from 'drizzle-orm';
+import { desc, eq, isNotNull, max, ne } from 'drizzle-orm';
 
 import type { Numbering } from '@/domain/backup/numbering';
 
 import { readNumbering } from './numbering';
 import type { Db } from '../books/books';
-import { lastEntryTime } from '../records/clock';
 import { items, records } from '../schema';
 
 export interface BooksSummary extends Numbering {
   lastEntryAt: number | null;
   items: number;
   passes: number;
+  /** Those with a number. */
   otherRecords: number;
   lastPass: string | null;
 }
@@ -28,12 +28,17 @@ export async function summariseBooks(db: Db): Promise<BooksSummary | null> {
     .limit(1)
     .get();
   const passes = await db.$count(records, isPass);
+  const lastEntry = await db
+    .select({ at: max(records.enteredAt) })
+    .from(records)
+    .where(ne(records.kind, 'olderBooks'))
+    .get();
   return {
     ...numbering,
-    lastEntryAt: await lastEntryTime(db),
-    items: await db.$count(items),
+    lastEntryAt: lastEntry?.at ?? null,
+    items: await db.$count(items, eq(items.deleted, false)),
     passes,
-    otherRecords: (await db.$count(records)) - passes,
+    otherRecords: (await db.$count(records, isNotNull(records.seriesId))) - passes,
     lastPass: lastPass?.number ?? null,
   };
 }

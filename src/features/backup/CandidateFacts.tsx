@@ -46,10 +46,20 @@ export function WhatItHolds({
   );
 }
 
-function lossesInWords({ records, first, last, movements, items, drafts, counts }: Losses): string[] {
+function lossesInWords({
+  records,
+  first,
+  last,
+  movements,
+  otherEntries,
+  items,
+  drafts,
+  counts,
+}: Losses): string[] {
   return [
     records > 0 && t('backup.confirm.lostRecords', { count: records, first, last }),
     movements > 0 && t('backup.confirm.lostMovements', { count: movements }),
+    otherEntries > 0 && t('backup.confirm.lostOthers', { entries: otherEntries }),
     items > 0 && t('backup.confirm.lostItems', { count: items }),
     drafts > 0 && t('backup.confirm.lostDrafts', { count: drafts }),
     counts > 0 && t('backup.confirm.lostCounts', { count: counts }),

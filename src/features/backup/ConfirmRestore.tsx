@@ -16,6 +16,7 @@ import { Section } from '@/ui/layout/layout';
 import { Screen } from '@/ui/layout/Screen';
 import { Progress } from '@/ui/layout/states';
 import { ConfirmDialog } from '@/ui/overlays/ConfirmDialog';
+import { DiscardDialog } from '@/ui/overlays/DiscardDialog';
 import { Facts, Muted } from '@/ui/text';
 
 import type { Candidate, RestoreTarget } from './candidate';
@@ -31,6 +32,7 @@ import {
 import { CopyRecords } from './CopyRecords';
 import { PaperNumbers } from './PaperNumbers';
 import { restore } from './restore';
+import { seriesName } from './series-name';
 
 interface Props {
   target: RestoreTarget;
@@ -60,7 +62,7 @@ function NextNumbers({ series }: { series: readonly Counter[] }): ReactElement {
     <Section title={t('backup.paper.next')}>
       <Facts
         facts={currentCounters(series).map((counter) => [
-          t(`common.kind.${counter.kind}`),
+          seriesName(counter.kind),
           recordNumber(counter, counter.nextNumber),
         ])}
       />
@@ -186,17 +188,7 @@ export function ConfirmRestore({ target, candidate, onBack, onRestored, children
           onClose={close}
         />
       )}
-      {showing === 'leaving' && (
-        <ConfirmDialog
-          danger
-          title={t('common.leave.title')}
-          body={t('common.leave.body')}
-          confirm={t('common.leave.discard')}
-          dismiss={t('common.leave.stay')}
-          onConfirm={onBack}
-          onClose={close}
-        />
-      )}
+      {showing === 'leaving' && <DiscardDialog onDiscard={onBack} onClose={close} />}
     </Screen>
   );
 }

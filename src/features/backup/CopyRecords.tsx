@@ -35,7 +35,9 @@ interface Props {
 
 function Register({ subtitle, onBack }: Props): ReactElement {
   const today = useToday();
-  const pages = usePages(listHistory, {});
+  const history = usePages(listHistory, {});
+  // Only a record with a number has a printout to show.
+  const pages = { ...history, data: history.data?.filter(({ number }) => number !== '') };
   const [shownId, setShownId] = useState<number>();
   const [place, setPlace] = useState(0);
   const goBack = (): void => (shownId === undefined ? onBack() : setShownId(undefined));

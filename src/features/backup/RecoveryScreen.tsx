@@ -94,6 +94,7 @@ export function RecoveryScreen({ failure, onReopen }: Props): ReactElement {
     <RestoreFlow
       title={t('backup.recovery.title')}
       target={null}
+      isDamaged={failure === 'damaged'}
       onRestored={() => onReopen()}
       after={otherWays}
     >

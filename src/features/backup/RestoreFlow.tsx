@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { inTurn } from '@/common/books/snapshots';
 import { t } from '@/i18n/t';
 import { Button } from '@/ui/controls/Button';
-import { Banner, Problems } from '@/ui/layout/Banner';
+import { Problems } from '@/ui/layout/Banner';
 import { Screen } from '@/ui/layout/Screen';
 import { Progress } from '@/ui/layout/states';
 import { useNotify } from '@/ui/overlays/Notices';
@@ -21,12 +21,13 @@ import { ConfirmRestore } from './ConfirmRestore';
 import type { ListedSnapshot } from './listed-snapshots';
 import { SnapshotActions } from './SnapshotActions';
 import { SnapshotList } from './SnapshotList';
-import { useDeviceNotes } from './useDeviceNotes';
 import { useLongJob } from './useLongJob';
 
 interface Props {
   title: string;
   target: RestoreTarget;
+  /** Offers to rescue the live books. */
+  isDamaged: boolean;
   onRestored(): void;
   /** What stands above the list of snapshots. */
   children: ReactNode;
@@ -38,14 +39,13 @@ interface Props {
 const discard = (candidate: Candidate | null): void => void (candidate && inTurn(candidate.discard));
 
 /** Choose a file or a snapshot, see what it holds, confirm. It needs no open books, so recovery uses it too. */
-export function RestoreFlow({ title, target, onRestored, children, after }: Props): ReactElement {
+export function RestoreFlow({ title, target, isDamaged, onRestored, children, after }: Props): ReactElement {
   const notify = useNotify();
   const { start, busy, done, result, clear } = useLongJob<Candidate | null>(discard);
   const candidate = result?.ok ? result.value : null;
   useEffect(() => () => discard(candidate), [candidate]);
   const [snapshot, setSnapshot] = useState<ListedSnapshot>();
   const snapshotActions = snapshot && <SnapshotActions snapshot={snapshot} onDeleted={clear} />;
-  const { health } = useDeviceNotes();
 
   if (candidate) {
     const finish = (number: string): void => {
@@ -78,17 +78,14 @@ export function RestoreFlow({ title, target, onRestored, children, after }: Prop
       )}
       {!busy && (
         <>
-          {target && health?.isDamaged ? (
-            <View style={styles.head}>
-              <Banner tone="red" text={t('backup.choose.damaged')} />
-              <Button
-                kind="tonal"
-                label={t('backup.choose.rescue')}
-                onPress={() => open((options) => prepareRescue(target, options))}
-              />
-            </View>
-          ) : (
-            <View>{children}</View>
+          <View>{children}</View>
+          {isDamaged && (
+            <Button
+              kind="tonal"
+              label={t('backup.choose.rescue')}
+              style={styles.rescue}
+              onPress={() => open((options) => prepareRescue(target, options))}
+            />
           )}
           <SnapshotList
             target={target}
@@ -101,4 +98,7 @@ export function RestoreFlow({ title, target, onRestored, children, after }: Prop
   );
 }
 
-const styles = StyleSheet.create({ head: { padding: space.lg, paddingBottom: 0, gap: space.md } });
+const styles = StyleSheet.create({
+  head: { padding: space.lg, paddingBottom: 0, gap: space.md },
+  rescue: { marginHorizontal: space.lg },
+});

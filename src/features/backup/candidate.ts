@@ -102,7 +102,7 @@ export function prepareSnapshot(
 }
 
 /** What can still be read of damaged books, to be restored in their place. */
-export function prepareRescue(books: Books, options: AuditOptions = {}): Promise<Result<Candidate>> {
-  const copying = inTurn(() => copyOfLiveFile(backupFileName('damaged', Date.now()), books));
-  return copying.then((file) => prepare(books, file, 'live', options), refusalFor);
+export function prepareRescue(target: RestoreTarget, options: AuditOptions = {}): Promise<Result<Candidate>> {
+  const copying = inTurn(() => copyOfLiveFile(backupFileName('damaged', Date.now()), target ?? undefined));
+  return copying.then((file) => prepare(target, file, 'live', options), refusalFor);
 }

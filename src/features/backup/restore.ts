@@ -57,7 +57,7 @@ async function replaceOpenBooks(
   if (numbering) rememberNumbers(numbering, { isComplete: true });
   const { losses } = candidate;
   const hasLostWork = !losses || losses.items + losses.drafts + losses.counts > 0;
-  const hasLostRecords = !losses || losses.records + losses.movements > 0;
+  const hasLostRecords = !losses || losses.records + losses.movements + losses.otherEntries > 0;
   if (safetyCopy.value) noteSnapshots({ [safetyCopy.value]: { hasLostWork, hasLostRecords } });
   return ok(takenUp);
 }

@@ -81,6 +81,7 @@ export const backup = {
     lostMovements_other: '{{count, number}} stock movements here are not in the backup.',
     lostItems_one: '{{count, number}} item here is not in the backup.',
     lostItems_other: '{{count, number}} items here are not in the backup.',
+    lostOthers: 'Other entries here that are not in the backup, such as signatures: {{entries, number}}.',
     safetyCopy:
       'A safety copy is kept first, and you can bring it back from Restore. No number is issued twice.',
     disagrees:
@@ -98,42 +99,6 @@ export const backup = {
     keptFindings: 'Found in the backup restored on {{at, date}}',
     otherBusiness:
       'This backup is of another business, so it does not go on from the numbers of {{business}} ({{numbers}}). If the two are one business, count those in below.',
-  },
-  check: {
-    title: 'Check books',
-    working: 'Checking every record. You can still issue passes.',
-    again: 'Check again',
-    clean: 'The books add up',
-    found_one: '{{count, number}} thing does not add up',
-    found_other: '{{count, number}} things do not add up',
-    stopped: 'The check stopped after the first {{max, number}}.',
-    advice:
-      'Nothing has been changed. Compare these records with your paper copies. To go back to sound books, restore a snapshot or a backup from before the fault.',
-    failed: 'The books could not be read to the end',
-    failedHelp: 'The file may be damaged. Try again, and if it fails again, restore a snapshot or a backup.',
-    proved: {
-      stock: 'Each item’s stock equals the sum of its movements.',
-      lines: 'Each line of each document moved stock once, and each cancellation put it back.',
-      returns: 'What is out on returnable passes agrees with their returns and write-offs.',
-      numbers: 'No number was used twice, and each skipped number has a reason.',
-      seals: 'Each pass still matches its seal.',
-    },
-  },
-  finding: {
-    stockDiffers:
-      '{{item}} shows {{stock, quantity}} in stock, but its movements add up to {{sum, quantity}}.',
-    balanceBroken: 'A balance in the movements of {{item}} does not follow from the one before.',
-    linesMissing: '{{number}} does not have the number of lines it was issued with.',
-    movementsDiffer: 'The lines of {{number}} do not match the stock that it moved.',
-    outstandingDiffers: 'What is still out on {{number}} does not match its returns and write-offs.',
-    settlementStray: '{{number}} does not match the returnable pass that it should settle.',
-    cancellationWrong: 'A cancellation on {{number}} is not recorded as it should be.',
-    counterBehind: 'The numbering is behind {{number}}, so that number could be issued again.',
-    sealBroken: '{{number}} is the first pass that no longer matches its seal.',
-    numbersUnexplained: 'The numbers from {{first}} to {{last}} are missing, with no reason recorded.',
-    gapOverlaps: 'The numbers from {{first}} to {{last}} are wrongly recorded as skipped.',
-    noSeries: 'One kind of document has no number series.',
-    linkBroken: 'A record in “{{table}}” refers to another that is gone.',
   },
   otherTab: {
     title: 'Gate Pass is open in another tab',
