@@ -6,7 +6,7 @@ const MAY_IMPORT = {
   domain: [],
   data: ['domain'],
   i18n: ['domain'],
-  spreadsheets: ['domain', 'i18n', 'data'],
+  spreadsheets: ['domain', 'i18n'],
   printouts: ['domain', 'i18n', 'data', 'spreadsheets'],
   platform: ['domain', 'data'],
   ui: ['domain', 'data', 'i18n', 'platform'],

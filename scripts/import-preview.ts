@@ -8,7 +8,7 @@ import { EMPTY_BOOKS } from '@/domain/import/books';
 import { FIELDS, type Columns, type Field } from '@/domain/import/fields';
 import { rowLabel } from '@/domain/import/findings';
 import { columnLetters, type Sheet } from '@/domain/import/grid';
-import { columnsLeftOut, proposeLayout, type List } from '@/domain/import/layout';
+import { proposeLayout, type List } from '@/domain/import/layout';
 import { inMegabytes, MAX_FILE_BYTES } from '@/domain/import/limits';
 import { planImport } from '@/domain/import/plan';
 import { refuse, type Result } from '@/domain/problem';
@@ -116,9 +116,7 @@ async function main(): Promise<void> {
     if (kind === 'refused') problems.push({ row: number, sheet: sheet || undefined, reason });
     else console.error(`Row ${rowLabel(number, sheet)} ${kind}: ${reason}`);
   }
-  for (const sheet of sheets)
-    if (!layout.sheets.includes(sheet)) console.error(`Sheet left out: ${sheet.name}`);
-  for (const name of columnsLeftOut(layout)) console.error(`Column left out: ${name}`);
+  for (const { what, names } of layout.leftOut) console.error(`Left out ${what}: ${names.join(', ')}`);
   console.log(JSON.stringify({ items, problems }));
 }
 

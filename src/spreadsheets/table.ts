@@ -1,5 +1,3 @@
-import type { Query, Books } from '@/data/books/books';
-import type { Page, PageArgs } from '@/data/books/page';
 import { utcOffsetAt } from '@/domain/day';
 
 /** A cell of `quantity` is in thousandths, of `day` is YYYY-MM-DD, and of `date` is an instant or a `Moment`. */
@@ -31,21 +29,6 @@ export interface Table {
 
 const PAGE_ROWS = 1000;
 const MINUTE = 60_000;
-
-/** The pages of a list query, each read on its own so that a write can get in between. */
-export async function* queryPages<Args extends object, Row, Cursor>(
-  books: Books,
-  query: Query<Args & PageArgs<Cursor>, Page<Row, Cursor>>,
-  args: NoInfer<Args>,
-  cells: (row: Row) => Cell[],
-): AsyncIterable<Rows> {
-  let after: Cursor | undefined;
-  do {
-    const page: Page<Row, Cursor> = await books.read(query, { ...args, after, size: PAGE_ROWS });
-    yield page.rows.map(cells);
-    after = page.next ?? undefined;
-  } while (after !== undefined);
-}
 
 /** The pages of rows that are already in memory. */
 export function* listPages<Row>(rows: readonly Row[], cells: (row: Row) => Cell[]): Iterable<Rows> {

@@ -3,6 +3,7 @@ import { importItems } from '@/data/import/import';
 import { listItems } from '@/data/items/item-search';
 import { archiveItem } from '@/data/items/items';
 import { listMovements } from '@/data/items/stock';
+import { undoRecord } from '@/data/records/undo';
 import type { Books } from '@/data/books/books';
 import { itemsTable } from '@/common/tables/list-tables';
 import { tableFile } from '@/spreadsheets/table-file';
@@ -37,7 +38,7 @@ test('importing again updates details, and stock only when asked', async () => {
     quantity: 10_000,
   });
 
-  expect(must(await importInto(books, file, { adjustReason: 'From file' }))).toEqual({
+  expect(must(await importInto(books, file, { setStock: true, reason: 'From file' }))).toEqual({
     added: 0,
     updated: 0,
     adjusted: 1,
@@ -48,7 +49,7 @@ test('importing again updates details, and stock only when asked', async () => {
     reason: 'From file',
   });
 
-  must(await importInto(books, 'SKU,Name\nA-1,Hex nut', { adjustReason: 'No quantities' }));
+  must(await importInto(books, 'SKU,Name\nA-1,Hex nut', { setStock: true, reason: 'No quantities' }));
   expect(await stockOf(books, id)).toBe('4');
   expect(await books.read(auditBooks)).toEqual([]);
 });
@@ -86,7 +87,7 @@ test('the rules of codes and units hold against the books', async () => {
   ]);
 });
 
-const SET_STOCK = { adjustReason: 'From file' };
+const SET_STOCK = { setStock: true, reason: 'From file' };
 const stockIn = async (books: Books) =>
   (await itemsIn(books)).map(({ name, quantity, unit }) => `${name} ${quantity / 1000} ${unit.code}`);
 
@@ -147,6 +148,14 @@ test.each(['tally-summary.xlsx', 'billing-app-items.xlsx', 'shop-variants.csv', 
   },
 );
 
+test('an import’s stock changes are undone together', async () => {
+  const books = await newStore();
+  must(await importInto(books, 'SKU,Name,Qty\nA,a,100'));
+  const { recordId } = must(await importInto(books, 'SKU,Name,Qty\nA,a,60\nB,b,5', SET_STOCK));
+  must(await books.write(undoRecord, { id: recordId!, reason: 'Wrong file' }));
+  expect(await stockIn(books)).toEqual(['a 100 pcs', 'b 0 pcs']);
+});
+
 test('an archived item is named, and left as it is', async () => {
   const books = await newStore();
   const id = await addItem(books, { sku: 'OLD', opening: '0' });
@@ -204,7 +213,7 @@ describe.each(['en', 'hi', 'ur', 'ar', 'es'] as const)('an item list exported in
     must(await importInto(fresh, bytes));
     expect(await itemsIn(fresh)).toEqual(await itemsIn(books));
     const before = await allRows(books);
-    must(await importInto(books, bytes, { adjustReason: 'Again' }));
+    must(await importInto(books, bytes, { setStock: true, reason: 'Again' }));
     expect(await allRows(books)).toEqual(before);
   });
 });

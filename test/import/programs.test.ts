@@ -166,6 +166,7 @@ test.each([
     '*Item|Qty|Unit\nAnvil\nNut|4|Nos\nPin|4|Nos',
     'Anvil 0 pcs, Nut 4 pcs, Pin 4 pcs',
   ],
+  ['a sheet with a line of units', 'Item|Stock\n(text)|(kg)\nSand|4', 'Sand 4 kg'],
   ['a sheet with the unit under the heading', 'Item|Stock\n|(kg)\nSand|4', 'Sand 4 kg'],
 ])('%s', async (_, rows, stock) => {
   expect(await stockIn(styledWorkbook(table(rows)))).toBe(stock);

@@ -76,8 +76,10 @@ async function updateDetails({ db, now }: Tx, updates: readonly PlannedItem[]): 
 
 export interface ImportOrder extends Watcher {
   plan: Plan;
-  /** If given, known items are set to the file's quantities, by adjustments with this reason. */
-  adjustReason?: string;
+  /** Whether known items are set to the file's quantities. */
+  setStock?: boolean;
+  /** For the record of the stock changes. */
+  reason?: string;
 }
 
 export interface Imported {
@@ -91,7 +93,7 @@ export interface Imported {
 /** Carries out a plan. Cancelling is a refusal, so that the transaction takes back all that was written. */
 export async function importItems(
   tx: Tx,
-  { plan, adjustReason, ...watcher }: ImportOrder,
+  { plan, setStock, reason = '', ...watcher }: ImportOrder,
 ): Promise<Result<Imported>> {
   if ((await booksVersion(tx.db)) !== plan.version) return refuse({ code: 'importStale' });
   const pace = pacer(watcher);
@@ -107,9 +109,9 @@ export async function importItems(
   }
 
   const figures = plan.items.flatMap(({ item: { name, sku, unit, opening }, hasQuantity, known }) =>
-    known && hasQuantity && adjustReason ? { item: { ...known, name, sku, unit }, quantity: opening } : [],
+    known && hasQuantity && setStock ? { item: { ...known, name, sku, unit }, quantity: opening } : [],
   );
-  const record = await enterImportedStock(tx, { openings, figures, reason: adjustReason ?? '' });
+  const record = await enterImportedStock(tx, { openings, figures, reason });
   if (!record.ok) return record;
   const adjusted = figures.filter(({ item, quantity }) => item.quantity !== quantity).length;
   return watcher.signal?.aborted

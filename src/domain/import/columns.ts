@@ -103,7 +103,7 @@ function objection(field: ReadField, column: FileColumn): number {
       if (heading.vague || heading.numbering) return countsRows || codes < MOST ? Infinity : 0;
       return countsRows && heading.matches.sku?.rank !== 0 ? DEMOTED : 0;
     case 'name':
-      return numbers < MOST ? repeats : heading.vague ? Infinity : DEMOTED;
+      return numbers < MOST ? repeats : heading.vague || !heading.matches.name?.exact ? Infinity : DEMOTED;
     case 'unit':
       return numbers < HALF && values.filter((text) => /^\d/.test(text)).length < values.length * HALF
         ? 0

@@ -1,6 +1,7 @@
 import { findingFor, labelOf, type Entry } from './entries';
 import { skipped, type Finding } from './findings';
 import { cellText, isFilled, type Look } from './grid';
+import { readHeading } from './headings';
 import type { List } from './layout';
 import { figureOf } from './numbers';
 
@@ -14,10 +15,8 @@ const sum = (figures: readonly number[]): number => figures.reduce((total, figur
 
 /** Tally's Stock Summary and its like, where groups, items and an item's godowns all stand in one column. */
 export function isSummary({ header, columns }: List): boolean {
-  const isStacked = header.lastRow > header.row;
-  return (
-    isStacked && columns.sku === null && columns.name === 0 && /particulars/i.test(header.headings[0] ?? '')
-  );
+  const heading = header.headings[columns.name ?? -1] ?? '';
+  return header.lastRow > header.row && columns.sku === null && /particulars/i.test(heading);
 }
 
 function lookOf({ line, cells }: Entry): Look {
@@ -28,13 +27,14 @@ function lookOf({ line, cells }: Entry): Look {
 
 /** Where a summary comes without its bold and indents, a group is a row whose value the next rows add up to. */
 function looksBySums({ lines, header, decimalMark }: List, entries: Entry[], quantities: number[]): Look[] {
-  const valueColumn = header.headings.map(Boolean).lastIndexOf(true);
+  const valueColumn = header.headings.map((text) => readHeading(text).money).lastIndexOf(true);
   const values = entries.map(({ line }) => figureOf(line.cells[valueColumn], decimalMark));
   const looks = entries.map(() => PLAIN);
   const below = lines.find(({ row }) => row > (entries.at(-1)?.line.row ?? 0));
   const grandTotal = figureOf(below?.cells[valueColumn], decimalMark);
   if (agree(sum(values), grandTotal)) return looks;
 
+  // From the foot up, each row is tried over the groups found below it, and then over plain rows, which win.
   const groups: { end: number; nested: boolean }[] = [];
   for (let at = entries.length - 1; at >= 0; at--) {
     for (const nested of [true, false]) {
@@ -88,6 +88,7 @@ export function withoutGroups(list: List, entries: Entry[], findings: Finding[])
     const under = entries.slice(at + 1, end);
     const direct = under.map((_, place) => at + 1 + place).filter((row) => looks[row]!.indent <= next.indent);
     const addsUp = agree(sum(direct.map((row) => quantities[row]!)), quantities[at]!);
+    // People also use bold to stress an item, so in their own sheets the figures must bear a group out.
     const isPlausible = under.length > (bold && (isIndented || !isFilled(entry.cells.quantity)) ? 0 : 1);
     const isBare = !isFilled(entry.cells.quantity) && !isFilled(entry.cells.unit);
     const heads = summary

@@ -19,7 +19,7 @@ export interface Header {
 
 const EXACT = 2;
 const LOOSE = 1;
-const MOST_ROWS = 4;
+const MOST_ROWS = 6;
 
 /** "Pcs" can head a column, but is far more often an item's unit. */
 const isPlainUnit = (text: string): boolean => isUnitWord(text) && !readHeading(text).matches.unit;
@@ -43,6 +43,8 @@ function continues(top: GridRow, row: GridRow): boolean {
   if (texts.length === 0 || texts.some(isAmount) || above[0]?.endsWith(':')) return false;
   const names = top.flatMap((cell, column) => (headsItems(cellText(cell)) ? cellText(row[column]) : []));
   if (names.length > 0 && !names.some(Boolean)) return !isFilled(row[0]);
+  // A line of units, such as "(kg)" under "Stock".
+  if (texts.every((text) => /^[([].*[)\]]$|^-$/.test(text))) return names.length > 0;
   const isTitle = new Set(above).size < 2 && isFilled(top[0]);
   const isItem = isFilled(top[0]) && above.some((text) => isAmount(text) || looksLikeCode(text));
   if (isTitle || isItem || !names.every((text) => text === '' || headsItems(text))) return false;

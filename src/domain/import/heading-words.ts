@@ -188,7 +188,8 @@ export const TRAIT_WORDS = {
   opening: OPENING,
   money: MONEY,
   notUnit: NOT_THE_UNIT,
-  maker: `${PARTY}, make`,
+  /** Rows of one name that differ in it are different items. */
+  telling: `brand, make, company, manufacturer, marca, marque, hersteller, type, size, length, width, capacity, volume, rating, gauge`,
   /** It tells apart the kinds of one product. */
   variant: {
     whole: `option 1 value, option 2 value, option 3 value, variant, variant name, variation, variation name, size,

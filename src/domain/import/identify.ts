@@ -40,12 +40,12 @@ function grouped<T>(all: readonly T[], textOf: (one: T) => string): Map<string, 
 
 /** Rows of one name are one item, unless they differ in more than figures, lots and places. That joins the name. */
 function toldApart(rows: Rows): { rows: Rows; mark: string }[] {
-  if (rows.length === 1) return [{ rows, mark: '' }];
+  if (rows.length === 1 || nameOf(rows[0]) === '') return [{ rows, mark: '' }];
   const { list } = rows[0];
   const telling = list.fileColumns.filter(
     ({ index, heading, numbers }) =>
       ![list.columns.name, list.columns.unit, list.columns.quantity].includes(index) &&
-      (heading.maker || heading.matches.name || (!isUnderstood(heading) && numbers < 1)),
+      (heading.telling || heading.matches.name || (!isUnderstood(heading) && numbers < 1)),
   );
   const details = (entry: Entry): string[] => [
     cellText(entry.cells.category),
@@ -55,6 +55,7 @@ function toldApart(rows: Rows): { rows: Rows; mark: string }[] {
   ];
   let marked = rows.map((entry) => ({ entry, texts: details(entry), mark: '' }));
   const kinds = (all: typeof marked): number => grouped(all, ({ mark }) => mark).size;
+  // A detail joins the name only if it parts rows that the earlier ones did not.
   for (const at of details(rows[0]).keys()) {
     const given = (all: typeof marked): typeof marked => all.filter(({ texts }) => texts[at]);
     const longer = marked.map((one) => ({ ...one, mark: `${one.mark} ${one.texts[at]}` }));
@@ -74,6 +75,7 @@ export function* identify(
   const byCode = grouped(entries, (entry) => codeOf(entry, 'sku'));
   const uncoded = byCode.get('') ?? [];
   byCode.delete('');
+  // A size or colour joins the name only where the product comes in several.
   const kinds = grouped(entries.some(({ variant }) => variant) ? entries : [], nameOf);
   for (const [key, rows] of kinds)
     if (rows.every(({ variant }) => variant === rows[0].variant)) kinds.delete(key);
@@ -109,6 +111,12 @@ export function* identify(
     }
     yield;
   }
+  matchByName(named, known, bySku);
+  return items.concat(named);
+}
+
+/** An item without a SKU is the known one that has the SKU made from its name, or else the only one of that name. */
+function matchByName(named: FileItem[], known: readonly KnownItem[], bySku: Map<string, unknown>): void {
   const made = grouped(named, ({ sku }) => sku);
   const knownSkus = new Set(known.map(({ skuKey }) => skuKey));
   const unclaimed = grouped(
@@ -125,7 +133,5 @@ export function* identify(
       item.problem = { code: 'nameAmbiguous' };
     // The hash is short, so now and then two names that begin alike are given one SKU.
     else if (isShared) item.sku += `-${skuFrom(`${item.sku} ${item.name}`, 0)}`;
-    items.push(item);
   }
-  return items;
 }

@@ -1,7 +1,6 @@
 import { checkItem, type CheckedItem } from '../items/item';
-import { unitChangeProblem } from '../items/item-edit';
-import { problemsOf, type Problem } from '../problem';
-import { isWhole, MAX_QUANTITY, ONE, quantityText, type Unit } from '../quantity';
+import type { Problem } from '../problem';
+import { quantityText, type Unit } from '../quantity';
 import { cleanText, uniqueKey } from '../text';
 import type { KnownItem } from './books';
 import { findingFor, labelOf, type Entry } from './entries';
@@ -9,25 +8,13 @@ import type { Field } from './fields';
 import type { Finding } from './findings';
 import { cellText, isFilled } from './grid';
 import { codeOf, isLiteral, type FileItem } from './identify';
-import { figureOf, readAmount, unitIn } from './numbers';
+import { differ, stockOf, unitOf } from './item-stock';
+import { readAmount, unitIn } from './numbers';
 import { SPREADSHEET_ERROR, spoiledCode } from './skus';
-import { builtInUnit, isUnitWord, unitInHeading, unitKey } from './unit-words';
+import { isUnitWord } from './unit-words';
 
 /** An item is still worth having without these. */
 const OPTIONAL = ['barcode', 'category', 'threshold', 'notes'] as const;
-/** Other spellings of the whole-number units, under which they can be split. A later file's "pcs" still fits them. */
-const SPLITTABLE: Record<string, string> = { pcs: 'unit', box: 'boxes' };
-/** In thousandths: the error of a spreadsheet's binary fractions, which is not worth a word. */
-const NOISE = 1e-4;
-
-const differ = (unit: string, other: string): boolean =>
-  unit !== '' && other !== '' && unitKey(unit) !== unitKey(other);
-
-function unitOf(entry: Entry): string {
-  const { fileColumns, columns } = entry.list;
-  const heading = fileColumns[columns.quantity ?? -1]?.heading.text ?? '';
-  return codeOf(entry, 'unit') || unitIn(entry.cells.quantity) || unitInHeading(heading);
-}
 
 /** Why a row cannot be added to its item, whose unit is that of the row `measured`. */
 function whyUnreadable(entry: Entry, measured: Entry): Finding | undefined {
@@ -64,55 +51,17 @@ export function checkFileItem(
   units: Map<string, Unit>,
 ): { item?: CheckedItem; findings: Finding[] } {
   const [first] = rows;
-  const refused = (problem: Problem, field?: Field): { findings: Finding[] } => ({
-    findings: rows.map((row) => findingFor('refused', row, problem, field)),
+  const refused = (problem: Problem): { findings: Finding[] } => ({
+    findings: rows.map((row) => findingFor('refused', row, problem, problem.field as Field | undefined)),
   });
   const measured = rows.find(unitOf) ?? first;
   const findings = rows.flatMap((row) => whyUnreadable(row, measured) ?? []);
   if (findings.length > 0) return { findings };
   if (name === '' || doubt) return refused(doubt ?? { code: 'noName' });
-  const repaired = (problem: Problem): unknown => findings.push(findingFor('repaired', first, problem));
-
-  const stored = (code: string, wholeOnly = false): Unit => units.get(uniqueKey(code)) ?? { code, wholeOnly };
-  const unitFor = (text: string): Unit =>
-    known && !differ(text, known.unit.code)
-      ? known.unit
-      : stored(
-          (!isLiteral(first) && builtInUnit(text)) || cleanText(text) || 'pcs',
-          cellText(first.cells.wholeOnly) === '1',
-        );
-  let unit = unitFor(unitOf(measured));
-  const exact = rows.reduce((sum, { cells, list }) => sum + figureOf(cells.quantity, list.decimalMark), 0);
-  let quantity = Math.max(Math.round(exact + NOISE), 0);
-
-  const smaller = codeOf(measured, 'smallerUnit');
-  const perUnit = figureOf(measured.cells.perUnit, measured.list.decimalMark) / ONE;
-  // A third of a box of 12 is written 0.333, and is 4 pieces.
-  const pieces = Math.round((quantity * perUnit) / ONE) * ONE;
-  const isEven = Math.abs(pieces - quantity * perUnit) <= perUnit / 2;
-  const wantsSmaller = known
-    ? unit !== known.unit && !differ(smaller, known.unit.code)
-    : unit.wholeOnly && !isWhole(quantity) && isEven;
-  const scale = smaller && perUnit > 1 && wantsSmaller ? perUnit : 1;
-  if (exact < -NOISE) repaired({ code: 'belowZero', quantity: Math.round(exact) });
-  if (scale > 1) {
-    unit = unitFor(smaller);
-    quantity = isEven ? pieces : Math.round(quantity * scale);
-    repaired({ code: 'inSmallerUnit', quantity, unit: unit.code });
-  } else if (exact > 0 && Math.abs(exact - quantity) > NOISE) repaired({ code: 'rounded', quantity });
-  if (quantity > MAX_QUANTITY) return refused({ code: 'tooLarge', max: MAX_QUANTITY }, 'quantity');
-
-  if (unit.wholeOnly && !isWhole(quantity)) {
-    if (unit === known?.unit && (known.quantity > 0 || known.moved))
-      return refused({ code: 'notWhole', unit: unit.code }, 'quantity');
-    unit = stored(SPLITTABLE[unit.code] ?? `${unit.code}.`);
-    repaired({ code: 'unitAssumed', unit: unit.code });
-  }
-  if (known && unit.code !== known.unit.code) {
-    const problem = unitChangeProblem(known, unit);
-    if (known.quantity > 0) return refused({ code: 'unitKept', unit: known.unit.code, newUnit: unit.code });
-    if (problem) return refused(problem);
-  }
+  const stock = stockOf(rows, known, units);
+  if (!stock.ok) return refused(stock.problems[0]!);
+  const { quantity, unit, repairs } = stock.value;
+  for (const repair of repairs) findings.push(findingFor('repaired', first, repair));
 
   const kept = {
     barcode: known?.barcode ?? '',
@@ -142,14 +91,11 @@ export function checkFileItem(
 
   let checked = checkItem(values, unit, '.');
   if (!checked.ok) {
-    for (const field of OPTIONAL)
-      leaveOut(
-        field,
-        problemsOf(checked).find((problem) => problem.field === field),
-      );
+    const faults = new Map(checked.problems.map((problem) => [problem.field, problem]));
+    for (const field of OPTIONAL) leaveOut(field, faults.get(field));
     checked = checkItem(values, unit, '.');
   }
-  if (!checked.ok) return refused(checked.problems[0]!, checked.problems[0]!.field as Field);
+  if (!checked.ok) return refused(checked.problems[0]!);
   units.set(uniqueKey(unit.code), unit);
   checked.value.opening = quantity;
   return { item: checked.value, findings };

@@ -39,6 +39,8 @@ export interface Layout {
   likely: Sheet[];
   lists: List[];
   headingRows: Finding[];
+  /** What holds something and is not read. */
+  leftOut: { what: 'sheets' | 'columns'; names: string[] }[];
   questions: Problem[];
 }
 
@@ -129,17 +131,16 @@ export function proposeLayout(all: readonly Sheet[], choices: Choices = {}): Lay
   const chosen = all.filter(({ name }) => choices.sheets?.includes(name));
   if (chosen.length === 0 && likely.length > 1) {
     const question: Problem = { code: 'whichSheet', among: likely.map(({ name }) => name), field: 'sheet' };
-    return { sheets: [], likely, lists: [], headingRows: [], questions: [question] };
+    return { sheets: [], likely, lists: [], headingRows: [], leftOut: [], questions: [question] };
   }
   const sheets = chosen.length > 0 ? chosen : likely;
   const { lists, headingRows } = listsOf(sheets, choices);
-  return { sheets, likely, lists, headingRows, questions: lists.flatMap(({ questions }) => questions) };
-}
-
-/** The names of the columns that hold something and are not read. */
-export function columnsLeftOut({ lists }: Layout): string[] {
-  const unread = lists.flatMap(({ fileColumns: all, columns }) =>
-    all.filter(({ index, values }) => values.length > 0 && !Object.values(columns).includes(index)),
+  const unread = lists.flatMap(({ fileColumns: own, columns }) =>
+    own.filter(({ index, values }) => values.length > 0 && !Object.values(columns).includes(index)),
   );
-  return [...new Set(unread.map(({ name }) => name))];
+  const leftOut = [
+    { what: 'sheets' as const, names: all.flatMap((sheet) => (sheets.includes(sheet) ? [] : sheet.name)) },
+    { what: 'columns' as const, names: [...new Set(unread.map(({ name }) => name))] },
+  ].filter(({ names }) => names.length > 0);
+  return { sheets, likely, lists, headingRows, leftOut, questions: lists.flatMap((list) => list.questions) };
 }

@@ -62,6 +62,7 @@ function* planning(layout: Layout, books: KnownBooks, addUp: boolean): Generator
   for (const item of fileItems) holders.set(uniqueKey(item.sku), item);
   for (const item of books.items) holders.set(item.skuKey, item).set(item.barcodeKey ?? item.skuKey, item);
 
+  const taken = new Map<string, string>();
   const plan: Plan = { items: [], findings, totals: new Map(), version: books.version };
   const note = (kind: FindingKind, entry: Entry, problem: Problem): unknown =>
     findings.push(findingFor(kind, entry, problem));
@@ -74,7 +75,7 @@ function* planning(layout: Layout, books: KnownBooks, addUp: boolean): Generator
       return holder && uniqueKey(holder.sku) !== key ? holder.name : undefined;
     };
     if (!addUp) for (const repeat of rows.splice(1)) note('skipped', repeat, { code: 'repeatSkipped', row });
-    const rival = otherHolder(sku);
+    const rival = taken.get(key) ?? otherHolder(sku);
     if (rival) fileItem.problem = { code: 'duplicateSku', sku, item: rival };
     if (known.get(key)?.archived) fileItem.problem = { code: 'metArchived' };
 
@@ -95,16 +96,12 @@ function* planning(layout: Layout, books: KnownBooks, addUp: boolean): Generator
       item.barcode = known.get(key)?.barcode ?? '';
     } else if (item.barcode) holders.set(uniqueKey(item.barcode), item);
     for (const repeat of rows.slice(1)) {
-      const isRenamed = ![cellText(first.cells.name), item.name, '']
-        .map(uniqueKey)
-        .includes(uniqueKey(cellText(repeat.cells.name)));
-      note(
-        'merged',
-        repeat,
-        isRenamed ? { code: 'addedUpRenamed', row, name: item.name } : { code: 'addedUp', row },
-      );
+      const [own, name] = [uniqueKey(cellText(repeat.cells.name)), item.name];
+      const isSame = ['', name, cellText(first.cells.name)].map(uniqueKey).includes(own);
+      note('merged', repeat, isSame ? { code: 'addedUp', row } : { code: 'addedUpRenamed', row, name });
     }
     const hasQuantity = rows.some(({ cells }) => isFilled(cells.quantity));
+    taken.set(key, item.name);
     plan.items.push({ item, hasQuantity, known: known.get(key) });
     if (hasQuantity) plan.totals.set(item.unit.code, (plan.totals.get(item.unit.code) ?? 0) + item.opening);
   }

@@ -7,6 +7,7 @@ import { t } from '@/i18n/t';
 import { useAppNavigation } from '@/routes';
 import { Button } from '@/ui/controls/Button';
 import { useAnnouncement } from '@/ui/hooks/useAnnouncement';
+import { Row } from '@/ui/layout/Row';
 import { Screen } from '@/ui/layout/Screen';
 import { EmptyState } from '@/ui/layout/states';
 
@@ -23,6 +24,7 @@ interface Props {
 export function ImportDone({ imported, findings, onChoose }: Props): ReactElement {
   const navigation = useAppNavigation();
   const [list, setList] = useState<FindingKind | null>(null);
+  const id = imported.recordId;
   useAnnouncement(t('importing.done.title'));
   if (list) return <FindingList kind={list} findings={findings} onBack={() => setList(null)} />;
   return (
@@ -47,6 +49,13 @@ export function ImportDone({ imported, findings, onChoose }: Props): ReactElemen
           <Button label={t('importing.chooseAnother')} onPress={onChoose} />
         </EmptyState>
       </View>
+      {id !== undefined && (
+        <Row
+          icon="undo"
+          title={t('importing.done.record')}
+          onPress={() => navigation.push('Record', { id })}
+        />
+      )}
       <FindingLinks findings={findings} onOpen={setList} />
     </Screen>
   );

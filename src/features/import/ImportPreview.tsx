@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ClockWarning } from '@/common/records/ClockWarning';
 import type { Imported } from '@/data/import/import';
 import type { Finding, FindingKind } from '@/domain/import/findings';
-import { columnsLeftOut } from '@/domain/import/layout';
 import type { Plan } from '@/domain/import/plan';
 import { TEXT_LIMITS } from '@/domain/limits';
 import { problemsOf } from '@/domain/problem';
@@ -28,7 +28,7 @@ import { PlannedList } from './PlannedList';
 import { PlanSummary } from './PlanSummary';
 import { Question } from './Question';
 import { useImportSave } from './useImportSave';
-import { usePreview, type PreviewSettings } from './usePreview';
+import { usePreview } from './usePreview';
 
 export interface PreviewProps {
   file: SourceFile;
@@ -37,21 +37,16 @@ export interface PreviewProps {
 }
 
 export function ImportPreview({ file, onChoose, onDone }: PreviewProps): ReactElement {
-  const [settings, setSettings] = useState<PreviewSettings>({ addUp: true });
   const [updateStock, setUpdateStock] = useState(false);
   const [list, setList] = useState<FindingKind | 'items' | null>(null);
-  const { sheets, layout, plan, problems, choices, done, readBooksAgain } = usePreview(
-    file,
-    settings,
-    setSettings,
-  );
+  const { layout, plan, problems, choices, addUp, choose, done, readBooksAgain } = usePreview(file);
   const save = useImportSave();
 
   async function confirm(chosen: Plan): Promise<void> {
     const reason = [...cleanText(t('importing.adjustReason', { file: file.name }))]
       .slice(0, TEXT_LIMITS.reason)
       .join('');
-    const result = await save.run({ plan: chosen, adjustReason: updateStock ? reason : undefined });
+    const result = await save.run({ plan: chosen, setStock: updateStock, reason });
     if (result.ok) onDone(result.value, chosen.findings);
     if (problemsOf(result).some(({ code }) => code === 'importStale')) readBooksAgain();
   }
@@ -61,16 +56,9 @@ export function ImportPreview({ file, onChoose, onDone }: PreviewProps): ReactEl
   if (plan && list && list !== 'items')
     return <FindingList kind={list} findings={plan.findings} onBack={() => setList(null)} />;
 
-  const repeats = !settings.addUp || plan?.findings.some(({ kind }) => kind === 'merged');
+  const repeats = !addUp || plan?.findings.some(({ kind }) => kind === 'merged');
   const count = plan?.items.length ?? 0;
   const asked = choices.find(({ question }) => question)?.question;
-  const leftOut =
-    layout && plan
-      ? ([
-          ['sheetsLeftOut', sheets.flatMap((sheet) => (layout.sheets.includes(sheet) ? [] : sheet.name))],
-          ['columnsLeftOut', columnsLeftOut(layout)],
-        ] as const)
-      : [];
   const isUnreadable = !layout && !asked && problems.length > 0;
   const mainAction = isUnreadable
     ? { label: t('importing.chooseAnother'), onPress: onChoose }
@@ -91,20 +79,19 @@ export function ImportPreview({ file, onChoose, onDone }: PreviewProps): ReactEl
       }
       footer={<Button grow kind="main" {...mainAction} />}
     >
+      {plan && <ClockWarning />}
       {plan && (
         <PlanSummary plan={plan} updateStock={updateStock} onUpdateStock={setUpdateStock} onOpen={setList} />
       )}
-      {leftOut.map(
-        ([what, names]) =>
-          names.length > 0 && (
-            <Row
-              key={what}
-              icon="eye-off-outline"
-              title={t(`importing.${what}`)}
-              detail={inOneLine(...names)}
-            />
-          ),
-      )}
+      {plan &&
+        layout?.leftOut.map(({ what, names }) => (
+          <Row
+            key={what}
+            icon="eye-off-outline"
+            title={t(`importing.${what}LeftOut`)}
+            detail={inOneLine(...names)}
+          />
+        ))}
       {asked && <Question {...asked} />}
       {!plan && !asked && (
         <View style={styles.waiting}>
@@ -127,8 +114,8 @@ export function ImportPreview({ file, onChoose, onDone }: PreviewProps): ReactEl
           <SwitchRow
             label={t('importing.addUp')}
             hint={t('importing.addUpHint')}
-            value={settings.addUp}
-            onChange={(addUp) => setSettings({ ...settings, addUp })}
+            value={addUp}
+            onChange={(on) => choose({ addUp: on })}
           />
         </View>
       )}

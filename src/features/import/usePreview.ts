@@ -13,10 +13,9 @@ import { useBooks } from '@/ui/books/BooksProvider';
 import { encodingChoice, layoutChoices, type Choice } from './choices';
 import { useJob, type Job } from './useJob';
 
-export type PreviewSettings = Choices & { encoding?: string; addUp: boolean };
+type PreviewSettings = Choices & { encoding?: string; addUp: boolean };
 
 interface Preview {
-  sheets: Sheet[];
   layout?: Layout;
   plan?: Plan;
   problems: Problem[];
@@ -24,17 +23,16 @@ interface Preview {
   choices: Choice[];
   /** How far the plan has come, from 0 to 1. */
   done?: number;
+  addUp: boolean;
+  choose(chosen: Partial<PreviewSettings>): void;
   readBooksAgain(): void;
 }
 
 const valueOf = <T>(result: Result<T> | undefined): T | undefined => (result?.ok ? result.value : undefined);
 
 /** Reads the file, lays it out and plans the import. A changed setting repeats only the steps that follow it. */
-export function usePreview(
-  file: SourceFile,
-  settings: PreviewSettings,
-  onChange: (settings: PreviewSettings) => void,
-): Preview {
+export function usePreview(file: SourceFile): Preview {
+  const [settings, setSettings] = useState<PreviewSettings>({ addUp: true });
   const { encoding, addUp } = settings;
   const books = useBooks();
   const newBooksJob = (): Job<KnownBooks> => async () => ok(await readKnownBooks(books));
@@ -60,10 +58,11 @@ export function usePreview(
   const problems = [known, read, planned].flatMap(({ result }) => (result ? problemsOf(result) : []));
   const readAs = encoding ?? problems.find(({ code }) => code === 'whichEncoding');
   const readings = useMemo(() => (readAs ? readingsOf(file.bytes) : []), [file, readAs]);
-  const choose = (chosen: Partial<PreviewSettings>): void => onChange({ ...settings, ...chosen });
+  const choose = (chosen: Partial<PreviewSettings>): void => setSettings({ ...settings, ...chosen });
   const choices = sheets && layout ? layoutChoices(sheets, layout, settings, choose) : [];
   return {
-    sheets: sheets ?? [],
+    addUp,
+    choose,
     layout,
     plan: valueOf(planned.result),
     problems,

@@ -75,6 +75,7 @@ export const importing = {
   done: {
     title: 'Import finished',
     body: 'Added: {{added, number}}. Updated: {{updated, number}}. Stock adjusted: {{adjusted, number}}.',
+    record: 'See or undo the stock changes',
     inventory: 'Go to Inventory',
   },
 } as const;
