@@ -45,7 +45,7 @@ function beyondAscii(bytes: Uint8Array): Uint8Array {
   return Uint8Array.from(sample);
 }
 
-/** Each encoding with some of the file's words read in it, in the order of chardet's guesses. */
+/** Each encoding with some of the file's words read in it, in the order of chardet's guesses. Broken ones go last. */
 export function readingsOf(bytes: Uint8Array): { encoding: Encoding; glimpse: string }[] {
   const sample = beyondAscii(bytes);
   const guesses = analyse(sample).map(({ name }) => normalizeEncoding(name) ?? '');
@@ -58,7 +58,9 @@ export function readingsOf(bytes: Uint8Array): { encoding: Encoding; glimpse: st
   const toldApart = (places: number[]): number =>
     new Set(readings.map((words) => glimpse(words, places))).size;
   const places = [...new Map(readings[0]?.map((word, place) => [word, place])).values()];
-  for (const place of places) if (toldApart([place, ...shown]) > toldApart(shown)) shown.unshift(place);
+  for (const place of places) if (toldApart([place, ...shown]) > toldApart(shown)) shown.push(place);
   shown.push(...places.slice(0, GLIMPSE_WORDS).filter((place) => !shown.includes(place)));
-  return readings.map((words, at) => ({ encoding: encodings[at] as Encoding, glimpse: glimpse(words) }));
+  return readings
+    .map((words, at) => ({ encoding: encodings[at] as Encoding, glimpse: glimpse(words) }))
+    .sort((a, b) => Number(a.glimpse.includes('\ufffd')) - Number(b.glimpse.includes('\ufffd')));
 }

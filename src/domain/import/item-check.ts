@@ -60,7 +60,7 @@ export function checkFileItem(
   if (name === '' || doubt) return refused(doubt ?? { code: 'noName' });
   const stock = stockOf(rows, known, units);
   if (!stock.ok) return refused(stock.problems[0]!);
-  const { quantity, unit, repairs } = stock.value;
+  const { quantity, unit, scale, repairs } = stock.value;
   for (const repair of repairs) findings.push(findingFor('repaired', first, repair));
 
   const kept = {

@@ -23,12 +23,16 @@ export function unitOf(entry: Entry): string {
   return codeOf(entry, 'unit') || unitIn(entry.cells.quantity) || unitInHeading(heading);
 }
 
+interface Stock {
+  quantity: Quantity;
+  unit: Unit;
+  /** How many of `unit` make one of the file's. */
+  scale: number;
+  repairs: Problem[];
+}
+
 /** Adds up an item's rows, and finds the unit that can hold the sum. `units` holds the store's units by key. */
-export function stockOf(
-  rows: Rows,
-  known: KnownItem | undefined,
-  units: Map<string, Unit>,
-): Result<{ quantity: Quantity; unit: Unit; repairs: Problem[] }> {
+export function stockOf(rows: Rows, known: KnownItem | undefined, units: Map<string, Unit>): Result<Stock> {
   const [first] = rows;
   const measured = rows.find(unitOf) ?? first;
   const repairs: Problem[] = [];
@@ -72,5 +76,5 @@ export function stockOf(
     if (known.quantity > 0) return refuse({ code: 'unitKept', unit: known.unit.code, newUnit: unit.code });
     if (problem) return refuse(problem);
   }
-  return ok({ quantity, unit, repairs });
+  return ok({ quantity, unit, scale, repairs });
 }

@@ -19,16 +19,14 @@ interface Props {
 
 const placeOf = ({ row, sheet }: Finding): string => t('importing.lists.row', { row: rowLabel(row, sheet) });
 const isRenamed = ({ problem }: Finding): boolean => problem.code === 'addedUpRenamed';
+/** A merged row with another name is one to look at, and a SKU made from a name must not bury a changed figure. */
+const weight = (one: Finding): number => Number(isRenamed(one)) - Number(one.problem.code === 'skuGenerated');
 
 export function FindingList({ kind, findings, onBack }: Props): ReactElement {
   useBackSteps(1, onBack);
   const title = t(`importing.lists.${kind}`);
-  // Among merged rows, those with another name are the ones to look at.
   const rows = useMemo(
-    () =>
-      findings
-        .filter((finding) => finding.kind === kind)
-        .sort((a, b) => Number(isRenamed(b)) - Number(isRenamed(a))),
+    () => findings.filter((finding) => finding.kind === kind).sort((a, b) => weight(b) - weight(a)),
     [findings, kind],
   );
   return (
