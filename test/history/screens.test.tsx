@@ -169,7 +169,7 @@ test('an error that has been in sight does not follow the user to another screen
   await issue(books, [[drill, 1]]);
   dialogs.hasShareTarget = false;
   await launch();
-  for (const name of ['History', /GP-00001/, 'Share as text']) await press(name);
+  for (const name of ['History', /GP-00001/, 'Share']) await press(name);
   await see(/No app available to share/);
   const later = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 2000);
   await press('Back');

@@ -13,6 +13,7 @@ import { disk } from '../fakes/disk';
 import { launch, press, see, type } from '../support/app';
 import { addItem, issue, must, passValues, stockOf } from '../support/books';
 import { addLine, draftsIn, eventually, field, freshBooks, resume, seedDraft, startPass } from './steps';
+import { latestRecord } from './latest-record';
 
 test('half-typed values survive a restart, and the draft is listed, resumed and discarded', async () => {
   const books = await freshBooks();
@@ -98,7 +99,7 @@ test('two drafts preview the same number, and a double press issues the first on
   await press('Back');
   await see('New gate pass');
   expect(screen.queryByText('No drafts')).toBeNull();
-  expect(await books.read(getRecord, 8)).toMatchObject({ number: 'GP-00008', partyName: 'Second' });
+  expect(await books.read(latestRecord)).toMatchObject({ number: 'GP-00008', partyName: 'Second' });
   expect(await stockOf(books, bolt)).toBe('20');
 });
 

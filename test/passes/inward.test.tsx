@@ -5,6 +5,7 @@ import { recordInward } from '@/data/records/inward';
 import { launch, press, see, TABLET, type } from '../support/app';
 import { addItem, issue, must, passValues, stockOf } from '../support/books';
 import { addLine, draftsIn, eventually, freshBooks, resume, scan } from './steps';
+import { latestRecord } from './latest-record';
 
 test('an inward note is left as a draft, resumed, scanned and recorded in its own series', async () => {
   const books = await freshBooks();
@@ -29,7 +30,7 @@ test('an inward note is left as a draft, resumed, scanned and recorded in its ow
 
   await eventually(async () => expect(await stockOf(books, wire)).toBe('2.005'));
   expect(await stockOf(books, bolt)).toBe('2');
-  expect(await books.read(getRecord, 1)).toMatchObject({ number: 'GRN-00001', reference: 'INV-88' });
+  expect(await books.read(latestRecord)).toMatchObject({ number: 'GRN-00001', reference: 'INV-88' });
   expect(await draftsIn(books)).toEqual([]);
 });
 

@@ -1,6 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { getRecord } from '@/data/records/records';
 import { dayOf, shiftDay } from '@/domain/day';
 import { lightTheme } from '@/ui/theme';
 
@@ -19,6 +18,7 @@ import {
   seedDraft,
   startPass,
 } from './steps';
+import { latestRecord } from './latest-record';
 
 const RED = { backgroundColor: lightTheme.colors.errorContainer };
 
@@ -122,7 +122,7 @@ test('a suggestion fills in the last trip, and the optional fields reach the pas
   for (const fact of [...Object.values(trip), /^Returnable · Due back/, 'Repair', 'PO-7']) await see(fact);
   await press('Issue');
   await see('Cancel pass');
-  expect(await books.read(getRecord, 3)).toMatchObject({
+  expect(await books.read(latestRecord)).toMatchObject({
     ...trip,
     issuedBy: 'Day shift',
     reference: 'PO-7',
@@ -149,7 +149,7 @@ test('a 201st line is refused, and the 200 are issued', async () => {
   await press('Next');
   await press('Issue');
   await eventually(async () => expect(await stockOf(books, ids[199]!)).toBe('3'));
-  expect((await books.read(getRecord, 1))?.lines).toHaveLength(200);
+  expect((await books.read(latestRecord))?.lines).toHaveLength(200);
   expect(await stockOf(books, ids[200]!)).toBe('5');
 });
 
@@ -172,7 +172,7 @@ test('a full disk while issuing keeps the books and the draft, and Issue works o
 
   await press('Issue');
   await see('Cancel pass');
-  expect(await books.read(getRecord, 1)).toMatchObject({ number: 'GP-00001' });
+  expect(await books.read(latestRecord)).toMatchObject({ number: 'GP-00001' });
   expect(await stockOf(books, bolt)).toBe('5');
 });
 

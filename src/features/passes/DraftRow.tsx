@@ -13,6 +13,8 @@ import { Row } from '@/ui/layout/Row';
 import { Muted } from '@/ui/text';
 import { space, useColors } from '@/ui/theme';
 
+const FLOW_SCREENS = { pass: 'NewPass', inward: 'NewInward' } as const;
+
 export function DraftRow({ draft, onDiscard }: { draft: SavedDraft; onDiscard(): void }): ReactElement {
   const navigation = useAppNavigation();
   const colors = useColors();
@@ -30,9 +32,7 @@ export function DraftRow({ draft, onDiscard }: { draft: SavedDraft; onDiscard():
           title={party}
           detail={inOneLine(...facts)}
           end={content.replaces && <Tag label={t('passes.drafts.reissue')} />}
-          onPress={() =>
-            navigation.navigate(kind === 'pass' ? 'NewPass' : 'NewInward', { draftToken: token })
-          }
+          onPress={() => navigation.navigate(FLOW_SCREENS[kind], { draftToken: token })}
         >
           <Muted variant="bodySmall">{formatDateTime(draft.updatedAt)}</Muted>
         </Row>

@@ -90,5 +90,5 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   panes: { flex: 1, flexDirection: 'row' },
   // The list is only a menu, so the report gets all the width that is to spare.
-  list: { width: 300, borderEndWidth: 1 },
+  list: { width: 320, borderEndWidth: 1 },
 });

@@ -7,10 +7,14 @@ import { Muted } from '@/ui/text';
 import { space } from '@/ui/theme';
 
 import { nextSorting, sortRows, type Sorting } from './arrange';
+import { measureColumns } from './columns';
 import { TableHead, TableRow, TableTotals } from './TableRows';
 import type { Report, RowLink } from '../definitions/report';
 import { GroupHeading } from '../ReportRow';
 import { MAX_TABLE_ROWS, type ReportRows } from '../useReportRows';
+
+/** From each end of the report. */
+const MEASURED_ROWS = 30;
 
 interface Props<Row> {
   report: Report<Row>;
@@ -28,10 +32,14 @@ export function ReportTable<Row>({ report, pages, empty, onOpen }: Props<Row>): 
     () => (data && sorting ? sortRows(data, report.cells, sorting) : data),
     [data, report, sorting],
   );
-  const columns = report
-    .columns()
-    .map((column, at) => ({ ...column, at }))
-    .filter(({ at }) => usedColumns?.includes(at));
+  const columns = useMemo(() => {
+    const sample = data
+      ? [...data.slice(0, MEASURED_ROWS), ...data.slice(-MEASURED_ROWS)].map(report.cells)
+      : [];
+    return measureColumns(report.columns(), [...sample, ...(totals ?? [])]).filter(({ at }) =>
+      usedColumns?.includes(at),
+    );
+  }, [report, data, totals, usedColumns]);
   const any = columns.length > 0;
   return (
     <>

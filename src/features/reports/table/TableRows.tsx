@@ -3,37 +3,29 @@ import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
 
 import { isolated } from '@/i18n/bidi';
-import { formatChange } from '@/i18n/format';
 import { t } from '@/i18n/t';
-import { cellText } from '@/printouts/report-pages';
-import type { Cell, ColumnType } from '@/spreadsheets/table';
+import type { Cell } from '@/spreadsheets/table';
 import { Icon } from '@/ui/controls/Icon';
 import { space, TARGET, useColors } from '@/ui/theme';
 
 import type { Sorting } from './arrange';
-import type { ReportColumn } from '../definitions/parts';
+import { CELL_TEXT_SIZE, SORT_ARROW, textOf, type ShownColumn } from './columns';
 
-/** A column that is shown, with its place among a row's cells. */
-export type ShownColumn = ReportColumn & { at: number };
+const CELL_PADDING = 6;
+/** Every column gets a little of any spare width, and those whose lines would wrap get most of it. */
+const EVEN_SHARE = 12;
 
-/** In characters. */
-const USUAL_WIDTH: Record<ColumnType, number> = { text: 16, number: 9, quantity: 11, date: 13, day: 13 };
-/** Names wrap between their words, and leave the room to numbers and codes, which cannot. */
-const MOST_WIDTH = 22;
-
-function isFigure({ type }: ReportColumn): boolean {
+function isFigure({ type }: ShownColumn): boolean {
   return type === 'number' || type === 'quantity';
 }
 
 function cellStyle(column: ReportColumn): ViewStyle {
-  const flex = Math.min(MOST_WIDTH, column.width ?? USUAL_WIDTH[column.type]);
-  return { ...styles.cell, flex, alignItems: isFigure(column) ? 'flex-end' : 'flex-start' };
-}
-
-function textOf({ at, name, type }: ShownColumn, cells: readonly Cell[]): string {
-  const cell = cells[at] ?? null;
-  const signed = typeof cell === 'number' && (name === 'change' || name === 'adjusted');
-  return signed ? formatChange(cell) : cellText(cell, type);
+  return {
+    ...styles.cell,
+    flexBasis: column.least + 2 * CELL_PADDING,
+    flexGrow: column.whole - column.least + EVEN_SHARE,
+    alignItems: isFigure(column) ? 'flex-end' : 'flex-start',
+  };
 }
 
 interface HeadProps {
@@ -62,7 +54,7 @@ export function TableHead({ columns, sorting, onSort }: HeadProps): ReactElement
               <Text variant="labelMedium" style={styles.text}>
                 {column.heading}
               </Text>
-              {order !== 'by' && <Icon name={`arrow-${order}`} size={14} color={colors.primary} />}
+              {order !== 'by' && <Icon name={`arrow-${order}`} size={SORT_ARROW} color={colors.primary} />}
             </View>
           </TouchableRipple>
         );
@@ -85,7 +77,7 @@ function Cells({ columns, cells, bold, color }: RowProps & { bold?: boolean; col
             variant={bold ? 'titleSmall' : 'bodyMedium'}
             style={[styles.text, color !== undefined && { color }]}
           >
-            {isolated(textOf(column, cells))}
+            {isolated(textOf(column, cells[column.at]))}
           </Text>
         </View>
       ))}
@@ -103,7 +95,7 @@ export function TableRow({
   const content = <Cells {...row} color={alarming ? colors.error : undefined} />;
   if (!onPress) return <View style={frame}>{content}</View>;
   const spoken = row.columns.flatMap((column) => {
-    const figure = textOf(column, row.cells);
+    const figure = textOf(column, row.cells[column.at]);
     return figure ? `${column.heading}: ${figure}` : [];
   });
   return (
@@ -143,9 +135,9 @@ export function TableTotals({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', paddingHorizontal: space.lg - 6 },
-  cell: { minWidth: TARGET, justifyContent: 'center', paddingHorizontal: 6 },
-  text: { flexShrink: 1, maxWidth: '100%', fontVariant: ['tabular-nums'] },
+  row: { flexDirection: 'row', paddingHorizontal: space.lg - CELL_PADDING },
+  cell: { minWidth: TARGET, justifyContent: 'center', flexShrink: 1, paddingHorizontal: CELL_PADDING },
+  text: { fontSize: CELL_TEXT_SIZE, flexShrink: 1, maxWidth: '100%', fontVariant: ['tabular-nums'] },
   target: { minHeight: TARGET, justifyContent: 'center' },
   ruled: { paddingVertical: space.xs, borderBottomWidth: StyleSheet.hairlineWidth },
   head: { borderBottomWidth: 2 },
