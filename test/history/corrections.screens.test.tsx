@@ -4,6 +4,7 @@ import { deleteItem } from '@/data/items/items';
 import { adjustStock, receiveStock } from '@/data/items/stock';
 import { recordReturn, writeOff } from '@/data/records/returns';
 
+import { importInto } from '../import/support';
 import { addLine } from '../passes/steps';
 import { launch, press, see, type } from '../support/app';
 import { addItem, issue, must, stockOf } from '../support/books';
@@ -128,6 +129,16 @@ test('an adjustment is found in History by its kind, and undone', async () => {
   await pressEach('History', /^Kind of record/, /Stock removed$/, /Stock removed.*Lost.*Bolt \(70 pcs\)/s);
   await confirm('Undo');
   await stockBecomes(books, itemId, '99');
+});
+
+test('an import’s stock changes are undone from History', async () => {
+  const { books, itemId } = await bolts('100');
+  must(await importInto(books, 'SKU,Name,Qty\nBolt,Bolt,40\nNut,Nut,6', { adjustReason: 'From file' }));
+  await launch();
+  await pressEach('History', /^Imported stock/);
+  await see('−60 pcs');
+  await confirm('Undo');
+  await stockBecomes(books, itemId, '100');
 });
 
 test('a deleted item keeps its past in the summary', async () => {

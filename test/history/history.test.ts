@@ -127,13 +127,13 @@ test('no list scans or sorts a history table', async () => {
   for (const filter of filters)
     for (const search of ['', 'gp-1', 'drill', 'washer'])
       await listHistory(db, { ...filter, search, after: 9 });
-  await listSettlements(db, 1);
   await countOverdue(db, period.to);
   const scans = /SCAN (records|lines|movements)/;
   expect(plan.filter((step) => scans.test(step) || step.includes('TEMP B-TREE'))).toEqual([]);
 
-  // These two put in order only what is out.
+  // These put in order only one pass's or one item's few rows.
   plan = [];
+  await listSettlements(db, 1);
   await outstandingOfItem(db, 1);
   await outstandingOnPass(db, 1);
   expect(plan.filter((step) => scans.test(step))).toEqual([]);

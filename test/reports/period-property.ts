@@ -42,7 +42,7 @@ const periodsJoin = fc.asyncProperty(entries, cuts, async (steps, offsets) => {
   const itemId = await addItem(books, { sku: 'SAND', unit: 'kg', opening: '1000' });
 
   const log = [{ day: calendar.format(now), flow: 'in', grams: 1_000_000 }];
-  const standing: { id: number; grams: number }[] = [];
+  const standing: { id: number; grams: number; day: string }[] = [];
   const passDays: string[] = [];
   for (const { action, grams, halfHours, early } of steps) {
     now = centre + (halfHours * HOUR) / 2 - early;
@@ -55,12 +55,14 @@ const periodsJoin = fc.asyncProperty(entries, cuts, async (steps, offsets) => {
       standing.push({
         id: must(await books.write(issuePass, passValues([[itemId, entry.quantity]]))).id,
         grams,
+        day,
       });
       log.push({ day, flow: 'out', grams: -grams });
       passDays.push(day);
     } else if (action === 'cancel') {
       const pass = standing.shift();
-      if (!pass) continue;
+      // A pass whose day has not come cannot be cancelled.
+      if (!pass || pass.day > day) continue;
       must(await books.write(undoRecord, { id: pass.id, reason: 'Test' }));
       log.push({ day, flow: 'out', grams: pass.grams });
     } else {

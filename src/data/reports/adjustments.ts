@@ -37,7 +37,7 @@ interface ReasonSum {
 /** A row for each reason and unit, in the order in which they first came. */
 function sumsIn(db: Db, wanted: SQL | undefined): Promise<ReasonSum[]> {
   const { id, type, delta, redated } = movements;
-  const reason = sql<string | null>`iif(${type} = 'count', NULL, ${source.remarks})`;
+  const reason = sql<string | null>`iif(${type} = 'count', NULL, coalesce(${source.remarks}, ''))`;
   // Moving a removal off its day lowers what was removed that day. It adds nothing.
   const adds = sql`(${delta} > 0) <> (${redated} IS 'off')`;
   const difference = sql`iif(${movements.effect} = 'takeUp', (
@@ -52,7 +52,7 @@ function sumsIn(db: Db, wanted: SQL | undefined): Promise<ReasonSum[]> {
       listed: sql<string>`json_group_array(json_array(coalesce(${difference}, ${id}), ${id}))`,
     })
     .from(movements)
-    .innerJoin(source, eq(source.id, movements.sourceId))
+    .leftJoin(source, eq(source.id, movements.sourceId))
     .innerJoin(items, eq(items.id, movements.itemId))
     .innerJoin(units, eq(units.id, items.unitId))
     .where(and(wanted, inArray(type, ['adjust', 'count'])))

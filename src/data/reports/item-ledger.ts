@@ -1,4 +1,4 @@
-import { and, asc, between, desc, eq, lt, sql, type SQL } from 'drizzle-orm';
+import { and, asc, between, desc, eq, lt, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 
 import type { RecordKind } from '@/domain/records/kinds';
@@ -44,6 +44,11 @@ const cause = sql`iif(movements.effect = 'takeUp', (
   (json: string): Cause | null => JSON.parse(json),
 );
 
+function orEmpty(text: SQLWrapper): SQL<string> {
+  return sql`coalesce(${text}, '')`;
+}
+
+/** Rescued books may have lost a movement's record. It is listed all the same, or the balances would jump. */
 export function ledgerRows(
   db: Db,
   where: SQL | undefined,
@@ -51,28 +56,25 @@ export function ledgerRows(
   limit = BATCH_ROWS,
 ): Promise<LedgerRow[]> {
   const { id, day, type, effect, redated, delta, balance, itemId } = movements;
-  const { number, partyName, partyCompany } = source;
   return db
     .select({
       ...{ id, day, type, effect, redated, delta, balance, itemId },
       ...{ sku: items.sku, name: items.name, unit: units.code },
-      ...{ enteredAt: records.enteredAt, utcOffset: records.utcOffset, reason: recordReason },
-      ...{ recordId: source.id, number, partyName, partyCompany, cause },
+      enteredAt: sql<number>`coalesce(${records.enteredAt}, unixepoch(${day}) * 1000)`,
+      utcOffset: sql<number>`coalesce(${records.utcOffset}, 0)`,
+      reason: orEmpty(recordReason),
+      recordId: movements.sourceId,
+      number: orEmpty(source.number),
+      partyName: orEmpty(source.partyName),
+      partyCompany: orEmpty(source.partyCompany),
+      cause,
     })
     .from(movements)
-    .crossJoin(source)
-    .crossJoin(records)
+    .leftJoin(source, eq(source.id, movements.sourceId))
+    .leftJoin(records, eq(records.id, movements.recordId))
     .crossJoin(items)
     .crossJoin(units)
-    .where(
-      and(
-        where,
-        eq(source.id, movements.sourceId),
-        eq(records.id, movements.recordId),
-        eq(items.id, itemId),
-        eq(units.id, items.unitId),
-      ),
-    )
+    .where(and(where, eq(items.id, itemId), eq(units.id, items.unitId)))
     .orderBy(order(id))
     .limit(limit);
 }

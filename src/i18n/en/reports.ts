@@ -137,7 +137,6 @@ export const reports = {
     noMatch: 'No match',
     compareLines: '{{number}} was issued here with this check code. Compare the lines below with the paper.',
     compareCode: '{{number}} was issued here. The paper must show the lines below and this check code:',
-    wasCancelled: '{{number}} was cancelled on {{at, dateTime}}: {{reason}}',
     unknown:
       'No pass on this device matches “{{typed}}”. Check it against the paper. A check code has 12 letters and digits.',
     wrongCode:

@@ -19,7 +19,7 @@ function isFigure({ type }: ShownColumn): boolean {
   return type === 'number' || type === 'quantity';
 }
 
-function cellStyle(column: ReportColumn): ViewStyle {
+function cellStyle(column: ShownColumn): ViewStyle {
   return {
     ...styles.cell,
     flexBasis: column.least + 2 * CELL_PADDING,
