@@ -99,7 +99,8 @@ test('a failure at any statement of any command leaves the books as they were', 
     await write(adjustStock, { itemId, quantity: '40', reason, mode });
   await write(importItems, {
     plan: await plan('SKU,Name,Quantity\nDRL,Drill,45\nSAW,Saw,3', { books }),
-    adjustReason: reason,
+    setStock: true,
+    reason,
   });
   await write(confirmClock, undefined);
 

@@ -10,7 +10,8 @@ export interface IdRange {
   upTo: number;
 }
 
-export const BEYOND_ANY_ID = 1e19;
+/** The largest number that fits SQLite's integers. In a browser a larger one would be bound as null. */
+export const BEYOND_ANY_ID = 2 ** 63 - 1024;
 
 /** A table that is walked in order of a whole-number key. */
 export interface Walk {

@@ -39,11 +39,14 @@ const FOLLOWS_LINES = `r.line_count > 0 AND r.to_store_id IS NULL AND r.line_cou
 const OF_STOCK = 'record_id = r.id AND item_id IS NOT NULL AND used_up IS NOT 1';
 export const LOTS = 'iif(json_valid(lots), lots, NULL)';
 
-/** Each line's change by lot. A figure has one lot at most. Of any other line, what its lots leave has no lot. */
+/**
+ * Each line's change by lot. A figure has one lot at most. Of any other line, what its lots leave has no lot.
+ * Giving lots to earlier stock only moves it from no lot to those.
+ */
 const LINES_BY_LOT = `
   SELECT item_id, book, iif(book IS NULL, 0, coalesce(${LOTS} ->> '$[0].id', 0)) AS lot_id,
     coalesce(quantity - book, ${byKind('sign')} * quantity) AS delta
-  FROM lines WHERE ${OF_STOCK}
+  FROM lines WHERE ${OF_STOCK} AND r.kind <> 'lotsGiven'
   UNION ALL
   SELECT item_id, book, iif(side = 1, lot.value ->> 'id', 0), side * ${byKind('sign')} * (lot.value ->> 'quantity')
   FROM lines, json_each(${LOTS}) lot, (SELECT 1 AS side UNION ALL SELECT -1)

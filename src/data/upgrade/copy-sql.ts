@@ -120,4 +120,4 @@ export const SMALL_TABLES = `
 
 export const TIDYING = `
   DROP TABLE old_outstanding; DROP TABLE old_parties; DROP TABLE old_signatures; DROP TABLE old_count_entries;
-  DROP TABLE old_movements; DROP INDEX parties_while_copying; DROP TABLE zone; DROP TABLE added; DROP TABLE posted`;
+  DROP INDEX parties_while_copying; DROP TABLE zone; DROP TABLE added; DROP TABLE posted`;

@@ -61,6 +61,15 @@ async function copyNumbered(connection: Connection, range: [number, number]): Pr
   await connection.query(copy.NUMBERED_RECORDS, [JSON.stringify(keys)]);
 }
 
+/** A copy that went a range at a time must prove itself whole before its source is given up. */
+async function dropCopied(connection: Connection, table: string, copies: string): Promise<void> {
+  const [[isWhole] = []] = await connection.query(
+    `SELECT (SELECT count(*) FROM ${table}) = (SELECT count(*) FROM ${copies})`,
+  );
+  if (!isWhole) throw new Error(`The upgrade did not copy every row of ${table}`);
+  await connection.exec(`DROP TABLE ${table}`);
+}
+
 /** From format 2 to format 3. Each old table goes as soon as it can, so that the next one takes its room in the file. */
 export async function upgradeToLedger(
   connection: Connection,
@@ -77,15 +86,17 @@ export async function upgradeToLedger(
     [2, () => fillZone(connection, copy.INSTANTS)],
     [2, () => run(copy.COUNT_PLACES, copy.PARTIES, copy.SMALL_TABLES)],
     [12, (tell) => inRanges(connection, ['old_lines', 'document_id', 20_000], tell, copying(copy.LINES))],
-    [1, () => run('DROP TABLE old_lines')],
+    [1, () => dropCopied(connection, 'old_lines', 'lines')],
     [
       16,
       (tell) =>
         inRanges(connection, ['old_documents', 'id', 2000], tell, (range) => copyNumbered(connection, range)),
     ],
-    [3, () => run(copy.ADDED_RECORDS, 'DROP TABLE old_documents')],
+    [3, () => run(copy.ADDED_RECORDS)],
+    [0, () => dropCopied(connection, 'old_documents', 'records WHERE series_id IS NOT NULL')],
     [13, (tell) => inRanges(connection, ['old_movements', 'id', 20_000], tell, copying(copy.MOVEMENTS))],
-    [18, () => run(copy.TIDYING, schema.guards)],
+    [1, () => dropCopied(connection, 'old_movements', 'movements')],
+    [17, () => run(copy.TIDYING, schema.guards)],
     [32, (onProgress) => closeOlderBooks(drizzleOver(connection), { ...options, onProgress })],
   ];
   let percent = 0;
