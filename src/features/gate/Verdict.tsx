@@ -4,7 +4,7 @@ import { Text } from 'react-native-paper';
 
 import type { Verification } from '@/data/gate/verify';
 import { checkCode } from '@/domain/records/seal';
-import { isolated } from '@/i18n/bidi';
+import { inOneLine, isolated } from '@/i18n/bidi';
 import { describeDay } from '@/i18n/record-words';
 import { t } from '@/i18n/t';
 import { Icon } from '@/ui/controls/Icon';
@@ -26,7 +26,7 @@ function explanation(answer: Verification, typed: string): string {
   }
   const { number, undoing, late } = answer.pass;
   if (undoing) return t('gate.cancelled', { number, when: describeDay(undoing), reason: undoing.reason });
-  if (late) return t('history.late.notForGate');
+  if (late) return inOneLine(number, t('history.late.notForGate'));
   return answer.codeCompared
     ? t('reports.verify.compareLines', { number })
     : t('reports.verify.compareCode', { number });

@@ -23,7 +23,6 @@ export const counts = {
   notCounted: 'Not counted',
   found: 'Counted quantity',
   foundHelp: 'Enter 0 if there is none on the shelf.',
-  scannedHere: 'A scan is not a quantity. Type the figure, or close this to count by scanning.',
   clear: 'Remove this figure',
   soFar: 'Counted so far: {{quantity, quantity}} {{unit}}. A new figure replaces it.',
   agrees: 'Agrees',
