@@ -1,4 +1,10 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
 import type { Page } from '@playwright/test';
+
+import { APP_LANGUAGE } from '@/data/settings/language';
+import { setPreference } from '@/data/settings/preferences';
 
 import { keepEveryKind, LOGO } from '../../test/backup/every-kind';
 import { paperNumbers } from '../../test/backup/paper-numbers';
@@ -153,6 +159,29 @@ test('a damaged page is told of that day, and the books are rescued', async ({ p
   await expect(page.getByText('Restored. The next pass is GP-00011.')).toBeVisible();
   const { connection } = await openNodeBooks({ bytes: await readDatabase(page) });
   expect(await connection.query('PRAGMA integrity_check')).toEqual([['ok']]);
+});
+
+test('recovery speaks the language that was chosen in the books', async ({ page }) => {
+  const { books, bytes } = await openNodeBooks();
+  await keepEveryKind(books);
+  await books.write(setPreference<string | null>, { preference: APP_LANGUAGE, value: 'es' });
+  await seedDatabase(page, bytes());
+  await expect(page.getByText('Hex bolt')).toBeVisible();
+  await seedDatabase(page, bytes().fill(0, 0, 4096));
+  await expect(page.getByText(/El archivo que los contiene está dañado/)).toBeVisible();
+});
+
+test('a backup from version 1.1.0 is read, and restored', async ({ page, app }) => {
+  const bytes = readFileSync(join(__dirname, '../../test/backup/fixtures/format-2.db'));
+  await page.goto('/');
+  await button(page, 'Restore a backup').click();
+  await app.pick(() => button(page, 'Choose backup file').click(), { name: 'a.db', bytes });
+  await button(page, 'Records in this copy').click();
+  await expect(button(page, /CNT-00001/)).toBeVisible();
+  await page.goBack();
+  await confirm(page, '10');
+  await openSetting(page, 'Check books');
+  await expect(page.getByText('The books add up')).toBeVisible();
 });
 
 test('a second tab says so, and opens once the first has closed', async ({ page, context }) => {

@@ -99,7 +99,7 @@ async function checkSurvivors({ page }: App, shown: Set<string>) {
   assert.deepEqual(await connection.query('PRAGMA integrity_check'), [['ok']]);
   assert.deepEqual(await books.read(auditBooks), []);
   assert.deepEqual(await connection.query('SELECT * FROM gaps'), []);
-  const numbers = (await connection.query('SELECT number FROM documents')).flat();
+  const numbers = (await connection.query("SELECT number FROM records WHERE kind = 'pass'")).flat();
   assert.deepEqual(
     [...shown].filter((number) => !numbers.includes(number)),
     [],

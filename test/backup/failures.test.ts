@@ -132,7 +132,7 @@ test('a failure at each statement of a recovery keeps the damaged file, and neve
 
 test('a failure at each statement of a migration leaves the old format or the new, and the next start mends it', async () => {
   updateApp();
-  updateApp('ALTER TABLE items ADD shelf text');
+  updateApp('ALTER TABLE items ADD aisle text');
   await deviceHolding(live);
   const after = await allRows(await restartedBooks());
   expect(after.categories).toEqual([[1, 'Fasteners', 'fasteners', 'fasteners', 'grey']]);

@@ -2,7 +2,6 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Counter, NumberingPlan } from '@/domain/backup/numbering';
-import { STANDARD_SERIES } from '@/domain/records/kinds';
 import { recordNumber } from '@/domain/records/series';
 import { isolated } from '@/i18n/bidi';
 import { t } from '@/i18n/t';
@@ -66,13 +65,10 @@ interface Props {
 export function PaperNumbers({ plan, questions, onAdd, onRemove }: Props): ReactElement {
   const [adding, setAdding] = useState(false);
   const asked = questions.map(({ counter }) => counter);
-  const labelOf = (counter: Counter): string => {
-    const isFirstOfKind = asked.find(({ kind }) => kind === counter.kind) === counter;
-    const named = isFirstOfKind && STANDARD_SERIES.find((kind) => kind === counter.kind);
-    return named
-      ? t(`backup.paper.label.${named}`)
+  const labelOf = (counter: Counter): string =>
+    asked.find(({ kind }) => kind === counter.kind) === counter
+      ? t(`backup.paper.label.${counter.kind}`)
       : t('backup.paper.labelOfPrefix', { prefix: counter.prefix });
-  };
   return (
     <>
       {questions.map(({ counter, field }) => (
