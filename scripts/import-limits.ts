@@ -32,7 +32,7 @@ const FILES: Record<string, () => string | Uint8Array> = {
   'CSV, padded to 16,384 columns': () => csv(rows(1800, 3), ','.repeat(16_381)),
   'CSV, one endless row': () => `Name,Qty\n${'a,'.repeat(14_000_000)}`,
   'XLSX, most rows': () => xlsx(rows(MAX_ITEM_ROWS, 7)),
-  'XLSX, most bytes too': () => xlsx(rows(MAX_ITEM_ROWS, 7, `पेंच ${'x'.repeat(155)}`)),
+  'XLSX, most bytes too': () => xlsx(rows(MAX_ITEM_ROWS, 7, `पेंच ${'x'.repeat(140)}`)),
   'XLSX, most cells': () => xlsx(rows(MAX_WORKBOOK_CELLS / 50, 50)),
   'XLSX, too many cells': () => xlsx(rows(MAX_ITEM_ROWS, 12)),
   'XLSX, styled last column': () => readFileSync('test/import/awkward/styled-last-column.xlsx'),

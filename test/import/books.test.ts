@@ -2,7 +2,7 @@ import { auditBooks } from '@/data/audit/audit';
 import { importItems } from '@/data/import/import';
 import { listItems } from '@/data/items/item-search';
 import { archiveItem } from '@/data/items/items';
-import { listMovements } from '@/data/items/stock';
+import { listMovements } from '@/data/reports/item-ledger';
 import { undoRecord } from '@/data/records/undo';
 import type { Books } from '@/data/books/books';
 import { itemsTable } from '@/common/tables/list-tables';

@@ -166,6 +166,11 @@ test.each([
     '*Item|Qty|Unit\nAnvil\nNut|4|Nos\nPin|4|Nos',
     'Anvil 0 pcs, Nut 4 pcs, Pin 4 pcs',
   ],
+  [
+    'a statement with lettered groups',
+    'No|Material|Closing\nA|Cement\n1|OPC|12\n2|PPC|3\nB|Steel\n1|8 mm|2\n|Total steel|2',
+    'Cement: OPC 12 pcs, Cement: PPC 3 pcs, Steel: 8 mm 2 pcs',
+  ],
   ['a sheet with a line of units', 'Item|Stock\n(text)|(kg)\nSand|4', 'Sand 4 kg'],
   ['a sheet with the unit under the heading', 'Item|Stock\n|(kg)\nSand|4', 'Sand 4 kg'],
 ])('%s', async (_, rows, stock) => {

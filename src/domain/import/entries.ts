@@ -79,7 +79,7 @@ export function* readEntries(list: List, findings: Finding[]): Generator<void, E
         cells[field] = above.cells[field];
     }
     if (columns.category === null && title?.sheet === line.sheet)
-      cells.category = filledCells(title.cells).join();
+      cells.category = filledCells(title.cells).at(-1) ?? '';
     entries.push(entry);
   }
   return entries;

@@ -39,6 +39,8 @@ export function nonItemSpotter(list: List): (entry: Entry, next?: Line) => Reaso
   const usually = (test: (line: Line) => boolean): boolean => sample.filter(test).length * 2 > sample.length;
   const hasSkus = usually(({ cells }) => isFilled(cells[columns.sku ?? -1]));
   const hasFullRows = !isSummary(list) && usually(({ cells }) => filledCells(cells).length >= FULL_ROW);
+  const hasUnits = usually(({ cells }) => isFilled(cells[columns.unit ?? -1]));
+  const isNumbered = columns.sku !== 0 && (list.fileColumns[0]?.numbers ?? 0) > 0.5;
   const sums = { section: 0, all: 0 };
   // A first title has others after it. Where it has none, it is more likely the first item.
   const loneRows = list.lines.filter(
@@ -46,7 +48,7 @@ export function nonItemSpotter(list: List): (entry: Entry, next?: Line) => Reaso
   );
   let lastItemRow = loneRows.length > 1 || hasSkus ? 0 : list.header.lastRow;
 
-  function isTotal({ cells }: Entry, filled: string[], quantity: number): boolean {
+  function isTotal({ line, cells }: Entry, filled: string[], quantity: number): boolean {
     const [sku, name] = [cellText(cells.sku), cellText(cells.name)];
     if (sku !== '' && name !== '' && sku !== name)
       return !/\d/.test(sku) && !isFilled(cells.unit) && /^\d+\b/.test(name) && totalIn(sku) === 'sure';
@@ -54,7 +56,9 @@ export function nonItemSpotter(list: List): (entry: Entry, next?: Line) => Reaso
     const labels = name === '' ? filled.filter((cell) => !isAmount(cell)) : [name, filled[0] ?? ''];
     if (labels.length === 0) return addsUp && sku === '';
     const signs = labels.map(totalIn);
-    const isBare = hasSkus && ![cells.unit, cells.category, cells.barcode].some(isFilled);
+    const isBare =
+      (hasSkus || hasUnits || (isNumbered && !isFilled(line.cells[0]))) &&
+      ![cells.unit, cells.category, cells.barcode].some(isFilled);
     return signs.includes('sure') || (signs.includes('maybe') && (addsUp || name === '' || isBare));
   }
 
@@ -81,6 +85,9 @@ export function nonItemSpotter(list: List): (entry: Entry, next?: Line) => Reaso
       return 'headingRow';
     if (isTotal(entry, filled, quantity)) return 'totalRow';
     const [first = ''] = filled;
+    // Where items are numbered 1, 2, 3, their groups are lettered.
+    if (isNumbered && filled.length === 2 && /^(?:[A-Z]|[IVX]+)[.)]?$/.test(first) && isFilled(cells.name))
+      return 'groupRow';
     if (filled.length === 1 && !isAmount(first)) return whyAlone(entry, first, next);
     return [cells.sku, cells.name, cells.quantity].some(isFilled) ? undefined : 'captionRow';
   }
@@ -88,7 +95,7 @@ export function nonItemSpotter(list: List): (entry: Entry, next?: Line) => Reaso
   return (entry, next) => {
     const quantity = figureOf(entry.cells.quantity, decimalMark);
     const reason = why(entry, quantity, next);
-    if (reason === 'totalRow') sums.section = 0;
+    if (reason === 'totalRow' || reason === 'groupRow') sums.section = 0;
     if (reason) return reason;
     sums.section += quantity;
     sums.all += quantity;
