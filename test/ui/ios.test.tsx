@@ -32,7 +32,7 @@ test('an export is shared once its dialog has gone, time after time', async () =
 test('a report’s folder is asked for once its dialog has gone', async () => {
   pickers.folder = `${OUTSIDE}/Reports`;
   await exportSummary(/Export PDF/);
-  await see('PDF saved');
+  await see('The PDF is saved.');
   expect(disk.list(pickers.folder)).toHaveLength(1);
   expect(windows).toMatchObject({ open: [], stuck: 0 });
 });

@@ -54,8 +54,9 @@ export const inventory = {
     added: '{{name}} added',
     delete: 'Delete item',
     deleteTitle: 'Delete this item?',
-    deleteBody:
-      '{{name}} will be removed for good, with its stock of {{quantity, quantity}} {{unit}} and its movement log.',
+    deleteBody: '{{name}} leaves every list for good, and its SKU can be used again. Reports keep its past.',
+    deleteStock: 'Its stock of {{quantity, quantity}} {{unit}} goes out as an adjustment.',
+    mistake: 'Added by mistake',
     deleted: '{{name}} deleted',
     blockedTitle: 'This item cannot be deleted',
     archive: 'Archive',

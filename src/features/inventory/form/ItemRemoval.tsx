@@ -1,14 +1,13 @@
 import { useState, type ReactElement } from 'react';
 
-import { deleteItem, deletionProblem, type Item } from '@/data/items/items';
+import { deletionProblem, type Item } from '@/data/items/items';
 import { t } from '@/i18n/t';
 import { describeProblem } from '@/i18n/wording';
-import { useBooks } from '@/ui/books/BooksProvider';
 import { Button } from '@/ui/controls/Button';
-import { useAction } from '@/ui/hooks/useAction';
 import { ButtonRow } from '@/ui/layout/layout';
 import { ConfirmDialog } from '@/ui/overlays/ConfirmDialog';
-import { useNotify } from '@/ui/overlays/Notices';
+
+import { DeleteItemDialog } from './DeleteItemDialog';
 
 type Removal = 'delete' | 'archive';
 
@@ -22,22 +21,10 @@ interface Props {
 
 /** Delete and Archive. Where a record holds the item, Delete says so and offers to archive it. */
 export function ItemRemoval({ item, changed, onArchive, onDeleted }: Props): ReactElement {
-  const books = useBooks();
-  const notify = useNotify();
   const [asked, setAsked] = useState<Removal | null>(null);
-  const { id, name, quantity, unit, archived } = item;
+  const { archived } = item;
   const problem = deletionProblem(item);
   const close = (): void => setAsked(null);
-
-  const removal = useAction(async () => {
-    const result = await books.write(deleteItem, { id, reason: t('inventory.form.delete') });
-    close();
-    if (result.ok) {
-      notify(t('inventory.form.deleted', { name }));
-      onDeleted();
-    }
-    return result;
-  });
   const blocked = asked === 'delete' && problem;
 
   return (
@@ -60,15 +47,7 @@ export function ItemRemoval({ item, changed, onArchive, onDeleted }: Props): Rea
         />
       )}
       {asked === 'delete' && !blocked && (
-        <ConfirmDialog
-          danger
-          title={t('inventory.form.deleteTitle')}
-          body={t('inventory.form.deleteBody', { name, quantity, unit: unit.code })}
-          confirm={t('common.delete')}
-          busy={removal.busy}
-          onConfirm={() => void removal.run()}
-          onClose={close}
-        />
+        <DeleteItemDialog item={item} onDeleted={onDeleted} onClose={close} />
       )}
       {(asked === 'archive' || blocked) && (
         <ConfirmDialog
