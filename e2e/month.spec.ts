@@ -2,11 +2,13 @@ import { setUpBusiness } from '../test/support/books';
 import { openNodeBooks } from '../test/support/node-store';
 import { seedDatabase } from './support/database';
 import { stepsOn } from './support/steps';
+import { keepEventTimes } from './support/event-times';
 import { typeKeys } from './support/keys';
 import { expect, test } from './support/test';
 
 test('one store’s month, from the first delivery to the count', async ({ page, app }) => {
   test.slow();
+  await keepEventTimes(page);
   const { press, type, see, field, button, texts } = stepsOn(page);
   const onDay = (day: number) =>
     page.clock.setSystemTime(`2027-03-${String(day).padStart(2, '0')}T10:00+05:30`);

@@ -13,6 +13,7 @@ import { verificationText } from '@/domain/records/seal';
 import { addItem, issue, must, setUpBusiness } from '../test/support/books';
 import { openNodeBooks } from '../test/support/node-store';
 import { seedDatabase } from './support/database';
+import { keepEventTimes } from './support/event-times';
 import { typeKeys } from './support/keys';
 import { expect, test } from './support/test';
 
@@ -23,6 +24,7 @@ const FORMULA = '=1+1';
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name }).last();
 
 async function openReports(page: Page, bytes: Uint8Array) {
+  await keepEventTimes(page);
   await page.clock.setFixedTime(TODAY);
   await seedDatabase(page, bytes);
   await page.getByRole('navigation').getByRole('button', { name: 'Reports' }).click();
