@@ -14,7 +14,7 @@ import { PagedList } from '@/ui/layout/PagedList';
 import { Screen } from '@/ui/layout/Screen';
 import { EmptyState } from '@/ui/layout/states';
 
-import { DayHeading } from './DayHeading';
+import { DayHeading } from '@/common/records/DayHeading';
 import { HistoryFilters } from './HistoryFilters';
 import { RecordPane } from './RecordPane';
 import { NO_CHOICES, useHistoryFilter, type HistoryChoices } from './useHistoryFilter';
