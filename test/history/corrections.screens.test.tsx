@@ -133,7 +133,9 @@ test('an adjustment is found in History by its kind, and undone', async () => {
 
 test('an import’s stock changes are undone from History', async () => {
   const { books, itemId } = await bolts('100');
-  must(await importInto(books, 'SKU,Name,Qty\nBolt,Bolt,40\nNut,Nut,6', { setStock: true, reason: 'From file' }));
+  must(
+    await importInto(books, 'SKU,Name,Qty\nBolt,Bolt,40\nNut,Nut,6', { setStock: true, reason: 'From file' }),
+  );
   await launch();
   await pressEach('History', /^Imported stock/);
   await see('−60 pcs');

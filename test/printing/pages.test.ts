@@ -208,7 +208,7 @@ test.each(['A4', '58mm'] as const)(
   (paper) => {
     const late = passOf(linesOf(1), { late: true, day: '2026-03-29', paperNumber: 'B-17' });
     const { html } = must(recordPages(late, { paper }, ENGLISH));
-    for (const words of ['NOT VALID AT THE GATE', 'Mar 29, 2026', 'Entered on', 'Apr 1, 2026', 'B-17'])
+    for (const words of ['NOT VALID AT THE GATE', '29 Mar 2026', 'Entered on', '1 Apr 2026', 'B-17'])
       expect(html).toContain(words);
     expect(must(recordPages(passOf(linesOf(1)), { paper }, ENGLISH)).html).not.toMatch(
       /NOT VALID|Entered on/,
@@ -228,6 +228,13 @@ test('a cancellation after the change to summer time prints at the hour that the
     },
   });
   expect(must(recordPages(pass, { paper: 'A4' }, ENGLISH)).html).toMatch(
-    /Mar 27, 2026, 9:00[^]*Mar 30, 2026, 10:00/,
+    /27 Mar 2026, 0?9:00[^]*30 Mar 2026, 10:00/,
   );
+});
+
+test('a return from version 1 still prints the date that was typed on it', () => {
+  const receipt = passOf(linesOf(1), { kind: 'return', firstDay: '2026-03-29' });
+  const { html } = must(recordPages(receipt, { paper: 'A4' }, ENGLISH));
+  expect(html).toMatch(/Date returned[^]*29 Mar 2026/);
+  expect(html).not.toContain('Check code');
 });

@@ -7,6 +7,7 @@ import { dialogs } from '../fakes/dialogs';
 import { disk } from '../fakes/disk';
 import { launch, openDeviceBooks, press, see, type, wipeDevice } from '../support/app';
 import { addItem, issue, setUpBusiness } from '../support/books';
+import { latestRecord } from '../passes/latest-record';
 import { allRows } from '../support/rows';
 
 let books: Books;
@@ -105,7 +106,7 @@ test('a signature is drawn, saved once, and printed', async () => {
 
   await screen.findByRole('img', { name: 'Signed: Driver' });
   expect(screen.queryByRole('button', { name: 'Sign: Driver' })).toBeNull();
-  const { driver } = await books.read(getSignatures, 1);
+  const { driver } = await books.read(getSignatures, (await books.read(latestRecord))!.id);
   expect(driver).toBe('M50 100L50 100L100 100L150 100L200 100');
   expect((await sentBy('Print', dialogs.printed)).html).toContain(driver);
 });
