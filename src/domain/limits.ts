@@ -24,11 +24,20 @@ export const TEXT_LIMITS = {
   purpose: 120,
   lineRemark: 80,
   prefix: 12,
+  packName: 16,
+  lot: 40,
+  shelf: 24,
+  storeName: 40,
+  taxCode: 16,
+  placeOfSupply: 60,
 } as const;
 
 export const MAX_ADDRESS_LINES = 5;
 export const MAX_REMARK_LINES = 6;
 export const MIN_VEHICLE_LENGTH = 3;
 export const MAX_LINES = 200;
+export const MAX_PACKS = 10;
+/** On one line. */
+export const MAX_SERIALS = 1000;
 export const MAX_SEQUENCE = 999_999_999;
 export const MAX_NUMBER_WIDTH = 9;

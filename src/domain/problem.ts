@@ -27,7 +27,11 @@ export type Problem = (
   | RecordsProblem
   | ScanningProblem
   | StoresProblem
-) & { field?: string };
+) & {
+  field?: string;
+  /** Which of a line's typed lots it is about. */
+  lotIndex?: number;
+};
 
 export interface Refusal {
   ok: false;
@@ -58,4 +62,17 @@ export function combine<T extends object>(fields: { [K in keyof T]: Result<T[K]>
     else problems.push(...result.problems.map((problem) => ({ field, ...problem })));
   }
   return problems.length > 0 ? { ok: false, problems } : ok(value as T);
+}
+
+/** Every value in order, or every problem. */
+export function allOf<T>(results: readonly Result<T>[]): Result<T[]> {
+  const problems = results.flatMap(problemsOf);
+  return problems.length > 0
+    ? { ok: false, problems }
+    : ok(results.flatMap((each) => (each.ok ? [each.value] : [])));
+}
+
+/** Puts beside a field the problems that have none yet. */
+export function atField<T>(field: string, result: Result<T>): Result<T> {
+  return result.ok ? result : refuse(...result.problems.map((problem) => ({ field, ...problem })));
 }

@@ -135,7 +135,7 @@ test('bad returns are refused and change nothing', async () => {
         [cement, '2.501'],
       ]),
     ),
-  ).toEqual(['notWhole', 'notOut', 'moreThanOut']);
+  ).toEqual(['notWhole', 'moreThanOut', 'notOut']);
   expect(await allRows(books)).toEqual(before);
 });
 

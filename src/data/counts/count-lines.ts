@@ -1,18 +1,21 @@
 import { and, count, eq, getTableColumns, ne, not, or, sql, type SQL } from 'drizzle-orm';
 
 import type { CountEntry } from '@/domain/counts/count';
+import { shelfKey } from '@/domain/items/item-extras';
 import type { StockItem } from '@/domain/items/stock';
+import type { Quantity } from '@/domain/quantity';
 import { searchWords } from '@/domain/text';
 
 import type { Db } from '../books/books';
 import { PAGE_SIZE, pageOf, type Page, type PageArgs } from '../books/page';
 import { prepared } from '../books/prepared';
-import { hasWord } from '../items/item-search';
+import { hasWord, stockInStore } from '../items/item-search';
 import { stockItemColumns } from '../records/ledger';
 import { categories, countEntries, counts, items, units } from '../schema';
 
 export type OpenCount = typeof counts.$inferSelect & { category: string | null };
 
+/** An item that is counted lot by lot has a line for each, once its first is counted. */
 export interface CountProgress extends OpenCount {
   counted: number;
   uncounted: number;
@@ -38,6 +41,12 @@ export const entryColumns = {
   moved: sql`${hasMovedSince}`.mapWith(Boolean),
 };
 
+/** How many of an item's holdings in the count's store have no figure yet. */
+function lotsLeft({ id, storeId }: OpenCount): SQL<number> {
+  return sql`(SELECT count(*) FROM stock WHERE stock.item_id = items.id AND store_id = ${storeId} AND stock.quantity > 0
+    AND NOT EXISTS (SELECT 1 FROM count_entries WHERE count_id = ${id} AND item_id = stock.item_id AND lot_id = stock.lot_id))`;
+}
+
 export function inCountScope(categoryId: number | null): SQL | undefined {
   return and(eq(items.archived, false), categoryId === null ? undefined : eq(items.categoryId, categoryId));
 }
@@ -57,16 +66,18 @@ export async function findCount(db: Db, id: number): Promise<OpenCount | null> {
 
 async function withProgress(db: Db, open: OpenCount): Promise<CountProgress> {
   const inScope = inCountScope(open.categoryId);
+  const ofCount = eq(countEntries.countId, open.id);
+  const begun = sql`items.id IN (SELECT item_id FROM count_entries WHERE ${ofCount})`;
   const [progress] = await db
     .select({
       counted: sql<number>`count(*) FILTER (WHERE NOT ${needsCountingAgain})`,
       again: sql<number>`count(*) FILTER (WHERE ${needsCountingAgain})`,
-      uncounted: sql<number>`${db.select({ all: count() }).from(items).where(inScope)} - count(*) FILTER (WHERE ${inScope})`,
+      uncounted: sql<number>`${db.select({ all: count() }).from(items).where(inScope)}
+        + (SELECT total(${lotsLeft(open)}) - count(*) FILTER (WHERE ${inScope}) FROM items WHERE ${begun})`,
       differences: sql<number>`count(*) FILTER (WHERE counted <> book AND NOT ${needsCountingAgain})`,
     })
     .from(countEntries)
-    .innerJoin(items, eq(items.id, countEntries.itemId))
-    .where(eq(countEntries.countId, open.id));
+    .where(ofCount);
   const { counted = 0, uncounted = 0, differences = 0, again = 0 } = progress ?? {};
   return { ...open, counted, uncounted: uncounted + again, differences, again };
 }
@@ -80,8 +91,12 @@ export async function listOpenCounts(db: Db): Promise<CountProgress[]> {
   return Promise.all((await openCounts(db).all()).map((open) => withProgress(db, open)));
 }
 
+/** `quantity` is the stock in the count's store, and `entry` is the sum of its lots' figures. */
 export interface CountLine extends StockItem {
   entry: CountEntry | null;
+  /** It is counted lot by lot, and this many that the books hold have no figure yet. */
+  byLot?: boolean;
+  lotsLeft?: number;
   searchKey: string;
 }
 
@@ -94,9 +109,9 @@ export interface CountFilter {
   search?: string;
 }
 
-type Cursor = Pick<CountLine, 'searchKey' | 'id'>;
+type Cursor = Pick<CountLine, 'shelf' | 'searchKey' | 'id'>;
 
-/** A count's items by name. One that was counted stays with the count even if it is archived or moved. */
+/** A count's items by shelf and name. One that was counted stays with the count even if it is archived or moved. */
 export async function listCountLines(
   db: Db,
   { countId, view, search = '', after, size = PAGE_SIZE }: CountFilter & PageArgs<Cursor>,
@@ -104,40 +119,56 @@ export async function listCountLines(
   const open = await findCount(db, countId);
   if (!open) return { rows: [], next: null };
 
-  const entered = sql`count_entries.count_id IS NOT NULL`;
-  const ofCount = eq(countEntries.countId, countId);
+  const ofItem = sql`count_entries.count_id = ${countId} AND count_entries.item_id = items.id`;
+  const withEntry = (condition?: SQL): SQL =>
+    sql`items.id IN (SELECT item_id FROM count_entries WHERE ${and(eq(countEntries.countId, countId), condition)})`;
   const differs = ne(countEntries.counted, countEntries.book);
   const inScope = inCountScope(open.categoryId);
-  const strayed = and(ofCount, sql`(${inScope}) IS NOT TRUE`);
+  const strayed = and(withEntry(), sql`(${inScope}) IS NOT TRUE`);
+  const unfinished = sql`((SELECT max(${needsCountingAgain}) FROM count_entries WHERE ${ofItem}) IS NOT 0 OR ${lotsLeft(open)} > 0)`;
   // Items in the count's scope are read in the order of their index, and the few that have left it are read apart.
   const parts = {
     all: [inScope, strayed],
-    uncounted: [and(inScope, or(not(entered), needsCountingAgain)), and(strayed, needsCountingAgain)],
-    counted: [and(ofCount, not(needsCountingAgain))],
-    differences: [and(ofCount, differs, not(needsCountingAgain))],
-    again: [and(ofCount, needsCountingAgain)],
-    review: [and(ofCount, or(differs, needsCountingAgain, hasMovedSince))],
+    uncounted: [and(inScope, unfinished), and(strayed, unfinished)],
+    counted: [withEntry(not(needsCountingAgain))],
+    differences: [withEntry(and(differs, not(needsCountingAgain)))],
+    again: [withEntry(needsCountingAgain)],
+    review: [withEntry(or(differs, needsCountingAgain, hasMovedSince))],
   }[view];
-  const ofItem = and(ofCount, eq(countEntries.itemId, items.id));
+  const order = sql`items.shelf_key, items.search_key, items.id`;
   const wanted = [
-    after && sql`(${items.searchKey}, ${items.id}) > (${after.searchKey}, ${after.id})`,
+    after && sql`(${order}) > (${shelfKey(after.shelf ?? '')}, ${after.searchKey}, ${after.id})`,
     ...searchWords(search).map(hasWord),
   ];
   const pageIds = parts.map(
-    (part) => sql`SELECT id FROM (SELECT items.id FROM items LEFT JOIN count_entries ON ${ofItem}
-    WHERE ${and(part, ...wanted)} ORDER BY items.search_key, items.id LIMIT ${size})`,
+    (part) =>
+      sql`SELECT id FROM (SELECT items.id FROM items WHERE ${and(part, ...wanted)} ORDER BY ${order} LIMIT ${size})`,
   );
   const rows = await db
     .select({
       ...stockItemColumns,
+      quantity: stockInStore(open.storeId),
       searchKey: items.searchKey,
-      entry: entryColumns,
+      byLot: sql`(items.tracking IS NOT NULL OR EXISTS (SELECT 1 FROM stock
+        WHERE item_id = items.id AND store_id = ${open.storeId} AND lot_id > 0 AND stock.quantity > 0))`.mapWith(
+        Boolean,
+      ),
+      lotsLeft: lotsLeft(open),
+      figures: count(countEntries.countId),
+      entry: {
+        counted: sql<Quantity>`sum(counted)`,
+        book: sql<Quantity>`sum(book)`,
+        again: sql`max(${needsCountingAgain})`.mapWith(Boolean),
+        moved: sql`max(${hasMovedSince})`.mapWith(Boolean),
+      },
     })
     .from(items)
     .innerJoin(units, eq(units.id, items.unitId))
     .leftJoin(countEntries, ofItem)
     .where(sql`items.id IN (${sql.join(pageIds, sql` UNION ALL `)})`)
-    .orderBy(items.searchKey, items.id)
+    .groupBy(items.id)
+    .orderBy(order)
     .limit(size);
-  return pageOf(rows, size, ({ searchKey, id }) => ({ searchKey, id }));
+  const lines = rows.map(({ figures, entry, ...line }) => ({ ...line, entry: figures > 0 ? entry : null }));
+  return pageOf(lines, size, ({ shelf, searchKey, id }) => ({ shelf, searchKey, id }));
 }

@@ -1,20 +1,28 @@
-import { and, eq, ne, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 
-import { countsOverlap, type CountEntry } from '@/domain/counts/count';
-import { FIRST_STORE, NO_LOT } from '@/domain/items/stock';
+import { countsOverlap } from '@/domain/counts/count';
+import type { LotValues } from '@/domain/items/lots';
+import { parseAmount, type AmountValues } from '@/domain/items/packs';
+import { NO_LOT, stockIn } from '@/domain/items/stock';
+import { figureLine } from '@/domain/items/stock-change';
 import { TEXT_LIMITS } from '@/domain/limits';
-import { combine, ok, refuse, type Problem, type Result } from '@/domain/problem';
-import { MAX_QUANTITY, ONE, parseQuantity, type Quantity } from '@/domain/quantity';
+import { atField, combine, ok, refuse, type Problem, type Result } from '@/domain/problem';
+import { MAX_QUANTITY, ONE, type Quantity } from '@/domain/quantity';
 import { lineField, snapshotLine } from '@/domain/records/lines';
 import type { RecordLink } from '@/domain/records/record';
-import { checkText } from '@/domain/text';
+import { checkText, uniqueKey } from '@/domain/text';
 
 import { entryColumns, findCount, inCountScope, type CountLine } from './count-lines';
+import { listCountLots } from './count-lots';
 import { thisMoment } from './figures';
 import type { Db, Tx } from '../books/books';
-import { stockItemColumns } from '../records/ledger';
+import { insertRows } from '../books/sets';
+import { lotColumns } from '../lots/lots';
+import { saveLots } from '../lots/saving';
+import { stockItemColumns, whereabouts } from '../records/ledger';
 import { enterRecord } from '../records/enter';
-import { countEntries, counts, items, lots, stock, units } from '../schema';
+import { countEntries, counts, items, lots, units } from '../schema';
+import { findStore } from '../stores/stores';
 
 export interface CountValues {
   /** Null counts every item. */
@@ -24,7 +32,10 @@ export interface CountValues {
 }
 
 export async function startCount({ db, now }: Tx, values: CountValues): Promise<Result<number>> {
-  const { categoryId, hideBook, storeId = FIRST_STORE } = values;
+  const { categoryId, hideBook } = values;
+  const store = await findStore(db, values.storeId);
+  if (!store.ok) return store;
+  const { storeId } = store.value;
   const open = await db.select().from(counts).where(eq(counts.storeId, storeId));
   if (open.some((count) => countsOverlap(count.categoryId, categoryId))) {
     return refuse({ code: 'countOverlaps' });
@@ -53,102 +64,126 @@ export async function discardCount({ db }: Tx, countId: number): Promise<Result<
 export interface CountedItem {
   countId: number;
   itemId: number;
+  /** `NO_LOT` counts the stock that has none. An item that is held in lots needs this or `lot`. */
   lotId?: number;
+  /** A lot as scanned or typed, which the books need not know yet. */
+  lot?: Pick<LotValues, 'code' | 'expiresOn'>;
 }
 
-function isEntry({ countId, itemId, lotId = NO_LOT }: CountedItem): SQL | undefined {
+function isEntry({ countId, itemId, lotId }: CountedItem): SQL | undefined {
   return and(
     eq(countEntries.countId, countId),
     eq(countEntries.itemId, itemId),
-    eq(countEntries.lotId, lotId),
+    lotId === undefined ? undefined : eq(countEntries.lotId, lotId),
   );
 }
 
-interface Countable {
-  item: Omit<CountLine, 'entry'>;
-  /** What the books hold of this lot in the count's store. */
-  book: Quantity;
-  entry: CountEntry | null;
-}
-
-/** The item and its figure so far, if this count may take one for it. */
-async function findCountable(db: Db, target: CountedItem): Promise<Result<Countable>> {
-  const count = await findCount(db, target.countId);
+/** The item and the count's store, if this count may take a figure for it. */
+async function findCountedItem(
+  db: Db,
+  { countId, itemId }: CountedItem,
+): Promise<Result<{ item: Omit<CountLine, 'entry'>; storeId: number }>> {
+  const count = await findCount(db, countId);
   if (!count) return refuse({ code: 'countClosed' });
+  const { storeId } = count;
   const found = await db
     .select({
       ...stockItemColumns,
+      ...whereabouts,
       searchKey: items.searchKey,
       categoryId: items.categoryId,
-      book: sql<Quantity>`coalesce(${stock.quantity}, 0)`,
-      entry: entryColumns,
+      begunIn: sql<
+        number | null
+      >`(SELECT count_id FROM count_entries CROSS JOIN counts ON counts.id = count_id
+        WHERE item_id = items.id AND store_id = ${storeId})`,
     })
     .from(items)
     .innerJoin(units, eq(units.id, items.unitId))
-    .leftJoin(countEntries, isEntry(target))
-    .leftJoin(
-      stock,
-      and(
-        eq(stock.itemId, items.id),
-        eq(stock.storeId, count.storeId),
-        eq(stock.lotId, target.lotId ?? NO_LOT),
-      ),
-    )
-    .where(and(eq(items.id, target.itemId), eq(items.deleted, false)))
+    .where(and(eq(items.id, itemId), eq(items.deleted, false)))
     .get();
   if (!found) return refuse({ code: 'itemMissing' });
 
-  const { categoryId, book, entry, ...item } = found;
-  if (entry) return ok({ item, book, entry });
+  const { categoryId, begunIn, ...item } = found;
+  if (begunIn === countId) return ok({ item, storeId });
   if (item.archived) return refuse({ code: 'itemArchived', item: item.name });
   if (count.categoryId !== null && count.categoryId !== categoryId) {
     return refuse({ code: 'notInCount', item: item.name });
   }
   // An item that changed category would otherwise have one difference posted twice.
-  const elsewhere = await db
-    .select({ countId: countEntries.countId })
-    .from(countEntries)
-    .innerJoin(counts, eq(counts.id, countEntries.countId))
-    .where(
-      and(
-        eq(countEntries.itemId, item.id),
-        eq(counts.storeId, count.storeId),
-        ne(countEntries.countId, count.id),
-      ),
-    )
-    .get();
-  return elsewhere ? refuse({ code: 'inOtherCount', item: item.name }) : ok({ item, book, entry });
+  return begunIn === null ? ok({ item, storeId }) : refuse({ code: 'inOtherCount', item: item.name });
 }
 
+async function lotOf(db: Db, { itemId, lotId, lot }: CountedItem): Promise<Result<CountedItem['lot']>> {
+  if (lotId === undefined) return ok(lot);
+  if (lotId === NO_LOT) return ok({ code: '' });
+  const known = await db
+    .select({ code: lots.code })
+    .from(lots)
+    .where(and(eq(lots.id, lotId), eq(lots.itemId, itemId)))
+    .get();
+  return known ? ok(known) : refuse({ code: 'entryMissing' });
+}
+
+interface Countable {
+  countId: number;
+  item: Omit<CountLine, 'entry'>;
+  storeId: number;
+  lot: CountedItem['lot'];
+}
+
+async function findCountable(db: Db, target: CountedItem): Promise<Result<Countable>> {
+  const found = await findCountedItem(db, target);
+  if (!found.ok) return found;
+  const lot = await lotOf(db, target);
+  return lot.ok ? ok({ ...found.value, countId: target.countId, lot: lot.value }) : lot;
+}
+
+/** Keeps what was found beside the book figure of this moment. */
 async function saveEntry(
   tx: Tx,
-  { countId, itemId, lotId }: CountedItem,
+  { countId, item, storeId, lot }: Countable,
   counted: Quantity,
-  book: Quantity,
-): Promise<void> {
-  const figure = { counted, book, again: false, ...(await thisMoment(tx)) };
+): Promise<Result<void>> {
+  const line = figureLine(item, storeId, { quantity: counted }, lot);
+  if (!line.ok) return line;
+  const [saved] = await saveLots(tx.db, [line.value]);
+  const figure = { counted, book: line.value.book, again: false, ...(await thisMoment(tx)) };
   await tx.db
     .insert(countEntries)
-    .values({ countId, itemId, lotId, ...figure })
+    .values({ countId, itemId: item.id, lotId: saved?.lots?.[0]?.id, ...figure })
     .onConflictDoUpdate({
       target: [countEntries.countId, countEntries.itemId, countEntries.lotId],
       set: figure,
     });
-}
-
-/** Keeps what was found beside the book figure of this moment. */
-export async function enterCount(tx: Tx, values: CountedItem & { counted: string }): Promise<Result<void>> {
-  const found = await findCountable(tx.db, values);
-  if (!found.ok) return found;
-  const { item, book } = found.value;
-  const checked = combine({ counted: parseQuantity(values.counted, item.unit, tx.decimalMark) });
-  if (!checked.ok) return checked;
-  await saveEntry(tx, values, checked.value.counted, book);
   return ok();
 }
 
-/** Leaves the item uncounted again. */
-export async function clearCount({ db }: Tx, target: CountedItem): Promise<Result<void>> {
+export async function enterCount(
+  tx: Tx,
+  values: CountedItem & Omit<AmountValues, 'quantity'> & { counted: string },
+): Promise<Result<void>> {
+  const found = await findCountable(tx.db, values);
+  if (!found.ok) return found;
+  const amount = parseAmount({ ...values, quantity: values.counted }, found.value.item, tx.decimalMark);
+  return atField('counted', amount.ok ? await saveEntry(tx, found.value, amount.value.quantity) : amount);
+}
+
+/** Says that none was found of each of an item's lots that has no figure yet. */
+export async function zeroUncountedLots(tx: Tx, { countId, itemId }: CountedItem): Promise<Result<void>> {
+  const found = await findCountedItem(tx.db, { countId, itemId });
+  if (!found.ok) return found;
+  const moment = await thisMoment(tx);
+  const left = (await listCountLots(tx.db, { countId, itemId })).filter(({ entry }) => !entry);
+  await insertRows(
+    tx.db,
+    countEntries,
+    left.map(({ lotId, quantity }) => ({ countId, itemId, lotId, counted: 0, book: quantity, ...moment })),
+  );
+  return ok();
+}
+
+/** Leaves one lot uncounted again, or without a `lotId` the whole item. */
+export async function clearCount({ db }: Tx, target: Omit<CountedItem, 'lot'>): Promise<Result<void>> {
   if (!(await findCount(db, target.countId))) return refuse({ code: 'countClosed' });
   await db.delete(countEntries).where(isEntry(target));
   return ok();
@@ -156,24 +191,39 @@ export async function clearCount({ db }: Tx, target: CountedItem): Promise<Resul
 
 export interface Raised {
   item: Omit<CountLine, 'entry'>;
+  /** Of the lot, where there is one. */
   counted: Quantity;
   /** Nothing was added, and the line reads Count again. */
   again: boolean;
+  /** Nothing was added, since this serial number had been counted. */
+  already?: boolean;
 }
 
 /** Counts more, as a scan does. Once stock has moved, nobody can tell whether what left had been scanned already. */
 export async function raiseCount(tx: Tx, target: CountedItem & { by?: Quantity }): Promise<Result<Raised>> {
   const found = await findCountable(tx.db, target);
   if (!found.ok) return found;
-  const { item, book, entry } = found.value;
-  if (entry?.again || entry?.moved) {
-    await tx.db.update(countEntries).set({ again: true }).where(isEntry(target));
+  const { lot, storeId } = found.value;
+  const item = { ...found.value.item, quantity: stockIn(found.value.item, storeId) };
+  const key = uniqueKey(lot?.code ?? '');
+  const ofLot = and(
+    isEntry(target),
+    sql`lot_id = ${key === '' ? NO_LOT : sql`(SELECT id FROM lots WHERE key = ${key} AND item_id = ${item.id})`}`,
+  );
+  const entry = await tx.db.select(entryColumns).from(countEntries).where(ofLot).get();
+  const outdated = entry?.again || entry?.moved;
+  // A serial number is one piece, so seeing it settles its figure whatever happened before.
+  const isSerial = item.tracking === 'serial' && key !== '';
+  if (entry && outdated && !isSerial) {
+    await tx.db.update(countEntries).set({ again: true }).where(ofLot);
     return ok({ item, counted: entry.counted, again: true });
   }
-  const counted = (entry?.counted ?? 0) + (target.by ?? ONE);
+  if (isSerial && !outdated && entry?.counted === ONE)
+    return ok({ item, counted: ONE, again: false, already: true });
+  const counted = isSerial ? ONE : (entry?.counted ?? 0) + (target.by ?? ONE);
   if (counted > MAX_QUANTITY) return refuse({ code: 'tooLarge', max: MAX_QUANTITY });
-  await saveEntry(tx, target, counted, book);
-  return ok({ item, counted, again: false });
+  const saved = await saveEntry(tx, found.value, counted);
+  return saved.ok ? ok({ item, counted, again: false }) : saved;
 }
 
 export interface PostCountValues {
@@ -194,11 +244,14 @@ export async function postCount(tx: Tx, values: PostCountValues): Promise<Result
   const { moved, ...figure } = entryColumns;
   const all = await db
     .select({
-      ...stockItemColumns,
+      id: items.id,
+      name: items.name,
+      sku: items.sku,
+      unit: stockItemColumns.unit,
       ...figure,
       asOf: countEntries.asOf,
       countedOn: countEntries.countedOn,
-      lot: { id: lots.id, code: lots.code, expiresOn: lots.expiresOn },
+      lot: lotColumns,
     })
     .from(countEntries)
     .innerJoin(items, eq(items.id, countEntries.itemId))
@@ -213,10 +266,12 @@ export async function postCount(tx: Tx, values: PostCountValues): Promise<Result
   const entries = all.filter(({ again }) => !again);
   if (entries.length === 0) return refuse({ code: 'nothingCounted' });
 
+  const store = await findStore(db, count.storeId);
+  if (!store.ok) return store;
   await db.delete(counts).where(eq(counts.id, count.id));
   return enterRecord(tx, {
     kind: 'count',
-    storeId: count.storeId,
+    ...store.value,
     category: count.category ?? '',
     remarks: checked.value.note,
     lines: entries.map((entry) => {

@@ -1,6 +1,8 @@
 import { and, asc, desc, eq, sql, type Placeholder, type SQL } from 'drizzle-orm';
 
+import type { Day } from '@/domain/day';
 import type { StockItem } from '@/domain/items/stock';
+import type { Quantity } from '@/domain/quantity';
 import { searchWords, uniqueKey } from '@/domain/text';
 
 import type { Db } from '../books/books';
@@ -24,6 +26,12 @@ export interface ItemQuery {
   /** Lists the archived items in place of the others. */
   archived?: boolean;
   sort?: ItemSort;
+  /** Adds `inStore` to each row. A sort by quantity and the two filters below then go by this store. */
+  storeId?: number;
+  /** Only items that have stock in that store. */
+  heldOnly?: boolean;
+  /** Only items with stock that has expired by this day, or expires on it. */
+  expiringBy?: Day;
 }
 
 export interface ItemRow extends StockItem {
@@ -31,6 +39,7 @@ export interface ItemRow extends StockItem {
   category: string | null;
   notes: string;
   searchKey: string;
+  inStore?: Quantity;
 }
 
 export type ItemCursor = readonly [sortValue: string | number, id: number];
@@ -45,7 +54,18 @@ export const itemRowColumns = {
 };
 
 function hasCode(key: string | Placeholder): SQL {
-  return sql`(${items.skuKey} = ${key} OR (${items.barcodeKey} = ${key} AND ${items.barcodeKey} IS NOT NULL))`;
+  return sql`(${items.skuKey} = ${key} OR (${items.barcodeKey} = ${key} AND ${items.barcodeKey} IS NOT NULL)
+    OR items.id = (SELECT item_id FROM barcodes WHERE barcodes.key = ${key}))`;
+}
+
+export function stockInStore(storeId: number): SQL<Quantity> {
+  return sql`(SELECT coalesce(sum(stock.quantity), 0) FROM stock WHERE item_id = items.id AND store_id = ${storeId})`;
+}
+
+function hasExpiring(day: Day, storeId: number | undefined): SQL {
+  return sql`items.id IN (SELECT lots.item_id FROM lots CROSS JOIN stores CROSS JOIN stock
+    WHERE expires_on <= ${day} AND stores.id = coalesce(${storeId ?? null}, stores.id)
+      AND stock.item_id = lots.item_id AND store_id = stores.id AND lot_id = lots.id AND stock.quantity > 0)`;
 }
 
 /** The word, from `searchWords`, is in the item's name, SKU, barcode or category. */
@@ -54,13 +74,16 @@ export function hasWord(word: string): SQL {
     OR ${items.categoryId} IN (SELECT id FROM categories WHERE instr(categories.search_key, ${word}) > 0))`;
 }
 
-function filterOf({ stock = 'all', categoryId, archived = false }: ItemQuery): SQL | undefined {
+function filterOf(query: ItemQuery): SQL | undefined {
+  const { stock = 'all', categoryId, archived = false, storeId, heldOnly, expiringBy } = query;
   return and(
     eq(items.archived, archived),
     archived ? eq(items.deleted, false) : undefined,
     stock === 'all' ? undefined : isLow,
     stock === 'out' ? sql`${items.quantity} = 0` : undefined,
     categoryId === undefined ? undefined : eq(items.categoryId, categoryId),
+    heldOnly && storeId !== undefined ? sql`${stockInStore(storeId)} > 0` : undefined,
+    expiringBy === undefined ? undefined : hasExpiring(expiringBy, storeId),
   );
 }
 
@@ -79,7 +102,8 @@ export async function listItems(
   const { search = '', sort = 'name', after, size = PAGE_SIZE } = query;
   const words = searchWords(search);
   const key = uniqueKey(search);
-  const column = sort === 'name' ? items.searchKey : items.quantity;
+  const inStore = query.storeId === undefined ? undefined : stockInStore(query.storeId);
+  const column = sort === 'name' ? items.searchKey : (inStore ?? items.quantity);
   const [direction, beyond] = sort === 'quantityDown' ? [desc, sql`<`] : [asc, sql`>`];
   const order = [direction(column), direction(items.id)];
   const where = and(
@@ -95,17 +119,21 @@ export async function listItems(
   const leads = !after && words.length > 0;
   const ids = leads ? sql`SELECT id FROM (${pageIds}) UNION ALL ${exactId}` : pageIds;
   const rows = await db
-    .select(itemRowColumns)
+    .select({
+      ...itemRowColumns,
+      ...(inStore && { inStore }),
+      isExact: sql`${hasCode(key)} IS TRUE`.mapWith(Boolean),
+    })
     .from(items)
     .innerJoin(units, eq(units.id, items.unitId))
     .leftJoin(categories, eq(categories.id, items.categoryId))
     .where(sql`${items.id} IN (${ids})`)
     .orderBy(...order);
 
-  const exact = leads ? rows.filter(({ sku, barcode }) => [sku, barcode].map(uniqueKey).includes(key)) : [];
+  const exact = leads ? rows.filter(({ isExact }) => isExact) : [];
   const others = rows.filter((row) => !exact.includes(row));
   const page = pageOf(others, size, (row): ItemCursor => [
-    sort === 'name' ? row.searchKey : row.quantity,
+    sort === 'name' ? row.searchKey : (row.inStore ?? row.quantity),
     row.id,
   ]);
   return { ...page, rows: [...exact, ...others] };
@@ -120,15 +148,25 @@ export function listArchivedItems(
 
 const itemWithCode = prepared((db) =>
   db
-    .select(itemRowColumns)
+    .select({
+      ...itemRowColumns,
+      packId: sql<
+        number | null
+      >`(SELECT pack_id FROM barcodes WHERE barcodes.key = ${sql.placeholder('key')} AND item_id = items.id)`,
+    })
     .from(items)
     .innerJoin(units, eq(units.id, items.unitId))
     .leftJoin(categories, eq(categories.id, items.categoryId))
     .where(hasCode(sql.placeholder('key'))),
 );
 
+export interface CodedItem extends ItemRow {
+  /** The pack that the code is for, or null for the unit. */
+  packId: number | null;
+}
+
 /** The item with this SKU or barcode, archived or not. */
-export async function findItemByCode(db: Db, code: string): Promise<ItemRow | null> {
+export async function findItemByCode(db: Db, code: string): Promise<CodedItem | null> {
   return (await itemWithCode(db).get({ key: uniqueKey(code) })) ?? null;
 }
 

@@ -2,22 +2,30 @@ import { and, eq, gt, sql } from 'drizzle-orm';
 
 import { dayOf } from '@/domain/day';
 import type { ItemValues } from '@/domain/items/item';
-import { unitChangeProblem, type UnitTies } from '@/domain/items/item-edit';
+import { trackingProblem, unitChangeProblem, type UnitTies } from '@/domain/items/item-edit';
+import type { ItemExtras } from '@/domain/items/item-extras';
 import { TEXT_LIMITS } from '@/domain/limits';
 import { combine, ok, problemsOf, refuse, type Problem, type Result } from '@/domain/problem';
 import { snapshotLine } from '@/domain/records/lines';
 import { checkText } from '@/domain/text';
 
+import { saveItemExtras } from './item-extras';
 import { itemRowColumns, type ItemRow } from './item-search';
 import { checkItemInBooks, itemDetails } from './new-items';
 import type { Db, Tx } from '../books/books';
 import { prepared } from '../books/prepared';
 import { enterRecord } from '../records/enter';
 import { standingMovements } from '../records/standing';
-import { barcodes, categories, freedKey, items, movements, stock, units } from '../schema';
+import { barcodes, categories, freedKey, items, movements, packs, stock, units } from '../schema';
 import { findUnit, hasMoved } from './units';
 
+/** True of an item with a lot in stock, lent or being counted. */
+export const hasLots = sql`(EXISTS (SELECT 1 FROM stock WHERE item_id = items.id AND lot_id > 0 AND stock.quantity > 0)
+  OR EXISTS (SELECT 1 FROM outstanding WHERE item_id = items.id AND lot_id > 0)
+  OR EXISTS (SELECT 1 FROM count_entries WHERE item_id = items.id AND lot_id > 0))`;
+
 export interface Item extends ItemRow, UnitTies {
+  hasLots: boolean;
   onDraft: boolean;
   /** The number of the latest numbered record that holds it. */
   onRecord: string | null;
@@ -27,6 +35,7 @@ const itemById = prepared((db) =>
   db
     .select({
       ...itemRowColumns,
+      hasLots: sql`${hasLots}`.mapWith(Boolean),
       moved: hasMoved.mapWith(Boolean),
       beingCounted: sql`EXISTS (SELECT 1 FROM count_entries WHERE item_id = items.id)`.mapWith(Boolean),
       onDraft: sql`EXISTS (SELECT 1 FROM draft_items WHERE item_id = items.id)`.mapWith(Boolean),
@@ -56,7 +65,7 @@ export async function hasItems(db: Db): Promise<boolean> {
 /** Changes an item's details. Only movements change stock, so an opening quantity in `values` is passed over. */
 export async function updateItem(
   tx: Tx,
-  { id, values }: { id: number; values: ItemValues },
+  { id, values }: { id: number; values: ItemValues & ItemExtras },
 ): Promise<Result<void>> {
   const { db, now } = tx;
   const item = await getItem(db, id);
@@ -66,8 +75,11 @@ export async function updateItem(
   const unit = (await findUnit(db, values.unit)) ?? { code: values.unit, wholeOnly: values.wholeOnly };
   const unitProblem = unitChangeProblem(item, unit);
   if (unitProblem) return refuse(...problemsOf(checked), { ...unitProblem, field: 'unit' });
+  const locked = trackingProblem(item, values.tracking);
+  if (locked) return refuse(...problemsOf(checked), locked);
   if (!checked.ok) return checked;
 
+  await saveItemExtras(db, [{ id, item: checked.value }]);
   const [details] = await itemDetails(db, [checked.value]);
   await db
     .update(items)
@@ -116,6 +128,7 @@ export async function deleteItem(
   });
   if (!entered.ok) return entered;
   await db.delete(barcodes).where(eq(barcodes.itemId, id));
+  await db.delete(packs).where(eq(packs.itemId, id));
   await db
     .update(items)
     .set({ deleted: true, archived: true, skuKey: freedKey, barcodeKey: null, updatedAt: now })

@@ -1,16 +1,24 @@
-import { gt, max } from 'drizzle-orm';
+import { gt, max, sql } from 'drizzle-orm';
 
 import { checkItem, type CheckedItem, type ItemValues } from '@/domain/items/item';
-import { ok, problemsOf, refuse, type Problem, type Result } from '@/domain/problem';
+import { skuStem } from '@/domain/items/item-edit';
+import { extraCodes, type ItemExtras } from '@/domain/items/item-extras';
+import { readGoods, type LotValues } from '@/domain/items/lots';
+import { nameLots, typedLots } from '@/domain/items/picking';
+import type { StockItem } from '@/domain/items/stock';
+import { atField, ok, problemsOf, refuse, type Problem, type Result } from '@/domain/problem';
 import { snapshotLine } from '@/domain/records/lines';
 import type { Line } from '@/domain/records/record';
-import { joinedSearchKey, searchKey, uniqueKey } from '@/domain/text';
+import { cleanText, joinedSearchKey, searchKey, uniqueKey } from '@/domain/text';
 
+import { saveItemExtras } from './item-extras';
 import { findItemByCode } from './item-search';
 import type { Db, Tx } from '../books/books';
 import { inSet, insertRows } from '../books/sets';
 import { enterRecord } from '../records/enter';
+import { getStockItems } from '../records/ledger';
 import { categories, items, units } from '../schema';
+import { findStore } from '../stores/stores';
 import { findUnit } from './units';
 
 /** The id for each key, after adding the rows whose key is new. Where a key repeats, its first row counts. */
@@ -95,6 +103,10 @@ export async function addItems(
     .where(gt(items.id, before?.id ?? 0))
     .orderBy(items.id);
   const ids = added.map(({ id }) => id);
+  await saveItemExtras(
+    db,
+    checked.map((item, index) => ({ id: ids[index] as number, item })),
+  );
   const openings = checked.flatMap(({ name, sku, unit, opening }, index) =>
     opening === 0
       ? []
@@ -110,10 +122,11 @@ export async function addItems(
 }
 
 /** A scanned code must lead to one item, so a SKU and a barcode clash with each other too. */
-async function codeClashes(db: Db, values: ItemValues, ownId?: number): Promise<Problem[]> {
+async function codeClashes(db: Db, values: ItemValues & ItemExtras, ownId?: number): Promise<Problem[]> {
   const problems: Problem[] = [];
-  for (const field of ['sku', 'barcode'] as const) {
-    const typed = values[field].trim();
+  const own = (['sku', 'barcode'] as const).map((field) => ({ field, code: values[field] }));
+  for (const { field, code } of [...own, ...extraCodes(values)]) {
+    const typed = code.trim();
     const holder = typed === '' ? null : await findItemByCode(db, typed);
     if (!holder || holder.id === ownId) continue;
     const item = holder.name;
@@ -127,7 +140,7 @@ async function codeClashes(db: Db, values: ItemValues, ownId?: number): Promise<
 /** The item form's whole check, against the books. `ownId` is the item being edited. */
 export async function checkItemInBooks(
   tx: Tx,
-  values: ItemValues,
+  values: ItemValues & ItemExtras,
   ownId?: number,
 ): Promise<Result<CheckedItem>> {
   const unit = await findUnit(tx.db, values.unit);
@@ -136,10 +149,48 @@ export async function checkItemInBooks(
   return clashes.length > 0 ? refuse(...problemsOf(checked), ...clashes) : checked;
 }
 
-export async function createItem(tx: Tx, values: ItemValues): Promise<Result<number>> {
-  const checked = await checkItemInBooks(tx, values);
+/** The first letters of the name, and the next number that no item has after them. */
+export async function proposeSku(db: Db, name: string): Promise<string> {
+  const stem = `${skuStem(name)}-`;
+  const key = uniqueKey(stem);
+  const [last] = await db.get<[number]>(sql`
+    SELECT coalesce(max(CAST(substr(sku_key, ${key.length + 1}, 9) AS INTEGER)), 0) FROM items
+    WHERE sku_key >= ${`${key}0`} AND sku_key < ${`${key}:`}`);
+  for (let number = last + 1; ; number++) {
+    const sku = stem + String(number).padStart(3, '0');
+    if (!(await findItemByCode(db, sku))) return sku;
+  }
+}
+
+export interface NewItem extends ItemValues, ItemExtras {
+  /** Where the opening stock is. Without one, the store that was used last. */
+  storeId?: number;
+  /** Whatever these leave of the opening stock has no lot. */
+  openingLots?: LotValues[];
+}
+
+async function enterOpening(tx: Tx, id: number, values: NewItem): Promise<Result<unknown>> {
+  const store = await findStore(tx.db, values.storeId);
+  if (!store.ok) return store;
+  const item = (await getStockItems(tx.db, [id])).get(id) as StockItem;
+  const typed = readGoods(
+    [{ quantity: values.opening, lots: typedLots(values.openingLots) }],
+    item,
+    tx.decimalMark,
+  );
+  const goods = atField('opening', typed.ok ? nameLots(typed.value, item, true) : typed);
+  if (!goods.ok) return goods;
+  const line = { ...snapshotLine({ item, quantity: 0, remark: '' }), ...goods.value };
+  return enterRecord(tx, { kind: 'opening', ...store.value, lines: [line] });
+}
+
+/** An item with no SKU takes the proposed one. */
+export async function createItem(tx: Tx, values: NewItem): Promise<Result<number>> {
+  const sku = cleanText(values.sku) || (await proposeSku(tx.db, values.name));
+  const checked = await checkItemInBooks(tx, { ...values, sku });
   if (!checked.ok) return checked;
-  const { ids, openings } = await addItems(tx, [checked.value]);
-  const entered = openings.length > 0 ? await enterRecord(tx, { kind: 'opening', lines: openings }) : ok();
-  return entered.ok ? ok(ids[0] as number) : entered;
+  const id = (await addItems(tx, [checked.value])).ids[0] as number;
+  const hasStock = checked.value.opening > 0 || typedLots(values.openingLots).length > 0;
+  const entered = hasStock ? await enterOpening(tx, id, values) : ok();
+  return entered.ok ? ok(id) : entered;
 }

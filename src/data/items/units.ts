@@ -17,7 +17,8 @@ export const hasMoved = sql`EXISTS (SELECT 1 FROM movements WHERE item_id = item
 const one = sql.raw(String(ONE));
 
 /** Lines count as well as stock, since a cancellation or a return would bring their fractions back. */
-const hasFractions = sql`(items.quantity % ${one} <> 0 OR items.threshold % ${one} <> 0
+const hasFractions = sql`(items.threshold % ${one} <> 0
+  OR EXISTS (SELECT 1 FROM stock WHERE item_id = items.id AND stock.quantity % ${one} <> 0)
   OR EXISTS (SELECT 1 FROM count_entries WHERE item_id = items.id AND (counted % ${one} <> 0 OR book % ${one} <> 0))
   OR EXISTS (SELECT 1 FROM lines JOIN records ON records.id = lines.record_id
     WHERE lines.item_id = items.id AND lines.quantity % ${one} <> 0 AND records.number <> '' AND NOT ${isUndone}))`;

@@ -250,6 +250,7 @@ ALTER TABLE `units` ADD `deleted` integer DEFAULT false NOT NULL;
 ALTER TABLE `items` ADD `deleted` integer DEFAULT false NOT NULL;
 ALTER TABLE `items` ADD `tracking` text;
 ALTER TABLE `items` ADD `shelf` text DEFAULT '' NOT NULL;
+ALTER TABLE `items` ADD `shelf_key` text DEFAULT '1' NOT NULL;
 ALTER TABLE `items` ADD `tax_code` text DEFAULT '' NOT NULL;
 ALTER TABLE `items` ADD `rate` integer;
 ALTER TABLE `items` ADD `tax_rate` integer;

@@ -1,5 +1,6 @@
 -- Format 3, last part. Indexes are quicker to build once the rows are in, and the triggers would refuse the copy.
 CREATE UNIQUE INDEX `stores_key_unique` ON `stores` (`key`);
+CREATE INDEX `items_shelf` ON `items` (`archived`,`shelf_key`,`search_key`,`id`,`category_id`);
 CREATE UNIQUE INDEX `packs_name` ON `packs` (`item_id`,`key`);
 CREATE UNIQUE INDEX `barcodes_key_unique` ON `barcodes` (`key`);
 CREATE INDEX `barcodes_item` ON `barcodes` (`item_id`);

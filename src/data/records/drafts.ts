@@ -6,18 +6,22 @@ import {
   headerOf,
   isBlank,
   repeatedHeader,
+  type CrossingKind,
   type Draft,
   type DraftContent,
   type DraftKind,
 } from '@/domain/records/draft';
-import { EMPTY_HEADER } from '@/domain/records/record';
+import { EMPTY_HEADER, type BookRecord } from '@/domain/records/record';
+import { lineKey, reissuedLine, repeatedLine } from '@/domain/records/retyping';
 
-import { linesStillOut } from './passes';
+import { getStockItems } from './ledger';
+import { getPlacedLines, linesStillOut } from './loans';
 import { getRecord } from './records';
 import { lessSettledSince, quantitiesOf } from './reissue';
 import { newToken, type Db, type Tx } from '../books/books';
 import { inSet } from '../books/sets';
 import { records, draftItems, drafts, items } from '../schema';
+import { getStoreChoice } from '../stores/stores';
 
 export async function discardDraft({ db }: Tx, token: string): Promise<Result<void>> {
   await db.delete(drafts).where(eq(drafts.token, token));
@@ -25,7 +29,10 @@ export async function discardDraft({ db }: Tx, token: string): Promise<Result<vo
 }
 
 /** A draft's token is also that of the write that finishes it, so a late save cannot bring it back. */
-export async function saveDraft(tx: Tx, { token, kind, content }: Draft): Promise<Result<void>> {
+export async function saveDraft(
+  tx: Tx,
+  { token, kind, content }: Draft<CrossingKind>,
+): Promise<Result<void>> {
   if (tx.isDone(token)) return ok();
   await discardDraft(tx, token);
   if (isBlank(content)) return ok();
@@ -37,13 +44,18 @@ export async function saveDraft(tx: Tx, { token, kind, content }: Draft): Promis
   return ok();
 }
 
-export type SavedDraft = Draft & { updatedAt: number };
+export type SavedDraft<Kind extends CrossingKind = DraftKind> = Draft<Kind> & { updatedAt: number };
 
-function fromRow(row: typeof drafts.$inferSelect): SavedDraft {
-  return { ...row, content: JSON.parse(row.content) as DraftContent };
+function fromRow(row: typeof drafts.$inferSelect): SavedDraft<CrossingKind> {
+  const content = JSON.parse(row.content) as DraftContent;
+  return { ...row, content: { ...content, header: headerOf(content.header) } };
 }
 
 export async function listDrafts(db: Db): Promise<SavedDraft[]> {
+  return (await listAllDrafts(db)).filter((draft): draft is SavedDraft => draft.kind !== 'transfer');
+}
+
+export async function listAllDrafts(db: Db): Promise<SavedDraft<CrossingKind>[]> {
   return (
     await db
       .select()
@@ -56,7 +68,7 @@ export async function countDrafts(db: Db): Promise<number> {
   return (await db.select({ drafts: count() }).from(drafts).get())?.drafts ?? 0;
 }
 
-async function lastIssuer(db: Db, kind: DraftKind): Promise<string> {
+async function lastIssuer(db: Db, kind: CrossingKind): Promise<string> {
   const last = await db
     .select({ name: records.issuedBy })
     .from(records)
@@ -67,35 +79,63 @@ async function lastIssuer(db: Db, kind: DraftKind): Promise<string> {
   return last?.name ?? '';
 }
 
-export interface DraftSource {
-  kind: DraftKind;
+export interface DraftSource<Kind extends CrossingKind = DraftKind> {
+  kind: Kind;
   draftToken?: string;
   repeatOf?: number;
   reissueOf?: DraftContent['replaces'];
 }
 
+/** Another trip like a pass, or with `reissueOf` the same trip again. */
+async function copyOf(
+  db: Db,
+  original: BookRecord,
+  { reissueOf, issuedBy, mark }: Pick<DraftSource, 'reissueOf'> & { issuedBy: string; mark: DecimalMark },
+): Promise<DraftContent> {
+  // What has come back or been written off must not leave a second time on the corrected pass.
+  const copied = reissueOf ? await linesStillOut(db, original) : await getPlacedLines(db, original.id);
+  const stock = await getStockItems(db, copied.map(lineKey));
+  const shared = { storeId: original.storeId, atItems: false };
+  if (!reissueOf) {
+    const lines = copied.map((line) => repeatedLine(line, stock.get(lineKey(line)), mark));
+    return { ...shared, header: repeatedHeader(original, issuedBy), lines };
+  }
+  const [gross, tare] = [original.grossWeight, original.tareWeight].map((kg) =>
+    kg === null ? undefined : quantityText(kg, mark),
+  );
+  return {
+    ...shared,
+    header: headerOf({ ...original, dueOn: original.dueNow, gross, tare }),
+    challan: original.taxLayout !== null,
+    lines: copied.map((line) => reissuedLine(line, stock.get(lineKey(line)), original.day, mark)),
+    replaces: { ...reissueOf, out: quantitiesOf(copied) },
+  };
+}
+
+/** A draft whose store has since been archived or deleted moves to the one in use, since no screen offers the other. */
+async function inActiveStores(db: Db, content: DraftContent): Promise<DraftContent> {
+  const { stores, current } = await getStoreChoice(db);
+  const active = (id?: number): number | undefined => stores.find((store) => store.id === id)?.id;
+  return { ...content, storeId: active(content.storeId) ?? current.id, toStoreId: active(content.toStoreId) };
+}
+
 /** What the editor opens with: a saved draft, a copy of a pass, or a blank one. */
-export async function startDraft(db: Db, source: DraftSource & { mark: DecimalMark }): Promise<Draft> {
+export async function startDraft<Kind extends CrossingKind = DraftKind>(
+  db: Db,
+  source: DraftSource<Kind> & { mark: DecimalMark },
+): Promise<Draft<Kind>> {
   const { kind, draftToken, repeatOf, reissueOf, mark } = source;
   const saved = draftToken && (await db.select().from(drafts).where(eq(drafts.token, draftToken)).get());
-  if (saved) return { ...saved, content: await lessSettledSince(db, fromRow(saved).content, mark) };
+  if (saved) {
+    const content = await lessSettledSince(db, fromRow(saved).content, mark);
+    return { ...saved, kind: saved.kind as Kind, content: await inActiveStores(db, content) };
+  }
 
   const issuedBy = await lastIssuer(db, kind);
-  const content: DraftContent = { header: { ...EMPTY_HEADER, issuedBy }, lines: [], atItems: false };
   const originalId = reissueOf?.id ?? repeatOf;
   const original = originalId === undefined ? null : await getRecord(db, originalId);
-  if (original) {
-    content.header = reissueOf
-      ? headerOf({ ...original, dueOn: original.dueNow })
-      : repeatedHeader(original, issuedBy);
-    // What has come back or been written off must not leave a second time on the corrected pass.
-    const copied = reissueOf ? await linesStillOut(db, original) : original.lines;
-    content.replaces = reissueOf && { ...reissueOf, out: quantitiesOf(copied) };
-    content.lines = copied.flatMap(({ itemId, quantity, remark }) =>
-      itemId === null
-        ? []
-        : [{ itemId, quantity: quantityText(quantity, mark), remark: reissueOf ? remark : '' }],
-    );
-  }
-  return { token: newToken(), kind, content };
+  const content = original
+    ? await copyOf(db, original, { reissueOf, issuedBy, mark })
+    : { header: { ...EMPTY_HEADER, issuedBy }, lines: [], atItems: false };
+  return { token: newToken(), kind, content: await inActiveStores(db, content) };
 }

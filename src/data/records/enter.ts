@@ -15,6 +15,7 @@ import { takeNumber } from './series';
 import type { Tx } from '../books/books';
 import { insertRow, insertRows } from '../books/sets';
 import { markToCountAgain } from '../counts/figures';
+import { saveLots, serialTwiceProblem } from '../lots/saving';
 import { lines, movements, records, signatures } from '../schema';
 import { currentLetterhead } from '../settings/business';
 
@@ -50,8 +51,9 @@ async function stamp(tx: Tx, { kind, dueOn }: NewRecord): Promise<Result<Stamp>>
 export async function enterRecord(tx: Tx, record: NewRecord): Promise<Result<RecordLink>> {
   const { db, now } = tx;
   const today = dayOf(now);
-  const { lines: newLines = [], corrections, beforeCount, signature, ...given } = record;
+  const { lines: givenLines = [], corrections, beforeCount, signature, ...given } = record;
   const head = { ...given, day: given.day ?? today, storeId: given.storeId ?? FIRST_STORE };
+  const newLines = await saveLots(db, givenLines);
 
   const own = corrections ?? movementsOf({ ...head, lines: newLines });
   const placed = head.late ? await placeLate(db, own, { day: head.day, beforeCount, today }) : ok(own);
@@ -85,6 +87,8 @@ export async function enterRecord(tx: Tx, record: NewRecord): Promise<Result<Rec
     movements,
     posting.value.movements.map((movement) => ({ sourceId: id, ...movement, id: undefined, recordId: id })),
   );
+  const twice = await serialTwiceProblem(db, placed.value);
+  if (twice) return refuse(twice);
   if (signature) await db.insert(signatures).values({ ...signature, signedAt: now, sealedById: id });
   if (head.late || KINDS[head.kind].corrects) await markToCountAgain(db, placed.value);
   await sealRecord(tx, id);

@@ -28,17 +28,26 @@ export interface LatePreview {
 
 export async function previewLate(
   db: Db,
-  { itemIds, day, storeId = FIRST_STORE }: { itemIds: readonly number[]; day: Day; storeId?: number },
+  {
+    itemIds,
+    day,
+    storeId = FIRST_STORE,
+    toStoreId,
+  }: { itemIds: readonly number[]; day: Day; storeId?: number; toStoreId?: number },
 ): Promise<LatePreview> {
   const figures = await readFigures(
     db,
     itemIds.map((itemId) => ({ itemId })),
     gte(records.day, day),
   );
-  const firstOfEach = (test: (counted: Day) => boolean): Counted[] =>
-    [...figures.values()].flatMap(
-      (each) => each.find((figure) => figure.storeId === storeId && test(figure.day)) ?? [],
+  const firstOfEach = (test: (counted: Day) => boolean): Counted[] => {
+    const found = [...figures.values()].flatMap(
+      (each) =>
+        each.find((figure) => [storeId, toStoreId].includes(figure.storeId) && test(figure.day)) ?? [],
     );
+    // An item is named once, however many of its lots were counted.
+    return [...new Map(found.map((figure) => [figure.itemId, figure])).values()];
+  };
   return {
     later: firstOfEach((counted) => counted > day),
     sameDay: firstOfEach((counted) => counted === day),

@@ -1,28 +1,34 @@
+import { readGoods } from '@/domain/items/lots';
+import { totalOf } from '@/domain/items/packs';
 import { ok, type Result } from '@/domain/problem';
-import { parseQuantity, quantityText, type DecimalMark, type Quantity } from '@/domain/quantity';
+import { quantityText, type DecimalMark, type Quantity } from '@/domain/quantity';
 import type { DraftContent, ItemQuantity } from '@/domain/records/draft';
-import type { Line } from '@/domain/records/record';
+import { chosenLots, lineKey, type PlacedLine } from '@/domain/records/retyping';
 
 import { getStockItems } from './ledger';
-import { linesStillOut } from './passes';
-import { findStanding, getLines } from './records';
+import { getPlacedLines, linesStillOut } from './loans';
+import { findStanding } from './records';
 import type { Db } from '../books/books';
 
 export interface ReplacedPass {
   number: string;
   /** What cancelling it puts back in stock. */
   released: ItemQuantity[];
+  /** Some of it has come back or been written off, so a reissue holds only what is still out. */
+  partlySettled: boolean;
 }
 
-export function quantitiesOf(lines: readonly Line[]): ItemQuantity[] {
-  return lines.flatMap(({ itemId, quantity }) => (itemId === null ? [] : [{ itemId, quantity }]));
+export function quantitiesOf(lines: readonly PlacedLine[]): ItemQuantity[] {
+  return lines.map((line) => ({ itemId: lineKey(line), quantity: line.quantity }));
 }
 
 /** The pass that a draft replaces, or why it can no longer be replaced. */
 export async function getReplacedPass(db: Db, id: number): Promise<Result<ReplacedPass>> {
   const pass = await findStanding(db, id, 'pass');
   if (!pass.ok) return pass;
-  return ok({ number: pass.value.number, released: quantitiesOf(await linesStillOut(db, pass.value)) });
+  const released = quantitiesOf(await linesStillOut(db, pass.value));
+  const partlySettled = totalOf(released) < totalOf(await getPlacedLines(db, id));
+  return ok({ number: pass.value.number, released, partlySettled });
 }
 
 function byItem(quantities: readonly ItemQuantity[]): Map<number, Quantity> {
@@ -36,18 +42,21 @@ export async function lessSettledSince(
   mark: DecimalMark,
 ): Promise<DraftContent> {
   const { replaces } = content;
-  const pass = replaces && (await getReplacedPass(db, replaces.id));
+  const pass = replaces && (await findStanding(db, replaces.id, 'pass'));
   if (!replaces || !pass?.ok) return content;
 
-  const out = pass.value.released;
-  const [before, now] = [byItem(replaces.out ?? quantitiesOf(await getLines(db, replaces.id))), byItem(out)];
+  const stillOut = await linesStillOut(db, pass.value);
+  const before = byItem(replaces.out ?? quantitiesOf(await getPlacedLines(db, replaces.id)));
   const items = await getStockItems(db, [...before.keys()]);
   const lines = content.lines.flatMap((line) => {
-    const settled = (before.get(line.itemId) ?? 0) - (now.get(line.itemId) ?? 0);
-    const unit = items.get(line.itemId)?.unit;
-    const typed = settled > 0 && unit ? parseQuantity(line.quantity, unit, mark) : null;
+    const now = stillOut.find((each) => lineKey(each) === line.itemId);
+    const settled = (before.get(line.itemId) ?? 0) - (now?.quantity ?? 0);
+    const item = line.free ?? items.get(line.itemId);
+    const typed = settled > 0 && item ? readGoods([line], item, mark) : null;
     if (!typed?.ok) return [line];
-    return typed.value > settled ? [{ ...line, quantity: quantityText(typed.value - settled, mark) }] : [];
+    const left = typed.value.amount.quantity - settled;
+    const lots = now && left >= now.quantity ? chosenLots(now, pass.value.day, mark) : undefined;
+    return left > 0 ? [{ ...line, quantity: quantityText(left, mark), packs: undefined, lots }] : [];
   });
-  return { ...content, lines, replaces: { ...replaces, out } };
+  return { ...content, lines, replaces: { ...replaces, out: quantitiesOf(stillOut) } };
 }

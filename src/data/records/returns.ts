@@ -1,12 +1,14 @@
 import { and, count, eq, inArray, sql } from 'drizzle-orm';
 
 import { dayOf, type Day } from '@/domain/day';
+import { totalOf } from '@/domain/items/packs';
+import { NO_LOT } from '@/domain/items/stock';
 import { TEXT_LIMITS } from '@/domain/limits';
 import { combine, ok, problemsOf, refuse, type Result } from '@/domain/problem';
-import type { Quantity } from '@/domain/quantity';
+import { isWhole, type DecimalMark, type Quantity } from '@/domain/quantity';
 import { checkDueDay, checkReason } from '@/domain/records/header';
 import { kindsWith } from '@/domain/records/kinds';
-import { isLate } from '@/domain/records/late';
+import { isLate, type LateValues } from '@/domain/records/late';
 import type { RecordLink, Header, Line } from '@/domain/records/record';
 import {
   checkReturnDay,
@@ -14,31 +16,52 @@ import {
   type OutLine,
   type SettledValues,
 } from '@/domain/records/returns';
-import { checkText } from '@/domain/text';
+import { lineKey } from '@/domain/records/retyping';
+import { checkText, uniqueKey } from '@/domain/text';
 
 import { enterRecord, type NewRecord } from './enter';
+import { getStockItems } from './ledger';
+import { linesLent } from './loans';
 import { settleLines } from './outstanding';
 import { findStanding, type RecordRow } from './records';
 import { dueNow, isOverdueOn, recordStatus } from './status';
 import type { Db, Tx } from '../books/books';
-import { records, items, lines, outstanding, units } from '../schema';
+import { listUnits } from '../items/units';
+import { records, lines, outstanding } from '../schema';
+import { findStore, type RecordStore } from '../stores/stores';
 
 const ofItsLine = and(eq(lines.recordId, outstanding.recordId), eq(lines.position, outstanding.position));
 const stillOut = sql<Quantity>`sum(${outstanding.quantity})`;
 
 /** What is still out on a pass, under the names that the pass gave it. */
-export function outstandingOnPass(db: Db, passId: number): Promise<OutLine[]> {
-  const { position, name, sku } = lines;
-  const unit = { code: lines.unit, wholeOnly: units.wholeOnly };
-  return db
-    .select({ position, itemId: items.id, name, sku, unit, quantity: stillOut })
-    .from(outstanding)
-    .innerJoin(lines, ofItsLine)
-    .innerJoin(items, eq(items.id, outstanding.itemId))
-    .innerJoin(units, eq(units.id, items.unitId))
-    .where(eq(outstanding.recordId, passId))
-    .groupBy(outstanding.position)
-    .orderBy(outstanding.position);
+export async function outstandingOnPass(db: Db, passId: number): Promise<OutLine[]> {
+  const lent = await linesLent(db, passId);
+  if (lent.length === 0) return [];
+  const items = await getStockItems(db, lent.map(lineKey));
+  const units = lent.some(({ itemId }) => itemId === null) ? await listUnits(db) : [];
+  return lent.map((line) => {
+    const { position, name, sku, quantity } = line;
+    const item = items.get(lineKey(line));
+    const known = item?.unit ?? units.find(({ key }) => key === uniqueKey(line.unit));
+    const unit = { code: line.unit, wholeOnly: known?.wholeOnly === true && isWhole(quantity) };
+    const named = line.lots ?? [];
+    const rest = quantity - totalOf(named);
+    const lots =
+      rest > 0 && named.length > 0
+        ? [...named, { id: NO_LOT, code: '', expiresOn: null, quantity: rest }]
+        : named;
+    return {
+      position,
+      itemId: lineKey(line),
+      name,
+      sku,
+      unit,
+      quantity,
+      lots,
+      packs: item?.packs,
+      tracking: item?.tracking,
+    };
+  });
 }
 
 export interface Holder extends RecordLink, Pick<Header, 'partyName' | 'partyCompany'> {
@@ -109,9 +132,9 @@ async function settle(
 }
 
 /** Nothing can follow a pass whose day has not come, so its date is corrected first. */
-async function findPassToSettle({ db, now }: Tx, passId: number): Promise<Result<OpenPass>> {
+async function findPassToSettle(db: Db, passId: number, today: Day): Promise<Result<OpenPass>> {
   const open = await findOpenPass(db, passId);
-  return open.ok && open.value.pass.day > dayOf(now)
+  return open.ok && open.value.pass.day > today
     ? refuse({ code: 'recordInFuture', day: open.value.pass.day })
     : open;
 }
@@ -121,17 +144,35 @@ export interface ReturnValues {
   lines: readonly SettledValues[];
   datedOn: Day;
   note: string;
+  /** Without one, the store that the goods left. */
+  storeId?: number;
   /** As in `LateValues`. */
   paperNumber?: string;
   beforeCount?: boolean;
 }
 
-export async function recordReturn(tx: Tx, values: ReturnValues): Promise<Result<RecordLink>> {
-  const open = await findPassToSettle(tx, values.passId);
+/** A return as it will be entered. */
+export interface CheckedReturn extends RecordStore, LateValues {
+  open: OpenPass;
+  lines: Line[];
+  remarks: string;
+  late: boolean;
+}
+
+export async function previewReturn(
+  db: Db,
+  { today, mark, ...values }: ReturnValues & { today: Day; mark: DecimalMark },
+): Promise<Result<CheckedReturn>> {
+  const open = await findPassToSettle(db, values.passId, today);
   if (!open.ok) return open;
+  const { pass, out } = open.value;
+  const store = await findStore(db, values.storeId ?? pass.storeId);
+  if (!store.ok) return store;
+  const made = values.lines.flatMap(({ madeInto = [] }) => madeInto.map(({ itemId }) => itemId));
+  const making = { items: await getStockItems(db, made), storeId: store.value.storeId, day: values.datedOn };
   const checked = combine({
-    lines: checkSettledLines(values.lines, open.value.out, tx.decimalMark),
-    datedOn: checkReturnDay(values.datedOn, open.value.pass.day, dayOf(tx.now)),
+    lines: checkSettledLines(values.lines, out, mark, making),
+    datedOn: checkReturnDay(values.datedOn, pass.day, today),
     paperNumber: checkText(values.paperNumber ?? '', { max: TEXT_LIMITS.reference }),
     note: checkText(values.note, { max: TEXT_LIMITS.reason }),
   });
@@ -139,13 +180,21 @@ export async function recordReturn(tx: Tx, values: ReturnValues): Promise<Result
 
   const { lines: back, datedOn: day, paperNumber, note } = checked.value;
   const when = { day, paperNumber, beforeCount: values.beforeCount };
-  return settle(tx, open.value, {
-    kind: 'return',
+  return ok({
+    open: open.value,
+    ...store.value,
     lines: back,
     remarks: note,
     ...when,
-    late: isLate(when, dayOf(tx.now)),
+    late: isLate(when, today),
   });
+}
+
+export async function recordReturn(tx: Tx, values: ReturnValues): Promise<Result<RecordLink>> {
+  const checked = await previewReturn(tx.db, { ...values, today: dayOf(tx.now), mark: tx.decimalMark });
+  if (!checked.ok) return checked;
+  const { open, ...record } = checked.value;
+  return settle(tx, open, { kind: 'return', ...record });
 }
 
 export interface WriteOffValues {
@@ -156,7 +205,7 @@ export interface WriteOffValues {
 
 /** Closes what will not come back. The goods left stock with the pass, so nothing moves. */
 export async function writeOff(tx: Tx, values: WriteOffValues): Promise<Result<RecordLink>> {
-  const open = await findPassToSettle(tx, values.passId);
+  const open = await findPassToSettle(tx.db, values.passId, dayOf(tx.now));
   if (!open.ok) return open;
   const lost = checkSettledLines(values.lines, open.value.out, tx.decimalMark);
   const reason = checkReason(values.reason);
@@ -173,7 +222,7 @@ export interface DueChange {
 
 /** The pass itself stays as it was issued, so it keeps its number and its check code. */
 export async function changeDueDate(tx: Tx, change: DueChange): Promise<Result<RecordLink>> {
-  const open = await findPassToSettle(tx, change.passId);
+  const open = await findPassToSettle(tx.db, change.passId, dayOf(tx.now));
   if (!open.ok) return open;
   const { pass } = open.value;
   const checked = combine({

@@ -89,3 +89,21 @@ export async function saveSeries({ db }: Tx, { kind, values, shown }: SeriesChan
   await db.insert(series).values(row).onConflictDoUpdate({ target: series.key, set: row });
   return ok();
 }
+
+/** Returnable passes go back to taking their numbers with the others. */
+export async function shareReturnableSeries({ db }: Tx): Promise<Result<void>> {
+  await db.update(series).set({ current: false }).where(eq(series.kind, 'returnable'));
+  return ok();
+}
+
+/** Gives transfers a series, under a prefix that no other has, unless they have one. */
+export async function startTransferSeries(db: Db): Promise<void> {
+  const known = await listSeries(db);
+  if (known.some(({ kind, current }) => kind === 'transfer' && current)) return;
+  const taken = new Set(known.map(({ key }) => key));
+  let prefix = 'TRF';
+  for (let suffix = 2; taken.has(uniqueKey(prefix)); suffix++) prefix = `TRF${suffix}`;
+  await db
+    .insert(series)
+    .values({ kind: 'transfer', prefix, key: uniqueKey(prefix), width: 5, nextNumber: 1, current: true });
+}

@@ -5,7 +5,7 @@ import { holdingKey, type Movement } from '@/domain/items/stock';
 import { ok, refuse, type Result } from '@/domain/problem';
 import { checkReason } from '@/domain/records/header';
 import { KINDS } from '@/domain/records/kinds';
-import { byHolding, netChange } from '@/domain/records/posting';
+import { byHolding, lotParts, netChange } from '@/domain/records/posting';
 import type { RecordLink } from '@/domain/records/record';
 import { countedSince, takeUp, type Counted, type Standing } from '@/domain/records/take-up';
 
@@ -15,6 +15,7 @@ import { findStanding, followerDays, getLines, type RecordRow } from './records'
 import { deletedItemProblem, ofSource, standingMovements } from './standing';
 import type { Db, Tx } from '../books/books';
 import { readFigures } from '../counts/figures';
+import { serialTwiceProblem } from '../lots/saving';
 
 /** What the record has done to each holding. Of a loan, only what is still out remains to undo. */
 async function effectsOf(db: Db, record: RecordRow): Promise<Standing[]> {
@@ -100,17 +101,25 @@ export async function undoRecord(tx: Tx, { id, reason, goodsMove }: UndoValues):
   if (unasked) return refuse({ code: 'goodsMoveUnanswered', item: unasked.item, field: 'goodsMove' });
 
   if (record.dueOn !== null) await closeLoan(db, id);
-  if (KINDS[record.kind].settles && record.parentId !== null)
-    await unsettleLines(db, record.parentId, await getLines(db, id));
+  const lentAgain = KINDS[record.kind].settles ? await getLines(db, id) : [];
+  if (record.parentId !== null) await unsettleLines(db, record.parentId, lentAgain);
   const corrections = effects.flatMap(({ movement, counted }): Movement[] => [
     { ...movement, day: today, effect: 'undo', delta: -movement.delta, beforeCountId: null },
     ...(counted && !goodsMove ? [takeUp(counted, -movement.delta, today)] : []),
   ]);
-  return enterRecord(tx, {
+  const entered = await enterRecord(tx, {
     kind: 'undo',
     parentId: id,
     storeId: record.storeId,
+    storeName: record.storeName,
     remarks: checked.value.reason,
     corrections,
   });
+  if (!entered.ok) return entered;
+  // A serial number that was written off may have been found and received since.
+  const twice = await serialTwiceProblem(
+    db,
+    lentAgain.flatMap(lotParts).map(({ lotId, quantity }) => ({ lotId, delta: quantity })),
+  );
+  return twice && 'lot' in twice ? refuse({ code: 'serialInStock', lot: twice.lot }) : entered;
 }

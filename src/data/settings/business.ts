@@ -35,14 +35,14 @@ export async function getBusiness(db: Db): Promise<Letterhead | null> {
 }
 
 const newestLetterhead = prepared((db) => {
-  const { id, digest, name } = letterheads;
-  return db.select({ id, digest, name }).from(letterheads).orderBy(desc(id)).limit(1);
+  const { id, digest, name, taxId } = letterheads;
+  return db.select({ id, digest, name, taxId }).from(letterheads).orderBy(desc(id)).limit(1);
 });
 
 /** Which letterhead is current, without the weight of its logo. */
 export async function currentLetterhead(
   db: Db,
-): Promise<{ id: number; digest: string; name: string } | null> {
+): Promise<{ id: number; digest: string; name: string; taxId: string } | null> {
   return (await newestLetterhead(db).get()) ?? null;
 }
 

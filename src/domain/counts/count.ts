@@ -18,7 +18,7 @@ export function countDifference({ counted, book }: Figure): Quantity {
   return counted - book;
 }
 
-/** The item's stock once the figure is posted. */
+/** The item's stock in the count's store once the figure is posted. */
 export function stockAfter(item: Pick<StockItem, 'quantity'>, figure: Figure): Quantity {
   return item.quantity + countDifference(figure);
 }

@@ -1,8 +1,9 @@
 import { checkSku, EMPTY_ITEM, type ItemValues } from './item';
 import type { Problem } from '../problem';
 import { isWhole, type Unit } from '../quantity';
+import type { Tracking } from './lots';
 import type { StockItem } from './stock';
-import { cleanText, uniqueKey } from '../text';
+import { cleanText, searchKey, uniqueKey } from '../text';
 
 /** What holds an item to its unit: figures already written down in it. */
 export interface UnitTies {
@@ -21,6 +22,20 @@ export function unitChangeProblem(item: StockItem & UnitTies, unit: Unit): Probl
     return { code: 'stockNotWhole', quantity: item.quantity, unit: item.unit.code, newUnit: unit.code };
   }
   return undefined;
+}
+
+/** Why the item may not be tracked this way, if it may not. `hasLots` says that a lot is in stock, lent or being counted. */
+export function trackingProblem(
+  item: Pick<StockItem, 'tracking'> & { hasLots: boolean },
+  tracking: Tracking | null | undefined,
+): Problem | undefined {
+  const changes = item.tracking && tracking !== undefined && tracking !== item.tracking;
+  return changes && item.hasLots ? { code: 'trackingLocked', field: 'tracking' } : undefined;
+}
+
+/** The start of a proposed SKU. It is in Latin letters, which every kind of barcode can hold. */
+export function skuStem(name: string): string {
+  return /[A-Z]{2,3}/.exec(searchKey(name).toUpperCase())?.[0] ?? 'ITM';
 }
 
 /** One word with a digit in it, which is seldom an item's name. */

@@ -1,7 +1,8 @@
 import { TEXT_LIMITS } from '../limits';
-import { combine, refuse, type Result } from '../problem';
+import { combine, problemsOf, refuse, type Result } from '../problem';
 import { parseOptionalQuantity, type DecimalMark, type Quantity, type Unit } from '../quantity';
 import { checkText } from '../text';
+import { checkExtras, repeatedCodes, type CheckedExtras, type ItemExtras } from './item-extras';
 
 /** An item as typed in the form or read from a file. */
 export interface ItemValues {
@@ -17,7 +18,7 @@ export interface ItemValues {
   notes: string;
 }
 
-export interface CheckedItem {
+export interface CheckedItem extends CheckedExtras {
   name: string;
   sku: string;
   barcode: string;
@@ -51,13 +52,13 @@ export function checkSku(typed: string): Result<string> {
 
 /** Checks everything that needs no database. `knownUnit` is the stored unit with the typed code, if any. */
 export function checkItem(
-  values: ItemValues,
+  values: ItemValues & ItemExtras,
   knownUnit: Unit | undefined,
   mark: DecimalMark,
 ): Result<CheckedItem> {
   const code = checkText(values.unit, { max: TEXT_LIMITS.unit, required: true });
   const unit = knownUnit ?? { code: code.ok ? code.value : values.unit, wholeOnly: values.wholeOnly };
-  return combine<CheckedItem>({
+  const checked = combine<CheckedItem>({
     name: checkText(values.name, { max: TEXT_LIMITS.itemName, required: true }),
     sku: checkSku(values.sku),
     barcode: checkText(values.barcode, { max: TEXT_LIMITS.barcode }),
@@ -66,5 +67,8 @@ export function checkItem(
     opening: parseOptionalQuantity(values.opening, unit, mark),
     threshold: parseOptionalQuantity(values.threshold, unit, mark),
     notes: checkText(values.notes, { max: TEXT_LIMITS.notes, lines: MAX_NOTE_LINES }),
+    ...checkExtras(values, unit, mark),
   });
+  const repeated = repeatedCodes(values);
+  return repeated.length > 0 ? refuse(...problemsOf(checked), ...repeated) : checked;
 }

@@ -1,6 +1,8 @@
 import type { Day } from '../day';
 import type { Problem } from '../problem';
 import { MAX_QUANTITY, type Quantity, type Unit } from '../quantity';
+import type { Tracking } from './lots';
+import { totalOf, type Pack } from './packs';
 
 export const MOVEMENT_TYPES = [
   'opening',
@@ -45,15 +47,55 @@ export interface Movement extends Holding {
   beforeCountId?: number | null;
 }
 
+export interface ItemHolding extends Omit<Holding, 'itemId'> {
+  store: string;
+  /** Empty for stock that has no lot. */
+  code: string;
+  expiresOn: Day | null;
+  quantity: Quantity;
+}
+
 /** An item as the ledger and a record's lines need it. */
 export interface StockItem {
   id: number;
   name: string;
   sku: string;
   unit: Unit;
+  /** Over every store and lot. */
   quantity: Quantity;
   threshold: Quantity;
   archived: boolean;
+  /** The smallest first. */
+  packs?: Pack[];
+  tracking?: Tracking | null;
+  shelf?: string;
+  taxCode?: string;
+  rate?: number | null;
+  taxRate?: number | null;
+  /** Where its stock is, with a row of zero for a store that has none. Lists of items leave this and `lent` out. */
+  holdings?: ItemHolding[];
+  /** Its lots that are out on loan, each with the number of the pass. */
+  lent?: { code: string; expiresOn: Day | null; number: string }[];
+}
+
+/** Until an item's holdings have been read, all its stock is taken to be here. */
+export function holdingsIn({ holdings, quantity }: StockItem, storeId: number): ItemHolding[] {
+  return (holdings ?? [{ storeId, store: '', lotId: NO_LOT, code: '', expiresOn: null, quantity }]).filter(
+    (holding) => holding.storeId === storeId && holding.quantity > 0,
+  );
+}
+
+export function stockIn(item: StockItem, storeId: number): Quantity {
+  return totalOf(holdingsIn(item, storeId));
+}
+
+export function isHeldInLots(item: StockItem, storeId: number): boolean {
+  return holdingsIn(item, storeId).some(({ lotId }) => lotId !== NO_LOT);
+}
+
+export function stockByStore(item: StockItem): Pick<ItemHolding, 'storeId' | 'store' | 'quantity'>[] {
+  const names = new Map(item.holdings?.map(({ storeId, store }) => [storeId, store]));
+  return [...names].map(([storeId, store]) => ({ storeId, store, quantity: stockIn(item, storeId) }));
 }
 
 export type Marker = 'red' | 'amber' | null;
@@ -68,6 +110,23 @@ type Stocked = Pick<StockItem, 'name' | 'unit' | 'quantity'>;
 export function shortageProblem({ name, unit, quantity }: Stocked, delta: Quantity): Problem | undefined {
   if (quantity + delta >= 0) return undefined;
   return { code: 'overStock', item: name, available: quantity, wanted: -delta, unit: unit.code };
+}
+
+/** A shortage in one store, which names the other store that has the most. */
+export function storeShortageProblem(
+  item: StockItem,
+  storeId: number,
+  wanted: Quantity,
+): Problem | undefined {
+  const available = stockIn(item, storeId);
+  if (available >= wanted) return undefined;
+  const stores = stockByStore(item).sort((one, other) => other.quantity - one.quantity);
+  const here = stores.find((each) => each.storeId === storeId);
+  const most = stores.find((each) => each !== here && each.quantity > 0);
+  const facts = { item: item.name, available, wanted, unit: item.unit.code };
+  return here && most
+    ? { code: 'overStoreStock', ...facts, store: here.store, elsewhere: most.quantity, other: most.store }
+    : { code: 'overStock', ...facts };
 }
 
 /** Why the item's stock may not change by `delta`, if it may not. */

@@ -16,6 +16,8 @@ export type RecordsProblem =
     }
   | { code: 'goodsMoveUnanswered' | 'itemDeleted'; item: string }
   | { code: 'wouldSplit'; item: string; unit: string }
+  | { code: 'nothingMade' | 'tareOverGross' | 'twoDecimals' | 'valueTooLarge' }
+  | { code: 'challanNumberLong'; number: string; max: number }
   | { code: 'countOverlaps' }
   | { code: 'nothingToCount' }
   | { code: 'countClosed' }

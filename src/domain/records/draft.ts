@@ -1,21 +1,37 @@
+import type { LineFlow } from '../items/picking';
 import type { Quantity } from '../quantity';
-import type { RecordKind } from './kinds';
+import type { KindWith, RecordKind } from './kinds';
 import type { LateValues } from './late';
-import type { LineFlow, LineValues } from './lines';
-import { EMPTY_HEADER, type Header } from './record';
+import type { LineValues } from './lines';
+import { EMPTY_HEADER, type Header, type TypedHeader } from './record';
 
 export type DraftKind = Extract<RecordKind, 'pass' | 'inward'>;
 
-export const LINE_FLOW: Record<DraftKind, LineFlow> = { pass: 'issue', inward: 'inward' };
+export type CrossingKind = KindWith<'crossing'>;
+
+export const LINE_FLOW: Record<CrossingKind, LineFlow> = {
+  pass: 'issue',
+  inward: 'inward',
+  transfer: 'issue',
+};
 
 export interface ItemQuantity {
   itemId: number;
   quantity: Quantity;
 }
 
-/** A pass or an inward note as far as it has been typed. */
-export interface DraftContent {
-  header: Header;
+export interface RecordChoices {
+  /** Without one, the store that was used last. */
+  storeId?: number;
+  /** Where a transfer goes. */
+  toStoreId?: number;
+  /** False keeps a pass plain although delivery challans are on. */
+  challan?: boolean;
+}
+
+/** A pass, an inward note or a transfer as far as it has been typed. */
+export interface DraftContent extends RecordChoices {
+  header: TypedHeader;
   lines: LineValues[];
   late?: LateValues;
   /** Scanned codes that no item has. */
@@ -33,9 +49,9 @@ export interface DraftContent {
   };
 }
 
-export interface Draft {
+export interface Draft<Kind extends CrossingKind = DraftKind> {
   token: string;
-  kind: DraftKind;
+  kind: Kind;
   content: DraftContent;
 }
 
@@ -57,9 +73,10 @@ export type Party = Pick<
   'partyName' | 'partyCompany' | 'partyPhone' | 'vehicleNo' | 'driverName' | 'destination'
 >;
 
-/** Takes the header out of a record that holds more. */
-export function headerOf(record: Header): Header {
-  const fields = Object.keys(EMPTY_HEADER) as (keyof Header)[];
+/** Takes the header out of a record that holds more, or fills out that of an earlier version's draft. */
+export function headerOf(record: TypedHeader): TypedHeader {
+  const all = [...Object.keys(EMPTY_HEADER), 'gross', 'tare'] as (keyof TypedHeader)[];
+  const fields = all.filter((field) => record[field] !== undefined);
   return { ...EMPTY_HEADER, ...Object.fromEntries(fields.map((field) => [field, record[field]])) };
 }
 

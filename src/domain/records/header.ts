@@ -1,6 +1,7 @@
 import { checkDay, type Day } from '../day';
+import type { CrossingKind } from './draft';
 import { NO_DUE_DATE, type Header } from './record';
-import { MAX_REMARK_LINES, MIN_VEHICLE_LENGTH, TEXT_LIMITS } from '../limits';
+import { MAX_ADDRESS_LINES, MAX_REMARK_LINES, MIN_VEHICLE_LENGTH, TEXT_LIMITS } from '../limits';
 import { combine, ok, refuse, type Result } from '../problem';
 import { checkText, cleanText } from '../text';
 
@@ -21,19 +22,22 @@ export function checkDueDay(dueOn: Day, leftOn: Day): Result<Day> {
 }
 
 /** `day` is the day on which the goods move. */
-export function checkHeader(values: Header, kind: 'pass' | 'inward', day: Day): Result<Header> {
+export function checkHeader(values: Header, kind: CrossingKind, day: Day): Result<Header> {
   const dueOn = kind === 'pass' ? values.dueOn : null;
   return combine<Header>({
-    partyName: checkText(values.partyName, { max: TEXT_LIMITS.partyName, required: true }),
+    partyName: checkText(values.partyName, { max: TEXT_LIMITS.partyName, required: kind !== 'transfer' }),
     partyCompany: checkText(values.partyCompany, { max: TEXT_LIMITS.partyCompany }),
     partyPhone: checkText(values.partyPhone, { max: TEXT_LIMITS.partyPhone }),
+    partyAddress: checkText(values.partyAddress, { max: TEXT_LIMITS.address, lines: MAX_ADDRESS_LINES }),
+    partyTaxId: checkText(values.partyTaxId, { max: TEXT_LIMITS.taxId }),
     vehicleNo: checkVehicle(values.vehicleNo, kind === 'pass'),
     driverName: checkText(values.driverName, { max: TEXT_LIMITS.driverName }),
     destination: checkText(values.destination, { max: TEXT_LIMITS.destination }),
     remarks: checkText(values.remarks, { max: TEXT_LIMITS.remarks, lines: MAX_REMARK_LINES }),
     issuedBy: checkText(values.issuedBy, { max: TEXT_LIMITS.issuedBy }),
     reference: checkText(values.reference, { max: TEXT_LIMITS.reference }),
-    purpose: dueOn === null ? ok('') : checkText(values.purpose, { max: TEXT_LIMITS.purpose }),
+    purpose: checkText(values.purpose, { max: TEXT_LIMITS.purpose }),
+    placeOfSupply: checkText(values.placeOfSupply, { max: TEXT_LIMITS.placeOfSupply }),
     dueOn: dueOn === null ? ok(null) : checkDueDay(dueOn, day),
   });
 }

@@ -55,6 +55,7 @@ const RULES = {
   addition: { ...ENTRY, moves: { type: 'adjust', sign: 1 }, corrects: true },
   removal: { ...ENTRY, moves: { type: 'adjust', sign: -1 }, corrects: true },
   setTo: { ...ENTRY, moves: { type: 'adjust', sign: 1 }, figures: true, corrects: true },
+  lotsGiven: { ...ENTRY, moves: { type: 'adjust', sign: 1 }, corrects: true },
   import: { ...ENTRY, listed: true, moves: { type: 'adjust', sign: 1 }, figures: true, corrects: true },
   deletion: { ...NOTE, moves: { type: 'adjust', sign: -1 } },
   undo: { ...NOTE, corrects: true, movable: true },
@@ -87,6 +88,9 @@ export function kindsWith<Name extends Trait>(trait: Name): KindWith<Name>[] {
 
 export type NumberedKind = KindWith<'numbered'>;
 
-/** The kinds whose series the user sets up. */
+/** The kinds that always have a series. */
 export const SERIES_KINDS = ['pass', 'inward', 'return', 'writeOff', 'count'] as const;
-export type SeriesKind = (typeof SERIES_KINDS)[number];
+
+/** Transfers get theirs with the second store, and returnable passes only if the user gives them one. */
+export const ALL_SERIES_KINDS = [...SERIES_KINDS, 'transfer', 'returnable'] as const;
+export type SeriesKind = (typeof ALL_SERIES_KINDS)[number];

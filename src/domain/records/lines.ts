@@ -1,15 +1,29 @@
 import type { Line } from './record';
-import { movementProblem, type StockItem } from '../items/stock';
+import type { GoodsValues } from '../items/lots';
+import { checkGoods, type LineFlow, type StockRules } from '../items/picking';
+import { FIRST_STORE, type StockItem } from '../items/stock';
 import { MAX_LINES, TEXT_LIMITS } from '../limits';
-import { ok, problemsOf, refuse, type Problem, type Result } from '../problem';
-import { parsePositiveQuantity, type DecimalMark, type Quantity } from '../quantity';
+import { allOf, atField, combine, ok, refuse, type Problem, type Result } from '../problem';
+import { parsePositiveQuantity, type DecimalMark, type Quantity, type Unit } from '../quantity';
 import { checkText } from '../text';
+import { checkTaxCode, lineValue, MAX_LINE_VALUE, parseRate, parseTaxRate } from './values';
 
 /** A line as typed, which may be half done. */
-export interface LineValues {
+export interface LineValues extends GoodsValues {
+  /** A free line has no item, and a number below zero here tells it from the others. */
   itemId: number;
-  quantity: string;
   remark: string;
+  /** Goods that are not stock. */
+  free?: { description: string; unit: Unit };
+  /** On a delivery challan. Each is the item's own until something is typed. */
+  taxCode?: string;
+  rate?: string;
+  taxRate?: string;
+}
+
+export interface LineRules extends StockRules {
+  /** The lines are those of a delivery challan. */
+  values?: boolean;
 }
 
 export interface CheckedLine {
@@ -18,15 +32,27 @@ export interface CheckedLine {
   remark: string;
 }
 
-/** Whether the lines take stock out or bring it in. */
-export type LineFlow = 'issue' | 'inward';
+const LINE_PARTS = ['line', 'remark', 'description', 'taxCode', 'rate', 'taxRate'] as const;
+
+export function linePartField(itemId: number, part: (typeof LINE_PARTS)[number]): string {
+  return `${part}-${itemId}`;
+}
 
 export function lineField(itemId: number): string {
-  return `line-${itemId}`;
+  return linePartField(itemId, 'line');
 }
 
 export function lineRemarkField(itemId: number): string {
-  return `remark-${itemId}`;
+  return linePartField(itemId, 'remark');
+}
+
+export function isOfLine({ field }: Problem, itemId: number): boolean {
+  return LINE_PARTS.some((part) => field === linePartField(itemId, part));
+}
+
+export function newFreeLine(lines: readonly LineValues[], description: string, unit: Unit): LineValues {
+  const itemId = Math.min(0, ...lines.map((line) => line.itemId)) - 1;
+  return { itemId, quantity: '', remark: '', free: { description, unit } };
 }
 
 export function snapshotLine({
@@ -45,53 +71,133 @@ export function snapshotLine({
   };
 }
 
-/**
- * Merges and checks every typed line of one item. It turns a line red, and it refuses the record.
- * A late entry gives no flow, since it is held to the stock of its own day and not to today's.
- */
-export function checkItemLines(
+function checkFree(
+  { itemId, quantity }: LineValues,
+  { description, unit }: NonNullable<LineValues['free']>,
+  mark: DecimalMark,
+): Result<Line> {
+  const checked = combine({
+    name: atField(
+      linePartField(itemId, 'description'),
+      checkText(description, { max: TEXT_LIMITS.itemName, required: true }),
+    ),
+    unit: atField(lineField(itemId), checkText(unit.code, { max: TEXT_LIMITS.unit, required: true })),
+    quantity: atField(lineField(itemId), parsePositiveQuantity(quantity, unit, mark)),
+  });
+  return checked.ok ? ok({ ...checked.value, itemId: null, sku: '', book: null, remark: '' }) : checked;
+}
+
+function checkStocked(
   typed: readonly LineValues[],
   item: StockItem | undefined,
-  flow: LineFlow | null,
-  mark: DecimalMark,
-): Result<CheckedLine> {
+  rules: LineRules,
+): Result<Line> {
   if (!item) return refuse({ code: 'itemMissing' });
   if (item.archived) return refuse({ code: 'itemArchived', item: item.name });
+  const goods = checkGoods(typed, item, rules);
+  if (!goods.ok) return goods;
+  const line = { ...snapshotLine({ item, quantity: 0, remark: '' }), ...goods.value };
+  return ok(item.shelf ? { ...line, shelf: item.shelf } : line);
+}
 
-  let quantity = 0;
-  for (const line of typed) {
-    const parsed = parsePositiveQuantity(line.quantity, item.unit, mark);
-    if (!parsed.ok) return parsed;
-    quantity += parsed.value;
-  }
-  const problem = flow && movementProblem(item, flow === 'issue' ? -quantity : quantity);
-  if (problem) return refuse(problem);
+function withValues(
+  line: Line,
+  typed: LineValues,
+  item: StockItem | undefined,
+  mark: DecimalMark,
+): Result<Line> {
+  const { itemId, taxCode = item?.taxCode ?? '', rate, taxRate } = typed;
+  const values = combine({
+    taxCode: atField(linePartField(itemId, 'taxCode'), checkTaxCode(taxCode)),
+    rate: atField(
+      linePartField(itemId, 'rate'),
+      rate === undefined ? ok(item?.rate ?? null) : parseRate(rate, mark),
+    ),
+    taxRate: atField(
+      linePartField(itemId, 'taxRate'),
+      taxRate === undefined ? ok(item?.taxRate ?? null) : parseTaxRate(taxRate, mark),
+    ),
+  });
+  if (!values.ok) return values;
+  const valued = { ...line, ...values.value };
+  return lineValue(valued, 'single').taxable > MAX_LINE_VALUE
+    ? refuse({ code: 'valueTooLarge', field: linePartField(itemId, 'rate') })
+    : ok(valued);
+}
 
-  const remarks = new Set(typed.map((line) => line.remark.trim()).filter(Boolean));
-  const remark = checkText([...remarks].join('; '), { max: TEXT_LIMITS.lineRemark });
-  if (!remark.ok)
-    return refuse(...remark.problems.map((each) => ({ ...each, field: lineRemarkField(item.id) })));
-  return ok({ item, quantity, remark: remark.value });
+/** Merges and checks every typed line of one item. It turns a line red, and it refuses the record. */
+export function checkLine(
+  typed: readonly LineValues[],
+  item: StockItem | undefined,
+  rules: LineRules,
+): Result<Line> {
+  const [first] = typed as [LineValues];
+  const line = atField(
+    lineField(first.itemId),
+    first.free ? checkFree(first, first.free, rules.mark) : checkStocked(typed, item, rules),
+  );
+  if (!line.ok) return line;
+  const remarks = new Set(typed.map((each) => each.remark.trim()).filter(Boolean));
+  const remark = atField(
+    lineRemarkField(first.itemId),
+    checkText([...remarks].join('; '), { max: TEXT_LIMITS.lineRemark }),
+  );
+  if (!remark.ok) return remark;
+  const whole = { ...line.value, remark: remark.value };
+  return rules.values ? withValues(whole, first, item, rules.mark) : ok(whole);
+}
+
+export function byItem<Row extends { itemId: number }>(rows: readonly Row[]): Map<number, Row[]> {
+  const groups = new Map<number, Row[]>();
+  for (const row of rows) groups.set(row.itemId, [...(groups.get(row.itemId) ?? []), row]);
+  return groups;
 }
 
 /** One line for each item, in the order first added; or the problem of every failing line. */
+export function checkRecordLines(
+  typed: readonly LineValues[],
+  items: ReadonlyMap<number, StockItem>,
+  rules: LineRules,
+): Result<Line[]> {
+  const groups = byItem(typed);
+  if (groups.size === 0) return refuse({ code: 'noLines' });
+  if (groups.size > MAX_LINES) return refuse({ code: 'tooManyLines', max: MAX_LINES, lines: groups.size });
+  return allOf([...groups].map(([itemId, group]) => checkLine(group, items.get(itemId), rules)));
+}
+
+/** `checkRecordLines` for a screen that knows nothing of stores and lots. A late entry gives no flow. */
 export function checkLines(
   typed: readonly LineValues[],
   items: ReadonlyMap<number, StockItem>,
   flow: LineFlow | null,
   mark: DecimalMark,
 ): Result<CheckedLine[]> {
-  const byItem = new Map<number, LineValues[]>();
-  for (const line of typed) byItem.set(line.itemId, [...(byItem.get(line.itemId) ?? []), line]);
-  if (byItem.size === 0) return refuse({ code: 'noLines' });
-  if (byItem.size > MAX_LINES) return refuse({ code: 'tooManyLines', max: MAX_LINES, lines: byItem.size });
+  const plain = new Map(
+    [...items].map(([id, item]) => [id, { ...item, holdings: undefined, tracking: null }]),
+  );
+  const lines = checkRecordLines(
+    typed.map((line) => ({ ...line, lots: undefined })),
+    plain,
+    { flow: flow ?? 'inward', late: !flow, mark, storeId: FIRST_STORE, day: '' },
+  );
+  return lines.ok
+    ? ok(
+        lines.value.flatMap(({ itemId, quantity, remark }) =>
+          itemId === null ? [] : { item: items.get(itemId) as StockItem, quantity, remark },
+        ),
+      )
+    : lines;
+}
 
-  const lines: CheckedLine[] = [];
-  const problems: Problem[] = [];
-  for (const [itemId, group] of byItem) {
-    const line = checkItemLines(group, items.get(itemId), flow, mark);
-    if (line.ok) lines.push(line.value);
-    problems.push(...problemsOf(line).map((problem) => ({ field: lineField(itemId), ...problem })));
-  }
-  return problems.length > 0 ? refuse(...problems) : ok(lines);
+export function checkItemLines(
+  typed: readonly LineValues[],
+  item: StockItem | undefined,
+  flow: LineFlow | null,
+  mark: DecimalMark,
+): Result<CheckedLine> {
+  const lines = checkLines(typed, new Map(item && [[item.id, item]]), flow, mark);
+  if (lines.ok) return ok(lines.value[0] as CheckedLine);
+  return refuse(
+    ...lines.problems.map((each) => (each.field?.startsWith('line-') ? { ...each, field: undefined } : each)),
+  );
 }

@@ -40,6 +40,7 @@ export function movementsOf({ kind, day, storeId, toStoreId, lines }: Entry): Mo
     return lotParts(line).flatMap(({ lotId, quantity }) => {
       const delta = book === null ? moves.sign * quantity : quantity - book;
       const movement: Movement = { itemId, storeId, lotId, day, type, effect: 'entry', delta };
+      if (kind === 'lotsGiven') return [{ ...movement, lotId: NO_LOT, delta: -delta }, movement];
       return toStoreId ? [movement, { ...movement, storeId: toStoreId, delta: -delta }] : [movement];
     });
   });
@@ -57,11 +58,14 @@ export function byHolding<Row extends Holding>(rows: readonly Row[]): Map<string
 }
 
 export interface HeldStock extends Holding {
+  /** The item's name, with the lot and the store where there are any. */
   name: string;
   unit: Unit;
   quantity: Quantity;
   /** The item's stock over every store and lot. */
   total: Quantity;
+  /** The store's name, if it is archived. */
+  archivedStore?: string | null;
 }
 
 export type DayChange = Pick<Movement, 'day' | 'delta'>;
@@ -73,6 +77,7 @@ export function netChange(changes: readonly Pick<Movement, 'delta'>[]): Quantity
 /** Why a holding cannot take these movements, if it cannot. */
 export function postingProblem(held: HeldStock, movements: readonly Movement[]): Problem | undefined {
   const net = netChange(movements);
+  if (held.archivedStore && net > 0) return { code: 'storeArchived', store: held.archivedStore };
   // Goods that come back were in the books before, so the cap on stock never turns them away.
   const capped = movements.some(
     ({ effect, redated, type }) => effect === 'entry' && !redated && type !== 'return' && type !== 'transfer',

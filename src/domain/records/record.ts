@@ -1,7 +1,10 @@
 import type { Letterhead } from '../business';
 import type { Day } from '../day';
+import type { Amount } from '../items/packs';
 import type { Quantity } from '../quantity';
 import type { NumberedKind, RecordKind } from './kinds';
+import type { TaxLayout } from './values';
+import type { Weights, WeightValues } from './weights';
 
 /** `cancelled` once another record has undone it, whether its button said Cancel or Undo. */
 export type RecordStatus = 'issued' | 'cancelled';
@@ -14,6 +17,8 @@ export interface Header {
   partyName: string;
   partyCompany: string;
   partyPhone: string;
+  partyAddress: string;
+  partyTaxId: string;
   vehicleNo: string;
   driverName: string;
   destination: string;
@@ -22,14 +27,19 @@ export interface Header {
   /** An order, invoice or e-way bill; on an inward note, the supplier's document number. */
   reference: string;
   purpose: string;
+  placeOfSupply: string;
   /** A day or `NO_DUE_DATE` on a returnable pass, and null on any other. */
   dueOn: Day | null;
 }
+
+export type TypedHeader = Header & WeightValues;
 
 export const EMPTY_HEADER: Header = {
   partyName: '',
   partyCompany: '',
   partyPhone: '',
+  partyAddress: '',
+  partyTaxId: '',
   vehicleNo: '',
   driverName: '',
   destination: '',
@@ -37,6 +47,7 @@ export const EMPTY_HEADER: Header = {
   issuedBy: '',
   reference: '',
   purpose: '',
+  placeOfSupply: '',
   dueOn: null,
 };
 
@@ -49,7 +60,7 @@ export interface LineLot {
 }
 
 /** A line holds the item's name, SKU and unit as they were at the time. */
-export interface Line {
+export interface Line extends Amount {
   /** Null for goods that are not stock, whose `name` describes them. */
   itemId: number | null;
   name: string;
@@ -70,10 +81,6 @@ export interface Line {
   madeFrom?: number | null;
   /** Whatever these leave of the quantity has no lot. A figure has at most one. */
   lots?: LineLot[] | null;
-  packName?: string | null;
-  packSize?: Quantity | null;
-  /** How many packs were given. The rest of the quantity is loose. */
-  packQuantity?: Quantity | null;
   shelf?: string | null;
   taxCode?: string | null;
   rate?: number | null;
@@ -101,8 +108,15 @@ export interface Undoing extends RecordTime {
 }
 
 /** A record of any kind, whole: everything its screen shows. `dueOn` is as issued, and sealed. */
-export interface BookRecord extends Header, RecordLink, RecordTime {
+export interface BookRecord extends Header, RecordLink, RecordTime, Weights {
   kind: RecordKind;
+  storeId: number;
+  /** Empty where there was only one store. */
+  storeName: string;
+  toStoreId: number | null;
+  toStoreName: string;
+  /** Null on anything but a delivery challan. */
+  taxLayout: TaxLayout | null;
   status: RecordStatus;
   undoing: Undoing | null;
   /** The day that it was entered with, from which `day` differs once its date is corrected. */

@@ -2,7 +2,7 @@ import { searchKey } from '../text';
 import type { Header, Line } from './record';
 
 type Searchable = Partial<
-  Header & Record<'number' | 'paperNumber' | 'category' | 'partyAddress' | 'partyTaxId', string>
+  Header & Record<'number' | 'paperNumber' | 'category' | 'storeName' | 'toStoreName', string>
 >;
 
 /** A number or a plate without the marks that people put in and leave out as they please. */
@@ -18,6 +18,7 @@ export function recordSearchKey(record: Searchable, lines: readonly Line[]): str
     ...codes.map((code) => withoutSeparators(code ?? '')),
     ...[record.partyName, record.partyCompany, record.partyAddress, record.partyTaxId, record.driverName],
     ...[record.destination, record.remarks, record.issuedBy, record.purpose, record.category],
+    ...[record.storeName, record.toStoreName, record.placeOfSupply],
     ...lines.flatMap(({ itemId, name, remark, lots }) => [
       itemId === null ? name : '',
       remark,

@@ -53,6 +53,27 @@ export function countedAfter(
     : ok(next);
 }
 
+/**
+ * How much more of a holding than it has now could have left on a day in the past, given its movements from that day on.
+ * What left afterwards is spoken for, up to the first figure, which takes up the change.
+ */
+export function freeOnDay(
+  since: readonly Standing[],
+  { day, beforeCount = true }: Placing,
+  figures: Figures,
+): number {
+  const found = countedAfter(since[0] as Standing, { day, beforeCount }, figures);
+  const count = found.ok ? found.value?.count : undefined;
+  const days = new Set([day, ...since.map((each) => each.day).filter((each) => !count || each < count.day)]);
+  const undone = [...days].map((close) =>
+    since.reduce(
+      (sum, each) => (each.day > close || each.sourceId === count?.id ? sum - each.delta : sum),
+      0,
+    ),
+  );
+  return Math.min(...undone);
+}
+
 /** The movement by which a figure makes up for a change of `delta` before it. */
 export function takeUp(
   { itemId, storeId, lotId, count }: Counted,

@@ -46,6 +46,8 @@ export const common = {
     addition: 'Stock added',
     removal: 'Stock removed',
     setTo: 'Stock set',
+    lotsGiven: 'Batch or number given',
+    returnable: 'Returnable pass',
     import: 'Imported stock',
     deletion: 'Item deleted',
     undo: 'Reversal',

@@ -34,4 +34,10 @@ export const recordsProblems = {
   inOtherCount: '{{item}} has been counted in another count. Post or discard that one first.',
   nothingCounted: 'Nothing has been counted yet.',
   countOutdated: 'The figure for {{item}} no longer fits its stock. Count it again.',
+  nothingMade: 'Add what it came back as.',
+  tareOverGross: 'The tare weight cannot be more than the gross weight.',
+  twoDecimals: 'Use at most 2 decimal places.',
+  valueTooLarge: 'This line’s value is too large. Check its rate and quantity.',
+  challanNumberLong:
+    'A challan’s number has at most {{max}} characters, and {{number}} is longer. Shorten the prefix or the digits in Settings.',
 } as const;
