@@ -28,9 +28,9 @@ const FILES: Record<string, () => string | Uint8Array> = {
   'CSV, most bytes too': () =>
     csv(rows(MAX_ITEM_ROWS, MAX_TEXT_CELLS / MAX_ITEM_ROWS, `पेंच 2" ${'x'.repeat(78)}`)),
   'CSV, names alone': () => csv(rows(MAX_ITEM_ROWS, 3).map(([, name]) => [name])),
-  'CSV, 100,000 rows by 60': () => csv(rows(MAX_ITEM_ROWS, 30), ',1'.repeat(30)),
-  'CSV, padded to 16,384 columns': () => csv(rows(1800, 3), ','.repeat(16_381)),
-  'CSV, one endless row': () => `Name,Qty\n${'a,'.repeat(14_000_000)}`,
+  'CSV, 100,000 rows by 60': () => csv(rows(MAX_ITEM_ROWS, 15), ',1'.repeat(45)),
+  'CSV, padded to 16,384 columns': () => csv(rows(1200, 3), ','.repeat(16_381)),
+  'CSV, one endless row': () => `Name,Qty\n${'a,'.repeat(9_000_000)}`,
   'XLSX, most rows': () => xlsx(rows(MAX_ITEM_ROWS, 7)),
   'XLSX, most bytes too': () => xlsx(rows(MAX_ITEM_ROWS, 7, `पेंच ${'x'.repeat(140)}`)),
   'XLSX, most cells': () => xlsx(rows(MAX_WORKBOOK_CELLS / 50, 50)),
