@@ -1,3 +1,4 @@
+import { utf8ToBytes } from '@noble/hashes/utils.js';
 import { sql } from 'drizzle-orm';
 
 import type { Finding } from '@/domain/audit/finding';
@@ -33,13 +34,13 @@ interface Chain {
   covers: string;
 }
 
-/** A range travels as one blob with a record on each line, since each row fetched costs more than its hash. */
+/** A range travels as one text with a record on each line, since each row fetched costs more than its hash. */
 async function readSealed(db: Db, chain: Chain, range: IdRange): Promise<Sealed[]> {
   const inRange = sql`FROM records r WHERE ${within('r.id', range)} AND ${sql.raw(chain.covers)}`;
   const row = await unlessBlob(
-    db.get<[string, Bytes]>(sql`
+    db.get<[string, string]>(sql`
       SELECT json_group_array(json_array(r.id, iif(r.seal_version = ${chain.version}, r.seal, NULL))),
-        CAST(concat(group_concat(${sql.raw(chain.text)}, char(10)), char(10)) AS BLOB) ${inRange}`),
+        concat(group_concat(${sql.raw(chain.text)}, char(10)), char(10)) ${inRange}`),
   );
   if (!row) {
     const ids = await db.values<[number]>(sql`SELECT r.id ${inRange}`);
@@ -48,7 +49,7 @@ async function readSealed(db: Db, chain: Chain, range: IdRange): Promise<Sealed[
     for (const [id] of ids) singly.push(...(await readSealed(db, chain, { after: id - 1, upTo: id })));
     return singly;
   }
-  const [seals, texts] = row;
+  const [seals, texts] = [row[0], utf8ToBytes(row[1])];
   let end = -1;
   return (JSON.parse(seals) as [number, string | null][]).map(([id, seal]) => {
     const start = end + 1;
