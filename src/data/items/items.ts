@@ -9,7 +9,7 @@ import { combine, ok, problemsOf, refuse, type Problem, type Result } from '@/do
 import { snapshotLine } from '@/domain/records/lines';
 import { checkText } from '@/domain/text';
 
-import { saveItemExtras } from './item-extras';
+import { getItemExtras, saveItemExtras } from './item-extras';
 import { itemRowColumns, type ItemRow } from './item-search';
 import { checkItemInBooks, itemDetails } from './new-items';
 import type { Db, Tx } from '../books/books';
@@ -71,7 +71,14 @@ export async function updateItem(
   const item = await getItem(db, id);
   if (!item) return refuse({ code: 'itemMissing' });
 
-  const checked = await checkItemInBooks(tx, { ...values, opening: '' }, id);
+  // What is left out stays, so it must still suit the new unit and codes.
+  const kept = await getItemExtras(db, { id, mark: tx.decimalMark });
+  const { packs: ownPacks = kept.packs, barcodes: codes = kept.barcodes, tracking = kept.tracking } = values;
+  const checked = await checkItemInBooks(
+    tx,
+    { ...values, packs: ownPacks, barcodes: codes, tracking, opening: '' },
+    id,
+  );
   const unit = (await findUnit(db, values.unit)) ?? { code: values.unit, wholeOnly: values.wholeOnly };
   const unitProblem = unitChangeProblem(item, unit);
   if (unitProblem) return refuse(...problemsOf(checked), { ...unitProblem, field: 'unit' });

@@ -84,6 +84,12 @@ export function fillFrom(
   return { parts: [...parts.values()], rest };
 }
 
+/** A serial number that is not here may be on loan, which is more use to know. */
+function withLoan(problem: Problem, item: StockItem): Problem {
+  const clash = problem.code === 'lotNotHere' && lotClashes(item)({ code: problem.lot, expiresOn: null });
+  return clash && clash.code === 'serialOut' ? { ...clash, lotIndex: problem.lotIndex } : problem;
+}
+
 function pickLots(goods: Goods, item: StockItem, { storeId, day }: StockRules): Result<LotAmount> {
   const offered = lotsIn(item, storeId).map(({ lotId, code, expiresOn, quantity }) => ({
     id: lotId,
@@ -92,7 +98,7 @@ function pickLots(goods: Goods, item: StockItem, { storeId, day }: StockRules): 
     quantity,
   }));
   const chosen = takeChosen(goods, offered, item);
-  if (!chosen.ok) return chosen;
+  if (!chosen.ok) return refuse(...chosen.problems.map((problem) => withLoan(problem, item)));
   const { taken } = chosen.value;
   for (const [at, { expiredOk, lotIndex }] of goods.chosen.entries()) {
     const { code, expiresOn, quantity } = taken[at] as LineLot;

@@ -1,4 +1,4 @@
-import { cleanText, searchKey, westernDigits } from '../text';
+import { searchKey, westernDigits } from '../text';
 
 /** CGST Rule 55 allows a challan's number no more characters than this. */
 export const MAX_CHALLAN_NUMBER = 16;
@@ -51,15 +51,14 @@ export function gstinState(taxId: string): string | undefined {
   return state && GST_STATES.has(state) ? state : undefined;
 }
 
-/** The state that a place of supply names, by its name or else by its two digits. */
+/** The state that a place of supply ends with, or else gives by its two digits. */
 export function placeState(place: string): string | undefined {
-  const words = (text: string): string =>
-    ` ${cleanText(
-      searchKey(text)
-        .replace(/&/g, ' and ')
-        .replace(/[^a-z]/g, ' '),
-    )} `;
-  const named = [...GST_STATES].find(([, name]) => words(place).includes(words(name)))?.[0];
+  const letters = (text: string): string =>
+    searchKey(text)
+      .replace(/&/g, 'and')
+      .replace(/[^a-z]/g, '');
+  const typed = letters(place).replace(/india$/, '');
+  const named = [...GST_STATES].find(([, name]) => typed.endsWith(letters(name)))?.[0];
   const [, first, last] = /^(\d{2})(?:$|\s*-)|\((\d{2})\)$/.exec(westernDigits(place)) ?? [];
   return named ?? [first, last].find((code) => code && GST_STATES.has(code));
 }
