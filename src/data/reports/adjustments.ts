@@ -40,6 +40,8 @@ function sumsIn(db: Db, wanted: SQL | undefined): Promise<ReasonSum[]> {
   const reason = sql<string | null>`iif(${type} = 'count', NULL, coalesce(${source.remarks}, ''))`;
   // Moving a removal off its day lowers what was removed that day. It adds nothing.
   const adds = sql`(${delta} > 0) <> (${redated} IS 'off')`;
+  // Giving stock a batch or a serial number takes it out and puts it back, which is no adjustment to report.
+  const changesStock = sql`${source.kind} IS NOT 'lotsGiven'`;
   const difference = sql`iif(${movements.effect} = 'takeUp', (
     SELECT found.id FROM movements AS found
     WHERE found.record_id = movements.source_id AND found.item_id = movements.item_id), NULL)`;
@@ -55,7 +57,7 @@ function sumsIn(db: Db, wanted: SQL | undefined): Promise<ReasonSum[]> {
     .leftJoin(source, eq(source.id, movements.sourceId))
     .innerJoin(items, eq(items.id, movements.itemId))
     .innerJoin(units, eq(units.id, items.unitId))
-    .where(and(wanted, inArray(type, ['adjust', 'count'])))
+    .where(and(wanted, inArray(type, ['adjust', 'count']), changesStock))
     .groupBy(reason, units.code)
     .orderBy(min(id));
 }

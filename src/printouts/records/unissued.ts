@@ -1,4 +1,5 @@
 import { dayOf, utcOffsetAt } from '@/domain/day';
+import { FIRST_STORE } from '@/domain/items/stock';
 import { EMPTY_HEADER, type NumberedRecord } from '@/domain/records/record';
 
 type Known = Pick<NumberedRecord, 'kind' | 'number' | 'letterhead' | 'lines' | 'enteredAt'> &
@@ -12,6 +13,8 @@ export function unissuedRecord(known: Known): NumberedRecord {
     ...{ id: 0, status: 'issued', undoing: null, seal: null, category: '' },
     ...{ utcOffset: utcOffsetAt(enteredAt), firstDay: day, newDay: null, late: false, paperNumber: '' },
     ...{ dueNow: dueOn, parent: null, replaces: null, replacedBy: null },
+    ...{ storeId: FIRST_STORE, storeName: '', toStoreId: null, toStoreName: '' },
+    ...{ grossWeight: null, tareWeight: null, taxLayout: null },
     ...known,
     day,
   };
