@@ -202,7 +202,8 @@ test('Delete asks first, and returns to the list even from a changed form', asyn
   await type('Notes', 'Half typed');
   expect(screen.queryByLabelText('Opening quantity')).toBeNull();
   await press('Delete item');
-  await see(/with its stock of 50 pcs/);
+  await see(/stock of 50 pcs/);
+  await press('Added by mistake');
   await press(/^Delete$/);
   await listed(['Cement', 'Diesel']);
   expect(await books.read(getItem, bolt)).toBeNull();

@@ -67,7 +67,7 @@ test.each([
   '(big) bolt',
   ']E0',
   `GP-00001 3F9A-07C2-B81D ${'A1'.repeat(138)}`,
-])('%s stays as it is', (text) => expect(readCode(text)).toEqual({ text, forms: [text] }));
+])('%s stays as it is', (text) => expect(readCode(text)).toEqual({ sent: text, text, forms: [text] }));
 
 test('two forms of one unknown code wait as one', () => {
   const first = withUnknown([], readCode('036000291452'), 1);

@@ -7,13 +7,20 @@ import { useLayer } from '@/ui/overlays/Overlay';
 
 import { useListening } from './useScanBox';
 
+interface Props {
+  /** Leaves the screen's first field time to take the cursor. */
+  amongFields?: boolean;
+  /** It stands in an overlay that nothing can cover. In any other overlay it does nothing. */
+  inFront?: boolean;
+}
+
 /** Catches a scanner's keys while no field has the cursor, in a `ScanArea` that has no `ScanBox`. */
-export function UnseenScanBox({ amongFields }: { amongFields?: boolean }): ReactElement | null {
+export function UnseenScanBox({ amongFields, inFront = false }: Props): ReactElement | null {
   const { Input } = useContext(FieldInput);
   const input = useRef<Focusable | null>(null);
   const [text, setText] = useState('');
-  const focusing = useScannerFocus(useListening(), () => input.current?.focus(), amongFields);
-  if (useLayer().depth > 0) return null;
+  const focusing = useScannerFocus(useListening() || inFront, () => input.current?.focus(), amongFields);
+  if (useLayer().depth > 0 && !inFront) return null;
   return (
     <Input
       {...PLAIN_INPUT}

@@ -4,6 +4,8 @@ import { cleanText, uniqueKey } from '../text';
 
 /** What was scanned, whether by a scanner or by the camera. */
 export interface Code extends LotFacts {
+  /** As it arrived, with any prefix and separators. */
+  sent: string;
   /** The code to show and to save: without the scanner's prefix, and of a GS1 code only the product number. */
   text: string;
   /** Each way in which an item may hold this code, the most exact first. */
@@ -23,6 +25,7 @@ export function readCode(scanned: string): Code {
   const others = gtinForms(gtin);
   return {
     ...lot,
+    sent,
     text: gtin === plain ? plain : (others[0] ?? gtin),
     forms: [...new Set([cleanText(sent), plain, gtin, ...others])],
   };
