@@ -142,6 +142,8 @@ describe('batches', () => {
     d.on('2027-01-05');
     await d.issue([{ itemId, quantity: '20' }]);
     await d.receive(itemId, [{ code: 'D', quantity: '50', expiresOn: '2027-01-20' }]);
+    const misdated = [{ itemId, quantity: '1', lots: [{ code: 'D', expiresOn: '2029-01-20' }] }];
+    expect(await d.refused(recordInward, paper(misdated, lateOn('2027-01-03')))).toBe('expiryDiffers');
     expect(await d.lotsOn(await d.issue([{ itemId, quantity: '10' }], lateOn('2027-01-03')))).toBe(
       'B 5, A 5',
     );
@@ -344,6 +346,15 @@ describe('serial numbers', () => {
     const { content } = await d.books.read(startDraft, { kind: 'pass', draftToken: draft.token, mark: '.' });
     expect(await d.lotsOn(await d.run(issuePass, content))).toBe('L2 1, L3 1');
   });
+});
+
+test('a count passes over the batch in the code of an item that is not tracked', async () => {
+  const d = await depot();
+  const itemId = await d.add('Soap', { opening: '5' });
+  const countId = await d.run(startCount, EVERYTHING);
+  for (const code of ['P', 'Q']) await d.run(raiseCount, { countId, itemId, lot: { code } });
+  await d.run(postCount, { countId, note: '' });
+  expect(await d.held(itemId)).toBe('2');
 });
 
 test('scans fill in batches and numbers', async () => {

@@ -3,7 +3,7 @@ import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { countsOverlap } from '@/domain/counts/count';
 import type { LotValues } from '@/domain/items/lots';
 import { parseAmount, type AmountValues } from '@/domain/items/packs';
-import { NO_LOT, stockIn } from '@/domain/items/stock';
+import { isHeldInLots, NO_LOT, stockIn } from '@/domain/items/stock';
 import { figureLine } from '@/domain/items/stock-change';
 import { TEXT_LIMITS } from '@/domain/limits';
 import { atField, combine, ok, refuse, type Problem, type Result } from '@/domain/problem';
@@ -134,7 +134,10 @@ interface Countable {
 async function findCountable(db: Db, target: CountedItem): Promise<Result<Countable>> {
   const found = await findCountedItem(db, target);
   if (!found.ok) return found;
-  const lot = await lotOf(db, target);
+  // A maker's code may give a batch for an item that is not tracked.
+  const { item, storeId } = found.value;
+  const byLot = item.tracking || isHeldInLots(item, storeId);
+  const lot = await lotOf(db, byLot ? target : { ...target, lot: undefined });
   return lot.ok ? ok({ ...found.value, countId: target.countId, lot: lot.value }) : lot;
 }
 

@@ -92,7 +92,7 @@ export async function getLineItems(
           quantity,
         });
     }
-    item.holdings = [...holdings.values()].filter(({ lotId, quantity }) => quantity > 0 || lotId === NO_LOT);
+    item.holdings = [...holdings.values()];
     item.quantity += netChange(own);
   }
   return items;

@@ -133,11 +133,14 @@ export function lotClashes(
   };
 }
 
+/** For a late entry, a lot that came after its day has none yet: such a batch has its expiry, but such a number is free. */
 function knownLots({
   holdings = [],
   lent = [],
+  tracking,
 }: StockItem): Map<string, { code: string; expiresOn: Day | null; number?: string }> {
-  return new Map([...holdings, ...lent].map((lot) => [uniqueKey(lot.code), lot]));
+  const held = holdings.filter(({ quantity }) => quantity > 0 || tracking !== 'serial');
+  return new Map([...held, ...lent].map((lot) => [uniqueKey(lot.code), lot]));
 }
 
 /** The lots of goods that come in. With `partly`, some of the goods may have none, as opening stock may. */

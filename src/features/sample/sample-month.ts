@@ -14,6 +14,7 @@ import { BY_HAND } from '@/domain/records/header';
 import { EMPTY_HEADER, type Header } from '@/domain/records/record';
 import { t } from '@/i18n/t';
 
+import { tradeInEveryWay } from './sample-extras';
 import { SAMPLE_LOGO } from './sample-logo';
 
 /** Name, SKU, category, unit, opening stock, threshold, and how much a pass usually takes. */
@@ -121,6 +122,7 @@ export async function tradeForAMonth(books: Books, setClock: (time: number) => v
         ]),
       );
     }
+    if (daysAgo === 10) await tradeInEveryWay(run, shiftDay(today, -daysAgo), ids);
     if (daysAgo === 9) {
       const terms = { purpose: t('sample.purpose'), dueOn: shiftDay(today, -2) };
       const { id } = await run(
