@@ -17,6 +17,8 @@ export interface AppOptions extends BrowserContextOptions {
   port?: number;
   /** The build to serve, if not dist/. */
   folder?: string;
+  /** More switches for Chromium. */
+  args?: string[];
 }
 
 export interface App {
@@ -46,10 +48,11 @@ export async function launchApp({
   profile,
   port = 0,
   folder = BUILD_FOLDER,
+  args = [],
   ...options
 }: AppOptions = {}): Promise<App> {
   if (!existsSync(join(folder, 'index.html'))) throw new Error('There is no build. Run "npm run build:web".');
-  const browserOptions = chromiumOptions();
+  const browserOptions = chromiumOptions(args);
   const courier = new DatabaseCourier();
   const serveApp = appFiles(folder);
   const server = await listen(

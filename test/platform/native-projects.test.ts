@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { cpSync, existsSync, mkdtempSync, readdirSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { cpSync, existsSync, mkdtempSync, readdirSync, readFileSync, rmSync, symlinkSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import app from '../../app.json';
@@ -15,16 +15,19 @@ const permissions = (xml: string) =>
     isRemoved: tag.includes('tools:node="remove"'),
   }));
 
-beforeAll(() => {
-  for (const path of ['package.json', 'app.json', 'plugins', 'assets'])
-    cpSync(path, join(project, path), { recursive: true });
-  symlinkSync(resolve('node_modules'), join(project, 'node_modules'), 'junction');
+function prebuild(folder: string, config: typeof app) {
+  for (const path of ['package.json', 'app.config.js', 'plugins', 'assets'])
+    cpSync(path, join(folder, path), { recursive: true });
+  writeFileSync(join(folder, 'app.json'), JSON.stringify(config));
+  symlinkSync(resolve('node_modules'), join(folder, 'node_modules'), 'junction');
   execFileSync(process.execPath, [resolve('scripts/expo.mjs'), 'prebuild', '--no-install'], {
-    cwd: project,
+    cwd: folder,
     env: { ...process.env, CI: '1' },
     stdio: 'pipe',
   });
-});
+}
+
+beforeAll(() => prebuild(project, app));
 
 afterAll(() => rmSync(project, { recursive: true, force: true }));
 
@@ -93,6 +96,22 @@ describe('iOS', () => {
 
   test('it declares Urdu and Arabic, without which iOS does not mirror it', () => {
     expect(read('ios/GatePass/Info.plist')).toMatch(/CFBundleLocalizations[^]*<string>ur<[^]*<string>ar</);
+  });
+});
+
+describe('with liveCamera set', () => {
+  beforeAll(() => prebuild(join(project, 'live'), { expo: { ...app.expo, extra: { liveCamera: true } } }));
+
+  test('Android asks for the camera alone, and installs without one', () => {
+    const live = read('live/android/app/src/main/AndroidManifest.xml');
+    const allowed = (xml: string) => permissions(xml).map(({ name, isRemoved }) => `${name} ${!isRemoved}`).sort();
+    expect(allowed(live)).toContain('android.permission.CAMERA true');
+    expect(allowed(live)).toEqual(allowed(manifest()).map((line) => line.replace('CAMERA false', 'CAMERA true')));
+    expect(live).toContain('android:name="android.hardware.camera" android:required="false"');
+  });
+
+  test('iOS may ask for the camera, and for nothing else that is new', () => {
+    expect(read('live/ios/GatePass/Info.plist').match(/NS\w+UsageDescription/g)!.sort()).toEqual(['NSCameraUsageDescription', 'NSPhotoLibraryUsageDescription']);
   });
 });
 

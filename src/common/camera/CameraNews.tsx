@@ -19,7 +19,6 @@ interface Props {
   camera: Camera;
   answers: ScanAnswer[];
   many: boolean;
-  onChoose(code: string): void;
 }
 
 /** The screen behind has the whole list. */
@@ -29,7 +28,7 @@ const WORTH_RETRYING: readonly Trouble[] = ['refused', 'noCamera', 'broken'];
 const withoutGs1Marks = (code: string): string => code.replace(/^\]\w\d/, '').replaceAll('\x1d', ' ');
 
 /** What stands beside the picture: what went wrong or what to do, and then the answers, newest first. */
-export function CameraNews({ camera, answers, many, onChoose }: Props): ReactElement {
+export function CameraNews({ camera, answers, many }: Props): ReactElement {
   const { stage, trouble, choices } = camera;
   return (
     <>
@@ -40,7 +39,7 @@ export function CameraNews({ camera, answers, many, onChoose }: Props): ReactEle
         </Text>
       )}
       {choices?.map((code) => (
-        <Row key={code} icon="barcode" title={withoutGs1Marks(code)} onPress={() => onChoose(code)} />
+        <Row key={code} icon="barcode" title={withoutGs1Marks(code)} onPress={() => camera.choose(code)} />
       ))}
       <View role="log">
         {answers

@@ -53,7 +53,7 @@ export function CameraScreen({ many, onCode, onClose }: Props): ReactElement {
         {/* The list has a set share, so that the picture does not move under the user's aim as it grows. */}
         <View style={many || beside ? styles.share : styles.snug}>
           <ScrollView tabIndex={0}>
-            <CameraNews camera={camera} answers={answers} many={many} onChoose={take} />
+            <CameraNews camera={camera} answers={answers} many={many} />
           </ScrollView>
           {many && (
             <Footer>

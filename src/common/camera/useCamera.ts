@@ -19,6 +19,7 @@ export interface CameraState {
 
 export interface Camera extends CameraState {
   hear(event: PageEvent): void;
+  choose(code: string): void;
   retry(): void;
   nextLens(): void;
   switchTorch(): void;
@@ -42,6 +43,11 @@ export function useCamera(page: RefObject<CameraPage | null>, onCode: (code: str
     if (photoFrom !== 'picker') page.current?.send({ type: 'offerPhoto', label: photoLabel() });
   }
 
+  function choose(code: string): void {
+    offerPhoto();
+    onCode(code);
+  }
+
   function hear(event: PageEvent): void {
     switch (event.type) {
       case 'ready':
@@ -59,8 +65,7 @@ export function useCamera(page: RefObject<CameraPage | null>, onCode: (code: str
       case 'photo':
         if (event.codes.length === 0) return offerPhoto({ trouble: 'noCode' });
         if (event.codes.length > 1) return offerPhoto({ choices: event.codes });
-        offerPhoto();
-        return onCode(event.codes[0]!);
+        return choose(event.codes[0]!);
       case 'broken':
         logError(new Error(event.reason));
         return setState({ stage: 'broken', trouble: 'broken' });
@@ -89,6 +94,7 @@ export function useCamera(page: RefObject<CameraPage | null>, onCode: (code: str
   return {
     ...state,
     hear,
+    choose,
     // A broken page has been unmounted. The new one starts the camera when it is ready.
     retry: watch,
     nextLens,

@@ -7,7 +7,7 @@ import {
   type ZXingModuleOverrides,
 } from 'zxing-wasm/reader';
 
-import { distanceToShape, type Sighting } from '@/domain/camera/aim';
+import { distanceToShape, type Point, type Sighting } from '@/domain/camera/aim';
 
 /** Where the decoder's WebAssembly is. Left to itself, the library would fetch it from the internet. */
 export type DecoderSource = Pick<ZXingModuleOverrides, 'wasmBinary' | 'locateFile'>;
@@ -45,6 +45,16 @@ function codeOf({ contentType, symbologyIdentifier, text }: ReadResult): string 
   return contentType === 'GS1' ? symbologyIdentifier + text : text;
 }
 
+/**
+ * ITF has no sure marks for its ends, so a line that leaves a tilted code by its top edge can read 18901234567897 as
+ * 18901234. Such a piece is read along only a sliver, and the whole code across much of its height.
+ */
+function isWhole({ symbology, text, position: { topLeft, topRight, bottomLeft } }: ReadResult): boolean {
+  if (symbology !== 'ITF') return true;
+  const lengthTo = ({ x, y }: Point): number => Math.hypot(x - topLeft.x, y - topLeft.y);
+  return text.length >= 6 && lengthTo(bottomLeft) >= 0.06 * lengthTo(topRight);
+}
+
 function pixelsOf(
   { picture, pictureWidth, pictureHeight, width, height }: Cutout,
   degrees: number,
@@ -69,7 +79,7 @@ function pixelsOf(
 
 export async function findCodes(cutout: Cutout, degrees: number): Promise<Sighting[]> {
   const pixels = pixelsOf(cutout, degrees);
-  return (await readBarcodes(pixels, OPTIONS)).map((result) => {
+  return (await readBarcodes(pixels, OPTIONS)).filter(isWhole).map((result) => {
     const { topLeft, topRight, bottomRight, bottomLeft } = result.position;
     const corners = [topLeft, topRight, bottomRight, bottomLeft].map(({ x, y }) => ({
       x: x - pixels.width / 2,

@@ -3,17 +3,17 @@ import { nearestFirst, type Sighting } from '@/domain/camera/aim';
 import { findCodes, TURNS } from './decoder.web';
 import type { Report } from '../messages';
 
-/** Longer sides in pixels. The smaller is quick and hides grain, and the larger finds a code taken from afar. */
-const SIZES = [1400, 2800];
+/** Longer sides in pixels. The first suits most photos, a smaller one hides grain, and a larger finds a far code. */
+const SIZES = [1400, 800, 2800];
 
 async function codesIn(picture: HTMLImageElement): Promise<string[]> {
   const sightings: Sighting[] = [];
-  for (const size of SIZES) {
-    const scale = Math.min(1, size / Math.max(picture.naturalWidth, picture.naturalHeight));
+  const longerSide = Math.max(picture.naturalWidth, picture.naturalHeight);
+  for (const scale of new Set(SIZES.map((size) => Math.min(1, size / longerSide)))) {
     const [width, height] = [picture.naturalWidth * scale, picture.naturalHeight * scale];
     const whole = { picture, pictureWidth: width, pictureHeight: height, width, height };
     for (const degrees of TURNS) sightings.push(...(await findCodes(whole, degrees)));
-    if (sightings.length > 0 || scale === 1) break;
+    if (sightings.length > 0) break;
   }
   return [...new Set(nearestFirst(sightings).map(({ code }) => code))];
 }
