@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import { qrCode } from '@/printouts/layout/codes';
+
 import { addItem, issue, setUpBusiness } from '../../test/support/books';
 import { openNodeBooks } from '../../test/support/node-store';
 import { expect, printOnPaper, test } from '../support/camera';
@@ -75,6 +77,18 @@ test('only the label under the cross counts: once while in view, and again when 
   await expect(page.getByText('Scanned: 2')).toBeVisible();
   await stepsOn(page).press('Done');
   await expect(quantity(page, 'Part 108')).toHaveValue('2');
+});
+
+test('a QR code of 300 letters, 33 mm wide at 203 dpi, is read', async ({ page, camera }) => {
+  const text = 'Signed pass, 300 letters long.'.repeat(10);
+  const { modules, path } = qrCode(text);
+  const html = `<style>@page { size: 58mm 50mm; margin: 5mm }</style>
+    <svg width="33mm" viewBox="0 0 ${modules} ${modules}"><path d="${path}"/></svg>`;
+  const [slip] = await printOnPaper(page, { html });
+  camera.show(slip!, { degrees: -33, zoom: 1.3 });
+  await openBooks(page);
+  for (const name of ['Reports', 'Verify pass', 'Scan']) await stepsOn(page).press(name);
+  await expect(page.getByRole('alert')).toContainText(text.slice(0, 30));
 });
 
 test.describe('installed', () => {

@@ -9,7 +9,7 @@ import { expect, test as base } from './test';
 
 const NOTHING: Paper = { width: 0, height: 0, isInked: () => false };
 /** Pictures given to the decoder: enough frames for a code to count as gone, however quick the machine. */
-const A_WHILE = 44;
+const A_WHILE = 66;
 
 /** A film of one frame. Chromium reads the file anew for each frame, so writing over it changes what is in view. */
 function film(paper: Paper, pose?: Pose): Buffer {

@@ -1,6 +1,7 @@
 import { aimedAt, type Sighting } from '@/domain/camera/aim';
 
-import { findCodes, TURNS, type Cutout } from './decoder.web';
+import { findBars, findSquares, TURNS } from './decoder.web';
+import type { Cutout } from './pixels.web';
 
 /** The video fills its box, and what is cut off at the sides is not worth reading. */
 function visiblePart(video: HTMLVideoElement): Cutout {
@@ -15,16 +16,16 @@ function visiblePart(video: HTMLVideoElement): Cutout {
   };
 }
 
-/** Reads the video's frame of the moment at the tilt that last worked, and failing that at one other. */
+/** Reads the video's frame of the moment. Bars are tried at the tilt that last worked, and failing that at one other. */
 export function frameReader(video: HTMLVideoElement): () => Promise<Sighting[] | null> {
   const turns: number[] = [...TURNS];
   return async () => {
     if (video.readyState < video.HAVE_CURRENT_DATA || !video.clientWidth || !video.clientHeight) return null;
     const cutout = visiblePart(video);
-    const first = await findCodes(cutout, turns[0]!);
+    const first = [...(await findSquares(cutout)), ...(await findBars(cutout, turns[0]!))];
     if (aimedAt(first)) return first;
     const other = turns.splice(1, 1)[0]!;
-    const second = await findCodes(cutout, other);
+    const second = await findBars(cutout, other);
     if (aimedAt(second)) turns.unshift(other);
     else turns.push(other);
     return [...first, ...second];

@@ -1,6 +1,6 @@
 import { nearestFirst, type Sighting } from '@/domain/camera/aim';
 
-import { findCodes, TURNS } from './decoder.web';
+import { findBars, findSquares, TURNS } from './decoder.web';
 import type { Report } from '../messages';
 
 /** Longer sides in pixels. The first suits most photos, a smaller one hides grain, and a larger finds a far code. */
@@ -12,7 +12,8 @@ async function codesIn(picture: HTMLImageElement): Promise<string[]> {
   for (const scale of new Set(SIZES.map((size) => Math.min(1, size / longerSide)))) {
     const [width, height] = [picture.naturalWidth * scale, picture.naturalHeight * scale];
     const whole = { picture, pictureWidth: width, pictureHeight: height, width, height };
-    for (const degrees of TURNS) sightings.push(...(await findCodes(whole, degrees)));
+    sightings.push(...(await findSquares(whole)));
+    for (const degrees of TURNS) sightings.push(...(await findBars(whole, degrees)));
     if (sightings.length > 0) break;
   }
   return [...new Set(nearestFirst(sightings).map(({ code }) => code))];
