@@ -7,7 +7,7 @@ function counted(film: string, { isBars = false, frameMs = 200 } = {}) {
   const sighting = (letter: string): Sighting => ({
     code: letter.toUpperCase(),
     isBars,
-    offCentre: letter === letter.toUpperCase() ? 0 : 0.3,
+    offCentre: letter === letter.toUpperCase() ? 0 : 0.2,
   });
   return film.split(' ').map((frame) => count([...frame.replace('-', '')].map(sighting), frameMs)).join('');
 }
@@ -17,7 +17,9 @@ test.each([
   ['blurred for a second, twice', 'A - - - - - A - - - - - A', 'A'],
   ['taken away and brought back', 'A - - - - - - A', 'AA'],
   ['followed at once by another', 'A B', 'AB'],
-  ['beside the cross', 'a a a a', ''],
+  ['passing beside the cross', 'a a a a', ''],
+  ['held alone beside the cross', 'a a a a a a a', 'A'],
+  ['left beside the cross when the one aimed at is taken away', 'Ab b b b b b b b b b b b b', 'A'],
   ['on a shelf, with the cross wandering to its neighbour and back', 'Ab aB aB aB aB aB aB aB Ab', 'AB'],
 ])('a code %s', (_, film, codes) => expect(counted(film)).toBe(codes));
 

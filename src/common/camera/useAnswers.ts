@@ -11,6 +11,7 @@ export interface ScanAnswer {
   taken: boolean;
 }
 
+/** A view that stays open shows a code without an answer as not taken. */
 export type CodeTaker = (code: string) => ScanAnswer | void | Promise<ScanAnswer | void>;
 
 interface Answers {
@@ -26,7 +27,7 @@ export function useAnswers(onCode: CodeTaker): Answers {
   async function ask(code: string): Promise<ScanAnswer> {
     const result = await queue.add(() => attempt(async () => ok(await onCode(code))));
     const answer = result.ok
-      ? (result.value ?? { text: code, taken: true })
+      ? (result.value ?? { text: code, taken: false })
       : { text: result.problems.map(describeProblem).join('\n'), taken: false };
     setAnswers((earlier) => [...earlier, answer]);
     return answer;

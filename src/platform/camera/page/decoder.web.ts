@@ -10,7 +10,7 @@ import {
 import { distanceToShape, type Point, type Sighting } from '@/domain/camera/aim';
 
 import { BAND, bands } from './bands.web';
-import { pixelsOf, type Cutout } from './pixels.web';
+import { pixelsOf, thinInk, type Cutout } from './pixels.web';
 
 /** Where the decoder's WebAssembly is. Left to itself, the library would fetch it from the internet. */
 export type DecoderSource = Pick<ZXingModuleOverrides, 'wasmBinary' | 'locateFile'>;
@@ -67,8 +67,10 @@ async function sightingsIn(picture: ImageData, options: ReaderOptions, cutout: C
 }
 
 /** QR and Data Matrix codes, at any tilt. */
-export function findSquares(cutout: Cutout): Promise<Sighting[]> {
-  return sightingsIn(pixelsOf(cutout, 0), SQUARES, cutout, 1);
+export async function findSquares(cutout: Cutout): Promise<Sighting[]> {
+  const pixels = pixelsOf(cutout, 0);
+  const found = await sightingsIn(pixels, SQUARES, cutout, 1);
+  return found.length > 0 ? found : sightingsIn(thinInk(pixels), SQUARES, cutout, 1);
 }
 
 /** Bars that stand upright or lie flat once the cutout has been turned. */

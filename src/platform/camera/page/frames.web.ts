@@ -1,4 +1,4 @@
-import { aimedAt, type Sighting } from '@/domain/camera/aim';
+import { aimedAt, nearestFirst, type Sighting } from '@/domain/camera/aim';
 
 import { findBars, findSquares, TURNS } from './decoder.web';
 import type { Cutout } from './pixels.web';
@@ -26,7 +26,8 @@ export function frameReader(video: HTMLVideoElement): () => Promise<Sighting[] |
     if (aimedAt(first)) return first;
     const other = turns.splice(1, 1)[0]!;
     const second = await findBars(cutout, other);
-    if (aimedAt(second)) turns.unshift(other);
+    const [nearest] = nearestFirst([...first, ...second]);
+    if (nearest && second.includes(nearest)) turns.unshift(other);
     else turns.push(other);
     return [...first, ...second];
   };

@@ -28,3 +28,13 @@ export function pixelsOf(
   canvas.width = 0;
   return pixels;
 }
+
+/** Spreads the dark shades and crowds the light ones together. */
+const LIGHTER = Uint8ClampedArray.from({ length: 256 }, (_, shade) => 110 * Math.log(shade / 22));
+
+/** Turns the grey fringe of the ink towards white, which opens up a dense code whose dots have run together. */
+export function thinInk(pixels: ImageData): ImageData {
+  const { data } = pixels;
+  for (let at = 0; at < data.length; at++) data[at] = LIGHTER[data[at]!]!;
+  return pixels;
+}
