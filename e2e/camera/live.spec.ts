@@ -33,7 +33,11 @@ async function scanIntoPass(page: Page) {
   for (const name of ['New gate pass', /^Use receiver North depot/, 'Next', 'Scan']) await press(name);
 }
 
-test('20 labels go on a pass with none lost or doubled, and the printed pass verifies', async ({ page, app, camera }) => {
+test('20 labels go on a pass with none lost or doubled, and the printed pass verifies', async ({
+  page,
+  app,
+  camera,
+}) => {
   const { press } = stepsOn(page);
   const labels = await partLabels(page);
   await scanIntoPass(page);
@@ -50,7 +54,8 @@ test('20 labels go on a pass with none lost or doubled, and the printed pass ver
   await press('Next');
   const printout = await app.print(() => press('Issue and print'));
   const words = printout.html.replace(/<[^>]*>/g, ' ');
-  for (const { name } of PARTS) expect(words.match(new RegExp(`${name}\\s+(PRT-\\d+\\s+)?1\\s+pcs`, 'g')), name).toHaveLength(1);
+  for (const { name } of PARTS)
+    expect(words.match(new RegExp(`${name}\\s+(PRT-\\d+\\s+)?1\\s+pcs`, 'g')), name).toHaveLength(1);
 
   const pass = (await printOnPaper(page, printout)).at(-1)!;
   camera.show(pass, { at: await qrCodeOn(pass), degrees: 24, zoom: 1.2 });
@@ -60,7 +65,10 @@ test('20 labels go on a pass with none lost or doubled, and the printed pass ver
   expect(await camera.isOn()).toBe(false);
 });
 
-test('only the label under the cross counts: once while in view, and again when it comes back', async ({ page, camera }) => {
+test('only the label under the cross counts: once while in view, and again when it comes back', async ({
+  page,
+  camera,
+}) => {
   const sheet = (await printLabels(page, PARTS, { stock: 'sheet65', code: 'code128' }))[0]!;
   await scanIntoPass(page);
   camera.show(sheet, { at: inRow(1), degrees: 3 });
@@ -94,7 +102,11 @@ test('a QR code of 300 letters, 33 mm wide at 203 dpi, is read', async ({ page, 
 test.describe('installed', () => {
   test.use({ serviceWorkers: 'allow' });
 
-  test('the decoder loads at the first scan and no sooner, with the server gone', async ({ page, app, camera }) => {
+  test('the decoder loads at the first scan and no sooner, with the server gone', async ({
+    page,
+    app,
+    camera,
+  }) => {
     const { press, see } = stepsOn(page);
     const [label] = await printLabels(page, [PARTS[6]!], { stock: 'roll50', code: 'code128' });
     await openBooks(page);
@@ -102,9 +114,11 @@ test.describe('installed', () => {
     await app.stopServer();
     const files: Promise<string>[] = [];
     page.on('response', (response) => {
-      if (/\/static\/js\/|zxing/.test(response.url())) files.push(response.text().then((text) => response.url() + text));
+      if (/\/static\/js\/|zxing/.test(response.url()))
+        files.push(response.text().then((text) => response.url() + text));
     });
-    const decoderFiles = async () => (await Promise.all(files)).filter((file) => file.includes('zxing_reader')).length;
+    const decoderFiles = async () =>
+      (await Promise.all(files)).filter((file) => file.includes('zxing_reader')).length;
     await page.goto('/');
     await see('Part 101');
     expect(await decoderFiles()).toBe(0);
@@ -119,11 +133,15 @@ test.describe('installed', () => {
 test.describe('with the camera refused', () => {
   test.use({ permission: 'deny' });
 
-  test('photos take its place, and one with several codes adds only the one chosen', async ({ page, app }) => {
+  test('photos take its place, and one with several codes adds only the one chosen', async ({
+    page,
+    app,
+  }) => {
     const { press, see } = stepsOn(page);
     const sheet = (await printLabels(page, PARTS, { stock: 'sheet65', code: 'code128' }))[0]!;
     const [label] = await printLabels(page, [PARTS[1]!], { stock: 'roll50', code: 'qr' });
-    const choose = (bytes: Buffer) => app.pick(() => press('Choose a photo'), { name: 'photo.jpg', mimeType: 'image/jpeg', bytes });
+    const choose = (bytes: Buffer) =>
+      app.pick(() => press('Choose a photo'), { name: 'photo.jpg', mimeType: 'image/jpeg', bytes });
     await scanIntoPass(page);
     await see(/^The camera is not allowed/);
 
@@ -143,9 +161,12 @@ test.describe('with the camera refused', () => {
 test.describe('with three lenses', () => {
   test.use({ lenses: 3 });
 
-  test('the lens is switched and remembered, the torch works, and a lost camera can be started again', async ({ page }) => {
+  test('the lens is switched and remembered, the torch works, and a lost camera can be started again', async ({
+    page,
+  }) => {
     const { press, see } = stepsOn(page);
-    const lensesOn = () => page.evaluate(`tracks.filter((track) => track.readyState === 'live').map(({ label }) => label)`);
+    const lensesOn = () =>
+      page.evaluate(`tracks.filter((track) => track.readyState === 'live').map(({ label }) => label)`);
     // Chromium's fake lenses have no torch.
     await page.addInitScript(`
       globalThis.torch = [];

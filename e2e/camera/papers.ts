@@ -28,7 +28,9 @@ export function printLabels(page: Page, parts: typeof PARTS, order: Omit<LabelOr
 export async function partLabels(page: Page) {
   const papers: Paper[] = [];
   for (const [half, code] of LABEL_CODES.entries())
-    papers.push(...(await printLabels(page, PARTS.slice(half * 10, half * 10 + 10), { stock: 'roll50', code })));
+    papers.push(
+      ...(await printLabels(page, PARTS.slice(half * 10, half * 10 + 10), { stock: 'roll50', code })),
+    );
   return PARTS.map((part, index) => ({ ...part, paper: papers[index]!, pose: { degrees: 4 + index * 37 } }));
 }
 
@@ -55,7 +57,9 @@ export async function makersCode(text: string, options: WriterOptions, dots: num
     isInked(x, y) {
       const [across, down] = [(x - margin) / dots, (y - margin) / height];
       if (across < 0 || across >= 1 || down < 0 || down >= 1) return false;
-      return symbol.data[Math.floor(down * symbol.height) * symbol.width + Math.floor(across * symbol.width)] === 0;
+      return (
+        symbol.data[Math.floor(down * symbol.height) * symbol.width + Math.floor(across * symbol.width)] === 0
+      );
     },
   };
 }

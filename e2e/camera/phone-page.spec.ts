@@ -23,7 +23,10 @@ async function readInChromium(photos: Buffer[], page: Page) {
   const faults: string[] = [];
   const events: PageEvent[] = [];
   await watchForFaults(page.context(), 'about:blank', faults);
-  await page.exposeFunction('hear', (json: string) => json.includes('readingPhoto') || events.push(JSON.parse(json)));
+  await page.exposeFunction(
+    'hear',
+    (json: string) => json.includes('readingPhoto') || events.push(JSON.parse(json)),
+  );
   await page.evaluate('window.ReactNativeWebView = { postMessage: hear }');
   await page.setContent(cameraPage());
   await expect.poll(() => events).toEqual([{ type: 'ready' }]);
@@ -46,7 +49,9 @@ async function readInWebKit(photos: Buffer[]) {
   }));
   const input = JSON.stringify({ html: cameraPage(), commands });
   const script = join(__dirname, 'read-in-webkit.py');
-  return JSON.parse(execFileSync('xvfb-run', ['-a', '/usr/bin/python3', script], { input, stdio: 'pipe' }).toString());
+  return JSON.parse(
+    execFileSync('xvfb-run', ['-a', '/usr/bin/python3', script], { input, stdio: 'pipe' }).toString(),
+  );
 }
 
 const GS1 = '(01)08901234567890(10)B-7(17)281231';
@@ -74,21 +79,39 @@ for (const [engine, read] of Object.entries({ Chromium: readInChromium, WebKit: 
     expect(await read(photos, page)).toEqual(shots.map(({ code }) => ({ type: 'photo', codes: [code] })));
   }
 
-  test(`in ${engine}, the phone's page reads photos of 20 labels and of a pass on each paper`, async ({ page }) => {
-    const shots = (await partLabels(page)).map(({ sku, paper, pose }) => ({ paper, pose: pose as Pose, code: sku }));
+  test(`in ${engine}, the phone's page reads photos of 20 labels and of a pass on each paper`, async ({
+    page,
+  }) => {
+    const shots = (await partLabels(page)).map(({ sku, paper, pose }) => ({
+      paper,
+      pose: pose as Pose,
+      code: sku,
+    }));
     for (const size of ['A4', '58mm', '80mm'] as const) {
-      const paper = (await printOnPaper(page, must(recordPages(passOf(linesOf(3)), { paper: size }, ENGLISH))))[0]!;
-      shots.push({ paper, pose: { at: await qrCodeOn(paper), degrees: -21, zoom: 1 }, code: 'GP-00042 3F9A-07C2-B81D' });
+      const paper = (
+        await printOnPaper(page, must(recordPages(passOf(linesOf(3)), { paper: size }, ENGLISH)))
+      )[0]!;
+      shots.push({
+        paper,
+        pose: { at: await qrCodeOn(paper), degrees: -21, zoom: 1 },
+        code: 'GP-00042 3F9A-07C2-B81D',
+      });
     }
     await expectToRead(page, shots);
   });
 
   test(`in ${engine}, it reads every kind of code, and keeps the separators of GS1`, async ({ page }) => {
     const pose = { degrees: 19, zoom: 1.4 };
-    const [hindi] = await printLabels(page, [{ sku: 'सीमेंट-50', name: 'Cement' }], { stock: 'roll50', code: 'qr' });
+    const [hindi] = await printLabels(page, [{ sku: 'सीमेंट-50', name: 'Cement' }], {
+      stock: 'roll50',
+      code: 'qr',
+    });
     const shots = [];
     for (const [text, options, dots, code = text] of MAKERS_CODES)
       shots.push({ paper: await makersCode(text, options, dots), pose, code });
-    await expectToRead(page, [...shots, { paper: hindi!, pose, code: expect.stringMatching(/^\ufeff?सीमेंट-50$/) }]);
+    await expectToRead(page, [
+      ...shots,
+      { paper: hindi!, pose, code: expect.stringMatching(/^\ufeff?सीमेंट-50$/) },
+    ]);
   });
 }

@@ -67,7 +67,10 @@ export const test = base.extend<Fixtures>({
     writeFileSync(path, film(NOTHING));
     await provide(path);
   },
-  app: async ({ viewport, locale, timezoneId, colorScheme, serviceWorkers, permission, lenses, filmFile }, provide) => {
+  app: async (
+    { viewport, locale, timezoneId, colorScheme, serviceWorkers, permission, lenses, filmFile },
+    provide,
+  ) => {
     const args = [
       `--use-fake-ui-for-media-stream=${permission}`,
       `--use-fake-device-for-media-stream=device-count=${lenses}`,
@@ -80,7 +83,8 @@ export const test = base.extend<Fixtures>({
     expect(app.faults).toEqual([]);
   },
   camera: async ({ page, filmFile }, provide) => {
-    const show: FakeCamera['show'] = (paper, pose) => writeFileSync(filmFile, film(paper, pose), { flag: 'r+' });
+    const show: FakeCamera['show'] = (paper, pose) =>
+      writeFileSync(filmFile, film(paper, pose), { flag: 'r+' });
     async function hold() {
       const looks = () => page.evaluate<number>('looks');
       const before = await looks();

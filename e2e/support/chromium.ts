@@ -15,5 +15,10 @@ function findChromium(): string {
 /** The system's Chromium, able to reach loopback and nothing else. */
 export const chromiumOptions = (args: string[] = []): LaunchOptions => ({
   executablePath: findChromium(),
-  args: ['--disable-gpu', '--disable-quic', '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1', ...args],
+  args: [
+    '--disable-gpu',
+    '--disable-quic',
+    '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
+    ...args,
+  ],
 });

@@ -9,7 +9,10 @@ function counted(film: string, { isBars = false, frameMs = 200 } = {}) {
     isBars,
     offCentre: letter === letter.toUpperCase() ? 0 : 0.2,
   });
-  return film.split(' ').map((frame) => count([...frame.replace('-', '')].map(sighting), frameMs)).join('');
+  return film
+    .split(' ')
+    .map((frame) => count([...frame.replace('-', '')].map(sighting), frameMs))
+    .join('');
 }
 
 test.each([
@@ -39,6 +42,11 @@ test('of two codes near the cross, only the nearer counts', () => {
 
 test('the distance to a code is to its nearest edge, also when it was read along one line', () => {
   const box = (left: number, top: number, right: number, bottom: number) =>
-    distanceToShape([{ x: left, y: top }, { x: right, y: top }, { x: right, y: bottom }, { x: left, y: bottom }]);
+    distanceToShape([
+      { x: left, y: top },
+      { x: right, y: top },
+      { x: right, y: bottom },
+      { x: left, y: bottom },
+    ]);
   expect([box(-5, -5, 9, 9), box(-50, 7, 50, 20), box(3, 4, 9, 9), box(10, 0, 90, 0)]).toEqual([0, 7, 5, 10]);
 });

@@ -27,7 +27,8 @@ jest.mock('react-native-webview', () => ({
 jest.mock('camera-page', () => ({ html: '' }), { virtual: true });
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 
-const pageSays = (event: PageEvent) => act(async () => mockOnMessage({ nativeEvent: { data: JSON.stringify(event) } }));
+const pageSays = (event: PageEvent) =>
+  act(async () => mockOnMessage({ nativeEvent: { data: JSON.stringify(event) } }));
 const onCode = jest.fn();
 
 async function scanOn(system: 'android' | 'ios', { liveCamera = false, many = true } = {}) {
@@ -46,7 +47,9 @@ test('the standard Android build takes a photo with the camera app, and deletes 
   await scanOn('android');
   expect(mockSent).toEqual([{ type: 'offerPhoto', label: 'Take a photo' }]);
 
-  const documents = jest.spyOn(Paths, 'document', 'get').mockReturnValue(new Directory('file:///data/user/10/app.gatepass/files/'));
+  const documents = jest
+    .spyOn(Paths, 'document', 'get')
+    .mockReturnValue(new Directory('file:///data/user/10/app.gatepass/files/'));
   for (const name of ['image-4711.jpg', 'other.txt']) disk.write(`${folder}/${name}`, 'x');
   await pageSays({ type: 'photo', codes: ['BLT-10'] });
   documents.mockRestore();
@@ -55,8 +58,12 @@ test('the standard Android build takes a photo with the camera app, and deletes 
 });
 
 test('the standard iOS build reads a picture from the picker, and keeps no copy', async () => {
-  const copy = (name: string) => (disk.write(`${CACHE}/copies/${name}`, 'x'), `file://${CACHE}/copies/${name}`);
-  jest.spyOn(require('expo-image-picker'), 'launchImageLibraryAsync')
+  const copy = (name: string) => (
+    disk.write(`${CACHE}/copies/${name}`, 'x'),
+    `file://${CACHE}/copies/${name}`
+  );
+  jest
+    .spyOn(require('expo-image-picker'), 'launchImageLibraryAsync')
     .mockResolvedValueOnce({ canceled: true, assets: null })
     .mockResolvedValueOnce({ assets: [{ uri: copy('picked.heic') }] });
   jest.spyOn(require('expo-image-manipulator').ImageManipulator, 'manipulate').mockReturnValueOnce({
@@ -66,17 +73,22 @@ test('the standard iOS build reads a picture from the picker, and keeps no copy'
   await press('Choose a photo');
   expect(mockSent).toEqual([]);
   await press('Choose a photo');
-  await waitFor(() => expect(mockSent).toEqual([{ type: 'readPhoto', dataUri: 'data:image/jpeg;base64,AAAA' }]));
+  await waitFor(() =>
+    expect(mockSent).toEqual([{ type: 'readPhoto', dataUri: 'data:image/jpeg;base64,AAAA' }]),
+  );
   expect(disk.list(`${CACHE}/copies`)).toEqual([]);
 });
 
-test.each(['android', 'ios'] as const)('the live %s build starts the camera, and turns to the picker if refused', async (system) => {
-  await scanOn(system, { liveCamera: true });
-  await pageSays({ type: 'noCamera', wasRefused: true });
-  await see(/^The camera is not allowed/);
-  expect(screen.getByRole('button', { name: 'Choose a photo' })).toBeOnTheScreen();
-  expect(mockSent).toEqual([{ type: 'watch' }]);
-});
+test.each(['android', 'ios'] as const)(
+  'the live %s build starts the camera, and turns to the picker if refused',
+  async (system) => {
+    await scanOn(system, { liveCamera: true });
+    await pageSays({ type: 'noCamera', wasRefused: true });
+    await see(/^The camera is not allowed/);
+    expect(screen.getByRole('button', { name: 'Choose a photo' })).toBeOnTheScreen();
+    expect(mockSent).toEqual([{ type: 'watch' }]);
+  },
+);
 
 test('a view for one code closes at the first, and passes on no second', async () => {
   await scanOn('ios', { liveCamera: true, many: false });

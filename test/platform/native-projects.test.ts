@@ -1,5 +1,14 @@
 import { execFileSync } from 'node:child_process';
-import { cpSync, existsSync, mkdtempSync, readdirSync, readFileSync, rmSync, symlinkSync, writeFileSync } from 'node:fs';
+import {
+  cpSync,
+  existsSync,
+  mkdtempSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  symlinkSync,
+  writeFileSync,
+} from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import app from '../../app.json';
@@ -104,14 +113,23 @@ describe('with liveCamera set', () => {
 
   test('Android asks for the camera alone, and installs without one', () => {
     const live = read('live/android/app/src/main/AndroidManifest.xml');
-    const allowed = (xml: string) => permissions(xml).map(({ name, isRemoved }) => `${name} ${!isRemoved}`).sort();
+    const allowed = (xml: string) =>
+      permissions(xml)
+        .map(({ name, isRemoved }) => `${name} ${!isRemoved}`)
+        .sort();
     expect(allowed(live)).toContain('android.permission.CAMERA true');
-    expect(allowed(live)).toEqual(allowed(manifest()).map((line) => line.replace('CAMERA false', 'CAMERA true')));
+    expect(allowed(live)).toEqual(
+      allowed(manifest()).map((line) => line.replace('CAMERA false', 'CAMERA true')),
+    );
     expect(live).toContain('android:name="android.hardware.camera" android:required="false"');
   });
 
   test('iOS may ask for the camera, and for nothing else that is new', () => {
-    expect(read('live/ios/GatePass/Info.plist').match(/NS\w+UsageDescription/g)!.sort()).toEqual(['NSCameraUsageDescription', 'NSPhotoLibraryUsageDescription']);
+    expect(
+      read('live/ios/GatePass/Info.plist')
+        .match(/NS\w+UsageDescription/g)!
+        .sort(),
+    ).toEqual(['NSCameraUsageDescription', 'NSPhotoLibraryUsageDescription']);
   });
 });
 

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
 import { t } from '@/i18n/t';
@@ -18,12 +18,10 @@ interface Props {
   many?: boolean;
   /** Makes it a button with a label, in place of an icon. */
   kind?: 'main' | 'tonal' | 'outlined';
-  /** Mounted inside the open view, such as a box that takes a keyboard scanner's codes meanwhile. */
-  children?: ReactNode;
 }
 
 /** Reads codes with the camera. The view lives inside the button, which must stay mounted while it is open. */
-export function ScanButton({ onCode, many = false, kind, children }: Props): ReactElement {
+export function ScanButton({ onCode, many = false, kind }: Props): ReactElement {
   const [isOpen, setOpen] = useState(false);
   const close = (): void => setOpen(false);
   function open(): void {
@@ -37,7 +35,6 @@ export function ScanButton({ onCode, many = false, kind, children }: Props): Rea
       {isOpen && (
         <Overlay title={face.label} onClose={close}>
           <CameraScreen many={many} onCode={onCode} onClose={close} />
-          {children}
         </Overlay>
       )}
     </>

@@ -12,7 +12,10 @@ export type FrameCounter = (sightings: readonly Sighting[], elapsedMs: number) =
 
 /** Counts a code when it is first aimed at, and not again until it has been out of the whole picture. */
 export function countOnce(): FrameCounter {
-  const inView = new Map<string, { frames: number; missedMs: number; hadCompany?: boolean; isCounted: boolean }>();
+  const inView = new Map<
+    string,
+    { frames: number; missedMs: number; hadCompany?: boolean; isCounted: boolean }
+  >();
   return (sightings, elapsedMs) => {
     const seen = new Set(sightings.map(({ code }) => code));
     for (const code of seen)
@@ -29,7 +32,10 @@ export function countOnce(): FrameCounter {
     const held = inView.get(nearest.code)!;
     const isMeant = aimedAt(sightings)
       ? held.frames >= (nearest.isBars ? 2 : 1)
-      : !held.hadCompany && nearest.offCentre <= ALONE.offCentre && held.frames >= ALONE.frames;
+      : inView.size === 1 &&
+        !held.hadCompany &&
+        nearest.offCentre <= ALONE.offCentre &&
+        held.frames >= ALONE.frames;
     if (held.isCounted || !isMeant) return undefined;
     held.isCounted = true;
     return nearest.code;

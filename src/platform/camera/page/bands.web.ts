@@ -14,12 +14,14 @@ const REACH = 1 / 32;
  * whole row to tell ink from paper, and lose a small label on a dark shelf or half in the phone's shadow.
  */
 export function bands({ data, width, height }: ImageData, of: 'rows' | 'columns'): ImageData {
-  const [length, lines, along, across] = of === 'rows' ? [width, height, 1, width] : [height, width, width, 1];
+  const [length, lines, along, across] =
+    of === 'rows' ? [width, height, 1, width] : [height, width, width, 1];
   const banded = new ImageData(length, Math.max(1, Math.floor(lines / BAND)));
   const greys = new Uint32Array(banded.data.buffer);
   const reach = Math.ceil(length * REACH);
   const lightBefore = new Uint32Array(length + 1);
-  const meanLight = (from: number, to: number): number => (lightBefore[to]! - lightBefore[from]!) / (to - from);
+  const meanLight = (from: number, to: number): number =>
+    (lightBefore[to]! - lightBefore[from]!) / (to - from);
 
   for (let row = 0; row < banded.height; row++) {
     for (let place = 0, light = 0; place < length; place++) {

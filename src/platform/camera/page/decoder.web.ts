@@ -7,7 +7,7 @@ import {
   type ZXingModuleOverrides,
 } from 'zxing-wasm/reader';
 
-import { distanceToShape, type Point, type Sighting } from '@/domain/camera/aim';
+import { distanceToShape, type Sighting } from '@/domain/camera/aim';
 
 import { BAND, bands } from './bands.web';
 import { pixelsOf, thinInk, type Cutout } from './pixels.web';
@@ -50,11 +50,18 @@ function isWhole({ symbology, symbologyIdentifier, text, position }: ReadResult)
   const isCheckedCartonCode = text.length === 14 && symbologyIdentifier === ']I1';
   if (symbology !== 'ITF' || isCheckedCartonCode) return true;
   const { topLeft, topRight, bottomLeft } = position;
-  return text.length >= 6 && Math.abs(bottomLeft.y - topLeft.y) * BAND >= 0.06 * Math.abs(topRight.x - topLeft.x);
+  return (
+    text.length >= 6 && Math.abs(bottomLeft.y - topLeft.y) * BAND >= 0.06 * Math.abs(topRight.x - topLeft.x)
+  );
 }
 
 /** `rowHeight` is how many of the cutout's pixels each row of the picture stands for. */
-async function sightingsIn(picture: ImageData, options: ReaderOptions, cutout: Cutout, rowHeight: number): Promise<Sighting[]> {
+async function sightingsIn(
+  picture: ImageData,
+  options: ReaderOptions,
+  cutout: Cutout,
+  rowHeight: number,
+): Promise<Sighting[]> {
   return (await readBarcodes(picture, options)).filter(isWhole).map((result) => {
     const { topLeft, topRight, bottomRight, bottomLeft } = result.position;
     const corners = [topLeft, topRight, bottomRight, bottomLeft].map(({ x, y }) => ({

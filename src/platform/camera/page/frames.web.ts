@@ -3,16 +3,17 @@ import { aimedAt, nearestFirst, type Sighting } from '@/domain/camera/aim';
 import { findBars, findSquares, TURNS } from './decoder.web';
 import type { Cutout } from './pixels.web';
 
-/** The video fills its box, and what is cut off at the sides is not worth reading. */
-function visiblePart(video: HTMLVideoElement): Cutout {
+/** What shows in the video's box, and at least the middle square: a code may overhang a narrow screen. */
+function partToRead(video: HTMLVideoElement): Cutout {
   const { videoWidth, videoHeight, clientWidth, clientHeight } = video;
   const scale = Math.min(videoWidth / clientWidth, videoHeight / clientHeight);
+  const square = Math.min(videoWidth, videoHeight);
   return {
     picture: video,
     pictureWidth: videoWidth,
     pictureHeight: videoHeight,
-    width: clientWidth * scale,
-    height: clientHeight * scale,
+    width: Math.max(square, clientWidth * scale),
+    height: Math.max(square, clientHeight * scale),
   };
 }
 
@@ -21,7 +22,7 @@ export function frameReader(video: HTMLVideoElement): () => Promise<Sighting[] |
   const turns: number[] = [...TURNS];
   return async () => {
     if (video.readyState < video.HAVE_CURRENT_DATA || !video.clientWidth || !video.clientHeight) return null;
-    const cutout = visiblePart(video);
+    const cutout = partToRead(video);
     const first = [...(await findSquares(cutout)), ...(await findBars(cutout, turns[0]!))];
     if (aimedAt(first)) return first;
     const other = turns.splice(1, 1)[0]!;
