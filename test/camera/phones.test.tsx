@@ -5,10 +5,11 @@ import { Platform } from 'react-native';
 import { ScanButton } from '@/common/camera/ScanButton';
 import type { PageCommand, PageEvent } from '@/platform/camera/messages';
 import { Frame } from '@/shell/Frame';
+import { BooksProvider } from '@/ui/books/BooksProvider';
 
 import config from '../../app.json';
 import { CACHE, disk } from '../fakes/disk';
-import { press, see } from '../support/app';
+import { openDeviceBooks, press, see } from '../support/app';
 
 // The page itself is tested in browsers, in e2e/camera. Here the test speaks for it.
 let mockSent: PageCommand[];
@@ -36,7 +37,12 @@ async function scanOn(system: 'android' | 'ios', { liveCamera = false, many = tr
   jest.replaceProperty(config.expo.extra, 'liveCamera', liveCamera);
   mockSent = [];
   onCode.mockReset().mockImplementation((code) => ({ text: `Added ${code}`, taken: true }));
-  await render(<ScanButton many={many} onCode={onCode} />, { wrapper: Frame });
+  await render(
+    <BooksProvider books={await openDeviceBooks()}>
+      <ScanButton many={many} onCode={onCode} />
+    </BooksProvider>,
+    { wrapper: Frame },
+  );
   await press('Scan');
   await see('The page');
   await pageSays({ type: 'ready' });

@@ -1,6 +1,7 @@
 import { useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { KeyedScans } from '@/common/scanning/KeyedScans';
 import { t } from '@/i18n/t';
 import type { CameraPage } from '@/platform/camera/messages';
 import { Viewfinder } from '@/platform/camera/Viewfinder';
@@ -62,6 +63,7 @@ export function CameraScreen({ many, onCode, onClose }: Props): ReactElement {
           )}
         </View>
       </View>
+      <KeyedScans onCode={take} />
     </Screen>
   );
 }
