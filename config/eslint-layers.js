@@ -7,7 +7,7 @@ const MAY_IMPORT = {
   data: ['domain'],
   i18n: ['domain'],
   spreadsheets: ['domain', 'i18n'],
-  printouts: ['domain', 'i18n', 'data', 'spreadsheets'],
+  printouts: ['domain', 'i18n', 'spreadsheets'],
   platform: ['domain', 'data'],
   ui: ['domain', 'data', 'i18n', 'platform'],
   common: ['domain', 'data', 'i18n', 'spreadsheets', 'printouts', 'platform', 'ui'],

@@ -26,19 +26,19 @@ const html = (table: unknown[][]): string =>
 const FILES: Record<string, () => string | Uint8Array> = {
   'CSV, most rows and cells': () => csv(rows(MAX_ITEM_ROWS, MAX_TEXT_CELLS / MAX_ITEM_ROWS)),
   'CSV, most bytes too': () =>
-    csv(rows(MAX_ITEM_ROWS, MAX_TEXT_CELLS / MAX_ITEM_ROWS, `पेंच 2" ${'x'.repeat(78)}`)),
+    csv(rows(MAX_ITEM_ROWS, MAX_TEXT_CELLS / MAX_ITEM_ROWS, `पेंच 2" ${'x'.repeat(118)}`)),
   'CSV, names alone': () => csv(rows(MAX_ITEM_ROWS, 3).map(([, name]) => [name])),
   'CSV, 100,000 rows by 60': () => csv(rows(MAX_ITEM_ROWS, 15), ',1'.repeat(45)),
   'CSV, padded to 16,384 columns': () => csv(rows(1200, 3), ','.repeat(16_381)),
   'CSV, one endless row': () => `Name,Qty\n${'a,'.repeat(9_000_000)}`,
   'XLSX, most rows': () => xlsx(rows(MAX_ITEM_ROWS, 7)),
-  'XLSX, most bytes too': () => xlsx(rows(MAX_ITEM_ROWS, 7, `पेंच ${'x'.repeat(140)}`)),
+  'XLSX, most bytes too': () => xlsx(rows(MAX_ITEM_ROWS, 7, `पेंच ${'x'.repeat(92)}`)),
   'XLSX, most cells': () => xlsx(rows(MAX_WORKBOOK_CELLS / 50, 50)),
   'XLSX, too many cells': () => xlsx(rows(MAX_ITEM_ROWS, 12)),
   'XLSX, styled last column': () => readFileSync('test/import/awkward/styled-last-column.xlsx'),
   'XLSX, linked column': () => readFileSync('test/import/awkward/linked-column.xlsx'),
   'ODS, most bytes': () =>
-    rewritten(workbook({ Stock: rows(46_000, 7) }, 'ods'), 'content.xml', (xml) => xml),
+    rewritten(workbook({ Stock: rows(40_000, 7) }, 'ods'), 'content.xml', (xml) => xml),
   'XLS, most bytes': () => workbook({ Stock: rows(8400, 50) }, 'biff8'),
   'HTML, most bytes': () => html(rows(12_000, 50)),
 };

@@ -117,7 +117,12 @@ async function main(): Promise<void> {
     else console.error(`Row ${rowLabel(number, sheet)} ${kind}: ${reason}`);
   }
   for (const { what, names } of layout.leftOut) console.error(`Left out ${what}: ${names.join(', ')}`);
-  console.log(JSON.stringify({ items, problems }));
+  // As one string, the longest list would need more memory than reading it did.
+  process.stdout.write('{"items":[');
+  process.stdout.write(
+    Buffer.concat(items.map((item, at) => Buffer.from((at ? ',' : '') + JSON.stringify(item)))),
+  );
+  console.log(`],"problems":${JSON.stringify(problems)}}`);
 }
 
 main().catch((error: unknown) => {

@@ -56,6 +56,7 @@ test.each<[string, string | Uint8Array]>([
   ],
   ['with its headings repeated', text([...rows.slice(0, 4), rows[0]!, ...rows.slice(4)])],
   ['with a row of units', text([rows[0]!, ['', '', '(pcs)'], ...rows.slice(1)])],
+  ['with a row of dashes', text([rows[0]!, ['', '', '-', '', '', '-'], ...rows.slice(1)])],
   ['with its columns reversed', text(rows.map((row) => [...row].reverse()))],
   ['as XLSX', workbook({ Stock: typed })],
   ['as XLS', workbook({ Stock: typed }, 'biff8')],

@@ -3,9 +3,9 @@
 const MB = 1_000_000;
 
 export const MAX_FILE_BYTES = 20 * MB;
-export const MAX_TEXT_CELLS = 2_000_000;
+export const MAX_TEXT_CELLS = 1_200_000;
 /** A workbook is a zip file, and a small one can unpack to more than a phone's memory. Pictures do not count. */
-export const MAX_UNPACKED_BYTES = 40 * MB;
+export const MAX_UNPACKED_BYTES = 35 * MB;
 export const MAX_WORKBOOK_CELLS = 750_000;
 /** XLS files and web pages, whose cells cannot be counted before they are all in memory. */
 export const MAX_OLD_WORKBOOK_BYTES = 8 * MB;

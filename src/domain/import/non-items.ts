@@ -81,7 +81,7 @@ export function nonItemSpotter(list: List): (entry: Entry, next?: Line) => Reaso
       const fits = isFull && isFilled(cells.name) && (!hasSkus || looksLikeCode(cellText(cells.sku)));
       if (!fits || !isAmount(cellText(cells.quantity)) || filled.join().includes(':')) return 'aboveHeader';
     }
-    if (filled.every((text, at) => (isFull && text === String(at + 1)) || /^[-=_:+*]{2,}$/.test(text)))
+    if (filled.every((text, at) => (isFull && text === String(at + 1)) || /^[-=_:+*]+$/.test(text)))
       return 'headingRow';
     if (isTotal(entry, filled, quantity)) return 'totalRow';
     const [first = ''] = filled;
