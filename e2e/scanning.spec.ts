@@ -297,3 +297,14 @@ for (const [name, { open, cursors, code, landed, next, finger }] of Object.entri
     });
   });
 }
+
+test('a scanner’s scans land while the camera is open', async ({ page }) => {
+  const user = await openStore(page);
+  await SCREENS['a pass']!.open(user);
+  await user.press('Scan');
+  await expect(user.button('Done')).toBeVisible();
+  await user.keys('IT-007\nIT-007\n');
+  await user.see('Drill: 2 pcs');
+  await user.press('Done');
+  await user.holds('Quantity of Drill', '2');
+});
