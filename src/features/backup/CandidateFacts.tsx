@@ -66,11 +66,9 @@ function lossesInWords({
   ].flatMap((sentence): string | never[] => sentence || []);
 }
 
-/** The same business under another name would have to count these in with its numbers on paper. */
-function OtherBusiness({ books: { business, series } }: { books: Numbering }): ReactElement | null {
+function lastNumbers({ series }: Numbering): string {
   const used = currentCounters(series).filter(({ highest }) => highest > 0);
-  const numbers = inOneLine(...used.map((counter) => recordNumber(counter, counter.highest)));
-  return numbers ? <Banner text={t('backup.confirm.otherBusiness', { business, numbers })} /> : null;
+  return inOneLine(...used.map((counter) => recordNumber(counter, counter.highest)));
 }
 
 export function WhatIsLost({
@@ -79,9 +77,10 @@ export function WhatIsLost({
   candidate: Candidate;
 }): ReactElement | null {
   if (!replaces) return null;
+  const [business, numbers] = [replaces.business, lastNumbers(replaces)];
   const sentences = [
-    t('backup.confirm.replaces', { business: replaces.business }),
-    ...(losses ? lossesInWords(losses) : []),
+    t('backup.confirm.replaces', { business }),
+    ...(losses ? lossesInWords(losses) : [t('backup.confirm.notCompared', { numbers })]),
   ];
   return (
     <Section title={t('backup.confirm.lost')}>
@@ -91,7 +90,7 @@ export function WhatIsLost({
         </Text>
       ))}
       <Muted>{t('backup.confirm.safetyCopy')}</Muted>
-      {!isSameBusiness(replaces, summary) && <OtherBusiness books={replaces} />}
+      {numbers !== '' && !isSameBusiness(replaces, summary) && <Banner text={t('backup.confirm.otherBusiness', { business, numbers })} />}
     </Section>
   );
 }

@@ -82,6 +82,7 @@ export const backup = {
     lostItems_one: '{{count, number}} item here is not in the backup.',
     lostItems_other: '{{count, number}} items here are not in the backup.',
     lostOthers: 'Other entries here that are not in the backup, such as signatures: {{entries, number}}.',
+    notCompared: 'The books here are too damaged to compare with the backup. They reach {{numbers}}.',
     safetyCopy:
       'A safety copy is kept first, and you can bring it back from Restore. No number is issued twice.',
     disagrees:
@@ -135,7 +136,7 @@ export const backup = {
     },
     intro:
       'This device cannot know what was issued after the backup. Look at the latest paper of each kind, so that no number is issued twice.',
-    elsewhere: 'Numbers were issued on another device too',
+    elsewhere: 'Issued on another device too?',
     labelOfPrefix: 'Last {{prefix}} number on paper',
     known: 'The last one known here is {{last}}.',
     zeroIfNone: 'Type 0 if none was issued.',
