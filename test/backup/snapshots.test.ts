@@ -74,6 +74,17 @@ test('they are thinned to a quarter of the free space, down to the last sound on
   expect(await days('daily')).toEqual([10]);
 });
 
+test('storage that is fuller than it reports gives up its oldest snapshots for today’s', async () => {
+  await workOn(1, 2, 3, 4);
+  const { copy } = File.prototype;
+  jest.spyOn(File.prototype, 'copy').mockImplementation(async function (this: File, ...args) {
+    if (disk.list(`${DOCUMENTS}/snapshots`).length >= 4) throw new Error('ENOSPC');
+    await copy.apply(this, args);
+  });
+  await workOn(5);
+  expect(await days('daily')).toEqual([5, 4]);
+});
+
 test('four changes of the clock cost none of the last seven days', async () => {
   await workOn(1, 2, 3, 4, 5, 6, 7, 372, -358, 38, -24, 7);
   expect(await days('daily')).toEqual(expect.arrayContaining([1, 2, 3, 4, 5, 6, 7]));

@@ -32,7 +32,7 @@ export function readNewSeries(
   series: readonly Counter[],
   asked: readonly Counter[],
 ): Result<Counter> {
-  const width = asked.find((counter) => counter.kind === kind)?.width;
+  const width = (asked.find((counter) => counter.kind === kind) ?? asked[0])?.width;
   const checked = checkSeries({ prefix, nextNumber: '1', width: String(width) });
   if (!checked.ok) return checked;
   const letters = (text: string): string => looseKey(text).replace(/-/g, '');

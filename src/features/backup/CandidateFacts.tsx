@@ -90,7 +90,9 @@ export function WhatIsLost({
         </Text>
       ))}
       <Muted>{t('backup.confirm.safetyCopy')}</Muted>
-      {numbers !== '' && !isSameBusiness(replaces, summary) && <Banner text={t('backup.confirm.otherBusiness', { business, numbers })} />}
+      {numbers !== '' && !isSameBusiness(replaces, summary) && (
+        <Banner text={t('backup.confirm.otherBusiness', { business, numbers })} />
+      )}
     </Section>
   );
 }

@@ -32,6 +32,7 @@ import {
 import { CopyRecords } from './CopyRecords';
 import { PaperNumbers } from './PaperNumbers';
 import { restore } from './restore';
+import { seriesName } from './series-name';
 
 interface Props {
   target: RestoreTarget;
@@ -61,7 +62,7 @@ function NextNumbers({ series }: { series: readonly Counter[] }): ReactElement {
     <Section title={t('backup.paper.next')}>
       <Facts
         facts={currentCounters(series).map((counter) => [
-          t(`common.kind.${counter.kind}`),
+          seriesName(counter.kind),
           recordNumber(counter, counter.nextNumber),
         ])}
       />

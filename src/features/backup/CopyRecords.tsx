@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { RecordPreview } from '@/common/printing/RecordPreview';
+import { DayHeading } from '@/common/records/DayHeading';
 import { RecordRow } from '@/common/records/RecordRow';
 import { Books } from '@/data/books/books';
 import type { Connection } from '@/data/books/connection';
@@ -50,14 +51,17 @@ function Register({ subtitle, onBack }: Props): ReactElement {
           initialScrollIndex={place}
           keyExtractor={({ id }) => String(id)}
           renderItem={({ item, index }) => (
-            <RecordRow
-              row={item}
-              today={today}
-              onPress={(id) => {
-                setPlace(index);
-                setShownId(id);
-              }}
-            />
+            <>
+              {item.day !== pages.data?.[index - 1]?.day && <DayHeading day={item.day} today={today} />}
+              <RecordRow
+                row={item}
+                today={today}
+                onPress={(id) => {
+                  setPlace(index);
+                  setShownId(id);
+                }}
+              />
+            </>
           )}
         />
       ) : (

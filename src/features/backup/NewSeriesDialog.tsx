@@ -1,12 +1,15 @@
 import type { ReactElement } from 'react';
 
-import { currentCounters, type Counter } from '@/domain/backup/numbering';
+import type { Counter } from '@/domain/backup/numbering';
 import { readNewSeries } from '@/domain/backup/paper-number';
+import { ALL_SERIES_KINDS } from '@/domain/records/kinds';
 import { t } from '@/i18n/t';
 import { ChipWrap, ChoiceChips } from '@/ui/controls/Chips';
 import { TextField } from '@/ui/controls/TextField';
 import { useForm } from '@/ui/hooks/useForm';
 import { FormDialog } from '@/ui/overlays/FormDialog';
+
+import { seriesName } from './series-name';
 
 interface Props {
   series: readonly Counter[];
@@ -24,7 +27,7 @@ export function NewSeriesDialog({ series, asked, onAdd, onClose }: Props): React
       onClose();
     },
   });
-  const kinds = currentCounters(series).map(({ kind }) => ({ value: kind, label: t(`common.kind.${kind}`) }));
+  const kinds = ALL_SERIES_KINDS.map((kind) => ({ value: kind, label: seriesName(kind) }));
   return (
     <FormDialog title={t('backup.paper.newPrefix')} form={form} confirm={t('common.next')} onClose={onClose}>
       <ChipWrap>

@@ -20,9 +20,18 @@ const rounds = new PQueue({ concurrency: 1 });
 
 const failed = (error: unknown): Refusal => refusalFor(error, 'snapshotFailed');
 
-async function dropSurplus(): Promise<void> {
-  for (const { name } of surplusSnapshots(await listSnapshots(), await freeBytes()))
-    await deleteSnapshot(name);
+function dropSurplus(free: number): Promise<void> {
+  return inTurn(async () => {
+    for (const { name } of surplusSnapshots(await listSnapshots(), free)) await deleteSnapshot(name);
+  });
+}
+
+async function takeDaily(books: Books): Promise<Result<void>> {
+  const taken = await takeSnapshot(books, 'daily');
+  if (taken.ok || !isFullStorage(taken)) return taken;
+  // A browser may report more free space than it will give, so the refusal is the better evidence.
+  await dropSurplus(0);
+  return takeSnapshot(books, 'daily');
 }
 
 /** Only the newest snapshot tells how the live books are, and only if they have not been replaced since. */
@@ -47,13 +56,11 @@ async function tend(books: Books, isAskedFor: boolean): Promise<Result<void>> {
   const numbering = await unlessDamaged(books.read(readNumbering), null);
   if (numbering) rememberNumbers(numbering);
 
-  // The device may have filled since the last round, which makes the snapshots' share smaller.
-  await inTurn(dropSurplus);
   const isDue = isAskedFor || isDailyDue(await inTurn(listSnapshots), Date.now());
-  const results = isDue ? [await takeSnapshot(books, 'daily')] : [];
+  const results = isDue ? [await takeDaily(books)] : [];
   for (const snapshot of (await inTurn(listSnapshots)).reverse())
     if (!snapshot.check) results.push(await checkAndReport(snapshot).catch(failed));
-  await inTurn(dropSurplus);
+  await dropSurplus(await freeBytes());
   return results.find((result) => !result.ok) ?? ok();
 }
 

@@ -133,6 +133,8 @@ export const backup = {
       return: 'Last return receipt number on paper',
       writeOff: 'Last write-off number on paper',
       count: 'Last stock count number on paper',
+      transfer: 'Last transfer number on paper',
+      returnable: 'Last returnable pass number on paper',
     },
     intro:
       'This device cannot know what was issued after the backup. Look at the latest paper of each kind, so that no number is issued twice.',
