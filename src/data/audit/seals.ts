@@ -1,4 +1,3 @@
-import { utf8ToBytes } from '@noble/hashes/utils.js';
 import { sql } from 'drizzle-orm';
 
 import type { Finding } from '@/domain/audit/finding';
@@ -16,15 +15,11 @@ import {
 } from '../records/seal-text';
 import { letterheads } from '../schema';
 
-const LINE_BREAK = 10;
-
-type Bytes = Uint8Array<ArrayBuffer>;
-
 interface Sealed {
   id: number;
   seal: string | null;
   /** Null where the record cannot be written out. */
-  text: Bytes | null;
+  text: string | null;
 }
 
 interface Chain {
@@ -40,7 +35,7 @@ async function readSealed(db: Db, chain: Chain, range: IdRange): Promise<Sealed[
   const row = await unlessBlob(
     db.get<[string, string]>(sql`
       SELECT json_group_array(json_array(r.id, iif(r.seal_version = ${chain.version}, r.seal, NULL))),
-        concat(group_concat(${sql.raw(chain.text)}, char(10)), char(10)) ${inRange}`),
+        concat(group_concat(${sql.raw(chain.text)}, char(10))) ${inRange}`),
   );
   if (!row) {
     const ids = await db.values<[number]>(sql`SELECT r.id ${inRange}`);
@@ -49,34 +44,32 @@ async function readSealed(db: Db, chain: Chain, range: IdRange): Promise<Sealed[
     for (const [id] of ids) singly.push(...(await readSealed(db, chain, { after: id - 1, upTo: id })));
     return singly;
   }
-  const [seals, texts] = [row[0], utf8ToBytes(row[1])];
-  let end = -1;
-  return (JSON.parse(seals) as [number, string | null][]).map(([id, seal]) => {
-    const start = end + 1;
-    end = texts.indexOf(LINE_BREAK, start);
-    return { id, seal, text: texts.slice(start, end) };
-  });
+  const texts = row[1].split('\n');
+  const seals = JSON.parse(row[0]) as [number, string | null][];
+  return seals.map(([id, seal], index) => ({ id, seal, text: texts[index] ?? null }));
 }
 
 /** Each seal is made on the stored seal before it, so one range is hashed while SQLite reads the next. */
 function chainHolds(chain: Chain, sha256: Sha256): Check {
+  const encoder = new TextEncoder();
   const broken = new Set<number>();
-  let hashing: Promise<unknown> = Promise.resolve();
+  let unjudged: Sealed[] = [];
   async function judge({ id, seal, text }: Sealed): Promise<void> {
-    if (!text || (await sha256(text)) !== seal) broken.add(id);
+    if (text === null || (await sha256(encoder.encode(text))) !== seal) broken.add(id);
+  }
+  async function judgeAll([first, ...rest]: Sealed[]): Promise<void> {
+    // Waiting for one hash lets the query reach SQLite before the others keep this thread busy.
+    if (first) await judge(first);
+    await Promise.all(rest.map(judge));
   }
   return {
     ...RECORDS,
     async run(db, range) {
-      const sealed = await readSealed(db, chain, range);
-      await hashing;
-      hashing = Promise.all(sealed.map(judge));
-      // A failure is thrown by the next step, if the audit is not stopped first.
-      hashing.catch(() => undefined);
+      [unjudged] = await Promise.all([readSealed(db, chain, range), judgeAll(unjudged)]);
       return [];
     },
     async finish(db) {
-      await hashing;
+      await judgeAll(unjudged);
       // A changed seal breaks the next one too, which is not at fault.
       const firsts = [...broken].filter((id) => !broken.has(id - 1));
       const findings = await recordsWhere(db, 'sealBroken', inSet(sql`r.id`, firsts));
