@@ -21,6 +21,9 @@ import type { Scanner, ScannerActions } from './useScanner';
 
 const ScannerContext = createContext<ScannerActions | null>(null);
 
+/** The scanner of the area that this component stands in, to which an area inside it can pass a code on. */
+export const useOuterScanner = (): ScannerActions | null => useContext(ScannerContext);
+
 /** An input that hands each scan to the screen's scanner, and is left holding what it held before. */
 function WatchedInput({ holds = 'text', inputRef, ...input }: InputProps): ReactElement {
   const scanner = useContext(ScannerContext)!;

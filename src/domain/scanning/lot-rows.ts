@@ -1,0 +1,13 @@
+import type { LotValues } from '../items/lots';
+import { uniqueKey } from '../text';
+
+/** A form's lots after a scan, each once. With `intoBlank` the scan fills the first row that has no code yet. */
+export function withLotScanned(rows: readonly LotValues[], lot: LotValues, intoBlank: boolean): LotValues[] {
+  const keys = rows.map(({ code }) => uniqueKey(code));
+  if (keys.includes(uniqueKey(lot.code))) return [...rows];
+  const blank = intoBlank ? keys.indexOf('') : -1;
+  if (blank < 0) return [...rows, lot];
+  return rows.map((row, at) =>
+    at === blank ? { ...row, ...lot, expiresOn: lot.expiresOn ?? row.expiresOn } : row,
+  );
+}
