@@ -1,11 +1,14 @@
-import { and, count, desc, eq, inArray, isNotNull, max, not, sql } from 'drizzle-orm';
+import { and, count, desc, eq, inArray, isNotNull, isNull, max, not, or, sql } from 'drizzle-orm';
 
 import type { StockItem } from '@/domain/items/stock';
-import type { DraftKind, Party } from '@/domain/records/draft';
-import { joinedSearchKey, searchWords } from '@/domain/text';
+import { keyOfParty, nameOn, type NamedParty } from '@/domain/parties/party';
+import type { Suggestion } from '@/domain/parties/suggestion';
+import type { DraftKind } from '@/domain/records/draft';
+import type { Header } from '@/domain/records/record';
+import { searchWords } from '@/domain/text';
 
+import { findParty, latestOfParty } from './party-names';
 import type { Db } from '../books/books';
-import { prepared } from '../books/prepared';
 import { containsWords, insertRow } from '../books/sets';
 import { stockItemColumns } from '../records/ledger';
 import { isUndone } from '../records/status';
@@ -13,65 +16,91 @@ import { records, items, lines, parties, units } from '../schema';
 
 const SUGGESTED_PARTIES = 8;
 const USUAL_ITEMS = 8;
-const TRIPS_REMEMBERED = 20;
 
 const LAST_TRIP = { pass: parties.lastPassId, inward: parties.lastInwardId };
 
-export function partyKey({ partyName, partyCompany }: Pick<Party, 'partyName' | 'partyCompany'>): string {
-  return joinedSearchKey(partyName, partyCompany);
+export function partyKey(party: NamedParty): string {
+  return keyOfParty(nameOn(party));
 }
 
-const partyByKey = prepared((db) =>
-  db
-    .select({ id: sql<number>`coalesce(merged_into_id, id)` })
-    .from(parties)
-    .where(eq(parties.key, sql.placeholder('key'))),
-);
+/**
+ * The party that a new record names, who is added if new. The record fills in the details that the party lacks, and
+ * its phone replaces the saved one. An address or tax ID may be for this load only, so it replaces the saved one only
+ * where a reissue corrects that very value.
+ */
+export async function partyIdFor(
+  db: Db,
+  header: NamedParty & Pick<Header, 'partyPhone' | 'partyAddress' | 'partyTaxId'>,
+  replacesId?: number,
+): Promise<number> {
+  const typed = { phone: header.partyPhone, address: header.partyAddress, taxId: header.partyTaxId };
+  const saved = await findParty(db, nameOn(header));
+  if (!saved) return insertRow(db, parties, { key: partyKey(header), ...nameOn(header), ...typed });
 
-/** The party with this name and company, who is added if new. */
-export async function partyIdFor(db: Db, party: Party): Promise<number> {
-  const key = partyKey(party);
-  const known = await partyByKey(db).get({ key });
-  return (
-    known?.id ??
-    insertRow(db, parties, {
-      key,
-      name: party.partyName,
-      company: party.partyCompany,
-      phone: party.partyPhone,
-    })
-  );
+  const [mistaken] =
+    replacesId === undefined
+      ? []
+      : await db
+          .select({ phone: records.partyPhone, address: records.partyAddress, taxId: records.partyTaxId })
+          .from(records)
+          .where(eq(records.id, replacesId));
+  const learnt = (['phone', 'address', 'taxId'] as const).filter((detail) => {
+    const replaces = mistaken ? mistaken[detail] === saved[detail] : detail === 'phone';
+    return typed[detail] !== '' && typed[detail] !== saved[detail] && (saved[detail] === '' || replaces);
+  });
+  if (learnt.length > 0) {
+    await db
+      .update(parties)
+      .set(Object.fromEntries(learnt.map((detail) => [detail, typed[detail]])))
+      .where(eq(parties.id, saved.id));
+  }
+  return saved.id;
 }
 
-/** The receivers or suppliers whose name or company has every typed word, latest first, as on their last trip. */
-export function listParties(db: Db, { kind, search }: { kind: DraftKind; search: string }): Promise<Party[]> {
-  const { partyName, partyCompany, partyPhone, vehicleNo, driverName, destination } = records;
+/**
+ * The parties to suggest on a pass or an inward note, with the latest of that kind first. Before anything is typed, a
+ * supplier is not offered as a receiver, nor the other way round.
+ */
+export function listParties(
+  db: Db,
+  { kind, search }: { kind: DraftKind; search: string },
+): Promise<Suggestion[]> {
+  const words = searchWords(search);
+  const isNew = and(isNull(parties.lastPassId), isNull(parties.lastInwardId));
+  // A short name is part of many longer ones, which would crowd it out however much of it was typed.
+  const wholeName = sql`instr(${parties.key}, ${keyOfParty({ name: search, company: '' })}) = 1`;
   return db
-    .select({ partyName, partyCompany, partyPhone, vehicleNo, driverName, destination })
+    .select({
+      partyName: parties.name,
+      partyCompany: parties.company,
+      partyPhone: parties.phone,
+      partyAddress: parties.address,
+      partyTaxId: parties.taxId,
+      vehicleNo: sql<string>`coalesce(${records.vehicleNo}, '')`,
+      driverName: sql<string>`coalesce(${records.driverName}, '')`,
+      destination: sql<string>`coalesce(${records.destination}, '')`,
+    })
     .from(parties)
-    .innerJoin(records, eq(records.id, LAST_TRIP[kind]))
-    .where(and(isNotNull(LAST_TRIP[kind]), ...containsWords(parties.key, searchWords(search))))
-    .orderBy(desc(LAST_TRIP[kind]))
+    .leftJoin(records, eq(records.id, LAST_TRIP[kind]))
+    .where(
+      and(
+        ...containsWords(parties.key, words),
+        isNull(parties.mergedIntoId),
+        not(parties.hidden),
+        words.length === 0 ? or(isNotNull(LAST_TRIP[kind]), isNew) : undefined,
+      ),
+    )
+    .orderBy(...(words.length > 0 ? [desc(wholeName)] : []), desc(LAST_TRIP[kind]), parties.key)
     .limit(SUGGESTED_PARTIES);
 }
 
-export type PartyOf = { kind: DraftKind } & Pick<Party, 'partyName' | 'partyCompany'>;
+export type PartyOf = { kind: DraftKind } & NamedParty;
 
 /** What was most often on this party's latest trips. */
-export function listUsualItems(db: Db, party: PartyOf): Promise<StockItem[]> {
-  const trips = db
-    .select({ id: records.id })
-    .from(records)
-    .where(
-      and(
-        eq(records.partyId, sql`(SELECT id FROM parties WHERE key = ${partyKey(party)})`),
-        not(isUndone),
-        // The plus keeps SQLite from walking every record of the kind instead of this party's few.
-        eq(sql`+${records.kind}`, party.kind),
-      ),
-    )
-    .orderBy(desc(records.id))
-    .limit(TRIPS_REMEMBERED);
+export async function listUsualItems(db: Db, { kind, ...named }: PartyOf): Promise<StockItem[]> {
+  const party = await findParty(db, nameOn(named));
+  if (!party) return [];
+  const trips = await latestOfParty(db, party.id, { kinds: [kind], where: not(isUndone) });
   const taken = db
     .select({ itemId: lines.itemId, times: count().as('times'), latest: max(lines.recordId).as('latest') })
     .from(lines)

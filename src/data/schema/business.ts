@@ -86,6 +86,7 @@ export const parties = sqliteTable(
     address: text('address').notNull().default(''),
     taxId: text('tax_id').notNull().default(''),
     hidden: integer('hidden', { mode: 'boolean' }).notNull().default(false),
+    /** Set on an earlier name of a party, whether it was merged or renamed. */
     mergedIntoId: integer('merged_into_id').references((): AnySQLiteColumn => parties.id),
     /** The latest trip each way, so that suggestions need not read the history. A trigger on `records` keeps them. */
     lastPassId: integer('last_pass_id'),
