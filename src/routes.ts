@@ -5,6 +5,7 @@ import type { ComponentType } from 'react';
 import type { BackupRoutes } from '@/features/backup/routes';
 import type { CountsRoutes } from '@/features/counts/routes';
 import type { GateRoutes } from '@/features/gate/routes';
+import type { GuardRoutes } from '@/features/guard/routes';
 import type { HistoryRoutes } from '@/features/history/routes';
 import type { ImportRoutes } from '@/features/import/routes';
 import type { InventoryRoutes } from '@/features/inventory/routes';
@@ -26,6 +27,7 @@ export type TabRoutes = {
 type FeatureRoutes = BackupRoutes &
   CountsRoutes &
   GateRoutes &
+  GuardRoutes &
   HistoryRoutes &
   ImportRoutes &
   InventoryRoutes &
@@ -41,6 +43,7 @@ type FeatureRoutes = BackupRoutes &
 export type Routes = { [Name in keyof FeatureRoutes]: FeatureRoutes[Name] } & {
   Home: NavigatorScreenParams<TabRoutes> | undefined;
   Setup: undefined;
+  Guard: undefined;
 };
 
 export interface ScreenProps<Name extends keyof Routes> {

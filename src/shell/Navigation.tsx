@@ -12,9 +12,10 @@ import { Platform } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { useLanguage } from '@/common/language/app-language';
-import { currentLetterhead } from '@/data/settings/business';
+import { getDeviceUse } from '@/data/guard/pairings';
 import { directionOf } from '@/domain/language';
 import { SetupScreen } from '@/features/business/SetupScreen';
+import { GuardScreen } from '@/features/guard/GuardScreen';
 import { t } from '@/i18n/t';
 import { useBackSteps } from '@/platform/device/back';
 import type { Routes } from '@/routes';
@@ -51,8 +52,8 @@ export function Navigation(): ReactElement {
   const theme = useNavigationTheme();
   const leaveErrorBehind = useLeaveErrorBehind();
   return (
-    <Loaded read={useRead(currentLetterhead)}>
-      {(business) => (
+    <Loaded read={useRead(getDeviceUse)}>
+      {(use) => (
         <NavigationContainer
           key={language}
           ref={container}
@@ -67,12 +68,10 @@ export function Navigation(): ReactElement {
           documentTitle={{ formatter: () => t('common.appName') }}
         >
           <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
-            {business ? (
-              <Stack.Screen name="Home" component={Tabs} />
-            ) : (
-              <Stack.Screen name="Setup" component={SetupScreen} />
-            )}
-            <Stack.Group navigationKey={business ? 'books' : 'setup'}>
+            {use === 'store' && <Stack.Screen name="Home" component={Tabs} />}
+            {use === 'guard' && <Stack.Screen name="Guard" component={GuardScreen} />}
+            {use === 'new' && <Stack.Screen name="Setup" component={SetupScreen} />}
+            <Stack.Group navigationKey={use}>
               {Object.entries(stackScreens).map(([name, screen]) => (
                 <Stack.Screen key={name} name={name as keyof Routes} component={screen as ComponentType} />
               ))}

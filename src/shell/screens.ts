@@ -1,6 +1,7 @@
 import { backupScreens } from '@/features/backup/routes';
 import { countsScreens } from '@/features/counts/routes';
 import { gateScreens } from '@/features/gate/routes';
+import { guardScreens } from '@/features/guard/routes';
 import { historyScreens } from '@/features/history/routes';
 import { importScreens } from '@/features/import/routes';
 import { inventoryScreens } from '@/features/inventory/routes';
@@ -17,6 +18,7 @@ export const stackScreens = {
   ...backupScreens,
   ...countsScreens,
   ...gateScreens,
+  ...guardScreens,
   ...historyScreens,
   ...importScreens,
   ...inventoryScreens,

@@ -54,6 +54,13 @@ const dark: typeof light = {
   amberGround: '#4A3200',
 };
 
+/** The grounds of a guard's verdict. They are solid and the same in both themes, as a road sign is by day and night. */
+export const signals = {
+  go: { ground: '#05612B', ink: '#FFFFFF' },
+  stop: { ground: '#AD120A', ink: '#FFFFFF' },
+  ask: { ground: '#FFC928', ink: '#000000' },
+} as const;
+
 export type AppTheme = MD3Theme & { colors: Pick<typeof light, 'bar' | 'onBar' | 'amber' | 'amberGround'> };
 
 // Spaced letters would break the joins of Arabic and Devanagari.
@@ -61,6 +68,7 @@ const plain = { ...START_ALIGNED, letterSpacing: 0 } as const;
 const bold = { ...plain, fontWeight: '700' } as const;
 const fonts = configureFonts({
   config: {
+    displaySmall: bold,
     headlineLarge: bold,
     headlineMedium: bold,
     headlineSmall: bold,

@@ -1,4 +1,4 @@
-import { darkTheme, lightTheme, type AppTheme } from '@/ui/theme';
+import { darkTheme, lightTheme, signals, type AppTheme } from '@/ui/theme';
 
 function luminance(hex: string) {
   expect(hex).toMatch(/^#[\dA-F]{6}$/);
@@ -47,6 +47,10 @@ function tooFaint(theme: AppTheme, pairs: typeof TEXT, least: number) {
 test('contrast is measured as WCAG does', () => {
   expect(contrast('#000000', '#FFFFFF')).toBeCloseTo(21);
   expect(contrast('#FFFFFF', '#777777')).toBeCloseTo(4.48);
+});
+
+test('a guard’s verdict, which is read in sunlight, has a contrast of 7', () => {
+  for (const { ink, ground } of Object.values(signals)) expect(contrast(ink, ground)).toBeGreaterThan(7);
 });
 
 test.each([

@@ -10,13 +10,16 @@ import { Tag } from '@/ui/controls/Tag';
 import { OpenTag } from './OpenTag';
 
 interface Props {
-  record: Pick<HistoryRow, 'kind' | 'status' | 'dueNow' | 'open'>;
+  record: Pick<HistoryRow, 'kind' | 'status' | 'dueNow' | 'open'> & { leftAt?: number | null };
   today: Day;
 }
 
-export function StatusTag({ record: { kind, status, dueNow, open }, today }: Props): ReactElement | null {
+export function StatusTag({ record: { kind, status, dueNow, open, leftAt }, today }: Props): ReactElement | null {
+  const hasLeft = typeof leftAt === 'number';
+  if (status === 'cancelled' && hasLeft) return <Tag tone="red" icon="truck-alert" label={t('gate.cancelledButLeft')} />;
   if (status === 'cancelled') return <Tag icon="cancel" label={undoneLabel(kind)} />;
   if (!kindHas(kind, 'numbered')) return null;
-  if (dueNow === null) return <Tag label={t(`history.recorded.${kind}`)} />;
-  return open ? <OpenTag dueOn={dueNow} today={today} /> : <Tag icon="check" label={t('history.settled')} />;
+  const left = hasLeft && <Tag tone="info" icon="truck-check" label={t('gate.left')} />;
+  if (dueNow === null) return left || <Tag label={t(`history.recorded.${kind}`)} />;
+  return <>{left}{open ? <OpenTag dueOn={dueNow} today={today} /> : <Tag icon="check" label={t('history.settled')} />}</>;
 }

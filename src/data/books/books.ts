@@ -2,6 +2,7 @@ import { DrizzleQueryError } from 'drizzle-orm';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import PQueue from 'p-queue';
 
+import type { PassSigner } from '@/domain/gate/pass-code';
 import { refuse, type Result } from '@/domain/problem';
 import type { DecimalMark } from '@/domain/quantity';
 import type { Sha256 } from '@/domain/records/seal';
@@ -17,6 +18,7 @@ export interface Tx {
   now: number;
   decimalMark: DecimalMark;
   sha256: Sha256;
+  signer?: Device['signer'];
   /** Whether the write with this token has been committed. */
   isDone(token: string): boolean;
 }
@@ -35,6 +37,8 @@ export interface Device {
   now(): number;
   decimalMark(): DecimalMark;
   sha256: Sha256;
+  /** Gives the key that signs passes, or null if it cannot be had. Books with none, as the sample's, sign nothing. */
+  signer?: () => Promise<PassSigner | null>;
 }
 
 const REMEMBERED_TOKENS = 500;
@@ -60,6 +64,7 @@ export class Books {
   private readonly done = new Map<string, Result<unknown>>();
   private readonly db: Db;
   readonly sha256: Sha256;
+  readonly signer: Device['signer'];
 
   constructor(
     private readonly connection: Connection,
@@ -67,6 +72,7 @@ export class Books {
   ) {
     this.db = drizzleOver(connection);
     this.sha256 = device.sha256;
+    this.signer = device.signer;
   }
 
   /** No write comes between the statements of one query. One aborted while it waits is never run. */
@@ -122,6 +128,7 @@ export class Books {
       now: this.device.now(),
       decimalMark: this.device.decimalMark(),
       sha256: this.sha256,
+      signer: this.signer,
       isDone: (token) => this.done.has(token),
     };
     try {

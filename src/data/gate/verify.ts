@@ -44,8 +44,8 @@ const byNumber = prepared((db) => {
     .crossJoin(records)
     .where(
       and(
-        eq(series.kind, 'pass'),
-        sql`iif(${prefix} = '', ${series.current}, ${series.key} = ${prefix})`,
+        sql`iif(${prefix} = '', ${series.current} AND ${series.kind} = 'pass',
+          ${series.key} = ${prefix} AND ${series.kind} IN ('pass', 'returnable'))`,
         eq(records.seriesId, series.id),
         eq(records.sequence, sql.placeholder('sequence')),
       ),

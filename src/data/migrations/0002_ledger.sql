@@ -245,6 +245,18 @@ CREATE TABLE `count_entries` (
 	FOREIGN KEY (`item_id`) REFERENCES `items`(`id`) ON UPDATE no action ON DELETE no action,
 	CONSTRAINT "count_entries_counted" CHECK(typeof(counted) = 'integer' AND counted >= 0)
 ) WITHOUT ROWID;
+CREATE TABLE `guard_log` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`token` text NOT NULL,
+	`at` integer NOT NULL,
+	`action` text NOT NULL,
+	`verdict` text NOT NULL,
+	`number` text NOT NULL,
+	`mark` text NOT NULL,
+	`note` text NOT NULL,
+	`trip` text NOT NULL,
+	`reissues` integer NOT NULL
+);
 INSERT INTO stores (id, name, key) VALUES (1, '', '');
 ALTER TABLE `units` ADD `deleted` integer DEFAULT false NOT NULL;
 ALTER TABLE `items` ADD `deleted` integer DEFAULT false NOT NULL;

@@ -20,6 +20,7 @@ CREATE INDEX `records_parent` ON `records` (`parent_id`,`kind`) WHERE parent_id 
 CREATE UNIQUE INDEX `records_undone_once` ON `records` (`parent_id`) WHERE kind = 'undo';
 CREATE UNIQUE INDEX `records_replaces` ON `records` (`replaces_id`) WHERE replaces_id IS NOT NULL;
 CREATE UNIQUE INDEX `records_gate_token` ON `records` (`gate_token`) WHERE gate_token IS NOT NULL;
+CREATE INDEX `guard_log_trip` ON `guard_log` (`trip`);
 CREATE INDEX `lines_item` ON `lines` (`item_id`,`record_id`);
 CREATE INDEX `lines_counted` ON `lines` (`item_id`,`as_of`) WHERE as_of IS NOT NULL;
 CREATE INDEX `movements_item` ON `movements` (`item_id`);

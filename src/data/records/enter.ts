@@ -15,6 +15,7 @@ import { takeNumber } from './series';
 import type { Tx } from '../books/books';
 import { insertRow, insertRows } from '../books/sets';
 import { markToCountAgain } from '../counts/figures';
+import { signedColumns } from '../gate/signing';
 import { saveLots, serialTwiceProblem } from '../lots/saving';
 import { lines, movements, records, signatures } from '../schema';
 import { currentLetterhead } from '../settings/business';
@@ -69,6 +70,7 @@ export async function enterRecord(tx: Tx, record: NewRecord): Promise<Result<Rec
     {
       ...head,
       ...stamped.value,
+      ...(await signedColumns(tx, { ...head, ...stamped.value }, newLines)),
       searchKey: recordSearchKey({ ...head, ...stamped.value }, newLines),
       firstDay: head.day,
       enteredAt: now,

@@ -5,6 +5,7 @@
 
 export { freedKey } from './expressions';
 export * from './business';
+export * from './guard';
 export * from './items';
 export * from './records';
 export * from './stock';

@@ -11,6 +11,7 @@ const SIGNS = {
   lots: sql`lots`,
   expiry: sql`lots WHERE expires_on IS NOT NULL`,
   shelves: sql`items WHERE archived = 0 AND shelf_key < ${shelfKey('')}`,
+  gate: sql`records WHERE kind IN ('gateLeft', 'gateStopped')`,
   challans: sql`preferences WHERE key = ${CHALLANS.key} AND value = 'true'`,
 };
 

@@ -1,1 +1,6 @@
-export type GateProblem = never;
+export type GateProblem =
+  | { code: 'alreadyLeft'; number: string; at: number }
+  | { code: 'lateNotForGate' }
+  | { code: 'noSigningKey' }
+  | { code: 'notAPairingCode' | 'pairingCodeDamaged' }
+  | { code: 'notAGateLog' | 'gateLogDamaged' | 'gateLogNewer' | 'gateLogForeign' | 'gateLogEmpty' };

@@ -1,4 +1,5 @@
 import { readCheckCode } from './seal';
+import { withoutSignedText } from '../gate/pass-code';
 import { cleanText, uniqueKey, westernDigits } from '../text';
 
 /** What a paper says about itself. It has a number, a check code, or both. */
@@ -12,7 +13,7 @@ const LONGEST_CLAIM = 100;
 const NUMBER = /^([^ ]*?)[- ]?(\p{Nd}+)$/u;
 const ENDS_IN_CODE = /^(?:(.*?) )??((?:[\p{L}\p{Nd}]{4}[- ]?){3})$/u;
 
-function readNumber(text: string): PassClaim['number'] {
+export function readNumber(text: string): PassClaim['number'] {
   const [, prefix = '', digits] = NUMBER.exec(text) ?? [];
   const sequence = Number(westernDigits(digits ?? 'none'));
   return Number.isSafeInteger(sequence) ? { prefixKey: uniqueKey(prefix), sequence } : null;
@@ -20,7 +21,7 @@ function readNumber(text: string): PassClaim['number'] {
 
 /** Each way to read the text, the likelier first: ABCD-00000001 could be a number or a check code. */
 export function readPassClaims(typed: string): PassClaim[] {
-  const text = cleanText(typed);
+  const text = cleanText(withoutSignedText(typed));
   if (text.length > LONGEST_CLAIM) return [];
   const claims: PassClaim[] = [];
   const whole = readNumber(text);

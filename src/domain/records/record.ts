@@ -130,6 +130,8 @@ export interface BookRecord extends Header, RecordLink, RecordTime, Weights {
   /** The category that a count covered, or empty for every item. */
   category: string;
   seal: string | null;
+  /** What a signed pass's QR code holds after its number and check code. */
+  signedText?: string | null;
   /** Null for a kind that has no printout. */
   letterhead: Letterhead | null;
   lines: Line[];

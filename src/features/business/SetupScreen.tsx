@@ -7,6 +7,7 @@ import { ButtonRow } from '@/ui/layout/layout';
 
 import { BusinessForm } from './BusinessForm';
 import { Welcome } from './Welcome';
+import { UseAsGuardButton } from '../guard/UseAsGuardButton';
 import { TrySampleButton } from '../sample/SampleSwitch';
 
 /** The first run. Saving makes a business, and the navigator then shows Inventory in this screen's place. */
@@ -18,6 +19,7 @@ export function SetupScreen(): ReactElement {
       <ButtonRow>
         <TrySampleButton />
         <Button grow label={t('settings.business.restore')} onPress={() => navigation.navigate('Restore')} />
+        <UseAsGuardButton />
       </ButtonRow>
     </BusinessForm>
   );

@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
-import type { Verification } from '@/data/gate/verify';
+import { describeExit } from '@/common/gate/GateEntries';
+import type { GateAnswer } from '@/data/gate/answer';
 import { checkCode } from '@/domain/records/seal';
 import { inOneLine, isolated } from '@/i18n/bidi';
-import { describeDay } from '@/i18n/record-words';
+import { describeDay, describeEntry, recordName } from '@/i18n/record-words';
 import { t } from '@/i18n/t';
 import { Icon } from '@/ui/controls/Icon';
 import { useTone } from '@/ui/controls/Tag';
@@ -16,14 +17,20 @@ import { RADIUS, space } from '@/ui/theme';
 const FACES = {
   valid: { word: 'reports.verify.valid', icon: 'check-circle', tone: 'info' },
   late: { word: 'gate.late', icon: 'clock-alert', tone: 'red' },
+  alreadyLeft: { word: 'gate.verdict.alreadyLeft', icon: 'truck-alert', tone: 'red' },
+  inBooks: { word: 'gate.inBooks', icon: 'book-check', tone: 'plain' },
+  changed: { word: 'reports.verify.noMatch', icon: 'close-octagon', tone: 'red' },
   cancelled: { word: 'reports.verify.cancelled', icon: 'cancel', tone: 'red' },
   noMatch: { word: 'reports.verify.noMatch', icon: 'close-octagon', tone: 'red' },
 } as const;
 
-function explanation(answer: Verification, typed: string): string {
+function explanation(answer: GateAnswer, typed: string): string {
   if (answer.verdict === 'noMatch') {
     return t(`reports.verify.${answer.cause}`, { typed: isolated(typed), number: answer.pass?.number ?? '' });
   }
+  if (answer.verdict === 'alreadyLeft') return describeExit(answer.exit);
+  if ('record' in answer)
+    return t(`gate.${answer.verdict}Help`, { record: inOneLine(recordName(answer.record), describeEntry(answer.record)) });
   const { number, undoing, late } = answer.pass;
   if (undoing) return t('gate.cancelled', { number, when: describeDay(undoing), reason: undoing.reason });
   if (late) return inOneLine(number, t('history.late.notForGate'));
@@ -33,14 +40,14 @@ function explanation(answer: Verification, typed: string): string {
 }
 
 /** Where only a number was given, the code that the paper must carry. */
-function codeToCompare(answer: Verification): string {
+function codeToCompare(answer: GateAnswer): string {
   return answer.verdict === 'valid' && !answer.pass.late && !answer.codeCompared
     ? checkCode(answer.pass.seal ?? '')
     : '';
 }
 
 /** The answer, large enough to read at arm's length. */
-export function Verdict({ answer, typed }: { answer: Verification; typed: string }): ReactElement {
+export function Verdict({ answer, typed }: { answer: GateAnswer; typed: string }): ReactElement {
   const face = FACES[answer.verdict === 'valid' && answer.pass.late ? 'late' : answer.verdict];
   const { backgroundColor, color } = useTone(face.tone);
   const verdict = t(face.word);

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { GateEntries } from '@/common/gate/GateEntries';
 import type { RecordHead } from '@/data/records/records';
 import { KINDS } from '@/domain/records/kinds';
 import { inOneLine } from '@/i18n/bidi';
@@ -38,6 +39,7 @@ export function RecordSummary({ head, open }: { head: RecordHead; open: boolean 
           text={t(`history.${undo}.on`, { when: describeDay(undoing), reason: undoing.reason })}
         />
       )}
+      <GateEntries record={head} />
       {head.late && opensGate && !undoing && (
         <Banner tone="plain" icon="history" text={t('history.late.notForGate')} />
       )}

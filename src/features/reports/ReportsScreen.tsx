@@ -2,8 +2,10 @@ import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
+import { getFeatures } from '@/data/settings/features';
 import { t } from '@/i18n/t';
 import { useAppNavigation } from '@/routes';
+import { useRead } from '@/ui/books/reads';
 import { Button } from '@/ui/controls/Button';
 import { usePanes } from '@/ui/layout/breakpoints';
 import { Footer } from '@/ui/layout/Footer';
@@ -15,6 +17,7 @@ import { REPORTS } from './definitions/catalogue';
 import { REPORT_NAMES, type ReportChoice } from './definitions/report';
 import { Overview } from './Overview';
 import { ReportPane, type FrameProps } from './ReportPane';
+import { ShareTodayRow } from './ShareTodayRow';
 
 function SidePane({ title, actions, children }: FrameProps): ReactElement {
   return (
@@ -37,11 +40,18 @@ export function ReportsScreen(): ReactElement {
   const [beside, setBeside] = useState<ReportChoice>({ name: 'register' });
   const open = wide ? setBeside : (choice: ReportChoice) => navigation.navigate('Report', choice);
 
+  const features = useRead(getFeatures).data;
+  const listed = REPORT_NAMES.filter((name) => {
+ const { needs } = REPORTS[name];
+ return !needs || features?.[needs];
+ });
+
   const list = (
     <>
       <ScrollView>
         <Overview onOpen={open} />
-        {REPORT_NAMES.map((name) => (
+        <ShareTodayRow />
+        {listed.map((name) => (
           <Row
             key={name}
             icon={REPORTS[name].icon}

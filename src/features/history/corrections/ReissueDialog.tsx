@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Text } from 'react-native-paper';
+import { LeftWarning } from '@/common/gate/GateEntries';
 import { t } from '@/i18n/t';
 import { useAppNavigation } from '@/routes';
 import { TextField } from '@/ui/controls/TextField';
@@ -26,6 +27,7 @@ export function ReissueDialog({ head, onClose }: CorrectionProps): ReactElement 
       confirm={t('common.next')}
       onClose={onClose}
     >
+      <LeftWarning record={head} />
       <Text variant="bodyLarge">{t('history.cancel.reissueHelp')}</Text>
       <TextField label={t('common.reason')} required autoFocus {...form.field('reason')} />
     </FormDialog>

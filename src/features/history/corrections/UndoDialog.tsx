@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Text } from 'react-native-paper';
+import { LeftWarning } from '@/common/gate/GateEntries';
 import { ClockWarning } from '@/common/records/ClockWarning';
 import type { RecordHead } from '@/data/records/records';
 import { KINDS } from '@/domain/records/kinds';
@@ -70,6 +71,7 @@ export function UndoDialog({ head, onClose }: CorrectionProps): ReactElement {
       confirm={undoAction(kind)}
       onClose={onClose}
     >
+      <LeftWarning record={head} />
       {firstCount ? (
         <Question
           text={t('history.undo.goodsMove', { items: countedItems(counted), day: firstCount.day })}

@@ -2,6 +2,7 @@ import { adjustments } from './adjustments';
 import { dispatch } from './dispatch';
 import { ledger } from './ledger';
 import { losses } from './losses';
+import { notLeft } from './not-left';
 import { register } from './register';
 import { reorder } from './reorder';
 import type { Report, ReportName } from './report';
@@ -10,6 +11,7 @@ import { summary } from './summary';
 
 export const REPORTS: Record<ReportName, Report> = {
   register,
+  notLeft,
   summary,
   ledger,
   dispatch,

@@ -1,6 +1,7 @@
 import type { Books } from '@/data/books/books';
 import type { ReportArgs, ReportSource } from '@/data/reports/reading';
 import type { ReportBasis } from '@/data/reports/restatements';
+import type { Features } from '@/data/settings/features';
 import type { Period } from '@/domain/day';
 import type { PeriodPreset } from '@/domain/period-presets';
 import type { Cell, Table } from '@/spreadsheets/table';
@@ -10,6 +11,7 @@ import type { ReportColumn } from './parts';
 
 export const REPORT_NAMES = [
   'register',
+  'notLeft',
   'summary',
   'ledger',
   'dispatch',
@@ -54,6 +56,8 @@ export interface Report<Row = unknown> {
   usualPeriod: PeriodPreset | null;
   /** Which late entries and changes of date alter its figures. Left out for a report of how things stand now. */
   restatedBy?: ReportBasis;
+  /** It is listed only in books that use this. */
+  needs?: keyof Features;
   source: ReportSource<Row>;
   view(row: Row, previous: Row | undefined, scope?: Scope): RowView;
   columns(): ReportColumn[];

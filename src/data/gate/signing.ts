@@ -1,0 +1,73 @@
+import { desc, eq, ne, sql } from 'drizzle-orm';
+
+import { checkHours, MOST_EARLIER_KEYS, type Pairing } from '@/domain/gate/pairing';
+import { markOf, type Replaced } from '@/domain/gate/pass-code';
+import { signPass } from '@/domain/gate/sign-pass';
+import { atField, type Result } from '@/domain/problem';
+import { KINDS } from '@/domain/records/kinds';
+import type { Line } from '@/domain/records/record';
+
+import { tripOf } from './status';
+import type { Db, Tx } from '../books/books';
+import { prepared } from '../books/prepared';
+import { insertRow } from '../books/sets';
+import { publicKeys, type records } from '../schema';
+import { currentLetterhead } from '../settings/business';
+import { getPreference, setPreference, type Preference } from '../settings/preferences';
+
+type Row = typeof records.$inferInsert;
+
+const PASS_HOURS: Preference<number> = { key: 'passHours', fallback: 24 };
+
+const knownKey = prepared((db) =>
+  db.select({ id: publicKeys.id }).from(publicKeys).where(eq(publicKeys.key, sql.placeholder('key'))),
+);
+
+async function replacedBy(db: Db, replacesId: number): Promise<Replaced> {
+  const earlier = await db.values<[number: string, signedText: string | null]>(
+    sql`SELECT number, signed_text FROM records WHERE id IN ${tripOf(sql`${replacesId}`)} ORDER BY id`,
+  );
+  const number = earlier.at(-1)?.[0] ?? '';
+  const first = earlier.findIndex(([, signedText]) => signedText);
+  const signedText = earlier[first]?.[1];
+  return signedText ? { number, trip: markOf(signedText), reissues: earlier.length - first } : { number, trip: '', reissues: 0 };
+}
+
+/** The columns that make a new record a signed pass. It has none if its goods have gone, or the device has no key. */
+export async function signedColumns(
+  { db, now, signer: getSigner }: Tx,
+  record: Pick<Row, 'kind'> & Partial<Row>,
+  lines: readonly Line[],
+): Promise<Pick<Row, 'keyId' | 'signedText'>> {
+  const signer = KINDS[record.kind].opensGate && !record.late && (await getSigner?.());
+  if (!signer) return {};
+  const { number = '', vehicleNo = '', partyName = '', partyCompany = '', replacesId } = record;
+  const replaces = replacesId ? await replacedBy(db, replacesId) : null;
+  const signedText = signPass({ number, issuedAt: now, vehicleNo, partyName, partyCompany, replaces, lines }, signer);
+  if (!signedText) return {};
+  const key = signer.publicKey;
+  const keyId = (await knownKey(db).get({ key }))?.id ?? (await insertRow(db, publicKeys, { key, createdAt: now }));
+  return { keyId, signedText };
+}
+
+/** What a guard's phone is told about the device that holds this key. */
+export async function getPairing(db: Db, { publicKey, now }: { publicKey: string; now: number }): Promise<Pairing> {
+  const earlier = await db
+    .select({ key: publicKeys.key })
+    .from(publicKeys)
+    .where(ne(publicKeys.key, publicKey))
+    .orderBy(desc(publicKeys.id))
+    .limit(MOST_EARLIER_KEYS);
+  return {
+    business: (await currentLetterhead(db))?.name ?? '',
+    publicKey,
+    earlierKeys: earlier.map(({ key }) => key),
+    madeAt: now,
+    hours: await getPreference(db, PASS_HOURS),
+  };
+}
+
+export async function setPassHours(tx: Tx, { hours }: { hours: string }): Promise<Result<void>> {
+  const checked = atField('hours', checkHours(hours));
+  return checked.ok ? setPreference(tx, { preference: PASS_HOURS, value: checked.value }) : checked;
+}

@@ -1,0 +1,82 @@
+import type { Pairing } from './pairing';
+import {
+  keyName,
+  markOf,
+  readBody,
+  readPassCode,
+  signedMessage,
+  splitSignedText,
+  type PassContent,
+  type SignatureCheck,
+} from './pass-code';
+
+export const VERDICTS = [
+  'genuine',
+  'alreadyLeft',
+  'replaced',
+  'tooOld',
+  'future',
+  'notFromStore',
+  'altered',
+  'unsigned',
+  'notAPass',
+] as const;
+export type Verdict = (typeof VERDICTS)[number];
+
+/** A pass that a paired device has signed. */
+export interface TruePass extends PassContent {
+  from: Pairing;
+  /** The same for a pass and all that replace it. */
+  trip: string;
+  reissues: number;
+}
+
+/** What a code is, before the log and the clock are asked. */
+export type Examined = {
+  /** As the code claims it. */
+  number: string;
+  /** Tells this pass from another of the same number: the start of its signature, or else its check code. */
+  mark: string;
+} & ({ pass: TruePass } | { pass: null; verdict: 'notAPass' | 'unsigned' | 'altered' | 'notFromStore' });
+
+export function examineCode(scanned: string, pairings: readonly Pairing[], isSignedBy: SignatureCheck): Examined {
+  const code = readPassCode(scanned);
+  if (!code) return { number: '', mark: '', pass: null, verdict: 'notAPass' };
+  const signed = splitSignedText(code.signedText);
+  const claim = { number: code.number, mark: signed ? markOf(code.signedText) : code.checkCode, pass: null };
+  if (!signed) return { ...claim, verdict: code.signedText ? 'altered' : 'unsigned' };
+
+  // A device's own pairing comes before another's word that it has been succeeded.
+  const keys = [
+    ...pairings.map((from) => ({ from, key: from.publicKey, until: Infinity })),
+    ...pairings.flatMap((from) => from.earlierKeys.map((key) => ({ from, key, until: from.madeAt }))),
+  ].filter(({ key }) => keyName(key) === signed.keyName);
+  if (keys.length === 0) return { ...claim, verdict: 'notFromStore' };
+  const signers = keys.filter(({ key }) => isSignedBy(signed.signature, signedMessage(code.number, signed.body), key));
+  if (signers.length === 0) return { ...claim, verdict: 'altered' };
+
+  const content = readBody(signed.body);
+  const from = signers.find(({ until }) => content.issuedAt <= until)?.from;
+  if (!from) return { ...claim, verdict: 'notFromStore' };
+  const { trip = '', reissues = 0 } = content.replaces ?? {};
+  return { ...claim, pass: { ...content, from, trip: trip || claim.mark, reissues } };
+}
+
+/** What the phone's own log knows of a pass's trip. */
+export interface TripSoFar {
+  /** The first exit of this pass, or of one that it replaces. */
+  left: { number: string; at: number } | null;
+  /** The latest time that it was stopped. */
+  stopped: { note: string; at: number } | null;
+  replacedBy: string | null;
+}
+
+const HOUR = 3_600_000;
+
+export function verdictOf(code: Examined, { left, replacedBy }: TripSoFar, now: number): Verdict {
+  if (!code.pass) return code.verdict === 'unsigned' && left ? 'alreadyLeft' : code.verdict;
+  if (left) return 'alreadyLeft';
+  if (replacedBy) return 'replaced';
+  if (code.pass.issuedAt > now) return 'future';
+  return now - code.pass.issuedAt > code.pass.from.hours * HOUR ? 'tooOld' : 'genuine';
+}
