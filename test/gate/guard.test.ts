@@ -14,18 +14,34 @@ test('a true pass is Genuine with its load until it is let out, and every scan i
     verdict: 'genuine',
     number: 'GP-00001',
     pass: {
-      ...{ issuedAt: START, vehicleNo: 'MH12AB1234', receiver: 'SITE OFFICE', from: { business: 'NORTHGATE STORES' } },
-      goods: { lines: [{ name: 'CEMENT OPC 53', quantity: 40_000, unit: 'PCS' }, { name: 'BINDING WIRE (1/2")', quantity: 3000, unit: 'PCS' }] },
+      ...{
+        issuedAt: START,
+        vehicleNo: 'MH12AB1234',
+        receiver: 'SITE OFFICE',
+        from: { business: 'NORTHGATE STORES' },
+      },
+      goods: {
+        lines: [
+          { name: 'CEMENT OPC 53', quantity: 40_000, unit: 'PCS' },
+          { name: 'BINDING WIRE (1/2")', quantity: 3000, unit: 'PCS' },
+        ],
+      },
     },
   });
   expect(await guard.decide(pass, 'stopped')).toMatchObject(refusal('required'));
   must(await guard.decide(pass, 'stopped', 'Two bags too many'));
-  expect(await guard.scan(pass)).toMatchObject({ verdict: 'genuine', stopped: { note: 'Two bags too many' } });
+  expect(await guard.scan(pass)).toMatchObject({
+    verdict: 'genuine',
+    stopped: { note: 'Two bags too many' },
+  });
   clock.now += HOUR;
   await guard.letOut(pass);
   clock.now += 100 * HOUR;
   const otherCheckCode = { code: pass.code.replace(/ \S+/, ' 0000-0000-0000') };
-  expect(await guard.scan(otherCheckCode)).toMatchObject({ verdict: 'alreadyLeft', left: { at: START + HOUR } });
+  expect(await guard.scan(otherCheckCode)).toMatchObject({
+    verdict: 'alreadyLeft',
+    left: { at: START + HOUR },
+  });
   expect(await guard.decide(pass, 'left')).toMatchObject(refusal('required'));
   const { rows } = await guard.books.read(listLog, {});
   expect(rows.filter(({ action }) => action === 'scanned')).toHaveLength(7);
@@ -38,7 +54,12 @@ test('the business sets the hours, and a time in the future is never Genuine', a
   must(await store.books.write(setPassHours, { hours: '4' }));
   const guard = await aGuard(store);
   const pass = await store.issue();
-  for (const [later, verdict] of [[-1, 'future'], [0, 'genuine'], [4 * HOUR, 'genuine'], [4 * HOUR + 1, 'tooOld']]) {
+  for (const [later, verdict] of [
+    [-1, 'future'],
+    [0, 'genuine'],
+    [4 * HOUR, 'genuine'],
+    [4 * HOUR + 1, 'tooOld'],
+  ]) {
     clock.now = START + later;
     expect(await guard.verdict(pass)).toBe(verdict);
   }
@@ -51,7 +72,10 @@ test('a pass is Replaced once a true replacement has been scanned, and not by a 
   const second = await store.reissue(first);
   expect(await guard.verdict({ code: second.code.replace('-40-', '-41-') })).toBe('altered');
   expect(await guard.verdict(first)).toBe('genuine');
-  expect(await guard.scan(second)).toMatchObject({ verdict: 'genuine', pass: { replaces: { number: first.number } } });
+  expect(await guard.scan(second)).toMatchObject({
+    verdict: 'genuine',
+    pass: { replaces: { number: first.number } },
+  });
   await guard.letOut(second);
   expect(await guard.scan(first)).toMatchObject({ verdict: 'replaced', replacedBy: second.number });
 });
@@ -64,7 +88,10 @@ test('a replacement whose original has left reads Already left, even across an u
   store.hasKey = false;
   const second = await store.reissue(first);
   store.hasKey = true;
-  expect(await guard.scan(await store.reissue(second))).toMatchObject({ verdict: 'alreadyLeft', left: { number: first.number } });
+  expect(await guard.scan(await store.reissue(second))).toMatchObject({
+    verdict: 'alreadyLeft',
+    left: { number: first.number },
+  });
 });
 
 test('another business’s pass is Not from this store, and once paired its numbers are its own', async () => {
@@ -73,7 +100,10 @@ test('another business’s pass is Not from this store, and once paired its numb
   const [ours, theirs] = [await store.issue(), await other.issue()];
   expect(await guard.scan(theirs)).toMatchObject({ verdict: 'notFromStore', pass: null });
   const [ourKey, theirKey] = [1, 2].map((key) => keyNumber(key).publicKey.slice(0, 5));
-  expect(await guard.scan({ code: theirs.code.replace(theirKey, ourKey) })).toMatchObject({ verdict: 'altered', pass: null });
+  expect(await guard.scan({ code: theirs.code.replace(theirKey, ourKey) })).toMatchObject({
+    verdict: 'altered',
+    pass: null,
+  });
   await guard.letOut(ours);
   await guard.pair(other);
   expect(await guard.scan(theirs)).toMatchObject({ verdict: 'genuine', number: ours.number });
@@ -95,7 +125,11 @@ test('a restored phone signs with a new key, and vouches for the old one only up
   expect(await guard.verdict(fromLost)).toBe('genuine');
   must(await guard.books.write(unpairDevice, keyNumber(1).publicKey));
   for (const { verdict } of [guard, newGuard])
-    expect([await verdict(before), await verdict(after), await verdict(fromLost)]).toEqual(['genuine', 'genuine', 'notFromStore']);
+    expect([await verdict(before), await verdict(after), await verdict(fromLost)]).toEqual([
+      'genuine',
+      'genuine',
+      'notFromStore',
+    ]);
   await guard.letOut(before);
   expect(await guard.verdict(await restored.reissue(before))).toBe('alreadyLeft');
 });
@@ -108,9 +142,11 @@ test('a late pass, one issued with no key and one cut back to its check code can
   const late = await store.issue({ late: { day: '2026-03-11', paperNumber: '' } });
   store.hasKey = false;
   const keyless = await store.issue();
-  for (const pass of [late, keyless, { code: signed.code.slice(0, 23) }]) expect(await guard.verdict(pass)).toBe('unsigned');
+  for (const pass of [late, keyless, { code: signed.code.slice(0, 23) }])
+    expect(await guard.verdict(pass)).toBe('unsigned');
   expect(await guard.verdict({ code: signed.code.slice(0, -1) })).toBe('altered');
-  for (const code of ['8901234567890', await store.pairingCode()]) expect(await guard.verdict({ code })).toBe('notAPass');
+  for (const code of ['8901234567890', await store.pairingCode()])
+    expect(await guard.verdict({ code })).toBe('notAPass');
   await guard.letOut(keyless, 'The storekeeper rang');
   expect(await guard.verdict(keyless)).toBe('alreadyLeft');
 });

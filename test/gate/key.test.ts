@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 import { deviceSigner } from '@/platform/keys/device-signer';
 import { keyFile } from '@/platform/keys/key-file';
 
@@ -22,13 +24,17 @@ test('the key outlasts a restart and a failed read, and a new device makes anoth
   expect(await keyAtNextStart()).not.toBe(first);
 });
 
-test.each([{ full: true }, { roomForBytes: 10 }])('a key that was not stored whole is never used: %j', async (trouble) => {
-  const signer = deviceSigner();
-  Object.assign(disk, trouble);
-  expect(await signer()).toBeNull();
-  Object.assign(disk, { full: false, roomForBytes: Infinity });
-  expect((await signer())!.publicKey).toBe(await keyAtNextStart());
-});
+test.each([{ full: true }, { roomForBytes: 10 }])(
+  'a key that was not stored whole is never used: %j',
+  async (trouble) => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    const signer = deviceSigner();
+    Object.assign(disk, trouble);
+    expect(await signer()).toBeNull();
+    Object.assign(disk, { full: false, roomForBytes: Infinity });
+    expect((await signer())!.publicKey).toBe(await keyAtNextStart());
+  },
+);
 
 test('storage that does not answer is waited for once, and its key is used if it comes after all', async () => {
   jest.useFakeTimers();

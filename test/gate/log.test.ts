@@ -10,8 +10,10 @@ import { setPreference } from '@/data/settings/preferences';
 import { must } from '../support/books';
 import { aGuard, aStore, clock, HOUR, refusal, START } from './scene';
 
-const mark = (store, { id }, action, note = '') => store.books.write(recordAtGate, { passId: id, action, note });
-const cancel = async (store, { id }) => must(await store.books.write(undoRecord, { id, reason: 'Not needed' }));
+const mark = (store, { id }, action, note = '') =>
+  store.books.write(recordAtGate, { passId: id, action, note });
+const cancel = async (store, { id }) =>
+  must(await store.books.write(undoRecord, { id, reason: 'Not needed' }));
 
 async function neverLeft({ books }) {
   const found = [];
@@ -29,7 +31,10 @@ test('with one phone, a pass leaves once, and its replacement does not leave aga
   expect(await answer(pass)).toMatchObject({ verdict: 'valid', codeCompared: true });
   clock.now += HOUR;
   must(await mark(store, pass, 'left', 'Seal 17'));
-  expect(await answer(pass)).toMatchObject({ verdict: 'alreadyLeft', exit: { at: START + HOUR, note: 'Seal 17' } });
+  expect(await answer(pass)).toMatchObject({
+    verdict: 'alreadyLeft',
+    exit: { at: START + HOUR, note: 'Seal 17' },
+  });
   expect(await mark(store, pass, 'left')).toMatchObject(refusal('alreadyLeft'));
 
   const second = await store.reissue(pass);
@@ -55,7 +60,11 @@ test('passes that never left are listed from the first day of the gate log, and 
   await cancel(store, cancelled);
   await store.reissue(await store.reissue(corrected));
   const again = await store.reissue(await store.issue());
-  expect(await neverLeft(store)).toEqual([[waiting.number, null], [stopped.number, 'Overloaded'], [again.number, null]]);
+  expect(await neverLeft(store)).toEqual([
+    [waiting.number, null],
+    [stopped.number, 'Overloaded'],
+    [again.number, null],
+  ]);
 });
 
 test('a log counts once however often it comes, keeps the guard’s times, and flags a cancelled pass that left', async () => {
@@ -73,11 +82,25 @@ test('a log counts once however often it comes, keeps the guard’s times, and f
   await guard.letOut(await store.issue(), 'The storekeeper rang');
   clock.now += HOUR;
 
-  expect(must(await store.take(morning))).toMatchObject({ added: 1, known: 0, cancelledButLeft: [], doubts: [] });
+  expect(must(await store.take(morning))).toMatchObject({
+    added: 1,
+    known: 0,
+    cancelledButLeft: [],
+    doubts: [],
+  });
   const evening = await guard.logFile();
   const [taken, atOnce] = (await Promise.all([store.take(evening), store.take(evening)])).map(must);
-  expect(taken).toMatchObject({ added: 3, known: 1, strangers: 1, cancelledButLeft: [{ number: cancelled.number }] });
-  expect(taken.doubts.map(({ action, verdict }) => `${action} ${verdict}`)).toEqual(['left unsigned', 'scanned unsigned', 'scanned alreadyLeft']);
+  expect(taken).toMatchObject({
+    added: 3,
+    known: 1,
+    strangers: 1,
+    cancelledButLeft: [{ number: cancelled.number }],
+  });
+  expect(taken.doubts.map(({ action, verdict }) => `${action} ${verdict}`)).toEqual([
+    'left unsigned',
+    'scanned unsigned',
+    'scanned alreadyLeft',
+  ]);
   expect(atOnce).toMatchObject({ added: 0, known: 4 });
   expect(await store.books.read(listGateEntries, first.id)).toMatchObject([
     { action: 'left', at: START + HOUR, byGuard: true },
@@ -99,7 +122,10 @@ test('a damaged or foreign log changes nothing, and one that was only saved anot
     [text.replace(/\n.*\n/, '\n'), 'gateLogDamaged'],
     [text.replace('[\n', '[null,'), 'gateLogDamaged'],
     [text.replace('"version":1', '"version":2'), 'gateLogNewer'],
-    ...['', 'null', '{"entries":[]}', 'SKU,Name\nCEM,Cement', store.bytes()].map((each) => [each, 'notAGateLog']),
+    ...['', 'null', '{"entries":[]}', 'SKU,Name\nCEM,Cement', store.bytes()].map((each) => [
+      each,
+      'notAGateLog',
+    ]),
   ])
     expect(await store.take(Buffer.from(file))).toEqual(refusal(code));
   expect(await other.take(Buffer.from(text))).toEqual(refusal('gateLogForeign'));
@@ -113,7 +139,8 @@ test('a damaged or foreign log changes nothing, and one that was only saved anot
 
 test('a shared log holds the last week and all that was never shared', async () => {
   const guard = await aGuard();
-  const shared = async (whole = false) => (await guard.books.read(logToShare, { now: clock.now, whole, most: 99 })).entries.length;
+  const shared = async (whole = false) =>
+    (await guard.books.read(logToShare, { now: clock.now, whole, most: 99 })).entries.length;
   for (const days of [0, 1, 9, 1]) {
     clock.now += days * 24 * HOUR;
     await guard.scan({ code: 'GP-1 0000-0000-0000' });

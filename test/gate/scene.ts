@@ -26,10 +26,19 @@ beforeEach(() => void (clock.now = START));
 export const keyNumber = (key: number) => signerFrom(new Uint8Array(32).fill(key));
 
 /** A storekeeper's device: a new one, or one on which a backup has been restored. */
-export async function aStore({ key = 1, name = 'Northgate Stores', backup = undefined as Uint8Array | undefined } = {}) {
+export async function aStore({
+  key = 1,
+  name = 'Northgate Stores',
+  backup = undefined as Uint8Array | undefined,
+} = {}) {
   const { connection, bytes } = await openNodeBooks({ bytes: backup });
   const signer = keyNumber(key);
-  const books = new Books(connection, { now: () => clock.now, decimalMark: () => '.', sha256, signer: async () => (store.hasKey ? signer : null) });
+  const books = new Books(connection, {
+    now: () => clock.now,
+    decimalMark: () => '.',
+    sha256,
+    signer: async () => (store.hasKey ? signer : null),
+  });
   const [cement, wire] = [1, 2];
   if (!backup) {
     await setUpBusiness(books, { name });
@@ -39,12 +48,19 @@ export async function aStore({ key = 1, name = 'Northgate Stores', backup = unde
   const store = {
     ...{ books, connection, bytes, cement, wire, hasKey: true },
     async issue(values = {}, header = {}) {
-      const usual = passValues([[cement, 40], [wire, 3]], header);
+      const usual = passValues(
+        [
+          [cement, 40],
+          [wire, 3],
+        ],
+        header,
+      );
       const { id, number } = must(await books.write(issuePass, { ...usual, ...values }));
       return { id, number, code: passCode((await books.read(getRecord, id))!) };
     },
     reissue: ({ id }) => store.issue({ replaces: { id, reason: 'Wrong truck' } }),
-    pairingCode: async () => writePairingCode(await books.read(getPairing, { publicKey: signer.publicKey, now: clock.now })),
+    pairingCode: async () =>
+      writePairingCode(await books.read(getPairing, { publicKey: signer.publicKey, now: clock.now })),
     async take(file: Uint8Array) {
       const log = await readLogFile(file, sha256);
       return log.ok ? takeLog(books, log.value) : log;
@@ -57,13 +73,19 @@ export async function aGuard(...stores) {
   const { books } = await openNodeBooks({ now: () => clock.now });
   const guard = {
     books,
-    pair: async (store) => must(await books.write(pairDevice, must(readPairingCode(await store.pairingCode())))),
+    pair: async (store) =>
+      must(await books.write(pairDevice, must(readPairingCode(await store.pairingCode())))),
     scan: async ({ code }) => must(await books.write(recordScan, { scanned: code, isSignedBy })),
     verdict: async (pass) => (await guard.scan(pass)).verdict,
-    decide: async (pass, action, note = '') => books.write(decideScan, { scanId: (await guard.scan(pass)).id, action, note }),
+    decide: async (pass, action, note = '') =>
+      books.write(decideScan, { scanId: (await guard.scan(pass)).id, action, note }),
     letOut: async (pass, note = '') => must(await guard.decide(pass, 'left', note)),
     async logFile() {
-      const { entries } = await books.read(logToShare, { now: clock.now, whole: false, most: MOST_LOG_ENTRIES });
+      const { entries } = await books.read(logToShare, {
+        now: clock.now,
+        whole: false,
+        most: MOST_LOG_ENTRIES,
+      });
       return writeLogFile(entries, sha256);
     },
   };

@@ -23,7 +23,9 @@ test('the day’s message tells what happened, and its last word witnesses the b
   const { id } = await store.issue(passValues([[cement, 5]]));
   must(await books.write(undoRecord, { id, reason: 'Wrong site' }));
   await store.issue({ ...passValues([[wire, 1]]), late: { day: '2026-03-11', paperNumber: '' } });
-  const note = must(await books.write(recordInward, passValues([[cement, 100]], { partyName: 'Mill', vehicleNo: '' })));
+  const note = must(
+    await books.write(recordInward, passValues([[cement, 100]], { partyName: 'Mill', vehicleNo: '' })),
+  );
   must(await books.write(recordAtGate, { passId: gone.id, action: 'left', note: '' }));
 
   const text = await message(store);
@@ -57,19 +59,27 @@ Low stock: 1
 
 Latest check code: ${typed}`);
 
-  expect(await books.read(answerAtGate, { typed })).toMatchObject({ verdict: 'inBooks', record: { kind: 'gateLeft' } });
+  expect(await books.read(answerAtGate, { typed })).toMatchObject({
+    verdict: 'inBooks',
+    record: { kind: 'gateLeft' },
+  });
   expect(await books.read(answerAtGate, { typed: text })).toMatchObject({ verdict: 'inBooks' });
   const rewritten = await aStore({ backup });
   expect(await rewritten.books.read(answerAtGate, { typed })).toMatchObject({ verdict: 'noMatch' });
-  await store.connection.exec(`DROP TRIGGER records_frozen; UPDATE records SET remarks = 'x' WHERE kind = 'gateLeft'`);
+  await store.connection.exec(
+    `DROP TRIGGER records_frozen; UPDATE records SET remarks = 'x' WHERE kind = 'gateLeft'`,
+  );
   expect(await books.read(answerAtGate, { typed })).toMatchObject({ verdict: 'changed' });
 });
 
 test('a busy day is cut short, and says by how much', async () => {
   const store = await aStore();
   const amounts = [];
-  for (let made = 0; made < 8; made++) amounts.push([await addItem(store.books, { sku: `Part${made}`, opening: '9' }), 1]);
+  for (let made = 0; made < 8; made++)
+    amounts.push([await addItem(store.books, { sku: `Part${made}`, opening: '9' }), 1]);
   await store.issue(passValues(amounts));
   for (let made = 0; made < 32; made++) await store.issue();
-  expect(await message(store)).toMatch(/Gate passes: 33\n.*Part5: 1 pcs\n {4}and 2 more\n.*GP-00030[^•]*\nand 3 more\n/s);
+  expect(await message(store)).toMatch(
+    /Gate passes: 33\n.*Part5: 1 pcs\n {4}and 2 more\n.*GP-00030[^•]*\nand 3 more\n/s,
+  );
 });

@@ -16,7 +16,11 @@ interface Props {
 
 export const ACTION_ICONS = { left: 'truck-check', stopped: 'hand-back-left' } as const;
 
-export function describeExit({ number, at, utcOffset }: Pick<GateEntry, 'number' | 'at'> & { utcOffset?: number }): string {
+export function describeExit({
+  number,
+  at,
+  utcOffset,
+}: Pick<GateEntry, 'number' | 'at'> & { utcOffset?: number }): string {
   return t('gate.leftOn', { number, when: formatDateTime(at, utcOffset) });
 }
 
@@ -49,5 +53,7 @@ export function GateEntries({ record: { id, kind, status } }: Props): ReactEleme
 /** Stands in a dialog that cancels the record. */
 export function LeftWarning({ record: { id, kind } }: Props): ReactElement | null {
   const exit = useRead(findExit, id, { enabled: KINDS[kind].opensGate }).data;
-  return exit ? <Banner tone="red" icon="truck-alert" text={`${describeExit(exit)} ${t('gate.cancelWarning')}`} /> : null;
+  return exit ? (
+    <Banner tone="red" icon="truck-alert" text={`${describeExit(exit)} ${t('gate.cancelWarning')}`} />
+  ) : null;
 }

@@ -14,12 +14,21 @@ interface Props {
   today: Day;
 }
 
-export function StatusTag({ record: { kind, status, dueNow, open, leftAt }, today }: Props): ReactElement | null {
+export function StatusTag({
+  record: { kind, status, dueNow, open, leftAt },
+  today,
+}: Props): ReactElement | null {
   const hasLeft = typeof leftAt === 'number';
-  if (status === 'cancelled' && hasLeft) return <Tag tone="red" icon="truck-alert" label={t('gate.cancelledButLeft')} />;
+  if (status === 'cancelled' && hasLeft)
+    return <Tag tone="red" icon="truck-alert" label={t('gate.cancelledButLeft')} />;
   if (status === 'cancelled') return <Tag icon="cancel" label={undoneLabel(kind)} />;
   if (!kindHas(kind, 'numbered')) return null;
   const left = hasLeft && <Tag tone="info" icon="truck-check" label={t('gate.left')} />;
   if (dueNow === null) return left || <Tag label={t(`history.recorded.${kind}`)} />;
-  return <>{left}{open ? <OpenTag dueOn={dueNow} today={today} /> : <Tag icon="check" label={t('history.settled')} />}</>;
+  return (
+    <>
+      {left}
+      {open ? <OpenTag dueOn={dueNow} today={today} /> : <Tag icon="check" label={t('history.settled')} />}
+    </>
+  );
 }

@@ -14,7 +14,11 @@ export type GateAnswer =
   | Verification
   | { verdict: 'alreadyLeft'; pass: NumberedRecord; exit: GateEntry }
   /** The check code of a record that is no pass, as the day's message may end with. */
-  | { verdict: 'inBooks' | 'changed'; pass: null; record: Pick<BookRecord, 'kind' | 'number' | 'enteredAt' | 'utcOffset'> };
+  | {
+      verdict: 'inBooks' | 'changed';
+      pass: null;
+      record: Pick<BookRecord, 'kind' | 'number' | 'enteredAt' | 'utcOffset'>;
+    };
 
 /** A chat app copies a message whole, so the day's may be pasted with all that stands before its code. */
 const END_OF_MESSAGE = /: ((?:[\dA-F]{4}-){2}[\dA-F]{4})\s*$/;

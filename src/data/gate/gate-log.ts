@@ -56,6 +56,10 @@ export async function recordAtGate(
   if (!allowed.ok) return allowed;
   const remarks = checkGateNote(note, action === 'stopped');
   if (!remarks.ok) return remarks;
-  const entered = await enterRecord(tx, { kind: GATE_KINDS[action], parentId: passId, remarks: remarks.value });
+  const entered = await enterRecord(tx, {
+    kind: GATE_KINDS[action],
+    parentId: passId,
+    remarks: remarks.value,
+  });
   return entered.ok ? ok() : entered;
 }

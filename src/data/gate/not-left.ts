@@ -10,7 +10,15 @@ import { records } from '../schema';
 
 export interface NotLeftRow extends Pick<
   typeof records.$inferSelect,
-  'id' | 'number' | 'day' | 'enteredAt' | 'utcOffset' | 'partyName' | 'partyCompany' | 'vehicleNo' | 'lineCount'
+  | 'id'
+  | 'number'
+  | 'day'
+  | 'enteredAt'
+  | 'utcOffset'
+  | 'partyName'
+  | 'partyCompany'
+  | 'vehicleNo'
+  | 'lineCount'
 > {
   /** Why it was last stopped at the gate, if it was. */
   stopped: string | null;
@@ -37,7 +45,18 @@ export async function* passesNotLeft(books: Reader, args: ReportArgs): Batches<N
   const { id, number, day, enteredAt, utcOffset, partyName, partyCompany, vehicleNo, lineCount } = records;
   yield* inPeriodPages(books, records, args, (db, wanted) =>
     db
-      .select({ id, number, day, enteredAt, utcOffset, partyName, partyCompany, vehicleNo, lineCount, stopped })
+      .select({
+        id,
+        number,
+        day,
+        enteredAt,
+        utcOffset,
+        partyName,
+        partyCompany,
+        vehicleNo,
+        lineCount,
+        stopped,
+      })
       .from(records)
       .where(
         and(

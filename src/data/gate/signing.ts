@@ -20,7 +20,10 @@ type Row = typeof records.$inferInsert;
 const PASS_HOURS: Preference<number> = { key: 'passHours', fallback: 24 };
 
 const knownKey = prepared((db) =>
-  db.select({ id: publicKeys.id }).from(publicKeys).where(eq(publicKeys.key, sql.placeholder('key'))),
+  db
+    .select({ id: publicKeys.id })
+    .from(publicKeys)
+    .where(eq(publicKeys.key, sql.placeholder('key'))),
 );
 
 async function replacedBy(db: Db, replacesId: number): Promise<Replaced> {
@@ -30,7 +33,9 @@ async function replacedBy(db: Db, replacesId: number): Promise<Replaced> {
   const number = earlier.at(-1)?.[0] ?? '';
   const first = earlier.findIndex(([, signedText]) => signedText);
   const signedText = earlier[first]?.[1];
-  return signedText ? { number, trip: markOf(signedText), reissues: earlier.length - first } : { number, trip: '', reissues: 0 };
+  return signedText
+    ? { number, trip: markOf(signedText), reissues: earlier.length - first }
+    : { number, trip: '', reissues: 0 };
 }
 
 /** The columns that make a new record a signed pass. It has none if its goods have gone, or the device has no key. */
@@ -43,15 +48,22 @@ export async function signedColumns(
   if (!signer) return {};
   const { number = '', vehicleNo = '', partyName = '', partyCompany = '', replacesId } = record;
   const replaces = replacesId ? await replacedBy(db, replacesId) : null;
-  const signedText = signPass({ number, issuedAt: now, vehicleNo, partyName, partyCompany, replaces, lines }, signer);
+  const signedText = signPass(
+    { number, issuedAt: now, vehicleNo, partyName, partyCompany, replaces, lines },
+    signer,
+  );
   if (!signedText) return {};
   const key = signer.publicKey;
-  const keyId = (await knownKey(db).get({ key }))?.id ?? (await insertRow(db, publicKeys, { key, createdAt: now }));
+  const keyId =
+    (await knownKey(db).get({ key }))?.id ?? (await insertRow(db, publicKeys, { key, createdAt: now }));
   return { keyId, signedText };
 }
 
 /** What a guard's phone is told about the device that holds this key. */
-export async function getPairing(db: Db, { publicKey, now }: { publicKey: string; now: number }): Promise<Pairing> {
+export async function getPairing(
+  db: Db,
+  { publicKey, now }: { publicKey: string; now: number },
+): Promise<Pairing> {
   const earlier = await db
     .select({ key: publicKeys.key })
     .from(publicKeys)

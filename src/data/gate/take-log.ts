@@ -25,7 +25,10 @@ export interface MatchedEntry extends LogEntry {
 }
 
 /** Another device may use the same numbers, so a pass is matched by its mark too. */
-async function matchEntries<Entry extends LogEntry>(db: Db, entries: readonly Entry[]): Promise<(Entry & MatchedEntry)[]> {
+async function matchEntries<Entry extends LogEntry>(
+  db: Db,
+  entries: readonly Entry[],
+): Promise<(Entry & MatchedEntry)[]> {
   const claims = entries.map(({ number, mark, token }) => {
     const { prefixKey, sequence } = readNumber(number) ?? {};
     return [prefixKey, sequence, mark, token];
@@ -47,7 +50,13 @@ async function enterDecisions(tx: Tx, decisions: readonly Decision[]): Promise<R
   let added = 0;
   for (const { passId, isKnown, action, at, token, note } of await matchEntries(tx.db, decisions)) {
     if (passId === null || isKnown) continue;
-    const entered = await enterRecord(tx, { kind: GATE_KINDS[action], parentId: passId, gateAt: at, gateToken: token, remarks: note });
+    const entered = await enterRecord(tx, {
+      kind: GATE_KINDS[action],
+      parentId: passId,
+      gateAt: at,
+      gateToken: token,
+      remarks: note,
+    });
     if (!entered.ok) return entered;
     added++;
   }
@@ -99,7 +108,10 @@ export async function takeLog(
     added,
     known: own.length - added,
     strangers: decisions.length - own.length,
-    cancelledButLeft: await books.read(cancelledButLeft, own.flatMap(({ passId }) => passId ?? [])),
+    cancelledButLeft: await books.read(
+      cancelledButLeft,
+      own.flatMap(({ passId }) => passId ?? []),
+    ),
     doubts: matched.filter(({ action, verdict }) => verdict !== 'genuine' && action !== 'stopped').reverse(),
   });
 }

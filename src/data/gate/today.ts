@@ -24,7 +24,10 @@ export interface Some<Row> {
 
 export type NamedAmount = Pick<Line, 'name' | 'quantity' | 'unit'>;
 
-export interface DayRecord extends Pick<BookRecord, 'kind' | 'number' | 'status' | 'day' | 'partyName' | 'vehicleNo' | 'dueNow'> {
+export interface DayRecord extends Pick<
+  BookRecord,
+  'kind' | 'number' | 'status' | 'day' | 'partyName' | 'vehicleNo' | 'dueNow'
+> {
   parent: Pick<BookRecord, 'kind' | 'number'> | null;
   reason: string;
   leftAt: number | null;
@@ -57,31 +60,59 @@ const GOODS = {
 
 const fromJson = <T>(json: string): T => JSON.parse(json) as T;
 
-async function describe(db: Db, all: { id: number }[], most: number, goods: keyof typeof GOODS): Promise<Some<DayRecord>> {
+async function describe(
+  db: Db,
+  all: { id: number }[],
+  most: number,
+  goods: keyof typeof GOODS,
+): Promise<Some<DayRecord>> {
   const { id, kind, number, day, partyName, vehicleNo } = records;
   const rows = await db
     .select({
-      ...{ kind, number, status: recordStatus, day, partyName, vehicleNo, dueNow, leftAt, reason: recordReason },
+      ...{
+        kind,
+        number,
+        status: recordStatus,
+        day,
+        partyName,
+        vehicleNo,
+        dueNow,
+        leftAt,
+        reason: recordReason,
+      },
       parent: sql`(SELECT json_object('kind', kind, 'number', number) FROM records AS parent
         WHERE parent.id = records.parent_id)`.mapWith(fromJson<DayRecord['parent']>),
       goods: sql
-        .raw(`json_object('total', (SELECT count(*) FROM (${GOODS[goods]})), 'rows', json((
+        .raw(
+          `json_object('total', (SELECT count(*) FROM (${GOODS[goods]})), 'rows', json((
           SELECT json_group_array(json_object('name', name, 'quantity', quantity, 'unit', unit))
-          FROM (${GOODS[goods]} LIMIT ${MOST_GOODS}))))`)
+          FROM (${GOODS[goods]} LIMIT ${MOST_GOODS}))))`,
+        )
         .mapWith(fromJson<Some<NamedAmount>>),
     })
     .from(records)
-    .where(inSet(id, all.slice(0, most).map((record) => record.id)))
+    .where(
+      inSet(
+        id,
+        all.slice(0, most).map((record) => record.id),
+      ),
+    )
     .orderBy(id);
   return { rows, total: all.length };
 }
 
 const isDelivery = (kind: RecordKind): boolean => ['inward', 'receipt', 'return'].includes(kind);
-const isAdjustment = (kind: RecordKind): boolean => KINDS[kind].corrects || ['writeOff', 'deletion'].includes(kind);
+const isAdjustment = (kind: RecordKind): boolean =>
+  KINDS[kind].corrects || ['writeOff', 'deletion'].includes(kind);
 
 async function lowItems(db: Db): Promise<Some<NamedAmount>> {
   const rows = await db
-    .select({ name: items.name, quantity: items.quantity, unit: units.code, total: sql<number>`count(*) OVER ()` })
+    .select({
+      name: items.name,
+      quantity: items.quantity,
+      unit: units.code,
+      total: sql<number>`count(*) OVER ()`,
+    })
     .from(items)
     .innerJoin(units, eq(units.id, items.unitId))
     .where(sql`${items.id} IN (SELECT id FROM items INDEXED BY items_low WHERE ${isLow})`)
@@ -98,16 +129,27 @@ export async function summariseDay(db: Db, now: number): Promise<DaySummary> {
   const entered = await db
     .select({ id, kind })
     .from(records)
-    .where(inArray(id, sql`(SELECT id FROM records WHERE day = ${today}
-      UNION SELECT id FROM records INDEXED BY records_late WHERE late = 1 AND entered_at >= ${start} AND entered_at < ${end})`))
+    .where(
+      inArray(
+        id,
+        sql`(SELECT id FROM records WHERE day = ${today}
+      UNION SELECT id FROM records INDEXED BY records_late WHERE late = 1 AND entered_at >= ${start} AND entered_at < ${end})`,
+      ),
+    )
     .orderBy(id);
-  const those = (test: (kind: RecordKind) => boolean): { id: number }[] => entered.filter((record) => test(record.kind));
+  const those = (test: (kind: RecordKind) => boolean): { id: number }[] =>
+    entered.filter((record) => test(record.kind));
   const overdue = await db.select({ id }).from(records).where(isOverdueOn(today)).orderBy(dueNow, id);
   return {
     business: (await currentLetterhead(db))?.name ?? '',
     sample: await isSampleStore(db),
     now,
-    passes: await describe(db, those((each) => KINDS[each].opensGate), MOST_PASSES, 'lines'),
+    passes: await describe(
+      db,
+      those((each) => KINDS[each].opensGate),
+      MOST_PASSES,
+      'lines',
+    ),
     deliveries: await describe(db, those(isDelivery), MOST_OTHERS, 'lines'),
     adjustments: await describe(db, those(isAdjustment), MOST_OTHERS, 'changes'),
     overdue: await describe(db, overdue, MOST_OTHERS, 'stillOut'),

@@ -18,7 +18,10 @@ export type LogRow = LogEntry & { id: number };
 const { trip, reissues, ...rowColumns } = getTableColumns(guardLog);
 
 /** The latest first. */
-export async function listLog(db: Db, { after, size = PAGE_SIZE }: PageArgs<number>): Promise<Page<LogRow, number>> {
+export async function listLog(
+  db: Db,
+  { after, size = PAGE_SIZE }: PageArgs<number>,
+): Promise<Page<LogRow, number>> {
   const rows = await db
     .select(rowColumns)
     .from(guardLog)

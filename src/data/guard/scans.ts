@@ -2,7 +2,14 @@ import { eq } from 'drizzle-orm';
 
 import { checkGateNote, type GateAction } from '@/domain/gate/gate-entry';
 import type { SignatureCheck } from '@/domain/gate/pass-code';
-import { examineCode, verdictOf, type Examined, type TripSoFar, type TruePass, type Verdict } from '@/domain/gate/verdict';
+import {
+  examineCode,
+  verdictOf,
+  type Examined,
+  type TripSoFar,
+  type TruePass,
+  type Verdict,
+} from '@/domain/gate/verdict';
 import { ok, refuse, type Result } from '@/domain/problem';
 
 import { PAIRINGS } from './pairings';
@@ -28,7 +35,9 @@ function tripOf(code: Examined): Trip {
 }
 
 async function tripSoFar(db: Db, { trip, reissues }: Trip): Promise<TripSoFar> {
-  const seen = trip ? await db.select().from(guardLog).where(eq(guardLog.trip, trip)).orderBy(guardLog.id) : [];
+  const seen = trip
+    ? await db.select().from(guardLog).where(eq(guardLog.trip, trip)).orderBy(guardLog.id)
+    : [];
   const later = seen.filter((entry) => entry.reissues > reissues).sort((a, b) => b.reissues - a.reissues);
   return {
     left: seen.find((entry) => entry.action === 'left' && entry.reissues <= reissues) ?? null,
@@ -47,7 +56,16 @@ export async function recordScan(
   const trip = tripOf(code);
   const soFar = await tripSoFar(db, trip);
   const verdict = verdictOf(code, soFar, now);
-  const id = await insertRow(db, guardLog, { token: newToken(), at: now, action: 'scanned', verdict, number, mark, note: '', ...trip });
+  const id = await insertRow(db, guardLog, {
+    token: newToken(),
+    at: now,
+    action: 'scanned',
+    verdict,
+    number,
+    mark,
+    note: '',
+    ...trip,
+  });
   return ok({ id, at: now, verdict, number, pass, ...soFar });
 }
 
@@ -60,6 +78,13 @@ export async function decideScan(
   if (!scan) return refuse({ code: 'documentMissing' });
   const checked = checkGateNote(note, action === 'stopped' || scan.verdict !== 'genuine');
   if (!checked.ok) return checked;
-  await insertRow(db, guardLog, { ...scan, id: undefined, token: newToken(), at: now, action, note: checked.value });
+  await insertRow(db, guardLog, {
+    ...scan,
+    id: undefined,
+    token: newToken(),
+    at: now,
+    action,
+    note: checked.value,
+  });
   return ok();
 }

@@ -10,6 +10,7 @@ import { dueNow, isOpen, isOverdueOn, recordStatus } from './status';
 import type { Db } from '../books/books';
 import { PAGE_SIZE, pageOf, type Page, type PageArgs } from '../books/page';
 import { containsWords, inSet, jsonRows } from '../books/sets';
+import { leftAt } from '../gate/status';
 import { idSpan, inPeriod } from '../reports/reading';
 import { records, items, lines } from '../schema';
 
@@ -42,6 +43,7 @@ export interface HistoryRow extends Pick<
   | 'dueNow'
 > {
   open: boolean;
+  leftAt: number | null;
   lineCount: number;
   /** The first of its lines. */
   goods: Pick<Line, 'name' | 'quantity' | 'unit'>[];
@@ -142,7 +144,7 @@ export async function listHistory(
   const rows = await db
     .select({
       ...{ id, kind, number, status: recordStatus, day, enteredAt, utcOffset, category, remarks },
-      ...{ partyName, partyCompany, vehicleNo, lineCount, purpose, dueNow, open, goods },
+      ...{ partyName, partyCompany, vehicleNo, lineCount, purpose, dueNow, open, leftAt, goods },
     })
     .from(records)
     .where(await historyCondition(db, filter, after, size))

@@ -1,4 +1,4 @@
-import { and, between, eq, lte, sql } from 'drizzle-orm';
+import { and, between, eq, inArray, lte, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 
 import { dayOf, type Day, type Period } from '@/domain/day';
@@ -19,6 +19,7 @@ import {
 import { BATCH_ROWS } from './sizes';
 import { entry } from './stages';
 import type { Db } from '../books/books';
+import { leftAt } from '../gate/status';
 import type { StoredSeries } from '../records/series';
 import { records, gaps, series } from '../schema';
 
@@ -41,6 +42,7 @@ type PassFacts =
 export interface RegisterPass extends Pick<typeof records.$inferSelect, PassFacts> {
   entry: 'pass';
   sequence: number;
+  leftAt: number | null;
   undoing: (RecordTime & { reason: string }) | null;
   /** Numbered between two passes of the period but dated outside it, as a late entry can be. */
   outsidePeriod: boolean;
@@ -91,7 +93,7 @@ async function passesIn(
   const passes = await db
     .select({
       ...{ id, sequence: sql<number>`${sequence}`, number, day, late, paperNumber, enteredAt, utcOffset },
-      ...{ partyName, partyCompany, vehicleNo, reference, lineCount, seal },
+      ...{ partyName, partyCompany, vehicleNo, reference, lineCount, seal, leftAt },
       undoing: {
         day: undoing.day,
         enteredAt: undoing.enteredAt,
@@ -147,7 +149,11 @@ async function registerBasis(db: Db, period: Period | null): Promise<Basis> {
   return {
     ids: await idSpan(db, records, period),
     newest: await newestId(db, records),
-    allSeries: await db.select().from(series).where(eq(series.kind, 'pass')).orderBy(series.id),
+    allSeries: await db
+      .select()
+      .from(series)
+      .where(inArray(series.kind, ['pass', 'returnable']))
+      .orderBy(series.id),
     allGaps: await db.select().from(gaps).orderBy(gaps.first),
   };
 }

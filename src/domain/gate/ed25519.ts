@@ -16,7 +16,9 @@ export function signerFrom(privateKey: Uint8Array): PassSigner {
 
 export const isSignedBy: SignatureCheck = (signature, message, publicKey) => {
   try {
-    return ed25519.verify(fromBase32(signature), utf8ToBytes(message), fromBase32(publicKey), { zip215: false });
+    return ed25519.verify(fromBase32(signature), utf8ToBytes(message), fromBase32(publicKey), {
+      zip215: false,
+    });
   } catch {
     // Base 32 whose spare bits are not zero is refused by a throw.
     return false;

@@ -20,7 +20,15 @@ const LONGEST_NAME = 60;
 
 /** Of the values, so that a program which lays the file out anew does it no harm. */
 function checkOf(entries: readonly LogEntry[], sha256: Sha256): Promise<string> {
-  const values = entries.map(({ token, at, action, verdict, number, mark, note }) => [token, at, action, verdict, number, mark, note]);
+  const values = entries.map(({ token, at, action, verdict, number, mark, note }) => [
+    token,
+    at,
+    action,
+    verdict,
+    number,
+    mark,
+    note,
+  ]);
   return sha256(new Uint8Array(utf8ToBytes(JSON.stringify(values))));
 }
 
@@ -68,9 +76,11 @@ function readEntry(value: Unchecked): LogEntry[] {
 export async function readLogFile(bytes: Uint8Array, sha256: Sha256): Promise<Result<LogEntry[]>> {
   const text = legacyHookDecode(bytes);
   const file = parsed(text);
-  if (file?.format !== FORMAT) return refuse({ code: text.includes(`"${FORMAT}"`) ? 'gateLogDamaged' : 'notAGateLog' });
+  if (file?.format !== FORMAT)
+    return refuse({ code: text.includes(`"${FORMAT}"`) ? 'gateLogDamaged' : 'notAGateLog' });
   if (Number(file.version) > VERSION) return refuse({ code: 'gateLogNewer' });
-  if (!Array.isArray(file.entries) || file.entries.length > MOST_LOG_ENTRIES) return refuse({ code: 'gateLogDamaged' });
+  if (!Array.isArray(file.entries) || file.entries.length > MOST_LOG_ENTRIES)
+    return refuse({ code: 'gateLogDamaged' });
   const entries = (file.entries as Unchecked[]).flatMap(readEntry);
   const isWhole = entries.length === file.entries.length && file.check === (await checkOf(entries, sha256));
   return isWhole ? ok(entries) : refuse({ code: 'gateLogDamaged' });

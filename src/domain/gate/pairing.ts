@@ -47,5 +47,11 @@ export function readPairingCode(scanned: string): Result<Pairing> {
   if (check !== checkOf(text)) return refuse({ code: 'pairingCodeDamaged' });
   const [, business = '', hours, madeAt, keys = ''] = text.split('-');
   const [publicKey = '', ...earlierKeys] = keys.split(' ');
-  return ok({ business: fromCodeText(business), publicKey, earlierKeys, madeAt: Number(madeAt), hours: Number(hours) });
+  return ok({
+    business: fromCodeText(business),
+    publicKey,
+    earlierKeys,
+    madeAt: Number(madeAt),
+    hours: Number(hours),
+  });
 }

@@ -75,7 +75,9 @@ export function writeBody(publicKey: string, content: PassContent): string {
   return [
     VERSION,
     keyName(publicKey),
-    Math.max(0, Math.floor(issuedAt / MINUTE)).toString(36).toUpperCase(),
+    Math.max(0, Math.floor(issuedAt / MINUTE))
+      .toString(36)
+      .toUpperCase(),
     ...[
       vehicleNo,
       receiver,
@@ -142,7 +144,15 @@ export function splitSignedText(text: string): { body: string; keyName: string; 
 }
 
 /** The whole of a pass's QR code. Capitals make it smaller. */
-export function passCode({ number, seal, signedText }: { number: string; seal: string | null; signedText?: string | null }): string {
+export function passCode({
+  number,
+  seal,
+  signedText,
+}: {
+  number: string;
+  seal: string | null;
+  signedText?: string | null;
+}): string {
   const opening = verificationText(number, seal ?? '');
   return signedText ? `${inCapitals(opening)} ${signedText}` : opening;
 }

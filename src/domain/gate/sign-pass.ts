@@ -12,7 +12,9 @@ import {
 } from './pass-code';
 
 export interface PassToSign
-  extends Pick<Header, 'vehicleNo' | 'partyName' | 'partyCompany'>, Pick<PassContent, 'issuedAt' | 'replaces'> {
+  extends
+    Pick<Header, 'vehicleNo' | 'partyName' | 'partyCompany'>,
+    Pick<PassContent, 'issuedAt' | 'replaces'> {
   number: string;
   lines: readonly Pick<Line, 'name' | 'quantity' | 'unit'>[];
 }
@@ -44,7 +46,13 @@ function* wordings(pass: PassToSign): Generator<Pick<PassContent, 'receiver' | '
   for (const length of pass.lines.length <= MOST_LINES ? NAME_LENGTHS : []) {
     yield {
       receiver: receiverWithin(pass, Math.max(length, RECEIVER_BESIDE_LINES)),
-      goods: { lines: pass.lines.map(({ name, quantity, unit }) => ({ name: shortened(name, length), quantity, unit })) },
+      goods: {
+        lines: pass.lines.map(({ name, quantity, unit }) => ({
+          name: shortened(name, length),
+          quantity,
+          unit,
+        })),
+      },
     };
   }
   const byUnit = new Map<string, Quantity>();

@@ -39,7 +39,11 @@ export type Examined = {
   mark: string;
 } & ({ pass: TruePass } | { pass: null; verdict: 'notAPass' | 'unsigned' | 'altered' | 'notFromStore' });
 
-export function examineCode(scanned: string, pairings: readonly Pairing[], isSignedBy: SignatureCheck): Examined {
+export function examineCode(
+  scanned: string,
+  pairings: readonly Pairing[],
+  isSignedBy: SignatureCheck,
+): Examined {
   const code = readPassCode(scanned);
   if (!code) return { number: '', mark: '', pass: null, verdict: 'notAPass' };
   const signed = splitSignedText(code.signedText);
@@ -52,7 +56,9 @@ export function examineCode(scanned: string, pairings: readonly Pairing[], isSig
     ...pairings.flatMap((from) => from.earlierKeys.map((key) => ({ from, key, until: from.madeAt }))),
   ].filter(({ key }) => keyName(key) === signed.keyName);
   if (keys.length === 0) return { ...claim, verdict: 'notFromStore' };
-  const signers = keys.filter(({ key }) => isSignedBy(signed.signature, signedMessage(code.number, signed.body), key));
+  const signers = keys.filter(({ key }) =>
+    isSignedBy(signed.signature, signedMessage(code.number, signed.body), key),
+  );
   if (signers.length === 0) return { ...claim, verdict: 'altered' };
 
   const content = readBody(signed.body);

@@ -27,7 +27,12 @@ export function LogOutcome({ log }: { log: TakenLog }): ReactElement {
       {strangers > 0 && <Banner tone="plain" text={t('gate.log.strangers', { strangers })} />}
       <View style={styles.rows}>
         {cancelledButLeft.map(({ id, number }) => (
-          <Row key={id} title={number} end={<Tag tone="red" icon="truck-alert" label={t('gate.cancelledButLeft')} />} onPress={() => open(id)} />
+          <Row
+            key={id}
+            title={number}
+            end={<Tag tone="red" icon="truck-alert" label={t('gate.cancelledButLeft')} />}
+            onPress={() => open(id)}
+          />
         ))}
         {doubts.length > 0 && <Section inset title={t('gate.log.doubts')} />}
         {doubts.slice(0, SHOWN_DOUBTS).map(({ token, number, verdict, action, at, note, passId }) => (
@@ -35,11 +40,15 @@ export function LogOutcome({ log }: { log: TakenLog }): ReactElement {
             key={token}
             title={inOneLine(number, t(`gate.verdict.${verdict}`))}
             detail={inOneLine(formatDateTime(at), note)}
-            end={action === 'left' && <Tag tone="red" icon="truck-alert" label={t('gate.guard.leftAnyway')} />}
+            end={
+              action === 'left' && <Tag tone="red" icon="truck-alert" label={t('gate.guard.leftAnyway')} />
+            }
             onPress={passId === null ? undefined : () => open(passId)}
           />
         ))}
-        {doubts.length > SHOWN_DOUBTS && <Row title={t('gate.andMore', { more: doubts.length - SHOWN_DOUBTS })} />}
+        {doubts.length > SHOWN_DOUBTS && (
+          <Row title={t('gate.andMore', { more: doubts.length - SHOWN_DOUBTS })} />
+        )}
       </View>
     </>
   );

@@ -23,10 +23,22 @@ import { Muted } from '@/ui/text';
 
 function HoursDialog({ hours, onClose }: { hours: number; onClose(): void }): ReactElement {
   const books = useBooks();
-  const form = useForm({ initialValues: { hours: String(hours) }, submit: (values) => books.write(setPassHours, values), onDone: onClose });
+  const form = useForm({
+    initialValues: { hours: String(hours) },
+    submit: (values) => books.write(setPassHours, values),
+    onDone: onClose,
+  });
   return (
     <FormDialog title={t('gate.verdict.tooOld')} form={form} confirm={t('common.save')} onClose={onClose}>
-      <TextField label={t('gate.pair.hours')} hint={t('gate.pair.hoursHint')} inputMode="numeric" required autoFocus selectTextOnFocus {...form.field('hours')} />
+      <TextField
+        label={t('gate.pair.hours')}
+        hint={t('gate.pair.hoursHint')}
+        inputMode="numeric"
+        required
+        autoFocus
+        selectTextOnFocus
+        {...form.field('hours')}
+      />
     </FormDialog>
   );
 }
@@ -43,7 +55,11 @@ function PairingCode({ pairing }: { pairing: Pairing }): ReactElement {
           <Path d={path} fill="black" />
         </Svg>
       </View>
-      <Button icon="timer-sand" label={t('gate.pair.goodFor', { hours: pairing.hours })} onPress={() => setChangingHours(true)} />
+      <Button
+        icon="timer-sand"
+        label={t('gate.pair.goodFor', { hours: pairing.hours })}
+        onPress={() => setChangingHours(true)}
+      />
       <Muted>{`${t('gate.pair.device', { name: keyName(pairing.publicKey) })}\n${t('gate.pair.keyNote')}`}</Muted>
       {changingHours && <HoursDialog hours={pairing.hours} onClose={() => setChangingHours(false)} />}
     </>
@@ -62,7 +78,17 @@ function WithKey({ ownKey }: { ownKey: OwnKey }): ReactElement {
   return (
     <Screen
       title={t('gate.pair.title')}
-      footer={pairing && <Button grow kind="tonal" icon="message-text-outline" label={t('printing.shareText')} onPress={() => share(pairing)} />}
+      footer={
+        pairing && (
+          <Button
+            grow
+            kind="tonal"
+            icon="message-text-outline"
+            label={t('printing.shareText')}
+            onPress={() => share(pairing)}
+          />
+        )
+      }
     >
       <Loaded read={read}>{(loaded) => <PairingCode pairing={loaded} />}</Loaded>
     </Screen>
@@ -74,7 +100,9 @@ export function PairGuardScreen(): ReactElement {
   const [ownKey, setOwnKey] = useState<OwnKey | 'loading' | 'failed'>('loading');
   useEffect(() => {
     if (ownKey === 'loading')
-      void signer?.().then((key) => setOwnKey(key ? { publicKey: key.publicKey, now: Date.now() } : 'failed'));
+      void signer?.().then((key) =>
+        setOwnKey(key ? { publicKey: key.publicKey, now: Date.now() } : 'failed'),
+      );
   }, [signer, ownKey]);
 
   if (typeof ownKey === 'object') return <WithKey ownKey={ownKey} />;
@@ -91,4 +119,6 @@ export function PairGuardScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ code: { width: '100%', maxWidth: 300, aspectRatio: 1, alignSelf: 'center' } });
+const styles = StyleSheet.create({
+  code: { width: '100%', maxWidth: 300, aspectRatio: 1, alignSelf: 'center' },
+});

@@ -29,10 +29,23 @@ export function TakeLogScreen(): ReactElement {
   return (
     <Screen
       title={t('gate.log.title')}
-      footer={<Button grow kind="main" icon="file-import-outline" label={t('gate.log.choose')} busy={busy} onPress={choose} />}
+      footer={
+        <Button
+          grow
+          kind="main"
+          icon="file-import-outline"
+          label={t('gate.log.choose')}
+          busy={busy}
+          onPress={choose}
+        />
+      }
     >
       {result?.ok === false && <Problems problems={result.problems} />}
-      {result?.ok && result.value ? <LogOutcome log={result.value} /> : <Text variant="bodyLarge">{t('gate.log.how')}</Text>}
+      {result?.ok && result.value ? (
+        <LogOutcome log={result.value} />
+      ) : (
+        <Text variant="bodyLarge">{t('gate.log.how')}</Text>
+      )}
       {done !== undefined && <Progress label={t('common.loading')} done={done} />}
     </Screen>
   );

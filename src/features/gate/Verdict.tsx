@@ -30,7 +30,9 @@ function explanation(answer: GateAnswer, typed: string): string {
   }
   if (answer.verdict === 'alreadyLeft') return describeExit(answer.exit);
   if ('record' in answer)
-    return t(`gate.${answer.verdict}Help`, { record: inOneLine(recordName(answer.record), describeEntry(answer.record)) });
+    return t(`gate.${answer.verdict}Help`, {
+      record: inOneLine(recordName(answer.record), describeEntry(answer.record)),
+    });
   const { number, undoing, late } = answer.pass;
   if (undoing) return t('gate.cancelled', { number, when: describeDay(undoing), reason: undoing.reason });
   if (late) return inOneLine(number, t('history.late.notForGate'));

@@ -42,7 +42,9 @@ function Answer({ answer, typed, onCorrect }: AnswerProps): ReactElement {
       {answer.verdict === 'noMatch' && answer.cause !== 'altered' && (
         <Button icon="pencil-outline" label={t('reports.verify.correct')} onPress={onCorrect} />
       )}
-      {'record' in answer && <Button label={t('settings.rows.check')} onPress={() => navigation.navigate('CheckBooks')} />}
+      {'record' in answer && (
+        <Button label={t('settings.rows.check')} onPress={() => navigation.navigate('CheckBooks')} />
+      )}
       {answer.pass && answer.verdict !== 'alreadyLeft' && <GateEntries record={answer.pass} />}
       {answer.pass && <RecordedPass pass={answer.pass} />}
     </>
@@ -72,7 +74,10 @@ export function VerifyScreen(): ReactElement {
   const answer = asked === '' || read.stale ? undefined : read.data;
   const pass = answer?.pass;
   const waiting: Waiting | null = pass
-    ? { number: pass.number, record: (action, note) => books.write(recordAtGate, { passId: pass.id, action, note }) }
+    ? {
+        number: pass.number,
+        record: (action, note) => books.write(recordAtGate, { passId: pass.id, action, note }),
+      }
     : null;
   const mayLeave = answer?.verdict === 'valid' && !answer.pass.late;
 
@@ -94,9 +99,20 @@ export function VerifyScreen(): ReactElement {
       title={t('reports.verify.title')}
       footer={
         <>
-          <ScanButton kind={mayLeave ? undefined : scanner.text === '' ? 'main' : 'outlined'} onCode={scanner.take} />
-          {waiting && <Button grow label={t('gate.stopped')} onPress={() => ask(waiting, { action: 'stopped', needsReason: true })} />}
-          {waiting && mayLeave && <Button grow kind="main" label={t('gate.mark.left')} onPress={() => markAsLeft(waiting)} />}
+          <ScanButton
+            kind={mayLeave ? undefined : scanner.text === '' ? 'main' : 'outlined'}
+            onCode={scanner.take}
+          />
+          {waiting && (
+            <Button
+              grow
+              label={t('gate.stopped')}
+              onPress={() => ask(waiting, { action: 'stopped', needsReason: true })}
+            />
+          )}
+          {waiting && mayLeave && (
+            <Button grow kind="main" label={t('gate.mark.left')} onPress={() => markAsLeft(waiting)} />
+          )}
           {asked === '' && (
             <Button
               grow
@@ -119,8 +135,18 @@ export function VerifyScreen(): ReactElement {
           {...box}
         />
       </ScanArea>
-      {asked !== '' && <Loaded read={{ ...read, data: answer }}>{(given) => <Answer answer={given} typed={asked} onCorrect={correct} />}</Loaded>}
-      {waiting && mayLeave && <Button kind="text" label={t('gate.mark.withNote')} onPress={() => ask(waiting, { action: 'left', needsReason: false })} />}
+      {asked !== '' && (
+        <Loaded read={{ ...read, data: answer }}>
+          {(given) => <Answer answer={given} typed={asked} onCorrect={correct} />}
+        </Loaded>
+      )}
+      {waiting && mayLeave && (
+        <Button
+          kind="text"
+          label={t('gate.mark.withNote')}
+          onPress={() => ask(waiting, { action: 'left', needsReason: false })}
+        />
+      )}
       {dialog}
     </Screen>
   );

@@ -10,4 +10,8 @@ export interface GateRoutes {
   TakeLog: undefined;
 }
 
-export const gateScreens: Screens<GateRoutes> = { Verify: VerifyScreen, PairGuard: PairGuardScreen, TakeLog: TakeLogScreen };
+export const gateScreens: Screens<GateRoutes> = {
+  Verify: VerifyScreen,
+  PairGuard: PairGuardScreen,
+  TakeLog: TakeLogScreen,
+};

@@ -22,11 +22,32 @@ interface Question {
   suggested?: string;
 }
 
-function NoteDialog({ number, record, action, needsReason, suggested = '', onClose }: Waiting & Question & { onClose(): void }): ReactElement {
-  const form = useForm({ initialValues: { note: suggested }, submit: ({ note }) => record(action, note), onDone: onClose });
+function NoteDialog({
+  number,
+  record,
+  action,
+  needsReason,
+  suggested = '',
+  onClose,
+}: Waiting & Question & { onClose(): void }): ReactElement {
+  const form = useForm({
+    initialValues: { note: suggested },
+    submit: ({ note }) => record(action, note),
+    onDone: onClose,
+  });
   return (
-    <FormDialog title={inOneLine(t(`gate.${action}`), number)} form={form} confirm={t(`gate.mark.${action}`)} onClose={onClose}>
-      <TextField label={t(needsReason ? 'common.reason' : 'returns.note')} required={needsReason} autoFocus={!suggested} {...form.field('note')} />
+    <FormDialog
+      title={inOneLine(t(`gate.${action}`), number)}
+      form={form}
+      confirm={t(`gate.mark.${action}`)}
+      onClose={onClose}
+    >
+      <TextField
+        label={t(needsReason ? 'common.reason' : 'returns.note')}
+        required={needsReason}
+        autoFocus={!suggested}
+        {...form.field('note')}
+      />
     </FormDialog>
   );
 }
@@ -42,7 +63,11 @@ interface Decision {
 export function useDecision(onDecided: () => void): Decision {
   const notify = useNotify();
   const [asked, setAsked] = useState<(Waiting & Question) | null>(null);
-  async function decide({ number, record }: Waiting, action: GateAction, note: string): Promise<Result<void>> {
+  async function decide(
+    { number, record }: Waiting,
+    action: GateAction,
+    note: string,
+  ): Promise<Result<void>> {
     const recorded = await record(action, note);
     if (recorded.ok) {
       notify(t(`gate.marked.${action}`, { number }));
@@ -54,6 +79,12 @@ export function useDecision(onDecided: () => void): Decision {
   return {
     markAsLeft: (waiting) => void leave.run(waiting),
     ask: (waiting, question) => setAsked({ ...waiting, ...question }),
-    dialog: asked && <NoteDialog {...asked} record={(action, note) => decide(asked, action, note)} onClose={() => setAsked(null)} />,
+    dialog: asked && (
+      <NoteDialog
+        {...asked}
+        record={(action, note) => decide(asked, action, note)}
+        onClose={() => setAsked(null)}
+      />
+    ),
   };
 }

@@ -43,9 +43,18 @@ function GuardMenu(): ReactElement {
       <ActionMenu
         label={t('gate.guard.menu')}
         choices={[
-          { icon: 'share-variant', label: t('gate.guard.share'), detail: t('gate.guard.shareHint'), onPress: () => shareLog({ whole: false }) },
+          {
+            icon: 'share-variant',
+            label: t('gate.guard.share'),
+            detail: t('gate.guard.shareHint'),
+            onPress: () => shareLog({ whole: false }),
+          },
           { icon: 'history', label: t('gate.guard.shareWhole'), onPress: () => shareLog({ whole: true }) },
-          { icon: 'cellphone-link', label: t('gate.guard.pairings'), onPress: () => navigation.navigate('Pairings') },
+          {
+            icon: 'cellphone-link',
+            label: t('gate.guard.pairings'),
+            onPress: () => navigation.navigate('Pairings'),
+          },
         ]}
       />
     </>
@@ -77,7 +86,8 @@ function AtTheGate(): ReactElement {
     scan && scan.verdict !== 'notAPass'
       ? {
           number: scan.number,
-          record: (action, note) => books.write(decideScan, { scanId: scan.id, action, note }, { token: `scan-${scan.id}` }),
+          record: (action, note) =>
+            books.write(decideScan, { scanId: scan.id, action, note }, { token: `scan-${scan.id}` }),
         }
       : null;
   const genuine = scan?.verdict === 'genuine';
@@ -86,7 +96,13 @@ function AtTheGate(): ReactElement {
       grow
       kind={genuine ? 'outlined' : 'main'}
       label={t('gate.stopped')}
-      onPress={() => ask(waiting, { action: 'stopped', needsReason: true, suggested: genuine ? '' : t(`gate.verdict.${scan.verdict}`) })}
+      onPress={() =>
+        ask(waiting, {
+          action: 'stopped',
+          needsReason: true,
+          suggested: genuine ? '' : t(`gate.verdict.${scan.verdict}`),
+        })
+      }
     />
   );
   return (
@@ -98,10 +114,16 @@ function AtTheGate(): ReactElement {
         <>
           <ScanButton kind={waiting ? undefined : 'main'} onCode={scanner.take} />
           {waiting && !genuine && (
-            <Button grow label={t('gate.guard.leftAnyway')} onPress={() => ask(waiting, { action: 'left', needsReason: true })} />
+            <Button
+              grow
+              label={t('gate.guard.leftAnyway')}
+              onPress={() => ask(waiting, { action: 'left', needsReason: true })}
+            />
           )}
           {stopButton}
-          {waiting && genuine && <Button grow kind="main" label={t('gate.mark.left')} onPress={() => markAsLeft(waiting)} />}
+          {waiting && genuine && (
+            <Button grow kind="main" label={t('gate.mark.left')} onPress={() => markAsLeft(waiting)} />
+          )}
         </>
       }
     >
@@ -112,7 +134,11 @@ function AtTheGate(): ReactElement {
         {scan ? (
           <ScanResult key={scan.id} scan={scan}>
             {waiting && genuine && (
-              <Button kind="text" label={t('gate.mark.withNote')} onPress={() => ask(waiting, { action: 'left', needsReason: false })} />
+              <Button
+                kind="text"
+                label={t('gate.mark.withNote')}
+                onPress={() => ask(waiting, { action: 'left', needsReason: false })}
+              />
             )}
           </ScanResult>
         ) : (

@@ -84,20 +84,40 @@ export function PairingsScreen(): ReactElement {
       title={t(pairings.length > 0 ? 'gate.guard.pairings' : 'gate.guard.title')}
       footer={
         <>
-          <ScanButton kind={typed ? 'outlined' : 'main'} onCode={async (code) => ({ text: code, taken: (await scanned.run(code)).ok })} />
-          {typed && <Button grow kind="main" label={t('gate.guard.pair')} busy={form.isSubmitting} onPress={form.submit} />}
+          <ScanButton
+            kind={typed ? 'outlined' : 'main'}
+            onCode={async (code) => ({ text: code, taken: (await scanned.run(code)).ok })}
+          />
+          {typed && (
+            <Button
+              grow
+              kind="main"
+              label={t('gate.guard.pair')}
+              busy={form.isSubmitting}
+              onPress={form.submit}
+            />
+          )}
         </>
       }
     >
       {pairings.length > 0 && (
         <View style={styles.rows}>
           {pairings.map((pairing) => (
-            <PairedDevice key={pairing.publicKey} pairing={pairing} succeeded={pairings.some(({ earlierKeys }) => earlierKeys.includes(pairing.publicKey))} />
+            <PairedDevice
+              key={pairing.publicKey}
+              pairing={pairing}
+              succeeded={pairings.some(({ earlierKeys }) => earlierKeys.includes(pairing.publicKey))}
+            />
           ))}
         </View>
       )}
       <Text variant="bodyLarge">{t('gate.guard.pairHow')}</Text>
-      <TextField label={t('gate.pair.code')} hint={t('gate.guard.pasteHint')} autoCapitalize="characters" {...form.field('code')} />
+      <TextField
+        label={t('gate.pair.code')}
+        hint={t('gate.guard.pasteHint')}
+        autoCapitalize="characters"
+        {...form.field('code')}
+      />
       <Button kind="text" label={t('gate.guard.leave')} onPress={() => setGuardsPhone(false)} />
     </Screen>
   );

@@ -25,6 +25,14 @@ function Entry({ entry: { action, verdict, number, at, note } }: { entry: LogRow
 
 export function ScanLog(): ReactElement {
   const pages = usePages(listLog, {});
-  if (pages.data?.length === 0) return <EmptyState icon="qrcode-scan" title={t('gate.guard.ready')} body={t('gate.guard.readyHelp')} />;
-  return <PagedList pages={pages} tabIndex={0} keyExtractor={({ token }) => token} renderItem={({ item }) => <Entry entry={item} />} />;
+  if (pages.data?.length === 0)
+    return <EmptyState icon="qrcode-scan" title={t('gate.guard.ready')} body={t('gate.guard.readyHelp')} />;
+  return (
+    <PagedList
+      pages={pages}
+      tabIndex={0}
+      keyExtractor={({ token }) => token}
+      renderItem={({ item }) => <Entry entry={item} />}
+    />
+  );
 }

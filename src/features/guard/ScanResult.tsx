@@ -18,11 +18,18 @@ import { space } from '@/ui/theme';
 import { VerdictSign } from './VerdictSign';
 
 function Load({ title, quantity, unit }: UnitTotal & { title: string }): ReactElement {
-  return <Row whole title={title} end={<Figure variant="headlineSmall">{t('common.amount', { quantity, unit })}</Figure>} />;
+  return (
+    <Row
+      whole
+      title={title}
+      end={<Figure variant="headlineSmall">{t('common.amount', { quantity, unit })}</Figure>}
+    />
+  );
 }
 
 function OnTheTruck({ goods }: { goods: Goods }): ReactNode {
-  if ('lines' in goods) return goods.lines.map(({ name, ...amount }, at) => <Load key={at} title={name} {...amount} />);
+  if ('lines' in goods)
+    return goods.lines.map(({ name, ...amount }, at) => <Load key={at} title={name} {...amount} />);
   const more = goods.unitCount - goods.totals.length;
   return (
     <>
@@ -45,12 +52,23 @@ export function ScanResult({ scan, children }: { scan: Scan; children: ReactNode
       <VerdictSign scan={scan} />
       <View style={styles.block}>
         {stopped && (
-          <Banner tone="amber" icon={ACTION_ICONS.stopped} text={inOneLine(t('common.kind.gateStopped'), formatDateTime(stopped.at), stopped.note)} />
+          <Banner
+            tone="amber"
+            icon={ACTION_ICONS.stopped}
+            text={inOneLine(t('common.kind.gateStopped'), formatDateTime(stopped.at), stopped.note)}
+          />
         )}
         {pass && <Figure variant="headlineLarge">{describeVehicle(pass.vehicleNo)}</Figure>}
         {pass && <Text variant="titleLarge">{isolated(pass.receiver)}</Text>}
         <Text variant="bodyLarge">{inOneLine(number, pass && formatDateTime(pass.issuedAt))}</Text>
-        {pass && <Muted>{inOneLine(pass.from.business, pass.replaces && t('history.replaces', { number: pass.replaces.number }))}</Muted>}
+        {pass && (
+          <Muted>
+            {inOneLine(
+              pass.from.business,
+              pass.replaces && t('history.replaces', { number: pass.replaces.number }),
+            )}
+          </Muted>
+        )}
       </View>
       {pass && <OnTheTruck goods={pass.goods} />}
       <View style={styles.block}>{children}</View>
@@ -58,4 +76,6 @@ export function ScanResult({ scan, children }: { scan: Scan; children: ReactNode
   );
 }
 
-const styles = StyleSheet.create({ block: { gap: 2, paddingHorizontal: space.lg, paddingVertical: space.sm } });
+const styles = StyleSheet.create({
+  block: { gap: 2, paddingHorizontal: space.lg, paddingVertical: space.sm },
+});

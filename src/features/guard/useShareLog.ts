@@ -19,6 +19,8 @@ export function useShareLog(): (options: { whole: boolean }) => void {
       mimeType: 'application/json',
       bytes: await writeLogFile(entries, books.sha256),
     });
-    return shared.ok ? books.write(setPreference<number>, { preference: LOG_SHARED_TO, value: lastId }) : shared;
+    return shared.ok
+      ? books.write(setPreference<number>, { preference: LOG_SHARED_TO, value: lastId })
+      : shared;
   }).run;
 }

@@ -42,9 +42,9 @@ export function ReportsScreen(): ReactElement {
 
   const features = useRead(getFeatures).data;
   const listed = REPORT_NAMES.filter((name) => {
- const { needs } = REPORTS[name];
- return !needs || features?.[needs];
- });
+    const { needs } = REPORTS[name];
+    return !needs || features?.[needs];
+  });
 
   const list = (
     <>

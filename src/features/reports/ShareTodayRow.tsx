@@ -11,5 +11,12 @@ import { Row } from '@/ui/layout/Row';
 export function ShareTodayRow(): ReactElement {
   const books = useBooks();
   const share = useShareText(async () => ok(todayText(await books.read(summariseDay, Date.now()))));
-  return <Row icon="message-text-outline" title={t('gate.today.title')} detail={t('gate.today.about')} onPress={() => share()} />;
+  return (
+    <Row
+      icon="message-text-outline"
+      title={t('gate.today.title')}
+      detail={t('gate.today.about')}
+      onPress={() => share()}
+    />
+  );
 }

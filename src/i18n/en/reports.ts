@@ -167,11 +167,11 @@ export const reports = {
     empty: 'Nothing was written off',
   },
   notLeft: {
-  "title": "Passes that never left",
-  "about": "Issued, and not marked as left at the gate",
-  "note": "From the first day of the gate log. Read the guard’s latest log first.",
-  "empty": "No pass is waiting to leave"
-},
+    title: 'Passes that never left',
+    about: 'Issued, and not marked as left at the gate',
+    note: 'From the first day of the gate log. Read the guard’s latest log first.',
+    empty: 'No pass is waiting to leave',
+  },
   restated: {
     note: 'Late entries or corrected dates have restated these days.',
     show: 'Show which',

@@ -5,7 +5,9 @@ import { useAction } from '@/ui/hooks/useAction';
 import { useNotify } from '@/ui/overlays/Notices';
 
 /** Offers a text to other apps. A browser copies it instead, and says so. */
-export function useShareText<Args extends unknown[]>(write: (...args: Args) => Promise<Result<string>>): (...args: Args) => void {
+export function useShareText<Args extends unknown[]>(
+  write: (...args: Args) => Promise<Result<string>>,
+): (...args: Args) => void {
   const notify = useNotify();
   return useAction(async (...args: Args) => {
     const words = await write(...args);

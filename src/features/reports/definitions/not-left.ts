@@ -19,7 +19,8 @@ export const notLeft: Report<NotLeftRow> = {
       [describeDay(pass), describeVehicle(pass.vehicleNo), t('common.lines', { count: pass.lineCount })],
       [pass.stopped],
     ],
-    tag: pass.stopped === null ? undefined : { label: t('gate.stopped'), tone: 'plain', icon: 'hand-back-left' },
+    tag:
+      pass.stopped === null ? undefined : { label: t('gate.stopped'), tone: 'plain', icon: 'hand-back-left' },
     link: { recordId: pass.id },
   }),
   columns: () => [

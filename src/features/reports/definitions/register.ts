@@ -1,6 +1,7 @@
 import { passRegister, type RegisterGap, type RegisterPass, type RegisterRow } from '@/data/reports/register';
 import { checkCode } from '@/domain/records/seal';
 import { entryMoment } from '@/common/tables/list-tables';
+import { formatDateTime } from '@/i18n/format';
 import { bothDates, describeDay } from '@/i18n/record-words';
 import { t } from '@/i18n/t';
 import { describeVehicle } from '@/i18n/wording';
@@ -21,14 +22,23 @@ function gapStatus({ reason }: RegisterGap): string {
   return t(reason === 'missing' ? 'reports.register.missing' : 'reports.register.skipped');
 }
 
-function passNotes({ undoing, late, paperNumber, outsidePeriod }: RegisterPass): (string | false)[] {
+function passNotes(pass: RegisterPass): (string | false)[] {
+  const { undoing, late, paperNumber, outsidePeriod, leftAt, utcOffset } = pass;
   return [
+    leftAt !== null && t('gate.leftAt', { when: formatDateTime(leftAt, utcOffset) }),
     late && t('reports.register.late'),
     paperNumber && t('reports.register.paper', { paperNumber }),
     undoing !== null &&
       t('reports.register.cancelled', { when: describeDay(undoing), reason: undoing.reason }),
     outsidePeriod && t('reports.register.outsidePeriod'),
   ];
+}
+
+function passTag({ undoing, leftAt }: RegisterPass): RowView['tag'] {
+  if (undoing === null) return undefined;
+  return leftAt === null
+    ? { label: t('common.status.cancelled'), tone: 'plain', icon: 'cancel' }
+    : { label: t('gate.cancelledButLeft'), tone: 'red', icon: 'truck-alert' };
 }
 
 function passView(pass: RegisterPass): RowView {
@@ -39,10 +49,7 @@ function passView(pass: RegisterPass): RowView {
       [...bothDates(pass), describeVehicle(pass.vehicleNo), t('common.lines', { count: pass.lineCount })],
       passNotes(pass),
     ],
-    tag:
-      pass.undoing === null
-        ? undefined
-        : { label: t('common.status.cancelled'), tone: 'plain', icon: 'cancel' },
+    tag: passTag(pass),
     link: { recordId: pass.id },
   };
 }
