@@ -1,5 +1,5 @@
-import type { DayRecord, DaySummary, NamedAmount, Some } from '@/data/gate/today';
 import { dayOf } from '@/domain/day';
+import type { DayRecord, DaySummary, NamedAmount, Some } from '@/domain/gate/day-summary';
 import { checkCode } from '@/domain/records/seal';
 import { inOneLine, isolated } from '@/i18n/bidi';
 import { formatChange, formatDateTime, formatDay, formatNumber, formatQuantity } from '@/i18n/format';

@@ -1,8 +1,8 @@
 import { desc, eq, inArray, sql } from 'drizzle-orm';
 
 import { dayOf, periodBounds, type Day } from '@/domain/day';
+import type { DayRecord, DaySummary, NamedAmount, Some } from '@/domain/gate/day-summary';
 import { KINDS, type RecordKind } from '@/domain/records/kinds';
-import type { BookRecord, Line } from '@/domain/records/record';
 
 import { leftAt } from './status';
 import type { Db } from '../books/books';
@@ -16,38 +16,6 @@ import { isSampleStore } from '../settings/sample-mark';
 const MOST_PASSES = 30;
 const MOST_OTHERS = 10;
 const MOST_GOODS = 6;
-
-export interface Some<Row> {
-  rows: Row[];
-  total: number;
-}
-
-export type NamedAmount = Pick<Line, 'name' | 'quantity' | 'unit'>;
-
-export interface DayRecord extends Pick<
-  BookRecord,
-  'kind' | 'number' | 'status' | 'day' | 'partyName' | 'vehicleNo' | 'dueNow'
-> {
-  parent: Pick<BookRecord, 'kind' | 'number'> | null;
-  reason: string;
-  leftAt: number | null;
-  goods: Some<NamedAmount>;
-}
-
-export interface DaySummary {
-  business: string;
-  sample: boolean;
-  now: number;
-  passes: Some<DayRecord>;
-  deliveries: Some<DayRecord>;
-  /** Their goods are changes to stock, with a sign. */
-  adjustments: Some<DayRecord>;
-  /** Their goods are what is still out. */
-  overdue: Some<DayRecord>;
-  low: Some<NamedAmount>;
-  /** Of the newest record of any kind, which vouches for all before it. */
-  seal: string | null;
-}
 
 const GOODS = {
   lines: 'SELECT name, quantity, unit FROM lines WHERE record_id = records.id ORDER BY position',

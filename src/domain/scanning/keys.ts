@@ -1,5 +1,6 @@
 import { readCode } from './code';
 import { isGtin } from './gtin';
+import { readPassCode } from '../gate/pass-code';
 
 // A scanner is a keyboard that types a code and presses Enter. Only its pace tells it from a finger.
 
@@ -107,6 +108,7 @@ function inText(code: string, pace: Pace, pasted: boolean): Likelihood {
   if (pace === 'finger') return 'no';
   const hasDigit = /\d/.test(code);
   if (isGtin(readCode(code).text) || (hasDigit && code.length >= LONG_CODE && !pasted)) return 'sure';
+  if (readPassCode(readCode(code).text)) return 'sure';
   // A phone's keyboard may put in a whole word just as Enter is pressed.
   if (pasted || /\s/.test(code) || code.length < SURE_LENGTH[pace]) return 'maybe';
   return pace === 'fast' || hasDigit ? 'sure' : 'maybe';
