@@ -4,22 +4,26 @@ import { itemFromCode } from '@/domain/items/item-edit';
 import { useBooks } from '@/ui/books/BooksProvider';
 import { useForm, type Form } from '@/ui/hooks/useForm';
 
+import { fromForm, toForm, type ItemFormValues } from './item-form';
+
 export interface ItemStart {
   /** A scanned code that no item has. */
   code?: string;
   /** Words that a search did not find. */
   name?: string;
   category?: string;
+  /** Where its opening stock is. */
+  storeId?: number;
 }
 
 export function useNewItemForm(
-  { code, name = '', category = '' }: ItemStart,
+  { code, name = '', category = '', storeId }: ItemStart,
   onDone: (id: number, values: ItemValues) => void,
-): Form<ItemValues> {
+): Form<ItemFormValues> {
   const books = useBooks();
-  return useForm({
-    initialValues: { ...(code ? itemFromCode(code) : EMPTY_ITEM), name, category },
-    submit: (values, token) => books.write(createItem, values, { token }),
+  return useForm<ItemFormValues, number>({
+    initialValues: toForm({ ...(code ? itemFromCode(code) : EMPTY_ITEM), name, category, storeId }),
+    submit: (values, token) => books.write(createItem, fromForm(values), { token }),
     onDone,
   });
 }

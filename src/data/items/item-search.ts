@@ -177,3 +177,11 @@ export async function lowCount(db: Db): Promise<number> {
   );
   return row?.[0] ?? 0;
 }
+
+/** How many items have stock that has expired by this day, or expires on it. */
+export async function countExpiring(db: Db, day: Day): Promise<number> {
+  const [found] = await db.get<[number]>(
+    sql`SELECT count(*) FROM items WHERE ${hasExpiring(day, undefined)} AND +archived = 0`,
+  );
+  return found;
+}

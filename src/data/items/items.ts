@@ -15,6 +15,7 @@ import { checkItemInBooks, itemDetails } from './new-items';
 import type { Db, Tx } from '../books/books';
 import { prepared } from '../books/prepared';
 import { enterRecord } from '../records/enter';
+import { whereabouts } from '../records/ledger';
 import { standingMovements } from '../records/standing';
 import { barcodes, categories, freedKey, items, movements, packs, stock, units } from '../schema';
 import { findUnit, hasMoved } from './units';
@@ -35,6 +36,7 @@ const itemById = prepared((db) =>
   db
     .select({
       ...itemRowColumns,
+      ...whereabouts,
       hasLots: sql`${hasLots}`.mapWith(Boolean),
       moved: hasMoved.mapWith(Boolean),
       beingCounted: sql`EXISTS (SELECT 1 FROM count_entries WHERE item_id = items.id)`.mapWith(Boolean),

@@ -185,7 +185,8 @@ async function enterOpening(tx: Tx, id: number, values: NewItem): Promise<Result
 }
 
 /** An item with no SKU takes the proposed one. */
-export async function createItem(tx: Tx, values: NewItem): Promise<Result<number>> {
+export async function createItem(tx: Tx, given: NewItem): Promise<Result<number>> {
+  const values = given.tracking ? given : { ...given, openingLots: [] };
   const sku = cleanText(values.sku) || (await proposeSku(tx.db, values.name));
   const checked = await checkItemInBooks(tx, { ...values, sku });
   if (!checked.ok) return checked;

@@ -27,7 +27,10 @@ export interface StockEntry extends GoodsValues {
   reason: string;
 }
 
-async function changeStock(tx: Tx, entry: StockEntry & StockChangeValues): Promise<Result<RecordLink>> {
+export async function changeStock(
+  tx: Tx,
+  entry: StockEntry & StockChangeValues,
+): Promise<Result<RecordLink>> {
   const store = await findStore(tx.db, entry.storeId);
   if (!store.ok) return store;
   const stock = await getStockItems(tx.db, [entry.itemId]);

@@ -156,12 +156,12 @@ export async function traceLot(db: Db, lotId: number): Promise<LotTrace | null> 
   return { ...found, ...(await listItemLots(db, { itemId, lotId })), steps };
 }
 
-/** Puts right a mistyped expiry, or with '' removes it. Records keep the one that they were entered with. */
+/** Puts right a mistyped expiry, or with null removes it. Records keep the one that they were entered with. */
 export async function changeExpiry(
   { db }: Tx,
-  change: { lotId: number; expiresOn: Day },
+  change: { lotId: number; expiresOn: Day | null },
 ): Promise<Result<void>> {
-  const day = change.expiresOn === '' ? ok(null) : atField('expiresOn', checkDay(change.expiresOn));
+  const day = change.expiresOn === null ? ok(null) : atField('expiresOn', checkDay(change.expiresOn));
   if (!day.ok) return day;
   const changed = await db
     .update(lots)

@@ -99,6 +99,7 @@ export async function previewCrossing(
   if (!checked.ok) return checked;
 
   const { to, header, weights, lines, when } = checked.value;
+  header.destination ||= choice.stores.find(({ id }) => id === to.toStoreId)?.address ?? '';
   const tax = isChallan ? await checkChallan(db, header) : ok({ taxLayout: null, placeOfSupply: '' });
   return tax.ok ? ok({ ...header, ...weights, ...store.value, ...to, ...tax.value, ...when, lines }) : tax;
 }

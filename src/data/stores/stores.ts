@@ -1,7 +1,7 @@
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 
 import { FIRST_STORE } from '@/domain/items/stock';
-import { MAX_ADDRESS_LINES, TEXT_LIMITS } from '@/domain/limits';
+import { TEXT_LIMITS } from '@/domain/limits';
 import { atField, combine, ok, refuse, type Result } from '@/domain/problem';
 import { checkText, uniqueKey } from '@/domain/text';
 
@@ -78,7 +78,7 @@ export async function rememberStore(tx: Tx, { storeId, storeName }: RecordStore)
 
 export interface StoreValues {
   name: string;
-  /** Left as it is unless given. */
+  /** The destination of a transfer to it. Left as it is unless given. */
   address?: string;
 }
 
@@ -97,7 +97,7 @@ async function checkStore(
     address:
       values.address === undefined
         ? ok(undefined)
-        : checkText(values.address, { max: TEXT_LIMITS.address, lines: MAX_ADDRESS_LINES }),
+        : checkText(values.address, { max: TEXT_LIMITS.destination }),
   });
 }
 

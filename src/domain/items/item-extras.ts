@@ -35,7 +35,10 @@ export interface CheckedExtras extends Omit<ItemExtras, 'packs' | 'rate' | 'taxR
   taxRate?: number | null;
 }
 
-export function packField(index: number, part: 'name' | 'size' | 'barcodes'): string {
+type PackPart = 'name' | 'size' | 'barcodes';
+export type PackField = `pack-${number}-${PackPart}`;
+
+export function packField(index: number, part: PackPart): PackField {
   return `pack-${index}-${part}`;
 }
 

@@ -1,13 +1,13 @@
 import { TEXT_LIMITS } from '../limits';
 import { combine, ok, refuse, type Result } from '../problem';
-import { ONE, type DecimalMark, type Quantity } from '../quantity';
+import { ONE, type Quantity } from '../quantity';
 import { snapshotLine } from '../records/lines';
 import type { Line } from '../records/record';
 import { checkText, uniqueKey } from '../text';
 import { checkLot, UNSAVED_LOT, type GoodsValues, type LotValues } from './lots';
 import { parseAmount, type Amount } from './packs';
 import { checkGoods, lotClashes, type StockRules } from './picking';
-import { FIRST_STORE, holdingsIn, isHeldInLots, movementProblem, NO_LOT, type StockItem } from './stock';
+import { holdingsIn, isHeldInLots, movementProblem, NO_LOT, type StockItem } from './stock';
 
 export const ADJUST_MODES = ['add', 'remove', 'set'] as const;
 export type AdjustMode = (typeof ADJUST_MODES)[number];
@@ -88,16 +88,6 @@ export function checkChange(item: StockItem, values: ChangeValues, rules: Change
     line: { ...snapshotLine({ item, quantity, remark: '' }), ...goods.value },
     delta: SIGNS[mode] * quantity,
   });
-}
-
-/** `checkChange` for a screen that knows nothing of stores and lots. */
-export function checkDelta(item: StockItem, values: ChangeValues, mark: DecimalMark): Result<Quantity> {
-  const change = checkChange({ ...item, holdings: undefined, tracking: null }, values, {
-    mark,
-    storeId: FIRST_STORE,
-    day: '',
-  });
-  return change.ok ? ok(change.value.delta) : change;
 }
 
 /** An adjustment must say why, since no goods or paper explain it. */

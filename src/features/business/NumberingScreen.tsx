@@ -1,11 +1,13 @@
 import { useState, type ReactElement } from 'react';
 
-import { listSeries, saveSeries, type StoredSeries } from '@/data/records/series';
-import { SERIES_KINDS } from '@/domain/records/kinds';
+import { listSeries, saveSeries, shareReturnableSeries, type StoredSeries } from '@/data/records/series';
+import { ALL_SERIES_KINDS } from '@/domain/records/kinds';
 import { recordNumber, seriesValues } from '@/domain/records/series';
 import { t } from '@/i18n/t';
 import { useBooks } from '@/ui/books/BooksProvider';
 import { useRead } from '@/ui/books/reads';
+import { Button } from '@/ui/controls/Button';
+import { useAction } from '@/ui/hooks/useAction';
 import { useForm } from '@/ui/hooks/useForm';
 import { Row } from '@/ui/layout/Row';
 import { Screen } from '@/ui/layout/Screen';
@@ -14,8 +16,10 @@ import { FormDialog } from '@/ui/overlays/FormDialog';
 
 import { SeriesFields } from './SeriesFields';
 
+type ShownSeries = Omit<StoredSeries, 'id' | 'key' | 'highest'>;
+
 interface DialogProps {
-  series: StoredSeries;
+  series: ShownSeries;
   known: readonly StoredSeries[];
   onClose(): void;
 }
@@ -28,6 +32,7 @@ function SeriesDialog({ series, known, onClose }: DialogProps): ReactElement {
     submit: (values, token) => books.write(saveSeries, { kind: series.kind, values, shown }, { token }),
     onDone: onClose,
   });
+  const share = useAction(() => books.write(shareReturnableSeries, undefined));
   return (
     <FormDialog
       title={t(`common.kind.${series.kind}`)}
@@ -36,29 +41,47 @@ function SeriesDialog({ series, known, onClose }: DialogProps): ReactElement {
       onClose={onClose}
     >
       <SeriesFields form={form} known={known} />
+      {series.kind === 'returnable' && series.current && (
+        <Button
+          kind="text"
+          label={t('records.series.share')}
+          busy={share.busy}
+          onPress={() => void share.run().then(onClose)}
+        />
+      )}
     </FormDialog>
   );
 }
 
+/** What returnable passes are offered while they have no series of their own. */
+const OFFERED: ShownSeries = { kind: 'returnable', prefix: 'RGP', nextNumber: 1, width: 5, current: false };
+
+function shownSeries(known: readonly StoredSeries[]): ShownSeries[] {
+  return ALL_SERIES_KINDS.flatMap((kind) => {
+    const own = known.filter((each) => each.kind === kind);
+    return own.find(({ current }) => current) ?? (kind === 'returnable' ? (own.at(-1) ?? OFFERED) : []);
+  });
+}
+
 export function NumberingScreen(): ReactElement {
-  const [editing, setEditing] = useState<StoredSeries | null>(null);
+  const [editing, setEditing] = useState<ShownSeries | null>(null);
   return (
     <Screen title={t('settings.series.title')} subtitle={t('settings.series.intro')} body="rows">
       <Loaded read={useRead(listSeries)}>
         {(known) => (
           <>
-            {SERIES_KINDS.flatMap((kind) => known.filter((each) => each.kind === kind && each.current)).map(
-              (series) => (
-                <Row
-                  key={series.kind}
-                  title={t(`common.kind.${series.kind}`)}
-                  detail={t('settings.series.upcoming', {
-                    number: recordNumber(series, series.nextNumber),
-                  })}
-                  onPress={() => setEditing(series)}
-                />
-              ),
-            )}
+            {shownSeries(known).map((series) => (
+              <Row
+                key={series.kind}
+                title={t(`common.kind.${series.kind}`)}
+                detail={
+                  series.current
+                    ? t('settings.series.upcoming', { number: recordNumber(series, series.nextNumber) })
+                    : t('records.series.shared')
+                }
+                onPress={() => setEditing(series)}
+              />
+            ))}
             {editing && <SeriesDialog series={editing} known={known} onClose={() => setEditing(null)} />}
           </>
         )}

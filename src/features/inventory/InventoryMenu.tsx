@@ -4,12 +4,12 @@ import { t } from '@/i18n/t';
 import { useAppNavigation } from '@/routes';
 import { ActionMenu } from '@/ui/overlays/ActionMenu';
 
-import { ALL_JOBS } from './jobs';
+import { dailyJobs, OTHER_JOBS } from './jobs';
 
 /** Every job, also those whose shortcut is out of sight. */
-export function InventoryMenu(): ReactElement {
+export function InventoryMenu({ severalStores }: { severalStores: boolean }): ReactElement {
   const navigation = useAppNavigation();
-  const choices = ALL_JOBS.map(({ route, label, icon }) => ({
+  const choices = [...dailyJobs(severalStores), ...OTHER_JOBS].map(({ route, label, icon }) => ({
     label: t(label),
     icon,
     onPress: () => navigation.navigate(route),

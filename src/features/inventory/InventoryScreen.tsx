@@ -46,8 +46,9 @@ export function InventoryScreen(): ReactElement {
   // A phone on its side has width to spare in the bar, and no height for a footer.
   const sideways = useShortWindow() && rail;
   const [shownId, setShownId] = useState<number>();
-  const open = (id: number): void => (twoPane ? setShownId(id) : navigation.navigate('ItemDetail', { id }));
-  const list = useItemList(open);
+  const open = (id: number, storeId?: number): void =>
+    twoPane ? setShownId(id) : navigation.navigate('ItemDetail', { id, storeId });
+  const list = useItemList(open, (id) => navigation.navigate('Lot', { id }));
   const stocked = useRead(hasItems);
   const low = useRead(lowCount).data;
 
@@ -61,20 +62,20 @@ export function InventoryScreen(): ReactElement {
       <ItemList
         list={list}
         selectedId={twoPane ? shownId : undefined}
-        onOpen={open}
+        onOpen={(id) => open(id, list.store?.id)}
         actions={!sideways && <MainActions />}
       />
     </ScanArea>
   );
   return (
     <Screen
-      title={t('common.tabs.inventory')}
+      title={list.store?.name ?? t('common.tabs.inventory')}
       subtitle={stocked.data && low !== undefined ? lowLine : undefined}
       actions={
         <>
           {stocked.data && sideways && <MainActions onBar />}
           {stocked.data && <ExportItems query={list.query} />}
-          <InventoryMenu />
+          <InventoryMenu severalStores={list.stores.length > 1} />
         </>
       }
       body="fill"
@@ -82,7 +83,14 @@ export function InventoryScreen(): ReactElement {
       <Loaded read={stocked}>
         {(any) => {
           if (!any) return <NoItems />;
-          return twoPane ? <TwoPanes list={items} detail={<ItemPane key={shownId} id={shownId} />} /> : items;
+          return twoPane ? (
+            <TwoPanes
+              list={items}
+              detail={<ItemPane key={shownId} id={shownId} storeId={list.store?.id} />}
+            />
+          ) : (
+            items
+          );
         }}
       </Loaded>
     </Screen>

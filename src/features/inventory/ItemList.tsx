@@ -1,16 +1,18 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ChipBar } from '@/ui/controls/Chips';
-import { useCramped, useShortWindow } from '@/ui/hooks/useCramped';
+import { uniqueKey } from '@/domain/text';
+import { useCramped } from '@/ui/hooks/useCramped';
 import { Footer } from '@/ui/layout/Footer';
 import { PagedList } from '@/ui/layout/PagedList';
 
-import { FilterChips } from './FilterChips';
+import { Attention } from './Attention';
+import { DailyJobs } from './DailyJobs';
+import { Filters } from './Filters';
 import { ItemListControls } from './ItemListControls';
 import { ItemListRow } from './ItemListRow';
+import { LotMatches } from './lots/LotMatches';
 import { NoRows } from './NoRows';
-import { Shortcuts } from './Shortcuts';
 import type { ItemListState } from './useItemList';
 
 interface Props {
@@ -24,13 +26,23 @@ interface Props {
 export function ItemList({ list, selectedId, onOpen, actions }: Props): ReactElement {
   const searching = list.scanner.text !== '';
   const cramped = useCramped();
-  // A short window has no room to pin the filters, so they scroll away with the list.
-  const short = useShortWindow();
-  const filters = <FilterChips list={list} />;
-  const header = searching ? short && <ChipBar>{filters}</ChipBar> : <Shortcuts chips={short && filters} />;
+  // A lot that is the whole search leads. Those that only start with it follow the items.
+  const exact = list.lots.filter(({ lot }) => uniqueKey(lot.code) === uniqueKey(list.scanner.text));
+  const header = (
+    <>
+      <View style={searching && styles.hidden}>
+        <Attention
+          onExpiring={() => list.setFilters({ stock: 'expiring', categoryId: undefined, storeId: undefined })}
+        />
+        <DailyJobs severalStores={list.stores.length > 1} />
+      </View>
+      <Filters list={list} />
+      <LotMatches found={exact} />
+    </>
+  );
   return (
     <>
-      <ItemListControls list={list} chips={!short && filters} />
+      <ItemListControls list={list} />
       <View style={styles.rows}>
         <PagedList
           pages={list.pages}
@@ -39,8 +51,9 @@ export function ItemList({ list, selectedId, onOpen, actions }: Props): ReactEle
           renderItem={({ item }) => (
             <ItemListRow item={item} selected={item.id === selectedId} onPress={() => onOpen(item.id)} />
           )}
-          ListHeaderComponent={header || null}
-          ListEmptyComponent={<NoRows list={list} />}
+          ListHeaderComponent={header}
+          ListFooterComponent={<LotMatches found={list.lots.filter((each) => !exact.includes(each))} />}
+          ListEmptyComponent={list.lots.length > 0 ? null : <NoRows list={list} />}
         />
       </View>
       {actions && !(searching && cramped) && <Footer>{actions}</Footer>}
@@ -48,4 +61,4 @@ export function ItemList({ list, selectedId, onOpen, actions }: Props): ReactEle
   );
 }
 
-const styles = StyleSheet.create({ rows: { flex: 1 } });
+const styles = StyleSheet.create({ rows: { flex: 1 }, hidden: { display: 'none' } });

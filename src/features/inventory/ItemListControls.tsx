@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ScanBox } from '@/common/scanning/ScanBox';
@@ -6,13 +6,12 @@ import { UnknownCodeBanner } from '@/common/scanning/UnknownCodeBanner';
 import { ITEM_SORTS } from '@/data/items/item-search';
 import { t } from '@/i18n/t';
 import { useAppNavigation } from '@/routes';
-import { ChipBar } from '@/ui/controls/Chips';
 import { ActionMenu } from '@/ui/overlays/ActionMenu';
 import { space } from '@/ui/theme';
 
 import type { ItemListState } from './useItemList';
 
-export function ItemListControls({ list, chips }: { list: ItemListState; chips: ReactNode }): ReactElement {
+export function ItemListControls({ list }: { list: ItemListState }): ReactElement {
   const navigation = useAppNavigation();
   const { scanner, filters, setFilters, unknownCode: code } = list;
   const sorts = ITEM_SORTS.map((sort) => ({
@@ -20,12 +19,17 @@ export function ItemListControls({ list, chips }: { list: ItemListState; chips: 
     selected: sort === filters.sort,
     onPress: () => setFilters({ sort }),
   }));
+  const stores = [{ id: undefined, name: t('stores.all') }, ...list.stores].map(({ id, name }) => ({
+    label: name,
+    selected: id === list.store?.id,
+    onPress: () => setFilters({ storeId: id }),
+  }));
   return (
     <>
       <ScanBox label={t('inventory.search')} scanner={scanner}>
+        {list.stores.length > 1 && <ActionMenu label={t('stores.show')} icon="warehouse" choices={stores} />}
         <ActionMenu label={t('inventory.sort.title')} icon="sort" choices={sorts} />
       </ScanBox>
-      {chips && <ChipBar>{chips}</ChipBar>}
       {code !== null && (
         <View style={styles.offer}>
           <UnknownCodeBanner

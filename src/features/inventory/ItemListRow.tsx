@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 
+import { describeAmount } from '@/common/goods/goods-words';
 import type { ItemRow } from '@/data/items/item-search';
+import { inPacks } from '@/domain/items/packs';
 import { inOneLine } from '@/i18n/bidi';
 import { t } from '@/i18n/t';
 import { StockBadge } from '@/ui/controls/Tag';
 import { Row } from '@/ui/layout/Row';
-import { Figure } from '@/ui/text';
+import { Figure, Muted } from '@/ui/text';
 
 interface Props {
   item: ItemRow;
@@ -14,15 +16,22 @@ interface Props {
 }
 
 export function ItemListRow({ item, selected, onPress }: Props): ReactElement {
+  const quantity = item.inStore ?? item.quantity;
   return (
     <Row
       title={item.name}
-      detail={inOneLine(item.sku, item.category)}
+      detail={inOneLine(item.sku, item.category, item.shelf)}
       selected={selected}
       onPress={onPress}
       end={
         <>
-          <Figure>{t('common.amount', { quantity: item.quantity, unit: item.unit.code })}</Figure>
+          <Figure>{t('common.amount', { quantity, unit: item.unit.code })}</Figure>
+          {inPacks(quantity, item.packs) && (
+            <Muted variant="bodySmall">{describeAmount(quantity, item)}</Muted>
+          )}
+          {quantity !== item.quantity && (
+            <Muted variant="bodySmall">{t('inventory.inAllStores', { quantity: item.quantity })}</Muted>
+          )}
           {!item.archived && <StockBadge item={item} />}
         </>
       }

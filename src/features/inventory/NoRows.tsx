@@ -10,6 +10,8 @@ import { EmptyState } from '@/ui/layout/states';
 
 import type { ItemListState } from './useItemList';
 
+const NONE = { all: 'noneInStore', low: 'noneLow', out: 'noneOut', expiring: 'noneExpiring' } as const;
+
 /** Why a store that has items lists none, and the way on. */
 export function NoRows({ list }: { list: ItemListState }): ReactElement | null {
   const navigation = useAppNavigation();
@@ -30,12 +32,9 @@ export function NoRows({ list }: { list: ItemListState }): ReactElement | null {
     return missing ? <ArchivedMatches search={search}>{noMatch}</ArchivedMatches> : noMatch;
   }
   if (list.pages.stale) return null;
-  if (stock !== 'all') {
+  if (stock !== 'all' || list.store) {
     return (
-      <EmptyState
-        icon="check-circle-outline"
-        title={t(stock === 'low' ? 'inventory.noneLow' : 'inventory.noneOut')}
-      >
+      <EmptyState icon="check-circle-outline" title={t(`inventory.${NONE[stock]}`)}>
         {showAll}
       </EmptyState>
     );

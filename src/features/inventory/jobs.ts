@@ -1,10 +1,13 @@
-export const DAILY_JOBS = [
+const DAILY_JOBS = [
   { route: 'NewInward', label: 'inventory.inward', icon: 'truck-delivery-outline' },
   { route: 'Counts', label: 'inventory.counts', icon: 'clipboard-check-outline' },
 ] as const;
 
-export const ALL_JOBS = [
-  ...DAILY_JOBS,
+export function dailyJobs(severalStores: boolean): (typeof DAILY_JOBS)[number][] {
+  return DAILY_JOBS.filter(({ route }) => severalStores || !route.endsWith('Transfer'));
+}
+
+export const OTHER_JOBS = [
   { route: 'Drafts', label: 'inventory.drafts', icon: 'file-edit-outline' },
   { route: 'Labels', label: 'inventory.labels', icon: 'barcode' },
   { route: 'Import', label: 'inventory.importItems', icon: 'file-import-outline' },

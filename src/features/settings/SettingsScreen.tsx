@@ -44,6 +44,7 @@ export function SettingsScreen(): ReactElement {
           title={t('settings.series.title')}
           detail={t('settings.rows.numberingHint')}
         />
+        <Link to="Stores" icon="warehouse" title={t('stores.title')} detail={t('stores.hint')} />
       </Section>
       <Section inset title={t('settings.groups.records')}>
         <Link

@@ -1,4 +1,9 @@
-export const records = {} as const;
+export const records = {
+  series: {
+    shared: 'Numbered with gate passes. Tap to give it its own numbers.',
+    share: 'Number with gate passes again',
+  },
+} as const;
 
 export const recordsProblems = {
   nothingOut: 'Nothing is out on {{number}}.',

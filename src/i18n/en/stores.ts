@@ -1,4 +1,22 @@
-export const stores = {} as const;
+export const stores = {
+  title: 'Stores',
+  hint: 'Keep stock in more than one godown',
+  add: 'Add store',
+  name: 'Store name',
+  main: 'Main',
+  firstName: 'Name of your present store',
+  firstNameHint: 'All the stock that you have now is in this one.',
+  onlyOne: 'All your stock is in one store',
+  onlyOneHelp: 'Add a second godown or yard to see what each holds, and to transfer goods between them.',
+  archived: 'Archived',
+  archiveHint: 'For an empty store. Its records stay.',
+  deleteBody: 'Only a store that has never been used can be deleted.',
+  all: 'All stores',
+  show: 'Store to show',
+  edit: 'Edit store',
+  address: 'Address',
+  addressHint: 'Printed on transfers to this store.',
+} as const;
 
 export const storesProblems = {
   packMissing: 'This item no longer has that pack. Enter the quantity again.',

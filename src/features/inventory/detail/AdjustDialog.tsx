@@ -1,24 +1,25 @@
 import type { ReactElement } from 'react';
 
 import { StockChangeDialog } from '@/common/items/StockChangeDialog';
-import { adjustStock } from '@/data/items/stock';
+import { useStockChangeForm } from '@/common/items/useStockChangeForm';
 import type { StockItem } from '@/domain/items/stock';
-import { ADJUST_MODES, type AdjustMode } from '@/domain/items/stock-change';
+import { ADJUST_MODES } from '@/domain/items/stock-change';
 import { t } from '@/i18n/t';
-import { useBooks } from '@/ui/books/BooksProvider';
 import { ChipWrap, ChoiceChips } from '@/ui/controls/Chips';
-import { useForm } from '@/ui/hooks/useForm';
 
 const USUAL_REASONS = ['damaged', 'lost', 'count', 'sample'] as const;
 
-export function AdjustDialog({ item, onClose }: { item: StockItem; onClose(): void }): ReactElement {
-  const books = useBooks();
-  const form = useForm({
-    // Goods that arrive have Receive stock, so most adjustments are losses.
-    initialValues: { mode: 'remove' as AdjustMode, quantity: '', reason: '' },
-    submit: (values, token) => books.write(adjustStock, { ...values, itemId: item.id }, { token }),
-    onDone: () => onClose(),
-  });
+export function AdjustDialog({
+  item,
+  storeId,
+  onClose,
+}: {
+  item: StockItem;
+  storeId?: number;
+  onClose(): void;
+}): ReactElement {
+  // Goods that arrive have Receive stock, so most adjustments are losses.
+  const form = useStockChangeForm(item.id, { mode: 'remove', storeId }, onClose);
   const { mode, quantity, reason } = form.values;
   const reasons = USUAL_REASONS.map((each) => t(`inventory.change.reasons.${each}`));
   return (
@@ -33,7 +34,9 @@ export function AdjustDialog({ item, onClose }: { item: StockItem; onClose(): vo
             choices={ADJUST_MODES.map((value) => ({ value, label: t(`inventory.change.mode.${value}`) }))}
             value={mode}
             // Setting the quantity again clears an error that belonged to the other mode.
-            onChange={(next) => form.set({ mode: next, quantity })}
+            onChange={(next) =>
+              form.set({ mode: next, quantity, lots: next === mode ? form.values.lots : [] })
+            }
           />
         </ChipWrap>
       }

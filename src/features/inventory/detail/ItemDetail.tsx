@@ -2,6 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ReceiveDialog } from '@/common/items/ReceiveDialog';
+import { useBringBack } from '@/common/items/useBringBack';
 import type { Item } from '@/data/items/items';
 import { listMovements } from '@/data/reports/item-ledger';
 import { StockChart } from '@/features/reports/StockChart';
@@ -18,18 +19,22 @@ import { space } from '@/ui/theme';
 import { AdjustDialog } from './AdjustDialog';
 import { ItemSummary } from './ItemSummary';
 import { MovementListRow } from './MovementListRow';
-import { useBringBack } from '@/common/items/useBringBack';
+import { GiveLotsDialog } from '../lots/GiveLotsDialog';
+import { ItemLots } from '../lots/ItemLots';
 
 interface Props {
   item: Item;
+  /** The one store that Inventory shows, in which Receive and Adjust start. */
+  storeId?: number;
   /** Given in a pane, which has no bar to hold them. */
   actions?: ReactNode;
 }
 
-export function ItemDetail({ item, actions }: Props): ReactElement {
+export function ItemDetail({ item, storeId, actions }: Props): ReactElement {
   const log = usePages(listMovements, { itemId: item.id });
   const bringBack = useBringBack(item);
   const [dialog, setDialog] = useState<'receive' | 'adjust' | null>(null);
+  const [namingIn, setNamingIn] = useState<number | null>(null);
   const close = (): void => setDialog(null);
   // Beside the list, New gate pass is the screen's one main action.
   const kind = actions ? 'tonal' : 'main';
@@ -43,6 +48,7 @@ export function ItemDetail({ item, actions }: Props): ReactElement {
           ListHeaderComponent={
             <>
               <ItemSummary item={item} actions={actions} />
+              {(item.tracking || item.hasLots) && <ItemLots item={item} onGiveLots={setNamingIn} />}
               <ItemOutstanding itemId={item.id} />
               <Section inset title={t('inventory.detail.log')}>
                 <View style={styles.inset}>
@@ -80,8 +86,11 @@ export function ItemDetail({ item, actions }: Props): ReactElement {
           </>
         )}
       </Footer>
-      {dialog === 'receive' && <ReceiveDialog itemId={item.id} onClose={close} />}
-      {dialog === 'adjust' && <AdjustDialog item={item} onClose={close} />}
+      {dialog === 'receive' && <ReceiveDialog itemId={item.id} storeId={storeId} onClose={close} />}
+      {dialog === 'adjust' && <AdjustDialog item={item} storeId={storeId} onClose={close} />}
+      {namingIn !== null && (
+        <GiveLotsDialog item={item} storeId={namingIn} onClose={() => setNamingIn(null)} />
+      )}
     </>
   );
 }

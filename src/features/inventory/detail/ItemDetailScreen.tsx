@@ -26,7 +26,7 @@ export function ItemDetailScreen({ route }: ScreenProps<'ItemDetail'>): ReactEle
   const scanner = useScanner({
     onScan: async (code) => {
       const item = await books.read(findCode, code);
-      if (item) navigation.navigate('ItemDetail', { id: item.id });
+      if (item) navigation.navigate('ItemDetail', { ...route.params, id: item.id });
       else notify(unknownAnswer(code.text).text, 'error');
     },
   });
@@ -39,7 +39,7 @@ export function ItemDetailScreen({ route }: ScreenProps<'ItemDetail'>): ReactEle
       <Loaded read={read}>
         {(item) =>
           item ? (
-            <ItemDetail key={item.id} item={item} />
+            <ItemDetail key={item.id} item={item} storeId={route.params.storeId} />
           ) : (
             <EmptyState icon="package-variant" title={t('inventory.detail.gone')} />
           )

@@ -10,13 +10,19 @@ import { ItemActions } from './ItemActions';
 import { ItemDetail } from './ItemDetail';
 
 /** Item detail beside the list. Memoised, so that typing a search does not draw it again. */
-export const ItemPane = memo(function ItemPane({ id = 0 }: { id?: number }): ReactElement {
+export const ItemPane = memo(function ItemPane({
+  id = 0,
+  storeId,
+}: {
+  id?: number;
+  storeId?: number;
+}): ReactElement {
   return (
     <View role="region" aria-label={t('inventory.detail.title')} style={styles.pane}>
       <Loaded read={useRead(getItem, id)}>
         {(item) =>
           item ? (
-            <ItemDetail item={item} actions={<ItemActions item={item} />} />
+            <ItemDetail item={item} storeId={storeId} actions={<ItemActions item={item} />} />
           ) : (
             <EmptyState
               icon="package-variant"

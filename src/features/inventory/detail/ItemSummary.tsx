@@ -2,8 +2,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
+import { describeAmount } from '@/common/goods/goods-words';
 import type { ItemRow } from '@/data/items/item-search';
-import { isolated } from '@/i18n/bidi';
+import { inPacks } from '@/domain/items/packs';
+import { stockByStore } from '@/domain/items/stock';
+import { inOneLine, isolated } from '@/i18n/bidi';
 import { t } from '@/i18n/t';
 import { StockBadge } from '@/ui/controls/Tag';
 import { Banner } from '@/ui/layout/Banner';
@@ -13,6 +16,12 @@ import { RADIUS, space, useColors } from '@/ui/theme';
 export function ItemSummary({ item, actions }: { item: ItemRow; actions?: ReactNode }): ReactElement {
   const colors = useColors();
   const amount = (quantity: number): string => t('common.amount', { quantity, unit: item.unit.code });
+  const packed = (quantity: number): string | null =>
+    inPacks(quantity, item.packs) && describeAmount(quantity, item);
+  const stores = stockByStore(item);
+  const packs = (item.packs ?? []).map(({ name, size }) =>
+    t('lines.packSize', { pack: isolated(name), quantity: size, unit: item.unit.code }),
+  );
   return (
     <View style={styles.summary}>
       <View style={styles.head}>
@@ -26,9 +35,18 @@ export function ItemSummary({ item, actions }: { item: ItemRow; actions?: ReactN
         <View style={styles.figure}>
           <Muted variant="bodySmall">{t('inventory.detail.inStock')}</Muted>
           <Figure variant="headlineMedium">{amount(item.quantity)}</Figure>
+          {packed(item.quantity) && <Text variant="bodyLarge">{packed(item.quantity)}</Text>}
         </View>
         <StockBadge item={item} />
       </View>
+      {stores.length > 1 && (
+        <Facts
+          facts={stores.map(({ store, quantity }) => [
+            store,
+            [amount(quantity), packed(quantity)].filter(Boolean).join('\n'),
+          ])}
+        />
+      )}
       <Facts
         facts={[
           [t('inventory.field.sku'), item.sku],
@@ -38,6 +56,8 @@ export function ItemSummary({ item, actions }: { item: ItemRow; actions?: ReactN
           ],
           [t('inventory.field.category'), item.category],
           [t('inventory.field.barcode'), item.barcode],
+          [t('inventory.field.shelf'), item.shelf ?? ''],
+          [t('inventory.field.packs'), inOneLine(...packs)],
           [t('inventory.field.notes'), item.notes],
         ]}
       />

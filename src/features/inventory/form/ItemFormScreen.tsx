@@ -1,13 +1,17 @@
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { fromForm, toForm, type ItemFormValues } from '@/common/items/item-form';
 import { ItemFields } from '@/common/items/ItemFields';
 import { useNewItemForm, type ItemStart } from '@/common/items/useNewItemForm';
-import type { Tx } from '@/data/books/books';
+import type { Db, Tx } from '@/data/books/books';
+import { getItemExtras } from '@/data/items/item-extras';
 import { archiveItem, getItem, updateItem, type Item } from '@/data/items/items';
 import type { ItemValues } from '@/domain/items/item';
+import type { ItemExtras } from '@/domain/items/item-extras';
 import type { Result } from '@/domain/problem';
 import { quantityInput } from '@/i18n/format';
+import { locale } from '@/i18n/locale';
 import { t } from '@/i18n/t';
 import { useAppNavigation, type ScreenProps } from '@/routes';
 import { useBooks } from '@/ui/books/BooksProvider';
@@ -24,7 +28,7 @@ import { space } from '@/ui/theme';
 import { ItemRemoval } from './ItemRemoval';
 
 interface PageProps {
-  form: Form<ItemValues>;
+  form: Form<ItemFormValues>;
   item?: Item;
   children?: ReactNode;
 }
@@ -70,23 +74,36 @@ function valuesOf({ name, sku, barcode, category, unit, threshold, notes }: Item
   };
 }
 
-async function updateAndArchive(tx: Tx, change: { id: number; values: ItemValues }): Promise<Result<void>> {
+async function updateAndArchive(
+  tx: Tx,
+  change: { id: number; values: ItemValues & ItemExtras },
+): Promise<Result<void>> {
   const updated = await updateItem(tx, change);
   return updated.ok ? archiveItem(tx, change.id) : updated;
 }
 
-function EditForm({ item, onDone }: { item: Item; onDone(): void }): ReactElement {
+interface Edited {
+  item: Item;
+  extras: ItemExtras;
+}
+
+async function readEdited(db: Db, id: number): Promise<Edited | null> {
+  const item = await getItem(db, id);
+  return item && { item, extras: await getItemExtras(db, { id, mark: locale().decimalMark }) };
+}
+
+function EditForm({ item, extras, onDone }: Edited & { onDone(): void }): ReactElement {
   const books = useBooks();
   const notify = useNotify();
   const archiveAsked = useRef(false);
   const form = useForm({
-    initialValues: valuesOf(item),
+    initialValues: toForm({ ...valuesOf(item), ...extras }),
     submit: async (values, token) => {
       const archives = archiveAsked.current;
       archiveAsked.current = false;
       const saved = await books.write(
         archives ? updateAndArchive : updateItem,
-        { id: item.id, values },
+        { id: item.id, values: fromForm(values) },
         { token },
       );
       if (saved.ok && archives) notify(t('inventory.form.archived', { name: values.name }));
@@ -106,8 +123,8 @@ function EditForm({ item, onDone }: { item: Item; onDone(): void }): ReactElemen
 }
 
 function EditItem({ id, onDone }: { id: number; onDone(): void }): ReactElement {
-  const read = useRead(getItem, id);
-  if (read.data) return <EditForm item={read.data} onDone={onDone} />;
+  const read = useRead(readEdited, id);
+  if (read.data) return <EditForm {...read.data} onDone={onDone} />;
   return (
     <Screen title={t('inventory.form.edit')}>
       <Loaded read={read}>
