@@ -18,7 +18,7 @@ const pairing = {
   business: 'NORTHGATE',
   publicKey: signer.publicKey,
   earlierKeys: [],
-  madeAt: START,
+  since: START,
   hours: 24,
 };
 const examine = (code: string) => examineCode(code, [pairing], isSignedBy);

@@ -109,7 +109,7 @@ test('another business’s pass is Not from this store, and once paired its numb
   expect(await guard.scan(theirs)).toMatchObject({ verdict: 'genuine', number: ours.number });
 });
 
-test('a restored phone signs with a new key, and vouches for the old one only up to the pairing', async () => {
+test('a restored phone signs with a new key, and vouches for the old one only up to its own first pass', async () => {
   const lost = await aStore();
   const guard = await aGuard(lost);
   const before = await lost.issue();
@@ -118,10 +118,10 @@ test('a restored phone signs with a new key, and vouches for the old one only up
   const after = await restored.issue();
   expect([await guard.verdict(before), await guard.verdict(after)]).toEqual(['genuine', 'notFromStore']);
 
-  await guard.pair(restored);
-  const newGuard = await aGuard(restored);
   clock.now += MINUTE;
   const fromLost = await lost.issue();
+  await guard.pair(restored);
+  const newGuard = await aGuard(restored);
   expect(await guard.verdict(fromLost)).toBe('genuine');
   must(await guard.books.write(unpairDevice, keyNumber(1).publicKey));
   for (const { verdict } of [guard, newGuard])

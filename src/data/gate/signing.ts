@@ -1,4 +1,4 @@
-import { desc, eq, ne, sql } from 'drizzle-orm';
+import { desc, eq, sql } from 'drizzle-orm';
 
 import { checkHours, MOST_EARLIER_KEYS, type Pairing } from '@/domain/gate/pairing';
 import { markOf, type Replaced } from '@/domain/gate/pass-code';
@@ -64,17 +64,14 @@ export async function getPairing(
   db: Db,
   { publicKey, now }: { publicKey: string; now: number },
 ): Promise<Pairing> {
-  const earlier = await db
-    .select({ key: publicKeys.key })
-    .from(publicKeys)
-    .where(ne(publicKeys.key, publicKey))
-    .orderBy(desc(publicKeys.id))
-    .limit(MOST_EARLIER_KEYS);
+  const keys = await db.select().from(publicKeys).orderBy(desc(publicKeys.id));
+  const earlier = keys.filter(({ key }) => key !== publicKey).slice(0, MOST_EARLIER_KEYS);
   return {
     business: (await currentLetterhead(db))?.name ?? '',
     publicKey,
     earlierKeys: earlier.map(({ key }) => key),
-    madeAt: now,
+    // Pairing again must not give a lost device's key a new lease.
+    since: keys[0]?.key === publicKey ? keys[0].createdAt : now,
     hours: await getPreference(db, PASS_HOURS),
   };
 }

@@ -10,9 +10,10 @@ import { inCapitals } from './pass-code';
 export interface Pairing {
   business: string;
   publicKey: string;
-  /** Keys that signed in the same books before, trusted only for passes dated up to `madeAt`. */
+  /** Keys that signed in the same books before, trusted only for passes dated up to `since`. */
   earlierKeys: string[];
-  madeAt: number;
+  /** When this device took the books over. */
+  since: number;
   /** How long a pass is good for. */
   hours: number;
 }
@@ -30,9 +31,9 @@ const PAIRING_CODE = new RegExp(`(${OPENING}(?:-[A-Z\\d ]+){4})-([\\dA-F]{8})`);
 
 const checkOf = (text: string): string => digestOf(utf8ToBytes(text)).slice(0, 8).toUpperCase();
 
-export function writePairingCode({ business, publicKey, earlierKeys, madeAt, hours }: Pairing): string {
+export function writePairingCode({ business, publicKey, earlierKeys, since, hours }: Pairing): string {
   const keys = [publicKey, ...earlierKeys].join(' ');
-  const text = [OPENING, toCodeText(business), hours, madeAt, keys].join('-');
+  const text = [OPENING, toCodeText(business), hours, since, keys].join('-');
   return `${text}-${checkOf(text)}`;
 }
 
@@ -45,13 +46,13 @@ export function readPairingCode(scanned: string): Result<Pairing> {
   if (!looksLikePairingCode(scanned)) return refuse({ code: 'notAPairingCode' });
   const [, text = '', check] = PAIRING_CODE.exec(inCapitals(scanned)) ?? [];
   if (check !== checkOf(text)) return refuse({ code: 'pairingCodeDamaged' });
-  const [, business = '', hours, madeAt, keys = ''] = text.split('-');
+  const [, business = '', hours, since, keys = ''] = text.split('-');
   const [publicKey = '', ...earlierKeys] = keys.split(' ');
   return ok({
     business: fromCodeText(business),
     publicKey,
     earlierKeys,
-    madeAt: Number(madeAt),
+    since: Number(since),
     hours: Number(hours),
   });
 }

@@ -53,7 +53,7 @@ export function examineCode(
   // A device's own pairing comes before another's word that it has been succeeded.
   const keys = [
     ...pairings.map((from) => ({ from, key: from.publicKey, until: Infinity })),
-    ...pairings.flatMap((from) => from.earlierKeys.map((key) => ({ from, key, until: from.madeAt }))),
+    ...pairings.flatMap((from) => from.earlierKeys.map((key) => ({ from, key, until: from.since }))),
   ].filter(({ key }) => keyName(key) === signed.keyName);
   if (keys.length === 0) return { ...claim, verdict: 'notFromStore' };
   const signers = keys.filter(({ key }) =>

@@ -77,6 +77,15 @@ export function SettingsScreen(): ReactElement {
         <Link to="Units" icon="scale" title={t('settings.rows.units')} />
         <Link to="ArchivedItems" icon="archive-outline" title={t('settings.rows.archived')} />
       </Section>
+      <Section inset title={t('gate.group')}>
+        <Link
+          to="PairGuard"
+          icon="cellphone-link"
+          title={t('gate.pair.title')}
+          detail={t('gate.pair.about')}
+        />
+        <Link to="TakeLog" icon="boom-gate-outline" title={t('gate.log.title')} />
+      </Section>
       <Section inset title={t('settings.groups.display')}>
         <Link to="PrintSettings" icon="printer-outline" title={t('settings.rows.printing')} />
         <AppLanguageMenu asRow />
