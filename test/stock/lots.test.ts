@@ -93,6 +93,23 @@ describe('batches', () => {
     expect(await d.refused(adjustStock, { itemId, mode: 'set', quantity: '70', reason: 'Seen' })).toBe(
       'lotNeeded',
     );
+    const lose = (quantity: string, lots?: LotValues[]) => ({
+      itemId,
+      mode: 'remove' as const,
+      quantity,
+      lots,
+      reason: 'Lost',
+    });
+    expect(await d.refused(adjustStock, lose('1'))).toBe('lotNeeded');
+    expect(await d.refused(adjustStock, lose('26', codes('B')))).toBe('lotNeeded');
+    await d.undo(await d.run(adjustStock, lose('25', codes('B'))));
+    const unnamed = {
+      ...EMPTY_ITEM,
+      name: 'Jam',
+      opening: '5',
+      openingLots: [{ code: '', expiresOn: '2028-01-01' }],
+    };
+    expect(await d.refused(createItem, { ...unnamed, tracking: 'batch' })).toBe('batchMissing');
     await d.run(recordInward, ten({ code: ' a ' }));
     await d.run(adjustStock, { itemId, mode: 'set', quantity: '0', lots: codes('C'), reason: 'Expired' });
     expect(await d.held(itemId)).toBe('B 25, A 50');

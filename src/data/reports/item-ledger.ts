@@ -23,6 +23,9 @@ export interface LedgerRow extends Pick<typeof movements.$inferSelect, MovementF
   sku: string;
   name: string;
   unit: string;
+  /** Each is empty where the goods have no lot, or there has only ever been one store. */
+  lot: string;
+  store: string;
   /** These three are of the entry that posted the movement, such as a cancellation. */
   enteredAt: number;
   utcOffset: number;
@@ -60,6 +63,8 @@ export function ledgerRows(
     .select({
       ...{ id, day, type, effect, redated, delta, balance, itemId },
       ...{ sku: items.sku, name: items.name, unit: units.code },
+      lot: sql<string>`coalesce((SELECT code FROM lots WHERE lots.id = movements.lot_id), '')`,
+      store: sql<string>`coalesce((SELECT name FROM stores WHERE stores.id = movements.store_id), '')`,
       enteredAt: sql<number>`coalesce(${records.enteredAt}, unixepoch(${day}) * 1000)`,
       utcOffset: sql<number>`coalesce(${records.utcOffset}, 0)`,
       reason: orEmpty(recordReason),

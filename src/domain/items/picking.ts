@@ -163,7 +163,7 @@ export function nameLots({ amount, chosen }: Goods, item: StockItem, partly = fa
     });
   }
   const quantity = amount.quantity - totalOf(lots);
-  return quantity > 0 && !partly
+  return quantity > 0 && (!partly || chosen.some(({ code }) => code === ''))
     ? refuse({
         code: item.tracking === 'serial' ? 'serialsMissing' : 'batchMissing',
         quantity,
@@ -174,7 +174,9 @@ export function nameLots({ amount, chosen }: Goods, item: StockItem, partly = fa
 
 /** Leaves out the rows of a form in which nothing was typed. */
 export function typedLots(lots: readonly LotValues[] = []): LotValues[] {
-  return lots.filter((lot) => cleanText(lot.code) !== '' || !isBlankAmount(lot));
+  return lots.filter(
+    (lot) => cleanText([lot.code, lot.through, lot.expiresOn].join('')) !== '' || !isBlankAmount(lot),
+  );
 }
 
 /** Checks what was typed for one item against its stock, and gives its quantity, pack and lots. */

@@ -5,7 +5,7 @@ import { snapshotLine } from '../records/lines';
 import type { Line } from '../records/record';
 import { checkText, uniqueKey } from '../text';
 import { checkLot, UNSAVED_LOT, type GoodsValues, type LotValues } from './lots';
-import { parseAmount, type Amount } from './packs';
+import { parseAmount, totalOf, type Amount } from './packs';
 import { checkGoods, lotClashes, type StockRules } from './picking';
 import { holdingsIn, isHeldInLots, movementProblem, NO_LOT, type StockItem } from './stock';
 
@@ -80,7 +80,16 @@ export function checkChange(item: StockItem, values: ChangeValues, rules: Change
   if (mode === 'giveLots' && !item.tracking) return refuse({ code: 'notTracked', item: item.name });
   const goods = checkGoods([values], item, { ...rules, flow: mode === 'remove' ? 'issue' : 'inward' });
   if (!goods.ok) return goods;
-  const { quantity } = goods.value;
+  const { quantity, lots = [] } = goods.value;
+  // What was lost or damaged is of one lot and no other, so none is picked for the typist.
+  const chosen = new Set(values.lots?.map(({ code }) => uniqueKey(code)));
+  const codes = [...lots.map(({ code }) => uniqueKey(code)), ...(totalOf(lots) < quantity ? [''] : [])];
+  if (
+    mode === 'remove' &&
+    holdingsIn(item, rules.storeId).length > 1 &&
+    codes.some((code) => !chosen.has(code))
+  )
+    return refuse({ code: 'lotNeeded', item: item.name });
   const available = holdingsIn(item, rules.storeId).find(({ lotId }) => lotId === NO_LOT)?.quantity ?? 0;
   if (mode === 'giveLots' && quantity > available)
     return refuse({ code: 'tooFewWithoutLot', available, unit: item.unit.code });

@@ -158,8 +158,6 @@ export const inventory = {
       give: 'Give numbers',
     },
     expired: 'Expired',
-    expires: 'Expiry {{day, day}}',
-    expiry: 'Expiry date',
     noExpiry: 'It does not expire',
     changeExpiry: 'Correct the expiry',
     expiryHint: 'Records keep the date that they were entered with.',

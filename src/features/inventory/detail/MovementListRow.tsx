@@ -16,7 +16,7 @@ export function MovementListRow({ movement }: { movement: LedgerRow }): ReactEle
   const navigation = useAppNavigation();
   const colors = useColors();
   const { delta, balance, recordId, number, partyName } = movement;
-  const reason = inOneLine(...movementReasons(movement));
+  const reason = inOneLine(movement.lot, movement.store, ...movementReasons(movement));
   return (
     <Row
       title={describeMovement(movement)}

@@ -27,7 +27,7 @@ export function ExpiryDialog({ lot, onClose }: { lot: Lot; onClose(): void }): R
     >
       {!never && (
         <DayField
-          label={t('inventory.lots.expiry')}
+          label={t('lines.expiry')}
           value={expiresOn}
           error={form.errorOf('expiresOn')}
           onChange={(day) => form.set({ expiresOn: day })}

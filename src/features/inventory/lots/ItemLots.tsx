@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { describeExpiry } from '@/common/goods/goods-words';
 import { listItemLots } from '@/data/lots/lots';
 import type { StockItem } from '@/domain/items/stock';
 import { inOneLine } from '@/i18n/bidi';
@@ -63,7 +64,7 @@ export function ItemLots({ item, onGiveLots }: Props): ReactElement | null {
           <Row
             key={index}
             title={lot.code}
-            detail={inOneLine(lot.expiresOn && t('inventory.lots.expires', { day: lot.expiresOn }), place)}
+            detail={inOneLine(describeExpiry(lot.expiresOn, today), place)}
             end={
               <>
                 {tracking === 'batch' && <Figure>{amount(quantity)}</Figure>}

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { describeExpiry } from '@/common/goods/goods-words';
 import { traceLot, type LotTrace } from '@/data/lots/lots';
 import { KINDS } from '@/domain/records/kinds';
 import { inOneLine, isolated } from '@/i18n/bidi';
@@ -24,6 +25,7 @@ import { FirstFew } from './FirstFew';
 
 function Trace({ trace: { lot, item, held, holders, steps } }: { trace: LotTrace }): ReactElement {
   const navigation = useAppNavigation();
+  const today = useToday();
   const amount = (quantity: number): ReactElement => (
     <Figure>{t('common.amount', { quantity, unit: item.unit })}</Figure>
   );
@@ -34,8 +36,8 @@ function Trace({ trace: { lot, item, held, holders, steps } }: { trace: LotTrace
           {isolated(lot.code)}
         </Figure>
         <ButtonRow>
-          {lot.expiresOn && <Muted>{t('inventory.lots.expires', { day: lot.expiresOn })}</Muted>}
-          <ExpiryTag expiresOn={lot.expiresOn} today={useToday()} />
+          {lot.expiresOn && <Muted>{describeExpiry(lot.expiresOn, today)}</Muted>}
+          <ExpiryTag expiresOn={lot.expiresOn} today={today} />
         </ButtonRow>
       </View>
       <Row
