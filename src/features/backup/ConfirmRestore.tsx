@@ -32,7 +32,6 @@ import {
 import { CopyRecords } from './CopyRecords';
 import { PaperNumbers } from './PaperNumbers';
 import { restore } from './restore';
-import { seriesName } from './series-name';
 
 interface Props {
   target: RestoreTarget;
@@ -62,7 +61,7 @@ function NextNumbers({ series }: { series: readonly Counter[] }): ReactElement {
     <Section title={t('backup.paper.next')}>
       <Facts
         facts={currentCounters(series).map((counter) => [
-          seriesName(counter.kind),
+          t(`common.kind.${counter.kind}`),
           recordNumber(counter, counter.nextNumber),
         ])}
       />

@@ -9,8 +9,6 @@ import { TextField } from '@/ui/controls/TextField';
 import { useForm } from '@/ui/hooks/useForm';
 import { FormDialog } from '@/ui/overlays/FormDialog';
 
-import { seriesName } from './series-name';
-
 interface Props {
   series: readonly Counter[];
   asked: readonly Counter[];
@@ -27,7 +25,7 @@ export function NewSeriesDialog({ series, asked, onAdd, onClose }: Props): React
       onClose();
     },
   });
-  const kinds = ALL_SERIES_KINDS.map((kind) => ({ value: kind, label: seriesName(kind) }));
+  const kinds = ALL_SERIES_KINDS.map((kind) => ({ value: kind, label: t(`common.kind.${kind}`) }));
   return (
     <FormDialog title={t('backup.paper.newPrefix')} form={form} confirm={t('common.next')} onClose={onClose}>
       <ChipWrap>
