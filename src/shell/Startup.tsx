@@ -11,6 +11,7 @@ import { forgetPhotos } from '@/platform/camera/photos';
 import { logError } from '@/platform/errors/log';
 import { clearOutbox } from '@/platform/exchange/outbox';
 import { sha256 } from '@/platform/device/sha256';
+import { deviceSigner } from '@/platform/keys/device-signer';
 import { BooksProvider } from '@/ui/books/BooksProvider';
 import { Screen } from '@/ui/layout/Screen';
 import { EmptyState, Loading, Progress } from '@/ui/layout/states';
@@ -32,6 +33,7 @@ async function open(show: (phase: Phase) => void, options?: { mayBeEmpty: boolea
       now: () => Date.now(),
       decimalMark: () => locale().decimalMark,
       sha256,
+      signer: deviceSigner(),
     }),
   });
 }
