@@ -9,8 +9,8 @@ import type { Db, Tx } from '../books/books';
 import { insertRow, jsonRows } from '../books/sets';
 import { parties } from '../schema';
 
-function nameTakenBy({ id, name }: SavedParty): Refusal {
-  return refuse({ code: 'duplicateParty', field: 'name', id, name });
+function nameTakenBy({ name }: SavedParty): Refusal {
+  return refuse({ code: 'duplicateParty', field: 'name', name });
 }
 
 export async function addParty({ db }: Tx, values: PartyValues): Promise<Result<number>> {

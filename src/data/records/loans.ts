@@ -40,6 +40,11 @@ export function linesStillOut(
   return dueOn === null ? getPlacedLines(db, id) : linesLent(db, id);
 }
 
+/** How much of a pass's line has been returned or written off. It needs `lines` in the query. */
+export const settledOfLine: SQL<Quantity> = sql`(
+  SELECT coalesce(sum(part.quantity), 0) FROM records CROSS JOIN lines AS part ON part.record_id = records.id
+  WHERE records.parent_id = lines.record_id AND part.settles = lines.position AND NOT ${isUndone})`;
+
 export interface LoanLine {
   position: number;
   line: Line;

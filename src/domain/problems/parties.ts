@@ -1,4 +1,4 @@
 export type PartiesProblem =
   | { code: 'partyMissing' | 'samePartyTwice' }
-  /** `id` and `name` are of the party that has the name now, which may have been merged into it. */
-  | { code: 'duplicateParty'; id: number; name: string };
+  /** `name` is what the party is called now, which differs from the typed name after a merge. */
+  | { code: 'duplicateParty'; name: string };

@@ -2,14 +2,15 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
 
-import type { DraftKind, Party } from '@/domain/records/draft';
+import type { NamedParty } from '@/domain/parties/party';
+import type { DraftKind } from '@/domain/records/draft';
 import { inOneLine, isolated } from '@/i18n/bidi';
 import { t } from '@/i18n/t';
 import { RADIUS, space, TARGET, useColors } from '@/ui/theme';
 
 interface Props {
   kind: DraftKind;
-  party: Party;
+  party: NamedParty;
   selected: boolean;
   onPress(): void;
 }
