@@ -11,6 +11,7 @@ import type { ImportRoutes } from '@/features/import/routes';
 import type { InventoryRoutes } from '@/features/inventory/routes';
 import type { InwardRoutes } from '@/features/inward/routes';
 import type { LabelsRoutes } from '@/features/labels/routes';
+import type { PartiesRoutes } from '@/features/parties/routes';
 import type { PassesRoutes } from '@/features/passes/routes';
 import type { PrintingRoutes } from '@/features/printing/routes';
 import type { ReportsRoutes } from '@/features/reports/routes';
@@ -33,6 +34,7 @@ type FeatureRoutes = BackupRoutes &
   InventoryRoutes &
   InwardRoutes &
   LabelsRoutes &
+  PartiesRoutes &
   PassesRoutes &
   PrintingRoutes &
   ReportsRoutes &

@@ -7,6 +7,7 @@ import { importScreens } from '@/features/import/routes';
 import { inventoryScreens } from '@/features/inventory/routes';
 import { inwardScreens } from '@/features/inward/routes';
 import { labelsScreens } from '@/features/labels/routes';
+import { partiesScreens } from '@/features/parties/routes';
 import { passesScreens } from '@/features/passes/routes';
 import { printingScreens } from '@/features/printing/routes';
 import { reportsScreens } from '@/features/reports/routes';
@@ -24,6 +25,7 @@ export const stackScreens = {
   ...inventoryScreens,
   ...inwardScreens,
   ...labelsScreens,
+  ...partiesScreens,
   ...passesScreens,
   ...printingScreens,
   ...reportsScreens,

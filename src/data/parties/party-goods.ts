@@ -7,7 +7,7 @@ import type { LineLot, RecordLink } from '@/domain/records/record';
 
 import { idsOfParty } from './party-names';
 import type { Db } from '../books/books';
-import { goodsKey, namedGoods, type NamedGoods } from '../records/line-goods';
+import { goodsKey, namedGoods, type NamedGoods } from './line-goods';
 import { settledOfLine } from '../records/loans';
 import { dueNow, isUndone } from '../records/status';
 import { lines, outstanding, records } from '../schema';

@@ -21,6 +21,11 @@ export function idsOfParty(id: number | SQLWrapper): SQL {
 const partyOfRow = (wanted: SQL): SQL =>
   eq(parties.id, sql`(SELECT coalesce(merged_into_id, id) FROM parties WHERE ${wanted})`);
 
+/** Joins `parties` to an id, such as a record's, as the party is now. */
+export function isPartyNow(id: number | SQLWrapper): SQL {
+  return partyOfRow(sql`id = ${id}`);
+}
+
 const partyByKey = prepared((db) =>
   db
     .select()
@@ -36,10 +41,7 @@ export async function findParty(db: Db, name: PartyName): Promise<SavedParty | n
 
 /** The party with this id, or the one that it has since become. */
 export async function getParty(db: Db, id: number): Promise<SavedParty | null> {
-  const [party] = await db
-    .select()
-    .from(parties)
-    .where(partyOfRow(sql`id = ${id}`));
+  const [party] = await db.select().from(parties).where(isPartyNow(id));
   return party ?? null;
 }
 

@@ -11,6 +11,7 @@ import type { Db } from '../books/books';
 import { PAGE_SIZE, pageOf, type Page, type PageArgs } from '../books/page';
 import { containsWords, inSet, jsonRows } from '../books/sets';
 import { leftAt } from '../gate/status';
+import { latestOfParty } from '../parties/party-names';
 import { idSpan, inPeriod } from '../reports/reading';
 import { records, items, lines } from '../schema';
 
@@ -19,6 +20,8 @@ export interface HistoryFilter {
   search?: string;
   period?: Period | null;
   kind?: RecordKind | null;
+  /** With the records of its earlier names. */
+  partyId?: number;
   /** Only returnable passes with something still out. */
   open?: boolean;
   /** Only open passes that were due before this day. */
@@ -120,6 +123,13 @@ async function historyCondition(
     overdueOn ? isOverdueOn(overdueOn) : undefined,
     await matchesSearch(db, search),
   );
+  if (filter.partyId !== undefined) {
+    const kinds = kind ? [kind] : kindsWith('listed');
+    return inArray(
+      records.id,
+      await latestOfParty(db, filter.partyId, { kinds, where: and(dated, narrowed), size }),
+    );
+  }
   if (kind) return and(dated, eq(records.kind, kind), narrowed);
   const listed = kindsWith('listed');
   return narrowed

@@ -1,6 +1,7 @@
-import { and, eq, not, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, not, sql, type SQL } from 'drizzle-orm';
 
 import { totalOf } from '@/domain/items/packs';
+import type { StockItem } from '@/domain/items/stock';
 import type { Quantity } from '@/domain/quantity';
 import type { BookRecord, Line } from '@/domain/records/record';
 import type { PlacedLine } from '@/domain/records/retyping';
@@ -9,7 +10,7 @@ import { outRows } from './outstanding';
 import { getLines } from './records';
 import { isUndone } from './status';
 import type { Db } from '../books/books';
-import { lines, records } from '../schema';
+import { items, lines, records } from '../schema';
 
 export async function getPlacedLines(db: Db, id: number): Promise<PlacedLine[]> {
   return (await getLines(db, id)).map((line, index) => ({ ...line, position: index + 1 }));
@@ -77,4 +78,21 @@ export async function getLoanLines(db: Db, passId: number): Promise<LoanLine[]> 
     const out = totalOf(rows.filter((row) => row.position === position));
     return { position, line, lent: line.quantity, back, usedUp, lost, out };
   });
+}
+
+const RETURNS_REMEMBERED = 20;
+
+/** The items that an item has lately come back as. */
+export function itemsMadeFrom(db: Db, itemId: number): Promise<Pick<StockItem, 'id' | 'name' | 'sku'>[]> {
+  const { id, name, sku } = items;
+  const made = sql`(
+    SELECT made.item_id FROM (
+      SELECT record_id, settles FROM lines WHERE item_id = ${itemId} AND used_up
+      ORDER BY record_id DESC LIMIT ${RETURNS_REMEMBERED}) AS used
+    CROSS JOIN lines AS made ON made.record_id = used.record_id AND made.made_from = used.settles)`;
+  return db
+    .select({ id, name, sku })
+    .from(items)
+    .where(and(inArray(id, made), not(items.archived)))
+    .orderBy(name);
 }

@@ -29,7 +29,7 @@ export interface SettledValues extends GoodsValues {
   madeInto?: LineValues[];
 }
 
-export function usedField(itemId: number): string {
+export function usedField(itemId: number): `used-${number}` {
   return `used-${itemId}`;
 }
 

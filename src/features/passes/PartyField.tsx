@@ -71,7 +71,11 @@ export function PartyField({ kind, form, field }: Props): ReactElement {
       )}
       {details.takenFrom !== null && (
         <ChipWrap>
-          <Chip icon="undo" label={t('parties.keepDetails', { name: details.takenFrom })} onPress={details.keep} />
+          <Chip
+            icon="undo"
+            label={t('parties.keepDetails', { name: details.takenFrom })}
+            onPress={details.keep}
+          />
         </ChipWrap>
       )}
     </View>
