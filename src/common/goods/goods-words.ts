@@ -41,3 +41,7 @@ export const lotName = (code: string): string => code || t('lines.noLot');
 export function describeExpiry(expiresOn: Day | null, today: Day): string | null {
   return expiresOn && t(isExpired(expiresOn, today) ? 'lines.expired' : 'lines.expires', { day: expiresOn });
 }
+
+export function skuAndShelf({ sku, shelf }: { sku: string; shelf?: string }): string {
+  return shelf ? inOneLine(sku, t('lines.shelf', { shelf: isolated(shelf) })) : sku;
+}

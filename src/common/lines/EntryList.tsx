@@ -3,7 +3,6 @@ import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from '
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import type { StockItem } from '@/domain/items/stock';
-import type { DraftKind } from '@/domain/records/draft';
 import type { LineValues } from '@/domain/records/lines';
 import { Section } from '@/ui/layout/layout';
 
@@ -25,11 +24,9 @@ export function lineEntries({ values, itemOf }: Lines): Entry[] {
 }
 
 export interface EntryListProps {
-  kind: DraftKind;
   entries: readonly Entry[];
   lines: Lines;
   strict: boolean;
-  late?: boolean;
   events: RowEvents & { pick(item: StockItem): void };
   /** The list goes back to its top when this changes. */
   search?: string;
@@ -42,7 +39,7 @@ const KEYBOARD_AT_LEAST = 100;
 
 /** Lines, items to choose from, or on a phone both in one list. */
 export function EntryList(props: EntryListProps): ReactElement {
-  const { kind, entries, lines, strict, late, events, search, onEndReached, footer } = props;
+  const { entries, lines, strict, events, search, onEndReached, footer } = props;
   const { spotlight } = lines;
   const list = useRef<FlashListRef<Entry>>(null);
   const added = new Set(lines.values.map((line) => line.itemId));
@@ -77,7 +74,8 @@ export function EntryList(props: EntryListProps): ReactElement {
     if (entry.type === 'choice') {
       return (
         <ChoiceRow
-          item={lines.withReleased(entry.item)}
+          item={entry.item}
+          available={entry.available}
           added={added.has(entry.item.id)}
           onPick={events.pick}
         />
@@ -88,11 +86,11 @@ export function EntryList(props: EntryListProps): ReactElement {
       // The key stops the list from handing a field that has the cursor to another line.
       <LineRow
         key={entry.key}
-        kind={kind}
+        rules={lines.rules}
         line={entry.line}
         item={entry.item}
         strict={strict}
-        late={late}
+
         lit={lit}
         wantsCursor={lit && spotlight.typing}
         actions={lines.actions}

@@ -5,7 +5,6 @@ import { ArchivedMatches } from '@/common/items/ArchivedMatches';
 import { ItemFormDialog } from '@/common/items/ItemFormDialog';
 import { ReceiveDialog } from '@/common/items/ReceiveDialog';
 import { ScanBox } from '@/common/scanning/ScanBox';
-import type { PartyOf } from '@/data/parties/parties';
 import { getStockItems } from '@/data/records/ledger';
 import type { UnknownCode } from '@/domain/scanning/code';
 import { t } from '@/i18n/t';
@@ -15,34 +14,32 @@ import { Button } from '@/ui/controls/Button';
 import { IconButton } from '@/ui/controls/IconButton';
 import { usePanes } from '@/ui/layout/breakpoints';
 import { TwoPanes } from '@/ui/layout/layout';
+import { Row } from '@/ui/layout/Row';
 import { EmptyState, Loaded } from '@/ui/layout/states';
 import { space } from '@/ui/theme';
 
 import { EntryList, lineEntries, type EntryListProps } from './EntryList';
 import { UnknownCodes } from './UnknownCodes';
-import { useChoices } from './useChoices';
+import { useChoices, type ChoiceSource } from './useChoices';
 import type { Lines } from './useLines';
 import type { LineScans } from './useLineScans';
 
-interface Props {
-  party: PartyOf;
+interface Props extends ChoiceSource {
   lines: Lines;
   scans: LineScans;
   /** Marks empty quantities too. */
   strict: boolean;
-  /** A late entry is held to the stock of its own day, and not to today's. */
-  late?: boolean;
 }
 
 /** Search or scan items, and type a quantity for each. It stands in a `ScanArea`. */
-export function LineEditor({ party, lines, scans, strict, late }: Props): ReactElement {
+export function LineEditor({ lines, scans, strict, ...source }: Props): ReactElement {
   const books = useBooks();
   const { twoPane } = usePanes();
   const box = scans.scanner.actions;
   const [adding, setAdding] = useState<{ name?: string; unknown?: UnknownCode } | null>(null);
   const [receiving, setReceiving] = useState<number | null>(null);
   const { search } = scans;
-  const choices = useChoices(party, search);
+  const choices = useChoices(source, lines.rules.storeId, search);
 
   // A scanner's keys go nowhere unless the box has the cursor, so it takes it back after each detour.
   const [detours, setDetours] = useState(0);
@@ -99,7 +96,20 @@ export function LineEditor({ party, lines, scans, strict, late }: Props): ReactE
       }
     </Loaded>
   );
-  const shared = { kind: party.kind, lines, strict, late, events };
+  function addFree(): void {
+    box.setText('');
+    actions.addFree(search);
+  }
+  const withoutStock = source.party && search !== '' && (
+    <Row
+      icon="text-box-plus-outline"
+      title={t('lines.addFree')}
+      detail={t('lines.freeHelp')}
+      accessibilityLabel={t('lines.addFree')}
+      onPress={addFree}
+    />
+  );
+  const shared = { lines, strict, events };
   const entered = lineEntries(lines);
   const picker = (
     <View style={styles.fill}>
@@ -116,7 +126,12 @@ export function LineEditor({ party, lines, scans, strict, late }: Props): ReactE
         entries={[...(twoPane || search ? [] : entered), ...(choices.data ?? [])]}
         search={search}
         onEndReached={choices.loadMore}
-        footer={nothingToChoose}
+        footer={
+          <>
+            {withoutStock}
+            {nothingToChoose}
+          </>
+        }
       />
     </View>
   );
@@ -135,7 +150,7 @@ export function LineEditor({ party, lines, scans, strict, late }: Props): ReactE
           code={adding.unknown?.code}
           name={adding.name}
           // What has been delivered goes on the line, and as opening stock too it would be counted twice.
-          withoutOpening={party.kind === 'inward'}
+          withoutOpening={lines.rules.flow === 'inward'}
           onAdded={addCreated}
           onClose={resume}
         />

@@ -14,6 +14,7 @@ interface Props {
   problem: Problem;
   onReceive(): void;
   onRemove(): void;
+  onUseExpired(): void;
 }
 
 /** The line shows the name already, and a long one would bury the figures that follow it. */
@@ -28,7 +29,7 @@ function withShortName(problem: Problem): Problem {
 }
 
 /** Why a line is red, and the button that mends it. */
-export function LineProblem({ name, problem, onReceive, onRemove }: Props): ReactElement {
+export function LineProblem({ name, problem, onReceive, onRemove, onUseExpired }: Props): ReactElement {
   const colors = useColors();
   return (
     <View style={styles.problem}>
@@ -43,6 +44,7 @@ export function LineProblem({ name, problem, onReceive, onRemove }: Props): Reac
           onPress={onReceive}
         />
       )}
+      {problem.code === 'lotExpired' && <Button label={t('lines.useExpired')} onPress={onUseExpired} />}
       {(problem.code === 'itemArchived' || problem.code === 'itemMissing') && (
         <Button
           label={t('common.remove')}

@@ -5,11 +5,14 @@ import { unknownAnswer } from '@/common/scanning/answers';
 import { useKnownSince } from '@/common/scanning/useKnownSince';
 import { useScanner, type Scanner } from '@/common/scanning/useScanner';
 import { listItems } from '@/data/items/item-search';
-import { findCode } from '@/data/scanning/find-code';
+import { findGoods } from '@/data/scanning/find-code';
 import { looksLikeCode } from '@/domain/items/item-edit';
+import { readGoods } from '@/domain/items/lots';
 import { withUnknown, type Code, type UnknownCode } from '@/domain/scanning/code';
 import { cleanText } from '@/domain/text';
-import { isolated } from '@/i18n/bidi';
+import { inOneLine, isolated } from '@/i18n/bidi';
+import { quantityInput } from '@/i18n/format';
+import { locale } from '@/i18n/locale';
 import { t } from '@/i18n/t';
 import { useBooks } from '@/ui/books/BooksProvider';
 
@@ -38,17 +41,19 @@ export function useLineScans(
   const [unknown, setUnknown] = useState(waiting);
 
   async function add(code: Code): Promise<ScanAnswer> {
-    const item = await books.read(findCode, code);
-    if (!item) {
+    const goods = await books.read(findGoods, code);
+    if (!goods) {
       setUnknown((codes) => withUnknown(codes, code, 1));
       return unknownAnswer(code.text);
     }
-    lines.add(item, 1);
+    const { item } = goods;
+    lines.add(item, 1, goods);
     const line = lines.current().find(({ itemId }) => itemId === item.id);
-    const name = isolated(item.name);
-    return line
-      ? { taken: true, text: t('lines.scanned', { item: name, typed: line.quantity, unit: item.unit.code }) }
-      : { taken: false, text: t('lines.notAdded', { item: name }) };
+    if (!line) return { taken: false, text: t('lines.notAdded', { item: isolated(item.name) }) };
+    const name = inOneLine(item.name, item.tracking && goods[item.tracking]);
+    const read = readGoods([line], item, locale().decimalMark);
+    const typed = read.ok ? quantityInput(read.value.amount.quantity) : line.quantity;
+    return { taken: true, text: t('lines.scanned', { item: name, typed, unit: item.unit.code }) };
   }
 
   const scanner = useScanner({
@@ -59,8 +64,9 @@ export function useLineScans(
     },
     // Enter picks the item with that code, or the only one with those words, and its quantity is typed next.
     onTyped: async (code, putBack) => {
-      const item = await books.read(findCode, code);
-      if (item) return lines.add(item);
+      const goods = await books.read(findGoods, code);
+      // A serial number is one piece, so it leaves no quantity to ask for.
+      if (goods) return lines.add(goods.item, goods.serial ? 1 : 0, goods);
       const [first, second] = (await books.read(listItems, { search: code.text, size: 2 })).rows;
       // BLT-1 is not BLT-10, however alone that is among the matches.
       if (!looksLikeCode(code.text)) return first && !second ? lines.add(first) : putBack();
@@ -76,9 +82,9 @@ export function useLineScans(
   }, [typed]);
 
   const forget = (code: string): void => setUnknown((codes) => codes.filter((each) => each.code !== code));
-  useKnownSince(scanner, waiting, ({ code, scans }, item) => {
+  useKnownSince(scanner, waiting, ({ code, scans }, goods) => {
     forget(code);
-    lines.add(item, scans);
+    lines.add(goods.item, scans, goods);
   });
   return { scanner, search, unknown, forget };
 }

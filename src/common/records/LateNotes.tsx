@@ -22,9 +22,11 @@ export function OrderQuestion(props: Answering & { text: string }): ReactElement
 export function LateNotes({
   itemIds,
   day,
+  storeId,
+  toStoreId,
   ...answering
-}: Answering & { itemIds: number[]; day: Day }): ReactElement | null {
-  const { data, stale } = useRead(previewLate, { itemIds, day });
+}: Answering & { itemIds: number[]; day: Day; storeId?: number; toStoreId?: number }): ReactElement | null {
+  const { data, stale } = useRead(previewLate, { itemIds, day, storeId, toStoreId });
   if (!data || stale) return null;
   return (
     <>

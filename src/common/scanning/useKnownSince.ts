@@ -1,7 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 
-import type { ItemRow } from '@/data/items/item-search';
-import { findCode } from '@/data/scanning/find-code';
+import { findGoods, type ScannedGoods } from '@/data/scanning/find-code';
 import { readCode, type UnknownCode } from '@/domain/scanning/code';
 import { useBooks } from '@/ui/books/BooksProvider';
 
@@ -11,14 +10,14 @@ import type { Scanner } from './useScanner';
 export function useKnownSince(
   scanner: Scanner,
   waiting: readonly UnknownCode[],
-  onKnown: (code: UnknownCode, item: ItemRow) => Promise<unknown> | void,
+  onKnown: (code: UnknownCode, goods: ScannedGoods) => Promise<unknown> | void,
 ): void {
   const books = useBooks();
   const lookUp = useEffectEvent(() => {
     for (const unknown of waiting) {
       void scanner.enqueue(async () => {
-        const item = await books.read(findCode, readCode(unknown.code));
-        if (item) await onKnown(unknown, item);
+        const goods = await books.read(findGoods, readCode(unknown.code));
+        if (goods) await onKnown(unknown, goods);
       });
     }
   });

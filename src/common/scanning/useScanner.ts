@@ -4,7 +4,7 @@ import { useLayoutEffect, useMemo, useRef, useState } from 'react';
 import type { ScanAnswer } from '@/common/camera/ScanButton';
 import type { Db } from '@/data/books/books';
 import { listItems } from '@/data/items/item-search';
-import { findCode } from '@/data/scanning/find-code';
+import { findGoods } from '@/data/scanning/find-code';
 import { ok } from '@/domain/problem';
 import { readCode, type Code } from '@/domain/scanning/code';
 import type { KeyedScan } from '@/domain/scanning/keys';
@@ -46,9 +46,9 @@ export interface Scanner extends ScannerActions {
 
 /** The scan in a box, which may have landed behind words left there. Null if all of it was typed. */
 async function scanInBox(db: Db, { text, scan }: { text: string; scan: KeyedScan }): Promise<string | null> {
-  if (scan.broken && (await findCode(db, readCode(text)))) return scan.sure ? text : null;
+  if (scan.broken && (await findGoods(db, readCode(text)))) return scan.sure ? text : null;
   if (scan.sure) return scan.code;
-  if (!(await findCode(db, readCode(scan.code)))) return null;
+  if (!(await findGoods(db, readCode(scan.code)))) return null;
   // Words that find an item were typed as a search, even if the last of them is another item's code.
   const isSearch = text !== scan.code && (await listItems(db, { search: text, size: 1 })).rows.length > 0;
   return isSearch ? null : scan.code;
@@ -82,7 +82,7 @@ export function useScanner(handlers: Handlers): Scanner {
       take: (scanned) => enqueue(() => handle(scanned)),
       takeKeys: ({ code, sure }, giveBack) =>
         void enqueue(async () =>
-          sure || (await books.read(findCode, readCode(code))) ? handle(code) : giveBack(),
+          sure || (await books.read(findGoods, readCode(code))) ? handle(code) : giveBack(),
         ),
       takeBox: (typed, scan) => {
         setText('');

@@ -11,3 +11,8 @@ export function withLotScanned(rows: readonly LotValues[], lot: LotValues, intoB
     at === blank ? { ...row, ...lot, expiresOn: lot.expiresOn ?? row.expiresOn } : row,
   );
 }
+
+/** Whoever scans one carton and then types 24 means 24 of that batch, so a line's only lot gives up its own amount. */
+export function followingLine(lots: LotValues[] | undefined): LotValues[] | undefined {
+  return lots?.length === 1 ? lots.map(({ quantity, packId, packs, ...lot }) => lot) : lots;
+}

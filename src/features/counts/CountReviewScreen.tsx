@@ -17,7 +17,7 @@ import { EmptyState } from '@/ui/layout/states';
 import { Figure, Muted } from '@/ui/text';
 import { space } from '@/ui/theme';
 
-import { describeScope } from './count-words';
+import { useDescribeScope } from './count-words';
 import { EntryDialog } from './EntryDialog';
 import { PostCountDialog } from './PostCountDialog';
 import { ReviewRow } from './ReviewRow';
@@ -45,6 +45,7 @@ function Totals({ count }: { count: CountProgress }): ReactElement {
 }
 
 function Review({ count }: { count: CountProgress }): ReactElement {
+  const describeScope = useDescribeScope();
   const pages = usePages(listCountLines, { countId: count.id, view: 'review' });
   const [entering, setEntering] = useState<CountLine | null>(null);
   const [posting, setPosting] = useState(false);

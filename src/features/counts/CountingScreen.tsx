@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
+import { skuAndShelf } from '@/common/goods/goods-words';
 import { ScanArea } from '@/common/scanning/ScanArea';
 import { ScanBox } from '@/common/scanning/ScanBox';
 import {
@@ -22,11 +23,12 @@ import { EmptyState } from '@/ui/layout/states';
 import { useAnyDialogOpen } from '@/ui/overlays/open-dialogs';
 import { Figure, Muted } from '@/ui/text';
 
-import { describeProgress, describeScope } from './count-words';
+import { describeProgress, useDescribeScope } from './count-words';
 import { CountAgainTag } from './CountAgainTag';
 import { CountSheetButton } from './CountSheetButton';
 import { DiscardCountButton } from './DiscardCountButton';
 import { EntryDialog, type Entering } from './EntryDialog';
+import { LotsLeftTag } from './LotsLeftTag';
 import { ScanFeedback } from './ScanFeedback';
 import { useCountScans } from './useCountScans';
 import { WithCount } from './WithCount';
@@ -34,13 +36,13 @@ import { WithCount } from './WithCount';
 const VIEWS = ['all', 'uncounted', 'counted'] as const;
 
 function CountingRow(props: { line: CountLine; hideBook: boolean; onPress(): void }): ReactElement {
-  const { name, sku, entry, quantity } = props.line;
+  const { name, entry, quantity } = props.line;
   const unit = props.line.unit.code;
   const book = t('counts.book', { quantity: entry && !entry.again ? entry.book : quantity, unit });
   return (
     <Row
       title={name}
-      detail={inOneLine(sku, !props.hideBook && book)}
+      detail={inOneLine(skuAndShelf(props.line), !props.hideBook && book)}
       onPress={props.onPress}
       end={
         entry?.again ? (
@@ -51,7 +53,9 @@ function CountingRow(props: { line: CountLine; hideBook: boolean; onPress(): voi
           <Muted>{t('counts.notCounted')}</Muted>
         )
       }
-    />
+    >
+      <LotsLeftTag line={props.line} />
+    </Row>
   );
 }
 
@@ -67,7 +71,7 @@ function Counting({ count }: { count: CountProgress }): ReactElement {
   const covered = useAnyDialogOpen();
   const onlyMatches = useCramped() && scans.scanner.text !== '' && !covered;
   const [view, setView] = useState<CountView>('all');
-  const enter = (first: CountLine, onwards?: { search: string }): void => setEntering({ first, onwards });
+  const describeScope = useDescribeScope();
   const pages = usePages(listCountLines, { countId: count.id, view, search });
   const finished = view === 'uncounted' && count.uncounted === 0;
   return (
@@ -102,12 +106,16 @@ function Counting({ count }: { count: CountProgress }): ReactElement {
             onChange={setView}
           />
         </ChipBar>
-        {!onlyMatches && <ScanFeedback count={count} scans={scans} onEnter={enter} />}
+        {!onlyMatches && <ScanFeedback count={count} scans={scans} />}
         <PagedList
           pages={pages}
           keyExtractor={({ id }) => String(id)}
           renderItem={({ item }) => (
-            <CountingRow line={item} hideBook={count.hideBook} onPress={() => enter(item, { search })} />
+            <CountingRow
+              line={item}
+              hideBook={count.hideBook}
+              onPress={() => setEntering({ first: item, onwards: { search } })}
+            />
           )}
           ListEmptyComponent={
             <EmptyState

@@ -16,11 +16,12 @@ import { Screen } from '@/ui/layout/Screen';
 import { EmptyState, Loaded } from '@/ui/layout/states';
 import { Muted } from '@/ui/text';
 
-import { describeProgress, describeScope } from './count-words';
+import { describeProgress, useDescribeScope } from './count-words';
 import { StartCountDialog } from './StartCountDialog';
 
 function OpenCounts({ counts }: { counts: readonly CountProgress[] }): ReactElement {
   const navigation = useAppNavigation();
+  const describeScope = useDescribeScope();
   return (
     <Section inset title={t('counts.underWay')}>
       {counts.map((count) => (

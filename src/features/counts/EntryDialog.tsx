@@ -2,19 +2,24 @@ import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from '
 import { View } from 'react-native';
 
 import type { ScanAnswer } from '@/common/camera/ScanButton';
+import { AmountField } from '@/common/goods/AmountField';
+import { skuAndShelf } from '@/common/goods/goods-words';
+import { UnseenScanBox } from '@/common/scanning/UnseenScanBox';
 import { listCountLines, type CountLine, type OpenCount } from '@/data/counts/count-lines';
-import { clearCount, enterCount } from '@/data/counts/counts';
+import { clearCount } from '@/data/counts/counts';
 import { ok } from '@/domain/problem';
 import { inOneLine, isolated } from '@/i18n/bidi';
 import { t } from '@/i18n/t';
 import { useBooks } from '@/ui/books/BooksProvider';
 import { Button } from '@/ui/controls/Button';
-import { TextField } from '@/ui/controls/TextField';
 import { useAction } from '@/ui/hooks/useAction';
 import { useForm } from '@/ui/hooks/useForm';
 import { Banner, Problems } from '@/ui/layout/Banner';
 import { Dialog } from '@/ui/overlays/Dialog';
 import { Muted } from '@/ui/text';
+
+import { enterFigures, hasFigures, NO_FIGURES } from './enter-figures';
+import { LotFigures } from './LotFigures';
 
 export interface Entering {
   first: CountLine;
@@ -31,7 +36,7 @@ interface Props extends Entering {
   onClose(): void;
 }
 
-type Intent = 'save' | 'saveAndNext' | 'skip';
+type Intent = 'save' | 'saveAndNext' | 'skip' | 'noMore';
 
 /**
  * Takes the figure of one item after another, with the keyboard staying up. The field starts empty even for a
@@ -43,28 +48,30 @@ export function EntryDialog({ count, first, onwards, scanned, onChanged, onClose
   const intent = useRef<Intent>('save');
   const target = { countId: count.id, itemId: line.id };
   const form = useForm({
-    initialValues: { counted: '' },
-    submit: async ({ counted }) => {
-      const saved = intent.current === 'skip' ? ok() : await books.write(enterCount, { ...target, counted });
+    initialValues: NO_FIGURES,
+    submit: async (typed) => {
+      const figures = { ...typed, countId: count.id, line, noMore: intent.current === 'noMore' };
+      const saved = intent.current === 'skip' ? ok() : await books.write(enterFigures, figures);
       if (!saved.ok) return saved;
       if (intent.current !== 'skip') onChanged?.(line.id);
-      if (intent.current === 'save') return ok(undefined);
+      if (intent.current === 'save' || figures.noMore) return ok(undefined);
       const following = { ...onwards, countId: count.id, view: 'uncounted', after: line, size: 1 } as const;
       return ok((await books.read(listCountLines, following)).rows[0]);
     },
     onDone: (next) => {
       if (!next) return onClose();
       setLine(next);
-      form.set({ counted: '' });
+      form.set(NO_FIGURES);
     },
   });
+  const dirty = hasFigures(form.values);
   const submit = (how: Intent): void => {
     intent.current = how;
     form.submit();
   };
-  const enter = (): void => submit(!onwards ? 'save' : form.dirty ? 'saveAndNext' : 'skip');
+  const enter = (): void => submit(!onwards ? 'save' : dirty ? 'saveAndNext' : 'skip');
   // Whoever scans has moved on, unless there is a typed figure still to be saved.
-  const giveWay = useEffectEvent(() => !form.dirty && onClose());
+  const giveWay = useEffectEvent(() => !dirty && onClose());
   useEffect(() => {
     if (scanned) giveWay();
   }, [scanned]);
@@ -81,15 +88,15 @@ export function EntryDialog({ count, first, onwards, scanned, onChanged, onClose
   return (
     <Dialog
       title={isolated(line.name)}
-      sticky={form.dirty}
+      sticky={dirty}
       onClose={onClose}
       actions={
         onwards ? (
           <>
             <Button
               grow
-              label={t(form.dirty ? 'common.save' : 'counts.skip')}
-              onPress={() => submit(form.dirty ? 'save' : 'skip')}
+              label={t(dirty ? 'common.save' : 'counts.skip')}
+              onPress={() => submit(dirty ? 'save' : 'skip')}
             />
             <Button grow kind="main" label={t('counts.saveAndNext')} onPress={() => submit('saveAndNext')} />
           </>
@@ -99,24 +106,34 @@ export function EntryDialog({ count, first, onwards, scanned, onChanged, onClose
       }
     >
       <View>
-        <Muted>{inOneLine(line.sku, !count.hideBook && book)}</Muted>
-        {line.entry && (
+        <Muted>{inOneLine(skuAndShelf(line), !count.hideBook && book)}</Muted>
+        {line.entry && !line.byLot && (
           <Muted>
             {t(line.entry.again ? 'counts.outdated' : 'counts.soFar', { quantity: line.entry.counted, unit })}
           </Muted>
         )}
       </View>
-      <TextField
-        autoFocus
-        label={t('counts.found')}
-        hint={t('counts.foundHelp')}
-        unit={unit}
-        {...form.field('counted')}
-        onSubmitEditing={enter}
-      />
+      {line.byLot ? (
+        <>
+          <LotFigures key={line.id} count={count} line={line} form={form} />
+          {!!line.lotsLeft && <Button label={t('counts.noMore')} onPress={() => submit('noMore')} />}
+          <UnseenScanBox inFront amongFields />
+        </>
+      ) : (
+        <AmountField
+          autoFocus
+          label={t('counts.found')}
+          hint={t('counts.foundHelp')}
+          item={line}
+          error={form.errorOf('counted')}
+          value={form.values.counted}
+          onChange={(changes) => form.set({ counted: { ...form.values.counted, ...changes } })}
+          onSubmitEditing={enter}
+        />
+      )}
       {scanned && <Banner tone={scanned.taken ? 'info' : 'amber'} icon="barcode-scan" text={scanned.text} />}
       {line.entry && <Button kind="text" label={t('counts.clear')} onPress={() => void clear.run()} />}
-      <Problems problems={form.problems} />
+      <Problems problems={form.problems.filter(({ field }) => field === undefined)} />
     </Dialog>
   );
 }

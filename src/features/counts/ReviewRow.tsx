@@ -10,6 +10,7 @@ import { Row } from '@/ui/layout/Row';
 import { Muted } from '@/ui/text';
 
 import { CountAgainTag } from './CountAgainTag';
+import { LotsLeftTag } from './LotsLeftTag';
 
 /** What posting would do to one item. */
 export function ReviewRow({ line, onPress }: { line: CountLine; onPress(): void }): ReactElement | null {
@@ -31,6 +32,7 @@ export function ReviewRow({ line, onPress }: { line: CountLine; onPress(): void 
           <Tag tone="info" icon="swap-horizontal" label={t('counts.moved')} />
         </ChipWrap>
       )}
+      <LotsLeftTag line={line} />
     </DifferenceRow>
   );
 }

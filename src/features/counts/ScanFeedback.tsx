@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ItemFormDialog } from '@/common/items/ItemFormDialog';
 import { UnknownCodeBanner } from '@/common/scanning/UnknownCodeBanner';
-import type { CountLine, OpenCount } from '@/data/counts/count-lines';
+import type { OpenCount } from '@/data/counts/count-lines';
 import { t } from '@/i18n/t';
 import { Button } from '@/ui/controls/Button';
 import { Chip, ChipWrap } from '@/ui/controls/Chips';
@@ -17,17 +17,15 @@ import type { CountScans } from './useCountScans';
 interface Props {
   count: OpenCount;
   scans: CountScans;
-  /** A full shelf is scanned once and its figure typed. */
-  onEnter(line: CountLine): void;
 }
 
 /** The outcome of the last scan, and the first refusal and unknown code that have not been dealt with. */
-export function ScanFeedback({ count, scans, onEnter }: Props): ReactElement {
+export function ScanFeedback({ count, scans }: Props): ReactElement {
   const { last, refusal, unknown, search } = scans;
   const againId = refusal?.againId;
   const [adding, setAdding] = useState(false);
-  const outcome =
-    last && t('counts.scanned', { item: last.name, quantity: last.entry.counted, unit: last.unit.code });
+  const unnamed = refusal?.unnamed;
+  const outcome = last?.text;
   useAnnouncement(outcome ?? refusal?.text);
   return (
     <View style={styles.feedback}>
@@ -39,12 +37,23 @@ export function ScanFeedback({ count, scans, onEnter }: Props): ReactElement {
       <View role="status">
         {last && outcome && (
           <Banner icon="barcode-scan" text={outcome}>
-            <IconButton icon="pencil-outline" label={t('counts.typeFigure')} onPress={() => onEnter(last)} />
+            <IconButton
+              icon="pencil-outline"
+              label={t('counts.typeFigure')}
+              onPress={() => scans.ask(last.item)}
+            />
           </Banner>
         )}
       </View>
       {refusal && (
-        <Banner tone={againId ? 'amber' : 'red'} text={refusal.text}>
+        <Banner tone={againId || unnamed ? 'amber' : 'red'} text={refusal.text}>
+          {unnamed && (
+            <IconButton
+              icon="pencil-outline"
+              label={t('counts.typeFigure')}
+              onPress={() => scans.ask(unnamed)}
+            />
+          )}
           {againId ? (
             <Button label={t('counts.countAgain')} onPress={() => scans.countAgain(againId)} />
           ) : (

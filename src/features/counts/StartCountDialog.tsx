@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { StoreField } from '@/common/goods/StoreField';
 import { CategoryChip } from '@/common/items/CategoryChip';
 import { startCount } from '@/data/counts/counts';
 import { t } from '@/i18n/t';
@@ -15,9 +16,13 @@ export function StartCountDialog({ onClose }: { onClose(): void }): ReactElement
   const books = useBooks();
   const navigation = useAppNavigation();
   const form = useForm({
-    initialValues: { categoryId: undefined as number | undefined, hideBook: false },
-    submit: ({ categoryId = null, hideBook }, token) =>
-      books.write(startCount, { categoryId, hideBook }, { token }),
+    initialValues: {
+      categoryId: undefined as number | undefined,
+      storeId: undefined as number | undefined,
+      hideBook: false,
+    },
+    submit: ({ categoryId = null, ...values }, token) =>
+      books.write(startCount, { categoryId, ...values }, { token }),
     onDone: (id) => {
       onClose();
       navigation.navigate('Counting', { id });
@@ -25,6 +30,11 @@ export function StartCountDialog({ onClose }: { onClose(): void }): ReactElement
   });
   return (
     <FormDialog title={t('counts.new')} form={form} confirm={t('counts.start')} onClose={onClose}>
+      <StoreField
+        value={form.values.storeId}
+        error={form.errorOf('storeId')}
+        onChange={(storeId) => form.set({ storeId })}
+      />
       <Muted>{t('counts.scopeHelp')}</Muted>
       <ChipWrap>
         <CategoryChip

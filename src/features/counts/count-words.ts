@@ -1,8 +1,16 @@
 import type { CountProgress, OpenCount } from '@/data/counts/count-lines';
+import { listStores } from '@/data/stores/stores';
+import { inOneLine } from '@/i18n/bidi';
 import { t } from '@/i18n/t';
+import { useRead } from '@/ui/books/reads';
 
-export function describeScope({ category }: OpenCount): string {
-  return category ?? t('counts.allItems');
+/** Gives a count's category, and its store where there are several. */
+export function useDescribeScope(): (count: OpenCount) => string {
+  const stores = useRead(listStores).data ?? [];
+  return ({ category, storeId }) => {
+    const scope = category ?? t('counts.allItems');
+    return stores.length > 1 ? inOneLine(stores.find(({ id }) => id === storeId)?.name, scope) : scope;
+  };
 }
 
 export function describeProgress({ counted, uncounted }: CountProgress): string {

@@ -6,23 +6,26 @@ import { useKnownSince } from '@/common/scanning/useKnownSince';
 import { useScanner, type Scanner } from '@/common/scanning/useScanner';
 import { listCountLines, type CountLine, type OpenCount } from '@/data/counts/count-lines';
 import { clearCount, enterCount, raiseCount } from '@/data/counts/counts';
-import type { ItemRow } from '@/data/items/item-search';
 import { forgetUnknownCode, keepUnknownCode, unknownCodesOf } from '@/data/scanning/count-codes';
-import { findCode } from '@/data/scanning/find-code';
-import type { CountEntry } from '@/domain/counts/count';
+import { findGoods, type ScannedGoods } from '@/data/scanning/find-code';
 import { looksLikeCode } from '@/domain/items/item-edit';
 import { problemsOf, refuse, type Result } from '@/domain/problem';
 import { ONE } from '@/domain/quantity';
 import type { Code, UnknownCode } from '@/domain/scanning/code';
+import { inOneLine } from '@/i18n/bidi';
 import { t } from '@/i18n/t';
 import { describeProblem } from '@/i18n/wording';
 import { useBooks } from '@/ui/books/BooksProvider';
+
+type Named = Omit<CountLine, 'entry'>;
 
 /** Why a scan counted nothing. */
 interface Refusal {
   text: string;
   /** The item whose figure must be taken afresh. */
   againId?: number;
+  /** The item whose scan did not say which lot it is. */
+  unnamed?: Named;
 }
 
 export interface CountScans {
@@ -30,7 +33,9 @@ export interface CountScans {
   /** What the list is narrowed to. */
   search: string;
   clearSearch(): void;
-  last?: CountLine & { entry: CountEntry };
+  last?: { item: Named; text: string };
+  /** Asks for an item's figure. */
+  ask(item: Named): void;
   /** An item's figure has been typed or removed, which outdates what was said of its scans. */
   forgetScans(itemId: number): void;
   /** The oldest that has not been dealt with. */
@@ -46,7 +51,7 @@ export interface CountScans {
 }
 
 interface CountEvents {
-  /** A finger typed this item's code, and its figure is to be asked for. */
+  /** This item's figure is to be asked for. */
   onNamed(line: CountLine): void;
   onScanned(answer: ScanAnswer): void;
 }
@@ -64,8 +69,8 @@ export function useCountScans(count: OpenCount, { onNamed, onScanned }: CountEve
     setRefusals((all) => (all.some(({ text }) => text === refusal.text) ? all : [...all, refusal]));
     return { taken: false, text: refusal.text };
   }
-  const report = (result: Result<unknown>): ScanAnswer =>
-    turnDown({ text: problemsOf(result).map(describeProblem).join(' ') });
+  const report = (result: Result<unknown>, unnamed?: Named): ScanAnswer =>
+    turnDown({ text: problemsOf(result).map(describeProblem).join(' '), unnamed });
   function went(result: Result<unknown>): boolean {
     if (!result.ok) report(result);
     return result.ok;
@@ -73,19 +78,25 @@ export function useCountScans(count: OpenCount, { onNamed, onScanned }: CountEve
 
   function forgetScans(itemId: number): void {
     setLast(undefined);
-    setRefusals((all) => all.filter(({ againId }) => againId !== itemId));
+    setRefusals((all) => all.filter(({ againId, unnamed }) => (againId ?? unnamed?.id) !== itemId));
   }
 
-  async function raise(itemId: number, scans: number): Promise<ScanAnswer> {
-    const raised = await books.write(raiseCount, { countId, itemId, by: scans * ONE });
-    if (!raised.ok) return report(raised);
-    const { item, counted, again } = raised.value;
+  async function raise(itemId: number, scans: number, goods?: ScannedGoods): Promise<ScanAnswer> {
+    const code = goods?.item.tracking && goods[goods.item.tracking];
+    const lot = code ? { code, expiresOn: goods.expiresOn } : undefined;
+    const size = goods?.item.packs?.find(({ id }) => id === goods.packId)?.size ?? ONE;
+    const raised = await books.write(raiseCount, { countId, itemId, lot, by: scans * size });
+    if (!raised.ok) return report(raised, raised.problems[0]?.code === 'lotNeeded' ? goods?.item : undefined);
+    const { item, counted, again, already } = raised.value;
     if (again) return turnDown({ text: t('counts.scanAgain', { item: item.name }), againId: itemId });
-    setLast({ ...item, entry: { counted, book: item.quantity, again, moved: false } });
-    return {
-      taken: true,
-      text: t('counts.scanned', { item: item.name, quantity: counted, unit: item.unit.code }),
+    const facts = {
+      item: code ? inOneLine(item.name, code) : item.name,
+      quantity: counted,
+      unit: item.unit.code,
     };
+    const text = t(already ? 'counts.already' : 'counts.scanned', facts);
+    setLast({ item, text });
+    return { taken: !already, text };
   }
 
   async function keep(code: Code, scans: number): Promise<ScanAnswer> {
@@ -96,14 +107,19 @@ export function useCountScans(count: OpenCount, { onNamed, onScanned }: CountEve
   const forget = async ({ code }: UnknownCode): Promise<boolean> =>
     went(await books.write(forgetUnknownCode, { countId, code }));
 
-  async function countAs(unknown: UnknownCode, itemId: number, counted = ''): Promise<void> {
+  async function countAs(
+    unknown: UnknownCode,
+    itemId: number,
+    counted: string,
+    goods?: ScannedGoods,
+  ): Promise<void> {
     if (!(await forget(unknown))) return;
     if (counted.trim() !== '') went(await books.write(enterCount, { countId, itemId, counted }));
-    else if (unknown.scans > 0) await raise(itemId, unknown.scans);
+    else if (unknown.scans > 0) await raise(itemId, unknown.scans, goods);
   }
 
-  async function ask({ id, name, searchKey, archived }: ItemRow): Promise<void> {
-    const fromItem = { countId, view: 'all', after: { searchKey, id: id - 1 }, size: 1 } as const;
+  async function ask({ id, name, shelf, searchKey, archived }: Named): Promise<void> {
+    const fromItem = { countId, view: 'all', after: { shelf, searchKey, id: id - 1 }, size: 1 } as const;
     const [line] = (await books.read(listCountLines, fromItem)).rows;
     if (line?.id === id) onNamed(line);
     else report(refuse({ code: archived ? 'itemArchived' : 'notInCount', item: name }));
@@ -112,28 +128,30 @@ export function useCountScans(count: OpenCount, { onNamed, onScanned }: CountEve
   const scanner = useScanner({
     onScan: async (code) => {
       setKept('');
-      const item = await books.read(findCode, code);
-      const answer = await (item ? raise(item.id, 1) : keep(code, 1));
+      const goods = await books.read(findGoods, code);
+      const answer = await (goods ? raise(goods.item.id, 1, goods) : keep(code, 1));
       onScanned(answer);
       return answer;
     },
     onTyped: async (code) => {
       setKept('');
-      const item = await books.read(findCode, code);
-      if (item) return ask(item);
+      const goods = await books.read(findGoods, code);
+      // A serial number is one piece, so it leaves no figure to ask for.
+      if (goods) return goods.serial ? raise(goods.item.id, 1, goods) : ask(goods.item);
       // A search stays out of the box, where a scan may be arriving.
       const { rows } = await books.read(listCountLines, { countId, view: 'all', search: code.text, size: 1 });
       return rows.length > 0 || !looksLikeCode(code.text) ? setKept(code.text) : keep(code, 0);
     },
   });
   const waiting = unknownCodesOf(count);
-  useKnownSince(scanner, waiting, (unknown, item) => countAs(unknown, item.id));
+  useKnownSince(scanner, waiting, (unknown, goods) => countAs(unknown, goods.item.id, '', goods));
 
   return {
     scanner,
     search: scanner.text || kept,
     clearSearch: () => setKept(''),
     last,
+    ask: (item) => void scanner.enqueue(() => ask(item)),
     forgetScans,
     refusal: refusals[0],
     forgetRefusal: () => setRefusals((all) => all.slice(1)),

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { SavedDraft } from '@/data/records/drafts';
+import type { CrossingKind } from '@/domain/records/draft';
 import { inOneLine } from '@/i18n/bidi';
 import { formatDateTime } from '@/i18n/format';
 import { t } from '@/i18n/t';
@@ -13,13 +14,21 @@ import { Row } from '@/ui/layout/Row';
 import { Muted } from '@/ui/text';
 import { space, useColors } from '@/ui/theme';
 
-const FLOW_SCREENS = { pass: 'NewPass', inward: 'NewInward' } as const;
+const FLOW_SCREENS = { pass: 'NewPass', inward: 'NewInward', transfer: 'NewTransfer' } as const;
 
-export function DraftRow({ draft, onDiscard }: { draft: SavedDraft; onDiscard(): void }): ReactElement {
+export function DraftRow({
+  draft,
+  onDiscard,
+}: {
+  draft: SavedDraft<CrossingKind>;
+  onDiscard(): void;
+}): ReactElement {
   const navigation = useAppNavigation();
   const colors = useColors();
   const { token, kind, content } = draft;
-  const party = content.header.partyName.trim() || t('passes.drafts.unnamed');
+  const party =
+    content.header.partyName.trim() ||
+    t(kind === 'transfer' ? 'passes.transfer.title' : 'passes.drafts.unnamed');
   const facts = [
     t(`common.kind.${kind}`),
     describeVehicle(content.header.vehicleNo),

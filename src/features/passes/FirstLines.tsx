@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
+import { describeLineAmount, describeLots } from '@/common/goods/goods-words';
 import type { Line } from '@/domain/records/record';
 import { isolated } from '@/i18n/bidi';
 import { t } from '@/i18n/t';
@@ -15,12 +16,16 @@ export function FirstLines({ lines }: { lines: readonly Line[] }): ReactElement 
   const colors = useColors();
   return (
     <View>
-      {lines.slice(0, SHOWN).map(({ name, quantity, unit }, index) => (
+      {lines.slice(0, SHOWN).map((line, index) => (
         <View key={index} style={[styles.line, { borderColor: colors.outlineVariant }]}>
-          <Text variant="bodyLarge" numberOfLines={2} style={styles.name}>
-            {isolated(name)}
-          </Text>
-          <Figure>{t('common.amount', { quantity, unit })}</Figure>
+          <View style={styles.name}>
+            <Text variant="bodyLarge" numberOfLines={2}>
+              {isolated(line.name)}
+            </Text>
+            {!!line.packQuantity && <Muted>{describeLineAmount(line)}</Muted>}
+            {line.lots && <Muted>{describeLots(line.lots, line.unit)}</Muted>}
+          </View>
+          <Figure>{t('common.amount', { quantity: line.quantity, unit: line.unit })}</Figure>
         </View>
       ))}
       {lines.length > SHOWN && (

@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { LINE_FLOW, type DraftKind } from '@/domain/records/draft';
-import { checkItemLines } from '@/domain/records/lines';
-import { locale } from '@/i18n/locale';
+import { checkLine } from '@/domain/records/lines';
 import { t } from '@/i18n/t';
 import { describeProblem } from '@/i18n/wording';
 import { Button } from '@/ui/controls/Button';
@@ -13,19 +11,14 @@ import { column, space } from '@/ui/theme';
 
 import { ITEMS, type Flow } from './useFlow';
 
-function countFailing({ lines: { values, itemOf }, late }: Flow, kind: DraftKind): number {
-  const { decimalMark } = locale();
-  return values.filter(
-    (line) =>
-      !checkItemLines([line], itemOf(line.itemId) ?? undefined, late ? null : LINE_FLOW[kind], decimalMark)
-        .ok,
-  ).length;
+function countFailing({ lines: { values, itemOf, rules } }: Flow): number {
+  return values.filter((line) => !checkLine([line], itemOf(line.itemId) ?? undefined, rules).ok).length;
 }
 
 /** What stands between the draft and its issue, kept in sight just above the buttons. */
-export function FlowNotes({ kind, flow }: { kind: DraftKind; flow: Flow }): ReactElement | null {
+export function FlowNotes({ flow }: { flow: Flow }): ReactElement | null {
   const { unsaved, replaced } = flow;
-  const failing = flow.strict && flow.step === ITEMS ? countFailing(flow, kind) : 0;
+  const failing = flow.strict && flow.step === ITEMS ? countFailing(flow) : 0;
   // One failing line is in sight already, and above a keyboard there is room for no more.
   const several = !useCramped() && failing > 1;
   const irreplaceable = replaced && !replaced.pass.ok ? replaced.pass.problems : [];

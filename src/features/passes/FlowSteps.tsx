@@ -3,7 +3,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { LineEditor } from '@/common/lines/LineEditor';
 import { ScanArea } from '@/common/scanning/ScanArea';
 import { UnseenScanBox } from '@/common/scanning/UnseenScanBox';
-import { isBlank, type Draft } from '@/domain/records/draft';
+import { isBlank, type CrossingKind, type Draft } from '@/domain/records/draft';
 import { inOneLine } from '@/i18n/bidi';
 import { t } from '@/i18n/t';
 import { Button } from '@/ui/controls/Button';
@@ -15,7 +15,7 @@ import { Screen } from '@/ui/layout/Screen';
 import { DiscardDraftDialog } from './DiscardDraftDialog';
 import { FinishButtons } from './FinishButtons';
 import { FlowNotes } from './FlowNotes';
-import { splitValues } from './header-values';
+import { splitValues, wordsFor } from './header-values';
 import { HeaderStep } from './HeaderStep';
 import { ReviewStep } from './ReviewStep';
 import { StepStrip } from './StepStrip';
@@ -23,7 +23,7 @@ import { HEADER, ITEMS, useFlow, type Finish } from './useFlow';
 import { useLeaveFlow } from './useLeaveFlow';
 import { useStepBack } from './useStepBack';
 
-export function FlowSteps({ draft, command }: { draft: Draft; command: Finish }): ReactElement {
+export function FlowSteps({ draft, command }: { draft: Draft<CrossingKind>; command: Finish }): ReactElement {
   const { kind, token } = draft;
   const leave = useLeaveFlow();
   const flow = useFlow(draft, command);
@@ -32,13 +32,17 @@ export function FlowSteps({ draft, command }: { draft: Draft; command: Finish })
   useStepBack(step, flow.back);
 
   const replacedId = flow.replaced?.id;
-  const number = flow.replaced?.pass.ok ? flow.replaced.pass.value.number : undefined;
+  const mistaken = flow.replaced?.pass.ok ? flow.replaced.pass.value : undefined;
+  const number = mistaken?.number;
   const replaces = useMemo(
     () => (replacedId && number ? { id: replacedId, number } : null),
     [replacedId, number],
   );
   const reissuing = replaces && (
-    <Banner icon="file-replace-outline" text={t('passes.reissue.pending', { number: replaces.number })} />
+    <>
+      <Banner icon="file-replace-outline" text={t('passes.reissue.pending', { number: replaces.number })} />
+      {mistaken?.partlySettled && <Banner text={t('passes.stillOut', { number: replaces.number })} />}
+    </>
   );
 
   // Above a keyboard there is room for the matches or for Next, and whoever is searching wants the matches.
@@ -64,7 +68,7 @@ export function FlowSteps({ draft, command }: { draft: Draft; command: Finish })
           />
         )
       }
-      footer={checked ? <FinishButtons kind={kind} flow={flow} /> : next}
+      footer={checked ? <FinishButtons kind={wordsFor(kind)} flow={flow} /> : next}
     >
       <StepStrip
         step={step}
@@ -74,11 +78,11 @@ export function FlowSteps({ draft, command }: { draft: Draft; command: Finish })
         {step === HEADER && <HeaderStep kind={kind} form={form} notice={reissuing} />}
         {step === ITEMS && (
           <LineEditor
-            party={{ kind, partyName, partyCompany }}
+            party={kind === 'transfer' ? null : { kind, partyName, partyCompany }}
+            released={mistaken?.released}
             lines={lines}
             scans={flow.scans}
             strict={flow.strict}
-            late={flow.late}
           />
         )}
         {step !== ITEMS && <UnseenScanBox key={step} amongFields={step === HEADER} />}
@@ -94,7 +98,7 @@ export function FlowSteps({ draft, command }: { draft: Draft; command: Finish })
           notice={reissuing}
         />
       )}
-      <FlowNotes kind={kind} flow={flow} />
+      <FlowNotes flow={flow} />
       {discarding && (
         <DiscardDraftDialog
           token={token}

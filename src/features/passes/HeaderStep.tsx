@@ -1,33 +1,62 @@
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ScrollViewInstance } from 'react-native';
 
-import type { DraftKind } from '@/domain/records/draft';
-import type { HeaderValues } from './header-values';
-import { KINDS } from '@/domain/records/kinds';
+import { StoreField } from '@/common/goods/StoreField';
 import { LateFields } from '@/common/records/LateFields';
+import { getChallanSetup } from '@/data/settings/challans';
+import type { CrossingKind } from '@/domain/records/draft';
+import { checkWeights, netWeight } from '@/domain/records/weights';
+import { locale } from '@/i18n/locale';
 import { t } from '@/i18n/t';
+import { useRead } from '@/ui/books/reads';
 import { Folded } from '@/ui/controls/Folded';
-import { TextField } from '@/ui/controls/TextField';
+import { SwitchRow } from '@/ui/controls/SwitchRow';
+import { TextField, type TextFieldProps } from '@/ui/controls/TextField';
 import type { Form } from '@/ui/hooks/useForm';
 import { Page } from '@/ui/layout/Page';
 import { space } from '@/ui/theme';
 
+import { wordsFor, type HeaderValues } from './header-values';
 import { OptionalFields } from './OptionalFields';
 import { PartyField } from './PartyField';
 import { ReturnableFields } from './ReturnableFields';
 import { VehicleField } from './VehicleField';
 
 interface Props {
-  kind: DraftKind;
+  kind: CrossingKind;
   form: Form<HeaderValues>;
   /** Stands above the fields. */
   notice: ReactNode;
 }
 
+const FOLDED_FIELDS = ['issuedBy', 'partyAddress', 'partyTaxId'] as const;
+
+function weightFields({ values, field }: Form<HeaderValues>): TextFieldProps[] {
+  const weights = checkWeights(values, locale().decimalMark);
+  const quantity = weights.ok ? netWeight(weights.value) : null;
+  const net =
+    quantity === null
+      ? undefined
+      : t('lines.labelled', {
+          label: t('passes.load.net'),
+          name: t('common.amount', { quantity, unit: 'kg' }),
+        });
+  // A weighbridge may type its reading as fast as a scanner, so only an item's code is taken out of these.
+  return [
+    { label: t('passes.load.gross'), unit: 'kg', holds: 'reference', ...field('gross') },
+    { label: t('passes.load.tare'), unit: 'kg', holds: 'reference', hint: net, ...field('tare') },
+  ];
+}
+
 /** Enter visits fields in the order in which they were asked of the form, so they are asked in screen order. */
 export function HeaderStep({ kind, form, notice }: Props): ReactElement {
   const { values, errorOf, field } = form;
-  const isPass = KINDS[kind].opensGate;
+  const isPass = kind === 'pass';
+  const words = wordsFor(kind);
+  const goesOut = words === 'pass';
+  const hasParty = kind !== 'transfer';
+  const challans = useRead(getChallanSetup).data;
+  const isChallan = isPass && challans?.on === true && values.challan !== false;
 
   // A refused form takes the cursor to its first bad field, but a day has no cursor.
   const page = useRef<ScrollViewInstance>(null);
@@ -45,46 +74,88 @@ export function HeaderStep({ kind, form, notice }: Props): ReactElement {
   const reference = (): ReactNode => (
     <TextField
       holds="reference"
-      label={t(`passes.${kind}.reference`)}
-      hint={t(`passes.${kind}.referenceHint`)}
+      label={t(`passes.${words}.reference`)}
+      hint={t(`passes.${words}.referenceHint`)}
       autoCapitalize="characters"
       {...field('reference')}
     />
   );
-  const more = values.issuedBy ? t(`passes.${kind}.moreWithIssuer`, { name: values.issuedBy }) : null;
+  const partyFields = (): TextFieldProps[] => [
+    { label: t('passes.header.company'), autoCapitalize: 'words', ...field('partyCompany') },
+    { label: t('passes.header.phone'), inputMode: 'tel', ...field('partyPhone') },
+  ];
+  const taxFields = (): TextFieldProps[] => [
+    { label: t('passes.load.address'), multiline: true, ...field('partyAddress') },
+    { label: t('passes.load.taxId'), autoCapitalize: 'characters', ...field('partyTaxId') },
+  ];
+  const more = values.issuedBy ? t(`passes.${words}.moreWithIssuer`, { name: values.issuedBy }) : null;
   return (
     <Page ref={page} contentContainerStyle={styles.page}>
       {notice}
-      <PartyField kind={kind} form={form} field={field('partyName')} />
-      {!isPass && reference()}
+      {hasParty && <PartyField kind={kind} form={form} field={field('partyName')} />}
+      <StoreField
+        label={hasParty ? undefined : t('lines.fromStore')}
+        value={values.storeId}
+        onChange={(storeId) => form.set({ storeId })}
+      />
+      {!hasParty && (
+        <StoreField
+          label={t('lines.toStore')}
+          value={values.toStoreId ?? null}
+          error={errorOf('toStoreId')}
+          onChange={(toStoreId) => form.set({ toStoreId })}
+        />
+      )}
+      {!goesOut && reference()}
       <VehicleField required={isPass} {...field('vehicleNo')} />
       {isPass && (
         <View onLayout={({ nativeEvent }) => (returnableTop.current = nativeEvent.layout.y)}>
           <ReturnableFields form={form} purpose={field('purpose')} />
         </View>
       )}
+      {isPass && challans?.on && (
+        <SwitchRow
+          label={t('passes.load.challan')}
+          hint={t('passes.load.challanHint')}
+          value={isChallan}
+          onChange={(challan) => form.set({ challan })}
+        />
+      )}
       <OptionalFields
         fields={[
+          ...(isPass && values.dueOn === null
+            ? [{ label: t('passes.header.purpose'), ...field('purpose') }]
+            : []),
           { label: t('passes.header.driver'), autoCapitalize: 'words', ...field('driverName') },
           ...(isPass ? [{ label: t('passes.header.destination'), ...field('destination') }] : []),
-          { label: t('passes.header.company'), autoCapitalize: 'words', ...field('partyCompany') },
-          { label: t('passes.header.phone'), inputMode: 'tel', ...field('partyPhone') },
+          ...(hasParty ? partyFields() : []),
+          ...(isChallan ? taxFields() : []),
+          ...(isChallan && challans.india
+            ? [
+                {
+                  label: t('passes.load.placeOfSupply'),
+                  hint: t('passes.load.placeHint'),
+                  ...field('placeOfSupply'),
+                },
+              ]
+            : []),
           { label: t('passes.header.remarks'), multiline: true, ...field('remarks') },
         ]}
       />
       <Folded
         label={more ?? t('passes.header.more')}
         open={
-          errorOf('issuedBy') !== undefined ||
-          (isPass && values.reference !== '') ||
-          values.day !== '' ||
-          values.paperNumber !== ''
+          FOLDED_FIELDS.some(errorOf) ||
+          [goesOut && values.reference, values.day, values.paperNumber, values.gross, values.tare].some(
+            Boolean,
+          )
         }
       >
-        <TextField label={t(`passes.${kind}.issuedBy`)} autoCapitalize="words" {...field('issuedBy')} />
-        {isPass && reference()}
+        <TextField label={t(`passes.${words}.issuedBy`)} autoCapitalize="words" {...field('issuedBy')} />
+        {goesOut && reference()}
+        <OptionalFields fields={[...weightFields(form), ...(hasParty && !isChallan ? taxFields() : [])]} />
         <LateFields
-          label={t(`passes.${kind}.day`)}
+          label={t(`passes.${words}.day`)}
           day={values.day}
           error={errorOf('day')}
           paperNumber={field('paperNumber')}

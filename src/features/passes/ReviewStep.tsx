@@ -5,6 +5,7 @@ import { RecordPreview } from '@/common/printing/RecordPreview';
 import { ClockWarning } from '@/common/records/ClockWarning';
 import { recordFacts } from '@/common/records/record-facts';
 import type { Db } from '@/data/books/books';
+import type { Crossing } from '@/data/records/crossing';
 import { nextNumber } from '@/data/records/series';
 import { getBusiness } from '@/data/settings/business';
 import type { Letterhead } from '@/domain/business';
@@ -12,7 +13,7 @@ import { LateNotes } from '@/common/records/LateNotes';
 import { PartyAndVehicle } from '@/common/records/PartyAndVehicle';
 import { unissuedRecord } from '@/printouts/records/unissued';
 import { describeDue } from '@/i18n/record-words';
-import type { DraftKind } from '@/domain/records/draft';
+import type { CrossingKind } from '@/domain/records/draft';
 import type { RecordLink } from '@/domain/records/record';
 import { inOneLine } from '@/i18n/bidi';
 import type { UnknownCode } from '@/domain/scanning/code';
@@ -26,22 +27,23 @@ import { Loaded } from '@/ui/layout/states';
 import { Facts, Figure, Muted } from '@/ui/text';
 
 import { FirstLines } from './FirstLines';
+import { wordsFor } from './header-values';
 import { ReissueQuestion } from './ReissueQuestion';
-import type { Answers, Checked } from './useFlow';
+import type { Answers } from './useFlow';
 
 interface Heading {
   number: string;
   letterhead: Letterhead;
 }
 
-async function readHeading(db: Db, kind: DraftKind): Promise<Heading | null> {
+async function readHeading(db: Db, kind: CrossingKind | 'returnable'): Promise<Heading | null> {
   const letterhead = await getBusiness(db);
   return letterhead && { letterhead, number: await nextNumber(db, kind) };
 }
 
 interface Props {
-  kind: DraftKind;
-  checked: Checked;
+  kind: CrossingKind;
+  checked: Crossing;
   replaces: RecordLink | null;
   answers: Answers;
   onAnswer(answers: Answers): void;
@@ -60,14 +62,12 @@ export function ReviewStep({
   notice,
 }: Props): ReactElement {
   const { twoPane } = usePanes();
-  const heading = useRead(readHeading, kind);
+  const heading = useRead(readHeading, checked.dueOn === null ? kind : 'returnable');
   const [enteredAt] = useState(Date.now);
-  const { header, when, lines } = checked;
+  const { lines, dueOn, day } = checked;
   const unissued = useMemo(
-    () =>
-      heading.data &&
-      unissuedRecord({ ...header, ...when, ...heading.data, kind, enteredAt, lines, replaces }),
-    [heading.data, header, when, lines, kind, enteredAt, replaces],
+    () => heading.data && unissuedRecord({ ...checked, ...heading.data, kind, enteredAt, replaces }),
+    [heading.data, checked, kind, enteredAt, replaces],
   );
   if (!unissued) return <Loaded read={heading}>{() => null}</Loaded>;
 
@@ -77,15 +77,17 @@ export function ReviewStep({
       {notice}
       <View>
         <Figure variant="headlineSmall">{unissued.number}</Figure>
-        <Muted variant="bodySmall">{t(`passes.${kind}.provisional`)}</Muted>
+        <Muted variant="bodySmall">{t(`passes.${wordsFor(kind)}.provisional`)}</Muted>
       </View>
       <ClockWarning />
-      {when.late && (
+      {checked.late && (
         <>
-          <Banner tone="plain" icon="history" text={t('passes.late', { day: when.day })} />
+          <Banner tone="plain" icon="history" text={t('passes.late', { day })} />
           <LateNotes
             itemIds={lines.flatMap(({ itemId }) => itemId ?? [])}
-            day={when.day}
+            day={day}
+            storeId={checked.storeId}
+            toStoreId={checked.toStoreId ?? undefined}
             answer={answers.beforeCount}
             onAnswer={(beforeCount) => onAnswer({ beforeCount })}
           />
@@ -104,10 +106,8 @@ export function ReviewStep({
           text={t('passes.lines.leftOut', { codes: unknown.map(({ code }) => code).join(', ') })}
         />
       )}
-      <PartyAndVehicle header={header} />
-      {header.dueOn !== null && (
-        <Muted>{inOneLine(t('passes.header.returnable'), describeDue(header.dueOn))}</Muted>
-      )}
+      <PartyAndVehicle header={checked} />
+      {dueOn !== null && <Muted>{inOneLine(t('passes.header.returnable'), describeDue(dueOn))}</Muted>}
       <FirstLines lines={lines} />
       <Facts facts={recordFacts(unissued)} />
     </>

@@ -2,11 +2,17 @@ import type { Screens } from '@/routes';
 
 import { DraftsScreen } from './DraftsScreen';
 import { NewPassScreen } from './NewPassScreen';
+import { NewTransferScreen } from './NewTransferScreen';
 
 export interface PassesRoutes {
   /** Resumes a draft, repeats a pass, or replaces a mistaken pass as it is issued. */
   NewPass: { draftToken?: string; repeatOf?: number; reissueOf?: { id: number; reason: string } } | undefined;
+  NewTransfer: { draftToken?: string } | undefined;
   Drafts: undefined;
 }
 
-export const passesScreens: Screens<PassesRoutes> = { NewPass: NewPassScreen, Drafts: DraftsScreen };
+export const passesScreens: Screens<PassesRoutes> = {
+  NewPass: NewPassScreen,
+  NewTransfer: NewTransferScreen,
+  Drafts: DraftsScreen,
+};

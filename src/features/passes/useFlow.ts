@@ -4,25 +4,25 @@ import { AccessibilityInfo, Keyboard } from 'react-native';
 import { useLines, type Lines } from '@/common/lines/useLines';
 import { useLineScans, type LineScans } from '@/common/lines/useLineScans';
 import type { Command } from '@/data/books/books';
-import { getStockItems } from '@/data/records/ledger';
-import type { RecordValues } from '@/data/records/crossing';
+import { previewCrossing, type Crossing, type RecordValues } from '@/data/records/crossing';
 import { getReplacedPass, type ReplacedPass } from '@/data/records/reissue';
+import { getChallanSetup } from '@/data/settings/challans';
 import { dayOf } from '@/domain/day';
-import { ok, type Problem, type Result } from '@/domain/problem';
-import { LINE_FLOW, type Draft, type DraftContent } from '@/domain/records/draft';
-import { isLate, ON_TIME } from '@/domain/records/late';
-import { useToday } from '@/ui/hooks/useToday';
-import { checkLines, snapshotLine } from '@/domain/records/lines';
-import type { RecordLink, Line } from '@/domain/records/record';
+import { FIRST_STORE } from '@/domain/items/stock';
+import type { Problem, Result } from '@/domain/problem';
+import { LINE_FLOW, type CrossingKind, type Draft, type DraftContent } from '@/domain/records/draft';
+import { isLate } from '@/domain/records/late';
+import type { RecordLink } from '@/domain/records/record';
 import { locale } from '@/i18n/locale';
 import { describeProblem } from '@/i18n/wording';
 import { useBooks } from '@/ui/books/BooksProvider';
 import { useRead } from '@/ui/books/reads';
 import { attempt } from '@/ui/hooks/useAction';
 import { useForm, type Form } from '@/ui/hooks/useForm';
+import { useToday } from '@/ui/hooks/useToday';
 import { useNotify } from '@/ui/overlays/Notices';
 
-import { checkHeaderValues, splitValues, type CheckedHeader, type HeaderValues } from './header-values';
+import { checkHeaderValues, headerValuesOf, splitValues, type HeaderValues } from './header-values';
 import { useAutosave } from './useAutosave';
 
 export const HEADER = 0;
@@ -30,11 +30,6 @@ export const ITEMS = 1;
 const REVIEW = 2;
 
 export type Finish = Command<RecordValues & Pick<DraftContent, 'replaces'>, RecordLink>;
-
-/** The header and the lines as they will be recorded. */
-export interface Checked extends CheckedHeader {
-  lines: Line[];
-}
 
 /** What Review asks where the shelf has been counted: of a late entry, and of the pass that a reissue cancels. */
 export interface Answers {
@@ -45,14 +40,12 @@ export interface Answers {
 export interface Flow {
   step: number;
   form: Form<HeaderValues>;
-  /** A late entry is held to the stock of its own day, and not to today's. */
-  late: boolean;
   answers: Answers;
   answer(answers: Answers): void;
   lines: Lines;
   scans: LineScans;
   /** Set from Review on. */
-  checked: Checked | null;
+  checked: Crossing | null;
   /** Set once the typist has been stopped at the items, until there are more lines. */
   strict: boolean;
   /** The last refusal's problems that belong to no line and no field. */
@@ -71,11 +64,11 @@ export interface Flow {
 }
 
 /** One draft on its way through the three steps. */
-export function useFlow({ token, kind, content }: Draft, command: Finish): Flow {
+export function useFlow({ token, kind, content }: Draft<CrossingKind>, command: Finish): Flow {
   const books = useBooks();
   const notify = useNotify();
   const [step, setStep] = useState(content.atItems ? ITEMS : HEADER);
-  const [checked, setChecked] = useState<Checked | null>(null);
+  const [checked, setChecked] = useState<Crossing | null>(null);
   const [linesRefused, setLinesRefused] = useState(0);
   const [problems, setProblems] = useState<Problem[]>([]);
   const [replaces, setReplaces] = useState(content.replaces);
@@ -84,17 +77,29 @@ export function useFlow({ token, kind, content }: Draft, command: Finish): Flow 
   const finishing = useRef(false);
   const finished = useRef(false);
 
-  const check = (values: HeaderValues): Result<CheckedHeader> =>
-    checkHeaderValues(values, kind, dayOf(Date.now()));
-  const form = useForm<HeaderValues, CheckedHeader>({
-    initialValues: { ...content.header, ...ON_TIME, ...content.late },
+  const mark = locale().decimalMark;
+  const check = (values: HeaderValues): Result<unknown> =>
+    checkHeaderValues(values, kind, dayOf(Date.now()), mark);
+  const form = useForm({
+    initialValues: headerValuesOf(content),
     submit: async (values) => check(values),
     onDone: () => goTo(ITEMS),
   });
-  const late = isLate(form.values, useToday());
+  const today = useToday();
+  const late = isLate(form.values, today);
+  const day = form.values.day || today;
+  const { storeId = FIRST_STORE, challan = true } = form.values;
+  const valued = useRead(getChallanSetup).data?.on && challan && kind === 'pass';
+  const rules = useMemo(
+    () => ({ flow: LINE_FLOW[kind], mark, storeId, day, late, values: valued }),
+    [kind, mark, storeId, day, late, valued],
+  );
   const pass = useRead(getReplacedPass, replaces?.id ?? 0, { enabled: replaces !== undefined }).data;
   const replaced = replaces && pass ? { id: replaces.id, pass } : null;
-  const lines = useLines(content.lines, replaced?.pass.ok ? replaced.pass.value.released : undefined);
+  const lines = useLines(content.lines, rules, {
+    late: late ? { day } : undefined,
+    replacesId: replaces?.id,
+  });
   const scans = useLineScans(lines.actions, content.unknown, ({ text, taken }) => {
     if (step === HEADER) notify(text, taken ? 'done' : 'error');
     // What was reviewed is no longer what would be recorded.
@@ -137,22 +142,19 @@ export function useFlow({ token, kind, content }: Draft, command: Finish): Flow 
     setProblems(failing ? [] : refusal);
   }
 
-  async function checkDraft(): Promise<Result<Checked>> {
-    const header = check(form.values);
-    if (!header.ok) return header;
-    const typed = lines.actions.current();
-    const stock = await books.read(
-      getStockItems,
-      typed.map((line) => line.itemId),
-    );
-    const available = new Map([...stock].map(([id, item]) => [id, lines.withReleased(item)]));
-    const good = checkLines(
-      typed,
-      available,
-      header.value.when.late ? null : LINE_FLOW[kind],
-      locale().decimalMark,
-    );
-    return good.ok ? ok({ ...header.value, lines: good.value.map(snapshotLine) }) : good;
+  function recordValues({ beforeCount, goodsMove }: Answers): Parameters<Finish>[1] {
+    const typed = splitValues(form.values);
+    return {
+      ...typed,
+      late: { ...typed.late, beforeCount },
+      lines: lines.actions.current(),
+      replaces: replaces && { ...replaces, goodsMove },
+      draftToken: token,
+    };
+  }
+
+  function checkDraft(given: Answers = {}): Promise<Result<Crossing>> {
+    return books.read(previewCrossing, { kind, values: recordValues(given), today: dayOf(Date.now()), mark });
   }
 
   async function review(): Promise<void> {
@@ -166,15 +168,7 @@ export function useFlow({ token, kind, content }: Draft, command: Finish): Flow 
     if (finishing.current) return null;
     finishing.current = true;
     setBusy(true);
-    const { header, late: when } = splitValues(form.values);
-    const values = {
-      header,
-      late: { ...when, beforeCount: answers.beforeCount },
-      lines: lines.actions.current(),
-      replaces: replaces && { ...replaces, goodsMove: answers.goodsMove },
-      draftToken: token,
-    };
-    const result = await attempt(() => books.write(command, values, { token }));
+    const result = await attempt(() => books.write(command, recordValues(answers), { token }));
     if (result.ok) {
       finished.current = true;
       return result.value;
@@ -191,11 +185,16 @@ export function useFlow({ token, kind, content }: Draft, command: Finish): Flow 
   return {
     step,
     form,
-    late,
     answers,
     answer: (more) => {
-      setAnswers({ ...answers, ...more });
+      const given = { ...answers, ...more };
+      setAnswers(given);
       setProblems([]);
+      // Which came first decides which lots were there to be picked.
+      void scans.scanner.enqueue(async () => {
+        const result = await checkDraft(given);
+        if (result.ok) setChecked(result.value);
+      });
     },
     lines,
     scans,

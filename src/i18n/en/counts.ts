@@ -62,4 +62,10 @@ export const counts = {
   postHelp_one: 'The stock of {{count, number}} item will change.',
   postHelp_other: 'The stock of {{count, number}} items will change.',
   note: 'Note',
+  there: 'Found',
+  missing: 'Missing',
+  lotCounted: 'Counted: {{quantity, quantity}} {{unit}}',
+  lotsLeft: 'Batches or numbers left: {{lots, number}}',
+  noMore: 'There are no others on the shelf',
+  already: '{{item}} has been counted already.',
 } as const;

@@ -104,4 +104,21 @@ export const passes = {
     noneHelp: 'A gate pass or inward note that you leave unfinished waits here.',
   },
   late: 'Late entry for {{day, day}}',
+  transfer: {
+    title: 'New transfer',
+    party: 'Stores',
+  },
+  load: {
+    address: 'Address',
+    taxId: 'Tax ID',
+    placeOfSupply: 'Place of supply',
+    placeHint: 'A state’s name or code. If empty, the receiver’s GSTIN decides.',
+    gross: 'Gross weight',
+    tare: 'Tare weight',
+    net: 'Net weight',
+    challan: 'Delivery challan',
+    challanHint: 'With rates, tax and values',
+  },
+  stillOut:
+    'Some of {{number}} has come back or been written off, so this pass holds only what is still out.',
 } as const;

@@ -1,0 +1,210 @@
+import { screen } from '@testing-library/react-native';
+
+import { getStockItems } from '@/data/records/ledger';
+import { listHistory } from '@/data/records/history';
+import { getRecord } from '@/data/records/records';
+import { setChallans } from '@/data/settings/challans';
+import { addStore } from '@/data/stores/stores';
+import { NO_DUE_DATE } from '@/domain/records/record';
+import { totalValue } from '@/domain/records/values';
+
+import { launch, openDeviceBooks, press, see, type, wipeDevice } from '../support/app';
+import { issue, must, setUpBusiness, stockOf } from '../support/books';
+import { keyIn } from '../support/keys';
+import { addGoods, BOLTS, held, inDays, LEVELS, SYRUP } from './goods';
+import { addLine, eventually, field, freshBooks, resume, scan, startPass } from './steps';
+
+/** Goes through Review, and gives the record. */
+async function finish(books, button = 'Issue') {
+  await press('Next');
+  await press(button);
+  await eventually(() => screen.getByRole('button', { name: 'Print' }));
+  return (await books.read(getRecord, (await books.read(listHistory, {})).rows[0].id))!;
+}
+
+async function passWith(item) {
+  const books = await freshBooks();
+  const id = await addGoods(books, item);
+  await launch();
+  await startPass();
+  return { books, id };
+}
+
+test('2 box and 30 pcs are one line of 230 pcs', async () => {
+  const { books, id } = await passWith(BOLTS);
+  await addLine('Bolt', '30');
+  await type('Quantity of Bolt, in box', '0.125');
+  await see('That is 12.5 pcs, and pcs cannot be split.');
+  await type('Quantity of Bolt, in box', '2');
+  await see(/230 pcs in all/);
+  expect((await finish(books)).lines).toMatchObject([
+    { quantity: 230_000, packName: 'box', packQuantity: 2000 },
+  ]);
+  expect(await stockOf(books, id)).toBe('20');
+});
+
+test('the box’s barcode twice and the piece’s once are 201 pcs', async () => {
+  await passWith(BOLTS);
+  for (const code of ['BOX-1', 'BOX-1', 'BLT-1']) await scan(code);
+  await see(/201 pcs in all/);
+  await press('Next');
+  await see('2 box + 1 pcs');
+});
+
+test('the earliest expiry goes first with no tap, and an expired batch only once it is chosen and confirmed', async () => {
+  const { books, id } = await passWith(SYRUP);
+  await addLine('Syrup', '30');
+  await see('B: 25 pcs · A: 5 pcs');
+  await type('Quantity of Syrup', '70');
+  await see(/^Only 65 pcs of Syrup can go/);
+  await press('Choose batches: Syrup');
+  await press('Choose: C');
+  await press('Use it anyway');
+  await type('Quantity of C', '5');
+  await press('Done');
+  await finish(books);
+  expect(await held(books, id)).toEqual({ C: 5 });
+});
+
+test('a GS1 code chooses its batch, and an expired one asks first', async () => {
+  const { books, id } = await passWith(SYRUP);
+  await scan(']d2010501234567890010A');
+  await scan(']d2010501234567890010C');
+  await see(/^C expired on/);
+  await press('Use it anyway');
+  await finish(books);
+  expect(await held(books, id)).toEqual({ A: 39, B: 25, C: 9 });
+});
+
+test('a serial number finds its item and counts once, and one that is lent cannot go', async () => {
+  const books = await freshBooks();
+  const id = await addGoods(books, LEVELS);
+  await issue(books, [[id, 1]], { dueOn: NO_DUE_DATE });
+  await launch();
+  await startPass();
+  for (const code of ['L3', 'L3', 'L1']) await scan(code);
+  await see(/^Serial number L1 is out on GP-00001/);
+  await press('Choose numbers: Level');
+  await press('Remove L1');
+  await press('Done');
+  await type('Quantity of Level', '1');
+  await finish(books);
+  expect(await held(books, id)).toEqual({ L2: 1 });
+});
+
+test('an inward note takes batches from GS1 codes, and serial numbers as a run, typed and scanned', async () => {
+  const books = await freshBooks();
+  const [syrup, level] = [await addGoods(books, SYRUP), await addGoods(books, LEVELS)];
+  await launch();
+  await press('Goods inward');
+  await type('Supplier name', 'Acme');
+  await press('Next');
+  await addLine('Level', '2');
+  await press('Next');
+  await see('Serial numbers are missing for 2 pcs.');
+  await type('Serial number', 'L3');
+  await see('Serial number L3 is already in stock.');
+  await type('Serial number', 'M1');
+  await type('Up to (for a run)', 'M1000000');
+  await see(/^One line holds up to/);
+  await type('Up to (for a run)', 'M2');
+  await press('Another serial number');
+  const batch = `]d2010501234567890017${inDays(200).replaceAll('-', '').slice(2)}10D`;
+  for (const keys of ['SN-77', 'SN-77', batch, batch]) await keyIn(await field('Serial number'), { keys });
+  await eventually(async () => expect(await field('Quantity of Syrup')).toHaveDisplayValue('2'));
+  await type('Quantity of Syrup', '24');
+  const { lines } = await finish(books, 'Record');
+  expect(lines[1].lots).toMatchObject([{ code: 'D', expiresOn: inDays(200) }]);
+  expect(await held(books, syrup)).toMatchObject({ D: 24 });
+  expect(await held(books, level)).toEqual({ L1: 1, L2: 1, L3: 1, M1: 1, M2: 1, 'SN-77': 1 });
+});
+
+test('Main 100; transfer 30 to Yard; 40 from Yard is refused', async () => {
+  const books = await freshBooks();
+  const id = await addGoods(books, { name: 'Cement', opening: '100', shelf: 'R4' });
+  must(await books.write(addStore, { name: 'Yard', firstName: 'Main' }));
+  await launch();
+  await press('More');
+  await press(/^Transfer/);
+  await press('To store: Main');
+  await press('Next');
+  await see(/^The goods are in this store already/);
+  await press('To store: Yard');
+  await press('Next');
+  await see(/Shelf R4/);
+  await addLine('Cement', '30');
+  await press('Back');
+  await see('To store');
+  await press('Back');
+  await resume('New transfer');
+  await press('Next');
+  await field('Quantity of Cement');
+  expect(await finish(books)).toMatchObject({ kind: 'transfer', storeName: 'Main', toStoreName: 'Yard' });
+
+  await press('Back');
+  await press('New gate pass');
+  await type('Receiver name', 'North depot');
+  for (const name of ['By hand', 'Store: Yard', 'Next', /^Add Cement,.* 30 pcs/]) await press(name);
+  await type('Quantity of Cement', '40');
+  await see('Not enough Cement: 30 pcs in Yard, 70 in Main, 40 needed.');
+  expect((await books.read(getStockItems, [id])).get(id)?.quantity).toBe(100_000);
+});
+
+test('goods that are not stock go on a pass with a purpose and weights', async () => {
+  const { books, id } = await passWith(BOLTS);
+  await press('Back');
+  await press('Add: Purpose');
+  await type('Purpose', 'Repair');
+  await press(/^More details/);
+  for (const [label, kg] of [
+    ['Gross weight', '5200'],
+    ['Tare weight', '6000'],
+  ]) {
+    await press(`Add: ${label}`);
+    await type(label!, kg!);
+  }
+  await press('Next');
+  await see(/^The tare weight cannot be more/);
+  await type('Tare weight', '4000');
+  await see('Net weight: 1,200 kg');
+  await press('Next');
+  await type('Search or scan items', 'Lathe motor');
+  await press('Add without stock');
+  await type('Quantity of Lathe motor', '1');
+  expect(await finish(books)).toMatchObject({
+    purpose: 'Repair',
+    tareWeight: 4_000_000,
+    lines: [{ itemId: null, name: 'Lathe motor', quantity: 1000, unit: 'pcs' }],
+  });
+  expect(await stockOf(books, id)).toBe('250');
+});
+
+test.each([
+  ['27AAPFU0939F1ZV', { cgst: 69_74, sgst: 69_74 }],
+  ['29AAGCB7383J1Z4', { cgst: 0, tax: 139_48 }],
+])('a challan to %s for 12.5 kg at 61.99 and 18%%', async (taxId, tax) => {
+  await wipeDevice();
+  const books = await openDeviceBooks();
+  await setUpBusiness(books, { taxId: '27AAPFU0939F1ZV' });
+  must(await books.write(setChallans, true));
+  await addGoods(books, {
+    name: 'Bar',
+    unit: 'kg',
+    opening: '500',
+    rate: '60',
+    taxRate: '18',
+    taxCode: '7214',
+  });
+  await launch();
+  await startPass();
+  await addLine('Bar', '12.5');
+  expect(await field('Rate: Bar')).toHaveDisplayValue('60');
+  await type('Rate: Bar', '61.99');
+  await press('Back');
+  await press('Add: Tax ID');
+  await type('Tax ID', taxId);
+  await press('Next');
+  await field('Rate: Bar');
+  const { lines, taxLayout } = await finish(books);
+  expect(totalValue(lines, taxLayout)).toMatchObject({ taxable: 774_88, total: 914_36, ...tax });
+});
