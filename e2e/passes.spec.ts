@@ -1,8 +1,10 @@
 import type { Locator, Page } from '@playwright/test';
 
+import { addStore } from '@/data/stores/stores';
 import type { Header } from '@/domain/records/record';
 
-import { addItem, issue, setUpBusiness } from '../test/support/books';
+import { addGoods, SYRUP } from '../test/passes/goods';
+import { addItem, issue, must, setUpBusiness } from '../test/support/books';
 import { openNodeBooks } from '../test/support/node-store';
 import { seedDatabase } from './support/database';
 import { typeKeys } from './support/keys';
@@ -12,12 +14,14 @@ const button = (page: Page, name: string | RegExp) => page.getByRole('button', {
 const quantity = (page: Page, item: string) =>
   page.getByRole('textbox', { name: `Quantity of ${item}`, exact: true });
 
-async function openStore(page: Page, trips: Partial<Header>[] = []) {
+async function openStore(page: Page, trips: Partial<Header>[] = [], batchesAndStores = false) {
   const { books, bytes } = await openNodeBooks();
   await setUpBusiness(books);
   await addItem(books, { sku: 'BLT-10', name: 'Bolt M10', barcode: '8901234567890', opening: '500' });
   await addItem(books, { sku: '22423', name: 'Cake stand', opening: '500' });
-  const wire = await addItem(books, { sku: 'WIRE', name: 'Wire', unit: 'kg', opening: '80' });
+  const stock = batchesAndStores ? SYRUP : { opening: '80' };
+  const wire = await addGoods(books, { ...stock, sku: 'WIRE', name: 'Wire', unit: 'kg' });
+  if (batchesAndStores) must(await books.write(addStore, { name: 'Yard', firstName: 'Main' }));
   await issue(books, [[wire, 5]], {
     partyName: 'North depot',
     partyCompany: 'Hill Builders',
@@ -35,36 +39,37 @@ async function goToItems(page: Page) {
   await expect(page.getByRole('searchbox', { name: 'Search or scan items' })).toBeFocused();
 }
 
-test('a one-line pass to a known receiver prints in six taps, typing only the quantity', async ({
-  page,
-  app,
-}) => {
-  await openStore(page);
-  await expect(button(page, 'New gate pass')).toBeVisible();
-  await page.evaluate(`globalThis.taps = 0; addEventListener('pointerdown', () => taps++, true)`);
-  const tap = async (target: Locator) => {
-    await expect(target).toBeInViewport();
-    await target.click();
-  };
+for (const [where, batchesAndStores] of [
+  ['a plain store', false],
+  ['two stores with batches', true],
+] as const)
+  test(`a one-line pass to a known receiver prints in six taps in ${where}`, async ({ page, app }) => {
+    await openStore(page, [], batchesAndStores);
+    await expect(button(page, 'New gate pass')).toBeVisible();
+    await page.evaluate(`globalThis.taps = 0; addEventListener('pointerdown', () => taps++, true)`);
+    const tap = async (target: Locator) => {
+      await expect(target).toBeInViewport();
+      await target.click();
+    };
 
-  await tap(button(page, 'New gate pass'));
-  await tap(button(page, /^Use receiver North depot/));
-  await tap(button(page, 'Next'));
-  await tap(button(page, /^Add Wire/));
-  await expect(quantity(page, 'Wire')).toBeFocused();
-  await page.keyboard.type('12.5');
-  await tap(button(page, 'Next'));
-  const printout = await app.print(() => tap(button(page, 'Issue and print')));
+    await tap(button(page, 'New gate pass'));
+    await tap(button(page, /^Use receiver North depot/));
+    await tap(button(page, 'Next'));
+    await tap(button(page, /^Add Wire/));
+    await expect(quantity(page, 'Wire')).toBeFocused();
+    await page.keyboard.type('12.5');
+    await tap(button(page, 'Next'));
+    const printout = await app.print(() => tap(button(page, 'Issue and print')));
 
-  expect(await page.evaluate('taps')).toBe(6);
-  expect(printout.title).toBe('GP-00002');
-  for (const text of ['North depot', 'Hill Builders', 'MH12AB1234', 'Night driver', 'Wire', '12.5'])
-    expect(printout.html).toContain(text);
+    expect(await page.evaluate('taps')).toBe(6);
+    expect(printout.title).toBe('GP-00002');
+    for (const text of ['North depot', 'Hill Builders', 'MH12AB1234', 'Night driver', 'Wire', '12.5'])
+      expect(printout.html).toContain(text);
 
-  await page.goBack();
-  await expect(button(page, 'New gate pass')).toBeVisible();
-  await expect(button(page, /^Drafts/)).toHaveCount(0);
-});
+    await page.goBack();
+    await expect(button(page, 'New gate pass')).toBeVisible();
+    await expect(button(page, /^Drafts/)).toHaveCount(0);
+  });
 
 test('scans with no delay between keys are all counted, around an unknown code', async ({ page }) => {
   await goToItems(page);

@@ -124,7 +124,6 @@ test('Main 100; transfer 30 to Yard; 40 from Yard is refused', async () => {
   const id = await addGoods(books, { name: 'Cement', opening: '100', shelf: 'R4' });
   must(await books.write(addStore, { name: 'Yard', firstName: 'Main' }));
   await launch();
-  await press('More');
   await press(/^Transfer/);
   await press('To store: Main');
   await press('Next');

@@ -149,13 +149,16 @@ export function LineEditor({ lines, scans, strict, ...source }: Props): ReactEle
         <ItemFormDialog
           code={adding.unknown?.code}
           name={adding.name}
+          storeId={lines.rules.storeId}
           // What has been delivered goes on the line, and as opening stock too it would be counted twice.
           withoutOpening={lines.rules.flow === 'inward'}
           onAdded={addCreated}
           onClose={resume}
         />
       )}
-      {receiving !== null && <ReceiveDialog itemId={receiving} onClose={resume} />}
+      {receiving !== null && (
+        <ReceiveDialog storeId={lines.rules.storeId} itemId={receiving} onClose={resume} />
+      )}
     </>
   );
 }

@@ -9,7 +9,6 @@ import {
   type CrossingKind,
   type Draft,
   type DraftContent,
-  type DraftKind,
 } from '@/domain/records/draft';
 import { EMPTY_HEADER, type BookRecord } from '@/domain/records/record';
 import { lineKey, reissuedLine, repeatedLine } from '@/domain/records/retyping';
@@ -29,10 +28,7 @@ export async function discardDraft({ db }: Tx, token: string): Promise<Result<vo
 }
 
 /** A draft's token is also that of the write that finishes it, so a late save cannot bring it back. */
-export async function saveDraft(
-  tx: Tx,
-  { token, kind, content }: Draft<CrossingKind>,
-): Promise<Result<void>> {
+export async function saveDraft(tx: Tx, { token, kind, content }: Draft): Promise<Result<void>> {
   if (tx.isDone(token)) return ok();
   await discardDraft(tx, token);
   if (isBlank(content)) return ok();
@@ -44,18 +40,14 @@ export async function saveDraft(
   return ok();
 }
 
-export type SavedDraft<Kind extends CrossingKind = DraftKind> = Draft<Kind> & { updatedAt: number };
+export type SavedDraft = Draft & { updatedAt: number };
 
-function fromRow(row: typeof drafts.$inferSelect): SavedDraft<CrossingKind> {
+function fromRow(row: typeof drafts.$inferSelect): SavedDraft {
   const content = JSON.parse(row.content) as DraftContent;
   return { ...row, content: { ...content, header: headerOf(content.header) } };
 }
 
 export async function listDrafts(db: Db): Promise<SavedDraft[]> {
-  return (await listAllDrafts(db)).filter((draft): draft is SavedDraft => draft.kind !== 'transfer');
-}
-
-export async function listAllDrafts(db: Db): Promise<SavedDraft<CrossingKind>[]> {
   return (
     await db
       .select()
@@ -79,8 +71,8 @@ async function lastIssuer(db: Db, kind: CrossingKind): Promise<string> {
   return last?.name ?? '';
 }
 
-export interface DraftSource<Kind extends CrossingKind = DraftKind> {
-  kind: Kind;
+export interface DraftSource {
+  kind: CrossingKind;
   draftToken?: string;
   repeatOf?: number;
   reissueOf?: DraftContent['replaces'];
@@ -120,15 +112,12 @@ async function inActiveStores(db: Db, content: DraftContent): Promise<DraftConte
 }
 
 /** What the editor opens with: a saved draft, a copy of a pass, or a blank one. */
-export async function startDraft<Kind extends CrossingKind = DraftKind>(
-  db: Db,
-  source: DraftSource<Kind> & { mark: DecimalMark },
-): Promise<Draft<Kind>> {
+export async function startDraft(db: Db, source: DraftSource & { mark: DecimalMark }): Promise<Draft> {
   const { kind, draftToken, repeatOf, reissueOf, mark } = source;
   const saved = draftToken && (await db.select().from(drafts).where(eq(drafts.token, draftToken)).get());
   if (saved) {
     const content = await lessSettledSince(db, fromRow(saved).content, mark);
-    return { ...saved, kind: saved.kind as Kind, content: await inActiveStores(db, content) };
+    return { ...saved, content: await inActiveStores(db, content) };
   }
 
   const issuedBy = await lastIssuer(db, kind);

@@ -49,9 +49,9 @@ export interface DraftContent extends RecordChoices {
   };
 }
 
-export interface Draft<Kind extends CrossingKind = DraftKind> {
+export interface Draft {
   token: string;
-  kind: Kind;
+  kind: CrossingKind;
   content: DraftContent;
 }
 

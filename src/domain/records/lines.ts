@@ -1,7 +1,7 @@
 import type { Line } from './record';
 import type { GoodsValues } from '../items/lots';
-import { checkGoods, type LineFlow, type StockRules } from '../items/picking';
-import { FIRST_STORE, type StockItem } from '../items/stock';
+import { checkGoods, type StockRules } from '../items/picking';
+import { type StockItem } from '../items/stock';
 import { MAX_LINES, TEXT_LIMITS } from '../limits';
 import { allOf, atField, combine, ok, refuse, type Problem, type Result } from '../problem';
 import { parsePositiveQuantity, type DecimalMark, type Quantity, type Unit } from '../quantity';
@@ -24,12 +24,6 @@ export interface LineValues extends GoodsValues {
 export interface LineRules extends StockRules {
   /** The lines are those of a delivery challan. */
   values?: boolean;
-}
-
-export interface CheckedLine {
-  item: StockItem;
-  quantity: Quantity;
-  remark: string;
 }
 
 const LINE_PARTS = ['line', 'remark', 'description', 'taxCode', 'rate', 'taxRate'] as const;
@@ -59,7 +53,11 @@ export function snapshotLine({
   item,
   quantity,
   remark,
-}: Omit<CheckedLine, 'item'> & { item: Pick<StockItem, 'id' | 'name' | 'sku' | 'unit'> }): Line {
+}: {
+  quantity: Quantity;
+  remark: string;
+  item: Pick<StockItem, 'id' | 'name' | 'sku' | 'unit'>;
+}): Line {
   return {
     itemId: item.id,
     name: item.name,
@@ -163,41 +161,4 @@ export function checkRecordLines(
   if (groups.size === 0) return refuse({ code: 'noLines' });
   if (groups.size > MAX_LINES) return refuse({ code: 'tooManyLines', max: MAX_LINES, lines: groups.size });
   return allOf([...groups].map(([itemId, group]) => checkLine(group, items.get(itemId), rules)));
-}
-
-/** `checkRecordLines` for a screen that knows nothing of stores and lots. A late entry gives no flow. */
-export function checkLines(
-  typed: readonly LineValues[],
-  items: ReadonlyMap<number, StockItem>,
-  flow: LineFlow | null,
-  mark: DecimalMark,
-): Result<CheckedLine[]> {
-  const plain = new Map(
-    [...items].map(([id, item]) => [id, { ...item, holdings: undefined, tracking: null }]),
-  );
-  const lines = checkRecordLines(
-    typed.map((line) => ({ ...line, lots: undefined })),
-    plain,
-    { flow: flow ?? 'inward', late: !flow, mark, storeId: FIRST_STORE, day: '' },
-  );
-  return lines.ok
-    ? ok(
-        lines.value.flatMap(({ itemId, quantity, remark }) =>
-          itemId === null ? [] : { item: items.get(itemId) as StockItem, quantity, remark },
-        ),
-      )
-    : lines;
-}
-
-export function checkItemLines(
-  typed: readonly LineValues[],
-  item: StockItem | undefined,
-  flow: LineFlow | null,
-  mark: DecimalMark,
-): Result<CheckedLine> {
-  const lines = checkLines(typed, new Map(item && [[item.id, item]]), flow, mark);
-  if (lines.ok) return ok(lines.value[0] as CheckedLine);
-  return refuse(
-    ...lines.problems.map((each) => (each.field?.startsWith('line-') ? { ...each, field: undefined } : each)),
-  );
 }

@@ -71,6 +71,7 @@ export function ScanFeedback({ count, scans }: Props): ReactElement {
       {unknown && adding && (
         <ItemFormDialog
           code={unknown.code}
+          storeId={count.storeId}
           category={count.category ?? undefined}
           onAdded={(itemId, { opening }) => {
             setAdding(false);

@@ -1,10 +1,11 @@
 const DAILY_JOBS = [
   { route: 'NewInward', label: 'inventory.inward', icon: 'truck-delivery-outline' },
+  { route: 'NewTransfer', label: 'common.kind.transfer', icon: 'swap-horizontal' },
   { route: 'Counts', label: 'inventory.counts', icon: 'clipboard-check-outline' },
 ] as const;
 
 export function dailyJobs(severalStores: boolean): (typeof DAILY_JOBS)[number][] {
-  return DAILY_JOBS.filter(({ route }) => severalStores || !route.endsWith('Transfer'));
+  return DAILY_JOBS.filter(({ route }) => severalStores || route !== 'NewTransfer');
 }
 
 export const OTHER_JOBS = [

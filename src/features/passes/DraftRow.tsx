@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { SavedDraft } from '@/data/records/drafts';
-import type { CrossingKind } from '@/domain/records/draft';
 import { inOneLine } from '@/i18n/bidi';
 import { formatDateTime } from '@/i18n/format';
 import { t } from '@/i18n/t';
@@ -16,13 +15,7 @@ import { space, useColors } from '@/ui/theme';
 
 const FLOW_SCREENS = { pass: 'NewPass', inward: 'NewInward', transfer: 'NewTransfer' } as const;
 
-export function DraftRow({
-  draft,
-  onDiscard,
-}: {
-  draft: SavedDraft<CrossingKind>;
-  onDiscard(): void;
-}): ReactElement {
+export function DraftRow({ draft, onDiscard }: { draft: SavedDraft; onDiscard(): void }): ReactElement {
   const navigation = useAppNavigation();
   const colors = useColors();
   const { token, kind, content } = draft;

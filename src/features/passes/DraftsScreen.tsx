@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 
-import { listAllDrafts } from '@/data/records/drafts';
+import { listDrafts } from '@/data/records/drafts';
 import { t } from '@/i18n/t';
 import { useRead } from '@/ui/books/reads';
 import { Screen } from '@/ui/layout/Screen';
@@ -15,7 +15,7 @@ export function DraftsScreen(): ReactElement {
   const close = (): void => setDiscarding(null);
   return (
     <Screen title={t('passes.drafts.title')} body="column">
-      <Loaded read={useRead(listAllDrafts)}>
+      <Loaded read={useRead(listDrafts)}>
         {(drafts) =>
           drafts.length === 0 ? (
             <EmptyState

@@ -3,7 +3,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { LineEditor } from '@/common/lines/LineEditor';
 import { ScanArea } from '@/common/scanning/ScanArea';
 import { UnseenScanBox } from '@/common/scanning/UnseenScanBox';
-import { isBlank, type CrossingKind, type Draft } from '@/domain/records/draft';
+import { isBlank, type Draft } from '@/domain/records/draft';
 import { inOneLine } from '@/i18n/bidi';
 import { t } from '@/i18n/t';
 import { Button } from '@/ui/controls/Button';
@@ -23,7 +23,7 @@ import { HEADER, ITEMS, useFlow, type Finish } from './useFlow';
 import { useLeaveFlow } from './useLeaveFlow';
 import { useStepBack } from './useStepBack';
 
-export function FlowSteps({ draft, command }: { draft: Draft<CrossingKind>; command: Finish }): ReactElement {
+export function FlowSteps({ draft, command }: { draft: Draft; command: Finish }): ReactElement {
   const { kind, token } = draft;
   const leave = useLeaveFlow();
   const flow = useFlow(draft, command);

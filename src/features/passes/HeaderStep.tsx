@@ -2,6 +2,7 @@ import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ScrollViewInstance } from 'react-native';
 
 import { StoreField } from '@/common/goods/StoreField';
+import { SameDocumentWarning } from '@/common/parties/SameDocumentWarning';
 import { LateFields } from '@/common/records/LateFields';
 import { getChallanSetup } from '@/data/settings/challans';
 import type { CrossingKind } from '@/domain/records/draft';
@@ -107,6 +108,7 @@ export function HeaderStep({ kind, form, notice }: Props): ReactElement {
         />
       )}
       {!goesOut && reference()}
+      {!goesOut && <SameDocumentWarning header={values} />}
       <VehicleField required={isPass} {...field('vehicleNo')} />
       {isPass && (
         <View onLayout={({ nativeEvent }) => (returnableTop.current = nativeEvent.layout.y)}>

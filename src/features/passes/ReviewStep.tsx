@@ -1,6 +1,7 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { SameDocumentWarning } from '@/common/parties/SameDocumentWarning';
 import { RecordPreview } from '@/common/printing/RecordPreview';
 import { ClockWarning } from '@/common/records/ClockWarning';
 import { recordFacts } from '@/common/records/record-facts';
@@ -80,6 +81,7 @@ export function ReviewStep({
         <Muted variant="bodySmall">{t(`passes.${wordsFor(kind)}.provisional`)}</Muted>
       </View>
       <ClockWarning />
+      {kind === 'inward' && <SameDocumentWarning header={checked} />}
       {checked.late && (
         <>
           <Banner tone="plain" icon="history" text={t('passes.late', { day })} />

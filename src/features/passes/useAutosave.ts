@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 
 import { saveDraft } from '@/data/records/drafts';
 import type { Problem } from '@/domain/problem';
-import { isBlank, type CrossingKind, type Draft } from '@/domain/records/draft';
+import { isBlank, type Draft } from '@/domain/records/draft';
 import { t } from '@/i18n/t';
 import { describeProblem } from '@/i18n/wording';
 import { useBooks } from '@/ui/books/BooksProvider';
@@ -20,7 +20,7 @@ function describeFailure(problems: Problem[]): string {
  * Saves a draft once it has been changed: when typing pauses, when the app goes to the background, and on leaving.
  * `draft` must keep its identity between changes. Gives the reason while the draft could not be saved.
  */
-export function useAutosave(draft: Draft<CrossingKind>, isFinished: () => boolean): string | null {
+export function useAutosave(draft: Draft, isFinished: () => boolean): string | null {
   const books = useBooks();
   const notify = useNotify();
   const [opened] = useState(draft);

@@ -10,7 +10,7 @@ import { getChallanSetup } from '@/data/settings/challans';
 import { dayOf } from '@/domain/day';
 import { FIRST_STORE } from '@/domain/items/stock';
 import type { Problem, Result } from '@/domain/problem';
-import { LINE_FLOW, type CrossingKind, type Draft, type DraftContent } from '@/domain/records/draft';
+import { LINE_FLOW, type Draft, type DraftContent } from '@/domain/records/draft';
 import { isLate } from '@/domain/records/late';
 import type { RecordLink } from '@/domain/records/record';
 import { locale } from '@/i18n/locale';
@@ -64,7 +64,7 @@ export interface Flow {
 }
 
 /** One draft on its way through the three steps. */
-export function useFlow({ token, kind, content }: Draft<CrossingKind>, command: Finish): Flow {
+export function useFlow({ token, kind, content }: Draft, command: Finish): Flow {
   const books = useBooks();
   const notify = useNotify();
   const [step, setStep] = useState(content.atItems ? ITEMS : HEADER);
