@@ -5,7 +5,8 @@ import { parseArgs } from 'node:util';
 import { describeFinding } from '@/spreadsheets/findings-table';
 import { readFile } from '@/spreadsheets/read-file';
 import { EMPTY_BOOKS } from '@/domain/import/books';
-import { FIELDS, type Columns, type Field } from '@/domain/import/fields';
+import { DATE_ORDERS } from '@/domain/import/expiry';
+import { EXTRA_FIELDS, FIELDS, type Columns, type Field } from '@/domain/import/fields';
 import { rowLabel } from '@/domain/import/findings';
 import { columnLetters, type Sheet } from '@/domain/import/grid';
 import { proposeLayout, type List } from '@/domain/import/layout';
@@ -17,10 +18,12 @@ import { uniqueKey } from '@/domain/text';
 import { describeProblem } from '@/i18n/wording';
 
 const USAGE = `Usage: npm run -s import-preview -- FILE [--sheet NAME]... [--map sku=HEADING,name=HEADING,quantity=HEADING]
-       [--header-row NUMBER] [--decimal-mark . | ,] [--encoding NAME]`;
+       [--header-row NUMBER] [--decimal-mark . | ,] [--encoding NAME] [--date-order dmy | mdy]
+       [--store-column HEADING]... [--details]`;
 const OPTION_FOR: Record<string, string> = {
   sheet: '--sheet NAME, once for each sheet to take',
   decimalMark: '--decimal-mark',
+  dateOrder: '--date-order dmy or mdy',
   encoding: '--encoding NAME',
 };
 
@@ -45,8 +48,9 @@ function sheetNamed(sheets: readonly Sheet[], wanted: string): string {
 function parseMap(map: string): [Field, string][] {
   return map.split(/,\s*(?=\w+=)/).map((pair) => {
     const [, name, heading = ''] = /^(\w+)=(.*)$/s.exec(pair) ?? [];
-    const field = FIELDS.find((known) => known === name);
-    if (!field) throw new Error(`"${pair}" is not FIELD=HEADING. The fields are: ${FIELDS.join(', ')}.`);
+    const fields = [...FIELDS, ...EXTRA_FIELDS];
+    const field = fields.find((known) => known === name);
+    if (!field) throw new Error(`"${pair}" is not FIELD=HEADING. The fields are: ${fields.join(', ')}.`);
     return [field, heading.trim()];
   });
 }
@@ -75,6 +79,9 @@ async function main(): Promise<void> {
     options: {
       sheet: { ...text, multiple: true },
       map: text,
+      details: { type: 'boolean' },
+      'date-order': text,
+      'store-column': { ...text, multiple: true },
       'header-row': text,
       'decimal-mark': text,
       encoding: text,
@@ -97,17 +104,31 @@ async function main(): Promise<void> {
     headerRow: row === undefined ? undefined : Number(row),
     headings: pairs.flatMap(([, heading]) => heading || []),
     decimalMark,
+    dateOrder: DATE_ORDERS.find((order) => order === values['date-order']),
+    storeColumns: values['store-column'],
   } as const;
   let layout = proposeLayout(sheets, choices);
   if (pairs[0] && layout.lists[0])
     layout = proposeLayout(sheets, { ...choices, columns: mapColumns(layout.lists, pairs) });
+  const headings = layout.lists.flatMap(({ fileColumns }) => fileColumns.map(({ name }) => name));
+  const missing = choices.storeColumns?.find((name) => headings.length > 0 && !headings.includes(name));
+  if (missing) throw new Error(`No column is headed "${missing}". The file has: ${headings.join(', ')}.`);
   const plan = must(await planImport(layout, EMPTY_BOOKS));
 
-  const items = plan.items.map(({ item }) => ({
+  const items = plan.items.map(({ item, parts }) => ({
     sku: item.sku,
     name: item.name,
     quantity: quantityText(item.opening),
     unit: item.unit.code,
+    ...(values.details && {
+      packs: (item.packs ?? []).map(({ name, size }) => ({ name, size: quantityText(size) })),
+      stock: parts.map(({ store, code, expiresOn, quantity }) => ({
+        store,
+        lot: code,
+        expiresOn,
+        quantity: quantityText(quantity),
+      })),
+    }),
   }));
   const problems = [];
   for (const finding of plan.findings) {

@@ -48,6 +48,7 @@ function cellOf(cell: CellObject | undefined): Cell {
   if (typeof format !== 'string' || format === 'General') return value;
   // Excel makes a date of 1/2, and the date's serial number must not pass for a quantity.
   if (SSF.is_date(format)) return SSF.format('yyyy-mm-dd', value);
+  if (format.endsWith('%')) return `${Number((value * 100).toFixed(6))}%`;
   const unit = unitInFormat(format);
   if (unit) return { value, unit };
   return PADDED.test(format) && Number.isInteger(value) ? SSF.format(format, value) : value;

@@ -5,7 +5,7 @@ import { archiveItem } from '@/data/items/items';
 import { listMovements } from '@/data/reports/item-ledger';
 import { undoRecord } from '@/data/records/undo';
 import type { Books } from '@/data/books/books';
-import { itemsTable } from '@/common/tables/list-tables';
+import { itemsTable } from '@/common/tables/items-table';
 import { tableFile } from '@/spreadsheets/table-file';
 import { speak } from '@/i18n/languages';
 import { setLocale } from '@/i18n/locale';
@@ -151,8 +151,8 @@ test.each(['tally-summary.xlsx', 'billing-app-items.xlsx', 'shop-variants.csv', 
 test('an import’s stock changes are undone together', async () => {
   const books = await newStore();
   must(await importInto(books, 'SKU,Name,Qty\nA,a,100'));
-  const { recordId } = must(await importInto(books, 'SKU,Name,Qty\nA,a,60\nB,b,5', SET_STOCK));
-  must(await books.write(undoRecord, { id: recordId!, reason: 'Wrong file' }));
+  const { records } = must(await importInto(books, 'SKU,Name,Qty\nA,a,60\nB,b,5', SET_STOCK));
+  must(await books.write(undoRecord, { id: records[0]!.id, reason: 'Wrong file' }));
   expect(await stockIn(books)).toEqual(['a 100 pcs', 'b 0 pcs']);
 });
 
@@ -207,7 +207,7 @@ describe.each(['en', 'hi', 'ur', 'ar', 'es'] as const)('an item list exported in
       { sku: '12345678901234567890', name: '#N/A', notes: '="007"' },
     ];
     for (const item of odd) await addItem(books, item);
-    const { bytes } = must(await tableFile(itemsTable(books, {}), { name: 'Items', format }));
+    const { bytes } = must(await tableFile(await itemsTable(books, {}), { name: 'Items', format }));
 
     const fresh = await newStore();
     must(await importInto(fresh, bytes));

@@ -114,7 +114,7 @@ test.each([
    Soap||1.3333|BOX|PIECES|12
    Rice||2.5|KILOGRAMS|GRAMS|1000
    Pen||2|BOX|PIECES|10`,
-    'Soap 16 pcs, Rice 2.5 kg, Pen 2 box',
+    'Soap 16 pcs, Rice 2.5 kg, Pen 20 pcs',
   ],
   [
     'Shopify',

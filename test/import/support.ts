@@ -13,14 +13,14 @@ import { quantityText } from '@/domain/quantity';
 import { must } from '../support/books';
 
 type Source = string | Uint8Array;
-type Options = Choices & { books?: Books; addUp?: boolean };
+type Options = Omit<Choices, 'books'> & { books?: Books; addUp?: boolean };
 
 export async function tryPlan(source: Source, { books, addUp, ...choices }: Options = {}) {
   const bytes = typeof source === 'string' ? new Uint8Array(Buffer.from(source)) : source;
   const file = await readFile({ name: 'stock', bytes });
   if (!file.ok) return file;
   const known = books ? await readKnownBooks(books) : EMPTY_BOOKS;
-  return planImport(proposeLayout(file.value.sheets, choices), known, { addUp });
+  return planImport(proposeLayout(file.value.sheets, { ...choices, books: known }), known, { addUp });
 }
 
 export const plan = async (source: Source, options?: Options) => must(await tryPlan(source, options));

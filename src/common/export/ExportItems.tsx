@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { ItemQuery } from '@/data/items/item-search';
 import { t } from '@/i18n/t';
-import { itemsTable } from '@/common/tables/list-tables';
+import { itemsTable } from '@/common/tables/items-table';
 import { useBooks } from '@/ui/books/BooksProvider';
 
 import { ExportMenu } from './ExportMenu';

@@ -1,9 +1,7 @@
 import type { Books } from '@/data/books/books';
-import { listItems, type ItemQuery, type ItemRow } from '@/data/items/item-search';
 import { listMovements, type LedgerRow } from '@/data/reports/item-ledger';
 import { describeMovement } from '@/i18n/record-words';
 import { listHistory, type HistoryFilter, type HistoryRow } from '@/data/records/history';
-import { FIELDS, type Field } from '@/domain/import/fields';
 import type { RecordTime } from '@/domain/records/record';
 import { t } from '@/i18n/t';
 import { describeVehicle } from '@/i18n/wording';
@@ -39,26 +37,6 @@ function labels<Row>(lookUp: (row: Row) => string, keyOf: (row: Row) => string):
 
 export function entryMoment({ enteredAt, utcOffset }: Omit<RecordTime, 'day'>): Cell {
   return { at: enteredAt, utcOffset };
-}
-
-const ITEM_CELLS: Record<Field, readonly [ColumnType, (item: ItemRow) => Cell, number?]> = {
-  sku: ['text', (item) => item.sku],
-  name: ['text', (item) => item.name, WIDE],
-  quantity: ['quantity', (item) => item.quantity],
-  unit: ['text', (item) => item.unit.code, 8],
-  category: ['text', (item) => item.category],
-  threshold: ['quantity', (item) => item.threshold],
-  barcode: ['text', (item) => item.barcode],
-  notes: ['text', (item) => item.notes, WIDE],
-  wholeOnly: ['number', (item) => Number(item.unit.wholeOnly)],
-};
-
-/** Has a column for every field that import reads, so that it imports back unchanged. */
-export function itemsTable(books: Books, query: ItemQuery): Table {
-  return tableOf<ItemRow>(
-    FIELDS.map((field) => [t(`exporting.fields.${field}`), ...ITEM_CELLS[field]]),
-    (cells) => queryPages(books, listItems, query, cells),
-  );
 }
 
 export function movementsTable(books: Books, itemId: number, unit: string): Table {

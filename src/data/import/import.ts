@@ -1,29 +1,33 @@
-import { and, eq, gt, sql } from 'drizzle-orm';
+import { and, eq, gt, gte, sql } from 'drizzle-orm';
 
 import type { KnownBooks, KnownItem } from '@/domain/import/books';
-import { detailsDiffer, type Plan, type PlannedItem } from '@/domain/import/plan';
+import { detailsDiffer, stockDiffers, type Plan, type PlannedItem } from '@/domain/import/plan';
 import { pacer, type Watcher } from '@/domain/pace';
 import { ok, refuse, type Result } from '@/domain/problem';
 
+import { importStock } from './import-stock';
+import { wholeItems } from './whole-items';
 import type { Db, Books, Tx } from '../books/books';
 import { jsonRows } from '../books/sets';
+import { saveItemExtras } from '../items/item-extras';
 import { addItems, itemDetails } from '../items/new-items';
-import { enterImportedStock } from '../items/stock';
 import { hasMoved, listUnits } from '../items/units';
 import { stockItemColumns } from '../records/ledger';
-import { categories, items, units } from '../schema';
+import { categories, items, records, units } from '../schema';
+import { getFeatures } from '../settings/features';
+import { listStores } from '../stores/stores';
 
 const STEP_ITEMS = 1000;
 
 async function booksVersion(db: Db): Promise<string> {
   const [row] = await db.values(sql`
     SELECT count(*), max(id), total(updated_at), total(unit_id), total(deleted), (SELECT max(id) FROM movements),
-      (SELECT count(*) FROM count_entries) FROM items`);
+      (SELECT count(*) FROM count_entries), (SELECT group_concat(key || archived) FROM stores) FROM items`);
   return JSON.stringify(row);
 }
 
-function knownItemsAfter(db: Db, after: number): Promise<KnownItem[]> {
-  return db
+async function knownItemsAfter(db: Db, after: number): Promise<KnownItem[]> {
+  const rows = await db
     .select({
       ...stockItemColumns,
       skuKey: items.skuKey,
@@ -40,6 +44,7 @@ function knownItemsAfter(db: Db, after: number): Promise<KnownItem[]> {
     .where(and(gt(items.id, after), eq(items.deleted, false)))
     .orderBy(items.id)
     .limit(STEP_ITEMS);
+  return wholeItems(db, rows);
 }
 
 /** Every item, a part at a time. The version is read first, so that a write in between makes it stale. */
@@ -52,7 +57,8 @@ export async function readKnownBooks(books: Books): Promise<KnownBooks> {
     more = part.length === STEP_ITEMS;
   }
   const knownUnits = (await books.read(listUnits)).map(({ code, wholeOnly }) => ({ code, wholeOnly }));
-  return { items: known, units: knownUnits, version };
+  const { challans } = await books.read(getFeatures);
+  return { items: known, units: knownUnits, stores: await books.read(listStores), values: challans, version };
 }
 
 async function updateDetails({ db, now }: Tx, updates: readonly PlannedItem[]): Promise<void> {
@@ -72,6 +78,10 @@ async function updateDetails({ db, now }: Tx, updates: readonly PlannedItem[]): 
   await db.run(sql`
     UPDATE items SET ${changes}, updated_at = ${now}
     FROM ${jsonRows(rows)} AS change WHERE items.id = change.value ->> 0`);
+  await saveItemExtras(
+    db,
+    updates.flatMap(({ item, known }) => (known ? { id: known.id, item } : [])),
+  );
 }
 
 export interface ImportOrder extends Watcher {
@@ -86,8 +96,8 @@ export interface Imported {
   added: number;
   updated: number;
   adjusted: number;
-  /** Of the record that holds the stock changes, if there were any. */
-  recordId?: number;
+  /** The records of the stock changes: one for each store. */
+  records: { id: number; storeName: string }[];
 }
 
 /** Carries out a plan. Cancelling is a refusal, so that the transaction takes back all that was written. */
@@ -99,22 +109,25 @@ export async function importItems(
   const pace = pacer(watcher);
   const fresh = plan.items.flatMap(({ item, known }) => (known ? [] : item));
   const edited = plan.items.filter((planned) => planned.known && detailsDiffer(planned));
-  const openings = [];
+  const newIds: number[] = [];
   for (let from = 0; from < Math.max(fresh.length, edited.length, 1); from += STEP_ITEMS) {
     const to = from + STEP_ITEMS;
-    if (from < fresh.length) openings.push(...(await addItems(tx, fresh.slice(from, to))).openings);
+    if (from < fresh.length) newIds.push(...(await addItems(tx, fresh.slice(from, to))).ids);
     await updateDetails(tx, edited.slice(from, to));
     const going = await pace(Math.min(to, fresh.length) + Math.min(to, edited.length));
     if (!going.ok) return going;
   }
 
-  const figures = plan.items.flatMap(({ item: { name, sku, unit, opening }, hasQuantity, known }) =>
-    known && hasQuantity && setStock ? { item: { ...known, name, sku, unit }, quantity: opening } : [],
-  );
-  const record = await enterImportedStock(tx, { openings, figures, reason });
+  const record = await importStock(tx, { plan, newIds, setStock, reason });
   if (!record.ok) return record;
-  const adjusted = figures.filter(({ item, quantity }) => item.quantity !== quantity).length;
+  const entered = record.value
+    ? await tx.db
+        .select({ id: records.id, storeName: records.storeName })
+        .from(records)
+        .where(gte(records.id, record.value.id))
+    : [];
+  const adjusted = setStock ? plan.items.filter(stockDiffers).length : 0;
   return watcher.signal?.aborted
     ? refuse({ code: 'stopped' })
-    : ok({ added: fresh.length, updated: edited.length, adjusted, recordId: record.value?.id });
+    : ok({ added: fresh.length, updated: edited.length, adjusted, records: entered });
 }

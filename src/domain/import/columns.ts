@@ -1,5 +1,5 @@
 import { looksLikeCode } from '../items/item-edit';
-import { perField, type Columns, type ReadField } from './fields';
+import { EXTRA_FIELDS, perField, type Columns, type ReadField } from './fields';
 import { cellText, columnLetters, type Line } from './grid';
 import { isUnderstood, readHeading, type Heading } from './headings';
 import { isAmount, unitIn } from './numbers';
@@ -33,16 +33,21 @@ const ORDER: readonly ReadField[] = [
   'wholeOnly',
   'perUnit',
   'smallerUnit',
+  'barcodes',
   'barcode',
   'threshold',
   'quantity',
   'sku',
   'name',
+  'packName',
+  'packSize',
   'unit',
   'category',
   'notes',
+  ...EXTRA_FIELDS.filter((field) => field !== 'barcodes'),
 ];
 const VITAL: readonly ReadField[] = ['sku', 'name', 'quantity'];
+const MOST_STORES = 20;
 const SAMPLE = 200;
 const HALF = 0.5;
 const MOST = 0.8;
@@ -95,6 +100,15 @@ function objection(field: ReadField, column: FileColumn): number {
         : heading.matches.quantity?.exact && (numbers > 0 || !mayBeFlag)
           ? DEMOTED
           : Infinity;
+    case 'packs':
+      return values.some((text) => text.includes('=')) ? 0 : Infinity;
+    case 'packSize':
+      return numbers >= MOST && !column.measures ? 0 : Infinity;
+    case 'store':
+      return numbers < HALF && new Set(values).size <= MOST_STORES ? 0 : Infinity;
+    case 'serial':
+      // "Serial no" more often heads the number of the row.
+      return countsRows || values.every((text) => /^\d{1,4}\.?$|^\D*$/.test(text)) ? Infinity : 0;
     case 'threshold':
       return numbers >= HALF ? 0 : Infinity;
     case 'sku':
@@ -114,10 +128,12 @@ function objection(field: ReadField, column: FileColumn): number {
 }
 
 /** The columns that fit the field best: one where the choice is clear. */
-function bestFor(field: ReadField, free: readonly FileColumn[]): FileColumn[] {
+function bestFor(field: ReadField, free: readonly FileColumn[], trusted: boolean): FileColumn[] {
   const scored = free.flatMap((column) => {
     const match = column.heading.matches[field];
-    const cost = match ? match.rank + (match.exact ? 0 : HALF) + objection(field, column) : Infinity;
+    const cost = match
+      ? match.rank + (match.exact ? 0 : HALF) + (trusted ? 0 : objection(field, column))
+      : Infinity;
     return cost === Infinity ? [] : [{ column, cost }];
   });
   const least = Math.min(...scored.map(({ cost }) => cost));
@@ -149,7 +165,8 @@ export function proposeColumns(all: readonly FileColumn[], chosen: Partial<Colum
   const free = (): FileColumn[] => all.filter(({ index }) => !Object.values(columns).includes(index));
   const unclear: ColumnProposal['unclear'] = new Map();
   for (const field of ORDER.filter((name) => chosen[name] === undefined)) {
-    const best = bestFor(field, free());
+    // The app's own export, which alone has this column, is taken at its word.
+    const best = bestFor(field, free(), columns.wholeOnly !== null);
     if (best.length > 1 && VITAL.includes(field)) unclear.set(field, best);
     else columns[field] = best[0]?.index ?? null;
   }

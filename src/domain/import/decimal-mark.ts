@@ -16,13 +16,15 @@ export function judgeDecimalMark(
   lines: readonly Line[],
   all: readonly FileColumn[],
   columns: Columns,
+  stores: readonly { index: number }[],
 ): Result<DecimalMark> {
   const headingUnit = unitInHeading(all[columns.quantity ?? -1]?.heading.text ?? '');
+  const wanted = [columns.quantity, columns.threshold, ...stores.map(({ index }) => index)];
   const proven = new Set<DecimalMark>();
   const doubts: { row: number; value: string; mark: DecimalMark; unit: string }[] = [];
   let hasPlainNumbers = false;
   for (const { row, cells } of lines) {
-    for (const cell of [cells[columns.quantity ?? -1], cells[columns.threshold ?? -1]]) {
+    for (const cell of wanted.map((column) => cells[column ?? -1])) {
       if (typeof cell !== 'string') continue;
       const { digits: value, unit: own } = splitAmount(cell.trim());
       const mark = provenMark(value);

@@ -4,6 +4,7 @@ import { LABEL_LENGTH, rowLabel, skipped, type Finding } from './findings';
 import { cellText, filledCells, isFilled, type Cell, type Line } from './grid';
 import type { List } from './layout';
 import { nonItemSpotter } from './non-items';
+import { addedUp } from './store-columns';
 
 /** A row that is an item, or a part of one, with its cells by field. */
 export interface Entry {
@@ -45,7 +46,11 @@ export function* readEntries(list: List, findings: Finding[]): Generator<void, E
   const whyNoItem = nonItemSpotter(list);
   const unread = fileColumns.filter(({ index }) => !Object.values(columns).includes(index));
   const variants = unread.filter(({ heading }) => heading.variant);
-  const parts = unread.filter(({ heading }) => heading.part);
+  const parts = fileColumns.filter(
+    ({ heading, index }) =>
+      (heading.part || [columns.batch, columns.serial, columns.store].includes(index)) &&
+      list.stores.every((store) => store.index !== index),
+  );
   const entries: Entry[] = [];
   let title: Line | undefined;
   for (const [at, line] of list.lines.entries()) {
@@ -58,6 +63,13 @@ export function* readEntries(list: List, findings: Finding[]): Generator<void, E
         ? ''
         : ((field === 'quantity' ? undefined : merged?.[column]) ?? line.cells[column] ?? '');
     });
+    if (list.stores[0])
+      cells.quantity = addedUp(
+        list.stores.map(({ index }) => line.cells[index] ?? ''),
+        list.decimalMark,
+      );
+    // A register of serial numbers needs no quantities.
+    if (columns.quantity === null && isFilled(cells.serial)) cells.quantity = 1;
     const texts = variants.map(({ index }) => cellText(line.cells[index]));
     const entry = { line, list, cells, variant: texts.filter((text) => !NO_VARIANT.test(text)).join(' ') };
     const code = whyNoItem(entry, list.lines[at + 1]);

@@ -1,4 +1,4 @@
-/** The columns of an exported item list, in order. */
+/** The columns of every exported item list, in order. */
 export const FIELDS = [
   'sku',
   'name',
@@ -10,10 +10,31 @@ export const FIELDS = [
   'notes',
   'wholeOnly',
 ] as const;
-export type Field = (typeof FIELDS)[number];
+/** What only some stores keep. */
+export const EXTRA_FIELDS = [
+  'packs',
+  'barcodes',
+  'shelf',
+  'store',
+  'tracking',
+  'batch',
+  'serial',
+  'expiry',
+  'taxCode',
+  'rate',
+  'taxRate',
+] as const;
+export type Field = (typeof FIELDS | typeof EXTRA_FIELDS)[number];
 
-/** What a column may hold. Billing programs add a smaller unit, and how many of it make one of the item's own. */
-export const READ_FIELDS = [...FIELDS, 'smallerUnit', 'perUnit'] as const;
+/** What a column may hold. Other lists give a pack in two cells: as a smaller unit, or as a larger one. */
+export const READ_FIELDS = [
+  ...FIELDS,
+  ...EXTRA_FIELDS,
+  'smallerUnit',
+  'perUnit',
+  'packName',
+  'packSize',
+] as const;
 export type ReadField = (typeof READ_FIELDS)[number];
 
 /** Each field's column, or null where the file has none. */

@@ -137,6 +137,74 @@ export const HEADING_WORDS: Record<ReadField, Vocabulary> = {
     ranks: [UNIT],
     never: `${MONEY}, ${MOVED}, ${NOT_THE_UNIT}, per, business`,
   },
+  packs: { ranks: [{ whole: 'packs, पैक, پیک, عبوات, empaques' }], never: '' },
+  packName: { ranks: [{ whole: 'pack name, pack unit, pack type, packing unit' }], never: '' },
+  packSize: {
+    ranks: ['pack size, per box, per carton, per case, per pack, per packet, per bag, per bundle, por caja'],
+    never: `${MONEY}, weight`,
+  },
+  barcodes: {
+    ranks: [
+      {
+        whole:
+          'more barcodes, other barcodes, alternate barcode, barcode 2, और बारकोड, مزید بارکوڈ, باركودات أخرى, más códigos de barras',
+      },
+    ],
+    never: '',
+  },
+  shelf: {
+    ranks: ['shelf, rack, bin, estante, शेल्फ़, شیلف, رف, الرف', PLACE],
+    never: `${MONEY}, life, id, qty, quantity`,
+  },
+  store: {
+    ranks: [
+      {
+        whole: `${STORE}, warehouse name, store name, godown name, branch name, material centre, stock location, گودام`,
+      },
+    ],
+    never: '',
+  },
+  tracking: { ranks: [{ whole: 'track by, ट्रैकिंग, ٹریکنگ, تتبع, seguimiento' }], never: '' },
+  batch: {
+    ranks: ['batch, lot, lote, chargennummer, партия, серия, دفعة, تشغيلة, बैच, بیچ, 批号, 批次'],
+    never: `${MONEY}, ${DATES}, size, qty, quantity, has, is, track, tracking, wise, series`,
+  },
+  serial: {
+    ranks: [
+      {
+        whole:
+          'serial, serial no, serial nos, serial number, serial numbers, s n, imei, imei no, número de serie, seriennummer, серийный номер, رقم تسلسلي, सीरियल नंबर, سیریل نمبر, 序列号',
+      },
+    ],
+    never: '',
+  },
+  expiry: {
+    ranks: [
+      'expiry, expiration, expires, exp, best before, use by, vence, vencimiento, caducidad, validade, péremption, mhd, срок годности, صلاحية, मियाद, میعاد, 有效期',
+    ],
+    never: `${MONEY}, has, days, status, alert`,
+  },
+  taxCode: {
+    ranks: ['tax code, hsn, sac, hs code, ncm, टैक्स कोड, ٹیکس کوڈ, رمز ضريبي, código fiscal'],
+    never: 'description',
+  },
+  rate: {
+    ranks: [
+      { whole: 'rate, price, unit price, दर, نرخ, سعر, precio, preço, prix, preis, цена, 单价' },
+      'sale price, sales price, selling price, sale rate, variant price, regular price, closing balance rate',
+      { whole: 'mrp' },
+    ],
+    never: 'date, discount, disc, value, total',
+  },
+  taxRate: {
+    ranks: [
+      {
+        whole:
+          'tax rate, gst rate, vat rate, tax percentage, gst, igst, vat, tax, iva, टैक्स दर, ٹیکس کی شرح, نسبة الضريبة, tasa de impuesto',
+      },
+    ],
+    never: '',
+  },
   smallerUnit: { ranks: ['secondary unit, sub unit'], never: MONEY },
   perUnit: { ranks: ['conversion rate, conversion factor, conversion'], never: 'currency' },
   category: {
@@ -187,6 +255,8 @@ export const TRAIT_WORDS = {
   numbering: { whole: NUMBERING },
   opening: OPENING,
   money: MONEY,
+  store: `${STORE}, yard, depot, shop`,
+  notStock: `${MOVED}, ${MINIMUM}, ${DATES}, in, max, id, code`,
   notUnit: NOT_THE_UNIT,
   /** Rows of one name that differ in it are different items. */
   telling: `brand, make, company, manufacturer, marca, marque, hersteller, type, size, length, width, capacity, volume, rating, gauge`,

@@ -2,6 +2,7 @@ import type { Problem } from '../problem';
 import { cleanText, uniqueKey } from '../text';
 import type { KnownItem } from './books';
 import { labelOf, type Entry } from './entries';
+import type { ReadField } from './fields';
 import { cellText, isFilled } from './grid';
 import { isUnderstood } from './headings';
 import { unitIn } from './numbers';
@@ -23,8 +24,12 @@ export interface FileItem {
 
 /** The app wrote the file, so that every cell means just what it says. */
 export const isLiteral = ({ list }: Entry): boolean => list.columns.wholeOnly !== null;
-export const codeOf = (entry: Entry, field: 'sku' | 'barcode' | 'unit' | 'smallerUnit'): string =>
-  isLiteral(entry) ? cleanText(cellText(entry.cells[field])) : codeIn(entry.cells[field]);
+export const codeOf = (entry: Entry, field: ReadField): string =>
+  entry.cells[field] === ''
+    ? ''
+    : isLiteral(entry)
+      ? cleanText(cellText(entry.cells[field]))
+      : codeIn(entry.cells[field]);
 
 const nameOf = ({ cells }: Entry): string => cellText(cells.name);
 const fullName = (entry: Entry): string => `${nameOf(entry)} ${entry.variant}`.trim();

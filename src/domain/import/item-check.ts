@@ -1,15 +1,22 @@
 import { checkItem, type CheckedItem } from '../items/item';
+import { trackingProblem } from '../items/item-edit';
+import { extraCodes } from '../items/item-extras';
+import { TRACKINGS, type Tracking } from '../items/lots';
 import type { Problem } from '../problem';
 import { quantityText, type Unit } from '../quantity';
 import { cleanText, uniqueKey } from '../text';
 import type { KnownItem } from './books';
 import { findingFor, labelOf, type Entry } from './entries';
+import { extrasOf } from './extras';
 import type { Field } from './fields';
 import type { Finding } from './findings';
 import { cellText, isFilled } from './grid';
+import { readHeading } from './headings';
 import { codeOf, isLiteral, type FileItem } from './identify';
-import { differ, stockOf, unitOf } from './item-stock';
+import { partsOf } from './item-parts';
+import { differ, packOf, stockOf, unitOf } from './item-stock';
 import { readAmount, unitIn } from './numbers';
+import { place, type Placed, type Places } from './placing';
 import { SPREADSHEET_ERROR, spoiledCode } from './skus';
 import { isUnitWord } from './unit-words';
 
@@ -41,15 +48,28 @@ function whyUnreadable(entry: Entry, measured: Entry): Finding | undefined {
   return refused({ code: 'repeatUnit', row: labelOf(measured), unit: unitOf(measured) });
 }
 
+interface Surroundings {
+  /** The store's units by key. It gains the new ones. */
+  units: Map<string, Unit>;
+  places: Places;
+  /** The name of another item that has this code. */
+  otherHolder(code: string): string | undefined;
+}
+
+function statedTracking({ cells }: Entry): Tracking | undefined {
+  const { matches } = readHeading(cellText(cells.tracking));
+  return TRACKINGS.find((tracking) => matches[tracking]);
+}
+
 /**
  * Adds up an item's rows, and only then checks it as the item form would. Without an item, the findings say which
- * rows are at fault. `units` holds the store's units by key, and gains the new ones.
+ * rows are at fault.
  */
 export function checkFileItem(
   { rows, sku, name, problem: doubt }: FileItem,
   known: KnownItem | undefined,
-  units: Map<string, Unit>,
-): { item?: CheckedItem; findings: Finding[] } {
+  { units, places, otherHolder }: Surroundings,
+): { item?: CheckedItem; parts?: Placed[]; findings: Finding[] } {
   const [first] = rows;
   const refused = (problem: Problem): { findings: Finding[] } => ({
     findings: rows.map((row) => findingFor('refused', row, problem, problem.field as Field | undefined)),
@@ -81,6 +101,8 @@ export function checkFileItem(
   values.category = cellText(source('category').cells.category) || kept.category;
   values.notes = cellText(source('notes').cells.notes) || kept.notes;
   values.barcode = codeOf(source('barcode'), 'barcode') || kept.barcode;
+  if (known && extraCodes(known).some(({ code }) => uniqueKey(code) === uniqueKey(values.barcode)))
+    values.barcode = kept.barcode;
   if (!isLiteral(first)) leaveOut('barcode', spoiledCode(source('barcode').cells.barcode));
   const { cells, list } = source('threshold');
   const least = readAmount(cells.threshold, list.decimalMark);
@@ -96,7 +118,37 @@ export function checkFileItem(
     checked = checkItem(values, unit, '.');
   }
   if (!checked.ok) return refused(checked.problems[0]!);
+
+  const shared = partsOf(rows, stock.value, findings);
+  if (!shared.ok) return refused(shared.problems[0]!);
+  const tracking = shared.value.tracking ?? statedTracking(first) ?? known?.tracking;
+  const hasLots = [...(known?.holdings ?? []), ...(known?.lent ?? [])].some(({ code }) => code);
+  if (known && trackingProblem({ ...known, hasLots: hasLots || known.beingCounted }, tracking))
+    return refused({ code: 'trackingLocked' });
+  if (tracking === 'serial' && !unit.wholeOnly) return refused({ code: 'serialNeedsWhole', unit: unit.code });
+  const placed = place(rows, shared.value.parts, known, tracking, places);
+  if (!placed.ok) return refused(placed.problems[0]!);
+  if (!placed.value) findings.push(findingFor('repaired', first, { code: 'stockKept' }));
+  // Stock that is only now being given its batches or stores is not worth a word.
+  for (const { store, code, book } of (placed.value ?? []).filter(
+    ({ leftOut }) => leftOut && known?.holdings,
+  )) {
+    const holding = [store, code].filter(Boolean).join(' · ');
+    if (holding)
+      findings.push(findingFor('repaired', first, { code: 'holdingLeftOut', holding, quantity: book }));
+  }
+
   units.set(uniqueKey(unit.code), unit);
-  checked.value.opening = quantity;
-  return { item: checked.value, findings };
+  const item = Object.assign(
+    checked.value,
+    extrasOf(
+      rows,
+      checked.value,
+      { known, scale, pack: packOf(measured, stock.value), otherHolder },
+      findings,
+    ),
+  );
+  item.opening = quantity;
+  if (tracking && tracking !== known?.tracking) item.tracking = tracking;
+  return { item, parts: placed.value ?? [], findings };
 }

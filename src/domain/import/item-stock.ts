@@ -11,6 +11,8 @@ import { builtInUnit, unitInHeading, unitKey } from './unit-words';
 
 /** Other spellings of the whole-number units, under which they can be split. A later file's "pcs" still fits them. */
 const SPLITTABLE: Record<string, string> = { pcs: 'unit', box: 'boxes' };
+/** Stock in these stays in them, though the file has grams for its kilograms. */
+const MEASURES = ['kg', 'litre', 'm'];
 /** In thousandths: the error of a spreadsheet's binary fractions, which is not worth a word. */
 const NOISE = 1e-4;
 
@@ -23,7 +25,7 @@ export function unitOf(entry: Entry): string {
   return codeOf(entry, 'unit') || unitIn(entry.cells.quantity) || unitInHeading(heading);
 }
 
-interface Stock {
+export interface Stock {
   quantity: Quantity;
   unit: Unit;
   /** How many of `unit` make one of the file's. */
@@ -55,7 +57,7 @@ export function stockOf(rows: Rows, known: KnownItem | undefined, units: Map<str
   const isEven = Math.abs(pieces - quantity * perUnit) <= perUnit / 2;
   const wantsSmaller = known
     ? unit !== known.unit && !differ(smaller, known.unit.code)
-    : unit.wholeOnly && !isWhole(quantity) && isEven;
+    : !MEASURES.includes(unit.code) && differ(smaller, unit.code) && (isEven || !unitFor(smaller).wholeOnly);
   const scale = smaller && perUnit > 1 && wantsSmaller ? perUnit : 1;
   if (exact < -NOISE) repairs.push({ code: 'belowZero', quantity: Math.round(exact) });
   if (scale > 1) {
@@ -77,4 +79,14 @@ export function stockOf(rows: Rows, known: KnownItem | undefined, units: Map<str
     if (problem) return refuse(problem);
   }
   return ok({ quantity, unit, scale, repairs });
+}
+
+/** The pack that a row gives in two cells: as the unit that its smaller one replaces, or as in "Pcs per box". */
+export function packOf(entry: Entry, { scale, unit }: Stock): { name: string; scale: number } | undefined {
+  const { cells, list } = entry;
+  const size = scale > 1 ? scale : figureOf(cells.packSize, list.decimalMark) / ONE;
+  if (size <= 1) return undefined;
+  const heading = list.fileColumns[list.columns.packSize ?? -1]?.heading.text ?? '';
+  const name = scale > 1 ? unitOf(entry) : codeOf(entry, 'packName') || unitInHeading(heading);
+  return differ(name, unit.code) ? { name: builtInUnit(name) ?? name, scale: size } : undefined;
 }

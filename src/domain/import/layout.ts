@@ -1,13 +1,16 @@
 import { ok, problemsOf, type Problem } from '../problem';
 import type { DecimalMark } from '../quantity';
+import type { KnownBooks } from './books';
 import { fileColumns, proposeColumns, type ColumnProposal, type FileColumn } from './columns';
 import { judgeDecimalMark } from './decimal-mark';
+import { judgeDateOrder, type DateOrder } from './expiry';
 import type { Columns } from './fields';
 import { skipped, type Finding } from './findings';
 import { filledCells, isFilled, type Line, type Sheet } from './grid';
 import { findHeader, headerAt, isAnotherHeader, type Header } from './header-row';
 import { MOVEMENT_SHEETS } from './heading-words';
 import { Phrases, wordsOf } from './phrases';
+import { findStoreColumns, storeNameOf } from './store-columns';
 
 /** What the user has decided. Whatever is left out is proposed. */
 export interface Choices {
@@ -20,6 +23,11 @@ export interface Choices {
   /** For each of the layout's lists, by its place among them. */
   columns?: Record<number, Partial<Columns>>;
   decimalMark?: DecimalMark;
+  dateOrder?: DateOrder;
+  /** The names of the columns that each hold one store's stock. */
+  storeColumns?: readonly string[];
+  /** What the books use. Rates and taxes are left out of books that have none. */
+  books?: Pick<KnownBooks, 'stores' | 'values'>;
 }
 
 /** The rows under one set of headings, from every section and sheet that has those headings. */
@@ -28,7 +36,10 @@ export interface List extends ColumnProposal {
   lines: Line[];
   fileColumns: FileColumn[];
   decimalMark: DecimalMark;
-  /** What the user must answer first. Each names its field: a column's, or `decimalMark`. */
+  dateOrder: DateOrder;
+  /** Where each store has a column of quantities. */
+  stores: { store: string; index: number }[];
+  /** What the user must answer first. Each names its field: a column's, `decimalMark` or `dateOrder`. */
   questions: Problem[];
 }
 
@@ -78,28 +89,44 @@ function listsOf(sheets: readonly Sheet[], choices: Choices): Pick<Layout, 'list
     }
   }
 
-  const lists = [...sections.values()].map(({ header, lines }, at): List => {
-    const body = lines.filter(({ aboveHeader }) => !aboveHeader);
-    const all = fileColumns(header.headings, body);
-    const { columns, unclear } = proposeColumns(all, choices.columns?.[at]);
-    const mark = choices.decimalMark ? ok(choices.decimalMark) : judgeDecimalMark(body, all, columns);
-    const questions = [...unclear].map(([field, candidates]): Problem => ({
-      code: field === 'sku' ? 'whichSkuColumn' : field === 'name' ? 'whichNameColumn' : 'whichQuantityColumn',
-      among: candidates.map(({ name }) => name),
-      field,
-    }));
-    questions.push(...problemsOf(mark));
-    return {
-      header,
-      lines,
-      fileColumns: all,
-      columns,
-      unclear,
-      decimalMark: mark.ok ? mark.value : '.',
-      questions,
-    };
-  });
-  return { lists, headingRows };
+  return {
+    lists: [...sections.values()].map((section, at) => listOf(section, choices, choices.columns?.[at])),
+    headingRows,
+  };
+}
+
+function listOf(
+  { header, lines }: Pick<List, 'header' | 'lines'>,
+  choices: Choices,
+  own: Partial<Columns> = {},
+): List {
+  const body = lines.filter(({ aboveHeader }) => !aboveHeader);
+  const all = fileColumns(header.headings, body);
+  const takesValues = choices.books?.values || all.some(({ heading }) => heading.matches.wholeOnly);
+  const chosen = takesValues ? own : { taxCode: null, rate: null, taxRate: null, ...own };
+  const knownStores = choices.books?.stores.map(({ name }) => name) ?? [];
+  const perStore = choices.storeColumns
+    ? all.filter(({ name }) => choices.storeColumns?.includes(name))
+    : findStoreColumns(all, proposeColumns(all, chosen), knownStores);
+  const stores =
+    own.quantity === undefined
+      ? perStore.map((column) => ({ store: storeNameOf(column), index: column.index }))
+      : [];
+  const { columns, unclear } = proposeColumns(
+    all,
+    stores[0] ? { ...chosen, quantity: stores[0].index, store: null } : chosen,
+  );
+
+  const mark = choices.decimalMark ? ok(choices.decimalMark) : judgeDecimalMark(body, all, columns, stores);
+  const order = choices.dateOrder ? ok(choices.dateOrder) : judgeDateOrder(body, columns.expiry);
+  const questions = [...unclear].map(([field, candidates]): Problem => ({
+    code: field === 'sku' ? 'whichSkuColumn' : field === 'name' ? 'whichNameColumn' : 'whichQuantityColumn',
+    among: candidates.map(({ name }) => name),
+    field,
+  }));
+  questions.push(...problemsOf(mark), ...problemsOf(order));
+  const [decimalMark, dateOrder] = [mark.ok ? mark.value : '.', order.ok ? order.value : 'dmy'] as const;
+  return { header, lines, fileColumns: all, columns, unclear, stores, decimalMark, dateOrder, questions };
 }
 
 /** The sheets with the best claim to be stock lists, and any others that have the same headings. */
@@ -135,8 +162,12 @@ export function proposeLayout(all: readonly Sheet[], choices: Choices = {}): Lay
   }
   const sheets = chosen.length > 0 ? chosen : likely;
   const { lists, headingRows } = listsOf(sheets, choices);
-  const unread = lists.flatMap(({ fileColumns: own, columns }) =>
-    own.filter(({ index, values }) => values.length > 0 && !Object.values(columns).includes(index)),
+  const unread = lists.flatMap(({ fileColumns: own, columns, stores }) =>
+    own.filter(
+      ({ index, values }) =>
+        values.length > 0 &&
+        ![...Object.values(columns), ...stores.map((store) => store.index)].includes(index),
+    ),
   );
   const leftOut = [
     { what: 'sheets' as const, names: all.flatMap((sheet) => (sheets.includes(sheet) ? [] : sheet.name)) },

@@ -1,23 +1,26 @@
 import type { CheckedItem } from '../items/item';
+import { extraCodes } from '../items/item-extras';
 import { pacer, type Watcher } from '../pace';
 import { ok, refuse, type Problem, type Result } from '../problem';
 import type { Quantity } from '../quantity';
 import { uniqueKey } from '../text';
 import type { KnownBooks, KnownItem } from './books';
 import { findingFor, labelOf, readEntries, type Entry } from './entries';
+import { EXTRAS } from './extras';
 import { rowLabel, type Finding, type FindingKind } from './findings';
 import { cellText, isFilled } from './grid';
 import { withoutGroups } from './groups';
 import { identify } from './identify';
 import { checkFileItem } from './item-check';
 import type { Layout } from './layout';
-import { MAX_ITEM_ROWS, TOO_MANY_ROWS } from './limits';
+import { MAX_ITEM_ROWS, MAX_NEW_STORES, TOO_MANY_ROWS } from './limits';
+import { placesOf, type Placed } from './placing';
 
 export interface PlannedItem {
   /** Its `opening` is the file's quantity, also where the item is known. */
   item: CheckedItem;
-  /** An empty cell says nothing about the stock. */
-  hasQuantity: boolean;
+  /** Its stock by store and lot. Empty where the file says nothing about it. */
+  parts: Placed[];
   known?: KnownItem;
 }
 
@@ -28,6 +31,8 @@ export interface Plan {
   findings: Finding[];
   /** The file's stock in each unit. */
   totals: Map<string, Quantity>;
+  /** The stores that the books lack. A first store that has no name yet becomes the first of these. */
+  newStores: string[];
   /** Of the books that it was planned against. */
   version: string;
 }
@@ -43,8 +48,12 @@ const STEPS_PER_PAUSE = 100;
 
 export function detailsDiffer({ item, known }: PlannedItem): boolean {
   const fields = ['name', 'sku', 'barcode', 'category', 'threshold', 'notes'] as const;
+  if (item.tracking || EXTRAS.some((field) => field in item)) return true;
   return item.unit.code !== known?.unit.code || fields.some((field) => item[field] !== known[field]);
 }
+
+export const stockDiffers = ({ known, parts }: PlannedItem): boolean =>
+  known !== undefined && parts.some(({ quantity, book }) => quantity !== book);
 
 /** Yields after each step, so that its caller can let the screen draw. */
 function* planning(layout: Layout, books: KnownBooks, addUp: boolean): Generator<void, Result<Plan>> {
@@ -61,9 +70,11 @@ function* planning(layout: Layout, books: KnownBooks, addUp: boolean): Generator
   const holders = new Map<string, { sku: string; name: string }>();
   for (const item of fileItems) holders.set(uniqueKey(item.sku), item);
   for (const item of books.items) holders.set(item.skuKey, item).set(item.barcodeKey ?? item.skuKey, item);
+  for (const item of books.items) for (const { code } of extraCodes(item)) holders.set(uniqueKey(code), item);
+  const places = placesOf(entries, books);
 
   const taken = new Map<string, string>();
-  const plan: Plan = { items: [], findings, totals: new Map(), version: books.version };
+  const plan: Plan = { items: [], findings, totals: new Map(), newStores: [], version: books.version };
   const note = (kind: FindingKind, entry: Entry, problem: Problem): unknown =>
     findings.push(findingFor(kind, entry, problem));
   for (const fileItem of fileItems) {
@@ -79,7 +90,11 @@ function* planning(layout: Layout, books: KnownBooks, addUp: boolean): Generator
     if (rival) fileItem.problem = { code: 'duplicateSku', sku, item: rival };
     if (known.get(key)?.archived) fileItem.problem = { code: 'metArchived' };
 
-    const { item, findings: own } = checkFileItem(fileItem, known.get(key), units);
+    const {
+      item,
+      parts = [],
+      findings: own,
+    } = checkFileItem(fileItem, known.get(key), { units, places, otherHolder });
     for (const finding of own) findings.push(finding);
     if (!item) {
       const faulty = new Set(own.map((finding) => rowLabel(finding.row, finding.sheet)));
@@ -101,10 +116,18 @@ function* planning(layout: Layout, books: KnownBooks, addUp: boolean): Generator
       note('merged', repeat, isSame ? { code: 'addedUp', row } : { code: 'addedUpRenamed', row, name });
     }
     const hasQuantity = rows.some(({ cells }) => isFilled(cells.quantity));
+    for (const extra of extraCodes(item)) holders.set(uniqueKey(extra.code), item);
     taken.set(key, item.name);
-    plan.items.push({ item, hasQuantity, known: known.get(key) });
+    plan.items.push({ item, parts, known: known.get(key) });
     if (hasQuantity) plan.totals.set(item.unit.code, (plan.totals.get(item.unit.code) ?? 0) + item.opening);
   }
+  const stores = new Set(['', ...books.stores.map(({ name }) => uniqueKey(name))]);
+  for (const name of [places.usual, ...plan.items.flatMap(({ parts }) => parts.map(({ store }) => store))]) {
+    if (!stores.has(uniqueKey(name))) plan.newStores.push(name);
+    stores.add(uniqueKey(name));
+  }
+  if (plan.newStores.length > MAX_NEW_STORES)
+    return refuse({ code: 'tooManyNewStores', max: MAX_NEW_STORES });
 
   const filled = layout.sheets.reduce(
     (sum, { rows }) => sum + rows.filter((cells) => cells.some(isFilled)).length,

@@ -2,18 +2,21 @@ type ExportProblem = { code: 'stopped' } | { code: 'sheetTooLong'; max: number }
 
 type FileProblem =
   | { code: 'notATable' | 'fileEmpty' | 'workbookLocked' | 'workbookDamaged' | 'noItemRows' | 'importStale' }
-  | { code: 'tooManyRows' | 'tooManyColumns' | 'tooManyCells'; max: number }
+  | { code: 'tooManyRows' | 'tooManyColumns' | 'tooManyCells' | 'tooManyNewStores'; max: number }
   | { code: 'unpacksTooLarge' | 'oldWorkbookTooLarge'; limitMb: number };
 
 /** `among` holds the likely answers, the likeliest first. */
 type Question =
   | { code: `which${'Encoding' | 'Sheet' | 'SkuColumn' | 'NameColumn' | 'QuantityColumn'}`; among: string[] }
-  | { code: 'whichDecimalMark'; row: number; value: string };
+  | { code: 'whichDecimalMark' | 'whichDateOrder'; row: number; value: string };
 
 /** Why a row was refused, repaired, merged or skipped. `row` is the other row concerned. */
 type RowProblem =
   | { code: 'noName' | 'extraCells' | 'lostDigits' | 'cellError' | 'nameAmbiguous' | 'metArchived' }
   | { code: 'aboveHeader' | 'totalRow' | 'headingRow' | 'captionRow' | 'groupRow' | 'closedGroup' }
+  | { code: 'serialsLeftOut' | 'notAnExpiry' | 'partBelowZero' | 'stockKept' }
+  | { code: 'holdingLeftOut'; holding: string; quantity: number }
+  | { code: 'twoExpiries'; lot: string }
   | { code: 'skuRepaired' | 'skuGenerated'; sku: string }
   | { code: 'skuCollision'; sku: string; other: string; row: string }
   | { code: 'unitsDiffer' | 'unitAssumed' | 'unitKept'; unit: string; newUnit?: string }

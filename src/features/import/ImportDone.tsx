@@ -24,7 +24,6 @@ interface Props {
 export function ImportDone({ imported, findings, onChoose }: Props): ReactElement {
   const navigation = useAppNavigation();
   const [list, setList] = useState<FindingKind | null>(null);
-  const id = imported.recordId;
   useAnnouncement(t('importing.done.title'));
   if (list) return <FindingList kind={list} findings={findings} onBack={() => setList(null)} />;
   return (
@@ -49,13 +48,15 @@ export function ImportDone({ imported, findings, onChoose }: Props): ReactElemen
           <Button label={t('importing.chooseAnother')} onPress={onChoose} />
         </EmptyState>
       </View>
-      {id !== undefined && (
+      {imported.records.map(({ id, storeName }) => (
         <Row
+          key={id}
           icon="undo"
           title={t('importing.done.record')}
+          detail={storeName}
           onPress={() => navigation.push('Record', { id })}
         />
-      )}
+      ))}
       <FindingLinks findings={findings} onOpen={setList} />
     </Screen>
   );

@@ -38,6 +38,7 @@ export interface PreviewProps {
 
 export function ImportPreview({ file, onChoose, onDone }: PreviewProps): ReactElement {
   const [updateStock, setUpdateStock] = useState(false);
+  const [showsAll, setShowsAll] = useState(false);
   const [list, setList] = useState<FindingKind | 'items' | null>(null);
   const { layout, plan, problems, choices, addUp, choose, done, readBooksAgain } = usePreview(file);
   const save = useImportSave();
@@ -104,9 +105,14 @@ export function ImportPreview({ file, onChoose, onDone }: PreviewProps): ReactEl
       )}
       {layout?.lists[0] && (
         <Section inset title={t('importing.layout.title')}>
-          {choices.map((choice) => (
-            <ChoiceRow key={choice.label} choice={choice} />
-          ))}
+          {choices
+            .filter(({ rare }) => showsAll || !rare)
+            .map((choice) => (
+              <ChoiceRow key={choice.label} choice={choice} />
+            ))}
+          {!showsAll && (
+            <Row icon="chevron-down" title={t('importing.layout.more')} onPress={() => setShowsAll(true)} />
+          )}
         </Section>
       )}
       {repeats && (

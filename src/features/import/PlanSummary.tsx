@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { FindingKind } from '@/domain/import/findings';
-import type { Plan } from '@/domain/import/plan';
+import { stockDiffers, type Plan } from '@/domain/import/plan';
+import { inOneLine } from '@/i18n/bidi';
 import { formatNumber } from '@/i18n/format';
 import { t } from '@/i18n/t';
 import { SwitchRow } from '@/ui/controls/SwitchRow';
@@ -12,7 +13,7 @@ import { space } from '@/ui/theme';
 
 import { FindingLinks } from './FindingLinks';
 import { PlanCounts } from './PlanCounts';
-import { PlannedRow, stockDiffers } from './PlannedList';
+import { PlannedRow } from './PlannedList';
 
 interface Props {
   plan: Plan;
@@ -49,6 +50,9 @@ export function PlanSummary({ plan, updateStock, onUpdateStock, onOpen }: Props)
           end={<Figure>{formatNumber(plan.items.length)}</Figure>}
           onPress={() => onOpen('items')}
         />
+      )}
+      {plan.newStores.length > 0 && (
+        <Row icon="warehouse" title={t('importing.newStores')} detail={inOneLine(...plan.newStores)} />
       )}
       <FindingLinks findings={plan.findings} onOpen={onOpen} />
     </>

@@ -1,16 +1,16 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 
-import { detailsDiffer, type Plan, type PlannedItem } from '@/domain/import/plan';
+import { detailsDiffer, stockDiffers, type Plan, type PlannedItem } from '@/domain/import/plan';
 import { inOneLine } from '@/i18n/bidi';
+import { formatDay, formatNumber } from '@/i18n/format';
 import { t } from '@/i18n/t';
 import { useBackSteps } from '@/platform/device/back';
 import { Row } from '@/ui/layout/Row';
 import { Screen } from '@/ui/layout/Screen';
 import { Figure, Muted } from '@/ui/text';
 
-export const stockDiffers = ({ item, hasQuantity, known }: PlannedItem): boolean =>
-  hasQuantity && !!known && known.quantity !== item.opening;
+const SHOWN_PARTS = 3;
 
 export function standingOf(planned: PlannedItem, updateStock: boolean): 'new' | 'updated' | 'unchanged' {
   if (!planned.known) return 'new';
@@ -25,9 +25,15 @@ export function PlannedRow({
   planned: PlannedItem;
   updateStock: boolean;
 }): ReactElement {
-  const { item, known } = planned;
+  const { item, known, parts } = planned;
   const unit = item.unit.code;
-  const quantity = known && !(updateStock && planned.hasQuantity) ? known.quantity : item.opening;
+  const change = parts.reduce((sum, part) => sum + part.quantity - part.book, 0);
+  const quantity = (known?.quantity ?? 0) + (known && !updateStock ? 0 : change);
+  const named =
+    known && !updateStock ? [] : parts.filter(({ store, code }) => code || (store && parts.length > 1));
+  const packs = (item.packs ?? []).map(
+    ({ name, size }) => `${name} = ${t('common.amount', { quantity: size, unit })}`,
+  );
   let standing: string = t(`importing.counts.${standingOf(planned, updateStock)}`);
   if (known && stockDiffers(planned)) {
     standing = updateStock
@@ -37,14 +43,28 @@ export function PlannedRow({
   return (
     <Row
       title={item.name}
-      detail={inOneLine(item.sku, item.category)}
+      detail={inOneLine(item.sku, item.category, ...packs)}
       end={
         <>
           <Figure>{t('common.amount', { quantity, unit })}</Figure>
           <Muted variant="bodySmall">{standing}</Muted>
         </>
       }
-    />
+    >
+      {named.slice(0, SHOWN_PARTS).map((part, at) => (
+        <Muted key={at} variant="bodySmall">
+          {inOneLine(
+            part.store,
+            part.code,
+            part.expiresOn && formatDay(part.expiresOn),
+            t('common.amount', { quantity: part.quantity, unit }),
+          )}
+        </Muted>
+      ))}
+      {named.length > SHOWN_PARTS && (
+        <Muted variant="bodySmall">+{formatNumber(named.length - SHOWN_PARTS)}</Muted>
+      )}
+    </Row>
   );
 }
 

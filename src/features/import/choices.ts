@@ -1,9 +1,11 @@
 import type { FileColumn } from '@/domain/import/columns';
-import { FIELDS } from '@/domain/import/fields';
+import { DATE_ORDERS } from '@/domain/import/expiry';
+import { EXTRA_FIELDS, FIELDS, type Field } from '@/domain/import/fields';
 import { rowLabel } from '@/domain/import/findings';
 import { filledCells, isFilled, type Sheet } from '@/domain/import/grid';
 import type { Choices, Layout, List } from '@/domain/import/layout';
 import { MAX_HEADER_ROW } from '@/domain/import/limits';
+import { withoutTotals } from '@/domain/import/store-columns';
 import type { Problem } from '@/domain/problem';
 import { inOneLine } from '@/i18n/bidi';
 import { t } from '@/i18n/t';
@@ -14,6 +16,8 @@ import type { MenuChoice } from '@/ui/overlays/ActionMenu';
 export interface Choice {
   label: string;
   options: MenuChoice[];
+  /** Few stores need it, and this file does not seem to. */
+  rare?: boolean;
   /** Where the user must choose before anything is imported. */
   question?: { problem: Problem; answers: MenuChoice[] };
 }
@@ -67,27 +71,38 @@ function headerChoice({ rows }: Sheet, { header }: List, choose: Choose): Choice
 function columnChoices(
   list: List,
   place: string,
-  choose: (columns: Partial<List['columns']>) => void,
+  choose: (columns: Partial<List['columns']>, storeColumns?: string[]) => void,
 ): Choice[] {
-  return FIELDS.filter((field) => field !== 'wholeOnly').map((field) => {
-    const option = (column: FileColumn | null): MenuChoice => ({
-      label: column
-        ? column.heading.text || t('importing.layout.column', { letters: column.name })
-        : t('importing.layout.none'),
-      detail: glimpseOf(column?.values ?? []),
-      selected: (column && column.index) === list.columns[field],
-      onPress: () => choose({ [field]: column && column.index }),
+  return [...FIELDS, ...EXTRA_FIELDS]
+    .filter((field) => field !== 'wholeOnly' && field !== 'tracking')
+    .map((field) => {
+      const option = (column: FileColumn | null): MenuChoice => ({
+        label: column
+          ? column.heading.text || t('importing.layout.column', { letters: column.name })
+          : t('importing.layout.none'),
+        detail: glimpseOf(column?.values ?? []),
+        selected:
+          (column && column.index) === list.columns[field] ||
+          (field === 'quantity' && list.stores.some(({ index }) => index === column?.index)),
+        onPress: () => choose({ [field]: column && column.index }),
+      });
+      const among = (columns: readonly FileColumn[] = []): MenuChoice[] =>
+        (field === 'name' ? columns : [...columns, null]).map(option);
+      const problem = list.questions.find((question) => question.field === field);
+      const answers = among(list.unclear.get(field));
+      const names = withoutTotals(list.unclear.get(field) ?? []).map(({ name }) => name);
+      if (field === 'quantity' && names.length > 1)
+        answers.splice(-1, 0, {
+          label: t('importing.layout.eachAStore'),
+          detail: inOneLine(...names),
+          onPress: () => choose({}, names),
+        });
+      const rare = list.columns[field] === null && (EXTRA_FIELDS as readonly Field[]).includes(field);
+      return {
+        ...choice(t(`exporting.fields.${field}`) + place, among(list.fileColumns), problem, answers),
+        rare,
+      };
     });
-    const among = (columns: readonly FileColumn[] = []): MenuChoice[] =>
-      (field === 'name' ? columns : [...columns, null]).map(option);
-    const problem = list.questions.find((question) => question.field === field);
-    return choice(
-      t(`exporting.fields.${field}`) + place,
-      among(list.fileColumns),
-      problem,
-      among(list.unclear.get(field)),
-    );
-  });
 }
 
 export function layoutChoices(
@@ -102,8 +117,8 @@ export function layoutChoices(
   choices.push(headerChoice(layout.sheets[0], lists[0], choose));
   for (const [at, list] of lists.entries()) {
     const row = rowLabel(list.header.row, list.lines[0]?.sheet.name ?? '');
-    const change = (own: object): void =>
-      choose({ columns: { ...chosen.columns, [at]: { ...chosen.columns?.[at], ...own } } });
+    const change = (own: object, storeColumns = chosen.storeColumns): void =>
+      choose({ storeColumns, columns: { ...chosen.columns, [at]: { ...chosen.columns?.[at], ...own } } });
     choices.push(...columnChoices(list, at > 0 ? ` · ${t('importing.lists.row', { row })}` : '', change));
   }
   const marks = (['.', ','] as const).map((decimalMark) => ({
@@ -111,6 +126,20 @@ export function layoutChoices(
     selected: decimalMark === lists[0]?.decimalMark,
     onPress: () => choose({ decimalMark }),
   }));
+  const dated = lists.find(({ columns }) => columns.expiry !== null);
+  const orders = DATE_ORDERS.map((dateOrder) => ({
+    label: t(`importing.layout.${dateOrder}`),
+    selected: dateOrder === dated?.dateOrder,
+    onPress: () => choose({ dateOrder }),
+  }));
+  if (dated)
+    choices.push(
+      choice(
+        t('importing.layout.dates'),
+        orders,
+        questions.find(({ field }) => field === 'dateOrder'),
+      ),
+    );
   const doubt = questions.find(({ field }) => field === 'decimalMark');
   return [...choices, choice(t('importing.layout.decimalMark'), marks, doubt)];
 }

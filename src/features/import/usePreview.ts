@@ -47,7 +47,10 @@ export function usePreview(file: SourceFile): Preview {
     ),
   );
   const sheets = valueOf(read.result)?.sheets;
-  const layout = useMemo(() => sheets && proposeLayout(sheets, settings), [sheets, settings]);
+  const layout = useMemo(
+    () => sheets && knownBooks && proposeLayout(sheets, { ...settings, books: knownBooks }),
+    [sheets, settings, knownBooks],
+  );
   const planned = useJob(
     useMemo(
       (): Job<Plan> | null =>

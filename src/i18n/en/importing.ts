@@ -41,6 +41,7 @@ export const importing = {
     inFile: 'File says {{quantity, quantity}} {{unit}}',
     inStock: 'Now {{quantity, quantity}} {{unit}}',
   },
+  newStores: 'New stores',
   sheetsLeftOut: 'Sheets left out',
   columnsLeftOut: 'Columns left out',
   cell: '{{field}} “{{text}}”: {{reason}}',
@@ -55,6 +56,11 @@ export const importing = {
     none: 'Not in this file',
     column: 'Column {{letters}}',
     unanswered: 'Choose',
+    eachAStore: 'Each of these is a store',
+    more: 'More columns',
+    dates: 'Dates',
+    dmy: 'Day first: 31/12/2028',
+    mdy: 'Month first: 12/31/2028',
     decimalMark: 'Decimal mark',
     point: 'Point: 1,234.5',
     comma: 'Comma: 1.234,5',
@@ -103,6 +109,18 @@ export const importingProblems = {
   whichNameColumn: 'Which column holds the item’s name?',
   whichQuantityColumn: 'Which column holds the quantity in stock?',
   whichDecimalMark: 'Which is the decimal mark? {{value}} in row {{row}} can be read two ways.',
+  whichDateOrder: 'Which comes first, the day or the month? {{value}} in row {{row}} can be read two ways.',
+  tooManyNewStores:
+    'This file names more than {{max, number}} new stores. Check which column is read as the store.',
+  serialsLeftOut: 'Its serial numbers were left out, as there is not one for each piece.',
+  notAnExpiry: 'Write it as 2028-12-31 or 12/2028.',
+  partBelowZero:
+    'One of its batches or stores is below zero. That becomes 0, and the shortfall is taken from the others.',
+  stockKept:
+    'Its stock stays as it is: you hold it by store or batch, and the file does not say which has changed.',
+  holdingLeftOut:
+    'You hold {{quantity, quantity}} under {{holding}}, which the file leaves out. Set stock makes that 0.',
+  twoExpiries: '{{lot}} has two expiry dates, and takes the earlier.',
   noName: 'It has no name.',
   extraCells: 'It has more cells than there are headings. A comma or semicolon in a name may have split it.',
   lostDigits:

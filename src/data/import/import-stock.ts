@@ -1,0 +1,54 @@
+import type { Plan } from '@/domain/import/plan';
+import { UNSAVED_LOT } from '@/domain/items/lots';
+import { FIRST_STORE } from '@/domain/items/stock';
+import { ok, type Result } from '@/domain/problem';
+import { snapshotLine } from '@/domain/records/lines';
+import type { RecordLink } from '@/domain/records/record';
+import { uniqueKey } from '@/domain/text';
+
+import type { Tx } from '../books/books';
+import { enterImportedStock, type StockFigure, type StoreLine } from '../items/stock';
+import { addStore, listStores, updateStore } from '../stores/stores';
+
+/** Adds the plan's new stores, and gives the id of every store by its key. */
+async function storeIds(tx: Tx, names: readonly string[]): Promise<Result<Map<string, number>>> {
+  const isUnnamed = (await listStores(tx.db))[0]?.name === '';
+  for (const [at, name] of names.entries()) {
+    const saved = await (at === 0 && isUnnamed
+      ? updateStore(tx, { id: FIRST_STORE, name })
+      : addStore(tx, { name }));
+    if (!saved.ok) return saved;
+  }
+  return ok(new Map((await listStores(tx.db)).map(({ key, id }) => [key, id])));
+}
+
+/** Enters the stock of the new items, whose ids are `newIds`, and with `setStock` that of the known ones. */
+export async function importStock(
+  tx: Tx,
+  { plan, newIds, setStock, reason }: { plan: Plan; newIds: number[]; setStock?: boolean; reason: string },
+): Promise<Result<RecordLink | null>> {
+  const stores = await storeIds(tx, plan.newStores);
+  if (!stores.ok) return stores;
+  const openings: StoreLine[] = [];
+  const figures: StockFigure[] = [];
+  let added = 0;
+  for (const { item: checked, known, parts } of plan.items) {
+    const { name, sku, unit } = checked;
+    const item = { id: known?.id ?? (newIds[added++] as number), name, sku, unit };
+    const lines = new Map<number | undefined, StoreLine>();
+    for (const { store, code, expiresOn, quantity } of known && !setStock ? [] : parts) {
+      const storeId = stores.value.get(uniqueKey(store));
+      if (known) {
+        const lot = (checked.tracking ?? known.tracking) ? { code, expiresOn } : undefined;
+        figures.push({ item: { ...known, ...item }, quantity, storeId, lot });
+        continue;
+      }
+      const line = lines.get(storeId) ?? { ...snapshotLine({ item, quantity: 0, remark: '' }), storeId };
+      lines.set(storeId, line);
+      line.quantity += quantity;
+      if (code) (line.lots ??= []).push({ id: UNSAVED_LOT, code, expiresOn, quantity });
+    }
+    openings.push(...lines.values());
+  }
+  return enterImportedStock(tx, { openings, figures, reason });
+}
