@@ -12,6 +12,7 @@ import {
   TOO_MANY_ROWS,
 } from '@/domain/import/limits';
 import { isAmount } from '@/domain/import/numbers';
+import { findPartyHeader } from '@/domain/import/party-columns';
 import { pacer, type Watcher } from '@/domain/pace';
 import { ok, refuse, type Result } from '@/domain/problem';
 
@@ -33,7 +34,10 @@ function chooseDelimiter(text: string): string | undefined {
       delimiter,
       preview: MAX_HEADER_ROW,
     });
-    const { score, headings } = findHeader(data.map((row) => row.slice(0, MAX_COLUMNS)));
+    const rows = data.map((row) => row.slice(0, MAX_COLUMNS));
+    const [ofItems, ofParties] = [findHeader(rows), findPartyHeader(rows)];
+    const score = Math.max(ofItems.score, 2 * ofParties.fields);
+    const headings = (score > ofItems.score && rows[ofParties.row - 1]) || ofItems.headings;
     const widths = data.filter((row) => row.join('') !== '').map((row) => Math.min(row.length, MAX_COLUMNS));
     const width = headings.length || (widths[widths.length >> 1] ?? 0);
     const alike = widths.filter((other) => other === width).length / (widths.length || 1);

@@ -31,6 +31,22 @@ test('a workbook picked on a phone is previewed and imported', async () => {
   expect((await books.read(listItems, {})).rows).toMatchObject([{ sku: 'N-1', name: 'Nut', quantity: 7000 }]);
 });
 
+test('a column for each godown is one more answer to the question of the quantity', async () => {
+  const books = await openDeviceBooks();
+  await setUpBusiness(books);
+  pickers.file = { name: 'stock.csv', bytes: Buffer.from('SKU,Name,Stock north,Stock south\nB,Bolt,4,9') };
+  await launch();
+  await press('Import items');
+  await press('Choose file');
+  await press(/Each of these is a store/);
+  await see('New stores');
+  await press('Import 1 item');
+  await see('Import finished');
+  expect((await books.read(listItems, { storeId: 2 })).rows).toMatchObject([
+    { quantity: 13_000, inStore: 9000 },
+  ]);
+});
+
 test('each doubt is a question, answered with one tap', async () => {
   await setUpBusiness(await openDeviceBooks());
   const name = Buffer.from('c2ddcba8', 'hex');
@@ -44,7 +60,7 @@ test('each doubt is a question, answered with one tap', async () => {
   await see(/can be read in several ways/);
   await press(/螺栓/);
   await see('Which column holds the quantity in stock?');
-  await press(/Stock south/);
+  await press(/^\W*Stock south/);
   await see('9 pcs');
   await see('螺栓');
 });

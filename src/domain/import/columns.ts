@@ -57,7 +57,10 @@ const EMPTY = 30;
 const ROW_NUMBER = /^[1-9]\d{0,2}(?:\.\d*)?$/;
 const FLAG_HEADING = /in[ _]?stock|availab|disponi|наличи|verfügbar/i;
 
-export function fileColumns(headings: readonly string[], lines: readonly Line[]): FileColumn[] {
+export function fileColumns(
+  headings: readonly string[],
+  lines: readonly Pick<Line, 'cells'>[],
+): FileColumn[] {
   const samples = headings.map((): string[] => []);
   for (const { cells } of lines) {
     cells.forEach((cell, index) => {

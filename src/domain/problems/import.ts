@@ -8,6 +8,7 @@ type FileProblem =
 /** `among` holds the likely answers, the likeliest first. */
 type Question =
   | { code: `which${'Encoding' | 'Sheet' | 'SkuColumn' | 'NameColumn' | 'QuantityColumn'}`; among: string[] }
+  | { code: 'whichPartyColumn' }
   | { code: 'whichDecimalMark' | 'whichDateOrder'; row: number; value: string };
 
 /** Why a row was refused, repaired, merged or skipped. `row` is the other row concerned. */
@@ -16,6 +17,8 @@ type RowProblem =
   | { code: 'aboveHeader' | 'totalRow' | 'headingRow' | 'captionRow' | 'groupRow' | 'closedGroup' }
   | { code: 'serialsLeftOut' | 'notAnExpiry' | 'partBelowZero' | 'stockKept' }
   | { code: 'holdingLeftOut'; holding: string; quantity: number }
+  | { code: 'notAParty' }
+  | { code: 'detailLeftOut'; text: string }
   | { code: 'twoExpiries'; lot: string }
   | { code: 'skuRepaired' | 'skuGenerated'; sku: string }
   | { code: 'skuCollision'; sku: string; other: string; row: string }

@@ -15,27 +15,30 @@ import { FindingLinks } from './FindingLinks';
 import { FindingList } from './FindingList';
 
 interface Props {
+  ofParties: boolean;
   imported: Imported;
   findings: readonly Finding[];
   onChoose(): void;
 }
 
 /** The lists stay within reach, since the refused rows are still to be dealt with. */
-export function ImportDone({ imported, findings, onChoose }: Props): ReactElement {
+export function ImportDone({ ofParties, imported, findings, onChoose }: Props): ReactElement {
   const navigation = useAppNavigation();
   const [list, setList] = useState<FindingKind | null>(null);
   useAnnouncement(t('importing.done.title'));
   if (list) return <FindingList kind={list} findings={findings} onBack={() => setList(null)} />;
   return (
     <Screen
-      title={t('importing.title')}
+      title={t(ofParties ? 'importing.parties.title' : 'importing.title')}
       body="rows"
       footer={
         <Button
           grow
           kind="main"
-          label={t('importing.done.inventory')}
-          onPress={() => navigation.popTo('Home', { screen: 'Inventory' })}
+          label={t(ofParties ? 'importing.parties.back' : 'importing.done.inventory')}
+          onPress={() =>
+            ofParties ? navigation.goBack() : navigation.popTo('Home', { screen: 'Inventory' })
+          }
         />
       }
     >
@@ -43,7 +46,7 @@ export function ImportDone({ imported, findings, onChoose }: Props): ReactElemen
         <EmptyState
           icon="check-circle-outline"
           title={t('importing.done.title')}
-          body={t('importing.done.body', { ...imported })}
+          body={t(ofParties ? 'importing.parties.done' : 'importing.done.body', { ...imported })}
         >
           <Button label={t('importing.chooseAnother')} onPress={onChoose} />
         </EmptyState>

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ComponentType, type ReactElement } from 'react';
 
 import type { Imported } from '@/data/import/import';
 import type { Finding } from '@/domain/import/findings';
@@ -13,14 +13,17 @@ import { Screen } from '@/ui/layout/Screen';
 import { EmptyState } from '@/ui/layout/states';
 
 import { ImportDone } from './ImportDone';
-import type { ImportPreview, PreviewProps } from './ImportPreview';
+import type { PreviewProps } from './PreviewFrame';
 
 type Stage =
   | { at: 'start'; problems?: Problem[] }
-  | { at: 'preview'; file: PreviewProps['file']; Preview: typeof ImportPreview; turn: number }
+  | { at: 'preview'; file: PreviewProps['file']; Preview: ComponentType<PreviewProps>; turn: number }
   | { at: 'done'; imported: Imported; findings: readonly Finding[] };
 
-export function ImportScreen(): ReactElement {
+export const ImportScreen = (): ReactElement => <Import ofParties={false} />;
+export const ImportPartiesScreen = (): ReactElement => <Import ofParties />;
+
+function Import({ ofParties }: { ofParties: boolean }): ReactElement {
   const [stage, setStage] = useState<Stage>({ at: 'start' });
 
   async function choose(): Promise<void> {
@@ -29,7 +32,9 @@ export function ImportScreen(): ReactElement {
       if (!picked.ok) return picked;
       if (!picked.value) return ok(null);
       // The parsers and the words of ten languages load only now.
-      const { ImportPreview: Preview } = await import('./ImportPreview');
+      const Preview = ofParties
+        ? (await import('./PartyPreview')).PartyPreview
+        : (await import('./ImportPreview')).ImportPreview;
       return ok({
         at: 'preview',
         file: picked.value,
@@ -41,7 +46,8 @@ export function ImportScreen(): ReactElement {
     else if (next.value) setStage(next.value);
   }
 
-  if (stage.at === 'done') return <ImportDone {...stage} onChoose={() => void choose()} />;
+  if (stage.at === 'done')
+    return <ImportDone {...stage} ofParties={ofParties} onChoose={() => void choose()} />;
   if (stage.at === 'preview') {
     return (
       <stage.Preview
@@ -55,7 +61,7 @@ export function ImportScreen(): ReactElement {
   const limits = t('importing.intro.limits', { rows: MAX_ITEM_ROWS, megabytes: inMegabytes(MAX_FILE_BYTES) });
   return (
     <Screen
-      title={t('importing.title')}
+      title={t(ofParties ? 'importing.parties.title' : 'importing.title')}
       footer={
         <Button
           grow

@@ -1,28 +1,28 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { countRows } from '@/domain/import/findings';
-import type { Plan } from '@/domain/import/plan';
-import { inOneLine } from '@/i18n/bidi';
+import { countRows, type Finding } from '@/domain/import/findings';
 import { formatNumber } from '@/i18n/format';
 import { t } from '@/i18n/t';
 import { Figure, Muted } from '@/ui/text';
 import { space, useColors } from '@/ui/theme';
 
-import { standingOf } from './PlannedList';
+export type Counts = Record<'new' | 'updated' | 'unchanged', number>;
 
-export function PlanCounts({ plan, updateStock }: { plan: Plan; updateStock: boolean }): ReactElement {
+export function PlanCounts(props: {
+  counts: Counts;
+  findings: readonly Finding[];
+  total?: string;
+}): ReactElement {
+  const { counts, findings, total } = props;
   const colors = useColors();
-  const counts = { new: 0, updated: 0, unchanged: 0 };
-  for (const planned of plan.items) counts[standingOf(planned, updateStock)] += 1;
-  const refused = countRows(plan.findings, 'refused');
-  const totals = [...plan.totals].map(([unit, quantity]) => t('common.amount', { quantity, unit }));
+  const refused = countRows(findings, 'refused');
   const figures = [
     ['new', formatNumber(counts.new)],
     ['updated', formatNumber(counts.updated)],
     ['unchanged', counts.unchanged > 0 ? formatNumber(counts.unchanged) : ''],
     ['refused', formatNumber(refused)],
-    ['totalQuantity', inOneLine(...totals) || formatNumber(0)],
+    ['totalQuantity', total],
   ] as const;
   return (
     <View style={[styles.counts, { backgroundColor: colors.surfaceVariant }]}>

@@ -13,7 +13,7 @@ import { space } from '@/ui/theme';
 
 import { FindingLinks } from './FindingLinks';
 import { PlanCounts } from './PlanCounts';
-import { PlannedRow } from './PlannedList';
+import { PlannedRow, standingOf } from './PlannedList';
 
 interface Props {
   plan: Plan;
@@ -27,9 +27,12 @@ const FIRST_ITEMS = 2;
 /** What the import would do: its figures, the first items as proof of a right reading, and the rows to look at. */
 export function PlanSummary({ plan, updateStock, onUpdateStock, onOpen }: Props): ReactElement {
   const differences = plan.items.filter(stockDiffers).length;
+  const counts = { new: 0, updated: 0, unchanged: 0 };
+  for (const planned of plan.items) counts[standingOf(planned, updateStock)] += 1;
+  const totals = [...plan.totals].map(([unit, quantity]) => t('common.amount', { quantity, unit }));
   return (
     <>
-      <PlanCounts plan={plan} updateStock={updateStock} />
+      <PlanCounts counts={counts} findings={plan.findings} total={inOneLine(...totals) || formatNumber(0)} />
       {differences > 0 && (
         <View style={styles.inset}>
           <SwitchRow

@@ -23,7 +23,7 @@ export interface Choice {
 }
 
 /** Adds to what is chosen already. */
-type Choose = (choices: Choices & { encoding?: string }) => void;
+type Choose = (choices: Choices) => void;
 
 const GLIMPSE_CELLS = 4;
 const GLIMPSE_LENGTH = 45;
@@ -31,7 +31,7 @@ const GLIMPSE_LENGTH = 45;
 const glimpseOf = (cells: readonly string[]): string =>
   inOneLine(...cells.slice(0, GLIMPSE_CELLS).map((cell) => cell.slice(0, GLIMPSE_LENGTH)));
 
-function choice(label: string, options: MenuChoice[], problem?: Problem, answers = options): Choice {
+export function choice(label: string, options: MenuChoice[], problem?: Problem, answers = options): Choice {
   return { label, options, question: problem && { problem, answers } };
 }
 
@@ -67,6 +67,12 @@ function headerChoice({ rows }: Sheet, { header }: List, choose: Choose): Choice
   );
 }
 
+export function columnLabels(column: FileColumn | null): Pick<MenuChoice, 'label' | 'detail'> {
+  if (!column) return { label: t('importing.layout.none') };
+  const label = column.heading.text || t('importing.layout.column', { letters: column.name });
+  return { label, detail: glimpseOf(column.values) };
+}
+
 /** `place` tells a list from the file's others. */
 function columnChoices(
   list: List,
@@ -77,10 +83,7 @@ function columnChoices(
     .filter((field) => field !== 'wholeOnly' && field !== 'tracking')
     .map((field) => {
       const option = (column: FileColumn | null): MenuChoice => ({
-        label: column
-          ? column.heading.text || t('importing.layout.column', { letters: column.name })
-          : t('importing.layout.none'),
-        detail: glimpseOf(column?.values ?? []),
+        ...columnLabels(column),
         selected:
           (column && column.index) === list.columns[field] ||
           (field === 'quantity' && list.stores.some(({ index }) => index === column?.index)),
@@ -148,7 +151,7 @@ export function layoutChoices(
 export function encodingChoice(
   readings: ReturnType<typeof readingsOf>,
   chosen: string | Problem,
-  choose: Choose,
+  choose: (encoding: string) => void,
 ): Choice {
   const options = readings
     .filter((reading) => reading === readings.find(({ glimpse }) => glimpse === reading.glimpse))
@@ -156,7 +159,7 @@ export function encodingChoice(
       label: glimpse.slice(0, 2 * GLIMPSE_LENGTH),
       detail: t(`importing.encodings.${ENCODINGS[encoding]}`),
       selected: encoding === chosen,
-      onPress: () => choose({ encoding }),
+      onPress: () => choose(encoding),
     }));
   return choice(t('importing.layout.encoding'), options, typeof chosen === 'string' ? undefined : chosen);
 }

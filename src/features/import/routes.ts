@@ -1,9 +1,13 @@
 import type { Screens } from '@/routes';
 
-import { ImportScreen } from './ImportScreen';
+import { ImportPartiesScreen, ImportScreen } from './ImportScreen';
 
 export interface ImportRoutes {
   Import: undefined;
+  ImportParties: undefined;
 }
 
-export const importScreens: Screens<ImportRoutes> = { Import: ImportScreen };
+export const importScreens: Screens<ImportRoutes> = {
+  Import: ImportScreen,
+  ImportParties: ImportPartiesScreen,
+};

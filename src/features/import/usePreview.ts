@@ -2,18 +2,17 @@ import { useMemo, useState } from 'react';
 
 import { readKnownBooks } from '@/data/import/import';
 import type { KnownBooks } from '@/domain/import/books';
-import type { Sheet } from '@/domain/import/grid';
 import { proposeLayout, type Choices, type Layout } from '@/domain/import/layout';
 import { planImport, type Plan } from '@/domain/import/plan';
 import { ok, problemsOf, type Problem, type Result } from '@/domain/problem';
-import { readFile, type SourceFile } from '@/spreadsheets/read-file';
-import { readingsOf } from '@/spreadsheets/text-encoding';
+import type { SourceFile } from '@/spreadsheets/read-file';
 import { useBooks } from '@/ui/books/BooksProvider';
 
-import { encodingChoice, layoutChoices, type Choice } from './choices';
+import { layoutChoices, type Choice } from './choices';
 import { useJob, type Job } from './useJob';
+import { useSheets } from './useSheets';
 
-type PreviewSettings = Choices & { encoding?: string; addUp: boolean };
+type PreviewSettings = Choices & { addUp: boolean };
 
 interface Preview {
   layout?: Layout;
@@ -33,20 +32,14 @@ const valueOf = <T>(result: Result<T> | undefined): T | undefined => (result?.ok
 /** Reads the file, lays it out and plans the import. A changed setting repeats only the steps that follow it. */
 export function usePreview(file: SourceFile): Preview {
   const [settings, setSettings] = useState<PreviewSettings>({ addUp: true });
-  const { encoding, addUp } = settings;
+  const { addUp } = settings;
   const books = useBooks();
   const newBooksJob = (): Job<KnownBooks> => async () => ok(await readKnownBooks(books));
   const [booksJob, setBooksJob] = useState(newBooksJob);
   const known = useJob(booksJob);
   const knownBooks = valueOf(known.result);
 
-  const read = useJob(
-    useMemo(
-      (): Job<{ sheets: Sheet[] }> => (watcher) => readFile(file, { encoding, ...watcher }),
-      [file, encoding],
-    ),
-  );
-  const sheets = valueOf(read.result)?.sheets;
+  const { sheets, ...read } = useSheets(file);
   const layout = useMemo(
     () => sheets && knownBooks && proposeLayout(sheets, { ...settings, books: knownBooks }),
     [sheets, settings, knownBooks],
@@ -58,9 +51,7 @@ export function usePreview(file: SourceFile): Preview {
       [layout, knownBooks, addUp],
     ),
   );
-  const problems = [known, read, planned].flatMap(({ result }) => (result ? problemsOf(result) : []));
-  const readAs = encoding ?? problems.find(({ code }) => code === 'whichEncoding');
-  const readings = useMemo(() => (readAs ? readingsOf(file.bytes) : []), [file, readAs]);
+  const problems = [known, planned].flatMap(({ result }) => (result ? problemsOf(result) : []));
   const choose = (chosen: Partial<PreviewSettings>): void => setSettings({ ...settings, ...chosen });
   const choices = sheets && layout ? layoutChoices(sheets, layout, settings, choose) : [];
   return {
@@ -68,8 +59,8 @@ export function usePreview(file: SourceFile): Preview {
     choose,
     layout,
     plan: valueOf(planned.result),
-    problems,
-    choices: readAs ? [...choices, encodingChoice(readings, readAs, choose)] : choices,
+    problems: [...read.problems, ...problems],
+    choices: [...choices, ...read.choices],
     done: layout && planned.rows / layout.lists.reduce((rows, { lines }) => rows + lines.length, 1),
     readBooksAgain: () => setBooksJob(newBooksJob),
   };

@@ -78,6 +78,11 @@ export const importing = {
     japanese: 'Japanese',
     korean: 'Korean',
   },
+  parties: {
+    title: 'Import parties',
+    done: 'Added: {{added, number}}. Updated: {{updated, number}}.',
+    back: 'Go to Parties',
+  },
   done: {
     title: 'Import finished',
     body: 'Added: {{added, number}}. Updated: {{updated, number}}. Stock adjusted: {{adjusted, number}}.',
@@ -121,6 +126,9 @@ export const importingProblems = {
   holdingLeftOut:
     'You hold {{quantity, quantity}} under {{holding}}, which the file leaves out. Set stock makes that 0.',
   twoExpiries: '{{lot}} has two expiry dates, and takes the earlier.',
+  whichPartyColumn: 'Which column holds the party’s name?',
+  notAParty: 'A title, headings or a total, not a party.',
+  detailLeftOut: '“{{text}}” was left out: it is too long, or a spreadsheet has spoiled it.',
   noName: 'It has no name.',
   extraCells: 'It has more cells than there are headings. A comma or semicolon in a name may have split it.',
   lostDigits:

@@ -1,0 +1,91 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Imported } from '@/data/import/import';
+import type { Finding } from '@/domain/import/findings';
+import type { Problem } from '@/domain/problem';
+import { t } from '@/i18n/t';
+import type { SourceFile } from '@/spreadsheets/read-file';
+import { Button } from '@/ui/controls/Button';
+import { IconButton } from '@/ui/controls/IconButton';
+import { Problems } from '@/ui/layout/Banner';
+import { Section } from '@/ui/layout/layout';
+import { Row } from '@/ui/layout/Row';
+import { Screen } from '@/ui/layout/Screen';
+import { Progress } from '@/ui/layout/states';
+import { space } from '@/ui/theme';
+
+import { ChoiceRow } from './ChoiceRow';
+import type { Choice } from './choices';
+import { Question } from './Question';
+
+export interface PreviewProps {
+  file: SourceFile;
+  onChoose(): void;
+  onDone(imported: Imported, findings: readonly Finding[]): void;
+}
+
+interface Props extends Omit<PreviewProps, 'onDone'> {
+  title: string;
+  action: { label: string; disabled: boolean; onPress(): void };
+  choices: Choice[];
+  problems: Problem[];
+  /** How far the check of the rows has come, from 0 to 1, once it has begun. */
+  done?: number;
+  /** What the import would do, once that is known. */
+  children?: ReactNode;
+}
+
+/** What every preview has around its plan: the question or problem that holds it up, and how the file is read. */
+export function PreviewFrame({
+  file,
+  onChoose,
+  title,
+  action,
+  choices,
+  problems,
+  done,
+  children,
+}: Props): ReactElement {
+  const [showsAll, setShowsAll] = useState(false);
+  const shown = choices.filter(({ rare }) => showsAll || !rare);
+  const asked = choices.find(({ question }) => question)?.question;
+  const isUnreadable = !asked && problems.length > 0;
+  const another = { label: t('importing.chooseAnother'), onPress: onChoose };
+  return (
+    <Screen
+      title={title}
+      subtitle={file.name}
+      body="rows"
+      actions={!isUnreadable && <IconButton icon="folder-open-outline" {...another} />}
+      footer={<Button grow kind="main" {...(isUnreadable ? another : action)} />}
+    >
+      {children}
+      {asked && <Question {...asked} />}
+      {!children && !asked && (
+        <View style={styles.waiting}>
+          {isUnreadable ? (
+            <Problems problems={problems} />
+          ) : (
+            <Progress
+              label={t(done === undefined ? 'importing.reading' : 'importing.checking')}
+              done={done}
+            />
+          )}
+        </View>
+      )}
+      {choices.length > 1 && (
+        <Section inset title={t('importing.layout.title')}>
+          {shown.map((choice) => (
+            <ChoiceRow key={choice.label} choice={choice} />
+          ))}
+          {shown.length < choices.length && (
+            <Row icon="chevron-down" title={t('importing.layout.more')} onPress={() => setShowsAll(true)} />
+          )}
+        </Section>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ waiting: { padding: space.lg } });
