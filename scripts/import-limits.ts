@@ -27,6 +27,13 @@ const FILES: Record<string, () => string | Uint8Array> = {
   'CSV, most rows and cells': () => csv(rows(MAX_ITEM_ROWS, MAX_TEXT_CELLS / MAX_ITEM_ROWS)),
   'CSV, most bytes too': () =>
     csv(rows(MAX_ITEM_ROWS, MAX_TEXT_CELLS / MAX_ITEM_ROWS, `पेंच 2" ${'x'.repeat(118)}`)),
+  'CSV, a batch and a store on every row': () =>
+    csv(
+      rows(MAX_ITEM_ROWS, 3).map((row, at) => [
+        ...row,
+        at ? `L${at},12/2028,Yard ${at % 3}` : 'Batch,Expiry,Store',
+      ]),
+    ),
   'CSV, names alone': () => csv(rows(MAX_ITEM_ROWS, 3).map(([, name]) => [name])),
   'CSV, 100,000 rows by 60': () => csv(rows(MAX_ITEM_ROWS, 15), ',1'.repeat(45)),
   'CSV, padded to 16,384 columns': () => csv(rows(1200, 3), ','.repeat(16_381)),
