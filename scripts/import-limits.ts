@@ -34,6 +34,8 @@ const FILES: Record<string, () => string | Uint8Array> = {
         at ? `L${at},12/2028,Yard ${at % 3}` : 'Batch,Expiry,Store',
       ]),
     ),
+  'CSV, a store in each of three columns': () =>
+    csv(rows(MAX_ITEM_ROWS, 3).map(([sku, name], at) => [sku, name, at ? '1,2,3' : 'Yard 1,Yard 2,Yard 3'])),
   'CSV, names alone': () => csv(rows(MAX_ITEM_ROWS, 3).map(([, name]) => [name])),
   'CSV, 100,000 rows by 60': () => csv(rows(MAX_ITEM_ROWS, 15), ',1'.repeat(45)),
   'CSV, padded to 16,384 columns': () => csv(rows(1200, 3), ','.repeat(16_381)),

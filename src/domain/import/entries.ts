@@ -15,6 +15,8 @@ export interface Entry {
   variant: string;
 }
 
+/** Entries inherit these, since a copy of every field on 100,000 rows would not fit a phone's memory. */
+const BLANK = perField(() => '');
 const DITTO = /^(?:["”〃]|''|,,|-+ ?do ?-+|ditto)$/i;
 /** What shops write for a product that has no variants. */
 const NO_VARIANT = /^(?:default title|regular|n\/a|-*)$/i;
@@ -51,18 +53,16 @@ export function* readEntries(list: List, findings: Finding[]): Generator<void, E
       (heading.part || [columns.batch, columns.serial, columns.store].includes(index)) &&
       list.stores.every((store) => store.index !== index),
   );
+  const read = Object.entries(columns).filter(([, column]) => column !== null) as [ReadField, number][];
   const entries: Entry[] = [];
   let title: Line | undefined;
   for (const [at, line] of list.lines.entries()) {
     yield;
     // A merged cell holds for each of its rows, but a merged quantity counts once.
     const merged = line.sheet.merged?.[line.row - 1];
-    const cells = perField((field) => {
-      const column = columns[field];
-      return column === null
-        ? ''
-        : ((field === 'quantity' ? undefined : merged?.[column]) ?? line.cells[column] ?? '');
-    });
+    const cells: Entry['cells'] = Object.create(BLANK);
+    for (const [field, column] of read)
+      cells[field] = (field === 'quantity' ? undefined : merged?.[column]) ?? line.cells[column] ?? '';
     if (list.stores[0])
       cells.quantity = addedUp(
         list.stores.map(({ index }) => line.cells[index] ?? ''),

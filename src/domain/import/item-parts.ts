@@ -21,7 +21,7 @@ export interface Part {
   quantity: Quantity;
 }
 
-export const partKey = ({ store, code }: Pick<Part, 'store' | 'code'>): string =>
+const partKey = ({ store, code }: Pick<Part, 'store' | 'code'>): string =>
   `${uniqueKey(store)}\t${uniqueKey(code)}`;
 
 /** Adds up the parts that are of one lot in one store. */

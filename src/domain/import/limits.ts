@@ -13,6 +13,8 @@ export const MAX_ITEM_ROWS = 100_000;
 /** With room for titles, headings and totals. */
 export const MAX_SHEET_ROWS = MAX_ITEM_ROWS + 100;
 export const MAX_COLUMNS = 256;
+/** Rows times stores, where each store has a column. */
+export const MAX_STORE_CELLS = 300_000;
 export const MAX_NEW_STORES = 50;
 /** How far down the headings may be. */
 export const MAX_HEADER_ROW = 60;

@@ -8,7 +8,7 @@ import type { KnownBooks, KnownItem } from './books';
 import type { Entry } from './entries';
 import { isFilled } from './grid';
 import { codeOf, type Rows } from './identify';
-import { mergedParts, partKey, type Part } from './item-parts';
+import { mergedParts, type Part } from './item-parts';
 
 /** A part of an item's stock as the file gives it, beside what the books hold there. */
 export type Placed = Part & { book: Quantity; leftOut: boolean };

@@ -13,7 +13,7 @@ import { withoutGroups } from './groups';
 import { identify } from './identify';
 import { checkFileItem } from './item-check';
 import type { Layout } from './layout';
-import { MAX_ITEM_ROWS, MAX_NEW_STORES, TOO_MANY_ROWS } from './limits';
+import { MAX_ITEM_ROWS, MAX_NEW_STORES, MAX_STORE_CELLS, TOO_MANY_ROWS } from './limits';
 import { placesOf, type Placed } from './placing';
 
 export interface PlannedItem {
@@ -149,6 +149,11 @@ export async function planImport(
   if (layout.questions.length > 0) return refuse(...layout.questions);
   if (layout.lists.every(({ lines }) => lines.every((line) => line.aboveHeader)))
     return refuse({ code: 'noItemRows' });
+  if (
+    layout.lists.reduce((cells, { lines, stores }) => cells + lines.length * stores.length, 0) >
+    MAX_STORE_CELLS
+  )
+    return refuse({ code: 'tooManyCells', max: MAX_STORE_CELLS });
   const pace = pacer(watcher);
   const steps = planning(layout, books, addUp);
   for (let count = 0; ; count++) {
