@@ -100,7 +100,7 @@ export interface CountLine extends StockItem {
   searchKey: string;
 }
 
-/** `review` holds every line that differs, has moved or reads Count again. */
+/** `review` holds every line that differs, has moved, reads Count again or has only some of its lots counted. */
 export type CountView = 'all' | 'uncounted' | 'counted' | 'differences' | 'again' | 'review';
 
 export interface CountFilter {
@@ -133,7 +133,12 @@ export async function listCountLines(
     counted: [withEntry(not(needsCountingAgain))],
     differences: [withEntry(and(differs, not(needsCountingAgain)))],
     again: [withEntry(needsCountingAgain)],
-    review: [withEntry(or(differs, needsCountingAgain, hasMovedSince))],
+    review: [
+      and(
+        withEntry(),
+        or(withEntry(or(differs, needsCountingAgain, hasMovedSince)), sql`${lotsLeft(open)} > 0`),
+      ),
+    ],
   }[view];
   const order = sql`items.shelf_key, items.search_key, items.id`;
   const wanted = [
