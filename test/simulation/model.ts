@@ -1,18 +1,24 @@
-// The books as a storekeeper would keep them on paper, sharing no code with the app. Each function changes the model,
-// or throws a refusal, after which `attempt` gives back the model as it was.
-import {
-  changesOf,
-  closingOf,
-  figureAfter,
-  figureAfterDay,
-  isFigure,
-  putBefore,
-  takeOut,
-  type Happening,
-  type Shelf,
-} from './shelf';
+// The books as a storekeeper would keep them on paper, sharing no code with the app. A change to the model either
+// goes through or throws a refusal, after which `attempt` leaves the model as it was.
+import { closingOf, figureAfterDay, isFigure, putBefore, type Happening, type Shelf } from './shelf';
 
-export type Amounts = [itemId: number, amount: number][];
+/** One item and lot in one store. Item 0 is goods that are not stock, and an empty lot is none. */
+export type Place = `${number} ${number} ${string}`;
+export type Amounts = [Place, number][];
+
+export const placeOf = (item: number, store: number, lot = ''): Place => `${item} ${store} ${lot}`;
+
+export function partsOf(place: Place) {
+  const [item, store, lot = ''] = place.split(' ');
+  return { item: Number(item), store: Number(store), lot };
+}
+
+export const inStore = (place: Place, store: number) => placeOf(partsOf(place).item, store, partsOf(place).lot);
+
+/** Each batch with its expiry. One of them expires during a run. */
+export const BATCHES: Record<string, string> = { C: '2027-01-20', B: '2027-09-01', A: '2029-01-01' };
+export const SERIALS = ['S1', 'S2'];
+export const CAP = 9_999_999_000;
 
 export interface Late {
   day: string;
@@ -20,61 +26,83 @@ export interface Late {
 }
 
 interface Item {
-  shelf: Shelf;
   whole: boolean;
   archived: boolean;
   deleted: boolean;
+  tracking?: 'batch' | 'serial';
 }
 
 export interface Paper {
   kind: string;
   number: string;
   day: string;
-  lines: Map<number, number>;
-  /** What it did on each item's shelf. */
-  did: Map<number, Happening>;
+  lines: Amounts;
+  /** What it did on each shelf. */
+  did: Map<Place, Happening>;
   parent?: Paper;
+  late?: boolean;
   undone?: boolean;
-  out?: Map<number, number>;
+  replaces?: Paper;
+  out?: Map<Place, number>;
   dueOn?: string;
+  /** What it took off its pass's `out`. */
+  settled?: Amounts;
 }
 
 export function newModel() {
+  const prefixes = { pass: 'GP', inward: 'GRN', return: 'RET', writeOff: 'WOFF', count: 'CNT', transfer: 'TRF' };
   return {
     today: '',
     items: new Map<number, Item>(),
+    shelves: new Map<Place, Shelf>(),
+    archivedStore: 0,
     papers: [] as Paper[],
-    prefixes: { pass: 'GP', inward: 'GRN', return: 'RET', writeOff: 'WOFF', count: 'CNT' } as Record<
-      string,
-      string
-    >,
-    next: { GP: 1, GRN: 1, RET: 1, WOFF: 1, CNT: 1 } as Record<string, number>,
+    prefixes: prefixes as Record<string, string>,
+    next: {} as Record<string, number>,
     highest: {} as Record<string, number>,
     lastCountId: 0,
+    countedStore: 1,
     /** `again` is null where the rules allow either answer. */
-    count: null as Map<number, { figure: Happening; again: boolean | null }> | null,
+    count: null as Map<Place, { figure: Happening; again: boolean | null }> | null,
     /** The rules allow the app to refuse what was just done. */
     mayRefuse: false,
   };
 }
 export type Model = ReturnType<typeof newModel>;
 
-const CAP = 9_999_999_000;
-const FINAL = ['deletion', 'dateChange', 'dueChange', 'signature'];
-const FIGURES = ['count', 'setTo', 'import'];
-
 class Refusal extends Error {}
 
-function need(condition: unknown, rule: string): asserts condition {
+export function need(condition: unknown, rule: string): asserts condition {
   if (!condition) throw new Refusal(rule);
 }
+
+export function shelfOf({ shelves }: Model, place: Place) {
+  if (!shelves.has(place)) shelves.set(place, []);
+  return shelves.get(place)!;
+}
+
+export const stockOf = (model: Model, place: Place) => closingOf(model.shelves.get(place) ?? []);
+export const placesOf = (model: Model, item: number) =>
+  [...model.shelves.keys()].filter((place) => partsOf(place).item === item);
+export const totalOf = (model: Model, item: number) =>
+  placesOf(model, item).reduce((sum, place) => sum + stockOf(model, place), 0);
+
+export const isSerial = (place: Place) => SERIALS.includes(partsOf(place).lot);
+export const inAnyStore = (model: Model, place: Place) =>
+  stockOf(model, inStore(place, 1)) + stockOf(model, inStore(place, 2));
+export const isLent = (model: Model, place: Place) =>
+  model.papers.some(({ out }) => out?.has(inStore(place, 1)) || out?.has(inStore(place, 2)));
 
 /** The model afterwards, or the rule that forbids the change. */
 export function attempt(before: Model, change: (model: Model) => unknown): Model | string {
   const model = structuredClone({ ...before, mayRefuse: false });
   try {
     change(model);
-    for (const { shelf } of model.items.values()) need(closingOf(shelf) >= 0, 'enough stock');
+    for (const [place, shelf] of model.shelves) {
+      need(closingOf(shelf) >= 0, 'enough stock');
+      need(closingOf(shelf) === 0 || partsOf(place).store !== model.archivedStore, 'an archived store is empty');
+      need(!isSerial(place) || inAnyStore(model, place) <= (isLent(model, place) ? 0 : 1000), 'a serial number is in one place');
+    }
     return model;
   } catch (error) {
     if (error instanceof Refusal) return error.message;
@@ -82,304 +110,65 @@ export function attempt(before: Model, change: (model: Model) => unknown): Model
   }
 }
 
-const shelfOf = (model: Model, id: number) => model.items.get(id)!.shelf;
-export const stockOf = (model: Model, id: number) => closingOf(model.items.get(id)?.shelf ?? []);
-
-function needFits(model: Model, id: number, amount: number) {
-  const item = model.items.get(id);
+export function needItem(model: Model, id: number) {
+  const item = id === 0 ? { whole: false, archived: false, deleted: false } : model.items.get(id);
   need(item && !item.deleted, 'the item exists');
+  return item as Item;
+}
+
+export function needFits(model: Model, place: Place, amount: number) {
+  const item = needItem(model, partsOf(place).item);
+  need(partsOf(place).store !== model.archivedStore, 'a store in use');
   need(amount <= CAP && !(item.whole && amount % 1000 !== 0), 'a quantity that suits the unit');
   return item;
 }
 
-function usable(model: Model, amounts: Amounts) {
-  const lines = new Map<number, number>();
-  for (const [id, amount] of amounts) {
-    need(!needFits(model, id, amount).archived && amount > 0, 'some of an active item');
-    lines.set(id, (lines.get(id) ?? 0) + amount);
-  }
-  return lines;
+export function merged(amounts: Amounts) {
+  const sums = new Map<Place, number>();
+  for (const [place, amount] of amounts) sums.set(place, (sums.get(place) ?? 0) + amount);
+  return sums;
 }
 
-function file(model: Model, kind: string, details: Partial<Paper> = {}) {
+export function file(model: Model, kind: string, details: Partial<Paper> = {}) {
   const prefix = model.prefixes[kind];
-  const sequence = prefix && (model.highest[prefix] = model.next[prefix]!++);
-  const number = prefix ? `${prefix}-${String(sequence).padStart(5, '0')}` : '';
-  const paper: Paper = { kind, number, day: model.today, lines: new Map(), did: new Map(), ...details };
+  if (prefix) model.next[prefix] = (model.highest[prefix] = model.next[prefix] ?? 1) + 1;
+  const number = prefix ? `${prefix}-${String(model.highest[prefix]).padStart(5, '0')}` : '';
+  const paper: Paper = { kind, number, day: model.today, lines: [], did: new Map(), ...details };
   model.papers.push(paper);
   return paper;
 }
 
 /** Changes the past, which must leave no day closing below zero that did not do so already. */
-function restating(model: Model, change: () => void) {
-  const before = structuredClone(model.items);
+export function restating(model: Model, change: () => void) {
+  const before = structuredClone(model.shelves);
   change();
-  for (const [id, { shelf }] of model.items) {
-    const was = before.get(id)!.shelf;
+  for (const [place, shelf] of model.shelves) {
+    const was = before.get(place) ?? [];
     for (const day of new Set([...was, ...shelf].map(({ on }) => on.day)))
       need(closingOf(shelf, day) >= Math.min(0, closingOf(was, day)), 'no day closes below zero');
   }
 }
 
-function laterFigure(model: Model, shelf: Shelf, { day, beforeCount }: Late) {
+export function laterFigure(model: Model, shelf: Shelf, { day, beforeCount }: Late) {
   // A figure that is dated in the future may have to be corrected first.
   model.mayRefuse ||= shelf.some((each) => isFigure(each) && each.on.day > model.today);
   return figureAfterDay(shelf, day, beforeCount);
 }
 
-function moveGoods(model: Model, paper: Paper, sign: number, late?: Late) {
+export function moveGoods(model: Model, paper: Paper, changes: Amounts, late?: Late) {
   const move = () => {
-    for (const [id, amount] of paper.lines) {
-      const shelf = shelfOf(model, id);
+    for (const [place, change] of merged(changes)) {
+      const { item } = partsOf(place);
+      if (item === 0) continue;
+      const shelf = shelfOf(model, place);
       const figure = late && laterFigure(model, shelf, late);
-      paper.did.set(id, { on: paper, change: sign * amount });
-      putBefore(shelf, figure, paper.did.get(id)!);
-      need(figure || sign < 0 || paper.kind === 'return' || closingOf(shelf) <= CAP, 'the cap on stock');
+      paper.did.set(place, { on: paper, change });
+      putBefore(shelf, figure, paper.did.get(place)!);
+      const isNew = !figure && change > 0 && !['return', 'transfer', 'lotsGiven'].includes(paper.kind);
+      need(!isNew || totalOf(model, item) <= CAP, 'the cap on stock');
     }
   };
-  paper.day = late?.day ?? model.today;
+  Object.assign(paper, { day: late?.day ?? model.today, late: !!late });
   need(paper.day <= model.today, 'no day in the future');
   return paper.day < model.today ? restating(model, move) : move();
-}
-
-export function addItem(model: Model, whole: boolean, opening: number) {
-  const id = model.items.size + 1;
-  model.items.set(id, { shelf: [], whole, archived: false, deleted: false });
-  if (opening > 0) changeStock(model, 'opening', id, opening);
-}
-
-export function deleteItem(model: Model, id: number) {
-  const item = needFits(model, id, 0);
-  need(
-    !model.count?.has(id) && !model.papers.some((paper) => paper.number && paper.lines.has(id)),
-    'on no record',
-  );
-  const changes = changesOf(item.shelf);
-  need(
-    item.shelf.every(({ on }, at) => on.day <= model.today || !changes[at]),
-    'a future date is corrected first',
-  );
-  model.mayRefuse = model.papers.some((paper) => paper.day > model.today && paper.did.has(id));
-  const paper = file(model, 'deletion', { lines: new Map([[id, 0]]) });
-  item.shelf.push({ on: paper, change: -closingOf(item.shelf) });
-  item.deleted = true;
-}
-
-export function archive(model: Model, id: number, archived: boolean) {
-  needFits(model, id, 0).archived = archived;
-}
-
-export function changeStock(model: Model, kind: string, id: number, amount: number) {
-  moveGoods(model, file(model, kind, { lines: usable(model, [[id, amount]]) }), kind === 'removal' ? -1 : 1);
-}
-
-export function setStock(model: Model, kind: 'setTo' | 'import', amounts: Amounts) {
-  const paper = file(model, kind, { lines: new Map(amounts) });
-  for (const [id, found] of amounts) {
-    const { shelf, archived } = needFits(model, id, found);
-    need(kind === 'import' || !archived, 'an active item');
-    model.mayRefuse ||= kind === 'setTo' && found === closingOf(shelf);
-    paper.did.set(id, { on: paper, found, countedOn: model.today });
-    shelf.push(paper.did.get(id)!);
-  }
-}
-
-export function issue(model: Model, amounts: Amounts, dueOn: string | null, late?: Late) {
-  const lines = usable(model, amounts);
-  moveGoods(
-    model,
-    file(model, 'pass', dueOn === null ? { lines } : { lines, dueOn, out: new Map(lines) }),
-    -1,
-    late,
-  );
-}
-
-export function inward(model: Model, amounts: Amounts, late?: Late) {
-  moveGoods(model, file(model, 'inward', { lines: usable(model, amounts) }), 1, late);
-}
-
-function openLoan(model: Model, id: number) {
-  const pass = model.papers[id - 1];
-  need(pass?.out?.size, 'something is out');
-  need(pass.day <= model.today, 'a future date is corrected first');
-  return pass;
-}
-
-export function settle(
-  model: Model,
-  kind: string,
-  passId: number,
-  [id, amount]: Amounts[number],
-  late?: Late,
-) {
-  const parent = openLoan(model, passId);
-  const left = (parent.out!.get(id) ?? 0) - amount;
-  needFits(model, id, amount);
-  need(amount > 0 && left >= 0, 'no more than is out');
-  need(!late || late.day >= parent.day, 'not before its pass');
-  if (left > 0) parent.out!.set(id, left);
-  else parent.out!.delete(id);
-  const paper = file(model, kind, { parent, lines: new Map([[id, amount]]) });
-  if (kind === 'return') moveGoods(model, paper, 1, late);
-}
-
-export function changeDueDate(model: Model, passId: number, dueOn: string) {
-  const pass = openLoan(model, passId);
-  need(dueOn !== pass.dueOn && (dueOn === '' || dueOn >= pass.day), 'another day, not before the pass');
-  pass.dueOn = dueOn;
-  file(model, 'dueChange');
-}
-
-export function sign(model: Model, id: number) {
-  const parent = model.papers[id - 1];
-  need(parent?.number && !parent.undone, 'a printed record that stands');
-  need(!model.papers.some((paper) => paper.kind === 'signature' && paper.parent === parent), 'signed once');
-  file(model, 'signature', { parent });
-}
-
-const followersOf = (model: Model, parent: Paper) =>
-  model.papers.filter((paper) => paper.parent === parent && paper.kind !== 'signature');
-
-/** With no answer given, it is refused wherever the shelf has been counted since. */
-export function undo(model: Model, id: number, goodsMove: boolean | undefined) {
-  const parent = model.papers[id - 1];
-  need(parent && !parent.undone && ![...FINAL, 'undo'].includes(parent.kind), 'undone once');
-  need(!parent.parent?.undone, 'the settlements of a cancelled pass are final');
-  need(
-    [parent, ...followersOf(model, parent)].every(({ day }) => day <= model.today),
-    'a future date first',
-  );
-  const paper = file(model, 'undo', { parent });
-  parent.undone = true;
-
-  for (const [itemId, amount] of parent.lines) {
-    const { shelf } = needFits(model, itemId, 0);
-    parent.parent?.out!.set(itemId, (parent.parent.out!.get(itemId) ?? 0) + amount);
-    const happening = parent.did.get(itemId);
-    if (!happening) continue;
-    // An undone figure no longer says what was there, and only the difference that it made remains.
-    happening.change = changesOf(shelf)[shelf.indexOf(happening)]!;
-    delete happening.found;
-    const change = parent.out ? (parent.out.get(itemId) ?? 0) : -happening.change;
-    if (change === 0) continue;
-
-    const counted = figureAfter(shelf, happening);
-    need(!counted || goodsMove !== undefined, 'say whether goods move');
-    const figure = goodsMove ? undefined : counted;
-    paper.did.set(itemId, { on: figure?.on ?? paper, change, isOnPaperOnly: !!figure });
-    putBefore(shelf, figure, paper.did.get(itemId)!);
-  }
-  parent.out?.clear();
-}
-
-function moveFigure(model: Model, shelf: Shelf, figure: Happening, [from, to]: [string, string]) {
-  const at = shelf.indexOf(figure);
-  const passed =
-    to < from
-      ? shelf.slice(0, at).filter(({ on }) => on.day > to && on.day <= from)
-      : shelf.slice(at + 1).filter(({ on }) => on.day < to && on.day >= from);
-  need(!passed.some(({ change, isOnPaperOnly }) => change && !isOnPaperOnly), 'a figure passes no movement');
-  // Differences, and corrections that moved no goods, are movements to the app but not to the shelf.
-  model.mayRefuse ||= passed.length > 0 || shelf.some(({ isOnPaperOnly }) => isOnPaperOnly);
-  figure.countedOn = to;
-}
-
-export function correctDate(model: Model, id: number, { day, beforeCount }: Late) {
-  const paper = model.papers[id - 1];
-  need(paper && !FINAL.includes(paper.kind), 'a record that can be moved');
-  for (const itemId of (paper.parent ?? paper).lines.keys()) needFits(model, itemId, 0);
-  need(day !== paper.day && day <= model.today, 'another day, not in the future');
-  need(day >= (paper.parent?.day ?? ''), 'not before what it settles or undoes');
-  need(
-    followersOf(model, paper).every((follower) => day <= follower.day),
-    'not after what settles or undoes it',
-  );
-
-  const from = paper.day;
-  restating(model, () => {
-    paper.day = day;
-    if (paper.undone || paper.kind === 'undo') {
-      // Nobody knows how much of these goods really moved, so they stay on their side of every figure.
-      model.mayRefuse ||= [...(paper.parent ?? paper).lines.keys()].some((id) =>
-        shelfOf(model, id).some(isFigure),
-      );
-      return;
-    }
-    for (const [itemId, happening] of paper.did) {
-      const shelf = shelfOf(model, itemId);
-      const figure = laterFigure(model, shelf, { day, beforeCount });
-      if (isFigure(happening)) moveFigure(model, shelf, happening, [from, day]);
-      else if (figure !== figureAfter(shelf, happening)) {
-        takeOut(shelf, happening);
-        putBefore(shelf, figure, happening);
-      }
-    }
-  });
-  countAgain(model, paper, FIGURES.includes(paper.kind) ? null : true);
-  file(model, 'dateChange');
-}
-
-/** After a correction, an open count's figures for the paper's items cannot be trusted. */
-export function countAgain(model: Model, paper = model.papers.at(-1)!, again: true | null = true) {
-  for (const [id, entry] of model.count ?? []) if (paper.did.has(id)) entry.again ||= again;
-}
-
-export function renumber(model: Model, prefix: string, start: number) {
-  need(start > (model.highest[prefix] ?? 0), 'an unused number');
-  model.prefixes.pass = prefix;
-  model.next[prefix] = start;
-}
-
-export function startCount(model: Model) {
-  const anyItem = [...model.items.values()].some((item) => !item.archived && !item.deleted);
-  need(!model.count && anyItem, 'one count, of something');
-  model.count = new Map();
-  model.lastCountId += 1;
-}
-
-export function clearCount(model: Model, id: number) {
-  need(model.count, 'an open count');
-  takeOut(model.items.get(id)?.shelf ?? [], model.count.get(id)?.figure);
-  model.count.delete(id);
-}
-
-export function enterCount(model: Model, id: number, pencilled: number) {
-  need(!needFits(model, id, pencilled).archived || model.count?.has(id), 'an active item');
-  clearCount(model, id);
-  const figure = { on: { day: model.today }, pencilled, countedOn: model.today };
-  shelfOf(model, id).push(figure);
-  model.count!.set(id, { figure, again: false });
-}
-
-export function scanCount(model: Model, id: number) {
-  const entry = model.count?.get(id);
-  if (entry && (entry.again || shelfOf(model, id).at(-1) !== entry.figure)) entry.again = true;
-  else enterCount(model, id, (entry?.figure.pencilled ?? 0) + 1000);
-}
-
-export function postCount(model: Model, leaveOut: boolean) {
-  for (const [id, entry] of model.count ?? []) {
-    const shelf = shelfOf(model, id);
-    // If more has gone out since than was found, the figure must be wrong.
-    const again =
-      entry.again || entry.figure.pencilled! + closingOf(shelf.slice(shelf.indexOf(entry.figure))) < 0;
-    need(leaveOut || !again, 'nothing to count again');
-    if (again) clearCount(model, id);
-  }
-  need(model.count?.size, 'something counted');
-  const paper = file(model, 'count');
-  for (const [id, { figure }] of model.count) {
-    const before = stockOf(model, id);
-    if (figure.countedOn! > model.today) figure.countedOn = model.today;
-    paper.lines.set(id, figure.pencilled!);
-    paper.did.set(id, Object.assign(figure, { on: paper, found: figure.pencilled }));
-    need(stockOf(model, id) <= Math.max(CAP, before), 'the cap on stock');
-  }
-  model.count = null;
-}
-
-export function discardCount(model: Model) {
-  need(model.count, 'an open count');
-  for (const id of model.count.keys()) clearCount(model, id);
-  model.count = null;
 }

@@ -2,12 +2,14 @@ import assert from 'node:assert/strict';
 
 import { auditInSteps } from '@/data/audit/audit';
 import type { Connection } from '@/data/books/connection';
+import { addStore } from '@/data/stores/stores';
 import { dayOf } from '@/domain/day';
 
-import { setUpBusiness } from '../support/books';
+import { must, setUpBusiness } from '../support/books';
 import { openNodeBooks } from '../support/node-store';
 import { seededRandom } from '../support/random';
-import { attempt, newModel, stockOf, type Model } from './model';
+import { choices } from './choices';
+import { attempt, newModel, partsOf, stockOf, totalOf, type Model } from './model';
 import { changesOf } from './shelf';
 import { randomStep } from './steps';
 
@@ -21,53 +23,51 @@ function totals(rows: unknown[][]) {
   return [...sums].filter(([, sum]) => sum !== 0);
 }
 
+const place = (store = 'store_id') =>
+  `concat(coalesce(item_id, 0), ' ', ${store}, ' ', (SELECT code FROM lots WHERE lots.id = lot_id))`;
+const COUNTED_PLACE = place('(SELECT store_id FROM counts)');
+
 /** Each question about the books as SQL, with the model's answer. */
 function questions(model: Model): [string, unknown[][]][] {
   const { papers } = model;
-  const items = [...model.items];
+  const shelves = [...model.shelves];
   return [
+    ['SELECT id, quantity, deleted FROM items', [...model.items].map(([id, item]) => [id, totalOf(model, id), +item.deleted])],
+    [`SELECT ${place()}, quantity FROM stock WHERE quantity`, totals(shelves.map(([at]) => [at, stockOf(model, at)]))],
     [
-      'SELECT id, quantity, deleted FROM items',
-      items.map(([id, item]) => [id, stockOf(model, id), +item.deleted]),
+      `SELECT ${place()}, day, sum(delta) FROM movements GROUP BY 1, 2 HAVING sum(delta)`,
+      totals(shelves.flatMap(([at, shelf]) => changesOf(shelf).map((change, nth) => [at, shelf[nth]!.on.day, change]))),
     ],
     [
-      'SELECT item_id, day, sum(delta) FROM movements GROUP BY 1, 2 HAVING sum(delta)',
-      totals(
-        items.flatMap(([id, { shelf }]) =>
-          changesOf(shelf).map((change, at) => [id, shelf[at]!.on.day, change]),
-        ),
-      ),
-    ],
-    [
-      `SELECT item_id, day, sum(delta) FROM movements WHERE type = 'issue' GROUP BY 1, 2 HAVING sum(delta)`,
+      `SELECT ${place()}, day, sum(delta) FROM movements WHERE type = 'issue' GROUP BY 1, 2 HAVING sum(delta)`,
       totals(
         papers
           .filter(({ kind, parent }) => (kind === 'undo' ? parent!.kind : kind) === 'pass')
-          .flatMap(({ day, did }) => [...did].map(([id, { change }]) => [id, day, change])),
+          .flatMap(({ day, did }) => [...did].map(([at, { change }]) => [at, day, change])),
       ),
     ],
     [
       `SELECT id, kind, number, day, id IN (SELECT parent_id FROM records WHERE kind = 'undo') FROM records`,
-      papers.map(({ kind, number, day, undone }, at) => [at + 1, kind, number, day, undone ? 1 : 0]),
+      papers.map(({ kind, number, day, undone }, nth) => [nth + 1, kind, number, day, undone ? 1 : 0]),
     ],
     [
-      'SELECT record_id, item_id, quantity FROM lines',
-      papers.flatMap(({ lines }, at) => [...lines].map((line) => [at + 1, ...line])),
+      'SELECT record_id, coalesce(item_id, 0), sum(quantity) FROM lines GROUP BY 1, 2 HAVING sum(quantity)',
+      totals(papers.flatMap(({ lines }, nth) => lines.map(([at, amount]) => [nth + 1, partsOf(at).item, amount]))),
     ],
     [
-      'SELECT record_id, item_id, quantity FROM outstanding',
-      papers.flatMap(({ out = [] }, at) => [...out].map((line) => [at + 1, ...line])),
+      `SELECT record_id, ${place('(SELECT store_id FROM records WHERE id = record_id)')}, quantity FROM outstanding`,
+      papers.flatMap(({ out = [] }, nth) => [...out].map((line) => [nth + 1, ...line])),
     ],
     [
-      'SELECT item_id, counted, again FROM count_entries',
-      [...(model.count ?? [])].map(([id, { figure, again }]) => [id, figure.pencilled, Number(again)]),
+      `SELECT ${COUNTED_PLACE}, counted, again FROM count_entries`,
+      [...(model.count ?? [])].map(([at, { figure, again }]) => [at, figure.pencilled, Number(again)]),
     ],
   ];
 }
 
 async function compare(connection: Connection, model: Model) {
-  for (const [id, again] of await connection.query('SELECT item_id, again FROM count_entries')) {
-    const entry = model.count?.get(id as number);
+  for (const [at, again] of await connection.query(`SELECT ${COUNTED_PLACE}, again FROM count_entries`)) {
+    const entry = model.count?.get(at as never);
     if (entry) entry.again ??= again === 1;
   }
   for (const [sql, answer] of questions(model)) {
@@ -88,6 +88,9 @@ export async function simulate(seed: number, steps: number) {
   let [rightTime, clockError, failsAt] = [new Date(2027, 0, 6, 12).getTime(), 0, 0];
   const { books, connection } = await openNodeBooks({ now: () => rightTime + clockError });
   await setUpBusiness(books);
+  // Half of the seeds keep to one store, with no packs or lots.
+  const isPlain = seed % 4 < 2;
+  if (!isPlain) must(await books.write(addStore, { firstName: 'Main', name: 'Yard' }));
   const { query } = connection;
   const injected = new Error('disk I/O error');
   connection.query = (...args) => (--failsAt === 0 ? Promise.reject(injected) : query(...args));
@@ -103,7 +106,7 @@ export async function simulate(seed: number, steps: number) {
         clockError = clockError ? 0 : random.pick([365, 2, -3, -400]) * DAY;
       model.today = dayOf(rightTime + clockError);
 
-      const { name, input, onApp, onModel } = randomStep(model, random);
+      const { name, input, onApp, onModel } = randomStep(choices(model, random, isPlain), isPlain);
       story.push(
         `#${model.papers.length + 1} ${model.today} ${name} ${JSON.stringify(input, withoutBlanks)}`,
       );
@@ -129,7 +132,7 @@ export async function simulate(seed: number, steps: number) {
 }
 
 function withoutBlanks(key: string, value: unknown) {
-  return ['reason', 'remark', 'note', 'path'].includes(key)
+  return ['reason', 'remark', 'note', 'path', 'expiredOk', 'expiresOn'].includes(key)
     ? undefined
     : key === 'header'
       ? (value as { dueOn: unknown }).dueOn

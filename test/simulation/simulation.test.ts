@@ -12,14 +12,14 @@ test.each(SEEDS)(
 );
 
 test('every kind of record was entered, undone and moved, and each of those was also refused', () => {
-  const kinds = ['pass', 'inward', 'return', 'writeOff', 'count', 'receipt', 'addition', 'removal', 'setTo'];
+  const kinds = ['pass', 'inward', 'return', 'writeOff', 'count', 'receipt', 'addition', 'removal', 'setTo', 'transfer'];
   const names = [
     ...kinds.flatMap((kind) => [kind, `undo ${kind}`, `redate ${kind}`]),
     ...[
       'late pass',
       'late inward',
       'late return',
-      'reissue',
+      'reissue', 'late transfer', 'job work', 'lotsGiven', 'pass by expiry', 'archive store',
       'undo import',
       'redate undo',
       'delete item',

@@ -1,15 +1,8 @@
-import type { Books, Command, Tx } from '@/data/books/books';
-import {
-  clearCount,
-  discardCount,
-  enterCount,
-  postCount,
-  raiseCount,
-  startCount,
-} from '@/data/counts/counts';
-import { archiveItem, bringBackItem, deleteItem } from '@/data/items/items';
+import type { Tx } from '@/data/books/books';
+import { clearCount, discardCount, enterCount, postCount, raiseCount, startCount } from '@/data/counts/counts';
+import { archiveItem, bringBackItem, deleteItem, updateItem } from '@/data/items/items';
 import { createItem } from '@/data/items/new-items';
-import { adjustStock, enterImportedStock, receiveStock } from '@/data/items/stock';
+import { adjustStock, enterImportedStock, giveLots, receiveStock } from '@/data/items/stock';
 import { recordInward } from '@/data/records/inward';
 import { getStockItems } from '@/data/records/ledger';
 import { issuePass } from '@/data/records/passes';
@@ -17,198 +10,181 @@ import { correctDate } from '@/data/records/redate';
 import { changeDueDate, recordReturn, writeOff } from '@/data/records/returns';
 import { saveSeries } from '@/data/records/series';
 import { signRecord } from '@/data/records/signatures';
+import { transferStock } from '@/data/records/transfers';
 import { undoRecord } from '@/data/records/undo';
+import { archiveStore, bringBackStore } from '@/data/stores/stores';
 import { shiftDay } from '@/domain/day';
 import { EMPTY_ITEM } from '@/domain/items/item';
 
-import { passValues } from '../support/books';
-import type { seededRandom } from '../support/random';
-import * as paper from './model';
-import type { Amounts, Late, Model, Paper } from './model';
+import { correcting, lateIf, PACK_SIZE, reason, step, typed, type Choices, type Step } from './choices';
+import { BATCHES, needItem, partsOf, placeOf, type Amounts, type Late, type Place } from './model';
+import * as corrections from './model-corrections';
+import * as counts from './model-counts';
+import * as entries from './model-entries';
 
-export interface Step {
-  name: string;
-  input: unknown;
-  onApp(books: Books): Promise<{ ok: boolean }>;
-  onModel(model: Model): unknown;
-}
+type Maker = (choose: Choices) => Step;
 
-/** One thing to do to the app, and the same thing to do to the model. */
-function step<Input>(
-  name: string,
-  command: Command<Input, unknown>,
-  input: Input,
-  onModel: Step['onModel'],
-): Step {
-  return { name, input, onModel, onApp: (books) => books.write(command, input) };
-}
-
-/** The step puts the books right instead of following goods. */
-function correcting(plain: Step, applies: unknown = true): Step {
-  return { ...plain, onModel: (model) => (plain.onModel(model), applies && paper.countAgain(model)) };
-}
-
-const typed = (amount: number) => (amount / 1000).toFixed(3);
-const reason = 'Simulated';
 const STROKE = 'M10 10L30 60L50 10L70 60L90 10L110 60L130 10L150 60';
 
+const itemValues = (id: number, whole: boolean) => ({ ...EMPTY_ITEM, name: 'Item', sku: `I${id}`, unit: whole ? 'box' : 'kg' });
+
+function lotOf(place: Place) {
+  const { lot: code } = partsOf(place);
+  return { code, expiresOn: BATCHES[code] };
+}
+
+const addItem: Maker = ({ model, below, amount, store }) => {
+  const [whole, opening] = [below(3) === 0, amount() * 8];
+  const packs = [{ name: 'carton', size: typed(PACK_SIZE), barcodes: [] }];
+  const input = { ...itemValues(model.items.size + 1, whole), opening: typed(opening), storeId: store, packs };
+  return step('add item', createItem, input, (each) => entries.addItem(each, whole, store, opening));
+};
+
+function issue({ model, pick, lines, values }: Choices, late?: Late, amounts = lines()) {
+  const dueOn = pick([null, null, '', shiftDay(model.today, 3)]);
+  return lateIf(late, step('pass', issuePass, values(amounts, late, dueOn), (each) => entries.issue(each, amounts, dueOn, late)));
+}
+
+function inward({ lines, values }: Choices, late?: Late, amounts = lines()) {
+  return lateIf(late, step('inward', recordInward, values(amounts, late), (each) => entries.inward(each, amounts, late)));
+}
+
+function transfer({ lines, values, store, below }: Choices, late?: Late, amounts = lines()) {
+  const toStoreId = below(20) ? 3 - store : store;
+  const input = { ...values(amounts, late), toStoreId };
+  return lateIf(late, step('transfer', transferStock, input, (each) => entries.transfer(each, amounts, toStoreId, late)));
+}
+
+function settle(choose: Choices, kind: string, late?: Late, made?: Amounts) {
+  const { model, pick, store, typedLine } = choose;
+  const passId = choose.recent(({ out }) => out?.size);
+  const lent = model.papers[passId - 1]?.lines ?? [];
+  const [place, amount] = choose.line(pick(lent)?.[0]);
+  const line: Amounts[number] = [place, pick([1000, amount])];
+  // Goods that are not stock are known by their position, and always come first here.
+  const lines = [{ ...typedLine(line), madeInto: made?.map((each) => typedLine(each)) }];
+  const when = late ? { ...late, datedOn: late.day, paperNumber: 'H-1' } : { datedOn: model.today };
+  const input = { passId, lines, reason, note: '', storeId: store, ...when };
+  const onModel: Step['onModel'] = (each) => entries.settle(each, { kind, passId, line, store, made, late });
+  return lateIf(late, step(made ? 'job work' : kind, kind === 'return' ? recordReturn : writeOff, input, onModel));
+}
+
+const undo: Maker = ({ model, recent, answer }) => {
+  const input = { id: recent(({ lines, undone }) => lines.length && !undone), reason, goodsMove: answer() };
+  return step(`undo ${model.papers[input.id - 1]?.kind}`, undoRecord, input, (each) => corrections.undo(each, input.id, input.goodsMove));
+};
+
+const reissue: Maker = (choose) => {
+  const [id, goodsMove, lines] = [choose.recent(({ kind }) => kind === 'pass'), choose.answer(), choose.lines()];
+  if (choose.model.papers[id - 1]?.kind !== 'pass') return issue(choose);
+  return step('reissue', issuePass, { ...choose.values(lines), replaces: { id, reason, goodsMove } }, (each) => {
+    const mistaken = corrections.undo(each, id, goodsMove);
+    entries.issue(each, lines, null).replaces = mistaken;
+  });
+};
+
+function redate({ model, pastDay }: Choices, id: number, to = pastDay()) {
+  return step(`redate ${model.papers[id - 1]?.kind}`, correctDate, { id, ...to, reason }, (each) => corrections.correctDate(each, id, to));
+}
+
+function adjust(choose: Choices, mode: 'add' | 'remove', kind: string, line = choose.line()) {
+  return correcting(step(kind, adjustStock, { ...choose.typedLine(line), mode }, (each) => entries.changeStock(each, kind, line)));
+}
+
+const setTo: Maker = ({ place, nearStock, typedLine }, at = place(), found = nearStock(at)) =>
+  correcting(step('setTo', adjustStock, { ...typedLine([at, found]), mode: 'set' }, (each) => counts.setStock(each, 'setTo', [[at, found]])));
+
 async function importStock(tx: Tx, amounts: Amounts) {
-  const items = await getStockItems(
-    tx.db,
-    amounts.map(([id]) => id),
-  );
-  const figures = amounts.map(([id, quantity]) => ({ item: items.get(id)!, quantity }));
+  const items = await getStockItems(tx.db, amounts.map(([place]) => partsOf(place).item));
+  const figures = amounts.map(([place, quantity]) => {
+    const { item, store } = partsOf(place);
+    return { item: items.get(item)!, quantity, storeId: store, lot: lotOf(place) };
+  });
   return enterImportedStock(tx, { openings: [], figures, reason });
 }
 
-/** Few items and recent records, so that the steps keep running into each other. */
-export function randomStep(model: Model, { below, pick }: ReturnType<typeof seededRandom>): Step {
-  const { today, lastCountId: countId } = model;
-  const item = () => Math.max(1, model.items.size - below(4));
-  const amount = () =>
-    pick([1000, 2000, below(9) * 1000, below(9) * 1000, below(40) * 1000, below(20) * 250]);
-  const nearStock = (id: number) => Math.max(0, paper.stockOf(model, id) + pick([0, amount(), -amount()]));
-  const amounts = (): Amounts => Array.from({ length: 1 + below(2) }, () => [item(), amount()]);
-  const recent = (test: (paper: Paper) => unknown) =>
-    1 + model.papers.findLastIndex((each) => (test(each) ? below(3) === 0 : below(60) === 0));
-  const pastDay = (): Late => ({
-    day: shiftDay(today, pick([1, 0, -1, -1, -2, -3, -6])),
-    beforeCount: !below(2),
-  });
-  const entry = (itemId: number, each: number) => ({ itemId, quantity: typed(each), reason });
-  const answer = () => pick([true, false, false, undefined]);
-  const values = (lines: Amounts, late?: Late, dueOn: string | null = null) => ({
-    ...passValues(
-      lines.map(([id, each]) => [id, typed(each)]),
-      { dueOn },
-    ),
-    late: late && { ...late, paperNumber: 'H-1' },
-  });
+const importing: Maker = (choose) => {
+  const { model, place, nearStock } = choose;
+  const places = [...new Set([place(), place()])].filter((at) => !model.items.get(partsOf(at).item)!.deleted);
+  const lines: Amounts = places.map((at) => [at, Math.min(60, Math.floor(nearStock(at) / 1000)) * 1000]);
+  if (lines.length === 0) return addItem(choose);
+  return correcting(step('import', importStock, lines, (each) => counts.setStock(each, 'import', lines)));
+};
 
-  function issue(late?: Late, lines = amounts(), dueOn = pick([null, null, '', shiftDay(today, 3)])) {
-    const onModel = (each: Model) => paper.issue(each, lines, dueOn, late);
-    return correcting(
-      step(late ? 'late pass' : 'pass', issuePass, values(lines, late, dueOn), onModel),
-      !!late,
-    );
-  }
-  function inward(late?: Late, lines = amounts()) {
-    const onModel = (each: Model) => paper.inward(each, lines, late);
-    return correcting(
-      step(late ? 'late inward' : 'inward', recordInward, values(lines, late), onModel),
-      !!late,
-    );
-  }
-  function settle(kind: 'return' | 'writeOff', late?: Late, quantity = pick([1000, amount()])) {
-    const passId = recent(({ out }) => out?.size);
-    const id = pick([...(model.papers[passId - 1]?.lines.keys() ?? [])]) ?? 1;
-    const when = late ? { ...late, datedOn: late.day, paperNumber: 'H-1' } : { datedOn: today };
-    const input = { passId, lines: [entry(id, quantity)], reason, note: '', ...when };
-    const onModel = (each: Model) => paper.settle(each, kind, passId, [id, quantity], late);
-    return correcting(
-      step(late ? 'late return' : kind, kind === 'return' ? recordReturn : writeOff, input, onModel),
-      !!late,
-    );
-  }
-  function undo(id = recent(({ lines, undone }) => lines.size && !undone), goodsMove = answer()) {
-    const name = `undo ${model.papers[id - 1]?.kind}`;
-    return correcting(
-      step(name, undoRecord, { id, reason, goodsMove }, (each) => paper.undo(each, id, goodsMove)),
-    );
-  }
-  function reissue(id = recent(({ kind }) => kind === 'pass'), goodsMove = answer(), lines = amounts()) {
-    if (model.papers[id - 1]?.kind !== 'pass') return issue();
-    return step('reissue', issuePass, { ...values(lines), replaces: { id, reason, goodsMove } }, (each) => {
-      paper.undo(each, id, goodsMove);
-      paper.countAgain(each);
-      paper.issue(each, lines, null);
-    });
-  }
-  function redate(id: number, to = pastDay()) {
-    const name = `redate ${model.papers[id - 1]?.kind}`;
-    return step(name, correctDate, { id, ...to, reason }, (each) => paper.correctDate(each, id, to));
-  }
-  function adjust(mode: 'add' | 'remove', kind: string, id = item(), quantity = amount()) {
-    const input = { ...entry(id, quantity), mode };
-    return correcting(step(kind, adjustStock, input, (each) => paper.changeStock(each, kind, id, quantity)));
-  }
-  function setTo(id = item(), found = nearStock(id)) {
-    const input = { ...entry(id, found), mode: 'set' as const };
-    return correcting(
-      step('setTo', adjustStock, input, (each) => paper.setStock(each, 'setTo', [[id, found]])),
-    );
-  }
-  function importing() {
-    const ids = [...new Set([item(), item()])].filter((id) => model.items.get(id)?.deleted === false);
-    const lines = ids.map((id): Amounts[number] => [id, below(60) * 1000]);
-    if (lines.length === 0) return addItem();
-    return correcting(step('import', importStock, lines, (each) => paper.setStock(each, 'import', lines)));
-  }
-  function addItem(whole = below(3) === 0, opening = amount() * 8) {
-    const details = {
-      name: 'Item',
-      sku: `S${model.items.size}`,
-      unit: whole ? 'box' : 'kg',
-      opening: typed(opening),
-    };
-    return step('add item', createItem, { ...EMPTY_ITEM, ...details }, (each) =>
-      paper.addItem(each, whole, opening),
-    );
-  }
-  function count(itemId = item(), found = nearStock(itemId)) {
-    if (!model.count)
-      return step('start count', startCount, { categoryId: null, hideBook: false }, paper.startCount);
-    const input = { countId, itemId, counted: typed(found) };
-    return step('enter count', enterCount, input, (each) => paper.enterCount(each, itemId, found));
-  }
-  const post = (leaveOut = !below(2)) =>
-    step('count', postCount, { countId, note: '', leaveOut }, (each) => paper.postCount(each, leaveOut));
+function count({ model, store, place, nearStock }: Choices, isScan = false): Step {
+  if (!model.count)
+    return step('start count', startCount, { categoryId: null, hideBook: false, storeId: store }, (each) => counts.startCount(each, store));
+  const at = place(model.countedStore);
+  const found = nearStock(at);
+  const target = { countId: model.lastCountId, itemId: partsOf(at).item, ...(partsOf(at).lot ? { lot: lotOf(at) } : { lotId: 0 }) };
+  return isScan
+    ? step('scan', raiseCount, target, (each) => counts.scanCount(each, at))
+    : step('enter count', enterCount, { ...target, counted: typed(found) }, (each) => counts.enterCount(each, at, found));
+}
 
-  const seldom: (() => Step)[] = [
-    addItem,
-    (id = item()) => step('delete item', deleteItem, { id, reason }, (each) => paper.deleteItem(each, id)),
-    (id = model.items.size) =>
-      step('delete item', deleteItem, { id, reason }, (each) => paper.deleteItem(each, id)),
-    (id = item(), away = !below(3)) =>
-      step('archive', away ? archiveItem : bringBackItem, id, (each) => paper.archive(each, id, away)),
-    (prefix = pick(['GP', 'A/27']), start = Math.max(1, (model.highest[prefix] ?? 0) - 1 + below(5))) =>
-      step(
-        'renumber',
-        saveSeries,
-        { kind: 'pass', values: { prefix, nextNumber: String(start), width: '5' } },
-        (each) => paper.renumber(each, prefix, start),
-      ),
-    (id = recent(({ number }) => number)) =>
-      step('sign', signRecord, { recordId: id, role: 'issuer', path: STROKE }, (each) =>
-        paper.sign(each, id),
-      ),
-    (passId = recent(({ out }) => out?.size), dueOn = pick(['', shiftDay(today, 3 - below(6))])) =>
-      step('due date', changeDueDate, { passId, dueOn }, (each) => paper.changeDueDate(each, passId, dueOn)),
-    (itemId = item()) =>
-      step('clear count', clearCount, { countId, itemId }, (each) => paper.clearCount(each, itemId)),
-    () => step('discard count', discardCount, countId, paper.discardCount),
-  ];
-  const often: (() => Step)[] = [
-    ...[issue, issue, inward, reissue, undo, undo, undo, setTo, importing, count, count, count, post],
-    () => issue(pastDay()),
-    () => inward(pastDay()),
-    () => settle('return'),
-    () => settle('return', pastDay()),
-    () => settle('writeOff'),
-    () => adjust('add', 'addition'),
-    () => adjust('remove', 'removal'),
-    () => redate(recent(({ lines, kind }) => lines.size || kind === 'undo')),
-    () => redate(recent(({ did }) => did.size)),
-    () => redate(recent(({ day, kind }) => day > today || kind === 'count')),
-    (id = item(), quantity = below(40) === 0 ? 9_999_950_000 : amount()) =>
-      step('receipt', receiveStock, entry(id, quantity), (each) =>
-        paper.changeStock(each, 'receipt', id, quantity),
-      ),
-    (itemId = item()) =>
-      step('scan', raiseCount, { countId, itemId }, (each) => paper.scanCount(each, itemId)),
-    () => pick(seldom)(),
-    () => pick(seldom)(),
-    () => pick(seldom)(),
-  ];
-  return model.items.size < 2 ? addItem() : pick(often)();
+const SELDOM: Maker[] = [
+  addItem,
+  ({ model, pick, item }, id = pick([item(), model.items.size])) => step('delete item', deleteItem, { id, reason }, (each) => entries.deleteItem(each, id)),
+  ({ item, below }, id = item(), away = !below(3)) =>
+    step('archive', away ? archiveItem : bringBackItem, id, (each) => (needItem(each, id).archived = away)),
+  ({ model, pick, below }, prefix = pick(['GP', 'A/27']), start = Math.max(1, (model.highest[prefix] ?? 0) - 1 + below(5))) =>
+    step('renumber', saveSeries, { kind: 'pass', values: { prefix, nextNumber: String(start), width: '5' } }, (each) => entries.renumber(each, prefix, start)),
+  ({ recent }, id = recent(({ number }) => number)) =>
+    step('sign', signRecord, { recordId: id, role: 'issuer', path: STROKE }, (each) => entries.sign(each, id)),
+  ({ model, recent, pick, below }, passId = recent(({ out }) => out?.size), dueOn = pick(['', shiftDay(model.today, 3 - below(6))])) =>
+    step('due date', changeDueDate, { passId, dueOn }, (each) => entries.changeDueDate(each, passId, dueOn)),
+  ({ model, item }, itemId = item()) =>
+    step('clear count', clearCount, { countId: model.lastCountId, itemId }, (each) => counts.clearCount(each, (place) => partsOf(place).item === itemId)),
+  ({ model }) => step('discard count', discardCount, model.lastCountId, counts.discardCount),
+];
+const seldom: Maker = (choose) => choose.pick(SELDOM)(choose);
+
+const IN_ANY_STORE: Maker[] = [
+  ...[issue, issue, inward, reissue, undo, undo, undo, setTo, importing, count, count, count, seldom, seldom, seldom],
+  (choose) => issue(choose, choose.pastDay()),
+  (choose) => inward(choose, choose.pastDay()),
+  (choose) => settle(choose, 'return'),
+  (choose) => settle(choose, 'return', choose.pastDay()),
+  (choose) => settle(choose, 'writeOff'),
+  (choose) => adjust(choose, 'add', 'addition'),
+  (choose) => adjust(choose, 'remove', 'removal'),
+  (choose) => redate(choose, choose.recent(({ lines, kind }) => lines.length || kind === 'undo')),
+  (choose) => redate(choose, choose.recent(({ did }) => did.size)),
+  (choose) => redate(choose, choose.recent(({ day, kind }) => day > choose.model.today || kind === 'count')),
+  (choose) => count(choose, true),
+  ({ model, below }, leaveOut = !below(2)) =>
+    step('count', postCount, { countId: model.lastCountId, note: '', leaveOut }, (each) => counts.postCount(each, leaveOut)),
+  ({ line, below, typedLine }, [place, amount] = line()) => {
+    const received: Amounts[number] = [place, below(40) || partsOf(place).lot ? amount : 9_999_950_000];
+    return step('receipt', receiveStock, typedLine(received), (each) => entries.changeStock(each, 'receipt', received));
+  },
+];
+
+const WITH_EVERY_FEATURE: Maker[] = [
+  ...IN_ANY_STORE,
+  ...[transfer, transfer, inward, undo],
+  (choose) => transfer(choose, choose.pastDay()),
+  (choose) => issue(choose, undefined, [[placeOf(0, choose.store), 5000], ...choose.lines()]),
+  (choose) => settle(choose, 'return', choose.pick([undefined, choose.pastDay()]), choose.lines()),
+  ({ line, typedLine }, given = line()) => step('lotsGiven', giveLots, typedLine(given), (each) => entries.giveLots(each, given)),
+  (choose) => {
+    const id = choose.item();
+    const { whole, tracking } = choose.model.items.get(id)!;
+    if (tracking === 'serial') return inward(choose);
+    if (!tracking) {
+      const values = { ...itemValues(id, whole), tracking: whole ? ('serial' as const) : ('batch' as const) };
+      return step('track', updateItem, { id, values }, (each) => (needItem(each, id).tracking = values.tracking));
+    }
+    const [line, dueOn] = [choose.line(placeOf(id, choose.store)), choose.pick([null, ''])];
+    const input = { ...choose.values([], undefined, dueOn), lines: [{ ...choose.typedLine(line), lots: [] }] };
+    return step('pass by expiry', issuePass, input, (each) => entries.issue(each, entries.pickBatches(each, line), dueOn));
+  },
+  ({ model: { archivedStore }, store }) =>
+    archivedStore
+      ? step('bring back store', bringBackStore, archivedStore, (each) => (each.archivedStore = 0))
+      : step('archive store', archiveStore, store, (each) => entries.archiveStore(each, store)),
+];
+
+export function randomStep(choose: Choices, isPlain: boolean): Step {
+  return (choose.model.items.size < 2 ? addItem : choose.pick(isPlain ? IN_ANY_STORE : WITH_EVERY_FEATURE))(choose);
 }
