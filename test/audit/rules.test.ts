@@ -10,6 +10,7 @@ import { deserializeDatabaseAsync } from 'expo-sqlite';
 
 import { addItem, issue, must, setUpBusiness } from '../support/books';
 import { openNodeBooks } from '../support/node-store';
+import { keepEveryFeature } from './every-feature';
 import { keepEveryKind } from '../backup/every-kind';
 import { forged } from '../backup/support';
 
@@ -127,6 +128,18 @@ test.each([
   const findings = await audit(await forged(sound, sql));
   expect(findings).toContainEqual(expect.objectContaining(expected));
   for (const finding of findings) expect(describeFinding(finding)).not.toMatch(/\{\{|audit\./);
+});
+
+test.each([
+  ["UPDATE stock SET quantity = 1000 WHERE lot_id = (SELECT id FROM lots WHERE code = 'L1')", { code: 'serialTwice', lot: 'L1' }],
+  ["UPDATE stores SET archived = 1 WHERE name = 'Yard'", { code: 'archivedStoreHolds', store: 'Yard' }],
+  ["UPDATE outstanding SET lot_id = lot_id + 1 WHERE lot_id = (SELECT id FROM lots WHERE code = 'L1')", { code: 'outstandingDiffers' }],
+  ["UPDATE movements SET store_id = 1 WHERE type = 'transfer'", { code: 'movementsDiffer', number: 'TRF-00001' }],
+])('with stores and lots, finds: %s', async (sql, expected) => {
+  const { books, bytes } = await openNodeBooks({ now: () => new Date(2027, 0, 6, 12).getTime() });
+  await setUpBusiness(books);
+  await keepEveryFeature(async (command, input) => must(await books.write(command, input)), '2027-01-06');
+  expect(await audit(await forged(bytes(), sql))).toContainEqual(expect.objectContaining(expected));
 });
 
 test('writes between its steps cause no finding, and progress rises to the end', async () => {

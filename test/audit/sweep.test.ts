@@ -3,10 +3,12 @@ import { join } from 'node:path';
 
 import { auditInSteps } from '@/data/audit/audit';
 import type { Finding } from '@/domain/audit/finding';
+import { dayOf } from '@/domain/day';
 import { describeFinding } from '@/features/backup/finding-words';
 
 import { keepEveryCorrection } from '../backup/every-kind';
-import { issue } from '../support/books';
+import { keepEveryFeature } from './every-feature';
+import { issue, must } from '../support/books';
 import { openNodeBooks, type NodeBooks } from '../support/node-store';
 
 /** The tables that hold records, each with the column that names a row's record. */
@@ -40,14 +42,15 @@ async function* tamperings(
     `SELECT ${key}, ${owner} FROM ${table} WHERE ${table in SEALED || 'quantity > 0'}`,
   );
   expect(rows).not.toEqual([]);
+  const turns = Math.ceil(rows.length / 5);
   for (const [at, [row, id]] of rows.entries()) {
     const isRow = `${key} = '${row}'`;
     const changes = columns
-      .filter((_, turn) => rows.length < 8 || (at + turn) % 6 === 0)
+      .filter((_, turn) => (at + turn) % turns === 0)
       .flatMap(([name, type, isNotNull]) =>
         [
           type === 'TEXT' ? `concat(${name}, 'x')` : `coalesce(${name}, 0) + 1000`,
-          ...(at < 6 && table in SEALED && name !== 'id' ? [`CAST(concat(${name}, 'x') AS BLOB)`] : []),
+          ...(at < turns && table in SEALED && name !== 'id' ? [`CAST(concat(${name}, 'x') AS BLOB)`] : []),
           ...(isNotNull ? [] : ['NULL']),
         ].map((value) => `UPDATE ${table} SET ${name} = ${value} WHERE ${isRow} AND ${name} IS NOT ${value}`),
       );
@@ -74,6 +77,7 @@ async function newBooks() {
   let clock = new Date(2027, 0, 6, 12).getTime();
   const opened = await openNodeBooks({ now: () => clock++ });
   await keepEveryCorrection(opened.books, '2027-01-06', (days) => (clock += days * 86_400_000));
+  await keepEveryFeature(async (command, input) => must(await opened.books.write(command, input)), dayOf(clock));
   return opened;
 }
 

@@ -30,6 +30,7 @@ import { EMPTY_LETTERHEAD } from '@/domain/business';
 import { dayOf, shiftDay } from '@/domain/day';
 import { EMPTY_ITEM } from '@/domain/items/item';
 
+import { keepEveryFeature } from '../audit/every-feature';
 import { statements } from '../fakes/statements';
 import { plan } from '../import/support';
 import { must, passValues } from '../support/books';
@@ -140,6 +141,8 @@ test('a failure at any statement of any command leaves the books as they were', 
   await write(undoRecord, { id: late.id, reason, goodsMove: false });
   await write(enterCount, { countId, itemId, counted: '30' });
   await write(undoRecord, { id: (await write(postCount, { countId, note: '' })).id, reason });
+
+  await keepEveryFeature(write, today);
 
   expect(await books.read(auditBooks)).toEqual([]);
 });

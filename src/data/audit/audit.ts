@@ -9,7 +9,7 @@ import { numberChecks } from './numbers';
 import { findClosing, olderBooksAreUnchanged } from './older-books';
 import { recordsKeepRules } from './records';
 import { olderPassesAreSealed, sealChecks } from './seals';
-import { stockChecks } from './stock';
+import { archivedStoresAreEmpty, serialsAreSingle, stockChecks } from './stock';
 import { runChecks, type AuditOptions, type Reader } from './walk';
 import type { Db } from '../books/books';
 import { SEAL_VERSION } from '../records/seal-text';
@@ -17,7 +17,7 @@ import { SEAL_VERSION } from '../records/seal-text';
 /** Checks every rule but the seals, and the other checks along with them. */
 export async function auditRules(reader: Reader, others: Check[], options: AuditOptions): Promise<Finding[]> {
   const { addUp, compare } = stockChecks();
-  const rules = [addUp, recordsKeepRules, ...numberChecks, ...(await reader.read(foreignKeyChecks))];
+  const rules = [addUp, serialsAreSingle, archivedStoresAreEmpty, recordsKeepRules, ...numberChecks, ...(await reader.read(foreignKeyChecks))];
   return runChecks(reader, [[...others, ...rules], [compare]], options);
 }
 

@@ -8,6 +8,12 @@ import { IS_OLDER_RETURN, isUndone, kindIs, LOTS, MOVEMENTS_DIFFER, UNSETTLED } 
 
 const UNDOABLE = Object.entries(KINDS).flatMap(([kind, { undo }]) => (undo ? [`'${kind}'`] : []));
 
+const inLots = (which: string): string =>
+  `(SELECT total(value ->> 'quantity') FROM json_each(${LOTS}) WHERE type = 'object' AND ${which})`;
+
+/** How much of a line is of the lot that row `o` of `outstanding` holds. */
+const OF_ITS_LOT = `iif(o.lot_id = 0, quantity - ${inLots('true')}, ${inLots("value ->> 'id' = o.lot_id")})`;
+
 /** The condition under which a record `r` has each fault. */
 const FAULTS = {
   linesMissing: 'r.line_count <> (SELECT count(*) FROM lines WHERE record_id = r.id)',
@@ -16,8 +22,11 @@ const FAULTS = {
 
   outstandingDiffers: `
     EXISTS (SELECT 1 FROM outstanding o WHERE o.record_id = r.id AND (r.due_on IS NULL OR NOT EXISTS (
-      SELECT 1 FROM lines WHERE record_id = r.id AND position = o.position AND item_id IS o.item_id
-        AND (o.lot_id = 0 OR o.lot_id IN (SELECT value FROM json_tree(${LOTS}) WHERE key = 'id')))))
+      SELECT 1 FROM lines WHERE record_id = r.id AND position = o.position AND item_id IS o.item_id)
+      OR o.quantity > (
+        SELECT total(iif(record_id = r.id, 1, -1) * ${OF_ITS_LOT}) FROM lines
+        WHERE record_id = r.id AND position = o.position
+          OR record_id IN (SELECT id FROM records s WHERE parent_id = r.id AND NOT ${isUndone('s.id')}) AND settles = o.position)))
     OR r.due_on IS NOT NULL AND EXISTS (SELECT 1 FROM lines l WHERE l.record_id = r.id
       AND (SELECT total(quantity) FROM outstanding WHERE record_id = r.id AND position = l.position)
         <> min(${UNSETTLED}, iif(${isUndone('r.id')}, 0, l.quantity)))`,

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 
 import type { Finding } from '@/domain/audit/finding';
-import type { Quantity } from '@/domain/quantity';
+import { ONE, type Quantity } from '@/domain/quantity';
 
 import { BEYOND_ANY_ID, within, type Check } from './check';
 import type { Db } from '../books/books';
@@ -77,3 +77,32 @@ export function stockChecks(): { addUp: Check; compare: Check } {
     },
   };
 }
+
+export const serialsAreSingle: Check = {
+  table: 'items',
+  key: 'id',
+  rowsPerStep: 5000,
+  async run(db, range) {
+    const serials = sql`SELECT id FROM items WHERE ${within('id', range)} AND tracking = 'serial'`;
+    const rows = await db.values<[number, string, string]>(sql`
+      SELECT items.id, concat(name), concat(code) FROM (
+        SELECT item_id, lot_id FROM (
+          SELECT item_id, lot_id, quantity FROM stock WHERE item_id IN (${serials}) AND quantity > 0
+          UNION ALL SELECT item_id, lot_id, quantity FROM outstanding WHERE item_id IN (${serials}))
+        GROUP BY item_id, lot_id HAVING total(quantity) > ${ONE}) twice
+      CROSS JOIN items ON items.id = twice.item_id CROSS JOIN lots ON lots.id = lot_id`);
+    return rows.map(([itemId, item, lot]) => ({ code: 'serialTwice', itemId, item, lot }));
+  },
+};
+
+export const archivedStoresAreEmpty: Check = {
+  table: 'stores',
+  key: 'id',
+  rowsPerStep: 1,
+  async run(db, range) {
+    const rows = await db.values<[string]>(sql`
+      SELECT concat(name) FROM stores WHERE ${within('id', range)}
+        AND iif(archived, EXISTS (SELECT 1 FROM stock WHERE store_id = stores.id AND quantity > 0), 0)`);
+    return rows.map(([store]) => ({ code: 'archivedStoreHolds', store }));
+  },
+};

@@ -41,7 +41,6 @@ export async function migrate(
 ): Promise<void> {
   const version = await readNumber(connection, 'PRAGMA user_version');
   if (version < migrations.length) {
-    await tuneConnection(connection);
     // With foreign keys on, rebuilding a table would cascade.
     await connection.exec('PRAGMA foreign_keys = OFF');
     await transaction(connection, async () => {

@@ -80,9 +80,13 @@ export async function upgradeToLedger(
   const copying = (text: string) => (range: number[]) => connection.query(text, range);
   const isInUse = (await connection.query('SELECT 1 FROM letterheads LIMIT 1')).length > 0;
 
+  // In one long transaction written pages crowd all others out of the cache. So it starts small, and grows before
+  // each stage that reads the same pages again and again.
+  const cacheOf = (megabytes: number): string => `PRAGMA cache_size = -${megabytes * 1000}`;
+
   // Each share is that of the time on a large store.
   const stages: Stage[] = [
-    [1, () => run(schema.tables, copy.WORKING_TABLES)],
+    [1, () => run(cacheOf(4), schema.tables, copy.WORKING_TABLES)],
     [2, () => fillZone(connection, copy.INSTANTS)],
     [2, () => run(copy.COUNT_PLACES, copy.PARTIES, copy.SMALL_TABLES)],
     [12, (tell) => inRanges(connection, ['old_lines', 'document_id', 20_000], tell, copying(copy.LINES))],
@@ -92,11 +96,11 @@ export async function upgradeToLedger(
       (tell) =>
         inRanges(connection, ['old_documents', 'id', 2000], tell, (range) => copyNumbered(connection, range)),
     ],
-    [3, () => run(copy.ADDED_RECORDS)],
+    [3, () => run(cacheOf(20), copy.ADDED_RECORDS)],
     [0, () => dropCopied(connection, 'old_documents', 'records WHERE series_id IS NOT NULL')],
     [13, (tell) => inRanges(connection, ['old_movements', 'id', 20_000], tell, copying(copy.MOVEMENTS))],
     [1, () => dropCopied(connection, 'old_movements', 'movements')],
-    [17, () => run(copy.TIDYING, schema.guards)],
+    [17, () => run(copy.TIDYING, schema.guards, cacheOf(64))],
     [32, (onProgress) => closeOlderBooks(drizzleOver(connection), { ...options, onProgress })],
   ];
   let percent = 0;

@@ -4,6 +4,8 @@ import type { Quantity } from '../quantity';
 export type Finding =
   | { code: 'stockDiffers'; itemId: number; item: string; stock: Quantity; sum: Quantity }
   | { code: 'balanceBroken' | 'holdingDiffers'; itemId: number; item: string }
+  | { code: 'serialTwice'; itemId: number; item: string; lot: string }
+  | { code: 'archivedStoreHolds'; store: string }
   | RecordFinding
   | { code: 'numbersUnexplained' | 'gapOverlaps'; first: string; last: string }
   | { code: 'noSeries' | 'olderBooksChanged' }
