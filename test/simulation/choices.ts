@@ -54,6 +54,7 @@ export function choices(model: Model, { below, pick }: ReturnType<typeof seededR
   function typedLine([at, quantity]: Amounts[number]) {
     const { item: itemId, lot: code, store: storeId } = partsOf(at);
     const plain = { itemId, storeId, quantity: typed(quantity), remark: '', reason };
+    // Goods that are not stock are known by minus their position, and the steps put them first.
     if (itemId === 0) return { ...plain, itemId: -1, free: { description: 'Motor', unit: { code: 'kg', wholeOnly: false } } };
     const packs = isPlain || below(2) ? 0 : Math.floor(quantity / PACK_SIZE);
     const lot = { code, expiresOn: BATCHES[code], expiredOk: true, quantity: typed(quantity) };

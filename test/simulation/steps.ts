@@ -61,8 +61,8 @@ function settle(choose: Choices, kind: string, late?: Late, made?: Amounts) {
   const lent = model.papers[passId - 1]?.lines ?? [];
   const [place, amount] = choose.line(pick(lent)?.[0]);
   const line: Amounts[number] = [place, pick([1000, amount])];
-  // Goods that are not stock are known by their position, and always come first here.
-  const lines = [{ ...typedLine(line), madeInto: made?.map((each) => typedLine(each)) }];
+  const hasLots = lent.some(([at]) => partsOf(at).item === partsOf(place).item && partsOf(at).lot && model.papers[passId - 1]?.out?.has(at));
+  const lines = [{ ...typedLine(line), ...(!hasLots && !partsOf(place).lot && { lots: [] }), madeInto: made?.map((each) => typedLine(each)) }];
   const when = late ? { ...late, datedOn: late.day, paperNumber: 'H-1' } : { datedOn: model.today };
   const input = { passId, lines, reason, note: '', storeId: store, ...when };
   const onModel: Step['onModel'] = (each) => entries.settle(each, { kind, passId, line, store, made, late });
@@ -166,7 +166,7 @@ const WITH_EVERY_FEATURE: Maker[] = [
   (choose) => transfer(choose, choose.pastDay()),
   (choose) => issue(choose, undefined, [[placeOf(0, choose.store), 5000], ...choose.lines()]),
   (choose) => settle(choose, 'return', choose.pick([undefined, choose.pastDay()]), choose.lines()),
-  ({ line, typedLine }, given = line()) => step('lotsGiven', giveLots, typedLine(given), (each) => entries.giveLots(each, given)),
+  ({ line, typedLine }, given = line()) => correcting(step('lotsGiven', giveLots, typedLine(given), (each) => entries.giveLots(each, given))),
   (choose) => {
     const id = choose.item();
     const { whole, tracking } = choose.model.items.get(id)!;
