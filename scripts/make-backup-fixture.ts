@@ -2,7 +2,7 @@
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { keepEveryCorrection } from '../test/backup/every-kind';
+import { keepEveryKind } from '../test/backup/every-kind';
 import { openNodeBooks } from '../test/support/node-store';
 
 const DAY = '2026-03-31';
@@ -11,7 +11,7 @@ async function main(): Promise<void> {
   process.env.TZ = 'Asia/Kolkata';
   let clock = Date.parse(`${DAY}T04:00:00Z`);
   const { books, connection, bytes } = await openNodeBooks({ now: () => (clock += 60_000) });
-  await keepEveryCorrection(books, DAY, (days) => (clock += days * 86_400_000));
+  await keepEveryKind(books, DAY);
   await connection.exec('VACUUM');
   const [format] = await connection.query('PRAGMA user_version');
   const file = path.join(__dirname, `../test/backup/fixtures/format-${String(format)}.db`);

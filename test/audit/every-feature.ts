@@ -1,5 +1,6 @@
 import type { Command } from '@/data/books/books';
 import { enterCount, postCount, startCount, zeroUncountedLots } from '@/data/counts/counts';
+import { recordAtGate } from '@/data/gate/gate-log';
 import { updateItem } from '@/data/items/items';
 import { createItem } from '@/data/items/new-items';
 import { giveLots } from '@/data/items/stock';
@@ -21,7 +22,7 @@ type Write = <Input, T>(command: Command<Input, T>, input: Input) => Promise<T>;
 
 const line = (itemId: number, quantity: string, more: Partial<LineValues> = {}) => ({ itemId, quantity, remark: '', ...more });
 
-/** Uses packs, batches, serial numbers, stores, goods that are not stock, job work and values, each at least once. */
+/** Uses packs, batches, serial numbers, stores, goods that are not stock, job work, values and the gate log. */
 export async function keepEveryFeature(write: Write, today: string) {
   const yard = await write(addStore, { firstName: 'Main', name: 'Yard' });
   const shed = await write(addStore, { name: 'Shed' });
@@ -55,6 +56,8 @@ export async function keepEveryFeature(write: Write, today: string) {
       line(-1, '1', { free: { description: 'Borrowed pump', unit: { code: 'pcs', wholeOnly: true } } }),
     ],
   });
+  await write(recordAtGate, { passId: loan.id, action: 'stopped', note: 'One drum over' });
+  await write(recordAtGate, { passId: loan.id, action: 'left', note: '' });
   await write(recordReturn, {
     ...{ passId: loan.id, datedOn: today, note: '' },
     lines: [

@@ -164,6 +164,8 @@ export function moveGoods(model: Model, paper: Paper, changes: Amounts, late?: L
       const figure = late && laterFigure(model, shelf, late);
       paper.did.set(place, { on: paper, change });
       putBefore(shelf, figure, paper.did.get(place)!);
+      // A day may close well although its lot was never there to take, and that can be refused too.
+      model.mayRefuse ||= !!figure && closingOf(shelf.slice(0, shelf.indexOf(figure))) < 0;
       const isNew = !figure && change > 0 && !['return', 'transfer', 'lotsGiven'].includes(paper.kind);
       need(!isNew || totalOf(model, item) <= CAP, 'the cap on stock');
     }

@@ -1,5 +1,6 @@
 import type { Tx } from '@/data/books/books';
 import { clearCount, discardCount, enterCount, postCount, raiseCount, startCount } from '@/data/counts/counts';
+import { recordAtGate } from '@/data/gate/gate-log';
 import { archiveItem, bringBackItem, deleteItem, updateItem } from '@/data/items/items';
 import { createItem } from '@/data/items/new-items';
 import { adjustStock, enterImportedStock, giveLots, receiveStock } from '@/data/items/stock';
@@ -152,6 +153,8 @@ const IN_ANY_STORE: Maker[] = [
   (choose) => redate(choose, choose.recent(({ did }) => did.size)),
   (choose) => redate(choose, choose.recent(({ day, kind }) => day > choose.model.today || kind === 'count')),
   (choose) => count(choose, true),
+  ({ recent, pick }, passId = recent(({ kind }) => kind === 'pass'), action = pick(['left', 'left', 'stopped'] as const)) =>
+    step('gate', recordAtGate, { passId, action, note: reason }, (each) => entries.atGate(each, passId, action)),
   ({ model, below }, leaveOut = !below(2)) =>
     step('count', postCount, { countId: model.lastCountId, note: '', leaveOut }, (each) => counts.postCount(each, leaveOut)),
   ({ line, below, typedLine }, [place, amount] = line()) => {

@@ -47,13 +47,13 @@ export interface NodeBooks {
 export async function openNodeBooks(
   options: Partial<Device> & { bytes?: Uint8Array } = {},
 ): Promise<NodeBooks> {
-  const { bytes, now = Date.now, decimalMark = () => '.' } = options;
+  const { bytes, now = Date.now, decimalMark = () => '.', signer } = options;
   const database = new (await initSqlJs()).Database(bytes);
   const prepared = new Map<string, Statement>();
   const connection = connectTo(database, prepared);
   await migrate(connection, migrationsFrom(readMigrations()), { sha256, now });
   return {
-    books: new Books(connection, { now, decimalMark, sha256 }),
+    books: new Books(connection, { now, decimalMark, sha256, signer }),
     connection,
     bytes: () => {
       const file = database.export();

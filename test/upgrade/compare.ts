@@ -33,13 +33,15 @@ function same(what: string, now: readonly unknown[], before: readonly unknown[],
 const sameFields = (what: string, now: readonly unknown[], before: readonly unknown[], fields: string) =>
   same(what, fieldsOf(now, fields), fieldsOf(before, fields));
 
+const withNewFields = ({ content, ...draft }: Answers) => ({ ...draft, content: { ...content, header: { ...EMPTY_HEADER, ...content.header } } });
+
 export async function sameStockAndWork(books: Books, answers: Answers) {
   const rows = (sql: string) => books.borrow((connection) => connection.query(sql));
   same('item', await rows('SELECT id, sku, name, barcode, quantity, threshold, archived FROM items ORDER BY id'), answers.items);
   same('series', await books.read(listSeries), answers.series);
   same('gap', await rows('SELECT series_id, first, last, reason, created_at FROM gaps ORDER BY id'), answers.gaps);
   same('loan', fieldsOf(await readReport(openReturnables, books), 'number dueOn sku issued stillOut'), answers.loans);
-  sameFields('draft', await books.read(listDrafts), answers.drafts, 'token kind content updatedAt');
+  sameFields('draft', await books.read(listDrafts), answers.drafts.map(withNewFields), 'token kind content updatedAt');
   sameFields('count', await books.read(listOpenCounts), answers.counts, 'id categoryId hideBook startedAt uncounted');
   same('figure', await rows('SELECT count_id, item_id, counted, book FROM count_entries ORDER BY 1, 2'), answers.countEntries);
 }
@@ -61,7 +63,7 @@ export async function sameRecords(books: Books, answers: Answers) {
       cancelReason: record.undoing?.reason,
       verdict: before.code && (await books.read(verifyPass, before.code)).verdict,
     };
-    sameFields(before.number, [asBefore], [before], `${facts} ${Object.keys(EMPTY_HEADER).join(' ')}`);
+    sameFields(before.number, [asBefore], [before], `${facts} ${Object.keys(EMPTY_HEADER).filter((field) => field in before).join(' ')}`);
     sameFields(before.number, record.lines, before.lines, 'itemId name sku unit quantity book remark');
     same(before.number, [await books.read(getSignatures, before.id)], [before.signatures]);
   }
