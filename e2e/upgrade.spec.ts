@@ -10,7 +10,9 @@ for (const [name, verdict] of [
   ['steady', 'The books add up'],
   ['tampered', 'GP/26-27-00009 no longer matches its seal.'],
 ] as const) {
-  test(`the ${name} books of version 1.1.0 open whole, and Check books judges them as it did`, async ({ page }) => {
+  test(`the ${name} books of version 1.1.0 open whole, and Check books judges them as it did`, async ({
+    page,
+  }) => {
     const { press, see } = stepsOn(page);
     const { bytes, answers } = olderBooks(name);
     await page.clock.setFixedTime(answers.now + 1000);
@@ -18,8 +20,6 @@ for (const [name, verdict] of [
     await press('Settings');
     await press('Check books');
     await see(verdict);
-    if (process.env.SHOT) await page.screenshot({ path: `${process.env.SHOT}/${name}.png` }); //X
-    if (process.env.SHOT) await page.setViewportSize({ width: 1024, height: 768 }).then(() => page.waitForTimeout(500)).then(() => page.screenshot({ path: `${process.env.SHOT}/${name}-t.png` })); //X
 
     const { books } = await openNodeBooks({ bytes: await readDatabase(page) });
     for (const compare of [sameStockAndWork, sameRecords, sameFindings]) await compare(books, answers);

@@ -20,7 +20,12 @@ import { passValues } from '../support/books';
 
 type Write = <Input, T>(command: Command<Input, T>, input: Input) => Promise<T>;
 
-const line = (itemId: number, quantity: string, more: Partial<LineValues> = {}) => ({ itemId, quantity, remark: '', ...more });
+const line = (itemId: number, quantity: string, more: Partial<LineValues> = {}) => ({
+  itemId,
+  quantity,
+  remark: '',
+  ...more,
+});
 
 /** Uses packs, batches, serial numbers, stores, goods that are not stock, job work, values and the gate log. */
 export async function keepEveryFeature(write: Write, today: string) {
@@ -49,7 +54,14 @@ export async function keepEveryFeature(write: Write, today: string) {
 
   await write(setChallans, true);
   const loan = await write(issuePass, {
-    header: { ...header, dueOn: '', partyAddress: '2 Mill Lane', partyTaxId: 'T-1', gross: '900', tare: '700' },
+    header: {
+      ...header,
+      dueOn: '',
+      partyAddress: '2 Mill Lane',
+      partyTaxId: 'T-1',
+      gross: '900',
+      tare: '700',
+    },
     lines: [
       line(paint, '6', { packId: 1, packs: '2', taxCode: '3208', rate: '61.99', taxRate: '18' }),
       line(level, '2', { lots: [{ code: 'L1' }, { code: 'L2' }] }),

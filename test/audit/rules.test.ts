@@ -131,10 +131,19 @@ test.each([
 });
 
 test.each([
-  ["UPDATE stock SET quantity = 1000 WHERE lot_id = (SELECT id FROM lots WHERE code = 'L1')", { code: 'serialTwice', lot: 'L1' }],
+  [
+    "UPDATE stock SET quantity = 1000 WHERE lot_id = (SELECT id FROM lots WHERE code = 'L1')",
+    { code: 'serialTwice', lot: 'L1' },
+  ],
   ["UPDATE stores SET archived = 1 WHERE name = 'Yard'", { code: 'archivedStoreHolds', store: 'Yard' }],
-  ["UPDATE outstanding SET lot_id = lot_id + 1 WHERE lot_id = (SELECT id FROM lots WHERE code = 'L1')", { code: 'outstandingDiffers' }],
-  ["UPDATE movements SET store_id = 1 WHERE type = 'transfer'", { code: 'movementsDiffer', number: 'TRF-00001' }],
+  [
+    "UPDATE outstanding SET lot_id = lot_id + 1 WHERE lot_id = (SELECT id FROM lots WHERE code = 'L1')",
+    { code: 'outstandingDiffers' },
+  ],
+  [
+    "UPDATE movements SET store_id = 1 WHERE type = 'transfer'",
+    { code: 'movementsDiffer', number: 'TRF-00001' },
+  ],
 ])('with stores and lots, finds: %s', async (sql, expected) => {
   const { books, bytes } = await openNodeBooks({ now: () => new Date(2027, 0, 6, 12).getTime() });
   await setUpBusiness(books);

@@ -77,7 +77,10 @@ async function newBooks() {
   let clock = new Date(2027, 0, 6, 12).getTime();
   const opened = await openNodeBooks({ now: () => clock++ });
   await keepEveryCorrection(opened.books, '2027-01-06', (days) => (clock += days * 86_400_000));
-  await keepEveryFeature(async (command, input) => must(await opened.books.write(command, input)), dayOf(clock));
+  await keepEveryFeature(
+    async (command, input) => must(await opened.books.write(command, input)),
+    dayOf(clock),
+  );
   return opened;
 }
 

@@ -1,4 +1,15 @@
-import { file, laterFigure, need, needItem, partsOf, restating, shelfOf, type Late, type Model, type Paper } from './model';
+import {
+  file,
+  laterFigure,
+  need,
+  needItem,
+  partsOf,
+  restating,
+  shelfOf,
+  type Late,
+  type Model,
+  type Paper,
+} from './model';
 import { countAgain } from './model-counts';
 import { changesOf, figureAfter, isFigure, putBefore, takeOut, type Happening, type Shelf } from './shelf';
 
@@ -21,7 +32,10 @@ export function undo(model: Model, id: number, goodsMove: boolean | undefined) {
   const parent = model.papers[id - 1];
   need(parent && !parent.undone && ![...FINAL, 'undo'].includes(parent.kind), 'undone once');
   need(!parent.parent?.undone, 'the settlements of a cancelled pass are final');
-  need([parent, ...followersOf(model, parent)].every(({ day }) => day <= model.today), 'no future date');
+  need(
+    [parent, ...followersOf(model, parent)].every(({ day }) => day <= model.today),
+    'no future date',
+  );
   needOpenPast(model, parent);
   const paper = file(model, 'undo', { parent });
   parent.undone = true;
@@ -66,7 +80,10 @@ export function correctDate(model: Model, id: number, to: Late) {
   needOpenPast(model, paper);
   need(day !== paper.day && day <= model.today, 'another day, not in the future');
   need(day >= (paper.parent?.day ?? ''), 'not before what it settles or undoes');
-  need(followersOf(model, paper).every((follower) => day <= follower.day), 'not after what settles or undoes it');
+  need(
+    followersOf(model, paper).every((follower) => day <= follower.day),
+    'not after what settles or undoes it',
+  );
 
   const from = paper.day;
   restating(model, () => {

@@ -1,10 +1,28 @@
-import { CAP, file, inAnyStore, isLent, isSerial, need, needFits, partsOf, shelfOf, stockOf, totalOf, type Amounts, type Model, type Place } from './model';
+import {
+  CAP,
+  file,
+  inAnyStore,
+  isLent,
+  isSerial,
+  need,
+  needFits,
+  partsOf,
+  shelfOf,
+  stockOf,
+  totalOf,
+  type Amounts,
+  type Model,
+  type Place,
+} from './model';
 import { closingOf, takeOut } from './shelf';
 
 /** A serial number that is found where the books do not have it may be refused at once, or only on posting. */
 function noteFound(model: Model, place: Place, found: number) {
   need(!isSerial(place) || found <= 1000, 'a serial number is one');
-  model.mayRefuse ||= isSerial(place) && found > 0 && (inAnyStore(model, place) > stockOf(model, place) || isLent(model, place));
+  model.mayRefuse ||=
+    isSerial(place) &&
+    found > 0 &&
+    (inAnyStore(model, place) > stockOf(model, place) || isLent(model, place));
 }
 
 export function setStock(model: Model, kind: 'setTo' | 'import', lines: Amounts) {
@@ -40,7 +58,9 @@ export function clearCount(model: Model, isCleared: (place: Place) => boolean) {
 }
 
 export function enterCount(model: Model, place: Place, pencilled: number) {
-  const isInCount = [...(model.count?.keys() ?? [])].some((each) => partsOf(each).item === partsOf(place).item);
+  const isInCount = [...(model.count?.keys() ?? [])].some(
+    (each) => partsOf(each).item === partsOf(place).item,
+  );
   need(!needFits(model, place, pencilled).archived || isInCount, 'an active item');
   noteFound(model, place, pencilled);
   clearCount(model, (each) => each === place);

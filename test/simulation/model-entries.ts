@@ -1,4 +1,25 @@
-import { BATCHES, file, inAnyStore, inStore, isLent, isSerial, merged, moveGoods, need, needFits, needItem, partsOf, placeOf, placesOf, shelfOf, stockOf, type Amounts, type Late, type Model, type Paper } from './model';
+import {
+  BATCHES,
+  file,
+  inAnyStore,
+  inStore,
+  isLent,
+  isSerial,
+  merged,
+  moveGoods,
+  need,
+  needFits,
+  needItem,
+  partsOf,
+  placeOf,
+  placesOf,
+  shelfOf,
+  stockOf,
+  type Amounts,
+  type Late,
+  type Model,
+  type Paper,
+} from './model';
 import { changesOf } from './shelf';
 
 const goingOut = (amounts: Amounts): Amounts => amounts.map(([place, amount]) => [place, -amount]);
@@ -11,7 +32,10 @@ function usable(model: Model, amounts: Amounts) {
 
 function arriving(model: Model, amounts: Amounts) {
   for (const [place] of usable(model, amounts)) {
-    need(partsOf(place).lot || !needItem(model, partsOf(place).item).tracking, 'tracked goods come with their lots');
+    need(
+      partsOf(place).lot || !needItem(model, partsOf(place).item).tracking,
+      'tracked goods come with their lots',
+    );
     model.mayRefuse ||= isSerial(place) && (inAnyStore(model, place) > 0 || isLent(model, place));
   }
   return amounts;
@@ -45,13 +69,17 @@ export function deleteItem(model: Model, id: number) {
   const paper = file(model, 'deletion', { lines: [[placeOf(id, 1), 0]] });
   for (const place of placesOf(model, id)) {
     const shelf = shelfOf(model, place);
-    need(changesOf(shelf).every((change, at) => !change || shelf[at]!.on.day <= model.today), 'no future date');
+    need(
+      changesOf(shelf).every((change, at) => !change || shelf[at]!.on.day <= model.today),
+      'no future date',
+    );
     shelf.push({ on: paper, change: -stockOf(model, place) });
   }
 }
 
 export function archiveStore(model: Model, store: number) {
-  const holds = (places: Iterable<Amounts[number][0]>) => [...places].some((place) => partsOf(place).store === store);
+  const holds = (places: Iterable<Amounts[number][0]>) =>
+    [...places].some((place) => partsOf(place).store === store);
   need(!model.archivedStore || model.archivedStore === store, 'one store stays');
   need(!(model.count && model.countedStore === store), 'no count is open there');
   need(!model.papers.some(({ out }) => out && holds(out.keys())), 'nothing is lent from there');
@@ -83,7 +111,10 @@ export function inward(model: Model, lines: Amounts, late?: Late) {
 
 export function transfer(model: Model, lines: Amounts, to: number, late?: Late) {
   need(to !== partsOf(lines[0]![0]).store, 'another store');
-  const there = usable(model, lines.map(([place, amount]) => [inStore(place, to), amount]));
+  const there = usable(
+    model,
+    lines.map(([place, amount]) => [inStore(place, to), amount]),
+  );
   moveGoods(model, file(model, 'transfer', { lines }), [...goingOut(usable(model, lines)), ...there], late);
 }
 
@@ -139,8 +170,12 @@ export function sign(model: Model, id: number) {
 export function atGate(model: Model, id: number, action: 'left' | 'stopped') {
   const parent = model.papers[id - 1];
   need(parent?.kind === 'pass', 'a pass');
-  const hasLeft = (pass?: Paper): boolean => !!pass && (has(model, pass, 'gateLeft') || hasLeft(pass.replaces));
-  need(action === 'stopped' || !(parent.undone || parent.late || hasLeft(parent)), 'a valid pass leaves once');
+  const hasLeft = (pass?: Paper): boolean =>
+    !!pass && (has(model, pass, 'gateLeft') || hasLeft(pass.replaces));
+  need(
+    action === 'stopped' || !(parent.undone || parent.late || hasLeft(parent)),
+    'a valid pass leaves once',
+  );
   file(model, action === 'left' ? 'gateLeft' : 'gateStopped', { parent });
 }
 

@@ -13,7 +13,8 @@ export function partsOf(place: Place) {
   return { item: Number(item), store: Number(store), lot };
 }
 
-export const inStore = (place: Place, store: number) => placeOf(partsOf(place).item, store, partsOf(place).lot);
+export const inStore = (place: Place, store: number) =>
+  placeOf(partsOf(place).item, store, partsOf(place).lot);
 
 /** Each batch with its expiry. One of them expires during a run. */
 export const BATCHES: Record<string, string> = { C: '2027-01-20', B: '2027-09-01', A: '2029-01-01' };
@@ -50,7 +51,14 @@ export interface Paper {
 }
 
 export function newModel() {
-  const prefixes = { pass: 'GP', inward: 'GRN', return: 'RET', writeOff: 'WOFF', count: 'CNT', transfer: 'TRF' };
+  const prefixes = {
+    pass: 'GP',
+    inward: 'GRN',
+    return: 'RET',
+    writeOff: 'WOFF',
+    count: 'CNT',
+    transfer: 'TRF',
+  };
   return {
     today: '',
     items: new Map<number, Item>(),
@@ -100,8 +108,14 @@ export function attempt(before: Model, change: (model: Model) => unknown): Model
     change(model);
     for (const [place, shelf] of model.shelves) {
       need(closingOf(shelf) >= 0, 'enough stock');
-      need(closingOf(shelf) === 0 || partsOf(place).store !== model.archivedStore, 'an archived store is empty');
-      need(!isSerial(place) || inAnyStore(model, place) <= (isLent(model, place) ? 0 : 1000), 'a serial number is in one place');
+      need(
+        closingOf(shelf) === 0 || partsOf(place).store !== model.archivedStore,
+        'an archived store is empty',
+      );
+      need(
+        !isSerial(place) || inAnyStore(model, place) <= (isLent(model, place) ? 0 : 1000),
+        'a serial number is in one place',
+      );
     }
     return model;
   } catch (error) {
@@ -158,14 +172,16 @@ export function laterFigure(model: Model, shelf: Shelf, { day, beforeCount }: La
 export function moveGoods(model: Model, paper: Paper, changes: Amounts, late?: Late) {
   const move = () => {
     for (const [place, change] of merged(changes)) {
-      const { item } = partsOf(place);
+      const { item, store } = partsOf(place);
       if (item === 0) continue;
       const shelf = shelfOf(model, place);
       const figure = late && laterFigure(model, shelf, late);
       paper.did.set(place, { on: paper, change });
       putBefore(shelf, figure, paper.did.get(place)!);
-      // A day may close well although its lot was never there to take, and that can be refused too.
+      // A day may close well although its lot was never there to take, or its serial number was in the other store.
       model.mayRefuse ||= !!figure && closingOf(shelf.slice(0, shelf.indexOf(figure))) < 0;
+      model.mayRefuse ||=
+        !!late && isSerial(place) && change > 0 && shelfOf(model, inStore(place, 3 - store)).length > 0;
       const isNew = !figure && change > 0 && !['return', 'transfer', 'lotsGiven'].includes(paper.kind);
       need(!isNew || totalOf(model, item) <= CAP, 'the cap on stock');
     }

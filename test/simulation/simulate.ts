@@ -32,11 +32,21 @@ function questions(model: Model): [string, unknown[][]][] {
   const { papers } = model;
   const shelves = [...model.shelves];
   return [
-    ['SELECT id, quantity, deleted FROM items', [...model.items].map(([id, item]) => [id, totalOf(model, id), +item.deleted])],
-    [`SELECT ${place()}, quantity FROM stock WHERE quantity`, totals(shelves.map(([at]) => [at, stockOf(model, at)]))],
+    [
+      'SELECT id, quantity, deleted FROM items',
+      [...model.items].map(([id, item]) => [id, totalOf(model, id), +item.deleted]),
+    ],
+    [
+      `SELECT ${place()}, quantity FROM stock WHERE quantity`,
+      totals(shelves.map(([at]) => [at, stockOf(model, at)])),
+    ],
     [
       `SELECT ${place()}, day, sum(delta) FROM movements GROUP BY 1, 2 HAVING sum(delta)`,
-      totals(shelves.flatMap(([at, shelf]) => changesOf(shelf).map((change, nth) => [at, shelf[nth]!.on.day, change]))),
+      totals(
+        shelves.flatMap(([at, shelf]) =>
+          changesOf(shelf).map((change, nth) => [at, shelf[nth]!.on.day, change]),
+        ),
+      ),
     ],
     [
       `SELECT ${place()}, day, sum(delta) FROM movements WHERE type = 'issue' GROUP BY 1, 2 HAVING sum(delta)`,
@@ -52,7 +62,9 @@ function questions(model: Model): [string, unknown[][]][] {
     ],
     [
       'SELECT record_id, coalesce(item_id, 0), sum(quantity) FROM lines GROUP BY 1, 2 HAVING sum(quantity)',
-      totals(papers.flatMap(({ lines }, nth) => lines.map(([at, amount]) => [nth + 1, partsOf(at).item, amount]))),
+      totals(
+        papers.flatMap(({ lines }, nth) => lines.map(([at, amount]) => [nth + 1, partsOf(at).item, amount])),
+      ),
     ],
     [
       `SELECT record_id, ${place('(SELECT store_id FROM records WHERE id = record_id)')}, quantity FROM outstanding`,

@@ -13,9 +13,19 @@ test.each(SEEDS)(
 
 test('the runs enter, undo and move each kind of record, and meet refusals and failures', () => {
   const kinds = ['pass', 'inward', 'return', 'writeOff', 'count', 'receipt', 'removal', 'setTo', 'transfer'];
-  const others = ['late pass', 'late inward', 'late return', 'late transfer', 'reissue', 'job work', 'lotsGiven'];
+  const others = [
+    'late pass',
+    'late inward',
+    'late return',
+    'late transfer',
+    'reissue',
+    'job work',
+    'lotsGiven',
+  ];
   const wanted = [
-    ...[...kinds, ...others, 'pass by expiry', 'delete item', 'gate', 'undo pass', 'redate pass'].flatMap((name) => [`${name} accepted`, `${name} refused`]),
+    ...[...kinds, ...others, 'pass by expiry', 'delete item', 'gate', 'undo pass', 'redate pass'].flatMap(
+      (name) => [`${name} accepted`, `${name} refused`],
+    ),
     ...[...kinds, 'import'].flatMap((kind) => [`undo ${kind} accepted`, `redate ${kind} accepted`]),
     'pass failed',
   ];

@@ -23,7 +23,12 @@ export type Answers = Record<string, any>;
 const fieldsOf = (rows: readonly any[], fields: string) =>
   rows.map((row) => fields.split(' ').map((field) => row[field] ?? null));
 
-function same(what: string, now: readonly unknown[], before: readonly unknown[], order: 'any' | 'same' = 'same') {
+function same(
+  what: string,
+  now: readonly unknown[],
+  before: readonly unknown[],
+  order: 'any' | 'same' = 'same',
+) {
   const [one, other] = [now, before].map((rows) => rows.map((row) => JSON.stringify(row)));
   if (order === 'any') [one!, other!].forEach((rows) => rows.sort());
   for (let at = 0; at < Math.max(now.length, before.length); at++)
@@ -33,17 +38,46 @@ function same(what: string, now: readonly unknown[], before: readonly unknown[],
 const sameFields = (what: string, now: readonly unknown[], before: readonly unknown[], fields: string) =>
   same(what, fieldsOf(now, fields), fieldsOf(before, fields));
 
-const withNewFields = ({ content, ...draft }: Answers) => ({ ...draft, content: { ...content, header: { ...EMPTY_HEADER, ...content.header } } });
+const withNewFields = ({ content, ...draft }: Answers) => ({
+  ...draft,
+  content: { ...content, header: { ...EMPTY_HEADER, ...content.header } },
+});
 
 export async function sameStockAndWork(books: Books, answers: Answers) {
   const rows = (sql: string) => books.borrow((connection) => connection.query(sql));
-  same('item', await rows('SELECT id, sku, name, barcode, quantity, threshold, archived FROM items ORDER BY id'), answers.items);
+  same(
+    'item',
+    await rows('SELECT id, sku, name, barcode, quantity, threshold, archived FROM items ORDER BY id'),
+    answers.items,
+  );
   same('series', await books.read(listSeries), answers.series);
-  same('gap', await rows('SELECT series_id, first, last, reason, created_at FROM gaps ORDER BY id'), answers.gaps);
-  same('loan', fieldsOf(await readReport(openReturnables, books), 'number dueOn sku issued stillOut'), answers.loans);
-  sameFields('draft', await books.read(listDrafts), answers.drafts.map(withNewFields), 'token kind content updatedAt');
-  sameFields('count', await books.read(listOpenCounts), answers.counts, 'id categoryId hideBook startedAt uncounted');
-  same('figure', await rows('SELECT count_id, item_id, counted, book FROM count_entries ORDER BY 1, 2'), answers.countEntries);
+  same(
+    'gap',
+    await rows('SELECT series_id, first, last, reason, created_at FROM gaps ORDER BY id'),
+    answers.gaps,
+  );
+  same(
+    'loan',
+    fieldsOf(await readReport(openReturnables, books), 'number dueOn sku issued stillOut'),
+    answers.loans,
+  );
+  sameFields(
+    'draft',
+    await books.read(listDrafts),
+    answers.drafts.map(withNewFields),
+    'token kind content updatedAt',
+  );
+  sameFields(
+    'count',
+    await books.read(listOpenCounts),
+    answers.counts,
+    'id categoryId hideBook startedAt uncounted',
+  );
+  same(
+    'figure',
+    await rows('SELECT count_id, item_id, counted, book FROM count_entries ORDER BY 1, 2'),
+    answers.countEntries,
+  );
 }
 
 export async function sameRecords(books: Books, answers: Answers) {
@@ -63,7 +97,14 @@ export async function sameRecords(books: Books, answers: Answers) {
       cancelReason: record.undoing?.reason,
       verdict: before.code && (await books.read(verifyPass, before.code)).verdict,
     };
-    sameFields(before.number, [asBefore], [before], `${facts} ${Object.keys(EMPTY_HEADER).filter((field) => field in before).join(' ')}`);
+    sameFields(
+      before.number,
+      [asBefore],
+      [before],
+      `${facts} ${Object.keys(EMPTY_HEADER)
+        .filter((field) => field in before)
+        .join(' ')}`,
+    );
     sameFields(before.number, record.lines, before.lines, 'itemId name sku unit quantity book remark');
     same(before.number, [await books.read(getSignatures, before.id)], [before.signatures]);
   }
@@ -78,9 +119,11 @@ export async function sameMonths(books: Books, { months, now }: Answers) {
     const figures = fieldsOf(summary, 'sku opening in out adjusted closing');
     same(`summary from ${period.from}`, figures.filter(hasFigures), before.summary.filter(hasFigures));
 
-    const ledger = (await readReport(itemLedger, books, args)).map(({ sku, type, effect, delta, balance, number }) => [
-      ...[sku, effect === 'undo' ? cancelled[type] : type, delta, balance, number || null],
-    ]);
+    const ledger = (await readReport(itemLedger, books, args)).map(
+      ({ sku, type, effect, delta, balance, number }) => [
+        ...[sku, effect === 'undo' ? cancelled[type] : type, delta, balance, number || null],
+      ],
+    );
     same(`ledger from ${period.from}`, ledger, before.ledger);
 
     const adjustments = fieldsOf(await readReport(adjustmentsByReason, books, args), 'sku delta reason');
@@ -89,7 +132,11 @@ export async function sameMonths(books: Books, { months, now }: Answers) {
     const register = (await readReport(passRegister, books, args)).map((row) =>
       row.entry === 'pass' ? { ...row, cancelReason: row.undoing?.reason } : row,
     );
-    same(`register from ${period.from}`, fieldsOf(register, 'number cancelReason first last reason'), before.register);
+    same(
+      `register from ${period.from}`,
+      fieldsOf(register, 'number cancelReason first last reason'),
+      before.register,
+    );
   }
 }
 

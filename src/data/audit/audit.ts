@@ -17,7 +17,14 @@ import { SEAL_VERSION } from '../records/seal-text';
 /** Checks every rule but the seals, and the other checks along with them. */
 export async function auditRules(reader: Reader, others: Check[], options: AuditOptions): Promise<Finding[]> {
   const { addUp, compare } = stockChecks();
-  const rules = [addUp, serialsAreSingle, archivedStoresAreEmpty, recordsKeepRules, ...numberChecks, ...(await reader.read(foreignKeyChecks))];
+  const rules = [
+    addUp,
+    serialsAreSingle,
+    archivedStoresAreEmpty,
+    recordsKeepRules,
+    ...numberChecks,
+    ...(await reader.read(foreignKeyChecks)),
+  ];
   return runChecks(reader, [[...others, ...rules], [compare]], options);
 }
 
