@@ -1,42 +1,39 @@
 import { useDeferredValue, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ScanButton } from '@/common/camera/ScanButton';
+import { StoreField } from '@/common/goods/StoreField';
 import { ClockWarning } from '@/common/records/ClockWarning';
+import { LateFields } from '@/common/records/LateFields';
 import { LateNotes } from '@/common/records/LateNotes';
-import { Folded } from '@/ui/controls/Folded';
-import { useToday } from '@/ui/hooks/useToday';
-import { NoScans } from '@/common/scanning/NoScans';
-import { recordReturn, writeOff, type OpenPass } from '@/data/records/returns';
-import { dayOf } from '@/domain/day';
-import { parseOptionalQuantity } from '@/domain/quantity';
+import { ScanArea } from '@/common/scanning/ScanArea';
+import { ScanBox } from '@/common/scanning/ScanBox';
+import { UnseenScanBox } from '@/common/scanning/UnseenScanBox';
+import type { OpenPass } from '@/data/records/returns';
 import { isLate } from '@/domain/records/late';
-import { lineField } from '@/domain/records/lines';
 import type { OutLine } from '@/domain/records/returns';
 import { inOneLine } from '@/i18n/bidi';
-import { quantityInput } from '@/i18n/format';
 import { locale } from '@/i18n/locale';
 import { t } from '@/i18n/t';
 import { useAppNavigation } from '@/routes';
-import { useBooks } from '@/ui/books/BooksProvider';
 import { Button } from '@/ui/controls/Button';
 import { Chip, ChipWrap } from '@/ui/controls/Chips';
-import { LateFields } from '@/common/records/LateFields';
+import { Folded } from '@/ui/controls/Folded';
 import { TextField } from '@/ui/controls/TextField';
-import { useForm } from '@/ui/hooks/useForm';
-import { Problems } from '@/ui/layout/Banner';
+import { useToday } from '@/ui/hooks/useToday';
+import { Banner, Problems } from '@/ui/layout/Banner';
 import { Screen } from '@/ui/layout/Screen';
 import { LeaveGuard } from '@/ui/overlays/LeaveGuard';
 import { useNotify } from '@/ui/overlays/Notices';
 import { Muted } from '@/ui/text';
+import { space } from '@/ui/theme';
 
+import { everythingOf, goesByLot, NOTHING } from './goods-back';
 import { OutLineField } from './OutLineField';
-
-/** `datedOn` is empty for today. Besides these, there is one quantity under each line's field name. */
-type Values = Record<'datedOn' | 'paperNumber' | 'note' | 'reason', string> & Record<string, string>;
-
-function quantities(out: readonly OutLine[], text: (line: OutLine) => string): Record<string, string> {
-  return Object.fromEntries(out.map((line) => [lineField(line.itemId), text(line)]));
-}
+import { packsAndLotsField, quantityField, useReturnForm, workField } from './useReturnForm';
+import { useReturnScans } from './useReturnScans';
+import { WorkChip } from './WorkChip';
+import { WorkDialog } from './WorkDialog';
 
 /** The screen opens with a screenful of fields, and the rest of up to 200 follow. */
 const FIRST_LINES = 16;
@@ -48,55 +45,41 @@ interface Props extends OpenPass {
 }
 
 export function ReturnForm({ title, lost, pass, out }: Props): ReactElement {
-  const books = useBooks();
   const navigation = useAppNavigation();
   const notify = useNotify();
-  const [initialValues] = useState<Values>(() => ({
-    ...quantities(out, () => ''),
-    datedOn: '',
-    paperNumber: '',
-    note: '',
-    reason: '',
-  }));
   const today = useToday();
-  const [beforeCount, setBeforeCount] = useState<boolean>();
-  const form = useForm({
-    initialValues,
-    submit: ({ datedOn, paperNumber, note, reason, ...typed }, token) => {
-      const lines = out.map(({ itemId }) => ({ itemId, quantity: typed[lineField(itemId)] ?? '' }));
-      return lost
-        ? books.write(writeOff, { passId: pass.id, lines, reason }, { token })
-        : books.write(
-            recordReturn,
-            { passId: pass.id, lines, datedOn: datedOn || dayOf(Date.now()), paperNumber, beforeCount, note },
-            { token },
-          );
-    },
-    onDone: ({ number }) => {
-      notify(t('returns.recorded', { number }));
-      navigation.goBack();
-    },
+  const state = useReturnForm({ pass, out }, lost, ({ number }) => {
+    notify(t('returns.recorded', { number }));
+    navigation.goBack();
   });
+  const { form, settled, setGoods, setWork } = state;
+  const { values } = form;
+  const { datedOn, paperNumber, storeId, beforeCount } = values;
+  const scanner = useReturnScans(out, state);
+  const [working, setWorking] = useState<OutLine>();
   const shown = useDeferredValue(out.length, Math.min(out.length, FIRST_LINES));
-  const fields = out.map((line) => ({ line, ...form.field(lineField(line.itemId)) }));
-  const typedIn = fields.filter(({ line, value = '' }) => {
-    const quantity = parseOptionalQuantity(value, line.unit, locale().decimalMark);
-    return !quantity.ok || quantity.value > 0;
-  });
-  const anyTyped = typedIn.length > 0;
-  const mended = [anyTyped && 'noQuantities', beforeCount !== undefined && 'orderUnanswered'];
+
+  const hasSerials = out.some((line) => line.tracking === 'serial' && goesByLot(line));
+  const mended = [settled.length > 0 && 'noQuantities', beforeCount !== null && 'orderUnanswered'];
   const problems = form.problems.filter(({ code }) => !mended.includes(code));
-  const { datedOn } = form.values;
+  // These have no one field for the cursor to go to, so they may be out of sight.
+  const failing = out.filter(
+    (line) => form.errorOf(workField(line)) ?? (goesByLot(line) && form.errorOf(quantityField(line))),
+  );
+  const fillAll = (): void =>
+    out.forEach((line) => setGoods(line, everythingOf(line, values[workField(line)]?.used, locale().decimalMark)));
 
   return (
     <Screen
       title={title}
       subtitle={inOneLine(pass.number, pass.partyName)}
+      actions={!hasSerials && <ScanButton many onCode={scanner.take} />}
       footer={
         <>
-          {problems.length > 0 && (
+          {problems.length + failing.length > 0 && (
             <View style={styles.problems}>
               <Problems problems={problems} />
+              {failing.length > 0 && <Banner tone="red" text={t('passes.lines.failing', { count: failing.length })} />}
             </View>
           )}
           <Button
@@ -104,60 +87,95 @@ export function ReturnForm({ title, lost, pass, out }: Props): ReactElement {
             kind={lost ? 'danger' : 'main'}
             label={t(lost ? 'returns.writeOff' : 'returns.save')}
             busy={form.isSubmitting}
-            onPress={form.submit}
+            // It waits its turn among the scans, so that none is left off.
+            onPress={() => void scanner.enqueue(form.submit)}
           />
         </>
       }
     >
-      <ClockWarning />
-      <View>
-        <Muted>{t(lost ? 'returns.writeOffHelp' : 'returns.returnHelp')}</Muted>
-        <ChipWrap>
-          <Chip
-            icon="check-all"
-            label={t('returns.everything')}
-            onPress={() => form.set(quantities(out, (line) => quantityInput(line.quantity)))}
-          />
-          {anyTyped && (
-            <Chip label={t('returns.nothing')} onPress={() => form.set(quantities(out, () => ''))} />
+      <ScanArea scanner={scanner}>
+        <ClockWarning />
+        <View>
+          <Muted>{t(lost ? 'returns.writeOffHelp' : 'returns.returnHelp')}</Muted>
+          {hasSerials ? (
+            <View style={styles.edgeToEdge}>
+              <ScanBox many label={t('returns.findSerial')} scanner={scanner} />
+            </View>
+          ) : (
+            <UnseenScanBox amongFields />
           )}
-        </ChipWrap>
-        <NoScans>
-          {fields.slice(0, shown).map((field) => (
-            <OutLineField key={field.line.itemId} {...field} />
+          <ChipWrap>
+            <Chip icon="check-all" label={t('returns.everything')} onPress={fillAll} />
+            {settled.some(({ madeInto }) => !madeInto) && (
+              <Chip label={t('returns.nothing')} onPress={() => out.forEach((line) => setGoods(line, NOTHING))} />
+            )}
+          </ChipWrap>
+          {out.slice(0, shown).map((line) => (
+            <OutLineField
+              key={line.itemId}
+              line={line}
+              {...form.field(quantityField(line))}
+              packsAndLots={values[packsAndLotsField(line)] ?? {}}
+              onGoods={(goods) => setGoods(line, goods)}
+              work={values[workField(line)] ?? null}
+              workError={form.errorOf(workField(line))}
+              onEditWork={() => setWorking(line)}
+              onRemoveWork={() => setWork(line, null)}
+            />
           ))}
-        </NoScans>
-      </View>
-      {lost ? (
-        <TextField label={t('common.reason')} required {...form.field('reason')} />
-      ) : (
-        <>
-          <TextField label={t('returns.note')} {...form.field('note')} />
-          <Folded label={t('passes.header.more')} open={form.errorOf('datedOn') !== undefined}>
-            <LateFields
-              label={t('returns.date')}
-              day={datedOn}
-              error={form.errorOf('datedOn')}
-              paperNumber={form.field('paperNumber')}
-              onDay={(day) => {
-                form.set({ datedOn: day });
-                setBeforeCount(undefined);
-              }}
+          {!lost && <WorkChip out={out} onLine={setWorking} />}
+        </View>
+        {lost ? (
+          <TextField label={t('common.reason')} required {...form.field('reason')} />
+        ) : (
+          <>
+            <StoreField
+              label={t('returns.store')}
+              value={storeId}
+              error={form.errorOf('storeId')}
+              onChange={(id) => form.set({ storeId: id, beforeCount: null })}
             />
-          </Folded>
-          {isLate({ day: datedOn, paperNumber: form.values.paperNumber }, today) && (
-            <LateNotes
-              itemIds={typedIn.map(({ line }) => line.itemId)}
-              day={datedOn || today}
-              answer={beforeCount}
-              onAnswer={setBeforeCount}
-            />
-          )}
-        </>
+            <TextField label={t('returns.note')} {...form.field('note')} />
+            <Folded label={t('passes.header.more')} open={form.errorOf('datedOn') !== undefined}>
+              <LateFields
+                label={t('returns.date')}
+                day={datedOn}
+                error={form.errorOf('datedOn')}
+                paperNumber={form.field('paperNumber')}
+                onDay={(day) => form.set({ datedOn: day, beforeCount: null })}
+              />
+            </Folded>
+            {isLate({ day: datedOn, paperNumber }, today) && (
+              <LateNotes
+                itemIds={settled.flatMap((each) => (each.madeInto ?? [each]).map(({ itemId }) => itemId))}
+                storeId={storeId}
+                day={datedOn || today}
+                answer={beforeCount ?? undefined}
+                onAnswer={(answer) => form.set({ beforeCount: answer })}
+              />
+            )}
+          </>
+        )}
+      </ScanArea>
+      {working && (
+        <WorkDialog
+          line={working}
+          work={values[workField(working)] ?? null}
+          storeId={storeId}
+          day={datedOn || today}
+          onDone={(work) => {
+            setWork(working, work);
+            setWorking(undefined);
+          }}
+          onClose={() => setWorking(undefined)}
+        />
       )}
       <LeaveGuard form={form} />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ problems: { width: '100%' } });
+const styles = StyleSheet.create({
+  problems: { width: '100%', gap: space.xs },
+  edgeToEdge: { marginHorizontal: -space.lg },
+});

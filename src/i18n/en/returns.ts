@@ -18,4 +18,19 @@ export const returns = {
   noDueDate: 'No due date',
   changeDue: 'Change due date',
   changeDueHelp: 'The pass keeps its number and check code.',
+  "store": "Into store",
+  "findSerial": "Type or scan a serial number",
+  "notOnPass": "{{name}} is not out on this pass.",
+  "serialShared": "Two items here have the number {{lot}}. Tap it under the right one.",
+  "work": {
+    "title": "Came back as another item",
+    "which": "Which goods were worked on?",
+    "used": "{{item}} used up",
+    "usedHint": "Of {{quantity, quantity}} {{unit}} still out. Include scrap and waste.",
+    "made": "Came back as",
+    "newItem": "Add “{{name}}” as a new item",
+    "summary": "{{amount}} came back as:",
+    "change": "Change what {{item}} came back as",
+    "remove": "Remove what {{item}} came back as"
+  }
 } as const;
