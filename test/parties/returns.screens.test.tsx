@@ -55,7 +55,10 @@ test('480 kg of bar comes back as 120 shafts and 18 kg of scrap on one receipt, 
   await see('Fill this in.');
   await type('Bar used up', '480');
   await see(/^Add what/);
-  for (const [name, quantity] of [['Shaft', '120'], ['Scrap', '18']] as const) {
+  for (const [name, quantity] of [
+    ['Shaft', '120'],
+    ['Scrap', '18'],
+  ] as const) {
     await type('Search or scan items', name);
     await press(new RegExp(`^Add: ${name}`));
     await type(`Quantity of ${name}`, quantity);
@@ -106,11 +109,21 @@ test('serial numbers come back by a tap, a scan or typing, and one that is not o
 
 test('packs, batches and goods that are not stock come back into another store', async () => {
   const { add, run, lend, out, receipt } = await store();
-  const screws = await add('Screw', { opening: '500', packs: [{ name: 'box', size: '100', barcodes: ['8901234567890'] }] });
-  const paint = await add('Paint', { tracking: 'batch' }, [{ code: 'A', quantity: '5' }, { code: 'B', quantity: '25' }]);
+  const screws = await add('Screw', {
+    opening: '500',
+    packs: [{ name: 'box', size: '100', barcodes: ['8901234567890'] }],
+  });
+  const paint = await add('Paint', { tracking: 'batch' }, [
+    { code: 'A', quantity: '5' },
+    { code: 'B', quantity: '25' },
+  ]);
   await run(addStore, { name: 'Yard', firstName: 'Main' });
   const free = { description: 'Lathe motor', unit: { code: 'pcs', wholeOnly: true } };
-  await lend([{ itemId: screws, quantity: '300' }, { itemId: paint, quantity: '30' }, { itemId: -1, quantity: '1', free }]);
+  await lend([
+    { itemId: screws, quantity: '300' },
+    { itemId: paint, quantity: '30' },
+    { itemId: -1, quantity: '1', free },
+  ]);
 
   await type('Quantity of Screw, in box', '1');
   await type('Quantity of Screw', '30');

@@ -116,7 +116,7 @@ export async function recordCrossing(
   if (!checked.ok) return checked;
 
   const crossing = checked.value;
-  const partyId = crossing.toStoreId === null ? await partyIdFor(db, crossing) : null;
+  const partyId = crossing.toStoreId === null ? await partyIdFor(db, crossing, replacesId) : null;
   const entered = await enterRecord(tx, { kind, ...crossing, partyId, replacesId });
   if (!entered.ok) return entered;
 

@@ -8,6 +8,7 @@ import { inPeriodPages, type Batch, type Reader, type ReportArgs } from './readi
 import { SLICE_ROWS } from './sizes';
 import { entry, gather, inKeyOrder } from './stages';
 import type { Db } from '../books/books';
+import { isPartyNow } from '../parties/party-names';
 import { parties, records } from '../schema';
 
 /** So many records have no more lines than one query may add up. */
@@ -52,7 +53,7 @@ function partiesIn(db: Db, wanted: SQL | undefined, kind: RecordKind): Promise<P
         inArray(records.kind, [kind, 'undo']),
         isSource,
         eq(source.kind, kind),
-        eq(parties.id, source.partyId),
+        isPartyNow(source.partyId),
       ),
     )
     .groupBy(parties.id);

@@ -7,6 +7,7 @@ import { idSpan, inPeriod, type Batches, type Reader, type ReportArgs } from './
 import { BATCH_ROWS, SLICE_ROWS } from './sizes';
 import type { Db } from '../books/books';
 import { PAGE_SIZE, pageOf, type Page, type PageArgs } from '../books/page';
+import { idsOfParty } from '../parties/party-names';
 import { recordReason } from '../records/status';
 import { records, items, movements, units } from '../schema';
 
@@ -102,7 +103,7 @@ export async function* itemLedger(
   const wanted = and(
     inPeriod(movements, period),
     itemId === undefined ? undefined : eq(movements.itemId, itemId),
-    partyId === undefined ? undefined : eq(sql`+${source.partyId}`, partyId),
+    partyId === undefined ? undefined : sql`+${source.partyId} IN ${idsOfParty(partyId)}`,
   );
   for (let from = first; from <= last;) {
     // An item's movements have an index. Other filters look at every row, so each query gets a short stretch.

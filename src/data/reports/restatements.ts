@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 
 import type { Day, Period } from '@/domain/day';
 import { MOVEMENT_TYPES, type MovementType } from '@/domain/items/stock';
@@ -25,18 +25,26 @@ export interface ReportBasis {
   types?: readonly MovementType[];
   /** The report shows stock at the period's ends, which a change before its first day alters too. */
   balances?: boolean;
+  /** The report shows what is out on loan, which any earlier loan or settlement alters, even if it moves no stock. */
+  loans?: boolean;
 }
 
-/** The latest entries that changed the period's figures after the days themselves. */
-export async function findRestatements(
-  db: Db,
-  { from, to, kind, types = MOVEMENT_TYPES, balances }: Period & ReportBasis,
-): Promise<Restatement[]> {
-  const bears = kind
+/** Whether a late entry or a change of date bears on the report. */
+function bearsOn({ from, to, kind, types = MOVEMENT_TYPES, balances, loans }: Period & ReportBasis): SQL {
+  if (loans) {
+    return sql`min(became, coalesce(was, became)) <= ${to} AND EXISTS (
+      SELECT 1 FROM records WHERE id = iif(changed.kind = 'undo', changed.parent_id, changed.id)
+      AND (kind IN ('return', 'writeOff') OR kind = 'pass' AND due_on IS NOT NULL))`;
+  }
+  return kind
     ? sql`iif(changed.kind = 'undo', (SELECT kind FROM records WHERE id = changed.parent_id), changed.kind) = ${kind}
           AND (was BETWEEN ${from} AND ${to} OR became BETWEEN ${from} AND ${to})`
     : sql`EXISTS (SELECT 1 FROM movements WHERE record_id = entry.id
           AND type IN ${types} AND +day BETWEEN ${balances ? '' : from} AND ${to})`;
+}
+
+/** The latest entries that changed the period's figures after the days themselves. */
+export async function findRestatements(db: Db, report: Period & ReportBasis): Promise<Restatement[]> {
   const rows = await db.values<[string]>(sql`
     SELECT json_object('record', json_object('id', changed.id, 'kind', changed.kind, 'number', changed.number),
                        'from', was, 'to', became, 'enteredAt', entry.entered_at, 'utcOffset', entry.utc_offset)
@@ -51,8 +59,8 @@ export async function findRestatements(
         (SELECT first_day FROM records AS moved WHERE moved.id = records.parent_id)), new_day
       FROM records WHERE kind = 'dateChange') AS entry
     CROSS JOIN records AS changed ON changed.id = changed_id
-    WHERE max(became, coalesce(was, date(entry.entered_at / 1000 + entry.utc_offset * 60, 'unixepoch'))) >= ${from}
-      AND ${bears}
+    WHERE max(became, coalesce(was, date(entry.entered_at / 1000 + entry.utc_offset * 60, 'unixepoch'))) >= ${report.from}
+      AND ${bearsOn(report)}
     ORDER BY +entry.id DESC LIMIT ${MOST_LISTED}`);
   return rows.map(([json]) => JSON.parse(json) as Restatement);
 }

@@ -12,6 +12,7 @@ const SIGNS = {
   expiry: sql`lots WHERE expires_on IS NOT NULL`,
   shelves: sql`items WHERE archived = 0 AND shelf_key < ${shelfKey('')}`,
   gate: sql`records WHERE kind IN ('gateLeft', 'gateStopped')`,
+  loans: sql`outstanding UNION ALL SELECT 1 FROM records WHERE kind IN ('return', 'writeOff')`,
   challans: sql`preferences WHERE key = ${CHALLANS.key} AND value = 'true'`,
 };
 

@@ -67,12 +67,6 @@ export function isBlank({
   return lines.length === 0 && unknown.length === 0 && typed.every((text) => !text?.trim());
 }
 
-/** What stays the same from one trip to the next. */
-export type Party = Pick<
-  Header,
-  'partyName' | 'partyCompany' | 'partyPhone' | 'vehicleNo' | 'driverName' | 'destination'
->;
-
 /** Takes the header out of a record that holds more, or fills out that of an earlier version's draft. */
 export function headerOf(record: TypedHeader): TypedHeader {
   const all = [...Object.keys(EMPTY_HEADER), 'gross', 'tare'] as (keyof TypedHeader)[];

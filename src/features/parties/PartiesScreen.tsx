@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
+import { ExportParties } from '@/common/export/ExportParties';
 import { listSavedParties, type PartyFilter } from '@/data/parties/party-list';
 import { getParty } from '@/data/parties/party-names';
 import { t } from '@/i18n/t';
@@ -7,6 +8,7 @@ import { useAppNavigation } from '@/routes';
 import { usePages, useRead } from '@/ui/books/reads';
 import { Button } from '@/ui/controls/Button';
 import { ChipBar, ChoiceChips } from '@/ui/controls/Chips';
+import { IconButton } from '@/ui/controls/IconButton';
 import { SearchBox } from '@/ui/controls/SearchBox';
 import { usePanes } from '@/ui/layout/breakpoints';
 import { TwoPanes } from '@/ui/layout/layout';
@@ -80,6 +82,16 @@ export function PartiesScreen(): ReactElement {
     <Screen
       title={t('parties.title')}
       body="fill"
+      actions={
+        <>
+          <IconButton
+            icon="file-import-outline"
+            label={t('importing.parties.title')}
+            onPress={() => navigation.navigate('ImportParties')}
+          />
+          <ExportParties />
+        </>
+      }
       footer={
         <Button grow kind="main" icon="plus" label={t('parties.add')} onPress={() => setAdding(true)} />
       }

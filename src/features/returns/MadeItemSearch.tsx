@@ -26,7 +26,11 @@ export function MadeItemSearch({ fromId, addedIds, scanner, onPick }: Props): Re
   const [adding, setAdding] = useState(false);
   const search = scanner.text.trim();
   const before = useRead(itemsMadeFrom, fromId).data;
-  const matches = useRead(listItems, { search, size: SHOWN + addedIds.length }, { enabled: search !== '' }).data;
+  const matches = useRead(
+    listItems,
+    { search, size: SHOWN + addedIds.length },
+    { enabled: search !== '' },
+  ).data;
   const offered = ((search === '' ? before : matches?.rows) ?? []).filter(({ id }) => !addedIds.includes(id));
   return (
     <View style={styles.edgeToEdge}>
@@ -42,7 +46,11 @@ export function MadeItemSearch({ fromId, addedIds, scanner, onPick }: Props): Re
         />
       ))}
       {search !== '' && (
-        <Row icon="plus-box-outline" title={t('returns.work.newItem', { name: search })} onPress={() => setAdding(true)} />
+        <Row
+          icon="plus-box-outline"
+          title={t('returns.work.newItem', { name: search })}
+          onPress={() => setAdding(true)}
+        />
       )}
       {adding && (
         <ItemFormDialog

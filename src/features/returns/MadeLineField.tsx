@@ -29,7 +29,9 @@ export function MadeLineField({ item, value, problems, autoFocus, onChange, onRe
   const problem = problems.find(({ lotIndex }) => lotIndex === undefined);
   const error = problem && describeProblem(problem);
   const field = { autoFocus, invalid: error !== undefined, accessibilityHint: error };
-  const remove = <IconButton icon="close" label={t('passes.lines.removeItem', { item: item.name })} onPress={onRemove} />;
+  const remove = (
+    <IconButton icon="close" label={t('passes.lines.removeItem', { item: item.name })} onPress={onRemove} />
+  );
   return (
     <View style={styles.line}>
       {item.packs?.length ? (

@@ -18,7 +18,10 @@ import { OutLots } from './OutLots';
 import type { PacksAndLots, Work } from './useReturnForm';
 import { WorkSummary } from './WorkSummary';
 
-interface Props extends Pick<TextFieldProps, 'value' | 'onChangeText' | 'error' | 'inputRef' | 'onSubmitEditing'> {
+interface Props extends Pick<
+  TextFieldProps,
+  'value' | 'onChangeText' | 'error' | 'inputRef' | 'onSubmitEditing'
+> {
   line: OutLine;
   packsAndLots: PacksAndLots;
   onGoods(goods: GoodsValues): void;

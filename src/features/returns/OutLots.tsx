@@ -54,7 +54,10 @@ export function OutLots({ line, value, onChange }: Props): ReactElement {
         <AmountField
           key={code}
           label={t('passes.lines.quantity', { item: lotName(code) })}
-          hint={inOneLine(t('returns.out', { quantity, unit: line.unit.code }), describeExpiry(expiresOn, today))}
+          hint={inOneLine(
+            t('returns.out', { quantity, unit: line.unit.code }),
+            describeExpiry(expiresOn, today),
+          )}
           item={line}
           value={typed.get(code) ?? {}}
           onChange={(changes) => onChange(withLot(value, code, changes))}

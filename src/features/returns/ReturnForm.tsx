@@ -67,7 +67,9 @@ export function ReturnForm({ title, lost, pass, out }: Props): ReactElement {
     (line) => form.errorOf(workField(line)) ?? (goesByLot(line) && form.errorOf(quantityField(line))),
   );
   const fillAll = (): void =>
-    out.forEach((line) => setGoods(line, everythingOf(line, values[workField(line)]?.used, locale().decimalMark)));
+    out.forEach((line) =>
+      setGoods(line, everythingOf(line, values[workField(line)]?.used, locale().decimalMark)),
+    );
 
   return (
     <Screen
@@ -79,7 +81,9 @@ export function ReturnForm({ title, lost, pass, out }: Props): ReactElement {
           {problems.length + failing.length > 0 && (
             <View style={styles.problems}>
               <Problems problems={problems} />
-              {failing.length > 0 && <Banner tone="red" text={t('passes.lines.failing', { count: failing.length })} />}
+              {failing.length > 0 && (
+                <Banner tone="red" text={t('passes.lines.failing', { count: failing.length })} />
+              )}
             </View>
           )}
           <Button
@@ -107,7 +111,10 @@ export function ReturnForm({ title, lost, pass, out }: Props): ReactElement {
           <ChipWrap>
             <Chip icon="check-all" label={t('returns.everything')} onPress={fillAll} />
             {settled.some(({ madeInto }) => !madeInto) && (
-              <Chip label={t('returns.nothing')} onPress={() => out.forEach((line) => setGoods(line, NOTHING))} />
+              <Chip
+                label={t('returns.nothing')}
+                onPress={() => out.forEach((line) => setGoods(line, NOTHING))}
+              />
             )}
           </ChipWrap>
           {out.slice(0, shown).map((line) => (

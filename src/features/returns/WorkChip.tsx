@@ -6,7 +6,13 @@ import { Chip, ChipWrap } from '@/ui/controls/Chips';
 import { ActionMenu } from '@/ui/overlays/ActionMenu';
 
 /** Starts job work on a line, and asks which where there are several. */
-export function WorkChip({ out, onLine }: { out: readonly OutLine[]; onLine(line: OutLine): void }): ReactElement {
+export function WorkChip({
+  out,
+  onLine,
+}: {
+  out: readonly OutLine[];
+  onLine(line: OutLine): void;
+}): ReactElement {
   const chip = (onPress: () => void): ReactElement => (
     <ChipWrap>
       <Chip icon="swap-horizontal" label={t('returns.work.title')} onPress={onPress} />

@@ -62,7 +62,15 @@ export function WorkDialog(props: Props): ReactElement {
   const [addedId, setAddedId] = useState<number>();
   const form = useForm<Work['typed'], Work>({
     initialValues: work?.typed ?? { used: NOTHING, made: [] },
-    submit: async (typed) => checkWork(typed, await books.read(getStockItems, typed.made.map(({ itemId }) => itemId)), props),
+    submit: async (typed) =>
+      checkWork(
+        typed,
+        await books.read(
+          getStockItems,
+          typed.made.map(({ itemId }) => itemId),
+        ),
+        props,
+      ),
     onDone,
   });
   const { used, made } = form.values;
@@ -87,7 +95,9 @@ export function WorkDialog(props: Props): ReactElement {
   // Once the form has been refused, each problem goes as soon as it is mended.
   const problems = form.problems.length > 0 ? problemsOf(checkWork(form.values, items, props)) : [];
   const unplaced = problems.filter(({ code, field }) => field === undefined || code === 'nothingMade');
-  const usedProblem = problems.find((each) => each.field === usedField(line.itemId) && !unplaced.includes(each));
+  const usedProblem = problems.find(
+    (each) => each.field === usedField(line.itemId) && !unplaced.includes(each),
+  );
   const usedError = usedProblem && describeProblem(usedProblem);
   const usedLabel = t('returns.work.used', { item: isolated(line.name) });
 

@@ -21,7 +21,11 @@ export function WorkSummary({ work: { used, made }, onEdit, onRemove }: Props): 
   ];
   return (
     <Banner icon="swap-horizontal" text={text.join('\n')}>
-      <IconButton icon="pencil-outline" label={t('returns.work.change', { item: used.name })} onPress={onEdit} />
+      <IconButton
+        icon="pencil-outline"
+        label={t('returns.work.change', { item: used.name })}
+        onPress={onEdit}
+      />
       <IconButton icon="close" label={t('returns.work.remove', { item: used.name })} onPress={onRemove} />
     </Banner>
   );

@@ -46,7 +46,10 @@ export function everythingOf(line: OutLine, used: Line | undefined, mark: Decima
   const usedLots = used?.lots ?? [];
   const usedOf = ({ id }: LineLot): number =>
     id === NO_LOT ? usedInAll - totalOf(usedLots) : totalOf(usedLots.filter((lot) => lot.id === id));
-  const lots = (line.lots ?? []).map((lot) => ({ code: lot.code, quantity: text(lot.quantity - usedOf(lot)) }));
+  const lots = (line.lots ?? []).map((lot) => ({
+    code: lot.code,
+    quantity: text(lot.quantity - usedOf(lot)),
+  }));
   return { ...NOTHING, lots: lots.filter(({ quantity }) => quantity !== '') };
 }
 

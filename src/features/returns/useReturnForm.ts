@@ -58,7 +58,10 @@ function settledIn(values: Values, out: readonly OutLine[]): SettledValues[] {
     const { itemId } = line;
     const back = given(line, goodsIn(values, line), locale().decimalMark);
     const work = values[workField(line)]?.typed;
-    return [...(back ? [{ ...back, itemId }] : []), ...(work ? [{ ...work.used, itemId, madeInto: work.made }] : [])];
+    return [
+      ...(back ? [{ ...back, itemId }] : []),
+      ...(work ? [{ ...work.used, itemId, madeInto: work.made }] : []),
+    ];
   });
 }
 

@@ -17,7 +17,10 @@ import { findLot, withScan } from './goods-back';
 import type { ReturnFormState } from './useReturnForm';
 
 function notOut(name: string): ScanAnswer {
-  return { taken: false, text: t('returns.notOnPass', { name: isolated(name.slice(0, TEXT_LIMITS.barcode)) }) };
+  return {
+    taken: false,
+    text: t('returns.notOnPass', { name: isolated(name.slice(0, TEXT_LIMITS.barcode)) }),
+  };
 }
 
 /** An item's code adds one to its line, and a serial number, typed or scanned, is ticked. */
@@ -28,8 +31,11 @@ export function useReturnScans(out: readonly OutLine[], { goodsOf, setGoods }: R
   function add(line: OutLine, scanned: Parameters<typeof withScan>[2]): ScanAnswer {
     const mark = locale().decimalMark;
     const goods = withScan(line, goodsOf(line), scanned, mark);
-    const checked = goods.ok ? checkSettledLines([{ ...goods.value, itemId: line.itemId }], [line], mark) : goods;
-    if (!goods.ok || !checked.ok) return { taken: false, text: problemsOf(checked).map(describeProblem).join(' ') };
+    const checked = goods.ok
+      ? checkSettledLines([{ ...goods.value, itemId: line.itemId }], [line], mark)
+      : goods;
+    if (!goods.ok || !checked.ok)
+      return { taken: false, text: problemsOf(checked).map(describeProblem).join(' ') };
     setGoods(line, goods.value);
     return { taken: true, text: inOneLine(line.name, scanned.lot, ...checked.value.map(describeLineAmount)) };
   }

@@ -44,6 +44,12 @@ export function SettingsScreen(): ReactElement {
           title={t('settings.series.title')}
           detail={t('settings.rows.numberingHint')}
         />
+        <Link
+          to="Parties"
+          icon="account-multiple-outline"
+          title={t('parties.title')}
+          detail={t('parties.hint')}
+        />
         <Link to="Stores" icon="warehouse" title={t('stores.title')} detail={t('stores.hint')} />
       </Section>
       <Section inset title={t('settings.groups.records')}>

@@ -123,6 +123,12 @@ export const reports = {
     threshold: 'Threshold',
     shortfall: 'Shortfall',
     daysOfCover: 'Days of cover',
+    sent: 'Sent',
+    returned: 'Returned',
+    usedUp: 'Used up',
+    lost: 'Written off',
+    made: 'Made',
+    madeFrom: 'Made from',
     holder: 'Holder',
     pass: 'Pass',
     entered: 'Entered',
@@ -159,6 +165,15 @@ export const reports = {
     sort: { by: 'Sort by {{column}}', up: '{{column}}, lowest first', down: '{{column}}, highest first' },
     tooLong:
       'Totals and sorting work on up to {{max, number}} rows. Choose a shorter date range, or export the report.',
+  },
+  jobWork: {
+    title: 'Job work and loans',
+    about: 'What each party was sent, returned and still has',
+    note: 'Returnable passes only. Still out is at the end of the last day. A cancellation counts on its own day.',
+    empty: 'Nothing was out in this period',
+    stillHas: 'Still has {{goods}}',
+    settled: 'All settled',
+    madeFrom: 'Made from {{item}}',
   },
   losses: {
     title: 'Losses by holder',

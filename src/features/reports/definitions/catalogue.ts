@@ -1,5 +1,6 @@
 import { adjustments } from './adjustments';
 import { dispatch } from './dispatch';
+import { jobWork } from './job-work';
 import { ledger } from './ledger';
 import { losses } from './losses';
 import { notLeft } from './not-left';
@@ -16,6 +17,7 @@ export const REPORTS: Record<ReportName, Report> = {
   ledger,
   dispatch,
   returnables,
+  jobWork,
   adjustments,
   losses,
   reorder,

@@ -16,6 +16,7 @@ export const REPORT_NAMES = [
   'ledger',
   'dispatch',
   'returnables',
+  'jobWork',
   'adjustments',
   'losses',
   'reorder',
