@@ -60,7 +60,7 @@ function PairingCode({ pairing }: { pairing: Pairing }): ReactElement {
         label={t('gate.pair.goodFor', { hours: pairing.hours })}
         onPress={() => setChangingHours(true)}
       />
-      <Muted>{`${t('gate.pair.device', { name: keyName(pairing.publicKey) })}\n${t('gate.pair.keyNote')}`}</Muted>
+      <Muted>{t('gate.pair.keyNote')}</Muted>
       {changingHours && <HoursDialog hours={pairing.hours} onClose={() => setChangingHours(false)} />}
     </>
   );
@@ -78,6 +78,7 @@ function WithKey({ ownKey }: { ownKey: OwnKey }): ReactElement {
   return (
     <Screen
       title={t('gate.pair.title')}
+      subtitle={t('gate.pair.device', { name: keyName(ownKey.publicKey) })}
       footer={
         pairing && (
           <Button

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
+import { NoScans } from '@/common/scanning/NoScans';
 import type { GateAction } from '@/domain/gate/gate-entry';
 import type { Result } from '@/domain/problem';
 import { inOneLine } from '@/i18n/bidi';
@@ -42,13 +43,13 @@ function NoteDialog({
       confirm={t(`gate.mark.${action}`)}
       onClose={onClose}
     >
-      <TextField
+<NoScans><TextField
         label={t(needsReason ? 'common.reason' : 'returns.note')}
         required={needsReason}
         autoFocus={!suggested}
         {...form.field('note')}
       />
-    </FormDialog>
+</NoScans></FormDialog>
   );
 }
 

@@ -25,7 +25,7 @@ import { Loaded } from '@/ui/layout/states';
 import { ActionMenu } from '@/ui/overlays/ActionMenu';
 import { useNotify } from '@/ui/overlays/Notices';
 import { Muted } from '@/ui/text';
-import { space } from '@/ui/theme';
+import { space, useColors } from '@/ui/theme';
 
 import { PairingsScreen } from './PairingsScreen';
 import { ScanLog } from './ScanLog';
@@ -64,6 +64,7 @@ function GuardMenu(): ReactElement {
 function AtTheGate(): ReactElement {
   const books = useBooks();
   const notify = useNotify();
+  const colors = useColors();
   const [scan, setScan] = useState<Scan | null>(null);
   const { markAsLeft, ask, dialog } = useDecision(() => setScan(null));
   useEffect(() => void loadCheck().catch(logError), []);
@@ -145,7 +146,7 @@ function AtTheGate(): ReactElement {
           <ScanLog />
         )}
       </View>
-      <Muted variant="bodySmall" maxFontSizeMultiplier={1.5} style={styles.limit}>
+      <Muted variant="bodySmall" maxFontSizeMultiplier={1.5} style={[styles.limit, { backgroundColor: colors.surfaceVariant }]}>
         {t('gate.guard.noCancellations')}
       </Muted>
       {dialog}
