@@ -3,7 +3,9 @@ import { answerAtGate } from '@/data/gate/answer';
 import { listGateEntries, recordAtGate } from '@/data/gate/gate-log';
 import { passesNotLeft } from '@/data/gate/not-left';
 import { LOG_SHARED_TO, logToShare } from '@/data/guard/log';
+import { saveSeries } from '@/data/records/series';
 import { undoRecord } from '@/data/records/undo';
+import { passRegister } from '@/data/reports/register';
 import { getFeatures } from '@/data/settings/features';
 import { setPreference } from '@/data/settings/preferences';
 
@@ -150,4 +152,25 @@ test('a shared log holds the last week and all that was never shared', async () 
   expect(await shared()).toBe(3);
   await sharedTo(4);
   expect([await shared(), await shared(true)]).toEqual([2, 4]);
+});
+
+test('a returnable pass with a series of its own is verified, taken from a log, and shown as left in the register', async () => {
+  const store = await aStore();
+  const guard = await aGuard(store);
+  must(
+    await store.books.write(saveSeries, {
+      kind: 'returnable',
+      values: { prefix: 'Ret/26', nextNumber: '1', width: '3' },
+    }),
+  );
+  const pass = await store.issue({}, { dueOn: '2026-03-20' });
+  await guard.letOut(pass);
+  must(await store.take(await guard.logFile()));
+  expect(await store.books.read(answerAtGate, { typed: pass.code })).toMatchObject({
+    verdict: 'alreadyLeft',
+  });
+  const register = [];
+  for await (const { rows } of passRegister(store.books, { period: null, now: clock.now }))
+    register.push(...rows);
+  expect(register).toMatchObject([{ number: 'Ret/26-001', leftAt: START }]);
 });

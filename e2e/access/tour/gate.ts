@@ -9,7 +9,13 @@ export async function gate(guide: Guide) {
   const { app, page, steps, word, exactly, type, see, at, open, visit, back, close } = guide;
   const signer = signerFrom(new Uint8Array(32));
   const now = Date.now();
-  const pairing = { business: 'Northgate Stores', publicKey: signer.publicKey, earlierKeys: [], since: now, hours: 24 };
+  const pairing = {
+    business: 'Northgate Stores',
+    publicKey: signer.publicKey,
+    earlierKeys: [],
+    since: now,
+    hours: 24,
+  };
   const pass = {
     ...{ number: 'GP-00042', issuedAt: now, vehicleNo: 'MH12AB1234', replaces: null },
     ...{ partyName: 'Ravi Kumar', partyCompany: 'Acme' },

@@ -4,4 +4,14 @@ import { emptyStore, safekeeping, secondTab } from './own-books';
 import { passes, records, settings, stock } from './sample-store';
 
 /** Between them, every screen and each kind of dialog. Each starts in a browser that has never seen the app. */
-export const LEGS = { emptyStore, stock, lotsAndStores, passes, records, settings, safekeeping, gate, secondTab };
+export const LEGS = {
+  emptyStore,
+  stock,
+  lotsAndStores,
+  passes,
+  records,
+  settings,
+  safekeeping,
+  gate,
+  secondTab,
+};

@@ -43,13 +43,15 @@ function NoteDialog({
       confirm={t(`gate.mark.${action}`)}
       onClose={onClose}
     >
-<NoScans><TextField
-        label={t(needsReason ? 'common.reason' : 'returns.note')}
-        required={needsReason}
-        autoFocus={!suggested}
-        {...form.field('note')}
-      />
-</NoScans></FormDialog>
+      <NoScans>
+        <TextField
+          label={t(needsReason ? 'common.reason' : 'returns.note')}
+          required={needsReason}
+          autoFocus={!suggested}
+          {...form.field('note')}
+        />
+      </NoScans>
+    </FormDialog>
   );
 }
 

@@ -146,7 +146,11 @@ function AtTheGate(): ReactElement {
           <ScanLog />
         )}
       </View>
-      <Muted variant="bodySmall" maxFontSizeMultiplier={1.5} style={[styles.limit, { backgroundColor: colors.surfaceVariant }]}>
+      <Muted
+        variant="bodySmall"
+        maxFontSizeMultiplier={1.5}
+        style={[styles.limit, { backgroundColor: colors.surfaceVariant }]}
+      >
         {t('gate.guard.noCancellations')}
       </Muted>
       {dialog}

@@ -64,7 +64,9 @@ export function ScanResult({ scan, children }: { scan: Scan; children: ReactNode
         {pass && (
           <Muted>
             {inOneLine(
-              t('common.lines', { count: 'lines' in pass.goods ? pass.goods.lines.length : pass.goods.lineCount }),
+              t('common.lines', {
+                count: 'lines' in pass.goods ? pass.goods.lines.length : pass.goods.lineCount,
+              }),
               pass.from.business,
               pass.replaces && t('history.replaces', { number: pass.replaces.number }),
             )}
