@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { addGoods, LEVELS } from '../test/passes/goods';
 import { addItem, issue, setUpBusiness } from '../test/support/books';
 import { openNodeBooks } from '../test/support/node-store';
 import { seedDatabase } from './support/database';
@@ -307,4 +308,22 @@ test('a scanner’s scans land while the camera is open', async ({ page }) => {
   await user.see('Drill: 2 pcs');
   await user.press('Done');
   await user.holds('Quantity of Drill', '2');
+});
+
+test('a burst of new serial numbers on an inward note loses none', async ({ page }) => {
+  const { books, bytes } = await openNodeBooks();
+  await setUpBusiness(books);
+  await addGoods(books, LEVELS);
+  await seedDatabase(page, bytes());
+  const { press, type, field, button } = stepsOn(page);
+  await press('Goods inward');
+  await type('Supplier name', 'Acme');
+  await press('Next');
+  await press(/^Add Level/);
+  await expect(field('Quantity of Level')).toBeFocused();
+  await field('Serial number').focus();
+  const serials = Array.from({ length: 25 }, (_, index) => `SN-${100 + index}`);
+  await typeKeys(page, `${serials.join('\n')}\n`);
+  for (const serial of serials) await expect(button(`Remove ${serial}`)).toBeAttached();
+  await expect(field('Quantity of Level')).toHaveAttribute('placeholder', '25');
 });

@@ -28,7 +28,7 @@ async function post() {
 
 test('a second store is counted in packs, scanned and typed', async () => {
   const { books, id } = await counting(BOLTS, 'Yard');
-  await see('Count: Yard · All items');
+  await see('Count: Yard');
   for (const code of ['BOX-1', 'BLT-1']) await scan(code);
   await see('Last scan: Bolt, now 101 pcs');
   await press('Type its quantity');

@@ -12,7 +12,7 @@ import { FieldNote } from '@/ui/controls/FieldNote';
 import { useNotify } from '@/ui/overlays/Notices';
 import { space } from '@/ui/theme';
 
-import type { LotProps } from './lot-props';
+import type { LotProps, LotUpdate } from './lot-props';
 import { LotChoices } from './LotChoices';
 import { NewBatches } from './NewBatches';
 import { NewSerials } from './NewSerials';
@@ -32,6 +32,11 @@ export function LotFields({
   useLayoutEffect(() => {
     latest.current = value;
   }, [value]);
+  const update: LotUpdate = (change) => {
+    const lots = change(latest.current);
+    latest.current = lots;
+    onChange(lots);
+  };
   const scanner = useScanner({
     onScan: async (code) => {
       const owner = await books.read(findCode, code);
@@ -39,14 +44,8 @@ export function LotFields({
       // An item's own barcode is no batch or serial number.
       if (owner && !(named && owner.name === item.name))
         return outer ? outer.take(code.sent) : notify(t('scanning.notHere'), 'error');
-      const lots = withLotScanned(
-        latest.current,
-        { code: named || code.text, expiresOn: code.expiry },
-        direction === 'in',
-      );
-      if (direction === 'in' && tracking === 'serial' && lots.at(-1)?.code) lots.push({ code: '' });
-      latest.current = lots;
-      onChange(lots);
+      const lot = { code: named || code.text, expiresOn: code.expiry };
+      update((rows) => withLotScanned(rows, lot, direction === 'in' && tracking ? tracking : 'choice'));
     },
   });
   if (!tracking) return null;
@@ -55,7 +54,7 @@ export function LotFields({
   return (
     <ScanArea scanner={scanner}>
       <View style={styles.fields}>
-        {direction === 'in' ? <NewLots {...props} /> : <LotChoices {...props} />}
+        {direction === 'in' ? <NewLots {...props} update={update} /> : <LotChoices {...props} />}
         <FieldNote error={problem && describeProblem(problem)} />
       </View>
     </ScanArea>

@@ -10,16 +10,25 @@ import { TextField } from '@/ui/controls/TextField';
 import { space } from '@/ui/theme';
 
 import { AmountField } from './AmountField';
-import type { LotProps } from './lot-props';
+import type { LotProps, LotUpdate } from './lot-props';
+
+const rowsOf = (lots: readonly LotValues[]): readonly LotValues[] =>
+  lots.length > 0 ? lots : [{ code: '' }];
 
 /** A lone batch needs no quantity, since it takes the whole line. */
-export function NewBatches({ item, value, onChange, problems = [] }: LotProps): ReactElement {
-  const rows = value.length > 0 ? value : [{ code: '' }];
+export function NewBatches({
+  item,
+  value,
+  onChange,
+  update,
+  problems = [],
+}: LotProps & { update: LotUpdate }): ReactElement {
+  const rows = rowsOf(value);
   const several = rows.length > 1;
 
   function batch(row: LotValues, index: number): ReactElement {
     const change = (changes: Partial<LotValues>): void =>
-      onChange(rows.map((each, at) => (at === index ? { ...each, ...changes } : each)));
+      update((lots) => rowsOf(lots).map((each, at) => (at === index ? { ...each, ...changes } : each)));
     const label = several ? t('lines.nthBatch', { place: index + 1 }) : t('lines.batch.one');
     return (
       <View key={index} style={styles.batch}>

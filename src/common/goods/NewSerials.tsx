@@ -9,18 +9,24 @@ import { IconButton } from '@/ui/controls/IconButton';
 import { TextField } from '@/ui/controls/TextField';
 import { space } from '@/ui/theme';
 
-import type { LotProps } from './lot-props';
+import type { LotProps, LotUpdate } from './lot-props';
 
 const nameOf = ({ code, through }: LotValues): string =>
   through ? `${isolated(code)} – ${isolated(through)}` : code;
 
 /** The last number or run is the one in the fields, so it counts even if Enter is never pressed. */
-export function NewSerials({ value, onChange, problems = [] }: LotProps): ReactElement {
+export function NewSerials({
+  value,
+  onChange,
+  update,
+  problems = [],
+}: LotProps & { update: LotUpdate }): ReactElement {
   const earlier = value.slice(0, -1);
   const typing = value.at(-1) ?? { code: '' };
-  const change = (changes: Partial<LotValues>): void => onChange([...earlier, { ...typing, ...changes }]);
+  const change = (changes: Partial<LotValues>): void =>
+    update((lots) => [...lots.slice(0, -1), { code: '', ...lots.at(-1), ...changes }]);
   function next(): void {
-    if (typing.code.trim() !== '') onChange([...value, { code: '' }]);
+    if (typing.code.trim() !== '') update((lots) => [...lots, { code: '' }]);
   }
   const field = {
     autoCapitalize: 'characters',

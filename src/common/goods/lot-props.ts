@@ -18,3 +18,6 @@ export interface LotProps {
   /** A lot that has expired by this day is taken only once that is confirmed. */
   day?: Day;
 }
+
+/** Changes the lots as they are at this instant, which may hold a scan that has not been drawn yet. */
+export type LotUpdate = (change: (lots: readonly LotValues[]) => LotValues[]) => void;

@@ -19,6 +19,7 @@ import { getRecord } from './records';
 import { lessSettledSince, quantitiesOf } from './reissue';
 import { newToken, type Db, type Tx } from '../books/books';
 import { inSet } from '../books/sets';
+import { withSavedParty } from '../parties/party-headers';
 import { records, draftItems, drafts, items } from '../schema';
 import { getStoreChoice } from '../stores/stores';
 
@@ -90,7 +91,7 @@ async function copyOf(
   const shared = { storeId: original.storeId, atItems: false };
   if (!reissueOf) {
     const lines = copied.map((line) => repeatedLine(line, stock.get(lineKey(line)), mark));
-    return { ...shared, header: repeatedHeader(original, issuedBy), lines };
+    return { ...shared, header: await withSavedParty(db, repeatedHeader(original, issuedBy)), lines };
   }
   const [gross, tare] = [original.grossWeight, original.tareWeight].map((kg) =>
     kg === null ? undefined : quantityText(kg, mark),

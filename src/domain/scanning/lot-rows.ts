@@ -1,14 +1,22 @@
 import type { LotValues } from '../items/lots';
 import { uniqueKey } from '../text';
 
-/** A form's lots after a scan, each once. With `intoBlank` the scan fills the first row that has no code yet. */
-export function withLotScanned(rows: readonly LotValues[], lot: LotValues, intoBlank: boolean): LotValues[] {
-  const keys = rows.map(({ code }) => uniqueKey(code));
-  if (keys.includes(uniqueKey(lot.code))) return [...rows];
-  const blank = intoBlank ? keys.indexOf('') : -1;
-  if (blank < 0) return [...rows, lot];
-  return rows.map((row, at) =>
-    at === blank ? { ...row, ...lot, expiresOn: lot.expiresOn ?? row.expiresOn } : row,
+const isAmong = (rows: readonly LotValues[], { code }: LotValues): boolean =>
+  rows.some((row) => uniqueKey(row.code) === uniqueKey(code));
+
+/** A form's lots after a scan, each once. */
+export function withLotScanned(
+  rows: readonly LotValues[],
+  lot: LotValues,
+  form: 'batch' | 'serial' | 'choice',
+): LotValues[] {
+  if (isAmong(rows, lot)) return [...rows];
+  // The last row of serial numbers is the one with the cursor, where the next scan may be arriving already.
+  if (form === 'serial') return [...rows.slice(0, -1), lot, rows.at(-1) ?? { code: '' }];
+  const blank = form === 'batch' && rows.find(({ code }) => code.trim() === '');
+  if (!blank) return [...rows, lot];
+  return rows.map((row) =>
+    row === blank ? { ...row, ...lot, expiresOn: lot.expiresOn ?? row.expiresOn } : row,
   );
 }
 

@@ -8,8 +8,8 @@ import { useRead } from '@/ui/books/reads';
 export function useDescribeScope(): (count: OpenCount) => string {
   const stores = useRead(listStores).data ?? [];
   return ({ category, storeId }) => {
-    const scope = category ?? t('counts.allItems');
-    return stores.length > 1 ? inOneLine(stores.find(({ id }) => id === storeId)?.name, scope) : scope;
+    const store = stores.length > 1 && stores.find(({ id }) => id === storeId)?.name;
+    return store ? inOneLine(store, category) : (category ?? t('counts.allItems'));
   };
 }
 

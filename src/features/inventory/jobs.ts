@@ -10,6 +10,7 @@ export function dailyJobs(severalStores: boolean): (typeof DAILY_JOBS)[number][]
 
 export const OTHER_JOBS = [
   { route: 'Drafts', label: 'inventory.drafts', icon: 'file-edit-outline' },
+  { route: 'Parties', label: 'parties.title', icon: 'account-multiple-outline' },
   { route: 'Labels', label: 'inventory.labels', icon: 'barcode' },
   { route: 'Import', label: 'inventory.importItems', icon: 'file-import-outline' },
   { route: 'ArchivedItems', label: 'inventory.archive.title', icon: 'archive-outline' },
