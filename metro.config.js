@@ -1,11 +1,11 @@
 const { join } = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
-const { writeCameraPage } = require('./config/camera-page');
+const { writeWebViewPages } = require('./config/web-view-pages');
 
 const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push('wasm');
 config.resolver.sourceExts.push('sql');
-config.resolver.extraNodeModules['camera-page'] = writeCameraPage();
+config.resolver.extraNodeModules['web-view-pages'] = writeWebViewPages();
 config.transformer.babelTransformerPath = require.resolve('./config/metro-transformer');
 
 // Two modules of expo-sqlite's browser worker can corrupt a database. Each file that stands in for one says how.

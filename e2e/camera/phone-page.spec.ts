@@ -7,7 +7,7 @@ import type { WriterOptions } from 'zxing-wasm/full';
 import type { PageEvent } from '@/platform/camera/messages';
 import { recordPages } from '@/printouts/records/record-pages';
 
-import { cameraPage } from '../../config/camera-page';
+import { webViewPage } from '../../config/web-view-pages';
 import { ENGLISH, linesOf, passOf } from '../../test/printing/records';
 import { must } from '../../test/support/books';
 import { test } from '../paper/pdf';
@@ -28,7 +28,7 @@ async function readInChromium(photos: Buffer[], page: Page) {
     (json: string) => json.includes('readingPhoto') || events.push(JSON.parse(json)),
   );
   await page.evaluate('window.ReactNativeWebView = { postMessage: hear }');
-  await page.setContent(cameraPage());
+  await page.setContent(webViewPage('camera'));
   await expect.poll(() => events).toEqual([{ type: 'ready' }]);
   await page.evaluate(`cameraPage.send({ type: 'offerPhoto', label: 'Take a photo' })`);
   for (const [index, buffer] of photos.entries()) {
@@ -47,7 +47,7 @@ async function readInWebKit(photos: Buffer[]) {
     type: 'readPhoto',
     dataUri: `data:image/jpeg;base64,${photo.toString('base64')}`,
   }));
-  const input = JSON.stringify({ html: cameraPage(), commands });
+  const input = JSON.stringify({ html: webViewPage('camera'), commands });
   const script = join(__dirname, 'read-in-webkit.py');
   return JSON.parse(
     execFileSync('xvfb-run', ['-a', '/usr/bin/python3', script], { input, stdio: 'pipe' }).toString(),

@@ -5,6 +5,7 @@ import { LABEL_CODES, LABEL_STOCKS, type LabelStockName } from '@/domain/printin
 
 import { ENGLISH, SCRIPTS } from '../../test/printing/records';
 import { must } from '../../test/support/books';
+import { squeeze } from './checks';
 import { blackDots, LAYOUTS, printInWebKit, scan, test, type Pdf } from './pdf';
 
 const HEAD_DOTS: Partial<Record<LabelStockName, number>> = { roll50: 384, roll58: 384, roll80: 576 };
@@ -52,7 +53,7 @@ test('labels meet the die cuts of a 24-label sheet in Chromium and in WebKit', a
   );
   const mm = (points: number) => (points * 25.4) / 72;
 
-  for (const pdf of [await print(printout), printInWebKit(printout, testInfo.outputPath('webkit.pdf'))]) {
+  for (const pdf of [await print(printout), ...printInWebKit([printout], testInfo)]) {
     const pages = pdf.words();
     expect(pages).toHaveLength(2);
     for (const [index, sku] of skus.entries()) {
@@ -63,5 +64,23 @@ test('labels meet the die cuts of a 24-label sheet in Chromium and in WebKit', a
       expect(mm(y0)).toBeGreaterThan(top + 11);
       expect(mm(y1)).toBeLessThan(top + 33);
     }
+  }
+});
+
+test('a pack’s label says what it holds and scans as the pack, even at the smallest size', async ({
+  print,
+}, testInfo) => {
+  const pack = { id: 12, name: 'box', size: 100_000 };
+  const item = { id: 1, sku: 'BLT-10', name: 'Hex bolt', barcode: 'PK12', unit: { code: 'pcs' }, pack };
+  const printouts = LABEL_CODES.map((code) =>
+    must(labelPages({ stock: 'sheet65', code, wanted: [{ item, copies: 1 }] }, ENGLISH)),
+  );
+  for (const pdf of [
+    await print(printouts[0]!),
+    await print(printouts[1]!),
+    ...printInWebKit(printouts, testInfo),
+  ]) {
+    expect(pdf.pages().map(squeeze)).toEqual(['HexboltBLT-101box=100pcs']);
+    expect(scanAll(pdf)).toEqual(['PK12']);
   }
 });

@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { test as base, type Page } from '@playwright/test';
+import { test as base, type Page, type TestInfo } from '@playwright/test';
 
 import type { Printout } from '@/printouts/layout/printout';
 
@@ -102,19 +102,15 @@ async function printPdf(page: Page, { html }: Printout, path: string, scale = 1)
   return new Pdf(path);
 }
 
-export function printInWebKit({ html, width, height }: Printout, path: string) {
-  writeFileSync(`${path}.html`, html);
-  run(
-    'xvfb-run',
-    '-a',
-    '/usr/bin/python3',
-    join(__dirname, 'print-in-webkit.py'),
-    `${path}.html`,
-    path,
-    width,
-    height,
-  );
-  return new Pdf(path);
+/** WebKit is slow to start, so it prints all that a test needs at once. */
+export function printInWebKit(printouts: Printout[], testInfo: TestInfo) {
+  const jobs = printouts.map((printout, index) => ({
+    ...printout,
+    path: testInfo.outputPath(`webkit-${index}.pdf`),
+  }));
+  const program = ['-a', '/usr/bin/python3', join(__dirname, 'print-in-webkit.py')];
+  execFileSync('xvfb-run', program, { input: JSON.stringify(jobs), stdio: 'pipe' });
+  return jobs.map(({ path }) => new Pdf(path));
 }
 
 /** These tests print pages without the app, so they need no build. */

@@ -1,5 +1,6 @@
-"""Prints an HTML file to PDF through WebKitGTK: print-in-webkit.py page.html out.pdf width height (points)."""
+"""Prints PDFs through WebKitGTK, from a list of {"html", "path", "width", "height"} (in points) on standard input."""
 
+import json
 import os
 import sys
 from pathlib import Path
@@ -12,7 +13,7 @@ gi.require_version("Gtk", "3.0")
 gi.require_version("WebKit2", "4.1")
 from gi.repository import GLib, Gtk, WebKit2
 
-source, target, width, height = sys.argv[1:]
+jobs = json.load(sys.stdin)
 failures = []
 
 
@@ -21,21 +22,29 @@ def fail(reason):
     Gtk.main_quit()
 
 
+def load_next():
+    if jobs:
+        view.load_html(jobs[0]["html"])
+    else:
+        Gtk.main_quit()
+
+
 def print_page(view, event):
     if event != WebKit2.LoadEvent.FINISHED:
         return
+    job = jobs.pop(0)
     setup = Gtk.PageSetup()
-    setup.set_paper_size(Gtk.PaperSize.new_custom("paper", "paper", float(width), float(height), Gtk.Unit.POINTS))
+    setup.set_paper_size(Gtk.PaperSize.new_custom("paper", "paper", job["width"], job["height"], Gtk.Unit.POINTS))
     for side in ("top", "bottom", "left", "right"):
         getattr(setup, f"set_{side}_margin")(0, Gtk.Unit.POINTS)
     settings = Gtk.PrintSettings()
     settings.set_printer("Print to File")
     settings.set("output-file-format", "pdf")
-    settings.set("output-uri", Path(target).resolve().as_uri())
+    settings.set("output-uri", Path(job["path"]).resolve().as_uri())
 
     view.job = WebKit2.PrintOperation(web_view=view, page_setup=setup, print_settings=settings)
     view.job.connect("failed", lambda _, error: fail(error))
-    view.job.connect("finished", lambda _: Gtk.main_quit())
+    view.job.connect("finished", lambda _: load_next())
     view.job.print_()
 
 
@@ -45,7 +54,7 @@ window = Gtk.OffscreenWindow()
 window.add(view)
 window.show_all()
 view.connect("load-changed", print_page)
-view.load_html(Path(source).read_text(encoding="utf-8"))
+load_next()
 GLib.timeout_add_seconds(90, fail, "WebKit did not finish printing")
 Gtk.main()
 sys.exit("\n".join(failures) or None)

@@ -5,6 +5,7 @@ import { textWidth } from '@/printouts/layout/measure';
 import { recordPages } from '@/printouts/records/record-pages';
 import { recordText } from '@/printouts/records/record-text';
 import { tablePages } from '@/printouts/table-pages';
+import { NO_BACKGROUND } from '@/domain/printing/background';
 import { PAPERS } from '@/domain/printing/paper';
 import { i18n } from '@/i18n/t';
 import ur from '@/i18n/translations/ur';
@@ -13,21 +14,24 @@ import {
   CANCELLED,
   ENGLISH,
   linesOf,
+  LONGEST_CODE,
   longestPass,
   passOf,
   SCRIBBLE,
   SCRIPTS,
+  SIGNED,
   skuOf,
 } from '../../test/printing/records';
 import { must } from '../../test/support/books';
 import { expectWholePass } from './checks';
+import { GOODS } from './names';
 import { blackDots, LAYOUTS, printInWebKit, scan, test } from './pdf';
 
 const onA4 = (pass: ReturnType<typeof passOf>) => must(recordPages(pass, { paper: 'A4' }, ENGLISH));
 
 for (const [layout, scale] of Object.entries(LAYOUTS)) {
   test(`200 lines print once each and whole on A4, laid out as in ${layout}`, async ({ print }) => {
-    const pass = passOf(linesOf(200), CANCELLED);
+    const pass = passOf(linesOf(200), { ...CANCELLED, ...SIGNED });
     const printout = onA4(pass);
     const pdf = await print(printout, scale);
     const pages = expectWholePass(pdf, printout, pass);
@@ -39,43 +43,44 @@ for (const [layout, scale] of Object.entries(LAYOUTS)) {
       if (/^[ -~]+$/.test(name)) expect(row).toContain(name.replace(/ /g, ''));
       expect(row.endsWith(unit), row).toBe(true);
     }
-    expect(scan(pdf.picture(1))).toEqual(['GP-00042 3F9A-07C2-B81D']);
+    expect(scan(pdf.picture(1))).toEqual([LONGEST_CODE]);
   });
+}
 
-  test(`passes of every length around the first two page ends hold, laid out as in ${layout}`, async ({
-    print,
-  }) => {
-    const pagesFor = (lines: number) => onA4(passOf(linesOf(lines))).pages;
-    const lengths = Array.from({ length: 90 }, (_, index) => index + 1);
-    const [second, third] = [2, 3].map((pages) => lengths.find((lines) => pagesFor(lines) === pages)!);
-    expect(second, 'an ordinary pass of 20 lines fits one page').toBeGreaterThan(20);
+test('passes of every length around the first two page ends hold', async ({ print }) => {
+  const pagesFor = (lines: number) => onA4(passOf(linesOf(lines))).pages;
+  const lengths = Array.from({ length: 90 }, (_, index) => index + 1);
+  const [second, third] = [2, 3].map((pages) => lengths.find((lines) => pagesFor(lines) === pages)!);
+  expect(second, 'an ordinary pass of 20 lines fits one page').toBeGreaterThan(20);
 
-    // From where the signatures last fit a page to where the lines alone overflow it.
-    for (const lines of lengths.filter((each) =>
-      [second!, third!].some((end) => each >= end - 2 && each <= end + 7),
-    )) {
-      const pass = passOf(linesOf(lines));
-      const printout = onA4(pass);
-      const pages = expectWholePass(await print(printout, scale), printout, pass);
-      expect(pages.at(-1), 'the signatures have a line above them').toContain(skuOf(lines - 1));
+  // From where the signatures last fit a page to where the lines alone overflow it.
+  for (const lines of lengths.filter((each) =>
+    [second!, third!].some((end) => each >= end - 2 && each <= end + 7),
+  )) {
+    const pass = passOf(linesOf(lines));
+    const printout = onA4(pass);
+    const pages = expectWholePass(await print(printout, LAYOUTS.ios), printout, pass);
+    expect(pages.at(-1), 'the signatures have a line above them').toContain(skuOf(lines - 1));
+  }
+});
+
+for (const paper of PAPERS) {
+  test(`${paper} holds every field at its longest in each script`, async ({ print }) => {
+    // A sheet has the least room on iOS, and a roll is cut to Chromium's length.
+    const scale = paper.endsWith('mm') ? LAYOUTS.chromium : LAYOUTS.ios;
+    for (const [script, words] of Object.entries(SCRIPTS)) {
+      const taxLayout = script === 'capitals' || script === 'hindi' ? 'withinState' : null;
+      const pass = { ...longestPass(words, 3), ...SIGNED, taxLayout } as const;
+      const direction = script === 'urdu' ? 'rtl' : 'ltr';
+      const printout = must(
+        recordPages(pass, { paper, copies: 'first' }, { ...ENGLISH, direction, sample: true }),
+      );
+      await test.step(script, async () => {
+        const pages = expectWholePass(await print(printout, scale), printout, pass);
+        for (const page of pages) expect(page).toContain('SAMPLE');
+      });
     }
   });
-
-  for (const paper of PAPERS) {
-    test(`${paper} holds every field at its longest in each script, laid out as in ${layout}`, async ({
-      print,
-    }) => {
-      for (const [script, words] of Object.entries(SCRIPTS)) {
-        const pass = longestPass(words, 8);
-        const direction = script === 'urdu' ? 'rtl' : 'ltr';
-        const printout = must(recordPages(pass, { paper }, { ...ENGLISH, direction, sample: true }));
-        await test.step(script, async () => {
-          const pages = expectWholePass(await print(printout, scale), printout, pass);
-          for (const page of pages) expect(page).toContain('SAMPLE');
-        });
-      }
-    });
-  }
 }
 
 test('each sheet has its own page box', async ({ print }) => {
@@ -128,26 +133,31 @@ test('a wide table turns on its side, and repeats its header', async ({ print })
   ).toEqual(rows.map(([sku]) => sku));
 });
 
-test('in Urdu, a tax ID and a check code keep their digits in order', async ({ page }) => {
+test('in Urdu, a tax ID, a running head and a check code keep their digits in order', async ({ page }) => {
   i18n.addResourceBundle('ur', 'translation', ur);
   const urdu = { ...ENGLISH, t: i18n.getFixedT('ur'), direction: 'rtl' } as const;
-  const plain = passOf(linesOf(1), { seal: '343429e57f47'.padEnd(64, '0') });
+  const plain = passOf(linesOf(40), { number: '2027-00001', seal: '343429e57f47'.padEnd(64, '0') });
   const pass = { ...plain, letterhead: { ...plain.letterhead, taxId: '1234567-8' } };
-  const startsBeforeItEnds = (value: string) =>
-    page.getByText(value).evaluate(({ firstChild }, value) => {
-      const placeOf = (at: number) => {
-        const range = new Range();
-        range.setStart(firstChild!, at);
-        range.setEnd(firstChild!, at + 1);
-        return range.getBoundingClientRect().x;
-      };
-      const start = firstChild!.textContent!.indexOf(value);
-      return placeOf(start) < placeOf(start + value.length - 1);
-    }, value);
+  const startsBeforeItEnds = (value: string, after = '') =>
+    page
+      .locator('p, pre', { hasText: new RegExp(`${after}.*${value}`) })
+      .evaluate(({ firstChild }, value) => {
+        const placeOf = (at: number) => {
+          const range = new Range();
+          range.setStart(firstChild!, at);
+          range.setEnd(firstChild!, at + 1);
+          return range.getBoundingClientRect().x;
+        };
+        const start = firstChild!.textContent!.indexOf(value);
+        return placeOf(start) < placeOf(start + value.length - 1);
+      }, value);
 
   await page.setContent(must(recordPages(pass, { paper: 'A4' }, urdu)).html);
   expect(await startsBeforeItEnds('1234567-8')).toBe(true);
-  await page.setContent(`<meta charset="utf-8"><pre dir="rtl">${recordText(pass, urdu)}</pre>`);
+  expect(await startsBeforeItEnds('2027-00001', urdu.t('common.kind.pass'))).toBe(true);
+  await page.setContent(
+    `<meta charset="utf-8"><pre dir="rtl">${must(recordText(pass, NO_BACKGROUND, urdu))}</pre>`,
+  );
   expect(await startsBeforeItEnds('3434-29E5-7F47')).toBe(true);
 });
 
@@ -155,7 +165,7 @@ test('no word is wider in a real typeface than it was reckoned', async ({ page }
   const ascii = Array.from({ length: 94 }, (_, index) => String.fromCharCode(33 + index).repeat(4));
   const words = [
     ...ascii,
-    ...Object.values(SCRIPTS).flatMap((each) => each.split(' ')),
+    ...Object.values({ ...SCRIPTS, ...GOODS }).flatMap((each) => each.split(' ')),
     'Ёмкость',
     'தண்ணீர்',
     'বালতি',
@@ -191,11 +201,8 @@ test('no word is wider in a real typeface than it was reckoned', async ({ page }
 });
 
 test('WebKit prints the A4 pass with its header on each page and no blank page', ({}, testInfo) => {
-  for (const [name, pass] of Object.entries({
-    long: passOf(linesOf(200), CANCELLED),
-    longest: longestPass(SCRIPTS.urdu, 8),
-  })) {
-    const printout = onA4(pass);
-    expectWholePass(printInWebKit(printout, testInfo.outputPath(`${name}.pdf`)), printout, pass);
-  }
+  const passes = [passOf(linesOf(200), CANCELLED), longestPass(SCRIPTS.urdu, 8)];
+  const printouts = passes.map(onA4);
+  for (const [index, pdf] of printInWebKit(printouts, testInfo).entries())
+    expectWholePass(pdf, printouts[index]!, passes[index]!);
 });

@@ -13,17 +13,20 @@ function perLocale<T>(make: (locale: Locale) => T): () => T {
 }
 
 const MINUTE = 60_000;
-const numberFormat = (tag: string): Intl.NumberFormat =>
-  new Intl.NumberFormat(tag, { maximumFractionDigits: 3 });
 const WRITES_WITH: Record<DecimalMark, string> = { '.': 'en', ',': 'de' };
 
 // An iPhone's keypad follows its region, which its language may not. 1,500 must mean the same shown as typed.
-const numbers = perLocale(({ tag, decimalMark }) => {
-  const own = numberFormat(tag);
-  return own.format(0.5).includes(',') === (decimalMark === ',')
-    ? own
-    : numberFormat(WRITES_WITH[decimalMark]);
-});
+function numberFormat(options: Intl.NumberFormatOptions): () => Intl.NumberFormat {
+  return perLocale(({ tag, decimalMark }) => {
+    const own = new Intl.NumberFormat(tag, options);
+    return own.format(0.5).includes(',') === (decimalMark === ',')
+      ? own
+      : new Intl.NumberFormat(WRITES_WITH[decimalMark], options);
+  });
+}
+
+const numbers = numberFormat({ maximumFractionDigits: 3 });
+const money = numberFormat({ minimumFractionDigits: 2, maximumFractionDigits: 2 });
 
 /** Formats an instant as a clock `utcOffset` minutes ahead of UTC showed it; by default, the device's clock. */
 function clockFormat(options: Intl.DateTimeFormatOptions): (instant: number, utcOffset?: number) => string {
@@ -45,11 +48,17 @@ export function formatDay(day: Day): string {
 }
 
 export function formatNumber(value: number): string {
-  return numbers().format(value);
+  const written = numbers().format(value);
+  // Arabic puts a short hyphen to the right of the digits, where it passes for a zero.
+  return value < 0 ? written.replace(/^[\u061c\u200e\u200f]+-\u200e?/, '\u2212') : written;
 }
 
 export function formatQuantity(quantity: Quantity): string {
   return formatNumber(quantity / ONE);
+}
+
+export function formatMoney(hundredths: number): string {
+  return money().format(hundredths / 100);
 }
 
 export function formatChange(delta: Quantity): string {

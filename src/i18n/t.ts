@@ -4,6 +4,7 @@ import { createInstance, type TFunction } from 'i18next';
 
 import { en } from './en/catalogue';
 import { formatDate, formatDateTime, formatDay, formatNumber, formatQuantity } from './format';
+import { keepFigures } from './order';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -12,13 +13,18 @@ declare module 'i18next' {
   }
 }
 
-export const i18n = createInstance();
+export const i18n = createInstance().use({
+  type: 'postProcessor',
+  name: 'keepFigures',
+  process: keepFigures,
+});
 
 void i18n.init({
   lng: 'en',
   fallbackLng: 'en',
   resources: { en: { translation: en } },
   initAsync: false,
+  postProcess: 'keepFigures',
   // React Native shows text as text, and printouts escape every value themselves.
   interpolation: { escapeValue: false },
 });

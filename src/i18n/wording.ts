@@ -1,6 +1,7 @@
 import type { Problem } from '@/domain/problem';
 import { BY_HAND } from '@/domain/records/header';
 
+import { plateLetters } from './order';
 import { t, type Translate } from './t';
 
 export function describeProblem(problem: Problem): string {
@@ -10,5 +11,5 @@ export function describeProblem(problem: Problem): string {
 }
 
 export function describeVehicle(vehicleNo: string, translate: Translate = t): string {
-  return vehicleNo === BY_HAND ? translate('common.byHand') : vehicleNo;
+  return vehicleNo === BY_HAND ? translate('common.byHand') : plateLetters(vehicleNo);
 }

@@ -1,10 +1,12 @@
 import { dayOf } from '@/domain/day';
+import type { SheetLine } from '@/domain/printing/count-sheet';
 import type { Result } from '@/domain/problem';
-import type { Quantity } from '@/domain/quantity';
 import { formatQuantity } from '@/i18n/format';
+import { inTurn } from '@/i18n/order';
 import { t, type Translate } from '@/i18n/t';
 
 import type { Printout } from './layout/printout';
+import type { TableCell, TableColumn } from './layout/table';
 import { inPrintLocale, type PrintContext } from './print-context';
 import { tablePages } from './table-pages';
 
@@ -14,56 +16,72 @@ interface SheetCount {
   hideBook: boolean;
 }
 
-interface SheetLine {
-  sku: string;
-  name: string;
-  unit: { code: string };
-  quantity: Quantity;
-  entry: { book: Quantity; counted: Quantity } | null;
-}
-
 export function countSheetName({ startedAt }: SheetCount, translate: Translate = t): string {
   return translate('counts.sheetName', { day: dayOf(startedAt) });
 }
 
-/** The book figure's column or cell, unless the count hides it. */
-export function bookPart<T>({ hideBook }: SheetCount, part: T): T[] {
-  return hideBook ? [] : [part];
+interface Column extends TableColumn {
+  cell(line: SheetLine): TableCell;
 }
 
-export function sheetCells<T>(
-  count: SheetCount,
-  line: SheetLine,
-  write: (quantity: Quantity) => T,
-): (string | T)[] {
-  const { sku, name, unit, quantity, entry } = line;
-  const book = bookPart(count, write(entry?.book ?? quantity));
-  return [sku, name, unit.code, ...book, entry ? write(entry.counted) : ''];
+function lotCell({ lot }: SheetLine, words: Translate): TableCell {
+  if (!lot) return '';
+  const note = lot.expiresOn ? words('printing.paper.expires', { day: lot.expiresOn }) : '';
+  return { text: lot.code || words('printing.paper.noLot'), note };
+}
+
+function columnsOf({ hideBook }: SheetCount, lines: readonly SheetLine[], words: Translate): Column[] {
+  const columns: (Column | false)[] = [
+    lines.some(({ shelf }) => shelf) && {
+      title: words('printing.paper.shelf'),
+      bold: true,
+      cell: ({ shelf }) => shelf,
+    },
+    { title: words('counts.columns.sku'), cell: ({ sku }) => sku },
+    { title: words('counts.columns.item'), grow: true, cell: ({ name }) => name },
+    lines.some(({ lot }) => lot) && {
+      title: words('printing.paper.lot'),
+      cell: (line) => lotCell(line, words),
+    },
+    { title: words('counts.columns.unit'), cell: ({ unit }) => unit },
+    !hideBook && {
+      title: words('counts.columns.book'),
+      align: 'end',
+      whole: true,
+      cell: ({ book }) => formatQuantity(book),
+    },
+    {
+      title: words('counts.columns.counted'),
+      align: 'end',
+      writeIn: true,
+      cell: ({ counted }) => (counted === null ? '' : formatQuantity(counted)),
+    },
+  ];
+  return columns.filter((column) => column !== false);
 }
 
 /** The sheet that goes round the shelves, with a box to write each figure in. */
 export function countPages(
   count: SheetCount,
-  rows: readonly SheetLine[],
-  business: string,
+  lines: readonly SheetLine[],
+  { business, store }: { business: string; store: string },
   context: PrintContext,
 ): Result<Printout> {
   const words = context.t;
+  const columns = columnsOf(count, lines, words);
   return inPrintLocale(context, () =>
     tablePages(
       {
         name: countSheetName(count, words),
         title: words('counts.sheet'),
-        subtitle: `${count.category ?? words('counts.allItems')} · ${words('counts.started', { at: count.startedAt })}`,
+        subtitle: inTurn([
+          store,
+          count.category ?? words('counts.allItems'),
+          words('counts.started', { at: count.startedAt }),
+        ]),
         business,
-        columns: [
-          { title: words('counts.columns.sku') },
-          { title: words('counts.columns.item'), grow: true },
-          { title: words('counts.columns.unit') },
-          ...bookPart(count, { title: words('counts.columns.book'), align: 'end' as const }),
-          { title: words('counts.columns.counted'), align: 'end', writeIn: true },
-        ],
-        rows: rows.map((line) => sheetCells(count, line, formatQuantity)),
+        columns,
+        rows: lines.map((line) => columns.map(({ cell }) => cell(line))),
         notes: [words('counts.countedBy')],
       },
       context,

@@ -1,6 +1,7 @@
 import type { Language } from '@/domain/language';
 import { printLanguage, type PrintLanguage } from '@/i18n/languages';
 import { locale, setLocale } from '@/i18n/locale';
+import { hasRightToLeft } from '@/i18n/order';
 
 /** What every printout needs besides its content. */
 export interface PrintContext extends PrintLanguage {
@@ -34,7 +35,7 @@ export function inPrintLocale<T>({ localeTag }: PrintContext, write: () => T): T
   }
 }
 
-/** Among right-to-left words, "1234567-8" would otherwise come out as "8-1234567". */
+/** Keeps a value from trading places with the words around it, where either runs from right to left. */
 export function inOwnOrder(value: string, { direction }: PrintContext): string {
-  return direction === 'rtl' ? `\u2068${value}\u2069` : value;
+  return direction === 'rtl' || hasRightToLeft(value) ? `\u2068${value}\u2069` : value;
 }

@@ -5,7 +5,7 @@ import { across, framed, stack, text } from './layout/boxes';
 import { A4_LANDSCAPE, contentWidth, PAGE_FORMATS, type PageFormat } from './layout/page-format';
 import { printPages } from './layout/pages';
 import type { Printout } from './layout/printout';
-import { tablePieces, tableWidth, type TableColumn, type TableRows } from './layout/table';
+import { ruledTable, tableWidth, type TableColumn, type TableRows } from './layout/table';
 import type { PrintContext } from './print-context';
 
 export interface TitledTable {
@@ -28,7 +28,8 @@ const TYPE = { usual: 11, small: 10 };
 /** Upright where the rows fit, then on its side, and only then in smaller type. */
 function fitting({ columns, rows }: TitledTable): { format: PageFormat; size: number } {
   const upright = { format: PAGE_FORMATS.A4, size: TYPE.usual };
-  if (columns.length <= MOST_UPRIGHT_COLUMNS) return upright;
+  // A sheet to write on goes on a clipboard.
+  if (columns.length <= MOST_UPRIGHT_COLUMNS || columns.some(({ writeIn }) => writeIn)) return upright;
   const needed = tableWidth(columns, rows, TYPE.usual);
   if (needed <= contentWidth(upright.format)) return upright;
   return { format: A4_LANDSCAPE, size: needed <= contentWidth(A4_LANDSCAPE) ? TYPE.usual : TYPE.small };
@@ -52,8 +53,9 @@ export function tablePages(table: TitledTable, context: PrintContext): Result<Pr
     across([{ box: titles }, { box: owner, width: Math.round(width * 0.4) }], 16, 'center'),
     { below: 8, under: 3 },
   );
+  const ruled = ruledTable(columns, rows, { width, size });
   const pieces = [
-    ...tablePieces(columns, rows, { width, size }),
+    ...rows.map((row) => ruled.row(row)),
     ...notes.map((note) => framed(text(note, { size: 11, bold: true }), { above: 8 })(width)),
   ];
   return ok(printPages({ name, format, masthead: head, runningHead: head, pieces, foot: title }, context));

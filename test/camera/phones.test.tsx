@@ -25,7 +25,7 @@ jest.mock('react-native-webview', () => ({
     return createElement(require('react-native').Text, null, 'The page');
   },
 }));
-jest.mock('camera-page', () => ({ html: '' }), { virtual: true });
+jest.mock('web-view-pages/camera', () => ({ html: '' }), { virtual: true });
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 
 const pageSays = (event: PageEvent) =>

@@ -76,6 +76,23 @@ export function linesOf(count: number, names = NAMES): Line[] {
   }));
 }
 
+/** Gives each line a thousand. */
+export function withSerials(lines: Line[]): Line[] {
+  return lines.map((line, index) => ({
+    ...line,
+    quantity: 1_000_000,
+    lots: Array.from({ length: 1000 }, (_, id) => ({
+      id,
+      code: `SN${100_000 + 1000 * index + id}`,
+      expiresOn: null,
+      quantity: 1000,
+    })),
+  }));
+}
+
+export const SIGNED = { signedText: ''.padEnd(276, 'K7Q2M9X4TB0ZR5WD8') };
+export const LONGEST_CODE = `GP-00042 3F9A-07C2-B81D ${SIGNED.signedText}`;
+
 export function passOf(lines: Line[], changes: Partial<NumberedRecord> = {}): NumberedRecord {
   return unissuedRecord({
     id: 1,
@@ -137,6 +154,8 @@ export function longestPass(words: string, lineCount: number): NumberedRecord {
     'issuedBy',
     'reference',
     'purpose',
+    'storeName',
+    'placeOfSupply',
   ] as const;
   const lines = linesOf(lineCount).map((line) => ({
     ...line,
@@ -145,12 +164,19 @@ export function longestPass(words: string, lineCount: number): NumberedRecord {
     unit: longest('unit'),
     quantity: MAX_QUANTITY - 1,
     remark: longest('lineRemark'),
+    ...{ packName: longest('packName'), packSize: 7000, packQuantity: 99_999_000, shelf: longest('shelf') },
+    ...{ taxCode: longest('taxCode'), rate: 9999, taxRate: 2850 },
+    lots: [{ id: 1, code: longest('lot'), expiresOn: '2027-12-28', quantity: 5000 }],
   }));
   return passOf(lines, {
     ...CANCELLED,
     ...Object.fromEntries(fields.map((field) => [field, longest(field)])),
     number,
     vehicleNo: 'W'.repeat(TEXT_LIMITS.vehicleNo),
+    partyAddress: onLines('address', 5),
+    partyTaxId: longest('taxId'),
+    grossWeight: MAX_QUANTITY - 1,
+    tareWeight: 1,
     remarks: onLines('remarks', 6),
     undoing: { ...CANCELLED.undoing, reason: longest('reason') },
     late: true,

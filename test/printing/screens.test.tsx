@@ -1,7 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { createItem } from '@/data/items/new-items';
 import { getSignatures } from '@/data/records/signatures';
 import type { Books } from '@/data/books/books';
+import { getChallanSetup } from '@/data/settings/challans';
+import { EMPTY_ITEM } from '@/domain/items/item';
+import { code128 } from '@/printouts/layout/codes';
 
 import { dialogs } from '../fakes/dialogs';
 import { disk } from '../fakes/disk';
@@ -86,7 +90,7 @@ test('Print follows Settings, Share gives one copy on the same paper, and the te
 test('a pass is shared as text, and a full disk is reported', async () => {
   await openPass();
   expect(await sentBy('Share as text', dialogs.sharedTexts)).toMatch(
-    /^Northgate Stores\nGate pass GP\/26-27-00001\n.+\n\nReceiver: Site office\nVehicle: MH12AB1234\n\n1\. Hex bolt \(BLT-10\): 5 pcs\n\nTotal: 1 line\nCheck code: [\dA-F-]{14}$/,
+    /^Northgate Stores\nGate pass GP\/26-27-00001\n.+\n\nReceiver: Site office\nVehicle: MH12AB1234\n\n1\. Hex bolt \(BLT-10\): 5 pcs\n\nTotal: 1 line · 5 pcs\nCheck code: [\dA-F-]{14}$/,
   );
   disk.full = true;
   await press('Export PDF');
@@ -129,4 +133,24 @@ test('a SKU that no barcode can hold is refused by name, and prints as a QR code
   expect([width, height]).toEqual([595, 842]);
   expect(html.match(/>BLT-10</g)).toHaveLength(30);
   expect(html.match(/<section/g)).toHaveLength(2);
+});
+
+test('a pack has its own label, beside that of one unit', async () => {
+  const packs = [{ name: 'carton', size: '24', barcodes: ['18901234567897'] }];
+  await books.write(createItem, { ...EMPTY_ITEM, sku: 'OIL-1', name: 'Oil', packs });
+  await choose('More', 'Labels');
+  await press('Add Oil');
+  await press('Add Oil · carton');
+  await type('Labels for Oil · carton', '3');
+  const { html } = await sentBy('Print 4 labels', dialogs.printed);
+  expect(html.match(/1\scarton = 24\spcs/g)).toHaveLength(3);
+  expect(html.split(code128('18901234567897').path)).toHaveLength(4);
+});
+
+test('delivery challans are switched on in the print settings', async () => {
+  await press('Settings');
+  await press(/Paper and copies/);
+  await fireEvent(await screen.findByLabelText('Print passes as delivery challans'), 'valueChange', true);
+  await see(/^A challan has one tax column/);
+  expect(await books.read(getChallanSetup)).toEqual({ on: true, india: false });
 });

@@ -5,7 +5,8 @@ import { LABEL_CODES, LABEL_STOCKS, type LabelFormat, type LabelItem } from '@/d
 import { getPreference, type Preference } from './preferences';
 import type { Db } from '../books/books';
 import { jsonRows } from '../books/sets';
-import { items, lines } from '../schema';
+import { stockItemColumns } from '../records/ledger';
+import { items, lines, units } from '../schema';
 
 export const LABEL_FORMAT: Preference<LabelFormat> = {
   key: 'labelFormat',
@@ -17,7 +18,8 @@ export interface LabelSource {
   recordId?: number;
 }
 
-const columns = { id: items.id, name: items.name, sku: items.sku, barcode: items.barcode };
+const { id, name, sku, unit, packs } = stockItemColumns;
+const columns = { id, name, sku, unit, packs, barcode: items.barcode };
 
 /** Items as they are now, not as a record holds them: a label must hold a code that still finds its item. */
 function labelItems(db: Db, { itemIds = [], recordId }: LabelSource): Promise<LabelItem[]> {
@@ -26,12 +28,14 @@ function labelItems(db: Db, { itemIds = [], recordId }: LabelSource): Promise<La
       .select(columns)
       .from(jsonRows(itemIds))
       .innerJoin(items, eq(items.id, sql`value`))
+      .innerJoin(units, eq(units.id, items.unitId))
       .orderBy(sql`json_each.key`);
   }
   return db
     .select(columns)
     .from(lines)
     .innerJoin(items, eq(items.id, lines.itemId))
+    .innerJoin(units, eq(units.id, items.unitId))
     .where(and(eq(lines.recordId, recordId), eq(items.deleted, false)))
     .orderBy(lines.position);
 }

@@ -1,3 +1,5 @@
+import type { Pack } from '../items/packs';
+
 export const LABEL_CODES = ['code128', 'qr'] as const;
 export type LabelCode = (typeof LABEL_CODES)[number];
 
@@ -53,7 +55,12 @@ export interface LabelItem {
   id: number;
   name: string;
   sku: string;
+  /** On a pack's label, the pack's own code. */
   barcode: string;
+  unit?: { code: string };
+  packs?: readonly Pack[];
+  /** The pack that the label is for, if it is not for one unit. */
+  pack?: Pack;
 }
 
 export function isAscii(code: string): boolean {
@@ -61,8 +68,8 @@ export function isAscii(code: string): boolean {
 }
 
 /** A scanner types on a Latin keyboard, so an item whose SKU is in another script goes by its barcode if it can. */
-export function labelContent({ sku, barcode }: LabelItem): string {
-  return !isAscii(sku) && isAscii(barcode) ? barcode : sku;
+export function labelContent({ sku, barcode, pack }: LabelItem): string {
+  return pack || (!isAscii(sku) && isAscii(barcode)) ? barcode : sku;
 }
 
 /** How many labels of a sheet can have been peeled off already. A roll has no such thing. */

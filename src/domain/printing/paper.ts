@@ -8,7 +8,9 @@ export const COPY_HOLDERS = {
   3: ['receiver', 'driver', 'gate'],
 } as const;
 export type Copies = keyof typeof COPY_HOLDERS;
-export type CopyHolder = (typeof COPY_HOLDERS)[Copies][number];
+
+/** India's CGST Rule 55 has a delivery challan made in triplicate, and words the mark on each copy. */
+export const CHALLAN_HOLDERS = ['consignee', 'transporter', 'consigner'] as const;
 
 /** A phone lays a whole printout out in memory, so longer ones go to a spreadsheet. */
 export const MAX_PRINTED_ROWS = 5000;

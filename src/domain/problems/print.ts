@@ -1,5 +1,7 @@
 export type PrintProblem =
   | { code: 'tooLongToPrint'; rows: number; max: number }
+  | { code: 'pictureFailed' }
+  | { code: 'pictureTooLong' }
   | { code: 'signatureEmpty' }
   | { code: 'signatureTooLong' }
   | { code: 'alreadySigned' }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { ExportMenu } from '@/common/export/ExportMenu';
 import { countSheetTable, readCountSheet } from '@/common/printing/count-sheet';
@@ -14,11 +14,14 @@ import { useAction } from '@/ui/hooks/useAction';
 /** Prints the count sheet, or exports one that is too long to print. */
 export function CountSheetButton({ count }: { count: CountProgress }): ReactElement {
   const books = useBooks();
+  // Lots have rows of their own, which are known only once the sheet has been read.
+  const [provedTooLong, setProvedTooLong] = useState(false);
   const print = useAction(async () => {
     const sheet = await books.read(readCountSheet, count);
+    setProvedTooLong(!sheet.ok);
     return sheet.ok ? printHtml(sheet.value) : sheet;
   });
-  if (!checkPrintable(count.counted + count.uncounted).ok) {
+  if (provedTooLong || !checkPrintable(count.counted + count.uncounted).ok) {
     return <ExportMenu name={countSheetName(count)} table={() => countSheetTable(books, count)} />;
   }
   return (

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
+import { useShareAsPicture } from '@/common/printing/useShareAsPicture';
 import { useShareAsText } from '@/common/printing/useShareAsText';
 import type { RecordHead } from '@/data/records/records';
 import { outstandingOnPass } from '@/data/records/returns';
@@ -25,6 +26,7 @@ interface RecordActions {
 export function useRecordActions(head: RecordHead | null | undefined): RecordActions {
   const navigation = useAppNavigation();
   const shareAsText = useShareAsText();
+  const picture = useShareAsPicture(head?.id ?? 0);
   const [asking, setAsking] = useState<keyof typeof DIALOGS | null>(null);
   const returnable = typeof head?.dueOn === 'string';
   const out = useRead(outstandingOnPass, head?.id ?? 0, { enabled: returnable }).data;
@@ -40,6 +42,7 @@ export function useRecordActions(head: RecordHead | null | undefined): RecordAct
       icon: 'message-text-outline',
       onPress: () => shareAsText(id),
     },
+    numbered && { label: t('printing.sharePicture'), icon: 'image-outline', onPress: picture.share },
     opensGate && {
       label: t('history.repeat'),
       icon: 'repeat',
@@ -65,5 +68,11 @@ export function useRecordActions(head: RecordHead | null | undefined): RecordAct
   ].filter((choice) => choice !== false);
 
   const Asking = asking && DIALOGS[asking];
-  return { choices, dialog: Asking && <Asking head={head} onClose={() => setAsking(null)} /> };
+  const dialog = (
+    <>
+      {Asking && <Asking head={head} onClose={() => setAsking(null)} />}
+      {picture.easel}
+    </>
+  );
+  return { choices, dialog };
 }

@@ -12,12 +12,21 @@ import { EmptyState } from '@/ui/layout/states';
 
 import { LabelFormatChoice } from './LabelFormatChoice';
 import { LabelRow } from './LabelRow';
-import type { LabelLine, LabelOrder } from './useLabelOrder';
+import { isFor, type LabelLine, type LabelOrder } from './useLabelOrder';
 
 interface Props {
   order: LabelOrder;
   search: string;
   onPick(item: LabelItem): void;
+}
+
+/** The item's unit and packs that have no label yet. Its first row offers them. */
+function otherLabels(line: LabelLine, lines: readonly LabelLine[]): LabelItem[] {
+  const { item } = line;
+  if (!item.packs?.length || lines.find((each) => each.item.id === item.id) !== line) return [];
+  return [undefined, ...item.packs]
+    .map((pack) => ({ ...item, pack }))
+    .filter((other) => !lines.some((each) => isFor(each, other)));
 }
 
 /** The chosen items, and below them the rest to choose from. A search shows only its matches. */
@@ -33,8 +42,10 @@ export function LabelList({ order, search, onPick }: Props): ReactElement {
     return 'copies' in line ? (
       <LabelRow
         {...line}
-        error={order.errorAt(labelField(item.id))}
-        onChange={(copies) => order.setCopies(item.id, copies)}
+        error={order.errorAt(labelField(item))}
+        onChange={(copies) => order.setCopies(item, copies)}
+        others={otherLabels(line, lines)}
+        onAdd={onPick}
         onRemove={() => change({ lines: lines.filter((each) => each !== line) })}
       />
     ) : (
@@ -51,7 +62,7 @@ export function LabelList({ order, search, onPick }: Props): ReactElement {
   return (
     <PagedList
       pages={{ ...found, data: offered && [...chosen, ...offered] }}
-      keyExtractor={({ item }) => String(item.id)}
+      keyExtractor={({ item }) => labelField(item)}
       getItemType={(line) => ('copies' in line ? 'chosen' : 'offered')}
       renderItem={({ item: line }) => row(line)}
       ListHeaderComponent={search === '' ? <LabelFormatChoice order={order} /> : null}

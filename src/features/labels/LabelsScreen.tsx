@@ -6,6 +6,8 @@ import { ScanBox } from '@/common/scanning/ScanBox';
 import { useScanner } from '@/common/scanning/useScanner';
 import { findCode } from '@/data/scanning/find-code';
 import { getLabelStart, type LabelStart } from '@/data/settings/labels';
+import type { Db } from '@/data/books/books';
+import type { Code } from '@/domain/scanning/code';
 import type { LabelItem } from '@/domain/printing/label';
 import { refuse } from '@/domain/problem';
 import { isolated } from '@/i18n/bidi';
@@ -20,8 +22,15 @@ import { Screen } from '@/ui/layout/Screen';
 import { Loaded } from '@/ui/layout/states';
 import { useNotify } from '@/ui/overlays/Notices';
 
+import { labelName } from './label-words';
 import { LabelList } from './LabelList';
 import { useLabelOrder } from './useLabelOrder';
+
+/** A pack's barcode asks for the pack's label. */
+async function findLabel(db: Db, code: Code): Promise<LabelItem | null> {
+  const item = await findCode(db, code);
+  return item && { ...item, pack: item.packs?.find(({ id }) => id === item.packId) };
+}
 
 function LabelsForm({ start }: { start: LabelStart }): ReactElement {
   const books = useBooks();
@@ -29,18 +38,18 @@ function LabelsForm({ start }: { start: LabelStart }): ReactElement {
   const notify = useNotify();
   const scanner = useScanner({
     onScan: async (code) => {
-      const item = await books.read(findCode, code);
+      const item = await books.read(findLabel, code);
       if (item)
         return {
           taken: true,
-          text: t('lines.labels', { item: isolated(item.name), copies: order.add(item) }),
+          text: t('lines.labels', { item: isolated(labelName(item)), copies: order.add(item) }),
         };
       const answer = unknownAnswer(code.text);
       notify(answer.text, 'error');
       return answer;
     },
     onTyped: async (code, putBack) => {
-      const item = await books.read(findCode, code);
+      const item = await books.read(findLabel, code);
       return item ? order.add(item) : putBack();
     },
   });

@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 
 import { getPrintContext } from '@/common/printing/stored-context';
+import { codePacks } from '@/data/printing/pack-codes';
 import { LABEL_FORMAT, type LabelStart } from '@/data/settings/labels';
 import { setPreference } from '@/data/settings/preferences';
 import {
@@ -35,9 +36,13 @@ export interface LabelOrder extends Order {
   change(change: Partial<Order>): void;
   /** Puts an item on top, or gives it one more label. Gives how many it now has. */
   add(item: LabelItem): number;
-  setCopies(itemId: number, copies: string): void;
+  setCopies(item: LabelItem, copies: string): void;
   /** The pages, unless a field has an error. The format is then remembered. */
   render(): Promise<Result<Printout>>;
+}
+
+export function isFor(line: LabelLine, item: LabelItem): boolean {
+  return labelField(line.item) === labelField(item);
 }
 
 function countOf({ copies }: LabelLine): number {
@@ -50,7 +55,7 @@ function checkCounts({ lines, format, used }: Order): Result<Record<string, numb
   return combine<Record<string, number>>({
     used: most === 0 || used.trim() === '' ? ok(0) : checkWholeNumber(used, 0, most),
     ...Object.fromEntries(
-      lines.map(({ item, copies }) => [labelField(item.id), checkWholeNumber(copies, 1, MAX_LABELS)]),
+      lines.map(({ item, copies }) => [labelField(item), checkWholeNumber(copies, 1, MAX_LABELS)]),
     ),
   });
 }
@@ -74,32 +79,41 @@ export function useLabelOrder(start: LabelStart): LabelOrder {
   }
   function add(item: LabelItem): number {
     const { lines } = latest.current;
-    const known = lines.find((line) => line.item.id === item.id);
+    const known = lines.find((line) => isFor(line, item));
     const copies = (known ? countOf(known) : 0) + 1;
     change({ lines: [{ item, copies: String(copies) }, ...lines.filter((each) => each !== known)] });
     return copies;
   }
-  function setCopies(itemId: number, copies: string): void {
+  function setCopies(item: LabelItem, copies: string): void {
     change({
-      lines: latest.current.lines.map((line) => (line.item.id === itemId ? { ...line, copies } : line)),
+      lines: latest.current.lines.map((line) => (isFor(line, item) ? { ...line, copies } : line)),
     });
   }
   function errorAt(field: string): string | undefined {
     const problem = problems.find((each) => each.field === field);
     return problem && describeProblem(problem);
   }
+  async function layOut(used?: number): Promise<Result<Printout>> {
+    const packIds = order.lines.flatMap(({ item }) => item.pack?.id ?? []);
+    const codes = await books.write(codePacks, packIds, { quiet: packIds.length === 0 });
+    if (!codes.ok) return codes;
+    const wanted = order.lines.map((line) => {
+      const { item } = line;
+      return {
+        item: item.pack ? { ...item, barcode: codes.value.get(item.pack.id)! } : item,
+        copies: countOf(line),
+      };
+    });
+    return labelPages({ ...order.format, wanted, used }, await books.read(getPrintContext));
+  }
   async function render(): Promise<Result<Printout>> {
-    const { lines, format } = order;
     const counts = checkCounts(order);
-    const wanted = lines.map((line) => ({ item: line.item, copies: countOf(line) }));
-    const pages = counts.ok
-      ? labelPages({ ...format, wanted, used: counts.value.used }, await books.read(getPrintContext))
-      : counts;
+    const pages = counts.ok ? await layOut(counts.value.used) : counts;
     setProblems(problemsOf(pages));
     if (pages.ok)
       await books.write(
         setPreference<LabelFormat>,
-        { preference: LABEL_FORMAT, value: format },
+        { preference: LABEL_FORMAT, value: order.format },
         { quiet: true },
       );
     return pages;

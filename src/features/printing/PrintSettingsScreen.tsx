@@ -7,7 +7,6 @@ import { PAPERS } from '@/domain/printing/paper';
 import { formatNumber } from '@/i18n/format';
 import { t } from '@/i18n/t';
 import { printHtml } from '@/platform/exchange/print';
-import { readTestPage } from './read-test-page';
 import { useAppNavigation } from '@/routes';
 import { useBooks } from '@/ui/books/BooksProvider';
 import { useRead } from '@/ui/books/reads';
@@ -18,6 +17,9 @@ import { useAction } from '@/ui/hooks/useAction';
 import { Section } from '@/ui/layout/layout';
 import { Screen } from '@/ui/layout/Screen';
 import { Muted } from '@/ui/text';
+
+import { ChallanSwitch } from './ChallanSwitch';
+import { readTestPage } from './read-test-page';
 
 const COPY_COUNTS = [1, 2, 3] as const;
 
@@ -70,6 +72,7 @@ export function PrintSettingsScreen(): ReactElement {
         </ChipWrap>
         <Muted>{t(`printing.settings.copies${copies}`)}</Muted>
       </Section>
+      <ChallanSwitch />
       <Button
         icon="help-circle-outline"
         label={t('printing.help.title')}

@@ -5,7 +5,7 @@ import { t } from '@/i18n/t';
 import { Section } from '@/ui/layout/layout';
 import { Screen } from '@/ui/layout/Screen';
 
-const TOPICS = ['android', 'ios', 'wifi', 'size'] as const;
+const TOPICS = ['android', 'ios', 'picture', 'wifi', 'size'] as const;
 
 export function PrinterHelpScreen(): ReactElement {
   return (

@@ -25,7 +25,10 @@ const ORIGIN = 'https://localhost/';
 export function Viewfinder({ ref, onEvent }: ViewfinderProps): ReactElement | null {
   const view = useRef<ComponentRef<typeof WebView>>(null);
   const [source, setSource] = useState<{ html: string; baseUrl: string }>();
-  useEffect(() => void import('camera-page').then(({ html }) => setSource({ html, baseUrl: ORIGIN })), []);
+  useEffect(
+    () => void import('web-view-pages/camera').then(({ html }) => setSource({ html, baseUrl: ORIGIN })),
+    [],
+  );
   useImperativeHandle(
     ref,
     () => ({

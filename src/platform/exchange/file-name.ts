@@ -1,11 +1,13 @@
 // Square brackets stay unescaped in a file's URI, which Android then refuses.
-const FORBIDDEN = /[\u0000-\u001f\u007f\u202a-\u202e\u2066-\u2069/\\:*?"<>|%#[\]]/g;
+const FORBIDDEN = /[\u0000-\u001f\u007f\u202a-\u202e/\\:*?"<>|%#[\]]/g;
+// A name in Arabic or Urdu has these unseen marks around its date.
+const ISOLATES = /[\u2066-\u2069]/g;
 // File systems allow 255 bytes, and a character takes up to four.
 const MAX_STEM_LENGTH = 58;
 
 /** A name that every file system and share target accepts: `GP/26-00001.pdf` becomes `GP-26-00001.pdf`. */
 export function safeFileName(name: string): string {
-  const { stem, extension } = splitName(name.replace(FORBIDDEN, '-'));
+  const { stem, extension } = splitName(name.replace(ISOLATES, '').replace(FORBIDDEN, '-'));
   const shortStem = [...stem.replace(/^[.\s]+/, '')].slice(0, MAX_STEM_LENGTH).join('');
   return `${shortStem || 'file'}${extension}`;
 }

@@ -5,6 +5,11 @@ import { fittedText, stack, text, type Block } from '../layout/boxes';
 import { code128, qrCode } from '../layout/codes';
 import { PIXELS_PER_POINT, POINTS_PER_MM } from '../layout/page-format';
 
+interface WordedItem extends LabelItem {
+  /** What its pack holds, or empty. */
+  holds: string;
+}
+
 /** In millimetres. */
 interface Size {
   width: number;
@@ -30,20 +35,24 @@ function inWholeDots(millimetres: number, most: number): number {
   return Math.min(most, Math.floor(millimetres / DOT) * DOT);
 }
 
-/** The SKU is always whole. The name has the room that is left, and is shortened to fit it. */
+/** The SKU and the pack are always whole. The name has the room that is left, and is shortened to fit it. */
 function wordsBlock(
-  { name, sku }: LabelItem,
+  { name, sku, holds }: WordedItem,
   room: Size,
   small: boolean,
   align: 'start' | 'center',
 ): Block | null {
   const [width, height] = [room.width * PIXELS_PER_MM, room.height * PIXELS_PER_MM];
-  const code = fittedText(sku, { size: small ? 11 : 14, bold: true, align }, SMALLEST_TYPE);
+  const style = { align, tight: holds !== '' };
+  const whole = [
+    fittedText(sku, { ...style, size: small ? 11 : 14, bold: true }, SMALLEST_TYPE),
+    fittedText(holds, { ...style, size: small ? 9 : 12, bold: true }, SMALLEST_TYPE),
+  ];
   const letters = name.match(/.\p{M}*/gu) ?? [];
   const keeping = (count: number): Block => {
     const shown =
       count < letters.length && count > 0 ? `${letters.slice(0, count).join('').trimEnd()}…` : name;
-    return stack([count > 0 ? text(shown, { size: small ? 9 : 11, align }) : null, code])(width);
+    return stack([count > 0 ? text(shown, { ...style, size: small ? 9 : 11 }) : null, ...whole])(width);
   };
   let [low, high] = [0, letters.length];
   if (keeping(high).height <= height) low = high;
@@ -56,7 +65,7 @@ function wordsBlock(
   return block.height <= height ? block : null;
 }
 
-function barcodeFace(item: LabelItem, { width, height }: Size): Result<Face> {
+function barcodeFace(item: WordedItem, { width, height }: Size): Result<Face> {
   const content = labelContent(item);
   if (!isAscii(content)) return refuse({ code: 'barcodeCharacters', sku: item.sku });
   const { modules, path } = code128(content);
@@ -72,7 +81,7 @@ function barcodeFace(item: LabelItem, { width, height }: Size): Result<Face> {
   });
 }
 
-function qrFace(item: LabelItem, { width, height }: Size): Result<Face> {
+function qrFace(item: WordedItem, { width, height }: Size): Result<Face> {
   const { modules, path } = qrCode(labelContent(item));
   const module = inWholeDots(Math.min(height, width * QR_MODULE.widthShare) / modules, QR_MODULE.most);
   const side = module * modules;
@@ -85,6 +94,6 @@ function qrFace(item: LabelItem, { width, height }: Size): Result<Face> {
 }
 
 /** Refuses a code that would come out too fine to scan. */
-export function labelFace(item: LabelItem, code: LabelCode, room: Size): Result<Face> {
+export function labelFace(item: WordedItem, code: LabelCode, room: Size): Result<Face> {
   return code === 'qr' ? qrFace(item, room) : barcodeFace(item, room);
 }

@@ -7,10 +7,13 @@ import {
   type LabelStock,
 } from '@/domain/printing/label';
 import { ok, problemsOf, refuse, type Problem, type Result } from '@/domain/problem';
+import { ONE, type Quantity } from '@/domain/quantity';
+import { inTurn } from '@/i18n/order';
+import type { Translate } from '@/i18n/t';
 
 import { POINTS_PER_MM } from '../layout/page-format';
 import { printout, type Printout } from '../layout/printout';
-import type { PrintContext } from '../print-context';
+import { inPrintLocale, type PrintContext } from '../print-context';
 import { labelFace, type Face } from './label-face';
 
 export interface LabelOrder extends LabelFormat {
@@ -24,8 +27,15 @@ const CUT_MARGIN = 2;
 /** A page's box stops short of the paper's foot, or rounding could start a blank page. */
 const SPARE = 1;
 
-export function labelField(itemId: number): string {
-  return `label-${itemId}`;
+export function labelField({ id, pack }: LabelItem): string {
+  return `label-${id}-${pack?.id ?? 0}`;
+}
+
+/** "1 box = 100 pcs", or nothing on the label of one unit. */
+export function packHolds({ pack, unit }: LabelItem, t: Translate): string {
+  if (!pack) return '';
+  const amount = (quantity: Quantity, name = ''): string => t('common.amount', { quantity, unit: name });
+  return inTurn([amount(ONE, pack.name), amount(pack.size, unit?.code)], ' = ');
 }
 
 function insetAbove({ paper, inset }: LabelStock): number {
@@ -79,9 +89,10 @@ export function labelPages(order: LabelOrder, context: PrintContext): Result<Pri
   const problems: Problem[] = [];
   for (const { item, copies } of order.wanted.filter((each) => each.copies > 0)) {
     const name = context.sample ? `${context.t('printing.paper.sample')} · ${item.name}` : item.name;
-    const face = labelFace({ ...item, name }, order.code, room);
+    const holds = inPrintLocale(context, () => packHolds(item, context.t));
+    const face = labelFace({ ...item, name, holds }, order.code, room);
     if (face.ok) places.push(...Array<Face>(copies).fill(face.value));
-    problems.push(...problemsOf(face).map((problem) => ({ ...problem, field: labelField(item.id) })));
+    problems.push(...problemsOf(face).map((problem) => ({ ...problem, field: labelField(item) })));
   }
   if (problems.length > 0) return refuse(...problems);
 

@@ -1,3 +1,5 @@
+import { keepFigures } from '@/i18n/order';
+
 import { escapeHtml } from './escape';
 import { countLines, textWidth, type Font } from './measure';
 
@@ -15,9 +17,15 @@ export type Part = Box | null;
 
 export interface TextStyle extends Font {
   align?: 'start' | 'center' | 'end';
+  /** Sets the lines close, where paper is short. */
+  tight?: boolean;
 }
 
-function lineHeight(size: number): number {
+/** Scripts whose marks reach further above and below the line than Latin does. */
+const TALL = /[\u0590-\u1dff]/;
+
+function lineHeight(value: string, { size, tight }: TextStyle): number {
+  if (tight) return Math.round(size * (TALL.test(value) ? 1.33 : 1.17));
   return Math.round(size * (size > 16 ? 1.25 : 1.4));
 }
 
@@ -29,9 +37,9 @@ export function isPresent<T>(part: T | null): part is T {
 export function text(value: string, style: TextStyle): Part {
   if (value === '') return null;
   const { size, bold, align = 'start' } = style;
-  const line = lineHeight(size);
+  const line = lineHeight(value, style);
   const classes = bold ? `${align} bold` : align;
-  const html = `<p dir="auto" class="${classes}" style="font-size:${size}px;line-height:${line}px">${escapeHtml(value)}</p>`;
+  const html = `<p dir="auto" class="${classes}" style="font-size:${size}px;line-height:${line}px">${escapeHtml(keepFigures(value))}</p>`;
   return (width) => ({ html, height: countLines(value, style, width) * line });
 }
 

@@ -4,11 +4,15 @@ import { encode } from 'uqr';
 import { isAscii } from '@/domain/printing/label';
 
 /** The white that a reader needs around the code, in modules. */
-const QR_QUIET = 3;
+const QR_QUIET = 4;
 const BARCODE_QUIET = '0'.repeat(10);
 
 /** Without it a reader guesses the character set, often wrongly. The app drops it from whatever is typed. */
 const UTF8_MARK = '\ufeff';
+
+/** At medium error correction, 57 modules hold this many bytes, or 311 characters of QR's own small alphabet. */
+const MOST_BYTES_AT_MEDIUM = 213;
+const QR_ALPHABET = /^[\dA-Z $%*+./:-]*$/;
 
 /** A code as SVG path data, one unit to a module. Its width includes the white on either side. */
 export interface Code {
@@ -24,8 +28,9 @@ function bars(bits: string, y: number): string {
 }
 
 export function qrCode(content: string): Code {
+  const isLong = content.length > MOST_BYTES_AT_MEDIUM && !QR_ALPHABET.test(content);
   const { data, size } = encode(isAscii(content) ? content : UTF8_MARK + content, {
-    ecc: 'M',
+    ecc: isLong ? 'L' : 'M',
     border: QR_QUIET,
   });
   return { modules: size, path: data.map((row, y) => bars(row.map(Number).join(''), y)).join('') };

@@ -3,7 +3,7 @@ import { across, framed, isPresent, joinBlocks, stack, text, type Block, type Bo
 import { escapeHtml } from './escape';
 import { textWidth } from './measure';
 import { contentWidth, type PageFormat } from './page-format';
-import { paginate, type Piece } from './paginate';
+import { heightOf, paginate, type Piece } from './paginate';
 import { printout, type Printout } from './printout';
 
 export interface Pages {
@@ -55,8 +55,10 @@ function watermark(word: string, index: number, words: readonly string[]): strin
 
 function topLine(words: readonly string[], { roll }: PageFormat): Part {
   if (words.length === 0) return null;
-  const line = text(words.join(' · '), { size: roll ? 14 : 11, bold: true, align: roll ? 'center' : 'end' });
-  return framed(roll ? framed(line, { border: 2, above: 2, below: 2, sides: 4 }) : line, { below: 6 });
+  const line = words.join(' · ');
+  if (!roll) return framed(text(line, { size: 11, bold: true, align: 'end' }), { below: 6 });
+  const stamp = text(line, { size: 12, bold: true, align: 'center', tight: true });
+  return framed(framed(stamp, { border: 1, above: 1, below: 1, sides: 2 }), { below: 3 });
 }
 
 function pageStyle(format: PageFormat, height: number): string {
@@ -99,9 +101,12 @@ export function printPages(plan: Pages, context: PrintContext): Printout {
   const [first, later] = [headHeight(0), headHeight(1)];
   const deal = (room: number): Block[][] => paginate(pieces, { first: room - first, later: room - later });
 
-  const around =
-    format.top + format.bottom + SPARE + pageFoot(plan, MOST_PAGES, MOST_PAGES, context)(width).height;
-  const most = Math.floor(format.height * format.pixelsPerPoint) - around;
+  const margins = format.top + format.bottom + SPARE;
+  const longest = Math.floor(format.height * format.pixelsPerPoint);
+  // A slip in one piece needs no page number.
+  const hasFoot = !format.roll || margins + first + heightOf(pieces) > longest;
+  const around = margins + (hasFoot ? pageFoot(plan, MOST_PAGES, MOST_PAGES, context)(width).height : 0);
+  const most = longest - around;
   const tallest = first + (pieces[0]?.height ?? 0);
   const room = format.roll ? leastRoom(most, (each) => deal(each).length, tallest) : most;
   const dealt = deal(room);
@@ -110,7 +115,7 @@ export function printPages(plan: Pages, context: PrintContext): Printout {
   const pages = copies.flatMap((copy) =>
     dealt.map((blocks, page) => {
       const flow = joinBlocks([head(copy, page), ...blocks]).html;
-      const foot = pageFoot(plan, page + 1, dealt.length, context)(width).html;
+      const foot = hasFoot ? pageFoot(plan, page + 1, dealt.length, context)(width).html : '';
       return `<div class="body"><div class="flow">${flow}</div>${foot}${marks}</div>`;
     }),
   );

@@ -4,6 +4,8 @@ import type { Block } from './boxes';
 export interface Piece extends Block {
   /** Stands above the first piece on each page that has it: a table's header. */
   heading?: Block;
+  /** Stands above the piece if it starts a page, to say whose serial numbers go on there. */
+  resumption?: Block;
   /** Stays on the page of the next piece, so that signatures never stand apart from all that they sign for. */
   keepWithNext?: boolean;
 }
@@ -13,13 +15,14 @@ function withHeadings(pieces: readonly Piece[], before: Piece | undefined): Bloc
   let heading = before?.heading;
   for (const piece of pieces) {
     if (piece.heading && piece.heading !== heading) blocks.push(piece.heading);
+    if (piece.resumption && !before && piece === pieces[0]) blocks.push(piece.resumption);
     blocks.push(piece);
     heading = piece.heading;
   }
   return blocks;
 }
 
-function heightOf(pieces: readonly Piece[], before?: Piece): number {
+export function heightOf(pieces: readonly Piece[], before?: Piece): number {
   return withHeadings(pieces, before).reduce((sum, block) => sum + block.height, 0);
 }
 

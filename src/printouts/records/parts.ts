@@ -4,6 +4,7 @@ import type { Fact, SignatureSpace } from './wording';
 import { across, blank, framed, stack, text, type Box, type Part, type TextStyle } from '../layout/boxes';
 import { qrCode } from '../layout/codes';
 import { escapeHtml } from '../layout/escape';
+import { DOTS_PER_PIXEL } from '../layout/page-format';
 import type { Pages } from '../layout/pages';
 
 /** How a record is arranged on one kind of paper. */
@@ -23,16 +24,25 @@ export function inRows(boxes: readonly Part[], columns: number, gap: number): Bo
   );
 }
 
-export function qrBox(content: string, size: number): Box {
+/** A module is a whole number of a thermal head's dots. With fewer than four it scans badly, so a long code outgrows `most`. */
+const MODULE_DOTS = { least: 4, most: 6 };
+
+export function qrCell(content: string, most: number): { box: Box; width: number } {
   const { modules, path } = qrCode(content);
-  const html = `<svg style="margin:0 auto" width="${size}" height="${size}" viewBox="0 0 ${modules} ${modules}"><path d="${path}"/></svg>`;
-  return () => ({ html, height: size });
+  const fitting = Math.floor((most * DOTS_PER_PIXEL) / modules);
+  const moduleSize = Math.max(MODULE_DOTS.least, Math.min(MODULE_DOTS.most, fitting)) / DOTS_PER_PIXEL;
+  // Engines round a drawing's box to whole pixels, so the box is whole and the code keeps its size inside it.
+  const width = Math.ceil(modules * moduleSize);
+  const view = (width / moduleSize).toFixed(3);
+  const html = `<svg style="margin:0 auto" width="${width}" height="${width}" viewBox="0 0 ${view} ${view}" shape-rendering="crispEdges"><path d="${path}"/></svg>`;
+  return { width, box: () => ({ html, height: width }) };
 }
 
 /** In pixels, however small the box. */
 const PEN = 1.4;
 
-function ink(path: string, height: number): Box {
+export function roomToSign(path: string | undefined, height: number): Box {
+  if (!path) return blank(height);
   const html =
     `<svg width="100%" height="${height}" viewBox="0 0 ${PAD.width} ${PAD.height}"><path d="${escapeHtml(path)}" ` +
     `fill="none" stroke="#000" stroke-width="${(PEN * PAD.height) / height}" stroke-linecap="round" stroke-linejoin="round"/></svg>`;
@@ -40,11 +50,7 @@ function ink(path: string, height: number): Box {
 }
 
 export function signatureBox({ label, name, path }: SignatureSpace, size: number, room: number): Box {
-  const content = stack([
-    text(label, { size, bold: true }),
-    path ? ink(path, room) : blank(room),
-    text(name, { size }),
-  ]);
+  const content = stack([text(label, { size, bold: true }), roomToSign(path, room), text(name, { size })]);
   return framed(content, { border: 1, above: 3, below: 3, sides: 6, fill: true });
 }
 

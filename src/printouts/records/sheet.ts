@@ -1,13 +1,12 @@
-import { formatNumber } from '@/i18n/format';
-import type { Translate } from '@/i18n/t';
+import { inTurn } from '@/i18n/order';
 
 import { across, fittedText, framed, stack, text, type Box, type Cell } from '../layout/boxes';
 import type { Logo } from '../layout/logo';
 import { textWidth } from '../layout/measure';
-import type { Piece } from '../layout/paginate';
-import { tablePieces, type TableColumn } from '../layout/table';
+import { TABLE_INSET } from '../layout/table';
 import type { PrintContext } from '../print-context';
-import { inRows, keepLast, labelled, qrBox, signatureBox, type RecordLayout } from './parts';
+import { inRows, labelled, qrCell, signatureBox, type RecordLayout } from './parts';
+import { sheetTable } from './sheet-table';
 import type { Fact, RecordWords } from './wording';
 
 /** Type sizes and widths, for A4 and Letter and for the narrower A5. */
@@ -20,8 +19,8 @@ const FULL = {
   small: 10,
   side: 200,
   logo: 64,
-  qr: 84,
-  sign: 52,
+  qr: 96,
+  sign: 48,
   gap: 14,
 };
 const COMPACT = {
@@ -33,7 +32,7 @@ const COMPACT = {
   small: 9,
   side: 140,
   logo: 46,
-  qr: 70,
+  qr: 80,
   sign: 38,
   gap: 8,
 };
@@ -51,6 +50,7 @@ function masthead(words: RecordWords, logo: Logo | null, scale: Scale): Box {
     text(words.title.toUpperCase(), { size: scale.body + 2, bold: true, align: 'end' }),
     fittedText(words.number, { size: scale.number, bold: true, align: 'end' }, scale.body),
     text(words.when, { size: scale.body, align: 'end' }),
+    text(words.terms, { size: scale.body, bold: true, align: 'end' }),
   ]);
   const cells = [
     logo?.within(scale.logo * 1.75, scale.logo) ?? null,
@@ -62,7 +62,7 @@ function masthead(words: RecordWords, logo: Logo | null, scale: Scale): Box {
 
 function runningHead({ business, title, number, when }: RecordWords, scale: Scale): Box {
   const identity = stack([
-    text(`${title} ${number}`, { size: scale.body + 1, bold: true, align: 'end' }),
+    text(inTurn([title, number], ' '), { size: scale.body + 1, bold: true, align: 'end' }),
     text(when, { size: scale.small, align: 'end' }),
   ]);
   const cells = [{ box: text(business.name, { size: scale.body + 1, bold: true }) }, { box: identity }];
@@ -80,40 +80,31 @@ function notice({ title, facts }: RecordWords['notices'][number], scale: Scale):
   return framed(across(cells, scale.gap, 'center'), { border: 3, above: 4, below: 4, sides: 10 });
 }
 
+function plate({ label, value }: Fact, scale: Scale): Box {
+  const letters = fittedText(value, { size: scale.plate, bold: true, align: 'center' }, scale.body);
+  return stack(
+    [text(label, { size: scale.small }), framed(letters, { border: 2, above: 4, below: 4, sides: 6 })],
+    2,
+  );
+}
+
 /** Who takes the goods, in which vehicle, and the code that proves it: what the guard compares. */
-function gateRow({ party, vehicle, check }: RecordWords, scale: Scale): Box {
-  const person =
-    party &&
-    stack([
+function gateRow({ parties, vehicle, check }: RecordWords, scale: Scale): Box {
+  const people = parties.map((party) => ({
+    box: stack([
       labelled(party, scale.small, { size: scale.lead, bold: true }),
       ...party.details.map((detail) => text(detail, { size: scale.body })),
-    ]);
-  const plate =
-    vehicle &&
-    stack(
-      [
-        text(vehicle.label, { size: scale.small }),
-        framed(fittedText(vehicle.value, { size: scale.plate, bold: true, align: 'center' }, scale.body), {
-          border: 2,
-          above: 4,
-          below: 4,
-          sides: 6,
-        }),
-      ],
-      2,
-    );
-  const code =
-    check &&
-    stack([
-      text(check.label, { size: scale.small, align: 'center' }),
-      qrBox(check.qr, scale.qr),
-      text(check.value, { size: scale.small, bold: true, align: 'center' }),
-    ]);
+    ]),
+  }));
+  const compared = [
+    vehicle && plate(vehicle, scale),
+    check && labelled(check, scale.small, { size: scale.body + 1, bold: true }),
+  ];
   return across(
     [
-      { box: person },
-      plate && { box: plate, width: scale.side },
-      code && { box: code, width: scale.small * 11 },
+      ...people,
+      (vehicle ?? check) && { box: stack(compared, 5), width: scale.side },
+      check && qrCell(check.qr, scale.qr),
     ],
     scale.gap,
   );
@@ -134,42 +125,31 @@ function factRows(facts: readonly Fact[], width: number, scale: Scale): Box[] {
   ];
 }
 
-function linePieces({ lines }: RecordWords, width: number, scale: Scale, t: Translate): Piece[] {
-  const isCount = lines.some((line) => line.book);
-  const figures: TableColumn[] = isCount
-    ? [
-        { title: t('printing.paper.book'), align: 'end' },
-        { title: t('printing.paper.counted'), align: 'end' },
-        { title: t('printing.paper.difference'), align: 'end', bold: true },
-      ]
-    : [{ title: t('common.quantity'), align: 'end', bold: true }];
-  const columns: TableColumn[] = [
-    { title: t('printing.paper.position'), align: 'end' },
-    { title: t('printing.paper.sku') },
-    { title: t('printing.paper.item'), grow: true },
-    ...figures,
-    { title: t('printing.paper.unit') },
-  ];
-  const rows = lines.map(({ sku, name, remark, amount, book, difference, unit }, index) => [
-    formatNumber(index + 1),
-    sku,
-    { text: name, note: remark },
-    ...(isCount ? [book, amount, difference] : [amount]),
-    unit,
-  ]);
-  return tablePieces(columns, rows, { width, size: scale.body });
+/** A challan's sums, under the end of its table. */
+function valueTotals(values: readonly Fact[], scale: Scale): Box {
+  const rows = values.map(({ label, value }, at) => {
+    const isTotal = at === values.length - 1;
+    const style = { size: isTotal ? scale.body + 2 : scale.body, bold: isTotal };
+    const figure = {
+      box: text(value, { ...style, align: 'end' }),
+      width: Math.ceil(textWidth(value, style)),
+    };
+    const under = isTotal ? 2 : Number(at === values.length - 2);
+    return framed(across([{ box: text(label, style) }, figure], scale.gap), {
+      above: 2,
+      below: 2,
+      sides: TABLE_INSET,
+      under,
+    });
+  });
+  return across([{ box: null }, { box: stack(rows), width: scale.side * 1.5 }], 0);
 }
 
-/** Signatures follow the last line at once, which leaves no room to write in another. */
-function closing({ total, signatures, business }: RecordWords, scale: Scale): Box {
+function closing({ values, signatures, business }: RecordWords, scale: Scale): Box {
   const boxes = signatures.map((space) => ({ box: signatureBox(space, scale.small, scale.sign) }));
   return stack(
-    [
-      framed(text(total, { size: scale.body, bold: true }), { over: 1, above: 4 }),
-      across(boxes, 8),
-      text(business.footerNote, { size: scale.small }),
-    ],
-    scale.gap,
+    [valueTotals(values, scale), across(boxes, 8), text(business.footerNote, { size: scale.small })],
+    8,
   );
 }
 
@@ -182,8 +162,12 @@ export function sheetLayout(
   const scale = width >= NARROWEST_FULL ? FULL : COMPACT;
   const opening = [
     ...words.notices.map((each) => framed(notice(each, scale), { above: scale.gap - 4 })),
-    ...(words.party ? [framed(gateRow(words, scale), { above: scale.gap - 4, below: 6, under: 1 })] : []),
-    ...factRows(words.facts, width, scale).map((row) => framed(row, { above: 5, below: 5, under: 1 })),
+    ...(words.parties.length > 0
+      ? [framed(gateRow(words, scale), { above: scale.gap - 4, below: 6, under: 1 })]
+      : []),
+    ...[words.facts, words.weights]
+      .flatMap((facts) => factRows(facts, width, scale))
+      .map((row) => framed(row, { above: 5, below: 5, under: 1 })),
   ];
   return {
     masthead: masthead(words, logo, scale),
@@ -192,7 +176,7 @@ export function sheetLayout(
       ...opening.map((box, index) =>
         framed(box, { below: index === opening.length - 1 ? scale.gap - 4 : 0 })(width),
       ),
-      ...keepLast(linePieces(words, width, scale, t)),
+      ...sheetTable(words, width, scale, t),
       closing(words, scale)(width),
     ],
   };

@@ -1,110 +1,109 @@
-import { formatNumber } from '@/i18n/format';
+import { hasRightToLeft } from '@/i18n/order';
 
 import { across, fittedText, framed, isPresent, stack, text, type Box } from '../layout/boxes';
 import type { Logo } from '../layout/logo';
 import { textWidth } from '../layout/measure';
 import type { PrintContext } from '../print-context';
-import { inRows, keepLast, labelled, qrBox, signatureBox, type RecordLayout } from './parts';
-import type { Fact, LineWords, RecordWords } from './wording';
+import { qrCell, roomToSign, type RecordLayout } from './parts';
+import { slipLines } from './slip-lines';
+import { atEnds, BODY, GAP, SMALL, STRONG } from './slip-type';
+import type { Fact, Party, RecordWords, SignatureSpace } from './wording';
 
-// A thermal head prints eight dots to the millimetre and no grey, so nothing here is smaller than SMALL.
-const SMALL = 10;
-const BODY = 12;
-const STRONG = { size: BODY, bold: true };
 const CENTRED = { align: 'center' } as const;
-const GAP = 6;
-/** On 80 mm paper two boxes to sign in fit side by side. */
-const ROOM_FOR_TWO = 240;
+const LOGO = { width: 56, height: 32 };
+/** 33 mm. */
+const QR_SIDE = 125;
+const SIGNING = { height: 26, share: 0.58 };
 
-function identity({ title, number, when }: RecordWords): Box {
-  return stack([
-    text(title.toUpperCase(), { ...STRONG, ...CENTRED }),
-    fittedText(number, { size: 28, bold: true, ...CENTRED }, BODY),
-    text(when, { size: BODY, ...CENTRED }),
-  ]);
+function identity({ title, number, when, terms }: RecordWords): Box {
+  const heading = inTurn([title.toUpperCase(), terms]);
+  const style = { ...STRONG, size: 11, ...CENTRED };
+  return (width) => {
+    const fits = textWidth(heading, style) <= width;
+    return stack([
+      text(fits ? heading : title.toUpperCase(), style),
+      fittedText(number, { ...STRONG, size: 22, ...CENTRED }, BODY.size),
+      text(when, { ...SMALL, ...CENTRED }),
+      fits ? null : text(terms, { ...SMALL, bold: true, ...CENTRED }),
+    ])(width);
+  };
 }
 
-function masthead(words: RecordWords, logo: Logo | null, width: number): Box {
+function masthead(words: RecordWords, logo: Logo | null): Box {
+  const { name, details } = words.business;
+  const align = logo ? 'start' : 'center';
+  const owner = { box: text(name, { ...STRONG, size: 14, align }) };
   const business = stack([
-    logo && framed(logo.within(width * 0.7, 56).box, { below: 4 }),
-    text(words.business.name, { size: 15, bold: true, ...CENTRED }),
-    ...words.business.details.map((detail) => text(detail, { size: SMALL, ...CENTRED })),
+    framed(across([logo?.within(LOGO.width, LOGO.height) ?? null, owner], GAP, 'center'), { below: 1 }),
+    ...details.map((detail) => text(runOn(detail), { ...SMALL, align })),
   ]);
-  return stack([framed(business, { below: 6, under: 2 }), framed(identity(words), { above: 6 })]);
+  return stack([framed(business, { below: 2, under: 2 }), framed(identity(words), { above: 3 })]);
 }
 
-function factRows(facts: readonly Fact[], width: number): Box[] {
-  const isShort = ({ label, value }: Fact): boolean =>
-    Math.max(textWidth(value, STRONG), textWidth(label, { size: SMALL })) <= (width - GAP) / 2;
-  const box = (fact: Fact): Box => labelled(fact, SMALL, STRONG);
-  return [
-    ...inRows(facts.filter(isShort).map(box), 2, GAP),
-    ...facts.filter((fact) => !isShort(fact)).map(box),
+/** An address takes less paper as one paragraph. */
+function runOn(address: string): string {
+  return address.replace(/[,،]? *\n/g, hasRightToLeft(address) ? '، ' : ', ');
+}
+
+function factRow({ label, value }: Fact): Box {
+  return atEnds(label, SMALL, value, STRONG);
+}
+
+function partyBox(party: Party): Box {
+  return stack([
+    factRow(party),
+    ...party.details.map((detail) => text(runOn(detail), { ...SMALL, align: 'end' })),
+  ]);
+}
+
+function boxed(box: Box): Box {
+  return framed(box, { border: 2, above: 1, below: 1, sides: 4 });
+}
+
+function plate({ label, value }: Fact): Box {
+  const cells = [
+    { box: text(label, SMALL), width: Math.ceil(textWidth(label, SMALL)) },
+    { box: fittedText(value, { ...STRONG, size: 18, align: 'end' }, BODY.size) },
   ];
+  return boxed(across(cells, GAP, 'center'));
 }
 
-function opening({ vehicle, notices, party, facts }: RecordWords, width: number): Box[] {
-  const boxed = (box: Box): Box => framed(box, { border: 2, above: 3, below: 3, sides: 4 });
+function opening({ vehicle, notices, parties, facts, weights }: RecordWords): Box[] {
   return [
-    vehicle &&
-      boxed(
-        stack([
-          text(vehicle.label, { size: SMALL, ...CENTRED }),
-          fittedText(vehicle.value, { size: 24, bold: true, ...CENTRED }, BODY),
-        ]),
-      ),
+    vehicle && plate(vehicle),
     ...notices.map((notice) =>
       boxed(
         stack([
-          fittedText(notice.title, { size: 16, bold: true, ...CENTRED }, BODY),
-          ...notice.facts.map((fact) => labelled(fact, SMALL, { ...STRONG, ...CENTRED })),
+          fittedText(notice.title, { ...STRONG, size: 15, ...CENTRED }, BODY.size),
+          ...notice.facts.map(factRow),
         ]),
       ),
     ),
-    party &&
-      stack([
-        labelled(party, SMALL, { size: 14, bold: true }),
-        ...party.details.map((detail) => text(detail, { size: BODY })),
-      ]),
-    ...factRows(facts, width),
+    ...parties.map(partyBox),
+    ...[...facts, ...weights].map(factRow),
   ].filter(isPresent);
 }
 
-function lineBox(line: LineWords, position: string, width: number): Box {
-  const amount = `${line.amount} ${line.unit}`;
-  const sku = text(line.sku, { size: SMALL });
-  const figure = text(amount, { size: 13, bold: true, align: 'end' });
-  const figureWidth = Math.ceil(textWidth(amount, { size: 13, bold: true }));
-  const sideBySide = figureWidth + textWidth(line.sku, { size: SMALL }) + 6 <= width;
-  const name = across(
-    [
-      { box: text(position, { size: BODY }), width: Math.ceil(textWidth(position, { size: BODY })) },
-      { box: text(line.name, { size: BODY }) },
-    ],
-    5,
-  );
-  const content = stack([
-    name,
-    text(line.remark, { size: SMALL }),
-    sideBySide
-      ? across([{ box: sku }, { box: figure, width: figureWidth }], 6, 'center')
-      : stack([sku, figure]),
-    text(line.againstBook, { size: SMALL, align: 'end' }),
-  ]);
-  return framed(content, { above: 3, below: 3, under: 1 });
+function signingRow({ label, name, path }: SignatureSpace, width: number): Box {
+  const signer = stack([text(label, { ...SMALL, bold: true }), text(name, SMALL)]);
+  const room = { box: roomToSign(path, SIGNING.height), width: Math.round(width * SIGNING.share) };
+  return framed(across([{ box: signer }, room], 0, 'center'), { under: 1 });
 }
 
-function closing({ total, check, signatures, business }: RecordWords, width: number): Box {
-  const boxes = signatures.map((space) => signatureBox(space, SMALL, 46));
-  return stack(
-    [
-      framed(text(total, STRONG), { over: 1, above: 4 }),
-      check && stack([qrBox(check.qr, 116), labelled(check, SMALL, { size: 14, bold: true, ...CENTRED })]),
-      ...inRows(boxes, width >= ROOM_FOR_TWO ? 2 : 1, GAP),
-      text(business.footerNote, { size: SMALL, ...CENTRED }),
-    ],
-    6,
-  );
+function closing({ check, signatures, business }: RecordWords, width: number): Box {
+  return stack([
+    check &&
+      framed(
+        stack([
+          qrCell(check.qr, QR_SIDE).box,
+          atEnds(check.label, SMALL, check.value, { ...STRONG, size: 11 }),
+        ]),
+        { below: 2, under: 1 },
+      ),
+    // The driver and the receiver are named above already.
+    ...signatures.map((space, at) => signingRow(at === 0 ? space : { ...space, name: '' }, width)),
+    business.footerNote ? framed(text(business.footerNote, { ...SMALL, ...CENTRED }), { above: 4 }) : null,
+  ]);
 }
 
 export function slipLayout(
@@ -113,26 +112,12 @@ export function slipLayout(
   width: number,
   context: PrintContext,
 ): RecordLayout {
-  const { t, direction } = context;
-  // The stop keeps "2 Cement" from reading as two bags, and the mark puts it on the side of the name.
-  const position = (index: number): string =>
-    `${direction === 'rtl' ? '\u200f' : ''}${formatNumber(index + 1)}.`;
-  const titles = across(
-    [
-      { box: text(t('printing.paper.item'), { size: SMALL, bold: true }) },
-      { box: text(t('common.quantity'), { size: SMALL, bold: true, align: 'end' }) },
-    ],
-    6,
-  );
-  const heading = framed(titles, { above: 8, below: 2, under: 2 })(width);
   return {
-    masthead: masthead(words, logo, width),
+    masthead: masthead(words, logo),
     runningHead: identity(words),
     pieces: [
-      ...opening(words, width).map((box) => framed(box, { above: 6 })(width)),
-      ...keepLast(
-        words.lines.map((line, index) => ({ ...lineBox(line, position(index), width)(width), heading })),
-      ),
+      ...opening(words).map((box) => framed(box, { above: 2 })(width)),
+      ...slipLines(words, width, context),
       closing(words, width)(width),
     ],
   };

@@ -1,14 +1,21 @@
 import { KINDS, type NumberedKind } from '@/domain/records/kinds';
 import type { Day } from '@/domain/day';
-import { NO_DUE_DATE, type Line, type NumberedRecord } from '@/domain/records/record';
-import { checkCode, verificationText } from '@/domain/records/seal';
+import { passCode } from '@/domain/gate/pass-code';
+import type { Background } from '@/domain/printing/background';
+import type { Quantity } from '@/domain/quantity';
+import { NO_DUE_DATE, type NumberedRecord } from '@/domain/records/record';
+import { checkCode } from '@/domain/records/seal';
 import type { SignaturePaths, Signer } from '@/domain/records/signature';
-import { formatChange, formatDateTime, formatDay, formatQuantity } from '@/i18n/format';
+import { netWeight } from '@/domain/records/weights';
+import { formatDateTime, formatDay } from '@/i18n/format';
+import { inTurn } from '@/i18n/order';
 import { describeDay, enteredAnotherDay, KIND_LABELS, typedReturnDay } from '@/i18n/record-words';
 import type { Translate } from '@/i18n/t';
 import { describeVehicle } from '@/i18n/wording';
 
-import { inOwnOrder, type PrintContext } from '../print-context';
+import type { PrintContext } from '../print-context';
+import { isIndianChallan, taxIdWords, totalValues } from './challan-words';
+import { lineWords, totalWords, type LineWords, type Total } from './line-words';
 
 export interface Fact {
   label: string;
@@ -21,12 +28,8 @@ export interface SignatureSpace {
   path?: string;
 }
 
-export interface LineWords extends Pick<Line, 'sku' | 'name' | 'unit' | 'remark'> {
-  amount: string;
-  /** A count's other two figures: apart for a table, and as one phrase. Empty on any other record. */
-  book: string;
-  difference: string;
-  againstBook: string;
+export interface Party extends Fact {
+  details: string[];
 }
 
 /** What a record says, in one language. Sheets, slips and plain text arrange the same words. */
@@ -34,14 +37,20 @@ export interface RecordWords {
   title: string;
   number: string;
   when: string;
+  /** That a challan is the gate pass too, and that the goods are not to come back. */
+  terms: string;
   business: { name: string; details: string[]; footerNote: string };
-  party: (Fact & { details: string[] }) | null;
+  /** The other side, or the two stores of a transfer. */
+  parties: Party[];
   vehicle: Fact | null;
   /** What a guard must not miss: that it is cancelled, that its goods have gone already, or that the goods must come back. */
   notices: { title: string; facts: Fact[] }[];
   facts: Fact[];
+  weights: Fact[];
   lines: LineWords[];
-  total: string;
+  totals: Total[];
+  /** A challan's sums of money. */
+  values: Fact[];
   check: (Fact & { qr: string }) | null;
   signatures: SignatureSpace[];
 }
@@ -83,8 +92,8 @@ function noticesOf(record: NumberedRecord, t: Translate): RecordWords['notices']
   return notices;
 }
 
-function factsOf(record: NumberedRecord, t: Translate): Fact[] {
-  const { dueOn, dueNow } = record;
+function factsOf(record: NumberedRecord, { onlyStillOut }: Background, t: Translate): Fact[] {
+  const { dueOn, dueNow, replaces } = record;
   const labels = KIND_LABELS[record.kind];
   return filled([
     [
@@ -95,11 +104,19 @@ function factsOf(record: NumberedRecord, t: Translate): Fact[] {
     [t('printing.paper.firstDue'), dueOn === null || dueOn === dueNow ? null : dueDay(dueOn, t)],
     [t('printing.paper.against'), record.parent?.number],
     [t('returns.date'), typedReturnDay(record)],
+    [t('printing.paper.store'), record.toStoreId === null ? record.storeName : null],
     [t('printing.paper.category'), record.category],
     [t('printing.paper.driver'), record.driverName],
     [t('printing.paper.destination'), record.destination],
+    [t('printing.challan.place'), record.placeOfSupply],
+    [t('printing.paper.purpose'), dueNow === null ? record.purpose : null],
     [t(labels.reference), record.reference],
-    [t('printing.paper.replaces'), record.replaces?.number],
+    [
+      t('printing.paper.replaces'),
+      replaces && onlyStillOut
+        ? t('printing.paper.onlyStillOut', { number: replaces.number })
+        : replaces?.number,
+    ],
     [t('printing.paper.replacedBy'), record.replacedBy?.number],
     [t(labels.remarks), record.remarks],
   ]);
@@ -120,58 +137,64 @@ function signaturesOf(record: NumberedRecord, paths: SignaturePaths, t: Translat
   ];
 }
 
-function lineWords({ sku, name, unit, remark, quantity, book }: Line, context: PrintContext): LineWords {
-  const words = {
-    sku,
-    name,
-    unit,
-    remark,
-    amount: formatQuantity(quantity),
-    book: '',
-    difference: '',
-    againstBook: '',
-  };
-  if (book === null) return words;
-  const figures = {
-    book: formatQuantity(book),
-    difference: inOwnOrder(formatChange(quantity - book), context),
-  };
-  return { ...words, ...figures, againstBook: context.t('printing.paper.againstBook', figures) };
+function weightsOf(record: NumberedRecord, t: Translate): Fact[] {
+  const inKg = (weight: Quantity | null): string | null =>
+    weight === null ? null : t('printing.paper.kg', { weight });
+  return filled([
+    [t('printing.paper.gross'), inKg(record.grossWeight)],
+    [t('printing.paper.tare'), inKg(record.tareWeight)],
+    [t('printing.paper.net'), inKg(netWeight(record))],
+  ]);
+}
+
+function partiesOf(record: NumberedRecord, context: PrintContext): Party[] {
+  const { t } = context;
+  if (record.toStoreId !== null) {
+    return [
+      { label: t('printing.paper.fromStore'), value: record.storeName, details: [] },
+      { label: t('printing.paper.toStore'), value: record.toStoreName, details: [] },
+    ];
+  }
+  const { partyName, partyCompany, partyAddress, partyPhone, partyTaxId } = record;
+  const label = isIndianChallan(record)
+    ? t('printing.challan.consignee')
+    : signerLabel(record.kind, 'receiver', t);
+  const details = [partyCompany, partyAddress, partyPhone, taxIdWords(partyTaxId, record, context)];
+  return partyName ? [{ label, value: partyName, details: details.filter(Boolean) }] : [];
 }
 
 export function recordWords(
   record: NumberedRecord,
   paths: SignaturePaths,
+  background: Background,
   context: PrintContext,
 ): RecordWords {
   const { t } = context;
-  const { kind, number, seal, letterhead, partyName, vehicleNo } = record;
+  const { kind, number, seal, letterhead, vehicleNo, taxLayout } = record;
   const { name, address, contact, taxId, footerNote } = letterhead;
-  const partyDetails = [record.partyCompany, record.partyPhone].filter(Boolean);
+  const kindName = t(`common.kind.${kind}`);
+  const isForGood = background.lends && KINDS[kind].opensGate && record.dueOn === null;
   return {
-    title: t(`common.kind.${kind}`),
+    title: taxLayout ? t('printing.challan.title') : kindName,
     number,
     when: describeDay(record),
+    terms: inTurn([taxLayout ? kindName : '', isForGood ? t('printing.paper.nonReturnable') : '']),
     business: {
       name,
-      details: [
-        address,
-        contact,
-        taxId && t('printing.paper.taxId', { taxId: inOwnOrder(taxId, context) }),
-      ].filter(Boolean),
+      details: [address, contact, taxIdWords(taxId, record, context)].filter(Boolean),
       footerNote,
     },
-    party: partyName
-      ? { label: signerLabel(kind, 'receiver', t), value: partyName, details: partyDetails }
-      : null,
+    parties: partiesOf(record, context),
     vehicle: vehicleNo ? { label: t('printing.paper.vehicle'), value: describeVehicle(vehicleNo, t) } : null,
     notices: noticesOf(record, t),
-    facts: factsOf(record, t),
-    lines: record.lines.map((line) => lineWords(line, context)),
-    total: t('printing.paper.total', { count: record.lines.length }),
+    facts: factsOf(record, background, t),
+    weights: weightsOf(record, t),
+    lines: lineWords(record, background, context),
+    totals: totalWords(record.lines, t),
+    values: totalValues(record, t),
     check:
       seal && KINDS[kind].opensGate
-        ? { label: t('printing.paper.checkCode'), value: checkCode(seal), qr: verificationText(number, seal) }
+        ? { label: t('printing.paper.checkCode'), value: checkCode(seal), qr: passCode(record) }
         : null,
     signatures: signaturesOf(record, paths, t),
   };

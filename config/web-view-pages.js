@@ -3,7 +3,11 @@ const { join } = require('node:path');
 const { buildSync } = require('esbuild');
 
 const ROOT = join(__dirname, '..');
-// The page can load nothing. Web views from before 2022 run WebAssembly only under 'unsafe-eval'.
+const SCRIPTS = {
+  camera: 'src/platform/camera/page/on-phone.web.ts',
+  picture: 'src/platform/picture/on-phone.web.ts',
+};
+// A page can load nothing. Web views from before 2022 run WebAssembly only under 'unsafe-eval'.
 const POLICY = [
   "default-src 'none'",
   "script-src 'unsafe-inline' 'unsafe-eval'",
@@ -15,10 +19,10 @@ const ON_ERROR = `onerror = function (reason) {
   ReactNativeWebView.postMessage(JSON.stringify({ type: 'broken', reason: String(reason) }));
 };`;
 
-/** The page that phones scan with, as one text that holds its script and the decoder. */
-function cameraPage() {
+/** A page that phones scan or draw with, as one text that holds its script and any WebAssembly. */
+function webViewPage(name) {
   const { outputFiles } = buildSync({
-    entryPoints: [join(ROOT, 'src/platform/camera/page/on-phone.web.ts')],
+    entryPoints: [join(ROOT, SCRIPTS[name])],
     bundle: true,
     minify: true,
     write: false,
@@ -33,12 +37,13 @@ function cameraPage() {
 <body><script>${ON_ERROR}</script><script>${outputFiles[0].text}</script></body>`;
 }
 
-/** Writes the page as a package for Metro to bundle, and gives its folder. */
-function writeCameraPage() {
-  const folder = join(ROOT, '.cache/camera-page');
+/** Writes the pages as a package for Metro to bundle, and gives its folder. */
+function writeWebViewPages() {
+  const folder = join(ROOT, '.cache/web-view-pages');
   mkdirSync(folder, { recursive: true });
-  writeFileSync(join(folder, 'index.js'), `exports.html = ${JSON.stringify(cameraPage())};`);
+  for (const name of Object.keys(SCRIPTS))
+    writeFileSync(join(folder, `${name}.js`), `exports.html = ${JSON.stringify(webViewPage(name))};`);
   return folder;
 }
 
-module.exports = { cameraPage, writeCameraPage };
+module.exports = { webViewPage, writeWebViewPages };

@@ -1,0 +1,35 @@
+import { sql } from 'drizzle-orm';
+
+import type { Background } from '@/domain/printing/background';
+import { kindsWith } from '@/domain/records/kinds';
+import type { BookRecord } from '@/domain/records/record';
+
+import type { Db } from '../books/books';
+import { inSet } from '../books/sets';
+import { isUndone, kindList } from '../records/status';
+
+interface Subject {
+  replacesId: number | null;
+  itemsWithLots: number[];
+}
+
+export function backgroundSubject({ replaces, lines }: BookRecord): Subject {
+  return {
+    replacesId: replaces?.id ?? null,
+    itemsWithLots: lines.flatMap(({ itemId, lots }) => (itemId !== null && lots?.length ? [itemId] : [])),
+  };
+}
+
+export async function getBackground(db: Db, { replacesId, itemsWithLots }: Subject): Promise<Background> {
+  const settles = sql`kind IN ${kindList(kindsWith('settles'))}`;
+  // A loan is either still out or has been settled, and both are found without reading every pass.
+  const [lends, onlyStillOut, batchItems] = await db.get<[number, number, string]>(sql`
+    SELECT EXISTS (SELECT 1 FROM outstanding) OR EXISTS (SELECT 1 FROM records WHERE ${settles}),
+      EXISTS (SELECT 1 FROM records WHERE parent_id = ${replacesId} AND ${settles} AND NOT ${isUndone}),
+      (SELECT json_group_array(id) FROM items WHERE ${inSet(sql`id`, itemsWithLots)} AND tracking = 'batch')`);
+  return {
+    lends: lends === 1,
+    onlyStillOut: onlyStillOut === 1,
+    batchItems: JSON.parse(batchItems) as number[],
+  };
+}
