@@ -9,6 +9,8 @@ function recordName({ number, enteredAt, subject }: RecordFinding): string {
 }
 
 export function describeFinding(finding: Finding): string {
+  if (finding.code === 'numbersUnexplained' && finding.first === finding.last)
+    return t('audit.numberUnexplained', { number: finding.first });
   const key: `audit.finding.${Finding['code']}` = `audit.finding.${finding.code}`;
   const replace = 'recordId' in finding ? { number: recordName(finding) } : finding;
   return (t as (key: string, options: { replace: object }) => string)(key, { replace });

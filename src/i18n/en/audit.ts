@@ -19,6 +19,7 @@ export const audit = {
   },
   entry: 'Entry of {{when}}',
   entryAbout: '{{subject}} (entry of {{when}})',
+  numberUnexplained: '{{number}} is missing, with no reason recorded.',
   finding: {
     stockDiffers:
       '{{item}} shows {{stock, quantity}} in stock, but its movements add up to {{sum, quantity}}.',
