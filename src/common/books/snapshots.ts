@@ -55,7 +55,8 @@ export async function deleteSnapshot(name: string): Promise<void> {
  */
 export async function keepSnapshot(reason: SnapshotReason, books?: Lender): Promise<Result<string>> {
   try {
-    const needed = (await liveFileSize()) + (reason === 'daily' ? SPARE_BYTES : 0);
+    const size = await (books ? books.borrow(liveFileSize) : liveFileSize());
+    const needed = size + (reason === 'daily' ? SPARE_BYTES : 0);
     if ((await freeBytes()) < needed) return refuse({ code: 'storageFull' });
     const { name } = nextSnapshot(await listSnapshots(), reason, Date.now());
     await writeSnapshotFile(name, books);

@@ -20,6 +20,8 @@ export async function writeSnapshotFile(name: string, books?: Lender): Promise<v
   for (const file of await filesIn(await folder())) if (!isWhole(file)) await deleteSnapshotFile(file.name);
   const content = await liveContent(books);
   const writer = await (await (await folder()).getFileHandle(name, { create: true })).createWritable();
+  // This claims the room first. When it runs out in the middle of a write, Chromium may call the content unreadable.
+  await writer.truncate(content.size);
   await writer.write(content);
   await writer.close();
 }
