@@ -3,11 +3,9 @@ import { quotaScenes } from '../e2e/safety/quota-scenes';
 import { tryWithRoom } from '../e2e/safety/quota-trial';
 import { launchApp } from '../e2e/support/launch';
 
-const LIVE_MB = 2.3;
-
 /** Gives each job more and more room, from none, until it succeeds. */
 async function sweep(stepKb: number, jobs: string[]): Promise<void> {
-  const scenes = await quotaScenes(LIVE_MB);
+  const scenes = await quotaScenes();
   if (!(stepKb >= 1)) throw new Error('Give the step as a number of kilobytes.');
   if (jobs.some((job) => !(job in scenes)))
     throw new Error(`The jobs are ${Object.keys(scenes).join(', ')}.`);

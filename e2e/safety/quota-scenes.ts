@@ -21,6 +21,7 @@ export interface Scene {
   proof: [sql: string, answer: unknown];
 }
 
+const [LIVE_MB, BACKUP_MB] = [2.3, 23];
 const OLDER_BOOKS = join(__dirname, '../../test/upgrade/fixtures/steady.db.gz');
 
 const showing = (find: (page: Page) => Locator) => (page: Page) => find(page).first().isVisible();
@@ -51,10 +52,9 @@ export function putAppAway(page: Page) {
     delete document.visibilityState;`);
 }
 
-/** The live books are about `liveMb`, and the backup ten times that. */
-export async function quotaScenes(liveMb: number) {
+export async function quotaScenes() {
   const [earlier, later] = await booksWithPasses(1, 1);
-  const [books, backup] = [await padded(later!, liveMb), await padded(earlier!, liveMb * 10)];
+  const [books, backup] = [await padded(later!, LIVE_MB), await padded(earlier!, BACKUP_MB)];
   const STOCK = 'SELECT total(quantity) / 1000 FROM items';
   return {
     issue: {
@@ -80,7 +80,7 @@ export async function quotaScenes(liveMb: number) {
       proof: [STOCK, 78 + 30 * 5050],
     },
     migration: {
-      books: await padded(new Uint8Array(gunzipSync(readFileSync(OLDER_BOOKS))), liveMb),
+      books: await padded(new Uint8Array(gunzipSync(readFileSync(OLDER_BOOKS))), LIVE_MB),
       begin: async () => {},
       isDone: showing((page) => stepsOn(page).button('New gate pass')),
       proof: ["SELECT count(*) FROM records WHERE kind = 'olderBooks'", 1],
