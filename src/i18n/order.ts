@@ -19,8 +19,11 @@ export function keepFigures(text: string): string {
 /** Joins the parts that are not empty, so that none trades words with its neighbour where their directions differ. */
 export function inTurn(parts: readonly string[], separator = ' · '): string {
   const present = parts.filter(Boolean);
-  const apart = present.length > 1 && present.some(hasRightToLeft);
-  return present.map((part) => (apart ? `\u2068${part}\u2069` : part)).join(separator);
+  const plain = present.join(separator);
+  if (present.length < 2 || !hasRightToLeft(plain)) return plain;
+  // Isolated parts give the whole no direction, so a mark does where the first word runs from right to left.
+  const mark = hasRightToLeft(plain.split(/[A-Za-z]/, 1)[0]!) ? '\u200f' : '';
+  return mark + present.map((part) => `\u2068${part}\u2069`).join(separator);
 }
 
 /** A number plate shows each Arabic letter alone. Side by side they would join into a word. */

@@ -1,4 +1,4 @@
-import { hasRightToLeft } from '@/i18n/order';
+import { hasRightToLeft, inTurn } from '@/i18n/order';
 
 import { across, fittedText, framed, isPresent, stack, text, type Box } from '../layout/boxes';
 import type { Logo } from '../layout/logo';
