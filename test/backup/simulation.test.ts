@@ -191,9 +191,14 @@ async function simulate(seed: number) {
   };
 
   type Step = keyof typeof steps;
-  const everyday = [...(Object.keys(steps) as Step[]), ...Array<Step>(10).fill('workADay')];
+  const everyday = [
+    ...(Object.keys(steps) as Step[]),
+    ...Array<Step>(10).fill('workADay'),
+    'damage' as const,
+  ];
   for (let count = 0; count < STEPS; count++) {
-    const step = pick<Step>(books ? everyday : ['restoreBackup', 'restoreSnapshot']);
+    const rescues = Array<Step>(isHurt ? 6 : 0).fill('restoreRescued');
+    const step = pick<Step>(books ? [...everyday, ...rescues] : ['restoreBackup', 'restoreSnapshot']);
     await steps[step]();
     if (step.startsWith('restore')) expect(await outOfReach()).toEqual([]);
   }
