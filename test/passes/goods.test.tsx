@@ -133,7 +133,7 @@ test('Main 100; transfer 30 to Yard; 40 from Yard is refused', async () => {
   await see(/Shelf R4/);
   await addLine('Cement', '30');
   await press('Back');
-  await see('To store');
+  await field('Vehicle number');
   await press('Back');
   await resume('New transfer');
   await press('Next');
@@ -203,6 +203,10 @@ test.each([
   await press('Add: Tax ID');
   await type('Tax ID', taxId);
   await press('Next');
+  await field('Rate: Bar');
+  await press('Next');
+  for (const text of ['774.88', tax.cgst ? '69.74' : '139.48', '₹914.36']) await see(text);
+  await press('Back');
   await field('Rate: Bar');
   const { lines, taxLayout } = await finish(books);
   expect(totalValue(lines, taxLayout)).toMatchObject({ taxable: 774_88, total: 914_36, ...tax });

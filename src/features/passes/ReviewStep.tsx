@@ -12,6 +12,7 @@ import { getBusiness } from '@/data/settings/business';
 import type { Letterhead } from '@/domain/business';
 import { LateNotes } from '@/common/records/LateNotes';
 import { PartyAndVehicle } from '@/common/records/PartyAndVehicle';
+import { totalValues } from '@/printouts/records/challan-words';
 import { unissuedRecord } from '@/printouts/records/unissued';
 import { describeDue } from '@/i18n/record-words';
 import type { CrossingKind } from '@/domain/records/draft';
@@ -72,6 +73,7 @@ export function ReviewStep({
   );
   if (!unissued) return <Loaded read={heading}>{() => null}</Loaded>;
 
+  const totals = totalValues(unissued, t).map(({ label, value }): [string, string] => [label, value]);
   // Every fact is shown at reading size, since a suggestion fills some in out of sight.
   const summary = (
     <>
@@ -111,7 +113,7 @@ export function ReviewStep({
       <PartyAndVehicle header={checked} />
       {dueOn !== null && <Muted>{inOneLine(t('passes.header.returnable'), describeDue(dueOn))}</Muted>}
       <FirstLines lines={lines} />
-      <Facts facts={recordFacts(unissued)} />
+      <Facts facts={[...totals, ...recordFacts(unissued)]} />
     </>
   );
   const preview = <RecordPreview record={unissued} />;
