@@ -135,3 +135,11 @@ test.each([1, 2, 3])('every period agrees with a tally kept beside the books (se
     expect(await report(books, { from, to })).toEqual(expected);
   }
 });
+
+test('goods that were lent without a batch can be returned as having none', async () => {
+  const { books, add, issue, run, back } = await depot();
+  const itemId = await add('Bar', { opening: '9' });
+  const pass = await issue([{ itemId, quantity: '5' }], LOAN);
+  await run(recordReturn, back(pass, [{ itemId, lots: [{ code: '', quantity: '2' }] }]));
+  expect(await report(books, null)).toEqual(['Ravi Bar 0 5 2 0 0 3']);
+});
