@@ -68,6 +68,7 @@ test('a merge puts two names’ records together everywhere, changes none of the
     { number: 'GP-00002', quantity: 4000, lots: [] },
   ]);
 
+  expect([await suggested('shra'), await listed({ search: 'shra' })]).toEqual([['Sharma'], ['Sharma']]);
   await send('shrama', 1);
   expect(await listed()).toEqual(['Sharma']);
   expect(await dispatched()).toEqual(['Sharma 15']);
@@ -125,6 +126,8 @@ test('suggestions leave out the hidden, reach suppliers once something is typed,
   expect(await suggested()).toEqual(['Ram', 'New site']);
   expect(await suggested('', 'inward')).toEqual(['Ramco Steel', 'New site']);
   expect(await suggested('steel')).toEqual(['Ramco Steel']);
+  await run(saveParties, [...'ABCDEFGH'].map((name) => values(name)));
+  expect(await suggested()).toEqual(['Ram']);
   for (let n = 0; n < 9; n++) await send(`Ramesh ${n}`, 1);
   expect((await suggested('ram')).slice(0, 2)).toEqual(['Ram', 'Ramesh 8']);
   await run(setPartyHidden, { id: (await party('Ram')).id, hidden: true });

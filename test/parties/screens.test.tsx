@@ -78,7 +78,7 @@ test('a supplier’s document number entered twice is warned of, with the first 
   await launch();
   await pressEach('More', 'Goods inward', /^Use supplier Steelco/);
   await type('Supplier’s document number', 'inv77');
-  await see(/^This supplier’s document INV-77 is already on GRN-00001/);
+  await see(/^INV-77 from this supplier is already on GRN-00001/);
   await type('Supplier’s document number', 'inv78');
   await eventually(() => expect(screen.queryByText(/already on/)).toBeNull());
 });

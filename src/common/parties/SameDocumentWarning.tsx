@@ -5,7 +5,7 @@ import type { Header } from '@/domain/records/record';
 import { t } from '@/i18n/t';
 import { useAppNavigation } from '@/routes';
 import { useRead } from '@/ui/books/reads';
-import { Button } from '@/ui/controls/Button';
+import { IconButton } from '@/ui/controls/IconButton';
 import { Banner } from '@/ui/layout/Banner';
 
 /** For an inward note. It only warns, since one invoice may come on several trucks. */
@@ -16,8 +16,8 @@ export function SameDocumentWarning({ header }: { header: Header }): ReactElemen
   if (!note) return null;
   return (
     <Banner tone="amber" text={t('parties.sameDocument', note)}>
-      <Button
-        kind="text"
+      <IconButton
+        icon="file-link-outline"
         label={t('parties.open', { name: note.number })}
         onPress={() => navigation.push('Record', { id: note.id })}
       />

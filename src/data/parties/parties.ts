@@ -7,9 +7,9 @@ import type { DraftKind } from '@/domain/records/draft';
 import type { Header } from '@/domain/records/record';
 import { searchWords } from '@/domain/text';
 
-import { findParty, latestOfParty } from './party-names';
+import { findParty, latestOfParty, matchesWords } from './party-names';
 import type { Db } from '../books/books';
-import { containsWords, insertRow } from '../books/sets';
+import { insertRow } from '../books/sets';
 import { stockItemColumns } from '../records/ledger';
 import { isUndone } from '../records/status';
 import { records, items, lines, parties, units } from '../schema';
@@ -67,6 +67,9 @@ export function listParties(
 ): Promise<Suggestion[]> {
   const words = searchWords(search);
   const isNew = and(isNull(parties.lastPassId), isNull(parties.lastInwardId));
+  // A party that was just added is probably wanted next. Of a long imported list, none is likelier than another.
+  const isOneOfFewNew = sql`(${isNew} AND NOT EXISTS (
+    SELECT 1 FROM parties WHERE ${isNew} LIMIT 1 OFFSET ${SUGGESTED_PARTIES}))`;
   // A short name is part of many longer ones, which would crowd it out however much of it was typed.
   const wholeName = sql`instr(${parties.key}, ${keyOfParty({ name: search, company: '' })}) = 1`;
   return db
@@ -84,10 +87,10 @@ export function listParties(
     .leftJoin(records, eq(records.id, LAST_TRIP[kind]))
     .where(
       and(
-        ...containsWords(parties.key, words),
+        matchesWords(parties.key, words),
         isNull(parties.mergedIntoId),
         not(parties.hidden),
-        words.length === 0 ? or(isNotNull(LAST_TRIP[kind]), isNew) : undefined,
+        words.length === 0 ? or(isNotNull(LAST_TRIP[kind]), isOneOfFewNew) : undefined,
       ),
     )
     .orderBy(...(words.length > 0 ? [desc(wholeName)] : []), desc(LAST_TRIP[kind]), parties.key)

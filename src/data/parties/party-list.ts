@@ -3,10 +3,10 @@ import { alias } from 'drizzle-orm/sqlite-core';
 
 import { searchWords } from '@/domain/text';
 
-import type { SavedParty } from './party-names';
+import { matchesWords, type SavedParty } from './party-names';
 import type { Db } from '../books/books';
 import { PAGE_SIZE, pageOf, type Page, type PageArgs } from '../books/page';
-import { containsWords, inSet } from '../books/sets';
+import { inSet } from '../books/sets';
 import { parties } from '../schema';
 
 export interface PartyFilter {
@@ -45,7 +45,7 @@ export async function listSavedParties(
         hidden === undefined ? undefined : eq(parties.hidden, hidden),
         holding ? holdsGoods : undefined,
         exceptId === undefined ? undefined : ne(parties.id, exceptId),
-        ...containsWords(details, searchWords(search)),
+        matchesWords(details, searchWords(search)),
       ),
     )
     .orderBy(parties.key)

@@ -5,6 +5,7 @@ import type { RecordKind } from '@/domain/records/kinds';
 
 import type { Db } from '../books/books';
 import { prepared } from '../books/prepared';
+import { containsWords } from '../books/sets';
 import { kindList } from '../records/status';
 import { parties } from '../schema';
 
@@ -24,6 +25,13 @@ const partyOfRow = (wanted: SQL): SQL =>
 /** Joins `parties` to an id, such as a record's, as the party is now. */
 export function isPartyNow(id: number | SQLWrapper): SQL {
   return partyOfRow(sql`id = ${id}`);
+}
+
+/** Every word is in this text of a party, or in one of its earlier names. */
+export function matchesWords(text: SQLWrapper, words: readonly string[]): SQL | undefined {
+  if (words.length === 0) return undefined;
+  return sql`(${and(...containsWords(text, words))} OR ${parties.id} IN (
+    SELECT merged_into_id FROM parties WHERE merged_into_id IS NOT NULL AND ${and(...containsWords(parties.key, words))}))`;
 }
 
 const partyByKey = prepared((db) =>

@@ -68,7 +68,7 @@ function LineField(props: Props): ReactElement {
       ) : (
         <QuantityRow
           name={line.name}
-          sku={line.sku || undefined}
+          sku={line.sku || t('lines.notStock')}
           stock={stillOut}
           unit={unit}
           value={value}
