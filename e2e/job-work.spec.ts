@@ -16,7 +16,8 @@ test('a job-work month, from the challan to the last return', async ({ page, app
   const pressEach = async (...names: (string | RegExp)[]) => {
     for (const name of names) await press(name);
   };
-  const onDay = (day: number) => page.clock.setSystemTime(`2027-03-${String(day).padStart(2, '0')}T10:00+05:30`);
+  const onDay = (day: number) =>
+    page.clock.setSystemTime(`2027-03-${String(day).padStart(2, '0')}T10:00+05:30`);
   const toTab = async (tab: string) => {
     await expect(async () => {
       if (await button('Back').isVisible()) await press('Back');
@@ -46,7 +47,15 @@ test('a job-work month, from the challan to the last return', async ({ page, app
 
   const { books, bytes } = await openNodeBooks({ now: () => Date.parse('2027-02-28') });
   await setUpBusiness(books, { taxId: '29AAACN1234A1Z5', address: 'Peenya, Bengaluru' });
-  const bar = { name: 'Bar', sku: 'BAR', unit: 'kg', opening: '1000', taxCode: '7214', rate: '61.99', taxRate: '18' };
+  const bar = {
+    name: 'Bar',
+    sku: 'BAR',
+    unit: 'kg',
+    opening: '1000',
+    taxCode: '7214',
+    rate: '61.99',
+    taxRate: '18',
+  };
   must(await books.write(createItem, { ...EMPTY_ITEM, ...bar }));
   await addItem(books, { name: 'Scrap', sku: 'SCRAP', unit: 'kg' });
   must(await books.write(setChallans, true));
@@ -67,7 +76,14 @@ test('a job-work month, from the challan to the last return', async ({ page, app
     await sendBar('500');
     const { html } = await app.print(() => press('Issue and print'));
     // 500 kg at 61.99, with 9% each of CGST and SGST.
-    for (const text of ['14 Mill Road', '29AAAFS5678B1Z2', 'KA05MN7788', '30,995.00', '2,789.55', '36,574.10'])
+    for (const text of [
+      '14 Mill Road',
+      '29AAAFS5678B1Z2',
+      'KA05MN7788',
+      '30,995.00',
+      '2,789.55',
+      '36,574.10',
+    ])
       expect(html).toContain(text);
   });
 

@@ -126,7 +126,10 @@ test('suggestions leave out the hidden, reach suppliers once something is typed,
   expect(await suggested()).toEqual(['Ram', 'New site']);
   expect(await suggested('', 'inward')).toEqual(['Ramco Steel', 'New site']);
   expect(await suggested('steel')).toEqual(['Ramco Steel']);
-  await run(saveParties, [...'ABCDEFGH'].map((name) => values(name)));
+  await run(
+    saveParties,
+    [...'ABCDEFGH'].map((name) => values(name)),
+  );
   expect(await suggested()).toEqual(['Ram']);
   for (let n = 0; n < 9; n++) await send(`Ramesh ${n}`, 1);
   expect((await suggested('ram')).slice(0, 2)).toEqual(['Ram', 'Ramesh 8']);

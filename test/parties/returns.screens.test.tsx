@@ -1,4 +1,4 @@
-import { fireEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createItem } from '@/data/items/new-items';
 import { receiveStock } from '@/data/items/stock';
@@ -73,6 +73,7 @@ test('480 kg of bar comes back as 120 shafts and 18 kg of scrap on one receipt, 
   await see(/^More than is out/);
   await press('Everything');
   expect((await field('Quantity of Bar')).props.value).toBe('20');
+  expect(screen.queryByText(/^More than is out/)).toBeNull();
   await press('Clear all');
   await save();
   expect(await out()).toEqual(['Bar 20']);

@@ -1,6 +1,7 @@
 import { gate } from './gate';
 import { lotsAndStores } from './lots-and-stores';
 import { emptyStore, safekeeping, secondTab } from './own-books';
+import { parties } from './parties';
 import { passes, records, settings, stock } from './sample-store';
 
 /** Between them, every screen and each kind of dialog. Each starts in a browser that has never seen the app. */
@@ -10,6 +11,7 @@ export const LEGS = {
   lotsAndStores,
   passes,
   records,
+  parties,
   settings,
   safekeeping,
   gate,

@@ -70,7 +70,9 @@ function settlePart(
 
   const gone = new Map(before.flatMap((line) => line.lots ?? []).map((lot) => [lot.id, lot.quantity]));
   gone.set(NO_LOT, totalOf(before) - totalOf(before.flatMap((line) => line.lots ?? [])));
-  const lent = out.lots?.length ? out.lots : [{ id: NO_LOT, code: '', expiresOn: null, quantity: out.quantity }];
+  const lent = out.lots?.length
+    ? out.lots
+    : [{ id: NO_LOT, code: '', expiresOn: null, quantity: out.quantity }];
   const offered = lent
     .map((lot) => ({ ...lot, quantity: lot.quantity - (gone.get(lot.id) ?? 0) }))
     .filter(({ quantity }) => quantity > 0);

@@ -18,10 +18,7 @@ import { OutLots } from './OutLots';
 import type { PacksAndLots, Work } from './useReturnForm';
 import { WorkSummary } from './WorkSummary';
 
-interface Props extends Pick<
-  TextFieldProps,
-  'value' | 'onChangeText' | 'error' | 'inputRef' | 'onSubmitEditing'
-> {
+interface Props extends Pick<TextFieldProps, 'value' | 'error' | 'inputRef' | 'onSubmitEditing'> {
   line: OutLine;
   packsAndLots: PacksAndLots;
   onGoods(goods: GoodsValues): void;
@@ -72,7 +69,7 @@ function LineField(props: Props): ReactElement {
           stock={stillOut}
           unit={unit}
           value={value}
-          onChangeText={props.onChangeText}
+          onChangeText={(quantity) => onGoods({ quantity })}
           {...field}
         />
       )}

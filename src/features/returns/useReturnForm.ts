@@ -115,6 +115,9 @@ export function useReturnForm(
     setGoods(line, goods) {
       latest.current = { ...latest.current, ...asValues(line, goods) } as Values;
       form.set(asValues(line, goods));
+      // The two parts of a line are refused together, so setting its work again clears that error too.
+      const work = latest.current[workField(line)];
+      if (work) form.set(valueAt(workField(line), work));
     },
     setWork: (line, work) => form.set(valueAt(workField(line), work)),
   };
