@@ -1,22 +1,22 @@
-import { and, between, desc, eq, getTableColumns, gt, inArray, ne, or, sql, type SQL } from 'drizzle-orm';
+import { and, between, desc, eq, getTableColumns, gt, inArray, ne, not, sql, type SQL } from 'drizzle-orm';
 
 import { type Day, type Period } from '@/domain/day';
 import type { Quantity } from '@/domain/quantity';
 import { KINDS, kindsWith, type RecordKind } from '@/domain/records/kinds';
 import type { BookRecord, Line } from '@/domain/records/record';
-import { searchWords } from '@/domain/text';
 
+import { searchRecords } from './history-search';
 import { dueNow, isOpen, isOverdueOn, recordStatus } from './status';
 import type { Db } from '../books/books';
 import { PAGE_SIZE, pageOf, type Page, type PageArgs } from '../books/page';
-import { containsWords, inSet, jsonRows } from '../books/sets';
+import { inSet, jsonRows } from '../books/sets';
 import { leftAt } from '../gate/status';
 import { latestOfParty } from '../parties/party-names';
 import { idSpan, inPeriod } from '../reports/reading';
-import { records, items, lines } from '../schema';
+import { records, lines } from '../schema';
 
 export interface HistoryFilter {
-  /** Words of a number, party, vehicle or reference; or of an item on the record. */
+  /** Words from anywhere on the record, in any mix. */
   search?: string;
   period?: Period | null;
   kind?: RecordKind | null;
@@ -44,59 +44,17 @@ export interface HistoryRow extends Pick<
   | 'remarks'
   | 'purpose'
   | 'dueNow'
+  | 'storeName'
+  | 'toStoreName'
 > {
   open: boolean;
   leftAt: number | null;
   lineCount: number;
   /** The first of its lines. */
-  goods: Pick<Line, 'name' | 'quantity' | 'unit'>[];
+  goods: Pick<Line, 'name' | 'quantity' | 'unit' | 'packName' | 'packSize' | 'packQuantity' | 'lots'>[];
 }
-
-/** Up to this many items, their records are gathered from the index. Past it, most records hold one. */
-const FEW_ITEMS = 200;
 
 const NAMED_GOODS = 2;
-
-/** Digits alone mean a pass or a vehicle, and are part of too many sizes and barcodes: they must be a whole code. */
-function itemMatches(words: string[]): SQL | undefined {
-  const typed = words.join(' ');
-  return /^\d+$/.test(typed)
-    ? or(eq(items.skuKey, typed), eq(items.barcodeKey, typed))
-    : and(...containsWords(items.searchKey, words));
-}
-
-async function holdsItem(db: Db, words: string[]): Promise<SQL | undefined> {
-  const matching = itemMatches(words);
-  const found = await db
-    .select({ id: items.id })
-    .from(items)
-    .where(matching)
-    .limit(FEW_ITEMS + 1);
-  if (found.length === 0) return undefined;
-  if (found.length > FEW_ITEMS) {
-    return sql`EXISTS (SELECT 1 FROM lines CROSS JOIN items ON items.id = lines.item_id
-      WHERE lines.record_id = records.id AND ${matching})`;
-  }
-  const ids = found.map(({ id }) => id);
-  return sql`+records.id IN (SELECT record_id FROM lines WHERE ${inSet(lines.itemId, ids)})`;
-}
-
-/** A number typed without its zeros, such as GP-42. */
-function hasShortNumber([word = '', ...others]: string[]): SQL | undefined {
-  const [, prefix, digits] = /^(.+-)(\d{1,9})$/.exec(word) ?? [];
-  if (prefix === undefined || others.length > 0) return undefined;
-  return sql`(+records.sequence = ${Number(digits)} AND instr(records.search_key, ${prefix}) = 1)`;
-}
-
-async function matchesSearch(db: Db, search: string): Promise<SQL | undefined> {
-  const words = searchWords(search);
-  if (words.length === 0) return undefined;
-  return or(
-    and(...containsWords(records.searchKey, words)),
-    hasShortNumber(words),
-    await holdsItem(db, words),
-  );
-}
 
 /** Merges the kinds' own indexes, so that a long run of receipts and adjustments is never walked through. */
 function amongLatest(kinds: readonly RecordKind[], where: SQL | undefined, size: number): SQL {
@@ -111,17 +69,18 @@ function amongLatest(kinds: readonly RecordKind[], where: SQL | undefined, size:
  */
 async function historyCondition(
   db: Db,
-  filter: HistoryFilter,
+  filter: Omit<HistoryFilter, 'search'>,
+  matches: SQL | undefined,
   before: number,
   size: number,
 ): Promise<SQL | undefined> {
-  const { search = '', period = null, kind, open, overdueOn } = filter;
+  const { period = null, kind, open, overdueOn } = filter;
   const { first, last } = period ? await idSpan(db, records, period) : { first: 0, last: before };
   const dated = and(between(records.id, first, Math.min(last, before - 1)), inPeriod(records, period));
   const narrowed = and(
     open || overdueOn ? isOpen : undefined,
     overdueOn ? isOverdueOn(overdueOn) : undefined,
-    await matchesSearch(db, search),
+    matches,
   );
   if (filter.partyId !== undefined) {
     const kinds = kind ? [kind] : kindsWith('listed');
@@ -138,29 +97,42 @@ async function historyCondition(
 }
 
 const goods = sql`(
-  SELECT json_group_array(json_object('name', name, 'quantity', quantity, 'unit', unit))
+  SELECT json_group_array(json_object('name', name, 'quantity', quantity, 'unit', unit, 'packName', pack_name,
+    'packSize', pack_size, 'packQuantity', pack_quantity, 'lots', json(lots)))
   FROM lines WHERE record_id = records.id AND position <= ${NAMED_GOODS})`.mapWith(
   (json: string): HistoryRow['goods'] => JSON.parse(json),
 );
 
-/** The kinds that History lists, or any one kind, the last entered first. */
-export async function listHistory(
-  db: Db,
-  { after = Number.MAX_SAFE_INTEGER, size = PAGE_SIZE, ...filter }: HistoryFilter & PageArgs<number>,
-): Promise<Page<HistoryRow, number>> {
+function rowsWhere(db: Db, where: SQL | undefined, size: number): Promise<HistoryRow[]> {
   const { id, kind, number, day, enteredAt, utcOffset, category, remarks } = records;
-  const { partyName, partyCompany, vehicleNo, lineCount, purpose } = records;
+  const { partyName, partyCompany, vehicleNo, lineCount, purpose, storeName, toStoreName } = records;
   const open = sql`EXISTS (SELECT 1 FROM outstanding WHERE record_id = records.id)`.mapWith(Boolean);
-  const rows = await db
+  return db
     .select({
       ...{ id, kind, number, status: recordStatus, day, enteredAt, utcOffset, category, remarks },
-      ...{ partyName, partyCompany, vehicleNo, lineCount, purpose, dueNow, open, leftAt, goods },
+      ...{ partyName, partyCompany, vehicleNo, lineCount, purpose, storeName, toStoreName },
+...{ dueNow, open, leftAt, goods },
     })
     .from(records)
-    .where(await historyCondition(db, filter, after, size))
+    .where(where)
     .orderBy(desc(id))
     .limit(size);
-  return pageOf(rows, size, (row) => row.id);
+}
+
+/** The kinds that History lists, or any one kind, the last entered first. An exact number leads, with its returns. */
+export async function listHistory(
+  db: Db,
+  { after, size = PAGE_SIZE, search = '', ...filter }: HistoryFilter & PageArgs<number>,
+): Promise<Page<HistoryRow, number>> {
+  const read = async (wanted: SQL | undefined, most: number): Promise<HistoryRow[]> =>
+    rowsWhere(db, await historyCondition(db, filter, wanted, after ?? Number.MAX_SAFE_INTEGER, most), most);
+  const { exact, matches } = await searchRecords(db, search);
+  const isExact = exact.length > 0 ? inSet(records.id, exact) : undefined;
+  const page = pageOf(await read(and(matches, isExact && not(isExact)), size), size, (row) => row.id);
+  if (!isExact || after !== undefined) return page;
+  const leading = await read(isExact, exact.length);
+  leading.sort((one, other) => exact.indexOf(one.id) - exact.indexOf(other.id));
+  return { ...page, rows: [...leading, ...page.rows] };
 }
 
 /** The kinds that History can be narrowed to: those that can be undone, and of which the books have a record. */
@@ -175,6 +147,8 @@ export interface RecordLine extends Line {
   position: number;
   /** What is still out, on an open line of a returnable pass. */
   out: Quantity | null;
+  /** The same by the id of each lot. */
+  lotsOut: Record<number, Quantity>;
 }
 
 /** A record's lines a page at a time, since a count may have one for every item. */
@@ -186,8 +160,12 @@ export async function listRecordLines(
   const { recordId, ...columns } = getTableColumns(lines);
   const out = sql<Quantity | null>`(
     SELECT sum(quantity) FROM outstanding WHERE record_id = lines.record_id AND position = lines.position)`;
+  const lotsOut = sql`(SELECT json_group_object('' || lot_id, quantity) FROM outstanding
+    WHERE record_id = lines.record_id AND position = lines.position)`.mapWith(
+    (json: string): RecordLine['lotsOut'] => JSON.parse(json),
+  );
   const rows = await db
-    .select({ ...columns, out })
+    .select({ ...columns, out, lotsOut })
     .from(lines)
     .where(
       and(

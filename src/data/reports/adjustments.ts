@@ -21,7 +21,9 @@ export interface ReasonGroup {
   byUnit: Map<string, { added: Quantity; removed: Quantity }>;
 }
 
-export interface AdjustmentRow extends LedgerRow {
+export interface AdjustmentRow extends Omit<LedgerRow, 'balance'> {
+  /** The item's total over all stores, so a report of one store has none. */
+  balance: Quantity | null;
   group: ReasonGroup;
 }
 
@@ -44,7 +46,8 @@ function sumsIn(db: Db, wanted: SQL | undefined): Promise<ReasonSum[]> {
   const changesStock = sql`${source.kind} IS NOT 'lotsGiven'`;
   const difference = sql`iif(${movements.effect} = 'takeUp', (
     SELECT found.id FROM movements AS found
-    WHERE found.record_id = movements.source_id AND found.item_id = movements.item_id), NULL)`;
+    WHERE found.record_id = movements.source_id AND found.item_id = movements.item_id
+      AND found.lot_id = movements.lot_id), NULL)`;
   return db
     .select({
       reason,
@@ -84,7 +87,7 @@ export async function* adjustmentsByReason(books: Reader, args: ReportArgs): Bat
       const byId = new Map(rows.map((row) => [row.id, row]));
       return some.flatMap(({ movementId, group }) => {
         const row = byId.get(movementId);
-        return row ? [Object.assign(row, { group })] : [];
+        return row ? [{ ...row, group, balance: args.storeId === undefined ? row.balance : null }] : [];
       });
     }),
     (rows) => rows,

@@ -1,4 +1,4 @@
-import { and, between, sql, type SQL } from 'drizzle-orm';
+import { and, between, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 import type { Period } from '@/domain/day';
 
@@ -15,6 +15,8 @@ export interface ReportArgs {
   /** Null means any date. */
   period: Period | null;
   now: number;
+  /** Left out, it is every store. */
+  storeId?: number;
   /** These two narrow the ledger. */
   itemId?: number;
   partyId?: number;
@@ -36,6 +38,10 @@ type Dated = typeof movements | typeof records;
 /** The plus keeps SQLite from the index on days, since these queries walk the rows in order of id. */
 export function inPeriod(table: Dated, period: Period | null): SQL | undefined {
   return period ? between(sql`+${table.day}`, period.from, period.to) : undefined;
+}
+
+export function inStore(table: { storeId: SQLWrapper }, storeId: number | undefined): SQL | undefined {
+  return storeId === undefined ? undefined : sql`${table.storeId} = ${storeId}`;
 }
 
 /** Both ends are included. */
@@ -78,13 +84,13 @@ export async function* inPages<T>(
   }
 }
 
-/** Runs the query on each page of the period's rows in turn. */
+/** Runs the query on each page of the period's rows in turn, in one store if one is chosen. */
 export async function* inPeriodPages<T>(
   books: Reader,
   table: Dated,
-  { period }: ReportArgs,
+  { period, storeId }: ReportArgs,
   query: (db: Db, wanted: SQL | undefined) => Promise<T[]>,
 ): Batches<T> {
   const span = await books.read((db) => idSpan(db, table, period));
-  yield* inPages(books, table, span, (db, onPage) => query(db, and(onPage, inPeriod(table, period))));
+  yield* inPages(books, table, span, (db, onPage) => query(db, and(onPage, inPeriod(table, period), inStore(table, storeId))));
 }

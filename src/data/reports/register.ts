@@ -37,6 +37,8 @@ type PassFacts =
   | 'vehicleNo'
   | 'reference'
   | 'lineCount'
+  | 'storeId'
+  | 'storeName'
   | 'seal';
 
 export interface RegisterPass extends Pick<typeof records.$inferSelect, PassFacts> {
@@ -89,11 +91,11 @@ async function passesIn(
   newest: number,
 ): Promise<RegisterPass[]> {
   const { id, sequence, number, day, late, paperNumber, enteredAt, utcOffset } = records;
-  const { partyName, partyCompany, vehicleNo, reference, lineCount, seal } = records;
+  const { partyName, partyCompany, vehicleNo, reference, lineCount, storeId, storeName, seal } = records;
   const passes = await db
     .select({
       ...{ id, sequence: sql<number>`${sequence}`, number, day, late, paperNumber, enteredAt, utcOffset },
-      ...{ partyName, partyCompany, vehicleNo, reference, lineCount, seal, leftAt },
+      ...{ partyName, partyCompany, vehicleNo, reference, lineCount, storeId, storeName, seal, leftAt },
       undoing: {
         day: undoing.day,
         enteredAt: undoing.enteredAt,
@@ -158,8 +160,11 @@ async function registerBasis(db: Db, period: Period | null): Promise<Basis> {
   };
 }
 
-/** For each series, every number from the period's first to its last: as a pass, or within a gap. */
-export async function* passRegister(books: Reader, { period }: ReportArgs): Batches<RegisterRow> {
+/**
+ * For each series, every number from the period's first to its last: as a pass, or within a gap.
+ * Stores share their series, so one store's register leaves out the passes of the others and keeps every gap.
+ */
+export async function* passRegister(books: Reader, { period, storeId }: ReportArgs): Batches<RegisterRow> {
   const { ids, newest, allSeries, allGaps } = await books.read(registerBasis, period);
   const spans = new Map<number, Span>();
   const include = ({ seriesId, first, last }: Span & { seriesId: number }): void => {
@@ -189,7 +194,8 @@ export async function* passRegister(books: Reader, { period }: ReportArgs): Batc
       const passes = await books.read((db) => passesIn(db, of.id, { first: next, last }, period, newest));
       const rows: RegisterRow[] = [];
       for (const pass of passes) {
-        rows.push(...explain(of, recorded, { first: next, last: pass.sequence - 1 }), pass);
+        rows.push(...explain(of, recorded, { first: next, last: pass.sequence - 1 }));
+if (storeId === undefined || pass.storeId === storeId) rows.push(pass);
         next = pass.sequence + 1;
       }
       if (passes.length < BATCH_ROWS) {

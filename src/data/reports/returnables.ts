@@ -7,28 +7,35 @@ import { NO_DUE_DATE } from '@/domain/records/record';
 import { isOverdue } from '@/domain/records/returns';
 
 import { dueNow } from '../records/status';
-import { records, lines, outstanding } from '../schema';
-import { inPeriod, type Batches, type Reader, type ReportArgs } from './reading';
+import { records, lines, lots, outstanding } from '../schema';
+import { inPeriod, inStore, type Batches, type Reader, type ReportArgs } from './reading';
 import { BATCH_ROWS } from './sizes';
 
 export interface ReturnableRow extends Pick<
   typeof records.$inferSelect,
-  'number' | 'day' | 'partyName' | 'partyCompany' | 'partyPhone' | 'purpose'
+  'number' | 'day' | 'partyName' | 'partyCompany' | 'partyPhone' | 'purpose' | 'storeName'
 > {
   passId: number;
   /** After every change of due date. */
   dueOn: Day;
   /** 0 up to and including the due date. */
   daysOverdue: number;
+  /** Null for goods that are not stock. */
+  itemId: number | null;
   sku: string;
   name: string;
   unit: string;
   issued: Quantity;
   stillOut: Quantity;
+  /** The batches or serial numbers of what is still out. */
+  lots: { code: string; quantity: Quantity }[];
 }
 
+const lotsOut = sql`json_group_array(json_object('code', ${lots.code}, 'quantity', ${outstanding.quantity}))
+  FILTER (WHERE ${lots.id} IS NOT NULL)`.mapWith((json: string): ReturnableRow['lots'] => JSON.parse(json));
+
 /** The lines still out on passes issued in the period, the longest overdue first. */
-export async function* openReturnables(books: Reader, { period, now }: ReportArgs): Batches<ReturnableRow> {
+export async function* openReturnables(books: Reader, { period, now, storeId }: ReportArgs): Batches<ReturnableRow> {
   // A return changes `outstanding` in place, so it is read in one query. It holds only the open lines.
   const open = await books.read((db) =>
     db
@@ -41,21 +48,26 @@ export async function* openReturnables(books: Reader, { period, now }: ReportArg
         partyPhone: records.partyPhone,
         purpose: records.purpose,
         dueOn: sql<Day>`${dueNow}`,
+storeName: records.storeName,
+itemId: lines.itemId,
         sku: lines.sku,
         name: lines.name,
         unit: lines.unit,
         issued: lines.quantity,
         stillOut: sql<Quantity>`sum(${outstanding.quantity})`,
+lots: lotsOut,
       })
       .from(outstanding)
       .crossJoin(records)
       .crossJoin(lines)
+.leftJoin(lots, eq(lots.id, outstanding.lotId))
       .where(
         and(
           eq(records.id, outstanding.recordId),
           eq(lines.recordId, outstanding.recordId),
           eq(lines.position, outstanding.position),
           inPeriod(records, period),
+inStore(records, storeId),
         ),
       )
       .groupBy(outstanding.recordId, outstanding.position)

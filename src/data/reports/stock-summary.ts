@@ -1,4 +1,4 @@
-import { eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 
 import { periodBounds, type Day } from '@/domain/day';
 import { MOVEMENT_TYPES, type MovementType } from '@/domain/items/stock';
@@ -8,6 +8,7 @@ import {
   ALL_DAYS,
   idSpan,
   inPages,
+  inStore,
   newestId,
   type Batches,
   type Reader,
@@ -17,15 +18,16 @@ import {
 import { deliver, entry, gather, inBatches } from './stages';
 import type { Db } from '../books/books';
 import { jsonRows } from '../books/sets';
+import { stockInStore } from '../items/item-search';
 import { categories, items, movements, units } from '../schema';
 
-type Flow = 'in' | 'out' | 'adjusted';
+type Flow = 'in' | 'out' | 'transferred' | 'adjusted';
 
 /**
  * An undoing has the type of what it reverses, so a cancelled pass swells neither In nor Out.
- * A transfer is in no flow, since it leaves the total of all stores as it was.
+ * Transfers have a flow of their own, which comes to zero over all stores.
  */
-const FLOW_OF: Record<MovementType, Flow | null> = {
+const FLOW_OF: Record<MovementType, Flow> = {
   opening: 'in',
   receive: 'in',
   inward: 'in',
@@ -33,7 +35,7 @@ const FLOW_OF: Record<MovementType, Flow | null> = {
   issue: 'out',
   adjust: 'adjusted',
   count: 'adjusted',
-  transfer: null,
+  transfer: 'transferred',
 };
 
 export interface SummaryRow extends Record<Flow | 'opening' | 'closing', Quantity> {
@@ -47,20 +49,21 @@ export interface SummaryRow extends Record<Flow | 'opening' | 'closing', Quantit
 
 /** The signed changes in the period, and the whole change from its first day until now. */
 type Changes = Record<Flow | 'since', Quantity>;
-const UNCHANGED: Changes = { in: 0, out: 0, adjusted: 0, since: 0 };
+const UNCHANGED: Changes = { in: 0, out: 0, transferred: 0, adjusted: 0, since: 0 };
 
-type ItemChanges = [itemId: number, came: Quantity, went: Quantity, adjusted: Quantity, since: Quantity];
+type ItemChanges = [itemId: number, came: Quantity, went: Quantity, moved: Quantity, adjusted: Quantity, since: Quantity];
 
 /** As one JSON text: a page has nearly as many items as movements, and fetching rows costs more than adding them. */
-async function changesIn(db: Db, onPage: SQL, from: Day, to: Day): Promise<ItemChanges[]> {
+async function changesIn(db: Db, wanted: SQL | undefined, from: Day, to: Day): Promise<ItemChanges[]> {
   const sumOf = (flow: Flow): SQL<number> => {
     const types = MOVEMENT_TYPES.filter((type) => FLOW_OF[type] === flow);
     return sql`sum(iif(day <= ${to} AND ${inArray(movements.type, types)}, delta, 0))`;
   };
   const [json] = await db.get<[string]>(sql`
-    SELECT json_group_array(json_array(item_id, came, went, adjusted, since)) FROM (
-      SELECT item_id, ${sumOf('in')} AS came, ${sumOf('out')} AS went, ${sumOf('adjusted')} AS adjusted, sum(delta) AS since
-      FROM movements WHERE ${onPage} AND +day >= ${from} GROUP BY +item_id)`);
+    SELECT json_group_array(json_array(item_id, came, went, moved, adjusted, since)) FROM (
+      SELECT item_id, ${sumOf('in')} AS came, ${sumOf('out')} AS went, ${sumOf('transferred')} AS moved,
+        ${sumOf('adjusted')} AS adjusted, sum(delta) AS since
+      FROM movements WHERE ${wanted} AND +day >= ${from} GROUP BY +item_id)`);
   return JSON.parse(json) as ItemChanges[];
 }
 
@@ -89,9 +92,10 @@ type ItemStock = Omit<SummaryRow, Flow | 'opening' | 'closing'> & {
 };
 
 /** The items with the stock that they had when the report began. */
-function itemsAsOf(db: Db, ids: number[], newest: number): Promise<ItemStock[]> {
+function itemsAsOf(db: Db, ids: number[], newest: number, storeId?: number): Promise<ItemStock[]> {
+  const isLater = and(sql`movements.id > ${newest}`, inStore(movements, storeId));
   const meanwhile = sql`iif((SELECT max(id) FROM movements) > ${newest}, (
-    SELECT coalesce(sum(delta), 0) FROM movements WHERE item_id = ${items.id} AND movements.id > ${newest}), 0)`;
+    SELECT coalesce(sum(delta), 0) FROM movements WHERE item_id = ${items.id} AND ${isLater}), 0)`;
   return db
     .select({
       itemId: items.id,
@@ -102,7 +106,7 @@ function itemsAsOf(db: Db, ids: number[], newest: number): Promise<ItemStock[]> 
       archived: items.archived,
       deleted: items.deleted,
       createdAt: items.createdAt,
-      stock: sql<number>`${items.quantity} - ${meanwhile}`,
+      stock: sql<number>`${storeId === undefined ? items.quantity : stockInStore(storeId)} - ${meanwhile}`,
     })
     .from(jsonRows(ids))
     .crossJoin(items)
@@ -113,16 +117,17 @@ function itemsAsOf(db: Db, ids: number[], newest: number): Promise<ItemStock[]> 
 }
 
 /** Works back from today's stock, so that a recent period never reads the years before it. */
-export async function* stockSummary(books: Reader, { period }: ReportArgs): Batches<SummaryRow> {
+export async function* stockSummary(books: Reader, { period, storeId }: ReportArgs): Batches<SummaryRow> {
   const { from, to } = period ?? ALL_DAYS;
   const { span, newest, itemIds } = await books.read(summaryBasis, from);
   const changesOf = new Map<number, Changes>();
   yield* gather(
-    inPages(books, movements, span, (db, onPage) => changesIn(db, onPage, from, to)),
-    ([itemId, came, went, adjusted, since]) => {
+    inPages(books, movements, span, (db, onPage) => changesIn(db, and(onPage, inStore(movements, storeId)), from, to)),
+    ([itemId, came, went, moved, adjusted, since]) => {
       const changes = entry(changesOf, itemId, { ...UNCHANGED });
       changes.in += came;
       changes.out += went;
+      changes.transferred += moved;
       changes.adjusted += adjusted;
       changes.since += since;
     },
@@ -131,11 +136,11 @@ export async function* stockSummary(books: Reader, { period }: ReportArgs): Batc
   const end = period ? periodBounds(period).end : Infinity;
   function summarise(item: ItemStock): SummaryRow | null {
     const { itemId, sku, name, category, unit, deleted } = item;
-    const { in: came, out: went, adjusted, since } = changesOf.get(itemId) ?? UNCHANGED;
+    const { in: came, out: went, transferred, adjusted, since } = changesOf.get(itemId) ?? UNCHANGED;
     const opening = item.stock - since;
-    const closing = opening + came + went + adjusted;
-    const idle = closing === 0 && came === 0 && went === 0 && adjusted === 0;
-    if (idle && (item.archived || item.createdAt >= end)) return null;
+    const closing = opening + came + went + transferred + adjusted;
+    const idle = closing === 0 && came === 0 && went === 0 && transferred === 0 && adjusted === 0;
+    if (idle && (storeId !== undefined || item.archived || item.createdAt >= end)) return null;
     return {
       itemId,
       sku,
@@ -146,12 +151,13 @@ export async function* stockSummary(books: Reader, { period }: ReportArgs): Batc
       opening,
       in: came,
       out: 0 - went,
+      transferred,
       adjusted,
       closing,
     };
   }
   yield* deliver(
-    inBatches(books, itemIds, (db, some) => itemsAsOf(db, some, newest)),
+    inBatches(books, itemIds, (db, some) => itemsAsOf(db, some, newest, storeId)),
     (rows) => rows.map(summarise).filter((row) => row !== null),
   );
 }
