@@ -16,11 +16,16 @@ import { Dialog } from '@/ui/overlays/Dialog';
 import { useNotify } from '@/ui/overlays/Notices';
 import { useDialogWindow } from '@/ui/overlays/useDialogWindow';
 
-interface Props {
+interface Sheet {
   /** Of the file, without its extension, and of the sheet. */
   name: string;
   /** A function is called once a format has been chosen. */
   table: Table | (() => Table | Promise<Table>);
+}
+
+interface Props extends Sheet {
+  /** Adds the two formats for a second table, which has a row for each line. */
+  lines?: Sheet;
   /** Adds "Export PDF", which this makes. */
   pdf?: (watcher: Watcher) => Promise<Result<Delivery>>;
   /** More choices after the formats. */
@@ -36,10 +41,13 @@ interface Job {
   problems?: Problem[];
 }
 
+const FORMATS = [{ format: 'csv', icon: 'file-delimited-outline' }, { format: 'xlsx', icon: 'file-table-outline' }] as const;
+
 const TOO_LONG: readonly string[] = ['sheetTooLong', 'pdfTooLong', 'tooLongToPrint'];
 
 /** An app-bar action that exports a table as CSV or XLSX, with progress and a way to stop. */
-export function ExportMenu({ name, table, pdf, extra = [], label, anchor }: Props): ReactElement {
+export function ExportMenu({ lines, pdf, extra = [], label, anchor, ...whole }: Props): ReactElement {
+  const [chosen, setChosen] = useState<Sheet>(whole);
   const [job, setJob] = useState<Job>({ rows: 0 });
   const dialog = useDialogWindow();
   const notify = useNotify();
@@ -57,7 +65,9 @@ export function ExportMenu({ name, table, pdf, extra = [], label, anchor }: Prop
     return sent;
   });
 
-  async function start(format: TableFormat | NonNullable<Props['pdf']>): Promise<void> {
+  async function start(format: TableFormat | NonNullable<Props['pdf']>, sheet: Sheet = whole): Promise<void> {
+const { name, table } = sheet;
+setChosen(sheet);
     running.current?.abort();
     const { signal } = (running.current = new AbortController());
     setJob({ rows: 0 });
@@ -78,8 +88,8 @@ export function ExportMenu({ name, table, pdf, extra = [], label, anchor }: Prop
   }
 
   const choices = [
-    { label: t('exporting.csv'), icon: 'file-delimited-outline', onPress: () => void start('csv') },
-    { label: t('exporting.xlsx'), icon: 'file-table-outline', onPress: () => void start('xlsx') },
+...FORMATS.map(({ format, icon }) => ({ label: t(`exporting.${format}`), icon, onPress: () => void start(format) })),
+...(lines ? FORMATS : []).map(({ format, icon }) => ({ label: t(`history.everyLine.${format}`), icon, onPress: () => void start(format, lines) })),
     ...(pdf ? [{ label: t('exporting.pdf'), icon: 'file-pdf-box', onPress: () => void start(pdf) }] : []),
     ...extra,
   ];
@@ -94,14 +104,14 @@ export function ExportMenu({ name, table, pdf, extra = [], label, anchor }: Prop
       />
       <Dialog
         {...dialog.props}
-        title={name}
+        title={chosen.name}
         working
         onClose={close}
         actions={
           <>
             <Button grow label={t('common.cancel')} onPress={close} />
             {offersCsv && (
-              <Button grow kind="main" label={t('exporting.csv')} onPress={() => void start('csv')} />
+              <Button grow kind="main" label={t('exporting.csv')} onPress={() => void start('csv', chosen)} />
             )}
           </>
         }

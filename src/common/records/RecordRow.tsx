@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
 
+import { describeLineAmount, describeLots } from '@/common/goods/goods-words';
 import type { HistoryRow } from '@/data/records/history';
 import type { Day } from '@/domain/day';
 import { KINDS } from '@/domain/records/kinds';
@@ -13,6 +14,7 @@ import { describeVehicle } from '@/i18n/wording';
 import { Figure, Muted } from '@/ui/text';
 import { space, useColors } from '@/ui/theme';
 
+import { describeRoute } from './route-words';
 import { StatusTag } from './StatusTag';
 
 interface Props {
@@ -22,13 +24,21 @@ interface Props {
   onPress(id: number): void;
 }
 
-function subjectOf({ kind, category, remarks, partyName, partyCompany }: HistoryRow): string {
+function subjectOf(row: HistoryRow): string {
+const { kind, category, remarks, partyName, partyCompany } = row;
+if (row.toStoreName) return describeRoute(row);
   if (!KINDS[kind].numbered) return remarks;
   return KINDS[kind].figures ? category || t('counts.allItems') : inOneLine(partyName, partyCompany);
 }
 
+function describeGoods(line: HistoryRow['goods'][number]): string {
+  const [lot, ...others] = line.lots ?? [];
+  const lots = others.length > 0 ? describeLots(line.lots ?? [], line.unit) : lot?.code;
+  return t('history.goods', { name: isolated(line.name), amount: inOneLine(describeLineAmount(line), lots) });
+}
+
 function goodsOf({ goods, lineCount }: HistoryRow): string {
-  const named = inOneLine(...goods.map((line) => t('history.goods', { ...line, name: isolated(line.name) })));
+  const named = inOneLine(...goods.map(describeGoods));
   const more = lineCount - goods.length;
   return more > 0 ? t('history.andMore', { goods: named, more }) : named;
 }
@@ -51,7 +61,7 @@ export function RecordRow({ row, today, selected, onPress }: Props): ReactElemen
         <View style={styles.line}>
           <Figure style={row.status === 'cancelled' && styles.struck}>{recordName(row)}</Figure>
           <Muted style={styles.time}>
-            {enteredAnotherDay(row) ? '' : formatTime(row.enteredAt, row.utcOffset)}
+            {inOneLine(!enteredAnotherDay(row) && formatTime(row.enteredAt, row.utcOffset), !row.toStoreName && row.storeName)}
           </Muted>
           <StatusTag record={row} today={today} />
         </View>

@@ -2,7 +2,7 @@ import { and, between, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 
 import type { Day } from '@/domain/day';
 
-import { listHistory, type HistoryFilter, type HistoryRow } from './history';
+import { listHistory, outOfLine, type RecordLine, type HistoryFilter, type HistoryRow } from './history';
 import type { Db } from '../books/books';
 import { inSet, jsonRows } from '../books/sets';
 import type { Reader } from '../reports/reading';
@@ -17,7 +17,7 @@ export type WholeHead = Head & HistoryRow;
 export interface HistoryLine {
   /** The same object for all lines of a record. */
   record: WholeHead;
-  line: typeof lines.$inferSelect;
+  line: typeof lines.$inferSelect & Pick<RecordLine, 'out'>;
 }
 
 function headsOf(db: Db, ids: number[]): Promise<Head[]> {
@@ -59,7 +59,7 @@ function batchesOf(rows: readonly HistoryRow[]): Run[][] {
 function linesOf(db: Db, runs: Run[]): Promise<HistoryLine['line'][]> {
   const first = sql`(run.value ->> 1)`;
   return db
-    .select(getTableColumns(lines))
+    .select({ ...getTableColumns(lines), out: outOfLine })
     .from(sql`${jsonRows(runs)} AS run`)
     .crossJoin(lines)
     .where(

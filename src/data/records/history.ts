@@ -151,6 +151,9 @@ export interface RecordLine extends Line {
   lotsOut: Record<number, Quantity>;
 }
 
+export const outOfLine = sql<Quantity | null>`(
+  SELECT sum(quantity) FROM outstanding WHERE record_id = lines.record_id AND position = lines.position)`;
+
 /** A record's lines a page at a time, since a count may have one for every item. */
 export async function listRecordLines(
   db: Db,
@@ -158,14 +161,12 @@ export async function listRecordLines(
 ): Promise<Page<RecordLine, number>> {
   const { after = 0, size = PAGE_SIZE } = args;
   const { recordId, ...columns } = getTableColumns(lines);
-  const out = sql<Quantity | null>`(
-    SELECT sum(quantity) FROM outstanding WHERE record_id = lines.record_id AND position = lines.position)`;
   const lotsOut = sql`(SELECT json_group_object('' || lot_id, quantity) FROM outstanding
     WHERE record_id = lines.record_id AND position = lines.position)`.mapWith(
     (json: string): RecordLine['lotsOut'] => JSON.parse(json),
   );
   const rows = await db
-    .select({ ...columns, out, lotsOut })
+    .select({ ...columns, out: outOfLine, lotsOut })
     .from(lines)
     .where(
       and(

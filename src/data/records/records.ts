@@ -66,7 +66,7 @@ const replaces = alias(records, 'replaces');
 const replacedBy = alias(records, 'replaced_by');
 const undoing = alias(records, 'undoing');
 
-export type RecordHead = Omit<BookRecord, 'lines'> & { lineCount: number };
+export type RecordHead = Omit<BookRecord, 'lines'> & Pick<RecordRow, 'lineCount' | 'partyId'>;
 
 const headOf = prepared((db) =>
   db

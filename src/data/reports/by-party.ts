@@ -4,7 +4,7 @@ import { MAX_LINES } from '@/domain/limits';
 import type { RecordKind } from '@/domain/records/kinds';
 
 import { source } from './item-ledger';
-import { inPeriodPages, type Batch, type Reader, type ReportArgs } from './reading';
+import { inPeriodPages, inStore, type Batch, type Reader, type ReportArgs } from './reading';
 import { SLICE_ROWS } from './sizes';
 import { entry, gather, inKeyOrder } from './stages';
 import type { Db } from '../books/books';
@@ -65,12 +65,12 @@ function partiesIn(db: Db, wanted: SQL | undefined, kind: RecordKind): Promise<P
  */
 export async function* recordsByParty(
   books: Reader,
-  args: ReportArgs,
+  { storeId, ...args }: ReportArgs,
   kind: RecordKind,
 ): AsyncGenerator<Batch<never>, PartyRecords[]> {
   const byKey = new Map<string, PartyRecords>();
   yield* gather(
-    inPeriodPages(books, records, args, (db, wanted) => partiesIn(db, wanted, kind)),
+    inPeriodPages(books, records, args, (db, wanted) => partiesIn(db, and(wanted, inStore(source, storeId)), kind)),
     ({ key, ids, net, ...party }) => {
       const found = entry(byKey, key, { ...party, recordIds: [], net: 0 });
       found.recordIds = found.recordIds.concat((JSON.parse(ids) as number[]).sort((a, b) => a - b));

@@ -5,6 +5,7 @@ import type { RecordKind } from '@/domain/records/kinds';
 
 import { idSpan, inPeriod, type Batches, type Reader, type ReportArgs } from './reading';
 import { BATCH_ROWS, SLICE_ROWS } from './sizes';
+import { ofStoreAndItem, storeBalances } from './store-balances';
 import type { Db } from '../books/books';
 import { PAGE_SIZE, pageOf, type Page, type PageArgs } from '../books/page';
 import { idsOfParty } from '../parties/party-names';
@@ -94,22 +95,29 @@ export async function listMovements(
   return pageOf(await ledgerRows(db, wanted, desc, size), size, (row) => row.id);
 }
 
-/** The period's movements in order of entry: all of them, one item's, or one party's. */
+/** The period's movements in order of entry, narrowed by item, party and store. In one store, balances are its own. */
 export async function* itemLedger(
   books: Reader,
-  { period, itemId, partyId }: ReportArgs,
+  { period, itemId, partyId, storeId }: ReportArgs,
 ): Batches<LedgerRow> {
   const { first, last } = await books.read((db) => idSpan(db, movements, period));
+if (first > last) return;
+const balancesIn = storeId === undefined ? null : await storeBalances(books, { storeId, itemId }, first);
   const wanted = and(
     inPeriod(movements, period),
-    itemId === undefined ? undefined : eq(movements.itemId, itemId),
+ofStoreAndItem(movements, { storeId, itemId }),
     partyId === undefined ? undefined : sql`+${source.partyId} IN ${idsOfParty(partyId)}`,
   );
   for (let from = first; from <= last;) {
     // An item's movements have an index. Other filters look at every row, so each query gets a short stretch.
     const to = itemId === undefined ? Math.min(last, from + SLICE_ROWS) : last;
     const rows = await books.read(ledgerRows, and(between(movements.id, from, to), wanted));
-    from = (rows[BATCH_ROWS - 1]?.id ?? to) + 1;
+const end = rows[BATCH_ROWS - 1]?.id ?? to;
+if (balancesIn) {
+const balances = await balancesIn({ first: from, last: end });
+for (const row of rows) row.balance = balances.get(row.id)!;
+}
+from = end + 1;
     yield { rows, done: (from - first) / (last + 1 - first) };
   }
 }

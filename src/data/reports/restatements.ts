@@ -27,19 +27,22 @@ export interface ReportBasis {
   balances?: boolean;
   /** The report shows what is out on loan, which any earlier loan or settlement alters, even if it moves no stock. */
   loans?: boolean;
+  storeId?: number;
 }
 
 /** Whether a late entry or a change of date bears on the report. */
-function bearsOn({ from, to, kind, types = MOVEMENT_TYPES, balances, loans }: Period & ReportBasis): SQL {
+function bearsOn({ from, to, kind, types = MOVEMENT_TYPES, balances, loans, storeId }: Period & ReportBasis): SQL {
   if (loans) {
     return sql`min(became, coalesce(was, became)) <= ${to} AND EXISTS (
       SELECT 1 FROM records WHERE id = iif(changed.kind = 'undo', changed.parent_id, changed.id)
       AND (kind IN ('return', 'writeOff') OR kind = 'pass' AND due_on IS NOT NULL))`;
   }
+  const here = storeId === undefined ? sql`1` : sql`store_id = ${storeId}`;
   return kind
-    ? sql`iif(changed.kind = 'undo', (SELECT kind FROM records WHERE id = changed.parent_id), changed.kind) = ${kind}
+    ? sql`EXISTS (SELECT 1 FROM records WHERE id = iif(changed.kind = 'undo', changed.parent_id, changed.id)
+            AND kind = ${kind} AND ${here})
           AND (was BETWEEN ${from} AND ${to} OR became BETWEEN ${from} AND ${to})`
-    : sql`EXISTS (SELECT 1 FROM movements WHERE record_id = entry.id
+    : sql`EXISTS (SELECT 1 FROM movements WHERE record_id = entry.id AND ${here}
           AND type IN ${types} AND +day BETWEEN ${balances ? '' : from} AND ${to})`;
 }
 

@@ -38,7 +38,9 @@ const FLOW_OF: Record<MovementType, Flow> = {
   transfer: 'transferred',
 };
 
-export interface SummaryRow extends Record<Flow | 'opening' | 'closing', Quantity> {
+export interface SummaryRow extends Record<Exclude<Flow, 'transferred'> | 'opening' | 'closing', Quantity> {
+  /** What came from other stores, less what went to them. Null in the summary of all stores. */
+  transferred: Quantity | null;
   itemId: number;
   sku: string;
   name: string;
@@ -151,7 +153,7 @@ export async function* stockSummary(books: Reader, { period, storeId }: ReportAr
       opening,
       in: came,
       out: 0 - went,
-      transferred,
+      transferred: storeId === undefined ? null : transferred,
       adjusted,
       closing,
     };

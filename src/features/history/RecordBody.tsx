@@ -5,12 +5,14 @@ import { RecordOutput } from '@/common/printing/RecordOutput';
 import { RecordPreview } from '@/common/printing/RecordPreview';
 import { Signatures } from '@/common/signatures/Signatures';
 import { listRecordLines } from '@/data/records/history';
+import { getLoanLines } from '@/data/records/loans';
 import { getNumberedRecord, type RecordHead } from '@/data/records/records';
 import { MAX_LINES } from '@/domain/limits';
 import { MAX_PRINTED_ROWS } from '@/domain/printing/paper';
 import { KINDS } from '@/domain/records/kinds';
 import { Settlements } from '@/features/returns/Settlements';
 import { t } from '@/i18n/t';
+import { totalValues } from '@/printouts/records/challan-words';
 import { usePages, useRead } from '@/ui/books/reads';
 import { Button } from '@/ui/controls/Button';
 import { ChipBar, ChoiceChips } from '@/ui/controls/Chips';
@@ -22,6 +24,7 @@ import { Page } from '@/ui/layout/Page';
 import { PagedList } from '@/ui/layout/PagedList';
 import { EmptyState, Loaded } from '@/ui/layout/states';
 import type { MenuChoice } from '@/ui/overlays/ActionMenu';
+import { Facts } from '@/ui/text';
 import { space } from '@/ui/theme';
 
 import { Corrections } from './Corrections';
@@ -40,6 +43,17 @@ function StoredPreview({ id }: { id: number }): ReactElement {
   );
 }
 
+function ChallanTotals({ id }: { id: number }): ReactElement | null {
+  const record = useRead(getNumberedRecord, id).data;
+  const totals = record ? totalValues(record, t) : [];
+  if (totals.length === 0) return null;
+  return (
+    <View style={styles.totals}>
+      <Facts facts={totals.map(({ label, value }) => [label, value])} />
+    </View>
+  );
+}
+
 interface Props {
   head: RecordHead;
   choices: MenuChoice[];
@@ -51,6 +65,8 @@ export function RecordBody({ head, choices, previewBeside }: Props): ReactElemen
   const [differencesOnly, setDifferencesOnly] = useState(false);
   const pages = usePages(listRecordLines, { recordId: head.id, differencesOnly, size: LINES_A_PAGE });
   const open = pages.data?.some(({ out }) => out !== null) ?? false;
+  const isLoan = KINDS[head.kind].opensGate && head.dueOn !== null;
+  const loan = useRead(getLoanLines, head.id, { enabled: isLoan }).data;
   const pinned = !useShortWindow();
   const { numbered, figures } = KINDS[head.kind];
   const preview = numbered && head.lineCount <= MAX_PRINTED_ROWS && <StoredPreview id={head.id} />;
@@ -80,7 +96,8 @@ export function RecordBody({ head, choices, previewBeside }: Props): ReactElemen
   );
   const foot = (
     <>
-      {head.dueOn !== null && <Settlements passId={head.id} />}
+      {head.taxLayout !== null && <ChallanTotals id={head.id} />}
+{isLoan && <Settlements passId={head.id} />}
       <Corrections head={head} />
       <View style={styles.foot}>
         <RecordDetails head={head} />
@@ -99,7 +116,7 @@ export function RecordBody({ head, choices, previewBeside }: Props): ReactElemen
       <PagedList
         pages={pages}
         keyExtractor={({ position }) => String(position)}
-        renderItem={({ item }) => <RecordLineRow line={item} />}
+        renderItem={({ item }) => <RecordLineRow head={head} line={item} loan={loan?.[item.position - 1]} madeFrom={item.madeFrom ? pages.data?.find(({ settles }) => settles === item.madeFrom)?.name : undefined} />}
         ListHeaderComponent={top}
         ListFooterComponent={foot}
         ListEmptyComponent={
@@ -116,5 +133,6 @@ export function RecordBody({ head, choices, previewBeside }: Props): ReactElemen
 
 const styles = StyleSheet.create({
   output: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+  totals: { paddingHorizontal: space.lg, paddingTop: space.md },
   foot: { gap: space.lg, padding: space.lg },
 });

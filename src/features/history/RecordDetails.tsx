@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import type { RecordHead } from '@/data/records/records';
 import { KINDS } from '@/domain/records/kinds';
+import { isolated } from '@/i18n/bidi';
 import { recordName } from '@/i18n/record-words';
 import { t } from '@/i18n/t';
 import { useAppNavigation } from '@/routes';
@@ -8,10 +9,10 @@ import { Button } from '@/ui/controls/Button';
 import { Facts } from '@/ui/text';
 import { recordFacts } from '@/common/records/record-facts';
 
-/** The rest of a record's header, and the records that it names. */
+/** The rest of a record's header, and the records and the party that it names. */
 export function RecordDetails({ head }: { head: RecordHead }): ReactElement {
   const navigation = useAppNavigation();
-  const { parent, replaces, replacedBy } = head;
+  const { parent, replaces, replacedBy, partyId } = head;
   const links = [
     parent && {
       id: parent.id,
@@ -31,6 +32,7 @@ export function RecordDetails({ head }: { head: RecordHead }): ReactElement {
           onPress={() => navigation.push('Record', { id })}
         />
       ))}
+{partyId !== null && <Button icon="account-outline" label={t('parties.open', { name: isolated(head.partyName) })} onPress={() => navigation.push('Party', { id: partyId })} />}
     </>
   );
 }

@@ -13,6 +13,7 @@ import { ButtonRow } from '@/ui/layout/layout';
 import { Muted } from '@/ui/text';
 import { space } from '@/ui/theme';
 import { PartyAndVehicle } from '@/common/records/PartyAndVehicle';
+import { describeRoute } from '@/common/records/route-words';
 import { StatusTag } from '@/common/records/StatusTag';
 import { bothDates, describeDay, describeDue } from '@/i18n/record-words';
 
@@ -24,7 +25,7 @@ export function RecordSummary({ head, open }: { head: RecordHead; open: boolean 
   const { undo, opensGate } = KINDS[kind];
   return (
     <View style={styles.summary}>
-      <PartyAndVehicle header={head} />
+      <PartyAndVehicle header={head.toStoreName ? { ...head, partyName: describeRoute(head) } : head} />
       <ButtonRow>
         <View style={styles.dates}>
           <Muted>{inOneLine(...bothDates(head))}</Muted>

@@ -14,37 +14,40 @@ import { preparePdf } from '@/platform/exchange/print';
 import { getPrintContext } from '@/common/printing/stored-context';
 import { reportPages } from '@/printouts/report-pages';
 import { useBooks } from '@/ui/books/BooksProvider';
+import { useRead } from '@/ui/books/reads';
 
 import { REPORTS } from './definitions/catalogue';
-import { reportTable, type ReportName, type ReportTable } from './definitions/report';
+import type { ReportName } from './definitions/report';
+import { reportSheet, reportTable } from './exported';
+import { readScopeNames } from './filters/scope-names';
 import { describeRestatement, readRestatements } from './restated';
 import { recordName } from '@/i18n/record-words';
 
 interface Props {
   name: ReportName;
   args: Omit<ReportArgs, 'now'>;
-  scopeLabel?: string;
 }
 
-export function ReportExport({ name, args, scopeLabel }: Props): ReactElement {
+export function ReportExport({ name, args }: Props): ReactElement {
   const books = useBooks();
-  const { period } = args;
+  const { period, ...scope } = args;
+const { item, sku, party, store } = useRead(readScopeNames, scope).data ?? {};
   const title = t(`reports.${name}.title`);
   const days = period ? new Set([period.from, period.to]) : [dayOf(new Date())];
-  const fileName = [title, ...days].join(' ');
-  const table = (): ReportTable => reportTable(REPORTS[name], books, { ...args, now: Date.now() });
+  const fileName = [title, ...days, store, sku, party].filter(Boolean).join(' ');
+const asOfNow = (): ReportArgs => ({ ...args, now: Date.now() });
 
   async function exportPdf(watcher: Watcher): Promise<Result<Delivery>> {
-    const report = table();
+    const report = reportTable(REPORTS[name], books, asOfNow());
     const dates = period ? t('common.dates.range', { ...period }) : t('common.dates.anyDate');
-    const restated = (await books.read(readRestatements, { name, period })).map((entry) =>
+    const restated = (await books.read(readRestatements, { name, period, storeId: scope.storeId })).map((entry) =>
       inOneLine(recordName(entry.record), describeRestatement(entry)),
     );
     const notes = restated.length > 0 ? [t('reports.restated.note'), ...restated] : [];
     const titles = {
       name: fileName,
       title,
-      subtitle: inOneLine(scopeLabel ?? null, dates, t('reports.asAt', { at: Date.now() })),
+      subtitle: inOneLine(item, party, store, dates, t('reports.asAt', { at: Date.now() })),
       business: (await books.read(currentLetterhead))?.name ?? '',
       empty: t(`reports.${name}.empty`),
       totals: () => [...report.totals(), ...notes],
@@ -55,5 +58,5 @@ export function ReportExport({ name, args, scopeLabel }: Props): ReactElement {
     return pages.ok ? preparePdf(pages.value) : pages;
   }
 
-  return <ExportMenu name={fileName} table={table} pdf={exportPdf} />;
+  return <ExportMenu name={fileName} table={() => reportSheet(REPORTS[name], books, asOfNow())} pdf={exportPdf} />;
 }

@@ -11,11 +11,11 @@ import { Muted } from '@/ui/text';
 import { space, useColors } from '@/ui/theme';
 
 import { REPORTS } from './definitions/catalogue';
-import type { ReportChoice, RowLink } from './definitions/report';
+import { USUAL_FILTERS, type ReportChoice, type RowLink, type Scope } from './definitions/report';
+import { ScopeChips } from './filters/ScopeChips';
 import { ReportExport } from './ReportExport';
 import { ReportRow } from './ReportRow';
 import { RestatedNote } from './RestatedNote';
-import { ScopeChip } from './ScopeChip';
 import { ReportTable } from './table/ReportTable';
 import { useReportPeriod } from './useReportPeriod';
 import { useReportRows } from './useReportRows';
@@ -45,8 +45,10 @@ export function ReportPane({ choice, Frame, wide = false }: Props): ReactElement
   const [period, setPeriod] = useReportPeriod(
     choice.period === undefined ? report.usualPeriod : choice.period,
   );
-  const [scope, setScope] = useState(choice.scope);
-  const args = useMemo(() => ({ period, itemId: scope?.itemId, partyId: scope?.partyId }), [period, scope]);
+  const [scope, setScope] = useState<Scope>(choice.scope ?? {});
+const { storeId } = scope;
+const { filters = USUAL_FILTERS } = report;
+  const args = useMemo(() => ({ period, ...scope }), [period, scope]);
   const { width, fontScale } = useWindowDimensions();
   const asTable = width / fontScale >= TABLE_WIDTH;
   const pages = useReportRows(report, args, asTable);
@@ -54,7 +56,8 @@ export function ReportPane({ choice, Frame, wide = false }: Props): ReactElement
   function open(link: RowLink): void {
     if ('recordId' in link) navigation.push('Record', { id: link.recordId });
     else if ('itemId' in link) navigation.push('ItemDetail', { id: link.itemId });
-    else navigation.push('Report', { name: 'ledger', period, scope: link.ledger });
+else if ('lotId' in link) navigation.push('Lot', { id: link.lotId });
+    else navigation.push('Report', { name: 'ledger', period, scope: { ...link.ledger, storeId } });
   }
 
   const note = (
@@ -62,7 +65,7 @@ export function ReportPane({ choice, Frame, wide = false }: Props): ReactElement
       <Muted variant="bodySmall" style={styles.note}>
         {t(`reports.${name}.note`)}
       </Muted>
-      <RestatedNote name={name} period={period} />
+      <RestatedNote name={name} period={period} storeId={storeId} />
     </>
   );
   const working =
@@ -81,12 +84,12 @@ export function ReportPane({ choice, Frame, wide = false }: Props): ReactElement
   return (
     <Frame
       title={t(`reports.${name}.title`)}
-      actions={<ReportExport name={name} args={args} scopeLabel={scope?.label} />}
+      actions={<ReportExport name={name} args={args} />}
     >
       <View style={[styles.filters, { borderColor: colors.outlineVariant }]}>
         <ChipWrap>
-          <PeriodChip value={period} onChange={setPeriod} onClear={() => setPeriod(null)} />
-          {name === 'ledger' && <ScopeChip scope={scope} onChange={setScope} />}
+{filters.includes('period') && <PeriodChip value={period} onChange={setPeriod} onClear={() => setPeriod(null)} />}
+<ScopeChips filters={filters} scope={scope} onChange={(changes) => setScope({ ...scope, ...changes })} />
         </ChipWrap>
       </View>
       {asTable ? (

@@ -12,11 +12,12 @@ import type { ReportName } from './definitions/report';
 export interface ReportDays {
   name: ReportName;
   period: Period | null;
+  storeId?: number;
 }
 
-export async function readRestatements(db: Db, { name, period }: ReportDays): Promise<Restatement[]> {
+export async function readRestatements(db: Db, { name, period, storeId }: ReportDays): Promise<Restatement[]> {
   const { restatedBy } = REPORTS[name];
-  return restatedBy ? findRestatements(db, { ...(period ?? ALL_DAYS), ...restatedBy }) : [];
+  return restatedBy ? findRestatements(db, { ...(period ?? ALL_DAYS), ...restatedBy, storeId }) : [];
 }
 
 export function describeRestatement(entry: Restatement): string {

@@ -46,10 +46,6 @@ export const reports = {
     about: 'Each movement, with its record and party',
     note: 'In the order of entry. Balance is the item’s stock just after each was entered.',
     empty: 'No movements to show',
-    allItems: 'All items',
-    chooseItem: 'Choose an item',
-    search: 'Search items',
-    noItem: 'No item matches',
     change: '{{change}} {{unit}}',
     balance: 'Balance {{balance, quantity}}',
   },
@@ -132,6 +128,12 @@ export const reports = {
     holder: 'Holder',
     pass: 'Pass',
     entered: 'Entered',
+ "store": "Store",
+ "expiry": "Expiry",
+ "purpose": "Purpose",
+ "lot": "Batch or serial",
+ "transferred": "Transfers",
+ "daysLeft": "Days left",
   },
   verify: {
     title: 'Verify pass',
@@ -192,6 +194,27 @@ export const reports = {
     show: 'Show which',
     title: 'Latest changes to these days',
   },
+  filter: {
+ "item": {
+  "all": "All items",
+  "choose": "Choose an item",
+  "search": "Search items"
+ },
+ "party": {
+  "all": "All parties",
+  "choose": "Choose a party",
+  "search": "Search parties"
+ }
+},
+  expiry: {
+ "title": "Stock by expiry",
+ "about": "What has expired, and what is next",
+ "note": "What is in stock now and has an expiry date, the earliest first.",
+ "empty": "No stock has an expiry date",
+ "expired": "Expired",
+ "soon": "Within {{days, number}} days",
+ "later": "Later"
+},
 } as const;
 
 export const reportsProblems = {

@@ -26,6 +26,7 @@ const OWN_WORDS = {
   inward: { action: 'history.cancel.inward', help: 'history.cancel.inwardHelp' },
   return: { action: 'history.undo.action', help: 'history.undo.returnHelp' },
   writeOff: { action: 'history.undo.action', help: 'history.undo.writeOffHelp' },
+  transfer: { action: 'history.undo.action', help: 'history.undo.transferHelp' },
   import: { action: 'history.undo.action', help: 'history.undo.importHelp' },
 } as const;
 const USUAL_WORDS = { action: 'history.undo.action', help: 'history.undo.help' } as const;

@@ -1,5 +1,6 @@
 import { adjustments } from './adjustments';
 import { dispatch } from './dispatch';
+import { expiry } from './expiry';
 import { jobWork } from './job-work';
 import { ledger } from './ledger';
 import { losses } from './losses';
@@ -20,5 +21,6 @@ export const REPORTS: Record<ReportName, Report> = {
   jobWork,
   adjustments,
   losses,
+  expiry,
   reorder,
 };

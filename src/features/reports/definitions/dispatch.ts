@@ -3,7 +3,7 @@ import type { Batches, Reader, ReportArgs } from '@/data/reports/reading';
 import { inOneLine } from '@/i18n/bidi';
 import { t } from '@/i18n/t';
 
-import { amount, column, itemColumns, nameColumn, totalsByUnit } from './parts';
+import { amount, column, itemColumns, nameColumn, skuOf, totalsByUnit } from './parts';
 import type { Report, RowView } from './report';
 
 interface DispatchLine {
@@ -21,11 +21,11 @@ function passesOf(count: number): string {
   return count > 0 ? t('reports.passes', { count }) : t('reports.dispatch.takenBack');
 }
 
-function headingOf({ partyId, partyName, partyCompany, passes, items }: DispatchRow): RowView['heading'] {
+function headingOf({ partyId, partyName, partyCompany, passes, items }: DispatchRow): NonNullable<RowView['heading']> {
   return {
     title: inOneLine(partyName, partyCompany),
     detail: inOneLine(passesOf(passes), ...totalsByUnit(items)),
-    link: { ledger: { partyId, label: partyName } },
+    link: { ledger: { partyId } },
   };
 }
 
@@ -37,15 +37,9 @@ export const dispatch: Report<DispatchLine> = {
   view: ({ receiver, item }, previous) => ({
     heading: receiver === previous?.receiver ? undefined : headingOf(receiver),
     title: item.name,
-    details: [[item.sku, passesOf(item.passes)]],
+    details: [[skuOf(item), passesOf(item.passes)]],
     amount: amount(item.quantity, item.unit),
-    link: {
-      ledger: {
-        partyId: receiver.partyId,
-        itemId: item.itemId,
-        label: inOneLine(item.name, receiver.partyName),
-      },
-    },
+link: item.itemId === null ? undefined : { ledger: { partyId: receiver.partyId, itemId: item.itemId } },
   }),
   columns: () => [
     nameColumn('receiver'),
@@ -63,4 +57,9 @@ export const dispatch: Report<DispatchLine> = {
     item.quantity,
     item.passes,
   ],
+total({ receiver }, previous) {
+if (receiver === previous?.receiver) return undefined;
+const { title, detail } = headingOf(receiver);
+return inOneLine(title, detail);
+},
 };

@@ -4,7 +4,7 @@ import { inOneLine, isolated } from '@/i18n/bidi';
 import { formatQuantity } from '@/i18n/format';
 import { t } from '@/i18n/t';
 
-import { amount, column, figure, itemColumns, nameColumn, totalsByUnit } from './parts';
+import { amount, column, figure, itemColumns, nameColumn, skuOf, totalsByUnit } from './parts';
 import type { Report, RowView } from './report';
 
 /** Goods that were lent, or with `made` one thing that they came back as. */
@@ -25,7 +25,7 @@ async function* workLines(books: Reader, args: ReportArgs): Batches<WorkLine> {
 
 const FIGURES = ['opening', 'sent', 'returned', 'usedUp', 'lost'] as const;
 
-function headingOf({ partyName, partyCompany, goods }: PartyWork): RowView['heading'] {
+function headingOf({ partyName, partyCompany, goods }: PartyWork): { title: string; detail: string } {
   const out = goods
     .filter(({ closing }) => closing !== 0)
     .map(({ closing, unit }) => ({ quantity: closing, unit }));
@@ -48,7 +48,7 @@ function bodyOf({ lent, made }: WorkLine): RowView {
   }
   return {
     title: lent.name,
-    details: [[lent.sku, lent.unit]],
+    details: [[skuOf(lent), lent.unit]],
     figures: [
       ...FIGURES.filter((name) => lent[name] !== 0).map((name) => figure(name, formatQuantity(lent[name]))),
       figure('stillOut', formatQuantity(lent.closing)),
@@ -60,15 +60,16 @@ export const jobWork: Report<WorkLine> = {
   icon: 'factory',
   needs: 'loans',
   usualPeriod: 'thisMonth',
+  // A loan is with the party, and may come back to any store.
+  filters: ['period'],
   restatedBy: { loans: true },
   source: workLines,
   view: (line, previous) => {
     const { party } = line;
-    const { itemId, name } = line.made ?? line.lent;
+    const { itemId } = line.made ?? line.lent;
     const ledger = itemId !== null && {
       itemId,
       partyId: party.partyId,
-      label: inOneLine(name, party.partyName),
     };
     return {
       heading: party === previous?.party ? undefined : headingOf(party),
@@ -90,4 +91,5 @@ export const jobWork: Report<WorkLine> = {
       : [...FIGURES.map((each) => lent[each]), lent.closing, null, null];
     return [party.partyName, party.partyCompany, sku, name, unit, ...figures];
   },
+total: ({ party }, previous) => party === previous?.party ? undefined : inOneLine(...Object.values(headingOf(party))),
 };

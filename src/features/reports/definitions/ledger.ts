@@ -1,6 +1,7 @@
 import { movementReasons } from '@/common/records/movement-words';
 import { entryMoment } from '@/common/tables/list-tables';
 import { bothDates, describeMovement } from '@/i18n/record-words';
+import type { AdjustmentRow } from '@/data/reports/adjustments';
 import { itemLedger, type LedgerRow } from '@/data/reports/item-ledger';
 import { inOneLine, isolated } from '@/i18n/bidi';
 import { formatChange } from '@/i18n/format';
@@ -9,11 +10,11 @@ import { t } from '@/i18n/t';
 import { column, inOneCell, itemColumns, nameColumn } from './parts';
 import type { Report, RowView } from './report';
 
-export function movementView(row: LedgerRow, ...about: RowView['details']): RowView {
+export function movementView(row: LedgerRow | AdjustmentRow, ...about: RowView['details']): RowView {
   return {
     title: row.name,
-    details: [...about, bothDates(row)],
-    balance: t('reports.ledger.balance', { balance: row.balance }),
+    details: [...about, [row.lot, row.store], bothDates(row)],
+    balance: row.balance === null ? undefined : t('reports.ledger.balance', { balance: row.balance }),
     amount: t('reports.ledger.change', { change: isolated(formatChange(row.delta)), unit: row.unit }),
     link: { recordId: row.recordId },
   };
@@ -22,6 +23,7 @@ export function movementView(row: LedgerRow, ...about: RowView['details']): RowV
 export const ledger: Report<LedgerRow> = {
   icon: 'book-open-variant',
   usualPeriod: 'thisMonth',
+  filters: ['period', 'store', 'item', 'party'],
   restatedBy: {},
   source: itemLedger,
   view: (row, _previous, scope) => {
@@ -38,6 +40,8 @@ export const ledger: Report<LedgerRow> = {
     column('number', 'text', 14),
     nameColumn('party'),
     column('reason'),
+column('lot'),
+column('store'),
     column('change', 'quantity'),
     column('balance', 'quantity'),
     column('entered', 'date'),
@@ -51,6 +55,8 @@ export const ledger: Report<LedgerRow> = {
     row.number,
     inOneCell(row.partyName, row.partyCompany),
     inOneCell(...movementReasons(row)),
+row.lot,
+row.store,
     row.delta,
     row.balance,
     entryMoment(row),

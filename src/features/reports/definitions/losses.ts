@@ -4,7 +4,7 @@ import { inOneLine } from '@/i18n/bidi';
 import { formatDay } from '@/i18n/format';
 import { t } from '@/i18n/t';
 
-import { amount, column, inOneCell, itemColumns, nameColumn, totalsByUnit } from './parts';
+import { amount, column, inOneCell, itemColumns, nameColumn, skuOf, totalsByUnit } from './parts';
 import type { Report } from './report';
 
 type LossLine = HolderLosses['losses'][number] & { holder: HolderLosses };
@@ -30,7 +30,7 @@ export const losses: Report<LossLine> = {
   view: (row, previous) => ({
     heading: row.holder === previous?.holder ? undefined : headingOf(row.holder),
     title: row.name,
-    details: [[row.sku, row.number, row.passNumber], reasonsOf(row), [formatDay(row.day)]],
+    details: [[skuOf(row), row.number, row.passNumber], reasonsOf(row), [formatDay(row.day)]],
     amount: amount(row.quantity, row.unit),
     link: { recordId: row.recordId },
   }),

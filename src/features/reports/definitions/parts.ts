@@ -3,7 +3,12 @@ import type { reports } from '@/i18n/en/reports';
 import { t } from '@/i18n/t';
 import type { Column, ColumnType } from '@/spreadsheets/table';
 
+export { inOneCell } from '@/common/tables/table-spec';
+
 export type ColumnName = keyof typeof reports.column;
+
+/** These go either way, so a rise is shown with its plus. */
+export const SIGNED: readonly ColumnName[] = ['change', 'adjusted', 'transferred'];
 
 export interface ReportColumn extends Column {
   name: ColumnName;
@@ -27,9 +32,9 @@ export function figure(name: ColumnName, value: string): [string, string] {
   return [t(`reports.column.${name}`), value];
 }
 
-/** Facts that share a cell. Unlike a screen's line it has no hidden direction marks, which would defeat a look-up. */
-export function inOneCell(...facts: (string | false | null)[]): string {
-  return facts.filter(Boolean).join(' · ');
+/** Only goods that are not stock have no SKU. */
+export function skuOf({ sku }: { sku: string }): string {
+  return sku || t('lines.notStock');
 }
 
 export function amount(quantity: Quantity, unit: string): string {

@@ -46,7 +46,7 @@ function passView(pass: RegisterPass): RowView {
     title: pass.number,
     details: [
       [pass.partyName, pass.partyCompany],
-      [...bothDates(pass), describeVehicle(pass.vehicleNo), t('common.lines', { count: pass.lineCount })],
+      [...bothDates(pass), pass.storeName, describeVehicle(pass.vehicleNo), t('common.lines', { count: pass.lineCount })],
       passNotes(pass),
     ],
     tag: passTag(pass),
@@ -75,6 +75,7 @@ function passCells(pass: RegisterPass): Cell[] {
     pass.partyName,
     pass.partyCompany,
     describeVehicle(pass.vehicleNo),
+pass.storeName,
     pass.reference,
     pass.lineCount,
     pass.seal && checkCode(pass.seal),
@@ -83,7 +84,7 @@ function passCells(pass: RegisterPass): Cell[] {
   ];
 }
 
-const PASS_ONLY_CELLS = 7;
+const PASS_ONLY_CELLS = 8;
 
 export const register: Report<RegisterRow> = {
   icon: 'format-list-numbered',
@@ -98,6 +99,7 @@ export const register: Report<RegisterRow> = {
     column('receiver', 'text', 24),
     column('company'),
     column('vehicle', 'text', 14),
+column('store'),
     column('reference', 'text', 14),
     column('lines', 'number', 7),
     column('checkCode', 'text', 17),

@@ -7,6 +7,8 @@ import type { Report } from './report';
 export const reorder: Report<ReorderRow> = {
   icon: 'cart-arrow-down',
   usualPeriod: 'last30',
+  // Thresholds are on the total of all stores.
+  filters: ['period'],
   source: reorderList,
   view: (row) => ({
     title: row.name,

@@ -1,10 +1,9 @@
-import type { Books } from '@/data/books/books';
 import type { ReportArgs, ReportSource } from '@/data/reports/reading';
 import type { ReportBasis } from '@/data/reports/restatements';
 import type { Features } from '@/data/settings/features';
 import type { Period } from '@/domain/day';
 import type { PeriodPreset } from '@/domain/period-presets';
-import type { Cell, Table } from '@/spreadsheets/table';
+import type { Cell } from '@/spreadsheets/table';
 import type { Tone } from '@/ui/controls/Tag';
 
 import type { ReportColumn } from './parts';
@@ -19,12 +18,15 @@ export const REPORT_NAMES = [
   'jobWork',
   'adjustments',
   'losses',
+  'expiry',
   'reorder',
 ] as const;
 export type ReportName = (typeof REPORT_NAMES)[number];
 
-/** Narrows the ledger to one item or one party. */
-export type Scope = Pick<ReportArgs, 'itemId' | 'partyId'> & { label: string };
+export type Scope = Pick<ReportArgs, 'itemId' | 'partyId' | 'storeId'>;
+
+export type Filter = 'period' | 'store' | 'item' | 'party';
+export const USUAL_FILTERS: readonly Filter[] = ['period', 'store'];
 
 export interface ReportChoice {
   name: ReportName;
@@ -33,7 +35,7 @@ export interface ReportChoice {
   scope?: Scope;
 }
 
-export type RowLink = { recordId: number } | { itemId: number } | { ledger: Scope };
+export type RowLink = { recordId: number } | { itemId: number } | { lotId: number } | { ledger: Scope };
 
 /** A row as the screen shows it. */
 export interface RowView {
@@ -55,6 +57,8 @@ export interface Report<Row = unknown> {
   icon: string;
   /** Null is any date. */
   usualPeriod: PeriodPreset | null;
+  /** Left out, they are the usual ones. */
+  filters?: readonly Filter[];
   /** Which late entries and changes of date alter its figures. Left out for a report of how things stand now. */
   restatedBy?: ReportBasis;
   /** It is listed only in books that use this. */
@@ -63,32 +67,6 @@ export interface Report<Row = unknown> {
   view(row: Row, previous: Row | undefined, scope?: Scope): RowView;
   columns(): ReportColumn[];
   cells(row: Row): Cell[];
-  /** The totals of a row's group, for a PDF to list below its table. */
+  /** The totals of a row's group, for an export to list below its table. */
   total?(row: Row, previous: Row | undefined): string | undefined;
-}
-
-export interface ReportTable extends Table {
-  /** Of the pages that were last read. */
-  totals(): string[];
-}
-
-/** The report for export. Each reading of its pages starts from the books as they are then. */
-export function reportTable(report: Report, books: Books, args: ReportArgs): ReportTable {
-  let totals: string[] = [];
-  return {
-    columns: report.columns(),
-    totals: () => totals,
-    async *pages() {
-      let previous: unknown;
-      totals = [];
-      for await (const { rows } of report.source(books, args)) {
-        for (const row of rows) {
-          const total = report.total?.(row, previous);
-          if (total) totals.push(total);
-          previous = row;
-        }
-        yield rows.map((row) => report.cells(row));
-      }
-    },
-  };
 }

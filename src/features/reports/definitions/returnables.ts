@@ -1,8 +1,10 @@
+import { describeLots } from '@/common/goods/goods-words';
+import { lotsCell } from '@/common/tables/table-spec';
 import { openReturnables, type ReturnableRow } from '@/data/reports/returnables';
 import { inOneLine } from '@/i18n/bidi';
 import { t } from '@/i18n/t';
 
-import { amount, column, inOneCell, itemColumns, nameColumn } from './parts';
+import { amount, column, inOneCell, itemColumns, nameColumn, skuOf } from './parts';
 import type { Report } from './report';
 
 export const returnables: Report<ReturnableRow> = {
@@ -17,12 +19,13 @@ export const returnables: Report<ReturnableRow> = {
             title: inOneLine(row.number, row.partyName, row.partyCompany),
             detail: inOneLine(
               row.dueOn ? t('reports.returnables.due', { day: row.dueOn }) : t('returns.noDueDate'),
-              row.purpose,
+row.purpose,
+row.storeName,
               row.partyPhone,
             ),
           },
     title: row.name,
-    details: [[row.sku, t('reports.returnables.issued', { quantity: row.issued })]],
+    details: [[skuOf(row), t('reports.returnables.issued', { quantity: row.issued })], [describeLots(row.lots, row.unit)]],
     amount: amount(row.stillOut, row.unit),
     tag:
       row.daysOverdue > 0
@@ -44,6 +47,9 @@ export const returnables: Report<ReturnableRow> = {
     ...itemColumns(),
     column('issued', 'quantity'),
     column('stillOut', 'quantity'),
+column('lot'),
+column('store'),
+column('purpose'),
   ],
   cells: (row) => [
     row.number,
@@ -57,5 +63,8 @@ export const returnables: Report<ReturnableRow> = {
     row.unit,
     row.issued,
     row.stillOut,
+lotsCell(row.lots, row.stillOut),
+row.storeName,
+row.purpose,
   ],
 };

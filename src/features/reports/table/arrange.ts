@@ -40,6 +40,7 @@ const SUMMED: readonly ColumnName[] = [
   'opening',
   'in',
   'out',
+  'transferred',
   'adjusted',
   'closing',
   'change',
@@ -73,7 +74,7 @@ export class Tally {
     this.byUnit.set(unit, totals);
     cells.forEach((cell, at) => {
       if (cell !== null && cell !== '') this.used.add(at);
-      if (this.summed[at]) totals[at] = Number(totals[at]) + Number(cell);
+      if (this.summed[at] && cell !== null) totals[at] = Number(totals[at]) + Number(cell);
     });
   }
 

@@ -3,7 +3,7 @@ import { textWidth } from '@/printouts/layout/measure';
 import { cellText } from '@/printouts/report-pages';
 import type { Cell } from '@/spreadsheets/table';
 
-import type { ReportColumn } from '../definitions/parts';
+import { SIGNED, type ReportColumn } from '../definitions/parts';
 
 export const CELL_TEXT_SIZE = 13;
 export const SORT_ARROW = 12;
@@ -21,7 +21,7 @@ export interface ShownColumn extends ReportColumn {
 }
 
 export function textOf({ name, type }: ReportColumn, cell: Cell = null): string {
-  const signed = typeof cell === 'number' && (name === 'change' || name === 'adjusted');
+  const signed = typeof cell === 'number' && SIGNED.includes(name);
   return signed ? formatChange(cell) : cellText(cell, type);
 }
 
