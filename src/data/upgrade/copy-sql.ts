@@ -8,6 +8,7 @@ import { NO_SEAL, OLDER_PASS_SEAL } from '../records/seal-text';
 /** A cancellation, and a movement without a document, each become a record. Their ids follow any that a row refers to. */
 export const WORKING_TABLES = `
   CREATE TEMP TABLE zone (since INTEGER PRIMARY KEY, minutes INTEGER);
+  CREATE TEMP TABLE folded (typed TEXT PRIMARY KEY, search_key TEXT);
   CREATE TEMP TABLE added (id INTEGER PRIMARY KEY, movement_id INTEGER UNIQUE, undoes_id INTEGER UNIQUE);
   INSERT INTO added (id) SELECT max(
     coalesce((SELECT max(id) FROM old_documents), 0), coalesce((SELECT max(document_id) FROM old_lines), 0),
@@ -74,13 +75,23 @@ export const NUMBERED_RECORDS = `
 const momentAt = (instant: string): string =>
   `${dayAt(instant)}, ${dayAt(instant)}, ${instant}, ${offsetAt(instant)}`;
 
+const ADDED = `added LEFT JOIN old_movements m ON m.id = movement_id LEFT JOIN old_documents d ON d.id = undoes_id`;
+const REASON = 'coalesce(reason, cancel_reason)';
+
+/** The reasons that SQLite cannot fold by itself, since they are not plain ASCII. */
+export const REASONS_TO_FOLD = `
+  SELECT json_group_array(DISTINCT CAST(${REASON} AS TEXT)) FROM ${ADDED} WHERE ${REASON} GLOB '*[^ -~]*'`;
+export const FOLDED_REASONS = `INSERT OR IGNORE INTO folded SELECT value ->> 0, value ->> 1 FROM json_each(?1)`;
+
 export const ADDED_RECORDS = `
-  INSERT INTO records (id, kind, day, first_day, entered_at, utc_offset, line_count, parent_id, remarks, seal_version)
+  INSERT INTO records (id, kind, day, first_day, entered_at, utc_offset, line_count, parent_id, remarks,
+    seal_version, search_key)
   SELECT added.id,
     CASE WHEN m.id IS NULL THEN 'undo' WHEN type = 'opening' THEN 'opening' WHEN type = 'receive' THEN 'receipt'
       WHEN delta > 0 THEN 'addition' ELSE 'removal' END,
-    ${momentAt('coalesce(created_at, cancelled_at)')}, m.id IS NOT NULL, undoes_id, coalesce(reason, cancel_reason), ${NO_SEAL}
-  FROM added LEFT JOIN old_movements m ON m.id = movement_id LEFT JOIN old_documents d ON d.id = undoes_id
+    ${momentAt('coalesce(created_at, cancelled_at)')}, m.id IS NOT NULL, undoes_id, ${REASON}, ${NO_SEAL},
+    coalesce((SELECT search_key FROM folded WHERE typed = ${REASON}), lower(${REASON}))
+  FROM ${ADDED}
   WHERE coalesce(movement_id, undoes_id) IS NOT NULL ORDER BY added.id;
 
   INSERT INTO lines (record_id, position, item_id, name, sku, unit, quantity, remark)
@@ -120,4 +131,4 @@ export const SMALL_TABLES = `
 
 export const TIDYING = `
   DROP TABLE old_outstanding; DROP TABLE old_parties; DROP TABLE old_signatures; DROP TABLE old_count_entries;
-  DROP INDEX parties_while_copying; DROP TABLE zone; DROP TABLE added; DROP TABLE posted`;
+  DROP INDEX parties_while_copying; DROP TABLE zone; DROP TABLE added; DROP TABLE posted; DROP TABLE folded`;

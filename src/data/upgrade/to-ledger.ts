@@ -1,5 +1,6 @@
 import type { Line } from '@/domain/records/record';
 import { recordSearchKey } from '@/domain/records/search-key';
+import { searchKey } from '@/domain/text';
 
 import { closeOlderBooks } from './closing';
 import * as copy from './copy-sql';
@@ -61,6 +62,12 @@ async function copyNumbered(connection: Connection, range: [number, number]): Pr
   await connection.query(copy.NUMBERED_RECORDS, [JSON.stringify(keys)]);
 }
 
+async function foldReasons(connection: Connection): Promise<void> {
+  const [[json] = []] = await connection.query(copy.REASONS_TO_FOLD);
+  const keys = (JSON.parse(json as string) as string[]).map((reason) => [reason, searchKey(reason)]);
+  await connection.query(copy.FOLDED_REASONS, [JSON.stringify(keys)]);
+}
+
 /** A copy that went a range at a time must prove itself whole before its source is given up. */
 async function dropCopied(connection: Connection, table: string, copies: string): Promise<void> {
   const [[isWhole] = []] = await connection.query(
@@ -96,6 +103,7 @@ export async function upgradeToLedger(
       (tell) =>
         inRanges(connection, ['old_documents', 'id', 2000], tell, (range) => copyNumbered(connection, range)),
     ],
+    [0, () => foldReasons(connection)],
     [3, () => run(cacheOf(20), copy.ADDED_RECORDS)],
     [0, () => dropCopied(connection, 'old_documents', 'records WHERE series_id IS NOT NULL')],
     [13, (tell) => inRanges(connection, ['old_movements', 'id', 20_000], tell, copying(copy.MOVEMENTS))],

@@ -5,9 +5,11 @@ type Searchable = Partial<
   Header & Record<'number' | 'paperNumber' | 'category' | 'storeName' | 'toStoreName', string>
 >;
 
+const SEPARATORS = /[-/. ]/g;
+
 /** A number or a plate without the marks that people put in and leave out as they please. */
 export function withoutSeparators(code: string): string {
-  return code.replace(/[-/. ]/g, '');
+  return code.replace(SEPARATORS, '');
 }
 
 /** Everything on a record, folded, starting with its number. Items are left out, since they have keys of their own. */
@@ -50,6 +52,6 @@ export function numbersMeant(typed: string, all: readonly SeriesPrefix[]): [seri
     return rests.filter((digits) => /^\d{1,15}$/.test(digits)).map((digits) => ({ id, digits }));
   });
   // Where there are series GP and GP/26, the hyphen in GP-261 says which is meant.
-  const asTyped = readings.filter(({ digits }) => text.split(/\D/).at(-1) === digits && digits !== text);
+  const asTyped = readings.filter(({ digits }) => text.split(SEPARATORS).at(-1) === digits && digits !== text);
   return (asTyped.length > 0 ? asTyped : readings).map(({ id, digits }) => [id, Number(digits)]);
 }

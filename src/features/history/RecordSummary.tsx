@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GateEntries } from '@/common/gate/GateEntries';
+import { getBackground } from '@/data/printing/background';
 import type { RecordHead } from '@/data/records/records';
 import { KINDS } from '@/domain/records/kinds';
 import { inOneLine } from '@/i18n/bidi';
 import { t } from '@/i18n/t';
 import { useAppNavigation } from '@/routes';
+import { useRead } from '@/ui/books/reads';
 import { Button } from '@/ui/controls/Button';
 import { useToday } from '@/ui/hooks/useToday';
 import { Banner } from '@/ui/layout/Banner';
@@ -23,6 +25,8 @@ export function RecordSummary({ head, open }: { head: RecordHead; open: boolean 
   const today = useToday();
   const { id: passId, kind, undoing, dueNow } = head;
   const { undo, opensGate } = KINDS[kind];
+  const replacesId = head.replaces?.id ?? null;
+  const background = useRead(getBackground, { replacesId, itemsWithLots: [] }, { enabled: replacesId !== null }).data;
   return (
     <View style={styles.summary}>
       <PartyAndVehicle header={head.toStoreName ? { ...head, partyName: describeRoute(head) } : head} />
@@ -40,6 +44,7 @@ export function RecordSummary({ head, open }: { head: RecordHead; open: boolean 
           text={t(`history.${undo}.on`, { when: describeDay(undoing), reason: undoing.reason })}
         />
       )}
+{head.replaces && background?.onlyStillOut && <Banner tone="plain" text={t('passes.stillOut', { number: head.replaces.number })} />}
       <GateEntries record={head} />
       {head.late && opensGate && !undoing && (
         <Banner tone="plain" icon="history" text={t('history.late.notForGate')} />

@@ -11,9 +11,9 @@ import { ActionMenu } from '@/ui/overlays/ActionMenu';
 import { describeRestatement, readRestatements, type ReportDays } from './restated';
 
 /** Tells someone who has seen these days' figures before why they have changed, and by which entries. */
-export function RestatedNote({ name, period }: ReportDays): ReactElement | null {
+export function RestatedNote(days: ReportDays): ReactElement | null {
   const navigation = useAppNavigation();
-  const { data: entries = [], stale } = useRead(readRestatements, { name, period });
+  const { data: entries = [], stale } = useRead(readRestatements, days);
   if (entries.length === 0 || stale) return null;
   return (
     <View style={styles.note}>
