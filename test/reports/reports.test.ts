@@ -14,6 +14,7 @@ import { stockTrend } from '@/data/reports/stock-trend';
 import { changeDueDate, recordReturn, writeOff } from '@/data/records/returns';
 import { adjustStock } from '@/data/items/stock';
 import { reportPages } from '@/printouts/report-pages';
+import { recordAtGate } from '@/data/gate/gate-log';
 import { createItem } from '@/data/items/new-items';
 import { EMPTY_ITEM } from '@/domain/items/item';
 import { reportTable } from '@/features/reports/exported';
@@ -338,6 +339,7 @@ test.each(Object.entries(REPORTS))(
     const { books, bolts, last } = await aStoresMarch();
     const openingLots = [{ code: 'A', quantity: '5', expiresOn: '2026-09-30' }];
     must(await books.write(createItem, { ...EMPTY_ITEM, name: 'Glue', tracking: 'batch', openingLots }));
+    must(await books.write(recordAtGate, { passId: last.id, action: 'stopped', note: 'No seal' }));
     const before = await readReport(report.source, books, march(10, 20));
     let standing = last.id;
     let steps = 0;

@@ -15,7 +15,7 @@ const sheet = (books, name, args = {}) => csvRows(reportSheet(REPORTS[name], boo
 /** The named cells of each exported row that has any. */
 async function cells(books, name, headings: string, args = {}) {
   const rows = await sheet(books, name, args);
-  return rows.map((row) => headings.split(', ').map((heading) => row[heading] ?? '?').filter(Boolean).join(' ')).filter(Boolean);
+  return rows.map((row) => headings.split(', ').map((heading) => row[heading]).filter(Boolean).join(' ')).filter(Boolean);
 }
 
 /** Main starts with 100 and ends with 52. Yard ends with 19. */
@@ -42,7 +42,7 @@ async function twoStores() {
 test('a transfer has its own column for one store, and none for all', async () => {
   const { books, yard } = await twoStores();
   const summary = (args) => cells(books, 'summary', 'Item, Opening, In, Out, Transfers, Adjusted, Closing', args);
-  expect(await summary({})).toEqual(['Cement 0 100 28 ? -1 71', 'Rope 0 5 0 ? 0 5', '0 105 28 ? -1 76']);
+  expect(await summary({})).toEqual(['Cement 0 100 28 -1 71', 'Rope 0 5 0 0 5', '0 105 28 -1 76']);
   expect(await summary({ storeId: yard })).toEqual(['Cement 0 0 10 30 -1 19', '0 0 10 30 -1 19']);
   expect((await summary({ storeId: MAIN }))[0]).toBe('Cement 0 100 18 -30 0 52');
   const period = { from: '2027-01-04', to: '2027-01-04' };

@@ -1,4 +1,4 @@
-import { and, eq, or, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, or, sql, type SQL } from 'drizzle-orm';
 
 import { kindsWith } from '@/domain/records/kinds';
 import { readPassClaims } from '@/domain/records/pass-claim';
@@ -48,13 +48,15 @@ function hasCheckCode(text: string): SQL | undefined {
   return code ? sql`substr(${records.seal}, 1, ${CHECK_CODE_DIGITS}) = ${code}` : undefined;
 }
 
-/** Digits with no prefix most often mean a pass, and one of the latest series. */
 const everySeries = prepared((db) =>
-  db
-    .select({ id: series.id, prefix: series.prefix })
-    .from(series)
-    .orderBy(sql`kind NOT IN ('pass', 'returnable'), id DESC`),
+  db.select({ id: series.id, prefix: series.prefix, kind: series.kind }).from(series).orderBy(desc(series.id)),
 );
+
+/** Digits with no prefix most often mean a pass, and one of the latest series. */
+async function likeliestSeriesFirst(db: Db): Promise<SeriesPrefix[]> {
+  const rank = ({ kind }: { kind: string }): number => (kind === 'pass' || kind === 'returnable' ? 0 : 1);
+  return (await everySeries(db).all()).sort((one, other) => rank(one) - rank(other));
+}
 
 /** The records that have this number, each followed by its returns and write-offs. */
 async function numbered(db: Db, text: string, all: readonly SeriesPrefix[]): Promise<number[]> {
@@ -78,7 +80,7 @@ export interface RecordSearch {
 export async function searchRecords(db: Db, search: string): Promise<RecordSearch> {
   const words = searchWords(search);
   if (words.length === 0) return { exact: [], matches: undefined };
-  const all = await everySeries(db).all();
+  const all = await likeliestSeriesFirst(db);
   const alone = words.length === 1;
   const conditions = [];
   for (const word of words) {

@@ -48,6 +48,12 @@ export const LINES = `
   FROM old_lines l LEFT JOIN posted ON posted.id = document_id
   WHERE document_id > ?1 AND document_id <= ?2 ORDER BY document_id, position`;
 
+/** The names under which items were printed before they were renamed. */
+export const NAMES_TO_FOLD = `
+  SELECT json_group_array(DISTINCT json_array(item_id, concat(lines.name, ' ', lines.sku)))
+  FROM lines CROSS JOIN items ON items.id = item_id WHERE lines.name <> items.name OR lines.sku <> items.sku`;
+export const FOLDED_NAMES = `INSERT OR IGNORE INTO former_names SELECT value ->> 0, value ->> 1 FROM json_each(?1)`;
+
 export const PARTIES = `
   INSERT INTO parties (key, name, company, phone, last_pass_id, last_inward_id)
   SELECT d.party_key, party_name, party_company, party_phone,
@@ -80,7 +86,8 @@ const REASON = 'coalesce(reason, cancel_reason)';
 
 /** The reasons that SQLite cannot fold by itself, since they are not plain ASCII. */
 export const REASONS_TO_FOLD = `
-  SELECT json_group_array(DISTINCT CAST(${REASON} AS TEXT)) FROM ${ADDED} WHERE ${REASON} GLOB '*[^ -~]*'`;
+  SELECT json_group_array(json_array(typed, typed)) FROM (
+    SELECT DISTINCT CAST(${REASON} AS TEXT) AS typed FROM ${ADDED} WHERE typed GLOB '*[^ -~]*')`;
 export const FOLDED_REASONS = `INSERT OR IGNORE INTO folded SELECT value ->> 0, value ->> 1 FROM json_each(?1)`;
 
 export const ADDED_RECORDS = `

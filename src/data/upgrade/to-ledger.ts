@@ -62,10 +62,11 @@ async function copyNumbered(connection: Connection, range: [number, number]): Pr
   await connection.query(copy.NUMBERED_RECORDS, [JSON.stringify(keys)]);
 }
 
-async function foldReasons(connection: Connection): Promise<void> {
-  const [[json] = []] = await connection.query(copy.REASONS_TO_FOLD);
-  const keys = (JSON.parse(json as string) as string[]).map((reason) => [reason, searchKey(reason)]);
-  await connection.query(copy.FOLDED_REASONS, [JSON.stringify(keys)]);
+/** Reads pairs whose second part is a text, and inserts them with its search key in its place. */
+async function fold(connection: Connection, select: string, insert: string): Promise<void> {
+  const [[json] = []] = await connection.query(select);
+  const keys = (JSON.parse(json as string) as [unknown, string][]).map(([of, text]) => [of, searchKey(text)]);
+  await connection.query(insert, [JSON.stringify(keys)]);
 }
 
 /** A copy that went a range at a time must prove itself whole before its source is given up. */
@@ -103,13 +104,14 @@ export async function upgradeToLedger(
       (tell) =>
         inRanges(connection, ['old_documents', 'id', 2000], tell, (range) => copyNumbered(connection, range)),
     ],
-    [0, () => foldReasons(connection)],
+    [0, () => fold(connection, copy.REASONS_TO_FOLD, copy.FOLDED_REASONS)],
     [3, () => run(cacheOf(20), copy.ADDED_RECORDS)],
     [0, () => dropCopied(connection, 'old_documents', 'records WHERE series_id IS NOT NULL')],
     [13, (tell) => inRanges(connection, ['old_movements', 'id', 20_000], tell, copying(copy.MOVEMENTS))],
     [1, () => dropCopied(connection, 'old_movements', 'movements')],
     [17, () => run(copy.TIDYING, schema.guards, cacheOf(64))],
-    [32, (onProgress) => closeOlderBooks(drizzleOver(connection), { ...options, onProgress })],
+    [2, () => fold(connection, copy.NAMES_TO_FOLD, copy.FOLDED_NAMES)],
+    [30, (onProgress) => closeOlderBooks(drizzleOver(connection), { ...options, onProgress })],
   ];
   let percent = 0;
   for (const [share, stage] of stages) {

@@ -41,6 +41,7 @@ export const dispatch: Report<DispatchLine> = {
     amount: amount(item.quantity, item.unit),
 link: item.itemId === null ? undefined : { ledger: { partyId: receiver.partyId, itemId: item.itemId } },
   }),
+  inHeading: ['receiver','company'],
   columns: () => [
     nameColumn('receiver'),
     column('company'),

@@ -77,6 +77,7 @@ export const jobWork: Report<WorkLine> = {
       link: ledger ? { ledger } : undefined,
     };
   },
+  inHeading: ['party','company'],
   columns: () => [
     nameColumn('party'),
     column('company'),

@@ -34,6 +34,7 @@ export const losses: Report<LossLine> = {
     amount: amount(row.quantity, row.unit),
     link: { recordId: row.recordId },
   }),
+  inHeading: ['holder'],
   columns: () => [
     nameColumn('holder'),
     column('date', 'day'),

@@ -109,5 +109,5 @@ column('store'),
   cells: (row) =>
     row.entry === 'pass'
       ? passCells(row)
-      : [gapNumbers(row), gapStatus(row), ...Array<Cell>(PASS_ONLY_CELLS).fill(null), gapNote(row), null],
+      : [inOneCell(gapNumbers(row)), gapStatus(row), ...Array<Cell>(PASS_ONLY_CELLS).fill(null), inOneCell(gapNote(row)), null],
 };

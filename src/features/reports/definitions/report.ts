@@ -6,7 +6,7 @@ import type { PeriodPreset } from '@/domain/period-presets';
 import type { Cell } from '@/spreadsheets/table';
 import type { Tone } from '@/ui/controls/Tag';
 
-import type { ReportColumn } from './parts';
+import type { ColumnName, ReportColumn } from './parts';
 
 export const REPORT_NAMES = [
   'register',
@@ -66,6 +66,8 @@ export interface Report<Row = unknown> {
   source: ReportSource<Row>;
   view(row: Row, previous: Row | undefined, scope?: Scope): RowView;
   columns(): ReportColumn[];
+  /** The columns that say what a group's heading does, and which a table leaves out while it shows headings. */
+  inHeading?: readonly ColumnName[];
   cells(row: Row): Cell[];
   /** The totals of a row's group, for an export to list below its table. */
   total?(row: Row, previous: Row | undefined): string | undefined;

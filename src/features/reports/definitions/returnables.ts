@@ -37,6 +37,7 @@ row.storeName,
         : undefined,
     link: { recordId: row.passId },
   }),
+  inHeading: ['phone','store','purpose'],
   columns: () => [
     column('number', 'text', 14),
     column('date', 'day'),

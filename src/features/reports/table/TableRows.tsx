@@ -122,12 +122,12 @@ export function TableTotals({
       style={[styles.totals, { borderColor: colors.onSurface, backgroundColor: colors.surfaceVariant }]}
       contentContainerStyle={styles.totalRows}
     >
-      {totals.map(([, ...cells], index) => (
+      {totals.map((cells, index) => (
         <Cells
           key={index}
           bold
           columns={labelled}
-          cells={[index === 0 ? t('reports.table.total') : null, ...cells]}
+          cells={cells.map((cell, at) => (index === 0 && at === columns[0]?.at ? t('reports.table.total') : cell))}
         />
       ))}
     </ScrollView>
