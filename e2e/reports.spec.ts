@@ -191,5 +191,5 @@ test('a report too long for a PDF says so and offers CSV', async ({ page, app })
   await expect(page.getByRole('alert')).toContainText('too long for a PDF');
   const csv = await app.download(() => button(page, 'Export CSV').click());
   // Under the headings and the movements come an empty row and the total.
-expect(csv.bytes.toString().trim().split('\n')).toHaveLength(1 + lines.length + MAX_PRINTED_ROWS + 2);
+  expect(csv.bytes.toString().trim().split('\n')).toHaveLength(1 + lines.length + MAX_PRINTED_ROWS + 2);
 });

@@ -14,12 +14,22 @@ import { storekeeper } from './storekeeper';
 //      10  City, 5 cartons                   0          90          24
 //      12  Deccan, 1 carton                  0          66          24
 
-test('a distributor with cartons and two godowns finds everyone who was sent one batch', async ({ app, page }) => {
+test('a distributor with cartons and two godowns finds everyone who was sent one batch', async ({
+  app,
+  page,
+}) => {
   test.slow();
-  const { press, type, see, button, onMarch, startPass, finish, exported } = await storekeeper(app, async (books) => {
-    await addGoods(books, { name: 'Syrup', tracking: 'batch', packs: [{ name: 'carton', size: '24', barcodes: [] }] });
-    await books.write(addStore, { name: 'Yard', firstName: 'Main' });
-  });
+  const { press, type, see, button, onMarch, startPass, finish, exported } = await storekeeper(
+    app,
+    async (books) => {
+      await addGoods(books, {
+        name: 'Syrup',
+        tracking: 'batch',
+        packs: [{ name: 'carton', size: '24', barcodes: [] }],
+      });
+      await books.write(addStore, { name: 'Yard', firstName: 'Main' });
+    },
+  );
   async function addCartons(cartons: string, loose = '') {
     await press('Next', /^Add Syrup,/);
     await type('Quantity of Syrup, in carton', cartons);
@@ -61,14 +71,16 @@ test('a distributor with cartons and two godowns finds everyone who was sent one
   await expect(page.getByRole('button', { name: /^GP-/ })).toHaveText([/City/, /Bharat/, /Apollo/]);
   await press(/^GP-00003/);
   await press(/^B-101 · 90 pcs/);
-  for (const row of [/^In stock\s*Yard\s*24 pcs/, /^Apollo.*−54/, /^Bharat.*−72/, /^City.*−90/])
-    await expect(button(row)).toBeVisible();
+  await see('24 pcs');
+  for (const row of [/^Apollo.*−54/, /^Bharat.*−72/, /^City.*−90/]) await expect(button(row)).toBeVisible();
   await expect(button(/^Deccan/)).toBeHidden();
 
   await press('Back', 'Back', 'Reports', /Stock summary/);
   expect(await exported('Export CSV', 'Item', 'In', 'Out', 'Closing')).toEqual(['Syrup 360 270 90']);
   await press(/^Store to show/, 'Main');
-  expect(await exported('Export CSV', 'Item', 'In', 'Out', 'Transfers', 'Closing')).toEqual(['Syrup 360 198 -96 66']);
+  expect(await exported('Export CSV', 'Item', 'In', 'Out', 'Transfers', 'Closing')).toEqual([
+    'Syrup 360 198 -96 66',
+  ]);
   await press(/^Syrup/, 'All parties', 'City');
   await see('Balance 90');
   const ledger = await app.download(() => press('Export', 'Export CSV'));

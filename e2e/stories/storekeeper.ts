@@ -43,7 +43,9 @@ export async function storekeeper(app: App, prepare: (books: Books) => Promise<u
     async exported(choice: string, ...headings: string[]) {
       const { bytes: file } = await app.download(() => press('Export', choice));
       const { data } = Papa.parse<Record<string, string>>(file.toString().trim(), { header: true });
-      return data.filter((row) => row[headings[0]!]).map((row) => headings.map((heading) => row[heading]).join(' '));
+      return data
+        .filter((row) => row[headings[0]!])
+        .map((row) => headings.map((heading) => row[heading]).join(' '));
     },
   };
 }

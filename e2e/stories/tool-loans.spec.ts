@@ -58,7 +58,11 @@ test('a site lends numbered tools, and knows who has each', async ({ app, page }
   await onMarch(14);
   await press(/History/);
   await type('Search history', 'gp1');
-  await expect(page.getByRole('button', { name: /^[A-Z]+-0/ })).toHaveText([/^GP-00001/, /^RET.*DR-02/, /Written off.*DR-03/]);
+  await expect(page.getByRole('button', { name: /^[A-Z]+-0/ })).toHaveText([
+    /^GP-00001/,
+    /^RET.*DR-02/,
+    /Written off.*DR-03/,
+  ]);
   await press(/^GP-00001/);
   await see('Lent 3 · Back 1 · Lost 1 · Out 1');
   await expect(button('DR-01 · Still out')).toBeVisible();
@@ -66,9 +70,16 @@ test('a site lends numbered tools, and knows who has each', async ({ app, page }
   await expect(button(/^Meena\s*Lent on GP-00002/)).toBeVisible();
 
   await press('Back', 'Back');
-  expect(await exported('Every line as CSV', 'Batch or serial', 'Quantity')).toEqual(['DR-01 · DR-02 · DR-03 3', 'DR-02 1', 'DR-03 1']);
+  expect(await exported('Every line as CSV', 'Batch or serial', 'Quantity')).toEqual([
+    'DR-01 · DR-02 · DR-03 3',
+    'DR-02 1',
+    'DR-03 1',
+  ]);
   await press('Reports', /Open and overdue returnables/);
-  expect(await exported('Export CSV', 'Receiver', 'Batch or serial', 'Days overdue')).toEqual(['Ravi DR-01 5', 'Meena DR-02 · DR-05 0']);
+  expect(await exported('Export CSV', 'Receiver', 'Batch or serial', 'Days overdue')).toEqual([
+    'Ravi DR-01 5',
+    'Meena DR-02 · DR-05 0',
+  ]);
   await press('Back', /Stock summary/);
   expect(await exported('Export CSV', 'Item', 'In', 'Out', 'Closing')).toEqual(['Drill 7 5 2']);
 });

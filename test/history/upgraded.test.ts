@@ -9,7 +9,10 @@ test('records from version 1.1.0 are found by their remarks, reasons, vehicles a
   const { bytes, answers } = olderBooks('steady');
   const older = await deserializeDatabaseAsync(bytes);
   await older.execAsync(`UPDATE items SET name = 'Renamed', search_key = 'renamed'`);
-  const { books, connection } = await openNodeBooks({ bytes: await older.serializeAsync(), now: () => answers.now });
+  const { books, connection } = await openNodeBooks({
+    bytes: await older.serializeAsync(),
+    now: () => answers.now,
+  });
   for (const [words, from] of [
     ['r.remarks', `WHERE r.kind <> 'undo'`],
     [`replace(r.vehicle_no, '-', '')`, ''],

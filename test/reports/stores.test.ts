@@ -10,12 +10,21 @@ import { csvRows } from '../support/sheets';
 jest.mock('@/data/reports/sizes', () => ({ BATCH_ROWS: 2, SLICE_ROWS: 3 }));
 
 const NOW = new Date(2027, 0, 10).getTime();
-const sheet = (books, name, args = {}) => csvRows(reportSheet(REPORTS[name], books, { period: null, now: NOW, ...args }));
+const sheet = (books, name, args = {}) =>
+  csvRows(reportSheet(REPORTS[name], books, { period: null, now: NOW, ...args }));
 
 /** The named cells of each exported row that has any. */
 async function cells(books, name, headings: string, args = {}) {
   const rows = await sheet(books, name, args);
-  return rows.map((row) => headings.split(', ').map((heading) => row[heading]).filter(Boolean).join(' ')).filter(Boolean);
+  return rows
+    .map((row) =>
+      headings
+        .split(', ')
+        .map((heading) => row[heading])
+        .filter(Boolean)
+        .join(' '),
+    )
+    .filter(Boolean);
 }
 
 /** Main starts with 100 and ends with 52. Yard ends with 19. */
@@ -41,7 +50,8 @@ async function twoStores() {
 
 test('a transfer has its own column for one store, and none for all', async () => {
   const { books, yard } = await twoStores();
-  const summary = (args) => cells(books, 'summary', 'Item, Opening, In, Out, Transfers, Adjusted, Closing', args);
+  const summary = (args) =>
+    cells(books, 'summary', 'Item, Opening, In, Out, Transfers, Adjusted, Closing', args);
   expect(await summary({})).toEqual(['Cement 0 100 28 -1 71', 'Rope 0 5 0 0 5', '0 105 28 -1 76']);
   expect(await summary({ storeId: yard })).toEqual(['Cement 0 0 10 30 -1 19', '0 0 10 30 -1 19']);
   expect((await summary({ storeId: MAIN }))[0]).toBe('Cement 0 100 18 -30 0 52');
@@ -53,7 +63,11 @@ test('the ledger of one store has that store’s balances, whatever else narrows
   const { books, yard, itemId } = await twoStores();
   const ledger = (args) => cells(books, 'ledger', 'Change, Balance', { storeId: yard, ...args });
   expect(await ledger({})).toEqual(['30 30', '-7 23', '-3 20', '-4 16', '4 20', '-1 19', '19']);
-  expect(await ledger({ period: { from: '2027-01-04', to: '2027-01-04' } })).toEqual(['-7 23', '-4 16', '-11']);
+  expect(await ledger({ period: { from: '2027-01-04', to: '2027-01-04' } })).toEqual([
+    '-7 23',
+    '-4 16',
+    '-11',
+  ]);
   expect(await ledger({ itemId, partyId: 2 })).toEqual(['-3 20', '-3']);
 });
 
@@ -61,9 +75,16 @@ test('the register, dispatch and adjustments take one store', async () => {
   const { books, yard } = await twoStores();
   expect(await cells(books, 'register', 'Number', { storeId: MAIN })).toEqual(['GP-00002', 'Total']);
   expect(await cells(books, 'dispatch', 'Receiver, Quantity', { storeId: yard })).toEqual([
-    'Meena 3', 'Ravi 7', 'Total 10', 'Meena · 1 pass · 3 pcs', 'Ravi · 1 pass · 7 pcs',
+    'Meena 3',
+    'Ravi 7',
+    'Total 10',
+    'Meena · 1 pass · 3 pcs',
+    'Ravi · 1 pass · 7 pcs',
   ]);
-  expect(await cells(books, 'adjustments', 'Store, Change, Balance', { storeId: yard })).toEqual(['Yard -1', '-1']);
+  expect(await cells(books, 'adjustments', 'Store, Change, Balance', { storeId: yard })).toEqual([
+    'Yard -1',
+    '-1',
+  ]);
   expect(await sheet(books, 'adjustments', { storeId: MAIN })).toEqual([]);
 });
 
@@ -79,12 +100,19 @@ test('goods that are not stock, and job work, are dispatched, out, lost and take
   const storeId = await addYard();
   const bar = await add('Bar', { unit: 'kg', opening: '500', storeId });
   const free = { description: 'Die', unit: { code: 'pcs', wholeOnly: true } };
-  const pass = await issue([{ itemId: bar, quantity: '500' }, { itemId: -1, quantity: '3', free }], { ...LOAN, storeId });
+  const pass = await issue(
+    [
+      { itemId: bar, quantity: '500' },
+      { itemId: -1, quantity: '3', free },
+    ],
+    { ...LOAN, storeId },
+  );
   const madeInto = [line({ itemId: await add('Shaft'), quantity: '120' })];
   await run(recordReturn, { ...back(pass, [{ itemId: bar, quantity: '480', madeInto }]), storeId: MAIN });
   await run(writeOff, { ...back(pass, [{ itemId: -2, quantity: '1' }]), note: 'Cracked', reason: 'Cracked' });
 
-  const read = async (name, headings, args = {}) => (await cells(books, name, `Item, ${headings}`, { storeId, ...args })).filter((row) => /^[A-Z]/.test(row));
+  const read = async (name, headings, args = {}) =>
+    (await cells(books, name, `Item, ${headings}`, { storeId, ...args })).filter((row) => /^[A-Z]/.test(row));
   expect(await read('dispatch', 'Quantity, Passes')).toEqual(['Bar 500 1', 'Die 3 1']);
   expect(await read('returnables', 'Issued, Still out')).toEqual(['Bar 500 20', 'Die 3 2']);
   expect(await read('returnables', 'Issued', { storeId: MAIN })).toEqual([]);
@@ -109,7 +137,11 @@ test('stock by expiry lists what is held, the earliest first', async () => {
   const itemId = await add('Syrup', { tracking: 'batch' });
   const yard = await addYard();
   const lot = (code: string, quantity: string, expiresOn?: string) => ({ code, quantity, expiresOn });
-  await receive(itemId, [lot('A', '40', '2027-12-31'), lot('B', '5', '2027-01-02'), lot('C', '10', '2027-01-09'), lot('D', '1')], MAIN);
+  await receive(
+    itemId,
+    [lot('A', '40', '2027-12-31'), lot('B', '5', '2027-01-02'), lot('C', '10', '2027-01-09'), lot('D', '1')],
+    MAIN,
+  );
   await receive(itemId, [lot('E', '6', '2027-01-10')], yard);
   await issue([{ itemId, quantity: '7' }], { storeId: MAIN });
   const expiry = (args = {}) => cells(books, 'expiry', 'Batch or serial, Store, Days left, Quantity', args);

@@ -41,7 +41,10 @@ interface Job {
   problems?: Problem[];
 }
 
-const FORMATS = [{ format: 'csv', icon: 'file-delimited-outline' }, { format: 'xlsx', icon: 'file-table-outline' }] as const;
+const FORMATS = [
+  { format: 'csv', icon: 'file-delimited-outline' },
+  { format: 'xlsx', icon: 'file-table-outline' },
+] as const;
 
 const TOO_LONG: readonly string[] = ['sheetTooLong', 'pdfTooLong', 'tooLongToPrint'];
 
@@ -66,8 +69,8 @@ export function ExportMenu({ lines, pdf, extra = [], label, anchor, ...whole }: 
   });
 
   async function start(format: TableFormat | NonNullable<Props['pdf']>, sheet: Sheet = whole): Promise<void> {
-const { name, table } = sheet;
-setChosen(sheet);
+    const { name, table } = sheet;
+    setChosen(sheet);
     running.current?.abort();
     const { signal } = (running.current = new AbortController());
     setJob({ rows: 0 });
@@ -88,8 +91,16 @@ setChosen(sheet);
   }
 
   const choices = [
-...FORMATS.map(({ format, icon }) => ({ label: t(`exporting.${format}`), icon, onPress: () => void start(format) })),
-...(lines ? FORMATS : []).map(({ format, icon }) => ({ label: t(`history.everyLine.${format}`), icon, onPress: () => void start(format, lines) })),
+    ...FORMATS.map(({ format, icon }) => ({
+      label: t(`exporting.${format}`),
+      icon,
+      onPress: () => void start(format),
+    })),
+    ...(lines ? FORMATS : []).map(({ format, icon }) => ({
+      label: t(`history.everyLine.${format}`),
+      icon,
+      onPress: () => void start(format, lines),
+    })),
     ...(pdf ? [{ label: t('exporting.pdf'), icon: 'file-pdf-box', onPress: () => void start(pdf) }] : []),
     ...extra,
   ];

@@ -25,8 +25,8 @@ interface Props {
 }
 
 function subjectOf(row: HistoryRow): string {
-const { kind, category, remarks, partyName, partyCompany } = row;
-if (row.toStoreName) return describeRoute(row);
+  const { kind, category, remarks, partyName, partyCompany } = row;
+  if (row.toStoreName) return describeRoute(row);
   if (!KINDS[kind].numbered) return remarks;
   return KINDS[kind].figures ? category || t('counts.allItems') : inOneLine(partyName, partyCompany);
 }
@@ -61,7 +61,10 @@ export function RecordRow({ row, today, selected, onPress }: Props): ReactElemen
         <View style={styles.line}>
           <Figure style={row.status === 'cancelled' && styles.struck}>{recordName(row)}</Figure>
           <Muted style={styles.time}>
-            {inOneLine(!enteredAnotherDay(row) && formatTime(row.enteredAt, row.utcOffset), !row.toStoreName && row.storeName)}
+            {inOneLine(
+              !enteredAnotherDay(row) && formatTime(row.enteredAt, row.utcOffset),
+              !row.toStoreName && row.storeName,
+            )}
           </Muted>
           <StatusTag record={row} today={today} />
         </View>

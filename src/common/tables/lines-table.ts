@@ -24,7 +24,9 @@ function valueCell(part: keyof Value): (row: HistoryLine) => Cell {
 
 /** In the order of the lots, with a dash for one that has no date. */
 function expiries({ line: { lots } }: HistoryLine): Cell {
-  return lots?.some(({ expiresOn }) => expiresOn) ? inOneCell(...lots.map(({ expiresOn }) => expiresOn ?? '–')) : null;
+  return lots?.some(({ expiresOn }) => expiresOn)
+    ? inOneCell(...lots.map(({ expiresOn }) => expiresOn ?? '–'))
+    : null;
 }
 
 function lineColumns(yes: string): Spec<HistoryLine> {
@@ -79,7 +81,11 @@ function restOfHeader(yes: string): Spec<WholeHead> {
     [t('history.column.undoneOn'), 'day', (head) => head.undoneOn],
     [t('history.column.undoneFor'), 'text', (head) => head.undoneFor],
     [t('gate.left'), 'date', leftCell],
-    [t('reports.column.checkCode'), 'text', ({ kind, seal }) => (KINDS[kind].opensGate && seal ? checkCode(seal) : null)],
+    [
+      t('reports.column.checkCode'),
+      'text',
+      ({ kind, seal }) => (KINDS[kind].opensGate && seal ? checkCode(seal) : null),
+    ],
   ];
 }
 

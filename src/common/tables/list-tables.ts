@@ -37,8 +37,8 @@ export async function movementsTable(books: Books, itemId: number, unit: string)
       [t('exporting.columns.party'), 'text', (row) => row.partyName || null],
       [t('common.reason'), 'text', (row) => inOneCell(...movementReasons(row)), WIDE],
       [t('reports.column.entered'), 'date', entryMoment],
-(await books.read(getFeatures)).lots && [t('reports.column.lot'), 'text', (row) => row.lot],
-(await hasStores(books)) && [t('lines.store'), 'text', (row) => row.store],
+      (await books.read(getFeatures)).lots && [t('reports.column.lot'), 'text', (row) => row.lot],
+      (await hasStores(books)) && [t('lines.store'), 'text', (row) => row.store],
     ],
     (cells) => queryPages(books, listMovements, { itemId }, cells),
   );
@@ -56,19 +56,27 @@ export function recordColumns(): Spec<HistoryRow> {
   const kindLabel = labels((kind: HistoryRow['kind']) => t(`common.kind.${kind}`), String);
   const statusLabel = labels((status: HistoryRow['status']) => t(`common.status.${status}`), String);
   return [
-      [t('exporting.columns.number'), 'text', (row) => row.number],
-      [t('exporting.columns.date'), 'day', (row) => row.day],
-      [t('exporting.columns.type'), 'text', (row) => kindLabel(row.kind)],
-      [t('exporting.columns.status'), 'text', (row) => statusLabel(row.status)],
-      [t('exporting.columns.party'), 'text', (row) => row.partyName],
-      [t('exporting.columns.company'), 'text', (row) => row.partyCompany],
-      [t('exporting.columns.vehicle'), 'text', (row) => describeVehicle(row.vehicleNo)],
-      [t('exporting.columns.lines'), 'number', (row) => row.lineCount],
-      [t('exporting.columns.purpose'), 'text', (row) => row.purpose || row.category],
-      [t('exporting.columns.due'), 'day', (row) => row.dueNow || null],
-      [t('reports.column.entered'), 'date', entryMoment],
-[t('passes.header.returnable'), 'text', (row) => { const state = loanState(row, today); return state && states[state]; }, 10],
-];
+    [t('exporting.columns.number'), 'text', (row) => row.number],
+    [t('exporting.columns.date'), 'day', (row) => row.day],
+    [t('exporting.columns.type'), 'text', (row) => kindLabel(row.kind)],
+    [t('exporting.columns.status'), 'text', (row) => statusLabel(row.status)],
+    [t('exporting.columns.party'), 'text', (row) => row.partyName],
+    [t('exporting.columns.company'), 'text', (row) => row.partyCompany],
+    [t('exporting.columns.vehicle'), 'text', (row) => describeVehicle(row.vehicleNo)],
+    [t('exporting.columns.lines'), 'number', (row) => row.lineCount],
+    [t('exporting.columns.purpose'), 'text', (row) => row.purpose || row.category],
+    [t('exporting.columns.due'), 'day', (row) => row.dueNow || null],
+    [t('reports.column.entered'), 'date', entryMoment],
+    [
+      t('passes.header.returnable'),
+      'text',
+      (row) => {
+        const state = loanState(row, today);
+        return state && states[state];
+      },
+      10,
+    ],
+  ];
 }
 
 function goodsCell({ goods, lineCount }: HistoryRow): string {

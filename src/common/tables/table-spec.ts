@@ -6,8 +6,7 @@ export const WIDE = 40;
 
 /** A table's columns, each with the cell that it takes from a row. False stands for one that these books do not use. */
 export type Spec<Row> = readonly (
-  | readonly [heading: string, type: ColumnType, cell: (row: Row) => Cell, width?: number]
-  | false
+  readonly [heading: string, type: ColumnType, cell: (row: Row) => Cell, width?: number] | false
 )[];
 
 export function tableOf<Row>(
@@ -40,6 +39,8 @@ export function withoutMarks(words: string): string {
 export function lotsCell(lots: readonly { code: string; quantity: Quantity }[], total: Quantity): string {
   const plain = lots.every(({ quantity }) => quantity === ONE || quantity === total);
   return inOneCell(
-    ...lots.map(({ code, quantity }) => (plain ? code : `${code}: ${quantityText(quantity, locale().decimalMark)}`)),
+    ...lots.map(({ code, quantity }) =>
+      plain ? code : `${code}: ${quantityText(quantity, locale().decimalMark)}`,
+    ),
   );
 }

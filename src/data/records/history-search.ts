@@ -49,7 +49,10 @@ function hasCheckCode(text: string): SQL | undefined {
 }
 
 const everySeries = prepared((db) =>
-  db.select({ id: series.id, prefix: series.prefix, kind: series.kind }).from(series).orderBy(desc(series.id)),
+  db
+    .select({ id: series.id, prefix: series.prefix, kind: series.kind })
+    .from(series)
+    .orderBy(desc(series.id)),
 );
 
 /** Digits with no prefix most often mean a pass, and one of the latest series. */

@@ -111,7 +111,7 @@ function rowsWhere(db: Db, where: SQL | undefined, size: number): Promise<Histor
     .select({
       ...{ id, kind, number, status: recordStatus, day, enteredAt, utcOffset, category, remarks },
       ...{ partyName, partyCompany, vehicleNo, lineCount, purpose, storeName, toStoreName },
-...{ dueNow, open, leftAt, goods },
+      ...{ dueNow, open, leftAt, goods },
     })
     .from(records)
     .where(where)

@@ -70,7 +70,9 @@ export async function* recordsByParty(
 ): AsyncGenerator<Batch<never>, PartyRecords[]> {
   const byKey = new Map<string, PartyRecords>();
   yield* gather(
-    inPeriodPages(books, records, args, (db, wanted) => partiesIn(db, and(wanted, inStore(source, storeId)), kind)),
+    inPeriodPages(books, records, args, (db, wanted) =>
+      partiesIn(db, and(wanted, inStore(source, storeId)), kind),
+    ),
     ({ key, ids, net, ...party }) => {
       const found = entry(byKey, key, { ...party, recordIds: [], net: 0 });
       found.recordIds = found.recordIds.concat((JSON.parse(ids) as number[]).sort((a, b) => a - b));

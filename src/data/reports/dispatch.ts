@@ -57,7 +57,9 @@ function sumIssues(db: Db, some: Placed[]): Promise<ItemSum[]> {
 
 /** By SKU, and then goods that are not stock by their description. */
 function inOrder(one: DispatchedItem, other: DispatchedItem): number {
-  return Number(!one.sku) - Number(!other.sku) || ((one.sku || one.name) < (other.sku || other.name) ? -1 : 1);
+  return (
+    Number(!one.sku) - Number(!other.sku) || ((one.sku || one.name) < (other.sku || other.name) ? -1 : 1)
+  );
 }
 
 /** Goods that were sent and cancelled within the period leave no row. */
@@ -66,9 +68,7 @@ function finish(
   sums: Map<string, DispatchedItem>,
 ): DispatchRow[] {
   const sent = [...sums.values()].filter(({ quantity }) => quantity !== 0);
-  return sent.length > 0
-    ? [{ ...party, passes: net, items: sent.sort(inOrder) }]
-    : [];
+  return sent.length > 0 ? [{ ...party, passes: net, items: sent.sort(inOrder) }] : [];
 }
 
 /** What each receiver was sent in the period, less what the period's cancellations took back. */

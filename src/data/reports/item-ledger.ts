@@ -101,23 +101,23 @@ export async function* itemLedger(
   { period, itemId, partyId, storeId }: ReportArgs,
 ): Batches<LedgerRow> {
   const { first, last } = await books.read((db) => idSpan(db, movements, period));
-if (first > last) return;
-const balancesIn = storeId === undefined ? null : await storeBalances(books, { storeId, itemId }, first);
+  if (first > last) return;
+  const balancesIn = storeId === undefined ? null : await storeBalances(books, { storeId, itemId }, first);
   const wanted = and(
     inPeriod(movements, period),
-ofStoreAndItem(movements, { storeId, itemId }),
+    ofStoreAndItem(movements, { storeId, itemId }),
     partyId === undefined ? undefined : sql`+${source.partyId} IN ${idsOfParty(partyId)}`,
   );
   for (let from = first; from <= last;) {
     // An item's movements have an index. Other filters look at every row, so each query gets a short stretch.
     const to = itemId === undefined ? Math.min(last, from + SLICE_ROWS) : last;
     const rows = await books.read(ledgerRows, and(between(movements.id, from, to), wanted));
-const end = rows[BATCH_ROWS - 1]?.id ?? to;
-if (balancesIn) {
-const balances = await balancesIn({ first: from, last: end });
-for (const row of rows) row.balance = balances.get(row.id)!;
-}
-from = end + 1;
+    const end = rows[BATCH_ROWS - 1]?.id ?? to;
+    if (balancesIn) {
+      const balances = await balancesIn({ first: from, last: end });
+      for (const row of rows) row.balance = balances.get(row.id)!;
+    }
+    from = end + 1;
     yield { rows, done: (from - first) / (last + 1 - first) };
   }
 }

@@ -92,5 +92,7 @@ export async function* inPeriodPages<T>(
   query: (db: Db, wanted: SQL | undefined) => Promise<T[]>,
 ): Batches<T> {
   const span = await books.read((db) => idSpan(db, table, period));
-  yield* inPages(books, table, span, (db, onPage) => query(db, and(onPage, inPeriod(table, period), inStore(table, storeId))));
+  yield* inPages(books, table, span, (db, onPage) =>
+    query(db, and(onPage, inPeriod(table, period), inStore(table, storeId))),
+  );
 }

@@ -195,7 +195,7 @@ export async function* passRegister(books: Reader, { period, storeId }: ReportAr
       const rows: RegisterRow[] = [];
       for (const pass of passes) {
         rows.push(...explain(of, recorded, { first: next, last: pass.sequence - 1 }));
-if (storeId === undefined || pass.storeId === storeId) rows.push(pass);
+        if (storeId === undefined || pass.storeId === storeId) rows.push(pass);
         next = pass.sequence + 1;
       }
       if (passes.length < BATCH_ROWS) {

@@ -31,7 +31,15 @@ export interface ReportBasis {
 }
 
 /** Whether a late entry or a change of date bears on the report. */
-function bearsOn({ from, to, kind, types = MOVEMENT_TYPES, balances, loans, storeId }: Period & ReportBasis): SQL {
+function bearsOn({
+  from,
+  to,
+  kind,
+  types = MOVEMENT_TYPES,
+  balances,
+  loans,
+  storeId,
+}: Period & ReportBasis): SQL {
   if (loans) {
     return sql`min(became, coalesce(was, became)) <= ${to} AND EXISTS (
       SELECT 1 FROM records WHERE id = iif(changed.kind = 'undo', changed.parent_id, changed.id)

@@ -35,7 +35,10 @@ const lotsOut = sql`json_group_array(json_object('code', ${lots.code}, 'quantity
   FILTER (WHERE ${lots.id} IS NOT NULL)`.mapWith((json: string): ReturnableRow['lots'] => JSON.parse(json));
 
 /** The lines still out on passes issued in the period, the longest overdue first. */
-export async function* openReturnables(books: Reader, { period, now, storeId }: ReportArgs): Batches<ReturnableRow> {
+export async function* openReturnables(
+  books: Reader,
+  { period, now, storeId }: ReportArgs,
+): Batches<ReturnableRow> {
   // A return changes `outstanding` in place, so it is read in one query. It holds only the open lines.
   const open = await books.read((db) =>
     db
@@ -48,26 +51,26 @@ export async function* openReturnables(books: Reader, { period, now, storeId }: 
         partyPhone: records.partyPhone,
         purpose: records.purpose,
         dueOn: sql<Day>`${dueNow}`,
-storeName: records.storeName,
-itemId: lines.itemId,
+        storeName: records.storeName,
+        itemId: lines.itemId,
         sku: lines.sku,
         name: lines.name,
         unit: lines.unit,
         issued: lines.quantity,
         stillOut: sql<Quantity>`sum(${outstanding.quantity})`,
-lots: lotsOut,
+        lots: lotsOut,
       })
       .from(outstanding)
       .crossJoin(records)
       .crossJoin(lines)
-.leftJoin(lots, eq(lots.id, outstanding.lotId))
+      .leftJoin(lots, eq(lots.id, outstanding.lotId))
       .where(
         and(
           eq(records.id, outstanding.recordId),
           eq(lines.recordId, outstanding.recordId),
           eq(lines.position, outstanding.position),
           inPeriod(records, period),
-inStore(records, storeId),
+          inStore(records, storeId),
         ),
       )
       .groupBy(outstanding.recordId, outstanding.position)

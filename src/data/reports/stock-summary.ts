@@ -53,7 +53,14 @@ export interface SummaryRow extends Record<Exclude<Flow, 'transferred'> | 'openi
 type Changes = Record<Flow | 'since', Quantity>;
 const UNCHANGED: Changes = { in: 0, out: 0, transferred: 0, adjusted: 0, since: 0 };
 
-type ItemChanges = [itemId: number, came: Quantity, went: Quantity, moved: Quantity, adjusted: Quantity, since: Quantity];
+type ItemChanges = [
+  itemId: number,
+  came: Quantity,
+  went: Quantity,
+  moved: Quantity,
+  adjusted: Quantity,
+  since: Quantity,
+];
 
 /** As one JSON text: a page has nearly as many items as movements, and fetching rows costs more than adding them. */
 async function changesIn(db: Db, wanted: SQL | undefined, from: Day, to: Day): Promise<ItemChanges[]> {
@@ -124,7 +131,9 @@ export async function* stockSummary(books: Reader, { period, storeId }: ReportAr
   const { span, newest, itemIds } = await books.read(summaryBasis, from);
   const changesOf = new Map<number, Changes>();
   yield* gather(
-    inPages(books, movements, span, (db, onPage) => changesIn(db, and(onPage, inStore(movements, storeId)), from, to)),
+    inPages(books, movements, span, (db, onPage) =>
+      changesIn(db, and(onPage, inStore(movements, storeId)), from, to),
+    ),
     ([itemId, came, went, moved, adjusted, since]) => {
       const changes = entry(changesOf, itemId, { ...UNCHANGED });
       changes.in += came;

@@ -10,7 +10,10 @@ import { movements, stock } from '../schema';
 
 type Wanted = Pick<ReportArgs, 'storeId' | 'itemId'>;
 
-export function ofStoreAndItem(table: typeof movements | typeof stock, { storeId, itemId }: Wanted): SQL | undefined {
+export function ofStoreAndItem(
+  table: typeof movements | typeof stock,
+  { storeId, itemId }: Wanted,
+): SQL | undefined {
   return and(inStore(table, storeId), itemId === undefined ? undefined : eq(table.itemId, itemId));
 }
 
@@ -56,7 +59,11 @@ export async function storeBalances(
   return async (span) => {
     const inSpan = and(between(movements.id, span.first, span.last), moved);
     const steps = await books.read((db) =>
-      tuples<[number, number, Quantity]>(db, sql`id, item_id, delta`, sql`SELECT id, item_id, delta FROM movements WHERE ${inSpan} ORDER BY id`),
+      tuples<[number, number, Quantity]>(
+        db,
+        sql`id, item_id, delta`,
+        sql`SELECT id, item_id, delta FROM movements WHERE ${inSpan} ORDER BY id`,
+      ),
     );
     return new Map(steps.map(([id, itemId, delta]) => [id, change(itemId, delta)]));
   };

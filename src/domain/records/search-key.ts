@@ -14,15 +14,22 @@ export function withoutSeparators(code: string): string {
 
 /** Everything on a record, folded, starting with its number. Items are left out, since they have keys of their own. */
 export function recordSearchKey(record: Searchable, lines: readonly Line[]): string {
-  const codes = [...[record.number, record.vehicleNo, record.reference, record.paperNumber, record.partyPhone],
-...lines.flatMap(({ lots }) => lots?.map((lot) => lot.code) ?? [])];
+  const codes = [
+    ...[record.number, record.vehicleNo, record.reference, record.paperNumber, record.partyPhone],
+    ...lines.flatMap(({ lots }) => lots?.map((lot) => lot.code) ?? []),
+  ];
   const texts = [
     ...codes,
     ...codes.map((code) => withoutSeparators(code ?? '')),
     ...[record.partyName, record.partyCompany, record.partyAddress, record.partyTaxId, record.driverName],
     ...[record.destination, record.remarks, record.issuedBy, record.purpose, record.category],
     ...[record.storeName, record.toStoreName, record.placeOfSupply],
-...lines.flatMap((line) => [line.itemId === null ? line.name : '', line.remark, line.packName, line.taxCode]),
+    ...lines.flatMap((line) => [
+      line.itemId === null ? line.name : '',
+      line.remark,
+      line.packName,
+      line.taxCode,
+    ]),
   ];
   return [...new Set(texts)].flatMap((text) => (text ? [searchKey(text)] : [])).join('\t');
 }
@@ -43,7 +50,10 @@ export interface SeriesPrefix {
 }
 
 /** The numbers that a search could be, whatever its hyphens and zeros. Digits alone are a number of every series. */
-export function numbersMeant(typed: string, all: readonly SeriesPrefix[]): [seriesId: number, sequence: number][] {
+export function numbersMeant(
+  typed: string,
+  all: readonly SeriesPrefix[],
+): [seriesId: number, sequence: number][] {
   const text = searchKey(typed);
   const bare = withoutSeparators(text);
   const readings = all.flatMap(({ id, prefix }) => {
@@ -52,6 +62,8 @@ export function numbersMeant(typed: string, all: readonly SeriesPrefix[]): [seri
     return rests.filter((digits) => /^\d{1,15}$/.test(digits)).map((digits) => ({ id, digits }));
   });
   // Where there are series GP and GP/26, the hyphen in GP-261 says which is meant.
-  const asTyped = readings.filter(({ digits }) => text.split(SEPARATORS).at(-1) === digits && digits !== text);
+  const asTyped = readings.filter(
+    ({ digits }) => text.split(SEPARATORS).at(-1) === digits && digits !== text,
+  );
   return (asTyped.length > 0 ? asTyped : readings).map(({ id, digits }) => [id, Number(digits)]);
 }

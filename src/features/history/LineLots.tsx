@@ -18,7 +18,8 @@ function describe({ id, code, quantity, expiresOn }: LineLot, line: RecordLine):
     code,
     quantity !== ONE && quantity !== line.quantity && t('common.amount', { quantity, unit }),
     expiresOn && t('printing.paper.expires', { day: expiresOn }),
-    out !== undefined && (out === quantity ? t('reports.column.stillOut') : t('returns.out', { quantity: out, unit })),
+    out !== undefined &&
+      (out === quantity ? t('reports.column.stillOut') : t('returns.out', { quantity: out, unit })),
   );
 }
 
@@ -29,10 +30,18 @@ export function LineLots({ line, lots }: { line: RecordLine; lots: readonly Line
   return (
     <ChipWrap>
       {lots.slice(0, shown).map((lot) => (
-        <Chip key={lot.id} icon="tag-outline" label={describe(lot, line)} onPress={() => navigation.push('Lot', { id: lot.id })} />
+        <Chip
+          key={lot.id}
+          icon="tag-outline"
+          label={describe(lot, line)}
+          onPress={() => navigation.push('Lot', { id: lot.id })}
+        />
       ))}
       {lots.length > shown && (
-        <Chip label={t('lines.moreLots', { more: lots.length - shown })} onPress={() => setShown(shown + MORE_LOTS)} />
+        <Chip
+          label={t('lines.moreLots', { more: lots.length - shown })}
+          onPress={() => setShown(shown + MORE_LOTS)}
+        />
       )}
     </ChipWrap>
   );

@@ -97,7 +97,7 @@ export function RecordBody({ head, choices, previewBeside }: Props): ReactElemen
   const foot = (
     <>
       {head.taxLayout !== null && <ChallanTotals id={head.id} />}
-{isLoan && <Settlements passId={head.id} />}
+      {isLoan && <Settlements passId={head.id} />}
       <Corrections head={head} />
       <View style={styles.foot}>
         <RecordDetails head={head} />
@@ -116,7 +116,16 @@ export function RecordBody({ head, choices, previewBeside }: Props): ReactElemen
       <PagedList
         pages={pages}
         keyExtractor={({ position }) => String(position)}
-        renderItem={({ item }) => <RecordLineRow head={head} line={item} loan={loan?.[item.position - 1]} madeFrom={item.madeFrom ? pages.data?.find(({ settles }) => settles === item.madeFrom)?.name : undefined} />}
+        renderItem={({ item }) => (
+          <RecordLineRow
+            head={head}
+            line={item}
+            loan={loan?.[item.position - 1]}
+            madeFrom={
+              item.madeFrom ? pages.data?.find(({ settles }) => settles === item.madeFrom)?.name : undefined
+            }
+          />
+        )}
         ListHeaderComponent={top}
         ListFooterComponent={foot}
         ListEmptyComponent={

@@ -32,7 +32,13 @@ export function RecordDetails({ head }: { head: RecordHead }): ReactElement {
           onPress={() => navigation.push('Record', { id })}
         />
       ))}
-{partyId !== null && <Button icon="account-outline" label={t('parties.open', { name: isolated(head.partyName) })} onPress={() => navigation.push('Party', { id: partyId })} />}
+      {partyId !== null && (
+        <Button
+          icon="account-outline"
+          label={t('parties.open', { name: isolated(head.partyName) })}
+          onPress={() => navigation.push('Party', { id: partyId })}
+        />
+      )}
     </>
   );
 }

@@ -34,7 +34,9 @@ function notesOf({ head, line, loan, madeFrom }: Props): string[] {
   return [
     line.usedUp && t('printing.paper.usedUp'),
     madeFrom && t('printing.paper.madeFrom', { item: isolated(madeFrom) }),
-    loan && loan.back + loan.lost > 0 && t('history.loan.figures', { lent: loan.lent, back: loan.back, lost: loan.lost, out: loan.out }),
+    loan &&
+      loan.back + loan.lost > 0 &&
+      t('history.loan.figures', { lent: loan.lent, back: loan.back, lost: loan.lost, out: loan.out }),
     loan && loan.usedUp > 0 && t('history.loan.usedUp', { quantity: loan.usedUp, unit: line.unit }),
     describeValues(line, head),
     line.remark,
@@ -79,7 +81,12 @@ export function RecordLineRow(props: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  line: { gap: 2, paddingHorizontal: space.lg, paddingVertical: space.sm, borderBottomWidth: StyleSheet.hairlineWidth },
+  line: {
+    gap: 2,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+  },
   top: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   words: { flex: 1, gap: 2 },
   name: { fontWeight: '500' },

@@ -26,7 +26,11 @@ export function RecordSummary({ head, open }: { head: RecordHead; open: boolean 
   const { id: passId, kind, undoing, dueNow } = head;
   const { undo, opensGate } = KINDS[kind];
   const replacesId = head.replaces?.id ?? null;
-  const background = useRead(getBackground, { replacesId, itemsWithLots: [] }, { enabled: replacesId !== null }).data;
+  const background = useRead(
+    getBackground,
+    { replacesId, itemsWithLots: [] },
+    { enabled: replacesId !== null },
+  ).data;
   return (
     <View style={styles.summary}>
       <PartyAndVehicle header={head.toStoreName ? { ...head, partyName: describeRoute(head) } : head} />
@@ -44,7 +48,9 @@ export function RecordSummary({ head, open }: { head: RecordHead; open: boolean 
           text={t(`history.${undo}.on`, { when: describeDay(undoing), reason: undoing.reason })}
         />
       )}
-{head.replaces && background?.onlyStillOut && <Banner tone="plain" text={t('passes.stillOut', { number: head.replaces.number })} />}
+      {head.replaces && background?.onlyStillOut && (
+        <Banner tone="plain" text={t('passes.stillOut', { number: head.replaces.number })} />
+      )}
       <GateEntries record={head} />
       {head.late && opensGate && !undoing && (
         <Banner tone="plain" icon="history" text={t('history.late.notForGate')} />

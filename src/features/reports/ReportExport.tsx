@@ -31,17 +31,17 @@ interface Props {
 export function ReportExport({ name, args }: Props): ReactElement {
   const books = useBooks();
   const { period, ...scope } = args;
-const { item, sku, party, store } = useRead(readScopeNames, scope).data ?? {};
+  const { item, sku, party, store } = useRead(readScopeNames, scope).data ?? {};
   const title = t(`reports.${name}.title`);
   const days = period ? new Set([period.from, period.to]) : [dayOf(new Date())];
   const fileName = [title, ...days, store, sku, party].filter(Boolean).join(' ');
-const asOfNow = (): ReportArgs => ({ ...args, now: Date.now() });
+  const asOfNow = (): ReportArgs => ({ ...args, now: Date.now() });
 
   async function exportPdf(watcher: Watcher): Promise<Result<Delivery>> {
     const report = reportTable(REPORTS[name], books, asOfNow());
     const dates = period ? t('common.dates.range', { ...period }) : t('common.dates.anyDate');
-    const restated = (await books.read(readRestatements, { name, period, storeId: scope.storeId })).map((entry) =>
-      inOneLine(recordName(entry.record), describeRestatement(entry)),
+    const restated = (await books.read(readRestatements, { name, period, storeId: scope.storeId })).map(
+      (entry) => inOneLine(recordName(entry.record), describeRestatement(entry)),
     );
     const notes = restated.length > 0 ? [t('reports.restated.note'), ...restated] : [];
     const titles = {
@@ -58,5 +58,7 @@ const asOfNow = (): ReportArgs => ({ ...args, now: Date.now() });
     return pages.ok ? preparePdf(pages.value) : pages;
   }
 
-  return <ExportMenu name={fileName} table={() => reportSheet(REPORTS[name], books, asOfNow())} pdf={exportPdf} />;
+  return (
+    <ExportMenu name={fileName} table={() => reportSheet(REPORTS[name], books, asOfNow())} pdf={exportPdf} />
+  );
 }

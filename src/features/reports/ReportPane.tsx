@@ -46,8 +46,8 @@ export function ReportPane({ choice, Frame, wide = false }: Props): ReactElement
     choice.period === undefined ? report.usualPeriod : choice.period,
   );
   const [scope, setScope] = useState<Scope>(choice.scope ?? {});
-const { storeId } = scope;
-const { filters = USUAL_FILTERS } = report;
+  const { storeId } = scope;
+  const { filters = USUAL_FILTERS } = report;
   const args = useMemo(() => ({ period, ...scope }), [period, scope]);
   const { width, fontScale } = useWindowDimensions();
   const asTable = width / fontScale >= TABLE_WIDTH;
@@ -56,7 +56,7 @@ const { filters = USUAL_FILTERS } = report;
   function open(link: RowLink): void {
     if ('recordId' in link) navigation.push('Record', { id: link.recordId });
     else if ('itemId' in link) navigation.push('ItemDetail', { id: link.itemId });
-else if ('lotId' in link) navigation.push('Lot', { id: link.lotId });
+    else if ('lotId' in link) navigation.push('Lot', { id: link.lotId });
     else navigation.push('Report', { name: 'ledger', period, scope: { ...link.ledger, storeId } });
   }
 
@@ -82,14 +82,17 @@ else if ('lotId' in link) navigation.push('Lot', { id: link.lotId });
     />
   );
   return (
-    <Frame
-      title={t(`reports.${name}.title`)}
-      actions={<ReportExport name={name} args={args} />}
-    >
+    <Frame title={t(`reports.${name}.title`)} actions={<ReportExport name={name} args={args} />}>
       <View style={[styles.filters, { borderColor: colors.outlineVariant }]}>
         <ChipWrap>
-{filters.includes('period') && <PeriodChip value={period} onChange={setPeriod} onClear={() => setPeriod(null)} />}
-<ScopeChips filters={filters} scope={scope} onChange={(changes) => setScope({ ...scope, ...changes })} />
+          {filters.includes('period') && (
+            <PeriodChip value={period} onChange={setPeriod} onClear={() => setPeriod(null)} />
+          )}
+          <ScopeChips
+            filters={filters}
+            scope={scope}
+            onChange={(changes) => setScope({ ...scope, ...changes })}
+          />
         </ChipWrap>
       </View>
       {asTable ? (

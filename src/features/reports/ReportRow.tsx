@@ -49,7 +49,7 @@ export function GroupHeading(props: NonNullable<RowView['heading']> & Pick<Props
         <Text variant="titleMedium" role="heading">
           {isolated(title)}
         </Text>
-{detail !== '' && <Muted>{detail}</Muted>}
+        {detail !== '' && <Muted>{detail}</Muted>}
       </View>
       {link && (
         <IconButton

@@ -22,7 +22,12 @@ function withWords({ columns }: Pick<Table, 'columns'>, words: string, cells: re
 }
 
 /** The report's rows, and then its totals by unit. Each reading of its pages starts from the books as they are then. */
-export function reportTable(report: Report, books: Books, args: ReportArgs, beforeTotals: Cell[][] = []): ReportTable {
+export function reportTable(
+  report: Report,
+  books: Books,
+  args: ReportArgs,
+  beforeTotals: Cell[][] = [],
+): ReportTable {
   const columns = report.columns();
   let totals: string[] = [];
   return {

@@ -15,7 +15,10 @@ export interface ReportDays {
   storeId?: number;
 }
 
-export async function readRestatements(db: Db, { name, period, storeId }: ReportDays): Promise<Restatement[]> {
+export async function readRestatements(
+  db: Db,
+  { name, period, storeId }: ReportDays,
+): Promise<Restatement[]> {
   const { restatedBy } = REPORTS[name];
   return restatedBy ? findRestatements(db, { ...(period ?? ALL_DAYS), ...restatedBy, storeId }) : [];
 }

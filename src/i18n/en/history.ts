@@ -1,6 +1,6 @@
 export const history = {
   search: 'Search history',
-  searchHint: "Number, name, item or any word",
+  searchHint: 'Number, name, item or any word',
   empty: 'No gate passes issued',
   emptyHelp: 'Every pass, inward note, return and count is kept here.',
   newPass: 'New gate pass',
@@ -48,10 +48,11 @@ export const history = {
     goodsLeft: 'This note cannot be cancelled, because some of its goods have already left the store.',
     done: '{{number}} cancelled',
     on: 'Cancelled on {{when}}. Reason: {{reason}}',
- "onlyStillOut": "Some of its goods have come back or been written off, so the copy holds only what is still out.",
+    onlyStillOut:
+      'Some of its goods have come back or been written off, so the copy holds only what is still out.',
   },
   entered: 'Entered {{when}}',
-  goods: "{{name}} ({{amount}})",
+  goods: '{{name}} ({{amount}})',
   andMore: '{{goods}} and {{more, number}} more',
   corrections: 'Corrections',
   undo: {
@@ -73,7 +74,7 @@ export const history = {
     stayHelp: 'The count has already put that right. Counted stock stays.',
     on: 'Undone on {{when}}. Reason: {{reason}}',
     done: 'Undone: {{number}}',
- "transferHelp": "Its goods go back today to the store that they came from. The transfer stays in History.",
+    transferHelp: 'Its goods go back today to the store that they came from. The transfer stays in History.',
   },
   redate: {
     action: 'Correct the date',
@@ -114,29 +115,30 @@ export const history = {
       dateChange: '{{record}} was moved to another day',
     },
   },
-  route: "{{store}} to {{other}}",
+  route: '{{store}} to {{other}}',
   loan: {
- "figures": "Lent {{lent, quantity}} · Back {{back, quantity}} · Lost {{lost, quantity}} · Out {{out, quantity}}",
- "usedUp": "{{quantity, quantity}} {{unit}} came back as other items"
-},
+    figures:
+      'Lent {{lent, quantity}} · Back {{back, quantity}} · Lost {{lost, quantity}} · Out {{out, quantity}}',
+    usedUp: '{{quantity, quantity}} {{unit}} came back as other items',
+  },
   everyLine: {
- "name": "History by line",
- "csv": "Every line as CSV",
- "xlsx": "Every line as XLSX"
-},
+    name: 'History by line',
+    csv: 'Every line as CSV',
+    xlsx: 'Every line as XLSX',
+  },
   column: {
- "goods": "Goods",
- "line": "Line",
- "lineRemark": "Line remark",
- "book": "Book quantity",
- "pack": "Pack name",
- "packSize": "Pack size",
- "settles": "Settles line",
- "madeFrom": "Made from line",
- "parent": "Against pass",
- "replaces": "Replaces",
- "undoneOn": "Cancelled on",
- "undoneFor": "Reason for cancelling",
- "yes": "Yes"
-},
+    goods: 'Goods',
+    line: 'Line',
+    lineRemark: 'Line remark',
+    book: 'Book quantity',
+    pack: 'Pack name',
+    packSize: 'Pack size',
+    settles: 'Settles line',
+    madeFrom: 'Made from line',
+    parent: 'Against pass',
+    replaces: 'Replaces',
+    undoneOn: 'Cancelled on',
+    undoneFor: 'Reason for cancelling',
+    yes: 'Yes',
+  },
 } as const;

@@ -128,12 +128,12 @@ export const reports = {
     holder: 'Holder',
     pass: 'Pass',
     entered: 'Entered',
- "store": "Store",
- "expiry": "Expiry",
- "purpose": "Purpose",
- "lot": "Batch or serial",
- "transferred": "Transfers",
- "daysLeft": "Days left",
+    store: 'Store',
+    expiry: 'Expiry',
+    purpose: 'Purpose',
+    lot: 'Batch or serial',
+    transferred: 'Transfers',
+    daysLeft: 'Days left',
   },
   verify: {
     title: 'Verify pass',
@@ -195,26 +195,26 @@ export const reports = {
     title: 'Latest changes to these days',
   },
   filter: {
- "item": {
-  "all": "All items",
-  "choose": "Choose an item",
-  "search": "Search items"
- },
- "party": {
-  "all": "All parties",
-  "choose": "Choose a party",
-  "search": "Search parties"
- }
-},
+    item: {
+      all: 'All items',
+      choose: 'Choose an item',
+      search: 'Search items',
+    },
+    party: {
+      all: 'All parties',
+      choose: 'Choose a party',
+      search: 'Search parties',
+    },
+  },
   expiry: {
- "title": "Stock by expiry",
- "about": "What has expired, and what is next",
- "note": "What is in stock now and has an expiry date, the earliest first.",
- "empty": "No stock has an expiry date",
- "expired": "Expired",
- "soon": "Within {{days, number}} days",
- "later": "Later"
-},
+    title: 'Stock by expiry',
+    about: 'What has expired, and what is next',
+    note: 'What is in stock now and has an expiry date, the earliest first.',
+    empty: 'No stock has an expiry date',
+    expired: 'Expired',
+    soon: 'Within {{days, number}} days',
+    later: 'Later',
+  },
 } as const;
 
 export const reportsProblems = {

@@ -33,7 +33,7 @@ export function ReissueDialog({ head, onClose }: CorrectionProps): ReactElement 
     >
       <LeftWarning record={head} />
       <Text variant="bodyLarge">{t('history.cancel.reissueHelp')}</Text>
-{pass?.ok && pass.value.partlySettled && <Banner text={t('history.cancel.onlyStillOut')} />}
+      {pass?.ok && pass.value.partlySettled && <Banner text={t('history.cancel.onlyStillOut')} />}
       <TextField label={t('common.reason')} required autoFocus {...form.field('reason')} />
     </FormDialog>
   );

@@ -21,7 +21,13 @@ function passesOf(count: number): string {
   return count > 0 ? t('reports.passes', { count }) : t('reports.dispatch.takenBack');
 }
 
-function headingOf({ partyId, partyName, partyCompany, passes, items }: DispatchRow): NonNullable<RowView['heading']> {
+function headingOf({
+  partyId,
+  partyName,
+  partyCompany,
+  passes,
+  items,
+}: DispatchRow): NonNullable<RowView['heading']> {
   return {
     title: inOneLine(partyName, partyCompany),
     detail: inOneLine(passesOf(passes), ...totalsByUnit(items)),
@@ -39,9 +45,9 @@ export const dispatch: Report<DispatchLine> = {
     title: item.name,
     details: [[skuOf(item), passesOf(item.passes)]],
     amount: amount(item.quantity, item.unit),
-link: item.itemId === null ? undefined : { ledger: { partyId: receiver.partyId, itemId: item.itemId } },
+    link: item.itemId === null ? undefined : { ledger: { partyId: receiver.partyId, itemId: item.itemId } },
   }),
-  inHeading: ['receiver','company'],
+  inHeading: ['receiver', 'company'],
   columns: () => [
     nameColumn('receiver'),
     column('company'),
@@ -58,9 +64,9 @@ link: item.itemId === null ? undefined : { ledger: { partyId: receiver.partyId, 
     item.quantity,
     item.passes,
   ],
-total({ receiver }, previous) {
-if (receiver === previous?.receiver) return undefined;
-const { title, detail } = headingOf(receiver);
-return inOneLine(title, detail);
-},
+  total({ receiver }, previous) {
+    if (receiver === previous?.receiver) return undefined;
+    const { title, detail } = headingOf(receiver);
+    return inOneLine(title, detail);
+  },
 };

@@ -20,7 +20,8 @@ export const expiry: Report<ExpiryRow> = {
   needs: 'expiry',
   source: stockByExpiry,
   view: (row, previous) => ({
-    heading: previous && groupOf(previous) === groupOf(row) ? undefined : { title: statusOf(row), detail: '' },
+    heading:
+      previous && groupOf(previous) === groupOf(row) ? undefined : { title: statusOf(row), detail: '' },
     title: row.name,
     details: [
       [row.sku, row.lot, row.store],
@@ -38,5 +39,14 @@ export const expiry: Report<ExpiryRow> = {
     column('daysLeft', 'number'),
     column('quantity', 'quantity'),
   ],
-  cells: (row) => [row.sku, row.name, row.unit, row.lot, row.store, row.expiresOn, row.daysLeft, row.quantity],
+  cells: (row) => [
+    row.sku,
+    row.name,
+    row.unit,
+    row.lot,
+    row.store,
+    row.expiresOn,
+    row.daysLeft,
+    row.quantity,
+  ],
 };

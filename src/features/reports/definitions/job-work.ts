@@ -77,7 +77,7 @@ export const jobWork: Report<WorkLine> = {
       link: ledger ? { ledger } : undefined,
     };
   },
-  inHeading: ['party','company'],
+  inHeading: ['party', 'company'],
   columns: () => [
     nameColumn('party'),
     column('company'),
@@ -92,5 +92,6 @@ export const jobWork: Report<WorkLine> = {
       : [...FIGURES.map((each) => lent[each]), lent.closing, null, null];
     return [party.partyName, party.partyCompany, sku, name, unit, ...figures];
   },
-total: ({ party }, previous) => party === previous?.party ? undefined : inOneLine(...Object.values(headingOf(party))),
+  total: ({ party }, previous) =>
+    party === previous?.party ? undefined : inOneLine(...Object.values(headingOf(party))),
 };

@@ -46,7 +46,12 @@ function passView(pass: RegisterPass): RowView {
     title: pass.number,
     details: [
       [pass.partyName, pass.partyCompany],
-      [...bothDates(pass), pass.storeName, describeVehicle(pass.vehicleNo), t('common.lines', { count: pass.lineCount })],
+      [
+        ...bothDates(pass),
+        pass.storeName,
+        describeVehicle(pass.vehicleNo),
+        t('common.lines', { count: pass.lineCount }),
+      ],
       passNotes(pass),
     ],
     tag: passTag(pass),
@@ -75,7 +80,7 @@ function passCells(pass: RegisterPass): Cell[] {
     pass.partyName,
     pass.partyCompany,
     describeVehicle(pass.vehicleNo),
-pass.storeName,
+    pass.storeName,
     pass.reference,
     pass.lineCount,
     pass.seal && checkCode(pass.seal),
@@ -99,7 +104,7 @@ export const register: Report<RegisterRow> = {
     column('receiver', 'text', 24),
     column('company'),
     column('vehicle', 'text', 14),
-column('store'),
+    column('store'),
     column('reference', 'text', 14),
     column('lines', 'number', 7),
     column('checkCode', 'text', 17),
@@ -109,5 +114,11 @@ column('store'),
   cells: (row) =>
     row.entry === 'pass'
       ? passCells(row)
-      : [inOneCell(gapNumbers(row)), gapStatus(row), ...Array<Cell>(PASS_ONLY_CELLS).fill(null), inOneCell(gapNote(row)), null],
+      : [
+          inOneCell(gapNumbers(row)),
+          gapStatus(row),
+          ...Array<Cell>(PASS_ONLY_CELLS).fill(null),
+          inOneCell(gapNote(row)),
+          null,
+        ],
 };

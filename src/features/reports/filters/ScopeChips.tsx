@@ -71,10 +71,20 @@ export function ScopeChips({ filters, ...props }: Props & { filters: readonly Fi
     <>
       {filters.includes('store') && <StoreChip {...props} />}
       {filters.includes('item') && (
-        <SearchChip subject="item" chosen={names?.item} find={findItems} onChoose={(itemId) => onChange({ itemId })} />
+        <SearchChip
+          subject="item"
+          chosen={names?.item}
+          find={findItems}
+          onChoose={(itemId) => onChange({ itemId })}
+        />
       )}
       {filters.includes('party') && (
-        <SearchChip subject="party" chosen={names?.party} find={findParties} onChoose={(partyId) => onChange({ partyId })} />
+        <SearchChip
+          subject="party"
+          chosen={names?.party}
+          find={findParties}
+          onChoose={(partyId) => onChange({ partyId })}
+        />
       )}
     </>
   );

@@ -36,7 +36,8 @@ export function ReportTable<Row>({ report, pages, empty, onOpen }: Props<Row>): 
     const sample = data
       ? [...data.slice(0, MEASURED_ROWS), ...data.slice(-MEASURED_ROWS)].map(report.cells)
       : [];
-    return measureColumns(report.columns(), [...sample, ...(totals ?? [])]).filter(({ at, name }) => usedColumns?.includes(at) && (sorting || !report.inHeading?.includes(name)),
+    return measureColumns(report.columns(), [...sample, ...(totals ?? [])]).filter(
+      ({ at, name }) => usedColumns?.includes(at) && (sorting || !report.inHeading?.includes(name)),
     );
   }, [report, data, totals, usedColumns, sorting]);
   const any = columns.length > 0;

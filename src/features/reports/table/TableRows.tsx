@@ -127,7 +127,9 @@ export function TableTotals({
           key={index}
           bold
           columns={labelled}
-          cells={cells.map((cell, at) => (index === 0 && at === columns[0]?.at ? t('reports.table.total') : cell))}
+          cells={cells.map((cell, at) =>
+            index === 0 && at === columns[0]?.at ? t('reports.table.total') : cell,
+          )}
         />
       ))}
     </ScrollView>
