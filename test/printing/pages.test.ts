@@ -137,7 +137,8 @@ test.each(['A4', '58mm'])(
       [inward, 1, ['GOODS INWARD NOTE', 'Supplier', 'INV-4', 'Received by']],
     ] as const) {
       const printout = await pagesOf(books, record.id, { paper, copies: 2 });
-      expect(wordsOf(printout.html)).toEqual(expect.arrayContaining([record.number, ...words]));
+      const phrases = wordsOf(printout.html).flatMap((row) => row.split(' · '));
+      expect(phrases).toEqual(expect.arrayContaining([record.number, ...words]));
       expect(printout.pages).toBe(pages);
     }
   },

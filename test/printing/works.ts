@@ -124,7 +124,7 @@ export async function openWorks(taxId = '27AAAAA0000A1Z5') {
 /** What each of those records must say, on any paper and as text. The figures were worked out apart from the app. */
 export const SAYS = {
   pass: [
-    ...['Non-returnable', 'Nashik 422001', '27BBBBB1111B1Z5', 'Main', 'Site work', '8,420 kg', '3,320 kg'],
+    ...['Nashik 422001', '27BBBBB1111B1Z5', 'Main', 'Site work', '8,420 kg', '3,320 kg'],
     ...[
       '2 box + 30 pcs',
       'B2',
@@ -137,6 +137,7 @@ export const SAYS = {
   jobWork: ['Used up in job work', '480 kg', 'Made from Steel bar 40 mm', 'Came back', '120 pcs', '18 kg'],
   reissue: ['RETURNABLE', 'GP-00002, with only what was still out'],
   challan: [
+    'Non-returnable',
     'Consignee',
     'GSTIN: 27AAAAA0000A1Z5',
     'Nashik 422001 GSTIN: 27BBBBB1111B1Z5',

@@ -1,6 +1,6 @@
 /** What a printout says that the record alone cannot tell. */
 export interface Background {
-  /** The business lends goods too, so a pass that is no loan says so. */
+  /** The business had lent goods before it, so a pass that is no loan says so. Later loans change no reprint. */
   lends: boolean;
   /** Part of the pass that this one replaces had come back, or been written off. */
   onlyStillOut: boolean;

@@ -17,6 +17,8 @@ export interface LineWords extends Pick<Line, 'sku' | 'name' | 'unit'> {
   /** "2 box + 30 pcs". */
   packs: string;
   shelf: string;
+  /** Says so, for goods that are not stock. */
+  notStock: string;
   /** What became of it in job work, and its remark. */
   notes: string[];
   /** A row for each batch, with its expiry and quantity. */
@@ -106,13 +108,13 @@ export function lineWords(
     };
     const notStock = line.itemId === null ? t('printing.paper.notStock') : '';
     return {
-      ...{ sku, name, unit, ...figures },
+      ...{ sku, name, unit, notStock, ...figures },
       ...lotWords(line, background, context),
       position: formatNumber(index + 1),
       amount: formatQuantity(quantity),
       packs: packWords(line),
       shelf: line.shelf ?? '',
-      notes: [notStock, jobWork(line, lines, context), line.remark].filter(Boolean),
+      notes: [jobWork(line, lines, context), line.remark].filter(Boolean),
       againstBook: book === null ? '' : t('printing.paper.againstBook', figures),
       values: taxLayout ? lineValues(line, taxLayout, letterhead.taxId, t) : [],
     };

@@ -32,6 +32,7 @@ function message(record: NumberedRecord, background: Background, context: PrintC
     packsAndShelf(line, t),
     line.againstBook,
     inTurn(listedValues(line.values).map(say)),
+    line.notStock,
     ...line.notes,
     ...lotRows(line, { size: 1 }, Infinity, t).map((row) => inTurn(row)),
   ];

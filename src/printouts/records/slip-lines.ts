@@ -5,7 +5,7 @@ import { textWidth } from '../layout/measure';
 import type { Piece } from '../layout/paginate';
 import type { PrintContext } from '../print-context';
 import { listedValues } from './challan-words';
-import { packsAndShelf, withUnit, type LineWords } from './line-words';
+import { withUnit, type LineWords } from './line-words';
 import { lotRows } from './lot-rows';
 import { keepLast } from './parts';
 import { atEnds, BODY, SMALL, STRONG } from './slip-type';
@@ -14,6 +14,7 @@ import type { RecordWords } from './wording';
 function lineBox(line: LineWords, { t, direction }: PrintContext): Box {
   // The stop keeps "2 Cement" from reading as two bags, and the mark puts it on the side of the name.
   const position = `${direction === 'rtl' ? '\u200f' : ''}${line.position}.`;
+  const shelf = line.shelf && t('printing.paper.onShelf', { shelf: line.shelf });
   return stack([
     across(
       [
@@ -22,8 +23,8 @@ function lineBox(line: LineWords, { t, direction }: PrintContext): Box {
       ],
       4,
     ),
-    atEnds(line.sku, SMALL, withUnit(line), { ...STRONG, size: 13 }),
-    text(packsAndShelf(line, t), { ...SMALL, align: 'end' }),
+    atEnds(inTurn([line.sku, line.notStock, shelf]), SMALL, withUnit(line), { ...STRONG, size: 13 }),
+    text(line.packs, { ...SMALL, align: 'end' }),
     text(line.againstBook, { ...SMALL, align: 'end' }),
     ...listedValues(line.values).map(({ label, value }) => atEnds(label, SMALL, value, SMALL)),
     ...line.notes.map((note) => text(note, SMALL)),
@@ -32,7 +33,7 @@ function lineBox(line: LineWords, { t, direction }: PrintContext): Box {
 
 function linePieces(line: LineWords, width: number, context: PrintContext): Piece[] {
   const lots = lotRows(line, SMALL, width, context.t);
-  const end = { below: 2, under: 1 };
+  const end = { below: 1, under: 1 };
   const first = framed(lineBox(line, context), { above: 2, ...(lots.length === 0 && end) })(width);
   if (lots.length === 0) return [first];
   const goesOn = context.t('printing.paper.continued', { position: line.position });
@@ -55,14 +56,14 @@ export function slipLines(
   width: number,
   context: PrintContext,
 ): Piece[] {
-  const heading = framed(null, { above: 3, under: 2 })(width);
+  const heading = framed(null, { above: 2, under: 2 })(width);
   const closing = [
     framed(null, { over: 1, below: 2 }),
     ...totals.map(({ label, sums }) => atEnds(label, SMALL, inTurn(sums.map(withUnit)), STRONG)),
     ...values.map(({ label, value }, at) =>
       atEnds(label, SMALL, value, at === values.length - 1 ? STRONG : BODY),
     ),
-    framed(null, { above: 2, under: 2 }),
+    framed(null, { above: 1, under: 2 }),
   ];
   return [
     ...keepLast(lines.flatMap((line) => linePieces(line, width, context))).map((piece) => ({

@@ -1,43 +1,55 @@
 import { hasRightToLeft, inTurn } from '@/i18n/order';
 
-import { across, fittedText, framed, isPresent, stack, text, type Box } from '../layout/boxes';
+import { across, fittedText, framed, isPresent, stack, text, type Box, type TextStyle } from '../layout/boxes';
 import type { Logo } from '../layout/logo';
 import { textWidth } from '../layout/measure';
 import type { PrintContext } from '../print-context';
-import { qrCell, roomToSign, type RecordLayout } from './parts';
+import { labelled, qrCell, roomToSign, type RecordLayout } from './parts';
 import { slipLines } from './slip-lines';
 import { atEnds, BODY, GAP, SMALL, STRONG } from './slip-type';
-import type { Fact, Party, RecordWords, SignatureSpace } from './wording';
+import type { Fact, Notice, Party, RecordWords, SignatureSpace } from './wording';
 
 const CENTRED = { align: 'center' } as const;
-const LOGO = { width: 56, height: 32 };
-/** 33 mm. */
-const QR_SIDE = 125;
+const SMALL_STRONG = { ...SMALL, bold: true };
+const LOGO = { width: 56, height: 28 };
+/** 21 mm. A signed code outgrows it, up to 33 mm. */
+const QR_SIDE = 80;
 const SIGNING = { height: 26, share: 0.58 };
 
-function identity({ title, number, when, terms }: RecordWords): Box {
-  const heading = inTurn([title.toUpperCase(), terms]);
+/** Its heading says whether the goods are to come back. */
+function identity({ title, number, when, terms, notices }: RecordWords): Box {
+  const kind = inTurn([terms, notices.find(({ isLoan }) => isLoan)?.title ?? '']);
+  const heading = inTurn([title.toUpperCase(), kind]);
   const style = { ...STRONG, size: 11, ...CENTRED };
   return (width) => {
-    const fits = textWidth(heading, style) <= width;
+    const fits = textWidth(heading, SMALL_STRONG) <= width;
     return stack([
-      text(fits ? heading : title.toUpperCase(), style),
-      fittedText(number, { ...STRONG, size: 22, ...CENTRED }, BODY.size),
+      fittedText(fits ? heading : title.toUpperCase(), style, SMALL.size),
+      fits ? null : text(kind, { ...SMALL_STRONG, ...CENTRED }),
+      fittedText(number, { ...STRONG, size: 18, ...CENTRED }, BODY.size),
       text(when, { ...SMALL, ...CENTRED }),
-      fits ? null : text(terms, { ...SMALL, bold: true, ...CENTRED }),
     ])(width);
+  };
+}
+
+/** Each on a row of its own, unless one paragraph takes less paper. */
+function inFewestRows(phrases: string[], style: TextStyle): Box {
+  return (width) => {
+    const apart = stack(phrases.map((phrase) => text(phrase, style)))(width);
+    const together = stack([text(inTurn(phrases), style)])(width);
+    return together.height < apart.height ? together : apart;
   };
 }
 
 function masthead(words: RecordWords, logo: Logo | null): Box {
   const { name, details } = words.business;
   const align = logo ? 'start' : 'center';
-  const owner = { box: text(name, { ...STRONG, size: 14, align }) };
+  const owner = { box: fittedText(name, { ...STRONG, size: 14, align }, BODY.size) };
   const business = stack([
     framed(across([logo?.within(LOGO.width, LOGO.height) ?? null, owner], GAP, 'center'), { below: 1 }),
-    ...details.map((detail) => text(runOn(detail), { ...SMALL, align })),
+    inFewestRows(details.map(runOn), { ...SMALL, align }),
   ]);
-  return stack([framed(business, { below: 2, under: 2 }), framed(identity(words), { above: 3 })]);
+  return stack([framed(business, { below: 2, under: 2 }), framed(identity(words), { above: 2 })]);
 }
 
 /** An address takes less paper as one paragraph. */
@@ -45,8 +57,13 @@ function runOn(address: string): string {
   return address.replace(/[,،]? *\n/g, hasRightToLeft(address) ? '، ' : ', ');
 }
 
+/** The value is set smaller where that keeps it beside its label. */
 function factRow({ label, value }: Fact): Box {
-  return atEnds(label, SMALL, value, STRONG);
+  return (width) => {
+    const room = width - textWidth(label, SMALL) - GAP;
+    const style = [STRONG, SMALL_STRONG].find((each) => Math.ceil(textWidth(value, each)) <= room);
+    return atEnds(label, SMALL, value, style ?? STRONG)(width);
+  };
 }
 
 function partyBox(party: Party): Box {
@@ -63,25 +80,34 @@ function boxed(box: Box): Box {
 function plate({ label, value }: Fact): Box {
   const cells = [
     { box: text(label, SMALL), width: Math.ceil(textWidth(label, SMALL)) },
-    { box: fittedText(value, { ...STRONG, size: 18, align: 'end' }, BODY.size) },
+    { box: fittedText(value, { ...STRONG, size: 16, align: 'end' }, BODY.size) },
   ];
   return boxed(across(cells, GAP, 'center'));
+}
+
+function noticeBoxes({ title, facts, isLoan }: Notice): Box[] {
+  const rows = facts.map(factRow);
+  if (isLoan) return rows;
+  return [boxed(stack([fittedText(title, { ...STRONG, size: 15, ...CENTRED }, BODY.size), ...rows]))];
 }
 
 function opening({ vehicle, notices, parties, facts, weights }: RecordWords): Box[] {
   return [
     vehicle && plate(vehicle),
-    ...notices.map((notice) =>
-      boxed(
-        stack([
-          fittedText(notice.title, { ...STRONG, size: 15, ...CENTRED }, BODY.size),
-          ...notice.facts.map(factRow),
-        ]),
-      ),
-    ),
+    ...notices.flatMap(noticeBoxes),
     ...parties.map(partyBox),
     ...[...facts, ...weights].map(factRow),
   ].filter(isPresent);
+}
+
+/** The check code stands beside its QR code, and on the narrow roll breaks at each hyphen. */
+function codes({ qr, label, value }: NonNullable<RecordWords['check']>): Box {
+  const style = { ...STRONG, size: 11, ...CENTRED };
+  const words: Box = (width) => {
+    const fits = textWidth(value, style) <= width;
+    return labelled({ label, value: fits ? value : value.replaceAll('-', '-\n') }, SMALL.size, style)(width);
+  };
+  return framed(across([qrCell(qr, QR_SIDE), { box: words }], 0, 'center'), { under: 1 });
 }
 
 function signingRow({ label, name, path }: SignatureSpace, width: number): Box {
@@ -92,14 +118,7 @@ function signingRow({ label, name, path }: SignatureSpace, width: number): Box {
 
 function closing({ check, signatures, business }: RecordWords, width: number): Box {
   return stack([
-    check &&
-      framed(
-        stack([
-          qrCell(check.qr, QR_SIDE).box,
-          atEnds(check.label, SMALL, check.value, { ...STRONG, size: 11 }),
-        ]),
-        { below: 2, under: 1 },
-      ),
+    check && codes(check),
     // The driver and the receiver are named above already.
     ...signatures.map((space, at) => signingRow(at === 0 ? space : { ...space, name: '' }, width)),
     business.footerNote ? framed(text(business.footerNote, { ...SMALL, ...CENTRED }), { above: 4 }) : null,
@@ -116,7 +135,7 @@ export function slipLayout(
     masthead: masthead(words, logo),
     runningHead: identity(words),
     pieces: [
-      ...opening(words).map((box) => framed(box, { above: 2 })(width)),
+      ...opening(words).map((box) => framed(box, { above: 1 })(width)),
       ...slipLines(words, width, context),
       closing(words, width)(width),
     ],

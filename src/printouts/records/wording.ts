@@ -32,6 +32,12 @@ export interface Party extends Fact {
   details: string[];
 }
 
+export interface Notice {
+  title: string;
+  facts: Fact[];
+  isLoan?: boolean;
+}
+
 /** What a record says, in one language. Sheets, slips and plain text arrange the same words. */
 export interface RecordWords {
   title: string;
@@ -44,7 +50,7 @@ export interface RecordWords {
   parties: Party[];
   vehicle: Fact | null;
   /** What a guard must not miss: that it is cancelled, that its goods have gone already, or that the goods must come back. */
-  notices: { title: string; facts: Fact[] }[];
+  notices: Notice[];
   facts: Fact[];
   weights: Fact[];
   lines: LineWords[];
@@ -68,8 +74,8 @@ function dueDay(dueOn: Day, t: Translate): string {
   return dueOn === NO_DUE_DATE ? t('returns.noDueDate') : formatDay(dueOn);
 }
 
-function noticesOf(record: NumberedRecord, t: Translate): RecordWords['notices'] {
-  const notices: RecordWords['notices'] = [];
+function noticesOf(record: NumberedRecord, t: Translate): Notice[] {
+  const notices: Notice[] = [];
   const { undoing, dueNow } = record;
   if (undoing) {
     const facts = filled([
@@ -87,7 +93,7 @@ function noticesOf(record: NumberedRecord, t: Translate): RecordWords['notices']
       [t('printing.paper.dueOn'), dueDay(dueNow, t)],
       [t('printing.paper.purpose'), record.purpose],
     ]);
-    notices.push({ title: t('printing.paper.returnable'), facts });
+    notices.push({ title: t('printing.paper.returnable'), facts, isLoan: true });
   }
   return notices;
 }
@@ -174,6 +180,8 @@ export function recordWords(
   const { name, address, contact, taxId, footerNote } = letterhead;
   const kindName = t(`common.kind.${kind}`);
   const isForGood = background.lends && KINDS[kind].opensGate && record.dueOn === null;
+  // A guard's phone knows of no cancellation, and would call a signed reprint Genuine.
+  const qr = passCode(record.undoing ? { number, seal } : record);
   return {
     title: taxLayout ? t('printing.challan.title') : kindName,
     number,
@@ -194,7 +202,7 @@ export function recordWords(
     values: totalValues(record, t),
     check:
       seal && KINDS[kind].opensGate
-        ? { label: t('printing.paper.checkCode'), value: checkCode(seal), qr: passCode(record) }
+        ? { label: t('printing.paper.checkCode'), value: checkCode(seal), qr }
         : null,
     signatures: signaturesOf(record, paths, t),
   };
