@@ -1,5 +1,8 @@
 import { expect } from '@playwright/test';
 
+import { isSignedBy, signerFrom } from '@/domain/gate/ed25519';
+import { signPass } from '@/domain/gate/sign-pass';
+import { examineCode } from '@/domain/gate/verdict';
 import { recordPages } from '@/printouts/records/record-pages';
 
 import { ENGLISH, linesOf, LONGEST_CODE, passOf, SIGNED } from '../../test/printing/records';
@@ -33,6 +36,18 @@ for (const { paper, points, dots } of ROLLS) {
     });
   }
 }
+
+test('a signed slip whose number is in another script is read back as a true pass', async ({ print }) => {
+  const signer = signerFrom(new Uint8Array(32));
+  const pairing = { business: '', publicKey: signer.publicKey, earlierKeys: [], since: 0, hours: 24 };
+  for (const number of ['पास-00042', 'گیٹ/27-00042', 'AÑO-00042']) {
+    const pass = passOf(linesOf(4), { number });
+    const signedText = signPass({ ...pass, issuedAt: pass.enteredAt, replaces: null }, signer);
+    const pdf = await print(must(recordPages({ ...pass, signedText }, { paper: '58mm' }, ENGLISH)));
+    const [code] = scan(pdf.picture(1, 384));
+    expect(examineCode(code!, [pairing], isSignedBy)).toMatchObject({ number, pass: { from: pairing } });
+  }
+});
 
 test('Arabic words run from right to left around a number', async ({ print }) => {
   const pass = passOf(linesOf(1, ['أنبوب 20 حديد 35 مم']));

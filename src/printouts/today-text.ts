@@ -7,7 +7,7 @@ import { describeDue, recordName, undoneLabel } from '@/i18n/record-words';
 import { t } from '@/i18n/t';
 import { describeVehicle } from '@/i18n/wording';
 
-type Heading = 'passes' | 'deliveries' | 'adjustments' | 'overdue' | 'low';
+type Heading = 'passes' | 'transfers' | 'deliveries' | 'adjustments' | 'overdue' | 'low';
 
 function listed<Row>({ rows, total }: Some<Row>, say: (row: Row) => string[]): string[] {
   const more = total - rows.length;
@@ -32,6 +32,7 @@ export function todayText(day: DaySummary): string {
       entry.status === 'cancelled' && undoneLabel(entry.kind),
       entry.day < dayOf(day.now) && formatDay(entry.day),
       entry.partyName,
+      entry.toStoreName && `${t('printing.paper.toStore')}: ${entry.toStoreName}`,
       describeVehicle(entry.vehicleNo),
       entry.reason,
       entry.dueNow !== null && describeDue(entry.dueNow),
@@ -43,11 +44,12 @@ export function todayText(day: DaySummary): string {
     day.sample ? [t('printing.paper.sample')] : [],
     [day.business, formatDateTime(day.now)],
     section('passes', day.passes, (entry) => record(entry)),
+    section('transfers', day.transfers, (entry) => record(entry)),
     section('deliveries', day.deliveries, (entry) => record(entry)),
     section('adjustments', day.adjustments, (entry) => record(entry, formatChange)),
     section('overdue', day.overdue, (entry) => record(entry)),
     section('low', day.low, (item) => [`• ${amount(item)}`]),
-    day.seal ? [`${t('gate.today.code')}: ${checkCode(day.seal)}`] : [],
+    day.seal ? [`${t('gate.today.code')}: ${isolated(checkCode(day.seal))}`] : [],
   ]
     .filter((paragraph) => paragraph.length > 0)
     .map((paragraph) => paragraph.join('\n'))

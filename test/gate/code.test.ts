@@ -9,6 +9,7 @@ import { readPairingCode, writePairingCode } from '@/domain/gate/pairing';
 import { passCode } from '@/domain/gate/pass-code';
 import { signPass } from '@/domain/gate/sign-pass';
 import { examineCode } from '@/domain/gate/verdict';
+import { qrCode } from '@/printouts/layout/codes';
 import { encode } from 'uqr';
 
 import { aStore, keyNumber, refusal, START } from './scene';
@@ -111,6 +112,25 @@ test('a pass in Hindi keeps its words and its number', () => {
     number: 'पास-007',
     pass: { receiver: 'रवि कुमार', goods: { lines: [line('सीमेंट', 40_000, 'बोरी')] } },
   });
+});
+
+test.each(['पास-007', 'گیٹ/27-00001', 'நுழைவுச்சீட்-000000001', 'AÑO-1'])(
+  'the code of %s fits 33 mm too',
+  (number) => {
+    for (let count = 1; count < 8; count++) {
+      const code = codeOf({ number, lines: Array(count).fill(line('Galvanised hexagon bolt M10')) });
+      expect(examine(code)).toMatchObject({ number, pass: { vehicleNo: 'MH12AB1234' } });
+      expect(qrCode(code).modules).toBeLessThanOrEqual(65);
+    }
+  },
+);
+
+test('the guard is told the packs where there is room, and the lines come first', () => {
+  const boxes = { ...line('Hex bolt M10', 230_000), packName: 'box', packSize: 100_000, packQuantity: 2000 };
+  const firstOf = (count: number) =>
+    examine(codeOf({ lines: Array(count).fill(boxes) })).pass!.goods.lines[0];
+  expect(firstOf(2)).toEqual(line('HEX BOLT M10 (2 BOX + 30)', 230_000, 'PCS'));
+  expect(firstOf(5)).toEqual(line('HEX BOLT M10', 230_000, 'PCS'));
 });
 
 describe('a changed code is never a true pass with other content', () => {

@@ -1,7 +1,9 @@
 import { auditBooks } from '@/data/audit/audit';
+import { PAIRED_KEYS, troubleAtGate } from '@/data/gate/paired';
 import { setPassHours } from '@/data/gate/signing';
 import { listLog } from '@/data/guard/log';
 import { unpairDevice } from '@/data/guard/pairings';
+import { setPreference } from '@/data/settings/preferences';
 
 import { must } from '../support/books';
 import { aGuard, aStore, clock, HOUR, keyNumber, MINUTE, refusal, START } from './scene';
@@ -149,4 +151,56 @@ test('a late pass, one issued with no key and one cut back to its check code can
     expect(await guard.verdict({ code })).toBe('notAPass');
   await guard.letOut(keyless, 'The storekeeper rang');
   expect(await guard.verdict(keyless)).toBe('alreadyLeft');
+});
+
+test('a load that was let out on a doubtful code does not leave again on the true one, nor the other way round', async () => {
+  const [store, stranger] = [await aStore(), await aStore({ key: 2 })];
+  const guard = await aGuard();
+  const cutBack = ({ code }) => ({ code: code.slice(0, 23) });
+  const passes = [];
+  for (let made = 0; made < 5; made++) passes.push(await store.issue());
+  const [namesake, unpaired, misread, cut, whole] = passes;
+  await guard.letOut(await stranger.issue(), 'A supplier’s own pass');
+  await guard.letOut(unpaired, 'New phone');
+  await guard.pair(store);
+  await guard.letOut({ code: misread.code.slice(0, -1) }, 'The storekeeper rang');
+  await guard.letOut(cutBack(cut), 'The storekeeper rang');
+  await guard.letOut(whole);
+  for (const pass of [unpaired, misread, cut, cutBack(whole), await store.reissue(unpaired)])
+    expect(await guard.verdict(pass)).toBe('alreadyLeft');
+  expect(await guard.verdict(namesake)).toBe('genuine');
+});
+
+test('an unsigned pass and its signed replacements are one trip', async () => {
+  const store = await aStore();
+  const guard = await aGuard(store);
+  store.hasKey = false;
+  const [gone, waiting] = [await store.issue(), await store.issue()];
+  store.hasKey = true;
+  await guard.letOut(gone, 'The storekeeper rang');
+  expect(await guard.verdict(await store.reissue(await store.reissue(gone)))).toBe('alreadyLeft');
+  await guard.letOut(await store.reissue(waiting));
+  expect(await guard.verdict(waiting)).toBe('replaced');
+});
+
+test('a storekeeper who has paired a phone learns of each pass that it will refuse', async () => {
+  const store = await aStore();
+  const trouble = ({ books }, { id }) => books.read(troubleAtGate, { passId: id, now: clock.now });
+  clock.now += 48 * HOUR;
+  const signed = await store.issue();
+  const late = await store.issue({ late: { day: '2026-03-11', paperNumber: '' } });
+  store.hasKey = false;
+  const keyless = await store.issue();
+  expect(await trouble(store, keyless)).toBeNull();
+  must(await store.books.write(setPreference, { preference: PAIRED_KEYS, value: [keyNumber(1).publicKey] }));
+  const restored = await aStore({ key: 2, backup: store.bytes() });
+  const passes = [signed, late, keyless, await restored.issue()];
+  expect(await Promise.all(passes.map((pass) => trouble(restored, pass)))).toEqual([
+    null,
+    null,
+    'unsigned',
+    'newKey',
+  ]);
+  clock.now += 25 * HOUR;
+  expect(await trouble(store, keyless)).toBeNull();
 });

@@ -174,3 +174,31 @@ test('a returnable pass with a series of its own is verified, taken from a log, 
     register.push(...rows);
   expect(register).toMatchObject([{ number: 'Ret/26-001', leftAt: START }]);
 });
+
+test.each([-400, 400])(
+  'a guard’s clock that is out by %i days changes nothing in the passes that never left',
+  async (days) => {
+    const store = await aStore();
+    const guard = await aGuard(store);
+    await store.issue();
+    const now = (clock.now += 48 * HOUR);
+    const [waiting, gone] = [await store.issue(), await store.issue()];
+    clock.now += days * 24 * HOUR;
+    await guard.letOut(gone, 'Wrong clock');
+    const log = await guard.logFile();
+    clock.now = now;
+    must(await store.take(log));
+    expect(await neverLeft(store)).toEqual([[waiting.number, null]]);
+  },
+);
+
+test('a pass that two gates each let out is flagged, and one that the storekeeper also marked is not', async () => {
+  const store = await aStore();
+  const [north, south] = [await aGuard(store), await aGuard(store)];
+  const [copied, marked] = [await store.issue(), await store.issue()];
+  must(await mark(store, marked, 'left'));
+  for (const pass of [copied, marked]) await north.letOut(pass);
+  await south.letOut(copied);
+  expect(must(await store.take(await north.logFile())).leftTwice).toEqual([]);
+  expect(must(await store.take(await south.logFile())).leftTwice).toMatchObject([{ number: copied.number }]);
+});

@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { PAIRED_KEYS } from '@/data/gate/paired';
 import { getRecord } from '@/data/records/records';
+import { setPreference } from '@/data/settings/preferences';
 import { passCode } from '@/domain/gate/pass-code';
 import { openSampleStore } from '@/features/sample/sample-store';
 import { keyFile } from '@/platform/keys/key-file';
@@ -54,8 +56,9 @@ test('with one phone: Stopped, Mark as left, Already left, and a warning before 
   await see('Cancelled, but left');
 });
 
-async function issueOnScreen() {
+async function issueOnScreen(pairedKeys: string[] = []) {
   const books = await freshBooks();
+  must(await books.write(setPreference, { preference: PAIRED_KEYS, value: pairedKeys }));
   await addItem(books, { sku: 'Bolt', opening: '9' });
   await launch();
   await startPass();
@@ -87,9 +90,10 @@ test('the app signs with the key that it pairs with, and reads the guard’s log
   await see('New gate entries: 1. Already in the books: 0.');
 });
 
-test('a pass is issued unsigned when the key cannot be read', async () => {
+test('a pass is issued unsigned when the key cannot be read, and says so where a guard is paired', async () => {
   jest.spyOn(keyFile, 'read').mockRejectedValue(new Error('Locked'));
-  expect((await issueOnScreen()).code).toMatch(/^GP-00001 \S{14}$/);
+  expect((await issueOnScreen(['KEY'])).code).toMatch(/^GP-00001 \S{14}$/);
+  await see(/^This pass is not signed/);
 });
 
 test('the sample store signs nothing', async () => {

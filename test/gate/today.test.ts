@@ -2,8 +2,12 @@ import { answerAtGate } from '@/data/gate/answer';
 import { recordAtGate } from '@/data/gate/gate-log';
 import { summariseDay } from '@/data/gate/today';
 import { recordInward } from '@/data/records/inward';
+import { correctDate } from '@/data/records/redate';
+import { transferStock } from '@/data/records/transfers';
 import { undoRecord } from '@/data/records/undo';
+import { addStore } from '@/data/stores/stores';
 import { formatDateTime, formatDay } from '@/i18n/format';
+import { speak } from '@/i18n/languages';
 import { todayText } from '@/printouts/today-text';
 
 import { addItem, must, passValues } from '../support/books';
@@ -82,4 +86,26 @@ test('a busy day is cut short, and says by how much', async () => {
   expect(await message(store)).toMatch(
     /Gate passes: 33\n.*Part5: 1 pcs\n {4}and 2 more\n.*GP-00030[^•]*\nand 3 more\n/s,
   );
+});
+
+test('no goods go unmentioned: neither a transfer, nor a pass moved to yesterday', async () => {
+  const store = await aStore();
+  const { books, wire } = store;
+  clock.now += 48 * HOUR;
+  const { id } = await store.issue();
+  must(await books.write(correctDate, { id, day: '2026-03-11', reason: 'Wrong day' }));
+  const toStoreId = must(await books.write(addStore, { name: 'Yard', firstName: 'Main' }));
+  must(await books.write(transferStock, { ...passValues([[wire, 7]]), storeId: 1, toStoreId }));
+  expect(await message(store)).toMatch(
+    /Gate passes: 1\n.*\n.*: 40 pcs\n.*\n\nTransfers: 1\n.*To store: Yard.*\n.*: 7 pcs/,
+  );
+});
+
+test('in Urdu the check code keeps its order, and the pasted message verifies', async () => {
+  const store = await aStore();
+  await speak('ur', () => {});
+  const typed = await message(store);
+  await speak('en', () => {});
+  expect(typed).toMatch(/\u2068[\dA-F-]{14}\u2069$/);
+  expect(await store.books.read(answerAtGate, { typed })).toMatchObject({ verdict: 'inBooks' });
 });

@@ -21,7 +21,8 @@ test('a pass says Non-returnable only if a loan came before it, whatever happens
 test('a cancelled pass reprints without the signature that a guard’s phone would accept', async () => {
   const { books, issue } = await aStore();
   const { id, code } = await issue();
-  const holds = async (text: string) => must(await books.read(readRecordPages, { id })).html.includes(qrCode(text).path);
+  const holds = async (text: string) =>
+    must(await books.read(readRecordPages, { id })).html.includes(qrCode(text).path);
   expect(await holds(code)).toBe(true);
   must(await books.write(undoRecord, { id, reason: 'Not needed' }));
   expect([await holds(code), await holds(code.slice(0, 23))]).toEqual([false, true]);

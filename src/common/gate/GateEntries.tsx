@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { findExit, listGateEntries, type GateEntry } from '@/data/gate/gate-log';
+import { troubleAtGate } from '@/data/gate/paired';
 import { GATE_KINDS } from '@/domain/gate/gate-entry';
 import { KINDS } from '@/domain/records/kinds';
 import type { BookRecord } from '@/domain/records/record';
@@ -24,6 +25,12 @@ export function describeExit({
   return t('gate.leftOn', { number, when: formatDateTime(at, utcOffset) });
 }
 
+function GuardWarning({ passId }: { passId: number }): ReactElement | null {
+  const [now] = useState(Date.now);
+  const { data: trouble, stale } = useRead(troubleAtGate, { passId, now });
+  return trouble && !stale ? <Banner tone="red" text={t(`gate.trouble.${trouble}`)} /> : null;
+}
+
 /** What the gate has seen of a pass, and of those that it replaces. It is nothing where no gate log is kept. */
 export function GateEntries({ record: { id, kind, status } }: Props): ReactElement {
   const { data = [], stale } = useRead(listGateEntries, id, { enabled: KINDS[kind].opensGate });
@@ -32,6 +39,7 @@ export function GateEntries({ record: { id, kind, status } }: Props): ReactEleme
   return (
     <>
       {hasLeft && status === 'cancelled' && <Banner tone="red" text={t('gate.cancelledButLeftHelp')} />}
+      {KINDS[kind].opensGate && status === 'issued' && !hasLeft && <GuardWarning passId={id} />}
       {entries.map((entry) => (
         <Banner
           key={entry.id}

@@ -3,6 +3,7 @@ import { desc, sql } from 'drizzle-orm';
 import { readPassClaims } from '@/domain/records/pass-claim';
 import type { BookRecord, NumberedRecord } from '@/domain/records/record';
 import { CHECK_CODE_DIGITS } from '@/domain/records/seal';
+import { cleanText } from '@/domain/text';
 
 import { findExit, type GateEntry } from './gate-log';
 import { verifyPass, type Verification } from './verify';
@@ -21,7 +22,7 @@ export type GateAnswer =
     };
 
 /** A chat app copies a message whole, so the day's may be pasted with all that stands before its code. */
-const END_OF_MESSAGE = /: ((?:[\dA-F]{4}-){2}[\dA-F]{4})\s*$/;
+const END_OF_MESSAGE = /: ((?:[\dA-F]{4}-){2}[\dA-F]{4})$/;
 
 async function findByCheckCode(db: Db, typed: string): Promise<GateAnswer | null> {
   const code = readPassClaims(typed).find((claim) => claim.number === null)?.code;
@@ -40,7 +41,7 @@ async function findByCheckCode(db: Db, typed: string): Promise<GateAnswer | null
 
 /** What Verify says: the books' word on a pass or a check code, and then the gate log's. */
 export async function answerAtGate(db: Db, asked: { typed: string }): Promise<GateAnswer> {
-  const typed = END_OF_MESSAGE.exec(asked.typed)?.[1] ?? asked.typed;
+  const typed = END_OF_MESSAGE.exec(cleanText(asked.typed))?.[1] ?? asked.typed;
   const answer = await verifyPass(db, typed);
   if (!answer.pass) return (await findByCheckCode(db, typed)) ?? answer;
   const exit = answer.verdict === 'valid' && (await findExit(db, answer.pass.id));

@@ -24,12 +24,17 @@ export interface NotLeftRow extends Pick<
   stopped: string | null;
 }
 
-/** The day of the first gate entry. Of the passes before it, nobody can say whether they left. */
-async function logStart(db: Db): Promise<Day | null> {
-  const [day] = await db.get<[Day | null]>(sql`
-    SELECT min(date(${GATE_TIME} / 1000 + entry.utc_offset * 60, 'unixepoch')) FROM records AS entry WHERE entry.id IN (
-      (SELECT min(id) FROM records WHERE kind = 'gateLeft'), (SELECT min(id) FROM records WHERE kind = 'gateStopped'))`);
-  return day;
+/**
+ * The first gate entry and its day. Of the passes before it, nobody can say whether they left. The guard's clock may
+ * be wrong, so the day is kept between that of the pass and that on which the entry reached the books.
+ */
+async function logStart(db: Db): Promise<{ id: number; day: Day } | null> {
+  const [first] = await db.values<[number, Day]>(sql`
+    SELECT entry.id, min(entry.first_day, max(pass.day, date(${GATE_TIME} / 1000 + entry.utc_offset * 60, 'unixepoch')))
+    FROM records AS entry CROSS JOIN records AS pass ON pass.id = entry.parent_id WHERE entry.id IN (
+      (SELECT min(id) FROM records WHERE kind = 'gateLeft'), (SELECT min(id) FROM records WHERE kind = 'gateStopped'))
+    ORDER BY entry.id`);
+  return first ? { id: first[0], day: first[1] } : null;
 }
 
 const stopped = sql<string | null>`(SELECT entry.remarks FROM records AS entry
@@ -62,7 +67,8 @@ export async function* passesNotLeft(books: Reader, args: ReportArgs): Batches<N
         and(
           wanted,
           eq(records.kind, 'pass'),
-          sql`NOT records.late AND (records.first_day >= ${start} OR ${stopped} IS NOT NULL) AND ${leftAt} IS NULL`,
+          sql`(records.id > ${start.id} OR records.day >= ${start.day} OR ${stopped} IS NOT NULL)`,
+          sql`NOT records.late AND ${leftAt} IS NULL`,
           not(isUndone),
           not(originalHasLeft),
         ),

@@ -1,11 +1,12 @@
 import { desc, eq, sql } from 'drizzle-orm';
 
 import { checkHours, MOST_EARLIER_KEYS, type Pairing } from '@/domain/gate/pairing';
-import { markOf, type Replaced } from '@/domain/gate/pass-code';
+import { markOf, unsignedTrip, type Replaced } from '@/domain/gate/pass-code';
 import { signPass } from '@/domain/gate/sign-pass';
 import { atField, type Result } from '@/domain/problem';
 import { KINDS } from '@/domain/records/kinds';
 import type { Line } from '@/domain/records/record';
+import { checkCode } from '@/domain/records/seal';
 
 import { tripOf } from './status';
 import type { Db, Tx } from '../books/books';
@@ -17,7 +18,7 @@ import { getPreference, setPreference, type Preference } from '../settings/prefe
 
 type Row = typeof records.$inferInsert;
 
-const PASS_HOURS: Preference<number> = { key: 'passHours', fallback: 24 };
+export const PASS_HOURS: Preference<number> = { key: 'passHours', fallback: 24 };
 
 const knownKey = prepared((db) =>
   db
@@ -27,15 +28,15 @@ const knownKey = prepared((db) =>
 );
 
 async function replacedBy(db: Db, replacesId: number): Promise<Replaced> {
-  const earlier = await db.values<[number: string, signedText: string | null]>(
-    sql`SELECT number, signed_text FROM records WHERE id IN ${tripOf(sql`${replacesId}`)} ORDER BY id`,
+  const earlier = await db.values<[number: string, signedText: string | null, seal: string | null]>(
+    sql`SELECT number, signed_text, seal FROM records WHERE id IN ${tripOf(sql`${replacesId}`)} ORDER BY id`,
   );
-  const number = earlier.at(-1)?.[0] ?? '';
-  const first = earlier.findIndex(([, signedText]) => signedText);
-  const signedText = earlier[first]?.[1];
-  return signedText
-    ? { number, trip: markOf(signedText), reissues: earlier.length - first }
-    : { number, trip: '', reissues: 0 };
+  const [, signedText, seal] = earlier[0] ?? [];
+  return {
+    number: earlier.at(-1)?.[0] ?? '',
+    trip: signedText ? markOf(signedText) : unsignedTrip(checkCode(seal ?? '')),
+    reissues: earlier.length,
+  };
 }
 
 /** The columns that make a new record a signed pass. It has none if its goods have gone, or the device has no key. */

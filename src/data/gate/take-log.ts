@@ -1,4 +1,4 @@
-import { and, sql } from 'drizzle-orm';
+import { and, sql, type SQL } from 'drizzle-orm';
 
 import { GATE_KINDS, type GateAction, type LogEntry } from '@/domain/gate/gate-entry';
 import { MARK_LENGTH, SIGNATURE_LENGTH } from '@/domain/gate/pass-code';
@@ -63,11 +63,16 @@ async function enterDecisions(tx: Tx, decisions: readonly Decision[]): Promise<R
   return ok(added);
 }
 
-function cancelledButLeft(db: Db, passIds: number[]): Promise<RecordLink[]> {
+const CANCELLED_BUT_LEFT = sql`${isUndone} AND ${leftAt} IS NOT NULL`;
+/** At two gates, each phone calls it Genuine. The storekeeper's own Mark as left is no second exit. */
+const LEFT_TWICE = sql`(SELECT count(entry.gate_token) FROM records AS entry
+  WHERE entry.parent_id = records.id AND entry.kind = 'gateLeft') > 1`;
+
+function passesWhere(db: Db, passIds: number[], condition: SQL): Promise<RecordLink[]> {
   return db
     .select({ id: records.id, number: records.number })
     .from(records)
-    .where(and(inSet(records.id, passIds), isUndone, sql`${leftAt} IS NOT NULL`));
+    .where(and(inSet(records.id, passIds), condition));
 }
 
 export interface TakenLog {
@@ -76,6 +81,7 @@ export interface TakenLog {
   known: number;
   strangers: number;
   cancelledButLeft: RecordLink[];
+  leftTwice: RecordLink[];
   /** Every scan that was not Genuine, and every exit that was allowed after one, the latest first. */
   doubts: MatchedEntry[];
 }
@@ -104,14 +110,13 @@ export async function takeLog(
     if (!entered.ok) return entered;
     added += entered.value;
   }
+  const passIds = own.flatMap(({ passId }) => passId ?? []);
   return ok({
     added,
     known: own.length - added,
     strangers: decisions.length - own.length,
-    cancelledButLeft: await books.read(
-      cancelledButLeft,
-      own.flatMap(({ passId }) => passId ?? []),
-    ),
+    cancelledButLeft: await books.read((db) => passesWhere(db, passIds, CANCELLED_BUT_LEFT)),
+    leftTwice: await books.read((db) => passesWhere(db, passIds, LEFT_TWICE)),
     doubts: matched.filter(({ action, verdict }) => verdict !== 'genuine' && action !== 'stopped').reverse(),
   });
 }

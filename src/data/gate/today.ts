@@ -34,7 +34,7 @@ async function describe(
   most: number,
   goods: keyof typeof GOODS,
 ): Promise<Some<DayRecord>> {
-  const { id, kind, number, day, partyName, vehicleNo } = records;
+  const { id, kind, number, day, partyName, vehicleNo, toStoreName } = records;
   const rows = await db
     .select({
       ...{
@@ -44,6 +44,7 @@ async function describe(
         day,
         partyName,
         vehicleNo,
+        toStoreName,
         dueNow,
         leftAt,
         reason: recordReason,
@@ -89,7 +90,7 @@ async function lowItems(db: Db): Promise<Some<NamedAmount>> {
   return { rows, total: rows[0]?.total ?? 0 };
 }
 
-/** What an owner wants to hear at the end of a day. It takes in what was entered today for an earlier day. */
+/** What an owner wants to hear at the end of a day. It takes in what was entered for another day, or moved to one. */
 export async function summariseDay(db: Db, now: number): Promise<DaySummary> {
   const today: Day = dayOf(now);
   const { start, end } = periodBounds({ from: today, to: today });
@@ -101,6 +102,7 @@ export async function summariseDay(db: Db, now: number): Promise<DaySummary> {
       inArray(
         id,
         sql`(SELECT id FROM records WHERE day = ${today}
+      UNION SELECT parent_id FROM records WHERE day = ${today} AND +kind = 'dateChange'
       UNION SELECT id FROM records INDEXED BY records_late WHERE late = 1 AND entered_at >= ${start} AND entered_at < ${end})`,
       ),
     )
@@ -116,6 +118,12 @@ export async function summariseDay(db: Db, now: number): Promise<DaySummary> {
       db,
       those((each) => KINDS[each].opensGate),
       MOST_PASSES,
+      'lines',
+    ),
+    transfers: await describe(
+      db,
+      those((each) => each === 'transfer'),
+      MOST_OTHERS,
       'lines',
     ),
     deliveries: await describe(db, those(isDelivery), MOST_OTHERS, 'lines'),

@@ -1,7 +1,7 @@
-import { eq } from 'drizzle-orm';
+import { and, eq, inArray, like, or, sql } from 'drizzle-orm';
 
 import { checkGateNote, type GateAction } from '@/domain/gate/gate-entry';
-import type { SignatureCheck } from '@/domain/gate/pass-code';
+import { unsignedTrip, type SignatureCheck } from '@/domain/gate/pass-code';
 import {
   examineCode,
   verdictOf,
@@ -28,10 +28,10 @@ export interface Scan extends TripSoFar {
 
 type Trip = Pick<TruePass, 'trip' | 'reissues'>;
 
-/** A forged code is on no trip, so it can never make a true pass read as replaced or gone. */
+/** A forged code is on no trip, so scanning it can never make a true pass read as replaced. */
 function tripOf(code: Examined): Trip {
   if (code.pass) return { trip: code.pass.trip, reissues: code.pass.reissues };
-  return { trip: code.verdict === 'unsigned' ? code.mark : '', reissues: 0 };
+  return { trip: code.verdict === 'unsigned' ? unsignedTrip(code.mark) : '', reissues: 0 };
 }
 
 async function tripSoFar(db: Db, { trip, reissues }: Trip): Promise<TripSoFar> {
@@ -46,6 +46,36 @@ async function tripSoFar(db: Db, { trip, reissues }: Trip): Promise<TripSoFar> {
   };
 }
 
+/** How far back an exit is looked for by its number, which has no index: weeks, at a busy gate. */
+const RECENT_ENTRIES = 10_000;
+
+/**
+ * Goods may have been let out on a code that was misread, cut short, or from a device not paired yet. Such a code
+ * is not on its pass's trip, so the number ties the two, unless two whole signatures tell them apart.
+ */
+async function exitByNumber(db: Db, { number, mark, pass }: Examined): Promise<TripSoFar['left']> {
+  // An unsigned code's mark is its check code, which has hyphens.
+  const mayBeThisPass = or(
+    eq(guardLog.verdict, 'altered'),
+    like(guardLog.mark, '%-%'),
+    inArray(guardLog.mark, [mark, pass?.trip ?? mark]),
+  );
+  const exit = await db
+    .select({ number: guardLog.number, at: guardLog.at })
+    .from(guardLog)
+    .where(
+      and(
+        sql`${guardLog.id} > (SELECT max(id) FROM guard_log) - ${RECENT_ENTRIES}`,
+        eq(guardLog.action, 'left'),
+        inArray(guardLog.number, [number, pass?.replaces?.number ?? number]),
+        pass ? mayBeThisPass : undefined,
+      ),
+    )
+    .limit(1)
+    .get();
+  return exit ?? null;
+}
+
 /** Judges a scanned code, and logs it whatever it is. */
 export async function recordScan(
   { db, now }: Tx,
@@ -55,6 +85,7 @@ export async function recordScan(
   const { number, mark, pass } = code;
   const trip = tripOf(code);
   const soFar = await tripSoFar(db, trip);
+  soFar.left ??= await exitByNumber(db, code);
   const verdict = verdictOf(code, soFar, now);
   const id = await insertRow(db, guardLog, {
     token: newToken(),

@@ -10,7 +10,7 @@ export type NamedAmount = Pick<Line, 'name' | 'quantity' | 'unit'>;
 
 export interface DayRecord extends Pick<
   BookRecord,
-  'kind' | 'number' | 'status' | 'day' | 'partyName' | 'vehicleNo' | 'dueNow'
+  'kind' | 'number' | 'status' | 'day' | 'partyName' | 'vehicleNo' | 'dueNow' | 'toStoreName'
 > {
   parent: Pick<BookRecord, 'kind' | 'number'> | null;
   reason: string;
@@ -23,6 +23,7 @@ export interface DaySummary {
   sample: boolean;
   now: number;
   passes: Some<DayRecord>;
+  transfers: Some<DayRecord>;
   deliveries: Some<DayRecord>;
   /** Their goods are changes to stock, with a sign. */
   adjustments: Some<DayRecord>;

@@ -26,7 +26,7 @@ export type Goods =
 /** A pass and all that replace it are one trip through the gate. */
 export interface Replaced {
   number: string;
-  /** The mark of the trip's first signed pass, or empty if this is the first. */
+  /** The mark of the trip's first pass, or its check code if it was not signed. */
   trip: string;
   /** How many times the pass has been reissued since that one. */
   reissues: number;
@@ -59,6 +59,11 @@ export function markOf(signedText: string): string {
   return signedText.slice(-SIGNATURE_LENGTH).slice(0, MARK_LENGTH);
 }
 
+/** What names the trip of a pass that has no signature. */
+export function unsignedTrip(checkCode: string): string {
+  return checkCode.replaceAll('-', '');
+}
+
 /** A scanner with Caps Lock on types small letters. */
 export function inCapitals(text: string): string {
   return cleanText(text.toUpperCase());
@@ -81,7 +86,7 @@ export function writeBody(publicKey: string, content: PassContent): string {
     ...[
       vehicleNo,
       receiver,
-      replaces ? `${replaces.number} ${replaces.reissues} ${replaces.trip}`.trim() : '',
+      replaces ? `${replaces.number} ${replaces.reissues} ${replaces.trip}` : '',
       ...('lines' in goods
         ? ['', ...goods.lines.flatMap((line) => [line.name, ...amountFields(line)])]
         : [`${goods.lineCount} ${goods.unitCount}`, ...goods.totals.flatMap(amountFields)]),

@@ -1,4 +1,7 @@
-import type { Quantity } from '../quantity';
+import { utf8ToBytes } from '@noble/hashes/utils.js';
+
+import { linePacks, type Amount } from '../items/packs';
+import { quantityText, type Quantity } from '../quantity';
 import type { Header, Line } from '../records/record';
 import { SHORTENED } from './code-text';
 import {
@@ -16,7 +19,7 @@ export interface PassToSign
     Pick<Header, 'vehicleNo' | 'partyName' | 'partyCompany'>,
     Pick<PassContent, 'issuedAt' | 'replaces'> {
   number: string;
-  lines: readonly Pick<Line, 'name' | 'quantity' | 'unit'>[];
+  lines: readonly (Amount & Pick<Line, 'name' | 'unit'>)[];
 }
 
 /** Tried in turn. A name any shorter than the last would not tell a guard what to look for. */
@@ -26,6 +29,8 @@ const RECEIVER_BESIDE_LINES = 16;
 /** However short their names, no more lines than this can fit, so no time is spent on trying. */
 const MOST_LINES = 25;
 const AROUND_THE_BODY = ' 3F9A-07C2-B81D '.length + '-'.length + SIGNATURE_LENGTH;
+/** A number in another script makes the whole QR code one of bytes, and 33 mm holds this many of those. */
+const MOST_BYTES = 268;
 
 /** Keeps the end too, since a size or a grade there is often all that tells two items apart. */
 function shortened(name: string, length: number, endShare = 1 / 3): string {
@@ -41,19 +46,29 @@ function receiverWithin({ partyName, partyCompany }: PassToSign, length: number)
   return partyCompany && both.length <= length ? both : shortened(partyName, length, 0);
 }
 
+/** A guard counts boxes, not the pieces in them. */
+function packsOf(line: Amount): string {
+  const given = linePacks(line);
+  if (!given) return '';
+  const loose = given.loose > 0 ? ` + ${quantityText(given.loose)}` : '';
+  return ` (${quantityText(given.packs)} ${given.name}${loose})`;
+}
+
 /** From the fullest to the shortest. */
 function* wordings(pass: PassToSign): Generator<Pick<PassContent, 'receiver' | 'goods'>> {
-  for (const length of pass.lines.length <= MOST_LINES ? NAME_LENGTHS : []) {
-    yield {
-      receiver: receiverWithin(pass, Math.max(length, RECEIVER_BESIDE_LINES)),
-      goods: {
-        lines: pass.lines.map(({ name, quantity, unit }) => ({
-          name: shortened(name, length),
-          quantity,
-          unit,
-        })),
-      },
-    };
+  for (const withPacks of pass.lines.some(linePacks) ? [true, false] : [false]) {
+    for (const length of pass.lines.length <= MOST_LINES ? NAME_LENGTHS : []) {
+      yield {
+        receiver: receiverWithin(pass, Math.max(length, RECEIVER_BESIDE_LINES)),
+        goods: {
+          lines: pass.lines.map((line) => ({
+            name: shortened(line.name, length) + (withPacks ? packsOf(line) : ''),
+            quantity: line.quantity,
+            unit: line.unit,
+          })),
+        },
+      };
+    }
   }
   const byUnit = new Map<string, Quantity>();
   for (const { unit, quantity } of pass.lines) byUnit.set(unit, (byUnit.get(unit) ?? 0) + quantity);
@@ -71,9 +86,14 @@ function leastLength({ receiver, goods }: Pick<PassContent, 'receiver' | 'goods'
   return lines.reduce((sum, { name, unit }) => sum + `-${name}-1-${unit}`.length, receiver.length);
 }
 
+function roomBeside(number: string): number {
+  const bytes = utf8ToBytes(number).length;
+  return (bytes === number.length ? LONGEST_PASS_CODE : MOST_BYTES) - bytes - AROUND_THE_BODY;
+}
+
 /** What follows the number and check code in the QR code. Null if the numbers and the vehicle alone are too long. */
 export function signPass(pass: PassToSign, signer: PassSigner): string | null {
-  const room = LONGEST_PASS_CODE - inCapitals(pass.number).length - AROUND_THE_BODY;
+  const room = roomBeside(inCapitals(pass.number));
   const { issuedAt, vehicleNo, replaces } = pass;
   for (const wording of wordings(pass)) {
     if (leastLength(wording) > room) continue;

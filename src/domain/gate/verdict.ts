@@ -64,8 +64,8 @@ export function examineCode(
   const content = readBody(signed.body);
   const from = signers.find(({ until }) => content.issuedAt <= until)?.from;
   if (!from) return { ...claim, verdict: 'notFromStore' };
-  const { trip = '', reissues = 0 } = content.replaces ?? {};
-  return { ...claim, pass: { ...content, from, trip: trip || claim.mark, reissues } };
+  const { trip = claim.mark, reissues = 0 } = content.replaces ?? {};
+  return { ...claim, pass: { ...content, from, trip, reissues } };
 }
 
 /** What the phone's own log knows of a pass's trip. */
@@ -80,9 +80,10 @@ export interface TripSoFar {
 const HOUR = 3_600_000;
 
 export function verdictOf(code: Examined, { left, replacedBy }: TripSoFar, now: number): Verdict {
-  if (!code.pass) return code.verdict === 'unsigned' && left ? 'alreadyLeft' : code.verdict;
+  if (!code.pass && code.verdict !== 'unsigned') return code.verdict;
   if (left) return 'alreadyLeft';
   if (replacedBy) return 'replaced';
+  if (!code.pass) return code.verdict;
   if (code.pass.issuedAt > now) return 'future';
   return now - code.pass.issuedAt > code.pass.from.hours * HOUR ? 'tooOld' : 'genuine';
 }

@@ -14,9 +14,10 @@ import { Row } from '@/ui/layout/Row';
 import { space } from '@/ui/theme';
 
 const SHOWN_DOUBTS = 50;
+const ALARMS = ['cancelledButLeft', 'leftTwice'] as const;
 
 export function LogOutcome({ log }: { log: TakenLog }): ReactElement {
-  const { added, known, strangers, cancelledButLeft, doubts } = log;
+  const { added, known, strangers, doubts } = log;
   const navigation = useAppNavigation();
   const open = (id: number): void => navigation.navigate('Record', { id });
   const counts = t('gate.log.taken', { added, known });
@@ -26,14 +27,16 @@ export function LogOutcome({ log }: { log: TakenLog }): ReactElement {
       <Banner icon="check-circle" text={counts} />
       {strangers > 0 && <Banner tone="plain" text={t('gate.log.strangers', { strangers })} />}
       <View style={styles.rows}>
-        {cancelledButLeft.map(({ id, number }) => (
-          <Row
-            key={id}
-            title={number}
-            end={<Tag tone="red" icon="truck-alert" label={t('gate.cancelledButLeft')} />}
-            onPress={() => open(id)}
-          />
-        ))}
+        {ALARMS.flatMap((alarm) =>
+          log[alarm].map(({ id, number }) => (
+            <Row
+              key={alarm + id}
+              title={number}
+              end={<Tag tone="red" icon="truck-alert" label={t(`gate.${alarm}`)} />}
+              onPress={() => open(id)}
+            />
+          )),
+        )}
         {doubts.length > 0 && <Section inset title={t('gate.log.doubts')} />}
         {doubts.slice(0, SHOWN_DOUBTS).map(({ token, number, verdict, action, at, note, passId }) => (
           <Row

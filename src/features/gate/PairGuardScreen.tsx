@@ -3,7 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import Svg, { Path, Rect } from 'react-native-svg';
 
+import { PAIRED_KEYS } from '@/data/gate/paired';
 import { getPairing, setPassHours } from '@/data/gate/signing';
+import { setPreference } from '@/data/settings/preferences';
 import { writePairingCode, type Pairing } from '@/domain/gate/pairing';
 import { keyName } from '@/domain/gate/pass-code';
 import { ok } from '@/domain/problem';
@@ -45,6 +47,12 @@ function HoursDialog({ hours, onClose }: { hours: number; onClose(): void }): Re
 
 function PairingCode({ pairing }: { pairing: Pairing }): ReactElement {
   const [changingHours, setChangingHours] = useState(false);
+  const books = useBooks();
+  const keys = [pairing.publicKey, ...pairing.earlierKeys].join(' ');
+  useEffect(
+    () => void books.write(setPreference<string[]>, { preference: PAIRED_KEYS, value: keys.split(' ') }),
+    [books, keys],
+  );
   const { modules, path } = useMemo(() => qrCode(writePairingCode(pairing)), [pairing]);
   return (
     <>

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { NO_DUE_DATE, type BookRecord } from '@/domain/records/record';
-import { amount } from '@/features/reports/definitions/parts';
+import { describeLineAmount, describeLots } from '@/common/goods/goods-words';
+import { linePacks } from '@/domain/items/packs';
+import { NO_DUE_DATE, type BookRecord, type Line } from '@/domain/records/record';
 import { inOneLine } from '@/i18n/bidi';
 import { formatDay } from '@/i18n/format';
 import { bothDates } from '@/i18n/record-words';
@@ -11,8 +12,27 @@ import { describeVehicle } from '@/i18n/wording';
 import { useAppNavigation } from '@/routes';
 import { Button } from '@/ui/controls/Button';
 import { Row } from '@/ui/layout/Row';
-import { Facts, Figure } from '@/ui/text';
+import { Facts, Figure, Muted } from '@/ui/text';
 import { space } from '@/ui/theme';
+
+function LineRow({ line }: { line: Line }): ReactElement {
+  const { name, sku, remark, quantity, unit, lots } = line;
+  return (
+    <Row
+      whole
+      title={name}
+      detail={inOneLine(sku, remark)}
+      end={
+        <>
+          <Figure>{describeLineAmount(line)}</Figure>
+          {linePacks(line) && <Muted>{t('lines.inAll', { quantity, unit })}</Muted>}
+        </>
+      }
+    >
+      {lots && lots.length > 0 && <Muted>{describeLots(lots, unit)}</Muted>}
+    </Row>
+  );
+}
 
 /** What a guard compares with the paper. */
 export function RecordedPass({ pass }: { pass: BookRecord }): ReactElement {
@@ -26,6 +46,10 @@ export function RecordedPass({ pass }: { pass: BookRecord }): ReactElement {
           [t('reports.column.date'), inOneLine(...bothDates(pass))],
           [t('reports.column.driver'), pass.driverName],
           [
+            t('printing.paper.gross'),
+            pass.grossWeight === null ? null : t('printing.paper.kg', { weight: pass.grossWeight }),
+          ],
+          [
             t('printing.paper.dueOn'),
             pass.dueNow === NO_DUE_DATE ? t('returns.noDueDate') : pass.dueNow && formatDay(pass.dueNow),
           ],
@@ -33,14 +57,8 @@ export function RecordedPass({ pass }: { pass: BookRecord }): ReactElement {
         ]}
       />
       <View style={styles.lines}>
-        {pass.lines.map(({ itemId, name, sku, remark, quantity, unit }) => (
-          <Row
-            key={itemId}
-            whole
-            title={name}
-            detail={inOneLine(sku, remark)}
-            end={<Figure>{amount(quantity, unit)}</Figure>}
-          />
+        {pass.lines.map((line, at) => (
+          <LineRow key={at} line={line} />
         ))}
       </View>
       <Button

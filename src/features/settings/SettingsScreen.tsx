@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { AppLanguageMenu, PrintLanguageMenu } from '@/common/language/LanguageMenus';
+import { PAIRED_KEYS } from '@/data/gate/paired';
 import { t } from '@/i18n/t';
 import { shareLog } from '@/platform/errors/share-log';
 import { useAppNavigation, type Routes } from '@/routes';
+import { usePreference } from '@/ui/books/usePreference';
 import { useAction } from '@/ui/hooks/useAction';
 import { Section } from '@/ui/layout/layout';
 import { Row } from '@/ui/layout/Row';
@@ -28,6 +30,7 @@ function Link({
 
 export function SettingsScreen(): ReactElement {
   const { backedUpAt } = useDeviceNotes();
+  const [pairedKeys = []] = usePreference(PAIRED_KEYS);
   const share = useAction(shareLog);
   return (
     <Screen title={t('common.tabs.settings')} body="rows">
@@ -90,7 +93,7 @@ export function SettingsScreen(): ReactElement {
           title={t('gate.pair.title')}
           detail={t('gate.pair.about')}
         />
-        <Link to="TakeLog" icon="boom-gate-outline" title={t('gate.log.title')} />
+        {pairedKeys.length > 0 && <Link to="TakeLog" icon="boom-gate-outline" title={t('gate.log.title')} />}
       </Section>
       <Section inset title={t('settings.groups.display')}>
         <Link to="PrintSettings" icon="printer-outline" title={t('settings.rows.printing')} />

@@ -8,6 +8,13 @@ export const gate = {
   cancelWarning: 'Cancel it only if its goods have come back, or to correct it.',
   cancelledButLeft: 'Cancelled, but left',
   cancelledButLeftHelp: 'This pass is cancelled, but its goods left the gate. Find out where they are.',
+  leftTwice: 'Left more than once',
+  trouble: {
+    unsigned:
+      'This pass is not signed, so the guard’s phone cannot check it. Tell the guard, or cancel and reissue it.',
+    newKey:
+      'The guard’s phone does not know this device, and will refuse this pass. Pair it again in Settings.',
+  },
   andMore: 'and {{more, number}} more',
   inBooks: 'In the books',
   inBooksHelp:
@@ -96,6 +103,7 @@ export const gate = {
     title: 'Share today',
     about: 'The day’s work as a short message',
     passes: 'Gate passes',
+    transfers: 'Transfers',
     deliveries: 'Goods in',
     adjustments: 'Adjustments and corrections',
     overdue: 'Overdue',

@@ -1,3 +1,4 @@
+import { utf8ToBytes } from '@noble/hashes/utils.js';
 import JsBarcode from 'jsbarcode';
 import { encode } from 'uqr';
 
@@ -28,8 +29,9 @@ function bars(bits: string, y: number): string {
 }
 
 export function qrCode(content: string): Code {
-  const isLong = content.length > MOST_BYTES_AT_MEDIUM && !QR_ALPHABET.test(content);
-  const { data, size } = encode(isAscii(content) ? content : UTF8_MARK + content, {
+  const marked = isAscii(content) ? content : UTF8_MARK + content;
+  const isLong = !QR_ALPHABET.test(marked) && utf8ToBytes(marked).length > MOST_BYTES_AT_MEDIUM;
+  const { data, size } = encode(marked, {
     ecc: isLong ? 'L' : 'M',
     border: QR_QUIET,
   });

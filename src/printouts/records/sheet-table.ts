@@ -32,7 +32,10 @@ function itemColumn(t: Translate, more: (line: LineWords) => string[] = () => []
     title: t('printing.paper.item'),
     grow: true,
     total: 'label',
-    cell: (line) => ({ text: line.name, note: [...more(line), line.notStock, ...line.notes].filter(Boolean).join('\n') }),
+    cell: (line) => ({
+      text: line.name,
+      note: [...more(line), line.notStock, ...line.notes].filter(Boolean).join('\n'),
+    }),
   };
 }
 

@@ -1,6 +1,15 @@
 import { hasRightToLeft, inTurn } from '@/i18n/order';
 
-import { across, fittedText, framed, isPresent, stack, text, type Box, type TextStyle } from '../layout/boxes';
+import {
+  across,
+  fittedText,
+  framed,
+  isPresent,
+  stack,
+  text,
+  type Box,
+  type TextStyle,
+} from '../layout/boxes';
 import type { Logo } from '../layout/logo';
 import { textWidth } from '../layout/measure';
 import type { PrintContext } from '../print-context';
