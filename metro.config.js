@@ -7,6 +7,11 @@ config.resolver.assetExts.push('wasm');
 config.resolver.sourceExts.push('sql');
 config.resolver.extraNodeModules['web-view-pages'] = writeWebViewPages();
 config.transformer.babelTransformerPath = require.resolve('./config/metro-transformer');
+// A module runs when something in it is first used, so the first screen waits for no other.
+// One that must run from the start needs a bare `import 'name'`.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
 
 // Two modules of expo-sqlite's browser worker can corrupt a database. Each file that stands in for one says how.
 const MENDED = new Map([

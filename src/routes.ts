@@ -52,8 +52,8 @@ export interface ScreenProps<Name extends keyof Routes> {
   route: RouteProp<Routes, Name>;
 }
 
-/** A feature's screens, by route. */
-export type Screens<Own> = { [Name in keyof Own & keyof Routes]?: ComponentType<ScreenProps<Name>> };
+/** A feature's screens, by route. Each is behind a function, so that its code first runs when it is opened. */
+export type Screens<Own> = { [Name in keyof Own & keyof Routes]?: () => ComponentType<ScreenProps<Name>> };
 
 export function useAppNavigation(): NativeStackNavigationProp<Routes> {
   return useNavigation<NativeStackNavigationProp<Routes>>();

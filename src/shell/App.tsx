@@ -1,3 +1,6 @@
+// It must be listening before the first key of the first scan.
+import '@/platform/device/scanner-keys';
+
 import type { ReactElement } from 'react';
 
 import { applyLanguage, useChosenLanguage, useLanguage } from '@/common/language/app-language';

@@ -7,7 +7,7 @@ import {
   type Theme,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useRef, useState, type ComponentType, type ReactElement } from 'react';
+import { useMemo, useRef, useState, type ComponentType, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
@@ -32,8 +32,10 @@ const SCREEN_OPTIONS = { headerShown: false, statusBarStyle: 'light' } as const;
 
 function useNavigationTheme(): Theme {
   const { dark, colors } = useTheme();
-  const base = dark ? DarkTheme : DefaultTheme;
-  return { ...base, colors: { ...base.colors, primary: colors.primary, background: colors.background } };
+  return useMemo(() => {
+    const base = dark ? DarkTheme : DefaultTheme;
+    return { ...base, colors: { ...base.colors, primary: colors.primary, background: colors.background } };
+  }, [dark, colors]);
 }
 
 /** How many times Back can be pressed: once for each screen above the tabs, and once from any tab but the first. */
@@ -73,7 +75,11 @@ export function Navigation(): ReactElement {
             {use === 'new' && <Stack.Screen name="Setup" component={SetupScreen} />}
             <Stack.Group navigationKey={use}>
               {Object.entries(stackScreens).map(([name, screen]) => (
-                <Stack.Screen key={name} name={name as keyof Routes} component={screen as ComponentType} />
+                <Stack.Screen
+                  key={name}
+                  name={name as keyof Routes}
+                  getComponent={screen as () => ComponentType}
+                />
               ))}
             </Stack.Group>
           </Stack.Navigator>

@@ -24,12 +24,24 @@ export function Tabs(): ReactElement {
     <Tab.Navigator screenOptions={options} tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen
         name="Inventory"
-        component={InventoryScreen}
+        getComponent={() => InventoryScreen}
         options={{ title: t('common.tabs.inventory') }}
       />
-      <Tab.Screen name="History" component={HistoryScreen} options={{ title: t('common.tabs.history') }} />
-      <Tab.Screen name="Reports" component={ReportsScreen} options={{ title: t('common.tabs.reports') }} />
-      <Tab.Screen name="Settings" component={SettingsScreen} options={{ title: t('common.tabs.settings') }} />
+      <Tab.Screen
+        name="History"
+        getComponent={() => HistoryScreen}
+        options={{ title: t('common.tabs.history') }}
+      />
+      <Tab.Screen
+        name="Reports"
+        getComponent={() => ReportsScreen}
+        options={{ title: t('common.tabs.reports') }}
+      />
+      <Tab.Screen
+        name="Settings"
+        getComponent={() => SettingsScreen}
+        options={{ title: t('common.tabs.settings') }}
+      />
     </Tab.Navigator>
   );
 }

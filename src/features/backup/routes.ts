@@ -11,7 +11,7 @@ export interface BackupRoutes {
 }
 
 export const backupScreens: Screens<BackupRoutes> = {
-  Backup: BackupScreen,
-  Restore: RestoreScreen,
-  CheckBooks: CheckBooksScreen,
+  Backup: () => BackupScreen,
+  Restore: () => RestoreScreen,
+  CheckBooks: () => CheckBooksScreen,
 };

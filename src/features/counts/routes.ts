@@ -11,7 +11,7 @@ export interface CountsRoutes {
 }
 
 export const countsScreens: Screens<CountsRoutes> = {
-  Counts: CountsScreen,
-  Counting: CountingScreen,
-  CountReview: CountReviewScreen,
+  Counts: () => CountsScreen,
+  Counting: () => CountingScreen,
+  CountReview: () => CountReviewScreen,
 };

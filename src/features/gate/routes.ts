@@ -11,7 +11,7 @@ export interface GateRoutes {
 }
 
 export const gateScreens: Screens<GateRoutes> = {
-  Verify: VerifyScreen,
-  PairGuard: PairGuardScreen,
-  TakeLog: TakeLogScreen,
+  Verify: () => VerifyScreen,
+  PairGuard: () => PairGuardScreen,
+  TakeLog: () => TakeLogScreen,
 };

@@ -6,4 +6,4 @@ export interface GuardRoutes {
   Pairings: undefined;
 }
 
-export const guardScreens: Screens<GuardRoutes> = { Pairings: PairingsScreen };
+export const guardScreens: Screens<GuardRoutes> = { Pairings: () => PairingsScreen };

@@ -6,4 +6,4 @@ export interface HistoryRoutes {
   Record: { id: number };
 }
 
-export const historyScreens: Screens<HistoryRoutes> = { Record: RecordScreen };
+export const historyScreens: Screens<HistoryRoutes> = { Record: () => RecordScreen };

@@ -8,6 +8,6 @@ export interface ImportRoutes {
 }
 
 export const importScreens: Screens<ImportRoutes> = {
-  Import: ImportScreen,
-  ImportParties: ImportPartiesScreen,
+  Import: () => ImportScreen,
+  ImportParties: () => ImportPartiesScreen,
 };

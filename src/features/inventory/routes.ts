@@ -20,11 +20,11 @@ export interface InventoryRoutes {
 }
 
 export const inventoryScreens: Screens<InventoryRoutes> = {
-  ItemDetail: ItemDetailScreen,
-  ItemForm: ItemFormScreen,
-  Lot: LotScreen,
-  Categories: CategoriesScreen,
-  Stores: StoresScreen,
-  Units: UnitsScreen,
-  ArchivedItems: ArchivedItemsScreen,
+  ItemDetail: () => ItemDetailScreen,
+  ItemForm: () => ItemFormScreen,
+  Lot: () => LotScreen,
+  Categories: () => CategoriesScreen,
+  Stores: () => StoresScreen,
+  Units: () => UnitsScreen,
+  ArchivedItems: () => ArchivedItemsScreen,
 };

@@ -6,4 +6,4 @@ export interface InwardRoutes {
   NewInward: { draftToken?: string } | undefined;
 }
 
-export const inwardScreens: Screens<InwardRoutes> = { NewInward: NewInwardScreen };
+export const inwardScreens: Screens<InwardRoutes> = { NewInward: () => NewInwardScreen };

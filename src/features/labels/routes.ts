@@ -7,4 +7,4 @@ export interface LabelsRoutes {
   Labels: LabelSource | undefined;
 }
 
-export const labelsScreens: Screens<LabelsRoutes> = { Labels: LabelsScreen };
+export const labelsScreens: Screens<LabelsRoutes> = { Labels: () => LabelsScreen };

@@ -11,7 +11,7 @@ export interface PartiesRoutes {
 }
 
 export const partiesScreens: Screens<PartiesRoutes> = {
-  Parties: PartiesScreen,
-  Party: PartyScreen,
-  MergeParty: MergePartyScreen,
+  Parties: () => PartiesScreen,
+  Party: () => PartyScreen,
+  MergeParty: () => MergePartyScreen,
 };

@@ -12,7 +12,7 @@ export interface PassesRoutes {
 }
 
 export const passesScreens: Screens<PassesRoutes> = {
-  NewPass: NewPassScreen,
-  NewTransfer: NewTransferScreen,
-  Drafts: DraftsScreen,
+  NewPass: () => NewPassScreen,
+  NewTransfer: () => NewTransferScreen,
+  Drafts: () => DraftsScreen,
 };

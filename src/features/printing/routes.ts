@@ -9,6 +9,6 @@ export interface PrintingRoutes {
 }
 
 export const printingScreens: Screens<PrintingRoutes> = {
-  PrintSettings: PrintSettingsScreen,
-  PrinterHelp: PrinterHelpScreen,
+  PrintSettings: () => PrintSettingsScreen,
+  PrinterHelp: () => PrinterHelpScreen,
 };

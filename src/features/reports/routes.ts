@@ -7,4 +7,4 @@ export interface ReportsRoutes {
   Report: ReportChoice;
 }
 
-export const reportsScreens: Screens<ReportsRoutes> = { Report: ReportScreen };
+export const reportsScreens: Screens<ReportsRoutes> = { Report: () => ReportScreen };

@@ -6,4 +6,4 @@ export interface ReturnsRoutes {
   RecordReturn: { passId: number; writeOff?: boolean };
 }
 
-export const returnsScreens: Screens<ReturnsRoutes> = { RecordReturn: ReturnScreen };
+export const returnsScreens: Screens<ReturnsRoutes> = { RecordReturn: () => ReturnScreen };

@@ -11,7 +11,7 @@ export interface SettingsRoutes {
 }
 
 export const settingsScreens: Screens<SettingsRoutes> = {
-  Business: BusinessScreen,
-  Numbering: NumberingScreen,
-  About: AboutScreen,
+  Business: () => BusinessScreen,
+  Numbering: () => NumberingScreen,
+  About: () => AboutScreen,
 };
