@@ -44,5 +44,17 @@ for (const [name, format] of Object.entries(formats)) {
 /** Words in one language. Printouts take one as a parameter, since they have a language of their own. */
 export type Translate = TFunction;
 
+// Most texts take no values, and i18next would work each of them out again at every render.
+const plainTexts = new Map<string, string>();
+i18n.on('languageChanged', () => plainTexts.clear());
+
+const lookUp = i18n.t as (key: string, values?: object) => string;
+
+function translate(key: string, values?: object): string {
+  if (values) return lookUp(key, values);
+  if (!plainTexts.has(key)) plainTexts.set(key, lookUp(key));
+  return plainTexts.get(key)!;
+}
+
 /** Words in the app's language. Call it while rendering, never at the top of a module. */
-export const t: Translate = i18n.t;
+export const t = translate as Translate;

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { configureFonts, MD3DarkTheme, MD3LightTheme, useTheme, type MD3Theme } from 'react-native-paper';
 
 import type { Language } from '@/domain/language';
@@ -66,23 +67,26 @@ export type AppTheme = MD3Theme & { colors: Pick<typeof light, 'bar' | 'onBar' |
 // Spaced letters would break the joins of Arabic and Devanagari.
 const plain = { ...START_ALIGNED, letterSpacing: 0 } as const;
 const bold = { ...plain, fontWeight: '700' } as const;
-const fonts = configureFonts({
-  config: {
-    displaySmall: bold,
-    headlineLarge: bold,
-    headlineMedium: bold,
-    headlineSmall: bold,
-    titleLarge: { ...bold, fontSize: 20 },
-    titleMedium: bold,
-    titleSmall: bold,
-    labelLarge: { ...bold, fontSize: 15 },
-    labelMedium: plain,
-    labelSmall: plain,
-    bodyLarge: plain,
-    bodyMedium: plain,
-    bodySmall: { ...plain, fontSize: 13, lineHeight: 18 },
-  },
-});
+// In a style sheet they are worked out once, and not for each text that is drawn.
+const fonts = StyleSheet.create(
+  configureFonts({
+    config: {
+      displaySmall: bold,
+      headlineLarge: bold,
+      headlineMedium: bold,
+      headlineSmall: bold,
+      titleLarge: { ...bold, fontSize: 20 },
+      titleMedium: bold,
+      titleSmall: bold,
+      labelLarge: { ...bold, fontSize: 15 },
+      labelMedium: plain,
+      labelSmall: plain,
+      bodyLarge: plain,
+      bodyMedium: plain,
+      bodySmall: { ...plain, fontSize: 13, lineHeight: 18 },
+    },
+  }),
+);
 
 function themeFrom(base: MD3Theme, palette: typeof light): AppTheme {
   const { primary, onPrimary, tint, onTint, ground, raised, sunk, text, muted } = palette;
@@ -136,8 +140,10 @@ export const darkTheme = themeFrom(MD3DarkTheme, dark);
 
 /** A phone clips what stands outside a set line height, as Nastaliq and Devanagari's vowel signs do. */
 const TALL_SCRIPTS: readonly Language[] = ['hi', 'ur', 'ar'];
-const tallFonts = Object.fromEntries(
-  Object.entries(fonts).map(([variant, font]) => [variant, { ...font, lineHeight: undefined }]),
+const tallFonts = StyleSheet.create(
+  Object.fromEntries(
+    Object.entries(fonts).map(([variant, font]) => [variant, { ...font, lineHeight: undefined }]),
+  ),
 ) as unknown as typeof fonts;
 
 export function fittedTo(language: Language, theme: AppTheme): AppTheme {

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator, Text, TouchableRipple } from 'react-native-paper';
+import { Text, TouchableRipple } from 'react-native-paper';
 import Svg, { Path } from 'react-native-svg';
 
 import { t } from '@/i18n/t';
 import { cameraWays } from '@/platform/camera/ways';
 import { Icon } from '@/ui/controls/Icon';
+import { Spinner } from '@/ui/controls/Spinner';
 import { darkTheme, RADIUS, space } from '@/ui/theme';
 
 import { photoLabel, type Camera } from './useCamera';
@@ -23,9 +24,7 @@ export function StageFace({ camera: { stage, openPicker } }: { camera: Camera })
     );
   return (
     <View style={[styles.face, styles.untouchable]}>
-      {stage === 'waiting' && (
-        <ActivityIndicator size="large" color={primary} aria-label={t('camera.waiting')} />
-      )}
+      {stage === 'waiting' && <Spinner size="large" color={primary} aria-label={t('camera.waiting')} />}
       {stage === 'photo' && <PhotoSign />}
       {stage === 'broken' && <Icon name="camera-off-outline" size={48} color={onBar} />}
       {stage === 'live' && (

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator, Text, TouchableRipple } from 'react-native-paper';
+import { Text, TouchableRipple } from 'react-native-paper';
 
 import { Icon } from '@/ui/controls/Icon';
+import { Spinner } from '@/ui/controls/Spinner';
 import { RADIUS, space, TARGET, useColors } from '@/ui/theme';
 
 const ICON = 22;
@@ -35,7 +36,7 @@ export function ToolButton({
     >
       <View style={styles.content}>
         {busy ? (
-          <ActivityIndicator size={ICON} color={color} aria-hidden />
+          <Spinner size={ICON} color={color} aria-hidden />
         ) : (
           <Icon name={icon} size={ICON} color={color} />
         )}

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native-paper';
 
 import { refusalFor } from '@/common/books/failures';
 import { setAsideLiveFile, type OpenFailure } from '@/common/books/open-books';
@@ -7,6 +6,7 @@ import { backupFileName } from '@/domain/backup/backup-file';
 import { t } from '@/i18n/t';
 import { copyOfLiveFile, OFFER_WAYS } from '@/platform/books/database-copies';
 import { shareLog } from '@/platform/errors/share-log';
+import { Spinner } from '@/ui/controls/Spinner';
 import { useAction } from '@/ui/hooks/useAction';
 import { Section } from '@/ui/layout/layout';
 import { Row, type RowProps } from '@/ui/layout/Row';
@@ -72,7 +72,7 @@ export function RecoveryScreen({ failure, onReopen }: Props): ReactElement {
         <Way
           icon="export-variant"
           title={t(isLost ? 'backup.recovery.export' : 'backup.recovery.exportSound')}
-          end={exportFile.busy && <ActivityIndicator aria-hidden />}
+          end={exportFile.busy && <Spinner aria-hidden />}
           onPress={() => void exportFile.run()}
         />
       )}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
 
@@ -26,7 +26,7 @@ async function countWaiting(db: Db, today: Day): Promise<Record<'overdue' | 'exp
 }
 
 /** All that needs attention today, each leading to where it is dealt with. Nothing, on a day when nothing does. */
-export function Attention({ onExpiring }: { onExpiring(): void }): ReactElement {
+export const Attention = memo(function Attention({ onExpiring }: { onExpiring(): void }): ReactElement {
   const navigation = useAppNavigation();
   const colors = useColors();
   const { overdue = 0, expiring = 0, drafts = 0 } = useRead(countWaiting, useToday()).data ?? {};
@@ -86,7 +86,7 @@ export function Attention({ onExpiring }: { onExpiring(): void }): ReactElement 
       <BackupReminder />
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   strip: {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
 
@@ -10,7 +10,11 @@ import { RADIUS, space, useColors } from '@/ui/theme';
 import { dailyJobs } from './jobs';
 
 /** The day's other jobs, as a row of tinted keys that look nothing like the filters. */
-export function DailyJobs({ severalStores }: { severalStores: boolean }): ReactElement {
+export const DailyJobs = memo(function DailyJobs({
+  severalStores,
+}: {
+  severalStores: boolean;
+}): ReactElement {
   const navigation = useAppNavigation();
   const colors = useColors();
   const color = colors.onPrimaryContainer;
@@ -35,7 +39,7 @@ export function DailyJobs({ severalStores }: { severalStores: boolean }): ReactE
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {

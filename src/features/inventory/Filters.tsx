@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
 
@@ -9,8 +9,10 @@ import { space, TARGET, useColors } from '@/ui/theme';
 
 import type { ItemListState } from './useItemList';
 
+type Props = Pick<ItemListState, 'filters' | 'setFilters' | 'hasExpiry'>;
+
 /** Tabs at the head of the rows that they choose among. */
-export function Filters({ list: { filters, setFilters, hasExpiry } }: { list: ItemListState }): ReactElement {
+export const Filters = memo(function Filters({ filters, setFilters, hasExpiry }: Props): ReactElement {
   const colors = useColors();
   const choices = hasExpiry ? ([...STOCK_FILTERS, 'expiring'] as const) : STOCK_FILTERS;
   return (
@@ -40,7 +42,7 @@ export function Filters({ list: { filters, setFilters, hasExpiry } }: { list: It
       <CategoryChip value={filters.categoryId} onChange={(categoryId) => setFilters({ categoryId })} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { t } from '@/i18n/t';
 import { useAppNavigation } from '@/routes';
@@ -7,7 +7,11 @@ import { ActionMenu } from '@/ui/overlays/ActionMenu';
 import { dailyJobs, OTHER_JOBS } from './jobs';
 
 /** Every job, also those whose shortcut is out of sight. */
-export function InventoryMenu({ severalStores }: { severalStores: boolean }): ReactElement {
+export const InventoryMenu = memo(function InventoryMenu({
+  severalStores,
+}: {
+  severalStores: boolean;
+}): ReactElement {
   const navigation = useAppNavigation();
   const choices = [...dailyJobs(severalStores), ...OTHER_JOBS].map(({ route, label, icon }) => ({
     label: t(label),
@@ -15,4 +19,4 @@ export function InventoryMenu({ severalStores }: { severalStores: boolean }): Re
     onPress: () => navigation.navigate(route),
   }));
   return <ActionMenu label={t('common.more')} choices={choices} />;
-}
+});

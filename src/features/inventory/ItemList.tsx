@@ -5,6 +5,7 @@ import { uniqueKey } from '@/domain/text';
 import { useCramped } from '@/ui/hooks/useCramped';
 import { Footer } from '@/ui/layout/Footer';
 import { PagedList } from '@/ui/layout/PagedList';
+import { useSteady } from '@/ui/steady';
 
 import { Attention } from './Attention';
 import { DailyJobs } from './DailyJobs';
@@ -28,15 +29,17 @@ export function ItemList({ list, selectedId, onOpen, actions }: Props): ReactEle
   const cramped = useCramped();
   // A lot that is the whole search leads. Those that only start with it follow the items.
   const exact = list.lots.filter(({ lot }) => uniqueKey(lot.code) === uniqueKey(list.scanner.text));
+  const setFilters = useSteady(list.setFilters);
+  const showExpiring = useSteady(() =>
+    setFilters({ stock: 'expiring', categoryId: undefined, storeId: undefined }),
+  );
   const header = (
     <>
       <View style={searching && styles.hidden}>
-        <Attention
-          onExpiring={() => list.setFilters({ stock: 'expiring', categoryId: undefined, storeId: undefined })}
-        />
+        <Attention onExpiring={showExpiring} />
         <DailyJobs severalStores={list.stores.length > 1} />
       </View>
-      <Filters list={list} />
+      <Filters filters={list.filters} setFilters={setFilters} hasExpiry={list.hasExpiry} />
       <LotMatches found={exact} />
     </>
   );

@@ -7,6 +7,7 @@ import { inOneLine } from '@/i18n/bidi';
 import { t } from '@/i18n/t';
 import { StockBadge } from '@/ui/controls/Tag';
 import { Row } from '@/ui/layout/Row';
+import { steady } from '@/ui/steady';
 import { Figure, Muted } from '@/ui/text';
 
 interface Props {
@@ -15,7 +16,7 @@ interface Props {
   onPress(): void;
 }
 
-export function ItemListRow({ item, selected, onPress }: Props): ReactElement {
+export const ItemListRow = steady(function ItemListRow({ item, selected, onPress }: Props): ReactElement {
   const quantity = item.inStore ?? item.quantity;
   return (
     <Row
@@ -37,4 +38,4 @@ export function ItemListRow({ item, selected, onPress }: Props): ReactElement {
       }
     />
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { t } from '@/i18n/t';
@@ -8,7 +8,7 @@ import { IconButton } from '@/ui/controls/IconButton';
 import { useShortWindow } from '@/ui/hooks/useCramped';
 
 /** Add item and New gate pass. In a short window Add item is only an icon, so that the two share one line. */
-export function MainActions({ onBar }: { onBar?: boolean }): ReactElement {
+export const MainActions = memo(function MainActions({ onBar }: { onBar?: boolean }): ReactElement {
   const navigation = useAppNavigation();
   const add = { icon: 'plus', label: t('inventory.addItem'), onPress: () => navigation.navigate('ItemForm') };
   return (
@@ -23,7 +23,7 @@ export function MainActions({ onBar }: { onBar?: boolean }): ReactElement {
       />
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   main: { flexGrow: 8, flexShrink: 1 },

@@ -13,7 +13,8 @@ export function useLeaveFlow(): (recordId?: number) => Promise<void> {
   const navigation = useAppNavigation();
   const { key: flowKey } = useRoute();
   return async (id) => {
-    const anyDrafts = (await books.read(countDrafts)) > 0;
+    const fromDrafts = navigation.getState().routes.some(({ name }) => name === 'Drafts');
+    const anyDrafts = fromDrafts && (await books.read(countDrafts)) > 0;
     navigation.dispatch((state) => {
       const kept = state.routes.filter(
         ({ key, name }) => key !== flowKey && (anyDrafts || name !== 'Drafts'),

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { ActivityIndicator, Text, TouchableRipple } from 'react-native-paper';
+import { Text, TouchableRipple } from 'react-native-paper';
 
 import { Icon } from './Icon';
+import { Spinner } from './Spinner';
+import { steady } from '../steady';
 import { RADIUS, space, TARGET, useColors } from '../theme';
 
 interface Props {
@@ -21,7 +23,7 @@ interface Props {
 }
 
 /** Paper's own button cuts its label to one line, which long translations and large text do not fit. */
-export function Button(props: Props): ReactElement {
+export const Button = steady(function Button(props: Props): ReactElement {
   const { label, onPress, kind = 'outlined', icon, busy = false, disabled = false, grow, style } = props;
   const colors = useColors();
   const [backgroundColor, color, borderColor] = {
@@ -48,18 +50,14 @@ export function Button(props: Props): ReactElement {
       ]}
     >
       <View style={[styles.content, kind === 'main' && styles.main]}>
-        {busy ? (
-          <ActivityIndicator size={18} color={color} aria-hidden />
-        ) : (
-          icon && <Icon name={icon} color={color} />
-        )}
+        {busy ? <Spinner size={18} color={color} aria-hidden /> : icon && <Icon name={icon} color={color} />}
         <Text variant="labelLarge" style={[styles.label, { color }]}>
           {label}
         </Text>
       </View>
     </TouchableRipple>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: { borderRadius: RADIUS, borderWidth: 1, justifyContent: 'center', maxWidth: '100%' },

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
 
 import { Icon } from './Icon';
+import { steady } from '../steady';
 import { RADIUS, space, TARGET, useColors } from '../theme';
 
 interface ChipProps {
@@ -17,7 +18,14 @@ interface ChipProps {
 }
 
 /** Smaller to the eye than to the thumb: the target around it is full size, which Paper's chip is not. */
-export function Chip({ label, onPress, selected, icon, opens, accessibilityLabel }: ChipProps): ReactElement {
+export const Chip = steady(function Chip({
+  label,
+  onPress,
+  selected,
+  icon,
+  opens,
+  accessibilityLabel,
+}: ChipProps): ReactElement {
   const colors = useColors();
   const color = selected ? colors.onPrimary : colors.onSurface;
   const fill = selected
@@ -43,7 +51,7 @@ export function Chip({ label, onPress, selected, icon, opens, accessibilityLabel
       </View>
     </TouchableRipple>
   );
-}
+});
 
 interface ChoicesProps<T> {
   choices: readonly { value: T; label: string }[];

@@ -1,8 +1,8 @@
 import MaterialDesignIcons, {
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons';
-import type { ReactElement } from 'react';
-import { I18nManager, StyleSheet, View, type ColorValue } from 'react-native';
+import { memo, type ReactElement } from 'react';
+import { I18nManager, StyleSheet, type ColorValue } from 'react-native';
 
 import { useColors } from '../theme';
 
@@ -16,17 +16,17 @@ interface Props {
 }
 
 /** A Material Design icon beside words that say the same, so screen readers pass over it. Paper draws with it too. */
-export function Icon({ name, color, size = 20 }: Props): ReactElement {
+export const Icon = memo(function Icon({ name, color, size = 20 }: Props): ReactElement {
   const colors = useColors();
   return (
-    <View aria-hidden style={I18nManager.isRTL && POINTING.test(name) && styles.turned}>
-      <MaterialDesignIcons
-        name={name as MaterialDesignIconsIconName}
-        size={size}
-        color={color ?? colors.onSurfaceVariant}
-      />
-    </View>
+    <MaterialDesignIcons
+      aria-hidden
+      name={name as MaterialDesignIconsIconName}
+      size={size}
+      color={color ?? colors.onSurfaceVariant}
+      style={I18nManager.isRTL && POINTING.test(name) && styles.turned}
+    />
   );
-}
+});
 
 const styles = StyleSheet.create({ turned: { transform: [{ scaleX: -1 }] } });

@@ -1,13 +1,18 @@
 import { createContext, useContext, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { IconButton as PaperIconButton } from 'react-native-paper';
+import { TouchableRipple } from 'react-native-paper';
 
 import { expectAnotherTap } from '@/platform/device/taps';
 
+import { Icon } from './Icon';
+import { steady } from '../steady';
 import { TARGET, useColors } from '../theme';
 
 /** Set inside the app bar, where icons take the bar's colour. */
 export const OnBar = createContext(false);
+
+/** The opacity of a ripple, as the last two digits of its colour. */
+const FAINT = '1F';
 
 interface Props {
   icon: string;
@@ -18,26 +23,41 @@ interface Props {
   repeats?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, disabled, repeats }: Props): ReactElement {
+export const IconButton = steady(function IconButton({
+  icon,
+  label,
+  onPress,
+  disabled,
+  repeats,
+}: Props): ReactElement {
   const colors = useColors();
   const color = useContext(OnBar) ? colors.onBar : colors.onSurfaceVariant;
   return (
-    <PaperIconButton
-      icon={icon}
-      iconColor={color}
-      accessibilityLabel={label}
+    <TouchableRipple
+      role="button"
+      aria-label={label}
       disabled={disabled}
-      // It is full size already, and Paper's margin for the finger would reach over its neighbours.
-      hitSlop={0}
+      borderless
+      centered
+      rippleColor={color + FAINT}
       onPress={() => {
         if (repeats) expectAnotherTap();
         onPress();
       }}
-      style={styles.button}
-    />
+      style={[styles.button, disabled && styles.disabled]}
+    >
+      <Icon name={icon} size={24} color={color} />
+    </TouchableRipple>
   );
-}
+});
 
 const styles = StyleSheet.create({
-  button: { width: TARGET, height: TARGET, borderRadius: TARGET / 2, margin: 0 },
+  button: {
+    width: TARGET,
+    height: TARGET,
+    borderRadius: TARGET / 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  disabled: { opacity: 0.38 },
 });

@@ -8,6 +8,9 @@ interface Props<Row> extends Omit<FlashListProps<Row>, 'data'> {
   pages: Pages<Row>;
 }
 
+/** How far beyond the screen rows are drawn. It is the list's own choice on a phone, and half its choice in a browser. */
+export const DRAW_DISTANCE = 250;
+
 /** A list that asks for its next page as the end comes near. */
 export function PagedList<Row>({ pages, ...list }: Props<Row>): ReactElement {
   const flashList = useRef<FlashListRef<Row>>(null);
@@ -21,6 +24,7 @@ export function PagedList<Row>({ pages, ...list }: Props<Row>): ReactElement {
         <FlashList
           ref={flashList}
           data={rows}
+          drawDistance={DRAW_DISTANCE}
           onEndReached={pages.loadMore}
           onEndReachedThreshold={2}
           keyboardShouldPersistTaps="handled"

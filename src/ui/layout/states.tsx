@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator, ProgressBar, Text } from 'react-native-paper';
+import { ProgressBar, Text } from 'react-native-paper';
 
 import { t } from '@/i18n/t';
 
@@ -8,6 +8,7 @@ import { Page } from './Page';
 import type { Read } from '../books/reads';
 import { Button } from '../controls/Button';
 import { Icon } from '../controls/Icon';
+import { Spinner } from '../controls/Spinner';
 import { Muted } from '../text';
 import { space, useColors } from '../theme';
 
@@ -38,7 +39,7 @@ export function EmptyState({ icon, title, body, children }: EmptyProps): ReactEl
 export function Loading(): ReactElement {
   return (
     <View style={styles.middle}>
-      <ActivityIndicator aria-label={t('common.loading')} />
+      <Spinner aria-label={t('common.loading')} />
     </View>
   );
 }
