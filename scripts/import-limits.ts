@@ -1,4 +1,4 @@
-// Runs import-preview on the largest files that the limits allow, and on some beyond them, within a 250 MB heap.
+// Imports the largest files that the limits allow, and some beyond them, within a 250 MB heap.
 import { spawnSync } from 'node:child_process';
 import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 
@@ -53,9 +53,9 @@ const FILES: Record<string, () => string | Uint8Array> = {
 };
 
 mkdirSync(FOLDER, { recursive: true });
-const [program, file] = [`${FOLDER}/preview.cjs`, `${FOLDER}/list`];
+const [program, file] = [`${FOLDER}/import.cjs`, `${FOLDER}/list`];
 buildSync({
-  entryPoints: ['scripts/import-preview.ts'],
+  entryPoints: ['scripts/import-twice.ts'],
   bundle: true,
   platform: 'node',
   packages: 'external',
@@ -66,14 +66,9 @@ for (const [name, make] of Object.entries(FILES).filter(([key]) => key.includes(
   const start = Date.now();
   const run = spawnSync(process.execPath, [`--max-old-space-size=${HEAP_MB}`, program, file], {
     encoding: 'utf8',
-    maxBuffer: Infinity,
   });
   const seconds = ((Date.now() - start) / 1000).toFixed(1);
-  const outcome = run.signal
-    ? 'OUT OF MEMORY'
-    : run.status === 0
-      ? `${JSON.parse(run.stdout).items.length} items`
-      : run.stderr.trim();
+  const outcome = `${run.stdout}${run.signal ? 'OUT OF MEMORY' : run.stderr}`.trim().replaceAll('\n', '; ');
   console.log(`${name}: ${seconds} s, ${outcome}`);
   if (run.signal) process.exitCode = 1;
 }

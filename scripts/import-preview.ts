@@ -5,17 +5,21 @@ import { parseArgs } from 'node:util';
 import { describeFinding } from '@/spreadsheets/findings-table';
 import { readFile } from '@/spreadsheets/read-file';
 import { EMPTY_BOOKS } from '@/domain/import/books';
-import { DATE_ORDERS } from '@/domain/import/expiry';
-import { EXTRA_FIELDS, FIELDS, type Columns, type Field } from '@/domain/import/fields';
+import type { ChosenColumns } from '@/domain/import/columns';
+import { DATE_ORDERS } from '@/domain/import/extras/expiry';
+import { EXTRA_FIELDS } from '@/domain/import/extras/fields';
+import { FIELDS, type Field } from '@/domain/import/fields';
 import { rowLabel } from '@/domain/import/findings';
-import { columnLetters, type Sheet } from '@/domain/import/grid';
-import { proposeLayout, type List } from '@/domain/import/layout';
+import { columnLetters } from '@/domain/import/grid';
+import { namesOf, proposeLayout, type Choices, type List } from '@/domain/import/layout';
 import { inMegabytes, MAX_FILE_BYTES } from '@/domain/import/limits';
 import { planImport } from '@/domain/import/plan';
 import { refuse, type Result } from '@/domain/problem';
 import { quantityText } from '@/domain/quantity';
 import { uniqueKey } from '@/domain/text';
 import { describeProblem } from '@/i18n/wording';
+
+import { detailsOf } from './import-details';
 
 const USAGE = `Usage: npm run -s import-preview -- FILE [--sheet NAME]... [--map sku=HEADING,name=HEADING,quantity=HEADING]
        [--header-row NUMBER] [--decimal-mark . | ,] [--encoding NAME] [--date-order dmy | mdy]
@@ -37,37 +41,30 @@ function must<T>(result: Result<T>): T {
   throw new Error(lines.join('\n'));
 }
 
-function sheetNamed(sheets: readonly Sheet[], wanted: string): string {
-  const names = sheets.map(({ name }) => name);
-  const found = names.find((name) => uniqueKey(name) === uniqueKey(wanted));
-  if (!found) throw new Error(`No sheet with rows is named "${wanted}". The file has: ${names.join(', ')}.`);
+function oneOf<T extends string>(known: readonly T[], what: string, wanted: string): T {
+  const found = known.find((name) => uniqueKey(name) === uniqueKey(wanted));
+  if (found === undefined)
+    throw new Error(`There is no ${what} "${wanted}". Choose from: ${known.join(', ')}`);
   return found;
 }
 
 /** A heading may hold commas, so only one before a field's name ends it. */
 function parseMap(map: string): [Field, string][] {
   return map.split(/,\s*(?=\w+=)/).map((pair) => {
-    const [, name, heading = ''] = /^(\w+)=(.*)$/s.exec(pair) ?? [];
-    const fields = [...FIELDS, ...EXTRA_FIELDS];
-    const field = fields.find((known) => known === name);
-    if (!field) throw new Error(`"${pair}" is not FIELD=HEADING. The fields are: ${fields.join(', ')}.`);
-    return [field, heading.trim()];
+    const [, name = '', heading] = /^(\w+)=(.*)$/s.exec(pair) ?? [];
+    if (heading === undefined) throw new Error(USAGE);
+    return [oneOf([...FIELDS, ...EXTRA_FIELDS], 'field', name), heading.trim()];
   });
 }
 
 /** A column goes by its heading or its letter. Nothing after the = says that the file has no such column. */
-function mapColumns(lists: readonly List[], pairs: [Field, string][]): Partial<Columns>[] {
-  const mapped = lists.map((): Partial<Columns> => ({}));
+function mapColumns({ fileColumns }: List, pairs: [Field, string][]): ChosenColumns {
+  const mapped: ChosenColumns = {};
   for (const [field, heading] of pairs) {
-    for (const [at, { fileColumns }] of lists.entries()) {
-      const column =
-        fileColumns.find(({ name }) => uniqueKey(name) === uniqueKey(heading)) ??
-        fileColumns.find(({ index }) => columnLetters(index) === heading);
-      if (column || !heading) mapped[at]![field] = column?.index ?? null;
-    }
-    const names = lists.flatMap(({ header }) => header.headings).join(', ');
-    if (!mapped.some((columns) => field in columns))
-      throw new Error(`No column is headed "${heading}". The file has: ${names}.`);
+    const column =
+      fileColumns.find(({ name }) => uniqueKey(name) === uniqueKey(heading)) ??
+      fileColumns.find(({ index }) => columnLetters(index) === heading.toUpperCase());
+    if (column || !heading) mapped[field] = column?.index ?? null;
   }
   return mapped;
 }
@@ -87,10 +84,8 @@ async function main(): Promise<void> {
       encoding: text,
     },
   });
-  const { 'decimal-mark': decimalMark, 'header-row': row, encoding } = values;
-  const markIsKnown = decimalMark === undefined || decimalMark === '.' || decimalMark === ',';
-  if (!positionals[0] || positionals.length > 1 || !markIsKnown || !/^\d+$/.test(row ?? '0'))
-    throw new Error(USAGE);
+  const { 'decimal-mark': mark, 'date-order': order, 'header-row': row, encoding } = values;
+  if (!positionals[0] || positionals.length > 1 || !/^\d+$/.test(row ?? '0')) throw new Error(USAGE);
 
   // npm runs a script in the project's folder, wherever it was called from.
   const path = resolve(process.env.INIT_CWD ?? '.', positionals[0]);
@@ -99,51 +94,37 @@ async function main(): Promise<void> {
   const { sheets } = must(await readFile({ name: basename(path), bytes: readFileSync(path) }, { encoding }));
 
   const pairs = values.map ? parseMap(values.map) : [];
-  const choices = {
-    sheets: values.sheet?.map((name) => sheetNamed(sheets, name)),
-    headerRow: row === undefined ? undefined : Number(row),
+  const choices: Choices = {
+    sheets: values.sheet?.map((name) => oneOf(namesOf(sheets), 'sheet', name)),
+    headerRow: row ? Number(row) : undefined,
     headings: pairs.flatMap(([, heading]) => heading || []),
-    decimalMark,
-    dateOrder: DATE_ORDERS.find((order) => order === values['date-order']),
-    storeColumns: values['store-column'],
-  } as const;
-  let layout = proposeLayout(sheets, choices);
-  if (pairs[0] && layout.lists[0])
-    layout = proposeLayout(sheets, { ...choices, columns: mapColumns(layout.lists, pairs) });
-  const headings = layout.lists.flatMap(({ fileColumns }) => fileColumns.map(({ name }) => name));
-  const missing = choices.storeColumns?.find((name) => headings.length > 0 && !headings.includes(name));
-  if (missing) throw new Error(`No column is headed "${missing}". The file has: ${headings.join(', ')}.`);
-  const plan = must(await planImport(layout, EMPTY_BOOKS));
+    decimalMark: mark ? oneOf(['.', ','], 'decimal mark', mark) : undefined,
+    dateOrder: order ? oneOf(DATE_ORDERS, 'date order', order) : undefined,
+  };
+  const { lists } = proposeLayout(sheets, choices);
+  const all = lists.flatMap(({ fileColumns }) => fileColumns);
+  const columns = lists.map((list) => mapColumns(list, pairs));
+  const named = (heading: string): string => (all[0] ? oneOf(namesOf(all), 'column', heading) : heading);
+  for (const [field, heading] of pairs) if (!columns.some((mapped) => field in mapped)) named(heading);
+  const storeColumns = values['store-column']?.map(named);
+  const layout = proposeLayout(sheets, { ...choices, columns, storeColumns });
+  const { items, findings } = must(await planImport(layout, EMPTY_BOOKS));
 
-  const items = plan.items.map(({ item, parts }) => ({
-    sku: item.sku,
-    name: item.name,
-    quantity: quantityText(item.opening),
-    unit: item.unit.code,
-    ...(values.details && {
-      packs: (item.packs ?? []).map(({ name, size }) => ({ name, size: quantityText(size) })),
-      stock: parts.map(({ store, code, expiresOn, quantity }) => ({
-        store,
-        lot: code,
-        expiresOn,
-        quantity: quantityText(quantity),
-      })),
-    }),
-  }));
   const problems = [];
-  for (const finding of plan.findings) {
+  for (const finding of findings) {
     const { kind, row: number, sheet } = finding;
     const reason = describeFinding(finding);
     if (kind === 'refused') problems.push({ row: number, sheet: sheet || undefined, reason });
     else console.error(`Row ${rowLabel(number, sheet)} ${kind}: ${reason}`);
   }
-  for (const { what, names } of layout.leftOut) console.error(`Left out ${what}: ${names.join(', ')}`);
-  // As one string, the longest list would need more memory than reading it did.
-  process.stdout.write('{"items":[');
-  process.stdout.write(
-    Buffer.concat(items.map((item, at) => Buffer.from((at ? ',' : '') + JSON.stringify(item)))),
-  );
-  console.log(`],"problems":${JSON.stringify(problems)}}`);
+  for (const [what, names] of Object.entries(layout.leftOut))
+    if (names.length > 0) console.error(`Left out ${what}: ${names.join(', ')}`);
+  const shown = items.map((planned) => {
+    const { sku, name, opening, unit } = planned.item;
+    const details = values.details && detailsOf(planned);
+    return { sku, name, quantity: quantityText(opening), unit: unit.code, ...details };
+  });
+  console.log(JSON.stringify({ items: shown, problems }));
 }
 
 main().catch((error: unknown) => {

@@ -12,7 +12,7 @@ import {
   TOO_MANY_ROWS,
 } from '@/domain/import/limits';
 import { isAmount } from '@/domain/import/numbers';
-import { findPartyHeader } from '@/domain/import/party-columns';
+import { findPartyHeader } from '@/domain/import/parties/party-columns';
 import { pacer, type Watcher } from '@/domain/pace';
 import { ok, refuse, type Result } from '@/domain/problem';
 
@@ -49,11 +49,8 @@ function chooseDelimiter(text: string): string | undefined {
   return best > 0 ? DELIMITERS[merits.indexOf(best)] : undefined;
 }
 
-/** A quoted field may hold line breaks. But if its lines are each as wide as the row and hold figures, they are rows. */
-function swallowsRows(before: string, field: string, after: string, delimiter: string): boolean {
-  const cellsOf = (line: string): string[] => line.replace(/"[^"]*"/g, '').split(delimiter);
-  const width = cellsOf(before + after).length;
-  const lines = (before + field.replaceAll('"', '') + after).split(/\n+/).map(cellsOf);
+/** A quoted field may hold line breaks. But if its lines are each as wide as a row and hold figures, they are rows. */
+function areRows(lines: string[][], width: number): boolean {
   const isRow = (cells: string[] = []): boolean =>
     cells.length >= width && cells.some((cell) => !cell || isAmount(cell));
   return isRow(lines[0]) && lines.filter(isRow).length * 2 > lines.length;
@@ -62,6 +59,8 @@ function swallowsRows(before: string, field: string, after: string, delimiter: s
 /** People put spaces around quoted fields, and start names with a quote, which would swallow the rows after it. */
 function tidyQuotes(text: string, delimiter: string): string {
   if (!text.includes('"')) return text;
+  const cellsOf = (line: string): string[] => line.replace(/"[^"]*"/g, '').split(delimiter);
+  const widest = Math.max(...text.split('\n', MAX_HEADER_ROW).map((line) => cellsOf(line).length));
   const mark = `\\u${delimiter.charCodeAt(0).toString(16).padStart(4, '0')}`;
   const stray = `"[^${mark}\\n]*`;
   const quoted = new RegExp(`(^|${mark}) *(?:("[^"]*(?:""[^"]*)*") *(?=${mark}|$)|(${stray}))`, 'gm');
@@ -69,7 +68,8 @@ function tidyQuotes(text: string, delimiter: string): string {
     if (proper && !proper.includes('\n')) return lead + proper;
     const before = text.slice(text.lastIndexOf('\n', at) + 1, at) + lead;
     const after = text.slice(at + all.length, text.indexOf('\n', at + all.length));
-    if (proper && !swallowsRows(before, proper, after, delimiter)) return lead + proper;
+    const lines = (before + proper.replaceAll('"', '') + after).split(/\n+/).map(cellsOf);
+    if (proper && !areRows(lines, Math.min(widest, cellsOf(before + after).length))) return lead + proper;
     const [cell = ''] = new RegExp(stray).exec(proper || open) ?? [];
     return `${lead}"${cell.replaceAll('"', '""')}"${tidyQuotes(proper.slice(cell.length), delimiter)}`;
   });

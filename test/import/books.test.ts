@@ -76,7 +76,7 @@ test('the rules of codes and units hold against the books', async () => {
     '2 refused unitLocked',
     '3 refused unitKept',
     '4 refused duplicateSku',
-    '5 repaired barcodeLeftOut',
+    '5 repaired duplicateBarcode',
   ]);
   must(await importInto(books, file));
   expect((await itemsIn(books)).map(({ sku, unit }) => `${sku} ${unit.code}`)).toEqual([

@@ -86,6 +86,11 @@ test('a quote that opens a name swallows nothing', async () => {
   expect(itemsOf(planned)).toEqual(['A|"Star" nut|1 pcs', 'B|"Bolt|2 pcs', 'C|Pin; long|3 pcs']);
 });
 
+test('a ditto mark and a later inch mark do not make one cell of the rows between', async () => {
+  const planned = await plan('SKU,Name,Qty,Unit\nA,Wire,1,m\nB,Hose,2,"\nC,Tee,3,pcs\nD,Tap 1/2",4,pcs');
+  expect(itemsOf(planned)).toEqual(['A|Wire|1 m', 'B|Hose|2 m', 'C|Tee|3 pcs', 'D|Tap 1/2"|4 pcs']);
+});
+
 test('an accent far down a long file is still read as UTF-8', async () => {
   const plain = Array.from({ length: 6000 }, (_, at) => `A${at},Plain bolt,1`).join('\n');
   expect(itemsOf(await plan(`SKU,Name,Qty\n${plain}\nZ,Café,2`)).slice(-2)).toEqual([

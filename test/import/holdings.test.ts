@@ -4,8 +4,8 @@ import type { Books } from '@/data/books/books';
 import { importItems, readKnownBooks } from '@/data/import/import';
 import { setChallans } from '@/data/settings/challans';
 import { getFeatures } from '@/data/settings/features';
-import { readExpiry } from '@/domain/import/expiry';
-import { packsText } from '@/domain/import/pack-text';
+import { readExpiry } from '@/domain/import/extras/expiry';
+import { packsText } from '@/domain/import/extras/pack-text';
 import { speak } from '@/i18n/languages';
 import { setLocale } from '@/i18n/locale';
 import { tableFile } from '@/spreadsheets/table-file';
@@ -84,6 +84,52 @@ test('a column for each godown is taken where the headings say so, and asked abo
   expect(await holdingsIn(other)).toEqual(['A North 4', 'A South 5']);
 });
 
+const SUMMARY = 'Particulars,Closing Balance,,\n,Quantity,Rate,Value\n';
+
+test.each([
+  [
+    'godowns under its items',
+    'Nut,7 Nos,1,7\n  Main Location,5 Nos,1,5\n  Pune,2 Nos,1,2',
+    ['Main Location 5', 'Pune 2'],
+  ],
+  [
+    'items under its godowns',
+    'Main Location,5 Nos,1,5\n  Nut,5 Nos,1,5\nPune,2 Nos,1,2\n  Nut,2 Nos,1,2',
+    ['Main Location 5', 'Pune 2'],
+  ],
+])(
+  'a summary with %s gives stock by store, and changes nothing the second time',
+  async (_, rows, holdings) => {
+    const books = await booksFrom(SUMMARY + rows);
+    expect((await holdingsIn(books)).map((held) => held.replace(/^\S+ /, ''))).toEqual(holdings);
+    expect(must(await importInto(books, SUMMARY + rows, SET_STOCK))).toMatchObject({
+      added: 0,
+      updated: 0,
+      adjusted: 0,
+    });
+  },
+);
+
+test('batches under the items of a summary do not become stores', async () => {
+  const planned = await plan(
+    `${SUMMARY}Nut,7 Nos,1,7\n  Jan,5 Nos,1,5\n  Feb,2 Nos,1,2\nPin,1 Nos,1,1\n  Jan,1 Nos,1,1`,
+  );
+  expect([planned.newStores, [...planned.totals]]).toEqual([[], [['pcs', 8000]]]);
+});
+
+test('packs and loose pieces are added up by the size in the row, or else in the books', async () => {
+  const books = await booksFrom('SKU,Name,Pcs per box,Qty\nA,Pin,5000,2 Box 7 Pcs');
+  const stock = async () => (await readKnownBooks(books)).items.map(({ quantity }) => quantity / 1000);
+  expect(await stock()).toEqual([10_007]);
+  for (const [cell, pieces] of [
+    ['1 Box 3 Pcs', 5003],
+    ['3 boxes', 15_000],
+  ]) {
+    must(await importInto(books, `SKU,Name,Qty\nA,Pin,${cell}`, SET_STOCK));
+    expect(await stock()).toEqual([pieces]);
+  }
+});
+
 const BATCHES = 'SKU,Name,Godown,Batch,Qty\nA,Wax,Main,L1,5\nA,Wax,Main,L2,6\nA,Wax,Yard,L1,7';
 
 test.each([
@@ -150,7 +196,7 @@ test('a barcode that a pack or another item has is left out', async () => {
   const books = await booksFrom('SKU,Name,Packs\nA,Nut,box = 10 = 555');
   const file = 'SKU,Name,Qty,Barcode,More barcodes,Pcs per carton\nB,Pin,1,555,,12\nC,Tee,1,,"7, 555",';
   const planned = await plan(file, { books });
-  expect(findingsOf(planned)).toEqual(['2 repaired barcodeLeftOut', '3 repaired duplicateBarcode']);
+  expect(findingsOf(planned)).toEqual(['2 repaired duplicateBarcode', '3 repaired duplicateBarcode']);
   expect(packsText(planned.items[0]!.item.packs!)).toBe('carton = 12');
 });
 

@@ -1,7 +1,7 @@
 import { partiesTable } from '@/common/tables/parties-table';
 import { saveParties } from '@/data/parties/party-edits';
-import { findPartyHeader } from '@/domain/import/party-columns';
-import { planParties } from '@/domain/import/party-plan';
+import { findPartyHeader } from '@/domain/import/parties/party-columns';
+import { planParties } from '@/domain/import/parties/party-plan';
 import { speak } from '@/i18n/languages';
 import { readFile } from '@/spreadsheets/read-file';
 import { tableFile } from '@/spreadsheets/table-file';

@@ -65,6 +65,31 @@ test.each([
     '*Nut|7~Nos|1|7\n>Main Location|5~Nos|1|5\n>Yard|2~Nos|1|2\n*Pin|2~Nos|1|2\n>Main Location|2~Nos|1|2',
     'Nut 7 pcs, Pin 2 pcs',
   ],
+  [
+    'groups alone',
+    '*Goods|||125\n*Metals|12~Kgs|5|60\n*Grand Total|||185',
+    '10 refused closedGroup, 11 refused closedGroup',
+  ],
+  [
+    'a closed group of mixed units',
+    '*Goods|||125\n*Bolts|7~Nos||7\n>Nut|7~Nos|1|7',
+    'Bolts: Nut 7 pcs, 10 refused closedGroup',
+  ],
+  [
+    'items under godowns',
+    '*Main Location|10~Nos||10\n>Nut|6~Nos|1|6\n>Pin|4~Nos|1|4\n*Pune|5~Nos||5\n>Nut|3~Nos|1|3\n>Pin|2~Nos|1|2',
+    'Nut 9 pcs, Pin 6 pcs',
+  ],
+  [
+    'two units in a cell',
+    'Pen|2 Box 5 Pcs|100|250\nRice|5 Kg 250 gm|40|210\nClip|1 Box 3 Pcs\n*Grand Total|||460',
+    'Pen 25 pcs, Rice 5.25 kg, 12 refused packSizeUnknown',
+  ],
+  [
+    'godowns under an item in two units',
+    'Pen|2 Box 5 Pcs|100|250\n>Main Location|2 Box|100|200\n>Pune|0 Box 5 Pcs|100|50',
+    'Pen 25 pcs',
+  ],
   ['a group that was not opened', '*Bolts|90~Nos||90\nNut|7~Nos|1|7', 'Nut 7 pcs, 10 refused closedGroup'],
 ])('a Stock Summary with %s', async (_, rows, stock) => {
   expect(await stockIn(styledWorkbook(tally(rows)))).toBe(stock);
@@ -159,6 +184,11 @@ test.each([
    Funnel
    Chain oil|6|9`,
     'Oils: Gear oil 4 pcs, Oils: Funnel 0 pcs, Oils: Chain oil 6 pcs',
+  ],
+  [
+    'a numbered list that is signed',
+    'No|Item|Qty\n1|Nut|4\n2|Pin|5\nChecked by|Asha',
+    'Nut 4 pcs, Pin 5 pcs',
   ],
   ['a sheet with one item in bold', 'Item|Qty\n*Nut|4\nPin|4', 'Nut 4 pcs, Pin 4 pcs'],
   [

@@ -61,8 +61,8 @@ test('leaves out a bad optional cell, and says so', async () => {
   expect(findingsOf(planned)).toEqual([
     '2 repaired lostDigits',
     '3 repaired notANumber',
-    '4 repaired barcodeLeftOut',
-    '5 repaired barcodeLeftOut',
+    '4 repaired duplicateBarcode',
+    '5 repaired duplicateBarcode',
   ]);
 });
 

@@ -6,7 +6,7 @@ import type { Table } from '@/spreadsheets/table';
 
 import { queryPages } from './query-pages';
 
-// Import must know these headings in every language: see domain/import/party-columns.ts.
+// Import must know these headings in every language: see domain/import/parties/party-columns.ts.
 const HEADINGS = {
   name: 'parties.name',
   company: 'passes.header.company',

@@ -1,13 +1,15 @@
+import { gte } from 'drizzle-orm';
+
 import type { Plan } from '@/domain/import/plan';
 import { UNSAVED_LOT } from '@/domain/items/lots';
 import { FIRST_STORE } from '@/domain/items/stock';
 import { ok, type Result } from '@/domain/problem';
 import { snapshotLine } from '@/domain/records/lines';
-import type { RecordLink } from '@/domain/records/record';
 import { uniqueKey } from '@/domain/text';
 
 import type { Tx } from '../books/books';
 import { enterImportedStock, type StockFigure, type StoreLine } from '../items/stock';
+import { records } from '../schema';
 import { addStore, listStores, updateStore } from '../stores/stores';
 
 /** Adds the plan's new stores, and gives the id of every store by its key. */
@@ -22,11 +24,11 @@ async function storeIds(tx: Tx, names: readonly string[]): Promise<Result<Map<st
   return ok(new Map((await listStores(tx.db)).map(({ key, id }) => [key, id])));
 }
 
-/** Enters the stock of the new items, whose ids are `newIds`, and with `setStock` that of the known ones. */
+/** Enters the stock of the new items, whose ids are `newIds`, and with `setStock` that of the known ones. Gives the records. */
 export async function importStock(
   tx: Tx,
   { plan, newIds, setStock, reason }: { plan: Plan; newIds: number[]; setStock?: boolean; reason: string },
-): Promise<Result<RecordLink | null>> {
+): Promise<Result<{ id: number; storeName: string }[]>> {
   const stores = await storeIds(tx, plan.newStores);
   if (!stores.ok) return stores;
   const openings: StoreLine[] = [];
@@ -50,5 +52,10 @@ export async function importStock(
     }
     openings.push(...lines.values());
   }
-  return enterImportedStock(tx, { openings, figures, reason });
+  const first = await enterImportedStock(tx, { openings, figures, reason });
+  if (!first.ok) return first;
+  const { id, storeName } = records;
+  return ok(
+    first.value ? await tx.db.select({ id, storeName }).from(records).where(gte(id, first.value.id)) : [],
+  );
 }

@@ -1,7 +1,8 @@
-import { and, eq, gt, gte, sql } from 'drizzle-orm';
+import { and, eq, gt, sql } from 'drizzle-orm';
 
 import type { KnownBooks, KnownItem } from '@/domain/import/books';
-import { detailsDiffer, stockDiffers, type Plan, type PlannedItem } from '@/domain/import/plan';
+import { detailsDiffer, stockDiffers, type Plan } from '@/domain/import/plan';
+import type { CheckedItem } from '@/domain/items/item';
 import { pacer, type Watcher } from '@/domain/pace';
 import { ok, refuse, type Result } from '@/domain/problem';
 
@@ -10,10 +11,10 @@ import { wholeItems } from './whole-items';
 import type { Db, Books, Tx } from '../books/books';
 import { jsonRows } from '../books/sets';
 import { saveItemExtras } from '../items/item-extras';
-import { addItems, itemDetails } from '../items/new-items';
+import { addItems, itemDetails, type ItemDetails } from '../items/new-items';
 import { hasMoved, listUnits } from '../items/units';
 import { stockItemColumns } from '../records/ledger';
-import { categories, items, records, units } from '../schema';
+import { categories, items, units } from '../schema';
 import { getFeatures } from '../settings/features';
 import { listStores } from '../stores/stores';
 
@@ -32,7 +33,6 @@ async function knownItemsAfter(db: Db, after: number): Promise<KnownItem[]> {
       ...stockItemColumns,
       skuKey: items.skuKey,
       barcode: items.barcode,
-      barcodeKey: items.barcodeKey,
       notes: items.notes,
       category: sql<string>`coalesce(${categories.name}, '')`,
       moved: sql`${hasMoved}`.mapWith(Boolean),
@@ -61,27 +61,16 @@ export async function readKnownBooks(books: Books): Promise<KnownBooks> {
   return { items: known, units: knownUnits, stores: await books.read(listStores), values: challans, version };
 }
 
-async function updateDetails({ db, now }: Tx, updates: readonly PlannedItem[]): Promise<void> {
-  if (updates.length === 0) return;
-  const details = await itemDetails(
-    db,
-    updates.map(({ item }) => item),
-  );
-  const fields = Object.keys(details[0] ?? {}) as (keyof (typeof details)[number])[];
-  const rows = details.map((item, index) => [
-    updates[index]?.known?.id,
-    ...fields.map((field) => item[field]),
-  ]);
-  const changes = sql.raw(
-    fields.map((field, at) => `${items[field].name} = change.value ->> ${at + 1}`).join(', '),
-  );
+async function updateDetails({ db, now }: Tx, edits: { id: number; item: CheckedItem }[]): Promise<void> {
+  const checked = edits.map(({ item }) => item);
+  const details = await itemDetails(db, checked);
+  const fields = Object.keys(details[0] ?? {}) as (keyof ItemDetails)[];
+  const rows = details.map((item, at) => [edits[at]?.id, ...Object.values(item)]);
+  const changes = fields.map((field, at) => `${items[field].name} = change.value ->> ${at + 1}`);
   await db.run(sql`
-    UPDATE items SET ${changes}, updated_at = ${now}
+    UPDATE items SET ${sql.raw(changes.join(', '))}, updated_at = ${now}
     FROM ${jsonRows(rows)} AS change WHERE items.id = change.value ->> 0`);
-  await saveItemExtras(
-    db,
-    updates.flatMap(({ item, known }) => (known ? { id: known.id, item } : [])),
-  );
+  await saveItemExtras(db, edits);
 }
 
 export interface ImportOrder extends Watcher {
@@ -107,27 +96,23 @@ export async function importItems(
 ): Promise<Result<Imported>> {
   if ((await booksVersion(tx.db)) !== plan.version) return refuse({ code: 'importStale' });
   const pace = pacer(watcher);
-  const fresh = plan.items.flatMap(({ item, known }) => (known ? [] : item));
-  const edited = plan.items.filter((planned) => planned.known && detailsDiffer(planned));
   const newIds: number[] = [];
-  for (let from = 0; from < Math.max(fresh.length, edited.length, 1); from += STEP_ITEMS) {
-    const to = from + STEP_ITEMS;
-    if (from < fresh.length) newIds.push(...(await addItems(tx, fresh.slice(from, to))).ids);
-    await updateDetails(tx, edited.slice(from, to));
-    const going = await pace(Math.min(to, fresh.length) + Math.min(to, edited.length));
+  let updated = 0;
+  for (let from = 0; from < plan.items.length; from += STEP_ITEMS) {
+    const step = plan.items.slice(from, from + STEP_ITEMS);
+    const fresh = step.flatMap(({ item, known }) => (known ? [] : item));
+    const edits = step.flatMap((one) =>
+      one.known && detailsDiffer(one) ? { id: one.known.id, item: one.item } : [],
+    );
+    if (fresh.length > 0) newIds.push(...(await addItems(tx, fresh)).ids);
+    if (edits.length > 0) await updateDetails(tx, edits);
+    updated += edits.length;
+    const going = await pace(from + step.length);
     if (!going.ok) return going;
   }
 
-  const record = await importStock(tx, { plan, newIds, setStock, reason });
-  if (!record.ok) return record;
-  const entered = record.value
-    ? await tx.db
-        .select({ id: records.id, storeName: records.storeName })
-        .from(records)
-        .where(gte(records.id, record.value.id))
-    : [];
+  const records = await importStock(tx, { plan, newIds, setStock, reason });
+  if (watcher.signal?.aborted) return refuse({ code: 'stopped' });
   const adjusted = setStock ? plan.items.filter(stockDiffers).length : 0;
-  return watcher.signal?.aborted
-    ? refuse({ code: 'stopped' })
-    : ok({ added: fresh.length, updated: edited.length, adjusted, records: entered });
+  return records.ok ? ok({ added: newIds.length, updated, adjusted, records: records.value }) : records;
 }

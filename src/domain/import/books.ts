@@ -11,7 +11,6 @@ export type Whole<Item> = Omit<Item, 'packs'> & { packs: CheckedPack[]; barcodes
 export interface KnownItem
   extends Whole<StockItem>, UnitTies, Pick<CheckedItem, 'barcode' | 'category' | 'notes'> {
   skuKey: string;
-  barcodeKey: string | null;
 }
 
 /** What an import is planned against. */

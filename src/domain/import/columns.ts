@@ -1,7 +1,8 @@
 import { looksLikeCode } from '../items/item-edit';
-import { EXTRA_FIELDS, perField, type Columns, type ReadField } from './fields';
+import { twoAmounts } from './extras/two-units';
+import type { ReadField } from './fields';
 import { cellText, columnLetters, type Line } from './grid';
-import { isUnderstood, readHeading, type Heading } from './headings';
+import { isUnderstood, readHeading, VOCABULARY, type Heading } from './headings';
 import { isAmount, unitIn } from './numbers';
 import { isUnitWord } from './unit-words';
 
@@ -22,32 +23,17 @@ export interface FileColumn {
   countsRows: boolean;
 }
 
+/** Each field's column by its index, or null for "not in this file". */
+export type ChosenColumns = Partial<Record<ReadField, number | null>>;
+
 export interface ColumnProposal {
-  columns: Columns;
+  columns: Partial<Record<ReadField, FileColumn>>;
+  unread: FileColumn[];
   /** The fields that the user must decide, each with the columns that came into question. */
   unclear: Map<ReadField, readonly FileColumn[]>;
 }
 
-/** A column goes to the first of these that wants it: "Minimum stock" is no quantity, nor "Bar code" a SKU. */
-const ORDER: readonly ReadField[] = [
-  'wholeOnly',
-  'perUnit',
-  'smallerUnit',
-  'barcodes',
-  'barcode',
-  'threshold',
-  'quantity',
-  'sku',
-  'name',
-  'packName',
-  'packSize',
-  'unit',
-  'category',
-  'notes',
-  ...EXTRA_FIELDS.filter((field) => field !== 'barcodes'),
-];
 const VITAL: readonly ReadField[] = ['sku', 'name', 'quantity'];
-const MOST_STORES = 20;
 const SAMPLE = 200;
 const HALF = 0.5;
 const MOST = 0.8;
@@ -57,10 +43,7 @@ const EMPTY = 30;
 const ROW_NUMBER = /^[1-9]\d{0,2}(?:\.\d*)?$/;
 const FLAG_HEADING = /in[ _]?stock|availab|disponi|наличи|verfügbar/i;
 
-export function fileColumns(
-  headings: readonly string[],
-  lines: readonly Pick<Line, 'cells'>[],
-): FileColumn[] {
+export function fileColumns(headings: string[], lines: Pick<Line, 'cells'>[]): FileColumn[] {
   const samples = headings.map((): string[] => []);
   for (const { cells } of lines) {
     cells.forEach((cell, index) => {
@@ -78,7 +61,7 @@ export function fileColumns(
       name: headings[index] || columnLetters(index),
       heading: readHeading(headings[index] ?? ''),
       values,
-      numbers: share(isAmount),
+      numbers: share((text) => isAmount(text) || twoAmounts(text)),
       measures: share((text) => isUnitWord(unitIn(text))) > HALF,
       units: share(isUnitWord),
       codes: share(looksLikeCode),
@@ -87,6 +70,10 @@ export function fileColumns(
     };
   });
 }
+
+/** The app's own export, which alone has this column, is taken at its word. */
+export const isOwnExport = (all: readonly FileColumn[]): boolean =>
+  all.some(({ heading }) => heading.matches.wholeOnly);
 
 /** How far the cells speak against what the heading says. Infinity rules the column out. */
 function objection(field: ReadField, column: FileColumn): number {
@@ -103,15 +90,6 @@ function objection(field: ReadField, column: FileColumn): number {
         : heading.matches.quantity?.exact && (numbers > 0 || !mayBeFlag)
           ? DEMOTED
           : Infinity;
-    case 'packs':
-      return values.some((text) => text.includes('=')) ? 0 : Infinity;
-    case 'packSize':
-      return numbers >= MOST && !column.measures ? 0 : Infinity;
-    case 'store':
-      return numbers < HALF && new Set(values).size <= MOST_STORES ? 0 : Infinity;
-    case 'serial':
-      // "Serial no" more often heads the number of the row.
-      return countsRows || values.every((text) => /^\d{1,4}\.?$|^\D*$/.test(text)) ? Infinity : 0;
     case 'threshold':
       return numbers >= HALF ? 0 : Infinity;
     case 'sku':
@@ -126,21 +104,19 @@ function objection(field: ReadField, column: FileColumn): number {
         ? 0
         : Infinity;
     default:
-      return 0;
+      return VOCABULARY[field].fits?.(column) === false ? Infinity : 0;
   }
 }
 
 /** The columns that fit the field best: one where the choice is clear. */
 function bestFor(field: ReadField, free: readonly FileColumn[], trusted: boolean): FileColumn[] {
-  const scored = free.flatMap((column) => {
+  const costs = free.map((column) => {
     const match = column.heading.matches[field];
-    const cost = match
+    return match
       ? match.rank + (match.exact ? 0 : HALF) + (trusted ? 0 : objection(field, column))
       : Infinity;
-    return cost === Infinity ? [] : [{ column, cost }];
   });
-  const least = Math.min(...scored.map(({ cost }) => cost));
-  const best = scored.filter(({ cost }) => cost === least).map(({ column }) => column);
+  const best = free.filter((_, at) => costs[at] !== Infinity && costs[at] === Math.min(...costs));
   const sameCells = best.every(({ values }) => values.join() === best[0]?.values.join());
   return sameCells ? best.slice(0, 1) : best;
 }
@@ -163,34 +139,31 @@ function suspects(field: ReadField, free: readonly FileColumn[], chosen?: FileCo
 }
 
 /** Gives each field its column by the headings and the cells under them. `chosen` are the user's own choices. */
-export function proposeColumns(all: readonly FileColumn[], chosen: Partial<Columns> = {}): ColumnProposal {
-  const columns = perField((field) => chosen[field] ?? null);
-  const free = (): FileColumn[] => all.filter(({ index }) => !Object.values(columns).includes(index));
+export function proposeColumns(all: readonly FileColumn[], chosen: ChosenColumns): ColumnProposal {
+  const fields = Object.keys(VOCABULARY) as ReadField[];
+  const columns: ColumnProposal['columns'] = {};
   const unclear: ColumnProposal['unclear'] = new Map();
-  for (const field of ORDER.filter((name) => chosen[name] === undefined)) {
-    // The app's own export, which alone has this column, is taken at its word.
-    const best = bestFor(field, free(), columns.wholeOnly !== null);
+  const free = (): FileColumn[] => all.filter((column) => !Object.values(columns).includes(column));
+  const isOpen = (field: ReadField): boolean => chosen[field] === undefined && !unclear.has(field);
+  for (const field of fields) columns[field] = all[chosen[field] ?? -1];
+  for (const field of fields.filter(isOpen)) {
+    const best = bestFor(field, free(), isOwnExport(all));
     if (best.length > 1 && VITAL.includes(field)) unclear.set(field, best);
-    else columns[field] = best[0]?.index ?? null;
+    else columns[field] = best[0];
   }
 
   // "Item" over words like M8x40 is the name after all, where nothing else is.
-  if (columns.name === null && chosen.sku === undefined && all[columns.sku ?? -1]?.heading.vague) {
-    [columns.name, columns.sku] = [columns.sku, null];
-  }
-  const hasBarcodes = all[columns.barcode ?? -1]?.values.length;
-  if (columns.sku === null && chosen.sku === undefined && !unclear.has('sku') && hasBarcodes)
-    columns.sku = columns.barcode;
-  const unitWords = free().find(({ units, heading }) => units > HALF && !heading.notUnit);
-  if (unitWords && chosen.unit === undefined && !all[columns.unit ?? -1]?.units)
-    columns.unit = unitWords.index;
+  if (isOpen('sku') && !columns.name && columns.sku?.heading.vague)
+    [columns.name, columns.sku] = [columns.sku, undefined];
+  if (isOpen('sku') && columns.barcode?.values[0]) columns.sku ??= columns.barcode;
+  if (isOpen('unit') && !columns.unit?.units)
+    columns.unit = free().find(({ units, heading }) => units > HALF && !heading.notUnit) ?? columns.unit;
 
   for (const field of VITAL.filter((name) => !unclear.has(name))) {
-    const candidates = chosen[field] === undefined ? suspects(field, free(), all[columns[field] ?? -1]) : [];
-    if (candidates.length > 0 || (field === 'name' && columns.name === null)) {
-      unclear.set(field, candidates.length > 0 ? candidates : all.filter(({ values }) => values.length > 0));
-      columns[field] = null;
-    }
+    const candidates = isOpen(field) ? suspects(field, free(), columns[field]) : [];
+    if (candidates.length === 0 && (field !== 'name' || columns.name)) continue;
+    unclear.set(field, candidates.length > 0 ? candidates : all.filter(({ values }) => values.length > 0));
+    columns[field] = undefined;
   }
-  return { columns, unclear };
+  return { columns, unread: free(), unclear };
 }

@@ -1,8 +1,7 @@
 import { ok, refuse, type Result } from '../problem';
 import type { DecimalMark } from '../quantity';
-import type { FileColumn } from './columns';
-import type { Columns } from './fields';
-import { cellText, type Line } from './grid';
+import type { ColumnProposal, FileColumn } from './columns';
+import { cellIn, cellText, type Line } from './grid';
 import { otherMark, provenMark, splitAmount, TWO_WAYS } from './numbers';
 import { builtInUnit, unitInHeading } from './unit-words';
 
@@ -14,24 +13,22 @@ function only(marks: Iterable<DecimalMark | undefined>): DecimalMark | undefined
 /** Judges the decimal mark by the whole of the quantity and threshold columns, and then by the rest of the file. */
 export function judgeDecimalMark(
   lines: readonly Line[],
-  all: readonly FileColumn[],
-  columns: Columns,
-  stores: readonly { index: number }[],
+  { columns, unread, stores }: ColumnProposal & { stores: FileColumn[] },
 ): Result<DecimalMark> {
-  const headingUnit = unitInHeading(all[columns.quantity ?? -1]?.heading.text ?? '');
-  const wanted = [columns.quantity, columns.threshold, ...stores.map(({ index }) => index)];
+  const headingUnit = unitInHeading(columns.quantity?.heading.text ?? '');
+  const wanted = [columns.quantity, columns.threshold, ...stores];
   const proven = new Set<DecimalMark>();
   const doubts: { row: number; value: string; mark: DecimalMark; unit: string }[] = [];
   let hasPlainNumbers = false;
-  for (const { row, cells } of lines) {
-    for (const cell of wanted.map((column) => cells[column ?? -1])) {
+  for (const line of lines) {
+    for (const cell of wanted.map((column) => cellIn(line, column))) {
       if (typeof cell !== 'string') continue;
       const { digits: value, unit: own } = splitAmount(cell.trim());
       const mark = provenMark(value);
       if (mark) proven.add(mark);
       else if (TWO_WAYS.test(value)) {
-        const unit = own || cellText(cells[columns.unit ?? -1]) || headingUnit;
-        doubts.push({ row, value, mark: value.includes(',') ? ',' : '.', unit });
+        const unit = own || cellText(cellIn(line, columns.unit)) || headingUnit;
+        doubts.push({ row: line.row, value, mark: value.includes(',') ? ',' : '.', unit });
       } else hasPlainNumbers ||= /^[1-9]\d*$/.test(value);
     }
   }
@@ -47,10 +44,8 @@ export function judgeDecimalMark(
     }),
   );
   // Prices and weights beside the quantities are written with the same mark.
-  const others = all.filter(({ index, numbers }) => numbers > 0.5 && !Object.values(columns).includes(index));
-  const byOthers = only(
-    others.flatMap(({ values }) => values.map((text) => provenMark(splitAmount(text).digits))),
-  );
+  const others = unread.flatMap(({ numbers, values }) => (numbers > 0.5 ? values : []));
+  const byOthers = only(others.map((text) => provenMark(splitAmount(text).digits)));
   // With commas between the fields, a weight has a decimal point and a count has commas for its thousands.
   const fitsPoint = byUnits || doubts.every(({ mark, unit }) => (mark === '.') === (unit !== ''));
   const byDelimiter = lines[0]?.sheet.delimiter === ',' && fitsPoint ? '.' : undefined;

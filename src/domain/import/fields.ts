@@ -1,3 +1,7 @@
+import type { EXTRA_FIELDS } from './extras/fields';
+import type { PACK_WORDS } from './extras/words';
+import type { HEADING_WORDS } from './heading-words';
+
 /** The columns of every exported item list, in order. */
 export const FIELDS = [
   'sku',
@@ -10,38 +14,7 @@ export const FIELDS = [
   'notes',
   'wholeOnly',
 ] as const;
-/** What only some stores keep. */
-export const EXTRA_FIELDS = [
-  'packs',
-  'barcodes',
-  'shelf',
-  'store',
-  'tracking',
-  'batch',
-  'serial',
-  'expiry',
-  'taxCode',
-  'rate',
-  'taxRate',
-] as const;
 export type Field = (typeof FIELDS | typeof EXTRA_FIELDS)[number];
 
-/** What a column may hold. Other lists give a pack in two cells: as a smaller unit, or as a larger one. */
-export const READ_FIELDS = [
-  ...FIELDS,
-  ...EXTRA_FIELDS,
-  'smallerUnit',
-  'perUnit',
-  'packName',
-  'packSize',
-] as const;
-export type ReadField = (typeof READ_FIELDS)[number];
-
-/** Each field's column, or null where the file has none. */
-export type Columns = Record<ReadField, number | null>;
-
-export function perField<T>(value: (field: ReadField) => T): Record<ReadField, T> {
-  const record = {} as Record<ReadField, T>;
-  for (const field of READ_FIELDS) record[field] = value(field);
-  return record;
-}
+/** Other programs' lists have some columns that no export has. */
+export type ReadField = keyof (typeof HEADING_WORDS & typeof PACK_WORDS) | Field;

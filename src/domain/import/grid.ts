@@ -39,6 +39,9 @@ export function cellText(cell: Cell | undefined): string {
 
 export const isFilled = (cell: Cell | undefined): boolean => cellText(cell) !== '';
 
+/** The cell in a column that the file may lack. */
+export const cellIn = ({ cells }: Line, column?: { index: number }): Cell => cells[column?.index ?? -1] ?? '';
+
 export function filledCells(row: GridRow | undefined): string[] {
   return row ? row.map(cellText).filter(Boolean) : [];
 }

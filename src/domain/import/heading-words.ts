@@ -1,30 +1,30 @@
-import type { ReadField } from './fields';
+import type { FileColumn } from './columns';
 
 // Headings in English, Spanish, Portuguese, French, German, Russian (with Ukrainian), Arabic, Hindi, Urdu and Chinese.
 
-const MONEY = `price, prices, cost, costs, value, rate, mrp, amt, tax, gst, vat, discount, profit, margin, revenue,
+export const MONEY = `price, prices, cost, costs, value, rate, mrp, amt, tax, gst, vat, discount, profit, margin, revenue,
   usd, eur, inr, rs, precio, costo, coste, valor, importe, pvp, preço, custo, vlr, prix, coût, valeur, montant,
   preis, einzelpreis, wert, lagerwert, bestandswert, kosten, betrag, цена, стоимость, сумма, руб, ціна, سعر, قيمة,
   تكلفة, مبلغ, मूल्य, कीमत, दर, राशि, قیمت, 价, 價, 金额, 金額, 成本`;
 
-const PLACE = `location, bin, shelf, rack, aisle, ubicación, localização, emplacement, lagerort, lagerplatz, ячейка,
+export const PLACE = `location, bin, shelf, rack, aisle, ubicación, localização, emplacement, lagerort, lagerplatz, ячейка,
   موقع, स्थान, 库位, 位置, 货架`;
 
-const STORE = `warehouse, store, godown, branch, site, almacén, bodega, sucursal, depósito, loja, filial, entrepôt,
+export const STORE = `warehouse, store, godown, branch, site, almacén, bodega, sucursal, depósito, loja, filial, entrepôt,
   magasin, склад, склада, مستودع, مخزن, गोदाम, 仓库`;
 
 const PARTY = `supplier, vendor, customer, client, manufacturer, mfr, mfg, brand, company, user, employee, contact,
   owner, proveedor, cliente, marca, fabricante, fornecedor, fournisseur, marque, lieferant, hersteller, kunde,
   поставщик, производитель, مورد, عميل, مستخدم, आपूर्तिकर्ता, 供应商, 客户, 品牌, 厂家`;
 
-const DATES = `date, time, day, days, exp, vence, expiry, expiration, updated, created, fecha, días, data, datum, jours,
+export const DATES = `date, time, day, days, exp, vence, expiry, expiration, updated, created, fecha, días, data, datum, jours,
   дата, تاريخ, दिनांक, तारीख, 日期, 时间`;
 
-const MINIMUM = `min, minimum, minimal, reorder, re order, threshold, safety, low, alert, mínimo, mínima, reorden,
+export const MINIMUM = `min, minimum, minimal, reorder, re order, threshold, safety, low, alert, mínimo, mínima, reorden,
   umbral, seguridad, segurança, seuil, alerte, sécurité, mindest, meldebestand, sicherheit, мин, минимальн,
   мінімальн, неснижаем, порог, أدنى, حد, न्यूनतम, सीमा, کم از کم, 安全, 最低, 最小, 预警, 警报, 警戒, 下限`;
 
-const MOVED = `sold, sales, issued, issue, received, receipt, receipts, purchase, purchased, order, orders, ordered,
+export const MOVED = `sold, sales, issued, issue, received, receipt, receipts, purchase, purchased, order, orders, ordered,
   reserved, allocated, committed, incoming, outgoing, inward, inwards, outward, outwards, out,
   transit, used, consumed, damaged, returned, required, needed, forecast, forecasted, difference, variance,
   adjustment, unavailable, backorder, entrada, entradas, salida, salidas, saída, saídas, vendido, vendida, vendidos,
@@ -74,14 +74,36 @@ const NOT_THIS_ITEMS = `${MONEY}, ${PLACE}, ${STORE}, ${PARTY}, ${DATES}, ${CATE
 const NOT_THE_UNIT = `weight, peso, poids, gewicht, dimension, size, talla, tamanho, taille, größe, option, gender, handle, tags,
   secondary, sub, alt, alternate, price`;
 
-interface Vocabulary {
+export interface Vocabulary {
   /** Best first. A heading that merely contains a phrase counts too, except in the ranks under `whole`. */
   ranks: readonly (string | { whole: string })[];
   /** With one of these in it, a heading means something else. */
-  never: string;
+  never?: string;
+  /** Whether the cells under the heading bear it out. */
+  fits?(column: FileColumn): boolean;
 }
 
-export const HEADING_WORDS: Record<ReadField, Vocabulary> = {
+/** A column goes to the first field that wants it: "Minimum stock" is no quantity, nor "Bar code" a SKU. */
+export const HEADING_WORDS = {
+  wholeOnly: {
+    ranks: [
+      `whole numbers only, números enteros, solo enteros, أعداد صحيحة, पूर्ण संख्या, पूरी संख्या, पूर्णांक, پورے عدد,
+      پورے اعداد, مکمل عدد, مکمل اعداد, پوری تعداد, پورے نمبر`,
+    ],
+  },
+  smallerUnit: { ranks: ['secondary unit, sub unit'], never: MONEY },
+  perUnit: { ranks: ['conversion rate, conversion factor, conversion'], never: 'currency' },
+  barcode: { ranks: [BARCODE], never: 'type, symbology, image' },
+  threshold: {
+    ranks: [
+      `threshold, reorder level, reorder point, re order level, rol, rop, punto de reorden, punto de pedido,
+       restock level, par level, ponto de pedido, ponto de reposição, point de commande, seuil, meldebestand, точка заказа, حد الطلب,
+       حد إعادة الطلب, पुनः ऑर्डर`,
+      MINIMUM,
+    ],
+    never: `${MONEY}, date, days, time, moq, min order, minimum order, reorder qty, reorder quantity, in reorder, sale,
+      wholesale, cart, purchase, max, maximum, أقصى, shelf, temp`,
+  },
   sku: {
     ranks: [
       'sku, артикул, एसकेयू, ایس کے یو',
@@ -137,76 +159,6 @@ export const HEADING_WORDS: Record<ReadField, Vocabulary> = {
     ranks: [UNIT],
     never: `${MONEY}, ${MOVED}, ${NOT_THE_UNIT}, per, business`,
   },
-  packs: { ranks: [{ whole: 'packs, पैक, پیک, عبوات, empaques' }], never: '' },
-  packName: { ranks: [{ whole: 'pack name, pack unit, pack type, packing unit' }], never: '' },
-  packSize: {
-    ranks: ['pack size, per box, per carton, per case, per pack, per packet, per bag, per bundle, por caja'],
-    never: `${MONEY}, weight`,
-  },
-  barcodes: {
-    ranks: [
-      {
-        whole:
-          'more barcodes, other barcodes, alternate barcode, barcode 2, और बारकोड, مزید بارکوڈ, باركودات أخرى, más códigos de barras',
-      },
-    ],
-    never: '',
-  },
-  shelf: {
-    ranks: ['shelf, rack, bin, estante, शेल्फ़, شیلف, رف, الرف', PLACE],
-    never: `${MONEY}, life, id, qty, quantity`,
-  },
-  store: {
-    ranks: [
-      {
-        whole: `${STORE}, warehouse name, store name, godown name, branch name, material centre, stock location, گودام`,
-      },
-    ],
-    never: '',
-  },
-  tracking: { ranks: [{ whole: 'track by, ट्रैकिंग, ٹریکنگ, تتبع, seguimiento' }], never: '' },
-  batch: {
-    ranks: ['batch, lot, lote, chargennummer, партия, серия, دفعة, تشغيلة, बैच, بیچ, 批号, 批次'],
-    never: `${MONEY}, ${DATES}, size, qty, quantity, has, is, track, tracking, wise, series`,
-  },
-  serial: {
-    ranks: [
-      {
-        whole:
-          'serial, serial no, serial nos, serial number, serial numbers, s n, imei, imei no, número de serie, seriennummer, серийный номер, رقم تسلسلي, सीरियल नंबर, سیریل نمبر, 序列号',
-      },
-    ],
-    never: '',
-  },
-  expiry: {
-    ranks: [
-      'expiry, expiration, expires, exp, best before, use by, vence, vencimiento, caducidad, validade, péremption, mhd, срок годности, صلاحية, मियाद, میعاد, 有效期',
-    ],
-    never: `${MONEY}, has, days, status, alert`,
-  },
-  taxCode: {
-    ranks: ['tax code, hsn, sac, hs code, ncm, टैक्स कोड, ٹیکس کوڈ, رمز ضريبي, código fiscal'],
-    never: 'description',
-  },
-  rate: {
-    ranks: [
-      { whole: 'rate, price, unit price, दर, نرخ, سعر, precio, preço, prix, preis, цена, 单价' },
-      'sale price, sales price, selling price, sale rate, variant price, regular price, closing balance rate',
-      { whole: 'mrp' },
-    ],
-    never: 'date, discount, disc, value, total',
-  },
-  taxRate: {
-    ranks: [
-      {
-        whole:
-          'tax rate, gst rate, vat rate, tax percentage, gst, igst, vat, tax, iva, टैक्स दर, ٹیکس کی شرح, نسبة الضريبة, tasa de impuesto',
-      },
-    ],
-    never: '',
-  },
-  smallerUnit: { ranks: ['secondary unit, sub unit'], never: MONEY },
-  perUnit: { ranks: ['conversion rate, conversion factor, conversion'], never: 'currency' },
   category: {
     ranks: [
       CATEGORY,
@@ -215,17 +167,6 @@ export const HEADING_WORDS: Record<ReadField, Vocabulary> = {
     ],
     never: `${MONEY}, id, code, no, código, shipping, google, abc, grouped, age`,
   },
-  threshold: {
-    ranks: [
-      `threshold, reorder level, reorder point, re order level, rol, rop, punto de reorden, punto de pedido,
-       restock level, par level, ponto de pedido, ponto de reposição, point de commande, seuil, meldebestand, точка заказа, حد الطلب,
-       حد إعادة الطلب, पुनः ऑर्डर`,
-      MINIMUM,
-    ],
-    never: `${MONEY}, date, days, time, moq, min order, minimum order, reorder qty, reorder quantity, in reorder, sale,
-      wholesale, cart, purchase, max, maximum, أقصى, shelf, temp`,
-  },
-  barcode: { ranks: [BARCODE], never: 'type, symbology, image' },
   notes: {
     ranks: [
       {
@@ -236,16 +177,8 @@ export const HEADING_WORDS: Record<ReadField, Vocabulary> = {
       },
       { whole: DESCRIPTION },
     ],
-    never: '',
   },
-  wholeOnly: {
-    ranks: [
-      `whole numbers only, números enteros, solo enteros, أعداد صحيحة, पूर्ण संख्या, पूरी संख्या, पूर्णांक, پورے عدد,
-      پورے اعداد, مکمل عدد, مکمل اعداد, پوری تعداد, پورے نمبر`,
-    ],
-    never: '',
-  },
-};
+} satisfies Record<string, Vocabulary>;
 
 /** What else a heading can say of its column. */
 export const TRAIT_WORDS = {
@@ -255,8 +188,6 @@ export const TRAIT_WORDS = {
   numbering: { whole: NUMBERING },
   opening: OPENING,
   money: MONEY,
-  store: `${STORE}, yard, depot, shop`,
-  notStock: `${MOVED}, ${MINIMUM}, ${DATES}, in, max, id, code`,
   notUnit: NOT_THE_UNIT,
   /** Rows of one name that differ in it are different items. */
   telling: `brand, make, company, manufacturer, marca, marque, hersteller, type, size, length, width, capacity, volume, rating, gauge`,

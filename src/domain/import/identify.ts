@@ -1,15 +1,12 @@
 import type { Problem } from '../problem';
 import { cleanText, uniqueKey } from '../text';
 import type { KnownItem } from './books';
-import { labelOf, type Entry } from './entries';
-import type { ReadField } from './fields';
-import { cellText, isFilled } from './grid';
+import { codeOf, labelOf, type Entry, type Rows } from './entries';
+import { cellIn, cellText, isFilled } from './grid';
 import { isUnderstood } from './headings';
 import { unitIn } from './numbers';
-import { codeIn, repairSku, skuFrom, spoiledCode } from './skus';
+import { repairSku, skuFrom, spoiledCode } from './skus';
 import { unitKey } from './unit-words';
-
-export type Rows = [Entry, ...Entry[]];
 
 /** All the rows of one item. */
 export interface FileItem {
@@ -21,15 +18,6 @@ export interface FileItem {
   /** Why it cannot be told from another item. */
   problem?: Problem;
 }
-
-/** The app wrote the file, so that every cell means just what it says. */
-export const isLiteral = ({ list }: Entry): boolean => list.columns.wholeOnly !== null;
-export const codeOf = (entry: Entry, field: ReadField): string =>
-  entry.cells[field] === ''
-    ? ''
-    : isLiteral(entry)
-      ? cleanText(cellText(entry.cells[field]))
-      : codeIn(entry.cells[field]);
 
 const nameOf = ({ cells }: Entry): string => cellText(cells.name);
 const fullName = (entry: Entry): string => `${nameOf(entry)} ${entry.variant}`.trim();
@@ -44,32 +32,28 @@ function grouped<T>(all: readonly T[], textOf: (one: T) => string): Map<string, 
 }
 
 /** Rows of one name are one item, unless they differ in more than figures, lots and places. That joins the name. */
-function toldApart(rows: Rows): { rows: Rows; mark: string }[] {
-  if (rows.length === 1 || nameOf(rows[0]) === '') return [{ rows, mark: '' }];
+function marksOf(rows: Rows): Map<Entry, string | undefined> {
+  if (rows.length === 1 || nameOf(rows[0]) === '') return new Map();
   const { list } = rows[0];
   const telling = list.fileColumns.filter(
     ({ index, heading, numbers }) =>
-      ![list.columns.name, list.columns.unit, list.columns.quantity].includes(index) &&
+      ![list.columns.name, list.columns.unit, list.columns.quantity].some((read) => read?.index === index) &&
       (heading.telling || heading.matches.name || (!isUnderstood(heading) && numbers < 1)),
   );
-  const details = (entry: Entry): string[] => [
-    cellText(entry.cells.category),
-    unitKey(codeOf(entry, 'unit') || unitIn(entry.cells.quantity)),
-    codeOf(entry, 'barcode'),
-    ...telling.map(({ index }) => (entry.list === list ? cellText(entry.line.cells[index]) : '')),
+  const details = [
+    rows.map((entry) => cellText(entry.cells.category)),
+    rows.map((entry) => unitKey(codeOf(entry, 'unit') || unitIn(entry.cells.quantity))),
+    rows.map((entry) => codeOf(entry, 'barcode')),
+    ...telling.map((one) => rows.map((row) => (row.list === list ? cellText(cellIn(row.line, one)) : ''))),
   ];
-  let marked = rows.map((entry) => ({ entry, texts: details(entry), mark: '' }));
-  const kinds = (all: typeof marked): number => grouped(all, ({ mark }) => mark).size;
+  let marks = rows.map(() => '');
   // A detail joins the name only if it parts rows that the earlier ones did not.
-  for (const at of details(rows[0]).keys()) {
-    const given = (all: typeof marked): typeof marked => all.filter(({ texts }) => texts[at]);
-    const longer = marked.map((one) => ({ ...one, mark: `${one.mark} ${one.texts[at]}` }));
-    if (kinds(given(longer)) > kinds(given(marked))) marked = longer;
+  for (const texts of details) {
+    const kinds = (all: string[]): number => new Set(all.filter((_, at) => texts[at]).map(uniqueKey)).size;
+    const longer = marks.map((mark, at) => `${mark} ${texts[at]}`);
+    if (kinds(longer) > kinds(marks)) marks = longer;
   }
-  return [...grouped(marked, ({ mark }) => mark).values()].map((same) => ({
-    rows: same.map(({ entry }) => entry) as Rows,
-    mark: same[0].mark,
-  }));
+  return new Map(rows.map((row, at) => [row, marks[at]]));
 }
 
 /** Gathers the rows into items, by SKU or else by name, and never by their place in the file. */
@@ -110,7 +94,9 @@ export function* identify(
 
   const named: FileItem[] = [];
   for (const same of grouped(uncoded, fullName).values()) {
-    for (const { rows, mark } of toldApart(same)) {
+    const marks = marksOf(same);
+    for (const rows of grouped(same, (row) => marks.get(row) ?? '').values()) {
+      const mark = marks.get(rows[0]) ?? '';
       const name = nameOf(rows[0]) && cleanText(`${shownName(rows[0])} ${mark}`);
       named.push({ rows, code: '', sku: skuFrom(`${fullName(rows[0])} ${mark}`), name });
     }

@@ -1,154 +1,91 @@
 import { checkItem, type CheckedItem } from '../items/item';
-import { trackingProblem } from '../items/item-edit';
-import { extraCodes } from '../items/item-extras';
-import { TRACKINGS, type Tracking } from '../items/lots';
-import type { Problem } from '../problem';
-import { quantityText, type Unit } from '../quantity';
-import { cleanText, uniqueKey } from '../text';
+import { ok, problemsOf, refuse, type Problem, type Result } from '../problem';
+import { quantityText } from '../quantity';
+import { cleanText } from '../text';
 import type { KnownItem } from './books';
-import { findingFor, labelOf, type Entry } from './entries';
-import { extrasOf } from './extras';
-import type { Field } from './fields';
-import type { Finding } from './findings';
+import { codeOf, isLiteral, labelOf, type Entry } from './entries';
 import { cellText, isFilled } from './grid';
-import { readHeading } from './headings';
-import { codeOf, isLiteral, type FileItem } from './identify';
-import { partsOf } from './item-parts';
-import { differ, packOf, stockOf, unitOf } from './item-stock';
+import type { FileItem } from './identify';
+import { differ, measuredRow, unitOf, type Stock } from './item-stock';
 import { readAmount, unitIn } from './numbers';
-import { place, type Placed, type Places } from './placing';
 import { SPREADSHEET_ERROR, spoiledCode } from './skus';
 import { isUnitWord } from './unit-words';
 
-/** An item is still worth having without these. */
-const OPTIONAL = ['barcode', 'category', 'threshold', 'notes'] as const;
-
-/** Why a row cannot be added to its item, whose unit is that of the row `measured`. */
-function whyUnreadable(entry: Entry, measured: Entry): Finding | undefined {
-  const { line, list, cells } = entry;
-  const refused = (problem: Problem, field?: Field): Finding => findingFor('refused', entry, problem, field);
-  // In a text file, cells beyond the headings mean that a stray separator has pushed the others along.
-  const width = (line.sheet.delimiter && list.header.headings.length) || Infinity;
-  if (line.cells.slice(width).some(isFilled)) return refused({ code: 'extraCells' });
-  const spoiled = spoiledCode(cells.sku);
-  if (spoiled) return refused(spoiled, 'sku');
-  if (!isLiteral(entry) && SPREADSHEET_ERROR.test(cellText(cells.name)))
-    return refused({ code: 'cellError' }, 'name');
-
-  const amount = readAmount(cells.quantity, list.decimalMark);
-  if (!amount.ok) return refused(amount.problems[0]!, 'quantity');
-  const [word, unit] = [unitIn(cells.quantity), unitOf(entry)];
-  // Where most quantities have a unit after them, so has this one. Elsewhere it may be "3 Jan" or "2 lakh".
-  const isUsual =
-    typeof cells.quantity === 'object' || list.fileColumns[list.columns.quantity ?? -1]?.measures;
-  if (word && !isUnitWord(word) && !isUsual && !isFilled(cells.unit))
-    return refused({ code: 'notANumber' }, 'quantity');
-  if (differ(word, unit)) return refused({ code: 'unitsDiffer', unit }, 'quantity');
-  if (entry === measured || !differ(unit, unitOf(measured))) return undefined;
-  return refused({ code: 'repeatUnit', row: labelOf(measured), unit: unitOf(measured) });
-}
-
-interface Surroundings {
-  /** The store's units by key. It gains the new ones. */
-  units: Map<string, Unit>;
-  places: Places;
+/** An item of the file while it is being checked. */
+export interface Draft extends FileItem {
+  known: KnownItem | undefined;
   /** The name of another item that has this code. */
   otherHolder(code: string): string | undefined;
+  /** Lists a repair, should the item be taken. */
+  repair(row: Entry, problem: Problem): void;
 }
 
-function statedTracking({ cells }: Entry): Tracking | undefined {
-  const { matches } = readHeading(cellText(cells.tracking));
-  return TRACKINGS.find((tracking) => matches[tracking]);
+/** An item is still worth having without these. */
+const OPTIONAL = ['barcode', 'category', 'threshold', 'notes'] as const;
+type Optional = (typeof OPTIONAL)[number];
+
+/** Why a row cannot be added to its item, whose unit is that of the row `measured`. */
+export function whyUnreadable(entry: Entry, measured: Entry): Problem | undefined {
+  const { line, list, cells } = entry;
+  // In a text file, cells beyond the headings mean that a stray separator has pushed the others along.
+  const width = (line.sheet.delimiter && list.header.headings.length) || Infinity;
+  if (line.cells.slice(width).some(isFilled)) return { code: 'extraCells' };
+  const spoiled = spoiledCode(cells.sku);
+  if (spoiled) return { ...spoiled, field: 'sku' };
+  if (!isLiteral(entry) && SPREADSHEET_ERROR.test(cellText(cells.name)))
+    return { code: 'cellError', field: 'name' };
+
+  const field = 'quantity';
+  const [fault] = problemsOf(readAmount(cells.quantity, list.decimalMark));
+  if (fault) return { ...fault, field };
+  const [word, unit] = [unitIn(cells.quantity), unitOf(entry)];
+  // Where most quantities have a unit after them, so has this one. Elsewhere it may be "3 Jan" or "2 lakh".
+  const isUsual = typeof cells.quantity === 'object' || list.columns.quantity?.measures;
+  if (word && !isUnitWord(word) && !isUsual && !isFilled(cells.unit)) return { code: 'notANumber', field };
+  if (differ(word, unit)) return { code: 'unitsDiffer', unit, field };
+  if (entry === measured || !differ(unit, unitOf(measured))) return undefined;
+  return { code: 'repeatUnit', row: labelOf(measured), unit: unitOf(measured) };
 }
 
-/**
- * Adds up an item's rows, and only then checks it as the item form would. Without an item, the findings say which
- * rows are at fault.
- */
-export function checkFileItem(
-  { rows, sku, name, problem: doubt }: FileItem,
-  known: KnownItem | undefined,
-  { units, places, otherHolder }: Surroundings,
-): { item?: CheckedItem; parts?: Placed[]; findings: Finding[] } {
-  const [first] = rows;
-  const refused = (problem: Problem): { findings: Finding[] } => ({
-    findings: rows.map((row) => findingFor('refused', row, problem, problem.field as Field | undefined)),
-  });
-  const measured = rows.find(unitOf) ?? first;
-  const findings = rows.flatMap((row) => whyUnreadable(row, measured) ?? []);
-  if (findings.length > 0) return { findings };
-  if (name === '' || doubt) return refused(doubt ?? { code: 'noName' });
-  const stock = stockOf(rows, known, units);
-  if (!stock.ok) return refused(stock.problems[0]!);
-  const { quantity, unit, scale, repairs } = stock.value;
-  for (const repair of repairs) findings.push(findingFor('repaired', first, repair));
+/** A filled cell as it would be typed in the item form. */
+function typed(field: Optional, entry: Entry, draft: Draft, { unit, scale }: Stock): Result<string> {
+  const cell = entry.cells[field];
+  if (field === 'barcode') {
+    const barcode = codeOf(entry, field);
+    const item = draft.otherHolder(barcode);
+    if (item) return refuse({ code: 'duplicateBarcode', barcode, item });
+    const spoiled = !isLiteral(entry) && spoiledCode(cell);
+    return spoiled ? refuse(spoiled) : ok(barcode);
+  }
+  if (field !== 'threshold') return ok(cellText(cell));
+  if (differ(unitIn(cell), unitOf(measuredRow(draft.rows)) || unit.code))
+    return refuse({ code: 'unitsDiffer', unit: unit.code });
+  const least = readAmount(cell, entry.list.decimalMark);
+  return least.ok ? ok(quantityText(Math.round(least.value * scale))) : least;
+}
 
-  const kept = {
-    barcode: known?.barcode ?? '',
-    category: known?.category ?? '',
-    threshold: known ? quantityText(known.threshold) : '',
-    notes: known?.notes ?? '',
-  };
+/** Checks an item as its form would. A detail that the file lacks, or has wrong, stays as it is in the books. */
+export function checkDetails(draft: Draft, stock: Stock): Result<CheckedItem> {
+  const { rows, sku, name, known, repair } = draft;
+  const { unit } = stock;
+  const { barcode = '', category = '', notes = '' } = known ?? {};
+  const kept = { barcode, category, notes, threshold: known ? quantityText(known.threshold) : '' };
   const values = { ...kept, name, sku, unit: unit.code, wholeOnly: unit.wholeOnly, opening: '' };
   // A file with only one of a product's sizes must not take the size out of its name.
-  if (first.variant && known?.name === cleanText(`${name} ${first.variant}`)) values.name = known.name;
-  const source = (field: Field): Entry => rows.find(({ cells }) => isFilled(cells[field])) ?? first;
-  const leaveOut = (field: (typeof OPTIONAL)[number], problem: Problem | undefined): void => {
-    if (!problem) return;
-    findings.push(findingFor('repaired', source(field), problem, field));
+  if (rows[0].variant && known?.name === cleanText(`${name} ${rows[0].variant}`)) values.name = known.name;
+  const source = (field: Optional): Entry | undefined => rows.find(({ cells }) => isFilled(cells[field]));
+  for (const field of OPTIONAL.filter(source)) {
+    const given = typed(field, source(field)!, draft, stock);
+    if (given.ok) values[field] = given.value || kept[field];
+    else repair(source(field)!, { ...given.problems[0]!, field });
+  }
+
+  const checked = checkItem(values, unit, '.');
+  for (const problem of problemsOf(checked)) {
+    const field = OPTIONAL.find((optional) => optional === problem.field);
+    if (!field) return refuse(problem);
+    repair(source(field) ?? rows[0], problem);
     values[field] = kept[field];
-  };
-  values.category = cellText(source('category').cells.category) || kept.category;
-  values.notes = cellText(source('notes').cells.notes) || kept.notes;
-  values.barcode = codeOf(source('barcode'), 'barcode') || kept.barcode;
-  if (known && extraCodes(known).some(({ code }) => uniqueKey(code) === uniqueKey(values.barcode)))
-    values.barcode = kept.barcode;
-  if (!isLiteral(first)) leaveOut('barcode', spoiledCode(source('barcode').cells.barcode));
-  const { cells, list } = source('threshold');
-  const least = readAmount(cells.threshold, list.decimalMark);
-  if (!least.ok) leaveOut('threshold', least.problems[0]);
-  else if (differ(unitIn(cells.threshold), unitOf(measured) || unit.code))
-    leaveOut('threshold', { code: 'unitsDiffer', unit: unit.code });
-  else if (isFilled(cells.threshold)) values.threshold = quantityText(Math.round(least.value * scale));
-
-  let checked = checkItem(values, unit, '.');
-  if (!checked.ok) {
-    const faults = new Map(checked.problems.map((problem) => [problem.field, problem]));
-    for (const field of OPTIONAL) leaveOut(field, faults.get(field));
-    checked = checkItem(values, unit, '.');
   }
-  if (!checked.ok) return refused(checked.problems[0]!);
-
-  const shared = partsOf(rows, stock.value, findings);
-  if (!shared.ok) return refused(shared.problems[0]!);
-  const tracking = shared.value.tracking ?? statedTracking(first) ?? known?.tracking;
-  const hasLots = [...(known?.holdings ?? []), ...(known?.lent ?? [])].some(({ code }) => code);
-  if (known && trackingProblem({ ...known, hasLots: hasLots || known.beingCounted }, tracking))
-    return refused({ code: 'trackingLocked' });
-  if (tracking === 'serial' && !unit.wholeOnly) return refused({ code: 'serialNeedsWhole', unit: unit.code });
-  const placed = place(rows, shared.value.parts, known, tracking, places);
-  if (!placed.ok) return refused(placed.problems[0]!);
-  if (!placed.value) findings.push(findingFor('repaired', first, { code: 'stockKept' }));
-  // Stock that is only now being given its batches or stores is not worth a word.
-  for (const { store, code, book } of (placed.value ?? []).filter(
-    ({ leftOut }) => leftOut && known?.holdings,
-  )) {
-    const holding = [store, code].filter(Boolean).join(' · ');
-    if (holding)
-      findings.push(findingFor('repaired', first, { code: 'holdingLeftOut', holding, quantity: book }));
-  }
-
-  units.set(uniqueKey(unit.code), unit);
-  const item = Object.assign(
-    checked.value,
-    extrasOf(
-      rows,
-      checked.value,
-      { known, scale, pack: packOf(measured, stock.value), otherHolder },
-      findings,
-    ),
-  );
-  item.opening = quantity;
-  if (tracking && tracking !== known?.tracking) item.tracking = tracking;
-  return { item, parts: placed.value ?? [], findings };
+  return checked.ok ? checked : checkItem(values, unit, '.');
 }

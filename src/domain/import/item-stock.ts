@@ -3,9 +3,8 @@ import { ok, refuse, type Problem, type Result } from '../problem';
 import { isWhole, MAX_QUANTITY, ONE, type Quantity, type Unit } from '../quantity';
 import { cleanText, uniqueKey } from '../text';
 import type { KnownItem } from './books';
-import type { Entry } from './entries';
+import { codeOf, isLiteral, type Entry, type Rows } from './entries';
 import { cellText } from './grid';
-import { codeOf, isLiteral, type Rows } from './identify';
 import { figureOf, unitIn } from './numbers';
 import { builtInUnit, unitInHeading, unitKey } from './unit-words';
 
@@ -20,10 +19,12 @@ export const differ = (unit: string, other: string): boolean =>
   unit !== '' && other !== '' && unitKey(unit) !== unitKey(other);
 
 export function unitOf(entry: Entry): string {
-  const { fileColumns, columns } = entry.list;
-  const heading = fileColumns[columns.quantity ?? -1]?.heading.text ?? '';
+  const heading = entry.list.columns.quantity?.heading.text ?? '';
   return codeOf(entry, 'unit') || unitIn(entry.cells.quantity) || unitInHeading(heading);
 }
+
+/** The row that gives an item its unit. */
+export const measuredRow = (rows: Rows): Entry => rows.find(unitOf) ?? rows[0];
 
 export interface Stock {
   quantity: Quantity;
@@ -35,17 +36,14 @@ export interface Stock {
 
 /** Adds up an item's rows, and finds the unit that can hold the sum. `units` holds the store's units by key. */
 export function stockOf(rows: Rows, known: KnownItem | undefined, units: Map<string, Unit>): Result<Stock> {
-  const [first] = rows;
-  const measured = rows.find(unitOf) ?? first;
+  const measured = measuredRow(rows);
   const repairs: Problem[] = [];
   const stored = (code: string, wholeOnly = false): Unit => units.get(uniqueKey(code)) ?? { code, wholeOnly };
-  const unitFor = (text: string): Unit =>
-    known && !differ(text, known.unit.code)
-      ? known.unit
-      : stored(
-          (!isLiteral(first) && builtInUnit(text)) || cleanText(text) || 'pcs',
-          cellText(first.cells.wholeOnly) === '1',
-        );
+  const unitFor = (text: string): Unit => {
+    if (known && !differ(text, known.unit.code)) return known.unit;
+    const code = (!isLiteral(measured) && builtInUnit(text)) || cleanText(text) || 'pcs';
+    return stored(code, cellText(measured.cells.wholeOnly) === '1');
+  };
   let unit = unitFor(unitOf(measured));
   const exact = rows.reduce((sum, { cells, list }) => sum + figureOf(cells.quantity, list.decimalMark), 0);
   let quantity = Math.max(Math.round(exact + NOISE), 0);
@@ -53,8 +51,8 @@ export function stockOf(rows: Rows, known: KnownItem | undefined, units: Map<str
   const smaller = codeOf(measured, 'smallerUnit');
   const perUnit = figureOf(measured.cells.perUnit, measured.list.decimalMark) / ONE;
   // A third of a box of 12 is written 0.333, and is 4 pieces.
-  const pieces = Math.round((quantity * perUnit) / ONE) * ONE;
-  const isEven = Math.abs(pieces - quantity * perUnit) <= perUnit / 2;
+  const pieces = Math.round((Math.max(exact, 0) * perUnit) / ONE) * ONE;
+  const isEven = Math.abs(pieces - Math.max(exact, 0) * perUnit) <= perUnit / 2;
   const wantsSmaller = known
     ? unit !== known.unit && !differ(smaller, known.unit.code)
     : !MEASURES.includes(unit.code) && differ(smaller, unit.code) && (isEven || !unitFor(smaller).wholeOnly);
@@ -79,14 +77,4 @@ export function stockOf(rows: Rows, known: KnownItem | undefined, units: Map<str
     if (problem) return refuse(problem);
   }
   return ok({ quantity, unit, scale, repairs });
-}
-
-/** The pack that a row gives in two cells: as the unit that its smaller one replaces, or as in "Pcs per box". */
-export function packOf(entry: Entry, { scale, unit }: Stock): { name: string; scale: number } | undefined {
-  const { cells, list } = entry;
-  const size = scale > 1 ? scale : figureOf(cells.packSize, list.decimalMark) / ONE;
-  if (size <= 1) return undefined;
-  const heading = list.fileColumns[list.columns.packSize ?? -1]?.heading.text ?? '';
-  const name = scale > 1 ? unitOf(entry) : codeOf(entry, 'packName') || unitInHeading(heading);
-  return differ(name, unit.code) ? { name: builtInUnit(name) ?? name, scale: size } : undefined;
 }

@@ -1,6 +1,6 @@
 import { looksLikeCode } from '../items/item-edit';
 import type { Entry } from './entries';
-import { cellText, filledCells, isFilled, type Line } from './grid';
+import { cellIn, cellText, filledCells, isFilled, type Line } from './grid';
 import { isSummary } from './groups';
 import type { List } from './layout';
 import { figureOf, isAmount } from './numbers';
@@ -37,15 +37,13 @@ export function nonItemSpotter(list: List): (entry: Entry, next?: Line) => Reaso
   const { columns, decimalMark } = list;
   const sample = list.lines.slice(0, SAMPLE).filter(({ cells }) => filledCells(cells).length > 1);
   const usually = (test: (line: Line) => boolean): boolean => sample.filter(test).length * 2 > sample.length;
-  const hasSkus = usually(({ cells }) => isFilled(cells[columns.sku ?? -1]));
+  const hasSkus = usually((line) => isFilled(cellIn(line, columns.sku)));
   const hasFullRows = !isSummary(list) && usually(({ cells }) => filledCells(cells).length >= FULL_ROW);
-  const hasUnits = usually(({ cells }) => isFilled(cells[columns.unit ?? -1]));
-  const isNumbered = columns.sku !== 0 && (list.fileColumns[0]?.numbers ?? 0) > 0.5;
+  const hasUnits = usually((line) => isFilled(cellIn(line, columns.unit)));
+  const isNumbered = columns.sku?.index !== 0 && (list.fileColumns[0]?.numbers ?? 0) > 0.5;
   const sums = { section: 0, all: 0 };
   // A first title has others after it. Where it has none, it is more likely the first item.
-  const loneRows = list.lines.filter(
-    ({ cells, aboveHeader }) => !aboveHeader && cells.filter(isFilled).length === 1,
-  );
+  const loneRows = list.lines.filter((line) => !line.aboveHeader && filledCells(line.cells).length === 1);
   let lastItemRow = loneRows.length > 1 || hasSkus ? 0 : list.header.lastRow;
 
   function isTotal({ line, cells }: Entry, filled: string[], quantity: number): boolean {
@@ -64,7 +62,7 @@ export function nonItemSpotter(list: List): (entry: Entry, next?: Line) => Reaso
 
   /** Text alone in its row is a group's title, a note, or an item of which only the name or code is known. */
   function whyAlone({ line, cells }: Entry, text: string, next?: Line): Reason | undefined {
-    const nextName = next?.row === line.row + 1 ? cellText(next.cells[columns.name ?? -1]) : '';
+    const nextName = next?.row === line.row + 1 ? cellText(cellIn(next, columns.name)) : '';
     const shouts = text === text.toUpperCase() && !/\d/.test(text) && nextName !== nextName.toUpperCase();
     const standsOut = lastItemRow !== line.row - 1 || shouts || line.sheet.looks?.[line.row - 1]?.bold;
     const isItem = isFilled(cells.name)
@@ -85,9 +83,11 @@ export function nonItemSpotter(list: List): (entry: Entry, next?: Line) => Reaso
       return 'headingRow';
     if (isTotal(entry, filled, quantity)) return 'totalRow';
     const [first = ''] = filled;
-    // Where items are numbered 1, 2, 3, their groups are lettered.
-    if (isNumbered && filled.length === 2 && /^(?:[A-Z]|[IVX]+)[.)]?$/.test(first) && isFilled(cells.name))
-      return 'groupRow';
+    // Where items are numbered 1, 2, 3, their groups are lettered, and words such as "Checked by" begin a note.
+    const isLabelled = isNumbered && filled.length === 2 && filled[1] === cellText(cells.name);
+    if (isLabelled && /^(?:[A-Z]|[IVX]+)[.)]?$/.test(first)) return 'groupRow';
+    if (isLabelled && /^\p{L}\D*$/u.test(first) && !isFilled(cells.quantity) && !isFilled(cells.sku))
+      return 'captionRow';
     if (filled.length === 1 && !isAmount(first)) return whyAlone(entry, first, next);
     return [cells.sku, cells.name, cells.quantity].some(isFilled) ? undefined : 'captionRow';
   }

@@ -2,19 +2,21 @@ import type { CheckedItem } from '../items/item';
 import { extraCodes } from '../items/item-extras';
 import { pacer, type Watcher } from '../pace';
 import { ok, refuse, type Problem, type Result } from '../problem';
-import type { Quantity } from '../quantity';
+import type { Quantity, Unit } from '../quantity';
 import { uniqueKey } from '../text';
 import type { KnownBooks, KnownItem } from './books';
 import { findingFor, labelOf, readEntries, type Entry } from './entries';
-import { EXTRAS } from './extras';
-import { rowLabel, type Finding, type FindingKind } from './findings';
+import { changesExtras, withExtras } from './extras/item';
+import { newStoresOf, placesOf, type Placed, type Places } from './extras/placing';
+import { readTwoUnits } from './extras/two-units';
+import type { Finding, FindingKind } from './findings';
 import { cellText, isFilled } from './grid';
 import { withoutGroups } from './groups';
 import { identify } from './identify';
-import { checkFileItem } from './item-check';
+import { checkDetails, whyUnreadable, type Draft } from './item-check';
+import { measuredRow, stockOf } from './item-stock';
 import type { Layout } from './layout';
-import { MAX_ITEM_ROWS, MAX_NEW_STORES, MAX_STORE_CELLS, TOO_MANY_ROWS } from './limits';
-import { placesOf, type Placed } from './placing';
+import { MAX_ITEM_ROWS, TOO_MANY_ROWS } from './limits';
 
 export interface PlannedItem {
   /** Its `opening` is the file's quantity, also where the item is known. */
@@ -48,12 +50,27 @@ const STEPS_PER_PAUSE = 100;
 
 export function detailsDiffer({ item, known }: PlannedItem): boolean {
   const fields = ['name', 'sku', 'barcode', 'category', 'threshold', 'notes'] as const;
-  if (item.tracking || EXTRAS.some((field) => field in item)) return true;
+  if (changesExtras(item)) return true;
   return item.unit.code !== known?.unit.code || fields.some((field) => item[field] !== known[field]);
 }
 
 export const stockDiffers = ({ known, parts }: PlannedItem): boolean =>
   known !== undefined && parts.some(({ quantity, book }) => quantity !== book);
+
+/** Adds up an item's rows, and only then judges it. */
+function planItem(draft: Draft, units: Map<string, Unit>, places: Places): Result<PlannedItem> {
+  const { rows, code, sku, name, known, problem, repair } = draft;
+  if (known?.archived) return refuse({ code: 'metArchived' });
+  if (problem || name === '') return refuse(problem ?? { code: 'noName' });
+  const stock = stockOf(rows, known, units);
+  if (!stock.ok) return stock;
+  for (const change of stock.value.repairs) repair(rows[0], change);
+  const item = checkDetails(draft, stock.value);
+  if (!item.ok) return item;
+  item.value.opening = stock.value.quantity;
+  if (sku !== code && !known) repair(rows[0], { code: code ? 'skuRepaired' : 'skuGenerated', sku });
+  return withExtras(draft, item.value, stock.value, places);
+}
 
 /** Yields after each step, so that its caller can let the screen draw. */
 function* planning(layout: Layout, books: KnownBooks, addUp: boolean): Generator<void, Result<Plan>> {
@@ -62,82 +79,75 @@ function* planning(layout: Layout, books: KnownBooks, addUp: boolean): Generator
   for (const list of layout.lists)
     entries = entries.concat(withoutGroups(list, yield* readEntries(list, findings), findings));
   if (entries.length > MAX_ITEM_ROWS) return refuse(TOO_MANY_ROWS);
+  const places = placesOf(entries, books);
+  if (!places.ok) return places;
   const fileItems = yield* identify(entries, books.items);
 
-  const known = new Map(books.items.map((item) => [item.skuKey, item]));
+  const knownItems = new Map(books.items.map((item) => [item.skuKey, item]));
   const units = new Map(books.units.map((unit) => [uniqueKey(unit.code), unit]));
   // A code that a scanner reads must lead to one item, be it a SKU or a barcode.
-  const holders = new Map<string, { sku: string; name: string }>();
-  for (const item of fileItems) holders.set(uniqueKey(item.sku), item);
-  for (const item of books.items) holders.set(item.skuKey, item).set(item.barcodeKey ?? item.skuKey, item);
-  for (const item of books.items) for (const { code } of extraCodes(item)) holders.set(uniqueKey(code), item);
-  const places = placesOf(entries, books);
+  const holders = new Map<string, { sku: string; name: string }>(
+    fileItems.map((one) => [uniqueKey(one.sku), one]),
+  );
+  const hold = (item: CheckedItem | KnownItem): void => {
+    for (const code of [item.sku, item.barcode, ...extraCodes(item).map((extra) => extra.code)])
+      if (code) holders.set(uniqueKey(code), item);
+  };
+  books.items.forEach(hold);
 
-  const taken = new Map<string, string>();
-  const plan: Plan = { items: [], findings, totals: new Map(), newStores: [], version: books.version };
+  const taken = new Map<string, PlannedItem>();
+  const totals: Plan['totals'] = new Map();
   const note = (kind: FindingKind, entry: Entry, problem: Problem): unknown =>
     findings.push(findingFor(kind, entry, problem));
   for (const fileItem of fileItems) {
     yield;
-    const { rows, code, sku } = fileItem;
-    const [first, key, row] = [rows[0], uniqueKey(sku), labelOf(rows[0])];
+    const { rows, sku } = fileItem;
+    const [key, row] = [uniqueKey(sku), labelOf(rows[0])];
+    if (!addUp) for (const repeat of rows.splice(1)) note('skipped', repeat, { code: 'repeatSkipped', row });
     const otherHolder = (scanned: string): string | undefined => {
       const holder = holders.get(uniqueKey(scanned));
       return holder && uniqueKey(holder.sku) !== key ? holder.name : undefined;
     };
-    if (!addUp) for (const repeat of rows.splice(1)) note('skipped', repeat, { code: 'repeatSkipped', row });
-    const rival = taken.get(key) ?? otherHolder(sku);
+    const rival = taken.get(key)?.item.name ?? otherHolder(sku);
     if (rival) fileItem.problem = { code: 'duplicateSku', sku, item: rival };
-    if (known.get(key)?.archived) fileItem.problem = { code: 'metArchived' };
 
-    const {
-      item,
-      parts = [],
-      findings: own,
-    } = checkFileItem(fileItem, known.get(key), { units, places, otherHolder });
-    for (const finding of own) findings.push(finding);
-    if (!item) {
-      const faulty = new Set(own.map((finding) => rowLabel(finding.row, finding.sheet)));
-      const [cause = row] = faulty;
-      for (const entry of rows)
-        if (!faulty.has(labelOf(entry))) note('refused', entry, { code: 'otherRowRefused', row: cause });
+    const known = knownItems.get(key);
+    const unsized = rows.map((entry) => readTwoUnits(entry, known));
+    const measured = measuredRow(rows);
+    const faults = rows.map((entry, at) => unsized[at] ?? whyUnreadable(entry, measured));
+    const faulty = rows[faults.findIndex(Boolean)];
+    const repairs: Finding[] = [];
+    const repair: Draft['repair'] = (entry, problem) => repairs.push(findingFor('repaired', entry, problem));
+    const planned = faulty
+      ? refuse({ code: 'otherRowRefused', row: labelOf(faulty) })
+      : planItem({ ...fileItem, known, otherHolder, repair }, units, places.value);
+    if (!planned.ok) {
+      rows.forEach((entry, at) => note('refused', entry, faults[at] ?? planned.problems[0]!));
       continue;
     }
-    if (sku !== code && !known.has(key))
-      note('repaired', first, { code: code ? 'skuRepaired' : 'skuGenerated', sku });
-    const owner = otherHolder(item.barcode);
-    if (owner) {
-      note('repaired', first, { code: 'barcodeLeftOut', barcode: item.barcode, item: owner });
-      item.barcode = known.get(key)?.barcode ?? '';
-    } else if (item.barcode) holders.set(uniqueKey(item.barcode), item);
+
+    const { item } = planned.value;
+    for (const finding of repairs) findings.push(finding);
     for (const repeat of rows.slice(1)) {
       const [own, name] = [uniqueKey(cellText(repeat.cells.name)), item.name];
-      const isSame = ['', name, cellText(first.cells.name)].map(uniqueKey).includes(own);
+      const isSame = ['', name, cellText(rows[0].cells.name)].map(uniqueKey).includes(own);
       note('merged', repeat, isSame ? { code: 'addedUp', row } : { code: 'addedUpRenamed', row, name });
     }
-    const hasQuantity = rows.some(({ cells }) => isFilled(cells.quantity));
-    for (const extra of extraCodes(item)) holders.set(uniqueKey(extra.code), item);
-    taken.set(key, item.name);
-    plan.items.push({ item, parts, known: known.get(key) });
-    if (hasQuantity) plan.totals.set(item.unit.code, (plan.totals.get(item.unit.code) ?? 0) + item.opening);
+    hold(item);
+    units.set(uniqueKey(item.unit.code), item.unit);
+    taken.set(key, planned.value);
+    if (rows.some(({ cells }) => isFilled(cells.quantity)))
+      totals.set(item.unit.code, (totals.get(item.unit.code) ?? 0) + item.opening);
   }
-  const stores = new Set(['', ...books.stores.map(({ name }) => uniqueKey(name))]);
-  for (const name of [places.usual, ...plan.items.flatMap(({ parts }) => parts.map(({ store }) => store))]) {
-    if (!stores.has(uniqueKey(name))) plan.newStores.push(name);
-    stores.add(uniqueKey(name));
-  }
-  if (plan.newStores.length > MAX_NEW_STORES)
-    return refuse({ code: 'tooManyNewStores', max: MAX_NEW_STORES });
 
-  const filled = layout.sheets.reduce(
-    (sum, { rows }) => sum + rows.filter((cells) => cells.some(isFilled)).length,
-    0,
-  );
-  const placed = plan.items.length + findings.filter(({ kind }) => kind !== 'repaired').length;
+  const filled = layout.sheets.flatMap(({ rows }) => rows.filter((cells) => cells.some(isFilled))).length;
+  const placed = taken.size + findings.filter(({ kind }) => kind !== 'repaired').length;
   if (placed !== filled) throw new Error(`An import placed ${placed} of ${filled} rows`);
   const order = layout.sheets.map(({ name }) => name);
   findings.sort((a, b) => order.indexOf(a.sheet) - order.indexOf(b.sheet) || a.row - b.row);
-  return ok(plan);
+  const items = [...taken.values()];
+  const added = newStoresOf(items, places.value, books);
+  return added.ok ? ok({ items, findings, totals, newStores: added.value, version: books.version }) : added;
 }
 
 /** Works out what the file would add and change, and what is to be said of each row. Writes nothing. */
@@ -149,11 +159,6 @@ export async function planImport(
   if (layout.questions.length > 0) return refuse(...layout.questions);
   if (layout.lists.every(({ lines }) => lines.every((line) => line.aboveHeader)))
     return refuse({ code: 'noItemRows' });
-  if (
-    layout.lists.reduce((cells, { lines, stores }) => cells + lines.length * stores.length, 0) >
-    MAX_STORE_CELLS
-  )
-    return refuse({ code: 'tooManyCells', max: MAX_STORE_CELLS });
   const pace = pacer(watcher);
   const steps = planning(layout, books, addUp);
   for (let count = 0; ; count++) {

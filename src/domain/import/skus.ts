@@ -23,7 +23,7 @@ export function spoiledCode(cell: Cell): Problem | undefined {
 /** The code in a cell, or '' where it has none. A leading apostrophe only told a spreadsheet to keep the zeros. */
 export function codeIn(cell: Cell): string {
   const text = cleanText(cellText(cell));
-  return PLACEHOLDER.test(text) ? '' : text.replace(/^'(?=\d+$)/, '');
+  return text === '' || PLACEHOLDER.test(text) ? '' : text.replace(/^'(?=\d+$)/, '');
 }
 
 /** The start of a text, and a hash of all of it: the same on every device and in every later import. */

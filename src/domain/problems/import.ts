@@ -15,16 +15,15 @@ type Question =
 type RowProblem =
   | { code: 'noName' | 'extraCells' | 'lostDigits' | 'cellError' | 'nameAmbiguous' | 'metArchived' }
   | { code: 'aboveHeader' | 'totalRow' | 'headingRow' | 'captionRow' | 'groupRow' | 'closedGroup' }
-  | { code: 'serialsLeftOut' | 'notAnExpiry' | 'partBelowZero' | 'stockKept' }
+  | { code: 'serialsLeftOut' | 'notAnExpiry' | 'partBelowZero' | 'stockKept' | 'notAParty' }
   | { code: 'holdingLeftOut'; holding: string; quantity: number }
-  | { code: 'notAParty' }
   | { code: 'detailLeftOut'; text: string }
   | { code: 'twoExpiries'; lot: string }
   | { code: 'skuRepaired' | 'skuGenerated'; sku: string }
   | { code: 'skuCollision'; sku: string; other: string; row: string }
   | { code: 'unitsDiffer' | 'unitAssumed' | 'unitKept'; unit: string; newUnit?: string }
   | { code: 'belowZero' | 'rounded' | 'inSmallerUnit'; quantity: number; unit?: string }
-  | { code: 'barcodeLeftOut'; barcode: string; item: string }
+  | { code: 'packSizeUnknown'; pack: string; unit: string }
   | { code: 'addedUp' | 'repeatSkipped' | 'partRow' | 'otherRowRefused'; row: string }
   | { code: 'addedUpRenamed'; row: string; name: string }
   | { code: 'repeatUnit'; row: string; unit: string };

@@ -11,42 +11,38 @@ import { Row } from '@/ui/layout/Row';
 import { Screen } from '@/ui/layout/Screen';
 import { EmptyState } from '@/ui/layout/states';
 
-import { FindingLinks } from './FindingLinks';
-import { FindingList } from './FindingList';
+import { FindingLinks, FindingList } from './Findings';
 
-interface Props {
-  ofParties: boolean;
+export interface Ending {
+  title: 'importing.title' | 'importing.parties.title';
+  summary: 'importing.done.body' | 'importing.parties.done';
+  leaveLabel: 'importing.done.inventory' | 'importing.parties.back';
+  leave(navigation: ReturnType<typeof useAppNavigation>): void;
+}
+
+interface Props extends Ending {
   imported: Imported;
   findings: readonly Finding[];
   onChoose(): void;
 }
 
 /** The lists stay within reach, since the refused rows are still to be dealt with. */
-export function ImportDone({ ofParties, imported, findings, onChoose }: Props): ReactElement {
+export function ImportDone({ imported, findings, onChoose, leave, ...words }: Props): ReactElement {
   const navigation = useAppNavigation();
   const [list, setList] = useState<FindingKind | null>(null);
   useAnnouncement(t('importing.done.title'));
   if (list) return <FindingList kind={list} findings={findings} onBack={() => setList(null)} />;
   return (
     <Screen
-      title={t(ofParties ? 'importing.parties.title' : 'importing.title')}
+      title={t(words.title)}
       body="rows"
-      footer={
-        <Button
-          grow
-          kind="main"
-          label={t(ofParties ? 'importing.parties.back' : 'importing.done.inventory')}
-          onPress={() =>
-            ofParties ? navigation.goBack() : navigation.popTo('Home', { screen: 'Inventory' })
-          }
-        />
-      }
+      footer={<Button grow kind="main" label={t(words.leaveLabel)} onPress={() => leave(navigation)} />}
     >
       <View>
         <EmptyState
           icon="check-circle-outline"
           title={t('importing.done.title')}
-          body={t(ofParties ? 'importing.parties.done' : 'importing.done.body', { ...imported })}
+          body={t(words.summary, { ...imported })}
         >
           <Button label={t('importing.chooseAnother')} onPress={onChoose} />
         </EmptyState>

@@ -1,102 +1,101 @@
-import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useMemo, useState, type ReactElement } from 'react';
 
 import { ClockWarning } from '@/common/records/ClockWarning';
+import { readKnownBooks } from '@/data/import/import';
+import type { KnownBooks } from '@/domain/import/books';
 import type { FindingKind } from '@/domain/import/findings';
-import type { Plan } from '@/domain/import/plan';
+import { proposeLayout, type Choices } from '@/domain/import/layout';
+import { planImport, type Plan } from '@/domain/import/plan';
 import { TEXT_LIMITS } from '@/domain/limits';
-import { problemsOf } from '@/domain/problem';
+import { ok, problemsOf } from '@/domain/problem';
 import { cleanText } from '@/domain/text';
 import { inOneLine } from '@/i18n/bidi';
 import { t } from '@/i18n/t';
-import { Button } from '@/ui/controls/Button';
+import { useBooks } from '@/ui/books/BooksProvider';
 import { SwitchRow } from '@/ui/controls/SwitchRow';
 import { Row } from '@/ui/layout/Row';
-import { Progress } from '@/ui/layout/states';
-import { Dialog } from '@/ui/overlays/Dialog';
-import { space } from '@/ui/theme';
 
-import { FindingList } from './FindingList';
-import { PlannedList } from './PlannedList';
-import { PlanSummary } from './PlanSummary';
+import { layoutChoices } from './choices';
+import { FindingList } from './Findings';
+import { PlannedList, PlanSummary } from './PlanViews';
 import { PreviewFrame, type PreviewProps } from './PreviewFrame';
 import { useImportSave } from './useImportSave';
-import { usePreview } from './usePreview';
+import { useJob, type Job } from './useJob';
+import { useSheets } from './useSheets';
 
-export function ImportPreview({ onDone, ...source }: PreviewProps): ReactElement {
-  const { file } = source;
-  const [updateStock, setUpdateStock] = useState(false);
+/** Reads the file, lays it out and plans the import. A changed choice repeats only the steps that follow it. */
+export function ImportPreview({ file, onChoose, onDone }: PreviewProps): ReactElement {
+  const [chosen, setChosen] = useState<Choices>({});
+  const [addUp, setAddUp] = useState(true);
+  const [setStock, onSetStock] = useState(false);
   const [list, setList] = useState<FindingKind | 'items' | null>(null);
-  const { layout, plan, addUp, choose, readBooksAgain, ...reading } = usePreview(file);
-  const save = useImportSave();
 
-  async function confirm(chosen: Plan): Promise<void> {
-    const reason = [...cleanText(t('importing.adjustReason', { file: file.name }))]
-      .slice(0, TEXT_LIMITS.reason)
-      .join('');
-    const result = await save.run({ plan: chosen, setStock: updateStock, reason });
-    if (result.ok) onDone(result.value, chosen.findings);
-    if (problemsOf(result).some(({ code }) => code === 'importStale')) readBooksAgain();
+  const books = useBooks();
+  const newBooksJob = (): Job<KnownBooks> => async () => ok(await readKnownBooks(books));
+  const [booksJob, setBooksJob] = useState(newBooksJob);
+  const { value: known, problems } = useJob(booksJob);
+  const { sheets, ...read } = useSheets(file);
+  const layout = useMemo(
+    () => sheets && known && proposeLayout(sheets, { ...chosen, books: known }),
+    [sheets, chosen, known],
+  );
+  const planning = useMemo(
+    (): Job<Plan> | undefined =>
+      layout && known && ((watcher) => planImport(layout, known, { addUp, ...watcher })),
+    [layout, known, addUp],
+  );
+  const { value: plan, ...planned } = useJob(planning);
+  const count = plan?.items.length ?? 0;
+  const { save, dialog } = useImportSave(count);
+
+  async function confirm(): Promise<void> {
+    if (!plan) return;
+    const letters = [...cleanText(t('importing.adjustReason', { file: file.name }))];
+    const result = await save({ plan, setStock, reason: letters.slice(0, TEXT_LIMITS.reason).join('') });
+    if (result.ok) onDone(result.value, plan.findings);
+    if (problemsOf(result).some(({ code }) => code === 'importStale')) setBooksJob(newBooksJob);
   }
 
-  if (plan && list === 'items')
-    return <PlannedList plan={plan} updateStock={updateStock} onBack={() => setList(null)} />;
+  const back = (): void => setList(null);
+  if (plan && list === 'items') return <PlannedList plan={plan} setStock={setStock} onBack={back} />;
   if (plan && list && list !== 'items')
-    return <FindingList kind={list} findings={plan.findings} onBack={() => setList(null)} />;
+    return <FindingList kind={list} findings={plan.findings} onBack={back} />;
 
-  const repeats = !addUp || plan?.findings.some(({ kind }) => kind === 'merged');
-  const count = plan?.items.length ?? 0;
-  const action = {
-    label: plan ? t('importing.confirm', { count }) : t('importing.title'),
-    disabled: count === 0,
-    onPress: () => plan && void confirm(plan),
-  };
+  const title = t('importing.title');
+  const label = plan ? t('importing.confirm', { count }) : title;
+  const choices = sheets && layout ? layoutChoices(sheets, layout, chosen, setChosen) : [];
   return (
-    <PreviewFrame {...source} {...reading} title={t('importing.title')} action={action}>
-      {plan && (
+    <PreviewFrame
+      file={file}
+      onChoose={onChoose}
+      title={title}
+      action={{ label, disabled: count === 0, onPress: () => void confirm() }}
+      choices={[...choices, ...read.choices]}
+      problems={[...read.problems, ...problems, ...planned.problems]}
+      done={layout && planned.rows / layout.lists.reduce((rows, { lines }) => rows + lines.length, 1)}
+    >
+      {plan && layout && (
         <>
           <ClockWarning />
-          <PlanSummary
-            plan={plan}
-            updateStock={updateStock}
-            onUpdateStock={setUpdateStock}
-            onOpen={setList}
-          />
-          {layout?.leftOut.map(({ what, names }) => (
-            <Row
-              key={what}
-              icon="eye-off-outline"
-              title={t(`importing.${what}LeftOut`)}
-              detail={inOneLine(...names)}
+          <PlanSummary plan={plan} setStock={setStock} onSetStock={onSetStock} onOpen={setList} />
+          <LeftOut title={t('importing.sheetsLeftOut')} names={layout.leftOut.sheets} />
+          <LeftOut title={t('importing.columnsLeftOut')} names={layout.leftOut.columns} />
+          {(!addUp || plan.findings.some(({ kind }) => kind === 'merged')) && (
+            <SwitchRow
+              inset
+              label={t('importing.addUp')}
+              hint={t('importing.addUpHint')}
+              value={addUp}
+              onChange={setAddUp}
             />
-          ))}
-          {repeats && (
-            <View style={styles.inset}>
-              <SwitchRow
-                label={t('importing.addUp')}
-                hint={t('importing.addUpHint')}
-                value={addUp}
-                onChange={(on) => choose({ addUp: on })}
-              />
-            </View>
           )}
-          {save.busy && (
-            <Dialog
-              title={t('importing.title')}
-              working
-              onClose={save.cancel}
-              actions={<Button grow label={t('common.cancel')} onPress={save.cancel} />}
-            >
-              <Progress
-                label={t('importing.saving', { done: save.written, total: count })}
-                done={save.written / count}
-              />
-            </Dialog>
-          )}
+          {dialog}
         </>
       )}
     </PreviewFrame>
   );
 }
 
-const styles = StyleSheet.create({ inset: { paddingHorizontal: space.lg } });
+function LeftOut({ title, names }: { title: string; names: string[] }): ReactElement | false {
+  return names.length > 0 && <Row icon="eye-off-outline" title={title} detail={inOneLine(...names)} />;
+}

@@ -5,9 +5,11 @@ import type { Imported } from '@/data/import/import';
 import type { Finding } from '@/domain/import/findings';
 import type { Problem } from '@/domain/problem';
 import { t } from '@/i18n/t';
+import { describeProblem } from '@/i18n/wording';
 import type { SourceFile } from '@/spreadsheets/read-file';
 import { Button } from '@/ui/controls/Button';
 import { IconButton } from '@/ui/controls/IconButton';
+import { useAnnouncement } from '@/ui/hooks/useAnnouncement';
 import { Problems } from '@/ui/layout/Banner';
 import { Section } from '@/ui/layout/layout';
 import { Row } from '@/ui/layout/Row';
@@ -17,7 +19,6 @@ import { space } from '@/ui/theme';
 
 import { ChoiceRow } from './ChoiceRow';
 import type { Choice } from './choices';
-import { Question } from './Question';
 
 export interface PreviewProps {
   file: SourceFile;
@@ -36,21 +37,28 @@ interface Props extends Omit<PreviewProps, 'onDone'> {
   children?: ReactNode;
 }
 
+/** What the file leaves in doubt, with each answer one tap away. */
+function Question({ title, options, answers = options }: Choice & { title: string }): ReactElement {
+  useAnnouncement(title);
+  return (
+    <View aria-live="polite">
+      <Section inset title={title}>
+        {answers.map(({ label, detail, onPress }, index) => (
+          <Row key={index} icon="radiobox-blank" title={label} detail={detail} onPress={onPress} />
+        ))}
+      </Section>
+    </View>
+  );
+}
+
 /** What every preview has around its plan: the question or problem that holds it up, and how the file is read. */
-export function PreviewFrame({
-  file,
-  onChoose,
-  title,
-  action,
-  choices,
-  problems,
-  done,
-  children,
-}: Props): ReactElement {
+export function PreviewFrame(props: Props): ReactElement {
+  const { file, onChoose, title, action, choices, problems, done, children } = props;
   const [showsAll, setShowsAll] = useState(false);
   const shown = choices.filter(({ rare }) => showsAll || !rare);
-  const asked = choices.find(({ question }) => question)?.question;
+  const asked = choices.find(({ question }) => question);
   const isUnreadable = !asked && problems.length > 0;
+  const step = t(done === undefined ? 'importing.reading' : 'importing.checking');
   const another = { label: t('importing.chooseAnother'), onPress: onChoose };
   return (
     <Screen
@@ -61,17 +69,10 @@ export function PreviewFrame({
       footer={<Button grow kind="main" {...(isUnreadable ? another : action)} />}
     >
       {children}
-      {asked && <Question {...asked} />}
+      {asked?.question && <Question title={describeProblem(asked.question)} {...asked} />}
       {!children && !asked && (
         <View style={styles.waiting}>
-          {isUnreadable ? (
-            <Problems problems={problems} />
-          ) : (
-            <Progress
-              label={t(done === undefined ? 'importing.reading' : 'importing.checking')}
-              done={done}
-            />
-          )}
+          {isUnreadable ? <Problems problems={problems} /> : <Progress label={step} done={done} />}
         </View>
       )}
       {choices.length > 1 && (

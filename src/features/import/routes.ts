@@ -1,6 +1,7 @@
 import type { Screens } from '@/routes';
 
-import { ImportPartiesScreen, ImportScreen } from './ImportScreen';
+import { ImportScreen } from './ImportScreen';
+import { ImportPartiesScreen } from './parties/ImportPartiesScreen';
 
 export interface ImportRoutes {
   Import: undefined;

@@ -155,7 +155,7 @@ export const importingProblems = {
   skuCollision: 'This code and “{{other}}” in row {{row}} would both become {{sku}}. Change one of them.',
   unitsDiffer: 'The row’s unit is {{unit}}.',
   unitAssumed: 'Its stock has a fraction, so its unit is “{{unit}}”, which allows one.',
-  barcodeLeftOut: 'Barcode {{barcode}} was left out: it belongs to {{item}}.',
+  packSizeUnknown: 'The file does not say how many {{unit}} make one {{pack}}. Write it in one unit.',
   addedUp: 'Added to row {{row}}.',
   addedUpRenamed: 'Added to row {{row}}, which has a different name: {{name}}.',
   repeatSkipped: 'It repeats the SKU of row {{row}}.',

@@ -11,12 +11,14 @@ interface Props {
   label: string;
   hint?: string;
   value: boolean;
+  /** Pads it on a screen of edge-to-edge rows. */
+  inset?: boolean;
   onChange(value: boolean): void;
 }
 
-export function SwitchRow({ label, hint, value, onChange }: Props): ReactElement {
+export function SwitchRow({ label, hint, value, inset, onChange }: Props): ReactElement {
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, inset && styles.inset]}>
       <Pressable aria-hidden tabIndex={-1} onPress={() => onChange(!value)} style={styles.words}>
         <Text variant="bodyLarge">{label}</Text>
         {hint ? <Muted variant="bodySmall">{hint}</Muted> : null}
@@ -35,5 +37,6 @@ export function SwitchRow({ label, hint, value, onChange }: Props): ReactElement
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  inset: { paddingHorizontal: space.lg },
   words: { flex: 1, minHeight: TARGET, justifyContent: 'center', paddingVertical: space.xs },
 });

@@ -1,17 +1,17 @@
-import type { Day } from '../day';
-import { checkLot, type Tracking } from '../items/lots';
-import { totalOf } from '../items/packs';
-import { TEXT_LIMITS } from '../limits';
-import { atField, ok, refuse, type Result } from '../problem';
-import { isWhole, ONE, type Quantity } from '../quantity';
-import { checkText, uniqueKey } from '../text';
-import { findingFor, type Entry } from './entries';
+import type { Day } from '../../day';
+import { checkLot, type Tracking } from '../../items/lots';
+import { totalOf } from '../../items/packs';
+import { TEXT_LIMITS } from '../../limits';
+import { atField, ok, refuse, type Result } from '../../problem';
+import { isWhole, ONE, type Quantity } from '../../quantity';
+import { checkText, uniqueKey } from '../../text';
+import { codeOf, isLiteral, type Entry } from '../entries';
+import { cellIn, isFilled, type Cell } from '../grid';
+import type { Draft } from '../item-check';
+import { differ, unitOf, type Stock } from '../item-stock';
+import { figureOf } from '../numbers';
 import { readExpiry } from './expiry';
-import type { Finding } from './findings';
-import { isFilled } from './grid';
-import { codeOf, isLiteral, type Rows } from './identify';
-import type { Stock } from './item-stock';
-import { figureOf } from './numbers';
+import { storeNameOf } from './store-columns';
 
 /** An item's stock of one lot in one store. `store` and `code` are empty where the file names none. */
 export interface Part {
@@ -20,6 +20,8 @@ export interface Part {
   expiresOn: Day | null;
   quantity: Quantity;
 }
+
+type Share = Pick<Part, 'store' | 'quantity'>;
 
 const partKey = ({ store, code }: Pick<Part, 'store' | 'code'>): string =>
   `${uniqueKey(store)}\t${uniqueKey(code)}`;
@@ -36,15 +38,15 @@ export function mergedParts(parts: readonly Part[]): Map<string, Part> {
 }
 
 /** What a row holds in each store. Where each store has a column, an empty cell beside a filled one is none. */
-function sharesOf(entry: Entry): Pick<Part, 'store' | 'quantity'>[] {
-  const { line, list, cells } = entry;
-  if (!isFilled(cells.quantity)) return [];
-  return list.stores.length > 0
-    ? list.stores.map(({ store, index }) => ({
-        store,
-        quantity: figureOf(line.cells[index], list.decimalMark),
-      }))
-    : [{ store: codeOf(entry, 'store'), quantity: figureOf(cells.quantity, list.decimalMark) }];
+export function sharesOf(entry: Entry, byGodown: boolean): Share[] {
+  const { line, list, cells, breakdown } = entry;
+  const share = (store: string, cell: Cell): Share => ({ store, quantity: figureOf(cell, list.decimalMark) });
+  if (list.stores[0])
+    return list.stores.map((column) => share(storeNameOf(column.name), cellIn(line, column)));
+  const whole = share(codeOf(entry, 'store'), cells.quantity);
+  if (!byGodown || !breakdown || breakdown.some((row) => differ(unitOf(row), unitOf(entry)))) return [whole];
+  const shares = breakdown.map((row) => share(codeOf(row, 'name'), row.cells.quantity));
+  return Math.abs(totalOf(shares) - whole.quantity) < 1 ? shares : [whole];
 }
 
 function serialsOf(entry: Entry): string[] {
@@ -70,17 +72,17 @@ function settle(parts: Part[], { quantity, scale, unit }: Stock): void {
 
 /** Shares an item's stock out among the stores, batches and serial numbers that its rows name. */
 export function partsOf(
-  rows: Rows,
+  { rows, repair }: Draft,
   stock: Stock,
-  findings: Finding[],
+  byGodown: boolean,
 ): Result<{ parts: Part[]; tracking?: Tracking }> {
   const numbered = rows.filter((row) => serialsOf(row).length > 0);
   const misfit = numbered.find((row) => {
     const fits = ({ quantity }: { quantity: number }): boolean =>
       [0, serialsOf(row).length * ONE].includes(quantity);
-    return !stock.unit.wholeOnly || stock.scale > 1 || !sharesOf(row).every(fits);
+    return !stock.unit.wholeOnly || stock.scale > 1 || !sharesOf(row, byGodown).every(fits);
   });
-  if (misfit) findings.push(findingFor('repaired', misfit, { code: 'serialsLeftOut' }));
+  if (misfit) repair(misfit, { code: 'serialsLeftOut' });
   const bySerial = numbered.length > 0 && !misfit;
 
   const found: Part[] = [];
@@ -88,7 +90,7 @@ export function partsOf(
   for (const row of rows) {
     const expiry = codeOf(row, 'expiry');
     const day = expiry ? readExpiry(expiry, row.list.dateOrder) : undefined;
-    if (expiry && !day) findings.push(findingFor('repaired', row, { code: 'notAnExpiry' }, 'expiry'));
+    if (expiry && !day) repair(row, { code: 'notAnExpiry', field: 'expiry' });
     // Goods with a date and no batch are known by their date.
     const codes =
       bySerial && serialsOf(row)[0] ? serialsOf(row) : [bySerial ? '' : codeOf(row, 'batch') || (day ?? '')];
@@ -97,9 +99,8 @@ export function partsOf(
       if (!lot.ok) return lot;
       const other = expiries.get(uniqueKey(code)) ?? day;
       if (code && day && other) expiries.set(uniqueKey(code), day < other ? day : other);
-      if (code && day && other !== day)
-        findings.push(findingFor('repaired', row, { code: 'twoExpiries', lot: code }));
-      for (const { store, quantity } of sharesOf(row)) {
+      if (code && day && other !== day) repair(row, { code: 'twoExpiries', lot: code });
+      for (const { store, quantity } of isFilled(row.cells.quantity) ? sharesOf(row, byGodown) : []) {
         const name = atField('store', checkText(store, { max: TEXT_LIMITS.storeName }));
         if (!name.ok) return name;
         found.push({ store, code, expiresOn: null, quantity: quantity / codes.length });
@@ -109,7 +110,7 @@ export function partsOf(
 
   const parts = [...mergedParts(found).values()];
   if (stock.quantity > 0 && parts.some(({ quantity }) => quantity <= -1))
-    findings.push(findingFor('repaired', rows[0], { code: 'partBelowZero' }));
+    repair(rows[0], { code: 'partBelowZero' });
   settle(parts, stock);
   for (const part of parts) {
     part.expiresOn = expiries.get(uniqueKey(part.code)) ?? null;

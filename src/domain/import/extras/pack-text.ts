@@ -1,6 +1,7 @@
-import type { CheckedPack, PackValues } from '../items/item-extras';
-import { quantityText } from '../quantity';
-import { uniqueKey } from '../text';
+import type { CheckedPack, PackValues } from '../../items/item-extras';
+import { quantityText } from '../../quantity';
+import { uniqueKey } from '../../text';
+import { unitKey } from '../unit-words';
 
 /** Between the packs, or the barcodes, of one cell. */
 export const BETWEEN = ' | ';
@@ -21,7 +22,10 @@ export const asTyped = (pack: CheckedPack): PackValues => ({ ...pack, size: quan
 export function withPacks(text: string, kept: readonly CheckedPack[] = []): PackValues[] {
   const packs = new Map(kept.map((pack) => [uniqueKey(pack.name), asTyped(pack)]));
   for (const one of text.split(BETWEEN)) {
-    const [, name = one, size = '', code] = PACK.exec(one) ?? [];
+    const [, written = one, size = '', code] = PACK.exec(one) ?? [];
+    // "Cartons" is the pack that the item has as "carton".
+    const alike = kept.find((pack) => unitKey(pack.name) === unitKey(written));
+    const name = alike && !packs.has(uniqueKey(written)) ? alike.name : written;
     const pack = packs.get(uniqueKey(name)) ?? { name, barcodes: [] };
     packs.set(uniqueKey(name), {
       ...pack,

@@ -1,19 +1,19 @@
-import type { CheckedItem } from '../items/item';
+import type { CheckedItem } from '../../items/item';
 import {
   checkExtras,
   extraCodes,
   repeatedCodes,
   type CheckedExtras,
   type ItemExtras,
-} from '../items/item-extras';
-import { problemsOf, type Problem } from '../problem';
-import { ONE, quantityText } from '../quantity';
-import type { KnownItem } from './books';
-import { findingFor, type Entry } from './entries';
-import type { Finding } from './findings';
-import { cellText } from './grid';
-import { codeOf, isLiteral, type Rows } from './identify';
-import { readAmount } from './numbers';
+} from '../../items/item-extras';
+import { problemsOf, type Problem } from '../../problem';
+import { ONE, quantityText } from '../../quantity';
+import { codeOf, isLiteral, type Entry } from '../entries';
+import { cellText } from '../grid';
+import type { Draft } from '../item-check';
+import { differ, measuredRow, unitOf, type Stock } from '../item-stock';
+import { figureOf, readAmount } from '../numbers';
+import { builtInUnit, unitInHeading } from '../unit-words';
 import { asTyped, BETWEEN, withPacks } from './pack-text';
 
 /** What only some stores say about an item, in the order in which it is read. */
@@ -30,7 +30,7 @@ function figureText({ cells, list }: Entry, field: 'rate' | 'taxRate', scale: nu
   return /^exempt/i.test(text) ? '0' : amount.ok ? quantityText(Math.round(amount.value)) : text;
 }
 
-function typed(field: Extra, entry: Entry, text: string, { known, scale }: Context): ItemExtras {
+function typed(field: Extra, entry: Entry, text: string, { known }: Draft, scale: number): ItemExtras {
   if (field === 'packs') return { packs: withPacks(text, known?.packs) };
   if (field === 'rate' || field === 'taxRate') return { [field]: figureText(entry, field, scale) };
   if (field !== 'barcodes') return { [field]: text };
@@ -41,24 +41,20 @@ function typed(field: Extra, entry: Entry, text: string, { known, scale }: Conte
   };
 }
 
-interface Context {
-  known: KnownItem | undefined;
-  /** How many of the item's unit make one of the file's. */
-  scale: number;
-  /** A pack that the file gives in two cells. */
-  pack?: { name: string; scale: number };
-  /** The name of another item that has this code. */
-  otherHolder(code: string): string | undefined;
+/** The pack that a row gives in two cells: as the unit that its smaller one replaces, or as in "Pcs per box". */
+export function packOf(entry: Entry, { scale, unit }: Stock): { name: string; scale: number } | undefined {
+  const { cells, list } = entry;
+  const size = scale > 1 ? scale : figureOf(cells.packSize, list.decimalMark) / ONE;
+  if (size <= 1) return undefined;
+  const heading = list.columns.packSize?.heading.text ?? '';
+  const name = scale > 1 ? unitOf(entry) : codeOf(entry, 'packName') || unitInHeading(heading);
+  return differ(name, unit.code) ? { name: builtInUnit(name) ?? name, scale: size } : undefined;
 }
 
 /** The extras that the rows give and the item does not have yet. One that cannot be taken is listed and left out. */
-export function extrasOf(
-  rows: Rows,
-  item: CheckedItem,
-  context: Context,
-  findings: Finding[],
-): CheckedExtras {
-  const { known, pack, otherHolder } = context;
+export function extrasOf(draft: Draft, item: CheckedItem, stock: Stock): CheckedExtras {
+  const { rows, known, otherHolder, repair } = draft;
+  const pack = packOf(measuredRow(rows), stock);
   const extras: CheckedExtras = {};
   for (const field of EXTRAS) {
     const entry = rows.find((row) => codeOf(row, field)) ?? rows[0];
@@ -66,7 +62,7 @@ export function extrasOf(
       field === 'packs' && pack ? `${pack.name} = ${quantityText(Math.round(pack.scale * ONE))}` : '';
     const text = codeOf(entry, field) || implied;
     if (text === '') continue;
-    const values = typed(field, entry, text, context);
+    const values = typed(field, entry, text, draft, stock.scale);
     const checked = checkExtras(values, item.unit, '.')[field]!;
     const taken = extraCodes(values).flatMap(({ code }): Problem[] => {
       const holder = otherHolder(code);
@@ -79,7 +75,7 @@ export function extrasOf(
       packs: (extras.packs ?? known?.packs)?.map(asTyped),
     };
     const [problem] = [...problemsOf(checked), ...taken, ...repeatedCodes({ ...codes, ...values })];
-    if (problem) findings.push(findingFor('repaired', entry, problem, field));
+    if (problem) repair(entry, { ...problem, field });
     else if (checked.ok && JSON.stringify(checked.value) !== JSON.stringify(known?.[field]))
       Object.assign(extras, { [field]: checked.value });
   }

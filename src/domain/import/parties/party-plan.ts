@@ -1,9 +1,9 @@
-import { checkParty, EMPTY_PARTY, keyOfParty, type PartyValues } from '../parties/party';
-import { problemsOf, type Problem } from '../problem';
-import { LABEL_LENGTH, type Finding, type FindingKind } from './findings';
-import { cellText, filledCells, isFilled, type Sheet } from './grid';
+import { checkParty, EMPTY_PARTY, keyOfParty, type PartyValues } from '../../parties/party';
+import { problemsOf, type Problem } from '../../problem';
+import { LABEL_LENGTH, type Finding, type FindingKind } from '../findings';
+import { cellText, filledCells, isFilled, type Sheet } from '../grid';
 import type { PartyColumns, PartyField } from './party-columns';
-import { spoiledCode } from './skus';
+import { spoiledCode } from '../skus';
 
 export const PARTY_FIELDS = Object.keys(EMPTY_PARTY) as PartyField[];
 const DETAILS = ['phone', 'address', 'taxId'] as const;

@@ -1,7 +1,7 @@
-import type { PartyValues } from '../parties/party';
-import { cellText, type GridRow } from './grid';
-import { MAX_HEADER_ROW } from './limits';
-import { Phrases, wordsOf } from './phrases';
+import type { PartyValues } from '../../parties/party';
+import { cellText, type GridRow } from '../grid';
+import { MAX_HEADER_ROW } from '../limits';
+import { Phrases, wordsOf } from '../phrases';
 
 export type PartyField = keyof PartyValues;
 /** Each field's columns. Only an address has several. */

@@ -1,14 +1,15 @@
-import type { Tracking } from '../items/lots';
-import { lotClashes } from '../items/picking';
-import { FIRST_STORE, holdingsIn } from '../items/stock';
-import { ok, refuse, type Result } from '../problem';
-import type { Quantity } from '../quantity';
-import { uniqueKey } from '../text';
-import type { KnownBooks, KnownItem } from './books';
-import type { Entry } from './entries';
-import { isFilled } from './grid';
-import { codeOf, type Rows } from './identify';
-import { mergedParts, type Part } from './item-parts';
+import type { Tracking } from '../../items/lots';
+import { lotClashes } from '../../items/picking';
+import { FIRST_STORE, holdingsIn } from '../../items/stock';
+import { ok, refuse, type Result } from '../../problem';
+import type { Quantity } from '../../quantity';
+import { uniqueKey } from '../../text';
+import type { KnownBooks, KnownItem } from '../books';
+import type { Entry, Rows } from '../entries';
+import { isFilled } from '../grid';
+import { MAX_NEW_STORES, MAX_STORE_CELLS } from '../limits';
+import { breaksDownByGodown } from './godown-rows';
+import { mergedParts, sharesOf, type Part } from './item-parts';
 
 /** A part of an item's stock as the file gives it, beside what the books hold there. */
 export type Placed = Part & { book: Quantity; leftOut: boolean };
@@ -19,20 +20,37 @@ export interface Places {
   /** The keys of the stores that the file speaks of. */
   inFile: Set<string>;
   archived: Set<string>;
+  /** Whether the rows under the items of a summary are godowns. */
+  byGodown: boolean;
 }
 
-export function placesOf(entries: readonly Entry[], { stores }: KnownBooks): Places {
-  const names = new Set(
-    entries.flatMap((entry) =>
-      entry.list.stores[0] ? entry.list.stores.map(({ store }) => store) : codeOf(entry, 'store') || [],
-    ),
-  );
+export function placesOf(entries: readonly Entry[], { stores }: KnownBooks): Result<Places> {
+  if (entries.reduce((cells, { list }) => cells + list.stores.length, 0) > MAX_STORE_CELLS)
+    return refuse({ code: 'tooManyCells', max: MAX_STORE_CELLS });
+  const byGodown = breaksDownByGodown(entries, stores);
+  const names = new Set<string>();
+  for (const entry of entries) for (const { store } of sharesOf(entry, byGodown)) if (store) names.add(store);
   const [first = ''] = names;
-  return {
+  return ok({
     usual: stores.find(({ archived }) => !archived)?.name || first,
     inFile: new Set([...names].map(uniqueKey)),
     archived: new Set(stores.flatMap(({ name, archived }) => (archived ? uniqueKey(name) : []))),
-  };
+    byGodown,
+  });
+}
+
+/** The stores that the books lack, the usual one first. */
+export function newStoresOf(
+  items: { parts: Placed[] }[],
+  { usual }: Places,
+  books: KnownBooks,
+): Result<string[]> {
+  const seen = new Set(['', ...books.stores.map(({ name }) => uniqueKey(name))]);
+  const named = [usual, ...items.flatMap(({ parts }) => parts.map(({ store }) => store))];
+  const added = named.filter((name) => !seen.has(uniqueKey(name)) && seen.add(uniqueKey(name)));
+  return added.length > MAX_NEW_STORES
+    ? refuse({ code: 'tooManyNewStores', max: MAX_NEW_STORES })
+    : ok(added);
 }
 
 /**

@@ -1,7 +1,8 @@
-import { checkDay, dayOf, type Day } from '../day';
-import { ok, refuse, type Result } from '../problem';
-import { westernDigits } from '../text';
-import { cellText, type Line } from './grid';
+import { checkDay, dayOf, type Day } from '../../day';
+import { ok, refuse, type Result } from '../../problem';
+import { westernDigits } from '../../text';
+import type { FileColumn } from '../columns';
+import { cellIn, cellText, type Line } from '../grid';
 
 export const DATE_ORDERS = ['dmy', 'mdy'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
@@ -10,13 +11,13 @@ const MONTHS = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', '
 const ALL_FIGURES = /^(\d\d?)[-/. ](\d\d?)[-/. ]\d{2}/;
 
 /** Whether a column writes the day or the month first. One date with a figure above 12 settles it. */
-export function judgeDateOrder(lines: readonly Line[], column: number | null): Result<DateOrder> {
+export function judgeDateOrder(lines: readonly Line[], column?: FileColumn): Result<DateOrder> {
   let doubt: { row: number; value: string } | undefined;
-  for (const { row, cells } of column === null ? [] : lines) {
-    const value = cellText(cells[column ?? -1]);
+  for (const line of column ? lines : []) {
+    const value = cellText(cellIn(line, column));
     const [, first = 0, second = 0] = ALL_FIGURES.exec(westernDigits(value))?.map(Number) ?? [];
     if (Math.max(first, second) > MONTHS.length) return ok(first > second ? 'dmy' : 'mdy');
-    if (first !== second) doubt ??= { row, value };
+    if (first !== second) doubt ??= { row: line.row, value };
   }
   return doubt ? refuse({ code: 'whichDateOrder', ...doubt, field: 'dateOrder' }) : ok('dmy');
 }

@@ -9,10 +9,9 @@ import { useBooks } from '@/ui/books/BooksProvider';
 import { useAction } from '@/ui/hooks/useAction';
 import { Row } from '@/ui/layout/Row';
 
-import { FindingLinks } from './FindingLinks';
-import { FindingList } from './FindingList';
-import { PlanCounts } from './PlanCounts';
-import { PreviewFrame, type PreviewProps } from './PreviewFrame';
+import { FindingLinks, FindingList } from '../Findings';
+import { PlanCounts } from '../PlanCounts';
+import { PreviewFrame, type PreviewProps } from '../PreviewFrame';
 import { usePartyPreview } from './usePartyPreview';
 
 const FIRST_PARTIES = 3;

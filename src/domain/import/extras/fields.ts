@@ -1,0 +1,14 @@
+/** What only some stores keep. */
+export const EXTRA_FIELDS = [
+  'packs',
+  'barcodes',
+  'shelf',
+  'store',
+  'tracking',
+  'batch',
+  'serial',
+  'expiry',
+  'taxCode',
+  'rate',
+  'taxRate',
+] as const;
