@@ -26,7 +26,10 @@ const html = (table: unknown[][]): string =>
 const FILES: Record<string, () => string | Uint8Array> = {
   'CSV, most rows and cells': () => csv(rows(MAX_ITEM_ROWS, MAX_TEXT_CELLS / MAX_ITEM_ROWS)),
   'CSV, most bytes too': () =>
-    csv(rows(MAX_ITEM_ROWS, MAX_TEXT_CELLS / MAX_ITEM_ROWS, `पेंच 2" ${'x'.repeat(118)}`)),
+    csv(
+      rows(MAX_ITEM_ROWS, MAX_TEXT_CELLS / MAX_ITEM_ROWS - 1, `पेंच 2" ${'x'.repeat(105)}`),
+      `,${'y'.repeat(155)}`,
+    ),
   'CSV, a batch and a store on every row': () =>
     csv(
       rows(MAX_ITEM_ROWS, 3).map((row, at) => [
@@ -34,16 +37,17 @@ const FILES: Record<string, () => string | Uint8Array> = {
         at ? `L${at},12/2028,Yard ${at % 3}` : 'Batch,Expiry,Store',
       ]),
     ),
-  'CSV, a store in each of three columns': () =>
-    csv(rows(MAX_ITEM_ROWS, 3).map(([sku, name], at) => [sku, name, at ? '1,2,3' : 'Yard 1,Yard 2,Yard 3'])),
+  'CSV, a store in each of two columns': () =>
+    csv(rows(MAX_ITEM_ROWS, 3).map(([sku, name], at) => [sku, name, at ? '1,2' : 'Yard 1,Yard 2'])),
+  'CSV, too many rows': () => csv(rows(2 * MAX_ITEM_ROWS, 3)),
   'CSV, names alone': () => csv(rows(MAX_ITEM_ROWS, 3).map(([, name]) => [name])),
-  'CSV, 100,000 rows by 60': () => csv(rows(MAX_ITEM_ROWS, 15), ',1'.repeat(45)),
+  'CSV, 100,000 rows by 60': () => csv(rows(100_000, 15), ',1'.repeat(45)),
   'CSV, padded to 16,384 columns': () => csv(rows(1200, 3), ','.repeat(16_381)),
   'CSV, one endless row': () => `Name,Qty\n${'a,'.repeat(9_000_000)}`,
-  'XLSX, most rows': () => xlsx(rows(MAX_ITEM_ROWS, 7)),
-  'XLSX, most bytes too': () => xlsx(rows(MAX_ITEM_ROWS, 7, `पेंच ${'x'.repeat(92)}`)),
+  'XLSX, most rows': () => xlsx(rows(MAX_ITEM_ROWS, 15)),
+  'XLSX, most bytes too': () => xlsx(rows(MAX_ITEM_ROWS, 15, `पेंच ${'x'.repeat(92)}`)),
   'XLSX, most cells': () => xlsx(rows(MAX_WORKBOOK_CELLS / 50, 50)),
-  'XLSX, too many cells': () => xlsx(rows(MAX_ITEM_ROWS, 12)),
+  'XLSX, too many cells': () => xlsx(rows(MAX_ITEM_ROWS, 18)),
   'XLSX, styled last column': () => readFileSync('test/import/awkward/styled-last-column.xlsx'),
   'XLSX, linked column': () => readFileSync('test/import/awkward/linked-column.xlsx'),
   'ODS, most bytes': () =>

@@ -107,18 +107,17 @@ export function withoutGroups(list: List, entries: Entry[], findings: Finding[])
       : isPlausible && (isBare || (addsUp && quantity !== 0));
     // A few godowns come under many items, where a group has many items that each come once.
     const recur = !isByGodown && direct.some((row) => uses.get(nameOf(row))! >= Math.max(2, direct.length));
-    const isBrokenDown =
-      recur || direct.some((row) => isGodown(row.entry)) || (!bold && entry.line.sheet.looks);
+    const hasParts = recur || direct.some((row) => !row.bold && isGodown(row.entry));
+    const field = summary && isByGodown && indent === top ? 'store' : 'category';
 
     if (!heads) items.push(entry);
-    else if (summary && !isBare && isBrokenDown) {
+    else if (summary && !isBare && field !== 'store' && (hasParts || (!bold && entry.line.sheet.looks))) {
       items.push({ ...entry, breakdown: direct.map((row) => row.entry) });
       for (const row of under)
         findings.push(skipped(row.entry.line, { code: 'partRow', row: labelOf(entry) }));
       at += under.length;
     } else if (!summary || isIndented || addsUp || (isBare && !hasIndents && !isFlat)) {
       findings.push(skipped(entry.line, { code: 'groupRow' }));
-      const field = summary && isByGodown && indent === top ? 'store' : 'category';
       if (!list.columns[field]) for (const row of under) row.entry.cells[field] = entry.cells.name;
     } else findings.push(findingFor('refused', entry, { code: 'closedGroup' }));
   }

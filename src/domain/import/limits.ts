@@ -9,13 +9,12 @@ export const MAX_UNPACKED_BYTES = 35 * MB;
 export const MAX_WORKBOOK_CELLS = 750_000;
 /** XLS files and web pages, whose cells cannot be counted before they are all in memory. */
 export const MAX_OLD_WORKBOOK_BYTES = 8 * MB;
-export const MAX_ITEM_ROWS = 100_000;
+export const MAX_ITEM_ROWS = 50_000;
 /** With room for titles, headings and totals. */
-export const MAX_SHEET_ROWS = MAX_ITEM_ROWS + 100;
+export const MAX_FILLED_ROWS = MAX_ITEM_ROWS + 100;
+/** Empty rows count here, and so do those of a sheet that is left out. */
+export const MAX_SHEET_ROWS = 2 * MAX_FILLED_ROWS;
 export const MAX_COLUMNS = 256;
-/** Rows times stores, where each store has a column. */
-export const MAX_STORE_CELLS = 300_000;
-export const MAX_NEW_STORES = 50;
 /** How far down the headings may be. */
 export const MAX_HEADER_ROW = 60;
 

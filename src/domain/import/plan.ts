@@ -16,7 +16,7 @@ import { identify } from './identify';
 import { checkDetails, whyUnreadable, type Draft } from './item-check';
 import { measuredRow, stockOf } from './item-stock';
 import type { Layout } from './layout';
-import { MAX_ITEM_ROWS, TOO_MANY_ROWS } from './limits';
+import { MAX_FILLED_ROWS, TOO_MANY_ROWS } from './limits';
 
 export interface PlannedItem {
   /** Its `opening` is the file's quantity, also where the item is known. */
@@ -74,11 +74,12 @@ function planItem(draft: Draft, units: Map<string, Unit>, places: Places): Resul
 
 /** Yields after each step, so that its caller can let the screen draw. */
 function* planning(layout: Layout, books: KnownBooks, addUp: boolean): Generator<void, Result<Plan>> {
+  const filled = layout.sheets.flatMap(({ rows }) => rows.filter((cells) => cells.some(isFilled))).length;
+  if (filled > MAX_FILLED_ROWS) return refuse(TOO_MANY_ROWS);
   const findings = [...layout.headingRows];
   let entries: Entry[] = [];
   for (const list of layout.lists)
     entries = entries.concat(withoutGroups(list, yield* readEntries(list, findings), findings));
-  if (entries.length > MAX_ITEM_ROWS) return refuse(TOO_MANY_ROWS);
   const places = placesOf(entries, books);
   if (!places.ok) return places;
   const fileItems = yield* identify(entries, books.items);
@@ -140,7 +141,6 @@ function* planning(layout: Layout, books: KnownBooks, addUp: boolean): Generator
       totals.set(item.unit.code, (totals.get(item.unit.code) ?? 0) + item.opening);
   }
 
-  const filled = layout.sheets.flatMap(({ rows }) => rows.filter((cells) => cells.some(isFilled))).length;
   const placed = taken.size + findings.filter(({ kind }) => kind !== 'repaired').length;
   if (placed !== filled) throw new Error(`An import placed ${placed} of ${filled} rows`);
   const order = layout.sheets.map(({ name }) => name);

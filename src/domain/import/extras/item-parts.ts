@@ -49,7 +49,7 @@ export function sharesOf(entry: Entry, byGodown: boolean): Share[] {
   return Math.abs(totalOf(shares) - whole.quantity) < 1 ? shares : [whole];
 }
 
-function serialsOf(entry: Entry): string[] {
+export function serialsOf(entry: Entry): string[] {
   const text = codeOf(entry, 'serial');
   return (isLiteral(entry) ? [text] : text.split(/ ?[,;] ?/)).filter(Boolean);
 }

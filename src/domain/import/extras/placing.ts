@@ -7,9 +7,9 @@ import { uniqueKey } from '../../text';
 import type { KnownBooks, KnownItem } from '../books';
 import type { Entry, Rows } from '../entries';
 import { isFilled } from '../grid';
-import { MAX_NEW_STORES, MAX_STORE_CELLS } from '../limits';
+import { MAX_NEW_STORES, MAX_STOCK_PARTS } from './limits';
 import { breaksDownByGodown } from './godown-rows';
-import { mergedParts, sharesOf, type Part } from './item-parts';
+import { mergedParts, serialsOf, sharesOf, type Part } from './item-parts';
 
 /** A part of an item's stock as the file gives it, beside what the books hold there. */
 export type Placed = Part & { book: Quantity; leftOut: boolean };
@@ -25,8 +25,11 @@ export interface Places {
 }
 
 export function placesOf(entries: readonly Entry[], { stores }: KnownBooks): Result<Places> {
-  if (entries.reduce((cells, { list }) => cells + list.stores.length, 0) > MAX_STORE_CELLS)
-    return refuse({ code: 'tooManyCells', max: MAX_STORE_CELLS });
+  if (
+    entries.reduce((count, entry) => count + (entry.list.stores.length || serialsOf(entry).length), 0) >
+    MAX_STOCK_PARTS
+  )
+    return refuse({ code: 'tooManyCells', max: MAX_STOCK_PARTS });
   const byGodown = breaksDownByGodown(entries, stores);
   const names = new Set<string>();
   for (const entry of entries) for (const { store } of sharesOf(entry, byGodown)) if (store) names.add(store);

@@ -5,7 +5,7 @@ import { findParties } from '@/data/parties/party-list';
 import { fileColumns } from '@/domain/import/columns';
 import { findPartyHeader, type PartyColumns } from '@/domain/import/parties/party-columns';
 import { PARTY_FIELDS, partyDiffers, planParties, type PartyPlan } from '@/domain/import/parties/party-plan';
-import { ok, problemsOf, type Problem } from '@/domain/problem';
+import { ok, type Problem } from '@/domain/problem';
 import { t } from '@/i18n/t';
 import type { SourceFile } from '@/spreadsheets/read-file';
 import { useBooks } from '@/ui/books/BooksProvider';
