@@ -44,9 +44,9 @@ const SAMPLES = [
   ['arabic-spare-parts.xlsx', 3153, 23_522],
 ] as const;
 
-for (const [name, items, quantity, header] of SAMPLES) {
+// The public sample lists are not part of the project. SAMPLES_DIR names a folder that holds them.
+for (const [name, items, quantity, header] of process.env.SAMPLES_DIR ? SAMPLES : []) {
   test(`${name} imports with nothing changed by hand`, async ({ page, app }) => {
-    test.skip(!process.env.SAMPLES_DIR, 'SAMPLES_DIR names no folder of sample stock lists');
     await openImport(page);
     await chooseStockList(app, name, readFileSync(join(process.env.SAMPLES_DIR!, name)));
     await expectFigures(page, items, quantity ? { pcs: quantity } : {});

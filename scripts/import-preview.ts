@@ -12,7 +12,7 @@ import { FIELDS, type Field } from '@/domain/import/fields';
 import { rowLabel } from '@/domain/import/findings';
 import { columnLetters } from '@/domain/import/grid';
 import { namesOf, proposeLayout, type Choices, type List } from '@/domain/import/layout';
-import { inMegabytes, MAX_FILE_BYTES } from '@/domain/import/limits';
+import { FILE_TOO_LARGE, MAX_FILE_BYTES } from '@/domain/import/limits';
 import { planImport } from '@/domain/import/plan';
 import { refuse, type Result } from '@/domain/problem';
 import { quantityText } from '@/domain/quantity';
@@ -89,8 +89,7 @@ async function main(): Promise<void> {
 
   // npm runs a script in the project's folder, wherever it was called from.
   const path = resolve(process.env.INIT_CWD ?? '.', positionals[0]);
-  if (statSync(path).size > MAX_FILE_BYTES)
-    must(refuse({ code: 'pickedFileTooLarge', limitMb: inMegabytes(MAX_FILE_BYTES) }));
+  if (statSync(path).size > MAX_FILE_BYTES) must(refuse(FILE_TOO_LARGE));
   const { sheets } = must(await readFile({ name: basename(path), bytes: readFileSync(path) }, { encoding }));
 
   const pairs = values.map ? parseMap(values.map) : [];

@@ -3,10 +3,10 @@ import * as codePages from '@e965/xlsx/dist/cpexcel';
 
 import { isFilled, type Cell, type Look, type Sheet } from '@/domain/import/grid';
 import {
-  inMegabytes,
   MAX_COLUMNS,
   MAX_OLD_WORKBOOK_BYTES,
   MAX_SHEET_ROWS,
+  MB,
   TOO_MANY_COLUMNS,
   TOO_MANY_ROWS,
 } from '@/domain/import/limits';
@@ -70,10 +70,8 @@ function gridOf(sheet: WorkSheet): Pick<Sheet, 'rows' | 'merged'> {
   return { rows, merged };
 }
 
-function sheetsOf(
-  { SheetNames, Sheets, Workbook, Styles }: StyledBook,
-  rowStyles?: Map<string, number[]>,
-): Result<Sheet[]> {
+function sheetsOf(book: StyledBook, rowStyles?: Map<string, number[]>): Result<Sheet[]> {
+  const { SheetNames, Sheets, Workbook, Styles } = book;
   const styles = (Styles?.CellXf ?? []).map(({ fontId, alignment }): Look => ({
     bold: Boolean(Styles?.Fonts?.[fontId]?.bold),
     indent: Number(alignment?.indent ?? 0),
@@ -95,18 +93,16 @@ function sheetsOf(
 export async function readWorkbook(source: Uint8Array | string, zipped = false): Promise<Result<Sheet[]>> {
   const isText = typeof source === 'string';
   if (!zipped && source.length > MAX_OLD_WORKBOOK_BYTES)
-    return refuse({ code: 'oldWorkbookTooLarge', limitMb: inMegabytes(MAX_OLD_WORKBOOK_BYTES) });
+    return refuse({ code: 'oldWorkbookTooLarge', limitMb: MAX_OLD_WORKBOOK_BYTES / MB });
   try {
-    if (isText || !zipped) return sheetsOf(read(source, { ...OPTIONS, type: isText ? 'string' : 'array' }));
-    const unpacked = await unpackWorkbook(source);
-    return unpacked.ok
-      ? sheetsOf(read(unpacked.value.bytes, { ...OPTIONS }), unpacked.value.rowStyles)
-      : unpacked;
+    const unpacked = zipped && !isText ? await unpackWorkbook(source) : undefined;
+    if (unpacked?.ok === false) return unpacked;
+    const book = read(unpacked?.value.bytes ?? source, { ...OPTIONS, type: isText ? 'string' : 'array' });
+    return sheetsOf(book, unpacked?.value.rowStyles);
   } catch (error) {
     const message = !zipped && error instanceof Error ? error.message : '';
     if (/password|encrypt/i.test(message)) return refuse({ code: 'workbookLocked' });
-    return refuse({
-      code: isText || /unsupported|cannot find/i.test(message) ? 'notATable' : 'workbookDamaged',
-    });
+    const isOther = isText || /unsupported|cannot find/i.test(message);
+    return refuse({ code: isOther ? 'notATable' : 'workbookDamaged' });
   }
 }

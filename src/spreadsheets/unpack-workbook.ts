@@ -3,16 +3,17 @@ import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import JSZip from 'jszip';
 
 import {
-  inMegabytes,
   MAX_SHEET_ROWS,
   MAX_UNPACKED_BYTES,
   MAX_WORKBOOK_CELLS,
+  MB,
   TOO_MANY_ROWS,
 } from '@/domain/import/limits';
 import { ok, refuse, type Result } from '@/domain/problem';
 
 // SheetJS checks no checksum, can hang on a damaged stream, and holds every cell in memory before it returns. So
-// it is given a workbook only once that is unpacked, and known to be sound and small enough.
+// it is given a workbook only once that is unpacked, and known to be sound and small enough. SheetJS still
+// reads every cell: the XML is searched here only for what it has no option for.
 
 export interface Unpacked {
   bytes: Uint8Array;
@@ -67,7 +68,7 @@ export async function unpackWorkbook(bytes: Uint8Array): Promise<Result<Unpacked
   // No sound zip file packs tighter than this, so its directory must be wrong.
   if (all > bytes.length * 1100) return refuse({ code: 'workbookDamaged' });
   if (needed > MAX_UNPACKED_BYTES || all > MAX_CHECKED_BYTES)
-    return refuse({ code: 'unpacksTooLarge', limitMb: inMegabytes(MAX_UNPACKED_BYTES) });
+    return refuse({ code: 'unpacksTooLarge', limitMb: MAX_UNPACKED_BYTES / MB });
 
   const text = (name: string): string => strFromU8(parts[name] ?? new Uint8Array());
   const links = text('xl/_rels/workbook.xml.rels').split('<');
@@ -79,10 +80,8 @@ export async function unpackWorkbook(bytes: Uint8Array): Promise<Result<Unpacked
     const found = survey(xml);
     if (found.styles.length > MAX_SHEET_ROWS) return refuse(TOO_MANY_ROWS);
     cells += found.cells;
-    rowStyles.set(
-      attribute(links.find((link) => link.includes(`${name.slice(3)}"`)) ?? '', 'Id'),
-      found.styles,
-    );
+    const link = links.find((tag) => tag.includes(`${name.slice(3)}"`)) ?? '';
+    rowStyles.set(attribute(link, 'Id'), found.styles);
     // SheetJS makes a cell for each of the million places that a link can cover, and reads an unworked formula as 0.
     let mended = xml.includes('hyperlinks>') ? xml.replace(LINK, '<unread ') : xml;
     if (xml.includes('<f')) mended = mended.replace(UNWORKED_FORMULA, '$1<v>NaN</v></c>');

@@ -8,7 +8,7 @@ import Papa from 'papaparse';
 import {
   MAX_FILE_BYTES,
   MAX_OLD_WORKBOOK_BYTES,
-  MAX_SHEET_ROWS,
+  MAX_FILLED_ROWS,
   MAX_UNPACKED_BYTES,
 } from '@/domain/import/limits';
 
@@ -202,7 +202,7 @@ test.each<[string, () => string | Uint8Array]>([
   ['workbookDamaged', () => workbook({ Stock: typed }).slice(0, 3000)],
   ['unpacksTooLarge', () => zipThatClaims(MAX_UNPACKED_BYTES + 1)],
   ['pickedFileTooLarge', () => new Uint8Array(MAX_FILE_BYTES + 1)],
-  ['tooManyRows', () => `Name,Qty\n${'a,1\n'.repeat(MAX_SHEET_ROWS)}`],
+  ['tooManyRows', () => `Name,Qty\n${'a,1\n'.repeat(MAX_FILLED_ROWS)}`],
   ['tooManyColumns', () => 'a,'.repeat(400)],
   ['notATable', () => 'Dear Sir,\nThe goods left today.\nWe hope, as ever, that they please you.\nYours'],
 ])('a file is refused as %s', async (code, source) => {

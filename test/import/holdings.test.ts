@@ -84,6 +84,15 @@ test('a column for each godown is taken where the headings say so, and asked abo
   expect(await holdingsIn(other)).toEqual(['A North 4', 'A South 5']);
 });
 
+test('a long list is entered in several records, and all of its stock arrives', async () => {
+  const books = await booksFrom();
+  const rows = Array.from({ length: 10_001 }, (_, at) => `A${at},Nut,2`);
+  expect(must(await importInto(books, ['SKU,Name,Qty', ...rows].join('\n'))).records).toHaveLength(2);
+  expect((await readKnownBooks(books)).items.filter(({ quantity }) => quantity === 2000)).toHaveLength(
+    10_001,
+  );
+});
+
 const SUMMARY = 'Particulars,Closing Balance,,\n,Quantity,Rate,Value\n';
 
 test.each([

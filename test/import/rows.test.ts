@@ -66,6 +66,11 @@ test('leaves out a bad optional cell, and says so', async () => {
   ]);
 });
 
+test('a barcode is left out where another item has the same bars with a leading zero', async () => {
+  const planned = await plan(list('A,a,1,,036000291452', 'B,b,1,,0036000291452'));
+  expect(findingsOf(planned)).toEqual(['3 repaired duplicateBarcode']);
+});
+
 test('repairs SKUs, but never into another code', async () => {
   const planned = await plan(list('K # 1,a,1', 'M 1,b,2', 'M-1,c,3', 'N 1,d,4', 'N#1,e,5', 'k # 1,a,6'));
   expect(itemsOf(planned)).toEqual(['K-1|a|7 pcs', 'M-1|c|3 pcs']);

@@ -2,7 +2,7 @@ import type { Books, Db } from '@/data/books/books';
 import type { Page } from '@/data/books/page';
 import { extraFieldsInUse, wholeItems } from '@/data/import/whole-items';
 import { listItems, type ItemCursor, type ItemQuery, type ItemRow } from '@/data/items/item-search';
-import type { Whole } from '@/domain/import/books';
+import type { Whole } from '@/domain/import/extras/books';
 import { BETWEEN, packsText } from '@/domain/import/extras/pack-text';
 import { FIELDS, type Field } from '@/domain/import/fields';
 import type { ItemHolding } from '@/domain/items/stock';

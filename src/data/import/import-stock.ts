@@ -24,6 +24,9 @@ async function storeIds(tx: Tx, names: readonly string[]): Promise<Result<Map<st
   return ok(new Map((await listStores(tx.db)).map(({ key, id }) => [key, id])));
 }
 
+/** The ledger holds a whole record in memory several times over, so a long list makes several. */
+const RECORD_PARTS = 10_000;
+
 /** Enters the stock of the new items, whose ids are `newIds`, and with `setStock` that of the known ones. Gives the records. */
 export async function importStock(
   tx: Tx,
@@ -33,13 +36,15 @@ export async function importStock(
   if (!stores.ok) return stores;
   const openings: StoreLine[] = [];
   const figures: StockFigure[] = [];
-  let added = 0;
-  for (const { item: checked, known, parts } of plan.items) {
+  let [added, waiting] = [0, 0];
+  let firstId: number | undefined;
+  for (const [at, { item: checked, known, parts }] of plan.items.entries()) {
     const { name, sku, unit } = checked;
     const item = { id: known?.id ?? (newIds[added++] as number), name, sku, unit };
     const lines = new Map<number | undefined, StoreLine>();
     for (const { store, code, expiresOn, quantity } of known && !setStock ? [] : parts) {
       const storeId = stores.value.get(uniqueKey(store));
+      waiting += 1;
       if (known) {
         const lot = (checked.tracking ?? known.tracking) ? { code, expiresOn } : undefined;
         figures.push({ item: { ...known, ...item }, quantity, storeId, lot });
@@ -51,11 +56,17 @@ export async function importStock(
       if (code) (line.lots ??= []).push({ id: UNSAVED_LOT, code, expiresOn, quantity });
     }
     openings.push(...lines.values());
+    if (waiting < RECORD_PARTS && at < plan.items.length - 1) continue;
+
+    const entered = await enterImportedStock(tx, {
+      openings: openings.splice(0),
+      figures: figures.splice(0),
+      reason,
+    });
+    if (!entered.ok) return entered;
+    firstId ??= entered.value?.id;
+    waiting = 0;
   }
-  const first = await enterImportedStock(tx, { openings, figures, reason });
-  if (!first.ok) return first;
   const { id, storeName } = records;
-  return ok(
-    first.value ? await tx.db.select({ id, storeName }).from(records).where(gte(id, first.value.id)) : [],
-  );
+  return ok(firstId ? await tx.db.select({ id, storeName }).from(records).where(gte(id, firstId)) : []);
 }

@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 
-import type { Whole } from '@/domain/import/books';
+import type { Whole } from '@/domain/import/extras/books';
 import type { StockItem } from '@/domain/items/stock';
 
 import type { Db } from '../books/books';

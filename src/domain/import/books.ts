@@ -1,25 +1,19 @@
 import type { CheckedItem } from '../items/item';
 import type { UnitTies } from '../items/item-edit';
-import type { CheckedPack } from '../items/item-extras';
 import type { StockItem } from '../items/stock';
 import type { Unit } from '../quantity';
+import type { ExtraBooks, Whole } from './extras/books';
 
-/** An item with the further barcodes of its unit and of its packs. */
-export type Whole<Item> = Omit<Item, 'packs'> & { packs: CheckedPack[]; barcodes: string[] };
-
-/** An item that the store already has. */
+/** An item that the books already have. */
 export interface KnownItem
   extends Whole<StockItem>, UnitTies, Pick<CheckedItem, 'barcode' | 'category' | 'notes'> {
   skuKey: string;
 }
 
 /** What an import is planned against. */
-export interface KnownBooks {
+export interface KnownBooks extends ExtraBooks {
   items: readonly KnownItem[];
   units: readonly Unit[];
-  stores: readonly { name: string; archived: boolean }[];
-  /** Whether these books use rates and taxes. */
-  values: boolean;
   /** Changes whenever an item or its stock does. */
   version: string;
 }

@@ -84,14 +84,9 @@ function objection(field: ReadField, column: FileColumn): number {
   switch (field) {
     case 'quantity':
       if (mayBeFlag && values.every((text) => text === '0' || text === '1')) return Infinity;
+      if (numbers >= HALF) return 0;
       // Under a plain "Qty", bad cells are rows to refuse and no reason to look elsewhere.
-      return numbers >= HALF
-        ? 0
-        : heading.matches.quantity?.exact && (numbers > 0 || !mayBeFlag)
-          ? DEMOTED
-          : Infinity;
-    case 'threshold':
-      return numbers >= HALF ? 0 : Infinity;
+      return heading.matches.quantity?.exact && (numbers > 0 || !mayBeFlag) ? DEMOTED : Infinity;
     case 'sku':
       if (heading.numbering && values.filter((text) => ROW_NUMBER.test(text)).length > values.length * HALF)
         return Infinity;
@@ -99,10 +94,6 @@ function objection(field: ReadField, column: FileColumn): number {
       return countsRows && heading.matches.sku?.rank !== 0 ? DEMOTED : 0;
     case 'name':
       return numbers < MOST ? repeats : heading.vague || !heading.matches.name?.exact ? Infinity : DEMOTED;
-    case 'unit':
-      return numbers < HALF && values.filter((text) => /^\d/.test(text)).length < values.length * HALF
-        ? 0
-        : Infinity;
     default:
       return VOCABULARY[field].fits?.(column) === false ? Infinity : 0;
   }
@@ -124,11 +115,8 @@ function bestFor(field: ReadField, free: readonly FileColumn[], trusted: boolean
 /** Columns that may hold the field though their headings do not say so, or say so with a doubt. */
 function suspects(field: ReadField, free: readonly FileColumn[], chosen?: FileColumn): FileColumn[] {
   const unknown = free.filter(({ heading, countsRows }) => !countsRows && !isUnderstood(heading));
-  if (field === 'sku' && !chosen)
-    return unknown.filter(
-      ({ codes, distinct, numbers }) => codes >= MOST && distinct >= MOST && numbers < HALF,
-    );
-  if (field !== 'quantity') return [];
+  const coded = unknown.filter((one) => one.codes >= MOST && one.distinct >= MOST && one.numbers < HALF);
+  if (field !== 'quantity') return field === 'sku' && !chosen ? coded : [];
   // To take a list in without its stock is a choice too, as long as any figures but prices are left over.
   const mayBeStock = ({ heading, numbers, countsRows }: FileColumn): unknown =>
     heading.matches.quantity || (numbers >= HALF && !countsRows && !heading.money);

@@ -21,7 +21,7 @@ export interface Entry {
 }
 export type Rows = [Entry, ...Entry[]];
 
-/** Entries inherit these, since a copy of every field on 100,000 rows would not fit a phone's memory. */
+/** Entries inherit these, since a copy of every field on every row would not fit a phone's memory. */
 const BLANK = mapValues(VOCABULARY, () => '');
 const DITTO = /^(?:["”〃]|''|,,|-+ ?do ?-+|ditto)$/i;
 /** What shops write for a product that has no variants. */

@@ -103,6 +103,7 @@ export const HEADING_WORDS = {
     ],
     never: `${MONEY}, date, days, time, moq, min order, minimum order, reorder qty, reorder quantity, in reorder, sale,
       wholesale, cart, purchase, max, maximum, أقصى, shelf, temp`,
+    fits: ({ numbers }) => numbers >= 0.5,
   },
   sku: {
     ranks: [
@@ -158,6 +159,8 @@ export const HEADING_WORDS = {
   unit: {
     ranks: [UNIT],
     never: `${MONEY}, ${MOVED}, ${NOT_THE_UNIT}, per, business`,
+    fits: ({ numbers, values }) =>
+      numbers < 0.5 && values.filter((text) => /^\d/.test(text)).length * 2 < values.length,
   },
   category: {
     ranks: [

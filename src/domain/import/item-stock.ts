@@ -1,10 +1,10 @@
 import { unitChangeProblem } from '../items/item-edit';
-import { ok, refuse, type Problem, type Result } from '../problem';
+import { ok, refuse, type Result } from '../problem';
 import { isWhole, MAX_QUANTITY, ONE, type Quantity, type Unit } from '../quantity';
 import { cleanText, uniqueKey } from '../text';
-import type { KnownItem } from './books';
 import { codeOf, isLiteral, type Entry, type Rows } from './entries';
 import { cellText } from './grid';
+import type { Draft } from './item-check';
 import { figureOf, unitIn } from './numbers';
 import { builtInUnit, unitInHeading, unitKey } from './unit-words';
 
@@ -31,13 +31,11 @@ export interface Stock {
   unit: Unit;
   /** How many of `unit` make one of the file's. */
   scale: number;
-  repairs: Problem[];
 }
 
-/** Adds up an item's rows, and finds the unit that can hold the sum. `units` holds the store's units by key. */
-export function stockOf(rows: Rows, known: KnownItem | undefined, units: Map<string, Unit>): Result<Stock> {
+/** Adds up an item's rows, and finds the unit that can hold the sum. `units` holds the books' units by key. */
+export function stockOf({ rows, known, repair }: Draft, units: Map<string, Unit>): Result<Stock> {
   const measured = measuredRow(rows);
-  const repairs: Problem[] = [];
   const stored = (code: string, wholeOnly = false): Unit => units.get(uniqueKey(code)) ?? { code, wholeOnly };
   const unitFor = (text: string): Unit => {
     if (known && !differ(text, known.unit.code)) return known.unit;
@@ -57,24 +55,24 @@ export function stockOf(rows: Rows, known: KnownItem | undefined, units: Map<str
     ? unit !== known.unit && !differ(smaller, known.unit.code)
     : !MEASURES.includes(unit.code) && differ(smaller, unit.code) && (isEven || !unitFor(smaller).wholeOnly);
   const scale = smaller && perUnit > 1 && wantsSmaller ? perUnit : 1;
-  if (exact < -NOISE) repairs.push({ code: 'belowZero', quantity: Math.round(exact) });
+  if (exact < -NOISE) repair(rows[0], { code: 'belowZero', quantity: Math.round(exact) });
   if (scale > 1) {
     unit = unitFor(smaller);
     quantity = isEven ? pieces : Math.round(quantity * scale);
-    repairs.push({ code: 'inSmallerUnit', quantity, unit: unit.code });
-  } else if (exact > 0 && Math.abs(exact - quantity) > NOISE) repairs.push({ code: 'rounded', quantity });
+    repair(rows[0], { code: 'inSmallerUnit', quantity, unit: unit.code });
+  } else if (exact > 0 && Math.abs(exact - quantity) > NOISE) repair(rows[0], { code: 'rounded', quantity });
   if (quantity > MAX_QUANTITY) return refuse({ code: 'tooLarge', max: MAX_QUANTITY, field: 'quantity' });
 
   if (unit.wholeOnly && !isWhole(quantity)) {
     if (unit === known?.unit && (known.quantity > 0 || known.moved))
       return refuse({ code: 'notWhole', unit: unit.code, field: 'quantity' });
     unit = stored(SPLITTABLE[unit.code] ?? `${unit.code}.`);
-    repairs.push({ code: 'unitAssumed', unit: unit.code });
+    repair(rows[0], { code: 'unitAssumed', unit: unit.code });
   }
   if (known && unit.code !== known.unit.code) {
     const problem = unitChangeProblem(known, unit);
     if (known.quantity > 0) return refuse({ code: 'unitKept', unit: known.unit.code, newUnit: unit.code });
     if (problem) return refuse(problem);
   }
-  return ok({ quantity, unit, scale, repairs });
+  return ok({ quantity, unit, scale });
 }

@@ -1,6 +1,6 @@
 // Together these keep an import within a 250 MB heap, which scripts/import-limits.ts checks.
 
-const MB = 1_000_000;
+export const MB = 1_000_000;
 
 export const MAX_FILE_BYTES = 20 * MB;
 export const MAX_TEXT_CELLS = 1_200_000;
@@ -19,5 +19,5 @@ export const MAX_COLUMNS = 256;
 export const MAX_HEADER_ROW = 60;
 
 export const TOO_MANY_ROWS = { code: 'tooManyRows', max: MAX_ITEM_ROWS } as const;
+export const FILE_TOO_LARGE = { code: 'pickedFileTooLarge', limitMb: MAX_FILE_BYTES / MB } as const;
 export const TOO_MANY_COLUMNS = { code: 'tooManyColumns', max: MAX_COLUMNS } as const;
-export const inMegabytes = (bytes: number): number => bytes / MB;

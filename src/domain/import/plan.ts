@@ -3,6 +3,7 @@ import { extraCodes } from '../items/item-extras';
 import { pacer, type Watcher } from '../pace';
 import { ok, refuse, type Problem, type Result } from '../problem';
 import type { Quantity, Unit } from '../quantity';
+import { gtinForms } from '../scanning/gtin';
 import { uniqueKey } from '../text';
 import type { KnownBooks, KnownItem } from './books';
 import { findingFor, labelOf, readEntries, type Entry } from './entries';
@@ -62,9 +63,8 @@ function planItem(draft: Draft, units: Map<string, Unit>, places: Places): Resul
   const { rows, code, sku, name, known, problem, repair } = draft;
   if (known?.archived) return refuse({ code: 'metArchived' });
   if (problem || name === '') return refuse(problem ?? { code: 'noName' });
-  const stock = stockOf(rows, known, units);
+  const stock = stockOf(draft, units);
   if (!stock.ok) return stock;
-  for (const change of stock.value.repairs) repair(rows[0], change);
   const item = checkDetails(draft, stock.value);
   if (!item.ok) return item;
   item.value.opening = stock.value.quantity;
@@ -106,7 +106,9 @@ function* planning(layout: Layout, books: KnownBooks, addUp: boolean): Generator
     const [key, row] = [uniqueKey(sku), labelOf(rows[0])];
     if (!addUp) for (const repeat of rows.splice(1)) note('skipped', repeat, { code: 'repeatSkipped', row });
     const otherHolder = (scanned: string): string | undefined => {
-      const holder = holders.get(uniqueKey(scanned));
+      const holder = [uniqueKey(scanned), ...gtinForms(scanned)]
+        .map((form) => holders.get(form))
+        .find(Boolean);
       return holder && uniqueKey(holder.sku) !== key ? holder.name : undefined;
     };
     const rival = taken.get(key)?.item.name ?? otherHolder(sku);

@@ -1,6 +1,6 @@
 import { remembered, wordsOf } from './phrases';
 
-/** Other spellings of the units that every store has. */
+/** Other spellings of the units that all books have. */
 const SPELLINGS = {
   pcs: `pc, pcs, pce, piece, pieces, no, nos, number, numbers, each, ea, unit, units, u, un, und, unid, ud, uds, unidad,
     unidades, unidade, pz, pza, pzas, pzs, pieza, piezas, pç, peça, peças, pièce, pièces, unité, unités, st, stk, stck,
@@ -27,22 +27,13 @@ const OTHER_UNITS = `g, gm, gms, gr, gram, grams, mg, t, mt, ton, tons, tonne, t
   卷, 瓶, 台`;
 
 const keyOf = remembered((text) => wordsOf(text.replace(/(?<=\S) ?\(\p{L}+\)$/u, '')).join(''));
-const BUILT_IN = new Map(
-  Object.entries(SPELLINGS).flatMap(([code, list]) =>
-    list.split(',').map((word) => [keyOf(word), code] as const),
-  ),
-);
-const OTHERS = new Set(OTHER_UNITS.split(',').map(keyOf));
+const CODES = new Map<string, string>();
+for (const [code, words] of Object.entries({ '': OTHER_UNITS, ...SPELLINGS }))
+  for (const word of words.split(',')) CODES.set(keyOf(word), code);
 
 /** The app's own code for a unit spelled another way, such as `pcs` for "Nos.". */
-export function builtInUnit(text: string): string | undefined {
-  return BUILT_IN.get(keyOf(text));
-}
-
-export function isUnitWord(text: string): boolean {
-  const key = keyOf(text);
-  return BUILT_IN.has(key) || OTHERS.has(key);
-}
+export const builtInUnit = (text: string): string | undefined => CODES.get(keyOf(text)) || undefined;
+export const isUnitWord = (text: string): boolean => CODES.has(keyOf(text));
 
 /** The same for every spelling of one unit, such as "Nos" and "pcs", or "Bag" and "bags". */
 export const unitKey = (text: string): string =>

@@ -8,42 +8,32 @@ import { Figure, Muted } from '@/ui/text';
 import { space, useColors } from '@/ui/theme';
 
 export type Counts = Record<'new' | 'updated' | 'unchanged', number>;
+type Name = keyof Counts | 'refused' | 'totalQuantity';
+type Props = { counts: Counts; findings: readonly Finding[]; total?: string };
 
-export function PlanCounts(props: {
-  counts: Counts;
-  findings: readonly Finding[];
-  total?: string;
-}): ReactElement {
-  const { counts, findings, total } = props;
-  const colors = useColors();
-  const refused = countRows(findings, 'refused');
-  const figures = [
-    ['new', formatNumber(counts.new)],
-    ['updated', formatNumber(counts.updated)],
-    ['unchanged', counts.unchanged > 0 ? formatNumber(counts.unchanged) : ''],
-    ['refused', formatNumber(refused)],
-    ['totalQuantity', total],
-  ] as const;
+function Count({ name, figure }: { name: Name; figure: string }): ReactElement {
+  const { error } = useColors();
+  const label = t(`importing.counts.${name}`);
+  const spoken = t('importing.counts.labelled', { label, figure });
+  const warns = name === 'refused' && figure !== formatNumber(0);
   return (
-    <View style={[styles.counts, { backgroundColor: colors.surfaceVariant }]}>
-      {figures.map(([name, figure]) => {
-        if (!figure) return null;
-        const label = t(`importing.counts.${name}`);
-        return (
-          <View
-            key={name}
-            accessible
-            role="group"
-            aria-label={t('importing.counts.labelled', { label, figure })}
-            style={styles.count}
-          >
-            <Figure variant="titleLarge" style={name === 'refused' && refused > 0 && { color: colors.error }}>
-              {figure}
-            </Figure>
-            <Muted variant="bodySmall">{label}</Muted>
-          </View>
-        );
-      })}
+    <View accessible role="group" aria-label={spoken} style={styles.count}>
+      <Figure variant="titleLarge" style={warns && { color: error }}>
+        {figure}
+      </Figure>
+      <Muted variant="bodySmall">{label}</Muted>
+    </View>
+  );
+}
+
+export function PlanCounts({ counts, findings, total }: Props): ReactElement {
+  return (
+    <View style={[styles.counts, { backgroundColor: useColors().surfaceVariant }]}>
+      <Count name="new" figure={formatNumber(counts.new)} />
+      <Count name="updated" figure={formatNumber(counts.updated)} />
+      {counts.unchanged > 0 && <Count name="unchanged" figure={formatNumber(counts.unchanged)} />}
+      <Count name="refused" figure={formatNumber(countRows(findings, 'refused'))} />
+      {total ? <Count name="totalQuantity" figure={total} /> : null}
     </View>
   );
 }

@@ -8,6 +8,7 @@ import { t } from '@/i18n/t';
 import { describeProblem } from '@/i18n/wording';
 import type { SourceFile } from '@/spreadsheets/read-file';
 import { Button } from '@/ui/controls/Button';
+import { Icon } from '@/ui/controls/Icon';
 import { IconButton } from '@/ui/controls/IconButton';
 import { useAnnouncement } from '@/ui/hooks/useAnnouncement';
 import { Problems } from '@/ui/layout/Banner';
@@ -15,9 +16,9 @@ import { Section } from '@/ui/layout/layout';
 import { Row } from '@/ui/layout/Row';
 import { Screen } from '@/ui/layout/Screen';
 import { Progress } from '@/ui/layout/states';
+import { ActionMenu } from '@/ui/overlays/ActionMenu';
 import { space } from '@/ui/theme';
 
-import { ChoiceRow } from './ChoiceRow';
 import type { Choice } from './choices';
 
 export interface PreviewProps {
@@ -37,6 +38,8 @@ interface Props extends Omit<PreviewProps, 'onDone'> {
   children?: ReactNode;
 }
 
+const OPENS = <Icon name="menu-down" />;
+
 /** What the file leaves in doubt, with each answer one tap away. */
 function Question({ title, options, answers = options }: Choice & { title: string }): ReactElement {
   useAnnouncement(title);
@@ -49,6 +52,16 @@ function Question({ title, options, answers = options }: Choice & { title: strin
       </Section>
     </View>
   );
+}
+
+/** Shows what is chosen, unless that is still in question, and opens the options. */
+function ChoiceRow({ label, options, question }: Choice): ReactElement {
+  const choices = options.map((option) => ({ ...option, selected: option.selected && !question }));
+  const chosen = choices.flatMap((option) => (option.selected ? option.label : [])).join(', ');
+  const row = (open: () => void): ReactElement => (
+    <Row title={label} detail={chosen || t('importing.layout.unanswered')} end={OPENS} onPress={open} />
+  );
+  return <ActionMenu label={label} choices={choices} anchor={row} />;
 }
 
 /** What every preview has around its plan: the question or problem that holds it up, and how the file is read. */
@@ -78,7 +91,7 @@ export function PreviewFrame(props: Props): ReactElement {
       {choices.length > 1 && (
         <Section inset title={t('importing.layout.title')}>
           {shown.map((choice) => (
-            <ChoiceRow key={choice.label} choice={choice} />
+            <ChoiceRow key={choice.label} {...choice} />
           ))}
           {shown.length < choices.length && (
             <Row icon="chevron-down" title={t('importing.layout.more')} onPress={() => setShowsAll(true)} />

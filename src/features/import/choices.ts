@@ -17,7 +17,7 @@ import { dateChoices, eachAStore } from './extras/choices';
 export interface Choice {
   label: string;
   options: MenuChoice[];
-  /** Few stores need it, and this file does not seem to. */
+  /** Few businesses need it, and this file does not seem to. */
   rare?: boolean;
   /** Where the user must choose before anything is imported. */
   question?: Problem;

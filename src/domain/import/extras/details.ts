@@ -16,7 +16,7 @@ import { figureOf, readAmount } from '../numbers';
 import { builtInUnit, unitInHeading } from '../unit-words';
 import { asTyped, BETWEEN, withPacks } from './pack-text';
 
-/** What only some stores say about an item, in the order in which it is read. */
+/** What only some businesses say about an item, in the order in which it is read. */
 export const EXTRAS = ['shelf', 'taxCode', 'rate', 'taxRate', 'packs', 'barcodes'] as const;
 type Extra = (typeof EXTRAS)[number];
 

@@ -1,4 +1,4 @@
-/** What only some stores keep. */
+/** What only some businesses keep. */
 export const EXTRA_FIELDS = [
   'packs',
   'barcodes',

@@ -1,5 +1,4 @@
 import { ok, problemsOf, type Problem } from '../../problem';
-import type { KnownBooks } from '../books';
 import {
   isOwnExport,
   proposeColumns,
@@ -8,6 +7,7 @@ import {
   type FileColumn,
 } from '../columns';
 import type { Line } from '../grid';
+import type { ExtraBooks } from './books';
 import { judgeDateOrder, type DateOrder } from './expiry';
 import { findStoreColumns } from './store-columns';
 
@@ -16,7 +16,7 @@ export interface ExtraChoices {
   /** The names of the columns that each hold one store's stock. */
   storeColumns?: readonly string[];
   /** What the books use. Rates and taxes are left out of books that have none. */
-  books?: Pick<KnownBooks, 'stores' | 'values'>;
+  books?: ExtraBooks;
 }
 
 export interface ExtraLayout {
