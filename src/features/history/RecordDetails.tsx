@@ -34,6 +34,7 @@ export function RecordDetails({ head }: { head: RecordHead }): ReactElement {
       ))}
       {partyId !== null && (
         <Button
+          kind="text"
           icon="account-outline"
           label={t('parties.open', { name: isolated(head.partyName) })}
           onPress={() => navigation.push('Party', { id: partyId })}

@@ -37,7 +37,7 @@ export function HeldRow({ goods, today }: { goods: HeldGoods; today: Day }): Rea
 export function TotalRow({ goods, party }: { goods: GoodsTotal; party: SavedParty }): ReactElement {
   const navigation = useAppNavigation();
   const { itemId, name, sku, quantity, unit, lastOn } = goods;
-  const scope = itemId !== null && { itemId, partyId: party.id, label: inOneLine(name, party.name) };
+  const scope = itemId !== null && { itemId, partyId: party.id };
   return (
     <Row
       title={name}
