@@ -13,6 +13,8 @@ import { space, useColors } from '@/ui/theme';
 
 import type { RowLink, RowView } from './definitions/report';
 
+const MOST_ON_A_PHONE = 5;
+
 /** Labelled figures in even columns, of which the last is the answer. They wrap under large text. */
 function Figures({
   figures,
@@ -21,10 +23,11 @@ function Figures({
   figures: NonNullable<RowView['figures']>;
   wide: boolean;
 }): ReactElement {
+  const inRow = wide || figures.length <= MOST_ON_A_PHONE ? figures.length : Math.ceil(figures.length / 2);
   return (
     <View style={[styles.figures, wide && styles.beside]}>
       {figures.map(([label, value], index) => (
-        <View key={label} style={[styles.figure, { minWidth: `${96 / figures.length}%` }]}>
+        <View key={label} style={[styles.figure, { minWidth: `${96 / inRow}%` }]}>
           <Muted variant="bodySmall">{label}</Muted>
           <Figure variant={index === figures.length - 1 ? 'titleMedium' : 'bodyLarge'}>{value}</Figure>
         </View>
