@@ -10,7 +10,7 @@ export interface IdRange {
   upTo: number;
 }
 
-/** The largest number that fits SQLite's integers. In a browser a larger one would be bound as null. */
+/** The largest number that fits SQLite's integers. expo-sqlite binds every whole number as one. */
 export const BEYOND_ANY_ID = 2 ** 63 - 1024;
 
 /** A table that is walked in order of a whole-number key. */

@@ -3,7 +3,6 @@ import { DrizzleQueryError } from 'drizzle-orm';
 // The texts that seals are made from, as SQL over a row `r` of `records`. SQLite builds them, so that sealing and
 // checking cannot disagree and no value has to cross into JavaScript. Check codes on paper depend on every byte:
 // a new column needs a new seal version beside this one.
-// Fetch them as text: in a browser, expo-sqlite sends all of SQLite's memory along with each blob.
 
 export const SEAL_VERSION = 2;
 

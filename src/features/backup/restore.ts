@@ -12,7 +12,7 @@ import { nextNumber } from '@/data/records/series';
 import { isSampleStore } from '@/data/settings/sample-mark';
 import type { Counter, Numbering } from '@/domain/backup/numbering';
 import { ok, refuse, type Result } from '@/domain/problem';
-import { closingAfter } from '@/platform/books/database';
+import { closingAfter } from '@/platform/books/closing';
 import { deleteLiveDatabase, openLiveDatabase } from '@/platform/books/live-database';
 import { changeNotes } from '@/platform/device/device-notes';
 

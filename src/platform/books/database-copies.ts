@@ -9,7 +9,8 @@ import { outboxFile } from '@/platform/exchange/outbox';
 import { shareStoredFile } from '@/platform/exchange/share';
 
 import { copyUndisturbed } from './copy-undisturbed';
-import { closeDatabase, closingAfter, connectTo, copyDatabase } from './database';
+import { closingAfter } from './closing';
+import { closeDatabase, connectTo, copyDatabase } from './database';
 import { DATABASE_TYPE, type DatabaseFile, type Lender, type OfferWay } from './database-file';
 import { liveFile } from './live-database';
 

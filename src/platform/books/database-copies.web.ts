@@ -5,7 +5,7 @@ import { saveFile } from '@/platform/exchange/files.web';
 import { copyUndisturbed } from './copy-undisturbed';
 import { DATABASE_TYPE, type DatabaseFile, type Lender, type OfferWay } from './database-file';
 import { liveBlob } from './live-database.web';
-import { openApart } from './open-apart.web';
+import { openInMemory } from './database.web';
 
 export const OFFER_WAYS: readonly OfferWay[] = ['save'];
 
@@ -19,9 +19,9 @@ export function asDatabaseFile(source: Blob, name: string): DatabaseFile {
       return content.size;
     },
     readStart: (length) => bytesOf(content.slice(0, length)),
-    open: () => openApart(content),
+    open: () => openInMemory(content),
     async edit(change) {
-      const copy = await openApart(content);
+      const copy = await openInMemory(content);
       try {
         await change(copy);
         content = new Blob([await copy.bytes()]);

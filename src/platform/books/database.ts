@@ -1,7 +1,6 @@
 import { backupDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
 import type { Connection } from '@/data/books/connection';
-import { logError } from '@/platform/errors/log';
 
 import { statementRunner } from './statements';
 
@@ -31,18 +30,6 @@ export async function openScratchDatabase(): Promise<Connection> {
 
 export function closeDatabase(connection: Connection): Promise<void> {
   return databaseBehind(connection).closeAsync();
-}
-
-/** Closes the connection once the job is over, however it ends. */
-export async function closingAfter<T>(
-  connection: Connection,
-  job: (connection: Connection) => Promise<T>,
-): Promise<T> {
-  try {
-    return await job(connection);
-  } finally {
-    await closeDatabase(connection).catch(logError);
-  }
 }
 
 /** Replaces all of `to` in one transaction. SQLite validates nothing here: check `from` first. */

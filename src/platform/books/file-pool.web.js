@@ -1,4 +1,3 @@
-// metro.config.js gives this to expo-sqlite's worker in place of the class that it extends.
 import { AccessHandlePoolVFS as FilePool } from '../../../node_modules/expo-sqlite/web/wa-sqlite/AccessHandlePoolVFS';
 import * as SQLite from '../../../node_modules/expo-sqlite/web/wa-sqlite/sqlite-constants';
 

@@ -1,21 +1,25 @@
-import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
-
 import type { Connection } from '@/data/books/connection';
 import { logError } from '@/platform/errors/log';
 
-import { connectTo, DATABASE_NAME } from './database';
+import { startWorker, type InWorker } from './database.web';
+
+const DATABASE_NAME = 'gate-pass.db';
 
 // After a reload, the page before this one lets go of the lock, and then of the files, a moment late.
 const RELOAD_GRACE_MS = 2000;
 const RETRY_MS = 50;
-const RETRIES = 300;
+const RETRIES = 150;
 const FILES_HELD = /Access Handle|NoModificationAllowed|modification/i;
 
 // expo-sqlite keeps each file under a random name, after a header that starts with its real one.
 const POOL = 'expo-sqlite';
 const POOL_HEADER_BYTES = 4096;
 
+/** Enough for a pass of 200 lines in a large store. */
+const KEPT_JOURNAL_BYTES = 8_000_000;
+
 let claim: Promise<void> | undefined;
+let live: InWorker | undefined;
 
 function holdLockForLife(): Promise<void> {
   return new Promise((granted, failed) => {
@@ -34,10 +38,10 @@ export async function claimStorage(onWaiting: () => void): Promise<void> {
   navigator.storage.persist().catch(logError);
 }
 
-export async function openLiveDatabase(): Promise<Connection> {
+async function onStoredFile(request: 'openStored' | 'deleteStored'): Promise<InWorker> {
   for (let retries = RETRIES; ; retries--) {
     try {
-      return connectTo(await openDatabaseAsync(DATABASE_NAME));
+      return await startWorker(request, POOL, DATABASE_NAME);
     } catch (error) {
       if (retries === 0 || !FILES_HELD.test(String(error))) throw error;
       await new Promise((resolve) => setTimeout(resolve, RETRY_MS));
@@ -45,9 +49,18 @@ export async function openLiveDatabase(): Promise<Connection> {
   }
 }
 
+/** Only one worker can hold the files, so every caller gets the same connection. */
+export async function openLiveDatabase(): Promise<Connection> {
+  if (live?.isOpen()) return live;
+  live = await onStoredFile('openStored');
+  // Told that it is alone, SQLite keeps its journal file and voids it at each commit, which is synced as before.
+  // Making and deleting the file every time would cost three more syncs.
+  await live.exec(`PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_size_limit = ${KEPT_JOURNAL_BYTES}`);
+  return live;
+}
+
 export async function deleteLiveDatabase(): Promise<void> {
-  await deleteDatabaseAsync(DATABASE_NAME);
-  await deleteDatabaseAsync(`${DATABASE_NAME}-journal`);
+  await (await onStoredFile('deleteStored')).close();
 }
 
 export async function filesIn(folder: FileSystemDirectoryHandle): Promise<File[]> {

@@ -1,4 +1,3 @@
-// metro.config.js gives this to expo-sqlite's worker in place of the module that it wraps.
 import * as original from '../../../node_modules/expo-sqlite/web/wa-sqlite/sqlite-api';
 
 export * from '../../../node_modules/expo-sqlite/web/wa-sqlite/sqlite-constants';
