@@ -17,7 +17,7 @@ function asResultCode(operation, failure) {
  */
 export class AccessHandlePoolVFS extends FilePool {
   static async create(name, module) {
-    const pool = new AccessHandlePoolVFS(name, module);
+    const pool = new this(name, module);
     try {
       await pool.isReady();
       // A first start on full storage can leave too few files for the books and their journal.

@@ -1,6 +1,6 @@
 // One database in one worker, on expo-sqlite's own build of SQLite. Its worker is not used: that runs every database
 // on one thread, and takes three trips for each query.
-import { AccessHandlePoolVFS } from './file-pool.web';
+import { JoiningPool } from './joining-pool.web';
 import { Factory, SQLITE_OPEN_CREATE, SQLITE_OPEN_READWRITE, SQLITE_ROW } from './sqlite-api.web';
 import { KEPT_STATEMENTS } from './statements';
 import loadModule from '../../../node_modules/expo-sqlite/web/wa-sqlite/wa-sqlite';
@@ -16,7 +16,7 @@ const statements = new Map();
 async function load(poolName) {
   const module = await loadModule({ locateFile: () => wasm });
   sqlite = Factory(module);
-  if (poolName) pool = await AccessHandlePoolVFS.create(poolName, module);
+  if (poolName) pool = await JoiningPool.create(poolName, module);
 }
 
 async function inMemory(bytes) {
