@@ -1,4 +1,5 @@
 import { auditBooks } from '@/data/audit/audit';
+import { findClosing } from '@/data/audit/older-books';
 import type { AuditOptions } from '@/data/audit/walk';
 import { hasSameSchema, hasSoundPages, hasSoundValues, isCorruption } from '@/data/backup/backup-check';
 import { rescueRows } from '@/data/backup/rescue';
@@ -64,12 +65,15 @@ function checkPages(file: DatabaseFile): Promise<Result<void>> {
   }).catch(refusalOfFile);
 }
 
+const OLDER_FORMAT = 2;
+
 /** How much of the time goes on migrating older books, and not on auditing them. */
-const MIGRATION_SHARE = 0.75;
+const MIGRATION_SHARE = 0.95;
 
 async function checkBooks(
   file: DatabaseFile,
   connection: OpenCopy,
+  format: number,
   options: AuditOptions,
 ): Promise<Result<Staged>> {
   const { onProgress, signal } = options;
@@ -82,11 +86,15 @@ async function checkBooks(
   const db = drizzleOver(connection);
   const summary = await summariseBooks(db);
   if (!summary) return refuse({ code: 'backupWithoutBusiness' });
-  const findings = await auditBooks(db, {
-    sha256,
-    signal,
-    onProgress: (done) => onProgress?.(migrated + done * (1 - migrated)),
-  });
+  // The upgrade has just audited older books, to close them.
+  const closed = format <= OLDER_FORMAT ? (await findClosing(db))?.says : null;
+  const findings = closed?.digest
+    ? closed.findings
+    : await auditBooks(db, {
+        sha256,
+        signal,
+        onProgress: (done) => onProgress?.(migrated + done * (1 - migrated)),
+      });
   return ok({ file, connection, summary, findings, isRescued: false });
 }
 
@@ -105,7 +113,7 @@ async function examine(
   if (!pagesFirst.ok) return pagesFirst;
   const [pages, books] = await Promise.all([
     checkingPages,
-    checkBooks(file, connection, options).catch(refusalOfFile),
+    checkBooks(file, connection, format, options).catch(refusalOfFile),
   ]);
   return pages.ok ? books : pages;
 }

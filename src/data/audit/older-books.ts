@@ -34,12 +34,12 @@ export function digestOlderBooks(closingId: number, sha256: Sha256): Digesting {
     rowsPerStep: RECORDS_PER_DIGEST,
     async run(db, range) {
       const row = await unlessBlob(
-        db.get<[string | null]>(sql`
-          SELECT group_concat(${sql.raw(OLDER_RECORD_TEXT)}, char(10)) FROM records r
+        db.get<[Uint8Array<ArrayBuffer> | null]>(sql`
+          SELECT CAST(group_concat(${sql.raw(OLDER_RECORD_TEXT)}, char(10)) AS BLOB) FROM records r
           WHERE ${within('r.id', { ...range, upTo: Math.min(range.upTo, closingId - 1) })}`),
       );
       isReadable &&= row !== null;
-      if (row?.[0]) digests.push(sha256(utf8ToBytes(row[0])));
+      if (row?.[0]) digests.push(sha256(row[0]));
       return [];
     },
     digest: async () => (isReadable ? sha256(utf8ToBytes((await Promise.all(digests)).join(''))) : null),

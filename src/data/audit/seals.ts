@@ -15,11 +15,15 @@ import {
 } from '../records/seal-text';
 import { letterheads } from '../schema';
 
+const LINE_BREAK = 10;
+
+type Bytes = Uint8Array<ArrayBuffer>;
+
 interface Sealed {
   id: number;
   seal: string | null;
   /** Null where the record cannot be written out. */
-  text: string | null;
+  text: Bytes | null;
 }
 
 interface Chain {
@@ -29,13 +33,13 @@ interface Chain {
   covers: string;
 }
 
-/** A range travels as one text with a record on each line, since each row fetched costs more than its hash. */
+/** A range travels as one blob with a record on each line, since each row fetched costs more than its hash. */
 async function readSealed(db: Db, chain: Chain, range: IdRange): Promise<Sealed[]> {
   const inRange = sql`FROM records r WHERE ${within('r.id', range)} AND ${sql.raw(chain.covers)}`;
   const row = await unlessBlob(
-    db.get<[string, string]>(sql`
+    db.get<[string, Bytes | null]>(sql`
       SELECT json_group_array(json_array(r.id, iif(r.seal_version = ${chain.version}, r.seal, NULL))),
-        concat(group_concat(${sql.raw(chain.text)}, char(10))) ${inRange}`),
+        CAST(group_concat(${sql.raw(chain.text)}, char(10)) AS BLOB) ${inRange}`),
   );
   if (!row) {
     const ids = await db.values<[number]>(sql`SELECT r.id ${inRange}`);
@@ -44,18 +48,21 @@ async function readSealed(db: Db, chain: Chain, range: IdRange): Promise<Sealed[
     for (const [id] of ids) singly.push(...(await readSealed(db, chain, { after: id - 1, upTo: id })));
     return singly;
   }
-  const texts = row[1].split('\n');
-  const seals = JSON.parse(row[0]) as [number, string | null][];
-  return seals.map(([id, seal], index) => ({ id, seal, text: texts[index] ?? null }));
+  const texts = row[1] ?? new Uint8Array();
+  let end = -1;
+  return (JSON.parse(row[0]) as [number, string | null][]).map(([id, seal]) => {
+    const start = end + 1;
+    end = texts.indexOf(LINE_BREAK, start);
+    return { id, seal, text: texts.subarray(start, end < 0 ? undefined : end) };
+  });
 }
 
 /** Each seal is made on the stored seal before it, so one range is hashed while SQLite reads the next. */
 function chainHolds(chain: Chain, sha256: Sha256): Check {
-  const encoder = new TextEncoder();
   const broken = new Set<number>();
   let unjudged: Sealed[] = [];
   async function judge({ id, seal, text }: Sealed): Promise<void> {
-    if (text === null || (await sha256(encoder.encode(text))) !== seal) broken.add(id);
+    if (text === null || (await sha256(text.slice())) !== seal) broken.add(id);
   }
   async function judgeAll([first, ...rest]: Sealed[]): Promise<void> {
     // Waiting for one hash lets the query reach SQLite before the others keep this thread busy.

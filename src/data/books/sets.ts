@@ -21,7 +21,9 @@ function insertion(table: SQLiteTable, rows: readonly Record<string, unknown>[],
   const names = sql.raw(columns.map(([, column]) => `"${column.name}"`).join(', '));
   const picks = sql.raw(columns.map((_, index) => `value ->> ${index}`).join(', '));
   const tuples = rows.map((row) => columns.map(([key]) => row[key]));
-  return sql`INSERT INTO ${table} (${id && sql`id, `}${names}) SELECT ${id && sql`${id}, `}${picks} FROM ${jsonRows(tuples)}`;
+  // Rows in SQLite's binary JSON need not be written out and parsed again.
+  const source = sql`jsonb_each(${JSON.stringify(tuples)})`;
+  return sql`INSERT INTO ${table} (${id && sql`id, `}${names}) SELECT ${id && sql`${id}, `}${picks} FROM ${source}`;
 }
 
 /** Inserts the rows in order. A column that no row gives takes its default, and one that only some give is null in the rest. */

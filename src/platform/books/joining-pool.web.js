@@ -62,7 +62,8 @@ export class JoiningPool extends AccessHandlePoolVFS {
     const size = new DataView(new ArrayBuffer(8));
     super.jFileSize(file, size);
     const length = Number(size.getBigInt64(0, true));
-    const hasRoom = length >= wanted || (file === this.#journal && super.jTruncate(file, wanted) === SQLITE_OK);
+    const hasRoom =
+      length >= wanted || (file === this.#journal && super.jTruncate(file, wanted) === SQLITE_OK);
     return hasRoom ? wanted : length;
   }
 }

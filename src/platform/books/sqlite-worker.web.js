@@ -30,7 +30,8 @@ async function prepare(sql) {
 }
 
 /** A whole number beyond 32 bits would otherwise be bound as a real. */
-const bindable = (value) => (Number.isSafeInteger(value) && value !== (value | 0) ? BigInt(value) : (value ?? null));
+const bindable = (value) =>
+  Number.isSafeInteger(value) && value !== (value | 0) ? BigInt(value) : (value ?? null);
 
 const requests = {
   async openInMemory(content) {
