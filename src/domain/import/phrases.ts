@@ -12,8 +12,10 @@ export function remembered<T>(read: (text: string) => T): (text: string) => T {
   const answers = new Map<string, T>();
   return (text) => {
     if (answers.size > REMEMBERED) answers.clear();
-    if (!answers.has(text)) answers.set(text, read(text));
-    return answers.get(text) as T;
+    if (answers.has(text)) return answers.get(text) as T;
+    // A cell is a slice of its file's text, and keeping it would keep all of that in memory.
+    const copy = text.split('').join('');
+    return answers.set(copy, read(copy)).get(copy) as T;
   };
 }
 
