@@ -50,8 +50,15 @@ export function joinedSearchKey(...fields: string[]): string {
 
 const MAX_SEARCH_WORDS = 32;
 
+/** An apostrophe parts words too, since an iPhone types a curly one and a spreadsheet holds a straight one. */
 export function searchWords(text: string): string[] {
-  return [...new Set(searchKey(text).split(' ').filter(Boolean))].slice(0, MAX_SEARCH_WORDS);
+  return [
+    ...new Set(
+      searchKey(text)
+        .split(/ |\b['’](?=[a-z])/)
+        .filter(Boolean),
+    ),
+  ].slice(0, MAX_SEARCH_WORDS);
 }
 
 interface TextRule {

@@ -1,5 +1,6 @@
 import { dayOf } from '@/domain/day';
 import type { DayRecord, DaySummary, NamedAmount, Some } from '@/domain/gate/day-summary';
+import { NO_DUE_DATE } from '@/domain/records/record';
 import { checkCode } from '@/domain/records/seal';
 import { inOneLine, isolated } from '@/i18n/bidi';
 import { formatChange, formatDateTime, formatDay, formatNumber, formatQuantity } from '@/i18n/format';
@@ -35,7 +36,7 @@ export function todayText(day: DaySummary): string {
       entry.toStoreName && `${t('printing.paper.toStore')}: ${entry.toStoreName}`,
       describeVehicle(entry.vehicleNo),
       entry.reason,
-      entry.dueNow !== null && describeDue(entry.dueNow),
+      entry.dueNow === NO_DUE_DATE ? t('common.kind.returnable') : entry.dueNow && describeDue(entry.dueNow),
       entry.leftAt !== null && t('gate.left'),
     )}`,
     ...listed(entry.goods, (line) => [amount(line, format)]).map((line) => `    ${line}`),

@@ -118,8 +118,13 @@ test.each(['पास-007', 'گیٹ/27-00001', 'நுழைவுச்சீ�
   'the code of %s fits 33 mm too',
   (number) => {
     for (let count = 1; count < 8; count++) {
-      const code = codeOf({ number, lines: Array(count).fill(line('Galvanised hexagon bolt M10')) });
-      expect(examine(code)).toMatchObject({ number, pass: { vehicleNo: 'MH12AB1234' } });
+      const replaces = { number: number.replace(/.$/, '0'), trip: 'ABCDEFGHIJKL', reissues: 1 };
+      const code = codeOf({
+        number,
+        replaces,
+        lines: Array(count).fill(line('Galvanised hexagon bolt M10')),
+      });
+      expect(examine(code)).toMatchObject({ number, pass: { vehicleNo: 'MH12AB1234', replaces } });
       expect(qrCode(code).modules).toBeLessThanOrEqual(65);
     }
   },

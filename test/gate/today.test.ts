@@ -10,6 +10,7 @@ import { formatDateTime, formatDay } from '@/i18n/format';
 import { speak } from '@/i18n/languages';
 import { todayText } from '@/printouts/today-text';
 
+import { openWorks } from '../printing/works';
 import { addItem, must, passValues } from '../support/books';
 import { aStore, clock, HOUR } from './scene';
 
@@ -108,4 +109,11 @@ test('in Urdu the check code keeps its order, and the pasted message verifies', 
   await speak('en', () => {});
   expect(typed).toMatch(/\u2068[\dA-F-]{14}\u2069$/);
   expect(await store.books.read(answerAtGate, { typed })).toMatchObject({ verdict: 'inBooks' });
+});
+
+test('job work brings in what was made, not what was used up', async () => {
+  clock.now = new Date(2027, 0, 5, 18).getTime();
+  expect(await message(await openWorks())).toMatch(
+    /GP-00003.*Returnable[^]*Goods in: 1\n.*\n +Drive shaft: 120 pcs\n +Steel scrap: 18 kg\n\n/,
+  );
 });

@@ -12,7 +12,7 @@ import { useRead } from '@/ui/books/reads';
 import { Banner } from '@/ui/layout/Banner';
 
 interface Props {
-  record: Pick<BookRecord, 'id' | 'kind' | 'status'>;
+  record: Pick<BookRecord, 'id' | 'kind' | 'status' | 'replacedBy'>;
 }
 
 export const ACTION_ICONS = { left: 'truck-check', stopped: 'hand-back-left' } as const;
@@ -32,13 +32,22 @@ function GuardWarning({ passId }: { passId: number }): ReactElement | null {
 }
 
 /** What the gate has seen of a pass, and of those that it replaces. It is nothing where no gate log is kept. */
-export function GateEntries({ record: { id, kind, status } }: Props): ReactElement {
+export function GateEntries({ record: { id, kind, status, replacedBy } }: Props): ReactElement {
   const { data = [], stale } = useRead(listGateEntries, id, { enabled: KINDS[kind].opensGate });
   const entries = stale ? [] : data;
   const hasLeft = entries.some(({ action, passId }) => action === 'left' && passId === id);
   return (
     <>
-      {hasLeft && status === 'cancelled' && <Banner tone="red" text={t('gate.cancelledButLeftHelp')} />}
+      {hasLeft && status === 'cancelled' && (
+        <Banner
+          tone="red"
+          text={
+            replacedBy
+              ? t('gate.replacedButLeftHelp', { number: replacedBy.number })
+              : t('gate.cancelledButLeftHelp')
+          }
+        />
+      )}
       {KINDS[kind].opensGate && status === 'issued' && !hasLeft && <GuardWarning passId={id} />}
       {entries.map((entry) => (
         <Banner

@@ -18,7 +18,9 @@ const MOST_OTHERS = 10;
 const MOST_GOODS = 6;
 
 const GOODS = {
-  lines: 'SELECT name, quantity, unit FROM lines WHERE record_id = records.id ORDER BY position',
+  // What job work used up did not come in.
+  lines:
+    'SELECT name, quantity, unit FROM lines WHERE record_id = records.id AND used_up IS NOT 1 ORDER BY position',
   changes: `SELECT items.name, sum(delta) AS quantity, units.code AS unit
     FROM movements CROSS JOIN items ON items.id = item_id CROSS JOIN units ON units.id = items.unit_id
     WHERE record_id = records.id GROUP BY +item_id HAVING sum(delta) <> 0`,

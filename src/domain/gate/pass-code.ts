@@ -64,6 +64,11 @@ export function unsignedTrip(checkCode: string): string {
   return checkCode.replaceAll('-', '');
 }
 
+/** A number's prefix, with its hyphen. A replaced number is signed without it where the two share it. */
+export function prefixOf(number: string): string {
+  return number.replace(/\d+$/, '');
+}
+
 /** A scanner with Caps Lock on types small letters. */
 export function inCapitals(text: string): string {
   return cleanText(text.toUpperCase());
@@ -103,10 +108,11 @@ function readAmount([quantity, unit = '']: string[]): UnitTotal {
 }
 
 /** Only for a body whose signature is good. */
-export function readBody(body: string): PassContent {
+export function readBody(body: string, ownNumber: string): PassContent {
   const [, , minutes = '', ...texts] = body.split('-');
   const [vehicleNo = '', receiver = '', replaced = '', counts = '', ...goods] = texts.map(fromCodeText);
-  const [number, reissues, trip = ''] = replaced.split(' ');
+  const [written = '', reissues, trip = ''] = replaced.split(' ');
+  const number = /^\d+$/.test(written) ? prefixOf(ownNumber) + written : written;
   const [lineCount = 0, unitCount = 0] = counts.split(' ').map(Number);
   return {
     issuedAt: parseInt(minutes, 36) * MINUTE,

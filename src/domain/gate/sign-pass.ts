@@ -7,6 +7,7 @@ import { SHORTENED } from './code-text';
 import {
   inCapitals,
   LONGEST_PASS_CODE,
+  prefixOf,
   SIGNATURE_LENGTH,
   signedMessage,
   writeBody,
@@ -86,6 +87,13 @@ function leastLength({ receiver, goods }: Pick<PassContent, 'receiver' | 'goods'
   return lines.reduce((sum, { name, unit }) => sum + `-${name}-1-${unit}`.length, receiver.length);
 }
 
+function replacedInShort({ number, replaces }: PassToSign): PassContent['replaces'] {
+  const prefix = prefixOf(number);
+  return replaces && prefixOf(replaces.number) === prefix
+    ? { ...replaces, number: replaces.number.slice(prefix.length) }
+    : replaces;
+}
+
 function roomBeside(number: string): number {
   const bytes = utf8ToBytes(number).length;
   return (bytes === number.length ? LONGEST_PASS_CODE : MOST_BYTES) - bytes - AROUND_THE_BODY;
@@ -94,7 +102,8 @@ function roomBeside(number: string): number {
 /** What follows the number and check code in the QR code. Null if the numbers and the vehicle alone are too long. */
 export function signPass(pass: PassToSign, signer: PassSigner): string | null {
   const room = roomBeside(inCapitals(pass.number));
-  const { issuedAt, vehicleNo, replaces } = pass;
+  const { issuedAt, vehicleNo } = pass;
+  const replaces = replacedInShort(pass);
   for (const wording of wordings(pass)) {
     if (leastLength(wording) > room) continue;
     const body = writeBody(signer.publicKey, { issuedAt, vehicleNo, replaces, ...wording });

@@ -61,7 +61,7 @@ export function examineCode(
   );
   if (signers.length === 0) return { ...claim, verdict: 'altered' };
 
-  const content = readBody(signed.body);
+  const content = readBody(signed.body, code.number);
   const from = signers.find(({ until }) => content.issuedAt <= until)?.from;
   if (!from) return { ...claim, verdict: 'notFromStore' };
   const { trip = claim.mark, reissues = 0 } = content.replaces ?? {};

@@ -86,3 +86,12 @@ export function challanTax(
     placeOfSupply: placeOfSupply || placeName(state),
   };
 }
+
+/** For a copy of a challan. A place that only followed from the tax IDs is left to follow from them again. */
+export function typedPlace(
+  ownTaxId: string,
+  { partyTaxId, placeOfSupply }: Pick<Header, 'partyTaxId' | 'placeOfSupply'>,
+): string {
+  const implied = challanTax(ownTaxId, { partyTaxId, placeOfSupply: '' }).placeOfSupply;
+  return placeOfSupply === implied ? '' : placeOfSupply;
+}

@@ -8,6 +8,7 @@ export const gate = {
   cancelWarning: 'Cancel it only if its goods have come back, or to correct it.',
   cancelledButLeft: 'Cancelled, but left',
   cancelledButLeftHelp: 'This pass is cancelled, but its goods left the gate. Find out where they are.',
+  replacedButLeftHelp: 'Goods left the gate on this pass. Check that {{number}} lists what really went.',
   leftTwice: 'Left more than once',
   trouble: {
     unsigned:
