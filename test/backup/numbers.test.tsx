@@ -114,6 +114,29 @@ describe('on a new device', () => {
     expect(candidate.plan.needsPaper).toBe(true);
     expect(await restoreCandidate(books, candidate)).toBe('GP-00022');
   });
+
+  test.each([
+    [/Yes, the same/, 'GP-00022', 'GRN-00002'],
+    [/No, another/, 'GP-00004', 'GRN-00001'],
+  ])('books set up afresh under another spelling are asked about: %s', async (answer, pass, note) => {
+    await newBusiness('Northgate', 3);
+    const bytes = await backUp(books);
+    await newBusiness('North Gate Ltd', 2, { nextNumber: '20' });
+    must(await books.write(recordInward, passValues([[1, 5]])));
+    await launch();
+    await press('Settings');
+    await press(/^Restore/);
+    pickers.file = { name: 'backup.db', bytes };
+    await press('Choose backup file');
+    await type(LAST_PASS, '3');
+    await type('Type RESTORE to confirm', 'RESTORE');
+    await press('Restore');
+    await see('Say whether it is the same business.');
+    await press(answer);
+    await press('Restore');
+    await see(`Restored. The next pass is ${pass}.`);
+    expect(await (await openDeviceBooks()).read(nextNumber, 'inward')).toBe(note);
+  });
 });
 
 test.each([

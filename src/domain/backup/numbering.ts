@@ -25,6 +25,11 @@ export interface KnownNumbering extends Numbering {
   isComplete: boolean;
 }
 
+/** Books under another name, which have issued numbers that the backup has yet to reach. */
+export interface OtherBooks extends Numbering {
+  ahead: Counter[];
+}
+
 export interface NumberingPlan {
   /** The counters to go on with, as far as this device can tell. */
   series: Counter[];
@@ -32,10 +37,12 @@ export interface NumberingPlan {
   inUse: Counter[];
   /** Only the paper can tell how far they went. */
   needsPaper: boolean;
+  /** Only the user can tell whether these are the same business. */
+  others: OtherBooks[];
 }
 
 /** A business that lost its books and was set up afresh is known by its name. */
-export function isSameBusiness(one: Numbering, other: Numbering): boolean {
+function isSameBusiness(one: Numbering, other: Numbering): boolean {
   return one.origin === other.origin || uniqueKey(one.business) === uniqueKey(other.business);
 }
 
@@ -99,7 +106,12 @@ export function planNumbering(backup: Numbering, known: readonly KnownNumbering[
   const wasCurrent = (key: string): boolean =>
     backup.series.some((counter) => counter.key === key && counter.current);
   const inUse = series.filter(({ current, key }) => current || (!isAhead && wasCurrent(key)));
-  return { series, inUse: byKind(inUse, series), needsPaper: !(isAhead && here.isComplete) };
+  const goesFurther = ({ key, highest }: Counter): boolean =>
+    series.some((own) => own.key === key && own.highest < highest);
+  const others = known
+    .map((books) => ({ ...books, ahead: byKind(books.series.filter(goesFurther), books.series) }))
+    .filter(({ ahead }) => ahead.length > 0);
+  return { series, inUse: byKind(inUse, series), needsPaper: !(isAhead && here.isComplete), others };
 }
 
 /** What a device knows once it has seen these counters, the latest books first. No counter is ever lowered. */

@@ -9,6 +9,7 @@ export type BackupProblem =
   | { code: 'backupWithoutBusiness' }
   | { code: 'snapshotFailed' }
   | { code: 'sampleNotKept' }
+  | { code: 'businessUnanswered' }
   | { code: 'restoreNotConfirmed'; word: string }
   | { code: 'notALastNumber'; prefix: string }
   | { code: 'prefixListed'; prefix: string }

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Text } from 'react-native-paper';
 
 import type { Losses } from '@/data/backup/compare';
-import { currentCounters, isSameBusiness, type Numbering } from '@/domain/backup/numbering';
+import { currentCounters, type Numbering } from '@/domain/backup/numbering';
 import { recordNumber } from '@/domain/records/series';
 import { inOneLine } from '@/i18n/bidi';
 import { formatDateTime, formatNumber } from '@/i18n/format';
@@ -72,7 +72,7 @@ function lastNumbers({ series }: Numbering): string {
 }
 
 export function WhatIsLost({
-  candidate: { replaces, losses, summary },
+  candidate: { replaces, losses },
 }: {
   candidate: Candidate;
 }): ReactElement | null {
@@ -90,9 +90,6 @@ export function WhatIsLost({
         </Text>
       ))}
       <Muted>{t('backup.confirm.safetyCopy')}</Muted>
-      {numbers !== '' && !isSameBusiness(replaces, summary) && (
-        <Banner text={t('backup.confirm.otherBusiness', { business, numbers })} />
-      )}
     </Section>
   );
 }

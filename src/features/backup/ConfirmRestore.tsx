@@ -26,12 +26,14 @@ import {
   CONFIRMING_WORD,
   paperField,
   readPaper,
+  sameField,
   withPaper,
   type Confirmation,
 } from './confirmation';
 import { CopyRecords } from './CopyRecords';
 import { PaperNumbers } from './PaperNumbers';
 import { restore } from './restore';
+import { SameBusiness } from './SameBusiness';
 
 interface Props {
   target: RestoreTarget;
@@ -77,6 +79,7 @@ export function ConfirmRestore({ target, candidate, onBack, onRestored, children
   const form = useForm<Confirmation, string>({
     initialValues: {
       word: '',
+      ...Object.fromEntries(plan.others.map((_, index) => [sameField(index), ''])),
       ...Object.fromEntries(plan.inUse.map((counter) => [paperField(counter), ''])),
     },
     submit: async (values) => {
@@ -165,6 +168,19 @@ export function ConfirmRestore({ target, candidate, onBack, onRestored, children
           {paperNumbers}
         </Folded>
       )}
+      {plan.others.map((other, index) => {
+        const field = sameField(index);
+        return (
+          <SameBusiness
+            key={field}
+            other={other}
+            backup={summary.business}
+            answer={form.values[field] ? form.values[field] === 'yes' : undefined}
+            error={form.errorOf(field)}
+            onAnswer={(isSame) => form.set({ [field]: isSame ? 'yes' : 'no' })}
+          />
+        );
+      })}
       <NextNumbers series={withPaper(plan, paper)} />
       <TextField
         required

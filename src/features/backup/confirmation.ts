@@ -6,10 +6,12 @@ import { uniqueKey } from '@/domain/text';
 /** The same in every language, so that instructions given over the phone hold. */
 export const CONFIRMING_WORD = 'RESTORE';
 
-/** The word, and under each series' `paperField` its last number on paper. */
+/** The word, each series' last number on paper under its `paperField`, and 'yes' or 'no' under each `sameField`. */
 export type Confirmation = Record<string, string>;
 
 export const paperField = ({ key }: Pick<Counter, 'key'>): string => `last-${key}`;
+
+export const sameField = (index: number): string => `same-${index}`;
 
 /** A series that has never been used may be left empty. Passes, and a series that the user has added, may not. */
 export function needsAnswer(counter: Counter, { needsPaper, inUse }: NumberingPlan): boolean {
@@ -32,6 +34,11 @@ export function readPaper(
     if (read.ok) paper.push(read.value);
     else problems.push(...read.problems.map((problem) => ({ ...problem, field })));
   }
+  plan.others.forEach(({ series }, index) => {
+    const field = sameField(index);
+    if (values[field] === 'yes') paper.push(...series.map((counter) => ({ ...counter, current: false })));
+    else if (!values[field]) problems.push({ code: 'businessUnanswered', field });
+  });
   return { paper, problems };
 }
 

@@ -98,8 +98,6 @@ export const backup = {
     rescued: 'This copy is damaged. What you see here is all that could be read from it.',
     allFindings: 'Show all that was found',
     keptFindings: 'Found in the backup restored on {{at, date}}',
-    otherBusiness:
-      'This backup is of another business, so it does not go on from the numbers of {{business}} ({{numbers}}). If the two are one business, count those in below.',
   },
   otherTab: {
     title: 'Gate Pass is open in another tab',
@@ -151,6 +149,13 @@ export const backup = {
     jumpIsRight: 'Yes, restore',
     next: 'Next numbers after the restore',
   },
+  same: {
+    question: '“{{business}}” has issued up to {{numbers}} on this device. Is it the same business as “{{backup}}”?',
+    yes: 'Yes, the same business',
+    yesHelp: 'Those numbers will not be issued again.',
+    no: 'No, another business',
+    noHelp: 'Each keeps its own numbers.',
+  },
   warning: {
     damaged: 'The file that holds your books is damaged.',
     disagrees: 'Your books do not add up.',
@@ -173,6 +178,7 @@ export const backupProblems = {
   backupWithoutBusiness: 'This backup holds no business. Choose another one.',
   snapshotFailed: 'A safety snapshot could not be taken first, so nothing was changed. Try again.',
   sampleNotKept: 'This is the sample store. Leave it to back up or restore your own books.',
+  businessUnanswered: 'Say whether it is the same business.',
   restoreNotConfirmed: 'Type {{word}} to go on.',
   notALastNumber: 'Type only the digits that follow {{prefix}}.',
   prefixListed: '{{prefix}} is in the list already. Type its last number there.',
