@@ -6,11 +6,14 @@ import {
   partsOf,
   restating,
   shelfOf,
+  stockOf,
+  type Amounts,
   type Late,
   type Model,
   type Paper,
 } from './model';
 import { countAgain } from './model-counts';
+import { issue } from './model-entries';
 import { changesOf, figureAfter, isFigure, putBefore, takeOut, type Happening, type Shelf } from './shelf';
 
 const FINAL = ['deletion', 'dateChange', 'dueChange', 'signature', 'gateLeft', 'gateStopped'];
@@ -61,6 +64,22 @@ export function undo(model: Model, id: number, goodsMove: boolean | undefined) {
   return parent;
 }
 
+/** Nothing comes back. Goods that had left before a count take the place of those on the mistaken pass. */
+export function reissue(model: Model, id: number, lines: Amounts, beforeCount: boolean | undefined) {
+  const mistaken = undo(model, id, false);
+  const paper = issue(model, lines, null);
+  paper.replaces = mistaken;
+  for (const [place, happening] of paper.did) {
+    const [shelf, first] = [shelfOf(model, place), mistaken.did.get(place)];
+    const figure = first && figureAfter(shelf, first);
+    need(!figure || beforeCount !== undefined, 'say which came first');
+    if (!figure || !beforeCount) continue;
+    model.mayRefuse ||= stockOf(model, place) < 0;
+    takeOut(shelf, happening);
+    putBefore(shelf, figure, Object.assign(happening, { on: figure.on, isOnPaperOnly: true }));
+  }
+}
+
 function moveFigure(model: Model, shelf: Shelf, figure: Happening, [from, to]: [string, string]) {
   const at = shelf.indexOf(figure);
   const passed =
@@ -93,6 +112,7 @@ export function correctDate(model: Model, id: number, to: Late) {
       const figure = laterFigure(model, shelf, to);
       // Nobody knows how much of what was undone really moved, so it stays on its side of every figure.
       if (paper.undone || paper.kind === 'undo') model.mayRefuse ||= shelf.some(isFigure);
+      else if (happening.isOnPaperOnly) continue;
       else if (isFigure(happening)) moveFigure(model, shelf, happening, [from, day]);
       else if (figure !== figureAfter(shelf, happening)) {
         takeOut(shelf, happening);

@@ -118,20 +118,18 @@ const undo: Maker = ({ model, recent, answer }) => {
 };
 
 const reissue: Maker = (choose) => {
-  const [id, goodsMove, lines] = [
-    choose.recent(({ kind }) => kind === 'pass'),
-    choose.answer(),
-    choose.lines(),
-  ];
-  if (choose.model.papers[id - 1]?.kind !== 'pass') return issue(choose);
+  const id = choose.recent(({ kind }) => kind === 'pass');
+  const mistaken = choose.model.papers[id - 1];
+  if (mistaken?.kind !== 'pass') return issue(choose);
+  // The model knows when a pass was issued only on the shelves that it took from.
+  const sameGoods = choose.below(3) > 0 && partsOf(mistaken.lines[0]![0]).store === choose.store;
+  const lines = sameGoods ? [...new Map(mistaken.lines).keys()].map((place) => choose.line(place)) : choose.lines();
+  const beforeCount = sameGoods && choose.pick([true, true, false, undefined]);
   return step(
     'reissue',
     issuePass,
-    { ...choose.values(lines), replaces: { id, reason, goodsMove } },
-    (each) => {
-      const mistaken = corrections.undo(each, id, goodsMove);
-      entries.issue(each, lines, null).replaces = mistaken;
-    },
+    { ...choose.values(lines), late: { day: '', paperNumber: '', beforeCount }, replaces: { id, reason } },
+    (each) => corrections.reissue(each, id, lines, beforeCount),
   );
 };
 

@@ -11,7 +11,7 @@ import type { BookRecord, Header, Line, RecordLink, TypedHeader } from '@/domain
 import { challanTax } from '@/domain/records/values';
 import { checkWeights, type Weights } from '@/domain/records/weights';
 
-import { enterRecord } from './enter';
+import { enterRecord, type NewRecord } from './enter';
 import { getLineItems } from './line-items';
 import { openLoan } from './outstanding';
 import type { Db, Tx } from '../books/books';
@@ -109,19 +109,23 @@ export async function recordCrossing(
   tx: Tx,
   kind: CrossingKind,
   values: RecordValues,
-  replacesId?: number,
+): Promise<Result<RecordLink>> {
+  const checked = await previewCrossing(tx.db, { kind, values, today: dayOf(tx.now), mark: tx.decimalMark });
+  return checked.ok ? enterCrossing(tx, { kind, ...checked.value }, values.draftToken) : checked;
+}
+
+export async function enterCrossing(
+  tx: Tx,
+  crossing: Crossing & Pick<NewRecord, 'kind' | 'takenUpBy'> & { replacesId?: number },
+  draftToken?: string,
 ): Promise<Result<RecordLink>> {
   const { db } = tx;
-  const checked = await previewCrossing(db, { kind, values, today: dayOf(tx.now), mark: tx.decimalMark });
-  if (!checked.ok) return checked;
-
-  const crossing = checked.value;
-  const partyId = crossing.toStoreId === null ? await partyIdFor(db, crossing, replacesId) : null;
-  const entered = await enterRecord(tx, { kind, ...crossing, partyId, replacesId });
+  const partyId = crossing.toStoreId === null ? await partyIdFor(db, crossing, crossing.replacesId) : null;
+  const entered = await enterRecord(tx, { ...crossing, partyId });
   if (!entered.ok) return entered;
 
   if (crossing.dueOn !== null) await openLoan(db, entered.value.id, crossing.lines);
-  if (values.draftToken !== undefined) await db.delete(drafts).where(eq(drafts.token, values.draftToken));
+  if (draftToken !== undefined) await db.delete(drafts).where(eq(drafts.token, draftToken));
   await rememberStore(tx, crossing);
   return ok(entered.value);
 }

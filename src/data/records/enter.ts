@@ -7,6 +7,7 @@ import { kindHas, KINDS, type RecordKind } from '@/domain/records/kinds';
 import { movementsOf } from '@/domain/records/posting';
 import type { Line, RecordLink } from '@/domain/records/record';
 import { recordSearchKey } from '@/domain/records/search-key';
+import { withTakeUps, type Counted } from '@/domain/records/take-up';
 
 import { placeLate } from './late';
 import { planPosting } from './ledger';
@@ -31,6 +32,8 @@ export interface NewRecord extends Partial<Omit<Row, Derived | keyof Stamp>> {
   lines?: readonly Line[];
   /** On a late entry, whether the goods moved before a count of that same day. */
   beforeCount?: boolean;
+  /** On a reissue, the figures that were taken after its goods had left. */
+  takenUpBy?: readonly Counted[];
   /** What a correction posts. Any other record's movements follow from its lines. */
   corrections?: readonly Movement[];
   signature?: Pick<typeof signatures.$inferInsert, 'recordId' | 'role' | 'path'>;
@@ -52,12 +55,12 @@ async function stamp(tx: Tx, { kind, dueOn }: NewRecord): Promise<Result<Stamp>>
 export async function enterRecord(tx: Tx, record: NewRecord): Promise<Result<RecordLink>> {
   const { db, now } = tx;
   const today = dayOf(now);
-  const { lines: givenLines = [], corrections, beforeCount, signature, ...given } = record;
+  const { lines: givenLines = [], corrections, beforeCount, takenUpBy = [], signature, ...given } = record;
   const head = { ...given, day: given.day ?? today, storeId: given.storeId ?? FIRST_STORE };
   const newLines = await saveLots(db, givenLines);
 
   const own = corrections ?? movementsOf({ ...head, lines: newLines });
-  const placed = head.late ? await placeLate(db, own, { day: head.day, beforeCount, today }) : ok(own);
+  const placed = head.late ? await placeLate(db, own, { day: head.day, beforeCount, today }) : ok(withTakeUps(own, takenUpBy));
   if (!placed.ok) return placed;
   const posting = await planPosting(db, placed.value, today);
   if (!posting.ok) return posting;
@@ -92,7 +95,7 @@ export async function enterRecord(tx: Tx, record: NewRecord): Promise<Result<Rec
   const twice = await serialTwiceProblem(db, placed.value);
   if (twice) return refuse(twice);
   if (signature) await db.insert(signatures).values({ ...signature, signedAt: now, sealedById: id });
-  if (head.late || KINDS[head.kind].corrects) await markToCountAgain(db, placed.value);
+  if (head.late || takenUpBy.length > 0 || KINDS[head.kind].corrects) await markToCountAgain(db, placed.value);
   await sealRecord(tx, id);
   return ok({ id, number: stamped.value.number ?? '' });
 }

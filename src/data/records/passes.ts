@@ -1,21 +1,35 @@
-import type { Result } from '@/domain/problem';
+import { dayOf } from '@/domain/day';
+import { refuse, type Result } from '@/domain/problem';
 import type { RecordLink } from '@/domain/records/record';
 
-import { recordCrossing, type RecordValues } from './crossing';
+import { enterCrossing, previewCrossing, recordCrossing, type RecordValues } from './crossing';
 import { findStanding } from './records';
+import { countedSincePass } from './reissue';
 import { undoRecord, type UndoValues } from './undo';
 import type { Tx } from '../books/books';
 
 export interface PassValues extends RecordValues {
   /** A mistaken pass, cancelled in the same transaction so that its stock is free for this one. */
-  replaces?: UndoValues;
+  replaces?: Pick<UndoValues, 'id' | 'reason'>;
 }
 
+/** No goods come back when a pass is reissued. If they had left before a count, that count takes up both passes. */
 export async function issuePass(tx: Tx, values: PassValues): Promise<Result<RecordLink>> {
-  if (values.replaces) {
-    const mistaken = await findStanding(tx.db, values.replaces.id, 'pass');
-    const cancelled = mistaken.ok ? await undoRecord(tx, values.replaces) : mistaken;
-    if (!cancelled.ok) return cancelled;
-  }
-  return recordCrossing(tx, 'pass', values, values.replaces?.id);
+  const { db, now, decimalMark: mark } = tx;
+  const { replaces, late, draftToken } = values;
+  if (!replaces) return recordCrossing(tx, 'pass', values);
+
+  const mistaken = await findStanding(db, replaces.id, 'pass');
+  if (!mistaken.ok) return mistaken;
+  const checked = await previewCrossing(db, { kind: 'pass', values, today: dayOf(now), mark });
+  if (!checked.ok) return checked;
+  const pass = { ...checked.value, replacesId: replaces.id };
+  const counted = pass.late ? [] : await countedSincePass(db, pass);
+  const [first] = counted;
+  if (first && late?.beforeCount === undefined)
+    return refuse({ code: 'orderUnanswered', item: first.item, day: first.day, field: 'beforeCount' });
+
+  const cancelled = await undoRecord(tx, { ...replaces, goodsMove: false });
+  if (!cancelled.ok) return cancelled;
+  return enterCrossing(tx, { kind: 'pass', ...pass, takenUpBy: late?.beforeCount ? counted : [] }, draftToken);
 }

@@ -72,12 +72,26 @@ async function dayProblem(db: Db, record: RecordRow, day: Day): Promise<Problem 
     : undefined;
 }
 
-/** What moves with a record. What an undoing did to its goods stays on the day of that undoing. */
+/** The movements that a record, or a change of its date, has posted. */
+function postedFor(id: number): SQL {
+  return sql`movements.record_id IN (SELECT id FROM records WHERE id = ${id} OR parent_id = ${id})`;
+}
+
+/** Tests the record that posted a movement, as `cause`, and that record's parent, as `moved`. */
+function causedBy(condition: SQL): SQL {
+  return sql`EXISTS (SELECT 1 FROM records AS cause LEFT JOIN records AS moved ON moved.id = cause.parent_id
+    WHERE cause.id = movements.record_id AND (${condition}))`;
+}
+
+/** A count takes up a reissue on the reissue's own day, so the two change no day's stock and move together. */
+const takesUpReissue = sql`(movements.effect = 'takeUp' AND ${causedBy(
+  sql`cause.replaces_id IS NOT NULL AND NOT cause.late OR moved.replaces_id IS NOT NULL AND movements.redated IS NOT NULL`,
+)})`;
+
+/** What moves with a record. What an undoing or a reissue did to its goods stays on the day of that entry. */
 function movingWith({ id, kind }: RecordRow): SQL {
-  if (kind === 'undo')
-    return sql`movements.record_id IN (SELECT id FROM records WHERE id = ${id} OR parent_id = ${id})`;
-  return sql`${ofSource(id)} AND NOT EXISTS (SELECT 1 FROM records AS cause LEFT JOIN records AS moved ON moved.id = cause.parent_id
-    WHERE cause.id = movements.record_id AND 'undo' IN (cause.kind, moved.kind))`;
+  if (kind === 'undo') return postedFor(id);
+  return sql`${ofSource(id)} AND NOT ${causedBy(sql`'undo' IN (cause.kind, moved.kind)`)} AND NOT ${takesUpReissue}`;
 }
 
 async function planDateChange(
@@ -95,13 +109,16 @@ async function planDateChange(
   const problem = await dayProblem(db, record, change.day);
   if (problem) return refuse({ ...problem, field: 'day' });
 
-  const standing = await standingMovements(db, movingWith(record));
+  const takeUps = await standingMovements(db, and(postedFor(record.id), takesUpReissue));
+  const takenUp = new Set(takeUps.map(holdingKey));
+  const standing = [...(await standingMovements(db, movingWith(record))), ...takeUps];
   // A figure keeps its place among the others, so none of them has anything to take up.
   const figures: Figures = rules.figures ? new Map() : await readFigures(db, standing);
   const stands = rules.undo !== null && record.status === 'issued';
   const placed = allPlaced(
     standing.map((movement) => {
       const moved = { ...movement, redated: 'on' } as const;
+      if (takenUp.has(holdingKey(movement))) return ok([{ ...moved, day: change.day }]);
       return stands
         ? placeMovement(moved, change, figures, countedSince(movement, figures))
         : placeUndone(moved, change.day, figures);

@@ -1,14 +1,20 @@
 import { readGoods } from '@/domain/items/lots';
 import { totalOf } from '@/domain/items/packs';
+import { holdingKey } from '@/domain/items/stock';
 import { ok, type Result } from '@/domain/problem';
 import { quantityText, type DecimalMark, type Quantity } from '@/domain/quantity';
 import type { DraftContent, ItemQuantity } from '@/domain/records/draft';
+import { byHolding, lotParts } from '@/domain/records/posting';
+import type { Line } from '@/domain/records/record';
 import { chosenLots, lineKey, type PlacedLine } from '@/domain/records/retyping';
+import { countedSince, type Counted } from '@/domain/records/take-up';
 
 import { getStockItems } from './ledger';
 import { getPlacedLines, linesStillOut } from './loans';
 import { findStanding } from './records';
+import { ofSource, standingMovements } from './standing';
 import type { Db } from '../books/books';
+import { readFigures } from '../counts/figures';
 
 export interface ReplacedPass {
   number: string;
@@ -29,6 +35,24 @@ export async function getReplacedPass(db: Db, id: number): Promise<Result<Replac
   const released = quantitiesOf(await linesStillOut(db, pass.value));
   const partlySettled = totalOf(released) < totalOf(await getPlacedLines(db, id));
   return ok({ number: pass.value.number, released, partlySettled });
+}
+
+/** For the goods on a reissue, the first figures taken since the mistaken pass, which may have named other goods. */
+export async function countedSincePass(
+  db: Db,
+  { replacesId, storeId, lines }: { replacesId: number; storeId: number; lines: readonly Line[] },
+): Promise<Counted[]> {
+  const holdings = lines.flatMap((line) => {
+    const { itemId } = line;
+    return itemId === null ? [] : lotParts(line).map(({ lotId }) => ({ itemId, storeId, lotId }));
+  });
+  const mistaken = await standingMovements(db, ofSource(replacesId));
+  const own = byHolding(mistaken);
+  const figures = await readFigures(db, holdings);
+  return holdings.flatMap((holding) => {
+    const [left] = own.get(holdingKey(holding)) ?? mistaken;
+    return (left && countedSince({ ...left, ...holding }, figures)) ?? [];
+  });
 }
 
 function byItem(quantities: readonly ItemQuantity[]): Map<number, Quantity> {

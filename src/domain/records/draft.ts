@@ -42,8 +42,6 @@ export interface DraftContent extends RecordChoices {
   replaces?: {
     id: number;
     reason: string;
-    /** Whether its goods had left by the time of a count since. */
-    goodsMove?: boolean;
     /** What was out on it when the lines were made. Without this, all of it was. */
     out?: ItemQuantity[];
   };

@@ -84,6 +84,17 @@ export function takeUp(
   return { itemId, storeId, lotId, day, type, effect: 'takeUp', delta: -delta, sourceId: count.id };
 }
 
+/** Takes up each movement that one of these figures has allowed for, on the movement's own day. */
+export function withTakeUps(movements: readonly Movement[], counted: readonly Counted[]): Movement[] {
+  const figures = new Map(counted.map((figure) => [holdingKey(figure), figure]));
+  return movements.flatMap((movement) => {
+    const figure = figures.get(holdingKey(movement));
+    return figure
+      ? [{ ...movement, beforeCountId: figure.count.id }, takeUp(figure, movement.delta, movement.day)]
+      : movement;
+  });
+}
+
 /** Puts a movement on a day in the past. `was` is the figure that allowed for it until now. */
 export function placeMovement(
   movement: Movement,

@@ -3,21 +3,22 @@ import type { ReactElement } from 'react';
 import { countedItems } from '@/common/records/counted-words';
 import { OrderQuestion } from '@/common/records/LateNotes';
 import type { Answering } from '@/common/records/Question';
-import { previewUndo } from '@/data/records/undo';
+import type { Crossing } from '@/data/records/crossing';
+import { countedSincePass } from '@/data/records/reissue';
 import type { RecordLink } from '@/domain/records/record';
 import { t } from '@/i18n/t';
 import { useRead } from '@/ui/books/reads';
-import { useToday } from '@/ui/hooks/useToday';
 
-/** If the mistaken pass's goods were still on the shelf at a count since, cancelling it must not add them again. */
+/** If the goods had left before a count, that count has allowed for them, and they must not leave a second time. */
 export function ReissueQuestion({
-  pass,
+  mistaken,
+  reissue: { storeId, lines },
   ...answering
-}: Answering & { pass: RecordLink }): ReactElement | null {
-  const preview = useRead(previewUndo, { id: pass.id, today: useToday() }).data;
-  if (!preview?.ok || preview.value.countedSince.length === 0) return null;
-  const items = countedItems(preview.value.countedSince);
+}: Answering & { mistaken: RecordLink; reissue: Crossing }): ReactElement | null {
+  const { data: counted = [] } = useRead(countedSincePass, { replacesId: mistaken.id, storeId, lines });
+  if (counted.length === 0) return null;
+  const items = countedItems(counted);
   return (
-    <OrderQuestion text={t('passes.reissue.whichFirst', { number: pass.number, items })} {...answering} />
+    <OrderQuestion text={t('passes.reissue.whichFirst', { number: mistaken.number, items })} {...answering} />
   );
 }

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { SameDocumentWarning } from '@/common/parties/SameDocumentWarning';
 import { RecordPreview } from '@/common/printing/RecordPreview';
 import { ClockWarning } from '@/common/records/ClockWarning';
+import type { Answering } from '@/common/records/Question';
 import { recordFacts } from '@/common/records/record-facts';
 import type { Db } from '@/data/books/books';
 import type { Crossing } from '@/data/records/crossing';
@@ -73,6 +74,7 @@ export function ReviewStep({
   );
   if (!unissued) return <Loaded read={heading}>{() => null}</Loaded>;
 
+  const order: Answering = { answer: answers.beforeCount, onAnswer: (beforeCount) => onAnswer({ beforeCount }) };
   const totals = totalValues(unissued, t).map(({ label, value }): [string, string] => [label, value]);
   // Every fact is shown at reading size, since a suggestion fills some in out of sight.
   const summary = (
@@ -92,16 +94,16 @@ export function ReviewStep({
             day={day}
             storeId={checked.storeId}
             toStoreId={checked.toStoreId ?? undefined}
-            answer={answers.beforeCount}
-            onAnswer={(beforeCount) => onAnswer({ beforeCount })}
+            {...order}
+            
           />
         </>
       )}
-      {replaces && (
+      {replaces && !checked.late && (
         <ReissueQuestion
-          pass={replaces}
-          answer={answers.goodsMove}
-          onAnswer={(goodsMove) => onAnswer({ goodsMove })}
+          mistaken={replaces} reissue={checked}
+          {...order}
+          
         />
       )}
       {unknown.length > 0 && (

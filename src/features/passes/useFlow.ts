@@ -31,10 +31,9 @@ const REVIEW = 2;
 
 export type Finish = Command<RecordValues & Pick<DraftContent, 'replaces'>, RecordLink>;
 
-/** What Review asks where the shelf has been counted: of a late entry, and of the pass that a reissue cancels. */
+/** What Review asks where the shelf has been counted: whether the goods of a late entry or a reissue moved first. */
 export interface Answers {
   beforeCount?: boolean;
-  goodsMove?: boolean;
 }
 
 export interface Flow {
@@ -142,13 +141,13 @@ export function useFlow({ token, kind, content }: Draft, command: Finish): Flow 
     setProblems(failing ? [] : refusal);
   }
 
-  function recordValues({ beforeCount, goodsMove }: Answers): Parameters<Finish>[1] {
+  function recordValues({ beforeCount }: Answers): Parameters<Finish>[1] {
     const typed = splitValues(form.values);
     return {
       ...typed,
       late: { ...typed.late, beforeCount },
       lines: lines.actions.current(),
-      replaces: replaces && { ...replaces, goodsMove },
+      replaces,
       draftToken: token,
     };
   }

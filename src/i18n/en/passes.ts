@@ -87,7 +87,7 @@ export const passes = {
   reissue: {
     pending: '{{number}} is cancelled when this pass is issued. Its stock counts as available here.',
     asNew: 'Make it a new pass',
-    whichFirst: 'The shelf was counted after {{number}} was issued: {{items}}. Which came first?',
+    whichFirst: 'The shelf was counted after {{number}} was issued: {{items}}. Had the goods left by then?',
   },
   drafts: {
     title: 'Drafts',
