@@ -13,7 +13,7 @@ export function Muted({ style, ...props }: TextProps): ReactElement {
   return <Text variant="bodyMedium" {...props} style={[{ color: useColors().onSurfaceVariant }, style]} />;
 }
 
-/** A quantity or a document number: bold, with digits of one width. */
+/** A quantity or a record’s number: bold, with digits of one width. */
 export function Figure({ style, ...props }: TextProps): ReactElement {
   return <Text variant="titleMedium" {...props} style={[styles.figure, style]} />;
 }

@@ -114,7 +114,7 @@ describe('deleting and archiving', () => {
   test('an item on a pass stays, even once the pass is cancelled', async () => {
     const id = await addItem(books, { sku: 'W1', opening: '3' });
     must(await books.write(undoRecord, { id: (await issue(books, [[id, 1]])).id, reason: 'Mistake' }));
-    expect(await refusal(deleteItem, { id, reason: 'Scrapped' })).toEqual(['itemOnDocument']);
+    expect(await refusal(deleteItem, { id, reason: 'Scrapped' })).toEqual(['itemOnRecord']);
   });
 
   test('an item on a draft or in an open count stays', async () => {

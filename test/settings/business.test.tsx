@@ -98,7 +98,7 @@ test('the sample store is entered and left without touching the real books', asy
 
 test('the sample store has sound books', async () => {
   const { books, close } = await openSampleStore();
-  expect((await allRows(books)).documents!.length).toBeGreaterThan(30);
+  expect((await allRows(books)).records!.length).toBeGreaterThan(30);
   expect(await books.read(auditBooks)).toEqual([]);
   await close();
 });

@@ -99,7 +99,7 @@ export async function updateItem(
 
 /** Why the item may not be deleted, if it may not. */
 export function deletionProblem({ name, onRecord, onDraft, beingCounted }: Item): Problem | undefined {
-  if (onRecord !== null) return { code: 'itemOnDocument', item: name, number: onRecord };
+  if (onRecord !== null) return { code: 'itemOnRecord', item: name, number: onRecord };
   if (onDraft) return { code: 'itemOnDraft', item: name };
   return beingCounted ? { code: 'itemBeingCounted', item: name } : undefined;
 }

@@ -5,7 +5,7 @@ export type InventoryProblem =
   | { code: 'unitLocked'; unit: string }
   | { code: 'unitBeingCounted' }
   | { code: 'stockNotWhole'; quantity: Quantity; unit: string; newUnit: string }
-  | { code: 'itemOnDocument'; item: string; number: string }
+  | { code: 'itemOnRecord'; item: string; number: string }
   | { code: 'itemOnDraft'; item: string }
   | { code: 'itemBeingCounted'; item: string }
   | { code: 'stockArchived'; item: string }

@@ -177,7 +177,7 @@ export const inventoryProblems = {
   unitBeingCounted: 'The unit cannot change while this item is in a stock count. Finish the count first.',
   stockNotWhole:
     '{{newUnit}} takes whole numbers only, and the stock is {{quantity, quantity}} {{unit}}. Choose another unit.',
-  itemOnDocument: '{{item}} is on {{number}}, so it must stay in the records.',
+  itemOnRecord: '{{item}} is on {{number}}, so it must stay in the records.',
   itemOnDraft: '{{item}} is on a draft.',
   itemBeingCounted: '{{item}} is in a stock count that is under way.',
   stockArchived: '{{item}} is archived. Bring it back before changing its stock.',
