@@ -1,5 +1,4 @@
 import { postCount } from '@/data/counts/counts';
-import { clockDoubt, confirmClock } from '@/data/records/clock';
 import { previewLate } from '@/data/records/late';
 import { issuePass } from '@/data/records/passes';
 import { getRecord } from '@/data/records/records';
@@ -198,18 +197,4 @@ test('a cancellation counts on its own day', async () => {
   await s.undo(pass);
   expect(await s.month('2026-11')).toMatchObject({ out: -30, closing: 70 });
   expect(await s.month('2026-12')).toMatchObject({ out: 30, closing: 100 });
-});
-
-test('a clock over 45 days ahead of the last entry is doubted until it is confirmed', async () => {
-  const s = await scene(1);
-  const doubtOn = async (day: string) => {
-    s.on(day);
-    return (await s.books.read(clockDoubt, s.clock.now))?.doubt;
-  };
-  expect(await doubtOn('2026-12-31')).toBe('behind');
-  expect(await doubtOn('2027-02-15')).toBeUndefined();
-  expect(await doubtOn('2027-02-16')).toBe('ahead');
-  await s.run(confirmClock, undefined);
-  expect(await doubtOn('2027-02-17')).toBeUndefined();
-  expect(await doubtOn('2028-02-17')).toBe('ahead');
 });

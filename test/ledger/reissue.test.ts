@@ -15,7 +15,8 @@ async function countedAfterPass(found: number) {
   await s.run(enterCount, { ...open, itemId: cable, counted: '50' });
   const count = await s.run(postCount, open);
   s.on('2027-01-08');
-  const closings = () => Promise.all(['04', '05', '06', '07', '08'].map((day) => s.closing(`2027-01-${day}`)));
+  const closings = () =>
+    Promise.all(['04', '05', '06', '07', '08'].map((day) => s.closing(`2027-01-${day}`)));
   return { ...s, cable, pass, counted: count, closings };
 }
 
@@ -25,12 +26,17 @@ const reissueOf = ({ id }: { id: number }, amounts: Amounts, beforeCount?: boole
   replaces: { id, reason: 'Mistyped' },
 });
 
-test.each([30, 20, 45])('when %d had left before the count, a reissue for them leaves the counted stock', async (left) => {
-  const s = await countedAfterPass(100 - left);
-  expect(await s.refusal(issuePass, reissueOf(s.pass, [[s.itemId, left]]))).toEqual(['beforeCount:orderUnanswered']);
-  await s.run(issuePass, reissueOf(s.pass, [[s.itemId, left]], true));
-  expect(await s.month('2027-01')).toEqual({ in: 100, out: -left, adjusted: 0, closing: 100 - left });
-});
+test.each([30, 20, 45])(
+  'when %d had left before the count, a reissue for them leaves the counted stock',
+  async (left) => {
+    const s = await countedAfterPass(100 - left);
+    expect(await s.refusal(issuePass, reissueOf(s.pass, [[s.itemId, left]]))).toEqual([
+      'beforeCount:orderUnanswered',
+    ]);
+    await s.run(issuePass, reissueOf(s.pass, [[s.itemId, left]], true));
+    expect(await s.month('2027-01')).toEqual({ in: 100, out: -left, adjusted: 0, closing: 100 - left });
+  },
+);
 
 test('goods that had left need not be on the shelf for their pass to be reissued', async () => {
   const s = await countedAfterPass(70);
@@ -64,7 +70,11 @@ test('the reissue stays before the count when either is moved, or it is reissued
   expect(await s.closings()).toEqual([70, 70, 80, 80, 80]);
   for (const day of ['2027-01-07', '2027-01-04']) {
     await s.redate(second, day);
-    expect(await s.connection.query(`SELECT day FROM movements WHERE source_id = ${second.id} GROUP BY day HAVING sum(delta)`)).toEqual([[day]]);
+    expect(
+      await s.connection.query(
+        `SELECT day FROM movements WHERE source_id = ${second.id} GROUP BY day HAVING sum(delta)`,
+      ),
+    ).toEqual([[day]]);
     expect(await s.closings()).toEqual([70, 70, 80, 80, 80]);
   }
   await s.redate(s.counted, '2027-01-05');

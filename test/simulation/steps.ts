@@ -123,7 +123,9 @@ const reissue: Maker = (choose) => {
   if (mistaken?.kind !== 'pass') return issue(choose);
   // The model knows when a pass was issued only on the shelves that it took from.
   const sameGoods = choose.below(3) > 0 && partsOf(mistaken.lines[0]![0]).store === choose.store;
-  const lines = sameGoods ? [...new Map(mistaken.lines).keys()].map((place) => choose.line(place)) : choose.lines();
+  const lines = sameGoods
+    ? [...new Map(mistaken.lines).keys()].map((place) => choose.line(place))
+    : choose.lines();
   const beforeCount = sameGoods && choose.pick([true, true, false, undefined]);
   return step(
     'reissue',

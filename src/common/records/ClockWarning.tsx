@@ -4,6 +4,7 @@ import { useBooks } from '@/ui/books/BooksProvider';
 import { useRead } from '@/ui/books/reads';
 import { Button } from '@/ui/controls/Button';
 import { useAction } from '@/ui/hooks/useAction';
+import { useToday } from '@/ui/hooks/useToday';
 import { Banner } from '@/ui/layout/Banner';
 import { ConfirmDialog } from '@/ui/overlays/ConfirmDialog';
 import type { Db } from '@/data/books/books';
@@ -47,7 +48,8 @@ function DateQuestion(times: Times): ReactElement {
 
 /** Stands above any button that writes to the ledger, while the clock is behind the last entry or far ahead of it. */
 export function ClockWarning(): ReactElement | null {
-  const found = useRead(readDoubt).data;
+  // The day is given so that the clock is looked at again once its date has been changed.
+  const found = useRead(readDoubt, useToday()).data;
   if (!found) return null;
   if (found.doubt === 'ahead') return <DateQuestion {...found} />;
   return <Banner tone="amber" icon="clock-alert" text={t('common.clockBehind', { at: found.lastEntryAt })} />;

@@ -1,6 +1,7 @@
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 
 import { countsOverlap } from '@/domain/counts/count';
+import { dayOf, type Day } from '@/domain/day';
 import type { LotValues } from '@/domain/items/lots';
 import { parseAmount, type AmountValues } from '@/domain/items/packs';
 import { isHeldInLots, NO_LOT, stockIn } from '@/domain/items/stock';
@@ -236,6 +237,12 @@ export interface PostCountValues {
   leaveOut?: boolean;
 }
 
+/** A figure dated before a movement that it followed was taken under a wrong clock, so it gets the day of posting. */
+function dayCounted(today: Day): SQL<Day> {
+  const { countedOn, asOf } = countEntries;
+  return sql`iif(${countedOn} < (SELECT day FROM movements WHERE movements.id = ${asOf}), ${today}, ${countedOn})`;
+}
+
 /** Closes the count as one numbered record, and moves stock by each difference. */
 export async function postCount(tx: Tx, values: PostCountValues): Promise<Result<RecordLink>> {
   const { db } = tx;
@@ -253,7 +260,7 @@ export async function postCount(tx: Tx, values: PostCountValues): Promise<Result
       unit: stockItemColumns.unit,
       ...figure,
       asOf: countEntries.asOf,
-      countedOn: countEntries.countedOn,
+      countedOn: dayCounted(dayOf(tx.now)),
       lot: lotColumns,
     })
     .from(countEntries)

@@ -1,21 +1,26 @@
-import { desc } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 
+import { shiftDay, type Day } from '@/domain/day';
 import type { Result } from '@/domain/problem';
+import { kindsWith, type RecordKind } from '@/domain/records/kinds';
 
+import { SEAL_VERSION } from './seal-text';
 import type { Db, Tx } from '../books/books';
-import { prepared } from '../books/prepared';
-import { records } from '../schema';
 import { getPreference, setPreference, type Preference } from '../settings/preferences';
 
 const LONGEST_PAUSE = 45 * 86_400_000;
 const CLOCK_CONFIRMED: Preference<number> = { key: 'clockConfirmedAt', fallback: 0 };
 
-const lastEntry = prepared((db) =>
-  db.select({ at: records.enteredAt }).from(records).orderBy(desc(records.id)).limit(1),
-);
+// These are entered with no question about the clock, so they must not vouch for it.
+const UNQUESTIONED: RecordKind[] = ['olderBooks', 'signature', 'gateLeft', 'gateStopped'];
 
-export async function lastEntryTime(db: Db): Promise<number | null> {
-  return (await lastEntry(db).get())?.at ?? null;
+/** The older books have their numbered records before the rest, so the last record is not always the latest. */
+async function lastEntryTime(db: Db): Promise<number | null> {
+  const [at] = await db.get<[number | null]>(sql`
+    WITH last AS (SELECT entered_at, seal_version FROM records WHERE +kind NOT IN ${UNQUESTIONED} ORDER BY id DESC LIMIT 1)
+    SELECT max(iif(seal_version >= ${SEAL_VERSION}, entered_at, max(entered_at, coalesce(
+      (SELECT entered_at FROM records WHERE +number <> '' ORDER BY id DESC LIMIT 1), 0)))) FROM last`);
+  return at;
 }
 
 export interface ClockDoubt {
@@ -35,4 +40,12 @@ export async function clockDoubt(db: Db, now: number): Promise<ClockDoubt | null
 
 export function confirmClock(tx: Tx): Promise<Result<void>> {
   return setPreference(tx, { preference: CLOCK_CONFIRMED, value: tx.now });
+}
+
+/** The first entered, since later ones cannot be moved before it. Tomorrow is left alone: it is today further east. */
+export async function firstFutureEntry(db: Db, today: Day): Promise<{ id: number; day: Day } | null> {
+  const [found] = await db.values<[id: number, day: Day]>(sql`
+    SELECT id, day FROM records WHERE day > ${shiftDay(today, 1)} AND +kind IN ${kindsWith('movable')}
+    ORDER BY entered_at, id LIMIT 1`);
+  return found ? { id: found[0], day: found[1] } : null;
 }

@@ -60,7 +60,9 @@ export async function enterRecord(tx: Tx, record: NewRecord): Promise<Result<Rec
   const newLines = await saveLots(db, givenLines);
 
   const own = corrections ?? movementsOf({ ...head, lines: newLines });
-  const placed = head.late ? await placeLate(db, own, { day: head.day, beforeCount, today }) : ok(withTakeUps(own, takenUpBy));
+  const placed = head.late
+    ? await placeLate(db, own, { day: head.day, beforeCount, today })
+    : ok(withTakeUps(own, takenUpBy));
   if (!placed.ok) return placed;
   const posting = await planPosting(db, placed.value, today);
   if (!posting.ok) return posting;
@@ -95,7 +97,8 @@ export async function enterRecord(tx: Tx, record: NewRecord): Promise<Result<Rec
   const twice = await serialTwiceProblem(db, placed.value);
   if (twice) return refuse(twice);
   if (signature) await db.insert(signatures).values({ ...signature, signedAt: now, sealedById: id });
-  if (head.late || takenUpBy.length > 0 || KINDS[head.kind].corrects) await markToCountAgain(db, placed.value);
+  if (head.late || takenUpBy.length > 0 || KINDS[head.kind].corrects)
+    await markToCountAgain(db, placed.value);
   await sealRecord(tx, id);
   return ok({ id, number: stamped.value.number ?? '' });
 }

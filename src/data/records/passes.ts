@@ -31,5 +31,9 @@ export async function issuePass(tx: Tx, values: PassValues): Promise<Result<Reco
 
   const cancelled = await undoRecord(tx, { ...replaces, goodsMove: false });
   if (!cancelled.ok) return cancelled;
-  return enterCrossing(tx, { kind: 'pass', ...pass, takenUpBy: late?.beforeCount ? counted : [] }, draftToken);
+  return enterCrossing(
+    tx,
+    { kind: 'pass', ...pass, takenUpBy: late?.beforeCount ? counted : [] },
+    draftToken,
+  );
 }

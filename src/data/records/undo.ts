@@ -2,7 +2,7 @@ import { and, sql } from 'drizzle-orm';
 
 import { dayOf, type Day } from '@/domain/day';
 import { holdingKey, type Movement } from '@/domain/items/stock';
-import { ok, refuse, type Result } from '@/domain/problem';
+import { ok, problemsOf, refuse, type Result } from '@/domain/problem';
 import { checkReason } from '@/domain/records/header';
 import { KINDS } from '@/domain/records/kinds';
 import { byHolding, lotParts, netChange } from '@/domain/records/posting';
@@ -94,11 +94,14 @@ export async function undoRecord(tx: Tx, { id, reason, goodsMove }: UndoValues):
   const plan = await planUndo(db, id, today);
   if (!plan.ok) return plan;
   const checked = checkReason(reason);
-  if (!checked.ok) return checked;
-
   const { record, effects } = plan.value;
   const unasked = goodsMove === undefined && effects.find(({ counted }) => counted)?.counted;
-  if (unasked) return refuse({ code: 'goodsMoveUnanswered', item: unasked.item, field: 'goodsMove' });
+  if (unasked)
+    return refuse(
+      { code: 'goodsMoveUnanswered', item: unasked.item, field: 'goodsMove' },
+      ...problemsOf(checked),
+    );
+  if (!checked.ok) return checked;
 
   if (record.dueOn !== null) await closeLoan(db, id);
   const lentAgain = KINDS[record.kind].settles ? await getLines(db, id) : [];

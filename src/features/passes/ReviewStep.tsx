@@ -74,7 +74,10 @@ export function ReviewStep({
   );
   if (!unissued) return <Loaded read={heading}>{() => null}</Loaded>;
 
-  const order: Answering = { answer: answers.beforeCount, onAnswer: (beforeCount) => onAnswer({ beforeCount }) };
+  const order: Answering = {
+    answer: answers.beforeCount,
+    onAnswer: (beforeCount) => onAnswer({ beforeCount }),
+  };
   const totals = totalValues(unissued, t).map(({ label, value }): [string, string] => [label, value]);
   // Every fact is shown at reading size, since a suggestion fills some in out of sight.
   const summary = (
@@ -95,17 +98,10 @@ export function ReviewStep({
             storeId={checked.storeId}
             toStoreId={checked.toStoreId ?? undefined}
             {...order}
-            
           />
         </>
       )}
-      {replaces && !checked.late && (
-        <ReissueQuestion
-          mistaken={replaces} reissue={checked}
-          {...order}
-          
-        />
-      )}
+      {replaces && !checked.late && <ReissueQuestion mistaken={replaces} reissue={checked} {...order} />}
       {unknown.length > 0 && (
         <Banner
           tone="amber"

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
+import { FutureEntry } from '@/common/records/FutureEntry';
 import { getFeatures } from '@/data/settings/features';
 import { t } from '@/i18n/t';
 import { useAppNavigation } from '@/routes';
@@ -49,6 +50,7 @@ export function ReportsScreen(): ReactElement {
   const list = (
     <>
       <ScrollView>
+        <FutureEntry />
         <Overview onOpen={open} />
         <ShareTodayRow />
         {listed.map((name) => (

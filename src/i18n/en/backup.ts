@@ -150,7 +150,8 @@ export const backup = {
     next: 'Next numbers after the restore',
   },
   same: {
-    question: '“{{business}}” has issued up to {{numbers}} on this device. Is it the same business as “{{backup}}”?',
+    question:
+      '“{{business}}” has issued up to {{numbers}} on this device. Is it the same business as “{{backup}}”?',
     yes: 'Yes, the same business',
     yesHelp: 'Those numbers will not be issued again.',
     no: 'No, another business',

@@ -3,6 +3,10 @@ export const records = {
     shared: 'Numbered with gate passes. Tap to give it its own numbers.',
     share: 'Number with gate passes again',
   },
+  future: {
+    note: 'An entry is dated {{day, day}}, which has not come yet. Reports leave it out until its date is corrected.',
+    open: 'Open the entry',
+  },
 } as const;
 
 export const recordsProblems = {
@@ -23,7 +27,7 @@ export const recordsProblems = {
   dayBelowZero:
     '{{item}} would be below zero at the close of {{day, day}}. Check the day, or first enter what came in.',
   orderUnanswered:
-    '{{item}} was counted on {{day, day}} too. Say whether the goods moved before or after that count.',
+    '{{item}} was counted on {{day, day}}. Say whether the goods moved before or after that count.',
   countInFuture: 'A count of {{item}} is dated {{day, day}}, which has not come yet. Correct its date first.',
   pastMovements: '{{item}} moved on {{day, day}}. A counted figure cannot be moved past that day.',
   undonePastCount:

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
 
 import { dayOf, type Day } from '@/domain/day';
 
@@ -8,8 +9,13 @@ const CHECK_EVERY_MS = 60_000;
 export function useToday(): Day {
   const [today, setToday] = useState(() => dayOf(Date.now()));
   useEffect(() => {
-    const timer = setInterval(() => setToday(dayOf(Date.now())), CHECK_EVERY_MS);
-    return () => clearInterval(timer);
+    const look = (): void => setToday(dayOf(Date.now()));
+    const timer = setInterval(look, CHECK_EVERY_MS);
+    const appState = AppState.addEventListener('change', look);
+    return () => {
+      clearInterval(timer);
+      appState.remove();
+    };
   }, []);
   return today;
 }

@@ -10,6 +10,9 @@ import { useTone, type Tone } from '../controls/Tag';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { RADIUS, space } from '../theme';
 
+/** More letters than this would run past three lines beside a button on a small phone. */
+const LONG_TEXT = 64;
+
 interface Props {
   text: string;
   tone?: Tone;
@@ -24,7 +27,7 @@ export function Banner({ text, tone = 'info', icon, children }: Props): ReactEle
   const alarming = tone === 'red' || tone === 'amber';
   return (
     <View style={[styles.banner, { backgroundColor }]}>
-      <View style={styles.message}>
+      <View style={[styles.message, text.length > LONG_TEXT && styles.long]}>
         <Icon name={icon ?? (alarming ? 'alert-circle' : 'information')} color={color} />
         <Text variant="bodyMedium" role={alarming ? 'alert' : undefined} style={[styles.text, { color }]}>
           {text}
@@ -59,6 +62,7 @@ const styles = StyleSheet.create({
     gap: space.md,
     padding: space.sm,
   },
+  long: { flexBasis: 260 },
   text: { flex: 1 },
   buttons: { flexDirection: 'row', alignItems: 'center', gap: space.xs, maxWidth: '100%' },
 });
