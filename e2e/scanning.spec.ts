@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { addGoods, LEVELS } from '../test/passes/goods';
+import { addGoods, BOLTS, LEVELS } from '../test/passes/goods';
 import { addItem, issue, setUpBusiness } from '../test/support/books';
 import { openNodeBooks } from '../test/support/node-store';
 import { seedDatabase } from './support/database';
@@ -326,4 +326,30 @@ test('a burst of new serial numbers on an inward note loses none', async ({ page
   await typeKeys(page, `${serials.join('\n')}\n`);
   for (const serial of serials) await expect(button(`Remove ${serial}`)).toBeAttached();
   await expect(field('Quantity of Level')).toHaveAttribute('placeholder', '25');
+});
+
+test('a scan lands through a menu, a question and the choice of numbers, and presses nothing there', async ({
+  page,
+}) => {
+  const { books, bytes } = await openNodeBooks();
+  await setUpBusiness(books);
+  for (const goods of [BOLTS, LEVELS]) await addGoods(books, goods);
+  await seedDatabase(page, bytes());
+  const { press, type, field, button, see } = stepsOn(page);
+  await press('New gate pass');
+  await type('Receiver name', 'North depot');
+  for (const name of ['By hand', 'Next', /^Add Level/]) await press(name);
+  const places = [
+    ['Options for Level', 'Remove', ''],
+    ['Discard draft', 'Discard', ''],
+    ['Choose numbers: Level', 'Done', 'L3\n'],
+  ] as const;
+  for (const [turn, [opener, focused, first]] of places.entries()) {
+    await press(opener);
+    await button(focused).focus();
+    await typeKeys(page, `${first}BLT-1\n`);
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+    await expect(field('Quantity of Bolt')).toHaveValue(String(turn + 1));
+  }
+  await see('L3');
 });

@@ -8,11 +8,22 @@ import { addStore } from '@/data/stores/stores';
 import { NO_DUE_DATE } from '@/domain/records/record';
 import { totalValue } from '@/domain/records/values';
 
+import { dialogs } from '../fakes/dialogs';
 import { launch, openDeviceBooks, press, see, type, wipeDevice } from '../support/app';
 import { issue, must, setUpBusiness, stockOf } from '../support/books';
 import { keyIn } from '../support/keys';
 import { addGoods, BOLTS, held, inDays, LEVELS, SYRUP } from './goods';
-import { addLine, eventually, field, freshBooks, resume, scan, startPass } from './steps';
+import {
+  addLine,
+  draftsIn,
+  eventually,
+  field,
+  freshBooks,
+  resume,
+  scan,
+  seedDraft,
+  startPass,
+} from './steps';
 
 /** Goes through Review, and gives the record. */
 async function finish(books, button = 'Issue') {
@@ -144,6 +155,7 @@ test('Main 100; transfer 30 to Yard; 40 from Yard is refused', async () => {
   await press('New gate pass');
   await type('Receiver name', 'North depot');
   for (const name of ['By hand', 'Store: Yard', 'Next', /^Add Cement,.* 30 pcs/]) await press(name);
+  await see('Yard · 1 line · North depot');
   await type('Quantity of Cement', '40');
   await see('Not enough Cement: 30 pcs in Yard, 70 in Main, 40 needed.');
   expect((await books.read(getStockItems, [id])).get(id)?.quantity).toBe(100_000);
@@ -210,4 +222,120 @@ test.each([
   await field('Rate: Bar');
   const { lines, taxLayout } = await finish(books);
   expect(totalValue(lines, taxLayout)).toMatchObject({ taxable: 774_88, total: 914_36, ...tax });
+});
+
+test('the box becomes 50 pcs: cancelling a pass of 2 box and 30 pcs brings 230 back, and it prints as before', async () => {
+  const { books, id } = await passWith(BOLTS);
+  await addLine('Bolt', '30');
+  await type('Quantity of Bolt, in box', '2');
+  await finish(books);
+  for (const name of ['Back', /^Bolt/, 'Edit']) await press(name);
+  await type('Pack size', '50');
+  await press('Save');
+  await press(/^Bolt/);
+  await see('1 box = 50 pcs');
+  for (const name of ['Back', 'History', /GP-00001/, 'Cancel pass']) await press(name);
+  await type('Reason', 'Mistake');
+  await press('Cancel pass');
+  await eventually(async () => expect(await stockOf(books, id)).toBe('250'));
+  await press('Print');
+  await eventually(() => expect(dialogs.printed.at(-1)?.html).toMatch(/2\sbox.*30\spcs/));
+});
+
+test('a run of serial numbers goes out, though Enter was never pressed', async () => {
+  const { books, id } = await passWith(LEVELS);
+  await addLine('Level', '1');
+  await press('Choose numbers: Level');
+  await see('Picked for you');
+  await type('Serial number', 'L2');
+  await type('Up to (for a run)', '4');
+  await see(/^L4 /);
+  await type('Up to (for a run)', '3');
+  await press('Done');
+  await finish(books);
+  expect(await held(books, id)).toEqual({ L1: 1 });
+});
+
+test('a number that two items have goes to the line that lacks one, and otherwise asks', async () => {
+  const books = await freshBooks();
+  const level = await addGoods(books, LEVELS);
+  const ladder = await addGoods(books, { ...LEVELS, name: 'Ladder', sku: 'LAD' });
+  await launch();
+  await startPass();
+  for (const code of ['LVL', 'L2', 'L3']) await scan(code);
+  await see('Which item is number L3?');
+  await press('Choose');
+  await press(/^Ladder/);
+  await field('Quantity of Ladder');
+  await finish(books);
+  expect([await held(books, level), await held(books, ladder)]).toEqual([
+    { L1: 1, L3: 1 },
+    { L1: 1, L2: 1 },
+  ]);
+});
+
+test('an inward draft keeps the batch of an unknown code, and takes a tool’s label and then its number', async () => {
+  const books = await freshBooks();
+  const level = await addGoods(books, LEVELS);
+  await launch();
+  await press('Goods inward');
+  await type('Supplier name', 'Acme');
+  await press('Next');
+  const unknown = ']d201000360002914521749033110K9';
+  for (const code of ['LVL', unknown, 'SN-77', unknown]) await scan(code);
+  await eventually(async () => expect((await draftsIn(books))[0]?.unknown).toMatchObject([{ scans: 2 }]));
+  await press('Back');
+  await field('Supplier name');
+  await press('Back');
+  await resume('Acme');
+  await press('Next');
+  await press(/^Add.*0036000291452/);
+  await type('Name', 'Tissues');
+  await press('Save');
+  await field('Quantity of Tissues');
+  const { lines } = await finish(books, 'Record');
+  expect(lines[1].lots).toMatchObject([{ code: 'K9', expiresOn: '2049-03-31', quantity: 2000 }]);
+  expect(await held(books, level)).toEqual({ L1: 1, L2: 1, L3: 1, 'SN-77': 1 });
+});
+
+test('a draft can be finished after its item has lost its tracking and its pack', async () => {
+  const books = await freshBooks();
+  const itemId = await addGoods(books, BOLTS);
+  const line = {
+    itemId,
+    quantity: '5',
+    packId: 99,
+    packs: '2',
+    remark: '',
+    lots: [{ code: 'A', quantity: '9' }],
+  };
+  await seedDraft(books, [], 'North', { lines: [line] });
+  await launch();
+  await resume('North');
+  await field('Quantity of Bolt');
+  expect(screen.queryByLabelText('Quantity of Bolt, in box')).toBeNull();
+  await type(/^Quantity of Bolt, in/, '');
+  await finish(books);
+  expect(await stockOf(books, itemId)).toBe('245');
+});
+
+test('between two stores a transfer needs no choice, and one tap turns it round', async () => {
+  const books = await freshBooks();
+  must(await books.write(addStore, { name: 'Yard', firstName: 'Main' }));
+  await addGoods(books, BOLTS);
+  await launch();
+  for (const name of [/^Transfer/, 'From store: Yard', 'From store: Main', 'Next']) await press(name);
+  await addLine('Bolt', '1');
+  expect(await finish(books)).toMatchObject({ storeName: 'Main', toStoreName: 'Yard' });
+});
+
+test('an expired batch is thrown away with no question about using it', async () => {
+  const books = await freshBooks();
+  const id = await addGoods(books, SYRUP);
+  await launch();
+  for (const name of [/^Syrup/, /^Adjust/]) await press(name);
+  await type('Quantity of C', '10');
+  await type('Reason', 'Expired');
+  await press('Save');
+  await eventually(async () => expect(await held(books, id)).toEqual({ A: 40, B: 25 }));
 });

@@ -1,16 +1,36 @@
+import { eq } from 'drizzle-orm';
+
+import { checkItemInBooks } from '@/data/items/new-items';
 import { findCode } from '@/data/scanning/find-code';
+import { items } from '@/data/schema';
+import { EMPTY_ITEM } from '@/domain/items/item';
+import { ok } from '@/domain/problem';
 import { readCode, withUnknown } from '@/domain/scanning/code';
 import { gtinForms } from '@/domain/scanning/gtin';
+import { uniqueKey } from '@/domain/text';
 
 import { addItem, setUpBusiness } from '../support/books';
 import { openNodeBooks } from '../support/node-store';
 
 const GS = '\u001d';
 
-async function finder(...barcodes: string[]) {
+/** The barcodes are written unchecked, since older books may hold several forms of one. */
+async function booksWith(...barcodes: string[]) {
   const { books } = await openNodeBooks();
   await setUpBusiness(books);
-  for (const [index, barcode] of barcodes.entries()) await addItem(books, { sku: `S${index}`, barcode });
+  for (const [index, barcode] of barcodes.entries()) {
+    const id = await addItem(books, { sku: `S${index}` });
+    const change = { barcode, barcodeKey: uniqueKey(barcode) };
+    await books.write(
+      async ({ db }) => ok(await db.update(items).set(change).where(eq(items.id, id))),
+      undefined,
+    );
+  }
+  return books;
+}
+
+async function finder(...barcodes: string[]) {
+  const books = await booksWith(...barcodes);
   return async (scanned: string) => (await books.read(findCode, readCode(scanned)))?.barcode;
 }
 
@@ -34,6 +54,19 @@ test('an exact match wins where items hold several forms of one code', async () 
   const held = ['036000291452', '0036000291452', ']E00036000291452', '010003600029145210A7'];
   const find = await finder(...held);
   for (const code of held) expect(await find(code)).toBe(code);
+});
+
+test('another form of an item’s barcode is refused, unless the item has it already', async () => {
+  const books = await booksWith('036000291452', '0036000291452');
+  const check = (values, id?) =>
+    books.write(
+      (tx) => checkItemInBooks(tx, { ...EMPTY_ITEM, name: 'New', sku: 'N', ...values }, id),
+      undefined,
+    );
+  const code = '00036000291452';
+  for (const values of [{ barcode: code }, { packs: [{ name: 'box', size: '6', barcodes: [code] }] }])
+    expect(await check(values)).toMatchObject({ problems: [{ code: 'duplicateBarcode' }] });
+  expect(await check({ barcode: '036000291452' }, 1)).toMatchObject({ ok: true });
 });
 
 test('zeros matter in a code that is no product number, and a carton is not its piece', async () => {

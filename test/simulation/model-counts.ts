@@ -81,8 +81,13 @@ export function postCount(model: Model, leaveOut: boolean) {
   clearCount(model, (place) => {
     const { figure, again } = model.count!.get(place)!;
     const shelf = shelfOf(model, place);
+    const after = figure.pencilled! + closingOf(shelf.slice(shelf.indexOf(figure)));
+    const isSecondOfOne =
+      isSerial(place) &&
+      after > stockOf(model, place) &&
+      (inAnyStore(model, place) > 0 || isLent(model, place));
     // If more has gone out since than was found, the figure must be wrong.
-    const isDoubted = again || figure.pencilled! + closingOf(shelf.slice(shelf.indexOf(figure))) < 0;
+    const isDoubted = again || after < 0 || isSecondOfOne;
     need(leaveOut || !isDoubted, 'nothing to count again');
     return isDoubted;
   });

@@ -11,6 +11,8 @@ import { TextField, type TextFieldProps } from '@/ui/controls/TextField';
 import { Muted } from '@/ui/text';
 import { space } from '@/ui/theme';
 
+import { useHalfRow } from './useHalfRow';
+
 export interface AmountFieldProps extends Omit<
   TextFieldProps,
   'value' | 'onChange' | 'onChangeText' | 'unit'
@@ -22,6 +24,7 @@ export interface AmountFieldProps extends Omit<
 
 /** A quantity in the item's unit. An item that has packs gets a second field, for how many of those. */
 export function AmountField({ item, value, onChange, ...field }: AmountFieldProps): ReactElement {
+  const half = useHalfRow(100);
   const { packs = [] } = item;
   const unit = item.unit.code;
   const loose = {
@@ -29,12 +32,12 @@ export function AmountField({ item, value, onChange, ...field }: AmountFieldProp
     value: value.quantity ?? '',
     onChangeText: (quantity: string) => onChange({ quantity }),
   };
-  const pack = packs.find(({ id }) => id === value.packId) ?? packs[0];
+  const pack = packs.find(({ id }) => id === value.packId) ?? (value.packs ? undefined : packs[0]);
   if (!pack && !value.packs) return <TextField {...field} {...loose} />;
 
   const { label, hideLabel, required, error, hint, style, invalid = error !== undefined } = field;
   const { onSubmitEditing, onFocus, onBlur, contentStyle } = field;
-  const part = { hideLabel: true, invalid, error: undefined, hint: undefined, style: styles.part };
+  const part = { hideLabel: true, invalid, error: undefined, hint: undefined, style: half };
   const total = parseAmount(value, item, locale().decimalMark);
   const sum = inOneLine(
     pack && t('lines.packSize', { pack: isolated(pack.name), quantity: pack.size, unit }),
@@ -71,6 +74,5 @@ export function AmountField({ item, value, onChange, ...field }: AmountFieldProp
 
 const styles = StyleSheet.create({
   field: { gap: space.xs },
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  part: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
 });

@@ -44,10 +44,8 @@ function Control(props: Props): ReactElement {
     />
   );
   if (lot.quantity === 0) return remove;
-  const chip = {
-    label: t('lines.choose'),
-    accessibilityLabel: t('lines.labelled', { label: t('lines.choose'), name }),
-  };
+  const label = t(choice && !onAsk ? 'lines.chosen' : 'lines.choose');
+  const chip = { label, accessibilityLabel: t('lines.labelled', { label, name }) };
   if (onAsk) {
     return (
       <>
@@ -83,9 +81,10 @@ function Control(props: Props): ReactElement {
 
 /** A batch with a field for how much of it to take, or a serial number to choose. */
 export function LotChoiceRow(props: Props): ReactElement {
-  const { item, lot, day } = props;
+  const { item, lot, day, choice, picked } = props;
   const facts = inOneLine(
     !isOnePiece(props) && t('common.amount', { quantity: lot.quantity, unit: item.unit.code }),
+    isOnePiece(props) && !choice && !!picked && t('lines.picked'),
     describeExpiry(lot.expiresOn, day),
   );
   return (

@@ -46,6 +46,7 @@ export function LotFields({
         return outer ? outer.take(code.sent) : notify(t('scanning.notHere'), 'error');
       const lot = { code: named || code.text, expiresOn: code.expiry };
       update((rows) => withLotScanned(rows, lot, direction === 'in' && tracking ? tracking : 'choice'));
+      return { taken: true, text: lot.code };
     },
   });
   if (!tracking) return null;

@@ -11,6 +11,7 @@ import { space } from '@/ui/theme';
 
 import { AmountField } from './AmountField';
 import type { LotProps, LotUpdate } from './lot-props';
+import { useHalfRow } from './useHalfRow';
 
 const rowsOf = (lots: readonly LotValues[]): readonly LotValues[] =>
   lots.length > 0 ? lots : [{ code: '' }];
@@ -23,6 +24,7 @@ export function NewBatches({
   update,
   problems = [],
 }: LotProps & { update: LotUpdate }): ReactElement {
+  const half = useHalfRow(150);
   const rows = rowsOf(value);
   const several = rows.length > 1;
 
@@ -39,9 +41,9 @@ export function NewBatches({
             invalid={problems.some(({ lotIndex }) => lotIndex === index)}
             value={row.code}
             onChangeText={(code) => change({ code })}
-            style={styles.half}
+            style={half}
           />
-          <View style={styles.half}>
+          <View style={half}>
             <DayField
               label={t('lines.expiry')}
               value={row.expiresOn ?? ''}
@@ -86,7 +88,6 @@ export function NewBatches({
 const styles = StyleSheet.create({
   batch: { gap: space.xs },
   pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  half: { flexGrow: 1, flexBasis: 150 },
   amount: { flexDirection: 'row', alignItems: 'flex-end' },
   fill: { flex: 1 },
 });

@@ -17,6 +17,8 @@ export interface LotProps {
   picked?: readonly OfferedLot[] | null;
   /** A lot that has expired by this day is taken only once that is confirmed. */
   day?: Day;
+  /** The goods are being thrown away or were lost, so nobody need confirm that expired ones may go. */
+  expiredOk?: boolean;
 }
 
 /** Changes the lots as they are at this instant, which may hold a scan that has not been drawn yet. */

@@ -136,6 +136,7 @@ export function StockChangeDialog({ title, item, form, modes, reasons, onClose }
             direction={mode === 'remove' ? 'out' : 'in'}
             item={item}
             day={day}
+            expiredOk
             available={available}
             picked={change.ok ? change.value.line.lots : null}
             problems={ofLots}

@@ -71,10 +71,10 @@ export function LineEditor({ lines, scans, strict, ...source }: Props): ReactEle
     const unknown = adding?.unknown;
     resume();
     scans.scanner.setText('');
-    if (unknown) scans.forget(unknown.code);
+    if (unknown) return scans.addAs(unknown, itemId);
     void scans.scanner.enqueue(async () => {
       const item = (await books.read(getStockItems, [itemId])).get(itemId);
-      if (item) actions.add(item, unknown?.scans);
+      if (item) actions.add(item);
     });
   }
 
@@ -148,6 +148,7 @@ export function LineEditor({ lines, scans, strict, ...source }: Props): ReactEle
       {adding && (
         <ItemFormDialog
           code={adding.unknown?.code}
+          lots={adding.unknown?.lots}
           name={adding.name}
           storeId={lines.rules.storeId}
           // What has been delivered goes on the line, and as opening stock too it would be counted twice.

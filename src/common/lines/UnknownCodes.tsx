@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { WhichItem } from '@/common/scanning/WhichItem';
 import { TEXT_LIMITS } from '@/domain/limits';
 import type { UnknownCode } from '@/domain/scanning/code';
 import { t } from '@/i18n/t';
@@ -21,27 +22,28 @@ export function UnknownCodes({ scans, onAdd, onSkipped }: Props): ReactElement |
   if (!latest) return null;
   const code = latest.code.slice(0, TEXT_LIMITS.barcode);
   const count = scans.unknown.length - 1;
+  const skip = (): void => {
+    scans.forget(latest.code);
+    onSkipped();
+  };
   return (
-    <Banner
-      tone="amber"
-      icon="barcode-off"
-      text={
-        count > 0 ? t('passes.lines.unknownCodes', { code, count }) : t('passes.lines.unknownCode', { code })
-      }
-    >
-      <Button
-        label={t('passes.lines.newItem')}
-        accessibilityLabel={t('passes.lines.newItemWithCode', { code })}
-        onPress={() => onAdd(latest)}
-      />
-      <IconButton
-        icon="close"
-        label={t('passes.lines.skipCode', { code })}
-        onPress={() => {
-          scans.forget(latest.code);
-          onSkipped();
-        }}
-      />
-    </Banner>
+    <WhichItem code={latest.code} onChoose={(itemId) => scans.addAs(latest, itemId)} onSkip={skip}>
+      <Banner
+        tone="amber"
+        icon="barcode-off"
+        text={
+          count > 0
+            ? t('passes.lines.unknownCodes', { code, count })
+            : t('passes.lines.unknownCode', { code })
+        }
+      >
+        <Button
+          label={t('passes.lines.newItem')}
+          accessibilityLabel={t('passes.lines.newItemWithCode', { code })}
+          onPress={() => onAdd(latest)}
+        />
+        <IconButton icon="close" label={t('passes.lines.skipCode', { code })} onPress={skip} />
+      </Banner>
+    </WhichItem>
   );
 }

@@ -22,8 +22,10 @@ export interface Spotlight {
 export interface LineActions {
   /** The lines at this instant, for work that has waited in a queue. */
   current(): LineValues[];
-  /** Adds the item, or finds its line. With no scans the quantity is left to be typed. */
-  add(item: StockItem, scans?: number, scanned?: ScannedLot): void;
+  /** The line that was last added or raised. */
+  newest(): LineValues | undefined;
+  /** Adds the item, or finds its line. With no scan the quantity is left to be typed. */
+  add(item: StockItem, scanned?: ScannedLot): void;
   /** Adds goods that are not stock. */
   addFree(description: string): void;
   change(itemId: number, changes: Partial<LineValues>): void;
@@ -55,6 +57,7 @@ export function useLines(initial: LineValues[], rules: LineRules, stock: Omit<Li
   const notify = useNotify();
   const [values, setValues] = useState(initial);
   const latest = useRef(initial);
+  const newestId = useRef<number>(undefined);
   const [spotlight, setSpotlight] = useState<Spotlight | null>(null);
   // An item is shown as it was picked until the next read includes it.
   const [picked, setPicked] = useState<Record<number, StockItem>>({});
@@ -77,23 +80,24 @@ export function useLines(initial: LineValues[], rules: LineRules, stock: Omit<Li
           describeProblem({ code: 'tooManyLines', max: MAX_LINES, lines: lines.length + 1 }),
           'error',
         );
+      newestId.current = itemId;
       setSpotlight({ itemId, typing });
     }
-    const add: LineActions['add'] = (item, scans = 0, scanned = {}) => {
+    const add: LineActions['add'] = (item, scanned) => {
       const itemId = item.id;
       let line = latest.current.find((each) => each.itemId === itemId) ?? {
         itemId,
         quantity: '',
         remark: '',
       };
-      for (let scan = 0; scan < scans; scan++)
-        line = { ...line, ...withScannedLot(line, item, scanned, locale().decimalMark) };
+      if (scanned) line = { ...line, ...withScannedLot(line, item, scanned, locale().decimalMark) };
       // Lots cannot be checked until the item's holdings have been read.
       if (!item.tracking) setPicked((items) => ({ ...items, [itemId]: item }));
-      put(line, scans === 0);
+      put(line, !scanned);
     };
     return {
       current: () => latest.current,
+      newest: () => latest.current.find(({ itemId }) => itemId === newestId.current),
       add,
       addFree: (description) => put(newFreeLine(latest.current, description, PIECES), true),
       change,

@@ -10,7 +10,7 @@ import { useListening } from './useScanBox';
 interface Props {
   /** Leaves the screen's first field time to take the cursor. */
   amongFields?: boolean;
-  /** It stands in an overlay that nothing can cover. In any other overlay it does nothing. */
+  /** It listens for the overlay that it stands in. Without this it listens only on a screen. */
   inFront?: boolean;
 }
 
@@ -19,8 +19,10 @@ export function UnseenScanBox({ amongFields, inFront = false }: Props): ReactEle
   const { Input } = useContext(FieldInput);
   const input = useRef<Focusable | null>(null);
   const [text, setText] = useState('');
-  const focusing = useScannerFocus(useListening() || inFront, () => input.current?.focus(), amongFields);
-  if (useLayer().depth > 0 && !inFront) return null;
+  const { depth, covered } = useLayer();
+  const listening = useListening() || (inFront && !covered);
+  const focusing = useScannerFocus(listening, () => input.current?.focus(), amongFields);
+  if (depth > 0 && !inFront) return null;
   return (
     <Input
       {...PLAIN_INPUT}

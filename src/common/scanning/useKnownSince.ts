@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 
-import { findGoods, type ScannedGoods } from '@/data/scanning/find-code';
+import { findGoods } from '@/data/scanning/find-code';
 import { readCode, type UnknownCode } from '@/domain/scanning/code';
 import { useBooks } from '@/ui/books/BooksProvider';
 
@@ -10,14 +10,14 @@ import type { Scanner } from './useScanner';
 export function useKnownSince(
   scanner: Scanner,
   waiting: readonly UnknownCode[],
-  onKnown: (code: UnknownCode, goods: ScannedGoods) => Promise<unknown> | void,
+  onKnown: (code: UnknownCode, itemId: number) => Promise<unknown> | void,
 ): void {
   const books = useBooks();
   const lookUp = useEffectEvent(() => {
     for (const unknown of waiting) {
       void scanner.enqueue(async () => {
-        const goods = await books.read(findGoods, readCode(unknown.code));
-        if (goods) await onKnown(unknown, goods);
+        const [goods, another] = await books.read(findGoods, readCode(unknown.code));
+        if (goods && !another) await onKnown(unknown, goods.item.id);
       });
     }
   });

@@ -1,5 +1,5 @@
 import PQueue from 'p-queue';
-import { useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { createContext, useLayoutEffect, useMemo, useRef, useState } from 'react';
 
 import type { ScanAnswer } from '@/common/camera/ScanButton';
 import type { Db } from '@/data/books/books';
@@ -44,11 +44,18 @@ export interface Scanner extends ScannerActions {
   actions: ScannerActions;
 }
 
+/** The scanner that the fields in here hand their scans to. */
+export const ScannerContext = createContext<ScannerActions | null>(null);
+
+async function isKnown(db: Db, scanned: string): Promise<boolean> {
+  return (await findGoods(db, readCode(scanned))).length > 0;
+}
+
 /** The scan in a box, which may have landed behind words left there. Null if all of it was typed. */
 async function scanInBox(db: Db, { text, scan }: { text: string; scan: KeyedScan }): Promise<string | null> {
-  if (scan.broken && (await findGoods(db, readCode(text)))) return scan.sure ? text : null;
+  if (scan.broken && (await isKnown(db, text))) return scan.sure ? text : null;
   if (scan.sure) return scan.code;
-  if (!(await findGoods(db, readCode(scan.code)))) return null;
+  if (!(await isKnown(db, scan.code))) return null;
   // Words that find an item were typed as a search, even if the last of them is another item's code.
   const isSearch = text !== scan.code && (await listItems(db, { search: text, size: 1 })).rows.length > 0;
   return isSearch ? null : scan.code;
@@ -81,9 +88,7 @@ export function useScanner(handlers: Handlers): Scanner {
       enqueue,
       take: (scanned) => enqueue(() => handle(scanned)),
       takeKeys: ({ code, sure }, giveBack) =>
-        void enqueue(async () =>
-          sure || (await books.read(findGoods, readCode(code))) ? handle(code) : giveBack(),
-        ),
+        void enqueue(async () => (sure || (await books.read(isKnown, code)) ? handle(code) : giveBack())),
       takeBox: (typed, scan) => {
         setText('');
         if (cleanText(typed) === '') return;

@@ -2,7 +2,7 @@ import { and, count, eq, getTableColumns, ne, not, or, sql, type SQL } from 'dri
 
 import type { CountEntry } from '@/domain/counts/count';
 import { shelfKey } from '@/domain/items/item-extras';
-import type { StockItem } from '@/domain/items/stock';
+import { NO_LOT, type StockItem } from '@/domain/items/stock';
 import type { Quantity } from '@/domain/quantity';
 import { searchWords } from '@/domain/text';
 
@@ -22,6 +22,9 @@ export interface CountProgress extends OpenCount {
   differences: number;
   /** Lines that read Count again. They are among the uncounted. */
   again: number;
+  /** The figures above are of lines, one for each lot. These two are of items, so the total stays as lots are counted. */
+  items: number;
+  itemsDone: number;
 }
 
 const ofItsHolding = sql`item_id = count_entries.item_id AND lot_id = count_entries.lot_id
@@ -29,8 +32,16 @@ const ofItsHolding = sql`item_id = count_entries.item_id AND lot_id = count_entr
 
 export const hasMovedSince: SQL = sql`EXISTS (SELECT 1 FROM movements WHERE ${ofItsHolding} AND movements.id > count_entries.as_of)`;
 
-/** The books were corrected after the figure was taken, or more has left since than it found. */
-export const needsCountingAgain: SQL = sql`(count_entries.again OR (count_entries.counted < count_entries.book
+const isSerialBookedSince = sql`(count_entries.counted > count_entries.book AND count_entries.lot_id <> ${sql.raw(String(NO_LOT))}
+  AND (SELECT tracking FROM items AS item WHERE item.id = count_entries.item_id) IS 'serial'
+  AND (EXISTS (SELECT 1 FROM stock WHERE item_id = count_entries.item_id AND lot_id = count_entries.lot_id AND quantity > 0)
+    OR EXISTS (SELECT 1 FROM outstanding WHERE item_id = count_entries.item_id AND lot_id = count_entries.lot_id)))`;
+
+/**
+ * The books were corrected after the figure was taken, or more has left since than it found, or it found a serial
+ * number that has since come into the books another way.
+ */
+export const needsCountingAgain: SQL = sql`(count_entries.again OR ${isSerialBookedSince} OR (count_entries.counted < count_entries.book
   AND count_entries.book - count_entries.counted > (SELECT total(quantity) FROM stock WHERE ${ofItsHolding})))`;
 
 /** Selects a `CountEntry` from `count_entries`. */
@@ -72,14 +83,18 @@ async function withProgress(db: Db, open: OpenCount): Promise<CountProgress> {
     .select({
       counted: sql<number>`count(*) FILTER (WHERE NOT ${needsCountingAgain})`,
       again: sql<number>`count(*) FILTER (WHERE ${needsCountingAgain})`,
-      uncounted: sql<number>`${db.select({ all: count() }).from(items).where(inScope)}
-        + (SELECT total(${lotsLeft(open)}) - count(*) FILTER (WHERE ${inScope}) FROM items WHERE ${begun})`,
+      untouched: sql<number>`${db.select({ all: count() }).from(items).where(inScope)}
+        - (SELECT count(*) FILTER (WHERE ${inScope}) FROM items WHERE ${begun})`,
+      lots: sql<number>`(SELECT total(${lotsLeft(open)}) FROM items WHERE ${begun})`,
       differences: sql<number>`count(*) FILTER (WHERE counted <> book AND NOT ${needsCountingAgain})`,
+      itemsBegun: sql<number>`count(DISTINCT item_id)`,
+      itemsDone: sql<number>`(SELECT count(*) FROM items WHERE ${begun} AND ${lotsLeft(open)} = 0
+        AND items.id NOT IN (SELECT item_id FROM count_entries WHERE ${ofCount} AND ${needsCountingAgain}))`,
     })
     .from(countEntries)
     .where(ofCount);
-  const { counted = 0, uncounted = 0, differences = 0, again = 0 } = progress ?? {};
-  return { ...open, counted, uncounted: uncounted + again, differences, again };
+  const { untouched, lots, itemsBegun, ...lines } = progress as NonNullable<typeof progress>;
+  return { ...open, ...lines, uncounted: untouched + lots + lines.again, items: untouched + itemsBegun };
 }
 
 export async function getCountProgress(db: Db, id: number): Promise<CountProgress | null> {

@@ -2,7 +2,7 @@ import { and, eq, sql } from 'drizzle-orm';
 
 import type { CountEntry } from '@/domain/counts/count';
 import { lotsIn } from '@/domain/items/lots';
-import type { ItemHolding } from '@/domain/items/stock';
+import { NO_LOT, type ItemHolding } from '@/domain/items/stock';
 
 import { entryColumns, findCount } from './count-lines';
 import type { Db } from '../books/books';
@@ -42,4 +42,19 @@ export async function listCountLots(
   );
   for (const lot of entered) rows.set(lot.lotId, { ...lot, quantity: rows.get(lot.lotId)?.quantity ?? 0 });
   return [...rows.values()];
+}
+
+/**
+ * Names a few items of which a lot was found beyond the books, while their stock with no lot has no figure. Those are
+ * most likely the same goods, which posting would then hold twice.
+ */
+export async function listCountedTwice(db: Db, countId: number): Promise<string[]> {
+  const rows = await db.values<[string]>(sql`
+    SELECT name FROM items
+    WHERE id IN (SELECT item_id FROM count_entries WHERE count_id = ${countId} AND lot_id <> ${NO_LOT} AND counted > book)
+      AND EXISTS (SELECT 1 FROM stock WHERE item_id = items.id AND lot_id = ${NO_LOT} AND stock.quantity > 0
+        AND store_id = (SELECT store_id FROM counts WHERE counts.id = ${countId}))
+      AND NOT EXISTS (SELECT 1 FROM count_entries WHERE count_id = ${countId} AND item_id = items.id AND lot_id = ${NO_LOT})
+    LIMIT 5`);
+  return rows.flat();
 }

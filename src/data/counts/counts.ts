@@ -172,8 +172,12 @@ export async function enterCount(
   return atField('counted', amount.ok ? await saveEntry(tx, found.value, amount.value.quantity) : amount);
 }
 
-/** Says that none was found of each of an item's lots that has no figure yet. */
-export async function zeroUncountedLots(tx: Tx, { countId, itemId }: CountedItem): Promise<Result<void>> {
+/** Gives a figure to each of an item's lots that has none yet, going by the books, and says how many those were. */
+async function countRest(
+  tx: Tx,
+  { countId, itemId }: CountedItem,
+  figure: (book: Quantity) => Quantity,
+): Promise<Result<number>> {
   const found = await findCountedItem(tx.db, { countId, itemId });
   if (!found.ok) return found;
   const moment = await thisMoment(tx);
@@ -181,9 +185,27 @@ export async function zeroUncountedLots(tx: Tx, { countId, itemId }: CountedItem
   await insertRows(
     tx.db,
     countEntries,
-    left.map(({ lotId, quantity }) => ({ countId, itemId, lotId, counted: 0, book: quantity, ...moment })),
+    left.map(({ lotId, quantity: book }) => ({
+      countId,
+      itemId,
+      lotId,
+      counted: figure(book),
+      book,
+      ...moment,
+    })),
   );
-  return ok();
+  return ok(left.length);
+}
+
+/** Says that none was found of each of an item's lots that has no figure yet. */
+export async function zeroUncountedLots(tx: Tx, target: CountedItem): Promise<Result<void>> {
+  const counted = await countRest(tx, target, () => 0);
+  return counted.ok ? ok() : counted;
+}
+
+/** Counts a new item as its opening stock in the count's store, lot by lot, and says how many figures that made. */
+export function countOpening(tx: Tx, target: CountedItem): Promise<Result<number>> {
+  return countRest(tx, target, (book) => book);
 }
 
 /** Leaves one lot uncounted again, or without a `lotId` the whole item. */

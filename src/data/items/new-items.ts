@@ -9,6 +9,7 @@ import type { StockItem } from '@/domain/items/stock';
 import { atField, ok, problemsOf, refuse, type Problem, type Result } from '@/domain/problem';
 import { snapshotLine } from '@/domain/records/lines';
 import type { Line } from '@/domain/records/record';
+import { gtinForms } from '@/domain/scanning/gtin';
 import { cleanText, joinedSearchKey, searchKey, uniqueKey } from '@/domain/text';
 
 import { saveItemExtras } from './item-extras';
@@ -17,6 +18,7 @@ import type { Db, Tx } from '../books/books';
 import { inSet, insertRows } from '../books/sets';
 import { enterRecord } from '../records/enter';
 import { getStockItems } from '../records/ledger';
+import { findCode } from '../scanning/find-code';
 import { categories, items, units } from '../schema';
 import { findStore } from '../stores/stores';
 import { findUnit } from './units';
@@ -121,13 +123,16 @@ export async function addItems(
   return { ids, openings };
 }
 
-/** A scanned code must lead to one item, so a SKU and a barcode clash with each other too. */
+/**
+ * A scanned code must lead to one item, so a SKU and a barcode clash with each other too, as do two forms of one
+ * product number. An item keeps a form that it has already.
+ */
 async function codeClashes(db: Db, values: ItemValues & ItemExtras, ownId?: number): Promise<Problem[]> {
   const problems: Problem[] = [];
   const own = (['sku', 'barcode'] as const).map((field) => ({ field, code: values[field] }));
   for (const { field, code } of [...own, ...extraCodes(values)]) {
     const typed = code.trim();
-    const holder = typed === '' ? null : await findItemByCode(db, typed);
+    const holder = typed === '' ? null : await findCode(db, { forms: [typed, ...gtinForms(typed)] });
     if (!holder || holder.id === ownId) continue;
     const item = holder.name;
     if (holder.archived) problems.push({ code: 'codeArchived', typed, item, field });

@@ -127,5 +127,8 @@ export async function startDraft(db: Db, source: DraftSource & { mark: DecimalMa
   const content = original
     ? await copyOf(db, original, { reissueOf, issuedBy, mark })
     : { header: { ...EMPTY_HEADER, issuedBy }, lines: [], atItems: false };
-  return { token: newToken(), kind, content: await inActiveStores(db, content) };
+  const placed = await inActiveStores(db, content);
+  const [other, another] = (await getStoreChoice(db)).stores.filter(({ id }) => id !== placed.storeId);
+  const toStoreId = kind === 'transfer' && !another ? other?.id : undefined;
+  return { token: newToken(), kind, content: { ...placed, toStoreId } };
 }

@@ -12,6 +12,14 @@ export interface ScannedLot {
   packId?: number | null;
 }
 
+/** Whether a line has pieces, or is about to have some, whose serial numbers have not been given. */
+export function lacksSerials(line: GoodsValues, item: Tracked, mark: DecimalMark): boolean {
+  if (item.tracking !== 'serial') return false;
+  const lots = typedLots(line.lots);
+  const read = readGoods([{ ...line, lots }], item, mark);
+  return read.ok ? totalOf(read.value.chosen) < read.value.amount.quantity : lots.length === 0;
+}
+
 /** A line's amount and lots after one scan. A serial number counts once, and first fills a quantity already typed. */
 export function withScannedLot(
   line: GoodsValues,

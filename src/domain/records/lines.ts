@@ -1,7 +1,7 @@
 import type { Line } from './record';
 import type { GoodsValues } from '../items/lots';
 import { checkGoods, type StockRules } from '../items/picking';
-import { type StockItem } from '../items/stock';
+import { isHeldInLots, type StockItem } from '../items/stock';
 import { MAX_LINES, TEXT_LIMITS } from '../limits';
 import { allOf, atField, combine, ok, refuse, type Problem, type Result } from '../problem';
 import { parsePositiveQuantity, type DecimalMark, type Quantity, type Unit } from '../quantity';
@@ -92,7 +92,9 @@ function checkStocked(
 ): Result<Line> {
   if (!item) return refuse({ code: 'itemMissing' });
   if (item.archived) return refuse({ code: 'itemArchived', item: item.name });
-  const goods = checkGoods(typed, item, rules);
+  // A draft may name lots of an item that is no longer tracked, which no screen would show.
+  const hasLots = item.tracking || isHeldInLots(item, rules.storeId);
+  const goods = checkGoods(hasLots ? typed : typed.map(({ lots, ...line }) => line), item, rules);
   if (!goods.ok) return goods;
   const line = { ...snapshotLine({ item, quantity: 0, remark: '' }), ...goods.value };
   return ok(item.shelf ? { ...line, shelf: item.shelf } : line);

@@ -31,16 +31,24 @@ export function readCode(scanned: string): Code {
   };
 }
 
-/** A code that no item has, and how often it was scanned. */
+/** A code that leads to no one item, and how often it was scanned. */
 export interface UnknownCode {
   code: string;
   scans: number;
+  /** What was said by each of those scans that named a batch or serial number. */
+  lots?: LotFacts[];
 }
 
 export function withUnknown(waiting: readonly UnknownCode[], code: Code, scans: number): UnknownCode[] {
   const keys = code.forms.map(uniqueKey);
   const same = waiting.find((each) => keys.includes(uniqueKey(each.code)));
-  return same
-    ? waiting.map((each) => (each === same ? { ...each, scans: each.scans + scans } : each))
-    : [...waiting, { code: code.text, scans }];
+  const { batch, expiry, serial } = code;
+  const raised = { code: code.text, ...same, scans: (same?.scans ?? 0) + scans };
+  if (scans > 0 && (batch ?? serial)) raised.lots = [...(raised.lots ?? []), { batch, expiry, serial }];
+  return same ? waiting.map((each) => (each === same ? raised : each)) : [...waiting, raised];
+}
+
+/** One entry for each time that a waiting code was scanned. */
+export function scansOf({ scans, lots = [] }: UnknownCode): LotFacts[] {
+  return Array.from({ length: scans }, (_, scan) => lots[scan] ?? {});
 }

@@ -40,7 +40,9 @@ const FAST_KEY_MS = 40;
 /** A brisk finger can keep up this one, but not evenly. */
 const SLOW_KEY_MS = 100;
 /** From these lengths on, the pace alone proves a scan. */
-const SURE_LENGTH = { fast: 3, slow: 5 };
+const SURE_LENGTH = { fast: 2, slow: 5 };
+/** Two keys can be struck together by chance, so it takes this many to show a pace without their Enter. */
+const RUN = 3;
 /** No quantity has a letter or this many digits. */
 const NOT_A_QUANTITY = /\p{L}|\d{8}/u;
 /** A pass's QR code and a GS1 code are at least this long. */
@@ -89,7 +91,7 @@ function scanStart(strokes: readonly Stroke[]): number {
   let start = burstStart(strokes, strokes.length);
   while (pauseBefore(strokes, start) < LONG_PAUSE_MS) {
     const earlier = strokes.slice(burstStart(strokes, start), start);
-    if (earlier.length < SURE_LENGTH.fast || paceOf(timesOf(earlier)) !== 'fast') break;
+    if (earlier.length < RUN || paceOf(timesOf(earlier)) !== 'fast') break;
     start -= earlier.length;
   }
   return start;
@@ -99,18 +101,21 @@ type Likelihood = 'sure' | 'maybe' | 'no';
 
 function inFigure(code: string, pace: Pace, pasted: boolean): Likelihood {
   if (NOT_A_QUANTITY.test(code)) return pace === 'finger' ? 'maybe' : 'sure';
-  if (pace === 'finger' || (pace === 'slow' && code.length < SURE_LENGTH.fast)) return 'no';
+  if (pace === 'finger' || (pace === 'slow' && code.length < RUN)) return 'no';
   // A weighing scale that types is as fast as a scanner, and sends a decimal mark.
-  return pasted || /[.,]/.test(code) || code.length < SURE_LENGTH[pace] ? 'maybe' : 'sure';
+  if (/[.,]/.test(code) || (pasted && pace === 'slow')) return 'maybe';
+  return code.length < SURE_LENGTH[pasted ? 'slow' : pace] ? 'maybe' : 'sure';
 }
 
-function inText(code: string, pace: Pace, pasted: boolean): Likelihood {
+function inText(code: string, pace: Pace, pasted: boolean, holds: FieldContent): Likelihood {
   if (pace === 'finger') return 'no';
   const hasDigit = /\d/.test(code);
   if (isGtin(readCode(code).text) || (hasDigit && code.length >= LONG_CODE && !pasted)) return 'sure';
   if (readPassCode(readCode(code).text)) return 'sure';
-  // A phone's keyboard may put in a whole word just as Enter is pressed.
-  if (pasted || /\s/.test(code) || code.length < SURE_LENGTH[pace]) return 'maybe';
+  if (/\s/.test(code) || code.length < SURE_LENGTH[pace]) return 'maybe';
+  // A phone's keyboard may put in a whole word just as Enter is pressed. Only in a search would that have a digit.
+  if (pasted || code.length < RUN)
+    return pace === 'fast' && hasDigit && holds !== 'search' ? 'sure' : 'maybe';
   return pace === 'fast' || hasDigit ? 'sure' : 'maybe';
 }
 
@@ -126,7 +131,7 @@ export function scanAmong(
   const keys = strokes.slice(start);
   const code = keys.map(({ typed }) => typed).join('');
   const pace = paceOf([...timesOf(keys), enteredAt]);
-  const likelihood = (holds === 'figure' ? inFigure : inText)(code, pace, keys.length === 1);
+  const likelihood = (holds === 'figure' ? inFigure : inText)(code, pace, keys.length === 1, holds);
   if (likelihood === 'no' || code.trim() === '') return null;
   const broken = pauseBefore(strokes, start) < LONG_PAUSE_MS;
   return { code, before: keys[0]!.before, sure: likelihood === 'sure' && holds !== 'reference', broken };

@@ -1,4 +1,5 @@
-import type { LotValues } from '../items/lots';
+import type { LotFacts } from './gs1';
+import type { LotValues, Tracking } from '../items/lots';
 import { uniqueKey } from '../text';
 
 const isAmong = (rows: readonly LotValues[], { code }: LotValues): boolean =>
@@ -18,6 +19,18 @@ export function withLotScanned(
   return rows.map((row) =>
     row === blank ? { ...row, ...lot, expiresOn: lot.expiresOn ?? row.expiresOn } : row,
   );
+}
+
+/** How a new item would be tracked, and its lots, going by what its scans said. A lone batch takes the whole quantity. */
+export function lotsScanned(scans: readonly LotFacts[]): { tracking: Tracking; lots: LotValues[] } {
+  const tracking = scans.some(({ batch }) => batch) ? 'batch' : 'serial';
+  const lots = new Map<string, LotValues>();
+  for (const { [tracking]: code, expiry } of scans) {
+    if (!code) continue;
+    const quantity = String(Number(lots.get(uniqueKey(code))?.quantity ?? 0) + 1);
+    lots.set(uniqueKey(code), { code, expiresOn: expiry, quantity });
+  }
+  return { tracking, lots: followingLine([...lots.values()]) ?? [] };
 }
 
 /** Whoever scans one carton and then types 24 means 24 of that batch, so a line's only lot gives up its own amount. */

@@ -4,11 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { NoScans } from '@/common/scanning/NoScans';
 import { UnseenScanBox } from '@/common/scanning/UnseenScanBox';
 import { listCountLines, type CountLine, type CountProgress } from '@/data/counts/count-lines';
+import { listCountedTwice } from '@/data/counts/count-lots';
 import { unknownCodesOf } from '@/data/scanning/count-codes';
+import { inOneLine } from '@/i18n/bidi';
 import { formatNumber } from '@/i18n/format';
 import { t } from '@/i18n/t';
 import type { ScreenProps } from '@/routes';
-import { usePages } from '@/ui/books/reads';
+import { usePages, useRead } from '@/ui/books/reads';
 import { Button } from '@/ui/controls/Button';
 import { Banner } from '@/ui/layout/Banner';
 import { PagedList } from '@/ui/layout/PagedList';
@@ -23,7 +25,7 @@ import { PostCountDialog } from './PostCountDialog';
 import { ReviewRow } from './ReviewRow';
 import { WithCount } from './WithCount';
 
-function Totals({ count }: { count: CountProgress }): ReactElement {
+function Totals({ count, twice }: { count: CountProgress; twice: string[] }): ReactElement {
   const codes = unknownCodesOf(count)
     .map(({ code }) => code)
     .join(', ');
@@ -38,6 +40,9 @@ function Totals({ count }: { count: CountProgress }): ReactElement {
         ))}
       </View>
       <Muted>{t('counts.reviewHelp')}</Muted>
+      {twice.length > 0 && (
+        <Banner tone="red" text={t('counts.countedTwice', { items: inOneLine(...twice) })} />
+      )}
       {count.again > 0 && <Banner tone="amber" text={t('counts.againHelp', { lines: count.again })} />}
       {codes !== '' && <Banner tone="amber" icon="barcode-off" text={t('passes.lines.leftOut', { codes })} />}
     </View>
@@ -47,42 +52,43 @@ function Totals({ count }: { count: CountProgress }): ReactElement {
 function Review({ count }: { count: CountProgress }): ReactElement {
   const describeScope = useDescribeScope();
   const pages = usePages(listCountLines, { countId: count.id, view: 'review' });
+  const twice = useRead(listCountedTwice, count.id).data;
   const [entering, setEntering] = useState<CountLine | null>(null);
   const [posting, setPosting] = useState(false);
   return (
-    <Screen
-      title={t('counts.review')}
-      subtitle={describeScope(count)}
-      body="column"
-      footer={
-        <Button
-          grow
-          kind="main"
-          label={t('counts.post')}
-          disabled={count.counted === 0}
-          onPress={() => setPosting(true)}
-        />
-      }
-    >
-      <PagedList
-        pages={pages}
-        keyExtractor={({ id }) => String(id)}
-        renderItem={({ item }) => <ReviewRow line={item} onPress={() => setEntering(item)} />}
-        ListHeaderComponent={<Totals count={count} />}
-        ListEmptyComponent={
-          <EmptyState
-            icon="check-circle-outline"
-            title={t('counts.noDifferences')}
-            body={t('counts.noDifferencesHelp')}
+    <NoScans>
+      <Screen
+        title={t('counts.review')}
+        subtitle={describeScope(count)}
+        body="column"
+        footer={
+          <Button
+            grow
+            kind="main"
+            label={t('counts.post')}
+            disabled={count.counted === 0 || twice?.length !== 0}
+            onPress={() => setPosting(true)}
           />
         }
-      />
-      <NoScans>
+      >
+        <PagedList
+          pages={pages}
+          keyExtractor={({ id }) => String(id)}
+          renderItem={({ item }) => <ReviewRow line={item} onPress={() => setEntering(item)} />}
+          ListHeaderComponent={<Totals count={count} twice={twice ?? []} />}
+          ListEmptyComponent={
+            <EmptyState
+              icon="check-circle-outline"
+              title={t('counts.noDifferences')}
+              body={t('counts.noDifferencesHelp')}
+            />
+          }
+        />
         <UnseenScanBox />
         {entering && <EntryDialog count={count} first={entering} onClose={() => setEntering(null)} />}
         {posting && <PostCountDialog count={count} onClose={() => setPosting(false)} />}
-      </NoScans>
-    </Screen>
+      </Screen>
+    </NoScans>
   );
 }
 

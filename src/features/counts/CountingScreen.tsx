@@ -75,29 +75,29 @@ function Counting({ count }: { count: CountProgress }): ReactElement {
   const pages = usePages(listCountLines, { countId: count.id, view, search });
   const finished = view === 'uncounted' && count.uncounted === 0;
   return (
-    <Screen
-      title={t('counts.counting', { scope: describeScope(count) })}
-      subtitle={describeProgress(count)}
-      actions={
-        <>
-          <CountSheetButton count={count} />
-          <DiscardCountButton count={count} />
-        </>
-      }
-      body="column"
-      footer={
-        !onlyMatches && (
-          <Button
-            grow
-            kind="main"
-            label={t('counts.review')}
-            disabled={count.counted + count.again === 0}
-            onPress={() => navigation.navigate('CountReview', { id: count.id })}
-          />
-        )
-      }
-    >
-      <ScanArea scanner={scans.scanner}>
+    <ScanArea scanner={scans.scanner}>
+      <Screen
+        title={t('counts.counting', { scope: describeScope(count) })}
+        subtitle={describeProgress(count)}
+        actions={
+          <>
+            <CountSheetButton count={count} />
+            <DiscardCountButton count={count} />
+          </>
+        }
+        body="column"
+        footer={
+          !onlyMatches && (
+            <Button
+              grow
+              kind="main"
+              label={t('counts.review')}
+              disabled={count.counted + count.again === 0}
+              onPress={() => navigation.navigate('CountReview', { id: count.id })}
+            />
+          )
+        }
+      >
         <ScanBox many label={t('counts.search')} scanner={scans.scanner} />
         <ChipBar>
           <ChoiceChips
@@ -132,8 +132,8 @@ function Counting({ count }: { count: CountProgress }): ReactElement {
             onClose={() => setEntering(null)}
           />
         )}
-      </ScanArea>
-    </Screen>
+      </Screen>
+    </ScanArea>
   );
 }
 

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import type { ScanAnswer } from '@/common/camera/ScanButton';
 import { AmountField } from '@/common/goods/AmountField';
 import { skuAndShelf } from '@/common/goods/goods-words';
-import { UnseenScanBox } from '@/common/scanning/UnseenScanBox';
 import { listCountLines, type CountLine, type OpenCount } from '@/data/counts/count-lines';
 import { clearCount } from '@/data/counts/counts';
 import { ok } from '@/domain/problem';
@@ -117,7 +116,6 @@ export function EntryDialog({ count, first, onwards, scanned, onChanged, onClose
         <>
           <LotFigures key={line.id} count={count} line={line} form={form} />
           {!!line.lotsLeft && <Button label={t('counts.noMore')} onPress={() => submit('noMore')} />}
-          <UnseenScanBox inFront amongFields />
         </>
       ) : (
         <AmountField

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { AmountField } from '@/common/goods/AmountField';
@@ -21,6 +21,7 @@ import type { Form } from '@/ui/hooks/useForm';
 import { useToday } from '@/ui/hooks/useToday';
 import { Loaded } from '@/ui/layout/states';
 import { Muted } from '@/ui/text';
+import { space } from '@/ui/theme';
 
 import { lotField, type FigureValues } from './enter-figures';
 
@@ -50,7 +51,7 @@ function LotFigure({ count, line, form, lot }: Props & { lot: CountLot }): React
   if (line.tracking === 'serial' && lot.code !== '') {
     const figure = typed.quantity ?? (entry && !again && quantityText(entry.counted));
     return (
-      <View>
+      <View style={styles.serial}>
         <Text variant="titleMedium">{inOneLine(name, again)}</Text>
         <ChipWrap>
           {SERIAL_FIGURES.map(([word, value]) => (
@@ -128,3 +129,13 @@ export function LotFigures(props: Props): ReactElement {
     </Loaded>
   );
 }
+
+const styles = StyleSheet.create({
+  serial: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
+});

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ItemFormDialog } from '@/common/items/ItemFormDialog';
 import { UnknownCodeBanner } from '@/common/scanning/UnknownCodeBanner';
+import { WhichItem } from '@/common/scanning/WhichItem';
 import type { OpenCount } from '@/data/counts/count-lines';
 import { t } from '@/i18n/t';
 import { Button } from '@/ui/controls/Button';
@@ -62,20 +63,27 @@ export function ScanFeedback({ count, scans }: Props): ReactElement {
         </Banner>
       )}
       {unknown && (
-        <UnknownCodeBanner
+        <WhichItem
           code={unknown.code}
-          onAdd={() => setAdding(true)}
-          onClose={() => scans.skip(unknown)}
-        />
+          onChoose={(itemId) => scans.countAs(unknown, itemId)}
+          onSkip={() => scans.skip(unknown)}
+        >
+          <UnknownCodeBanner
+            code={unknown.code}
+            onAdd={() => setAdding(true)}
+            onClose={() => scans.skip(unknown)}
+          />
+        </WhichItem>
       )}
       {unknown && adding && (
         <ItemFormDialog
           code={unknown.code}
+          lots={unknown.lots}
           storeId={count.storeId}
           category={count.category ?? undefined}
-          onAdded={(itemId, { opening }) => {
+          onAdded={(itemId) => {
             setAdding(false);
-            scans.countAs(unknown, itemId, opening);
+            scans.countAdded(unknown, itemId);
           }}
           onClose={() => setAdding(false)}
         />

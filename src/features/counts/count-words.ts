@@ -13,6 +13,6 @@ export function useDescribeScope(): (count: OpenCount) => string {
   };
 }
 
-export function describeProgress({ counted, uncounted }: CountProgress): string {
-  return t('counts.progress', { counted, total: counted + uncounted });
+export function describeProgress({ items, itemsDone }: CountProgress): string {
+  return t('counts.progress', { counted: itemsDone, total: items });
 }

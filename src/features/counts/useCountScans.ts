@@ -1,13 +1,13 @@
 import { useState } from 'react';
 
 import type { ScanAnswer } from '@/common/camera/ScanButton';
-import { unknownAnswer } from '@/common/scanning/answers';
+import { sharedAnswer, unknownAnswer } from '@/common/scanning/answers';
 import { useKnownSince } from '@/common/scanning/useKnownSince';
 import { useScanner, type Scanner } from '@/common/scanning/useScanner';
 import { listCountLines, type CountLine, type OpenCount } from '@/data/counts/count-lines';
-import { clearCount, enterCount, raiseCount } from '@/data/counts/counts';
+import { clearCount, countOpening, raiseCount } from '@/data/counts/counts';
 import { forgetUnknownCode, keepUnknownCode, unknownCodesOf } from '@/data/scanning/count-codes';
-import { findGoods, type ScannedGoods } from '@/data/scanning/find-code';
+import { findGoods, findWaitingGoods, type ScannedGoods } from '@/data/scanning/find-code';
 import { looksLikeCode } from '@/domain/items/item-edit';
 import { problemsOf, refuse, type Result } from '@/domain/problem';
 import { ONE } from '@/domain/quantity';
@@ -46,8 +46,10 @@ export interface CountScans {
   /** The oldest that is still waiting. */
   unknown?: UnknownCode;
   skip(unknown: UnknownCode): void;
-  /** Counts the item that was made for a waiting code: as the figure given, or else one for each scan. */
-  countAs(unknown: UnknownCode, itemId: number, figure: string): void;
+  /** Counts the item that a waiting code has turned out to be, once for each scan. */
+  countAs(unknown: UnknownCode, itemId: number): void;
+  /** Counts the item that was made for a waiting code: as its opening stock, or else once for each scan. */
+  countAdded(unknown: UnknownCode, itemId: number): void;
 }
 
 interface CountEvents {
@@ -81,12 +83,13 @@ export function useCountScans(count: OpenCount, { onNamed, onScanned }: CountEve
     setRefusals((all) => all.filter(({ againId, unnamed }) => (againId ?? unnamed?.id) !== itemId));
   }
 
-  async function raise(itemId: number, scans: number, goods?: ScannedGoods): Promise<ScanAnswer> {
-    const code = goods?.item.tracking && goods[goods.item.tracking];
+  async function raise(goods: ScannedGoods): Promise<ScanAnswer> {
+    const itemId = goods.item.id;
+    const code = goods.item.tracking && goods[goods.item.tracking];
     const lot = code ? { code, expiresOn: goods.expiresOn } : undefined;
-    const size = goods?.item.packs?.find(({ id }) => id === goods.packId)?.size ?? ONE;
-    const raised = await books.write(raiseCount, { countId, itemId, lot, by: scans * size });
-    if (!raised.ok) return report(raised, raised.problems[0]?.code === 'lotNeeded' ? goods?.item : undefined);
+    const size = goods.item.packs?.find(({ id }) => id === goods.packId)?.size ?? ONE;
+    const raised = await books.write(raiseCount, { countId, itemId, lot, by: size });
+    if (!raised.ok) return report(raised, raised.problems[0]?.code === 'lotNeeded' ? goods.item : undefined);
     const { item, counted, again, already } = raised.value;
     if (again) return turnDown({ text: t('counts.scanAgain', { item: item.name }), againId: itemId });
     const facts = {
@@ -99,23 +102,29 @@ export function useCountScans(count: OpenCount, { onNamed, onScanned }: CountEve
     return { taken: !already, text };
   }
 
-  async function keep(code: Code, scans: number): Promise<ScanAnswer> {
+  async function keep(code: Code, scans: number, answer = unknownAnswer): Promise<ScanAnswer> {
     const saved = await books.write(keepUnknownCode, { countId, code, scans });
-    return saved.ok ? unknownAnswer(code.text) : report(saved);
+    return saved.ok ? answer(code.text) : report(saved);
   }
 
   const forget = async ({ code }: UnknownCode): Promise<boolean> =>
     went(await books.write(forgetUnknownCode, { countId, code }));
 
-  async function countAs(
-    unknown: UnknownCode,
-    itemId: number,
-    counted: string,
-    goods?: ScannedGoods,
-  ): Promise<void> {
-    if (!(await forget(unknown))) return;
-    if (counted.trim() !== '') went(await books.write(enterCount, { countId, itemId, counted }));
-    else if (unknown.scans > 0) await raise(itemId, unknown.scans, goods);
+  async function countAs(unknown: UnknownCode, itemId: number): Promise<void> {
+    const found = await books.read(findWaitingGoods, { unknown, itemId });
+    if (found && (await forget(unknown))) for (const goods of found.scans) await raise(goods);
+  }
+
+  async function countAdded(unknown: UnknownCode, itemId: number): Promise<unknown> {
+    const figures = await books.write(countOpening, { countId, itemId });
+    if (figures.ok && figures.value === 0) return countAs(unknown, itemId);
+    went(figures);
+    return forget(unknown);
+  }
+
+  function take(code: Code, [goods, another]: ScannedGoods[]): Promise<ScanAnswer> {
+    if (another) return keep(code, 1, sharedAnswer);
+    return goods ? raise(goods) : keep(code, 1);
   }
 
   async function ask({ id, name, shelf, searchKey, archived }: Named): Promise<void> {
@@ -128,23 +137,22 @@ export function useCountScans(count: OpenCount, { onNamed, onScanned }: CountEve
   const scanner = useScanner({
     onScan: async (code) => {
       setKept('');
-      const goods = await books.read(findGoods, code);
-      const answer = await (goods ? raise(goods.item.id, 1, goods) : keep(code, 1));
+      const answer = await take(code, await books.read(findGoods, code));
       onScanned(answer);
       return answer;
     },
     onTyped: async (code) => {
       setKept('');
-      const goods = await books.read(findGoods, code);
+      const found = await books.read(findGoods, code);
       // A serial number is one piece, so it leaves no figure to ask for.
-      if (goods) return goods.serial ? raise(goods.item.id, 1, goods) : ask(goods.item);
+      if (found[0]) return found[0].serial ? take(code, found) : ask(found[0].item);
       // A search stays out of the box, where a scan may be arriving.
       const { rows } = await books.read(listCountLines, { countId, view: 'all', search: code.text, size: 1 });
       return rows.length > 0 || !looksLikeCode(code.text) ? setKept(code.text) : keep(code, 0);
     },
   });
   const waiting = unknownCodesOf(count);
-  useKnownSince(scanner, waiting, (unknown, goods) => countAs(unknown, goods.item.id, '', goods));
+  useKnownSince(scanner, waiting, countAs);
 
   return {
     scanner,
@@ -161,6 +169,7 @@ export function useCountScans(count: OpenCount, { onNamed, onScanned }: CountEve
     },
     unknown: waiting[0],
     skip: (unknown) => void scanner.enqueue(() => forget(unknown)),
-    countAs: (...made) => void scanner.enqueue(() => countAs(...made)),
+    countAs: (...known) => void scanner.enqueue(() => countAs(...known)),
+    countAdded: (...made) => void scanner.enqueue(() => countAdded(...made)),
   };
 }

@@ -58,41 +58,41 @@ export function InventoryScreen(): ReactElement {
 
   const lowLine = low ? t('inventory.low', { count: low }) : t('inventory.noneLow');
   const items = (
-    <ScanArea scanner={list.scanner}>
-      <ItemList
-        list={list}
-        selectedId={twoPane ? shownId : undefined}
-        onOpen={(id) => open(id, list.store?.id)}
-        actions={!sideways && <MainActions />}
-      />
-    </ScanArea>
+    <ItemList
+      list={list}
+      selectedId={twoPane ? shownId : undefined}
+      onOpen={(id) => open(id, list.store?.id)}
+      actions={!sideways && <MainActions />}
+    />
   );
   return (
-    <Screen
-      title={list.store?.name ?? t('common.tabs.inventory')}
-      subtitle={stocked.data && low !== undefined ? lowLine : undefined}
-      actions={
-        <>
-          {stocked.data && sideways && <MainActions onBar />}
-          {stocked.data && <ExportItems query={list.query} />}
-          <InventoryMenu severalStores={list.stores.length > 1} />
-        </>
-      }
-      body="fill"
-    >
-      <Loaded read={stocked}>
-        {(any) => {
-          if (!any) return <NoItems />;
-          return twoPane ? (
-            <TwoPanes
-              list={items}
-              detail={<ItemPane key={shownId} id={shownId} storeId={list.store?.id} />}
-            />
-          ) : (
-            items
-          );
-        }}
-      </Loaded>
-    </Screen>
+    <ScanArea scanner={list.scanner}>
+      <Screen
+        title={list.store?.name ?? t('common.tabs.inventory')}
+        subtitle={stocked.data && low !== undefined ? lowLine : undefined}
+        actions={
+          <>
+            {stocked.data && sideways && <MainActions onBar />}
+            {stocked.data && <ExportItems query={list.query} />}
+            <InventoryMenu severalStores={list.stores.length > 1} />
+          </>
+        }
+        body="fill"
+      >
+        <Loaded read={stocked}>
+          {(any) => {
+            if (!any) return <NoItems />;
+            return twoPane ? (
+              <TwoPanes
+                list={items}
+                detail={<ItemPane key={shownId} id={shownId} storeId={list.store?.id} />}
+              />
+            ) : (
+              items
+            );
+          }}
+        </Loaded>
+      </Screen>
+    </ScanArea>
   );
 }

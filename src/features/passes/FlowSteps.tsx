@@ -3,9 +3,11 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { LineEditor } from '@/common/lines/LineEditor';
 import { ScanArea } from '@/common/scanning/ScanArea';
 import { UnseenScanBox } from '@/common/scanning/UnseenScanBox';
+import { getStoreChoice } from '@/data/stores/stores';
 import { isBlank, type Draft } from '@/domain/records/draft';
 import { inOneLine } from '@/i18n/bidi';
 import { t } from '@/i18n/t';
+import { useRead } from '@/ui/books/reads';
 import { Button } from '@/ui/controls/Button';
 import { IconButton } from '@/ui/controls/IconButton';
 import { useCramped } from '@/ui/hooks/useCramped';
@@ -50,31 +52,33 @@ export function FlowSteps({ draft, command }: { draft: Draft; command: Finish })
   const next = !searching && <Button grow kind="main" label={t('common.next')} onPress={flow.next} />;
   const blank = isBlank({ ...splitValues(form.values), lines: lines.values, unknown: flow.scans.unknown });
   const { partyName, partyCompany } = form.values;
-  const summary = inOneLine(t('common.lines', { count: lines.values.length }), partyName);
+  const stores = useRead(getStoreChoice).data?.stores ?? [];
+  const store = stores.length > 1 && stores.find(({ id }) => id === lines.rules.storeId)?.name;
+  const summary = inOneLine(store, t('common.lines', { count: lines.values.length }), partyName);
 
   return (
-    <Screen
-      body="fill"
-      title={t(`passes.${kind}.title`)}
-      subtitle={step === HEADER ? undefined : summary}
-      onBack={step === HEADER ? undefined : flow.back}
-      actions={
-        !blank && (
-          <IconButton
-            icon="delete-outline"
-            label={t('passes.drafts.discard')}
-            disabled={flow.busy}
-            onPress={() => setDiscarding(true)}
-          />
-        )
-      }
-      footer={checked ? <FinishButtons kind={wordsFor(kind)} flow={flow} /> : next}
-    >
-      <StepStrip
-        step={step}
-        names={[t(`passes.${kind}.party`), t('passes.steps.items'), t('passes.steps.review')]}
-      />
-      <ScanArea scanner={flow.scans.scanner}>
+    <ScanArea scanner={flow.scans.scanner}>
+      <Screen
+        body="fill"
+        title={t(`passes.${kind}.title`)}
+        subtitle={step === HEADER ? undefined : summary}
+        onBack={step === HEADER ? undefined : flow.back}
+        actions={
+          !blank && (
+            <IconButton
+              icon="delete-outline"
+              label={t('passes.drafts.discard')}
+              disabled={flow.busy}
+              onPress={() => setDiscarding(true)}
+            />
+          )
+        }
+        footer={checked ? <FinishButtons kind={wordsFor(kind)} flow={flow} /> : next}
+      >
+        <StepStrip
+          step={step}
+          names={[t(`passes.${kind}.party`), t('passes.steps.items'), t('passes.steps.review')]}
+        />
         {step === HEADER && <HeaderStep kind={kind} form={form} notice={reissuing} />}
         {step === ITEMS && (
           <LineEditor
@@ -86,29 +90,29 @@ export function FlowSteps({ draft, command }: { draft: Draft; command: Finish })
           />
         )}
         {step !== ITEMS && <UnseenScanBox key={step} amongFields={step === HEADER} />}
-      </ScanArea>
-      {checked && (
-        <ReviewStep
-          kind={kind}
-          checked={checked}
-          replaces={replaces}
-          answers={flow.answers}
-          onAnswer={flow.answer}
-          unknown={flow.scans.unknown}
-          notice={reissuing}
-        />
-      )}
-      <FlowNotes flow={flow} />
-      {discarding && (
-        <DiscardDraftDialog
-          token={token}
-          onClose={() => setDiscarding(false)}
-          onDiscarded={() => {
-            flow.abandon();
-            void leave();
-          }}
-        />
-      )}
-    </Screen>
+        {checked && (
+          <ReviewStep
+            kind={kind}
+            checked={checked}
+            replaces={replaces}
+            answers={flow.answers}
+            onAnswer={flow.answer}
+            unknown={flow.scans.unknown}
+            notice={reissuing}
+          />
+        )}
+        <FlowNotes flow={flow} />
+        {discarding && (
+          <DiscardDraftDialog
+            token={token}
+            onClose={() => setDiscarding(false)}
+            onDiscarded={() => {
+              flow.abandon();
+              void leave();
+            }}
+          />
+        )}
+      </Screen>
+    </ScanArea>
   );
 }

@@ -97,7 +97,10 @@ export function HeaderStep({ kind, form, notice }: Props): ReactElement {
       <StoreField
         label={hasParty ? undefined : t('lines.fromStore')}
         value={values.storeId}
-        onChange={(storeId) => form.set({ storeId })}
+        // Choosing a transfer's other end as its start turns it round.
+        onChange={(storeId) =>
+          form.set(storeId === values.toStoreId ? { storeId, toStoreId: values.storeId } : { storeId })
+        }
       />
       {!hasParty && (
         <StoreField

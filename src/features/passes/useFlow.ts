@@ -99,7 +99,7 @@ export function useFlow({ token, kind, content }: Draft, command: Finish): Flow 
     late: late ? { day } : undefined,
     replacesId: replaces?.id,
   });
-  const scans = useLineScans(lines.actions, content.unknown, ({ text, taken }) => {
+  const scans = useLineScans(lines.actions, rules.flow, content.unknown, ({ text, taken }) => {
     if (step === HEADER) notify(text, taken ? 'done' : 'error');
     // What was reviewed is no longer what would be recorded.
     if (!finishing.current) setStep((now) => Math.min(now, ITEMS));

@@ -29,6 +29,8 @@ export const lines = {
   expired: 'Expired {{day, day}}',
   findLot: 'Find or scan a number',
   choose: 'Choose',
+  chosen: 'Chosen',
+  picked: 'Picked for you',
   expiredTitle: 'Use expired stock?',
   useExpired: 'Use it anyway',
   restPicked: 'Whatever you do not choose is picked for you: the earliest expiry first, then the oldest.',

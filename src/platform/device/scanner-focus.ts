@@ -25,6 +25,11 @@ export function cursorLeft(): void {
   watchers.forEach((check) => check());
 }
 
+/** To be called as a dialog opens. On Android a field below it keeps the cursor, although it gets no more keys. */
+export function leaveFieldBelow(): void {
+  Keyboard.dismiss();
+}
+
 export interface ScannerFocus {
   showSoftInputOnFocus?: boolean;
   /** Gives the box the cursor and the keyboard. */

@@ -10,6 +10,8 @@ export function whenDrawn(job: () => void): () => void {
 
 export function cursorLeft(): void {}
 
+export function leaveFieldBelow(): void {}
+
 /** A browser reports every key, so the box takes the cursor only as the first one arrives, and gets that key too. */
 export function useScannerFocus(listening: boolean, focus: () => void): ScannerFocus {
   const onKey = useEffectEvent(({ key, ctrlKey, metaKey, altKey, target }: KeyboardEvent) => {

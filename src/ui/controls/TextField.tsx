@@ -172,5 +172,5 @@ const styles = StyleSheet.create({
   outline: { ...StyleSheet.absoluteFill, borderRadius: RADIUS, pointerEvents: 'none' },
   input: { minHeight: TARGET, paddingHorizontal: space.md, paddingVertical: space.xs },
   multiline: { minHeight: 84, paddingVertical: space.md, textAlignVertical: 'top' },
-  unit: { maxWidth: '40%', paddingEnd: space.md },
+  unit: { maxWidth: '55%', paddingEnd: space.md },
 });

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, useContext, type ComponentType, type ReactElement, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -27,6 +27,13 @@ interface Props extends OverlayProps {
   actions?: ReactNode;
 }
 
+export type DialogBodyProps = Pick<Props, 'sticky' | 'working' | 'onClose' | 'children'>;
+
+/** What stands around the contents of every dialog. A screen that takes scans puts one of its own here. */
+export const DialogBody = createContext<{ Body: ComponentType<DialogBodyProps> }>({
+  Body: ({ children }) => children,
+});
+
 /** A sheet at the foot of a phone, and a box in the middle of a tablet. It scrolls, and stays above the keyboard. */
 export function Dialog({ visible, onShown, onGone, ...props }: Props): ReactElement {
   const { requestClose, question } = useDiscardQuestion(props.sticky ?? false, props.onClose);
@@ -42,6 +49,7 @@ function Sheet({ title, sticky, working, flush, actions, onClose, children }: Pr
   const insets = useSafeAreaInsets();
   const centred = useRail();
   const squeezed = useSqueezed();
+  const { Body } = useContext(DialogBody);
   const ground = { backgroundColor: colors.elevation.level3 };
   return (
     <AboveKeyboard inset={insets.bottom} style={{ paddingTop: insets.top }}>
@@ -54,9 +62,11 @@ function Sheet({ title, sticky, working, flush, actions, onClose, children }: Pr
 
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />
           </View>
-          <Page flush={flush} contentContainerStyle={!flush && styles.body}>
-            {children}
-          </Page>
+          <Body sticky={sticky} working={working} onClose={onClose}>
+            <Page flush={flush} contentContainerStyle={!flush && styles.body}>
+              {children}
+            </Page>
+          </Body>
           <NoticeShelf inline />
           {actions && <ButtonRow style={styles.actions}>{actions}</ButtonRow>}
         </View>

@@ -21,6 +21,8 @@ interface Layer {
   depth: number;
   /** Whether a field that takes the cursor now gets the keyboard. */
   takesKeys: boolean;
+  /** Whether another overlay is open over this one. */
+  covered?: boolean;
   /** Says that another overlay is open over this one, which screen readers should then pass by. */
   cover?: (covered: boolean) => void;
 }
@@ -49,7 +51,7 @@ export function Overlay(props: OverlayProps): ReactElement {
   const { depth, cover: coverBelow } = useLayer();
   const [covered, cover] = useState(false);
   const [takesKeys, setTakesKeys] = useState(Platform.OS !== 'android');
-  const layer = useMemo(() => ({ depth: depth + 1, takesKeys, cover }), [depth, takesKeys]);
+  const layer = useMemo(() => ({ depth: depth + 1, takesKeys, covered, cover }), [depth, takesKeys, covered]);
   useBackSteps(visible ? 1 : 0, onClose);
   useOpenDialog(visible);
   useEffect(() => {

@@ -5,7 +5,7 @@ import { ScanArea } from '@/common/scanning/ScanArea';
 import { UnseenScanBox } from '@/common/scanning/UnseenScanBox';
 import { useScanner } from '@/common/scanning/useScanner';
 import { getItem } from '@/data/items/items';
-import { findCode } from '@/data/scanning/find-code';
+import { findGoods } from '@/data/scanning/find-code';
 import { t } from '@/i18n/t';
 import { useAppNavigation, type ScreenProps } from '@/routes';
 import { useBooks } from '@/ui/books/BooksProvider';
@@ -25,29 +25,29 @@ export function ItemDetailScreen({ route }: ScreenProps<'ItemDetail'>): ReactEle
   // A scan in Inventory leads here, so this is where the next one arrives.
   const scanner = useScanner({
     onScan: async (code) => {
-      const item = await books.read(findCode, code);
-      if (item) navigation.navigate('ItemDetail', { ...route.params, id: item.id });
+      const [goods] = await books.read(findGoods, code);
+      if (goods) navigation.navigate('ItemDetail', { ...route.params, id: goods.item.id });
       else notify(unknownAnswer(code.text).text, 'error');
     },
   });
   return (
-    <Screen
-      title={t('inventory.detail.title')}
-      actions={read.data && <ItemActions item={read.data} />}
-      body="column"
-    >
-      <Loaded read={read}>
-        {(item) =>
-          item ? (
-            <ItemDetail key={item.id} item={item} storeId={route.params.storeId} />
-          ) : (
-            <EmptyState icon="package-variant" title={t('inventory.detail.gone')} />
-          )
-        }
-      </Loaded>
-      <ScanArea scanner={scanner}>
+    <ScanArea scanner={scanner}>
+      <Screen
+        title={t('inventory.detail.title')}
+        actions={read.data && <ItemActions item={read.data} />}
+        body="column"
+      >
+        <Loaded read={read}>
+          {(item) =>
+            item ? (
+              <ItemDetail key={item.id} item={item} storeId={route.params.storeId} />
+            ) : (
+              <EmptyState icon="package-variant" title={t('inventory.detail.gone')} />
+            )
+          }
+        </Loaded>
         <UnseenScanBox />
-      </ScanArea>
-    </Screen>
+      </Screen>
+    </ScanArea>
   );
 }
