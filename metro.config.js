@@ -1,4 +1,3 @@
-const { join } = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const { writeWebViewPages } = require('./config/web-view-pages');
 
@@ -12,15 +11,5 @@ config.transformer.babelTransformerPath = require.resolve('./config/metro-transf
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
-
-// Two modules of expo-sqlite's browser worker can corrupt a database. Each file that stands in for one says how.
-const MENDED = new Map([
-  ['./wa-sqlite/AccessHandlePoolVFS', 'file-pool.web.js'],
-  ['./wa-sqlite/sqlite-api', 'sqlite-api.web.js'],
-]);
-config.resolver.resolveRequest = (context, name, platform) =>
-  MENDED.has(name)
-    ? { type: 'sourceFile', filePath: join(__dirname, 'src/platform/books', MENDED.get(name)) }
-    : context.resolveRequest(context, name, platform);
 
 module.exports = config;
