@@ -35,3 +35,9 @@ test('spreadsheet code and unused languages load only when they are needed', asy
   await see('Inventario');
   expect(await loaded(A_SPANISH_STRING)).toBe(true);
 });
+
+test('the first screen loads the font of its icons', async ({ page }) => {
+  await page.goto('/');
+  const fonts = () => page.evaluate('[...document.fonts].map(({ family, status }) => [family, status])');
+  await expect.poll(fonts).toEqual([['MaterialDesignIcons', 'loaded']]);
+});

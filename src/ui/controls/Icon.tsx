@@ -1,10 +1,14 @@
 import MaterialDesignIcons, {
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons';
+import { getLoadedFonts } from 'expo-font';
 import { memo, type ReactElement } from 'react';
-import { I18nManager, StyleSheet, type ColorValue } from 'react-native';
+import { I18nManager, Platform, StyleSheet, type ColorValue } from 'react-native';
 
 import { useColors } from '../theme';
+
+// The icons fetch their font through expo-font's loader, which a browser has only once something has used it.
+if (Platform.OS === 'web') getLoadedFonts();
 
 /** Icons that point along the line of reading, and so turn round with it. */
 const POINTING = /^(arrow|chevron|chevron-double)-(left|right)$/;
