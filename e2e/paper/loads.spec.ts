@@ -51,8 +51,10 @@ for (const [paper, scale] of [
   ['A4', LAYOUTS.ios],
   ['80mm', LAYOUTS.chromium],
 ] as const) {
-  test(`2,000 serial numbers run on over ${paper} pages, each once`, async ({ print }) => {
-    const pass = passOf(withSerials(linesOf(2)));
+  test(`1,500 serial numbers run on over ${paper} pages, each once`, async ({ print }) => {
+    // With two lines of one length, a roll's pages could part between them.
+    const [first, second] = withSerials(linesOf(2));
+    const pass = passOf([first!, { ...second!, quantity: 500_000, lots: second!.lots!.slice(0, 500) }]);
     const printout = must(recordPages(pass, { paper }, ENGLISH));
     const pages = expectWholePass(await print(printout, scale), printout, pass);
     expect(pages.join('').match(/SN\d{6}/g)).toEqual(

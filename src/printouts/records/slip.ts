@@ -45,7 +45,7 @@ function identity({ title, number, when, terms, notices }: RecordWords): Box {
 function inFewestRows(phrases: string[], style: TextStyle): Box {
   return (width) => {
     const apart = stack(phrases.map((phrase) => text(phrase, style)))(width);
-    const together = stack([text(inTurn(phrases), style)])(width);
+    const together = stack([text(inTurn(phrases, commaFor(phrases.join(''))), style)])(width);
     return together.height < apart.height ? together : apart;
   };
 }
@@ -61,9 +61,13 @@ function masthead(words: RecordWords, logo: Logo | null): Box {
   return stack([framed(business, { below: 2, under: 2 }), framed(identity(words), { above: 2 })]);
 }
 
+function commaFor(words: string): string {
+  return hasRightToLeft(words) ? '، ' : ', ';
+}
+
 /** An address takes less paper as one paragraph. */
 function runOn(address: string): string {
-  return address.replace(/[,،]? *\n/g, hasRightToLeft(address) ? '، ' : ', ');
+  return address.replace(/[,،]? *\n/g, commaFor(address));
 }
 
 /** The value is set smaller where that keeps it beside its label. */
