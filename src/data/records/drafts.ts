@@ -12,6 +12,7 @@ import {
 } from '@/domain/records/draft';
 import { EMPTY_HEADER, type BookRecord } from '@/domain/records/record';
 import { lineKey, reissuedLine, repeatedLine } from '@/domain/records/retyping';
+import { typedPlace } from '@/domain/records/values';
 
 import { getStockItems } from './ledger';
 import { getPlacedLines, linesStillOut } from './loans';
@@ -89,16 +90,17 @@ async function copyOf(
   const copied = reissueOf ? await linesStillOut(db, original) : await getPlacedLines(db, original.id);
   const stock = await getStockItems(db, copied.map(lineKey));
   const shared = { storeId: original.storeId, atItems: false };
+  const typed = { ...original, placeOfSupply: typedPlace(original.letterhead?.taxId ?? '', original) };
   if (!reissueOf) {
     const lines = copied.map((line) => repeatedLine(line, stock.get(lineKey(line)), mark));
-    return { ...shared, header: await withSavedParty(db, repeatedHeader(original, issuedBy)), lines };
+    return { ...shared, header: await withSavedParty(db, repeatedHeader(typed, issuedBy)), lines };
   }
   const [gross, tare] = [original.grossWeight, original.tareWeight].map((kg) =>
     kg === null ? undefined : quantityText(kg, mark),
   );
   return {
     ...shared,
-    header: headerOf({ ...original, dueOn: original.dueNow, gross, tare }),
+    header: headerOf({ ...typed, dueOn: original.dueNow, gross, tare }),
     challan: original.taxLayout !== null,
     lines: copied.map((line) => reissuedLine(line, stock.get(lineKey(line)), original.day, mark)),
     replaces: { ...reissueOf, out: quantitiesOf(copied) },
