@@ -88,13 +88,16 @@ async function checkBooks(
   if (!summary) return refuse({ code: 'backupWithoutBusiness' });
   // The upgrade has just audited older books, to close them.
   const closed = format <= OLDER_FORMAT ? (await findClosing(db))?.says : null;
+  const audit = (twin?: Connection): Promise<Finding[]> =>
+    auditBooks(db, {
+      sha256,
+      signal,
+      twin: twin && drizzleOver(twin),
+      onProgress: (done) => onProgress?.(migrated + done * (1 - migrated)),
+    });
   const findings = closed?.digest
     ? closed.findings
-    : await auditBooks(db, {
-        sha256,
-        signal,
-        onProgress: (done) => onProgress?.(migrated + done * (1 - migrated)),
-      });
+    : await (format < MIGRATIONS.length ? audit() : reading(file, audit));
   return ok({ file, connection, summary, findings, isRescued: false });
 }
 
@@ -107,7 +110,7 @@ async function examine(
   if (!(await withEmptyBooks(format, (empty) => hasSameSchema(connection, empty))))
     return refuse({ code: 'backupAltered' });
   await tuneConnection(connection);
-  // The two long checks run side by side, each on its own connection. A migration writes, so it has to wait.
+  // The long checks run side by side, each on its own connection. A migration writes, so it has to wait.
   const checkingPages = checkPages(file);
   const pagesFirst = format < MIGRATIONS.length ? await checkingPages : ok();
   if (!pagesFirst.ok) return pagesFirst;

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 
 import { distinctFindings, type Finding } from '@/domain/audit/finding';
-import { digestOf } from '@/domain/records/seal';
+import { digestOf, type Sha256 } from '@/domain/records/seal';
 
 import type { Check } from './check';
 import { foreignKeyChecks } from './links';
@@ -37,14 +37,42 @@ async function firstSealedId(db: Db): Promise<number> {
   return older.length > 0 ? id : 1;
 }
 
+interface Sharing extends AuditOptions {
+  /** The same books on another connection, where the seals are checked while this one checks the rules. */
+  twin?: Db;
+}
+
+const readerOf = (db: Db, sha256: Sha256): Reader => ({ read: (query) => query(db), sha256 });
+
+async function sealsAndRules(
+  reader: Reader,
+  seals: Check[],
+  { twin, ...options }: Sharing,
+): Promise<Finding[]> {
+  if (!twin) return auditRules(reader, seals, options);
+  const done = [0, 0];
+  const half = (which: number): AuditOptions => ({
+    signal: options.signal,
+    onProgress(share) {
+      done[which] = share;
+      options.onProgress?.(Math.min(...done));
+    },
+  });
+  const halves = [
+    runChecks(readerOf(twin, reader.sha256), [seals], half(0)),
+    auditRules(reader, [], half(1)),
+  ];
+  return (await Promise.all(halves)).flat();
+}
+
 /** Proves the books in short steps. It reports, up to `MAX_FINDINGS`, and never repairs. */
-export async function auditInSteps(reader: Reader, options: AuditOptions = {}): Promise<Finding[]> {
+export async function auditInSteps(reader: Reader, options: Sharing = {}): Promise<Finding[]> {
   const { sha256 } = reader;
   const closing = await reader.read(findClosing);
   const firstId = closing?.id ?? (await reader.read(firstSealedId));
   const seals = sealChecks(firstId, sha256);
   if (firstId > 1) seals.push(olderBooksAreUnchanged(closing ?? { id: firstId, says: null }, sha256));
-  const findings = await auditRules(reader, seals, options);
+  const findings = await sealsAndRules(reader, seals, options);
 
   // While the older books are unchanged their passes' seals are as the upgrade found them. Otherwise those say where.
   if (findings.some(({ code }) => code === 'olderBooksChanged'))
@@ -55,10 +83,7 @@ export async function auditInSteps(reader: Reader, options: AuditOptions = {}): 
 }
 
 /** The whole audit as one query: empty when the books are sound. Small books can do without the platform's digest. */
-export function auditBooks(
-  db: Db,
-  options?: (AuditOptions & Pick<Reader, 'sha256'>) | void,
-): Promise<Finding[]> {
+export function auditBooks(db: Db, options?: (Sharing & Pick<Reader, 'sha256'>) | void): Promise<Finding[]> {
   const { sha256, ...rest } = options ?? { sha256: async (bytes: Uint8Array) => digestOf(bytes) };
-  return auditInSteps({ read: (query) => query(db), sha256 }, rest);
+  return auditInSteps(readerOf(db, sha256), rest);
 }

@@ -1,7 +1,6 @@
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { auditInSteps } from '@/data/audit/audit';
 import { MAX_FINDINGS, type Finding } from '@/domain/audit/finding';
 import { ok } from '@/domain/problem';
 import { t } from '@/i18n/t';
@@ -17,6 +16,7 @@ import { EmptyState, Progress } from '@/ui/layout/states';
 import { Muted } from '@/ui/text';
 import { space } from '@/ui/theme';
 
+import { checkBooks } from './check-books';
 import { describeFinding } from './finding-words';
 import { RestoredFindings } from './Findings';
 import { useLongJob } from './useLongJob';
@@ -64,7 +64,7 @@ function Verdict({ findings }: { findings: Finding[] }): ReactElement {
 export function CheckBooksScreen(): ReactElement {
   const books = useBooks();
   const { start, busy, done, result } = useLongJob<Finding[]>();
-  const check = (): void => start(async (options) => ok(await auditInSteps(books, options)));
+  const check = (): void => start(async (options) => ok(await checkBooks(books, options)));
   const checkOnOpening = useEffectEvent(check);
   useEffect(() => checkOnOpening(), []);
 

@@ -12,7 +12,6 @@ export async function copyUndisturbed<T>(books: Lender | undefined, copy: () => 
   if (!books) return copy();
   for (let tries = 0; tries < TRIES_BESIDE; tries++) {
     const before = await books.borrow(changeCount);
-    // A browser refuses to go on reading a file that has changed.
     const [copied] = await Promise.allSettled([copy()]);
     if (copied.status === 'fulfilled' && (await books.borrow(changeCount)) === before) return copied.value;
   }

@@ -11,7 +11,7 @@ import { shareStoredFile } from '@/platform/exchange/share';
 import { copyUndisturbed } from './copy-undisturbed';
 import { closingAfter } from './closing';
 import { closeDatabase, connectTo, copyDatabase } from './database';
-import { DATABASE_TYPE, type DatabaseFile, type Lender, type OfferWay } from './database-file';
+import { DATABASE_TYPE, type DatabaseFile, type Lender, type OfferWay, type OpenCopy } from './database-file';
 import { liveFile } from './live-database';
 
 export const OFFER_WAYS: readonly OfferWay[] = ['save', 'share'];
@@ -81,4 +81,9 @@ export async function pickDatabaseFile(limit: FileLimit): Promise<Result<Databas
   return picked.ok
     ? ok(picked.value && asDatabaseFile(new File(picked.value.uri), picked.value.name))
     : picked;
+}
+
+/** A second connection to the same books, to share a long read. Here it would need a copy on disk, so there is none. */
+export async function openTwin(_books: Lender): Promise<OpenCopy | undefined> {
+  return undefined;
 }

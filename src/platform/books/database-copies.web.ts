@@ -2,21 +2,21 @@ import type { Result } from '@/domain/problem';
 import { chooseFile, type FileLimit } from '@/platform/exchange/choose-file';
 import { saveFile } from '@/platform/exchange/files.web';
 
-import { copyUndisturbed } from './copy-undisturbed';
-import { DATABASE_TYPE, type DatabaseFile, type Lender, type OfferWay } from './database-file';
-import { liveBlob } from './live-database.web';
-import { openInMemory } from './database.web';
+import { DATABASE_TYPE, type DatabaseFile, type Lender, type OfferWay, type OpenCopy } from './database-file';
+import { isLive, liveBytes } from './live-database.web';
+import { openInMemory, startWorker, type Bytes } from './database.web';
 
 export const OFFER_WAYS: readonly OfferWay[] = ['save'];
 
-const bytesOf = async (blob: Blob): Promise<Uint8Array> => new Uint8Array(await blob.arrayBuffer());
+const bytesOf = async (content: Blob | Bytes): Promise<Bytes> =>
+  content instanceof Blob ? new Uint8Array(await content.arrayBuffer()) : content;
 
-export function asDatabaseFile(source: Blob, name: string): DatabaseFile {
+export function asDatabaseFile(source: Blob | Bytes, name: string): DatabaseFile {
   let content = source;
   return {
     name,
     get size() {
-      return content.size;
+      return content instanceof Blob ? content.size : content.length;
     },
     readStart: (length) => bytesOf(content.slice(0, length)),
     open: () => openInMemory(content),
@@ -24,7 +24,7 @@ export function asDatabaseFile(source: Blob, name: string): DatabaseFile {
       const copy = await openInMemory(content);
       try {
         await change(copy);
-        content = new Blob([await copy.bytes()]);
+        content = await copy.bytes();
       } finally {
         await copy.close();
       }
@@ -38,9 +38,9 @@ export function emptyDatabaseFile(name: string): DatabaseFile {
   return asDatabaseFile(new Blob(), name);
 }
 
-/** Browsers only. The live file's own blob is a view of it, which is void after the next write. */
-export function liveContent(books?: Lender): Promise<Blob> {
-  return copyUndisturbed(books, async () => new Response((await liveBlob()).stream()).blob());
+/** Browsers only. It is one read, which is short enough for writes to wait behind. */
+export function liveContent(books?: Lender): Promise<Bytes> {
+  return books ? books.borrow(liveBytes) : liveBytes();
 }
 
 export async function copyOfLiveFile(name: string, books?: Lender): Promise<DatabaseFile> {
@@ -49,4 +49,10 @@ export async function copyOfLiveFile(name: string, books?: Lender): Promise<Data
 
 export function pickDatabaseFile(limit: FileLimit): Promise<Result<DatabaseFile | null>> {
   return chooseFile(limit, async ({ name, file }) => asDatabaseFile(file!, name));
+}
+
+export async function openTwin(books: Lender): Promise<OpenCopy | undefined> {
+  // The sample store is not in the live file.
+  const content = await books.borrow(async (connection) => (isLive(connection) ? liveBytes() : undefined));
+  return content && startWorker('openInMemory', content);
 }

@@ -3,12 +3,13 @@ import type { Connection } from '@/data/books/connection';
 import type { OpenCopy } from './database-file';
 
 type Answer = { value: unknown } | { failure: string };
-type Bytes = Uint8Array<ArrayBuffer>;
+export type Bytes = Uint8Array<ArrayBuffer>;
 
 /** In a browser every connection is one of these. */
 export interface InWorker extends OpenCopy {
   isOpen(): boolean;
   bytes(): Promise<Bytes>;
+  storedBytes(name: string): Promise<Bytes>;
   replaceWith(bytes: Bytes): Promise<void>;
 }
 
@@ -27,6 +28,7 @@ export async function startWorker(...opening: unknown[]): Promise<InWorker> {
   worker.onerror = () => end('The worker for a database did not run');
 
   async function ask<T>(...request: unknown[]): Promise<T> {
+    // Bytes are handed over, and are gone from this side afterwards.
     worker.postMessage(request, request[1] instanceof Uint8Array ? [request[1].buffer as ArrayBuffer] : []);
     const answer = ending ?? (await new Promise<Answer>((resolve) => waiting.push(resolve)));
     if ('failure' in answer) throw new Error(answer.failure);
@@ -38,6 +40,7 @@ export async function startWorker(...opening: unknown[]): Promise<InWorker> {
     exec: (sql) => ask('exec', sql),
     isOpen: () => !ending,
     bytes: () => ask('bytes'),
+    storedBytes: (name) => ask('storedBytes', name),
     replaceWith: (bytes) => ask('replaceWith', bytes),
     copyInto: async (to) => (to as InWorker).replaceWith(await connection.bytes()),
     async close() {
@@ -55,8 +58,8 @@ export async function startWorker(...opening: unknown[]): Promise<InWorker> {
   }
 }
 
-export function openInMemory(content: Blob): Promise<InWorker> {
-  return startWorker('openInMemory', content);
+export function openInMemory(content: Blob | Bytes): Promise<InWorker> {
+  return startWorker('openInMemory', content.slice());
 }
 
 export function openScratchDatabase(): Promise<Connection> {

@@ -1,7 +1,7 @@
 import type { Connection } from '@/data/books/connection';
 import { logError } from '@/platform/errors/log';
 
-import { startWorker, type InWorker } from './database.web';
+import { startWorker, type Bytes, type InWorker } from './database.web';
 
 const DATABASE_NAME = 'gate-pass.db';
 
@@ -59,6 +59,10 @@ export async function openLiveDatabase(): Promise<Connection> {
   return live;
 }
 
+export function isLive(connection: Connection): boolean {
+  return connection === live;
+}
+
 export async function deleteLiveDatabase(): Promise<void> {
   await (await onStoredFile('deleteStored')).close();
 }
@@ -68,14 +72,20 @@ export async function filesIn(folder: FileSystemDirectoryHandle): Promise<File[]
   return Promise.all(handles.filter((handle) => handle.kind === 'file').map((handle) => handle.getFile()));
 }
 
-/** The database's bytes as they lie in storage, for a file that SQLite itself cannot read. */
-export async function liveBlob(): Promise<Blob> {
+async function liveBlob(): Promise<Blob> {
   const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle(POOL);
   const label = `/${DATABASE_NAME}\0`;
   for (const file of await filesIn(pool)) {
     if ((await file.slice(0, label.length).text()) === label) return file.slice(POOL_HEADER_BYTES);
   }
   return new Blob();
+}
+
+/** The database's bytes as they lie in storage, whether or not SQLite can read them. */
+export async function liveBytes(): Promise<Bytes> {
+  return live?.isOpen()
+    ? live.storedBytes(DATABASE_NAME)
+    : new Uint8Array(await (await liveBlob()).arrayBuffer());
 }
 
 export async function liveFileSize(): Promise<number> {

@@ -4,6 +4,9 @@ import { asDatabaseFile, liveContent } from './database-copies.web';
 import type { DatabaseFile, Lender } from './database-file';
 import { filesIn } from './live-database.web';
 
+/** The page stands still while the browser takes in what is to be written. */
+const PART_BYTES = 8_000_000;
+
 // Plain files beside expo-sqlite's pool, which has too few places for them.
 async function folder(): Promise<FileSystemDirectoryHandle> {
   return (await navigator.storage.getDirectory()).getDirectoryHandle('snapshots', { create: true });
@@ -21,8 +24,9 @@ export async function writeSnapshotFile(name: string, books?: Lender): Promise<v
   const content = await liveContent(books);
   const writer = await (await (await folder()).getFileHandle(name, { create: true })).createWritable();
   // This claims the room first. When it runs out in the middle of a write, Chromium may call the content unreadable.
-  await writer.truncate(content.size);
-  await writer.write(content);
+  await writer.truncate(content.length);
+  for (let at = 0; at < content.length; at += PART_BYTES)
+    await writer.write(content.subarray(at, at + PART_BYTES));
   await writer.close();
 }
 

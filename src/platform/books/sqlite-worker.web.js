@@ -6,6 +6,9 @@ import { KEPT_STATEMENTS } from './statements';
 import loadModule from '../../../node_modules/expo-sqlite/web/wa-sqlite/wa-sqlite';
 import wasm from '../../../node_modules/expo-sqlite/web/wa-sqlite/wa-sqlite.wasm';
 
+/** SQLite names its open files by their addresses, and none is this low. */
+const SPARE_FILE = 1;
+
 let sqlite;
 let pool;
 let database;
@@ -35,7 +38,10 @@ const bindable = (value) =>
 
 const requests = {
   async openInMemory(content) {
-    const [buffer] = await Promise.all([content.arrayBuffer(), load()]);
+    const [buffer] = await Promise.all([
+      content instanceof Blob ? content.arrayBuffer() : content.buffer,
+      load(),
+    ]);
     database = await inMemory(new Uint8Array(buffer));
   },
   async openStored(poolName, name) {
@@ -47,6 +53,16 @@ const requests = {
     await load(poolName);
     for (const file of [name, `${name}-journal`])
       if (pool.jDelete(file)) throw new Error('The database could not be deleted');
+  },
+  /** The file as it lies in storage, whether or not SQLite can read it. */
+  storedBytes(name) {
+    const size = new DataView(new ArrayBuffer(8));
+    if (pool.jOpen(name, SPARE_FILE, 0, size)) throw new Error('The database could not be opened');
+    pool.jFileSize(SPARE_FILE, size);
+    const bytes = new Uint8Array(Number(size.getBigInt64(0, true)));
+    if (pool.jRead(SPARE_FILE, bytes, 0) || pool.jClose(SPARE_FILE))
+      throw new Error('The database could not be read');
+    return bytes;
   },
   async query(sql, params) {
     const statement = statements.get(sql) ?? (await prepare(sql));
