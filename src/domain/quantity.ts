@@ -49,7 +49,8 @@ function parseUnsigned(text: string, unit: Unit, mark: DecimalMark): Result<Quan
   if (before.includes(last)) return fromParts(text, '', unit);
   if (last === mark || !GROUPED.test(text)) return fromParts(before, after, unit);
 
-  // What is left is the other mark before exactly three digits, such as 1,500 in English.
+  // The only case left is a mark that is not the locale's decimal mark, before exactly three digits, such as 1,500 in
+  // English.
   if (unit.wholeOnly) return fromParts(text, '', unit);
   const asWhole = before + after;
   return refuse({ code: 'ambiguousNumber', asWhole, asFraction: quantityText(Number(asWhole), mark) });

@@ -2,7 +2,10 @@ import { directionOf } from '@/domain/language';
 
 import { currentLanguage } from './languages';
 
-/** Begins in Arabic script, or with an isolate: a line of isolates, isolated again, would run left to right. */
+/**
+ * Text that begins in Arabic script, or with a Unicode isolate, needs no isolating. A line of isolates would run left
+ * to right if it were isolated again.
+ */
 const IN_ORDER = /^[\u0621-\u064a\u0671-\u06d3\u2068]/;
 
 /** Keeps a value in its own order among right-to-left words, which would turn "+91 98765" or "2 inch pipe" round. */

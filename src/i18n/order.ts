@@ -21,7 +21,8 @@ export function inTurn(parts: readonly string[], separator = ' · '): string {
   const present = parts.filter(Boolean);
   const plain = present.join(separator);
   if (present.length < 2 || !hasRightToLeft(plain)) return plain;
-  // Isolated parts give the whole no direction, so a mark does where the first word runs from right to left.
+  // Isolated parts do not set the direction of the whole text. So if the first word runs right to left, a direction
+  // mark is put before it.
   const mark = hasRightToLeft(plain.split(/[A-Za-z]/, 1)[0]!) ? '\u200f' : '';
   return mark + present.map((part) => `\u2068${part}\u2069`).join(separator);
 }

@@ -21,7 +21,7 @@ interface Props {
   many: boolean;
 }
 
-/** The screen behind has the whole list. */
+/** Only the latest answers are shown, since the screen behind the camera lists everything that was scanned. */
 const SHOWN_ANSWERS = 20;
 const WORTH_RETRYING: readonly Trouble[] = ['refused', 'noCamera', 'broken'];
 

@@ -11,7 +11,7 @@ export interface ScanAnswer {
   taken: boolean;
 }
 
-/** A view that stays open shows a code without an answer as not taken. */
+/** Handles one code. If it gives no answer, a camera view that stays open shows the code as not taken. */
 export type CodeTaker = (code: string) => ScanAnswer | void | Promise<ScanAnswer | void>;
 
 interface Answers {

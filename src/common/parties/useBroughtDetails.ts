@@ -23,7 +23,10 @@ interface BroughtDetails {
   keep(): void;
 }
 
-/** Keeps a header's details with the name that brought them, and leaves alone whatever was typed. */
+/**
+ * Tapping a suggested party fills in its phone, vehicle and so on. This takes those values away again when another name
+ * is typed, and leaves alone whatever the user typed.
+ */
 export function useBroughtDetails(
   kind: DraftKind,
   { values, set }: { values: PartyHeader; set(changes: Partial<PartyHeader>): void },

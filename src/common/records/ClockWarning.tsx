@@ -21,7 +21,10 @@ async function readDoubt(db: Db): Promise<(Times & { doubt: 'behind' | 'ahead' }
   return found && { ...found, now };
 }
 
-/** A Yes is remembered. After a No the question stays in the page, since the clock is set outside the app. */
+/**
+ * Asks whether today's date is right. A Yes is saved in the books. After a No a warning stays on the page, since only
+ * the device's settings can put the clock right.
+ */
 function DateQuestion(times: Times): ReactElement {
   const books = useBooks();
   const [denied, setDenied] = useState(false);
@@ -48,7 +51,7 @@ function DateQuestion(times: Times): ReactElement {
 
 /** Stands above any button that writes to the ledger, while the clock is behind the last entry or far ahead of it. */
 export function ClockWarning(): ReactElement | null {
-  // The day is given so that the clock is looked at again once its date has been changed.
+  // Today is passed as an argument only so that the read runs again when the device's date changes.
   const found = useRead(readDoubt, useToday()).data;
   if (!found) return null;
   if (found.doubt === 'ahead') return <DateQuestion {...found} />;

@@ -7,14 +7,18 @@ export function isCorruption(error: unknown): boolean {
 }
 
 async function schemaOf(connection: Connection): Promise<string> {
-  // Statistics come from a mere ANALYZE, and carriage returns from a checkout on Windows.
+  // Two harmless differences are ignored: the statistics tables that ANALYZE adds, and the carriage returns that
+  // migrations get in a checkout on Windows.
   const rows = await connection.query(`
     SELECT type, name, tbl_name, replace(sql, char(13), '') FROM sqlite_schema
     WHERE NOT (type = 'table' AND name IN ('sqlite_stat1', 'sqlite_stat4')) ORDER BY type, name`);
   return JSON.stringify(rows);
 }
 
-/** Ask this first of an untrusted file: until it holds, any other query could run the file's own SQL. */
+/**
+ * Call this before anything else on an untrusted file. Until its schema is known to be ours, any other query could run
+ * SQL from the file's own views and triggers.
+ */
 export async function hasSameSchema(file: Connection, reference: Connection): Promise<boolean> {
   return (await schemaOf(file)) === (await schemaOf(reference));
 }
@@ -36,7 +40,10 @@ export async function hasSoundValues(file: Connection): Promise<boolean> {
   return odd.length === 0;
 }
 
-/** For a rescue, which has lifted the guard on letterheads. */
+/**
+ * Removes preferences, drafts and logos that are not well formed. Only a rescue can call it, since it has removed the
+ * trigger that keeps letterheads from changing.
+ */
 export function dropUnsoundValues(rescued: Connection): Promise<void> {
   return rescued.exec(`
     DELETE FROM ${ODD_PREFERENCES}; DELETE FROM ${ODD_DRAFTS}; UPDATE letterheads SET logo = '' WHERE ${HAS_ODD_LOGO}`);

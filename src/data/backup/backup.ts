@@ -18,7 +18,7 @@ export async function firstPassSince(db: Db, backedUpAt: number): Promise<number
   const first = await db
     .select({ at: records.enteredAt })
     .from(records)
-    // The plus keeps SQLite on the index of days.
+    // The unary plus stops SQLite from using an index on `kind`, so it uses the one on `day`.
     .where(
       and(
         gte(records.day, dayOf(backedUpAt)),

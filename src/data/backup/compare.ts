@@ -4,9 +4,10 @@ import type { Db } from '../books/books';
 import { SEAL_VERSION } from '../records/seal-text';
 
 /**
- * Each strand of the history gives its entries with an `id`, a `mark` that tells them from another's with that id,
- * and a `place` in order. The seal alone would do for new books. Two copies of older books, though, are migrated
- * apart and get different seals, so they are compared by what the migration leaves as it was.
+ * The history is compared as several lists of entries, called strands. Each entry has an `id`, a `place` in order, and
+ * a `mark` that tells it from a different entry with the same id in other books. The seal alone would do for new books.
+ * But two copies of older books are migrated separately and get different seals, so they are compared by what the
+ * migration leaves unchanged.
  */
 const STRANDS = {
   sealed: `SELECT id, id AS place, seal AS mark FROM records WHERE seal_version >= ${SEAL_VERSION} AND kind <> 'olderBooks'`,
@@ -32,7 +33,7 @@ async function holds(db: Db, strand: Strand, [id, mark]: Entry): Promise<boolean
   return (await db.values(sql`${entriesOf(strand)} WHERE id = ${id} AND mark = ${mark}`)).length > 0;
 }
 
-/** The last entry of each strand. Books that have all of these have the whole history up to them. */
+/** The tip is the last entry of each strand. Books that hold all of these hold the whole history up to them. */
 export async function readTip(db: Db): Promise<string> {
   const tip: Partial<Record<Strand, Entry>> = {};
   for (const strand of Object.keys(STRANDS) as Strand[]) tip[strand] = await lastEntry(db, strand);
@@ -45,7 +46,9 @@ export async function holdsTip(db: Db, tip: string): Promise<boolean> {
   return true;
 }
 
-/** Two sets of books share a strand up to some entry and none of it after, so halving finds that entry. */
+/**
+ * Two sets of books agree on a strand up to some entry and on nothing after it, so a binary search finds that entry.
+ */
 async function lastSharedId(live: Db, backup: Db, strand: 'sealed' | 'movements'): Promise<number> {
   let [shared, end] = [0, (await lastEntry(live, strand))?.[0] ?? 0];
   while (shared < end) {

@@ -52,7 +52,10 @@ export async function carryNumbers(
   }
 }
 
-/** Nothing can be issued without a series, so a kind that has lost its own takes the one of `newBooks`. */
+/**
+ * Nothing can be issued without a series. A kind of record that has lost its own gets the one that `newBooks` start
+ * with.
+ */
 export async function supplyMissingSeries(db: Db, newBooks: Db): Promise<void> {
   const own = await readCounters(db);
   for (const counter of await readCounters(newBooks)) {

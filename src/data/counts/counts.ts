@@ -110,7 +110,7 @@ async function findCountedItem(
   if (count.categoryId !== null && count.categoryId !== categoryId) {
     return refuse({ code: 'notInCount', item: item.name });
   }
-  // An item that changed category would otherwise have one difference posted twice.
+  // An item that has changed category could otherwise be in two open counts, and each would post the same difference.
   return begunIn === null ? ok({ item, storeId }) : refuse({ code: 'inOtherCount', item: item.name });
 }
 
@@ -238,7 +238,7 @@ export async function raiseCount(tx: Tx, target: CountedItem & { by?: Quantity }
   );
   const entry = await tx.db.select(entryColumns).from(countEntries).where(ofLot).get();
   const outdated = entry?.again || entry?.moved;
-  // A serial number is one piece, so seeing it settles its figure whatever happened before.
+  // A serial number is one piece. Scanning it shows that it is there, so it never needs Count again.
   const isSerial = item.tracking === 'serial' && key !== '';
   if (entry && outdated && !isSerial) {
     await tx.db.update(countEntries).set({ again: true }).where(ofLot);
@@ -259,7 +259,10 @@ export interface PostCountValues {
   leaveOut?: boolean;
 }
 
-/** A figure dated before a movement that it followed was taken under a wrong clock, so it gets the day of posting. */
+/**
+ * The day on which a figure was taken. If that is earlier than a movement entered before it, the clock was wrong, so
+ * the day of posting is used instead.
+ */
 function dayCounted(today: Day): SQL<Day> {
   const { countedOn, asOf } = countEntries;
   return sql`iif(${countedOn} < (SELECT day FROM movements WHERE movements.id = ${asOf}), ${today}, ${countedOn})`;

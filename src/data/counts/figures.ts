@@ -10,7 +10,7 @@ import { inSet, jsonRows } from '../books/sets';
 import { isUndone } from '../records/status';
 import { items, lines, records } from '../schema';
 
-/** Where a figure that is taken now stands among the movements. */
+/** What places a figure that is taken now among the movements: the id of the latest one, and today's day. */
 export async function thisMoment({ db, now }: Tx): Promise<{ asOf: number; countedOn: Day }> {
   const [asOf] = await db.get<[number]>(sql`SELECT coalesce(max(id), 0) FROM movements`);
   return { asOf, countedOn: dayOf(now) };
@@ -48,7 +48,10 @@ export async function readFigures(db: Db, of: readonly { itemId: number }[], rec
   return byHolding(figures);
 }
 
-/** Once the books of a holding are corrected, nobody can tell whether an open count's figure allowed for it. */
+/**
+ * Marks these holdings Count again in any open count. Their books have just been corrected, and nobody can tell whether
+ * the counted difference was that same mistake.
+ */
 export async function markToCountAgain(db: Db, holdings: readonly Holding[]): Promise<void> {
   if (holdings.length === 0) return;
   const keys = holdings.map(({ itemId, storeId, lotId }) => [itemId, storeId, lotId]);

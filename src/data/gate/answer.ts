@@ -14,14 +14,14 @@ import { records } from '../schema';
 export type GateAnswer =
   | Verification
   | { verdict: 'alreadyLeft'; pass: NumberedRecord; exit: GateEntry }
-  /** The check code of a record that is no pass, as the day's message may end with. */
+  /** The check code is that of some other kind of record. Share today's message may end with such a code. */
   | {
       verdict: 'inBooks' | 'changed';
       pass: null;
       record: Pick<BookRecord, 'kind' | 'number' | 'enteredAt' | 'utcOffset'>;
     };
 
-/** A chat app copies a message whole, so the day's may be pasted with all that stands before its code. */
+/** A chat app copies a message whole, so all of Share today's may be pasted. This finds the check code at its end. */
 const END_OF_MESSAGE = /: ((?:[\dA-F]{4}-){2}[\dA-F]{4})$/;
 
 async function findByCheckCode(db: Db, typed: string): Promise<GateAnswer | null> {
@@ -39,7 +39,7 @@ async function findByCheckCode(db: Db, typed: string): Promise<GateAnswer | null
   return { verdict: (await recordGivesSeal(db, record.id)) ? 'inBooks' : 'changed', pass: null, record };
 }
 
-/** What Verify says: the books' word on a pass or a check code, and then the gate log's. */
+/** The answer on Verify pass. It looks up the pass or check code, and then whether a valid pass has already left. */
 export async function answerAtGate(db: Db, asked: { typed: string }): Promise<GateAnswer> {
   const typed = END_OF_MESSAGE.exec(cleanText(asked.typed))?.[1] ?? asked.typed;
   const answer = await verifyPass(db, typed);

@@ -5,7 +5,10 @@ import type { Db } from '../books/books';
 import { publicKeys, records } from '../schema';
 import { getPreferences, type Preference } from '../settings/preferences';
 
-/** The keys in the pairing code as it was last shown. Nothing comes back from a pairing, so showing it counts as one. */
+/**
+ * The keys in the pairing code as it was last shown. This device never hears whether a guard scanned it, so showing the
+ * code counts as pairing.
+ */
 export const PAIRED_KEYS: Preference<string[]> = { key: 'pairedKeys', fallback: [] };
 
 const HOUR = 3_600_000;

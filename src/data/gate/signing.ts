@@ -71,7 +71,8 @@ export async function getPairing(
     business: (await currentLetterhead(db))?.name ?? '',
     publicKey,
     earlierKeys: earlier.map(({ key }) => key),
-    // Pairing again must not give a lost device's key a new lease.
+    // Earlier keys are trusted up to this time. It stays that of this key's first pass, so pairing again does not
+    // extend the trust in a lost device.
     since: keys[0]?.key === publicKey ? keys[0].createdAt : now,
     hours: await getPreference(db, PASS_HOURS),
   };

@@ -64,7 +64,10 @@ async function enterDecisions(tx: Tx, decisions: readonly Decision[]): Promise<R
 }
 
 const CANCELLED_BUT_LEFT = sql`${isUndone} AND ${leftAt} IS NOT NULL`;
-/** At two gates, each phone calls it Genuine. The storekeeper's own Mark as left is no second exit. */
+/**
+ * Two guards' phones can each let the same pass out. Only entries from their logs are counted, since the storekeeper's
+ * own Mark as left may record the same exit.
+ */
 const LEFT_TWICE = sql`(SELECT count(entry.gate_token) FROM records AS entry
   WHERE entry.parent_id = records.id AND entry.kind = 'gateLeft') > 1`;
 

@@ -28,7 +28,10 @@ export interface Scan extends TripSoFar {
 
 type Trip = Pick<TruePass, 'trip' | 'reissues'>;
 
-/** A forged code is on no trip, so scanning it can never make a true pass read as replaced. */
+/**
+ * A trip is a pass together with its reissues. A forged code is put on none, so scanning it can never make a true pass
+ * read as replaced.
+ */
 function tripOf(code: Examined): Trip {
   if (code.pass) return { trip: code.pass.trip, reissues: code.pass.reissues };
   return { trip: code.verdict === 'unsigned' ? unsignedTrip(code.mark) : '', reissues: 0 };
@@ -50,8 +53,9 @@ async function tripSoFar(db: Db, { trip, reissues }: Trip): Promise<TripSoFar> {
 const RECENT_ENTRIES = 10_000;
 
 /**
- * Goods may have been let out on a code that was misread, cut short, or from a device not paired yet. Such a code
- * is not on its pass's trip, so the number ties the two, unless two whole signatures tell them apart.
+ * Finds an earlier exit by the pass's number. A guard may have let goods out on a code that was misread, cut short, or
+ * from a device not yet paired, and such a scan was not logged under the pass's trip. An exit with the same number is
+ * taken for this pass's, unless both codes have whole signatures and these differ.
  */
 async function exitByNumber(db: Db, { number, mark, pass }: Examined): Promise<TripSoFar['left']> {
   // An unsigned code's mark is its check code, which has hyphens.

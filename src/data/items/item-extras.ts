@@ -64,7 +64,10 @@ async function saveColumns(db: Db, changes: readonly Change[]): Promise<void> {
     UPDATE items SET ${sql.raw(assignments.join(', '))} FROM ${jsonRows(rows)} AS change WHERE items.id = change.value ->> 'id'`);
 }
 
-/** A pack keeps its id, by which drafts know it, as long as it keeps that or its name. */
+/**
+ * Drafts refer to a pack by its id. So a pack that comes with its id, or under a name that the item has already, keeps
+ * that id.
+ */
 async function savePacks(db: Db, changes: readonly Change[]): Promise<void> {
   if (changes.length === 0) return;
   const ofItems = inSet(

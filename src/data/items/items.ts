@@ -73,7 +73,8 @@ export async function updateItem(
   const item = await getItem(db, id);
   if (!item) return refuse({ code: 'itemMissing' });
 
-  // What is left out stays, so it must still suit the new unit and codes.
+  // Packs, barcodes and tracking that `values` leaves out are kept, so they too are checked against the new unit and
+  // codes.
   const kept = await getItemExtras(db, { id, mark: tx.decimalMark });
   const { packs: ownPacks = kept.packs, barcodes: codes = kept.barcodes, tracking = kept.tracking } = values;
   const checked = await checkItemInBooks(

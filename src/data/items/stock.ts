@@ -79,7 +79,10 @@ export interface ImportedStock {
   reason: string;
 }
 
-/** One figure cannot be shared out among several stores or lots, so it is taken for those only if it changes nothing. */
+/**
+ * A file may give one quantity for an item that is in several stores or lots. It cannot be shared out among them, so it
+ * is accepted only if it equals their total.
+ */
 function importedFigure(figure: StockFigure, item: StockItem, usualStore: number): Result<StoreLine[]> {
   const { quantity, lot } = figure;
   const [first, second] = stockByStore(item).filter((store) => store.quantity > 0);

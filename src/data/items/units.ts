@@ -11,7 +11,7 @@ import { freedKey, items, units } from '../schema';
 
 export type StoredUnit = typeof units.$inferSelect;
 
-/** True of an item with a movement beyond its opening stock. Its log is then written in its unit for good. */
+/** True of an item with a movement beyond its opening stock. Its unit can then no longer change. */
 export const hasMoved = sql`EXISTS (SELECT 1 FROM movements WHERE item_id = items.id AND type <> 'opening')`;
 
 const one = sql.raw(String(ONE));
@@ -76,7 +76,10 @@ export async function addUnit({ db }: Tx, typed: Unit): Promise<Result<void>> {
   return ok();
 }
 
-/** Holds a unit to the rules of each of its items, which editing the unit would otherwise get round. */
+/**
+ * Changes a custom unit. It refuses what editing any of the unit's items would, such as a new name once stock has
+ * moved.
+ */
 export async function updateUnit({ db }: Tx, { id, ...typed }: Unit & { id: number }): Promise<Result<void>> {
   const found = await findCustomUnit(db, id);
   if (!found.ok) return found;

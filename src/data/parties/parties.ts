@@ -67,10 +67,12 @@ export function listParties(
 ): Promise<Suggestion[]> {
   const words = searchWords(search);
   const isNew = and(isNull(parties.lastPassId), isNull(parties.lastInwardId));
-  // A party that was just added is probably wanted next. Of a long imported list, none is likelier than another.
+  // A party that was just added is probably wanted next, so it is favoured. That is not so when many are new, as after
+  // an import.
   const isOneOfFewNew = sql`(${isNew} AND NOT EXISTS (
     SELECT 1 FROM parties WHERE ${isNew} LIMIT 1 OFFSET ${SUGGESTED_PARTIES}))`;
-  // A short name is part of many longer ones, which would crowd it out however much of it was typed.
+  // A party whose whole name was typed is favoured. Otherwise Ram could never be reached past Ramesh, Raman and the
+  // rest.
   const wholeName = sql`instr(${parties.key}, ${keyOfParty({ name: search, company: '' })}) = 1`;
   return db
     .select({

@@ -65,7 +65,8 @@ export async function latestOfParty(
   id: number,
   { kinds, where, size = TRIPS_REMEMBERED }: { kinds: readonly RecordKind[]; where?: SQL; size?: number },
 ): Promise<SQL> {
-  // The plus keeps SQLite from walking every record of a kind instead of this party's few.
+  // The unary plus stops SQLite from using the index on `kind`, which would read every record of that kind instead of
+  // this party's few.
   const wanted = and(sql`+records.kind IN ${kindList(kinds)}`, where);
   const ofEachName = [{ id }, ...(await otherNamesOf(db, id))].map(
     (name) => sql`SELECT id FROM records WHERE party_id = ${name.id} AND ${wanted}`,

@@ -26,7 +26,7 @@ export function backgroundSubject({ id, replaces, lines }: BookRecord): Subject 
 export async function getBackground(db: Db, { id, replacesId, itemsWithLots }: Subject): Promise<Background> {
   const settles = sql`kind IN ${kindList(kindsWith('settles'))}`;
   const before = id || Number.MAX_SAFE_INTEGER;
-  // A loan is either still out or has been settled, and both are found without reading every pass.
+  // Every loan has a row in `outstanding` or a record that settles it, so `lends` need not read every pass.
   const [lends, onlyStillOut, batchItems] = await db.get<[number, number, string]>(sql`
     SELECT EXISTS (SELECT 1 FROM outstanding WHERE record_id < ${before})
         OR EXISTS (SELECT 1 FROM records WHERE ${settles} AND +parent_id < ${before}),

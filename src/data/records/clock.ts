@@ -11,10 +11,13 @@ import { getPreference, setPreference, type Preference } from '../settings/prefe
 const LONGEST_PAUSE = 45 * 86_400_000;
 const CLOCK_CONFIRMED: Preference<number> = { key: 'clockConfirmedAt', fallback: 0 };
 
-// These are entered with no question about the clock, so they must not vouch for it.
+// These kinds are entered without the question about the date, so their times are no evidence that the clock is right.
 const UNQUESTIONED: RecordKind[] = ['olderBooks', 'signature', 'gateLeft', 'gateStopped'];
 
-/** The older books have their numbered records before the rest, so the last record is not always the latest. */
+/**
+ * The upgrade put the older books' numbered records before their others, so there the highest id need not be the latest
+ * entry.
+ */
 async function lastEntryTime(db: Db): Promise<number | null> {
   const [at] = await db.get<[number | null]>(sql`
     WITH last AS (SELECT entered_at, seal_version FROM records WHERE +kind NOT IN ${UNQUESTIONED} ORDER BY id DESC LIMIT 1)
@@ -42,7 +45,11 @@ export function confirmClock(tx: Tx): Promise<Result<void>> {
   return setPreference(tx, { preference: CLOCK_CONFIRMED, value: tx.now });
 }
 
-/** The first entered, since later ones cannot be moved before it. Tomorrow is left alone: it is today further east. */
+/**
+ * Of the records dated in the future, the one entered first. It must be corrected first, since later ones cannot be
+ * moved before it. Tomorrow does not count as the future, because the record may have been entered in a time zone
+ * further east.
+ */
 export async function firstFutureEntry(db: Db, today: Day): Promise<{ id: number; day: Day } | null> {
   const [found] = await db.values<[id: number, day: Day]>(sql`
     SELECT id, day FROM records WHERE day > ${shiftDay(today, 1)} AND +kind IN ${kindsWith('movable')}

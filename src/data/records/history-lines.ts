@@ -39,7 +39,7 @@ function headsOf(db: Db, ids: number[]): Promise<Head[]> {
 /** Up to a batch of one record's lines, from this position on. */
 type Run = [recordId: number, first: number];
 
-/** A count may have a line for every item, so a query takes a number of lines and not of records. */
+/** A count may have a line for every item, so batches are sized by their number of lines, and not of records. */
 function batchesOf(rows: readonly HistoryRow[]): Run[][] {
   const batches: Run[][] = [];
   let room = 0;

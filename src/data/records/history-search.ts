@@ -12,7 +12,10 @@ import { prepared } from '../books/prepared';
 import { containsWords, inSet, jsonRows } from '../books/sets';
 import { items, lines, records, series } from '../schema';
 
-/** Up to this many items, their records are gathered from the index. Past it, most records hold one. */
+/**
+ * Where a word matches up to this many items, their records are looked up through the index. With more, most records
+ * hold one of them, and the index saves nothing.
+ */
 const FEW_ITEMS = 200;
 
 /** The item has the word now, or had it when an earlier record was printed. */

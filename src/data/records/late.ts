@@ -9,7 +9,7 @@ import type { Db } from '../books/books';
 import { readFigures } from '../counts/figures';
 import { records } from '../schema';
 
-/** A late entry's movements, with those by which later counts take it up. */
+/** Puts a late entry's movements on its day, and adds the opposite movements by which later counts allow for it. */
 export async function placeLate(
   db: Db,
   movements: readonly Movement[],

@@ -112,7 +112,8 @@ async function readHeld(db: Db, holdings: readonly Holding[]): Promise<HeldStock
 async function postedAfter(db: Db, changes: readonly Movement[]): Promise<Map<string, DayChange[]>> {
   const first = changes.map(({ day }) => day).reduce((one, other) => (one < other ? one : other));
   const { itemId, storeId, lotId, day } = movements;
-  // The plus keeps SQLite on the few recent days, and off each item's whole past.
+  // The unary plus stops SQLite from using the index on items, which would read each item's whole past instead of a few
+  // recent days.
   const rows = await db
     .select({ itemId, storeId, lotId, day, delta: sql<number>`sum(delta)` })
     .from(movements)
@@ -130,7 +131,7 @@ async function postedAfter(db: Db, changes: readonly Movement[]): Promise<Map<st
 }
 
 export interface Posting {
-  /** The holdings as they stand before it. */
+  /** The holdings as they stand before the movements are posted. */
   stock: HeldStock[];
   movements: (Movement & { balance: Quantity })[];
 }

@@ -32,7 +32,7 @@ async function released(db: Db, passId: number): Promise<Change[]> {
   );
 }
 
-/** How what could leave each holding on a day in the past differs from what it holds now. */
+/** For each holding, what to add to today's stock to get the most that could have left on a day in the past. */
 async function backTo(db: Db, placing: Placing, ids: readonly number[]): Promise<Change[]> {
   const since = await standingMovements(db, and(gte(movements.day, placing.day), inSet(sql`+item_id`, ids)));
   const figures = await readFigures(db, since, gte(records.day, placing.day));

@@ -13,7 +13,10 @@ export interface PassValues extends RecordValues {
   replaces?: Pick<UndoValues, 'id' | 'reason'>;
 }
 
-/** No goods come back when a pass is reissued. If they had left before a count, that count takes up both passes. */
+/**
+ * Issues a pass, and cancels the one that it replaces, if any. No goods really come back in a reissue. So if they had
+ * left before a count, that count takes up both the cancellation and the new pass, and the counted stock stays.
+ */
 export async function issuePass(tx: Tx, values: PassValues): Promise<Result<RecordLink>> {
   const { db, now, decimalMark: mark } = tx;
   const { replaces, late, draftToken } = values;

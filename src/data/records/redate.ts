@@ -30,7 +30,10 @@ export interface DateChange extends Placing {
   id: number;
 }
 
-/** A figure must keep what came before it on one side, and what came after it on the other. */
+/**
+ * Refuses to move a figure past any other movement of its goods, since the figure was true only between the two on
+ * either side of it.
+ */
 async function passingProblem(db: Db, record: RecordRow, day: Day): Promise<Problem | undefined> {
   const own = await db
     .select({ itemId: sql<number>`item_id` })
@@ -77,18 +80,27 @@ function postedFor(id: number): SQL {
   return sql`movements.record_id IN (SELECT id FROM records WHERE id = ${id} OR parent_id = ${id})`;
 }
 
-/** Tests the record that posted a movement, as `cause`, and that record's parent, as `moved`. */
+/**
+ * A condition on `movements`. Within it, `cause` is the record that posted the movement, and `moved` is that record's
+ * parent.
+ */
 function causedBy(condition: SQL): SQL {
   return sql`EXISTS (SELECT 1 FROM records AS cause LEFT JOIN records AS moved ON moved.id = cause.parent_id
     WHERE cause.id = movements.record_id AND (${condition}))`;
 }
 
-/** A count takes up a reissue on the reissue's own day, so the two change no day's stock and move together. */
+/**
+ * Finds the movements by which a count takes up a reissue. They are on the reissue's own day and cancel it out, so they
+ * must move with it.
+ */
 const takesUpReissue = sql`(movements.effect = 'takeUp' AND ${causedBy(
   sql`cause.replaces_id IS NOT NULL AND NOT cause.late OR moved.replaces_id IS NOT NULL AND movements.redated IS NOT NULL`,
 )})`;
 
-/** What moves with a record. What an undoing or a reissue did to its goods stays on the day of that entry. */
+/**
+ * The movements that go to the new day with a record. Those that an undoing or a reissue posted for its goods stay on
+ * that entry's own day.
+ */
 function movingWith({ id, kind }: RecordRow): SQL {
   if (kind === 'undo') return postedFor(id);
   return sql`${ofSource(id)} AND NOT ${causedBy(sql`'undo' IN (cause.kind, moved.kind)`)} AND NOT ${takesUpReissue}`;
@@ -112,7 +124,7 @@ async function planDateChange(
   const takeUps = await standingMovements(db, and(postedFor(record.id), takesUpReissue));
   const takenUp = new Set(takeUps.map(holdingKey));
   const standing = [...(await standingMovements(db, movingWith(record))), ...takeUps];
-  // A figure keeps its place among the others, so none of them has anything to take up.
+  // A figure is never moved past another movement, so moving one leaves nothing for a later figure to take up.
   const figures: Figures = rules.figures ? new Map() : await readFigures(db, standing);
   const stands = rules.undo !== null && record.status === 'issued';
   const placed = allPlaced(

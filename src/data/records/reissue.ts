@@ -37,7 +37,10 @@ export async function getReplacedPass(db: Db, id: number): Promise<Result<Replac
   return ok({ number: pass.value.number, released, partlySettled });
 }
 
-/** For the goods on a reissue, the first figures taken since the mistaken pass, which may have named other goods. */
+/**
+ * For each holding on a reissue, the first figure taken since the mistaken pass was entered. That pass may have named
+ * other goods.
+ */
 export async function countedSincePass(
   db: Db,
   { replacesId, storeId, lines }: { replacesId: number; storeId: number; lines: readonly Line[] },

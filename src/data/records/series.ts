@@ -44,7 +44,8 @@ export async function takeNumber(
 ): Promise<{ seriesId: number; sequence: number; number: string }> {
   const current = await currentSeries(db, kind);
   const { id: seriesId, nextNumber: sequence, highest } = current;
-  // Recorded here and not when the start is raised, so that a mistyped start leaves no trace until it is used.
+  // Skipped numbers are recorded here, and not when the start is raised, so that a mistyped start can be put right
+  // without trace until it is used.
   if (sequence > highest + 1) {
     await db
       .insert(gaps)

@@ -7,7 +7,10 @@ import type { RecordRow } from './records';
 import type { Db } from '../books/books';
 import { items, lines, movements } from '../schema';
 
-/** The movements of a record's goods, whichever record posted them. Each half has an index. */
+/**
+ * The movements of a record's goods, whether it posted them or a correction did. The query is in two halves so that
+ * each can use an index.
+ */
 export function ofSource(id: number): SQL {
   return sql`movements.id IN (
     SELECT id FROM movements WHERE record_id = ${id} AND +source_id = ${id}
@@ -29,7 +32,10 @@ export function standingMovements(db: Db, which: SQL | undefined): Promise<Stand
     .orderBy(latest.id);
 }
 
-/** A deleted item's past is closed. An undoing has no lines, so its parent's count as its own. */
+/**
+ * Refuses to correct a record that holds a deleted item. An undoing has no lines, so those of the record that it undid
+ * are looked at.
+ */
 export async function deletedItemProblem(db: Db, { id, parentId }: RecordRow): Promise<Problem | undefined> {
   const deleted = await db
     .select({ name: items.name })

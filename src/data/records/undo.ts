@@ -32,7 +32,8 @@ async function effectsOf(db: Db, record: RecordRow): Promise<Standing[]> {
   return [...groups.values()].flatMap((group) => {
     const [first] = group as [Standing];
     const delta = netChange(out ? (out.get(holdingKey(first)) ?? []) : group);
-    // Whatever a figure has taken up since, it comes before the next figure.
+    // A figure may have taken up changes that were entered after a later count. It still counts as coming before that
+    // count.
     const beforeCountId = KINDS[kind].figures ? id + 1 : first.beforeCountId;
     return delta === 0 ? [] : [{ ...first, delta, beforeCountId }];
   });

@@ -10,7 +10,9 @@ import type { Db } from '../books/books';
 import { inSet } from '../books/sets';
 import { items, movements, units } from '../schema';
 
-/** A movement, after the one that it is listed under: the difference that it corrects, or else itself. */
+/**
+ * A movement's id, and that of the movement under which it is listed: the difference that it corrects, or else itself.
+ */
 type Listed = [under: number, movementId: number];
 
 export interface ReasonGroup {
@@ -40,7 +42,8 @@ interface ReasonSum {
 function sumsIn(db: Db, wanted: SQL | undefined): Promise<ReasonSum[]> {
   const { id, type, delta, redated } = movements;
   const reason = sql<string | null>`iif(${type} = 'count', NULL, coalesce(${source.remarks}, ''))`;
-  // Moving a removal off its day lowers what was removed that day. It adds nothing.
+  // A change of date takes a removal off its old day with a positive movement. That counts as less removed, and not as
+  // something added.
   const adds = sql`(${delta} > 0) <> (${redated} IS 'off')`;
   // Giving stock a batch or a serial number takes it out and puts it back, which is no adjustment to report.
   const changesStock = sql`${source.kind} IS NOT 'lotsGiven'`;

@@ -11,7 +11,7 @@ import type { Db } from '../books/books';
 import { isPartyNow } from '../parties/party-names';
 import { parties, records } from '../schema';
 
-/** So many records have no more lines than one query may add up. */
+/** Even if every one is full, this many records have no more lines than one query may add up. */
 export const RECORDS_PER_BATCH = Math.ceil(SLICE_ROWS / MAX_LINES);
 
 export interface ReportParty {

@@ -74,7 +74,8 @@ function changesSince(db: Db, onPage: SQL, { from, to }: Period): Promise<Change
   const lentKey = sql<string>`coalesce((SELECT ${goodsKey('lent')} FROM lines AS lent
     WHERE lent.record_id = ${source.parentId} AND lent.position = lines.made_from), ${goodsKey()})`;
   const afterPeriod = sql`${records.day} > ${to}`.mapWith(Boolean);
-  // An undoing takes back its record's lines, less whatever had been settled of a loan.
+  // An undoing counts as minus its record's lines. Cancelling a loan takes back only the part that had not been
+  // settled.
   const quantity = sql<Quantity>`sum(iif(${records.kind} = 'undo', ${settledOfLine} - lines.quantity, lines.quantity))`;
   return db
     .select({ ...named, lentKey, figure, afterPeriod, quantity })

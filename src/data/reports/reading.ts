@@ -35,7 +35,7 @@ export const ALL_DAYS: Period = { from: '0000-01-01', to: '9999-12-31' };
 
 type Dated = typeof movements | typeof records;
 
-/** The plus keeps SQLite from the index on days, since these queries walk the rows in order of id. */
+/** The unary plus stops SQLite from using the index on days, since these queries read the rows in order of id. */
 export function inPeriod(table: Dated, period: Period | null): SQL | undefined {
   return period ? between(sql`+${table.day}`, period.from, period.to) : undefined;
 }

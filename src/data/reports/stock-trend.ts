@@ -32,7 +32,7 @@ export async function stockTrend(db: Db, itemId: number): Promise<StockTrend | n
   const points = steps.map(([day, timeOfDay, change]) => {
     at = Math.max(at, dayStart(day).getTime() + timeOfDay);
     balance += change;
-    // Only a day's close is sure to be above zero, since a late entry does not say when in the day its goods moved.
+    // A late entry does not say when in the day its goods moved, so a balance within a day can come out below zero.
     return { at, balance: Math.max(0, balance) };
   });
   return { item, points };

@@ -33,9 +33,9 @@ export interface OtherBooks extends Numbering {
 export interface NumberingPlan {
   /** The counters to go on with, as far as this device can tell. */
   series: Counter[];
-  /** Those that more numbers may have been taken from. */
+  /** The series from which more numbers may have been issued since the backup. */
   inUse: Counter[];
-  /** Only the paper can tell how far they went. */
+  /** This device cannot know how far those series went, so the user is asked for the last numbers on paper. */
   needsPaper: boolean;
   /** Only the user can tell whether these are the same business. */
   others: OtherBooks[];

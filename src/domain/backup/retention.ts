@@ -20,7 +20,10 @@ export const SHARE_OF_FREE_SPACE = 1 / 4;
 
 const LONG_WEEKEND_DAYS = 4;
 
-/** A jump of the date may be a wrong clock, so only a small step forward is taken for a day that has passed. */
+/**
+ * Whether two snapshots are of consecutive working days. A jump of more than a long weekend may be a wrong clock, and
+ * does not count.
+ */
 function isNextWorkingDay(later: Snapshot, earlier: Snapshot): boolean {
   const days = differenceInCalendarDays(later.at, earlier.at);
   return days >= 1 && days <= LONG_WEEKEND_DAYS;
@@ -38,7 +41,10 @@ function lastDays(dailies: readonly Snapshot[]): Snapshot[] {
   return kept;
 }
 
-/** The first that was taken in each week or month, which stays the first as later ones come and go. */
+/**
+ * The earliest snapshot of each week or month. Choosing the earliest means that the choice does not change as new ones
+ * are taken.
+ */
 function firstOfEach(dailies: readonly Snapshot[], startOf: (at: number) => Date): Snapshot[] {
   return [...new Map(dailies.map((snapshot) => [startOf(snapshot.at).getTime(), snapshot])).values()];
 }
@@ -48,7 +54,8 @@ function wanted(snapshots: readonly Snapshot[]): Snapshot[] {
     .filter(({ reason, check }) => reason === 'daily' && check && !check.isDamaged)
     .filter(({ check }, index, all) => index === 0 || check?.tip !== all[index + 1]?.check?.tip);
   const days = lastDays(dailies);
-  // The middle one of the recent dates is right even while a few of them, or the clock, are wrong.
+  // The median of the recent snapshots' times stands for now. It is right even if the clock, or a few of those times,
+  // are wrong.
   const lately = days.map(({ at }) => at).sort((a, b) => a - b)[days.length >> 1] ?? 0;
   const nearest = (choices: Snapshot[], taken: Snapshot[], count: number): Snapshot[] =>
     choices

@@ -18,7 +18,10 @@ export interface Health {
 }
 
 export interface SnapshotCheck extends Health {
-  /** Tells its last record from that of any other books. Null if it cannot be read at all. */
+  /**
+   * Its last entries, from `readTip`, which no other books have unless they hold all of these. Null if it cannot be
+   * read at all.
+   */
   tip: string | null;
   lastPass: string | null;
   /** The names of other snapshots that hold every record of this one. */

@@ -2,7 +2,10 @@ import { aimedAt, nearestFirst, type Sighting } from './aim';
 
 /** Longer than a lens takes to focus again, and shorter than it takes to put down one box and lift the next. */
 const GONE_AFTER_MS = 1200;
-/** The time in which a stalled device looked at nothing does not show that a code has left. */
+/**
+ * No frame counts for longer than this. A device that stalled saw nothing meanwhile, so the pause does not show that a
+ * code left the picture.
+ */
 const LONGEST_FRAME_MS = 250;
 /** A code with no other in sight may be this far from the cross, once enough frames have shown that it is alone. */
 const ALONE = { offCentre: 0.25, frames: 5 };

@@ -7,7 +7,10 @@ export const SHORTENED = '…';
 const MARKS = `-./,()&'"+%#*:@=_!?;[]°×${SHORTENED}Z`;
 const LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 const PLAIN = /[A-Y\d]/;
-/** Of the five digits of a code point, the letters of one script share this many. */
+/**
+ * A code point is written as five base-32 digits. Letters of one script share the first three, so a run of them gives
+ * those once.
+ */
 const SHARED_DIGITS = 3;
 const ESCAPE = /Z(?:([A-Z])|([01][\dA-V]{2})([\dA-V ]*)Z)/g;
 

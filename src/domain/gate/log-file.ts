@@ -18,7 +18,7 @@ const VERSION = 1;
 const ACTIONS = ['scanned', ...Object.keys(GATE_KINDS)];
 const LONGEST_NAME = 60;
 
-/** Of the values, so that a program which lays the file out anew does it no harm. */
+/** The checksum covers the values and not the file's text, so a program that reformats the JSON does not break it. */
 function checkOf(entries: readonly LogEntry[], sha256: Sha256): Promise<string> {
   const values = entries.map(({ token, at, action, verdict, number, mark, note }) => [
     token,

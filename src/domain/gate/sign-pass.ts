@@ -30,7 +30,7 @@ const RECEIVER_BESIDE_LINES = 16;
 /** However short their names, no more lines than this can fit, so no time is spent on trying. */
 const MOST_LINES = 25;
 const AROUND_THE_BODY = ' 3F9A-07C2-B81D '.length + '-'.length + SIGNATURE_LENGTH;
-/** A number in another script makes the whole QR code one of bytes, and 33 mm holds this many of those. */
+/** A number in another script forces the whole QR code into byte mode, in which 33 mm holds this many bytes. */
 const MOST_BYTES = 268;
 
 /** Keeps the end too, since a size or a grade there is often all that tells two items apart. */
@@ -81,7 +81,10 @@ function* wordings(pass: PassToSign): Generator<Pick<PassContent, 'receiver' | '
   }
 }
 
-/** Writing never makes a text shorter, so most wordings can be passed over without being written. */
+/**
+ * A lower bound on the encoded length. Encoding never shortens a text, so most wordings can be ruled out without being
+ * encoded.
+ */
 function leastLength({ receiver, goods }: Pick<PassContent, 'receiver' | 'goods'>): number {
   const lines = 'lines' in goods ? goods.lines : [];
   return lines.reduce((sum, { name, unit }) => sum + `-${name}-1-${unit}`.length, receiver.length);

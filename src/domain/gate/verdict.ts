@@ -50,7 +50,8 @@ export function examineCode(
   const claim = { number: code.number, mark: signed ? markOf(code.signedText) : code.checkCode, pass: null };
   if (!signed) return { ...claim, verdict: code.signedText ? 'altered' : 'unsigned' };
 
-  // A device's own pairing comes before another's word that it has been succeeded.
+  // A key that is paired directly comes first, with no time limit, even if a newer device also lists it as an earlier
+  // key.
   const keys = [
     ...pairings.map((from) => ({ from, key: from.publicKey, until: Infinity })),
     ...pairings.flatMap((from) => from.earlierKeys.map((key) => ({ from, key, until: from.since }))),

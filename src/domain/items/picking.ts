@@ -27,7 +27,7 @@ export interface StockRules {
   storeId: number;
   /** The day on which the goods move, which decides what has expired. */
   day: Day;
-  /** A late entry is held to the stock of its own day, which the ledger does as it is entered. */
+  /** A late entry is checked against the stock of its own day. The ledger does that as it is entered. */
   late?: boolean;
 }
 
@@ -60,7 +60,7 @@ export function takeChosen(
   return ok({ taken, rest });
 }
 
-/** A line lists only real lots. Whatever they leave of its quantity has none. */
+/** A line lists only real lots. Any of its quantity beyond their sum is stock with no lot. */
 export function withLots(amount: Amount, parts: readonly LineLot[]): LotAmount {
   const lots = parts.filter(({ id, quantity }) => id !== NO_LOT && quantity > 0);
   return lots.length > 0 ? { ...amount, lots } : amount;
@@ -133,7 +133,10 @@ export function lotClashes(
   };
 }
 
-/** For a late entry, a lot that came after its day has none yet: such a batch has its expiry, but such a number is free. */
+/**
+ * The lots that are in stock or lent. For a late entry, a lot that arrived after its day shows a quantity of 0. Such a
+ * batch is kept, for its expiry. Such a serial number is left out, since it was not yet taken.
+ */
 function knownLots({
   holdings = [],
   lent = [],

@@ -41,7 +41,7 @@ export function figureLine(
   amount: Amount,
   typed?: Pick<LotValues, 'code' | 'expiresOn'>,
 ): Result<Line & { book: Quantity }> {
-  // A figure for the whole item would be added to its lots as stock that has none.
+  // A figure that names no lot would be saved as stock without one, on top of what the item's lots already hold.
   if (!typed && isHeldInLots(item, storeId)) return refuse({ code: 'lotNeeded', item: item.name });
   const lot = checkLot(typed ?? { code: '' });
   if (!lot.ok) return lot;
@@ -81,7 +81,7 @@ export function checkChange(item: StockItem, values: ChangeValues, rules: Change
   const goods = checkGoods([values], item, { ...rules, flow: mode === 'remove' ? 'issue' : 'inward' });
   if (!goods.ok) return goods;
   const { quantity, lots = [] } = goods.value;
-  // What was lost or damaged is of one lot and no other, so none is picked for the typist.
+  // The app cannot know which lot was lost or damaged. So where there are several, the typist must name it.
   const chosen = new Set(values.lots?.map(({ code }) => uniqueKey(code)));
   const codes = [...lots.map(({ code }) => uniqueKey(code)), ...(totalOf(lots) < quantity ? [''] : [])];
   if (

@@ -1,6 +1,9 @@
 /** What a printout says that the record alone cannot tell. */
 export interface Background {
-  /** The business had lent goods before it, so a pass that is no loan says so. Later loans change no reprint. */
+  /**
+   * The business had lent goods before this pass, so it says "Non-returnable" if it is no loan. Later loans do not
+   * count, so that a reprint never changes.
+   */
   lends: boolean;
   /** Part of the pass that this one replaces had come back, or been written off. */
   onlyStillOut: boolean;

@@ -118,7 +118,9 @@ export function closingProblem(
   return undefined;
 }
 
-/** Gives each movement the item's total after it. One that would overdraw its holding waits for the others. */
+/**
+ * Gives each movement the item's total after it. One that would take its holding below zero is put after the others.
+ */
 export function withBalances(
   movements: readonly Movement[],
   stock: readonly HeldStock[],

@@ -79,7 +79,7 @@ export interface Line extends Amount {
   /** In job work, the settled goods were used up, and each line that came in their place names their position. */
   usedUp?: boolean | null;
   madeFrom?: number | null;
-  /** Whatever these leave of the quantity has no lot. A figure has at most one. */
+  /** Any of the quantity beyond the sum of these has no lot. A figure has at most one lot. */
   lots?: LineLot[] | null;
   shelf?: string | null;
   taxCode?: string | null;

@@ -13,7 +13,7 @@ import { NO_DUE_DATE, type Line, type LineLot } from './record';
 /** A line of a returnable pass that is not yet settled. `quantity` is what is still out. */
 export interface OutLine extends Tracked {
   position: number;
-  /** Of a free line, minus its position. */
+  /** Goods that are not stock have no item, so their line's position, made negative, stands in for the id. */
   itemId: number;
   name: string;
   sku: string;

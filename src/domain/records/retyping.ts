@@ -35,7 +35,10 @@ export function repeatedLine(line: PlacedLine, item: StockItem | undefined, mark
   };
 }
 
-/** A line's lots as choices. One that had expired by `day` was confirmed then. A lone batch follows the line's quantity. */
+/**
+ * A line's lots as if they had been typed. A lot that had expired by `day` was confirmed then, and is not asked about
+ * again. A single batch gets no quantity of its own, so that it follows the line's.
+ */
 export function chosenLots({ quantity, lots }: Line, day: Day, mark: DecimalMark): LotValues[] | undefined {
   if (!lots?.length) return undefined;
   const rest = quantity - totalOf(lots);

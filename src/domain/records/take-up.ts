@@ -4,8 +4,9 @@ import { ok, refuse, type Result } from '../problem';
 import { KINDS, type RecordKind } from './kinds';
 import type { RecordLink } from './record';
 
-// A posted figure has allowed for everything before it. So when the past changes, the first later figure of that
-// holding changes its difference by as much, and today's stock stays.
+// A figure says what was on the shelf, so it has already allowed for everything that happened before it. When the past
+// changes, the first later figure of that holding "takes up" the change with an opposite movement, and today's stock
+// stays. docs/architecture.md has a worked example.
 
 /** A figure of a count, a "Set to" or an import that still stands. */
 export interface Counted extends Holding {
@@ -26,7 +27,10 @@ export interface Standing extends Movement {
   beforeCountId: number | null;
 }
 
-/** The first figure that allowed for a movement. It goes by order of entry, which a wrong clock cannot upset. */
+/**
+ * The first figure taken after a movement, which therefore allowed for it. This goes by order of entry, which a wrong
+ * clock cannot upset.
+ */
 export function countedSince(movement: Standing, figures: Figures): Counted | undefined {
   return figures
     .get(holdingKey(movement))
@@ -54,8 +58,9 @@ export function countedAfter(
 }
 
 /**
- * How much more of a holding than it has now could have left on a day in the past, given its movements from that day on.
- * What left afterwards is spoken for, up to the first figure, which takes up the change.
+ * The most of a holding that could have left on a day in the past, as a difference from its stock today. `since` is its
+ * movements from that day on. Goods that left on later days are not available, but only up to the next figure, since
+ * that takes up the change.
  */
 export function freeOnDay(
   since: readonly Standing[],
@@ -84,7 +89,7 @@ export function takeUp(
   return { itemId, storeId, lotId, day, type, effect: 'takeUp', delta: -delta, sourceId: count.id };
 }
 
-/** Takes up each movement that one of these figures has allowed for, on the movement's own day. */
+/** For each movement that one of these figures has allowed for, adds the opposite movement on the same day. */
 export function withTakeUps(movements: readonly Movement[], counted: readonly Counted[]): Movement[] {
   const figures = new Map(counted.map((figure) => [holdingKey(figure), figure]));
   return movements.flatMap((movement) => {
@@ -95,7 +100,10 @@ export function withTakeUps(movements: readonly Movement[], counted: readonly Co
   });
 }
 
-/** Puts a movement on a day in the past. `was` is the figure that allowed for it until now. */
+/**
+ * Puts a movement on a day in the past, and has the next figure take it up. `was` is the figure that allowed for it
+ * until now.
+ */
 export function placeMovement(
   movement: Movement,
   placing: Placing & { today: Day },

@@ -20,7 +20,7 @@ export interface Value {
 }
 
 const WHOLE_RATE = 100_00;
-/** With this much on every line of a pass, and as much again in tax, the total is still an exact integer. */
+/** Even with this value on every line of a pass, and tax at 100%, the total is still an exact integer. */
 export const MAX_LINE_VALUE = 1e13;
 
 export function hundredthsText(value: number | null | undefined, mark: DecimalMark = '.'): string {
@@ -87,7 +87,10 @@ export function challanTax(
   };
 }
 
-/** For a copy of a challan. A place that only followed from the tax IDs is left to follow from them again. */
+/**
+ * The place of supply for a copy of a challan. It is empty if it only followed from the tax IDs, so that it follows
+ * them again.
+ */
 export function typedPlace(
   ownTaxId: string,
   { partyTaxId, placeOfSupply }: Pick<Header, 'partyTaxId' | 'placeOfSupply'>,

@@ -35,7 +35,7 @@ interface Props {
   after?: ReactNode;
 }
 
-/** In its turn, since the screen may close while the restore is still reading the copy. */
+/** Discarding waits in the restores' queue, since the screen may close while a restore is still reading the copy. */
 const discard = (candidate: Candidate | null): void => void (candidate && inTurn(candidate.discard));
 
 /** Choose a file or a snapshot, see what it holds, confirm. It needs no open books, so recovery uses it too. */

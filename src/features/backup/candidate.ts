@@ -38,7 +38,8 @@ export interface Candidate extends Staged {
 
 /** How the books would go on numbering if they took the place of `live` now. */
 export function planFor(backup: Numbering, source: Source, live: Numbering | null): NumberingPlan {
-  // Books that left this device may have gone on elsewhere, unless it is its own copy that brings them back.
+  // A picked file may hold books that went on issuing on another device, so the counters remembered here may be behind.
+  // This device's own copies cannot.
   const known = knownNumbers().map((books) => ({
     ...books,
     isComplete: books.isComplete && source !== 'file',

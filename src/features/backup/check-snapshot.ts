@@ -33,7 +33,8 @@ async function compareReadable(staged: Staged, others: readonly Snapshot[]): Pro
     const { check } = other;
     if (check?.tip && isAsSound(own, check) && (await holdsTip(db, check.tip))) held.push(other);
   }
-  // After going back to an earlier day, the books are still within whatever holds that day's snapshot.
+  // After a restore to an earlier day, this snapshot may equal that day's. Whichever snapshots hold that one then hold
+  // this one too.
   const holders = others.flatMap(({ check }) =>
     check?.tip === own.tip && isAsSound(check, own) ? check.heldBy : [],
   );
@@ -41,7 +42,10 @@ async function compareReadable(staged: Staged, others: readonly Snapshot[]): Pro
   return { check: { ...own, heldBy: heldBy.map(({ name }) => name) }, held };
 }
 
-/** Books that stay in use although no copy of them can be read would otherwise fill the device day by day. */
+/**
+ * An unreadable daily snapshot takes the place of the unreadable one before it. Damaged books that stay in use would
+ * otherwise fill the device with them.
+ */
 function compareUnreadable({ serial, reason }: Snapshot, others: readonly Snapshot[]): Comparison {
   const isDayBefore = (other: Snapshot): boolean =>
     reason === 'daily' && other.reason === 'daily' && other.serial === serial - 1;
@@ -51,7 +55,7 @@ function compareUnreadable({ serial, reason }: Snapshot, others: readonly Snapsh
   };
 }
 
-/** Checks a snapshot as Restore would, and notes which of the others it makes spare. */
+/** Checks a snapshot as Restore would, and notes which older ones it holds in full, so that those may be deleted. */
 export async function checkSnapshot(snapshot: Snapshot): Promise<Result<SnapshotCheck>> {
   const others = await inTurn(listSnapshots);
   const file = await fileToCheck(snapshot.name);

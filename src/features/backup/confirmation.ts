@@ -42,7 +42,7 @@ export function readPaper(
   return { paper, problems };
 }
 
-/** The counters to go on with, once the paper has had its say. */
+/** The counters to go on with, raised to the last numbers that the user read from the paper. */
 export function withPaper({ series }: NumberingPlan, paper: readonly Counter[]): Counter[] {
   return paper.filter(({ current }) => current).reduce(goingOnWith, raisedTo(series, paper));
 }

@@ -8,7 +8,10 @@ import type { Health } from '@/domain/backup/snapshot';
 
 export const UNREADABLE: Health = { isDamaged: true, faults: 'unreadable' };
 
-/** What says which fault a finding is. Its figures are left out, since they move with each day's work. */
+/**
+ * The fields that identify a finding. Its quantities are left out, since they change with each day's work while the
+ * fault stays the same.
+ */
 const FAULT_FIELDS = ['code', 'recordId', 'itemId', 'table', 'first'];
 
 export async function healthOf({ connection, findings, isRescued }: Staged): Promise<Health> {

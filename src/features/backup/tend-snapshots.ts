@@ -29,7 +29,8 @@ function dropSurplus(free: number): Promise<void> {
 async function takeDaily(books: Books): Promise<Result<void>> {
   const taken = await takeSnapshot(books, 'daily');
   if (taken.ok || !isFullStorage(taken)) return taken;
-  // A browser may report more free space than it will give, so the refusal is the better evidence.
+  // A browser may report more free space than it will give. The copy has just failed to fit, so the free space is taken
+  // to be none.
   await dropSurplus(0);
   return takeSnapshot(books, 'daily');
 }

@@ -66,7 +66,8 @@ export function PairingsScreen(): ReactElement {
     const paired = await books.write(pairDevice, read.value);
     if (!paired.ok) return paired;
     notify(t('gate.guard.paired', { name: inOneLine(read.value.business, deviceName(read.value)) }));
-    // Where the new device takes an old one's place, the list stays to say so.
+    // If the new device takes an old one's place, this screen stays open, so that the guard sees the advice to remove
+    // the old one.
     const succeeds = pairings.some(({ publicKey }) => read.value.earlierKeys.includes(publicKey));
     if (!succeeds && navigation.canGoBack()) navigation.goBack();
     return paired;

@@ -19,7 +19,7 @@ import { HistoryFilters } from './HistoryFilters';
 import { RecordPane } from './RecordPane';
 import { NO_CHOICES, useHistoryFilter, type HistoryChoices } from './useHistoryFilter';
 
-/** No open or overdue pass is good news, and no search to try again. */
+/** The empty state. Finding no open or overdue pass is good news, so it does not suggest another search. */
 function nothingFound({ show, search, period }: HistoryChoices): {
   icon: string;
   title: string;

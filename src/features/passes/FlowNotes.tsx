@@ -19,7 +19,8 @@ function countFailing({ lines: { values, itemOf, rules } }: Flow): number {
 export function FlowNotes({ flow }: { flow: Flow }): ReactElement | null {
   const { unsaved, replaced } = flow;
   const failing = flow.strict && flow.step === ITEMS ? countFailing(flow) : 0;
-  // One failing line is in sight already, and above a keyboard there is room for no more.
+  // The number of failing lines is shown only if there are several, since the first is in sight already, and only if
+  // there is room.
   const several = !useCramped() && failing > 1;
   const irreplaceable = replaced && !replaced.pass.ok ? replaced.pass.problems : [];
   const problems = flow.problems.filter(({ code }) => !irreplaceable.some((each) => each.code === code));

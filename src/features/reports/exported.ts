@@ -53,7 +53,10 @@ export function reportTable(
   };
 }
 
-/** The screen and the PDF drop a column that proves empty. A sheet's headings come first, so it asks the books. */
+/**
+ * The screen and the PDF drop a column once it proves empty. A sheet's headings are written before its rows, so it asks
+ * which features the books use instead.
+ */
 async function unusedColumns(db: Db, storeId: number | undefined): Promise<(ColumnName | false)[]> {
   return [
     (await listStores(db)).length < 2 && 'store',

@@ -28,7 +28,7 @@ interface Shown<Row> {
   totals?: Cell[][];
 }
 
-/** Draws on a report as far as it is asked to, telling `show` of each step. */
+/** Gives a function that reads more of the report each time that it is called, and tells `show` of each step. */
 function readOnDemand<Row>(
   batches: Batches<Row>,
   table: Report<Row> | null,

@@ -82,7 +82,10 @@ function LineField(props: Props): ReactElement {
 
 const SHOWN = ['line', 'value', 'packsAndLots', 'error', 'work', 'workError'] as const;
 
-/** A keystroke redraws one line of up to 200. Its handlers come from the form, and any render's will do. */
+/**
+ * Memoised, so that a keystroke redraws one line and not up to 200. The handlers are not compared, since those of any
+ * render do the same.
+ */
 export const OutLineField = memo(LineField, (last, next) => SHOWN.every((prop) => last[prop] === next[prop]));
 
 const styles = StyleSheet.create({

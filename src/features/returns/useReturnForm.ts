@@ -21,7 +21,10 @@ export interface Work {
   made: Line[];
 }
 
-/** Each line has three values of its own, two of them under the fields at which its problems land. */
+/**
+ * Each line has three values in the form. Two of them are named after the fields to which the command sends its
+ * problems.
+ */
 interface Values {
   /** Empty for today. */
   datedOn: string;
@@ -115,7 +118,8 @@ export function useReturnForm(
     setGoods(line, goods) {
       latest.current = { ...latest.current, ...asValues(line, goods) } as Values;
       form.set(asValues(line, goods));
-      // The two parts of a line are refused together, so setting its work again clears that error too.
+      // What came back and what was used up are checked together. Setting the job work again clears the error that it
+      // shares.
       const work = latest.current[workField(line)];
       if (work) form.set(valueAt(workField(line), work));
     },

@@ -35,7 +35,10 @@ function removeHalfWritten(name: string, folder: Directory): void {
   }
 }
 
-/** False if the name is taken. iOS shows that only to a look beforehand, and Android only to a try. */
+/**
+ * False if the name is taken. On iOS that must be checked beforehand, and on Android it shows only as an error from the
+ * attempt.
+ */
 export async function putIfFree(file: File, folder: Directory, way: 'copy' | 'move'): Promise<boolean> {
   if (new File(folder, file.name).exists) return false;
   try {

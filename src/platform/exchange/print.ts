@@ -18,7 +18,10 @@ const CHARACTERS_A_SECOND = 20_000;
 const openPrintDialog = oneAtATime();
 const renders = new PQueue({ concurrency: 1, throwOnTimeout: true });
 
-/** Android keeps no hold on the view that it renders in. If that is collected, as a second one invites, no answer comes. */
+/**
+ * Android keeps no reference to the view that renders a PDF. If it is garbage collected, which a second render makes
+ * likelier, the call never returns. So renders take turns, and have a timeout.
+ */
 async function render({ html, width, height }: PrintJob): Promise<File> {
   const timeout = PATIENCE_MS + (html.length / CHARACTERS_A_SECOND) * 1000;
   // Left to itself, Android enlarges the text with the system's font size, and every page overflows.

@@ -8,7 +8,10 @@ import { isAscii } from '@/domain/printing/label';
 const QR_QUIET = 4;
 const BARCODE_QUIET = '0'.repeat(10);
 
-/** Without it a reader guesses the character set, often wrongly. The app drops it from whatever is typed. */
+/**
+ * Without a byte-order mark a reader guesses the character set, often wrongly. The app drops the mark from whatever is
+ * typed.
+ */
 const UTF8_MARK = '\ufeff';
 
 /** At medium error correction, 57 modules hold this many bytes, or 311 characters of QR's own small alphabet. */

@@ -37,7 +37,10 @@ function sheet(width: number, height: number, margin: number): PageFormat {
   };
 }
 
-/** Spare height would be wasted paper, so a roll is laid out for Chromium. WebKit shrinks a wider page to fit. */
+/**
+ * A roll is laid out at Chromium's scale, since allowing for both engines would waste paper. WebKit shrinks the page to
+ * fit.
+ */
 function roll(width: number, printableMm: number): PageFormat {
   const pixelsPerPoint = CHROMIUM_PIXELS_PER_POINT;
   const side = Math.ceil(((width - printableMm * POINTS_PER_MM) * pixelsPerPoint) / 2 + 0.5);

@@ -26,7 +26,7 @@ export function heightOf(pieces: readonly Piece[], before?: Piece): number {
   return withHeadings(pieces, before).reduce((sum, block) => sum + block.height, 0);
 }
 
-/** Runs of pieces that stay together. A run too tall for any page is let go of, piece by piece. */
+/** Groups the pieces that must stay on one page. A group too tall for any page is split back into single pieces. */
 function runsOf(pieces: readonly Piece[], room: number): Piece[][] {
   const runs: Piece[][] = [];
   for (const [index, piece] of pieces.entries()) {

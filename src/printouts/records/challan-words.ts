@@ -45,7 +45,10 @@ function hasRate({ rate }: Line): boolean {
   return typeof rate === 'number';
 }
 
-/** Every line gives the same labels. What was not entered is left empty, since 0.00 would be a claim. */
+/**
+ * Every line gives the same labels. A figure that was not entered is left empty, since 0.00 would say that the goods
+ * have no value.
+ */
 export function lineValues(line: Line, layout: TaxLayout, ownTaxId: string, t: Translate): ValueWords[] {
   const value = lineValue(line, layout);
   const money = (hundredths: number): string => (hasRate(line) ? formatMoney(hundredths) : '');

@@ -24,7 +24,10 @@ export function inRows(boxes: readonly Part[], columns: number, gap: number): Bo
   );
 }
 
-/** A module is a whole number of a thermal head's dots. With fewer than four it scans badly, so a long code outgrows `most`. */
+/**
+ * A QR module is a whole number of a thermal head's dots. With fewer than four it scans badly, so a long code is drawn
+ * larger than the size asked for.
+ */
 const MODULE_DOTS = { least: 4, most: 6 };
 
 export function qrCell(content: string, most: number): { box: Box; width: number } {

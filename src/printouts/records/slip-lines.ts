@@ -12,7 +12,8 @@ import { atEnds, BODY, SMALL, STRONG } from './slip-type';
 import type { RecordWords } from './wording';
 
 function lineBox(line: LineWords, { t, direction }: PrintContext): Box {
-  // The stop keeps "2 Cement" from reading as two bags, and the mark puts it on the side of the name.
+  // The full stop keeps "2 Cement" from reading as two bags. In right-to-left text, the direction mark puts that stop
+  // between the number and the name.
   const position = `${direction === 'rtl' ? '\u200f' : ''}${line.position}.`;
   const shelf = line.shelf && t('printing.paper.onShelf', { shelf: line.shelf });
   return stack([

@@ -20,7 +20,7 @@ import {
 import { column, space } from '../theme';
 
 interface FieldHolder {
-  /** Where the field that has the cursor leaves its view. */
+  /** The field that has the cursor puts its view here. */
   fieldRef: RefObject<HostInstance | null>;
   /** Scrolls down until the whole of that field is in sight. */
   reveal(): void;
