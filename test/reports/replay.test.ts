@@ -9,18 +9,19 @@ import { openReturnables } from '@/data/reports/returnables';
 import { stockSummary } from '@/data/reports/stock-summary';
 
 import {
+  hasSample,
+  madeUp,
   northwind,
   onlineRetail,
   openingFor,
   readSample,
   replay,
   REPLAY_THRESHOLD,
-  SAMPLES_DIR,
   type Replay,
 } from '../support/replay';
 import { readReport } from './read-report';
 
-// The expected figures come from flat rows of the CSV files and dates compared as text, with none of the app's code.
+// The expected figures come from flat rows and dates compared as text, with none of the app's code.
 
 interface Sale {
   order: string;
@@ -28,6 +29,18 @@ interface Sale {
   to: string;
   sku: string;
   units: number;
+}
+
+function madeUpSales(): Sale[] {
+  return madeUp().flatMap(({ reference, at, receiver, lines }) =>
+    lines.map(({ sku, quantity }) => ({
+      order: reference,
+      day: at.slice(0, 10),
+      to: receiver,
+      sku,
+      units: quantity,
+    })),
+  );
 }
 
 function northwindSales(): Sale[] {
@@ -62,12 +75,24 @@ function unitsBy(sales: Sale[], key: (sale: Sale) => string) {
 const unitsBySku = (sales: Sale[]) => unitsBy(sales, (sale) => sale.sku);
 const ordersOf = (sales: Sale[]) => [...new Set(sales.map((sale) => sale.order))];
 
-const HISTORIES = [
+const MADE_UP = {
+  name: 'A made-up history',
+  dispatches: madeUp,
+  sales: madeUpSales,
+  totals: { passes: 83, lines: 162, units: 7114 },
+  shipped: { 'P-0': 324 },
+  tooLong: ['SO-40'],
+  period: { from: '2025-04-01', to: '2025-04-20' },
+  days: 20,
+};
+
+const PUBLIC = [
   {
     name: 'Northwind',
+    file: 'dispatch-northwind-orders.csv',
     dispatches: northwind,
     sales: northwindSales,
-    published: { passes: 830, lines: 2155, units: 51_317 },
+    totals: { passes: 830, lines: 2155, units: 51_317 },
     shipped: { 60: 1577, 11: 706 },
     tooLong: [] as string[],
     period: { from: '1997-04-01', to: '1997-06-30' },
@@ -75,9 +100,10 @@ const HISTORIES = [
   },
   {
     name: 'Online Retail',
+    file: 'dispatch-online-retail-2010-12-01.csv',
     dispatches: onlineRetail,
     sales: retailSales,
-    published: { passes: 134, lines: 1869, units: 24_321 },
+    totals: { passes: 134, lines: 1869, units: 24_321 },
     shipped: {},
     tooLong: ['536544', '536592'],
     period: { from: '2010-12-01', to: '2010-12-01' },
@@ -85,7 +111,7 @@ const HISTORIES = [
   },
 ];
 
-(SAMPLES_DIR ? describe : describe.skip).each(HISTORIES)('$name, replayed', (history) => {
+describe.each([MADE_UP, ...PUBLIC.filter(({ file }) => hasSample(file))])('$name, replayed', (history) => {
   const { period, tooLong } = history;
   let opened: Replay;
   let sales: Sale[];
@@ -100,14 +126,14 @@ const HISTORIES = [
     supplied = Object.entries(unitsBySku(asked)).map(([sku, demand]) => [sku, openingFor(demand)]);
   });
 
-  test('gives the published figures, gapless numbers and a clean audit', async () => {
+  test('gives the known totals, gapless numbers and a clean audit', async () => {
     const register = await readReport(passRegister, opened.books);
     const summary = await readReport(stockSummary, opened.books);
     expect({
       passes: register.length,
       lines: register.reduce((sum, row) => sum + (row.entry === 'pass' ? row.lineCount : 0), 0),
       units: summary.reduce((sum, row) => sum + row.out / 1000, 0),
-    }).toEqual(history.published);
+    }).toEqual(history.totals);
     expect(Object.fromEntries(summary.map((row) => [row.sku, row.out / 1000]))).toMatchObject(
       history.shipped,
     );

@@ -1,17 +1,20 @@
-import { readFileSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import Papa from 'papaparse';
 
 import { issuePass } from '@/data/records/passes';
+import { MAX_LINES } from '@/domain/limits';
 import type { Problem } from '@/domain/problem';
 
 import { addItem, passValues, setUpBusiness } from './books';
 import { openNodeBooks, type NodeBooks } from './node-store';
 
-// Public dispatch histories, issued as gate passes on their own dates. The files are not part of the project.
+// Dispatch histories, issued as gate passes on their own dates. The files of the public ones are not part of the project.
 
-export const SAMPLES_DIR = process.env.SAMPLES_DIR;
+const SAMPLES_DIR = process.env.SAMPLES_DIR;
+
+export const hasSample = (file: string) => !!SAMPLES_DIR && existsSync(path.join(SAMPLES_DIR, file));
 
 export interface Dispatch {
   reference: string;
@@ -59,6 +62,24 @@ export function onlineRetail(): Dispatch[] {
       .lines.push({ sku: row.StockCode!, name: row.Description || row.StockCode!, quantity });
   }
   return [...invoices.values()];
+}
+
+/** Two orders a day for six weeks, in a day's first and last second. Some name an item twice, and one is too long. */
+export function madeUp(): Dispatch[] {
+  const line = (part: number, quantity: number) => ({ sku: `P-${part}`, name: `Part ${part}`, quantity });
+  return Array.from({ length: 84 }, (_, order) => {
+    const day = new Date(Date.UTC(2025, 2, 20 + Math.floor(order / 2))).toISOString().slice(0, 10);
+    const parts = [order, order * 7 + 3, order * 3].slice(0, 1 + (order % 3));
+    return {
+      reference: `SO-${order}`,
+      receiver: `Site ${order % 5}`,
+      at: `${day} ${order % 2 ? '23:59:59' : '00:00:00'}`,
+      lines:
+        order === 40
+          ? Array.from({ length: MAX_LINES + 1 }, (_, part) => line(part, 1))
+          : parts.map((part) => line(part % 25, order + 1)),
+    };
+  });
 }
 
 export const REPLAY_THRESHOLD = 20;
