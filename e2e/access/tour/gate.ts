@@ -50,6 +50,7 @@ export async function gate(guide: Guide) {
   await exactly('gate.pair.title');
   await steps.button(word('printing.shareText')).waitFor();
   await at('pairing code');
+  await visit('gate.pair.goodFor', close);
   await back();
   await open('gate.log.title');
   await app.pick(() => exactly('gate.log.choose'), log);

@@ -1,6 +1,8 @@
+import { corrections } from './corrections';
 import { gate } from './gate';
+import { loads } from './loads';
 import { lotsAndStores } from './lots-and-stores';
-import { emptyStore, safekeeping, secondTab } from './own-books';
+import { emptyStore, newDevice, safekeeping, secondTab } from './own-books';
 import { parties } from './parties';
 import { passes, records, settings, stock } from './sample-store';
 
@@ -10,10 +12,13 @@ export const LEGS = {
   stock,
   lotsAndStores,
   passes,
+  loads,
   records,
+  corrections,
   parties,
   settings,
   safekeeping,
+  newDevice,
   gate,
   secondTab,
 };

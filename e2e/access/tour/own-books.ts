@@ -3,6 +3,14 @@ import { openNodeBooks } from '../../../test/support/node-store';
 import { seedDatabase } from '../../support/database';
 import type { Guide } from './guide';
 
+const YEAR_MS = 365 * 86_400_000;
+
+async function everyKindOfRecord() {
+  const { books, bytes } = await openNodeBooks();
+  await keepEveryKind(books);
+  return bytes();
+}
+
 export async function emptyStore(guide: Guide) {
   const { page, exactly, press, type, see, at, open, visit, fromMenu, back, close, leaveDetail } = guide;
   await page.goto('/');
@@ -44,9 +52,7 @@ export async function emptyStore(guide: Guide) {
 
 export async function safekeeping(guide: Guide) {
   const { app, page, exactly, see, at, open, visit, back, close } = guide;
-  const { books, bytes } = await openNodeBooks();
-  await keepEveryKind(books);
-  const file = bytes();
+  const file = await everyKindOfRecord();
   await seedDatabase(page, file);
   await exactly('common.tabs.settings');
   await open('settings.rows.backup');
@@ -62,11 +68,44 @@ export async function safekeeping(guide: Guide) {
   await app.pick(() => exactly('backup.choose.file'), backup);
   await see('backup.confirm.holds');
   await at('confirm restore');
+  await guide.type('backup.confirm.typeWord', 'RESTORE');
+  await exactly('backup.restore');
+  await see('backup.confirm.done');
+  await page.reload();
+  await exactly('common.tabs.settings');
+  await exactly('settings.rows.restore');
+  await page.getByText(guide.word('backup.snapshots.restore')).click();
+  await see('backup.confirm.holds');
+  await at('snapshot');
+  await visit('common.delete', close);
+  await open('backup.confirm.records');
 
   await seedDatabase(page, file.slice().fill(0, 0, 4096));
   await see('backup.recovery.heading');
   await at('recovery');
   await visit('backup.recovery.startEmpty', close);
+}
+
+/** A backup goes to a device that knows none of its numbers, and whose clock is years ahead. */
+export async function newDevice(guide: Guide) {
+  const { app, page, exactly, type, see, at, visit, close } = guide;
+  const file = await everyKindOfRecord();
+  await page.clock.setSystemTime(Date.now() + 5 * YEAR_MS);
+  await page.goto('/');
+  await exactly('settings.business.restore');
+  await app.pick(() => exactly('backup.choose.file'), { name: 'gate-pass.db', bytes: file });
+  await see('backup.paper.title');
+  await at('numbers on paper');
+  await visit('backup.paper.newPrefix', close);
+  for (const number of await page.locator('[inputmode=numeric]:visible').all()) await number.fill('9000');
+  await type('backup.confirm.typeWord', 'RESTORE');
+  await exactly('backup.restore');
+  await see('backup.paper.jumpTitle');
+  await at('a large jump');
+  await exactly('backup.paper.jumpIsRight');
+  await exactly('inventory.addItem');
+  await see('history.clock.yes');
+  await at('doubtful clock');
 }
 
 export async function secondTab({ app, page, see, at }: Guide) {

@@ -1,7 +1,7 @@
 import { settle, type Guide } from './guide';
 
 export async function stock(guide: Guide) {
-  const { exactly, press, type, see, at, open, visit, fromMenu, back, close, leaveDetail } = guide;
+  const { exactly, press, type, at, open, visit, fromMenu, back, close, leaveDetail } = guide;
   await guide.enterSample();
   await at('inventory');
   await visit('inventory.sort.title', close);
@@ -39,7 +39,7 @@ export async function stock(guide: Guide) {
   await open('counts.review');
   await open('counts.post');
   await exactly('counts.confirmPost');
-  await see('history.recorded.count');
+  await guide.steps.see(/CNT-00001/);
   await at('posted count');
 }
 
@@ -77,7 +77,7 @@ export async function passes(guide: Guide) {
   await fromMenu('inventory.inward');
 }
 
-const REPORTS = ['register', 'summary', 'dispatch', 'returnables', 'adjustments', 'reorder'];
+const REPORTS = ['register', 'summary', 'dispatch', 'returnables', 'adjustments', 'expiry', 'reorder'];
 
 export async function records(guide: Guide) {
   const { page, steps, exactly, press, type, at, open, visit, close, leaveDetail } = guide;
@@ -97,7 +97,7 @@ export async function records(guide: Guide) {
   await open('common.tabs.reports');
   for (const report of REPORTS) await visit(`reports.${report}.title`, leaveDetail);
   await open('reports.ledger.title');
-  await visit('reports.ledger.allItems', close);
+  await visit('reports.filter.item.all', close);
   await leaveDetail();
   await press('reports.verify.title');
   for (const number of ['SAMPLE-0003', 'SAMPLE-9999']) {
@@ -125,7 +125,7 @@ export async function settings(guide: Guide) {
   }
 
   await open('settings.rows.import');
-  const list = 'SKU,Name,Quantity\nA 1,Hinge,4\nB2,Latch,-1\n';
+  const list = 'SKU,Name,Quantity\nA 1,Hinge,4\nB2,Latch,plenty\n';
   await app.pick(() => exactly('importing.choose'), { name: 'stock.csv', bytes: Buffer.from(list) });
   await see('importing.lists.refused');
   await at('import preview');

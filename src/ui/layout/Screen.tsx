@@ -10,6 +10,7 @@ import { useRail } from './breakpoints';
 import { Footer } from './Footer';
 import { Page } from './Page';
 import { NoticeShelf } from '../overlays/NoticeShelf';
+import { useLayer } from '../overlays/Overlay';
 import { column, space, useColors } from '../theme';
 
 interface Props extends AppBarProps {
@@ -30,6 +31,7 @@ export function Screen({ footer, body = 'form', textOnly, children, ...bar }: Pr
   const insets = useSafeAreaInsets();
   const navigation = useContext(NavigationContext);
   const inTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const { depth } = useLayer();
   const rail = useRail();
   const onBack = bar.onBack ?? (!inTabs && navigation?.canGoBack() ? navigation.goBack : undefined);
   const side = Math.max(insets.left, insets.right);
@@ -37,22 +39,24 @@ export function Screen({ footer, body = 'form', textOnly, children, ...bar }: Pr
 
   return (
     <AboveKeyboard inset={inTabs && !rail ? 0 : insets.bottom} style={{ backgroundColor: colors.background }}>
-      <View style={[sides, { backgroundColor: colors.bar, paddingTop: insets.top }]}>
-        <AppBar {...bar} onBack={onBack} />
-      </View>
-      <View style={[styles.fill, sides]}>
-        {body === 'fill' || body === 'column' ? (
-          <View style={[styles.fill, body === 'column' && column]}>{children}</View>
-        ) : (
-          <Page
-            flush={body === 'rows'}
-            tabIndex={textOnly ? 0 : undefined}
-            contentContainerStyle={body === 'rows' && styles.rows}
-          >
-            {children}
-          </Page>
-        )}
-        {footer ? <Footer>{footer}</Footer> : <NoticeShelf />}
+      <View role={depth === 0 ? 'main' : undefined} style={styles.fill}>
+        <View style={[sides, { backgroundColor: colors.bar, paddingTop: insets.top }]}>
+          <AppBar {...bar} onBack={onBack} />
+        </View>
+        <View style={[styles.fill, sides]}>
+          {body === 'fill' || body === 'column' ? (
+            <View style={[styles.fill, body === 'column' && column]}>{children}</View>
+          ) : (
+            <Page
+              flush={body === 'rows'}
+              tabIndex={textOnly ? 0 : undefined}
+              contentContainerStyle={body === 'rows' && styles.rows}
+            >
+              {children}
+            </Page>
+          )}
+          {footer ? <Footer>{footer}</Footer> : <NoticeShelf />}
+        </View>
       </View>
     </AboveKeyboard>
   );
