@@ -51,6 +51,7 @@ test('a record’s notice is in sight on a phone on its side', async ({ page }) 
   await page.setViewportSize({ width: 740, height: 360 });
   const { press } = await openHistory(page);
   await press(/GP-00001/);
+  await press('More');
   await press('Share as text');
   await expect(page.getByText('Copied. Paste it into a message.')).toBeInViewport({ ratio: 1 });
 });

@@ -25,6 +25,7 @@ test('the sample’s two-line slip is 15 cm or less, and its picture holds the s
   ]);
   expect(pdf.size().height / POINTS_PER_CM).toBeLessThanOrEqual(15);
 
+  await button('More').click();
   const { name, bytes } = await app.download(() => button('Share as picture').click());
   writeFileSync(testInfo.outputPath(name), bytes);
   expect([name, bytes.readUInt32BE(16)]).toEqual(['SAMPLE-0001.png', 384]);

@@ -162,11 +162,11 @@ test('a due date is changed, and the pass keeps its number and check code', asyn
   await pressEach('History', /GP-00001.*Overdue/s);
   const [code] = await see(/^[\dA-F]{4}-[\dA-F]{4}-[\dA-F]{4}$/);
   const checkCode = String(code!.props.children);
-  await pressEach('Change due date', 'In 7 days', 'Save');
+  await pressEach('More', /Change due date/, 'In 7 days', 'Save');
   await see('Due date changed · Due back Nov 22, 2026');
   await see('Open');
   await see(checkCode);
-  await pressEach('Change due date', 'No due date', 'Save');
+  await pressEach('More', /Change due date/, 'No due date', 'Save');
   await see('Due date changed · No due date');
 });
 

@@ -147,7 +147,8 @@ test('a pass issued under a clock a year ahead has its date corrected, and keeps
   await see(/^This is dated in the future/);
   const [code] = await see(/^[\dA-F]{4}-[\dA-F]{4}-[\dA-F]{4}$/);
   const checkCode = String(code!.props.children);
-  await press('Correct the date');
+  await press('More');
+  await press(/Correct the date/);
   await type('Reason', 'Wrong clock');
   await press('Save');
   await see('Date corrected from Jan 6, 2028 to Jan 6, 2027');

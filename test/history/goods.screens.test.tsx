@@ -60,7 +60,8 @@ test('a transfer is moved to another day and undone', async () => {
   await press(/History/);
   await press(/^TRF-00001.*Main to Yard/);
   await press('More');
-  await press('Correct the date');
+  await press('More');
+  await press(/Correct the date/);
   await chooseDay('Right date', inDays(-1));
   await type('Reason', 'Wrong clock');
   await press('Save');

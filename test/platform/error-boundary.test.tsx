@@ -23,7 +23,7 @@ test('a screen that fails is logged, and can be tried again', async () => {
   );
   await see('Something went wrong');
 
-  await press('Share log');
+  await press('Share error log');
   await waitFor(() => expect(dialogs.shared[0]?.text).toContain('RangeError'));
   expect(dialogs.shared[0]!.text).not.toContain('Ramesh');
 

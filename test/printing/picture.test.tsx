@@ -30,11 +30,13 @@ test('a phone shares the picture that its web view draws, and says when that fai
   await press(/GP-00001/);
 
   mockDraw = () => ({ reason: 'Out of memory' });
-  await press('Share as picture');
+  await press('More');
+  await press(/Share as picture/);
   await see(/^The picture could not be made/);
 
   mockDraw = ({ dots }) => ({ png: btoa(`${dots} dots`) });
-  await press('Share as picture');
+  await press('More');
+  await press(/Share as picture/);
   await waitFor(() => expect(dialogs.shared).toMatchObject([{ name: 'GP-00001.png', text: '576 dots' }]), {
     timeout: 15_000,
   });

@@ -31,7 +31,7 @@ async function openPass() {
 }
 
 /** Presses a button, and gives what reaches the dialog. */
-async function sentBy<T>(button: string | RegExp, received: T[]) {
+async function sentBy<T>(button: string | RegExp | RegExp, received: T[]) {
   const before = received.length;
   await press(button);
   await waitFor(() => expect(received).toHaveLength(before + 1), { timeout: 15_000 });
@@ -89,7 +89,8 @@ test('Print follows Settings, Share gives one copy on the same paper, and the te
 
 test('a pass is shared as text, and a full disk is reported', async () => {
   await openPass();
-  expect(await sentBy('Share as text', dialogs.sharedTexts)).toMatch(
+  await press('More');
+  expect(await sentBy(/Share as text/, dialogs.sharedTexts)).toMatch(
     /^Northgate Stores\nGate pass GP\/26-27-00001\n.+\n\nReceiver: Site office\nVehicle: MH12AB1234\n\n1\. Hex bolt \(BLT-10\): 5 pcs\n\nTotal: 1 line · 5 pcs\nCheck code: [\dA-F-]{14}$/,
   );
   disk.full = true;

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { listSeries, saveSeries, shareReturnableSeries, type StoredSeries } from '@/data/records/series';
+import { getFeatures } from '@/data/settings/features';
 import { ALL_SERIES_KINDS } from '@/domain/records/kinds';
 import { recordNumber, seriesValues } from '@/domain/records/series';
 import { t } from '@/i18n/t';
@@ -56,8 +57,8 @@ function SeriesDialog({ series, known, onClose }: DialogProps): ReactElement {
 /** What returnable passes are offered while they have no series of their own. */
 const OFFERED: ShownSeries = { kind: 'returnable', prefix: 'RGP', nextNumber: 1, width: 5, current: false };
 
-function shownSeries(known: readonly StoredSeries[]): ShownSeries[] {
-  return ALL_SERIES_KINDS.flatMap((kind) => {
+function shownSeries(known: readonly StoredSeries[], severalStores: boolean): ShownSeries[] {
+  return ALL_SERIES_KINDS.filter((kind) => severalStores || kind !== 'transfer').flatMap((kind) => {
     const own = known.filter((each) => each.kind === kind);
     return own.find(({ current }) => current) ?? (kind === 'returnable' ? (own.at(-1) ?? OFFERED) : []);
   });
@@ -65,12 +66,13 @@ function shownSeries(known: readonly StoredSeries[]): ShownSeries[] {
 
 export function NumberingScreen(): ReactElement {
   const [editing, setEditing] = useState<ShownSeries | null>(null);
+  const severalStores = useRead(getFeatures).data?.stores === true;
   return (
     <Screen title={t('settings.series.title')} subtitle={t('settings.series.intro')} body="rows">
       <Loaded read={useRead(listSeries)}>
         {(known) => (
           <>
-            {shownSeries(known).map((series) => (
+            {shownSeries(known, severalStores).map((series) => (
               <Row
                 key={series.kind}
                 title={t(`common.kind.${series.kind}`)}

@@ -7,5 +7,5 @@ import { Button } from '@/ui/controls/Button';
 
 export function UseAsGuardButton(): ReactElement {
   const [, setGuardsPhone] = usePreference(GUARDS_PHONE);
-  return <Button grow label={t('gate.guard.use')} onPress={() => setGuardsPhone(true)} />;
+  return <Button grow kind="text" label={t('gate.guard.use')} onPress={() => setGuardsPhone(true)} />;
 }

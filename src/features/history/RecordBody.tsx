@@ -23,7 +23,6 @@ import { ButtonRow, Section, TwoPanes } from '@/ui/layout/layout';
 import { Page } from '@/ui/layout/Page';
 import { PagedList } from '@/ui/layout/PagedList';
 import { EmptyState, Loaded } from '@/ui/layout/states';
-import type { MenuChoice } from '@/ui/overlays/ActionMenu';
 import { Facts } from '@/ui/text';
 import { space } from '@/ui/theme';
 
@@ -31,6 +30,7 @@ import { Corrections } from './Corrections';
 import { RecordDetails } from './RecordDetails';
 import { RecordLineRow } from './RecordLineRow';
 import { RecordSummary } from './RecordSummary';
+import type { RecordAction } from './useRecordActions';
 
 /** Every record but a long count comes in one page. */
 const LINES_A_PAGE = MAX_LINES + 1;
@@ -56,7 +56,7 @@ function ChallanTotals({ id }: { id: number }): ReactElement | null {
 
 interface Props {
   head: RecordHead;
-  choices: MenuChoice[];
+  choices: RecordAction[];
   /** Shows the printout in a second pane, and not folded under the lines. */
   previewBeside: boolean;
 }
@@ -104,9 +104,11 @@ export function RecordBody({ head, choices, previewBeside }: Props): ReactElemen
         {numbered && <Signatures recordId={head.id} />}
         {preview && !previewBeside && <Folded label={t('history.preview')}>{preview}</Folded>}
         <ButtonRow>
-          {choices.map(({ label, icon, onPress }) => (
-            <Button key={label} grow label={label} icon={icon} onPress={onPress} />
-          ))}
+          {choices
+            .filter(({ menuOnly }) => !menuOnly)
+            .map(({ label, icon, onPress }) => (
+              <Button key={label} grow label={label} icon={icon} onPress={onPress} />
+            ))}
         </ButtonRow>
       </View>
     </>

@@ -17,8 +17,13 @@ import { undoAction, UndoDialog } from './corrections/UndoDialog';
 
 const DIALOGS = { undo: UndoDialog, reissue: ReissueDialog, due: DueDateDialog, date: DateDialog };
 
+export interface RecordAction extends MenuChoice {
+  /** The others are also buttons under the record. */
+  menuOnly?: boolean;
+}
+
 interface RecordActions {
-  choices: MenuChoice[];
+  choices: RecordAction[];
   dialog: ReactElement | null;
 }
 
@@ -40,9 +45,15 @@ export function useRecordActions(head: RecordHead | null | undefined): RecordAct
     numbered && {
       label: t('printing.shareText'),
       icon: 'message-text-outline',
+      menuOnly: true,
       onPress: () => shareAsText(id),
     },
-    numbered && { label: t('printing.sharePicture'), icon: 'image-outline', onPress: picture.share },
+    numbered && {
+      label: t('printing.sharePicture'),
+      icon: 'image-outline',
+      menuOnly: true,
+      onPress: picture.share,
+    },
     opensGate && {
       label: t('history.repeat'),
       icon: 'repeat',
@@ -54,8 +65,18 @@ export function useRecordActions(head: RecordHead | null | undefined): RecordAct
         icon: 'barcode',
         onPress: () => navigation.push('Labels', { recordId: id }),
       },
-    open && { label: t('returns.changeDue'), icon: 'calendar-clock', onPress: () => setAsking('due') },
-    movable && { label: t('history.redate.action'), icon: 'calendar-edit', onPress: () => setAsking('date') },
+    open && {
+      label: t('returns.changeDue'),
+      icon: 'calendar-clock',
+      menuOnly: true,
+      onPress: () => setAsking('due'),
+    },
+    movable && {
+      label: t('history.redate.action'),
+      icon: 'calendar-edit',
+      menuOnly: true,
+      onPress: () => setAsking('date'),
+    },
     // A reissue copies only what is still out, which on a closed pass is nothing.
     stands &&
       opensGate &&

@@ -29,11 +29,19 @@ function filterOf(show: Show, search: string): PartyFilter {
   return show === 'all' && search.trim() !== '' ? { search } : { search, hidden: show === 'hidden' };
 }
 
+/** The filters that would list somebody, and the one that is chosen. */
+function useShows(chosen: Show): Show[] {
+  const holding = useRead(listSavedParties, { holding: true, size: 1 }).data;
+  const hidden = useRead(listSavedParties, { hidden: true, size: 1 }).data;
+  return SHOWS.filter((show) => show === 'all' || show === chosen || { holding, hidden }[show]?.rows.length);
+}
+
 export function PartiesScreen(): ReactElement {
   const navigation = useAppNavigation();
   const { twoPane } = usePanes();
   const [search, setSearch] = useState('');
   const [show, setShow] = useState<Show>('all');
+  const shows = useShows(show);
   const [adding, setAdding] = useState(false);
   const pages = usePages(listSavedParties, filterOf(show, search));
 
@@ -47,13 +55,15 @@ export function PartiesScreen(): ReactElement {
   const list = (
     <>
       <SearchBox label={t('parties.search')} value={search} onChangeText={setSearch} />
-      <ChipBar>
-        <ChoiceChips
-          choices={SHOWS.map((value) => ({ value, label: t(`parties.show.${value}`) }))}
-          value={show}
-          onChange={setShow}
-        />
-      </ChipBar>
+      {shows.length > 1 && (
+        <ChipBar>
+          <ChoiceChips
+            choices={shows.map((value) => ({ value, label: t(`parties.show.${value}`) }))}
+            value={show}
+            onChange={setShow}
+          />
+        </ChipBar>
+      )}
       <PagedList
         pages={pages}
         keyExtractor={({ id }) => String(id)}

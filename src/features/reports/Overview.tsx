@@ -5,6 +5,7 @@ import { TouchableRipple } from 'react-native-paper';
 import { lowCount } from '@/data/items/item-search';
 import { countOverdue } from '@/data/records/returns';
 import { passesPerDay } from '@/data/reports/passes-per-day';
+import { getFeatures } from '@/data/settings/features';
 import { formatNumber } from '@/i18n/format';
 import { t } from '@/i18n/t';
 import { useRead } from '@/ui/books/reads';
@@ -52,6 +53,8 @@ export function Overview({ onOpen }: { onOpen(choice: ReportChoice): void }): Re
   const colors = useColors();
   const today = useToday();
   const days = useRead(passesPerDay, today).data;
+  const overdue = useRead(countOverdue, today).data;
+  const lends = useRead(getFeatures).data?.loans;
   return (
     <View style={[styles.overview, { borderColor: colors.outlineVariant }]}>
       <View style={styles.counts}>
@@ -66,12 +69,14 @@ export function Overview({ onOpen }: { onOpen(choice: ReportChoice): void }): Re
           alarm={{ icon: 'alert', color: colors.amber }}
           onPress={() => onOpen({ name: 'reorder' })}
         />
-        <Count
-          label={t('reports.overview.overdue')}
-          count={useRead(countOverdue, today).data}
-          alarm={{ icon: 'clock-alert', color: colors.amber }}
-          onPress={() => onOpen({ name: 'returnables' })}
-        />
+        {lends && (
+          <Count
+            label={t('reports.overview.overdue')}
+            count={overdue}
+            alarm={{ icon: 'clock-alert', color: colors.amber }}
+            onPress={() => onOpen({ name: 'returnables' })}
+          />
+        )}
       </View>
       {days && <PassesChart days={days} />}
     </View>

@@ -2,7 +2,7 @@ export const device = {
   crash: {
     title: 'Something went wrong',
     body: 'Everything you saved is safe. If this keeps happening, share the log with whoever looks after the app. It holds no names or items.',
-    shareLog: 'Share log',
+    shareLog: 'Share error log',
   },
 } as const;
 

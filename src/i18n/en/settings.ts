@@ -22,7 +22,7 @@ export const settings = {
     restoreHint: 'From a backup file or a snapshot',
     check: 'Check books',
     checkHint: 'Prove that stock, numbers and seals agree',
-    shareLog: 'Share log',
+    shareLog: 'Share error log',
     shareLogHint: 'Error details only: no items or receivers',
   },
   language: {

@@ -47,6 +47,7 @@ const styles = StyleSheet.create({
   section: { gap: space.md },
   inset: { paddingHorizontal: space.lg, paddingTop: space.xl, paddingBottom: space.xs },
   panes: { flex: 1, flexDirection: 'row' },
-  list: { flex: 5, minWidth: 330, borderEndWidth: 1 },
+  // Lists are laid out for a phone, so they get a small phone's width and their rule.
+  list: { flex: 5, minWidth: 361, borderEndWidth: 1 },
   detail: { flex: 6 },
 });

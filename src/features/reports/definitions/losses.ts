@@ -24,6 +24,7 @@ function headingOf({ partyName, partyCompany, losses }: HolderLosses): { title: 
 
 export const losses: Report<LossLine> = {
   icon: 'package-variant-remove',
+  needs: 'loans',
   usualPeriod: 'thisYear',
   restatedBy: { kind: 'writeOff' },
   source: lossLines,

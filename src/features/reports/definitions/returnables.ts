@@ -9,6 +9,7 @@ import type { Report } from './report';
 
 export const returnables: Report<ReturnableRow> = {
   icon: 'keyboard-return',
+  needs: 'loans',
   usualPeriod: null,
   source: openReturnables,
   view: (row, previous) => ({
@@ -34,7 +35,7 @@ export const returnables: Report<ReturnableRow> = {
       row.daysOverdue > 0
         ? {
             label: t('reports.returnables.overdue', { count: row.daysOverdue }),
-            tone: 'red',
+            tone: 'amber',
             icon: 'clock-alert',
           }
         : undefined,
