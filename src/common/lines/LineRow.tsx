@@ -1,4 +1,4 @@
-import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
+import { memo, useEffect, useRef, useState, useSyncExternalStore, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { skuAndShelf } from '@/common/goods/goods-words';
@@ -56,7 +56,11 @@ interface Props {
 const STILL_TO_TYPE = ['required', 'batchMissing', 'serialsMissing', 'lotEmpty'];
 
 export const LineRow = memo(function LineRow(props: Props): ReactElement {
-  const { rules, line, item, strict, lit, wantsCursor, actions, events, onCursor } = props;
+  const { rules, item, strict, lit, wantsCursor, actions, events, onCursor } = props;
+  const line = useSyncExternalStore(
+    actions.watch,
+    () => actions.current().find(({ itemId }) => itemId === props.line.itemId) ?? props.line,
+  );
   const colors = useColors();
   const input = useRef<Focusable | null>(null);
   const [remarkAsked, setRemarkAsked] = useState(0);

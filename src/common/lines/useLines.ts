@@ -1,4 +1,4 @@
-import { useMemo, useRef, useState } from 'react';
+import { startTransition, useMemo, useRef, useState } from 'react';
 
 import type { Db } from '@/data/books/books';
 import { getLineItems, type LineItemsQuery } from '@/data/records/line-items';
@@ -22,6 +22,8 @@ export interface Spotlight {
 export interface LineActions {
   /** The lines at this instant, for work that has waited in a queue. */
   current(): LineValues[];
+  /** Calls the listener when `current` changes, until the function it returns is called. */
+  watch(listener: () => void): () => void;
   /** The line that was last added or raised. */
   newest(): LineValues | undefined;
   /** Adds the item, or finds its line. With no scan the quantity is left to be typed. */
@@ -64,9 +66,11 @@ export function useLines(initial: LineValues[], rules: LineRules, stock: Omit<Li
   const read = useRead(readItems, { ...stock, ids: values.map((line) => line.itemId) }).data;
 
   const actions = useMemo((): LineActions => {
+    const listeners = new Set<() => void>();
     const update = (next: LineValues[]): void => {
       latest.current = next;
       setValues(next);
+      for (const listener of listeners) listener();
     };
     const change: LineActions['change'] = (itemId, changes) =>
       update(latest.current.map((line) => (line.itemId === itemId ? { ...line, ...changes } : line)));
@@ -97,10 +101,15 @@ export function useLines(initial: LineValues[], rules: LineRules, stock: Omit<Li
     };
     return {
       current: () => latest.current,
+      watch: (listener) => {
+        listeners.add(listener);
+        return () => listeners.delete(listener);
+      },
       newest: () => latest.current.find(({ itemId }) => itemId === newestId.current),
       add,
       addFree: (description) => put(newFreeLine(latest.current, description, PIECES), true),
-      change,
+      // The line's own row watches, so it shows a key at once. The rest of the screen follows when there is time.
+      change: (itemId, changes) => startTransition(() => change(itemId, changes)),
       remove: (itemId) => update(latest.current.filter((line) => line.itemId !== itemId)),
       showFirstOf: (problems) => {
         const top = latest.current

@@ -13,6 +13,7 @@ import { IconButton } from '@/ui/controls/IconButton';
 import { useCramped } from '@/ui/hooks/useCramped';
 import { Banner } from '@/ui/layout/Banner';
 import { Screen } from '@/ui/layout/Screen';
+import { useSteady } from '@/ui/steady';
 
 import { DiscardDraftDialog } from './DiscardDraftDialog';
 import { FinishButtons } from './FinishButtons';
@@ -31,6 +32,7 @@ export function FlowSteps({ draft, command }: { draft: Draft; command: Finish })
   const flow = useFlow(draft, command);
   const { step, form, lines, checked } = flow;
   const [discarding, setDiscarding] = useState(false);
+  const answer = useSteady(flow.answer);
   useStepBack(step, flow.back);
 
   const replacedId = flow.replaced?.id;
@@ -96,7 +98,7 @@ export function FlowSteps({ draft, command }: { draft: Draft; command: Finish })
             checked={checked}
             replaces={replaces}
             answers={flow.answers}
-            onAnswer={flow.answer}
+            onAnswer={answer}
             unknown={flow.scans.unknown}
             notice={reissuing}
           />

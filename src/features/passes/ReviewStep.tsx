@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { SameDocumentWarning } from '@/common/parties/SameDocumentWarning';
@@ -55,7 +55,7 @@ interface Props {
   notice: ReactNode;
 }
 
-export function ReviewStep({
+export const ReviewStep = memo(function ReviewStep({
   kind,
   checked,
   replaces,
@@ -123,4 +123,4 @@ export function ReviewStep({
       {preview}
     </Page>
   );
-}
+});
