@@ -3,6 +3,7 @@ import { useEffect, useRef, type ReactElement } from 'react';
 
 import { Loaded } from './states';
 import type { Pages } from '../books/reads';
+import { useSteady } from '../steady';
 
 interface Props<Row> extends Omit<FlashListProps<Row>, 'data'> {
   pages: Pages<Row>;
@@ -10,10 +11,13 @@ interface Props<Row> extends Omit<FlashListProps<Row>, 'data'> {
 
 /** How far beyond the screen rows are drawn. It is the list's own choice on a phone, and half its choice in a browser. */
 export const DRAW_DISTANCE = 250;
+/** Otherwise a new first row arrives out of sight, above the one that was first. */
+const UNANCHORED = { disabled: true };
 
 /** A list that asks for its next page as the end comes near. */
 export function PagedList<Row>({ pages, ...list }: Props<Row>): ReactElement {
   const flashList = useRef<FlashListRef<Row>>(null);
+  const loadMore = useSteady(pages.loadMore);
   // Another search or filter starts from its top.
   useEffect(() => {
     if (pages.stale) flashList.current?.scrollToOffset({ offset: 0, animated: false });
@@ -25,11 +29,10 @@ export function PagedList<Row>({ pages, ...list }: Props<Row>): ReactElement {
           ref={flashList}
           data={rows}
           drawDistance={DRAW_DISTANCE}
-          onEndReached={pages.loadMore}
+          onEndReached={loadMore}
           onEndReachedThreshold={2}
           keyboardShouldPersistTaps="handled"
-          // Otherwise a new first row arrives out of sight, above the one that was first.
-          maintainVisibleContentPosition={{ disabled: true }}
+          maintainVisibleContentPosition={UNANCHORED}
           {...list}
         />
       )}

@@ -1,4 +1,11 @@
-import { createContext, useContext, type ComponentType, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  useContext,
+  useState,
+  type ComponentType,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -35,8 +42,12 @@ export const DialogBody = createContext<{ Body: ComponentType<DialogBodyProps> }
 });
 
 /** A sheet at the foot of a phone, and a box in the middle of a tablet. It scrolls, and stays above the keyboard. */
-export function Dialog({ visible, onShown, onGone, ...props }: Props): ReactElement {
+export function Dialog({ visible, onShown, onGone, ...props }: Props): ReactElement | null {
   const { requestClose, question } = useDiscardQuestion(props.sticky ?? false, props.onClose);
+  // Every line of a pass has a menu, and most are never opened.
+  const [unopened, setUnopened] = useState(visible === false);
+  if (unopened && visible) setUnopened(false);
+  if (unopened) return null;
   return (
     <Overlay title={props.title} visible={visible} onShown={onShown} onGone={onGone} onClose={requestClose}>
       <Sheet {...props} actions={question ?? props.actions} onClose={requestClose} />
