@@ -2,6 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { mkdirSync } from 'node:fs';
 import path from 'node:path';
 
+import { keepEventTimes } from '../e2e/support/event-times';
 import { typeKeys } from '../e2e/support/keys';
 import { launchApp, type App } from '../e2e/support/launch';
 import { stepsOn } from '../e2e/support/steps';
@@ -18,6 +19,7 @@ async function inSampleStore(
   const app = await launchApp({ viewport, deviceScaleFactor: 1.5, hasTouch: true });
   const { page } = app;
   try {
+    await keepEventTimes(page);
     await page.clock.setSystemTime(new Date(2027, 0, 6, 16, 20));
     await page.goto('/');
     await stepsOn(page).press('Try with sample data');
