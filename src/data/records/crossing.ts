@@ -5,6 +5,7 @@ import { atField, combine, ok, type Result } from '@/domain/problem';
 import type { DecimalMark } from '@/domain/quantity';
 import { headerOf, LINE_FLOW, type CrossingKind, type RecordChoices } from '@/domain/records/draft';
 import { checkHeader } from '@/domain/records/header';
+import { KINDS } from '@/domain/records/kinds';
 import { checkLate, isLate, ON_TIME, type LateValues } from '@/domain/records/late';
 import { checkRecordLines, type LineValues } from '@/domain/records/lines';
 import type { BookRecord, Header, Line, RecordLink, TypedHeader } from '@/domain/records/record';
@@ -72,7 +73,7 @@ export async function previewCrossing(
 
   const { late = ON_TIME } = values;
   const day = late.day || today;
-  const isChallan = kind === 'pass' && values.challan !== false && (await getPreference(db, CHALLANS));
+  const isChallan = KINDS[kind].valued && values.challan !== false && (await getPreference(db, CHALLANS));
   const items = await getLineItems(db, {
     ids: values.lines.map((line) => line.itemId),
     late: isLate(late, today) ? { ...late, day } : undefined,
@@ -88,7 +89,7 @@ export async function previewCrossing(
   };
   const checked = combine({
     to:
-      kind === 'transfer'
+      KINDS[kind].betweenStores
         ? chooseDestination(choice, store.value, values.toStoreId)
         : ok<Destination>({ toStoreId: null, toStoreName: '' }),
     header: checkHeader(headerOf(values.header), kind, day),

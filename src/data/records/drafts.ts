@@ -10,6 +10,7 @@ import {
   type Draft,
   type DraftContent,
 } from '@/domain/records/draft';
+import { KINDS } from '@/domain/records/kinds';
 import { EMPTY_HEADER, type BookRecord } from '@/domain/records/record';
 import { lineKey, reissuedLine, repeatedLine } from '@/domain/records/retyping';
 import { typedPlace } from '@/domain/records/values';
@@ -131,6 +132,6 @@ export async function startDraft(db: Db, source: DraftSource & { mark: DecimalMa
     : { header: { ...EMPTY_HEADER, issuedBy }, lines: [], atItems: false };
   const placed = await inActiveStores(db, content);
   const [other, another] = (await getStoreChoice(db)).stores.filter(({ id }) => id !== placed.storeId);
-  const toStoreId = kind === 'transfer' && !another ? other?.id : undefined;
+  const toStoreId = KINDS[kind].betweenStores && !another ? other?.id : undefined;
   return { token: newToken(), kind, content: { ...placed, toStoreId } };
 }

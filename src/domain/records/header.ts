@@ -1,5 +1,6 @@
 import { checkDay, type Day } from '../day';
 import type { CrossingKind } from './draft';
+import { KINDS } from './kinds';
 import { NO_DUE_DATE, type Header } from './record';
 import { MAX_ADDRESS_LINES, MAX_REMARK_LINES, MIN_VEHICLE_LENGTH, TEXT_LIMITS } from '../limits';
 import { combine, ok, refuse, type Result } from '../problem';
@@ -23,14 +24,15 @@ export function checkDueDay(dueOn: Day, leftOn: Day): Result<Day> {
 
 /** `day` is the day on which the goods move. */
 export function checkHeader(values: Header, kind: CrossingKind, day: Day): Result<Header> {
-  const dueOn = kind === 'pass' ? values.dueOn : null;
+  const { betweenStores, lends, opensGate } = KINDS[kind];
+  const dueOn = lends ? values.dueOn : null;
   return combine<Header>({
-    partyName: checkText(values.partyName, { max: TEXT_LIMITS.partyName, required: kind !== 'transfer' }),
+    partyName: checkText(values.partyName, { max: TEXT_LIMITS.partyName, required: !betweenStores }),
     partyCompany: checkText(values.partyCompany, { max: TEXT_LIMITS.partyCompany }),
     partyPhone: checkText(values.partyPhone, { max: TEXT_LIMITS.partyPhone }),
     partyAddress: checkText(values.partyAddress, { max: TEXT_LIMITS.address, lines: MAX_ADDRESS_LINES }),
     partyTaxId: checkText(values.partyTaxId, { max: TEXT_LIMITS.taxId }),
-    vehicleNo: checkVehicle(values.vehicleNo, kind === 'pass'),
+    vehicleNo: checkVehicle(values.vehicleNo, opensGate),
     driverName: checkText(values.driverName, { max: TEXT_LIMITS.driverName }),
     destination: checkText(values.destination, { max: TEXT_LIMITS.destination }),
     remarks: checkText(values.remarks, { max: TEXT_LIMITS.remarks, lines: MAX_REMARK_LINES }),

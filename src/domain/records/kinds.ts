@@ -8,8 +8,14 @@ export interface KindRules {
   listed: boolean;
   /** Goods cross the gate with it, so it has a vehicle, and its remarks are not a reason. */
   crossing: boolean;
-  /** It lets goods out of the gate, so it has a check code, copies, Repeat and Reissue. */
+  /** It lets goods out of the gate, so it needs a vehicle, and has a check code, copies, Repeat and Reissue. */
   opensGate: boolean;
+  /** Its goods go to another store of the business, so it names that store instead of a party. */
+  betweenStores: boolean;
+  /** It can be returnable, with a due date. */
+  lends: boolean;
+  /** It can be a delivery challan, whose lines have rates. */
+  valued: boolean;
   /** How its lines move stock. A figure moves by its difference from the books, whatever the sign here. */
   moves: { type: MovementType; sign: 1 | -1 } | null;
   /** Its lines say what was on the shelf, so it takes up later changes to what came before. */
@@ -31,6 +37,9 @@ const NOTE = {
   listed: false,
   crossing: false,
   opensGate: false,
+  betweenStores: false,
+  lends: false,
+  valued: false,
   moves: null,
   figures: false,
   corrects: false,
@@ -44,12 +53,12 @@ const NUMBERED = { ...ENTRY, numbered: true, listed: true, signers: ['issuer'] }
 const CROSSING = { ...NUMBERED, crossing: true, signers: ['issuer', 'driver', 'receiver'] } as const;
 
 const RULES = {
-  pass: { ...CROSSING, opensGate: true, moves: { type: 'issue', sign: -1 }, undo: 'cancel' },
+  pass: { ...CROSSING, opensGate: true, lends: true, valued: true, moves: { type: 'issue', sign: -1 }, undo: 'cancel' },
   inward: { ...CROSSING, moves: { type: 'inward', sign: 1 }, undo: 'cancel' },
   return: { ...NUMBERED, moves: { type: 'return', sign: 1 }, settles: true, signers: ['issuer', 'receiver'] },
   writeOff: { ...NUMBERED, settles: true },
   count: { ...NUMBERED, moves: { type: 'count', sign: 1 }, figures: true, corrects: true },
-  transfer: { ...CROSSING, moves: { type: 'transfer', sign: -1 } },
+  transfer: { ...CROSSING, betweenStores: true, moves: { type: 'transfer', sign: -1 } },
   opening: { ...ENTRY, moves: { type: 'opening', sign: 1 } },
   receipt: { ...ENTRY, moves: { type: 'receive', sign: 1 } },
   addition: { ...ENTRY, moves: { type: 'adjust', sign: 1 }, corrects: true },

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { SavedDraft } from '@/data/records/drafts';
+import { KINDS } from '@/domain/records/kinds';
 import { inOneLine } from '@/i18n/bidi';
 import { formatDateTime } from '@/i18n/format';
 import { t } from '@/i18n/t';
@@ -21,7 +22,7 @@ export function DraftRow({ draft, onDiscard }: { draft: SavedDraft; onDiscard():
   const { token, kind, content } = draft;
   const party =
     content.header.partyName.trim() ||
-    t(kind === 'transfer' ? 'passes.transfer.title' : 'passes.drafts.unnamed');
+    t(KINDS[kind].betweenStores ? 'passes.transfer.title' : 'passes.drafts.unnamed');
   const facts = [
     t(`common.kind.${kind}`),
     describeVehicle(content.header.vehicleNo),

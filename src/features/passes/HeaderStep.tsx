@@ -6,6 +6,7 @@ import { SameDocumentWarning } from '@/common/parties/SameDocumentWarning';
 import { LateFields } from '@/common/records/LateFields';
 import { getChallanSetup } from '@/data/settings/challans';
 import type { CrossingKind } from '@/domain/records/draft';
+import { kindHas, KINDS } from '@/domain/records/kinds';
 import { checkWeights, netWeight } from '@/domain/records/weights';
 import { locale } from '@/i18n/locale';
 import { t } from '@/i18n/t';
@@ -52,12 +53,12 @@ function weightFields({ values, field }: Form<HeaderValues>): TextFieldProps[] {
 /** Enter visits fields in the order in which they were asked of the form, so they are asked in screen order. */
 export function HeaderStep({ kind, form, notice }: Props): ReactElement {
   const { values, errorOf, field } = form;
-  const isPass = kind === 'pass';
+  const { lends, opensGate, valued } = KINDS[kind];
   const words = wordsFor(kind);
   const goesOut = words === 'pass';
-  const hasParty = kind !== 'transfer';
+  const hasParty = !kindHas(kind, 'betweenStores');
   const challans = useRead(getChallanSetup).data;
-  const isChallan = isPass && challans?.on === true && values.challan !== false;
+  const isChallan = valued && challans?.on === true && values.challan !== false;
 
   // A refused form takes the cursor to its first bad field, but a day has no cursor.
   const page = useRef<ScrollViewInstance>(null);
@@ -112,13 +113,13 @@ export function HeaderStep({ kind, form, notice }: Props): ReactElement {
       )}
       {!goesOut && reference()}
       {!goesOut && <SameDocumentWarning header={values} />}
-      <VehicleField required={isPass} {...field('vehicleNo')} />
-      {isPass && (
+      <VehicleField required={opensGate} {...field('vehicleNo')} />
+      {lends && (
         <View onLayout={({ nativeEvent }) => (returnableTop.current = nativeEvent.layout.y)}>
           <ReturnableFields form={form} purpose={field('purpose')} />
         </View>
       )}
-      {isPass && challans?.on && (
+      {valued && challans?.on && (
         <SwitchRow
           label={t('passes.load.challan')}
           hint={t('passes.load.challanHint')}
@@ -128,11 +129,11 @@ export function HeaderStep({ kind, form, notice }: Props): ReactElement {
       )}
       <OptionalFields
         fields={[
-          ...(isPass && values.dueOn === null
+          ...(opensGate && values.dueOn === null
             ? [{ label: t('passes.header.purpose'), ...field('purpose') }]
             : []),
           { label: t('passes.header.driver'), autoCapitalize: 'words', ...field('driverName') },
-          ...(isPass ? [{ label: t('passes.header.destination'), ...field('destination') }] : []),
+          ...(opensGate ? [{ label: t('passes.header.destination'), ...field('destination') }] : []),
           ...(hasParty ? partyFields() : []),
           ...(isChallan ? taxFields() : []),
           ...(isChallan && challans.india

@@ -9,6 +9,7 @@ import {
   type RecordChoices,
 } from '@/domain/records/draft';
 import { checkHeader } from '@/domain/records/header';
+import { KINDS } from '@/domain/records/kinds';
 import { checkLate, ON_TIME, type LateValues } from '@/domain/records/late';
 import type { TypedHeader } from '@/domain/records/record';
 import { checkWeights } from '@/domain/records/weights';
@@ -41,7 +42,7 @@ export function checkHeaderValues(
 ): Result<unknown> {
   const { header, late } = splitValues(values);
   return combine({
-    toStoreId: kind === 'transfer' ? checkDestination(values) : ok(),
+    toStoreId: KINDS[kind].betweenStores ? checkDestination(values) : ok(),
     header: checkHeader(header, kind, late.day || today),
     weights: checkWeights(header, mark),
     when: checkLate(late, today),

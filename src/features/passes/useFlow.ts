@@ -11,6 +11,7 @@ import { dayOf } from '@/domain/day';
 import { FIRST_STORE } from '@/domain/items/stock';
 import type { Problem, Result } from '@/domain/problem';
 import { LINE_FLOW, type Draft, type DraftContent } from '@/domain/records/draft';
+import { KINDS } from '@/domain/records/kinds';
 import { isLate } from '@/domain/records/late';
 import type { RecordLink } from '@/domain/records/record';
 import { locale } from '@/i18n/locale';
@@ -88,7 +89,7 @@ export function useFlow({ token, kind, content }: Draft, command: Finish): Flow 
   const late = isLate(form.values, today);
   const day = form.values.day || today;
   const { storeId = FIRST_STORE, challan = true } = form.values;
-  const valued = useRead(getChallanSetup).data?.on && challan && kind === 'pass';
+  const valued = useRead(getChallanSetup).data?.on && challan && KINDS[kind].valued;
   const rules = useMemo(
     () => ({ flow: LINE_FLOW[kind], mark, storeId, day, late, values: valued }),
     [kind, mark, storeId, day, late, valued],
