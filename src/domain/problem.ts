@@ -1,5 +1,4 @@
 import type { BackupProblem } from './problems/backup';
-import type { CameraProblem } from './problems/camera';
 import type { CoreProblem } from './problems/core';
 import type { DeviceProblem } from './problems/device';
 import type { GateProblem } from './problems/gate';
@@ -9,7 +8,6 @@ import type { PartiesProblem } from './problems/parties';
 import type { PrintProblem } from './problems/print';
 import type { RecordsProblem } from './problems/records';
 import type { ReportProblem } from './problems/report';
-import type { ScanningProblem } from './problems/scanning';
 import type { StoresProblem } from './problems/stores';
 
 /** A refusal: what went wrong, the facts that explain it, and the field it belongs beside. */
@@ -22,10 +20,8 @@ export type Problem = (
   | PrintProblem
   | ReportProblem
   | DeviceProblem
-  | CameraProblem
   | PartiesProblem
   | RecordsProblem
-  | ScanningProblem
   | StoresProblem
 ) & {
   field?: string;

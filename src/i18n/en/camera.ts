@@ -21,5 +21,3 @@ export const camera = {
       'The code reader could not start. If this keeps happening, update the browser or Android System WebView.',
   },
 } as const;
-
-export const cameraProblems = {} as const;

@@ -2,7 +2,7 @@ import type { Problem } from '@/domain/problem';
 
 import { audit } from './audit';
 import { backup, backupProblems } from './backup';
-import { camera, cameraProblems } from './camera';
+import { camera } from './camera';
 import { common, coreProblems } from './common';
 import { counts } from './counts';
 import { device, deviceProblems } from './device';
@@ -19,7 +19,7 @@ import { records, recordsProblems } from './records';
 import { reports, reportsProblems } from './reports';
 import { returns } from './returns';
 import { sample } from './sample';
-import { scanning, scanningProblems } from './scanning';
+import { scanning } from './scanning';
 import { settings } from './settings';
 import { stores, storesProblems } from './stores';
 
@@ -31,11 +31,9 @@ const problems = {
   ...printingProblems,
   ...reportsProblems,
   ...deviceProblems,
-  ...cameraProblems,
   ...gateProblems,
   ...partiesProblems,
   ...recordsProblems,
-  ...scanningProblems,
   ...storesProblems,
 } satisfies Record<Problem['code'], string>;
 

@@ -4,5 +4,3 @@ export const scanning = {
   barcodeSet: 'Barcode: {{code}}',
   barcodeKept: 'This item has a barcode already. To change it, scan into the Barcode field.',
 } as const;
-
-export const scanningProblems = {} as const;
