@@ -1,3 +1,4 @@
+import { sumOf } from '@/domain/collections';
 import { pacer, type Watcher } from '@/domain/pace';
 import { MAX_PRINTED_ROWS } from '@/domain/printing/paper';
 import { refuse, type Result } from '@/domain/problem';
@@ -43,7 +44,7 @@ export async function reportPages(
   }
   // The spare width goes to the column with the most text in all, not to one with a single long note.
   const lengths = table.columns.map(({ type }, at) =>
-    type === 'text' ? rows.reduce((sum, row) => sum + (row[at]?.length ?? 0), 0) : -1,
+    type === 'text' ? sumOf(rows, (row) => row[at]?.length ?? 0) : -1,
   );
   const fullest = lengths.indexOf(Math.max(...lengths));
   const columns = table.columns.map(({ heading, type }, at) => ({

@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 
+import { sumOf } from '@/domain/collections';
 import { dayStart, type Day } from '@/domain/day';
 import type { StockItem } from '@/domain/items/stock';
 import type { Quantity } from '@/domain/quantity';
@@ -27,7 +28,7 @@ export async function stockTrend(db: Db, itemId: number): Promise<StockTrend | n
     CROSS JOIN records ON records.id = source_id
     GROUP BY latest.day, source_id, effect = 'undo' HAVING sum(delta) <> 0
     ORDER BY latest.day, min(latest.id)`);
-  let balance = steps.reduce((stock, [, , change]) => stock - change, item.quantity);
+  let balance = item.quantity - sumOf(steps, ([, , change]) => change);
   let at = -Infinity;
   const points = steps.map(([day, timeOfDay, change]) => {
     at = Math.max(at, dayStart(day).getTime() + timeOfDay);

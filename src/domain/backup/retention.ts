@@ -3,6 +3,7 @@ import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import { startOfMonth } from 'date-fns/startOfMonth';
 
 import { isSpare, type Snapshot } from './snapshot';
+import { sumOf } from '../collections';
 
 /** How many snapshots of each kind are wanted, where there is room. */
 export const SNAPSHOTS_KEPT = {
@@ -75,7 +76,7 @@ function wanted(snapshots: readonly Snapshot[]): Snapshot[] {
  * until the rest fit their share. One goes only if another that stays holds all of its records.
  */
 export function surplusSnapshots(snapshots: readonly Snapshot[], freeBytes: number): Snapshot[] {
-  const bytesOf = (some: readonly Snapshot[]): number => some.reduce((sum, { size }) => sum + size, 0);
+  const bytesOf = (some: readonly Snapshot[]): number => sumOf(some, ({ size }) => size);
   const share = (freeBytes + bytesOf(snapshots)) * SHARE_OF_FREE_SPACE;
   const isWanted = new Set(wanted(snapshots));
   const firstToGo = [...snapshots].sort(

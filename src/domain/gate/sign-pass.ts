@@ -1,5 +1,6 @@
 import { utf8ToBytes } from '@noble/hashes/utils.js';
 
+import { sumOf } from '../collections';
 import { linePacks, type Amount } from '../items/packs';
 import { quantityText, type Quantity } from '../quantity';
 import type { Header, Line } from '../records/record';
@@ -87,7 +88,7 @@ function* wordings(pass: PassToSign): Generator<Pick<PassContent, 'receiver' | '
  */
 function leastLength({ receiver, goods }: Pick<PassContent, 'receiver' | 'goods'>): number {
   const lines = 'lines' in goods ? goods.lines : [];
-  return lines.reduce((sum, { name, unit }) => sum + `-${name}-1-${unit}`.length, receiver.length);
+  return receiver.length + sumOf(lines, ({ name, unit }) => `-${name}-1-${unit}`.length);
 }
 
 function replacedInShort({ number, replaces }: PassToSign): PassContent['replaces'] {

@@ -1,3 +1,4 @@
+import { sumOf } from '../collections';
 import { ok, refuse, type Result } from '../problem';
 import {
   isWhole,
@@ -50,7 +51,7 @@ export function isBlankAmount({ quantity = '', packs = '' }: Partial<AmountValue
 }
 
 export function totalOf(parts: readonly { quantity: Quantity }[]): Quantity {
-  return parts.reduce((sum, { quantity }) => sum + quantity, 0);
+  return sumOf(parts, ({ quantity }) => quantity);
 }
 
 function parsePacks(
@@ -98,10 +99,7 @@ export function sumAmounts(amounts: readonly Amount[]): Amount {
   const quantity = totalOf(amounts);
   const { packName, packSize } = amounts.find((each) => each.packQuantity) ?? {};
   if (!packName) return { quantity };
-  const packQuantity = amounts.reduce(
-    (sum, each) => sum + (each.packName === packName ? (each.packQuantity ?? 0) : 0),
-    0,
-  );
+  const packQuantity = sumOf(amounts, (each) => (each.packName === packName ? (each.packQuantity ?? 0) : 0));
   return { quantity, packName, packSize, packQuantity };
 }
 

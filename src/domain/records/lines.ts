@@ -1,4 +1,5 @@
 import type { Line } from './record';
+import { groupBy } from '../collections';
 import type { GoodsValues } from '../items/lots';
 import { checkGoods, type StockRules } from '../items/picking';
 import { isHeldInLots, type StockItem } from '../items/stock';
@@ -148,9 +149,7 @@ export function checkLine(
 }
 
 export function byItem<Row extends { itemId: number }>(rows: readonly Row[]): Map<number, Row[]> {
-  const groups = new Map<number, Row[]>();
-  for (const row of rows) groups.set(row.itemId, [...(groups.get(row.itemId) ?? []), row]);
-  return groups;
+  return groupBy(rows, ({ itemId }) => itemId);
 }
 
 /** One line for each item, in the order first added; or the problem of every failing line. */

@@ -1,4 +1,6 @@
+import { groupBy, sumOf } from '../collections';
 import type { Day } from '../day';
+import { totalOf } from '../items/packs';
 import {
   holdingKey,
   movementProblem,
@@ -16,7 +18,7 @@ import type { Line } from './record';
 /** A line's quantity by lot. */
 export function lotParts({ quantity, lots }: Line): { lotId: number; quantity: Quantity }[] {
   const parts = (lots ?? []).map((lot) => ({ lotId: lot.id, quantity: lot.quantity }));
-  const rest = parts.reduce((left, part) => left - part.quantity, quantity);
+  const rest = quantity - totalOf(parts);
   return rest > 0 || parts.length === 0 ? [...parts, { lotId: NO_LOT, quantity: rest }] : parts;
 }
 
@@ -47,14 +49,7 @@ export function movementsOf({ kind, day, storeId, toStoreId, lines }: Entry): Mo
 }
 
 export function byHolding<Row extends Holding>(rows: readonly Row[]): Map<string, Row[]> {
-  const groups = new Map<string, Row[]>();
-  for (const row of rows) {
-    const key = holdingKey(row);
-    const group = groups.get(key);
-    if (group) group.push(row);
-    else groups.set(key, [row]);
-  }
-  return groups;
+  return groupBy(rows, holdingKey);
 }
 
 export interface HeldStock extends Holding {
@@ -71,7 +66,7 @@ export interface HeldStock extends Holding {
 export type DayChange = Pick<Movement, 'day' | 'delta'>;
 
 export function netChange(changes: readonly Pick<Movement, 'delta'>[]): Quantity {
-  return changes.reduce((sum, { delta }) => sum + delta, 0);
+  return sumOf(changes, ({ delta }) => delta);
 }
 
 /** Why a holding cannot take these movements, if it cannot. */

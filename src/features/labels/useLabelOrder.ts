@@ -4,6 +4,7 @@ import { getPrintContext } from '@/common/printing/stored-context';
 import { codePacks } from '@/data/printing/pack-codes';
 import { LABEL_FORMAT, type LabelStart } from '@/data/settings/labels';
 import { setPreference } from '@/data/settings/preferences';
+import { sumOf } from '@/domain/collections';
 import {
   LABEL_STOCKS,
   MAX_LABELS,
@@ -120,7 +121,7 @@ export function useLabelOrder(start: LabelStart): LabelOrder {
   }
   return {
     ...order,
-    total: order.lines.reduce((sum, line) => sum + countOf(line), 0),
+    total: sumOf(order.lines, countOf),
     errorAt,
     change,
     add,

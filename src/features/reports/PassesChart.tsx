@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 
 import type { DayCount } from '@/data/reports/passes-per-day';
+import { sumOf } from '@/domain/collections';
 import { dayStart } from '@/domain/day';
 import { formatShortDate } from '@/i18n/format';
 import { t } from '@/i18n/t';
@@ -22,7 +23,7 @@ export function PassesChart({ days }: { days: DayCount[] }): ReactElement | null
   const [first] = days;
   const most = Math.max(...days.map((day) => day.passes));
   if (!first || most === 0) return null;
-  const count = days.reduce((sum, day) => sum + day.passes, 0);
+  const count = sumOf(days, (day) => day.passes);
   return (
     <View
       accessible

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { OpenTag } from '@/common/records/OpenTag';
 import { outstandingOfItem } from '@/data/records/returns';
+import { totalOf } from '@/domain/items/packs';
 import { NO_DUE_DATE } from '@/domain/records/record';
 import { inOneLine } from '@/i18n/bidi';
 import { t } from '@/i18n/t';
@@ -26,7 +27,7 @@ export function ItemOutstanding({ itemId }: { itemId: number }): ReactElement | 
   const [first] = holders;
   if (!first || stale) return null;
 
-  const total = holders.reduce((sum, { quantity }) => sum + quantity, 0);
+  const total = totalOf(holders);
   const shown = showAll ? holders : holders.slice(0, FIRST_FEW);
   return (
     <Section inset title={t('returns.outNow')}>

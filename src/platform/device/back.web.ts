@@ -1,5 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
+import { sumOf } from '@/domain/collections';
+
 // The browser's history holds one entry for each step that the app can go back, and no screen state.
 // So Back does what Android's does, and Forward can never bring back a form that has been submitted.
 
@@ -21,7 +23,7 @@ function position(): number {
 
 function matchHistory(): void {
   if (travelling) return;
-  const depth = [...layers.values()].reduce((sum, layer) => sum + layer.steps, 0);
+  const depth = sumOf([...layers.values()], (layer) => layer.steps);
   // Existing entries are reused: browsers skip those that a page adds without a tap.
   expected = Math.min(depth, highest);
   if (expected !== position()) {

@@ -1,3 +1,4 @@
+import { sumOf } from '@/domain/collections';
 import {
   LABEL_STOCKS,
   MAX_LABELS,
@@ -80,7 +81,7 @@ const STYLE =
 /** Names every item whose code would not scan, each at its own field. */
 export function labelPages(order: LabelOrder, context: PrintContext): Result<Printout> {
   const stock: LabelStock = LABEL_STOCKS[order.stock];
-  const total = order.wanted.reduce((sum, { copies }) => sum + copies, 0);
+  const total = sumOf(order.wanted, ({ copies }) => copies);
   if (total === 0) return refuse({ code: 'noLabels' });
   if (total > MAX_LABELS) return refuse({ code: 'tooManyLabels', labels: total, max: MAX_LABELS });
 

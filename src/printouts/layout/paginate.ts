@@ -1,3 +1,5 @@
+import { sumOf } from '@/domain/collections';
+
 import type { Block } from './boxes';
 
 /** A part of a printout that is never split between pages. */
@@ -23,7 +25,7 @@ function withHeadings(pieces: readonly Piece[], before: Piece | undefined): Bloc
 }
 
 export function heightOf(pieces: readonly Piece[], before?: Piece): number {
-  return withHeadings(pieces, before).reduce((sum, block) => sum + block.height, 0);
+  return sumOf(withHeadings(pieces, before), (block) => block.height);
 }
 
 /** Groups the pieces that must stay on one page. A group too tall for any page is split back into single pieces. */
