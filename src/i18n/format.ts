@@ -1,3 +1,5 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
 import { dayStart, type Day } from '@/domain/day';
 import { ONE, quantityText, type DecimalMark, type Quantity } from '@/domain/quantity';
 
@@ -12,7 +14,6 @@ function perLocale<T>(make: (locale: Locale) => T): () => T {
   };
 }
 
-const MINUTE = 60_000;
 const WRITES_WITH: Record<DecimalMark, string> = { '.': 'en', ',': 'de' };
 
 // An iPhone's keypad follows its region, which its language may not. 1,500 must mean the same shown as typed.
@@ -32,7 +33,7 @@ const money = numberFormat({ minimumFractionDigits: 2, maximumFractionDigits: 2 
 function clockFormat(options: Intl.DateTimeFormatOptions): (instant: number, utcOffset?: number) => string {
   const formatter = perLocale(({ tag }) => new Intl.DateTimeFormat(tag, { ...options, timeZone: 'UTC' }));
   return (instant, utcOffset = -new Date(instant).getTimezoneOffset()) =>
-    formatter().format(instant + utcOffset * MINUTE);
+    formatter().format(instant + utcOffset * millisecondsInMinute);
 }
 
 const DATE = { day: 'numeric', month: 'short', year: 'numeric' } as const;

@@ -1,3 +1,5 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
 import type { Day } from '@/domain/day';
 import type { Movement } from '@/domain/items/stock';
 import { KINDS, type NumberedKind, type RecordKind } from '@/domain/records/kinds';
@@ -6,7 +8,6 @@ import { NO_DUE_DATE, type BookRecord, type RecordTime } from '@/domain/records/
 import { formatDateTime, formatDay } from './format';
 import { t } from './t';
 
-const MINUTE = 60_000;
 
 const USUAL_LABELS = {
   party: 'printing.paper.receiver',
@@ -51,7 +52,7 @@ export function undoneLabel(kind: RecordKind): string {
 }
 
 export function enteredAnotherDay({ day, enteredAt, utcOffset }: RecordTime): boolean {
-  return day !== new Date(enteredAt + utcOffset * MINUTE).toISOString().slice(0, day.length);
+  return day !== new Date(enteredAt + utcOffset * millisecondsInMinute).toISOString().slice(0, day.length);
 }
 
 /** The day on which a record counts, with the time of entry if that was on the same day. */

@@ -1,3 +1,4 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { eq } from 'drizzle-orm';
 
 import { PASS_HOURS } from './signing';
@@ -11,7 +12,6 @@ import { getPreferences, type Preference } from '../settings/preferences';
  */
 export const PAIRED_KEYS: Preference<string[]> = { key: 'pairedKeys', fallback: [] };
 
-const HOUR = 3_600_000;
 
 /** Why a paired guard's phone will not accept a pass that is still within its hours. */
 export async function troubleAtGate(
@@ -26,7 +26,7 @@ export async function troubleAtGate(
     .leftJoin(publicKeys, eq(publicKeys.id, records.keyId))
     .where(eq(records.id, passId))
     .get();
-  if (!pass || pass.late || now - pass.enteredAt > hours * HOUR) return null;
+  if (!pass || pass.late || now - pass.enteredAt > hours * millisecondsInHour) return null;
   if (pass.key === null) return 'unsigned';
   return paired.includes(pass.key) ? null : 'newKey';
 }

@@ -1,3 +1,4 @@
+import { millisecondsInWeek } from 'date-fns/constants';
 import { desc, getTableColumns, gt, gte, lt, or } from 'drizzle-orm';
 
 import type { LogEntry } from '@/domain/gate/gate-entry';
@@ -11,7 +12,7 @@ import { getPreference, type Preference } from '../settings/preferences';
 export const LOG_SHARED_TO: Preference<number> = { key: 'guardLogSharedTo', fallback: 0 };
 
 /** The phone cannot know that a file arrived, so each file repeats this much of what was in earlier ones. */
-const REPEATED_MS = 7 * 24 * 3_600_000;
+const REPEATED_MS = millisecondsInWeek;
 
 export type LogRow = LogEntry & { id: number };
 

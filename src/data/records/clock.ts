@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { sql } from 'drizzle-orm';
 
 import { shiftDay, type Day } from '@/domain/day';
@@ -8,7 +9,7 @@ import { SEAL_VERSION } from './seal-text';
 import type { Db, Tx } from '../books/books';
 import { getPreference, setPreference, type Preference } from '../settings/preferences';
 
-const LONGEST_PAUSE = 45 * 86_400_000;
+const LONGEST_PAUSE = 45 * millisecondsInDay;
 const CLOCK_CONFIRMED: Preference<number> = { key: 'clockConfirmedAt', fallback: 0 };
 
 // These kinds are entered without the question about the date, so their times are no evidence that the clock is right.

@@ -1,3 +1,5 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
 import { quantityText, type Quantity, ONE } from '../quantity';
 import { verificationText } from '../records/seal';
 import { cleanText } from '../text';
@@ -47,7 +49,6 @@ export const SIGNATURE_LENGTH = 103;
 export const MARK_LENGTH = 12;
 const VERSION = '1';
 const KEY_NAME_LENGTH = 5;
-const MINUTE = 60_000;
 
 /** The start of a public key, by which passes and people tell one device from another. */
 export function keyName(publicKey: string): string {
@@ -85,7 +86,7 @@ export function writeBody(publicKey: string, content: PassContent): string {
   return [
     VERSION,
     keyName(publicKey),
-    Math.max(0, Math.floor(issuedAt / MINUTE))
+    Math.max(0, Math.floor(issuedAt / millisecondsInMinute))
       .toString(36)
       .toUpperCase(),
     ...[
@@ -115,7 +116,7 @@ export function readBody(body: string, ownNumber: string): PassContent {
   const number = /^\d+$/.test(written) ? prefixOf(ownNumber) + written : written;
   const [lineCount = 0, unitCount = 0] = counts.split(' ').map(Number);
   return {
-    issuedAt: parseInt(minutes, 36) * MINUTE,
+    issuedAt: parseInt(minutes, 36) * millisecondsInMinute,
     vehicleNo,
     receiver,
     replaces: number ? { number, reissues: Number(reissues), trip } : null,

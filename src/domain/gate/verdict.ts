@@ -1,3 +1,5 @@
+import { millisecondsInHour } from 'date-fns/constants';
+
 import type { Pairing } from './pairing';
 import {
   keyName,
@@ -78,7 +80,6 @@ export interface TripSoFar {
   replacedBy: string | null;
 }
 
-const HOUR = 3_600_000;
 
 export function verdictOf(code: Examined, { left, replacedBy }: TripSoFar, now: number): Verdict {
   if (!code.pass && code.verdict !== 'unsigned') return code.verdict;
@@ -86,5 +87,5 @@ export function verdictOf(code: Examined, { left, replacedBy }: TripSoFar, now: 
   if (replacedBy) return 'replaced';
   if (!code.pass) return code.verdict;
   if (code.pass.issuedAt > now) return 'future';
-  return now - code.pass.issuedAt > code.pass.from.hours * HOUR ? 'tooOld' : 'genuine';
+  return now - code.pass.issuedAt > code.pass.from.hours * millisecondsInHour ? 'tooOld' : 'genuine';
 }

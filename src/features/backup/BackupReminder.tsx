@@ -1,3 +1,4 @@
+import { millisecondsInWeek } from 'date-fns/constants';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,13 +15,12 @@ import { space } from '@/ui/theme';
 import { BooksWarning, warningIn } from './BooksWarning';
 import { useDeviceNotes } from './useDeviceNotes';
 
-const WEEK_MS = 7 * 24 * 3_600_000;
 
 async function isBackupDue(db: Db, backedUpAt: number): Promise<boolean> {
   const now = Date.now();
   // A backup dated in the future was made under a wrong clock, and must not silence the reminder.
   const oldest = await firstPassSince(db, backedUpAt > now ? 0 : backedUpAt);
-  return oldest !== null && now - oldest >= WEEK_MS;
+  return oldest !== null && now - oldest >= millisecondsInWeek;
 }
 
 /** Nothing, until the daily snapshot meets trouble, or a pass has gone a week without a backup. */

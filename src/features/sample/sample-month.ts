@@ -1,3 +1,5 @@
+import { millisecondsInHour } from 'date-fns/constants';
+
 import type { Command, Books } from '@/data/books/books';
 import { createItem } from '@/data/items/new-items';
 import { adjustStock } from '@/data/items/stock';
@@ -41,13 +43,12 @@ type Amounts = readonly (readonly [ItemName, number])[];
 
 const SOLD = STOCK.filter((item) => item[6] > 0);
 const DAYS = 28;
-const HOUR = 3_600_000;
 
 /** Sets up a builders' merchant and runs it for four weeks, through the same commands as the screens. */
 export async function tradeForAMonth(books: Books, setClock: (time: number) => void): Promise<void> {
   const today = dayOf(Date.now());
   const at = (daysAgo: number, hour: number): void =>
-    setClock(Math.min(Date.now(), dayStart(shiftDay(today, -daysAgo)).getTime() + hour * HOUR));
+    setClock(Math.min(Date.now(), dayStart(shiftDay(today, -daysAgo)).getTime() + hour * millisecondsInHour));
   async function run<Input, T>(command: Command<Input, T>, input: Input): Promise<T> {
     const result = await books.write(command, input);
     if (!result.ok) throw new Error(`The sample store was refused: ${result.problems[0]?.code}`);
