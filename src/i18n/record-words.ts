@@ -8,7 +8,6 @@ import { NO_DUE_DATE, type BookRecord, type RecordTime } from '@/domain/records/
 import { formatDateTime, formatDay } from './format';
 import { t } from './t';
 
-
 const USUAL_LABELS = {
   party: 'printing.paper.receiver',
   issuer: 'printing.paper.issuedBy',

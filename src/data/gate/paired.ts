@@ -12,7 +12,6 @@ import { getPreferences, type Preference } from '../settings/preferences';
  */
 export const PAIRED_KEYS: Preference<string[]> = { key: 'pairedKeys', fallback: [] };
 
-
 /** Why a paired guard's phone will not accept a pass that is still within its hours. */
 export async function troubleAtGate(
   db: Db,

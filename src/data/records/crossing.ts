@@ -88,10 +88,9 @@ export async function previewCrossing(
     values: isChallan,
   };
   const checked = combine({
-    to:
-      KINDS[kind].betweenStores
-        ? chooseDestination(choice, store.value, values.toStoreId)
-        : ok<Destination>({ toStoreId: null, toStoreName: '' }),
+    to: KINDS[kind].betweenStores
+      ? chooseDestination(choice, store.value, values.toStoreId)
+      : ok<Destination>({ toStoreId: null, toStoreName: '' }),
     header: checkHeader(headerOf(values.header), kind, day),
     weights: checkWeights(values.header, mark),
     lines: checkRecordLines(values.lines, items, rules),

@@ -80,7 +80,6 @@ export interface TripSoFar {
   replacedBy: string | null;
 }
 
-
 export function verdictOf(code: Examined, { left, replacedBy }: TripSoFar, now: number): Verdict {
   if (!code.pass && code.verdict !== 'unsigned') return code.verdict;
   if (left) return 'alreadyLeft';

@@ -53,7 +53,14 @@ const NUMBERED = { ...ENTRY, numbered: true, listed: true, signers: ['issuer'] }
 const CROSSING = { ...NUMBERED, crossing: true, signers: ['issuer', 'driver', 'receiver'] } as const;
 
 const RULES = {
-  pass: { ...CROSSING, opensGate: true, lends: true, valued: true, moves: { type: 'issue', sign: -1 }, undo: 'cancel' },
+  pass: {
+    ...CROSSING,
+    opensGate: true,
+    lends: true,
+    valued: true,
+    moves: { type: 'issue', sign: -1 },
+    undo: 'cancel',
+  },
   inward: { ...CROSSING, moves: { type: 'inward', sign: 1 }, undo: 'cancel' },
   return: { ...NUMBERED, moves: { type: 'return', sign: 1 }, settles: true, signers: ['issuer', 'receiver'] },
   writeOff: { ...NUMBERED, settles: true },

@@ -15,7 +15,6 @@ import { space } from '@/ui/theme';
 import { BooksWarning, warningIn } from './BooksWarning';
 import { useDeviceNotes } from './useDeviceNotes';
 
-
 async function isBackupDue(db: Db, backedUpAt: number): Promise<boolean> {
   const now = Date.now();
   // A backup dated in the future was made under a wrong clock, and must not silence the reminder.
