@@ -41,9 +41,11 @@ async function holdsItem(db: Db, matching: SQL | undefined): Promise<SQL | undef
   return sql`+records.id IN (SELECT record_id FROM lines WHERE ${inSet(lines.itemId, ids)})`;
 }
 
-function undoneFor(word: string): SQL {
-  return sql`+records.id IN (SELECT parent_id FROM records AS undoing
-    WHERE undoing.kind = 'undo' AND instr(undoing.search_key, ${word}) > 0)`;
+/** Like `holdsItem`, it is left out where it cannot match, since it would still be tried on every record. */
+async function undoneFor(db: Db, word: string): Promise<SQL | undefined> {
+  const undone = sql`SELECT parent_id FROM records AS undoing
+    WHERE undoing.kind = 'undo' AND instr(undoing.search_key, ${word}) > 0`;
+  return (await db.values(sql`${undone} LIMIT 1`)).length > 0 ? sql`+records.id IN (${undone})` : undefined;
 }
 
 function hasCheckCode(text: string): SQL | undefined {
@@ -95,7 +97,7 @@ export async function searchRecords(db: Db, search: string): Promise<RecordSearc
       or(
         ...containsWords(records.searchKey, spellingsOf(word)),
         ids.length > 0 ? inSet(sql`+records.id`, ids) : undefined,
-        undoneFor(word),
+        await undoneFor(db, word),
         await holdsItem(db, itemHas(word, alone)),
       ),
     );

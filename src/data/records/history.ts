@@ -92,7 +92,7 @@ async function historyCondition(
   if (kind) return and(dated, eq(records.kind, kind), narrowed);
   const listed = kindsWith('listed');
   return narrowed
-    ? and(dated, inArray(sql`+${records.kind}`, listed), narrowed)
+    ? and(dated, narrowed, inArray(sql`+${records.kind}`, listed))
     : amongLatest(listed, dated, size);
 }
 

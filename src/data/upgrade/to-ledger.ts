@@ -94,7 +94,7 @@ export async function upgradeToLedger(
 
   // Each share is that of the time on a large store.
   const stages: Stage[] = [
-    [1, () => run(cacheOf(4), schema.tables, copy.WORKING_TABLES)],
+    [1, () => run(cacheOf(16), schema.tables, copy.WORKING_TABLES)],
     [2, () => fillZone(connection, copy.INSTANTS)],
     [2, () => run(copy.COUNT_PLACES, copy.PARTIES, copy.SMALL_TABLES)],
     [12, (tell) => inRanges(connection, ['old_lines', 'document_id', 20_000], tell, copying(copy.LINES))],
@@ -105,7 +105,7 @@ export async function upgradeToLedger(
         inRanges(connection, ['old_documents', 'id', 2000], tell, (range) => copyNumbered(connection, range)),
     ],
     [0, () => fold(connection, copy.REASONS_TO_FOLD, copy.FOLDED_REASONS)],
-    [3, () => run(cacheOf(20), copy.ADDED_RECORDS)],
+    [3, () => run(cacheOf(32), copy.ADDED_RECORDS)],
     [0, () => dropCopied(connection, 'old_documents', 'records WHERE series_id IS NOT NULL')],
     [13, (tell) => inRanges(connection, ['old_movements', 'id', 20_000], tell, copying(copy.MOVEMENTS))],
     [1, () => dropCopied(connection, 'old_movements', 'movements')],
