@@ -17,6 +17,16 @@ export async function lotsAndStores(guide: Guide) {
   await back();
   await leaveDetail();
 
+  await exactly('inventory.stock.all');
+  await guide.type('inventory.search', 'STL-ST');
+  await press('sample.items.stirrup');
+  await exactly('common.edit');
+  await exactly('inventory.field.more');
+  await exactly('inventory.lots.serial.name');
+  await exactly('common.save');
+  await visit('inventory.lots.serial.give', close);
+  await leaveDetail();
+
   await press('common.tabs.settings');
   await exactly('stores.title');
   await at('stores');

@@ -1,3 +1,4 @@
+import { typeKeys } from '../../support/keys';
 import { settle, type Guide } from './guide';
 
 export async function stock(guide: Guide) {
@@ -50,7 +51,7 @@ export async function passes(guide: Guide) {
   await steps.press(new RegExp(word('sample.parties.siteOffice')));
   await exactly('common.next');
   await steps.field(word('passes.lines.search')).focus();
-  await page.keyboard.type('CEM-50\nSTL-12\nVLV-25\nUNKNOWN-1\n');
+  await typeKeys(page, 'CEM-50\nSTL-12\nVLV-25\nUNKNOWN-1\n');
   const skip = steps.button(new RegExp(word('passes.lines.skipCode').replace('{{code}}', '.?UNKNOWN-1.?')));
   await skip.waitFor();
   await at('lines');
@@ -100,11 +101,15 @@ export async function records(guide: Guide) {
   await visit('reports.filter.item.all', close);
   await leaveDetail();
   await press('reports.verify.title');
-  for (const number of ['SAMPLE-0003', 'SAMPLE-9999']) {
+  for (const number of ['SAMPLE-9999', 'SAMPLE-0003']) {
     await type('reports.verify.field', number);
     await page.keyboard.press('Enter');
     await at(`verify ${number}`);
   }
+  await exactly('gate.mark.left');
+  await guide.see('gate.marked.left');
+  await guide.back();
+  await open('reports.notLeft.title');
 }
 
 export async function settings(guide: Guide) {

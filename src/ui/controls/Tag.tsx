@@ -59,6 +59,7 @@ export function StockBadge({
 
 const styles = StyleSheet.create({
   tag: {
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,
