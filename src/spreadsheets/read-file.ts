@@ -18,7 +18,7 @@ const ZIP = 'PK\x03\x04';
 const OLD_EXCEL = /^(?:\xd0\xcf\x11\xe0|\x09(?:\x00\x04|[\x02\x04]\x06|\x08))/;
 const NO_TABLE = /^\s*(?:%PDF|\{\s*["\\]|\[\s*[{[])/;
 const CONTROL_BYTES = /[\u0000-\u0008\u000e-\u001a]/g;
-/** Text has a stray one at most, and a picture has several in a hundred. */
+/** The share of control characters above which a file is not text. A picture has several in a hundred. */
 const MOST_CONTROLS = 0.01;
 const MARKUP = /^\s*<(?:[?!]|html|table|meta|head|body|style|div|workbook)/i;
 const SAMPLE_BYTES = 32_768;

@@ -21,7 +21,7 @@ export function ReceiveDialog({ itemId, storeId, onClose }: Props): ReactElement
   const form = useStockChangeForm(itemId, { mode: 'receive', storeId }, onClose);
   const title = t('inventory.change.receive');
   if (read.data) return <StockChangeDialog title={title} item={read.data} form={form} onClose={onClose} />;
-  // iOS cannot show one dialog while another is leaving, so there is none for the moment of reading.
+  // No loading dialog is shown while the item is read, since iOS could not open the real one while that was closing.
   if (read.data === undefined && !read.failed) return null;
   return (
     <Dialog title={title} onClose={onClose}>

@@ -13,7 +13,7 @@ export interface ItemStart {
   code?: string;
   /** The batches or serial numbers that its scans named. */
   lots?: readonly LotFacts[];
-  /** Whether Track by starts on what those are. A store that tracks nothing is not led into it. */
+  /** Whether Track by is preset to suit those lots. A business that tracks nothing yet is not led into it. */
   tracked?: boolean;
   /** Words that a search did not find. */
   name?: string;

@@ -48,7 +48,7 @@ export function useLineScans(
   const [search, setSearch] = useState('');
   const [unknown, setUnknown] = useState(waiting);
 
-  /** What a code may stand for. Whoever scans a tool and then its number plate means that tool's number. */
+  /** What a code may stand for. If a tool was just scanned and lacks its serial number, the code may be that number. */
   async function readings(code: Code): Promise<(ScannedLot & { item: StockItem })[]> {
     const found = await books.read(findGoods, code);
     const line = lines.newest();
@@ -88,7 +88,8 @@ export function useLineScans(
       // A serial number is one piece, so it leaves no quantity to ask for.
       if (goods) return goods.serial ? add(code) : lines.add(goods.item);
       const [first, second] = (await books.read(listItems, { search: code.text, size: 2 })).rows;
-      // BLT-1 is not BLT-10, however alone that is among the matches.
+      // Text that looks like a code must match exactly. Typing BLT-1 must not add BLT-10, even if that is the only
+      // match.
       if (!looksLikeCode(code.text)) return first && !second ? lines.add(first) : putBack();
       return first ? putBack() : setUnknown((codes) => withUnknown(codes, code, 0));
     },

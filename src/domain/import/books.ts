@@ -10,7 +10,7 @@ export interface KnownItem
   skuKey: string;
 }
 
-/** What an import is planned against. */
+/** The items and units that the books hold already, with which a file is compared. */
 export interface KnownBooks extends ExtraBooks {
   items: readonly KnownItem[];
   units: readonly Unit[];

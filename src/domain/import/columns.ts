@@ -71,7 +71,9 @@ export function fileColumns(headings: string[], lines: Pick<Line, 'cells'>[]): F
   });
 }
 
-/** The app's own export, which alone has this column, is taken at its word. */
+/**
+ * Only the app's own export has a "Whole numbers only" column. Its headings are trusted whatever the cells look like.
+ */
 export const isOwnExport = (all: readonly FileColumn[]): boolean =>
   all.some(({ heading }) => heading.matches.wholeOnly);
 
@@ -117,7 +119,8 @@ function suspects(field: ReadField, free: readonly FileColumn[], chosen?: FileCo
   const unknown = free.filter(({ heading, countsRows }) => !countsRows && !isUnderstood(heading));
   const coded = unknown.filter((one) => one.codes >= MOST && one.distinct >= MOST && one.numbers < HALF);
   if (field !== 'quantity') return field === 'sku' && !chosen ? coded : [];
-  // To take a list in without its stock is a choice too, as long as any figures but prices are left over.
+  // With no quantity column, every item would come in with no stock. So the user is asked, if any column has figures
+  // that are not prices.
   const mayBeStock = ({ heading, numbers, countsRows }: FileColumn): unknown =>
     heading.matches.quantity || (numbers >= HALF && !countsRows && !heading.money);
   if (!chosen) return free.filter(mayBeStock);

@@ -34,7 +34,8 @@ export function judgeDecimalMark(
   }
   if (!doubts[0]) return ok(only(proven) ?? '.');
 
-  // Pieces are seldom split, so their 1,250 is grouped. And where 12 is not padded to 12,000, nor is 1,5 to 1,500.
+  // Pieces are seldom split, so 1,250 pcs is read as a thousand and more. So is a plain 1,500 in a column that also has
+  // 12: a file that padded 1,5 to three decimals would have written 12,000.
   const byUnits = only(
     doubts.map(({ value, mark, unit }) => {
       const isGrouped = ['pcs', 'box'].includes(builtInUnit(unit) ?? '')

@@ -21,7 +21,9 @@ export interface Entry {
 }
 export type Rows = [Entry, ...Entry[]];
 
-/** Entries inherit these, since a copy of every field on every row would not fit a phone's memory. */
+/**
+ * Empty cells, which entries inherit as a prototype. A copy of every field on every row would not fit a phone's memory.
+ */
 const BLANK = mapValues(VOCABULARY, () => '');
 const DITTO = /^(?:["”〃]|''|,,|-+ ?do ?-+|ditto)$/i;
 /** What shops write for a product that has no variants. */
@@ -43,7 +45,10 @@ export function findingFor(kind: Finding['kind'], { line, cells }: Entry, proble
   return { kind, sheet: sheet.name, row, sku: label('sku'), name: label('name'), problem, cell };
 }
 
-/** The rows of a list that should be items, with what the rows above them lend. Any others are listed. */
+/**
+ * The rows of a list that should be items, with what they inherit from rows above, such as a name or a merged cell.
+ * Every other row is added to `findings`.
+ */
 export function* readEntries(list: List, findings: Finding[]): Generator<void, Entry[]> {
   const whyNoItem = nonItemSpotter(list);
   const variants = list.unread.filter(({ heading }) => heading.variant);

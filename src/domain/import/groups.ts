@@ -35,7 +35,8 @@ function outlineBySums(rows: Row[], grandTotal: number): void {
   for (const row of rows) row.bold = areGroups;
   if (hasNoneWithin) return;
 
-  // From the foot up, each row is tried over the groups found below it, and then over plain rows, which win.
+  // Working up from the last row, each is tried as the total of the groups below it, and then as the total of the plain
+  // rows below it. If both fit, the second wins.
   const groups: { end: number; nested: boolean }[] = [];
   for (const [at, head] of [...rows.entries()].reverse()) {
     for (const nested of [true, false]) {
@@ -44,7 +45,8 @@ function outlineBySums(rows: Row[], grandTotal: number): void {
         value += rows[end]!.value;
         quantity += rows[end]!.quantity;
         end = (nested && groups[end]?.end) || end + 1;
-        // Two like items in a row are common, so a group of one needs the grand total to speak for it.
+        // Two items in a row often have equal figures by chance, so a group of one is believed only if there is a grand
+        // total.
         const fits = agree(value, head.value) && agree(quantity, head.quantity || quantity);
         if (fits && (grandTotal !== 0 || end > at + 2)) groups[at] = { end, nested };
       }
@@ -100,12 +102,13 @@ export function withoutGroups(list: List, entries: Entry[], findings: Finding[])
     const isIndented = (under[0]?.indent ?? 0) > indent;
     const addsUp = agree(sum(direct, 'quantity'), quantity) && (direct.length > 0 || value === 0);
     const isBare = !isFilled(entry.cells.quantity) && !isFilled(entry.cells.unit);
-    // People also use bold to stress an item, so in their own sheets the figures must bear a group out.
+    // People also use bold to stress an item, so in their own sheets a row is a group only if it has no figures or they
+    // add up.
     const isPlausible = under.length > (bold && (isIndented || !isFilled(entry.cells.quantity)) ? 0 : 1);
     const heads = summary
       ? bold || (isIndented && (addsUp || isBare || (value !== 0 && agree(sum(direct, 'value'), value))))
       : isPlausible && (isBare || (addsUp && quantity !== 0));
-    // A few godowns come under many items, where a group has many items that each come once.
+    // A name that recurs under many rows is a godown. The items of a group each appear only once.
     const recur = !isByGodown && direct.some((row) => uses.get(nameOf(row))! >= Math.max(2, direct.length));
     const hasParts = recur || direct.some((row) => !row.bold && isGodown(row.entry));
     const field = summary && isByGodown && indent === top ? 'store' : 'category';

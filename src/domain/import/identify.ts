@@ -47,7 +47,7 @@ function marksOf(rows: Rows): Map<Entry, string | undefined> {
     ...telling.map((one) => rows.map((row) => (row.list === list ? cellText(cellIn(row.line, one)) : ''))),
   ];
   let marks = rows.map(() => '');
-  // A detail joins the name only if it parts rows that the earlier ones did not.
+  // A detail such as colour is added to the name only if it tells apart rows that the earlier details did not.
   for (const texts of details) {
     const kinds = (all: string[]): number => new Set(all.filter((_, at) => texts[at]).map(uniqueKey)).size;
     const longer = marks.map((mark, at) => `${mark} ${texts[at]}`);
@@ -81,7 +81,8 @@ export function* identify(
     yield;
   }
   const bySku = grouped(items, ({ sku }) => sku);
-  // No repaired code may have a SKU that another wants, or it would go to whichever the next file lists first.
+  // Where two codes come to one SKU, each repaired one is refused. Otherwise the SKU would go to whichever a file lists
+  // first.
   for (const item of items.filter(({ sku, code }) => sku !== code)) {
     const rival = bySku
       .get(uniqueKey(item.sku))

@@ -39,7 +39,8 @@ export function whyUnreadable(entry: Entry, measured: Entry): Problem | undefine
   const [fault] = problemsOf(readAmount(cells.quantity, list.decimalMark));
   if (fault) return { ...fault, field };
   const [word, unit] = [unitIn(cells.quantity), unitOf(entry)];
-  // Where most quantities have a unit after them, so has this one. Elsewhere it may be "3 Jan" or "2 lakh".
+  // An unknown word after a number is taken for a unit only if most quantities have one. It might be "3 Jan" or "2
+  // lakh".
   const isUsual = typeof cells.quantity === 'object' || list.columns.quantity?.measures;
   if (word && !isUnitWord(word) && !isUsual && !isFilled(cells.unit)) return { code: 'notANumber', field };
   if (differ(word, unit)) return { code: 'unitsDiffer', unit, field };

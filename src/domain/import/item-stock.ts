@@ -8,7 +8,9 @@ import type { Draft } from './item-check';
 import { figureOf, unitIn } from './numbers';
 import { builtInUnit, unitInHeading, unitKey } from './unit-words';
 
-/** Other spellings of the whole-number units, under which they can be split. A later file's "pcs" still fits them. */
+/**
+ * The units that stand in for pcs and box where the stock has a fraction. A later file's "pcs" still matches "unit".
+ */
 const SPLITTABLE: Record<string, string> = { pcs: 'unit', box: 'boxes' };
 /** Stock in these stays in them, though the file has grams for its kilograms. */
 const MEASURES = ['kg', 'litre', 'm'];

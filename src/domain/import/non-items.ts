@@ -42,7 +42,8 @@ export function nonItemSpotter(list: List): (entry: Entry, next?: Line) => Reaso
   const hasUnits = usually((line) => isFilled(cellIn(line, columns.unit)));
   const isNumbered = columns.sku?.index !== 0 && (list.fileColumns[0]?.numbers ?? 0) > 0.5;
   const sums = { section: 0, all: 0 };
-  // A first title has others after it. Where it has none, it is more likely the first item.
+  // A list with titles has several rows of one cell. If it has only one, just under the header, that is more likely an
+  // item.
   const loneRows = list.lines.filter((line) => !line.aboveHeader && filledCells(line.cells).length === 1);
   let lastItemRow = loneRows.length > 1 || hasSkus ? 0 : list.header.lastRow;
 

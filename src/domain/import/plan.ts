@@ -36,7 +36,7 @@ export interface Plan {
   totals: Map<string, Quantity>;
   /** The stores that the books lack. A first store that has no name yet becomes the first of these. */
   newStores: string[];
-  /** Of the books that it was planned against. */
+  /** The version of the books when the plan was made. If they have changed since, the plan is refused as stale. */
   version: string;
 }
 
@@ -45,7 +45,7 @@ export interface PlanOptions extends Watcher {
   addUp?: boolean;
 }
 
-/** Each row is read, gathered into an item and checked. */
+/** For showing progress. Each row is read, gathered into an item and checked. */
 const STEPS_PER_ROW = 3;
 const STEPS_PER_PAUSE = 100;
 

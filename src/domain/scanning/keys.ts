@@ -31,7 +31,7 @@ export interface KeyedScan {
   broken: boolean;
 }
 
-/** Nobody stops typing and pulls a scanner's trigger in less. */
+/** Nobody can stop typing and pull a scanner's trigger in less time than this. */
 export const PAUSE_MS = 400;
 /** A poor connection can break a scan with a pause, but not with one this long. */
 const LONG_PAUSE_MS = 1500;
@@ -61,7 +61,7 @@ export function strokeBetween(before: string, after: string, selected: boolean, 
 
 type Pace = 'fast' | 'slow' | 'finger';
 
-/** Goes by the middle gap, so that one late key changes nothing. */
+/** Goes by the median gap between keys, so that one late key changes nothing. */
 function paceOf(times: readonly number[]): Pace {
   const gaps = times.slice(1).map((at, index) => at - times[index]!);
   const usual = gaps.sort((a, b) => a - b)[gaps.length >> 1] ?? Infinity;
@@ -113,7 +113,8 @@ function inText(code: string, pace: Pace, pasted: boolean, holds: FieldContent):
   if (isGtin(readCode(code).text) || (hasDigit && code.length >= LONG_CODE && !pasted)) return 'sure';
   if (readPassCode(readCode(code).text)) return 'sure';
   if (/\s/.test(code) || code.length < SURE_LENGTH[pace]) return 'maybe';
-  // A phone's keyboard may put in a whole word just as Enter is pressed. Only in a search would that have a digit.
+  // A phone's keyboard may put in a whole word just as Enter is pressed, which looks like a scan. Outside a search such
+  // a word has no digit, so there a digit proves a scan.
   if (pasted || code.length < RUN)
     return pace === 'fast' && hasDigit && holds !== 'search' ? 'sure' : 'maybe';
   return pace === 'fast' || hasDigit ? 'sure' : 'maybe';

@@ -33,7 +33,10 @@ export function lotsScanned(scans: readonly LotFacts[]): { tracking: Tracking; l
   return { tracking, lots: followingLine([...lots.values()]) ?? [] };
 }
 
-/** Whoever scans one carton and then types 24 means 24 of that batch, so a line's only lot gives up its own amount. */
+/**
+ * Whoever scans one carton and then types 24 means 24 of that batch. So a line's only lot loses its own amount, and
+ * follows the line's.
+ */
 export function followingLine(lots: LotValues[] | undefined): LotValues[] | undefined {
   return lots?.length === 1 ? lots.map(({ quantity, packId, packs, ...lot }) => lot) : lots;
 }

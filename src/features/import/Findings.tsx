@@ -24,7 +24,10 @@ const ICONS = {
 };
 
 const isRenamed = ({ problem }: Finding): boolean => problem.code === 'addedUpRenamed';
-/** A merged row with another name is one to look at, and a SKU made from a name must not bury a changed figure. */
+/**
+ * The order of a list. Merged rows with another name come first, since they need a look. Generated SKUs come last, or
+ * they would bury the changed figures.
+ */
 const weight = (one: Finding): number => Number(isRenamed(one)) - Number(one.problem.code === 'skuGenerated');
 
 function FindingRow(finding: Finding): ReactElement {

@@ -35,7 +35,7 @@ export function ItemList({ list, selectedId, onOpen, actions }: Props): ReactEle
   const searching = list.scanner.text !== '';
   const severalStores = list.stores.length > 1;
   const cramped = useCramped();
-  // A lot that is the whole search leads. Those that only start with it follow the items.
+  // A lot whose code is exactly the search is listed above the items. Those that only start with it come below.
   const exact = lots.filter(({ lot }) => uniqueKey(lot.code) === uniqueKey(list.scanner.text));
   const others = lots.filter((each) => !exact.includes(each));
   const leading = exact.length > 0 ? exact : null;

@@ -50,7 +50,10 @@ function weightFields({ values, field }: Form<HeaderValues>): TextFieldProps[] {
   ];
 }
 
-/** Enter visits fields in the order in which they were asked of the form, so they are asked in screen order. */
+/**
+ * Enter moves through the fields in the order of the calls to `field()`, so those calls must follow the order on
+ * screen.
+ */
 export function HeaderStep({ kind, form, notice }: Props): ReactElement {
   const { values, errorOf, field } = form;
   const { lends, opensGate, valued } = KINDS[kind];

@@ -74,7 +74,7 @@ export const PLAIN_INPUT = {
 /** The box around an input shows its focus, in place of the browser's ring around the text alone. */
 export const inputText = (color: string): TextStyle => ({
   color,
-  // Left and right, since an input would take its start from the text in it.
+  // The side is named outright, since an input would otherwise align itself by the direction of the text in it.
   textAlign: I18nManager.isRTL ? 'right' : 'left',
   outlineStyle: 'solid',
   outlineWidth: 0,

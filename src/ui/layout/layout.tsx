@@ -47,7 +47,7 @@ const styles = StyleSheet.create({
   section: { gap: space.md },
   inset: { paddingHorizontal: space.lg, paddingTop: space.xl, paddingBottom: space.xs },
   panes: { flex: 1, flexDirection: 'row' },
-  // Lists are laid out for a phone, so they get a small phone's width and their rule.
+  // Lists are laid out for a phone, so they get at least a small phone's 360 dp, and 1 for the dividing line.
   list: { flex: 5, minWidth: 361, borderEndWidth: 1 },
   detail: { flex: 6 },
 });

@@ -41,7 +41,7 @@ function typed(field: Extra, entry: Entry, text: string, { known }: Draft, scale
   };
 }
 
-/** The pack that a row gives in two cells: as the unit that its smaller one replaces, or as in "Pcs per box". */
+/** The pack that a row gives, either as a base unit with a conversion rate, or in a column such as "Pcs per box". */
 export function packOf(entry: Entry, { scale, unit }: Stock): { name: string; scale: number } | undefined {
   const { cells, list } = entry;
   const size = scale > 1 ? scale : figureOf(cells.packSize, list.decimalMark) / ONE;

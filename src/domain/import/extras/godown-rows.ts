@@ -11,7 +11,7 @@ import { MOST_STORES } from './words';
 export const isGodown = ({ cells }: Entry): boolean =>
   /\b(?:main location|godown|warehouse)\W*\d*$/i.test(cellText(cells.name));
 
-/** The rows under items may as well be batches, so they count as godowns only where a name shows it. */
+/** Rows under an item could be batches just as well as godowns, so they count as godowns only where a name shows it. */
 export function breaksDownByGodown(
   entries: readonly Entry[],
   knownStores: readonly { name: string }[],

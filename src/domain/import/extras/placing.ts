@@ -57,8 +57,9 @@ export function newStoresOf(
 }
 
 /**
- * Sets an item's parts beside its holdings. In the stores that the file speaks of, a holding that it leaves out
- * becomes 0. Gives null where the file has one changed figure for several holdings, since that cannot be shared out.
+ * Pairs an item's parts in the file with its holdings in the books. In the stores that the file names, a holding that
+ * it leaves out becomes 0. Gives null where the file has one changed quantity for several holdings, since that cannot
+ * be shared out.
  */
 export function place(
   rows: Rows,
