@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import type { ScanAnswer } from '@/common/camera/ScanButton';
+import type { ScanAnswer } from '@/common/camera/useAnswers';
 import { sharedAnswer, unknownAnswer } from '@/common/scanning/answers';
 import { useKnownSince } from '@/common/scanning/useKnownSince';
 import { useScanner, type Scanner } from '@/common/scanning/useScanner';

@@ -1,4 +1,4 @@
-import type { ScanAnswer } from '@/common/camera/ScanButton';
+import type { ScanAnswer } from '@/common/camera/useAnswers';
 import { TEXT_LIMITS } from '@/domain/limits';
 import { isolated } from '@/i18n/bidi';
 import { t } from '@/i18n/t';

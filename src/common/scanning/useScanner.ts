@@ -1,7 +1,7 @@
 import PQueue from 'p-queue';
 import { createContext, useLayoutEffect, useMemo, useRef, useState } from 'react';
 
-import type { ScanAnswer } from '@/common/camera/ScanButton';
+import type { ScanAnswer } from '@/common/camera/useAnswers';
 import type { Db } from '@/data/books/books';
 import { listItems } from '@/data/items/item-search';
 import { findGoods } from '@/data/scanning/find-code';

@@ -30,7 +30,7 @@ export interface CountProgress extends OpenCount {
 const ofItsHolding = sql`item_id = count_entries.item_id AND lot_id = count_entries.lot_id
   AND store_id = (SELECT store_id FROM counts WHERE counts.id = count_entries.count_id)`;
 
-export const hasMovedSince: SQL = sql`EXISTS (SELECT 1 FROM movements WHERE ${ofItsHolding} AND movements.id > count_entries.as_of)`;
+const hasMovedSince: SQL = sql`EXISTS (SELECT 1 FROM movements WHERE ${ofItsHolding} AND movements.id > count_entries.as_of)`;
 
 const isSerialBookedSince = sql`(count_entries.counted > count_entries.book AND count_entries.lot_id <> ${sql.raw(String(NO_LOT))}
   AND (SELECT tracking FROM items AS item WHERE item.id = count_entries.item_id) IS 'serial'
@@ -41,7 +41,7 @@ const isSerialBookedSince = sql`(count_entries.counted > count_entries.book AND 
  * The books were corrected after the figure was taken, or more has left since than it found, or it found a serial
  * number that has since come into the books another way.
  */
-export const needsCountingAgain: SQL = sql`(count_entries.again OR ${isSerialBookedSince} OR (count_entries.counted < count_entries.book
+const needsCountingAgain: SQL = sql`(count_entries.again OR ${isSerialBookedSince} OR (count_entries.counted < count_entries.book
   AND count_entries.book - count_entries.counted > (SELECT total(quantity) FROM stock WHERE ${ofItsHolding})))`;
 
 /** Selects a `CountEntry` from `count_entries`. */

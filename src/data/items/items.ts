@@ -21,7 +21,7 @@ import { barcodes, categories, freedKey, items, movements, packs, stock, units }
 import { findUnit, hasMoved } from './units';
 
 /** True of an item with a lot in stock, lent or being counted. */
-export const hasLots = sql`(EXISTS (SELECT 1 FROM stock WHERE item_id = items.id AND lot_id > 0 AND stock.quantity > 0)
+const hasLots = sql`(EXISTS (SELECT 1 FROM stock WHERE item_id = items.id AND lot_id > 0 AND stock.quantity > 0)
   OR EXISTS (SELECT 1 FROM outstanding WHERE item_id = items.id AND lot_id > 0)
   OR EXISTS (SELECT 1 FROM count_entries WHERE item_id = items.id AND lot_id > 0))`;
 

@@ -159,7 +159,7 @@ export interface CheckedReturn extends RecordStore, LateValues {
   late: boolean;
 }
 
-export async function previewReturn(
+async function previewReturn(
   db: Db,
   { today, mark, ...values }: ReturnValues & { today: Day; mark: DecimalMark },
 ): Promise<Result<CheckedReturn>> {

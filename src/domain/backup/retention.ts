@@ -17,7 +17,7 @@ export const SNAPSHOTS_KEPT = {
 } as const;
 
 /** How much snapshots may take of the space that would be free without them. */
-export const SHARE_OF_FREE_SPACE = 1 / 4;
+const SHARE_OF_FREE_SPACE = 1 / 4;
 
 const LONG_WEEKEND_DAYS = 4;
 

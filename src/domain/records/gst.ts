@@ -4,7 +4,7 @@ import { searchKey, westernDigits } from '../text';
 export const MAX_CHALLAN_NUMBER = 16;
 
 /** India's states and territories, by the two digits that start a GSTIN. */
-export const GST_STATES: ReadonlyMap<string, string> = new Map([
+const GST_STATES: ReadonlyMap<string, string> = new Map([
   ['01', 'Jammu and Kashmir'],
   ['02', 'Himachal Pradesh'],
   ['03', 'Punjab'],

@@ -44,7 +44,7 @@ export interface Placing {
 }
 
 /** The first figure after goods that are placed on a day. */
-export function countedAfter(
+function countedAfter(
   holding: Holding,
   { day, beforeCount }: Placing,
   figures: Figures,

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { ScanAnswer } from '@/common/camera/ScanButton';
+import type { ScanAnswer } from '@/common/camera/useAnswers';
 import { AmountField } from '@/common/goods/AmountField';
 import { skuAndShelf } from '@/common/goods/goods-words';
 import { listCountLines, type CountLine, type OpenCount } from '@/data/counts/count-lines';

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import type { ScanAnswer } from '@/common/camera/ScanButton';
+import type { ScanAnswer } from '@/common/camera/useAnswers';
 import { AmountField } from '@/common/goods/AmountField';
 import { unknownAnswer } from '@/common/scanning/answers';
 import { ScanArea } from '@/common/scanning/ScanArea';

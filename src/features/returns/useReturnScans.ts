@@ -1,4 +1,4 @@
-import type { ScanAnswer } from '@/common/camera/ScanButton';
+import type { ScanAnswer } from '@/common/camera/useAnswers';
 import { describeLineAmount } from '@/common/goods/goods-words';
 import { useScanner, type Scanner } from '@/common/scanning/useScanner';
 import { findCode } from '@/data/scanning/find-code';

@@ -1,12 +1,13 @@
 import { movementReasons } from '@/common/records/movement-words';
 import { entryMoment } from '@/common/tables/list-tables';
+import { inOneCell } from '@/common/tables/table-spec';
 import { describeMovement } from '@/i18n/record-words';
 import { adjustmentsByReason, type AdjustmentRow, type ReasonGroup } from '@/data/reports/adjustments';
 import { inOneLine } from '@/i18n/bidi';
 import { t } from '@/i18n/t';
 
 import { movementView } from './ledger';
-import { column, inOneCell, itemColumns, nameColumn } from './parts';
+import { column, itemColumns, nameColumn } from './parts';
 import type { Report } from './report';
 
 function reasonOf({ reason }: ReasonGroup): string {

@@ -1,5 +1,6 @@
 import { movementReasons } from '@/common/records/movement-words';
 import { entryMoment } from '@/common/tables/list-tables';
+import { inOneCell } from '@/common/tables/table-spec';
 import { bothDates, describeMovement } from '@/i18n/record-words';
 import type { AdjustmentRow } from '@/data/reports/adjustments';
 import { itemLedger, type LedgerRow } from '@/data/reports/item-ledger';
@@ -7,7 +8,7 @@ import { inOneLine, isolated } from '@/i18n/bidi';
 import { formatChange } from '@/i18n/format';
 import { t } from '@/i18n/t';
 
-import { column, inOneCell, itemColumns, nameColumn } from './parts';
+import { column, itemColumns, nameColumn } from './parts';
 import type { Report, RowView } from './report';
 
 export function movementView(row: LedgerRow | AdjustmentRow, ...about: RowView['details']): RowView {

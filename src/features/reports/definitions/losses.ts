@@ -1,10 +1,11 @@
+import { inOneCell } from '@/common/tables/table-spec';
 import { lossesByHolder, type HolderLosses } from '@/data/reports/losses';
 import type { Batches, Reader, ReportArgs } from '@/data/reports/reading';
 import { inOneLine } from '@/i18n/bidi';
 import { formatDay } from '@/i18n/format';
 import { t } from '@/i18n/t';
 
-import { amount, column, inOneCell, itemColumns, nameColumn, skuOf, totalsByUnit } from './parts';
+import { amount, column, itemColumns, nameColumn, skuOf, totalsByUnit } from './parts';
 import type { Report } from './report';
 
 type LossLine = HolderLosses['losses'][number] & { holder: HolderLosses };

@@ -1,10 +1,11 @@
 import { entryMoment } from '@/common/tables/list-tables';
+import { inOneCell } from '@/common/tables/table-spec';
 import { passesNotLeft, type NotLeftRow } from '@/data/gate/not-left';
 import { describeDay } from '@/i18n/record-words';
 import { t } from '@/i18n/t';
 import { describeVehicle } from '@/i18n/wording';
 
-import { column, inOneCell, nameColumn } from './parts';
+import { column, nameColumn } from './parts';
 import type { Report } from './report';
 
 export const notLeft: Report<NotLeftRow> = {

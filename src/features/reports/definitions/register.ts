@@ -1,3 +1,4 @@
+import { inOneCell } from '@/common/tables/table-spec';
 import { passRegister, type RegisterGap, type RegisterPass, type RegisterRow } from '@/data/reports/register';
 import { checkCode } from '@/domain/records/seal';
 import { entryMoment } from '@/common/tables/list-tables';
@@ -7,7 +8,7 @@ import { t } from '@/i18n/t';
 import { describeVehicle } from '@/i18n/wording';
 import type { Cell } from '@/spreadsheets/table';
 
-import { column, inOneCell, nameColumn } from './parts';
+import { column, nameColumn } from './parts';
 import type { Report, RowView } from './report';
 
 function gapNumbers({ first, last, count }: RegisterGap): string {

@@ -1,10 +1,10 @@
 import { describeLots } from '@/common/goods/goods-words';
-import { lotsCell } from '@/common/tables/table-spec';
+import { inOneCell, lotsCell } from '@/common/tables/table-spec';
 import { openReturnables, type ReturnableRow } from '@/data/reports/returnables';
 import { inOneLine } from '@/i18n/bidi';
 import { t } from '@/i18n/t';
 
-import { amount, column, inOneCell, itemColumns, nameColumn, skuOf } from './parts';
+import { amount, column, itemColumns, nameColumn, skuOf } from './parts';
 import type { Report } from './report';
 
 export const returnables: Report<ReturnableRow> = {
