@@ -1,8 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
 import { getStockItems } from '@/data/records/ledger';
-import { listHistory } from '@/data/records/history';
-import { getRecord } from '@/data/records/records';
 import { setChallans } from '@/data/settings/challans';
 import { addStore } from '@/data/stores/stores';
 import { NO_DUE_DATE } from '@/domain/records/record';
@@ -13,6 +11,7 @@ import { launch, openDeviceBooks, press, see, type, wipeDevice } from '../suppor
 import { issue, must, setUpBusiness, stockOf } from '../support/books';
 import { keyIn } from '../support/keys';
 import { addGoods, BOLTS, held, inDays, LEVELS, SYRUP } from './goods';
+import { latestRecord } from './latest-record';
 import {
   addLine,
   draftsIn,
@@ -30,7 +29,7 @@ async function finish(books, button = 'Issue') {
   await press('Next');
   await press(button);
   await eventually(() => screen.getByRole('button', { name: 'Print' }));
-  return (await books.read(getRecord, (await books.read(listHistory, {})).rows[0].id))!;
+  return (await books.read(latestRecord))!;
 }
 
 async function passWith(item) {

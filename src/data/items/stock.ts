@@ -1,3 +1,4 @@
+import { groupBy } from '@/domain/collections';
 import { dayOf } from '@/domain/day';
 import type { GoodsValues, LotValues } from '@/domain/items/lots';
 import { isHeldInLots, stockByStore, stockIn, type StockItem } from '@/domain/items/stock';
@@ -113,12 +114,8 @@ export async function enterImportedStock(
   if (!counted.ok) return counted;
 
   const moment = await thisMoment(tx);
-  const byStore = new Map<number, Line[]>();
-  for (const line of [...openings, ...counted.value.flat()]) {
-    const storeId = line.storeId ?? usualStore;
-    if (!byStore.has(storeId)) byStore.set(storeId, []);
-    byStore.get(storeId)?.push(line.book === null ? line : { ...line, ...moment });
-  }
+  const dated = [...openings, ...counted.value.flat()].map((line) => (line.book === null ? line : { ...line, ...moment }));
+  const byStore = groupBy(dated, (line) => line.storeId ?? usualStore);
   let first: RecordLink | null = null;
   for (const [storeId, lines] of byStore) {
     const store = chooseStore(choice, storeId);
