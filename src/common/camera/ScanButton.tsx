@@ -9,7 +9,6 @@ import { Overlay } from '@/ui/overlays/Overlay';
 import { CameraScreen } from './CameraScreen';
 import type { CodeTaker } from './useAnswers';
 
-
 interface Props {
   /** A GS1 code comes as a scanner sends it: behind a prefix such as ]d2, and with its separators. */
   onCode: CodeTaker;

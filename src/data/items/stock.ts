@@ -114,7 +114,9 @@ export async function enterImportedStock(
   if (!counted.ok) return counted;
 
   const moment = await thisMoment(tx);
-  const dated = [...openings, ...counted.value.flat()].map((line) => (line.book === null ? line : { ...line, ...moment }));
+  const dated = [...openings, ...counted.value.flat()].map((line) =>
+    line.book === null ? line : { ...line, ...moment },
+  );
   const byStore = groupBy(dated, (line) => line.storeId ?? usualStore);
   let first: RecordLink | null = null;
   for (const [storeId, lines] of byStore) {

@@ -5,6 +5,7 @@ import { ScanArea } from '@/common/scanning/ScanArea';
 import { UnseenScanBox } from '@/common/scanning/UnseenScanBox';
 import { getStoreChoice } from '@/data/stores/stores';
 import { isBlank, type Draft } from '@/domain/records/draft';
+import { kindHas } from '@/domain/records/kinds';
 import { inOneLine } from '@/i18n/bidi';
 import { t } from '@/i18n/t';
 import { useRead } from '@/ui/books/reads';
@@ -15,12 +16,12 @@ import { Banner } from '@/ui/layout/Banner';
 import { Screen } from '@/ui/layout/Screen';
 import { useSteady } from '@/ui/steady';
 
-import { DiscardDraftDialog } from './DiscardDraftDialog';
+import { DiscardDraftDialog } from './drafts/DiscardDraftDialog';
 import { FinishButtons } from './FinishButtons';
 import { FlowNotes } from './FlowNotes';
-import { splitValues, wordsFor } from './header-values';
-import { HeaderStep } from './HeaderStep';
-import { ReviewStep } from './ReviewStep';
+import { splitValues, wordsFor } from './header/header-values';
+import { HeaderStep } from './header/HeaderStep';
+import { ReviewStep } from './review/ReviewStep';
 import { StepStrip } from './StepStrip';
 import { HEADER, ITEMS, useFlow, type Finish } from './useFlow';
 import { useLeaveFlow } from './useLeaveFlow';
@@ -84,7 +85,7 @@ export function FlowSteps({ draft, command }: { draft: Draft; command: Finish })
         {step === HEADER && <HeaderStep kind={kind} form={form} notice={reissuing} />}
         {step === ITEMS && (
           <LineEditor
-            party={kind === 'transfer' ? null : { kind, partyName, partyCompany }}
+            party={kindHas(kind, 'betweenStores') ? null : { kind, partyName, partyCompany }}
             released={mistaken?.released}
             lines={lines}
             scans={flow.scans}

@@ -1,6 +1,6 @@
 import type { Screens } from '@/routes';
 
-import { DraftsScreen } from './DraftsScreen';
+import { DraftsScreen } from './drafts/DraftsScreen';
 import { NewPassScreen } from './NewPassScreen';
 import { NewTransferScreen } from './NewTransferScreen';
 

@@ -23,7 +23,7 @@ import { useForm, type Form } from '@/ui/hooks/useForm';
 import { useToday } from '@/ui/hooks/useToday';
 import { useNotify } from '@/ui/overlays/Notices';
 
-import { checkHeaderValues, headerValuesOf, splitValues, type HeaderValues } from './header-values';
+import { checkHeaderValues, headerValuesOf, splitValues, type HeaderValues } from './header/header-values';
 import { useAutosave } from './useAutosave';
 
 export const HEADER = 0;

@@ -3,7 +3,6 @@ import type { reports } from '@/i18n/en/reports';
 import { t } from '@/i18n/t';
 import type { Column, ColumnType } from '@/spreadsheets/table';
 
-
 export type ColumnName = keyof typeof reports.column;
 
 /** These go either way, so a rise is shown with its plus. */

@@ -9,7 +9,7 @@ import {
   type RecordChoices,
 } from '@/domain/records/draft';
 import { checkHeader } from '@/domain/records/header';
-import { KINDS } from '@/domain/records/kinds';
+import { kindHas, KINDS } from '@/domain/records/kinds';
 import { checkLate, ON_TIME, type LateValues } from '@/domain/records/late';
 import type { TypedHeader } from '@/domain/records/record';
 import { checkWeights } from '@/domain/records/weights';
@@ -18,7 +18,7 @@ import { checkWeights } from '@/domain/records/weights';
 export type HeaderValues = Required<TypedHeader> & RecordChoices & Pick<LateValues, 'day' | 'paperNumber'>;
 
 /** A transfer leaves by a gate as a pass does, and has its wording but for the title and the first step. */
-export const wordsFor = (kind: CrossingKind): DraftKind => (kind === 'transfer' ? 'pass' : kind);
+export const wordsFor = (kind: CrossingKind): DraftKind => (kindHas(kind, 'betweenStores') ? 'pass' : kind);
 
 export function headerValuesOf({ header, late, storeId, toStoreId, challan }: DraftContent): HeaderValues {
   return { gross: '', tare: '', ...header, ...ON_TIME, ...late, storeId, toStoreId, challan };

@@ -30,9 +30,9 @@ import { Loaded } from '@/ui/layout/states';
 import { Facts, Figure, Muted } from '@/ui/text';
 
 import { FirstLines } from './FirstLines';
-import { wordsFor } from './header-values';
+import { wordsFor } from '../header/header-values';
 import { ReissueQuestion } from './ReissueQuestion';
-import type { Answers } from './useFlow';
+import type { Answers } from '../useFlow';
 
 interface Heading {
   number: string;
