@@ -59,7 +59,9 @@ test('a browser that ran 1.1.0 keeps its books, language, draft, open count and 
   await press('counts.allItems');
   for (const key of ['counts.review', 'counts.post', 'counts.confirmPost']) await exactly(key);
   await steps.see('CNT-00001');
-  await page.reload();
+  await back();
+  await see('counts.new');
+  await back();
   await expect(steps.button(/^Binding wire/)).toContainText('78 kg');
 
   await exactly('common.tabs.reports');

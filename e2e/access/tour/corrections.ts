@@ -1,8 +1,7 @@
 import { settle, type Guide } from './guide';
 
 export async function corrections(guide: Guide) {
-  const { page, steps, exactly, press, type, see, at, open, visit, fromMenu, back, close, leaveDetail } =
-    guide;
+  const { page, steps, exactly, press, type, see, at, open, visit, fromMenu, close, leaveDetail } = guide;
   await guide.enterSample();
   await exactly('common.tabs.history');
   await visit('history.kindIs', close);
@@ -18,6 +17,10 @@ export async function corrections(guide: Guide) {
   await exactly('returns.everything');
   await type('common.reason', 'Lost on site');
   await exactly('returns.writeOff');
+  await see('returns.recorded');
+  await leaveDetail();
+  await exactly('history.overdue');
+  await settle(page);
   await steps.press(/^\u2068?WOFF-00001/);
   await at('write-off');
   await fromMenu('history.undo.action');
@@ -25,7 +28,6 @@ export async function corrections(guide: Guide) {
   await exactly('history.undo.action');
   await see('history.undo.on');
   await at('undone');
-  await back();
   await leaveDetail();
 
   await press('common.tabs.reports');

@@ -24,6 +24,7 @@ export async function lotsAndStores(guide: Guide) {
   await exactly('inventory.field.more');
   await exactly('inventory.lots.serial.name');
   await exactly('common.save');
+  await press('sample.items.stirrup');
   await visit('inventory.lots.serial.give', close);
   await leaveDetail();
 

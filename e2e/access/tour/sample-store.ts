@@ -15,6 +15,8 @@ export async function stock(guide: Guide) {
   await at('leaving a form');
   await exactly('common.leave.discard');
 
+  // Its place in the list differs from language to language.
+  await type('inventory.search', 'CEM-50');
   await open('sample.items.cement');
   await visit('inventory.change.receive', close);
   await open('inventory.change.adjust');
@@ -33,6 +35,7 @@ export async function stock(guide: Guide) {
   await open('counts.new');
   await open('counts.start');
   await visit('counts.discard', close);
+  await type('counts.search', 'CEM-50');
   await press('sample.items.cement');
   await type('counts.found', '600');
   await at('count entry');
