@@ -75,3 +75,27 @@ test.describe('with the keyboard open', () => {
     await expect(texts('17 pcs')).toBeInViewport({ ratio: 1 });
   });
 });
+
+test('a quantity keeps its first keys on a page too busy to run its timers', async ({ page }) => {
+  const { books, bytes } = await openNodeBooks();
+  await stockYard(books);
+  await seedDatabase(page, bytes());
+  const { press } = stepsOn(page);
+  await press(/^Ladder/);
+  await press('Receive stock');
+  const quantity = page.getByRole('textbox', { name: 'Quantity' });
+  await expect(quantity).toBeFocused();
+
+  // Timers set as the field takes the cursor run a second late.
+  await quantity.evaluate((input) => {
+    const onTime = window.setTimeout;
+    input.blur();
+    Object.assign(window, { setTimeout: (job: () => void) => onTime(job, 1000) });
+    input.focus();
+    Object.assign(window, { setTimeout: onTime });
+  });
+  await typeKeys(page, '12', 150);
+  await page.evaluate(() => new Promise((resolve) => setTimeout(resolve, 1000)));
+  await typeKeys(page, '5', 150);
+  await expect(quantity).toHaveValue('125');
+});

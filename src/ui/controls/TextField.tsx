@@ -22,6 +22,7 @@ import { Text } from 'react-native-paper';
 
 import type { FieldContent } from '@/domain/scanning/keys';
 import { t } from '@/i18n/t';
+import { selectText } from '@/platform/device/select-on-focus';
 
 import { FieldLabel, FieldNote } from './FieldNote';
 import { FieldInUse } from '../layout/Page';
@@ -104,6 +105,7 @@ export function TextField(props: TextFieldProps): ReactElement {
   }, [focused, error, reveal]);
 
   const isQuantity = unit !== undefined;
+  const selects = input.selectTextOnFocus ?? isQuantity;
   const borderColor = invalid ? colors.error : focused ? colors.primary : colors.outline;
   return (
     <View ref={whole} collapsable={false} style={[styles.field, style]}>
@@ -120,12 +122,12 @@ export function TextField(props: TextFieldProps): ReactElement {
           accessibilityHint={error ?? hint}
           autoFocus={autoFocus && !focusesLate}
           inputMode={isQuantity ? 'decimal' : undefined}
-          selectTextOnFocus={isQuantity}
           // iOS's number pads have no Enter. They get a button for it, which is otherwise in English.
           inputAccessoryViewButtonLabel={t(input.returnKeyType === 'done' ? 'common.done' : 'common.next')}
           placeholderTextColor={colors.onSurfaceVariant}
           cursorColor={colors.primary}
           {...input}
+          selectTextOnFocus={selects && !selectText}
           inputRef={(instance) => {
             field.current = instance;
             inputRef?.(instance);
@@ -134,6 +136,7 @@ export function TextField(props: TextFieldProps): ReactElement {
             setFocused(true);
             if (inUseRef) inUseRef.current = whole.current;
             input.onFocus?.(event);
+            if (selects) selectText?.(event.target);
           }}
           onBlur={(event) => {
             setFocused(false);
