@@ -1,5 +1,6 @@
 import { addStore } from '../../src/data/stores/stores';
 import { addGoods } from '../../test/passes/goods';
+import { expectTopDown } from '../support/steps';
 import { expect, test } from '../support/test';
 import { storekeeper } from './storekeeper';
 
@@ -68,7 +69,7 @@ test('a distributor with cartons and two godowns finds everyone who was sent one
   await onMarch(14);
   await press('History');
   await type('Search history', 'b101');
-  await expect(page.getByRole('button', { name: /^GP-/ })).toHaveText([/City/, /Bharat/, /Apollo/]);
+  await expectTopDown(page.getByRole('button', { name: /^GP-/ }), [/City/, /Bharat/, /Apollo/]);
   await press(/^GP-00003/);
   await press(/^B-101 · 90 pcs/);
   await see('24 pcs');

@@ -1,4 +1,5 @@
 import { addGoods } from '../../test/passes/goods';
+import { expectTopDown } from '../support/steps';
 import { expect, test } from '../support/test';
 import { storekeeper } from './storekeeper';
 
@@ -58,7 +59,7 @@ test('a site lends numbered tools, and knows who has each', async ({ app, page }
   await onMarch(14);
   await press(/History/);
   await type('Search history', 'gp1');
-  await expect(page.getByRole('button', { name: /^[A-Z]+-0/ })).toHaveText([
+  await expectTopDown(page.getByRole('button', { name: /^[A-Z]+-0/ }), [
     /^GP-00001/,
     /^RET.*DR-02/,
     /Written off.*DR-03/,

@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 type Name = string | RegExp;
 
@@ -15,4 +15,15 @@ export function stepsOn(page: Page) {
     type: (label: Name, text: string) => field(label).fill(text),
     see: (text: Name) => expect(texts(text).first()).toBeVisible(),
   };
+}
+
+/** Goes by where the rows are drawn. A list reuses its rows, so after a search their order in the page is another. */
+export async function expectTopDown(rows: Locator, texts: RegExp[]) {
+  const drawn = () =>
+    rows.evaluateAll((all) =>
+      all
+        .sort((a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y)
+        .map((row) => row.textContent),
+    );
+  await expect.poll(drawn).toEqual(texts.map((text) => expect.stringMatching(text)));
 }
