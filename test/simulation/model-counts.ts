@@ -7,6 +7,7 @@ import {
   need,
   needFits,
   partsOf,
+  placeOf,
   shelfOf,
   stockOf,
   totalOf,
@@ -92,6 +93,15 @@ export function postCount(model: Model, leaveOut: boolean) {
     return isDoubted;
   });
   need(model.count?.size, 'something counted');
+  for (const [place, { figure }] of model.count) {
+    const shelf = shelfOf(model, place);
+    const after = figure.pencilled! + closingOf(shelf.slice(shelf.indexOf(figure)));
+    const noLot = placeOf(partsOf(place).item, model.countedStore);
+    need(
+      after <= stockOf(model, place) || model.count.has(noLot) || stockOf(model, noLot) === 0,
+      'a figure for the stock with no lot',
+    );
+  }
   const paper = file(model, 'count');
   for (const [place, { figure }] of model.count) {
     paper.lines.push([place, figure.pencilled!]);

@@ -46,15 +46,17 @@ export async function listCountLots(
 
 /**
  * Names a few items of which a lot was found beyond the books, while their stock with no lot has no figure. Those are
- * most likely the same goods, which posting would then hold twice.
+ * most likely the same goods, which posting would then hold twice. A line that reads Count again is not posted, so it
+ * is no figure.
  */
 export async function listCountedTwice(db: Db, countId: number): Promise<string[]> {
+  const figures = sql`count_entries WHERE count_id = ${countId} AND NOT (${entryColumns.again})`;
   const rows = await db.values<[string]>(sql`
     SELECT name FROM items
-    WHERE id IN (SELECT item_id FROM count_entries WHERE count_id = ${countId} AND lot_id <> ${NO_LOT} AND counted > book)
+    WHERE id IN (SELECT item_id FROM ${figures} AND lot_id <> ${NO_LOT} AND counted > book)
       AND EXISTS (SELECT 1 FROM stock WHERE item_id = items.id AND lot_id = ${NO_LOT} AND stock.quantity > 0
         AND store_id = (SELECT store_id FROM counts WHERE counts.id = ${countId}))
-      AND NOT EXISTS (SELECT 1 FROM count_entries WHERE count_id = ${countId} AND item_id = items.id AND lot_id = ${NO_LOT})
+      AND NOT EXISTS (SELECT 1 FROM ${figures} AND item_id = items.id AND lot_id = ${NO_LOT})
     LIMIT 5`);
   return rows.flat();
 }

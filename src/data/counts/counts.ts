@@ -1,6 +1,6 @@
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 
-import { countsOverlap } from '@/domain/counts/count';
+import { countedTwice, countsOverlap } from '@/domain/counts/count';
 import { dayOf, type Day } from '@/domain/day';
 import { parseAmount, type AmountValues } from '@/domain/items/packs';
 import { NO_LOT, stockIn } from '@/domain/items/stock';
@@ -13,7 +13,7 @@ import type { RecordLink } from '@/domain/records/record';
 import { checkText, uniqueKey } from '@/domain/text';
 
 import { entryColumns, findCount, inCountScope, type CountLine } from './count-lines';
-import { listCountLots } from './count-lots';
+import { listCountedTwice, listCountLots } from './count-lots';
 import { findCountable, findCountedItem, type Countable, type CountedItem } from './countable';
 import { thisMoment } from './figures';
 import type { Tx } from '../books/books';
@@ -228,6 +228,8 @@ export async function postCount(tx: Tx, values: PostCountValues): Promise<Result
   if (problems.length > 0 && !values.leaveOut) return { ok: false, problems };
   const entries = all.filter(({ again }) => !again);
   if (entries.length === 0) return refuse({ code: 'nothingCounted' });
+  const twice = await listCountedTwice(db, count.id);
+  if (twice.length > 0) return refuse(countedTwice(twice));
 
   const store = await findStore(db, count.storeId);
   if (!store.ok) return store;

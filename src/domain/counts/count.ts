@@ -1,3 +1,4 @@
+import type { Problem } from '../problem';
 import type { StockItem } from '../items/stock';
 import type { Quantity } from '../quantity';
 
@@ -26,4 +27,8 @@ export function stockAfter(item: Pick<StockItem, 'quantity'>, figure: Figure): Q
 /** A count covers one category, or every item when its category is null. */
 export function countsOverlap(one: number | null, other: number | null): boolean {
   return one === null || other === null || one === other;
+}
+
+export function countedTwice(itemNames: readonly string[]): Problem {
+  return { code: 'countedTwice', items: itemNames.join(' · ') };
 }

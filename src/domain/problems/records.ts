@@ -24,4 +24,5 @@ export type RecordsProblem =
   | { code: 'notInCount'; item: string }
   | { code: 'inOtherCount'; item: string }
   | { code: 'nothingCounted' }
+  | { code: 'countedTwice'; items: string }
   | { code: 'countOutdated'; item: string };

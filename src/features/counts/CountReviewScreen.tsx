@@ -6,13 +6,13 @@ import { UnseenScanBox } from '@/common/scanning/UnseenScanBox';
 import { listCountLines, type CountLine, type CountProgress } from '@/data/counts/count-lines';
 import { listCountedTwice } from '@/data/counts/count-lots';
 import { unknownCodesOf } from '@/data/scanning/count-codes';
-import { inOneLine } from '@/i18n/bidi';
+import { countedTwice } from '@/domain/counts/count';
 import { formatNumber } from '@/i18n/format';
 import { t } from '@/i18n/t';
 import type { ScreenProps } from '@/routes';
 import { usePages, useRead } from '@/ui/books/reads';
 import { Button } from '@/ui/controls/Button';
-import { Banner } from '@/ui/layout/Banner';
+import { Banner, Problems } from '@/ui/layout/Banner';
 import { PagedList } from '@/ui/layout/PagedList';
 import { Screen } from '@/ui/layout/Screen';
 import { EmptyState } from '@/ui/layout/states';
@@ -40,9 +40,7 @@ function Totals({ count, twice }: { count: CountProgress; twice: string[] }): Re
         ))}
       </View>
       <Muted>{t('counts.reviewHelp')}</Muted>
-      {twice.length > 0 && (
-        <Banner tone="red" text={t('counts.countedTwice', { items: inOneLine(...twice) })} />
-      )}
+      {twice.length > 0 && <Problems problems={[countedTwice(twice)]} />}
       {count.again > 0 && <Banner tone="amber" text={t('counts.againHelp', { lines: count.again })} />}
       {codes !== '' && <Banner tone="amber" icon="barcode-off" text={t('passes.lines.leftOut', { codes })} />}
     </View>

@@ -66,8 +66,6 @@ export const counts = {
   missing: 'Missing',
   lotCounted: 'Counted: {{quantity, quantity}} {{unit}}',
   lotsLeft: 'Batches or numbers left: {{lots, number}}',
-  countedTwice:
-    'Before posting, say how much has no batch or number, even if that is 0, so that nothing counts twice: {{items}}',
   noMore: 'There are no others on the shelf',
   already: '{{item}} has been counted already.',
 } as const;

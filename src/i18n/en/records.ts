@@ -33,7 +33,7 @@ export const recordsProblems = {
   undonePastCount:
     '{{item}} was counted on {{day, day}}. An undoing, or what it undid, cannot be moved past a count.',
   goodsMoveUnanswered: '{{item}} has been counted since. Say whether goods move now.',
-  itemDeleted: '{{item}} has been deleted, so its records can no longer be changed.',
+  itemDeleted: '{{item}} has been deleted, so its stock can no longer change.',
   wouldSplit: 'This would leave a fraction of {{item}}, and {{unit}} takes whole numbers only.',
   dayInFuture: 'This day has not come yet. Choose today or an earlier day.',
   countOverlaps: 'A count under way already covers some of these items. Post or discard it first.',
@@ -42,6 +42,8 @@ export const recordsProblems = {
   notInCount: '{{item}} is not in the category being counted.',
   inOtherCount: '{{item}} has been counted in another count. Post or discard that one first.',
   nothingCounted: 'Nothing has been counted yet.',
+  countedTwice:
+    'Before posting, say how much has no batch or number, even if that is 0, so that nothing counts twice: {{items}}',
   countOutdated: 'The figure for {{item}} no longer fits its stock. Count it again.',
   nothingMade: 'Add what it came back as.',
   tareOverGross: 'The tare weight cannot be more than the gross weight.',
