@@ -22,9 +22,12 @@ const FIGURES = ['count', 'setTo', 'import'];
 const followersOf = (model: Model, parent: Paper) =>
   model.papers.filter((paper) => paper.parent === parent && !FINAL.includes(paper.kind));
 
+const placesOn = (paper: Paper) =>
+  [...paper.lines, ...(paper.parent?.lines ?? []), ...paper.did].map(([place]) => place);
+
 /** A deleted item's past is closed, and an archived store's may be. */
 function needOpenPast(model: Model, paper: Paper) {
-  for (const [place] of [...paper.lines, ...(paper.parent?.lines ?? []), ...paper.did]) {
+  for (const place of placesOn(paper)) {
     needItem(model, partsOf(place).item);
     model.mayRefuse ||= partsOf(place).store === model.archivedStore;
   }
@@ -92,20 +95,24 @@ function moveFigure(model: Model, shelf: Shelf, figure: Happening, [from, to]: [
   figure.countedOn = to;
 }
 
+/** Goods that come back from the future can only go before an earlier figure, whose own date is right. */
+const isBefore = (shelf: Shelf, figure: Happening | undefined, goods: Happening, today: string) =>
+  !!figure && figure.on.day <= today && shelf.indexOf(figure) < shelf.indexOf(goods);
+
 export function correctDate(model: Model, id: number, to: Late) {
   const paper = model.papers[id - 1];
   const { day } = to;
-  need(paper && !FINAL.includes(paper.kind), 'a record that can be moved');
-  needOpenPast(model, paper);
+  need(paper && (paper.kind === 'deletion' || !FINAL.includes(paper.kind)), 'a record that can be moved');
+  model.mayRefuse ||= placesOn(paper).some((place) => partsOf(place).store === model.archivedStore);
   need(day !== paper.day && day <= model.today, 'another day, not in the future');
-  need(day >= (paper.parent?.day ?? ''), 'not before what it settles or undoes');
+  need(day >= (paper.parent?.day ?? '') || day > paper.day, 'not before what it settles or undoes');
   need(
-    followersOf(model, paper).every((follower) => day <= follower.day),
+    day < paper.day || followersOf(model, paper).every((follower) => day <= follower.day),
     'not after what settles or undoes it',
   );
 
   const from = paper.day;
-  restating(model, () => {
+  const move = () => {
     paper.day = day;
     for (const [place, happening] of paper.did) {
       const shelf = shelfOf(model, place);
@@ -114,12 +121,17 @@ export function correctDate(model: Model, id: number, to: Late) {
       if (paper.undone || paper.kind === 'undo') model.mayRefuse ||= shelf.some(isFigure);
       else if (happening.isOnPaperOnly) continue;
       else if (isFigure(happening)) moveFigure(model, shelf, happening, [from, day]);
+      else if (from > model.today && !isBefore(shelf, figure, happening, model.today)) continue;
       else if (figure !== figureAfter(shelf, happening)) {
         takeOut(shelf, happening);
         putBefore(shelf, figure, happening);
       }
     }
-  });
+  };
+  if (from > model.today && day === model.today) move();
+  else restating(model, move);
+  for (const place of paper.did.keys())
+    need(!model.items.get(partsOf(place).item)?.deleted || stockOf(model, place) === 0, 'a deleted item has no stock');
   countAgain(model, paper, FIGURES.includes(paper.kind) ? null : true);
   file(model, 'dateChange');
 }

@@ -73,7 +73,9 @@ export function deleteItem(model: Model, id: number) {
       changesOf(shelf).every((change, at) => !change || shelf[at]!.on.day <= model.today),
       'no future date',
     );
-    shelf.push({ on: paper, change: -stockOf(model, place) });
+    if (stockOf(model, place) === 0) continue;
+    paper.did.set(place, { on: paper, change: -stockOf(model, place) });
+    shelf.push(paper.did.get(place)!);
   }
 }
 

@@ -146,7 +146,8 @@ export async function planPosting(db: Db, wanted: readonly Movement[], today: Da
     db,
     [...groups.values()].map(([first]) => first as Holding),
   );
-  const restates = changes.some(({ day }) => day !== today);
+  // Entries come back from the future one at a time, so today may stand below zero until the last of them has.
+  const restates = changes.some(({ day }) => day < today);
   const posted = restates ? await postedAfter(db, changes) : null;
   const problems = stock.flatMap((held): Problem | Problem[] => {
     const key = holdingKey(held);

@@ -7,6 +7,7 @@ import type { Quantity } from '@/domain/quantity';
 import { checkReason } from '@/domain/records/header';
 import { KINDS } from '@/domain/records/kinds';
 import { checkPastDay } from '@/domain/records/late';
+import { byHolding, netChange } from '@/domain/records/posting';
 import type { RecordLink } from '@/domain/records/record';
 import {
   allPlaced,
@@ -67,9 +68,11 @@ async function passingProblem(db: Db, record: RecordRow, day: Day): Promise<Prob
 async function dayProblem(db: Db, record: RecordRow, day: Day): Promise<Problem | undefined> {
   if (day === record.day) return { code: 'dayUnchanged' };
   const parent = record.parentId === null ? undefined : await findRecord(db, record.parentId);
-  if (parent && day < parent.day) return { code: 'beforeParent', day: parent.day };
+  // Older books can hold a return that is dated before its pass. Each may move towards the other, or neither could
+  // move at all.
+  if (parent && day < parent.day && day < record.day) return { code: 'beforeParent', day: parent.day };
   const [next] = await followerDays(db, record.id);
-  if (next && day > next) return { code: 'afterFollower', day: next };
+  if (next && day > next && day > record.day) return { code: 'afterFollower', day: next };
   return KINDS[record.kind].figures && record.status === 'issued'
     ? passingProblem(db, record, day)
     : undefined;
@@ -114,8 +117,6 @@ async function planDateChange(
   if (!record) return refuse({ code: 'documentMissing' });
   const rules = KINDS[record.kind];
   if (!rules.movable) return refuse({ code: 'recordFinal' });
-  const deleted = await deletedItemProblem(db, record);
-  if (deleted) return refuse(deleted);
   const checked = combine({ day: checkPastDay(change.day, change.today) });
   if (!checked.ok) return checked;
   const problem = await dayProblem(db, record, change.day);
@@ -133,12 +134,16 @@ async function planDateChange(
       if (takenUp.has(holdingKey(movement))) return ok([{ ...moved, day: change.day }]);
       return stands
         ? placeMovement(moved, change, figures, countedSince(movement, figures))
-        : placeUndone(moved, change.day, figures);
+        : placeUndone(moved, change, figures);
     }),
   );
   if (!placed.ok) return placed;
   const off = standing.map((movement): Movement => ({ ...movement, redated: 'off', delta: -movement.delta }));
-  return ok({ record, corrections: [...off, ...placed.value] });
+  const corrections = [...off, ...placed.value];
+  // A deleted item's days can be put right, but it must stay without stock.
+  const changesStock = [...byHolding(corrections).values()].some((own) => netChange(own) !== 0);
+  const deleted = changesStock && (await deletedItemProblem(db, record));
+  return deleted ? refuse(deleted) : ok({ record, corrections });
 }
 
 export interface StockChange {

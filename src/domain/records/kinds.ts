@@ -73,7 +73,7 @@ const RULES = {
   setTo: { ...ENTRY, moves: { type: 'adjust', sign: 1 }, figures: true, corrects: true },
   lotsGiven: { ...ENTRY, moves: { type: 'adjust', sign: 1 }, corrects: true },
   import: { ...ENTRY, listed: true, moves: { type: 'adjust', sign: 1 }, figures: true, corrects: true },
-  deletion: { ...NOTE, moves: { type: 'adjust', sign: -1 } },
+  deletion: { ...NOTE, moves: { type: 'adjust', sign: -1 }, movable: true },
   undo: { ...NOTE, corrects: true, movable: true },
   dateChange: { ...NOTE, corrects: true },
   dueChange: NOTE,

@@ -100,9 +100,14 @@ export function withTakeUps(movements: readonly Movement[], counted: readonly Co
   });
 }
 
+function isEarlier(figure: Counted | undefined, than: Counted | undefined, today: Day): boolean {
+  return !!figure && figure.count.day <= today && figure.count.id < (than?.count.id ?? Infinity);
+}
+
 /**
  * Puts a movement on a day in the past, and has the next figure take it up. `was` is the figure that allowed for it
- * until now.
+ * until now. Goods that a wrong clock put in the future had moved by the time they were entered, so they never go after
+ * that figure.
  */
 export function placeMovement(
   movement: Movement,
@@ -112,7 +117,8 @@ export function placeMovement(
 ): Result<Movement[]> {
   const found = countedAfter(movement, placing, figures);
   if (!found.ok) return found;
-  const next = found.value;
+  const keepsItsPlace = movement.day > placing.today && !isEarlier(found.value, was, placing.today);
+  const next = keepsItsPlace ? was : found.value;
   const placed = { ...movement, day: placing.day, beforeCountId: next?.count.id };
   if (next === was) return ok([placed]);
 
@@ -127,16 +133,17 @@ export function placeMovement(
 
 /**
  * Puts a movement of an undoing, or of what it undid, on another day. The books do not say how much of those goods
- * ever moved, so no count could take up the change, and the movement must stay on its side of every figure.
+ * ever moved, so no count could take up the change, and the movement must stay on its side of every figure. A figure
+ * that is dated in the future has yet to get its true day, so it stands in nothing's way.
  */
-export function placeUndone(movement: Standing, day: Day, figures: Figures): Result<Movement[]> {
+export function placeUndone(movement: Standing, { day, today }: { day: Day; today: Day }, figures: Figures): Result<Movement[]> {
   const firstLater = countedSince(movement, figures)?.count.id ?? Infinity;
   const passed = figures
     .get(holdingKey(movement))
     ?.find((figure) =>
       day > movement.day
         ? figure.count.id >= firstLater && figure.day < day
-        : figure.count.id < firstLater && figure.day > day,
+        : figure.count.id < firstLater && figure.day > day && figure.day <= today,
     );
   return passed
     ? refuse({ code: 'undonePastCount', item: passed.item, day: passed.day, field: 'day' })
