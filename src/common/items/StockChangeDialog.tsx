@@ -1,9 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { AmountField } from '@/common/goods/AmountField';
-import { LotFields } from '@/common/goods/LotFields';
+import { LotFields, type TakeLot } from '@/common/goods/LotFields';
 import { StoreField } from '@/common/goods/StoreField';
 import { ClockWarning } from '@/common/records/ClockWarning';
 import { NoScans } from '@/common/scanning/NoScans';
@@ -57,6 +57,7 @@ export function StockChangeDialog({ title, item, form, modes, reasons, onClose }
   const quantity = form.field('quantity');
   const { mode, lots } = form.values;
   const day = useToday();
+  const takeLot = useRef<TakeLot>(null);
   const choice = useRead(getStoreChoice).data;
   const storeId = form.values.storeId ?? choice?.current.id ?? FIRST_STORE;
   const available = lotsIn(item, storeId);
@@ -65,7 +66,7 @@ export function StockChangeDialog({ title, item, form, modes, reasons, onClose }
   const store = choice && choice.stores.length > 1 && choice.stores.find(({ id }) => id === storeId)?.name;
   // The quantity's error may be about its packs, lots or store, so a change to any of them clears it.
   const set = (changes: Partial<StockFormValues>): void =>
-    form.set({ quantity: form.values.quantity, ...changes });
+    form.set(quantity.error ? { quantity: form.values.quantity, ...changes } : changes);
 
   const change = checkChange(item, form.values, { mark: locale().decimalMark, storeId, day });
   // Other problems wait for Save, since half a number is often a wrong one.
@@ -110,7 +111,7 @@ export function StockChangeDialog({ title, item, form, modes, reasons, onClose }
       </View>
       {modes}
       {!names && <StoreField value={form.values.storeId} onChange={(id) => set({ storeId: id })} />}
-      <NoScans>
+      <NoScans except={(code) => takeLot.current?.(code)}>
         <AmountField
           label={t('common.quantity')}
           required={item.tracking !== 'serial' || mode === 'set'}
@@ -133,6 +134,7 @@ export function StockChangeDialog({ title, item, form, modes, reasons, onClose }
           )
         ) : (
           <LotFields
+            scanRef={takeLot}
             direction={mode === 'remove' ? 'out' : 'in'}
             item={item}
             day={day}

@@ -2,7 +2,7 @@ import { useContext, useEffect, useLayoutEffect, useRef, useState, type ReactEle
 import { Platform, TextInput, type TextInputSubmitEditingEvent } from 'react-native';
 
 import { readCode } from '@/domain/scanning/code';
-import { FieldKeys } from '@/domain/scanning/field-keys';
+import { FieldKeys, type Handover } from '@/domain/scanning/field-keys';
 import { cursorLeft } from '@/platform/device/scanner-focus';
 import { keyTime } from '@/platform/device/scanner-keys';
 import type { InputProps } from '@/ui/controls/TextField';
@@ -10,11 +10,13 @@ import { useLayer } from '@/ui/overlays/Overlay';
 
 import { ScannerContext } from './useScanner';
 
+const handover: Handover = { strokes: [] };
+
 /** An input that hands each scan to the screen's scanner, and is left holding what it held before. */
 export function WatchedInput({ holds = 'text', inputRef, ...input }: InputProps): ReactElement {
   const scanner = useContext(ScannerContext)!;
   const onScreen = useLayer().depth === 0;
-  const [keys] = useState(() => new FieldKeys());
+  const [keys] = useState(() => new FieldKeys(handover));
   const changedAt = useRef<number | null>(null);
   const latest = useRef(input);
   useLayoutEffect(() => {
@@ -22,6 +24,7 @@ export function WatchedInput({ holds = 'text', inputRef, ...input }: InputProps)
     keys.show(input.value ?? '');
   });
   useEffect(() => cursorLeft, []);
+  useLayoutEffect(() => () => keys.leave(), [keys]);
 
   // An Enter that was held back is passed on after a render, by which time the form has the field's text again.
   const [heldBack, passOn] = useState<{ event: TextInputSubmitEditingEvent }>();

@@ -1,5 +1,10 @@
 import { PAUSE_MS, scanAmong, strokeBetween, type FieldContent, type KeyedScan, type Stroke } from './keys';
 
+/** Holds the keys that a field was taking when it left the screen, for the field that gets the rest of them. */
+export interface Handover {
+  strokes: Stroke[];
+}
+
 /** Follows the events of one field, so that at Enter it can say whether a scanner typed the last keys. */
 export class FieldKeys {
   /** The field's text at this instant, which may be newer than the one on screen. */
@@ -14,6 +19,23 @@ export class FieldKeys {
    * the last one, so the first `length` characters of what it holds are read as `text`.
    */
   private overwritten: { length: number; text: string } | null = null;
+
+  private readonly handover: Handover;
+
+  constructor(handover: Handover = { strokes: [] }) {
+    this.handover = handover;
+  }
+
+  /** The field has left the screen, perhaps in the middle of a scan. */
+  leave(): void {
+    if (this.strokes.length > 0) this.handover.strokes = this.strokes;
+  }
+
+  private takeOver(at: number): void {
+    const begun = this.handover.strokes.splice(0);
+    if (Math.abs(at - (begun.at(-1)?.at ?? Infinity)) < PAUSE_MS && this.strokes.length === 0)
+      this.strokes = begun.map((stroke) => ({ ...stroke, before: this.text }));
+  }
 
   /** The app has given the field this text. */
   show(text: string): void {
@@ -39,6 +61,7 @@ export class FieldKeys {
   change(reported: string, at: number): string {
     const stale = reported === this.held && this.overwritten;
     const text = stale ? stale.text + reported.slice(stale.length) : reported;
+    this.takeOver(at);
     this.strokes.push(strokeBetween(this.text, text, this.selected, at));
     this.selected = false;
     return (this.text = text);

@@ -4,7 +4,7 @@ import { unknownAnswer } from '@/common/scanning/answers';
 import { ScanArea } from '@/common/scanning/ScanArea';
 import { ScanBox } from '@/common/scanning/ScanBox';
 import { useScanner } from '@/common/scanning/useScanner';
-import { findCode } from '@/data/scanning/find-code';
+import { findGoods } from '@/data/scanning/find-code';
 import { getLabelStart, type LabelStart } from '@/data/settings/labels';
 import type { Db } from '@/data/books/books';
 import type { Code } from '@/domain/scanning/code';
@@ -28,7 +28,7 @@ import { useLabelOrder } from './useLabelOrder';
 
 /** A pack's barcode asks for the pack's label. */
 async function findLabel(db: Db, code: Code): Promise<LabelItem | null> {
-  const item = await findCode(db, code);
+  const item = (await findGoods(db, code))[0]?.item ?? null;
   return item && { ...item, pack: item.packs?.find(({ id }) => id === item.packId) };
 }
 
@@ -65,7 +65,7 @@ function LabelsForm({ start }: { start: LabelStart }): ReactElement {
   }
 
   return (
-    <Screen
+    <ScanArea scanner={scanner}><Screen
       title={t('printing.labels.title')}
       body="column"
       footer={
@@ -80,11 +80,9 @@ function LabelsForm({ start }: { start: LabelStart }): ReactElement {
         />
       }
     >
-      <ScanArea scanner={scanner}>
         <ScanBox many label={t('printing.labels.search')} scanner={scanner} />
         <LabelList order={order} search={scanner.text.trim()} onPick={pick} />
-      </ScanArea>
-    </Screen>
+    </Screen></ScanArea>
   );
 }
 
