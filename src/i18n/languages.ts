@@ -1,5 +1,6 @@
 import { bestLanguage, directionOf, type Direction, type Language } from '@/domain/language';
 
+import { keepAmounts } from './order';
 import { i18n, type Translate } from './t';
 
 /** Each language by its own name, which is how its readers look for it. */
@@ -21,7 +22,8 @@ const TRANSLATIONS: Record<Exclude<Language, 'en'>, () => Promise<{ default: obj
 
 async function load(language: Language): Promise<void> {
   if (language === 'en' || i18n.hasResourceBundle(language, 'translation')) return;
-  i18n.addResourceBundle(language, 'translation', (await TRANSLATIONS[language]()).default);
+  const words = (await TRANSLATIONS[language]()).default;
+  i18n.addResourceBundle(language, 'translation', directionOf(language) === 'rtl' ? keepAmounts(words) : words);
 }
 
 export function currentLanguage(): Language {

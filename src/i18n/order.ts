@@ -16,6 +16,18 @@ export function keepFigures(text: string): string {
   return hasRightToLeft(text) ? text.replace(TURNS_ROUND, '$1\u2066$2\u2069') : text;
 }
 
+const AMOUNT = /\{\{(?:\w+, quantity|typed)\}\} \{\{unit\}\}/g;
+
+/**
+ * Sets each amount in a right-to-left catalogue's sentences apart. After a right-to-left word, 75 pcs would otherwise
+ * show as pcs 75, unlike the same amount standing alone.
+ */
+export function keepAmounts(catalogue: object): object {
+  return JSON.parse(JSON.stringify(catalogue), (_, text: unknown) =>
+    typeof text === 'string' && text.replace(AMOUNT, '') !== '' ? text.replace(AMOUNT, '\u2068$&\u2069') : text,
+  ) as object;
+}
+
 /** Joins the parts that are not empty, so that none trades words with its neighbour where their directions differ. */
 export function inTurn(parts: readonly string[], separator = ' · '): string {
   const present = parts.filter(Boolean);

@@ -1,5 +1,6 @@
 import { inOneLine, isolated } from '@/i18n/bidi';
 import { speak } from '@/i18n/languages';
+import { t } from '@/i18n/t';
 
 const shown = (text: string) => text.replaceAll('\u2068', '<').replaceAll('\u2069', '>');
 
@@ -13,4 +14,12 @@ test('in Urdu each Latin fact is isolated once, also when the line becomes a tit
   expect(shown(isolated(inOneLine('GP-00001', 'گودام', '2 inch pipe')))).toBe(
     '<GP-00001> · گودام · <2 inch pipe>',
   );
+});
+
+test.each(['ur', 'ar'] as const)('in %s an amount in a sentence keeps the order that it has alone', async (language) => {
+  await speak(language, () => {});
+  const amount = { quantity: 75_000, unit: 'pcs' };
+  const alone = t('common.amount', amount);
+  expect(alone).toMatch(/^(75|٧٥) pcs$/);
+  expect(shown(t('inventory.change.inStock', amount))).toContain(`<${alone}>`);
 });
