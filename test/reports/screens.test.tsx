@@ -35,6 +35,8 @@ test('a wide window shows a table, with totals for each unit, that sorts by any 
   await press('Reports');
   await press(/Stock summary/);
   await press('Sort by Closing');
+  expect(screen.getByText('Closing')).toHaveStyle({ textAlign: 'right' });
+  expect(screen.getByText('SKU')).not.toHaveStyle({ textAlign: 'right' });
   const order = () =>
     screen
       .getAllByRole('button', { name: /^SKU: / })

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View, type TextStyle, type ViewStyle } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
 
+import { directionOf } from '@/domain/language';
 import { isolated } from '@/i18n/bidi';
+import { currentLanguage } from '@/i18n/languages';
 import { t } from '@/i18n/t';
 import type { Cell } from '@/spreadsheets/table';
 import { Icon } from '@/ui/controls/Icon';
@@ -28,6 +30,11 @@ function cellStyle(column: ShownColumn): ViewStyle {
   };
 }
 
+/** Ends every line of a wrapped heading where its figures end. Phones mirror `right` by themselves, and browsers do not. */
+function endAligned(): TextStyle {
+  return { textAlign: Platform.OS === 'web' && directionOf(currentLanguage()) === 'rtl' ? 'left' : 'right' };
+}
+
 interface HeadProps {
   columns: readonly ShownColumn[];
   sorting: Sorting | null;
@@ -51,7 +58,7 @@ export function TableHead({ columns, sorting, onSort }: HeadProps): ReactElement
             style={[cellStyle(column), styles.target]}
           >
             <View style={styles.heading}>
-              <Text variant="labelMedium" style={styles.text}>
+              <Text variant="labelMedium" style={[styles.text, isFigure(column) && endAligned()]}>
                 {column.heading}
               </Text>
               {order !== 'by' && <Icon name={`arrow-${order}`} size={SORT_ARROW} color={colors.primary} />}
