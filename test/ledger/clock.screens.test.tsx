@@ -1,9 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
+import { deleteItem } from '@/data/items/items';
 import { receiveStock } from '@/data/items/stock';
 import { undoRecord } from '@/data/records/undo';
 
+import { holdPresenting } from '../fakes/modal';
 import { booksOpenedOn, pressEach, seeRow, setDate } from '../history/calendar';
 import { eventually } from '../passes/steps';
 import { launch, press, see, type } from '../support/app';
@@ -43,4 +45,32 @@ test('the warning about the date goes when the user comes back from putting it r
   setDate('2027-01-06');
   await act(async () => listening.mock.calls.forEach(([, listener]) => listener('active')));
   await eventually(() => expect(screen.queryByText(/Put the date right/)).toBeNull());
+});
+
+test('Reports leads to a deletion that a wrong clock put in the future', async () => {
+  const books = await booksOpenedOn('2027-01-01');
+  const id = await addItem(books, { sku: 'Bolt', opening: '30' });
+  await addItem(books, { sku: 'Nut' });
+  setDate('2028-01-06');
+  must(await books.write(deleteItem, { id, reason: 'Scrapped' }));
+  setDate('2027-01-06');
+  await launch();
+  await pressEach('Reports', 'Open the entry', 'Correct the date');
+  await type('Reason', 'Wrong clock');
+  await press('Save');
+  await see('Date corrected from Jan 6, 2028 to Jan 6, 2027');
+  await pressEach('Back', /Stock summary/);
+  expect(await see(/^[-−]30$/)).not.toEqual([]);
+});
+
+test('the question about the date waits until the dialog under it has been presented', async () => {
+  await addItem(await booksOpenedOn('2027-01-01'), { sku: 'Bolt', opening: '30' });
+  setDate('2028-01-06');
+  await launch();
+  const present = holdPresenting();
+  await pressEach(/^Bolt/, 'Receive stock');
+  await see('Is today Jan 6, 2028?');
+  expect(screen.queryByText('It is wrong')).toBeNull();
+  await act(async () => present());
+  await see('It is wrong');
 });

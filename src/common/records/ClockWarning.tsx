@@ -7,6 +7,8 @@ import { useAction } from '@/ui/hooks/useAction';
 import { useToday } from '@/ui/hooks/useToday';
 import { Banner } from '@/ui/layout/Banner';
 import { ConfirmDialog } from '@/ui/overlays/ConfirmDialog';
+import { useAnyDialogOpen } from '@/ui/overlays/open-dialogs';
+import { useLayer } from '@/ui/overlays/Overlay';
 import type { Db } from '@/data/books/books';
 import { clockDoubt, confirmClock } from '@/data/records/clock';
 
@@ -24,14 +26,21 @@ async function readDoubt(db: Db): Promise<(Times & { doubt: 'behind' | 'ahead' }
 /**
  * Asks whether today's date is right. A Yes is saved in the books. After a No a warning stays on the page, since only
  * the device's settings can put the clock right.
+ *
+ * iOS presents one dialog at a time over a window, and only over one that is itself on screen. React Native never tries
+ * a second time, so wherever a dialog could fail, the question stands in the page instead.
  */
 function DateQuestion(times: Times): ReactElement {
   const books = useBooks();
   const [denied, setDenied] = useState(false);
   const confirm = useAction(() => books.write(confirmClock, undefined));
-  if (denied) {
+  const { depth, shown, covered } = useLayer();
+  const anyOpen = useAnyDialogOpen();
+  const [wasCovered] = useState(depth === 0 ? anyOpen : covered);
+  if (denied || wasCovered || !shown) {
+    const text = t(denied ? 'history.clock.putRight' : 'history.clock.title', { now: times.now });
     return (
-      <Banner tone="amber" icon="clock-alert" text={t('history.clock.putRight', { now: times.now })}>
+      <Banner tone="amber" icon="clock-alert" text={text}>
         <Button label={t('history.clock.yes')} busy={confirm.busy} onPress={confirm.run} />
       </Banner>
     );

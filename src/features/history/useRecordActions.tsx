@@ -8,6 +8,7 @@ import { KINDS } from '@/domain/records/kinds';
 import { t } from '@/i18n/t';
 import { useAppNavigation } from '@/routes';
 import { useRead } from '@/ui/books/reads';
+import { useToday } from '@/ui/hooks/useToday';
 import type { MenuChoice } from '@/ui/overlays/ActionMenu';
 
 import { DateDialog } from './corrections/DateDialog';
@@ -30,6 +31,7 @@ interface RecordActions {
 /** What can be done with a record besides printing it, and the dialog of the correction that was chosen. */
 export function useRecordActions(head: RecordHead | null | undefined): RecordActions {
   const navigation = useAppNavigation();
+  const today = useToday();
   const shareAsText = useShareAsText();
   const picture = useShareAsPicture(head?.id ?? 0);
   const [asking, setAsking] = useState<keyof typeof DIALOGS | null>(null);
@@ -74,7 +76,7 @@ export function useRecordActions(head: RecordHead | null | undefined): RecordAct
     movable && {
       label: t('history.redate.action'),
       icon: 'calendar-edit',
-      menuOnly: true,
+      menuOnly: head.day <= today,
       onPress: () => setAsking('date'),
     },
     // A reissue copies only what is still out, which on a closed pass is nothing.

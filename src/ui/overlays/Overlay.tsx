@@ -19,6 +19,8 @@ import { OnBar } from '../controls/IconButton';
 interface Layer {
   /** How many overlays deep: 0 on a screen. */
   depth: number;
+  /** Whether the system has finished presenting it. */
+  shown: boolean;
   /** Whether a field that takes the cursor now gets the keyboard. */
   takesKeys: boolean;
   /** Whether another overlay is open over this one. */
@@ -27,7 +29,7 @@ interface Layer {
   cover?: (covered: boolean) => void;
 }
 
-const LayerContext = createContext<Layer>({ depth: 0, takesKeys: true });
+const LayerContext = createContext<Layer>({ depth: 0, shown: true, takesKeys: true });
 
 export const useLayer = (): Layer => useContext(LayerContext);
 
@@ -50,8 +52,9 @@ export function Overlay(props: OverlayProps): ReactElement {
   const { title, onClose, visible = true, onShown, onGone, children } = props;
   const { depth, cover: coverBelow } = useLayer();
   const [covered, cover] = useState(false);
+  const [shown, setShown] = useState(false);
   const [takesKeys, setTakesKeys] = useState(Platform.OS !== 'android');
-  const layer = useMemo(() => ({ depth: depth + 1, takesKeys, covered, cover }), [depth, takesKeys, covered]);
+  const layer = useMemo(() => ({ depth: depth + 1, shown, takesKeys, covered, cover }), [depth, shown, takesKeys, covered]);
   useBackSteps(visible ? 1 : 0, onClose);
   useOpenDialog(visible);
   useEffect(() => {
@@ -70,6 +73,7 @@ export function Overlay(props: OverlayProps): ReactElement {
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       onShow={() => {
         if (!takesKeys) setTimeout(() => setTakesKeys(true), ANDROID_FOCUS_MS);
+        setShown(true);
         onShown?.();
       }}
       onRequestClose={onClose}
