@@ -23,7 +23,11 @@ const TRANSLATIONS: Record<Exclude<Language, 'en'>, () => Promise<{ default: obj
 async function load(language: Language): Promise<void> {
   if (language === 'en' || i18n.hasResourceBundle(language, 'translation')) return;
   const words = (await TRANSLATIONS[language]()).default;
-  i18n.addResourceBundle(language, 'translation', directionOf(language) === 'rtl' ? keepAmounts(words) : words);
+  i18n.addResourceBundle(
+    language,
+    'translation',
+    directionOf(language) === 'rtl' ? keepAmounts(words) : words,
+  );
 }
 
 export function currentLanguage(): Language {

@@ -24,7 +24,9 @@ const AMOUNT = /\{\{(?:\w+, quantity|typed)\}\} \{\{unit\}\}/g;
  */
 export function keepAmounts(catalogue: object): object {
   return JSON.parse(JSON.stringify(catalogue), (_, text: unknown) =>
-    typeof text === 'string' && text.replace(AMOUNT, '') !== '' ? text.replace(AMOUNT, '\u2068$&\u2069') : text,
+    typeof text === 'string' && text.replace(AMOUNT, '') !== ''
+      ? text.replace(AMOUNT, '\u2068$&\u2069')
+      : text,
   ) as object;
 }
 

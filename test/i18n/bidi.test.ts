@@ -16,10 +16,13 @@ test('in Urdu each Latin fact is isolated once, also when the line becomes a tit
   );
 });
 
-test.each(['ur', 'ar'] as const)('in %s an amount in a sentence keeps the order that it has alone', async (language) => {
-  await speak(language, () => {});
-  const amount = { quantity: 75_000, unit: 'pcs' };
-  const alone = t('common.amount', amount);
-  expect(alone).toMatch(/^(75|٧٥) pcs$/);
-  expect(shown(t('inventory.change.inStock', amount))).toContain(`<${alone}>`);
-});
+test.each(['ur', 'ar'] as const)(
+  'in %s an amount in a sentence keeps the order that it has alone',
+  async (language) => {
+    await speak(language, () => {});
+    const amount = { quantity: 75_000, unit: 'pcs' };
+    const alone = t('common.amount', amount);
+    expect(alone).toMatch(/^(75|٧٥) pcs$/);
+    expect(shown(t('inventory.change.inStock', amount))).toContain(`<${alone}>`);
+  },
+);

@@ -8,7 +8,8 @@ async function tenWithNoBatch() {
   const s = await scene(1);
   const itemId = await addGoods(s.books, { name: 'Glue', opening: '10', tracking: 'batch' });
   const countId = await s.run(startCount, { categoryId: null, hideBook: false });
-  const count = (code: string, counted: string) => s.run(enterCount, { countId, itemId, lot: { code }, counted });
+  const count = (code: string, counted: string) =>
+    s.run(enterCount, { countId, itemId, lot: { code }, counted });
   return { s, itemId, countId, count };
 }
 

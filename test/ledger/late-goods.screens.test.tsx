@@ -43,7 +43,9 @@ async function shelves(books: Books, ids: number[]) {
   const items = [...(await books.read(getStockItems, ids)).values()];
   return Object.fromEntries(
     items.flatMap(({ name, holdings = [] }) =>
-      holdings.filter(({ quantity }) => quantity > 0).map(({ store, code, quantity }) => [`${store} ${code || name}`, quantity / 1000]),
+      holdings
+        .filter(({ quantity }) => quantity > 0)
+        .map(({ store, code, quantity }) => [`${store} ${code || name}`, quantity / 1000]),
     ),
   );
 }
@@ -81,7 +83,13 @@ test('a late transfer and a late pass carry packs, batches and serial numbers pa
   await see(/^Today’s stock stays as it is for/);
   await issueAndLeave();
   const main = { 'Main Bolt': 20, 'Main A': 35, 'Main B': 3, 'Main N': 8, 'Main L1': 1, 'Main L3': 1 };
-  expect(await shelves(books, ids)).toEqual({ ...main, 'Yard Bolt': 230, 'Yard A': 5, 'Yard B': 25, 'Yard L2': 1 });
+  expect(await shelves(books, ids)).toEqual({
+    ...main,
+    'Yard Bolt': 230,
+    'Yard A': 5,
+    'Yard B': 25,
+    'Yard L2': 1,
+  });
 
   await latePass('Yard', '2027-01-04');
   await scan('BOX-1');
@@ -128,6 +136,11 @@ test('a late inward note adds what the count did not see, and leaves what it did
   await type('Batch', 'D');
   await pressEach('Next', 'Record');
   await eventually(() => screen.getByRole('button', { name: 'Print' }));
-  expect(await shelves(books, ids)).toMatchObject({ 'Main Bolt': 20, 'Main M1': 1, 'Main D': 6, 'Main B': 3 });
+  expect(await shelves(books, ids)).toMatchObject({
+    'Main Bolt': 20,
+    'Main M1': 1,
+    'Main D': 6,
+    'Main B': 3,
+  });
   expect(await books.read(auditBooks)).toEqual([]);
 });

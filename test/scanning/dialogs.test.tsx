@@ -30,7 +30,9 @@ test('a scan that begins in a dialog and ends after it has closed arrives whole'
   await startPass();
   await addLine('Syrup', '1');
   await press('Choose batches: Syrup');
-  const unseen = screen.container.queryAll(({ type, props }) => type === 'TextInput' && props.tabIndex === -1).at(-1);
+  const unseen = screen.container
+    .queryAll(({ type, props }) => type === 'TextInput' && props.tabIndex === -1)
+    .at(-1);
   later(2000);
   for (const text of ['A', 'AB', 'AB-']) await changeTo(unseen, text, later(5));
   await press('Close');

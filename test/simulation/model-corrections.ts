@@ -131,7 +131,10 @@ export function correctDate(model: Model, id: number, to: Late) {
   if (from > model.today && day === model.today) move();
   else restating(model, move);
   for (const place of paper.did.keys())
-    need(!model.items.get(partsOf(place).item)?.deleted || stockOf(model, place) === 0, 'a deleted item has no stock');
+    need(
+      !model.items.get(partsOf(place).item)?.deleted || stockOf(model, place) === 0,
+      'a deleted item has no stock',
+    );
   countAgain(model, paper, FIGURES.includes(paper.kind) ? null : true);
   file(model, 'dateChange');
 }

@@ -1,7 +1,7 @@
 import { useImperativeHandle, useLayoutEffect, useRef, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { ScanAnswer } from '@/common/camera/ScanButton';
+import type { ScanAnswer } from '@/common/camera/useAnswers';
 import { ScanArea, useOuterScanner } from '@/common/scanning/ScanArea';
 import { useScanner } from '@/common/scanning/useScanner';
 import { findCode } from '@/data/scanning/find-code';
@@ -29,11 +29,7 @@ interface Props extends LotProps {
 }
 
 /** The batches or serial numbers of goods: named as they come `in`, or chosen as they go `out`. They can be scanned. */
-export function LotFields({
-  direction,
-  scanRef,
-  ...props
-}: Props): ReactElement | null {
+export function LotFields({ direction, scanRef, ...props }: Props): ReactElement | null {
   const { item, value, onChange, problems = [] } = props;
   const { tracking } = item;
   const books = useBooks();

@@ -136,7 +136,11 @@ export function placeMovement(
  * ever moved, so no count could take up the change, and the movement must stay on its side of every figure. A figure
  * that is dated in the future has yet to get its true day, so it stands in nothing's way.
  */
-export function placeUndone(movement: Standing, { day, today }: { day: Day; today: Day }, figures: Figures): Result<Movement[]> {
+export function placeUndone(
+  movement: Standing,
+  { day, today }: { day: Day; today: Day },
+  figures: Figures,
+): Result<Movement[]> {
   const firstLater = countedSince(movement, figures)?.count.id ?? Infinity;
   const passed = figures
     .get(holdingKey(movement))

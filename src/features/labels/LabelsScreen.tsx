@@ -65,24 +65,26 @@ function LabelsForm({ start }: { start: LabelStart }): ReactElement {
   }
 
   return (
-    <ScanArea scanner={scanner}><Screen
-      title={t('printing.labels.title')}
-      body="column"
-      footer={
-        <Button
-          grow
-          kind="main"
-          icon="printer"
-          label={order.total > 0 ? t('printing.labels.print', { count: order.total }) : t('printing.print')}
-          disabled={order.lines.length === 0}
-          busy={print.busy}
-          onPress={print.run}
-        />
-      }
-    >
+    <ScanArea scanner={scanner}>
+      <Screen
+        title={t('printing.labels.title')}
+        body="column"
+        footer={
+          <Button
+            grow
+            kind="main"
+            icon="printer"
+            label={order.total > 0 ? t('printing.labels.print', { count: order.total }) : t('printing.print')}
+            disabled={order.lines.length === 0}
+            busy={print.busy}
+            onPress={print.run}
+          />
+        }
+      >
         <ScanBox many label={t('printing.labels.search')} scanner={scanner} />
         <LabelList order={order} search={scanner.text.trim()} onPick={pick} />
-    </Screen></ScanArea>
+      </Screen>
+    </ScanArea>
   );
 }
 

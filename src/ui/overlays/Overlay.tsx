@@ -54,7 +54,10 @@ export function Overlay(props: OverlayProps): ReactElement {
   const [covered, cover] = useState(false);
   const [shown, setShown] = useState(false);
   const [takesKeys, setTakesKeys] = useState(Platform.OS !== 'android');
-  const layer = useMemo(() => ({ depth: depth + 1, shown, takesKeys, covered, cover }), [depth, shown, takesKeys, covered]);
+  const layer = useMemo(
+    () => ({ depth: depth + 1, shown, takesKeys, covered, cover }),
+    [depth, shown, takesKeys, covered],
+  );
   useBackSteps(visible ? 1 : 0, onClose);
   useOpenDialog(visible);
   useEffect(() => {
