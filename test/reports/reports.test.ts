@@ -346,6 +346,7 @@ test.each(Object.entries(REPORTS).filter(([name]) => name !== 'notLeft'))(
       const values = {
         ...passValues([[bolts, 1]], { partyName: 'Zinc shop' }),
         replaces: { id: standing, reason: 'Again', goodsMove: true },
+        late: { day: '', paperNumber: '', beforeCount: false },
       };
       standing = must(await books.write(issuePass, values)).id;
       must(await books.write(adjustStock, { itemId: bolts, mode: 'remove', quantity: '1', reason: 'Lost' }));
