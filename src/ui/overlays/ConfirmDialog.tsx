@@ -29,6 +29,7 @@ export function ConfirmDialog({
 }: Props): ReactElement {
   return (
     <Dialog
+      textOnly
       title={title}
       onClose={onClose}
       actions={

@@ -30,6 +30,8 @@ interface Props extends OverlayProps {
   working?: boolean;
   /** No padding, for a list of rows. */
   flush?: boolean;
+  /** For a body with nothing to tab to, which a keyboard could not otherwise scroll. */
+  textOnly?: boolean;
   /** Buttons, with the main one last. */
   actions?: ReactNode;
 }
@@ -55,7 +57,7 @@ export function Dialog({ visible, onShown, onGone, ...props }: Props): ReactElem
   );
 }
 
-function Sheet({ title, sticky, working, flush, actions, onClose, children }: Props): ReactElement {
+function Sheet({ title, sticky, working, flush, textOnly, actions, onClose, children }: Props): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const centred = useRail();
@@ -74,7 +76,7 @@ function Sheet({ title, sticky, working, flush, actions, onClose, children }: Pr
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />
           </View>
           <Body sticky={sticky} working={working} onClose={onClose}>
-            <Page flush={flush} contentContainerStyle={!flush && styles.body}>
+            <Page flush={flush} tabIndex={textOnly ? 0 : undefined} contentContainerStyle={!flush && styles.body}>
               {children}
             </Page>
           </Body>
