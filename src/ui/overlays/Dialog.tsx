@@ -76,7 +76,11 @@ function Sheet({ title, sticky, working, flush, textOnly, actions, onClose, chil
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />
           </View>
           <Body sticky={sticky} working={working} onClose={onClose}>
-            <Page flush={flush} tabIndex={textOnly ? 0 : undefined} contentContainerStyle={!flush && styles.body}>
+            <Page
+              flush={flush}
+              tabIndex={textOnly ? 0 : undefined}
+              contentContainerStyle={!flush && styles.body}
+            >
               {children}
             </Page>
           </Body>
