@@ -5,7 +5,7 @@ import { addItem, issue, setUpBusiness } from '../support/books';
 
 jest.setTimeout(90_000);
 
-test('a store that has never lent sees nothing of loans, and one godown has no transfer numbers', async () => {
+test('a plain store sees nothing of categories, loans, transfers or hidden parties', async () => {
   await wipeDevice();
   const books = await openDeviceBooks();
   await setUpBusiness(books);
@@ -13,6 +13,7 @@ test('a store that has never lent sees nothing of loans, and one godown has no t
   await launch();
 
   for (const [way, shown, unused] of [
+    [[], 'Goods inward', /^Category$/],
     [['History'], 'All records', /^(Overdue|Open)$/],
     [['Reports'], 'Reorder list', /Overdue passes|returnables|Losses|Job work/],
     [['Settings', 'Number series'], 'Next: GP-00002', /^Transfer$/],

@@ -53,8 +53,12 @@ function CategoryChoices({ value, onChange }: Props): ReactElement {
   );
 }
 
-/** Narrows a list to one category. It reads `whenAll` while none is chosen. */
-export function CategoryChip({ value, onChange, whenAll }: Props & { whenAll?: string }): ReactElement {
+/** Narrows a list to one category. It reads `whenAll` while none is chosen, and without that waits for a category to exist. */
+export function CategoryChip({
+  value,
+  onChange,
+  whenAll,
+}: Props & { whenAll?: string }): ReactElement | null {
   const [open, setOpen] = useState(false);
   const label = t('inventory.field.category');
   const { data: chosen, stale } = useRead(getCategory, value ?? 0, { enabled: value !== undefined });
@@ -62,6 +66,8 @@ export function CategoryChip({ value, onChange, whenAll }: Props & { whenAll?: s
   useEffect(() => {
     if (deleted) onChange(undefined);
   }, [deleted, onChange]);
+  const any = useRead(listCategories, { search: '', size: 1 }).data?.rows.length;
+  if (!any && !whenAll) return null;
   const name = value === undefined ? whenAll : chosen?.name;
   const choose = (id: number | undefined): void => {
     setOpen(false);
