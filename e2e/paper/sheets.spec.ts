@@ -43,6 +43,12 @@ for (const [layout, scale] of Object.entries(LAYOUTS)) {
       if (/^[ -~]+$/.test(name)) expect(row).toContain(name.replace(/ /g, ''));
       expect(row.endsWith(unit), row).toBe(true);
     }
+    // A cancelled pass must not carry the signed part, which a guard's phone would call genuine.
+    expect(scan(pdf.picture(1))).toEqual(['GP-00042 3F9A-07C2-B81D']);
+  });
+
+  test(`the longest signed code scans from A4, laid out as in ${layout}`, async ({ print }) => {
+    const pdf = await print(onA4(passOf(linesOf(2), SIGNED)), scale);
     expect(scan(pdf.picture(1))).toEqual([LONGEST_CODE]);
   });
 }
