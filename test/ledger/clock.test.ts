@@ -81,8 +81,10 @@ test('no change of date gives a deleted item stock', async () => {
   const s = await scene(30);
   s.on('2027-01-05');
   await s.adjust('set', 20);
+  s.on('2028-01-05');
   const lost = await s.adjust('remove', 5);
   await s.run(deleteItem, { id: s.itemId, reason: 'Scrapped' });
+  s.on('2027-01-06');
   expect(await s.redateRefusal(lost, '2027-01-03')).toEqual(['itemDeleted']);
 });
 

@@ -141,6 +141,7 @@ test('deleting an item frees its SKU, and leaves its past as it was', async () =
   for (const list of [listItems, listArchivedItems]) expect((await s.books.read(list, {})).rows).toEqual([]);
   expect(await s.refusal(bringBackItem, s.itemId)).toEqual(['itemMissing']);
   expect(await s.undoRefusal(lost)).toEqual(['itemDeleted']);
+  expect(await s.redateRefusal(lost, '2026-11-03')).toEqual(['itemDeleted']);
   expect(await addItem(s.books, { sku: 'W' })).not.toBe(s.itemId);
 });
 

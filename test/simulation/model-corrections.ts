@@ -104,6 +104,7 @@ export function correctDate(model: Model, id: number, to: Late) {
   const { day } = to;
   need(paper && (paper.kind === 'deletion' || !FINAL.includes(paper.kind)), 'a record that can be moved');
   model.mayRefuse ||= placesOn(paper).some((place) => partsOf(place).store === model.archivedStore);
+  if (paper.day <= model.today) needOpenPast(model, paper);
   need(day !== paper.day && day <= model.today, 'another day, not in the future');
   need(day >= (paper.parent?.day ?? '') || day > paper.day, 'not before what it settles or undoes');
   need(

@@ -140,9 +140,9 @@ async function planDateChange(
   if (!placed.ok) return placed;
   const off = standing.map((movement): Movement => ({ ...movement, redated: 'off', delta: -movement.delta }));
   const corrections = [...off, ...placed.value];
-  // A deleted item's days can be put right, but it must stay without stock.
+  // A deleted item's past is closed. Only a day in the future can be put right, and the item must stay without stock.
   const changesStock = [...byHolding(corrections).values()].some((own) => netChange(own) !== 0);
-  const deleted = changesStock && (await deletedItemProblem(db, record));
+  const deleted = (changesStock || record.day <= change.today) && (await deletedItemProblem(db, record));
   return deleted ? refuse(deleted) : ok({ record, corrections });
 }
 
