@@ -1,7 +1,7 @@
 import { writeFileSync } from 'node:fs';
 
 import { CHECKS, type User } from '../test/acceptance/checks';
-import { openNodeBooks } from '../test/support/node-store';
+import { openNodeBooks } from '../test/support/node-books';
 import { Pdf } from './paper/pdf';
 import { readDatabase, seedDatabase } from './support/database';
 import { stepsOn } from './support/steps';

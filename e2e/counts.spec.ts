@@ -1,5 +1,5 @@
 import { stockYard } from '../test/history/yard';
-import { openNodeBooks } from '../test/support/node-store';
+import { openNodeBooks } from '../test/support/node-books';
 import { seedDatabase } from './support/database';
 import { typeKeys } from './support/keys';
 import { expect, test } from './support/test';

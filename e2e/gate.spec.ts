@@ -2,7 +2,7 @@ import { setPreference } from '@/data/settings/preferences';
 import { PAPER } from '@/data/settings/print-choices';
 
 import { addItem, issue, must, setUpBusiness } from '../test/support/books';
-import { openNodeBooks } from '../test/support/node-store';
+import { openNodeBooks } from '../test/support/node-books';
 import { qrCodeOn } from './camera/papers';
 import { expect, printOnPaper, test } from './support/camera';
 import { seedDatabase } from './support/database';

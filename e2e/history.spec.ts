@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { stockYard } from '../test/history/yard';
 import { issue } from '../test/support/books';
-import { openNodeBooks } from '../test/support/node-store';
+import { openNodeBooks } from '../test/support/node-books';
 import { seedDatabase } from './support/database';
 import { stepsOn } from './support/steps';
 import { typeKeys } from './support/keys';

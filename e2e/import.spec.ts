@@ -5,7 +5,7 @@ import type { Page } from '@playwright/test';
 
 import { awkward, AWKWARD_RESULTS } from '../test/import/awkward-files';
 import { setUpBusiness } from '../test/support/books';
-import { openNodeBooks } from '../test/support/node-store';
+import { openNodeBooks } from '../test/support/node-books';
 import { readDatabase, seedDatabase } from './support/database';
 import { chooseStockList, confirmButton, confirmImport, longStockList } from './support/importing';
 import { expect, test } from './support/test';

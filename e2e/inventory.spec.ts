@@ -1,6 +1,6 @@
 import { stockYard } from '../test/history/yard';
 import { addItem, issue, setUpBusiness } from '../test/support/books';
-import { openNodeBooks } from '../test/support/node-store';
+import { openNodeBooks } from '../test/support/node-books';
 import { seedDatabase } from './support/database';
 import { typeKeys } from './support/keys';
 import { stepsOn } from './support/steps';

@@ -3,7 +3,7 @@ import { setChallans } from '@/data/settings/challans';
 import { EMPTY_ITEM } from '@/domain/items/item';
 
 import { addItem, must, setUpBusiness } from '../test/support/books';
-import { openNodeBooks } from '../test/support/node-store';
+import { openNodeBooks } from '../test/support/node-books';
 import { seedDatabase } from './support/database';
 import { keepEventTimes } from './support/event-times';
 import { stepsOn } from './support/steps';

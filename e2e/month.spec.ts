@@ -1,5 +1,5 @@
 import { setUpBusiness } from '../test/support/books';
-import { openNodeBooks } from '../test/support/node-store';
+import { openNodeBooks } from '../test/support/node-books';
 import { seedDatabase } from './support/database';
 import { stepsOn } from './support/steps';
 import { keepEventTimes } from './support/event-times';

@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { expect, test, type Page } from '@playwright/test';
 
 import { addItem, setUpBusiness } from '../test/support/books';
-import { openNodeBooks } from '../test/support/node-store';
+import { openNodeBooks } from '../test/support/node-books';
 import { seedDatabase } from './support/database';
 import { launchApp, type App, type AppOptions } from './support/launch';
 

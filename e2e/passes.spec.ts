@@ -5,7 +5,7 @@ import type { Header } from '@/domain/records/record';
 
 import { addGoods, SYRUP } from '../test/passes/goods';
 import { addItem, issue, must, setUpBusiness } from '../test/support/books';
-import { openNodeBooks } from '../test/support/node-store';
+import { openNodeBooks } from '../test/support/node-books';
 import { seedDatabase } from './support/database';
 import { typeKeys } from './support/keys';
 import { expect, test } from './support/test';

@@ -1,5 +1,5 @@
 import { addItem, setUpBusiness } from '../test/support/books';
-import { openNodeBooks } from '../test/support/node-store';
+import { openNodeBooks } from '../test/support/node-books';
 import { settle } from './access/tour/guide';
 import { seedDatabase } from './support/database';
 import { stepsOn } from './support/steps';

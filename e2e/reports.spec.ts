@@ -11,7 +11,7 @@ import { MAX_PRINTED_ROWS } from '@/domain/printing/paper';
 import { verificationText } from '@/domain/records/seal';
 
 import { addItem, issue, must, setUpBusiness } from '../test/support/books';
-import { openNodeBooks } from '../test/support/node-store';
+import { openNodeBooks } from '../test/support/node-books';
 import { seedDatabase } from './support/database';
 import { keepEventTimes } from './support/event-times';
 import { typeKeys } from './support/keys';

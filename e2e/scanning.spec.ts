@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { addGoods, BOLTS, LEVELS } from '../test/passes/goods';
 import { addItem, issue, setUpBusiness } from '../test/support/books';
-import { openNodeBooks } from '../test/support/node-store';
+import { openNodeBooks } from '../test/support/node-books';
 import { seedDatabase } from './support/database';
 import { typeKeys } from './support/keys';
 import { stepsOn } from './support/steps';

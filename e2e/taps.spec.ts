@@ -1,7 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
 import { stockYard } from '../test/history/yard';
-import { openNodeBooks } from '../test/support/node-store';
+import { openNodeBooks } from '../test/support/node-books';
 import { seedDatabase } from './support/database';
 import { chooseStockList, confirmButton, longStockList } from './support/importing';
 import { stepsOn } from './support/steps';

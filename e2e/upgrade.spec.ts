@@ -1,4 +1,4 @@
-import { openNodeBooks } from '../test/support/node-store';
+import { openNodeBooks } from '../test/support/node-books';
 import { sameFindings, sameRecords, sameStockAndWork } from '../test/upgrade/compare';
 import { olderBooks } from '../test/upgrade/fixtures';
 import { readDatabase, seedDatabase } from './support/database';

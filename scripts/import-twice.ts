@@ -9,7 +9,7 @@ import { ONE } from '@/domain/quantity';
 import { readFile } from '@/spreadsheets/read-file';
 
 import { must } from '../test/support/books';
-import { openNodeBooks } from '../test/support/node-store';
+import { openNodeBooks } from '../test/support/node-books';
 
 async function save(books: Books): Promise<void> {
   const { sheets } = must(await readFile({ name: 'list', bytes: readFileSync(process.argv[2] ?? '') }));

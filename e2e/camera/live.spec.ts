@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { qrCode } from '@/printouts/layout/codes';
 
 import { addItem, issue, setUpBusiness } from '../../test/support/books';
-import { openNodeBooks } from '../../test/support/node-store';
+import { openNodeBooks } from '../../test/support/node-books';
 import { expect, printOnPaper, test } from '../support/camera';
 import { seedDatabase } from '../support/database';
 import { asJpeg, photograph } from '../support/photos';

@@ -4,7 +4,7 @@ import { recordInward } from '@/data/records/inward';
 
 import { LOGO } from '../../test/printing/records';
 import { addItem, issue, must, passValues, setUpBusiness } from '../../test/support/books';
-import { openNodeBooks } from '../../test/support/node-store';
+import { openNodeBooks } from '../../test/support/node-books';
 import { seedDatabase } from '../support/database';
 import { expect, test } from '../support/test';
 import { Pdf, scan } from './pdf';

@@ -8,7 +8,7 @@ import { setPreference } from '@/data/settings/preferences';
 
 import { keepEveryKind, LOGO } from '../../test/backup/every-kind';
 import { paperNumbers } from '../../test/backup/paper-numbers';
-import { openNodeBooks } from '../../test/support/node-store';
+import { openNodeBooks } from '../../test/support/node-books';
 import { allRows } from '../../test/support/rows';
 import { readDatabase, seedDatabase } from '../support/database';
 import { launchApp, type App } from '../support/launch';

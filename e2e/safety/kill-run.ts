@@ -9,7 +9,7 @@ import type { Page } from '@playwright/test';
 import { auditBooks } from '@/data/audit/audit';
 
 import { addItem, issue, setUpBusiness, stockOf } from '../../test/support/books';
-import { openNodeBooks } from '../../test/support/node-store';
+import { openNodeBooks } from '../../test/support/node-books';
 import { readDatabase, seedDatabase } from '../support/database';
 import { launchApp, type App } from '../support/launch';
 

@@ -6,7 +6,7 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import initSqlJs from 'sql.js';
 
 import { addItem, issue, setUpBusiness } from '../../test/support/books';
-import { openNodeBooks } from '../../test/support/node-store';
+import { openNodeBooks } from '../../test/support/node-books';
 import { chooseStockList, confirmButton, longStockList } from '../support/importing';
 import type { App } from '../support/launch';
 import { stepsOn } from '../support/steps';

@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 
 import type { Books } from '../../src/data/books/books';
 import { setUpBusiness } from '../../test/support/books';
-import { openNodeBooks } from '../../test/support/node-store';
+import { openNodeBooks } from '../../test/support/node-books';
 import { seedDatabase } from '../support/database';
 import type { App } from '../support/launch';
 import { stepsOn } from '../support/steps';

@@ -9,7 +9,7 @@ import { connectTo } from '@/platform/books/database';
 import { deserializeDatabaseAsync } from 'expo-sqlite';
 
 import { addItem, issue, must, setUpBusiness } from '../support/books';
-import { openNodeBooks } from '../support/node-store';
+import { openNodeBooks } from '../support/node-books';
 import { keepEveryFeature } from './every-feature';
 import { keepEveryKind } from '../backup/every-kind';
 import { forged } from '../backup/support';

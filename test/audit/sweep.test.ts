@@ -9,7 +9,7 @@ import { describeFinding } from '@/features/backup/finding-words';
 import { keepEveryCorrection } from '../backup/every-kind';
 import { keepEveryFeature } from './every-feature';
 import { issue, must } from '../support/books';
-import { openNodeBooks, type NodeBooks } from '../support/node-store';
+import { openNodeBooks, type NodeBooks } from '../support/node-books';
 
 /** The tables that hold records, each with the column that names a row's record. */
 const SEALED = { records: 'id', lines: 'record_id', movements: 'record_id', signatures: 'sealed_by_id' };

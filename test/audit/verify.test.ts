@@ -5,7 +5,7 @@ import { verifyPass } from '@/data/gate/verify';
 import { checkCode, verificationText } from '@/domain/records/seal';
 
 import { addItem, issue, must, setUpBusiness } from '../support/books';
-import { openNodeBooks } from '../support/node-store';
+import { openNodeBooks } from '../support/node-books';
 
 async function threePasses(prefix = 'GP') {
   const { books, connection } = await openNodeBooks();

@@ -13,7 +13,7 @@ import { listRecordLines } from '@/data/records/history';
 import { readCountSheet } from '@/common/printing/count-sheet';
 
 import { addItem, issue, must, stockOf } from '../support/books';
-import { openNodeBooks } from '../support/node-store';
+import { openNodeBooks } from '../support/node-books';
 import { allRows } from '../support/rows';
 import { codes, stockYard } from '../history/yard';
 

@@ -12,7 +12,7 @@ import { readPairingCode, writePairingCode } from '@/domain/gate/pairing';
 import { passCode } from '@/domain/gate/pass-code';
 
 import { addItem, must, passValues, setUpBusiness } from '../support/books';
-import { openNodeBooks } from '../support/node-store';
+import { openNodeBooks } from '../support/node-books';
 import { sha256 } from '../support/sha256';
 
 export const MINUTE = 60_000;

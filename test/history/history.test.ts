@@ -4,7 +4,7 @@ import { countOverdue, listSettlements, outstandingOfItem, outstandingOnPass } f
 import { drizzleOver } from '@/data/books/books';
 
 import { addItem, issue, must, passValues, setUpBusiness } from '../support/books';
-import { openNodeBooks } from '../support/node-store';
+import { openNodeBooks } from '../support/node-books';
 import { numbers, stockYard } from './yard';
 
 async function yard() {

@@ -12,7 +12,7 @@ import { receiveStock } from '@/data/items/stock';
 import { listMovements } from '@/data/reports/item-ledger';
 
 import { issue, must, stockOf, type Amounts } from '../support/books';
-import { openNodeBooks } from '../support/node-store';
+import { openNodeBooks } from '../support/node-books';
 import { allRows } from '../support/rows';
 import { codes, numbers, stockYard, typedLines } from './yard';
 

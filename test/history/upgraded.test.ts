@@ -2,7 +2,7 @@ import { deserializeDatabaseAsync } from 'expo-sqlite';
 
 import { listHistory } from '@/data/records/history';
 
-import { openNodeBooks } from '../support/node-store';
+import { openNodeBooks } from '../support/node-books';
 import { olderBooks } from '../upgrade/fixtures';
 
 test('records from version 1.1.0 are found by their remarks, reasons, vehicles and items as printed', async () => {

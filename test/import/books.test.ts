@@ -11,7 +11,7 @@ import { speak } from '@/i18n/languages';
 import { setLocale } from '@/i18n/locale';
 
 import { addItem, issue, must, setUpBusiness, stockOf } from '../support/books';
-import { openNodeBooks } from '../support/node-store';
+import { openNodeBooks } from '../support/node-books';
 import { allRows } from '../support/rows';
 import { awkward } from './awkward-files';
 import { findingsOf, importInto, plan } from './support';

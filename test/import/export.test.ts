@@ -5,7 +5,7 @@ import type { Table } from '@/spreadsheets/table';
 import { tableFile } from '@/spreadsheets/table-file';
 
 import { addItem, issue, must, setUpBusiness } from '../support/books';
-import { openNodeBooks } from '../support/node-store';
+import { openNodeBooks } from '../support/node-books';
 
 const table: Table = { columns: [{ heading: 'Text', type: 'text' }], pages: () => [[['a']]] };
 

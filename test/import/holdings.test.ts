@@ -11,7 +11,7 @@ import { setLocale } from '@/i18n/locale';
 import { tableFile } from '@/spreadsheets/table-file';
 
 import { must, setUpBusiness } from '../support/books';
-import { openNodeBooks } from '../support/node-store';
+import { openNodeBooks } from '../support/node-books';
 import { awkward } from './awkward-files';
 import { findingsOf, importInto, plan, refusals } from './support';
 

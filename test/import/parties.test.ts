@@ -7,7 +7,7 @@ import { readFile } from '@/spreadsheets/read-file';
 import { tableFile } from '@/spreadsheets/table-file';
 
 import { must } from '../support/books';
-import { openNodeBooks } from '../support/node-store';
+import { openNodeBooks } from '../support/node-books';
 
 async function read(source: string | Uint8Array) {
   const [sheet] = must(

@@ -2,7 +2,7 @@ import type { Command } from '@/data/books/books';
 import { problemsOf } from '@/domain/problem';
 
 import { setUpBusiness } from '../support/books';
-import { openNodeBooks } from '../support/node-store';
+import { openNodeBooks } from '../support/node-books';
 import { allRows } from '../support/rows';
 
 export async function openBooks(options?: Parameters<typeof openNodeBooks>[0]) {

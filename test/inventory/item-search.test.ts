@@ -17,7 +17,7 @@ import { stockMarker } from '@/domain/items/stock';
 import { sha256 } from '@/platform/device/sha256';
 
 import { addItem, issue, must, setUpBusiness } from '../support/books';
-import { openNodeBooks } from '../support/node-store';
+import { openNodeBooks } from '../support/node-books';
 
 async function allRows(books: Books, query: ItemQuery, size = 50) {
   let page = await books.read(listItems, { ...query, size });

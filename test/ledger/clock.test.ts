@@ -7,7 +7,7 @@ import { correctDate } from '@/data/records/redate';
 import { dayOf } from '@/domain/day';
 
 import { must } from '../support/books';
-import { openNodeBooks } from '../support/node-store';
+import { openNodeBooks } from '../support/node-books';
 import { olderBooks } from '../upgrade/fixtures';
 import { scene } from './scene';
 

@@ -2,7 +2,7 @@ import { dayOf } from '@/domain/day';
 
 import { numbers, stockYard } from '../history/yard';
 import { issue } from '../support/books';
-import { openNodeBooks } from '../support/node-store';
+import { openNodeBooks } from '../support/node-books';
 
 // Run by zones.test.ts in a process of its own, since a test inside Jest cannot change the time zone.
 

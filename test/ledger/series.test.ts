@@ -3,7 +3,7 @@ import type { Books } from '@/data/books/books';
 import { numberAsFileName } from '@/domain/records/series';
 
 import { addItem, issue, must, setUpBusiness } from '../support/books';
-import { openNodeBooks } from '../support/node-store';
+import { openNodeBooks } from '../support/node-books';
 
 let books: Books;
 let bolt: number;

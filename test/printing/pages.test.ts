@@ -18,7 +18,7 @@ import { formatNumber } from '@/i18n/format';
 import { locale, setLocale } from '@/i18n/locale';
 
 import { addItem, issue, must, passValues, setUpBusiness } from '../support/books';
-import { openNodeBooks } from '../support/node-store';
+import { openNodeBooks } from '../support/node-books';
 import { CANCELLED, ENGLISH, linesOf, LOGO, longestPass, passOf, SCRIBBLE } from './records';
 
 const wordsOf = (html: string) => [...html.matchAll(/<p [^>]*>([^<]*)/g)].map(([, words]) => words);

@@ -8,7 +8,7 @@ import { printContext } from '@/printouts/print-context';
 import { recordPages } from '@/printouts/records/record-pages';
 
 import { must } from '../support/books';
-import { openNodeBooks } from '../support/node-store';
+import { openNodeBooks } from '../support/node-books';
 import { SIGNED } from './records';
 
 test.each(['en-US', 'hi-IN', 'ur-PK', 'ar-EG', 'es-MX'])(

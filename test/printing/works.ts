@@ -11,7 +11,7 @@ import type { LineValues } from '@/domain/records/lines';
 import type { TypedHeader } from '@/domain/records/record';
 
 import { must, passValues, setUpBusiness } from '../support/books';
-import { openNodeBooks } from '../support/node-store';
+import { openNodeBooks } from '../support/node-books';
 import { LOGO } from './records';
 
 const line = (itemId: number, quantity: string, more: Partial<LineValues> = {}) => ({

@@ -10,7 +10,7 @@ import { stockSummary } from '@/data/reports/stock-summary';
 import { adjustStock, receiveStock } from '@/data/items/stock';
 
 import { addItem, must, passValues, setUpBusiness } from '../support/books';
-import { openNodeBooks } from '../support/node-store';
+import { openNodeBooks } from '../support/node-books';
 import { readReport } from './read-report';
 
 // Run as a script, with TZ set and a day near which that zone's clocks change: Jest cannot change its own zone.

@@ -26,7 +26,7 @@ import { speak } from '@/i18n/languages';
 
 import { ENGLISH } from '../printing/records';
 import { addItem, issue, must, passValues, setUpBusiness } from '../support/books';
-import { openNodeBooks } from '../support/node-store';
+import { openNodeBooks } from '../support/node-books';
 import { readReport } from './read-report';
 
 // Tiny batches, so that a few records cross every boundary that a million would.

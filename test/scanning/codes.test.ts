@@ -10,7 +10,7 @@ import { gtinForms } from '@/domain/scanning/gtin';
 import { uniqueKey } from '@/domain/text';
 
 import { addItem, setUpBusiness } from '../support/books';
-import { openNodeBooks } from '../support/node-store';
+import { openNodeBooks } from '../support/node-books';
 
 const GS = '\u001d';
 

@@ -6,7 +6,7 @@ import { addStore } from '@/data/stores/stores';
 import { dayOf } from '@/domain/day';
 
 import { must, setUpBusiness } from '../support/books';
-import { openNodeBooks } from '../support/node-store';
+import { openNodeBooks } from '../support/node-books';
 import { seededRandom } from '../support/random';
 import { choices } from './choices';
 import { attempt, newModel, partsOf, stockOf, totalOf, type Model } from './model';

@@ -8,7 +8,7 @@ import { MAX_LINES } from '@/domain/limits';
 import type { Problem } from '@/domain/problem';
 
 import { addItem, passValues, setUpBusiness } from './books';
-import { openNodeBooks, type NodeBooks } from './node-store';
+import { openNodeBooks, type NodeBooks } from './node-books';
 
 // Dispatch histories, issued as gate passes on their own dates. The files of the public ones are not part of the project.
 

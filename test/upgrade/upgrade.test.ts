@@ -16,7 +16,7 @@ import { quantityText } from '@/domain/quantity';
 import { connectTo } from '@/platform/books/database';
 
 import { must, passValues, stockOf } from '../support/books';
-import { openNodeBooks } from '../support/node-store';
+import { openNodeBooks } from '../support/node-books';
 import { sha256 } from '../support/sha256';
 import { sameFindings, sameMonths, sameRecords, sameStockAndWork } from './compare';
 import { olderBooks } from './fixtures';

@@ -1,5 +1,5 @@
 import { keepEveryKind } from '../../../test/backup/every-kind';
-import { openNodeBooks } from '../../../test/support/node-store';
+import { openNodeBooks } from '../../../test/support/node-books';
 import { seedDatabase } from '../../support/database';
 import type { Guide } from './guide';
 

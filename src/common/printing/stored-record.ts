@@ -16,7 +16,7 @@ export async function readRecordPages(
   wanted: { id: number } & Partial<Pick<RecordOptions, 'paper' | 'copies'>>,
 ): Promise<Result<Printout>> {
   const record = await getNumberedRecord(db, wanted.id);
-  if (!record) return refuse({ code: 'documentMissing' });
+  if (!record) return refuse({ code: 'recordMissing' });
   const remembered = await getPrintChoices(db);
   const { paper = remembered.paper, copies = remembered.copies } = wanted;
   return recordPages(
@@ -33,6 +33,6 @@ export async function readRecordPages(
 
 export async function readRecordText(db: Db, id: number): Promise<Result<string>> {
   const record = await getNumberedRecord(db, id);
-  if (!record) return refuse({ code: 'documentMissing' });
+  if (!record) return refuse({ code: 'recordMissing' });
   return recordText(record, await getBackground(db, backgroundSubject(record)), await getPrintContext(db));
 }

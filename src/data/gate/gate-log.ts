@@ -51,7 +51,7 @@ export async function recordAtGate(
   tx: Tx,
   { passId, action, note }: { passId: number; action: GateAction; note: string },
 ): Promise<Result<void>> {
-  if ((await findRecord(tx.db, passId))?.kind !== 'pass') return refuse({ code: 'documentMissing' });
+  if ((await findRecord(tx.db, passId))?.kind !== 'pass') return refuse({ code: 'recordMissing' });
   const allowed = action === 'left' ? await mayLeave(tx.db, passId) : ok();
   if (!allowed.ok) return allowed;
   const remarks = checkGateNote(note, action === 'stopped');

@@ -110,7 +110,7 @@ export async function decideScan(
   { scanId, action, note }: { scanId: number; action: GateAction; note: string },
 ): Promise<Result<void>> {
   const scan = await db.select().from(guardLog).where(eq(guardLog.id, scanId)).get();
-  if (!scan) return refuse({ code: 'documentMissing' });
+  if (!scan) return refuse({ code: 'recordMissing' });
   const checked = checkGateNote(note, action === 'stopped' || scan.verdict !== 'genuine');
   if (!checked.ok) return checked;
   await insertRow(db, guardLog, {

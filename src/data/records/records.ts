@@ -30,7 +30,7 @@ export function findRecord(db: Db, id: number): Promise<RecordRow | undefined> {
 /** The record, unless it has been undone or is not of the kind asked for. */
 export async function findStanding(db: Db, id: number, kind?: RecordKind): Promise<Result<RecordRow>> {
   const row = await findRecord(db, id);
-  if (!row || (kind && row.kind !== kind)) return refuse({ code: 'documentMissing' });
+  if (!row || (kind && row.kind !== kind)) return refuse({ code: 'recordMissing' });
   if (row.status === 'issued') return ok(row);
   return refuse(
     KINDS[row.kind].undo === 'cancel'

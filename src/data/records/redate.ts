@@ -114,7 +114,7 @@ async function planDateChange(
   change: DateChange & { today: Day },
 ): Promise<Result<{ record: RecordRow; corrections: Movement[] }>> {
   const record = await findRecord(db, change.id);
-  if (!record) return refuse({ code: 'documentMissing' });
+  if (!record) return refuse({ code: 'recordMissing' });
   const rules = KINDS[record.kind];
   if (!rules.movable) return refuse({ code: 'recordFinal' });
   const checked = combine({ day: checkPastDay(change.day, change.today) });

@@ -28,7 +28,7 @@ export type CoreProblem =
   | { code: 'prefixTaken'; prefix: string }
   | { code: 'numberUsed'; last: string; next: number }
   | { code: 'noBusiness' }
-  | { code: 'documentMissing' }
+  | { code: 'recordMissing' }
   | { code: 'alreadyCancelled'; number: string }
   | { code: 'dueBeforeIssue' }
   | { code: 'storageFull' }

@@ -117,7 +117,7 @@ export const coreProblems = {
   prefixTaken: '{{prefix}} numbers another kind of record. Choose a different prefix.',
   numberUsed: '{{last}} has been used. Start at {{next}} or higher.',
   noBusiness: 'Set up the business first.',
-  documentMissing: 'This record no longer exists.',
+  recordMissing: 'This record no longer exists.',
   alreadyCancelled: '{{number}} has already been cancelled.',
   dueBeforeIssue: 'The due date cannot be before the day of issue.',
   storageFull: 'Storage is full. Your records are unchanged. Free some space and try again.',
