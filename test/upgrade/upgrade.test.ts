@@ -45,7 +45,8 @@ describe.each(['steady', 'odd-clocks', 'tampered'])('the %s books of version 1.1
 });
 
 test('upgraded books have the schema of new ones, and little room to spare', async () => {
-  const schema = 'SELECT name, sql FROM sqlite_schema UNION ALL SELECT name, sql FROM sqlite_temp_schema ORDER BY 1';
+  const schema =
+    'SELECT name, sql FROM sqlite_schema UNION ALL SELECT name, sql FROM sqlite_temp_schema ORDER BY 1';
   const { connection } = await upgraded('steady');
   expect(await connection.query(schema)).toEqual(await (await openNodeBooks()).connection.query(schema));
   const [[spare]] = (await connection.query(
@@ -58,18 +59,38 @@ test('older records can be settled, moved and undone, and the books still add up
   const { books, connection, answers } = await upgraded('steady');
   const rows = (sql: string) => connection.query(sql) as Promise<any[][]>;
   must(await books.write(postCount, { countId: answers.counts[0].id, note: '', leaveOut: true }));
-  for (const [passId, itemId, out] of await rows('SELECT record_id, item_id, quantity FROM outstanding LIMIT 9')) {
+  for (const [passId, itemId, out] of await rows(
+    'SELECT record_id, item_id, quantity FROM outstanding LIMIT 9',
+  )) {
     const lines = [{ itemId, quantity: quantityText(out) }];
     must(await books.write(recordReturn, { passId, lines, datedOn: dayOf(answers.now), note: '' }));
   }
 
   const done = new Set();
-  for (const [id, kind, day] of await rows('SELECT id, kind, day FROM records WHERE seal_version < 2 AND id % 2')) {
-    const change = { id, day: shiftDay(day, 1), beforeCount: true, goodsMove: id % 4 === 1, reason: 'Mistake' };
+  for (const [id, kind, day] of await rows(
+    'SELECT id, kind, day FROM records WHERE seal_version < 2 AND id % 2',
+  )) {
+    const change = {
+      id,
+      day: shiftDay(day, 1),
+      beforeCount: true,
+      goodsMove: id % 4 === 1,
+      reason: 'Mistake',
+    };
     if ((await books.write(correctDate, change)).ok) done.add(`moved ${kind}`);
     if ((await books.write(undoRecord, change)).ok) done.add(`undid ${kind}`);
   }
-  for (const kind of ['pass', 'inward', 'return', 'writeOff', 'count', 'opening', 'receipt', 'addition', 'removal'])
+  for (const kind of [
+    'pass',
+    'inward',
+    'return',
+    'writeOff',
+    'count',
+    'opening',
+    'receipt',
+    'addition',
+    'removal',
+  ])
     expect([...done]).toEqual(expect.arrayContaining([`moved ${kind}`, `undid ${kind}`]));
   expect(await auditInSteps(books)).toEqual([]);
 });
@@ -95,7 +116,9 @@ test('an open figure reads Count again if its item was adjusted afterwards, but 
   const takenBefore = (type: string, counted: number) => `
     INSERT INTO count_entries SELECT (SELECT id FROM counts), item_id, ${counted}, balance - delta, created_at - 1
     FROM movements WHERE type = '${type}' AND id IN (SELECT max(id) FROM movements GROUP BY item_id) LIMIT 1;`;
-  await database.execAsync(`DELETE FROM count_entries; ${takenBefore('adjust', 1000)} ${takenBefore('issue', 2000)}`);
+  await database.execAsync(
+    `DELETE FROM count_entries; ${takenBefore('adjust', 1000)} ${takenBefore('issue', 2000)}`,
+  );
   const { connection } = await openNodeBooks({ bytes: await database.serializeAsync() });
   expect(await connection.query('SELECT again FROM count_entries ORDER BY counted')).toEqual([[1], [0]]);
 });
@@ -109,11 +132,15 @@ test('an upgrade that fails at any statement changes nothing, and progress rises
     let left = failsAt;
     const failing: Connection = {
       query: (...args) => (--left === 0 ? Promise.reject(failure) : connection.query(...args)),
-      exec: (sql) => (!sql.includes('keys = ON') && --left === 0 ? Promise.reject(failure) : connection.exec(sql)),
+      exec: (sql) =>
+        !sql.includes('keys = ON') && --left === 0 ? Promise.reject(failure) : connection.exec(sql),
     };
     const progress: number[] = [];
     const onProgress = (done: number) => progress.push(done);
-    const failed = await migrate(failing, MIGRATIONS, { sha256, onProgress }).then(() => false, () => true);
+    const failed = await migrate(failing, MIGRATIONS, { sha256, onProgress }).then(
+      () => false,
+      () => true,
+    );
     expect(failed).toBe(left <= 0);
     if (failed) expect(await sha256(await database.serializeAsync())).toBe(before);
     else {
