@@ -97,7 +97,7 @@ async function main(): Promise<void> {
     sheets: values.sheet?.map((name) => oneOf(namesOf(sheets), 'sheet', name)),
     headerRow: row ? Number(row) : undefined,
     headings: pairs.flatMap(([, heading]) => heading || []),
-    decimalMark: mark ? oneOf(['.', ','], 'decimal mark', mark) : undefined,
+    decimalMark: mark ? oneOf(['.', ','] as const, 'decimal mark', mark) : undefined,
     dateOrder: order ? oneOf(DATE_ORDERS, 'date order', order) : undefined,
   };
   const { lists } = proposeLayout(sheets, choices);
