@@ -54,7 +54,7 @@ export async function migrate(
 }
 
 /** SQLite's own 2 MB is less than one index of a large store. This holds its records, and fills only with use. */
-const PAGE_CACHE_KB = 64_000;
+const PAGE_CACHE_KB = 96_000;
 
 /** On iOS a plain sync stops at the drive's cache, where a power cut could lose a pass that is already printed. */
 export function tuneConnection(connection: Connection): Promise<void> {

@@ -14,7 +14,25 @@ export function Factory(module) {
     'string',
     ...Array(6).fill('number'),
   ]);
-  return Object.assign(original.Factory(module), {
+  const api = original.Factory(module);
+  const { SQLITE_NULL, SQLITE_TEXT, SQLITE_BLOB } = original;
+
+  // The library's own way checks the statement three times for each value, which is much of a long report's time.
+  function valueOf(statement, column) {
+    const type = module._sqlite3_column_type(statement, column);
+    if (type === SQLITE_NULL) return null;
+    if (type === SQLITE_TEXT) return module.UTF8ToString(module._sqlite3_column_text(statement, column));
+    if (type === SQLITE_BLOB) return api.column_blob(statement, column).slice();
+    return module._sqlite3_column_double(statement, column);
+  }
+
+  return Object.assign(api, {
+    row(statement) {
+      const values = [];
+      const columns = module._sqlite3_data_count(statement);
+      while (values.length < columns) values.push(valueOf(statement, values.length));
+      return values;
+    },
     deserialize(database, schema, bytes) {
       const size = bytes.byteLength;
       const address = module._sqlite3_malloc(size);
