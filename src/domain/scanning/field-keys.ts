@@ -26,9 +26,9 @@ export class FieldKeys {
     this.handover = handover;
   }
 
-  /** The field has left the screen, perhaps in the middle of a scan. */
+  /** The field has left the screen, perhaps in the middle of a scan. Text that was pasted whole begins no scan. */
   leave(): void {
-    if (this.strokes.length > 0) this.handover.strokes = this.strokes;
+    if (this.strokes.at(-1)?.typed.length === 1) this.handover.strokes = this.strokes;
   }
 
   private takeOver(at: number): void {
