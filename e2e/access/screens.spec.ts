@@ -86,7 +86,7 @@ test('each of the checks can fail', async ({ page }) => {
     <div style="display: flex; overflow: hidden"><b>Label_of_some_length</b><div dir="auto">Words that do not ask to shrink in a row</div></div>
     <button style="width: 48px; height: 40px"></button>`);
   expect(await faultsOf(page, 'faults')).toEqual({
-    axe: [expect.stringContaining('button-name')],
+    axe: [expect.stringContaining('button-name'), expect.stringContaining('region')],
     small: [': 48 x 40'],
     clipped: ['A box of fixed height', 'Words that do not ask to shrink in a row'],
   });
