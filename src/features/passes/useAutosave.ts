@@ -18,16 +18,27 @@ function describeFailure(problems: Problem[]): string {
 
 /**
  * Saves a draft once it has been changed: when typing pauses, when the app goes to the background, and on leaving.
- * `draft` must keep its identity between changes. Gives the reason while the draft could not be saved.
+ * `drawn` must keep its identity between changes. Its lines can be a few keys behind `typedLines`, so those are saved.
+ * Gives the reason while the draft could not be saved.
  */
-export function useAutosave(draft: Draft, isFinished: () => boolean): string | null {
+export function useAutosave(
+  drawn: Draft,
+  typedLines: () => Draft['content']['lines'],
+  isFinished: () => boolean,
+): string | null {
   const books = useBooks();
   const notify = useNotify();
-  const [opened] = useState(draft);
-  const saved = useRef(draft);
+  const [opened] = useState(drawn);
+  const saved = useRef(drawn);
   const [failure, setFailure] = useState<string | null>(null);
 
+  function typedDraft(): Draft {
+    const lines = typedLines();
+    return lines === drawn.content.lines ? drawn : { ...drawn, content: { ...drawn.content, lines } };
+  }
+
   const save = useEffectEvent(async () => {
+    const draft = typedDraft();
     if (draft === saved.current || isFinished()) return;
     const result = await attempt(() => books.write(saveDraft, draft, { quiet: true }));
     if (result.ok) saved.current = draft;
@@ -36,6 +47,7 @@ export function useAutosave(draft: Draft, isFinished: () => boolean): string | n
 
   // This one is not quiet, so that the screens behind learn of the draft.
   const leave = useEffectEvent(async () => {
+    const draft = typedDraft();
     if (draft === opened || isFinished()) return;
     const result = await attempt(() => books.write(saveDraft, draft));
     if (!result.ok) notify(describeFailure(result.problems), 'error');
@@ -45,7 +57,7 @@ export function useAutosave(draft: Draft, isFinished: () => boolean): string | n
   useEffect(() => {
     const timer = setTimeout(() => void save(), SAVE_AFTER_MS);
     return () => clearTimeout(timer);
-  }, [draft]);
+  }, [drawn]);
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', () => void save());
