@@ -116,7 +116,7 @@ export function useFlow({ token, kind, content }: Draft, command: Finish): Flow 
     }),
     [token, kind, form.values, lines.values, unknown, atItems, replaces],
   );
-  const unsaved = useAutosave(draft, () => finished.current);
+  const unsaved = useAutosave(draft, lines.actions.current, () => finished.current);
 
   function goTo(next: number): void {
     Keyboard.dismiss();
